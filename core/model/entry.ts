@@ -1,0 +1,45 @@
+import * as z from 'zod/mini';
+import {
+  type Collection,
+  COLLECTIONS,
+  type LiveRecord,
+  RECORD_SCHEMAS,
+  type Tombstone,
+  tombstoneSchema,
+} from './records';
+
+/** A record, live or deleted, with its collection: the unit that is stored, synced and backed up. */
+export type Entry = { [C in Collection]: { collection: C; record: LiveRecord<C> | Tombstone } }[Collection];
+
+const envelopeSchema = z.object({ collection: z.enum(COLLECTIONS), record: z.unknown() });
+
+export function parseEntry(value: unknown): Entry | null {
+  const envelope = envelopeSchema.safeParse(value).data;
+  if (!envelope) return null;
+  const { collection } = envelope;
+  const record =
+    RECORD_SCHEMAS[collection].safeParse(envelope.record).data ?? tombstoneSchema.safeParse(envelope.record).data;
+  return record ? ({ collection, record } as Entry) : null;
+}
+
+export function entryKey(collection: Collection, id: string): string {
+  return `${collection}/${id}`;
+}
+
+/**
+ * The newer `updatedAt` wins. On a tie a deletion wins, then the greater content,
+ * so every device picks the same record.
+ */
+export function outranks(challenger: Entry['record'], holder: Entry['record']): boolean {
+  if (challenger.updatedAt !== holder.updatedAt) return challenger.updatedAt > holder.updatedAt;
+  if ((challenger.deletedAt === null) !== (holder.deletedAt === null)) return challenger.deletedAt !== null;
+  return canonicalJson(challenger) > canonicalJson(holder);
+}
+
+function canonicalJson(record: object): string {
+  return JSON.stringify(record, (_, value: unknown) =>
+    value && typeof value === 'object' && !Array.isArray(value)
+      ? Object.fromEntries(Object.entries(value).sort(([left], [right]) => (left < right ? -1 : 1)))
+      : value,
+  );
+}

@@ -1,0 +1,11 @@
+/** Cuts text to a length, at a word where there is one, and never inside an emoji's two halves. */
+export function shorten(text: string, maxChars: number): string {
+  if (text.length <= maxChars) return text;
+  const head = text.slice(0, maxChars - 1).replace(/[\uD800-\uDBFF]$/, '');
+  const lastSpace = text.lastIndexOf(' ', head.length);
+  return `${(lastSpace > maxChars / 2 ? head.slice(0, lastSpace) : head).trimEnd()}…`;
+}
+
+export function countOf(count: number, noun: string): string {
+  return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+}

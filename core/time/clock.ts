@@ -1,0 +1,15 @@
+/** A wall-clock time, as 24-hour `HH:mm`. */
+export type Clock = string;
+
+export const MINUTE_MS = 60_000;
+export const DAY_MINUTES = 1440;
+export const DAY_MS = DAY_MINUTES * MINUTE_MS;
+
+export function clockToMinutes(clock: Clock): number {
+  return Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3, 5));
+}
+
+export function minutesToClock(minutes: number): Clock {
+  const pad = (part: number): string => String(part).padStart(2, '0');
+  return `${pad(Math.floor(minutes / 60))}:${pad(minutes % 60)}`;
+}

@@ -1,0 +1,79 @@
+import { type Clock, clockToMinutes, DAY_MS, MINUTE_MS } from './clock';
+import type { Day } from './day';
+
+/** Milliseconds since the epoch. */
+export type Instant = number;
+
+/** An IANA zone name, such as `Europe/London`. */
+export type Zone = string;
+
+export interface WallTime {
+  day: Day;
+  clock: Clock;
+}
+
+interface ZoneRules {
+  format: Intl.DateTimeFormat;
+  offsetAtUtcMidnight: Map<number, number>;
+}
+
+const knownZones = new Map<Zone, ZoneRules>();
+
+function rulesOf(zone: Zone): ZoneRules {
+  let rules = knownZones.get(zone);
+  if (!rules) {
+    // Plain numeric fields, because Hermes lacks the offset names that zone libraries rely on.
+    const format = new Intl.DateTimeFormat('en-US', {
+      timeZone: zone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+    rules = { format, offsetAtUtcMidnight: new Map() };
+    knownZones.set(zone, rules);
+  }
+  return rules;
+}
+
+function measureOffset(instant: Instant, { format }: ZoneRules): number {
+  const [month = 1, day = 1, year = 1970, hour = 0, minute = 0] = format.format(instant).split(/\D+/).map(Number);
+  return Date.UTC(year, month - 1, day, hour % 24, minute) - Math.floor(instant / MINUTE_MS) * MINUTE_MS;
+}
+
+function offsetAtUtcMidnight(dayNumber: number, rules: ZoneRules): number {
+  let offset = rules.offsetAtUtcMidnight.get(dayNumber);
+  if (offset === undefined) {
+    offset = measureOffset(dayNumber * DAY_MS, rules);
+    rules.offsetAtUtcMidnight.set(dayNumber, offset);
+  }
+  return offset;
+}
+
+/** Milliseconds that the zone is ahead of UTC. Intl is slow, so it is asked afresh only on clock-change days. */
+export function zoneOffset(instant: Instant, zone: Zone): number {
+  const rules = rulesOf(zone);
+  const dayNumber = Math.floor(instant / DAY_MS);
+  const offset = offsetAtUtcMidnight(dayNumber, rules);
+  return offset === offsetAtUtcMidnight(dayNumber + 1, rules) ? offset : measureOffset(instant, rules);
+}
+
+export function toWallTime(instant: Instant, zone: Zone): WallTime {
+  const iso = new Date(instant + zoneOffset(instant, zone)).toISOString();
+  return { day: iso.slice(0, 10), clock: iso.slice(11, 16) };
+}
+
+export function dayOf(instant: Instant, zone: Zone): Day {
+  return toWallTime(instant, zone).day;
+}
+
+/** A skipped clock time moves forward by the skip; a repeated one takes the first. */
+export function toInstant(day: Day, clock: Clock, zone: Zone): Instant {
+  const wall = Date.parse(day) + clockToMinutes(clock) * MINUTE_MS;
+  const byEarlierOffset = wall - zoneOffset(wall - DAY_MS, zone);
+  const byLaterOffset = wall - zoneOffset(wall + DAY_MS, zone);
+  const showsWall = (instant: Instant): boolean => instant + zoneOffset(instant, zone) === wall;
+  return !showsWall(byEarlierOffset) && showsWall(byLaterOffset) ? byLaterOffset : byEarlierOffset;
+}

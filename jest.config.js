@@ -1,0 +1,34 @@
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/$1',
+  '^chrono-node/en$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/en/index.js',
+};
+
+const untranspiled = '(jest-)?react-native|@react-native|@?expo|@react-navigation|standard-navigation|@?firebase';
+
+const phone = (platform, testMatch) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch,
+  moduleNameMapper,
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${untranspiled})`,
+    '/node_modules/@react-native/babel-preset/',
+    '/plugin/',
+  ],
+  setupFiles: ['<rootDir>/test/phone/support/setup.ts'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{core,dev,functions/src}/**/*.test.ts'],
+      moduleNameMapper,
+    },
+    phone('ios', ['<rootDir>/{services,stores,hooks,components,constants,test/phone}/**/*.test.ts?(x)']),
+    phone('android', ['<rootDir>/test/phone/**/*.test.ts?(x)']),
+  ],
+};
