@@ -1,0 +1,44 @@
+import { dirname, join } from 'node:path';
+import type { PDFPageProxy } from 'pdfjs-dist';
+import { LIMITS } from '@/core/model/limits';
+import type { PdfProblem, Refusal } from '../photo/result';
+
+/** pdfjs takes its fonts, character maps and image decoders as folder paths. */
+const assets = (folder: string): string => join(dirname(require.resolve('pdfjs-dist/package.json')), folder, '/');
+
+const PROBLEMS: Record<string, PdfProblem> = {
+  PasswordException: 'locked',
+  InvalidPDFException: 'damaged',
+  UnknownErrorException: 'damaged',
+};
+
+/** Opens a PDF in memory for the length of `work`. */
+export async function withPdfPages<Result>(
+  bytes: Uint8Array,
+  work: (pages: PDFPageProxy[]) => Promise<Result>,
+): Promise<Result | Refusal<PdfProblem>> {
+  if (bytes.length > LIMITS.uploadBytes) return { ok: false, problem: 'tooLarge' };
+  const { getDocument, VerbosityLevel } = await import('pdfjs-dist/legacy/build/pdf.mjs');
+  const task = getDocument({
+    // A copy, because pdfjs empties the buffer that it is given.
+    data: new Uint8Array(bytes),
+    isEvalSupported: false,
+    // Its warnings quote the document.
+    verbosity: VerbosityLevel.ERRORS,
+    maxImageSize: LIMITS.uploadPixels,
+    standardFontDataUrl: assets('standard_fonts'),
+    cMapUrl: assets('cmaps'),
+    wasmUrl: assets('wasm'),
+  });
+  try {
+    const pdf = await task.promise;
+    if (pdf.numPages > LIMITS.pdfTextPages) return { ok: false, problem: 'tooManyPages' };
+    return await work(await Promise.all(Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1))));
+  } catch (error) {
+    const problem = error instanceof Error && PROBLEMS[error.name];
+    if (problem) return { ok: false, problem };
+    throw error;
+  } finally {
+    await task.destroy();
+  }
+}

@@ -1,0 +1,47 @@
+import sharp, { type Sharp } from 'sharp';
+import { LIMITS } from '@/core/model/limits';
+import type { Refusal } from '../result';
+
+/** Three bytes a pixel: red, green, blue. */
+export interface Bitmap {
+  data: Uint8Array;
+  width: number;
+  height: number;
+}
+
+/** Enough for the small print of a full page. */
+export const MAX_BITMAP_PIXELS = 6_000_000;
+
+// An upload reaches no other decoder, and no photo lingers in a cache.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({ operation: ['Jpeg', 'Png', 'Webp'].map((format) => `VipsForeignLoad${format}Buffer`) });
+sharp.cache(false);
+
+export async function toBitmap(image: Sharp): Promise<Bitmap> {
+  const { data, info } = await image
+    .flatten({ background: 'white' })
+    .toColourspace('srgb')
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return { data, width: info.width, height: info.height };
+}
+
+export function fromBitmap({ data, width, height }: Bitmap): Sharp {
+  return sharp(data, { raw: { width, height, channels: 3 } });
+}
+
+/** The photo, upright by its camera's orientation tag. Its size is judged from the header alone. */
+export async function decodePhoto(
+  bytes: Uint8Array,
+): Promise<{ ok: true; bitmap: Bitmap } | Refusal<'notImage' | 'tooLarge'>> {
+  if (bytes.length > LIMITS.uploadBytes) return { ok: false, problem: 'tooLarge' };
+  try {
+    const image = sharp(bytes, { autoOrient: true, limitInputPixels: false, failOn: 'error' });
+    const { width, height } = (await image.metadata()).autoOrient;
+    if (width * height > LIMITS.uploadPixels) return { ok: false, problem: 'tooLarge' };
+    const scale = Math.min(1, Math.sqrt(MAX_BITMAP_PIXELS / (width * height)));
+    return { ok: true, bitmap: await toBitmap(image.resize(Math.ceil(width * scale))) };
+  } catch {
+    return { ok: false, problem: 'notImage' };
+  }
+}

@@ -1,0 +1,48 @@
+import type { Bitmap } from './bitmap';
+import { type Corners, LINE_HEIGHT } from './models';
+
+/** A turned rectangle around one line of text: its centre, its size, and the direction of reading in radians. */
+export interface Strip {
+  x: number;
+  y: number;
+  length: number;
+  height: number;
+  angle: number;
+}
+
+const MAX_LINE_WIDTH = 3200;
+
+export function toStrip([a, b, c]: Corners): Strip {
+  const across = Math.hypot(b.x - a.x, b.y - a.y);
+  const down = Math.hypot(c.x - b.x, c.y - b.y);
+  return {
+    x: (a.x + c.x) / 2,
+    y: (a.y + c.y) / 2,
+    length: across,
+    height: down,
+    angle: Math.atan2(b.y - a.y, b.x - a.x),
+  };
+}
+
+/** The strip's pixels, level and at the recogniser's height, as blue, green and red planes from -1 to 1. */
+export function cutOut({ data, width, height }: Bitmap, strip: Strip, stretch = 1): Float32Array {
+  const natural = Math.round((stretch * LINE_HEIGHT * strip.length) / strip.height / 8) * 8;
+  const columns = Math.min(MAX_LINE_WIDTH, Math.max(16, natural));
+  const planeSize = columns * LINE_HEIGHT;
+  const planes = new Float32Array(3 * planeSize);
+  const [cos, sin] = [Math.cos(strip.angle), Math.sin(strip.angle)];
+  const blend = (at: number, share: number): number => (data[at] ?? 0) * (1 - share) + (data[at + 3] ?? 0) * share;
+  for (let index = 0; index < planeSize; index++) {
+    const along = (((index % columns) + 0.5) / columns - 0.5) * strip.length;
+    const down = ((Math.floor(index / columns) + 0.5) / LINE_HEIGHT - 0.5) * strip.height;
+    const x = Math.min(width - 1, Math.max(0, strip.x + along * cos - down * sin));
+    const y = Math.min(height - 1, Math.max(0, strip.y + along * sin + down * cos));
+    const pixel = 3 * (Math.floor(y) * width + Math.floor(x));
+    for (let channel = 0; channel < 3; channel++) {
+      const above = blend(pixel + channel, x % 1);
+      const below = blend(pixel + channel + 3 * width, x % 1);
+      planes[(2 - channel) * planeSize + index] = (above + (below - above) * (y % 1)) / 127.5 - 1;
+    }
+  }
+  return planes;
+}
