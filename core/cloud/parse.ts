@@ -1,0 +1,80 @@
+import * as z from 'zod/mini';
+import { idSchema, instantSchema, textOf } from '../model/fields';
+import { LIMITS } from '../model/limits';
+import { readingSchema } from '../model/reading';
+import { defineEndpoint } from './endpoint';
+import { entitlementSchema, trialSchema } from './quota';
+
+function isZone(timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+const sourceSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('text'), text: z.string() }),
+  z.object({ kind: z.literal(['photo', 'pdf']), base64: z.string() }),
+]);
+
+export const parseTextEndpoint = defineEndpoint({
+  name: 'parseText',
+  access: 'guest',
+  request: z.object({
+    /** The same for every try at one source, so that it counts once. */
+    requestId: idSchema,
+    /** New for each try, so that it can be cancelled alone. */
+    attemptId: idSchema,
+    consent: z.boolean(),
+    source: sourceSchema,
+    context: z.object({ now: instantSchema, zone: textOf(1, 64).check(z.refine(isZone)), locale: textOf(1, 100) }),
+    /** The trial as this device knows it. It can only shorten the caller's own. */
+    deviceTrial: trialSchema,
+  }),
+  response: z.object({
+    /** The text that was read, which the reading's offsets point into. */
+    text: textOf(0, LIMITS.captureChars),
+    reading: readingSchema,
+    /** Null where no run was needed: a PDF's own text. */
+    entitlement: z.nullable(entitlementSchema),
+  }),
+  failures: [
+    'no-consent',
+    'cancelled',
+    'quota-spent',
+    'runs-in-use',
+    'nothing-found',
+    'text-too-long',
+    'too-many-items',
+    'file-too-large',
+    'too-many-pixels',
+    'not-an-image',
+    'unreadable',
+    'pdf-locked',
+    'pdf-damaged',
+    'pdf-too-long',
+    'scan-too-long',
+  ],
+});
+
+/** The callable protocol cannot abort a call, so the app says when it has stopped waiting for one. */
+export const cancelParseEndpoint = defineEndpoint({
+  name: 'cancelParse',
+  access: 'guest',
+  request: z.object({ attemptId: idSchema }),
+  response: z.null(),
+  failures: [],
+});
+
+export type CloudSource = z.infer<typeof sourceSchema>;
+export type ParseRequest = z.infer<typeof parseTextEndpoint.request>;
+export type ParseResponse = z.infer<typeof parseTextEndpoint.response>;
+export type CloudReading = Pick<ParseResponse, 'text' | 'reading'>;
+export type ParseFailure = (typeof parseTextEndpoint.failures)[number];
+
+/** Checked by the app before it uploads, and by the server before it works. */
+export function sizeFailure(source: CloudSource): ParseFailure | null {
+  if (source.kind === 'text') return source.text.length > LIMITS.captureChars ? 'text-too-long' : null;
+  return source.base64.length > Math.ceil(LIMITS.uploadBytes / 3) * 4 ? 'file-too-large' : null;
+}

@@ -1,0 +1,6 @@
+import './shared/settings';
+
+export { requestCode } from './sign-in/request-code';
+export { verifyCode } from './sign-in/verify-code';
+export * from './account';
+export * from './calendar';

@@ -1,0 +1,132 @@
+import { randomUUID } from 'node:crypto';
+import * as z from 'zod/mini';
+import type { ParseFailure, ParseRequest } from '@/core/cloud/parse';
+import {
+  absorbTrial,
+  allowanceOf,
+  countRun,
+  type Entitlement,
+  entitlementSchema,
+  startTrial,
+} from '@/core/cloud/quota';
+import { MINUTE_MS } from '@/core/time/clock';
+import { digest, entitlementDoc } from '../shared/documents';
+import { db } from '../shared/firebase';
+import { Refusal } from '../shared/refusal';
+
+/** Longer than any run, so only a crashed one's hold lapses. */
+const HOLD_MS = 30_000;
+const CANCELLED_MS = 5 * MINUTE_MS;
+const FREE_RETRY_MS = 60 * MINUTE_MS;
+
+const listOf = <T extends z.ZodMiniType>(entry: T): z.ZodMiniDefault<z.ZodMiniArray<T>> =>
+  z._default(z.array(entry), () => []);
+
+/** The entitlement, and the server's notes on recent runs beside it, so one transaction covers both. */
+const ledgerSchema = z.object({
+  ...entitlementSchema.shape,
+  carriedRuns: z._default(z.number(), 0),
+  holds: listOf(z.object({ id: z.string(), attemptId: z.string(), receipt: z.string(), until: z.number() })),
+  counted: listOf(z.object({ receipt: z.string(), until: z.number() })),
+  cancelled: listOf(z.object({ attemptId: z.string(), until: z.number() })),
+});
+
+type Ledger = z.infer<typeof ledgerSchema>;
+type Hold = Ledger['holds'][number];
+
+interface Step {
+  ledger?: Ledger;
+  refusal?: ParseFailure;
+}
+
+/** Runs one step in a transaction. A refusal is thrown only after the step's changes are saved. */
+async function amend(uid: string, step: (ledger: Ledger, now: number) => Step): Promise<Entitlement> {
+  const { ledger, refusal } = await db.runTransaction(async (transaction) => {
+    const stored = ledgerSchema.parse((await transaction.get(entitlementDoc(uid))).data() ?? {});
+    const now = Date.now();
+    const live = <T extends { until: number }>(notes: T[]): T[] => notes.filter(({ until }) => until > now);
+    const { holds, counted, cancelled } = stored;
+    const outcome = step({ ...stored, holds: live(holds), counted: live(counted), cancelled: live(cancelled) }, now);
+    if (outcome.ledger) transaction.set(entitlementDoc(uid), outcome.ledger);
+    return { ledger: stored, ...outcome };
+  });
+  if (refusal) throw new Refusal<ParseFailure>(refusal);
+  return entitlementSchema.parse(ledger);
+}
+
+const isCounted = (ledger: Ledger, receipt: string): boolean => ledger.counted.some((run) => run.receipt === receipt);
+
+function refusalOf(ledger: Ledger, hold: Hold, now: number): ParseFailure | undefined {
+  if (ledger.cancelled.some(({ attemptId }) => attemptId === hold.attemptId)) return 'cancelled';
+  if (isCounted(ledger, hold.receipt)) return undefined;
+  const { runsLeft } = allowanceOf(ledger, now);
+  if (runsLeft === 0) return 'quota-spent';
+  const unpaid = [...ledger.holds, hold].map(({ receipt }) => receipt).filter((receipt) => !isCounted(ledger, receipt));
+  return new Set(unpaid).size > runsLeft ? 'runs-in-use' : undefined;
+}
+
+/** Null where the hold is gone: it was cancelled, or its owner was deleted and nothing may be written back. */
+function withoutHold(ledger: Ledger, id: string): Ledger | null {
+  const holds = ledger.holds.filter((hold) => hold.id !== id);
+  return holds.length < ledger.holds.length ? { ...ledger, holds } : null;
+}
+
+/** Holds a run, does the work, and counts the run only if the work succeeds. So parallel calls can't overspend. */
+export async function spendRun<T>(
+  uid: string,
+  { requestId, attemptId, source, deviceTrial }: ParseRequest,
+  work: () => Promise<T>,
+): Promise<T & { entitlement: Entitlement }> {
+  const id = randomUUID();
+  // The request id is random and never stored, so a receipt says nothing of the content.
+  const receipt = digest(requestId, source.kind === 'text' ? source.text : source.base64);
+
+  await amend(uid, (stored, now) => {
+    const started = startTrial(stored, deviceTrial, now);
+    const carriedRuns = stored.carriedRuns + started.trialSuccessCount - stored.trialSuccessCount;
+    const ledger = { ...stored, ...started, carriedRuns };
+    const hold = { id, attemptId, receipt, until: now + HOLD_MS };
+    const refusal = refusalOf(ledger, hold, now);
+    if (refusal) return started === stored ? { refusal } : { ledger, refusal };
+    return { ledger: { ...ledger, holds: [...ledger.holds, hold] } };
+  });
+
+  const result = await work().catch(async (error: unknown) => {
+    await amend(uid, (stored) => {
+      const ledger = withoutHold(stored, id);
+      return ledger ? { ledger } : {};
+    });
+    throw error;
+  });
+
+  const entitlement = await amend(uid, (stored, now) => {
+    const ledger = withoutHold(stored, id);
+    if (!ledger) return { refusal: 'cancelled' };
+    if (isCounted(ledger, receipt)) return { ledger };
+    const counted = [...ledger.counted, { receipt, until: now + FREE_RETRY_MS }];
+    return { ledger: { ...ledger, ...countRun(ledger, now), counted } };
+  });
+  return { ...result, entitlement };
+}
+
+/** Drops an attempt's hold, and refuses the attempt should it still be on its way. A finished run stays counted. */
+export async function cancelAttempt(uid: string, attemptId: string): Promise<void> {
+  await amend(uid, (ledger, now) => ({
+    ledger: {
+      ...ledger,
+      holds: ledger.holds.filter((hold) => hold.attemptId !== attemptId),
+      cancelled: [...ledger.cancelled, { attemptId, until: now + CANCELLED_MS }],
+    },
+  }));
+}
+
+export function moveTrial(guestUid: string, accountUid: string): Promise<void> {
+  return db.runTransaction(async (transaction) => {
+    const [guestDoc, accountDoc] = await transaction.getAll(entitlementDoc(guestUid), entitlementDoc(accountUid));
+    if (!guestDoc?.exists) return;
+    const guest = ledgerSchema.parse(guestDoc.data());
+    const account = entitlementSchema.parse(accountDoc?.data() ?? {});
+    transaction.set(entitlementDoc(accountUid), absorbTrial(account, guest, guest.carriedRuns), { merge: true });
+    transaction.delete(guestDoc.ref);
+  });
+}
