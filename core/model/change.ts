@@ -1,0 +1,49 @@
+import type { Instant } from '../time/zone';
+import type { Entry } from './entry';
+import type { Plan } from './plan';
+import type { Collection, LiveRecord } from './records';
+
+/** A record to write, or with `record: null`, one to delete. */
+export interface Change {
+  collection: Collection;
+  id: string;
+  record: LiveRecord | null;
+  /** The app's own note on a record, such as a calendar ref. It never outranks a user's edit made elsewhere. */
+  isBookkeeping?: boolean;
+}
+
+/** Leaves room for bookkeeping steps below the next real edit. */
+const EDIT_STEP_MS = 100;
+
+export function put<C extends Collection>(collection: C, record: LiveRecord<C>): Change {
+  return { collection, id: record.id, record };
+}
+
+export function remove(collection: Collection, id: string): Change {
+  return { collection, id, record: null };
+}
+
+export function removeItem(plan: Plan, itemId: string): Change[] {
+  return [remove('items', itemId), ...plan.prepsOf(itemId).map((prep) => remove('preps', prep.id))];
+}
+
+/** The changes that put back what `changes` are about to replace. */
+export function reverseOf(changes: readonly Change[], plan: Plan): Change[] {
+  return changes.map(({ collection, id, record }) => ({
+    collection,
+    id,
+    record: record?.updatedAt === 0 ? null : (plan.find(collection, id) ?? null),
+  }));
+}
+
+/** Dates a change so that it beats the version it replaces, even on a slow clock. */
+export function stamp(change: Change, replaced: Entry['record'] | undefined, now: Instant): Entry {
+  const { collection, id, record, isBookkeeping } = change;
+  const previous = replaced?.updatedAt ?? 0;
+  const updatedAt = isBookkeeping ? previous + 1 : Math.max(now, previous + EDIT_STEP_MS);
+  return { collection, record: record ? { ...record, updatedAt } : { id, updatedAt, deletedAt: updatedAt } } as Entry;
+}
+
+export function wasEditedSinceCreation(record: { createdAt: Instant; updatedAt: Instant }): boolean {
+  return record.updatedAt - record.createdAt >= EDIT_STEP_MS;
+}

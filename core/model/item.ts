@@ -1,0 +1,55 @@
+import type { Clock } from '../time/clock';
+import type { Day } from '../time/day';
+import { dayOf, toInstant, type Zone } from '../time/zone';
+import { DEFAULT_DURATION_MIN } from './limits';
+import type { Item } from './records';
+
+/** When something happens, as a user says it. */
+export interface Timing {
+  date: Day;
+  start: Clock | null;
+  durationMin: number | null;
+  allDay: boolean;
+}
+
+type ItemSeed = Pick<Item, 'id' | 'title' | 'date' | 'createdAt'> & Partial<Item>;
+
+/** `updatedAt: 0` marks a record that has never been saved; saving dates it. */
+export function newItem(seed: ItemSeed): Item {
+  return {
+    updatedAt: 0,
+    deletedAt: null,
+    start: null,
+    durationMin: null,
+    allDay: false,
+    reminderOffsetMin: null,
+    status: 'planned',
+    source: 'typed',
+    sourceText: null,
+    timeWords: null,
+    link: null,
+    captureId: null,
+    planId: null,
+    targetCalendarId: null,
+    externalRefs: [],
+    ...seed,
+  };
+}
+
+export function resolveTiming(timing: Timing, zone: Zone): Pick<Item, keyof Timing> {
+  const { date, start, durationMin, allDay } = timing;
+  if (allDay || start === null) return { date, start: null, durationMin: allDay ? null : durationMin, allDay };
+  return { date, start: toInstant(date, start, zone), durationMin: durationMin ?? DEFAULT_DURATION_MIN, allDay };
+}
+
+/** The local day that an item starts on. */
+export function dayOfItem(item: Pick<Item, 'date' | 'start'>, zone: Zone): Day {
+  return item.start === null ? item.date : dayOf(item.start, zone);
+}
+
+/** All-day first, then by start, then untimed in the order written. */
+export function compareWithinDay(left: Item, right: Item): number {
+  const place = (item: Item): number =>
+    item.allDay ? -Number.MAX_SAFE_INTEGER : (item.start ?? Number.MAX_SAFE_INTEGER);
+  return place(left) - place(right) || left.createdAt - right.createdAt || (left.id < right.id ? -1 : 1);
+}

@@ -1,0 +1,35 @@
+import { DEFAULT_DURATION_MIN } from '../model/limits';
+import type { Item } from '../model/records';
+import { MINUTE_MS } from '../time/clock';
+import { type Day, daysBetween, daysFrom, shiftDay } from '../time/day';
+import { dayOf, type Instant, toInstant, type Zone } from '../time/zone';
+
+/** `end` is exclusive. */
+export interface Period {
+  start: Instant;
+  end: Instant;
+}
+
+/** Null for untimed and all-day items. */
+export function periodOf(item: Pick<Item, 'start' | 'durationMin' | 'allDay'>): Period | null {
+  if (item.start === null || item.allDay) return null;
+  return { start: item.start, end: item.start + (item.durationMin ?? DEFAULT_DURATION_MIN) * MINUTE_MS };
+}
+
+export function periodOfDay(day: Day, zone: Zone): Period {
+  return { start: toInstant(day, '00:00', zone), end: toInstant(shiftDay(day, 1), '00:00', zone) };
+}
+
+export function daysTouched(period: Period, zone: Zone): Day[] {
+  const first = dayOf(period.start, zone);
+  const last = dayOf(period.end - 1, zone);
+  return first >= last ? [first] : daysFrom(first, daysBetween(first, last) + 1);
+}
+
+export function overlaps(left: Period, right: Period): boolean {
+  return left.start < right.end && left.end > right.start;
+}
+
+export function minutesIn(period: Period): number {
+  return (period.end - period.start) / MINUTE_MS;
+}

@@ -1,0 +1,60 @@
+import { format } from 'date-fns/format';
+import { type Clock, DAY_MINUTES, minutesToClock } from './clock';
+import { type Day, daysBetween, dayToDate } from './day';
+import { type Instant, toWallTime, type Zone } from './zone';
+
+export interface TimeHabits {
+  today: Day;
+  zone: Zone;
+  uses24Hours: boolean;
+  monthFirst: boolean;
+}
+
+/** Days and times in the user's own habits. */
+export interface TimeWording {
+  /** "15:00" or "3:00 pm" */
+  clock(clock: Clock): string;
+  time(instant: Instant): string;
+  /** "15:00–16:00" or "3:00–4:00 pm" */
+  period(period: { start: Instant; end: Instant }): string;
+  /** "Tue 12 Jan", with the year when it is another one */
+  date(day: Day): string;
+  /** "Today", "Tomorrow", "Yesterday" or "Tuesday 12 January" */
+  day(day: Day): string;
+}
+
+const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+export function timeWording({ today, zone, uses24Hours, monthFirst }: TimeHabits): TimeWording {
+  const clock = (value: Clock): string => {
+    const hour = Number(value.slice(0, 2));
+    return uses24Hours ? value : `${hour % 12 || 12}${value.slice(2)} ${hour % 24 < 12 ? 'am' : 'pm'}`;
+  };
+  const time = (instant: Instant): string => clock(toWallTime(instant, zone).clock);
+  const spell = (day: Day, weekday: string, month: string): string => {
+    const year = day.slice(0, 4) === today.slice(0, 4) ? '' : `${monthFirst ? ',' : ''} yyyy`;
+    return format(dayToDate(day), monthFirst ? `${weekday}, ${month} d${year}` : `${weekday} d ${month}${year}`);
+  };
+  return {
+    clock,
+    time,
+    period({ start, end }) {
+      const [from, to] = [time(start), time(end)];
+      return `${!uses24Hours && from.slice(-2) === to.slice(-2) ? from.slice(0, -3) : from}–${to}`;
+    },
+    date: (day) => spell(day, 'EEE', 'MMM'),
+    day: (day) => NEAR_DAYS[daysBetween(today, day)] ?? spell(day, 'EEEE', 'MMMM'),
+  };
+}
+
+/** "45 min", "2 h" or "1 h 30 min" */
+export function describeMinutes(minutes: number): string {
+  const hours = Math.floor(minutes / 60);
+  if (hours === 0) return `${minutes} min`;
+  return minutes % 60 === 0 ? `${hours} h` : `${hours} h ${minutes % 60} min`;
+}
+
+/** "in 02:15" within a day, then "in 3 d". */
+export function describeCountdown(minutes: number): string {
+  return `in ${minutes < DAY_MINUTES ? minutesToClock(minutes) : `${Math.round(minutes / DAY_MINUTES)} d`}`;
+}

@@ -1,0 +1,7 @@
+export interface Notifier {
+  requestPermission(): Promise<boolean>;
+}
+
+export interface AlertBindings {
+  notifier?: Notifier;
+}

@@ -1,0 +1,58 @@
+import { type Entry, parseEntry } from '@/core/model/entry';
+import { FORMAT_VERSION } from './keys';
+import type { StorageTrouble } from './trouble';
+
+// One entry a line, so that a piece cut short still gives up its whole lines.
+const HEAD = `{"version":${FORMAT_VERSION},"entries":[\n`;
+const SEPARATOR = ',\n';
+const TAIL = '\n]}';
+
+/** Small, because an edit rewrites the piece that held the record. */
+export const SHELF_PIECE_CHARS = 10_000;
+
+interface PieceContent {
+  entries: Entry[];
+  trouble: StorageTrouble | null;
+}
+
+/** An entry longer than `maxChars` gets a piece to itself. */
+export function packPieces(entries: Iterable<Entry>, maxChars: number): string[] {
+  const pieces: string[][] = [];
+  let room = 0;
+  for (const entry of entries) {
+    const line = JSON.stringify(entry);
+    if (line.length > room) {
+      pieces.push([]);
+      room = maxChars;
+    }
+    pieces.at(-1)?.push(line);
+    room -= line.length;
+  }
+  return pieces.map((lines) => HEAD + lines.join(SEPARATOR) + TAIL);
+}
+
+/** A check that costs nothing, for pieces that are not needed yet. */
+export function looksWhole(piece: string): boolean {
+  return piece.startsWith(HEAD) && piece.endsWith(TAIL);
+}
+
+export function isFromNewerVersion(stored: string): boolean {
+  return Number(/^\{"version":(\d+),/.exec(stored)?.[1]) > FORMAT_VERSION;
+}
+
+export function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+export function unpackPiece(piece: string): PieceContent {
+  if (isFromNewerVersion(piece)) return { entries: [], trouble: 'newer' };
+  const listed = (parseJson(piece) as { entries?: unknown } | undefined)?.entries;
+  const isWhole = Array.isArray(listed);
+  const candidates: unknown[] = isWhole ? listed : piece.split('\n').map((line) => parseJson(line.replace(/,$/, '')));
+  const entries = candidates.map(parseEntry).filter((entry) => entry !== null);
+  return { entries, trouble: isWhole && entries.length === candidates.length ? null : 'damaged' };
+}

@@ -1,0 +1,97 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { groupBy } from '@/core/model/collections';
+import type { Entry } from '@/core/model/entry';
+import { newId } from '../ids';
+import { createQueue } from '../queue';
+import { Journal } from './journal';
+import { KEY_PREFIX, shelfOfKey, WIPED_KEY } from './keys';
+import { RecordIndex } from './record-index';
+import { settleShelf } from './settle-shelf';
+
+const READ_TRIES = 3;
+const SHELVES_BETWEEN_PAUSES = 8;
+
+async function keysUnder(...prefixes: string[]): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => prefixes.some((prefix) => key.startsWith(prefix)));
+}
+
+async function readRows(triesLeft = READ_TRIES): Promise<readonly (readonly [string, string | null])[]> {
+  const keys = await keysUnder(KEY_PREFIX.shelf, KEY_PREFIX.journal);
+  const rows = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
+  // A piece that vanished was just replaced by another tab.
+  return triesLeft > 1 && rows.some(([, value]) => value === null) ? readRows(triesLeft - 1) : rows;
+}
+
+/** The plan on AsyncStorage. A save goes to the journal; settling later moves it to its shelves. */
+export class PlanStorage {
+  index = new RecordIndex();
+  private journal = new Journal();
+  private readonly inTurn = createQueue();
+  private readonly settleInTurn = createQueue();
+
+  async open(): Promise<void> {
+    const rows = await readRows();
+    this.forget();
+    const journalled = rows.flatMap(([key, value]) => {
+      if (value === null) return [];
+      if (key.startsWith(KEY_PREFIX.journal)) return this.journal.readPart(key, value);
+      this.index.addPiece(shelfOfKey(key), value);
+      return [];
+    });
+    this.admitJournalled(journalled);
+  }
+
+  /** Saves all of the entries or none. They are worked out in turn, so they build on every earlier save. */
+  save(entriesToSave: () => Entry[]): Promise<Entry[]> {
+    return this.inTurn(async () => {
+      const entries = entriesToSave();
+      if (entries.length > 0) await this.journal.write(entries);
+      for (const entry of entries) this.index.admit(entry);
+      return entries;
+    });
+  }
+
+  settle(): Promise<void> {
+    return this.settleInTurn(async () => {
+      const [spentKeys, shelves] = await this.inTurn(
+        async () => [this.journal.spentKeys(), [...this.index.unsettled]] as const,
+      );
+      const storedKeys = groupBy(shelves.length > 0 ? await keysUnder(KEY_PREFIX.shelf) : [], shelfOfKey);
+      for (const [count, shelf] of shelves.entries()) {
+        await this.inTurn(() => settleShelf(this.index, shelf, storedKeys.get(shelf) ?? []));
+        if ((count + 1) % SHELVES_BETWEEN_PAUSES === 0) await new Promise((resume) => setTimeout(resume, 0));
+      }
+      await this.journal.discard(spentKeys);
+    });
+  }
+
+  /** Returns the entries that another tab's write brought, or 'wiped'. */
+  follow(key: string, value: string): Entry[] | 'wiped' {
+    if (key === WIPED_KEY) {
+      this.forget();
+      return 'wiped';
+    }
+    return key.startsWith(KEY_PREFIX.journal) ? this.admitJournalled(this.journal.readPart(key, value)) : [];
+  }
+
+  wipe(): Promise<void> {
+    return this.inTurn(async () => {
+      const keys = await keysUnder(KEY_PREFIX.shelf, KEY_PREFIX.journal, KEY_PREFIX.damaged);
+      if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+      this.forget();
+      await AsyncStorage.setItem(WIPED_KEY, newId());
+    });
+  }
+
+  private admitJournalled(entries: Entry[]): Entry[] {
+    // The search also opens the shelves that hold older versions, so that settling clears those.
+    const winners = this.index.winnersAmong(entries);
+    for (const entry of entries) this.index.admit(entry);
+    return winners;
+  }
+
+  private forget(): void {
+    this.index = new RecordIndex();
+    this.journal = new Journal();
+  }
+}

@@ -1,0 +1,108 @@
+import { type Entry, entryKey, outranks } from '@/core/model/entry';
+import type { Collection } from '@/core/model/records';
+import { looksWhole, unpackPiece } from './piece';
+import { SHELF, shelfOf } from './shelves';
+import { reportTrouble } from './trouble';
+
+/** Past this many look-ups, opening everything is cheaper than searching for each. */
+const MAX_SEARCHES = 20;
+
+interface Shelf {
+  unopened: string[];
+  entries: Map<string, Entry>;
+}
+
+export const keyOf = (entry: Entry): string => entryKey(entry.collection, entry.record.id);
+
+/** The newest version of each stored record. A piece is parsed and validated when first needed. */
+export class RecordIndex {
+  /** Shelves whose stored pieces may differ from what they should hold. */
+  readonly unsettled = new Set<string>();
+  private readonly shelves = new Map<string, Shelf>();
+  private readonly newest = new Map<string, { entry: Entry; shelf: string }>();
+
+  addPiece(shelf: string, piece: string): void {
+    if (looksWhole(piece)) this.shelf(shelf).unopened.push(piece);
+    else this.openPiece(shelf, piece);
+  }
+
+  shelfNames(): Iterable<string> {
+    return this.shelves.keys();
+  }
+
+  on(shelf: string): Entry[] {
+    this.open(shelf);
+    return [...(this.shelves.get(shelf)?.entries.values() ?? [])];
+  }
+
+  all(): Entry[] {
+    for (const shelf of this.shelves.keys()) this.open(shelf);
+    return Array.from(this.newest.values(), ({ entry }) => entry);
+  }
+
+  /** For a record that is new, deleted or already read: it searches no other shelves. */
+  known(collection: Collection, id: string): Entry | undefined {
+    this.open(SHELF.deleted(id), id);
+    return this.newest.get(entryKey(collection, id))?.entry;
+  }
+
+  find(collection: Collection, id: string): Entry | undefined {
+    if (!this.known(collection, id)) for (const shelf of this.shelves.keys()) this.open(shelf, id);
+    return this.known(collection, id);
+  }
+
+  /** Those of the entries that beat what is held. */
+  winnersAmong(entries: readonly Entry[]): Entry[] {
+    const isMany = entries.length > MAX_SEARCHES;
+    if (isMany) for (const shelf of this.shelves.keys()) this.open(shelf);
+    return entries.filter(({ collection, record }) => {
+      const held = isMany ? this.known(collection, record.id) : this.find(collection, record.id);
+      return !held || outranks(record, held.record);
+    });
+  }
+
+  /** Takes in an entry that is saved in the journal, and not yet on its shelf. */
+  admit(entry: Entry): void {
+    const shelf = shelfOf(entry);
+    this.unsettled.add(shelf);
+    this.place(entry, shelf);
+  }
+
+  /** Returns whether the entry is the newest version of its record. */
+  place(entry: Entry, shelf: string): boolean {
+    const key = keyOf(entry);
+    const held = this.newest.get(key);
+    if (held && outranks(held.entry.record, entry.record)) {
+      this.unsettled.add(shelf);
+      return false;
+    }
+    if (held && !outranks(entry.record, held.entry.record)) return true;
+    if (held) {
+      this.shelf(held.shelf).entries.delete(key);
+      this.unsettled.add(held.shelf);
+    }
+    this.shelf(shelf).entries.set(key, entry);
+    this.newest.set(key, { entry, shelf });
+    return true;
+  }
+
+  private shelf(name: string): Shelf {
+    let shelf = this.shelves.get(name);
+    if (!shelf) this.shelves.set(name, (shelf = { unopened: [], entries: new Map() }));
+    return shelf;
+  }
+
+  private open(name: string, onlyIfHoldingId?: string): void {
+    const unopened = this.shelves.get(name)?.unopened;
+    if (!unopened?.length) return;
+    if (onlyIfHoldingId && !unopened.some((piece) => piece.includes(onlyIfHoldingId))) return;
+    for (const piece of unopened.splice(0)) this.openPiece(name, piece);
+  }
+
+  private openPiece(shelf: string, piece: string): void {
+    const { entries, trouble } = unpackPiece(piece);
+    for (const entry of entries) this.place(entry, shelf);
+    if (trouble) reportTrouble(trouble);
+    if (trouble === 'damaged') this.unsettled.add(shelf);
+  }
+}

@@ -1,0 +1,3 @@
+export function defaultTargetCalendarId(): string | null {
+  return null;
+}

@@ -1,0 +1,62 @@
+import { create } from 'zustand';
+import {
+  type Draft,
+  draftSchema,
+  EMPTY_DRAFT,
+  joinParagraphs,
+  type RowAnchor,
+  type RowEdit,
+  type SuppliedReading,
+  withRowEdit,
+  withText,
+} from '@/core/capture/draft';
+import { savedValue } from '@/services/storage/saved-value';
+import { dismissNotice, showNotice } from '../notice-store';
+import { onPlanChange } from '../plan/plan-store';
+
+const NOTICE_ID = 'draft-unsaved';
+/** Android cannot read back a row much larger than this. */
+const MAX_SAVED_CHARS = 500_000;
+
+const savedDraft = savedValue('draft', draftSchema);
+
+/** What is in the capture box, with the user's changes to its preview. */
+export const useDraftStore = create<Draft>(() => EMPTY_DRAFT);
+
+export async function openDraft(): Promise<void> {
+  useDraftStore.setState((await savedDraft.read()) ?? EMPTY_DRAFT);
+  onPlanChange(({ origin }) => origin === 'wipe' && changeDraft(() => EMPTY_DRAFT));
+}
+
+export function changeDraft(change: (draft: Draft) => Draft): void {
+  useDraftStore.setState(change);
+  const draft = useDraftStore.getState();
+  if (draft.text.length > MAX_SAVED_CHARS) return;
+  savedDraft.write(draft).then(
+    () => dismissNotice(NOTICE_ID),
+    () =>
+      showNotice({
+        id: NOTICE_ID,
+        tone: 'warning',
+        text: 'Your draft couldn’t be stored on this device. It stays in the box until you close Dayleaf.',
+      }),
+  );
+}
+
+export function setDraftText(text: string): void {
+  changeDraft((draft) => withText(draft, text));
+}
+
+export function editRow(anchor: RowAnchor, change: Partial<Pick<RowEdit, 'patch' | 'included'>>): void {
+  changeDraft((draft) => withRowEdit(draft, anchor, change));
+}
+
+/** Shows a cloud's or a model's reading of the text in the box, in place of the local one. */
+export function supplyReading(supplied: SuppliedReading): void {
+  changeDraft((draft) => ({ ...draft, supplied }));
+}
+
+/** Puts a photo's text under whatever is in the box, with its reading. */
+export function appendPhotoReading(supplied: SuppliedReading): void {
+  changeDraft((draft) => ({ ...draft, text: joinParagraphs(draft.text, supplied.text), source: 'photo', supplied }));
+}

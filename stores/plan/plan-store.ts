@@ -1,0 +1,99 @@
+import { create } from 'zustand';
+import { type Change, stamp } from '@/core/model/change';
+import { type Entry, parseEntry } from '@/core/model/entry';
+import type { Plan } from '@/core/model/plan';
+import type { Collection } from '@/core/model/records';
+import type { Instant } from '@/core/time/zone';
+import { onWriteByOtherTab } from '@/services/storage/other-tabs';
+import { PlanStorage } from '@/services/storage/plan-storage';
+import { viewOf } from '@/services/storage/plan-view';
+
+const SETTLE_DELAY_MS = 2000;
+
+export interface PlanEvent {
+  /** `commit` is made on this device; `merge` comes from sync or a backup. */
+  origin: 'commit' | 'merge' | 'other-tab' | 'wipe';
+  entries: readonly Entry[];
+}
+
+/** Worked out when the save's turn comes, against the plan as it is then. */
+export type Edit = (plan: Plan, now: Instant) => Change[];
+
+const storage = new PlanStorage();
+const listeners = new Set<(event: PlanEvent) => void>();
+let settleTimer: ReturnType<typeof setTimeout> | undefined;
+
+/** `plan` is a new object after every change. */
+export const usePlanStore = create<{ plan: Plan }>(() => ({ plan: viewOf(storage.index) }));
+
+export function currentPlan(): Plan {
+  return usePlanStore.getState().plan;
+}
+
+/** Returns a function that stops listening. */
+export function onPlanChange(listener: (event: PlanEvent) => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+function refresh(): void {
+  usePlanStore.setState({ plan: viewOf(storage.index) });
+}
+
+function settleSoon(): void {
+  clearTimeout(settleTimer);
+  // Nothing is lost if settling fails: the journal stays until it succeeds.
+  settleTimer = setTimeout(() => storage.settle().catch(() => undefined), SETTLE_DELAY_MS);
+}
+
+function announce(event: PlanEvent): void {
+  if (event.origin !== 'wipe' && event.entries.length === 0) return;
+  refresh();
+  if (event.origin === 'commit' || event.origin === 'merge') settleSoon();
+  for (const listener of listeners) listener(event);
+}
+
+export async function openPlan(): Promise<void> {
+  await storage.open();
+  onWriteByOtherTab((key, value) => {
+    const news = storage.follow(key, value);
+    announce(news === 'wiped' ? { origin: 'wipe', entries: [] } : { origin: 'other-tab', entries: news });
+  });
+  refresh();
+  settleSoon();
+}
+
+/** Saves all of an edit or none of it. It rejects when a record is invalid or the write fails. */
+export async function commit(edit: Edit): Promise<void> {
+  const entries = await storage.save(() => {
+    const now = Date.now();
+    return edit(viewOf(storage.index), now).map((change) => {
+      const entry = parseEntry(stamp(change, storage.index.known(change.collection, change.id)?.record, now));
+      if (!entry) throw new TypeError(`Not a valid record for ${change.collection}`);
+      return entry;
+    });
+  });
+  announce({ origin: 'commit', entries });
+}
+
+/** Saves those of the validated entries that beat what is here, with their own dates, and returns them. */
+export async function mergeEntries(incoming: readonly Entry[]): Promise<Entry[]> {
+  const entries = await storage.save(() => storage.index.winnersAmong(incoming));
+  announce({ origin: 'merge', entries });
+  return entries;
+}
+
+/** Tombstones too. This opens every stored piece, so keep it off the way to first paint. */
+export function allEntries(): Entry[] {
+  return storage.index.all();
+}
+
+export function findEntry(collection: Collection, id: string): Entry | undefined {
+  return storage.index.find(collection, id);
+}
+
+/** Erases this device's copy. It leaves no tombstones, so nothing is deleted anywhere else. */
+export async function wipePlan(): Promise<void> {
+  await storage.wipe();
+  announce({ origin: 'wipe', entries: [] });
+}

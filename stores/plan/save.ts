@@ -1,0 +1,39 @@
+import { type Change, put, reverseOf } from '@/core/model/change';
+import type { Settings } from '@/core/model/records';
+import { dismissNotice, showNotice } from '../notice-store';
+import { offerUndo } from '../undo-store';
+import { commit, type Edit } from './plan-store';
+
+const NOTICE_ID = 'save-failed';
+
+/** Commits a user's edit. If that fails, it says so and returns false. */
+export async function save(edit: Edit): Promise<boolean> {
+  try {
+    await commit(edit);
+    dismissNotice(NOTICE_ID);
+    return true;
+  } catch (error) {
+    const cause =
+      error instanceof TypeError
+        ? 'A date or text in it is out of range. Correct it and try again.'
+        : 'This device’s storage may be full. Free some space and try again.';
+    showNotice({ id: NOTICE_ID, tone: 'danger', text: `Couldn’t save, so nothing was changed. ${cause}` });
+    return false;
+  }
+}
+
+/** Saves, and offers to put back what was there. */
+export async function saveWithUndo(message: string, edit: Edit, freshItemIds?: ReadonlySet<string>): Promise<boolean> {
+  let reverse: Change[] = [];
+  const isSaved = await save((plan, now) => {
+    const changes = edit(plan, now);
+    reverse = reverseOf(changes, plan);
+    return changes;
+  });
+  if (isSaved && reverse.length > 0) offerUndo({ message, undo: () => save(() => reverse), freshItemIds });
+  return isSaved;
+}
+
+export function saveSettings(patch: Partial<Settings>): Promise<boolean> {
+  return save((plan) => [put('settings', { ...plan.settings, ...patch })]);
+}

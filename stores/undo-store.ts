@@ -1,0 +1,48 @@
+import { create } from 'zustand';
+
+const UNDO_MS = 30_000;
+
+export interface UndoOffer {
+  message: string;
+  undo: () => Promise<unknown>;
+  /** Highlighted wherever they show, for as long as the offer stands. */
+  freshItemIds?: ReadonlySet<string>;
+}
+
+export const useUndoStore = create<{ offer: UndoOffer | null }>(() => ({ offer: null }));
+
+let expiry: ReturnType<typeof setTimeout> | undefined;
+let pauses = 0;
+
+function restartExpiry(): void {
+  clearTimeout(expiry);
+  if (pauses === 0 && useUndoStore.getState().offer) expiry = setTimeout(withdrawUndo, UNDO_MS);
+}
+
+export function offerUndo(offer: UndoOffer): void {
+  useUndoStore.setState({ offer });
+  restartExpiry();
+}
+
+export function withdrawUndo(): void {
+  useUndoStore.setState({ offer: null });
+  restartExpiry();
+}
+
+export async function takeUndo(): Promise<void> {
+  const { offer } = useUndoStore.getState();
+  withdrawUndo();
+  await offer?.undo();
+}
+
+/** For a system prompt that covers the app: the 30 seconds start again after it. */
+export async function pauseUndoDuring<T>(interruption: () => Promise<T>): Promise<T> {
+  pauses += 1;
+  restartExpiry();
+  try {
+    return await interruption();
+  } finally {
+    pauses -= 1;
+    restartExpiry();
+  }
+}
