@@ -10,4 +10,18 @@ if (ownBindings) {
     context.resolveRequest(context, name === '@/modules/bindings' ? path.resolve(ownBindings) : name, platform);
 }
 
+// The web bundle inlines the app config, so a cached module would carry one build's Firebase settings into the next.
+config.cacheVersion = JSON.stringify(
+  Object.entries(process.env)
+    .filter(([name]) => /^DAYLEAF_(FIREBASE|EMULATOR)_/.test(name))
+    .sort(),
+);
+
+// The app imports nothing from these, and Metro would otherwise watch every file in them.
+config.resolver.blockList = [
+  config.resolver.blockList,
+  /[\\/]functions[\\/]node_modules[\\/]/,
+  /[\\/]\.build[\\/]/,
+].flat();
+
 module.exports = config;

@@ -1,0 +1,60 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = 'app.dayleaf.planner';
+const { env } = process;
+
+// Without a project the app works on the device alone, and says that cloud features aren't set up.
+const firebase = env.DAYLEAF_FIREBASE_PROJECT_ID
+  ? {
+      apiKey: env.DAYLEAF_FIREBASE_API_KEY,
+      projectId: env.DAYLEAF_FIREBASE_PROJECT_ID,
+      appId: env.DAYLEAF_FIREBASE_APP_ID,
+      region: env.DAYLEAF_FIREBASE_REGION ?? 'us-central1',
+      emulatorHost: env.DAYLEAF_EMULATOR_HOST,
+    }
+  : undefined;
+
+const config: ExpoConfig = {
+  name: 'Dayleaf',
+  slug: 'dayleaf',
+  scheme: 'dayleaf',
+  version: '1.0.0',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      backgroundColor: '#086f92',
+      foregroundImage: './assets/icon-foreground.png',
+      monochromeImage: './assets/icon-monochrome.png',
+    },
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    ['./plugins/with-storage-size', { megabytes: 200 }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 160,
+        backgroundColor: '#f5f4f0',
+        dark: { backgroundColor: '#1a1a1a' },
+      },
+    ],
+    '@react-native-community/datetimepicker',
+    'expo-localization',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission:
+          'Dayleaf uses the camera when you photograph a letter or notice to add its dates to your plan.',
+        photosPermission: 'Dayleaf opens only the photo that you choose, to add its dates to your plan.',
+      },
+    ],
+  ],
+  experiments: { reactCompiler: true },
+  extra: { firebase },
+};
+
+export default config;

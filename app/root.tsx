@@ -1,0 +1,58 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Mishap, MishapBoundary } from '@/components/ui/mishap';
+import { ThemeContext, useChosenTheme } from '@/hooks/use-theme';
+import { navigationRef, openWaitingScreens } from '@/services/navigation';
+import { launch, useLaunchStore } from '@/stores/launch';
+import { StackNavigator } from './stack-navigator';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function Root(): ReactNode {
+  const stage = useLaunchStore((state) => state.stage);
+  const theme = useChosenTheme();
+  const { colors, scheme } = theme;
+  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const navigationColors = {
+    primary: colors.tint,
+    background: colors.desk,
+    card: colors.page,
+    text: colors.text,
+    border: colors.rule,
+    notification: colors.accent,
+  };
+
+  useEffect(() => {
+    if (stage !== 'opening') SplashScreen.hide();
+  }, [stage]);
+
+  return (
+    <ThemeContext value={theme}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        {stage === 'failed' && (
+          <Mishap
+            title="Your plan couldn’t be opened"
+            detail="This device’s storage didn’t answer. Nothing was changed."
+            onRetry={launch}
+          />
+        )}
+        {stage === 'open' && (
+          <MishapBoundary>
+            <NavigationContainer
+              ref={navigationRef}
+              onReady={openWaitingScreens}
+              theme={{ ...base, colors: navigationColors }}
+              documentTitle={{ enabled: false }}
+            >
+              <StackNavigator />
+            </NavigationContainer>
+          </MishapBoundary>
+        )}
+      </SafeAreaProvider>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { Page } from '@/components/ui/page';
+import { Screen } from '@/components/ui/screen';
+
+export default function TimelineScreen(): ReactNode {
+  return (
+    <Screen>
+      <Page />
+    </Screen>
+  );
+}

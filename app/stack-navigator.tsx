@@ -1,0 +1,33 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { lazy, type ReactNode } from 'react';
+import type { StackRoutes } from '@/services/navigation';
+import { screenLayout } from './screen-layout';
+import EditorScreen from './screens/editor-screen';
+import { TabNavigator } from './tab-navigator';
+
+const SignInScreen = lazy(() => import('./screens/sign-in-screen'));
+const AccountScreen = lazy(() => import('./screens/account-screen'));
+const CalendarsScreen = lazy(() => import('./screens/calendars-screen'));
+const InboxScreen = lazy(() => import('./screens/inbox-screen'));
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function StackNavigator(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Group screenLayout={screenLayout}>
+        <Stack.Screen
+          name="Editor"
+          component={EditorScreen}
+          getId={({ params }) => JSON.stringify(params)}
+          options={{ animation: 'slide_from_bottom' }}
+        />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="Account" component={AccountScreen} />
+        <Stack.Screen name="Calendars" component={CalendarsScreen} />
+        <Stack.Screen name="Inbox" component={InboxScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

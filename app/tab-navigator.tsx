@@ -1,0 +1,33 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { lazy, type ReactNode } from 'react';
+import { TabBar } from '@/components/ui/tab-bar';
+import type { TabRoutes } from '@/services/navigation';
+import { endFirstOpen, useFirstOpenStore } from '@/stores/first-open-store';
+import { screenLayout } from './screen-layout';
+import CaptureScreen from './screens/capture-screen';
+import TodayScreen from './screens/today-screen';
+
+const TimelineScreen = lazy(() => import('./screens/timeline-screen'));
+const WeeklyScreen = lazy(() => import('./screens/weekly-screen'));
+const SettingsScreen = lazy(() => import('./screens/settings-screen'));
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function TabNavigator(): ReactNode {
+  const isFirstOpen = useFirstOpenStore((state) => state.isFirstOpen);
+  return (
+    <Tabs.Navigator
+      initialRouteName={isFirstOpen ? 'Capture' : 'Today'}
+      tabBar={(props) => !isFirstOpen && <TabBar {...props} />}
+      screenLayout={screenLayout}
+      screenOptions={{ headerShown: false }}
+      screenListeners={({ route }) => (route.name === 'Capture' ? {} : { focus: endFirstOpen })}
+    >
+      <Tabs.Screen name="Today" component={TodayScreen} />
+      <Tabs.Screen name="Timeline" component={TimelineScreen} />
+      <Tabs.Screen name="Capture" component={CaptureScreen} />
+      <Tabs.Screen name="Weekly" component={WeeklyScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}

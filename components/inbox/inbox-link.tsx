@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function InboxLink(_props: { onlyWhenWaiting?: boolean }): ReactNode {
+  return null;
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import BouncyCheckbox from 'react-native-bouncy-checkbox';
+import { RADIUS, SIZE } from '@/constants/theme';
+import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { Icon } from './icon';
+
+interface Props {
+  label: string;
+  isChecked: boolean;
+  onChange: (isChecked: boolean) => void;
+}
+
+export function Checkbox({ label, isChecked, onChange }: Props): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <BouncyCheckbox
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isChecked}
+      isChecked={isChecked}
+      useBuiltInState={false}
+      onPress={() => onChange(!isChecked)}
+      disableText
+      size={SIZE.checkbox}
+      fillColor={isChecked ? colors.done : colors.pencil}
+      iconComponent={isChecked ? <Icon name="check" color="page" size={SIZE.smallIcon} /> : undefined}
+      style={styles.target}
+      iconStyle={styles.box}
+      innerIconStyle={styles.outline}
+    />
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  target: { width: SIZE.target, height: SIZE.target, justifyContent: 'center' },
+  box: { borderRadius: RADIUS.mark },
+  outline: { borderRadius: RADIUS.mark, borderWidth: SIZE.boldLine },
+}));

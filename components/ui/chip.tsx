@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/use-theme';
+import { Field } from './field';
+import { layout, Row } from './layout';
+import { Tappable, type TappableProps } from './tappable';
+import { Text } from './text';
+
+interface ChipProps extends Omit<TappableProps, 'children'> {
+  label: string;
+  isSelected?: boolean;
+}
+
+export function Chip({ label, isSelected, style, ...props }: ChipProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Tappable {...props} style={[styles.chip, isSelected && styles.selected, style]}>
+      <Text variant="label" color={isSelected ? 'onTint' : 'tint'} style={layout.centredText}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+interface ChoiceProps<Value> {
+  label: string;
+  options: readonly { label: string; value: Value }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  hint?: string;
+}
+
+/** One choice among a few. */
+export function ChoiceChips<Value>({ label, options, value, onChange, hint }: ChoiceProps<Value>): ReactNode {
+  return (
+    <Field label={label} hint={hint}>
+      <Row wrap role="radiogroup" aria-label={label}>
+        {options.map((option) => (
+          <Chip
+            key={option.label}
+            role="radio"
+            label={option.label}
+            aria-checked={option.value === value}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  chip: {
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.chip,
+    backgroundColor: colors.tintWash,
+  },
+  selected: { backgroundColor: colors.tint },
+}));

@@ -1,0 +1,17 @@
+import Feather from '@expo/vector-icons/Feather';
+import type { ReactNode } from 'react';
+import { type ColorName, SIZE } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+export type IconName = keyof typeof Feather.glyphMap;
+
+interface Props {
+  name: IconName;
+  color?: ColorName;
+  size?: number;
+}
+
+export function Icon({ name, color = 'tint', size = SIZE.icon }: Props): ReactNode {
+  const { colors } = useTheme();
+  return <Feather name={name} size={size} color={colors[color]} aria-hidden />;
+}

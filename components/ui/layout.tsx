@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { SPACE } from '@/constants/theme';
+
+interface Props extends ViewProps {
+  gap?: keyof typeof SPACE;
+}
+
+export function Row({ gap = 'sm', wrap, style, ...props }: Props & { wrap?: boolean }): ReactNode {
+  return <View {...props} style={[layout.row, wrap && layout.wrap, { gap: SPACE[gap] }, style]} />;
+}
+
+export function Column({ gap = 'md', style, ...props }: Props): ReactNode {
+  return <View {...props} style={[{ gap: SPACE[gap] }, style]} />;
+}
+
+export const layout = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  shrink: { flexShrink: 1 },
+  start: { alignSelf: 'flex-start' },
+  centredText: { textAlign: 'center' },
+});

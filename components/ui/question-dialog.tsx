@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useQuestionStore } from '@/stores/question-store';
+import { Button } from './button';
+import { Dialog } from './dialog';
+import { Line } from './page';
+import { Text } from './text';
+
+export function QuestionDialog(): ReactNode {
+  const question = useQuestionStore((state) => state.questions[0]);
+  if (!question) return null;
+  const { title, message, lines, answers, dangerous, settle } = question;
+  return (
+    <Dialog
+      title={title}
+      onClose={() => settle(null)}
+      actions={answers.map((answer, index) => (
+        <Button
+          key={answer}
+          label={answer}
+          kind={answer === dangerous ? 'danger' : index === 0 ? 'primary' : 'secondary'}
+          onPress={() => settle(answer)}
+        />
+      ))}
+    >
+      {message ? <Text>{message}</Text> : null}
+      {lines && (
+        <View>
+          {lines.map((line, index) => (
+            <Line key={index}>
+              <Text variant="label">{line}</Text>
+            </Line>
+          ))}
+        </View>
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,124 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { type Edge, SafeAreaView } from 'react-native-safe-area-context';
+import { RADIUS, SHADOW, SIZE, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/use-theme';
+import { closeScreen, openTab } from '@/services/navigation';
+import { dismissNotice, useNoticeStore } from '@/stores/notice-store';
+import { Banner } from './banner';
+import { IconButton } from './button';
+import { layout } from './layout';
+import { QuestionDialog } from './question-dialog';
+import { Text } from './text';
+import { UndoBar } from './undo-bar';
+
+const EDGES_ABOVE_TAB_BAR: Edge[] = ['top', 'left', 'right'];
+
+interface Props {
+  /** For a screen that opens over the tabs: it gets a bar with this title and a Close button. */
+  title?: string;
+  /** False when the content fills the screen and scrolls by itself. */
+  scrolls?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  /** Uses the whole of a wide window, not one column. */
+  isWide?: boolean;
+  hasCaptureButton?: boolean;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The desk that pages lie on. The screen in front also shows the notices, Undo and any question. */
+export function Screen({
+  title,
+  scrolls = true,
+  scrollRef,
+  isWide,
+  hasCaptureButton,
+  footer,
+  children,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const column = [styles.column, !isWide && styles.narrow];
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.desk}>
+      <SafeAreaView
+        edges={title ? undefined : EDGES_ABOVE_TAB_BAR}
+        style={layout.fill}
+        role={isFocused ? 'main' : undefined}
+      >
+        <View style={column}>
+          {title ? (
+            <View style={styles.bar}>
+              <Text variant="subtitle" role="heading" style={layout.fill}>
+                {title}
+              </Text>
+              <IconButton icon="x" label="Close" onPress={closeScreen} />
+            </View>
+          ) : null}
+          {isFocused && <Notices />}
+        </View>
+        <View style={layout.fill}>
+          {scrolls ? (
+            <ScrollView
+              ref={scrollRef}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[column, styles.pages, hasCaptureButton && styles.clearOfButton]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[column, styles.fixed]}>{children}</View>
+          )}
+          {hasCaptureButton && (
+            <IconButton
+              icon="edit-3"
+              color="onAccent"
+              label="Note something"
+              onPress={() => openTab('Capture')}
+              style={styles.captureButton}
+            />
+          )}
+        </View>
+        <View style={column}>
+          {isFocused && <UndoBar />}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+        {isFocused && <QuestionDialog />}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+function Notices(): ReactNode {
+  const styles = useStyles();
+  return useNoticeStore((state) => state.notices).map(({ id, ...notice }) => (
+    <View key={id} style={styles.notice}>
+      <Banner {...notice} onDismiss={() => dismissNotice(id)} />
+    </View>
+  ));
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  desk: { flex: 1, backgroundColor: colors.desk },
+  column: { width: '100%', alignSelf: 'center', paddingHorizontal: SPACE.md },
+  narrow: { maxWidth: SIZE.column },
+  bar: { flexDirection: 'row', alignItems: 'center', paddingTop: SPACE.sm, paddingLeft: SPACE.xs },
+  notice: { marginTop: SPACE.sm },
+  pages: { gap: SPACE.pageGap, paddingVertical: SPACE.md },
+  fixed: { flex: 1, gap: SPACE.sm, paddingVertical: SPACE.sm },
+  clearOfButton: { paddingBottom: SIZE.floatingButton + 2 * SPACE.lg },
+  footer: { gap: SPACE.sm, paddingVertical: SPACE.sm },
+  captureButton: {
+    position: 'absolute',
+    right: SPACE.lg,
+    bottom: SPACE.lg,
+    width: SIZE.floatingButton,
+    height: SIZE.floatingButton,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.accent,
+    boxShadow: SHADOW.floating,
+  },
+}));

@@ -1,0 +1,3 @@
+import type { AlertBindings } from '@/services/notifier';
+
+export const localAlerts: AlertBindings = {};

@@ -1,0 +1,3 @@
+import type { Bindings } from '@/services/bindings';
+
+export const bindings: Bindings = {};
