@@ -48,7 +48,6 @@ export const parseTextEndpoint = defineEndpoint({
     'text-too-long',
     'too-many-items',
     'file-too-large',
-    'too-many-pixels',
     'not-an-image',
     'unreadable',
     'pdf-locked',

@@ -12,6 +12,9 @@ export interface CaughtMail {
   receivedAt: string;
 }
 
+/** Mail to the tests' addresses stays out of the terminal. */
+const TESTS_DOMAIN = '@dayleaf.test';
+
 const newestFirst: CaughtMail[] = [];
 
 async function catchMail(): Promise<Stop> {
@@ -23,7 +26,7 @@ async function catchMail(): Promise<Stop> {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
         for (const { address: to } of envelope.rcptTo) {
           newestFirst.unshift({ to, subject, text, receivedAt: new Date().toLocaleTimeString() });
-          if (!to.endsWith('.test')) console.log(`Mail to ${to}: ${subject}`);
+          if (!to.endsWith(TESTS_DOMAIN)) console.log(`Mail to ${to}: ${subject}`);
         }
         done();
       }, done);

@@ -1,0 +1,62 @@
+import { LIMITS } from '../model/limits';
+import { countOf } from '../model/text';
+import type { CloudFailure, CommonFailure, RefusalHints } from './endpoint';
+import type { ParseFailure } from './parse';
+import { type Allowance, QUOTA } from './quota';
+
+const COMMON: Record<Exclude<CommonFailure, 'rate-limited'>, string> = {
+  'not-set-up': 'Cloud features aren’t set up in this copy of Dayleaf.',
+  offline: 'There’s no connection. Try again when you’re back online.',
+  timeout: 'That took too long. Check your connection and try again.',
+  'sign-in-needed': 'Sign in first, then try again.',
+  'account-deleted': 'This account has been deleted, so you’ve been signed out.',
+  'bad-request': 'The server didn’t understand this version of Dayleaf. Update the app and try again.',
+  'server-error': 'Something went wrong on our side. Try again in a moment.',
+};
+
+const PARSE: Record<ParseFailure, string> = {
+  'no-consent': 'Nothing was sent.',
+  cancelled: 'The reading was cancelled.',
+  'quota-spent': 'You have no cloud runs left.',
+  'runs-in-use': 'Your last runs are being used right now. Try again in a moment.',
+  'nothing-found': 'There was nothing to schedule in it.',
+  'text-too-long': `That’s more than ${countOf(LIMITS.captureChars, 'character')}. Try a part at a time.`,
+  'too-many-items': `That holds more than ${countOf(LIMITS.captureItems, 'item')}. Try a part at a time.`,
+  'file-too-large': `That file is over the limit of ${LIMITS.uploadBytes / 1e6} MB or ${LIMITS.uploadPixels / 1e6} megapixels.`,
+  'not-an-image': 'That file isn’t a picture that Dayleaf can open. Try a JPEG or PNG.',
+  unreadable: 'The writing is too blurred or faint to read. Try closer up, in good light.',
+  'pdf-locked': 'That PDF is locked with a password. Share an unlocked copy or a screenshot.',
+  'pdf-damaged': 'That PDF is damaged and won’t open.',
+  'pdf-too-long': `That PDF has more than ${countOf(LIMITS.pdfTextPages, 'page')}.`,
+  'scan-too-long': `That PDF has more than ${countOf(LIMITS.pdfScannedPages, 'scanned page')}.`,
+};
+
+function describeWait({ retryAfterSec = 60 }: RefusalHints): string {
+  const minutes = Math.ceil(retryAfterSec / 60);
+  return minutes <= 60 ? countOf(minutes, 'minute') : countOf(Math.ceil(minutes / 60), 'hour');
+}
+
+export function describeCommonFailure({ reason, ...hints }: Omit<CloudFailure, 'ok'>): string {
+  return reason === 'rate-limited' ? `Too many tries for now. Try again in ${describeWait(hints)}.` : COMMON[reason];
+}
+
+const isParseFailure = (reason: string): reason is ParseFailure => reason in PARSE;
+
+export function describeParseFailure({ reason, ...hints }: Omit<CloudFailure<ParseFailure>, 'ok'>): string {
+  return isParseFailure(reason) ? PARSE[reason] : describeCommonFailure({ reason, ...hints });
+}
+
+/** "Free trial: 19 runs and 13 days left" */
+export function describeAllowance(allowance: Allowance): string {
+  const runs = countOf(allowance.runsLeft, 'run');
+  switch (allowance.kind) {
+    case 'trial':
+      return allowance.started
+        ? `Free trial: ${runs} and ${countOf(allowance.daysLeft, 'day')} left`
+        : `Free trial: ${runs} over ${countOf(QUOTA.trialDays, 'day')}`;
+    case 'subscription':
+      return `${allowance.runsLeft} of ${QUOTA.monthlyRuns} runs left this month`;
+    case 'ended':
+      return allowance.was === 'trial' ? 'Your free trial has ended' : 'Your subscription has ended';
+  }
+}
