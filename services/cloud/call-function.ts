@@ -1,0 +1,29 @@
+import {
+  CALL_TIMEOUT_MS,
+  type CloudFailure,
+  type CloudResult,
+  COMMON_FAILURES,
+  type Endpoint,
+} from '@/core/cloud/endpoint';
+import { withCloud } from './connection';
+
+/** A reason that this version of the app has no words for becomes a server error. */
+export function knownFailure<Reason extends string = never>(
+  failure: CloudFailure<string>,
+  ownReasons: readonly Reason[] = [],
+): CloudFailure<Reason> {
+  const reason = [...ownReasons, ...COMMON_FAILURES].find((known) => known === failure.reason);
+  return { ...failure, reason: reason ?? 'server-error' };
+}
+
+/** Calls a Cloud Function and validates its reply. It never rejects. */
+export async function callFunction<Request, Response, Reason extends string>(
+  { name, access, response, failures }: Endpoint<Request, Response, Reason>,
+  request: NoInfer<Request>,
+  timeoutMs: number = CALL_TIMEOUT_MS,
+): Promise<CloudResult<Response, Reason>> {
+  const result = await withCloud((cloud) => cloud.call(name, access, request, timeoutMs), timeoutMs);
+  if (!result.ok) return knownFailure(result, failures);
+  const reply = response.safeParse(result.value);
+  return reply.success ? { ok: true, value: reply.data } : { ok: false, reason: 'server-error' };
+}

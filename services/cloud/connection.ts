@@ -1,0 +1,49 @@
+import { CALL_TIMEOUT_MS, type CloudResult } from '@/core/cloud/endpoint';
+import type { Cloud } from './firebase';
+import { cloudSettings, isCloudSetUp } from './settings';
+
+export type { Cloud };
+
+type AccountListener = (uid: string | null) => void;
+
+const accountListeners = new Set<AccountListener>();
+let loading: Promise<Cloud> | undefined;
+
+/** Hears which account Firebase holds, if any, once it has loaded and at each change. It loads nothing itself. */
+export function onFirebaseAccount(listener: AccountListener): void {
+  accountListeners.add(listener);
+}
+
+/** Loads Firebase at first need. Rejects where the cloud isn't set up, or the web build can't fetch the code. */
+export async function loadCloud(): Promise<Cloud> {
+  const settings = cloudSettings();
+  if (!settings) throw new Error('This build has no Firebase settings.');
+  loading ??= import('./firebase').then(
+    ({ connect }) => connect(settings, (uid) => accountListeners.forEach((listener) => listener(uid))),
+    (error: unknown) => {
+      loading = undefined;
+      throw error;
+    },
+  );
+  return loading;
+}
+
+async function attempt<Value>(work: (cloud: Cloud) => Promise<Value>): Promise<CloudResult<Value, string>> {
+  if (!isCloudSetUp()) return { ok: false, reason: 'not-set-up' };
+  const cloud = await loadCloud().catch(() => null);
+  if (!cloud) return { ok: false, reason: 'offline' };
+  return work(cloud).then((value) => ({ ok: true, value }), cloud.failureOf);
+}
+
+/** Runs work against Firebase within a time limit. It never rejects: a failure comes back by name. */
+export function withCloud<Value>(
+  work: (cloud: Cloud) => Promise<Value>,
+  timeoutMs: number = CALL_TIMEOUT_MS,
+): Promise<CloudResult<Value, string>> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve({ ok: false, reason: 'timeout' }), timeoutMs);
+    attempt(work)
+      .then(resolve)
+      .finally(() => clearTimeout(timer));
+  });
+}

@@ -1,0 +1,89 @@
+// The only way in to the firebase package, and loaded only by connection.ts. Were two lazy chunks
+// to import it, the web build would move it to the common chunk, which loads before first paint.
+import { FirebaseError, initializeApp } from 'firebase/app';
+import {
+  connectAuthEmulator,
+  initializeAuth,
+  onAuthStateChanged,
+  signInAnonymously,
+  signInWithCustomToken,
+} from 'firebase/auth';
+import * as firestore from 'firebase/firestore/lite';
+import { connectFunctionsEmulator, FunctionsError, getFunctions, httpsCallable } from 'firebase/functions';
+import { type Access, type CloudFailure, type CommonFailure, refusalSchema } from '@/core/cloud/endpoint';
+import { createQueue } from '../queue';
+import { persistence } from './persistence';
+import type { CloudSettings } from './settings';
+
+export interface Cloud {
+  db: firestore.Firestore;
+  /** The functions of firebase/firestore/lite. */
+  firestore: typeof firestore;
+  /** The account's or the guest's. */
+  currentUid(): string | undefined;
+  call(name: string, access: Access, request: unknown, timeout: number): Promise<unknown>;
+  signIn(token: string): Promise<unknown>;
+  signOut(): Promise<void>;
+  failureOf(error: unknown): CloudFailure<string>;
+}
+
+const FAILURES: Record<string, CommonFailure> = {
+  'auth/network-request-failed': 'offline',
+  'auth/too-many-requests': 'rate-limited',
+  'functions/deadline-exceeded': 'timeout',
+  'functions/unauthenticated': 'sign-in-needed',
+};
+
+function failureOf(error: unknown): CloudFailure<string> {
+  if (!(error instanceof FirebaseError)) return { ok: false, reason: 'server-error' };
+  const refusal = error instanceof FunctionsError && refusalSchema.safeParse(error.details).data;
+  if (refusal) return { ok: false, ...refusal };
+  // A call that got no reply is "internal" like a crash, and differs only in the HTTP status that ends its message.
+  return { ok: false, reason: error.message.endsWith('[0]') ? 'offline' : (FAILURES[error.code] ?? 'server-error') };
+}
+
+export async function connect(
+  { region, emulatorHost, ...options }: CloudSettings,
+  onAccount: (uid: string | null) => void,
+): Promise<Cloud> {
+  const app = initializeApp(options);
+  const auth = initializeAuth(app, { persistence });
+  const db = firestore.getFirestore(app);
+  const functions = getFunctions(app, region);
+  if (emulatorHost) {
+    connectAuthEmulator(auth, `http://${emulatorHost}:9099`, { disableWarnings: true });
+    firestore.connectFirestoreEmulator(db, emulatorHost, 8080);
+    connectFunctionsEmulator(functions, emulatorHost, 5001);
+  }
+  onAuthStateChanged(auth, (user) => onAccount(user && !user.isAnonymous ? user.uid : null));
+  await auth.authStateReady();
+
+  // In turn, so that two calls make one guest, and a late guest never replaces an account.
+  const inTurn = createQueue();
+
+  async function prepareIdentity(access: Access): Promise<void> {
+    // A call would go out with no token if this failed. Where the user is gone, it signs them out.
+    await auth.currentUser?.getIdToken().catch((error: unknown) => {
+      if (failureOf(error).reason === 'offline') throw error;
+    });
+    if (access === 'guest' && !auth.currentUser) await signInAnonymously(auth);
+  }
+
+  return {
+    db,
+    firestore,
+    failureOf,
+    currentUid: () => auth.currentUser?.uid,
+    signIn: (token) => inTurn(() => signInWithCustomToken(auth, token)),
+    signOut: () => inTurn(() => auth.signOut()),
+    async call(name, access, request, timeout) {
+      await inTurn(() => prepareIdentity(access));
+      try {
+        return (await httpsCallable(functions, name, { timeout })(request)).data;
+      } catch (error) {
+        if (failureOf(error).reason === 'account-deleted') await auth.signOut();
+        throw error;
+      }
+    },
+  };
+}
