@@ -44,6 +44,15 @@ const config: ExpoConfig = {
     ],
     '@react-native-community/datetimepicker',
     'expo-localization',
+    'expo-web-browser',
+    [
+      'expo-calendar',
+      {
+        calendarPermission:
+          'Dayleaf shows your calendar’s events on your timeline, and adds the items that you choose to it.',
+        remindersPermission: false,
+      },
+    ],
     [
       'expo-image-picker',
       {

@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Mishap, MishapBoundary } from '@/components/ui/mishap';
+import { SecondTapShield } from '@/components/ui/second-tap-shield';
 import { ThemeContext, useChosenTheme } from '@/hooks/use-theme';
 import { navigationRef, openWaitingScreens } from '@/services/navigation';
 import { launch, useLaunchStore } from '@/stores/launch';
@@ -52,6 +53,7 @@ export function Root(): ReactNode {
             </NavigationContainer>
           </MishapBoundary>
         )}
+        <SecondTapShield />
       </SafeAreaProvider>
     </ThemeContext>
   );

@@ -9,3 +9,13 @@ export function createQueue(): Queue {
     return result;
   };
 }
+
+const STEPS_BETWEEN_PAUSES = 16;
+
+/** Lets taps and drawing through during a long job. */
+export async function forEachWithPauses<T>(values: readonly T[], step: (value: T) => unknown): Promise<void> {
+  for (const [index, value] of values.entries()) {
+    await step(value);
+    if ((index + 1) % STEPS_BETWEEN_PAUSES === 0) await new Promise((resume) => setTimeout(resume, 0));
+  }
+}

@@ -4,6 +4,7 @@ import { startAlerts } from './alerts/start';
 import { startCalendars } from './calendars/start';
 import { openDraft } from './capture/draft-store';
 import { startClock } from './clock-store';
+import { openCloudState } from './cloud/open-cloud-state';
 import { readFirstOpen } from './first-open-store';
 import { showNotice } from './notice-store';
 import { openPlan } from './plan/plan-store';
@@ -23,7 +24,7 @@ export async function launch(): Promise<void> {
     showNotice({ id: `storage-${trouble}`, tone: 'warning', text: TROUBLE_TEXTS[trouble] }),
   );
   try {
-    await Promise.all([openPlan(), openDraft(), readFirstOpen()]);
+    await Promise.all([openPlan(), openDraft(), readFirstOpen(), openCloudState()]);
   } catch {
     useLaunchStore.setState({ stage: 'failed' });
     return;

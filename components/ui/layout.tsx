@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACE } from '@/constants/theme';
 
 interface Props extends ViewProps {
   gap?: keyof typeof SPACE;
+  ref?: Ref<View>;
 }
 
 export function Row({ gap = 'sm', wrap, style, ...props }: Props & { wrap?: boolean }): ReactNode {

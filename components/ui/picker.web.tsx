@@ -14,7 +14,7 @@ export function Picker({ mode, label, value, onChange }: PickerProps): ReactNode
     <input
       type={mode}
       aria-label={label}
-      value={unfinished ?? value}
+      value={unfinished ?? value ?? ''}
       onChange={({ target }) => {
         const isValid = SCHEMAS[mode].safeParse(target.value).success;
         setUnfinished(isValid ? null : target.value);

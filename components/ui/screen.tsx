@@ -5,6 +5,7 @@ import { type Edge, SafeAreaView } from 'react-native-safe-area-context';
 import { RADIUS, SHADOW, SIZE, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 import { closeScreen, openTab } from '@/services/navigation';
+import { useFirstOpenStore } from '@/stores/first-open-store';
 import { dismissNotice, useNoticeStore } from '@/stores/notice-store';
 import { Banner } from './banner';
 import { IconButton } from './button';
@@ -41,11 +42,12 @@ export function Screen({
 }: Props): ReactNode {
   const styles = useStyles();
   const isFocused = useIsFocused();
+  const isFirstOpen = useFirstOpenStore((state) => state.isFirstOpen);
   const column = [styles.column, !isWide && styles.narrow];
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.desk}>
       <SafeAreaView
-        edges={title ? undefined : EDGES_ABOVE_TAB_BAR}
+        edges={title || isFirstOpen ? undefined : EDGES_ABOVE_TAB_BAR}
         style={layout.fill}
         role={isFocused ? 'main' : undefined}
       >

@@ -2,14 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { groupBy } from '@/core/model/collections';
 import type { Entry } from '@/core/model/entry';
 import { newId } from '../ids';
-import { createQueue } from '../queue';
+import { createQueue, forEachWithPauses } from '../queue';
 import { Journal } from './journal';
 import { KEY_PREFIX, shelfOfKey, WIPED_KEY } from './keys';
 import { RecordIndex } from './record-index';
 import { settleShelf } from './settle-shelf';
 
 const READ_TRIES = 3;
-const SHELVES_BETWEEN_PAUSES = 8;
 
 async function keysUnder(...prefixes: string[]): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => prefixes.some((prefix) => key.startsWith(prefix)));
@@ -57,10 +56,9 @@ export class PlanStorage {
         async () => [this.journal.spentKeys(), [...this.index.unsettled]] as const,
       );
       const storedKeys = groupBy(shelves.length > 0 ? await keysUnder(KEY_PREFIX.shelf) : [], shelfOfKey);
-      for (const [count, shelf] of shelves.entries()) {
-        await this.inTurn(() => settleShelf(this.index, shelf, storedKeys.get(shelf) ?? []));
-        if ((count + 1) % SHELVES_BETWEEN_PAUSES === 0) await new Promise((resume) => setTimeout(resume, 0));
-      }
+      await forEachWithPauses(shelves, (shelf) =>
+        this.inTurn(() => settleShelf(this.index, shelf, storedKeys.get(shelf) ?? [])),
+      );
       await this.journal.discard(spentKeys);
     });
   }

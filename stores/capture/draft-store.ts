@@ -13,6 +13,7 @@ import {
 import { savedValue } from '@/services/storage/saved-value';
 import { dismissNotice, showNotice } from '../notice-store';
 import { onPlanChange } from '../plan/plan-store';
+import { offerUndo } from '../undo-store';
 
 const NOTICE_ID = 'draft-unsaved';
 /** Android cannot read back a row much larger than this. */
@@ -45,6 +46,21 @@ export function changeDraft(change: (draft: Draft) => Draft): void {
 
 export function setDraftText(text: string): void {
   changeDraft((draft) => withText(draft, text));
+}
+
+export function clearDraft(): void {
+  const cleared = useDraftStore.getState();
+  changeDraft(() => EMPTY_DRAFT);
+  offerUndo({ message: 'Cleared the box', undo: async () => restoreDraft(cleared) });
+}
+
+/** Puts an earlier draft back, above anything newer in the box. */
+export function restoreDraft(earlier: Draft): void {
+  changeDraft((newer) => {
+    if (!newer.text.trim() || newer.text === earlier.text) return earlier;
+    const joined = withText(newer, joinParagraphs(earlier.text, newer.text));
+    return earlier.source === 'photo' ? { ...joined, source: 'photo' } : joined;
+  });
 }
 
 export function editRow(anchor: RowAnchor, change: Partial<Pick<RowEdit, 'patch' | 'included'>>): void {

@@ -4,16 +4,20 @@ import { type Entry, parseEntry } from '@/core/model/entry';
 import type { Plan } from '@/core/model/plan';
 import type { Collection } from '@/core/model/records';
 import type { Instant } from '@/core/time/zone';
+import { forEachWithPauses } from '@/services/queue';
 import { onWriteByOtherTab } from '@/services/storage/other-tabs';
 import { PlanStorage } from '@/services/storage/plan-storage';
 import { viewOf } from '@/services/storage/plan-view';
 
 const SETTLE_DELAY_MS = 2000;
+const LARGE_MERGE = 100;
 
 export interface PlanEvent {
   /** `commit` is made on this device; `merge` comes from sync or a backup. */
   origin: 'commit' | 'merge' | 'other-tab' | 'wipe';
   entries: readonly Entry[];
+  /** For a commit or merge: the version that each entry took the place of, in the same order. */
+  replaced?: readonly (Entry | undefined)[];
 }
 
 /** Worked out when the save's turn comes, against the plan as it is then. */
@@ -40,10 +44,14 @@ function refresh(): void {
   usePlanStore.setState({ plan: viewOf(storage.index) });
 }
 
+/** Nothing is lost if settling fails: the journal stays until it succeeds. */
+function settle(): Promise<void> {
+  return storage.settle().catch(() => undefined);
+}
+
 function settleSoon(): void {
   clearTimeout(settleTimer);
-  // Nothing is lost if settling fails: the journal stays until it succeeds.
-  settleTimer = setTimeout(() => storage.settle().catch(() => undefined), SETTLE_DELAY_MS);
+  settleTimer = setTimeout(settle, SETTLE_DELAY_MS);
 }
 
 function announce(event: PlanEvent): void {
@@ -63,9 +71,20 @@ export async function openPlan(): Promise<void> {
   settleSoon();
 }
 
+async function saveAndAnnounce(origin: 'commit' | 'merge', entriesToSave: () => Entry[]): Promise<Entry[]> {
+  let replaced: PlanEvent['replaced'];
+  const entries = await storage.save(() => {
+    const next = entriesToSave();
+    replaced = next.map(({ collection, record }) => storage.index.known(collection, record.id));
+    return next;
+  });
+  announce({ origin, entries, replaced });
+  return entries;
+}
+
 /** Saves all of an edit or none of it. It rejects when a record is invalid or the write fails. */
 export async function commit(edit: Edit): Promise<void> {
-  const entries = await storage.save(() => {
+  await saveAndAnnounce('commit', () => {
     const now = Date.now();
     return edit(viewOf(storage.index), now).map((change) => {
       const entry = parseEntry(stamp(change, storage.index.known(change.collection, change.id)?.record, now));
@@ -73,14 +92,19 @@ export async function commit(edit: Edit): Promise<void> {
       return entry;
     });
   });
-  announce({ origin: 'commit', entries });
 }
 
 /** Saves those of the validated entries that beat what is here, with their own dates, and returns them. */
 export async function mergeEntries(incoming: readonly Entry[]): Promise<Entry[]> {
-  const entries = await storage.save(() => storage.index.winnersAmong(incoming));
-  announce({ origin: 'merge', entries });
+  const entries = await saveAndAnnounce('merge', () => storage.index.winnersAmong(incoming));
+  // A browser has no room to hold a whole plan in the journal and on the shelves at once.
+  if (entries.length > LARGE_MERGE) await settle();
   return entries;
+}
+
+/** Opens every stored piece a few at a time, so that `allEntries` then holds nothing up. */
+export function openWholePlan(): Promise<void> {
+  return forEachWithPauses([...storage.index.shelfNames()], (shelf) => storage.index.on(shelf));
 }
 
 /** Tombstones too. This opens every stored piece, so keep it off the way to first paint. */

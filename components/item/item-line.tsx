@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { SIZE, SPACE } from '@/constants/theme';
+import type { Item, Prep } from '@/core/model/records';
+import { minutesIn, periodOf } from '@/core/schedule/period';
+import { describeMinutes } from '@/core/time/wording';
+import { useWording } from '@/hooks/use-clock';
+import { usePlan } from '@/hooks/use-plan';
+import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { openScreen } from '@/services/navigation';
+import { tickItem, tickPrep } from '@/stores/plan/ticks';
+import { useUndoStore } from '@/stores/undo-store';
+import { Checkbox } from '../ui/checkbox';
+import { layout } from '../ui/layout';
+import { Line } from '../ui/page';
+import { Tappable } from '../ui/tappable';
+import { Text } from '../ui/text';
+import { ItemLink } from './item-link';
+
+/** Narrower than this, at the text's size, a gutter would squeeze the title. */
+const MIN_WIDTH_FOR_GUTTER = 300;
+
+interface Props {
+  item: Item;
+  /** Said under the title of an untimed item. */
+  note?: string;
+  hasGutter?: boolean;
+  /** Shown under the item, in line with its prep. */
+  children?: ReactNode;
+}
+
+/** A planned item in ink on a ruled line, with its tick and its prep. */
+export function ItemLine({ item, note, hasGutter = true, children }: Props): ReactNode {
+  const styles = useStyles();
+  const wording = useWording();
+  const { width, fontScale } = useWindowDimensions();
+  const scale = useTheme().textScale * fontScale;
+  const isFresh = useUndoStore((state) => state.offer?.freshItemIds?.has(item.id) ?? false);
+  const isDone = item.status === 'done';
+  const period = periodOf(item);
+  const showsGutter = hasGutter && width / scale >= MIN_WIDTH_FOR_GUTTER;
+  const time = period ? wording.time(period.start) : item.allDay && 'All day';
+  const details = period ? [describeMinutes(minutesIn(period))] : [!item.allDay && note, item.timeWords];
+  const detail = [!showsGutter && time, ...details].filter(Boolean).join(' · ');
+  return (
+    <Line style={[styles.line, isFresh && styles.fresh]}>
+      {showsGutter && (
+        <View style={[styles.gutter, { width: SIZE.timeGutter * scale }]}>
+          <Text variant="label" color="muted">
+            {time}
+          </Text>
+        </View>
+      )}
+      <View style={layout.fill}>
+        <View style={styles.line}>
+          <Checkbox label={`Done: ${item.title}`} isChecked={isDone} onChange={(done) => tickItem(item.id, done)} />
+          <Tappable
+            aria-label={[item.title, time, ...details, isFresh && 'just added'].filter(Boolean).join(', ')}
+            onPress={() => openScreen('Editor', { itemId: item.id })}
+            style={styles.words}
+          >
+            <Text color={isDone ? 'muted' : 'text'} style={isDone && styles.struck}>
+              {item.title}
+            </Text>
+            {detail ? (
+              <Text variant="caption" color="muted">
+                {detail}
+              </Text>
+            ) : null}
+          </Tappable>
+        </View>
+        <PrepLines itemId={item.id} />
+        {item.link !== null && <ItemLink link={item.link} />}
+        {children}
+      </View>
+    </Line>
+  );
+}
+
+function PrepLines({ itemId }: { itemId: string }): ReactNode {
+  return usePlan()
+    .prepsOf(itemId)
+    .map((prep) => <PrepLine key={prep.id} prep={prep} />);
+}
+
+function PrepLine({ prep }: { prep: Prep }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.prep}>
+      <Checkbox label={prep.text} isChecked={prep.done} onChange={(done) => tickPrep(prep.id, done)} />
+      <Text variant="small" color="muted" style={[layout.fill, prep.done && styles.struck]}>
+        {prep.text}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  line: { flexDirection: 'row', alignItems: 'flex-start' },
+  fresh: { backgroundColor: colors.highlight, marginHorizontal: -SPACE.md, paddingHorizontal: SPACE.md },
+  gutter: { minHeight: SIZE.target, justifyContent: 'center' },
+  words: { flex: 1, paddingVertical: SPACE.sm + SPACE.hair },
+  prep: { flexDirection: 'row', alignItems: 'center', marginLeft: SPACE.xxl },
+  struck: { textDecorationLine: 'line-through' },
+}));

@@ -1,0 +1,73 @@
+import { type Change, put, remove } from '../model/change';
+import { dayOfItem, resolveTiming } from '../model/item';
+import type { Plan } from '../model/plan';
+import type { Item } from '../model/records';
+import { oneLine } from '../model/text';
+import { toWallTime, type Zone } from '../time/zone';
+import { changedFields, formOf, type ItemForm, prepLinesOf, timingOf } from './item-form';
+
+export type EditorForm = ItemForm & Pick<Item, 'reminderOffsetMin' | 'targetCalendarId'>;
+
+/** An item in the editor: as it was opened, and its form then and now. */
+export interface Editing {
+  item: Item;
+  opened: EditorForm;
+  form: EditorForm;
+}
+
+export function startEditing(item: Item, plan: Plan, zone: Zone): Editing {
+  const start = item.start === null ? null : toWallTime(item.start, zone).clock;
+  const form = {
+    ...formOf(item.title, { ...item, date: dayOfItem(item, zone), start }, plan.prepsOf(item.id)),
+    reminderOffsetMin: item.reminderOffsetMin,
+    targetCalendarId: item.targetCalendarId,
+  };
+  return { item, opened: form, form };
+}
+
+export function hasStart({ allDay, start }: EditorForm): boolean {
+  return !allDay && start !== null;
+}
+
+/** The default reminder comes with a start time, and goes with it. */
+export function patchedForm(
+  form: EditorForm,
+  patch: Partial<EditorForm>,
+  defaultReminderMin: number | null,
+): EditorForm {
+  const patched = { ...form, ...patch };
+  const usualFor = (one: EditorForm): number | null => (hasStart(one) ? defaultReminderMin : null);
+  return patched.reminderOffsetMin === usualFor(form) ? { ...patched, reminderOffsetMin: usualFor(patched) } : patched;
+}
+
+export function isChanged({ opened, form }: Editing): boolean {
+  return Object.keys(changedFields(opened, form)).length > 0;
+}
+
+function fieldsOf(form: EditorForm, zone: Zone) {
+  const timing = resolveTiming(timingOf(form), zone);
+  const { reminderOffsetMin, targetCalendarId } = form;
+  return { title: oneLine(form.title), timing, reminderOffsetMin, targetCalendarId };
+}
+
+export function editedItem({ item, opened, form }: Editing, plan: Plan, zone: Zone): Item {
+  const { timing, ...others } = changedFields(fieldsOf(opened, zone), fieldsOf(form, zone));
+  const latest = item.updatedAt === 0 ? item : (plan.find('items', item.id) ?? item);
+  const isMoved = form.date !== opened.date || form.start !== opened.start;
+  return { ...latest, ...others, ...timing, timeWords: isMoved ? null : latest.timeWords };
+}
+
+export function editingChanges(editing: Editing, plan: Plan, zone: Zone, newId: () => string): Change[] {
+  const { item, opened, form } = editing;
+  const lines = prepLinesOf(form, newId);
+  const storedIds = new Set(plan.prepsOf(item.id).map(({ id }) => id));
+  const written = lines.flatMap((line, order) => {
+    const before = opened.preps[order];
+    const isUntouched = before?.id === line.id && before.text === line.text && before.done === line.done;
+    return isUntouched && storedIds.has(line.id)
+      ? []
+      : [put('preps', { ...line, itemId: item.id, order, updatedAt: 0, deletedAt: null })];
+  });
+  const removed = opened.preps.filter(({ id }) => !lines.some((line) => line.id === id));
+  return [put('items', editedItem(editing, plan, zone)), ...written, ...removed.map(({ id }) => remove('preps', id))];
+}

@@ -1,0 +1,39 @@
+import { useDeferredValue, useEffect, useState } from 'react';
+import type { Draft } from '@/core/capture/draft';
+import type { Preview } from '@/core/capture/preview';
+import { LIMITS } from '@/core/model/limits';
+import { useDraftStore } from '@/stores/capture/draft-store';
+import { previewDraft } from '@/stores/capture/preview';
+import { useClockStore } from '@/stores/clock-store';
+import { useDiary } from './use-plan';
+
+const LONG_TEXT_CHARS = 8000;
+const TYPING_PAUSE_MS = 250;
+
+const draftStore = useDraftStore;
+
+/** The draft as it is typed; a long one only at each pause, so that typing never waits for the reader. */
+function useDraftToRead(): Draft {
+  const [draft, setDraft] = useState(draftStore.getState);
+  useEffect(() => {
+    let pause: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = draftStore.subscribe((next) => {
+      clearTimeout(pause);
+      const isLong = next.text.length > LONG_TEXT_CHARS && next.text.length <= LIMITS.captureChars;
+      if (isLong) pause = setTimeout(() => setDraft(next), TYPING_PAUSE_MS);
+      else setDraft(next);
+    });
+    return () => {
+      clearTimeout(pause);
+      unsubscribe();
+    };
+  }, []);
+  return useDeferredValue(draft);
+}
+
+export function usePreview(): Preview {
+  const draft = useDraftToRead();
+  const diary = useDiary();
+  const { now, zone, locale } = useClockStore();
+  return previewDraft(draft, diary, { now, zone, locale });
+}
