@@ -1,26 +1,11 @@
-import {
-  collection,
-  doc,
-  documentId,
-  type Firestore,
-  type FirestoreError,
-  getDoc,
-  getDocs,
-  limit,
-  orderBy,
-  query,
-  serverTimestamp,
-  startAfter,
-  Timestamp,
-  writeBatch,
-} from 'firebase/firestore/lite';
+import type { FirestoreError, Timestamp } from 'firebase/firestore/lite';
 import { type Remote, RemoteFailure } from '@/core/sync/ports';
+import type { Cloud } from '../cloud/connection';
 
 const PAGE_SIZE = 250;
 const REFUSALS = ['permission-denied', 'invalid-argument'];
 
 const toMicros = ({ seconds, nanoseconds }: Timestamp): number => seconds * 1e6 + nanoseconds / 1000;
-const fromMicros = (micros: number): Timestamp => new Timestamp(Math.floor(micros / 1e6), (micros % 1e6) * 1000);
 const isRefusal = (error: unknown): boolean => REFUSALS.includes((error as FirestoreError).code);
 
 /** Firestore holds only valid Unicode, and a length limit can cut an emoji in half. */
@@ -32,7 +17,10 @@ function wellFormed(record: object): object {
   return Object.fromEntries(fields);
 }
 
-export function firestoreRemote(db: Firestore, uid: string): Remote {
+export function firestoreRemote({ db, firestore }: Pick<Cloud, 'db' | 'firestore'>, uid: string): Remote {
+  const { collection, doc, documentId, getDoc, getDocs, limit, orderBy, query, startAfter } = firestore;
+  const fromMicros = (micros: number): Timestamp =>
+    new firestore.Timestamp(Math.floor(micros / 1e6), (micros % 1e6) * 1000);
   const user = doc(db, 'users', uid);
   const isDeleted = (): Promise<boolean> =>
     getDoc(user).then(
@@ -59,9 +47,9 @@ export function firestoreRemote(db: Firestore, uid: string): Remote {
 
     async push(entries) {
       try {
-        const batch = writeBatch(db);
+        const batch = firestore.writeBatch(db);
         for (const { collection: name, record } of entries) {
-          batch.set(doc(user, name, record.id), { ...wellFormed(record), syncedAt: serverTimestamp() });
+          batch.set(doc(user, name, record.id), { ...wellFormed(record), syncedAt: firestore.serverTimestamp() });
         }
         await batch.commit();
       } catch (error) {
