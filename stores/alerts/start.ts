@@ -1,1 +1,55 @@
-export async function startAlerts(): Promise<void> {}
+import { wantsReminder } from '@/core/alerts/reminders';
+import type { Entry } from '@/core/model/entry';
+import { boundServices } from '@/services/bindings';
+import { openScreen, openTab } from '@/services/navigation';
+import { createQueue } from '@/services/queue';
+import { useClockStore } from '../clock-store';
+import { currentPlan, onPlanChange } from '../plan/plan-store';
+import { useAlertsStore } from './alerts-store';
+import { mendCountdowns } from './mend-countdowns';
+import { mendReminders, reportReminderFailure } from './mend-reminders';
+import { askPermissionAfterSave } from './permission';
+
+/** Long enough for a save to be painted first. */
+const AFTER_PAINT_MS = 100;
+
+function holdsReminder(entry: Entry): boolean {
+  return entry.collection === 'items' && entry.record.deletedAt === null && wantsReminder(entry.record);
+}
+
+function openItem(itemId: string): void {
+  if (currentPlan().find('items', itemId)) openScreen('Editor', { itemId });
+  else openTab('Today');
+}
+
+/** Keeps reminders and countdowns in line with the plan, however it changes. */
+export async function startAlerts(): Promise<void> {
+  const { notifier, countdownDisplay } = boundServices();
+  if (!notifier && !countdownDisplay) return;
+
+  const inTurn = createQueue();
+  let isWaiting = false;
+  const mend = async (): Promise<void> => {
+    isWaiting = false;
+    if (notifier) await mendReminders(notifier).catch(reportReminderFailure);
+    if (countdownDisplay) await mendCountdowns(countdownDisplay);
+  };
+  const mendSoon = (): void => {
+    if (!isWaiting) setTimeout(() => inTurn(mend), AFTER_PAINT_MS);
+    isWaiting = true;
+  };
+
+  onPlanChange(({ origin, entries }) => {
+    if (notifier && origin !== 'other-tab' && entries.some(holdsReminder)) {
+      setTimeout(() => askPermissionAfterSave(notifier).catch(reportReminderFailure), AFTER_PAINT_MS);
+    }
+    mendSoon();
+  });
+  // The clock ticks each minute and on return to the app, when the zone or the permission may have changed.
+  useClockStore.subscribe(mendSoon);
+  useAlertsStore.subscribe((state, before) => state.permission !== before.permission && mendSoon());
+  mendSoon();
+
+  notifier?.onTap(openItem);
+  countdownDisplay?.onTap(openItem);
+}
