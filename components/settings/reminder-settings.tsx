@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { ReminderField } from '@/components/alerts/reminder-field';
+import { SectionTitle } from '@/components/ui/page';
+import { LinkRow } from '@/components/ui/rows';
+import { useSettings } from '@/hooks/use-plan';
+import { boundServices } from '@/services/bindings';
+import { useAlertsStore } from '@/stores/alerts/alerts-store';
+import { askPermission, openSystemSettings } from '@/stores/alerts/permission';
+import { saveSettings } from '@/stores/plan/save';
+
+export function ReminderSettings(): ReactNode {
+  const settings = useSettings();
+  return (
+    <>
+      <SectionTitle>Reminders</SectionTitle>
+      <ReminderField
+        label="Default reminder"
+        hasStart
+        value={settings.defaultReminderMin}
+        onChange={(defaultReminderMin) => saveSettings({ defaultReminderMin })}
+      />
+      <PermissionRow />
+    </>
+  );
+}
+
+function PermissionRow(): ReactNode {
+  const permission = useAlertsStore((state) => state.permission);
+  const { notifier } = boundServices();
+  if (!notifier || permission === null || permission === 'granted') return null;
+  const isDenied = permission === 'denied';
+  return (
+    <LinkRow
+      icon={isDenied ? 'bell-off' : 'bell'}
+      label="Allow notifications"
+      detail={isDenied ? 'Opens system settings' : 'Now, or when you save your first reminder'}
+      onPress={isDenied ? openSystemSettings : () => askPermission(notifier)}
+    />
+  );
+}

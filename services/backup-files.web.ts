@@ -1,0 +1,12 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { PickedFile } from './backup-files';
+
+export async function exportFile(name: string, json: string): Promise<void> {
+  const href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  URL.revokeObjectURL(href);
+}
+
+export async function pickFile(): Promise<PickedFile | undefined> {
+  return (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+}
