@@ -1,11 +1,20 @@
-import type { ReactNode } from 'react';
-import { Page } from '@/components/ui/page';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { type ReactNode, useEffect } from 'react';
+import { SignInPage } from '@/components/sign-in/sign-in-page';
 import { Screen } from '@/components/ui/screen';
+import { closeScreen, type StackRoutes } from '@/services/navigation';
+import { useAccountStore } from '@/stores/cloud/account-store';
+import { leaveSignIn } from '@/stores/cloud/sign-in-gate';
 
-export default function SignInScreen(): ReactNode {
+export default function SignInScreen({ route }: NativeStackScreenProps<StackRoutes, 'SignIn'>): ReactNode {
+  const isSignedIn = useAccountStore((state) => state.account !== null);
+  useEffect(() => {
+    if (isSignedIn) closeScreen();
+  }, [isSignedIn]);
+  useEffect(() => leaveSignIn, []);
   return (
     <Screen title="Sign in">
-      <Page />
+      <SignInPage reason={route.params?.reason} />
     </Screen>
   );
 }

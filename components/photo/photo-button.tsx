@@ -1,5 +1,13 @@
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { startPhoto, usePhotoStore } from '@/stores/photo/photo-store';
+import { IconButton } from '../ui/button';
 
 export function PhotoButton(): ReactNode {
-  return null;
+  const hasUnreadPhoto = usePhotoStore(({ photo, stage }) => photo !== null && stage !== 'read');
+  const start = (): void => {
+    Keyboard.dismiss();
+    void startPhoto();
+  };
+  return <IconButton kind="secondary" icon="camera" label="Add a photo" disabled={hasUnreadPhoto} onPress={start} />;
 }

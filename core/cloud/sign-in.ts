@@ -12,6 +12,13 @@ export const emailSchema = z.pipe(
   z.email({ pattern: z.regexes.html5Email }).check(z.maxLength(254), z.regex(/@.+\.[^.]{2,}$/)),
 );
 
+/** The code, or the digits so far, in whatever was typed or pasted: "123 456", or a whole line of the mail. */
+export function codeIn(typed: string): string {
+  const text = typed.normalize('NFKC').replace(/(\d)[ -](?=\d)/g, '$1');
+  const wholeCode = new RegExp(`\\d{${CODE.digits}}(?!\\d)`).exec(text)?.[0];
+  return wholeCode ?? text.replace(/\D/g, '').slice(0, CODE.digits);
+}
+
 export const accountSchema = z.object({ uid: z.string(), email: z.string() });
 
 export type Account = z.infer<typeof accountSchema>;

@@ -3,6 +3,7 @@ import { countOf } from '../model/text';
 import type { CloudFailure, CommonFailure, RefusalHints } from './endpoint';
 import type { ParseFailure } from './parse';
 import { type Allowance, QUOTA } from './quota';
+import type { SignInFailure } from './sign-in';
 
 const COMMON: Record<Exclude<CommonFailure, 'rate-limited'>, string> = {
   'not-set-up': 'Cloud features aren’t set up in this copy of Dayleaf.',
@@ -46,6 +47,25 @@ export function describeParseFailure({ reason, ...hints }: Omit<CloudFailure<Par
   return isParseFailure(reason) ? PARSE[reason] : describeCommonFailure({ reason, ...hints });
 }
 
+export function describeSignInFailure({ reason, ...hints }: CloudFailure<SignInFailure>): string {
+  switch (reason) {
+    case 'offline':
+      return 'Signing in needs a connection. Everything else works without one.';
+    case 'retry-after':
+      return `A code was only just sent. Ask again in ${countOf(hints.retryAfterSec ?? 1, 'second')}.`;
+    case 'mail-failed':
+      return 'The code couldn’t be sent. Check the address and try again.';
+    case 'wrong-code':
+      return `That isn’t the code. ${hints.triesLeft === 1 ? '1 try' : `${hints.triesLeft} tries`} left.`;
+    case 'code-expired':
+      return 'That code has expired or been used. Ask for a new one.';
+    case 'too-many-tries':
+      return 'Too many wrong tries for that code. Ask for a new one.';
+    default:
+      return describeCommonFailure({ reason, ...hints });
+  }
+}
+
 /** "Free trial: 19 runs and 13 days left" */
 export function describeAllowance(allowance: Allowance): string {
   const runs = countOf(allowance.runsLeft, 'run');
@@ -59,4 +79,10 @@ export function describeAllowance(allowance: Allowance): string {
     case 'ended':
       return allowance.was === 'trial' ? 'Your free trial has ended' : 'Your subscription has ended';
   }
+}
+
+/** Why the device's own reading of some text stands. */
+export function describeFallback(failure: CloudFailure<ParseFailure>): string {
+  const gotNoAnswer = ['offline', 'timeout', 'server-error'].includes(failure.reason);
+  return gotNoAnswer ? 'Offline — parsed on device' : `${describeParseFailure(failure)} This was parsed on device.`;
 }

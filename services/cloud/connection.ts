@@ -1,17 +1,14 @@
 import { CALL_TIMEOUT_MS, type CloudResult } from '@/core/cloud/endpoint';
-import type { Cloud } from './firebase';
+import type { AccountKeeper, Cloud } from './firebase';
 import { cloudSettings, isCloudSetUp } from './settings';
 
 export type { Cloud };
 
-type AccountListener = (uid: string | null) => void;
-
-const accountListeners = new Set<AccountListener>();
+let keeper: AccountKeeper | undefined;
 let loading: Promise<Cloud> | undefined;
 
-/** Hears which account Firebase holds, if any, once it has loaded and at each change. It loads nothing itself. */
-export function onFirebaseAccount(listener: AccountListener): void {
-  accountListeners.add(listener);
+export function setAccountKeeper(accountKeeper: AccountKeeper): void {
+  keeper = accountKeeper;
 }
 
 /** Loads Firebase at first need. Rejects where the cloud isn't set up, or the web build can't fetch the code. */
@@ -19,7 +16,7 @@ export async function loadCloud(): Promise<Cloud> {
   const settings = cloudSettings();
   if (!settings) throw new Error('This build has no Firebase settings.');
   loading ??= import('./firebase').then(
-    ({ connect }) => connect(settings, (uid) => accountListeners.forEach((listener) => listener(uid))),
+    ({ connect }) => connect(settings, keeper),
     (error: unknown) => {
       loading = undefined;
       throw error;

@@ -27,6 +27,12 @@ export interface Cloud {
   failureOf(error: unknown): CloudFailure<string>;
 }
 
+/** The app's own record of who is signed in, which Firebase's session is kept in step with. */
+export interface AccountKeeper {
+  hasAccount(): boolean;
+  onAccountLost(): void;
+}
+
 const FAILURES: Record<string, CommonFailure> = {
   'auth/network-request-failed': 'offline',
   'auth/too-many-requests': 'rate-limited',
@@ -44,7 +50,7 @@ function failureOf(error: unknown): CloudFailure<string> {
 
 export async function connect(
   { region, emulatorHost, ...options }: CloudSettings,
-  onAccount: (uid: string | null) => void,
+  keeper: AccountKeeper | undefined,
 ): Promise<Cloud> {
   const app = initializeApp(options);
   const auth = initializeAuth(app, { persistence });
@@ -55,8 +61,12 @@ export async function connect(
     firestore.connectFirestoreEmulator(db, emulatorHost, 8080);
     connectFunctionsEmulator(functions, emulatorHost, 5001);
   }
-  onAuthStateChanged(auth, (user) => onAccount(user && !user.isAnonymous ? user.uid : null));
   await auth.authStateReady();
+  // The user signed out while this code could not be fetched.
+  if (auth.currentUser?.isAnonymous === false && keeper?.hasAccount() === false) await auth.signOut();
+  onAuthStateChanged(auth, (user) => {
+    if (!user || user.isAnonymous) keeper?.onAccountLost();
+  });
 
   // In turn, so that two calls make one guest, and a late guest never replaces an account.
   const inTurn = createQueue();

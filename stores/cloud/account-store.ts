@@ -3,8 +3,11 @@ import { create } from 'zustand';
 import type { CloudFailure } from '@/core/cloud/endpoint';
 import { type Account, accountSchema } from '@/core/cloud/sign-in';
 import { knownFailure } from '@/services/cloud/call-function';
-import { onFirebaseAccount, withCloud } from '@/services/cloud/connection';
+import { setAccountKeeper, withCloud } from '@/services/cloud/connection';
 import { savedValue } from '@/services/storage/saved-value';
+import { dismissNotice, showNotice } from '../notice-store';
+
+const NOTICE_ID = 'account-lost';
 
 /** A copy of who Firebase holds, so that the app knows at start without loading it. */
 const savedAccount = savedValue('account', z.nullable(accountSchema));
@@ -18,6 +21,7 @@ export function currentAccount(): Account | null {
 
 function setAccount(account: Account | null): void {
   useAccountStore.setState({ account });
+  dismissNotice(NOTICE_ID);
   // If this is lost, Firebase corrects it when it next loads, or the user signs in again.
   savedAccount.write(account).catch(() => undefined);
 }
@@ -25,9 +29,7 @@ function setAccount(account: Account | null): void {
 export async function openAccount(): Promise<void> {
   useAccountStore.setState({ account: (await savedAccount.read()) ?? null });
   savedAccount.onWriteByOtherTab((account) => useAccountStore.setState({ account }));
-  onFirebaseAccount((uid) => {
-    if (uid === null && currentAccount()) setAccount(null);
-  });
+  setAccountKeeper({ hasAccount: () => currentAccount() !== null, onAccountLost: loseAccount });
 }
 
 /** Takes what `verifyCode` returned. Resolves to the failure, if there is one. */
@@ -36,8 +38,19 @@ export async function startSession(account: Account, token: string): Promise<Clo
   return result.ok ? null : knownFailure(result);
 }
 
-/** Signs out, and leaves the plan as it is. Resolves to the failure, if there is one. */
-export async function endSession(): Promise<CloudFailure | null> {
-  const result = await withCloud((cloud) => cloud.signOut().then(() => setAccount(null)));
-  return result.ok ? null : knownFailure(result);
+/** Signs out, with or without a connection, and leaves the plan as it is. */
+export async function endSession(): Promise<void> {
+  setAccount(null);
+  await withCloud((cloud) => cloud.signOut());
+}
+
+/** Drops to local mode and says so, for an account that was deleted or signed out somewhere else. */
+export function loseAccount(): void {
+  if (!currentAccount()) return;
+  void endSession();
+  showNotice({
+    id: NOTICE_ID,
+    tone: 'info',
+    text: 'Your account was deleted or signed out elsewhere. Your plan is still here on this device.',
+  });
 }

@@ -1,0 +1,35 @@
+import { type ReactNode, useState } from 'react';
+import { Image } from 'react-native';
+import { RADIUS, SHADOW, SIZE, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/use-theme';
+import { type Photo, photoUri } from '@/services/photo/prepare';
+import { Tappable } from '../ui/tappable';
+import { PhotoViewer } from './photo-viewer';
+
+const LONG_SIDE = 2 * SIZE.target;
+
+/** A print tucked into the page. A tap shows it large. */
+export function Thumbnail({ photo }: { photo: Photo }): ReactNode {
+  const styles = useStyles();
+  const [isLarge, setIsLarge] = useState(false);
+  const side = (pixels: number): number =>
+    Math.max(SIZE.target, (pixels * LONG_SIDE) / Math.max(photo.width, photo.height));
+  return (
+    <>
+      <Tappable aria-label="View photo" onPress={() => setIsLarge(true)} style={styles.print}>
+        <Image source={{ uri: photoUri(photo) }} style={{ width: side(photo.width), height: side(photo.height) }} />
+      </Tappable>
+      {isLarge && <PhotoViewer photo={photo} onClose={() => setIsLarge(false)} />}
+    </>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  print: {
+    padding: SPACE.xs,
+    borderRadius: RADIUS.mark,
+    backgroundColor: colors.page,
+    boxShadow: SHADOW.page,
+    transform: [{ rotate: '-2deg' }],
+  },
+}));

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { describeCommonFailure } from '@/core/cloud/wording';
+import { isCloudSetUp } from '@/services/cloud/settings';
+import { closeScreen } from '@/services/navigation';
+import { useSignInStore } from '@/stores/cloud/sign-in-store';
+import { Button } from '../ui/button';
+import { EmptyState } from '../ui/empty-state';
+import { Column } from '../ui/layout';
+import { Page, PageHeader } from '../ui/page';
+import { Text } from '../ui/text';
+import { CodeStep } from './code-step';
+import { EmailStep } from './email-step';
+
+const USUAL_REASON = 'Sign in to read photos and to have your plan on all your devices.';
+
+export function SignInPage({ reason = USUAL_REASON }: { reason?: string }): ReactNode {
+  const sent = useSignInStore((state) => state.sent);
+  if (!isCloudSetUp()) {
+    return (
+      <Page>
+        <EmptyState
+          icon="cloud-off"
+          title="There’s no sign-in here"
+          detail={`${describeCommonFailure({ reason: 'not-set-up' })} Typed and pasted text is still read on this device.`}
+        >
+          <Button label="Go back" onPress={closeScreen} />
+        </EmptyState>
+      </Page>
+    );
+  }
+  return (
+    <Page>
+      <Column gap="lg">
+        <PageHeader title={sent ? 'Check your mail' : 'Your e-mail'}>
+          <Text variant="capitals" color="muted">
+            {sent ? 2 : 1} of 2
+          </Text>
+        </PageHeader>
+        {sent ? <CodeStep sent={sent} /> : <EmailStep reason={reason} />}
+      </Column>
+    </Page>
+  );
+}
