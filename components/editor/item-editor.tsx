@@ -57,6 +57,7 @@ export function ItemEditor({ initial }: { initial: Editing }): ReactNode {
   return (
     <Screen
       title={isNew ? 'New item' : 'Edit item'}
+      hidesUndo
       footer={
         <Row>
           {!isNew && <Button kind="danger" label="Delete" onPress={() => finishWith(() => deleteItem(item), finish)} />}

@@ -47,7 +47,7 @@ export function ItemLine({ item, note, hasGutter = true, children }: Props): Rea
       {showsGutter && (
         <View style={[styles.gutter, { width: SIZE.timeGutter * scale }]}>
           <Text variant="label" color="muted">
-            {time}
+            {time || '·'}
           </Text>
         </View>
       )}

@@ -63,6 +63,7 @@ export const useFieldStyles = themedStyles(({ colors, textScale }) => ({
     borderWidth: SIZE.line,
     borderColor: colors.border,
     backgroundColor: colors.field,
+    outlineColor: colors.tint,
   },
   text: { color: colors.text, fontSize: TYPE.body.fontSize * textScale },
   invalid: { borderColor: colors.danger },

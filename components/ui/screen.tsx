@@ -25,6 +25,8 @@ interface Props {
   /** Uses the whole of a wide window, not one column. */
   isWide?: boolean;
   hasCaptureButton?: boolean;
+  /** For a form, where Undo would seem to be about the typing. */
+  hidesUndo?: boolean;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -37,6 +39,7 @@ export function Screen({
   scrollRef,
   isWide,
   hasCaptureButton,
+  hidesUndo,
   footer,
   children,
 }: Props): ReactNode {
@@ -85,7 +88,7 @@ export function Screen({
           )}
         </View>
         <View style={column}>
-          {isFocused && <UndoBar />}
+          {isFocused && !hidesUndo && <UndoBar />}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
         {isFocused && <QuestionDialog />}

@@ -60,7 +60,9 @@ function followSpan(span: TextSpan, before: string, after: string, replaced: Tex
   if (offset >= 0) return { start: around.start + offset, end: around.start + offset + words.length };
   const head = Math.max(0, replaced.start - span.start);
   const tail = Math.max(0, span.end - replaced.end);
-  if (head + tail < words.length / 2) return null;
+  // With most of its words gone, or its first word swapped for another, it is a different thing.
+  const isRenamed = head === 0 && replaced.end - span.start >= words.search(/\s|$/);
+  if (isRenamed || head + tail < words.length / 2) return null;
   return { start: head > 0 ? span.start : around.end - tail, end: tail > 0 ? around.end : replaced.start };
 }
 

@@ -19,6 +19,7 @@ export const button = (scope, name) => scope.getByRole('button', { name, exact: 
 export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 /** The screen in front. */
 export const screen = (page) => page.getByRole('main');
+export const group = (page, name) => screen(page).getByRole('group', { name, exact: true });
 
 /**
  * With `stored` (such as `{ items: [...] }`, or a list of entries) the app opens on Today; without, it is a first open.
