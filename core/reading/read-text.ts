@@ -1,51 +1,40 @@
-import { casual } from 'chrono-node/en';
 import { LIMITS } from '../model/limits';
-import type { ReadingContext, ReadingResult, ReadItem, TextSpan } from '../model/reading';
-import { shorten } from '../model/text';
-import { minutesToClock } from '../time/clock';
-import { dateToDay, dayToDate } from '../time/day';
-import { dayOf } from '../time/zone';
+import type { ReadingContext, ReadingResult } from '../model/reading';
+import { type Clause, readClauses } from './clauses/read-clauses';
+import { gatherThings } from './gathering/gather-things';
+import { type ClauseReader, notesOf } from './gathering/notes';
+import { findLeftovers } from './leftovers';
+import { Memo } from './memo';
+import { type MentionFinder, mentionFinder } from './mentions/find-mentions';
+import type { Mention } from './mentions/when';
+import { resolveItems } from './resolving/items';
+import { findStructure } from './structure/find-structure';
+import { unwrap } from './wrapping/unwrap';
 
-const PIECE = /[\p{L}\p{N}][^\n;]*[^\s;]/gu;
-const PREP = /,\s*((?:bring|pack|wear)\b.*)$/i;
+export type Reader = (text: string, context: ReadingContext) => ReadingResult;
 
-const capitalise = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+/** A reader for text that is being typed: it remembers the sentences of its last reading and reads only new ones. */
+export function createReader(): Reader {
+  const knownMentions = new Memo<Mention[]>();
+  const knownClauses = new Memo<Clause[]>();
 
-export function readText(text: string, context: ReadingContext): ReadingResult {
-  if (text.length > LIMITS.captureChars) return { ok: false, limit: 'captureChars' };
-  const today = dayOf(context.now, context.zone);
-  const items: ReadItem[] = [];
-  const leftovers: TextSpan[] = [];
-  for (const { 0: piece, index } of text.matchAll(PIECE)) {
-    const span = { start: index, end: index + piece.length };
-    const [when] = casual.parse(piece, dayToDate(today), { forwardDate: true });
-    const prep = PREP.exec(piece)?.[1];
-    const title = piece
-      .replace(PREP, '')
-      .replace(when?.text ?? '', '')
-      .trim();
-    if (!title) {
-      leftovers.push(span);
-      continue;
-    }
-    const start = when?.start.isCertain('hour') ? when.date() : null;
-    items.push({
-      title: shorten(capitalise(title), LIMITS.titleChars),
-      date: when ? dateToDay(when.date()) : today,
-      start: start && minutesToClock(start.getHours() * 60 + start.getMinutes()),
-      durationMin: null,
-      allDay: false,
-      timeWords: null,
-      link: null,
-      prep: prep ? [shorten(capitalise(prep), LIMITS.prepChars)] : [],
-      doubts: [],
-      source: [span],
-    });
+  return (text, context) => {
+    if (text.length > LIMITS.captureChars) return { ok: false, limit: 'captureChars' };
+    const findMentions: MentionFinder = knownMentions.startReading(context.locale, mentionFinder(context.locale));
+    const read: ClauseReader = knownClauses.startReading(context.locale, (sentence) =>
+      readClauses(sentence, findMentions),
+    );
+
+    const messages = unwrap(text);
+    const segments = messages.map((message) => findStructure(message, findMentions));
+    const notes = segments.flatMap((ofMessage) => notesOf(ofMessage, read, context));
+    const things = gatherThings(notes, context.zone);
+    const items = resolveItems(things, context);
     if (items.length > LIMITS.captureItems) return { ok: false, limit: 'captureItems' };
-  }
-  return { ok: true, reading: { items, leftovers } };
+    return { ok: true, reading: { items, leftovers: findLeftovers(segments.flat(), notes, things) } };
+  };
 }
 
-export function createReader(): typeof readText {
-  return readText;
+export function readText(text: string, context: ReadingContext): ReadingResult {
+  return createReader()(text, context);
 }

@@ -1,0 +1,139 @@
+import { hasClock, type When } from '../mentions/when';
+import { anyOf, pattern } from '../patterns';
+import { CLOSURE, namesEvent } from '../words/events';
+import {
+  AGREEMENT,
+  BOILERPLATE,
+  CALLED_OFF,
+  CORRECTING,
+  DECLINING,
+  MOVED,
+  OPENING_HOURS,
+  SIGN_OFF,
+  SMALL_TALK,
+} from '../words/messages';
+import { DONE, INSTRUCTION_VERB, PAST_VERB, PREP_VERB, REMEMBER } from '../words/verbs';
+import { isNamed, SUBORDINATE, type Wording } from './wording';
+
+/**
+ * What a clause does. A `label` is a bare name such as "Dentist"; a `plan` is a sentence that announces something;
+ * a `remark` is any other sentence.
+ */
+export type Intent =
+  | 'boilerplate'
+  | 'smallTalk'
+  | 'past'
+  | 'detail'
+  | 'cancellation'
+  | 'refusal'
+  | 'prep'
+  | 'instruction'
+  | 'task'
+  | 'plan'
+  | 'label'
+  | 'remark';
+
+const has = (words: string): RegExp => pattern`(?:^|\b)${words}(?!\w)`;
+
+const IS_BOILERPLATE = has(`(?:${BOILERPLATE}|${OPENING_HOURS})`);
+const IS_SMALL_TALK = pattern`^(?:§ )?(?:${SMALL_TALK}\b|${SIGN_OFF}(?:,(?: \w+){0,2})?$)`;
+const IS_AGREEMENT = pattern`(?:^|[,!-] )(?:${AGREEMENT})(?!\w)`;
+const IS_CALLED_OFF = has(CALLED_OFF);
+const IS_DECLINED = has(DECLINING);
+const IS_MOVED = has(MOVED);
+const IS_CORRECTED = pattern`(?:^|\b)${CORRECTING}(?!\w)|^\* ?§|^(?:sorry|oops|no),? §`;
+const IS_CLOSURE = has(CLOSURE);
+const GIVES_NEW_TIME = pattern`\b(?:${MOVED}|now)(?: \w+){0,3} ?§`;
+const IS_CONDITIONAL = pattern`^(?:if|should you|in case|in the event)\b|\b(?:may|might|could) be (?:cancel|postpone)`;
+const IS_PAST = pattern`\b${PAST_VERB}\b(?! (?:to|wondering|thinking|hoping|going|property|and found|off)\b)|\b(?:has|have|'ve) (?:now |already |just )?(?:been )?(?:successfully )?${DONE}\b|\balready\b`;
+const LOOKS_AHEAD = pattern`\b${anyOf`will, is, are, am, need, needs, due, ${MOVED}, booked, scheduled, invited, arranged, confirmed`}\b|'(?:ll|re|m)\b|\bit's\b`;
+const IS_PREP = pattern`^(?:§ )?(?:(?:\S+ ){1,4}(?:should|must|needs? to|ha(?:ve|s) to|are to|can|may|(?:asked|welcome|free|invited|encouraged) to) (?:also |all )?)?${PREP_VERB}\b(?! (?:it )?(?:forward|up)\b)`;
+const NEEDS_THINGS = pattern`^(?:you|they|he|she|(?:all |your |each )?(?:child|children|kids|students?|pupils?|players?))(?:'ll| will)? (?:also )?needs? (?!to\b)`;
+const IS_REMEMBERED = pattern`\b${REMEMBER} (?!to\b|that\b|about\b)`;
+const IS_INSTRUCTION = pattern`^${INSTRUCTION_VERB}\b`;
+const ANNOUNCES = pattern`
+  \b${anyOf`
+    due, deadline, held, takes? place, scheduled, booked, confirmed, starts?, begins?, opens?, closes?, ends, resumes?, reopens?, expires?, renews?, coming, come, arriv\w+, lands?,
+    deliver\w*, collect\w*, visit\w*, meet, needs?, must, required, shut, off, unavailable, interrupted, suspended, ready, invited?, going (to|on|ahead), attend, should be, play(ing)?`}\b
+  |^(?!(?:i|we|he|she|they)\b).*(?:\b(?:is|are|be)|'s)(?: still| now| on)* §|^§ (?:is|will be) `;
+
+function isPast({ body, form, leads }: Wording, whens: When[]): boolean {
+  const isAhead = whens.some(({ day, minutesFromNow }) => day?.form === 'tomorrow' || day?.week || minutesFromNow);
+  if (whens.length > 0 && whens.every(({ day }) => day?.form === 'past')) return form !== 'command';
+  if (form === 'command' || isAhead || leads.has('noting')) return false;
+  const [main = ''] = body.split(SUBORDINATE, 1);
+  const verb = IS_PAST.exec(main);
+  // In a bare name, a past form after the first word describes a noun: "MRI left knee".
+  return (
+    verb !== null &&
+    !LOOKS_AHEAD.test(main) &&
+    (form === 'statement' ||
+      verb.index === 0 ||
+      !/^(?:left|lost|paid|signed|missed|completed|finished|called|sent|saw|met)$/i.test(verb[0]))
+  );
+}
+
+function isCalledOff({ body, form }: Wording): boolean {
+  if (IS_CONDITIONAL.test(body) || GIVES_NEW_TIME.test(body.replace(/postponed(?! (?:to|until))/i, ''))) return false;
+  if (/^(?:\W*there (?:is|will be) |\W*there's |\W*)no /i.test(body) && !IS_CLOSURE.test(body))
+    return namesEvent(body.split(/\bno /i)[1]?.split(' ', 3).join(' ') ?? '') || IS_CALLED_OFF.test(body);
+  return (
+    IS_CALLED_OFF.test(body) &&
+    !/\bnot (?:been )?cancel/i.test(body) &&
+    (form !== 'command' || /^\w+ (?:that|it)$|(?:cancell?ed|postponed)\W*$/i.test(body))
+  );
+}
+
+export function agrees({ whole }: Wording): boolean {
+  return IS_AGREEMENT.test(whole);
+}
+
+/** Whether the words change a time that was given before. */
+export function changesPlan({ whole }: Wording): boolean {
+  return IS_MOVED.test(whole) || IS_CORRECTED.test(whole);
+}
+
+type Test = (wording: Wording, whens: When[]) => boolean;
+
+/** The first that holds is the clause's intent. */
+const INTENTS: [Intent, Test][] = [
+  ['boilerplate', ({ whole, leads }) => !leads.has('noting') && IS_BOILERPLATE.test(whole)],
+  ['cancellation', isCalledOff],
+  ['refusal', ({ body, form }) => form !== 'command' && IS_DECLINED.test(body.split(/\bif\b/i, 1)[0] ?? '')],
+  ['smallTalk', ({ body, leads }, whens) => IS_SMALL_TALK.test(body) && !leads.has('noting') && !whens.some(hasClock)],
+  ['past', isPast],
+  ['prep', ({ body }) => IS_PREP.test(body) || NEEDS_THINGS.test(body)],
+  [
+    'prep',
+    ({ whole, body, form }, whens) =>
+      IS_REMEMBERED.test(whole) && form === 'phrase' && whens.length === 0 && isNamed(body),
+  ],
+  ['instruction', ({ body }) => IS_INSTRUCTION.test(body)],
+  [
+    'task',
+    ({ form, leads }) =>
+      form === 'command' ||
+      (form === 'phrase' && (leads.has('asking') || leads.has('resolving')) && !leads.has('inviting')),
+  ],
+  ['label', ({ form }) => form === 'phrase'],
+  ['remark', ({ body }) => IS_CONDITIONAL.test(body)],
+  [
+    'plan',
+    ({ body, leads }, whens) =>
+      whens.some(hasClock) ||
+      leads.has('noting') ||
+      namesEvent(body) ||
+      ANNOUNCES.test(body) ||
+      IS_CLOSURE.test(body) ||
+      IS_MOVED.test(body),
+  ],
+];
+
+export function intentOf(wording: Wording, whens: When[]): Intent {
+  return INTENTS.find(([, holds]) => holds(wording, whens))?.[0] ?? 'remark';
+}
+
+/** Whether a clause with this intent can never be a thing to do. */
+export function isIdle(intent: Intent): boolean {
+  return intent === 'boilerplate' || intent === 'smallTalk' || intent === 'past' || intent === 'detail';
+}

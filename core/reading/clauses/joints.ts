@@ -1,0 +1,74 @@
+import { phrasesOf } from '../mentions/combine-mentions';
+import { textBefore } from '../mentions/refine-mentions';
+import { isDated } from '../mentions/when';
+import { anyOf, everyMatch, pattern } from '../patterns';
+import { AUXILIARY, CONJUNCTION, DETERMINER, PREPOSITION } from '../words/grammar';
+import { MOVED } from '../words/messages';
+import { HAPPENS, PREP_VERB, REMEMBER, TASK_VERBS } from '../words/verbs';
+import type { Gap, Stretch } from './stretch';
+import { isNamed, wordingOf } from './wording';
+
+export type JointKind = 'semicolon' | 'then' | 'comma' | 'and' | 'leadIn' | 'runOn';
+
+const FRESH_START = anyOf`
+  ${REMEMBER}, remind me, (i|we) (also )?(need to|have to|gotta|must), i'?ve got( to)?, no wait, wait no, no sorry, sorry, actually, scratch that, i mean,
+  make (it|that), (can|could) (you|we), how about, please, pls, kindly, (?<=(\d|[ap]m|day|noon|clock|thirty|row) )${PREP_VERB}`;
+const ENCLOSED = everyMatch`\((?!${PREP_VERB}|${REMEMBER}|please|take\b|need)[^()]{0,120}\)|(?<=\w )"[^"]{0,80}"`;
+const CARRIES_ON = pattern`^(?:[^\w\s]| (?:${PREPOSITION}|${CONJUNCTION}|${AUXILIARY}|${HAPPENS}|not|instead|that|before|after)\b| [^\w@])`;
+const TIES_TIMES = pattern`\b(?:${MOVED}|that|which|if|so|because|will|was|not|instead)\b|\b(?:for|of|to|until|the|before|after|about) $`;
+const ONLY_DESCRIBES = pattern`\b(?:for|about|of|my|our|your|a) $`;
+const WORD_AFTER_FULL_WORD = everyMatch`(?<!\b(?:${PREPOSITION}|${DETERMINER}|${AUXILIARY}|i|we|you|and|or)) ([a-z]+)(?= \w)`;
+
+function matching(joint: RegExp): (stretch: Stretch) => Gap[] {
+  return ({ text, mentions }) => {
+    if (text.search(joint) < 0) return [];
+    let next = 0;
+    return [...text.replace(ENCLOSED, (found) => '_'.repeat(found.length)).matchAll(joint)]
+      .map(({ 0: found, index }) => ({ start: index, end: index + found.length }))
+      .filter(({ start, end }) => {
+        while ((mentions[next]?.end ?? Infinity) <= start) next++;
+        return start > 0 && end <= (mentions[next]?.start ?? Infinity);
+      });
+  };
+}
+
+/** Dictation has no punctuation: between two times, one thing may end and the next begin. */
+function runOnGaps({ text, mentions }: Stretch): Gap[] {
+  const phrases = phrasesOf(mentions, text).filter((phrase) =>
+    phrase.mentions.some(({ when, inTitle }) => isDated(when) && !inTitle),
+  );
+  if (phrases.length < 2) return [];
+  const timeComesFirst = !isNamed(wordingOf(text.slice(0, Math.min(phrases[0]?.start ?? 0, 200)), []).body);
+  return phrases.flatMap((phrase, index) => {
+    const next = phrases[index + 1];
+    const between = text.slice(phrase.end, next?.start);
+    if (
+      !next ||
+      TIES_TIMES.test(between) ||
+      ONLY_DESCRIBES.test(textBefore(phrase, text)) ||
+      text.endsWith("'s", phrase.end)
+    )
+      return [];
+    const verb = [...between.matchAll(WORD_AFTER_FULL_WORD)].find((word) =>
+      TASK_VERBS.has(word[1]?.toLowerCase() ?? ''),
+    );
+    const atNextTime = between.search(/ (?:(?:at|on|by|from) )?$/i);
+    const offset = timeComesFirst ? atNextTime : CARRIES_ON.test(between) ? (verb?.index ?? -1) : 0;
+    return offset < 0 ? [] : { start: phrase.end + offset, end: phrase.end + offset + 1 };
+  });
+}
+
+/** The places where a sentence may come apart, strongest first. */
+export const JOINTS: [JointKind, (stretch: Stretch) => Gap[]][] = [
+  ['semicolon', matching(/ ?; ?| • /g)],
+  [
+    'then',
+    matching(
+      everyMatch`,? (?:(?:oh )?and )?(?:then|(?<!\b(?:i|we|will|is|are|can|should) )also|after that|followed by)\b,? |,? (?:oh and|plus|but) `,
+    ),
+  ],
+  ['comma', matching(everyMatch`, (?:and |so )?|(?<=[a-z]),(?=[a-z])| (?:--?|[|/]) |\.{2,4} ?| \((?=[a-z])`)],
+  ['and', matching(/ (?:and|&|\+|n|so) /gi)],
+  ['leadIn', matching(everyMatch`(?<!\b(?:to|that|if|you|when|because|as)) (?=${FRESH_START}\b)`)],
+  ['runOn', runOnGaps],
+];

@@ -1,0 +1,137 @@
+import { LIMITS } from '../../model/limits';
+import { combineMentions, type Timing } from '../mentions/combine-mentions';
+import type { MentionFinder } from '../mentions/find-mentions';
+import { LINK } from '../mentions/look-alikes';
+import { prepTasksOf } from '../naming/prep';
+import { asTitle, occasionIn, titleOf } from '../naming/title';
+import { pattern, TIME_MARK } from '../patterns';
+import { DETAIL_LABEL, NAME_LABEL, PREP_LABEL, WHEN_LABEL } from '../words/messages';
+import { agrees, changesPlan, type Intent, intentOf, isIdle } from './intent';
+import { isForeign } from './language';
+import { splitClauses } from './split-clauses';
+import { cutAt, headOf, type Stretch } from './stretch';
+import { isNamed, type Lead, wordingOf } from './wording';
+
+type Field = 'when' | 'name' | 'detail' | 'prep';
+
+/** All that can be told from a clause's own words, without the text around it or the time of reading. */
+export interface Clause extends Timing {
+  offset: number;
+  text: string;
+  intent: Intent;
+  /** Empty where the clause names nothing, as in "see you at 3". */
+  title: string;
+  /** An occasion that it speaks of in passing. */
+  occasion: string;
+  prep: string[];
+  link?: string;
+  leads: ReadonlySet<Lead>;
+  /** The kind of label that opens it, as in "Date: 3 May". */
+  field?: Field;
+  sender?: string;
+  opensWithTime?: boolean;
+  changes: boolean;
+  agrees: boolean;
+}
+
+const labelled = (label: string): RegExp => pattern`^${label} ?(?::|- )\s*`;
+const FIELDS: [Field, RegExp][] = [
+  ['detail', pattern`${labelled(DETAIL_LABEL).source}|^@ +(?!\d)`],
+  ['when', labelled(WHEN_LABEL)],
+  ['name', labelled(NAME_LABEL)],
+  ['prep', labelled(PREP_LABEL)],
+];
+const FIRST_LINK = pattern`${LINK}`;
+
+function linkIn(text: string): string | undefined {
+  const link = FIRST_LINK.exec(text)?.[0].replace(/^www\./i, 'https://$&');
+  return link && link.length <= LIMITS.linkChars ? link : undefined;
+}
+
+function readClause(stretch: Stretch, label?: { field: Field; length: number }): Clause {
+  const { text, mentions } = headOf(stretch);
+  const field = label?.field;
+  const wording = wordingOf(
+    label && field !== 'when' ? ' '.repeat(label.length) + text.slice(label.length) : text,
+    mentions,
+  );
+  const changes = changesPlan(wording);
+  const timing = combineMentions(mentions, text, changes);
+  const ownIntent = intentOf(wording, timing.whens);
+  const intent = field === 'detail' || field === 'prep' ? field : field ? 'label' : ownIntent;
+  const keepsWhens = intent !== 'task' || !timing.whens.some(({ day }) => day?.form === 'past');
+  return {
+    ...timing,
+    whens: keepsWhens ? timing.whens : [],
+    offset: stretch.offset,
+    text: stretch.text,
+    intent,
+    title:
+      field === 'when' || isIdle(intent) || !isNamed(wording.body)
+        ? ''
+        : titleOf(keepsWhens ? wording : wordingOf(text, [])),
+    occasion: intent === 'boilerplate' || intent === 'detail' ? '' : occasionIn(wording.body),
+    prep: intent === 'prep' ? prepTasksOf(wording.body) : [],
+    link: linkIn(stretch.text),
+    leads: wording.leads,
+    field,
+    sender: wording.sender,
+    opensWithTime: wording.body.startsWith(TIME_MARK),
+    changes,
+    agrees: agrees(wording),
+  };
+}
+
+/** A row is one thing, named by its first cell that names anything, unless several cells each hold a dated thing. */
+function readRow(row: Stretch): Clause[] {
+  const tabs = [...row.text.matchAll(/\t/g)].map(({ index }) => ({ start: index, end: index + 1 }));
+  const cells = cutAt(row, tabs)
+    .flatMap(splitClauses)
+    .map((cell) => readClause(cell));
+  const named = cells.filter(({ title, intent }) => /\D{2}/.test(title) && intent !== 'prep');
+  if (named.length > 1 && cells.every(({ title, whens }) => title && whens.length > 0)) return cells;
+  const [first, second] = named;
+  const needsSecond =
+    first &&
+    second &&
+    !first.occasion &&
+    (second.occasion || /^vs?\b/i.test(second.title) || !first.title.includes(' '));
+  const whole = readClause(row);
+  return [
+    {
+      ...whole,
+      intent: cells.some(({ intent }) => intent === 'cancellation') && !whole.former ? 'cancellation' : 'label',
+      title: needsSecond ? asTitle(`${first.title} - ${second.title}`) : (first?.title ?? ''),
+      prep: cells.flatMap(({ prep }) => prep),
+      changes: false,
+    },
+  ];
+}
+
+/** Stage 4. Splits a sentence or row into clauses, and says what each does, names and states about time. */
+export function readClauses(text: string, findMentions: MentionFinder): Clause[] {
+  if (isForeign(text)) {
+    const title = asTitle(text.replace(/\t/g, ' '));
+    return [
+      {
+        offset: 0,
+        text,
+        intent: 'task',
+        title,
+        occasion: '',
+        whens: [],
+        prep: [],
+        leads: new Set(['noting']),
+        changes: false,
+        agrees: false,
+      },
+    ];
+  }
+  const sentence = { offset: 0, text, mentions: findMentions(text) };
+  if (text.includes('\t')) return readRow(sentence);
+  for (const [field, label] of FIELDS) {
+    const length = label.exec(text)?.[0].length;
+    if (length) return [readClause(sentence, { field, length })];
+  }
+  return splitClauses(sentence).map((clause) => readClause(clause));
+}

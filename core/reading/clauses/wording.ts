@@ -1,0 +1,184 @@
+import { phrasesOf } from '../mentions/combine-mentions';
+import { LINK } from '../mentions/look-alikes';
+import type { Mention } from '../mentions/when';
+import { anyOf, everyMatch, pattern, piece, TIME_MARK, wordsOf } from '../patterns';
+import { ROUGHLY } from '../words/calendar';
+import { namesEvent } from '../words/events';
+import { AUXILIARY, DETERMINER, EMPTY_WORDS, SUBJECT } from '../words/grammar';
+import * as LEAD_INS from '../words/lead-ins';
+import { ATTEND_VERB, HAPPENS, startsWithTaskVerb } from '../words/verbs';
+
+const {
+  AFTERTHOUGHT,
+  ANNOUNCEMENT,
+  ASKING,
+  AUDIENCE,
+  GREETING,
+  NOTING,
+  NOTING_LINK,
+  OPENER,
+  PLACING,
+  PLANNER,
+  PROPOSING,
+  RESOLVING,
+} = LEAD_INS;
+
+export type Lead = 'greeting' | 'announcing' | 'asking' | 'resolving' | 'noting' | 'proposing' | 'inviting' | 'opener';
+
+/** A clause's words, with `TIME_MARK` in place of each date and time. */
+export interface Wording {
+  whole: string;
+  /** What is left without lead-ins and afterthoughts. */
+  body: string;
+  leads: Set<Lead>;
+  /** Who a notice says it is from: "Oak Dental: your check-up…". */
+  sender?: string;
+  form: 'command' | 'statement' | 'phrase';
+}
+
+const TIME_PREPOSITION = anyOf`
+  at, on, by, from, for, between, btwn?, before, after, un?till?, till?, of, this, on or before, (no|not) later than, latest by, starting( from)?, beginning, commencing,
+  effective, as of, w\.?e\.?f\.?, dated, sometime, any ?time, ${ROUGHLY}`;
+const TIME_WITH_ITS_WORDS = everyMatch`(?:(?:\b${TIME_PREPOSITION} |[@~] ?){1,3}(?:the )?|\bthe (?=§(?! [a-z]{4})))?§(?: (?:sharp|onwards?|at the latest|latest|local time|(?:my|your|our) time|hrs)\b)?`;
+const LINKS = everyMatch`(?:(?:\b(?:at|via|on|here|link)|:) ){0,2}<?${LINK}>?`;
+const IN_PLANNER = everyMatch` ?\b(?:to|on|in|into|onto) (?:(?:my|our) (?:\w+ )?${PLANNER}|(?:the |your )?(?:cal[ae]nd[ae]rs?|diary|diaries))\b`;
+const PHRASAL_VERB = pattern`\b(?:put|turn|switch|try|is|are|still|stop|drop|come|swing)\b(?: (?:the |my )?\w+)? $`;
+
+const opening = (words: string): RegExp => pattern`^${words}(?![\w'&/]|-\w)`;
+const NAME = piece`(?:(?:mr|mrs|ms|miss|dr)\.? )?[^\s,.!:§]+`;
+const CLAUSE_START = piece`(?:${SUBJECT}|${DETERMINER}|${ASKING}|${ANNOUNCEMENT}|${NOTING}|${PROPOSING})\b`;
+
+/** Tried in order, again and again, until none matches. */
+const LEADS: [Lead, RegExp][] = [
+  ['noting', opening(NOTING)],
+  [
+    'greeting',
+    pattern`^(?:${GREETING}|morning(?= \w+[,!]))\b(?: (?!${CLAUSE_START})(?:${NAME}(?: (?:and|&) \w+| ${NAME})?(?= ?[,!:-]|\.?$)|${AUDIENCE}\b|${NAME}(?= ${CLAUSE_START})))?`,
+  ],
+  ['announcing', opening(ANNOUNCEMENT)],
+  ['asking', opening(ASKING)],
+  ['proposing', opening(PROPOSING)],
+  ['resolving', opening(RESOLVING)],
+  ['inviting', opening(ATTEND_VERB)],
+  ['opener', opening(OPENER)],
+  [
+    'opener',
+    pattern`^(?:due to|owing to|as|per|following|further to|because|since|given|in (?:view|light|order|preparation)|before i|although)\b[^,§]{3,80}(?:,| -) `,
+  ],
+];
+
+const ADDRESSEE = pattern`^@?[a-z]+(?: [a-z]+)?(?:,| -|:)? (?=(?:can|could|would|will) (?:you|u)\b|please \w|pls \w|need you|remind me)`;
+const SENDER = pattern`^(?:\[([^\]§]{2,40})\]:?|([^:§]{2,44}):) (?=.)`;
+const LEADING_TIME = pattern`^(?:[\s,:;!.*>•|)\]-]|§)+`;
+const LINK_AFTER_NOTING = opening(NOTING_LINK);
+const PLACES = pattern`^${PLACING} (?!(?:of|for|is|up)\b)`;
+const PLACES_ANYTHING = pattern`^(?:(?:add|schedule|set(?: up)?|create)\b|(?:make|put|fix) an? (?:meeting|appointment))`;
+const AFTERTHOUGHTS = pattern`(?:[\s,.!?-]+${AFTERTHOUGHT})+$`;
+
+export const SUBORDINATE = pattern`,? \b(?:so(?= that| ${SUBJECT}\b| the\b| no)|because|cos|coz|cuz|if|unless|which|who(?=m| )|where|when|while|whether|since|otherwise|but|(?:as|that|before|after|once|until|and|what|how)(?= (?:${SUBJECT}|is|are|will)\b ))(?!$)`;
+export const FINITE_VERB = pattern`(?:^| )(?<!\b(?:to|a|the|trash|of) )(?:${AUXILIARY}|(?<=\S )${HAPPENS})\b(?!['-])|'(?:ll|re|ve|m)\b|(?<=\b(?:it|that|there|he|she))'s\b`;
+export const PRONOUN_SUBJECT = pattern`^(?:§ )?${SUBJECT}(?= (?!§)|$)(?<!^IT)`;
+const NOUN_THEN_VERB = pattern`^(?:(?!(?:${DETERMINER}|${SUBJECT}|me|us|him|them|sure)\b)[^\s§]+ ){1,3}(?:§ )?(?:is|are|was|will|has|starts|moved)\b`;
+
+function formOf(words: string, leads: Set<Lead>): Wording['form'] {
+  const [main = ''] = words.split(SUBORDINATE, 1);
+  const isTold = /^(?:tell|ask|remind|check|confirm|text)\b/i.test(main);
+  if (
+    startsWithTaskVerb(main) &&
+    !/^\w+ of\b/i.test(main) &&
+    (isTold || leads.has('asking') || !NOUN_THEN_VERB.test(main))
+  )
+    return 'command';
+  const [head = ''] = main.split(pattern`(?<=§)[,(]| [-(]`, 1);
+  return FINITE_VERB.test(head) || PRONOUN_SUBJECT.test(head) ? 'statement' : 'phrase';
+}
+
+function markTimes(text: string, mentions: Mention[]): string {
+  let [marked, from] = ['', 0];
+  for (const { start, end } of phrasesOf(
+    mentions.filter(({ inTitle }) => !inTitle),
+    text,
+  )) {
+    const before = text.slice(from, start);
+    // "Slides for Monday's meeting" keeps its "for".
+    const describesNoun =
+      /(?:'s|days|ows)$/i.test(text.slice(start, end)) &&
+      /^ [a-z]/i.test(text.slice(end, end + 2)) &&
+      /\b(?:for|of|about|to) $/i.test(before);
+    marked += before + (describesNoun ? '' : TIME_MARK);
+    const isLeftOpen = text.lastIndexOf('(', end) > start && text[end] === ')';
+    from = end + Number(isLeftOpen);
+  }
+  return (marked + text.slice(from))
+    .replace(LINKS, '')
+    .replace(TIME_WITH_ITS_WORDS, (found: string, index: number, whole: string) =>
+      /^(?:on|by) (?:at|on|by) /i.test(found) && PHRASAL_VERB.test(whole.slice(0, index))
+        ? `${found.slice(0, 3)}${TIME_MARK}`
+        : TIME_MARK,
+    )
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+export function isNamed(words: string): boolean {
+  return wordsOf(words).some((word) => !EMPTY_WORDS.has(word));
+}
+
+function withoutLeadIns(words: string, leads: Set<Lead>): string {
+  let rest = words;
+  let linksLeft = 0;
+  let startsWithTime = false;
+  for (;;) {
+    const time = LEADING_TIME.exec(rest)?.[0] ?? '';
+    startsWithTime ||= time.includes(TIME_MARK);
+    const start = rest.slice(time.length);
+    const [lead, leadIn] = LEADS.find(([, candidate]) => candidate.test(start)) ?? [];
+    const addressee =
+      startsWithTaskVerb(start) || namesEvent(start.slice(0, start.indexOf(' '))) ? undefined : ADDRESSEE;
+    rest = start.replace(leadIn ?? (linksLeft > 0 ? LINK_AFTER_NOTING : (addressee ?? /^/)), '');
+    if (rest === start) return startsWithTime ? `${TIME_MARK} ${rest}` : rest;
+    if (lead) leads.add(lead);
+    linksLeft = lead === 'noting' ? 2 : linksLeft - 1;
+  }
+}
+
+/** `mentions` have offsets into `text`. */
+export function wordingOf(text: string, mentions: Mention[]): Wording {
+  const whole = markTimes(text, mentions).replace(/[\s.!]+$/, '');
+  const leads = new Set<Lead>();
+  const unplaced = whole.replace(IN_PLANNER, '');
+  let body = withoutLeadIns(unplaced, leads);
+
+  const label = SENDER.exec(body);
+  let sender: string | undefined;
+  if (label && formOf(label[0], leads) === 'phrase') {
+    const innerLeads = new Set<Lead>();
+    const notice = withoutLeadIns(body.slice(label[0].length), innerLeads);
+    if (
+      isNamed(notice) &&
+      (innerLeads.size > 0 || /^your\b/i.test(notice) || formOf(notice, innerLeads) === 'statement')
+    ) {
+      [sender, body] = [label[1] ?? label[2], notice];
+      innerLeads.forEach((lead) => leads.add(lead));
+    }
+  }
+
+  const time = LEADING_TIME.exec(body)?.[0] ?? '';
+  const placing = PLACES.exec(body.slice(time.length));
+  const placed = body.slice(time.length + (placing?.[0].length ?? 0));
+  const isScheduled =
+    body.includes(TIME_MARK) &&
+    PLACES_ANYTHING.test(body.slice(time.length)) &&
+    namesEvent(placed) &&
+    !/\bby\b/i.test(text);
+  if (
+    placing &&
+    formOf(body, leads) !== (/^i /i.test(placing[0]) ? 'command' : 'statement') &&
+    (unplaced !== whole || isScheduled)
+  ) {
+    body = withoutLeadIns(time + placed.replace(LINK_AFTER_NOTING, ''), leads);
+    leads.add('noting');
+  }
+  body = body.replace(/[\s.,!?]+$/, '').replace(AFTERTHOUGHTS, '');
+  return { whole, body, leads, sender, form: formOf(body, leads) };
+}

@@ -1,0 +1,77 @@
+import type { TextSpan } from '../model/reading';
+
+/** Text that may have been cut, joined or rewritten, and still knows where it stood in the original. */
+export interface Excerpt {
+  text: string;
+  /** The original of the character at an index. */
+  originOf(index: number): TextSpan;
+}
+
+export function excerptOf(text: string): Excerpt {
+  return { text, originOf: (index) => ({ start: index, end: index + 1 }) };
+}
+
+export function spanOf({ text, originOf }: Excerpt, start = 0, end = text.length): TextSpan {
+  return { start: originOf(start).start, end: originOf(end - 1).end };
+}
+
+export function slice({ text, originOf }: Excerpt, start: number, end?: number): Excerpt {
+  return { text: text.slice(start, end), originOf: (index) => originOf(start + index) };
+}
+
+export function trim(excerpt: Excerpt): Excerpt {
+  const { text } = excerpt;
+  const { length } = text.trim();
+  if (length === text.length) return excerpt;
+  const start = text.length - text.trimStart().length;
+  return slice(excerpt, start, start + length);
+}
+
+/** `separator` must be a global pattern. */
+export function split(excerpt: Excerpt, separator: RegExp): Excerpt[] {
+  const parts: Excerpt[] = [];
+  let start = 0;
+  for (const match of excerpt.text.matchAll(separator)) {
+    parts.push(slice(excerpt, start, match.index));
+    start = match.index + match[0].length;
+  }
+  parts.push(slice(excerpt, start));
+  return parts;
+}
+
+function concat(excerpts: Excerpt[]): Excerpt {
+  let text = '';
+  const parts = excerpts.map((excerpt) => {
+    const start = text.length;
+    text += excerpt.text;
+    return { start, excerpt };
+  });
+  const originOf = (index: number): TextSpan => {
+    let [low, high] = [0, parts.length - 1];
+    while (low < high) {
+      const middle = Math.ceil((low + high) / 2);
+      if ((parts[middle]?.start ?? 0) <= index) low = middle;
+      else high = middle - 1;
+    }
+    const part = parts[low];
+    return part ? part.excerpt.originOf(index - part.start) : { start: 0, end: 0 };
+  };
+  return { text, originOf };
+}
+
+export function joinWithSpaces(excerpts: Excerpt[]): Excerpt {
+  return concat(excerpts.flatMap((next) => [{ text: ' ', originOf: () => next.originOf(0) }, next]).slice(1));
+}
+
+/** Replaces each match of a global pattern. */
+export function rewrite(excerpt: Excerpt, target: RegExp, replace: (found: string) => string): Excerpt {
+  const parts: Excerpt[] = [];
+  let start = 0;
+  for (const { 0: found, index } of excerpt.text.matchAll(target)) {
+    const text = replace(found);
+    if (text === found) continue;
+    parts.push(slice(excerpt, start, index), { text, originOf: () => spanOf(excerpt, index, index + found.length) });
+    start = index + found.length;
+  }
+  return parts.length === 0 ? excerpt : concat([...parts, slice(excerpt, start)]);
+}

@@ -1,0 +1,187 @@
+import { anyOf, pattern } from '../patterns';
+import { ROUGHLY } from '../words/calendar';
+import { MOVED } from '../words/messages';
+import { checkedAgainst, inMonthOf, weekdayInWeek } from './day-rules';
+import { sameDay, textBefore } from './refine-mentions';
+import { type DayRule, hasClock, type Mention, type When } from './when';
+
+/** Mentions that stand together, such as "Tue and Thu from 5 to 6". */
+export interface Phrase {
+  start: number;
+  end: number;
+  mentions: Mention[];
+}
+
+const UNTIL_WORD = anyOf`to, un?till?, till?, through( to)?, thru, up ?to, ending`;
+const GLUE = pattern`^(?:[\s,.:()@&/|>~+•-]|\b(?:at|on|in|of|the|from|for|by|before|and|or|between|starting|beginning|again|${UNTIL_WORD}|${ROUGHLY})\b){0,16}$`;
+const RANGE_GAP = pattern`^[.,)]? ?(?:--?>?|${UNTIL_WORD}) ?(?:on )?(?:the )?$`;
+const LIST_GAP = pattern`[,&/+]|\band\b|^\s$`;
+const ENDING = pattern`\b${anyOf`
+  un?till?, till?, through, ends?, ending, end (time|date), finish(es|ing)?, (done|over|back|home) by, back, return(s|ing)?( to \w+)?, arrives, arriving, arr`}:?(?: at| by| on)?(?: ${ROUGHLY})?(?: the)?\s$`;
+const SUPERSEDED = pattern`\b${anyOf`was, instead of, rather than, not, originally( \w+)?, previously( \w+)?, formerly`}:?(?: at| on| for)?(?: the)? $`;
+const MOVED_FROM = pattern`\b(?:${MOVED}|move|push|change|reschedule)\b(?:(?! to ).)* from (?:the )?$`;
+const DEADLINE = pattern`\b(?:by|due|before|than|deadline)(?: is)?(?: on)?(?: the)?:? $`;
+
+export function phrasesOf(mentions: Mention[], sentence: string): Phrase[] {
+  const phrases: Phrase[] = [];
+  for (const mention of mentions) {
+    const last = phrases.at(-1);
+    if (last && GLUE.test(sentence.slice(last.end, mention.start))) {
+      last.mentions.push(mention);
+      last.end = mention.end;
+    } else phrases.push({ start: mention.start, end: mention.end, mentions: [mention] });
+  }
+  return phrases;
+}
+
+/** Whether both state the same part, so that they cannot be one time. */
+export function overlaps(left: When, right: When): boolean {
+  const starts = (when: When): boolean => Boolean(when.start) || when.minutesFromNow !== undefined;
+  return Boolean(
+    (left.day && right.day) || (starts(left) && starts(right)) || (left.repeat?.weekdays && right.repeat?.weekdays),
+  );
+}
+
+function merged(base: When, part: When): When {
+  const when = { ...part, ...base };
+  if (base.repeat && part.repeat) {
+    when.repeat = {
+      ...(part.repeat.weekdays ? part.repeat : base.repeat),
+      interval: Math.max(base.repeat.interval, part.repeat.interval),
+    };
+  }
+  if (base.loose && part.loose?.half && !base.loose.half) when.loose = part.loose;
+  return when;
+}
+
+/** "Mon 15" takes its month from "Fri 19 Feb", and "Tue" its week from "Thu next week". */
+function completedBy(day: DayRule | undefined, other: DayRule | undefined): DayRule | undefined {
+  if (day?.dayOfMonth && other?.form === 'date') {
+    const date = inMonthOf(day.dayOfMonth, other);
+    return day.weekday ? checkedAgainst(date, day.weekday) : date;
+  }
+  return day?.form === 'weekday' && day.weekday && other?.week ? weekdayInWeek(day.weekday, other.week) : day;
+}
+
+/** In "Mon and Wed at 7" both days have the time; in "Tue 9am and 2pm" both times have the day. */
+function shareParts(whens: When[]): When[] {
+  const lastDay = whens.at(-1)?.day;
+  const monthGiver = lastDay?.form === 'dayOfMonth' ? whens[0]?.day : lastDay;
+  const shared: When[] = [];
+  for (const when of whens) {
+    const { start, end, loose, lastDay: until, ...common } = { ...whens.at(-1), ...shared.at(-1) };
+    const day = completedBy(when.day, when.lastDay ?? monthGiver) ?? common.day;
+    const hasOwnTime = hasClock(when) || when.loose;
+    shared.push({
+      ...common,
+      ...(common.repeat && { lastDay: until }),
+      ...(!hasOwnTime && { start, end, loose }),
+      ...when,
+      day,
+    });
+  }
+  return shared.map(stated);
+}
+
+function stated(when: When): When {
+  return Object.fromEntries(Object.entries(when).filter(([, part]) => part !== undefined));
+}
+
+function asEnding({ day, start, ...rest }: When): When {
+  return stated({ lastDay: day, end: start, ...rest });
+}
+
+function readPhrase({ mentions }: Phrase, sentence: string): When[] {
+  const whens: When[] = [];
+  let current: When = {};
+  let previous: Mention | undefined;
+  let isEnding = false;
+  for (const mention of mentions) {
+    const { when } = mention;
+    const gap = textBefore(mention, sentence, previous?.end);
+    const clashes = overlaps(current, when);
+    const isSecondCell = Boolean(when.start && previous?.when.start) && /^\s+$/.test(gap);
+    const opensEnding = !when.end && (ENDING.test(gap) || (clashes && (RANGE_GAP.test(gap) || isSecondCell)));
+    const continuesEnding: boolean =
+      isEnding && clashes && !when.end && !/and|&/i.test(gap) && !(when.day ? current.lastDay : current.end);
+    previous = mention;
+    isEnding = opensEnding || continuesEnding;
+
+    if (clashes && when.zone !== undefined && current.zone !== undefined && when.zone !== current.zone) continue;
+    if (isEnding) current = merged(current, { ...asEnding(when), ...(continuesEnding && { unbroken: true }) });
+    else if (!clashes) current = merged(current, when);
+    else if (/\bor\b/i.test(gap) || current.alternative) current.alternative = merged(current.alternative ?? {}, when);
+    else if (LIST_GAP.test(gap)) {
+      whens.push(current);
+      current = { ...when };
+    }
+  }
+  return shareParts([...whens, current]);
+}
+
+/** Of two times in one clause, a deadline or a clock time says when; "Monday's meeting" only says which. */
+function weight({ start, end, mentions }: Phrase, sentence: string): number {
+  const before = textBefore({ start }, sentence);
+  return (
+    (DEADLINE.test(before) ? 4 : 0) +
+    (mentions.some(({ when }) => hasClock(when)) ? 2 : 0) +
+    (mentions.some(({ when }) => when.day && when.day.form !== 'week') ? 1 : 0) +
+    (/\bon (?:the )?$/i.test(before) ? 1 : 0) -
+    (/\b(?:for|about|of|the|my|our|your) $/i.test(before) ? 1 : 0) -
+    (sentence.slice(start, end).endsWith("'s") ? 2 : 0)
+  );
+}
+
+function combine(mentions: Mention[], sentence: string): When[] {
+  const [main = [], ...others] = phrasesOf(mentions, sentence)
+    .map((phrase) => ({ phrase, weight: weight(phrase, sentence) }))
+    .sort((left, right) => right.weight - left.weight)
+    .map(({ phrase }) => readPhrase(phrase, sentence));
+  return others.reduce((whens, parts) => {
+    const [when = {}, part = {}] = [whens[0], parts[0]];
+    const day = when.day?.form === 'weekday' && part.day?.form === 'week' ? sameDay(when.day, part.day) : undefined;
+    if (day && whens.length === 1) return [{ ...when, day }];
+    if (overlaps(when, part)) return whens;
+    return whens.length === 1 ? parts.map((each) => merged(when, each)) : whens.map((each) => merged(each, part));
+  }, main);
+}
+
+export interface Timing {
+  /** One for each separate time that the clause gives. */
+  whens: When[];
+  /** The time that it replaces: "moved from Tuesday", "(was 8:20)". */
+  former?: When;
+}
+
+/** Puts a clause's mentions together. In a clause that `changes` a plan, the last word stands. */
+export function combineMentions(mentions: Mention[], sentence: string, changes: boolean): Timing {
+  let current: Mention[] = [];
+  const former: Mention[] = [];
+  let previous: Mention | undefined;
+  for (const mention of mentions) {
+    const gap = textBefore(mention, sentence, previous?.end);
+    const { start, end, day, lastDay } = mention.when;
+    const isMovedFrom =
+      MOVED_FROM.test(gap) ||
+      (changes && / from $/i.test(gap) && current.some(({ when }) => overlaps(when, mention.when)));
+    const followsFormer =
+      previous &&
+      previous === former.at(-1) &&
+      /^[ ,]*(?:at |on )?$/i.test(gap) &&
+      !overlaps(previous.when, mention.when);
+    previous = mention;
+    if (isMovedFrom && (end ?? lastDay) && / to /i.test(sentence.slice(mention.start, mention.end))) {
+      former.push({ ...mention, when: stated({ start, day }) });
+      current.push({
+        ...mention,
+        when: stated({ ...mention.when, start: end, end: undefined, day: lastDay, lastDay: undefined }),
+      });
+    } else if (isMovedFrom || followsFormer || (SUPERSEDED.test(gap) && mentions.length > 1)) former.push(mention);
+    else if (changes && /\b(?:to|now|for|until|it|that)\b/i.test(gap) && !RANGE_GAP.test(gap)) {
+      former.push(...current);
+      current = [mention];
+    } else current.push(mention);
+  }
+  if (current.length === 0) return { whens: combine(former, sentence) };
+  return { whens: combine(current, sentence), former: combine(former, sentence)[0] };
+}

@@ -1,0 +1,92 @@
+import type { Parser } from 'chrono-node/en';
+import { DAY_MINUTES } from '../../../time/clock';
+import { type Day, shiftDay } from '../../../time/day';
+import { everyMatch, glossary, pattern, piece } from '../../patterns';
+import { ROUGHLY, type Unit, UNITS } from '../../words/calendar';
+import { NUMBER, numberOf } from '../../words/numbers';
+import { daysAhead, shiftMonths } from '../day-rules';
+import { FOUND_DAY, phraseParser } from '../phrase-parser';
+import type { When } from '../when';
+
+export type Amount = Record<Unit, number>;
+
+const MAX_MONTHS = 1200;
+const DAYS_PER_MONTH = 30;
+
+const QUANTITIES = glossary({
+  'an?, another': 1,
+  '(a )?(couple|pair)( of)?': 2,
+  '(a )?few, several': 3,
+  '(an? )?half([ -]an?)?, 1/2( an?)?': 0.5,
+  '(a )?quarter( of)?( an)?, 1/4( of an)?': 0.25,
+  'three[ -]quarters? of an, 3/4( of an)?': 0.75,
+});
+
+const AND_A_HALF = piece`(?: and an? half| 1/2| ?½)`;
+const QUANTITY = piece`(?:${QUANTITIES.piece}(?![a-z])|\d/\d|\d{1,3}\.\d\d?|\d{1,3}|${NUMBER}\b)`;
+const TERM = piece`${QUANTITY}${AND_A_HALF}?[ -]?(?:more |business |working )?${UNITS.piece}(?![a-z/'])${AND_A_HALF}?`;
+const TERMS = everyMatch`(?<quantity>${QUANTITY})(?<half>${AND_A_HALF})?[ -]?(?:more |business |working )?(?<unit>${UNITS.piece})?(?<halfMore>${AND_A_HALF})?`;
+
+/** "2 hours", "an hour and a half", "1h30", "2 weeks and 3 days". */
+export const AMOUNT = piece`${TERM}(?:(?:,? and |, | )?${TERM}){0,2}(?:(?<=h|hr)[0-5]\d)?`;
+
+export function amountOf(text: string): Amount {
+  const amount = { minute: 0, day: 0, month: 0 };
+  for (const { groups: { quantity = '', half, halfMore, unit: name = 'min' } = {} } of text.matchAll(TERMS)) {
+    const [size, unit] = UNITS.lookUp(name) ?? [1, 'minute'];
+    amount[unit] += size * ((QUANTITIES.lookUp(quantity) ?? numberOf(quantity)) + (half || halfMore ? 0.5 : 0));
+  }
+  return amount;
+}
+
+export function shiftBy(day: Day, { day: days, month }: Amount, direction = 1): Day {
+  const months = Math.min(Math.floor(month), MAX_MONTHS);
+  return shiftDay(shiftMonths(day, direction * months), direction * Math.floor(days + (month % 1) * DAYS_PER_MONTH));
+}
+
+function fromNow(text: string): When {
+  const amount = amountOf(text);
+  if (amount.minute > 0 && amount.month === 0)
+    return { minutesFromNow: Math.floor(amount.day * DAY_MINUTES + amount.minute) };
+  return { day: { form: /w|fortnight/i.test(text) ? 'week' : 'relative', on: (today) => shiftBy(today, amount) } };
+}
+
+const delay = phraseParser(
+  piece`
+    (?:(?<lead>in|within|after) (?:the next )?(?:${ROUGHLY} |~)?)?(?<amount>${AMOUNT})
+    (?:'?s?'? time|(?<trail> from (?:right )?now| hence| later| out$)|(?<ago> ago| back$))?`,
+  ({ groups: { lead, amount = '', trail, ago }, after }) => {
+    if (ago) return { day: daysAhead(-1) };
+    const countsFromElsewhere = /^(?: of| from| before| after|-)/i.test(after);
+    return trail || (lead && !countsFromElsewhere) ? fromNow(amount) : undefined;
+  },
+);
+
+/** "Leave in 20". */
+const bareDelay = phraseParser(
+  piece`in (?<minutes>[1-9]?[05]|five|ten|fifteen|twenty|thirty)(?=[.!]?$|,| then\b)`,
+  ({ groups }) => ({
+    minutesFromNow: numberOf(groups.minutes ?? ''),
+  }),
+);
+
+const NOT_A_LENGTH_AFTER = pattern`^'? ?(?:early|earlier|late|before|beforehand|prior|after|ahead|in advance|notice|away|past|old|of\b|a day|a week|from (?:the )?${FOUND_DAY}$|to (?:\d|noon|midnight))`;
+const NOT_A_LENGTH_BEFORE = pattern`(?:\b(?:at|every|by|than|least|within|in|from|fast for|fasting for) |[-:/.@]|\d ?- )$`;
+const COULD_BE_A_CLOCK = pattern`^(?:[7-9]|[012]\d)h(?:\d\d)?$|^\d{3} ?h`;
+
+/** "For 45 min", "(1 hr)", "for six weeks". */
+const length = phraseParser(
+  piece`(?<lead>(?:for|lasts?|lasting|takes?|allow|duration:?) (?:the next |up to )?)?(?:${ROUGHLY} )?(?<amount>${AMOUNT})(?:[ -]long)?`,
+  ({ text, groups: { lead, amount = '' }, before, after }) => {
+    if (NOT_A_LENGTH_BEFORE.test(before) || /fast(?:ing)? $/i.test(before) || COULD_BE_A_CLOCK.test(text))
+      return undefined;
+    if (NOT_A_LENGTH_AFTER.test(after) && !(lead && after.startsWith(' from'))) return undefined;
+    const { minute, day, month } = amountOf(amount);
+    if (day + month === 0)
+      return minute >= 1 && minute < DAY_MINUTES ? { lengthMin: Math.round(minute), inTitle: !lead } : undefined;
+    const standsAlone = /[(,] ?$/.test(before) && !/^ [a-z]/i.test(after);
+    return lead || standsAlone ? { dayCount: Math.ceil(day + month * DAYS_PER_MONTH) } : undefined;
+  },
+);
+
+export const AMOUNT_PARSERS: Parser[] = [delay, bareDelay, length];

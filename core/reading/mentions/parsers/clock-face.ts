@@ -1,0 +1,79 @@
+import { DAY_MINUTES } from '../../../time/clock';
+import { anyOf, pattern, piece } from '../../patterns';
+import { DIGIT_WORD, HOUR_WORD, NUMBER, numberOf, TWO_DIGIT_WORD } from '../../words/numbers';
+import type { ClockTime } from '../when';
+
+/** How plainly the words are a time: "3pm" is, "3.30" probably is, and "3" needs the words around it to say so. */
+export type Clarity = 'plain' | 'probable' | 'bare';
+
+export interface ClockFace extends ClockTime {
+  clarity: Clarity;
+}
+
+const NOON = anyOf`(12(:00|\.00)? ?|twelve )?(noon|mid[ -]?day)`;
+const MIDNIGHT = anyOf`(12(:00|\.00)? ?|twelve )?mid[ -]?ni(ght|te)`;
+const MINUTES = piece`${NUMBER} min(?:ute)?s?`;
+const QUARTER = piece`(?:a )?quarter`;
+
+/** Builds the pattern with or without named groups, since a range holds two clocks and a name can be used once. */
+function clockPiece(group: (name: string, body: string) => string): string {
+  return piece`
+    (?:
+      ${group('past', piece`(?:${QUARTER}|half|${MINUTES}|${NUMBER})[ -](?:past|after)|half`)}[ -]
+      |${group('to', piece`(?:${QUARTER}|${MINUTES})[ -](?:to|till?|before|of)|(?<!from )(?:five|ten|twenty(?:[ -]five)?|15|2[05]) to(?! 1[3-9]| 2\d)`)}[ -]
+    )?
+    (?:
+      ${group('noon', NOON)}|${group('midnight', MIDNIGHT)}
+      |${group('digits', piece`\d{3,4}`)}
+      |${group('hour', piece`\d\d?|${TWO_DIGIT_WORD}(?= hundred| thirty| fifteen| forty)|${HOUR_WORD}`)}
+      (?:${group('mark', piece`[:.h]|[ -](?=[a-z])| (?=[0-5]\d ?[ap]\.?m|(?:00|15|30|45)\b(?![:.]\d))`)}
+        ${group('minute', piece`[0-5]\d(?!\d)|(?:oh?|zero)[ -]${DIGIT_WORD}|${TWO_DIGIT_WORD}|hundred`)}(?::[0-5]\d(?:\.\d{1,6})?)?)?
+    )
+    ${group('suffix', piece`(?:[ -]?ish\b)?(?: ?o'? ?clock| ?(?:hrs?|hours)\b(?<=\d\d ?\w+)|h\b)?`)}
+    (?:${group('half', piece` ?[ap](?:\. ?m\b\.?| ?m\b)|[ap]\b`)}(?:[ -]?ish\b)?)?`;
+}
+
+export const CLOCK = clockPiece((_, body) => `(?:${body})`);
+const CLOCK_PARTS = pattern`^${clockPiece((name, body) => `(?<${name}>${body})`)}$`;
+
+function minutesIn(words = ''): number {
+  if (/quarter/i.test(words)) return 15;
+  return /half/i.test(words) ? 30 : numberOf(words);
+}
+
+function clarityOf({
+  half,
+  suffix,
+  noon,
+  midnight,
+  past,
+  to,
+  mark,
+  minute = '',
+  digits,
+}: Partial<Record<string, string>>): Clarity {
+  if (noon || midnight || mark === ':' || mark === 'h' || suffix || (half && half.length > 1)) return 'plain';
+  if (past || to || (mark && minutesIn(minute) % 5 === 0 && minute !== 'hundred') || (half && mark)) return 'probable';
+  return half === 'p' || digits?.startsWith('0') ? 'probable' : 'bare';
+}
+
+/** Reads one written or spoken clock time that matches `CLOCK`. */
+export function readClock(text: string): ClockFace | undefined {
+  const parts: Partial<Record<string, string>> = CLOCK_PARTS.exec(text)?.groups ?? {};
+  const { past, to, noon, midnight, digits, mark, suffix = '' } = parts;
+  const writtenHour = digits?.slice(0, -2) ?? parts.hour ?? '12';
+  const [hour, minute] = [numberOf(writtenHour), minutesIn(digits?.slice(-2) ?? parts.minute)];
+  const half = parts.half?.trim().charAt(0).toLowerCase();
+  const offset = minutesIn(past) - minutesIn(to);
+  if (hour > 24 || minute > 59 || Math.abs(offset) > 59 || (hour === 24 && minute > 0)) return undefined;
+  if (hour > 12 && (half === 'a' || parts.half?.length === 1)) return undefined;
+
+  const isTwentyFourHour = hour > 12 || writtenHour.startsWith('0') || mark === 'h' || /^ ?h/i.test(suffix);
+  const hourOfDay = half && hour <= 12 ? (hour % 12) + (half === 'p' ? 12 : 0) : hour;
+  const minutes = (midnight ? DAY_MINUTES : hourOfDay * 60 + minute) + offset;
+  return {
+    minutes: minutes < 0 ? minutes + DAY_MINUTES : minutes,
+    exact: Boolean(half ?? noon ?? midnight) || isTwentyFourHour,
+    clarity: clarityOf(parts),
+  };
+}

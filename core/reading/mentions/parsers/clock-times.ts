@@ -1,0 +1,96 @@
+import type { Parser } from 'chrono-node/en';
+import { anyOf, pattern, piece } from '../../patterns';
+import { ROUGHLY } from '../../words/calendar';
+import { endsWithEvent } from '../../words/events';
+import { FOLLOWS_A_TIME } from '../../words/grammar';
+import { MEASURE, MONEY_WORD } from '../../words/look-alikes';
+import { ZONE_NAMES } from '../../words/zones';
+import { type Found, FOUND_DAY, FOUND_OTHER, phraseParser } from '../phrase-parser';
+import type { When } from '../when';
+import { CLOCK, type ClockFace, readClock } from './clock-face';
+
+const UTC_OFFSET = piece`(?:utc|gmt) ?[+-]\d\d?(?::?\d\d)?`;
+const ZONE = piece`(?:(?:${UTC_OFFSET}\) )?${ZONE_NAMES.piece}(?! ?[+-]\d\d?(?::?\d\d)?(?![\d:]| ?[ap]m| gmt| utc))(?: \(US (?:&|and) Canada\)| - [a-z ]{4,14}$)?|${UTC_OFFSET}(?:\) [a-z, ]{4,50}$)?)`;
+const UNTIL = piece`(?: ?(?:--?>?|~) ?| (?:to|un?till?|'?till?|through|thru) )`;
+const FOUND = piece`[${FOUND_DAY}${FOUND_OTHER}]`;
+
+const AFTER_AT = pattern`(?:\bat|@) ?(?:${ROUGHLY} |~)?$`;
+const AFTER_CUE = pattern`(?:\b${anyOf`
+  by, from, before, after, around, approx(imately)?, un?till?, till?, ko, kick[ -]?off, starts?, starting, time:?, say,
+  make (it|that), (how|what) about, (can|could)( we| you| i)?( only)? do, let'?s do, actually, instead of, not,
+  (moved?|pushed|push|changed?|switched|bumped|rescheduled|shifted)( \w+){0,3} to`} |~)$`;
+const AFTER_FOR = pattern`\b(?:alarm|reminder|it|set|scheduled|there|here|come|over|round|ready|taxi|${FOUND_DAY}) for $|${FOUND_DAY} for $`;
+const AFTER_DAY = pattern`${FOUND}(?:,|:| -)? (?:${ROUGHLY} )?$`;
+const BEFORE_DAY = pattern`^,? (?:on |o[nf] the )?${FOUND}`;
+const ENDS_THERE = pattern`^(?:$|[,.;!?)\t]|: | [^a-z\d_]| (?!of\b)${FOLLOWS_A_TIME}\b)`;
+const COUNTS_SOMETHING = pattern`^(?:[-/']\w| (?:${MEASURE}|of|more|different|other|days?|weeks?|months?|years?|times|places|locations|point|stage)\b)`;
+const INSIDE_A_NUMBER = pattern`(?:\d[:.,/]|[a-z_]-(?=$))$`;
+const LOOKS_LIKE_A_YEAR = /^(?:19|20)\d\d$/;
+
+function zoneOf(text: string): When['zone'] {
+  const [, sign, hours, minutes = 0] = /([+-])(\d\d?):?(\d\d)?/.exec(text) ?? [];
+  const named = ZONE_NAMES.lookUp(text.replace(/^.*\d\) | \(US.*| - .*/gi, ''));
+  return named ?? (sign === '-' ? -1 : 1) * (Number(hours ?? 0) * 60 + Number(minutes));
+}
+
+/** Whether the words around a number with no am, pm or colon make it a time. */
+function readsAsTime({ clarity, minutes }: ClockFace, { text, before, after }: Found, isRange: boolean): boolean {
+  if (COUNTS_SOMETHING.test(after) || INSIDE_A_NUMBER.test(before)) return false;
+  if (AFTER_AT.test(before)) return true;
+  const endsThere = ENDS_THERE.test(after);
+  const besideDay = BEFORE_DAY.test(after) || AFTER_DAY.test(before);
+  const isMoney = MONEY_BEFORE.test(before);
+  if (AFTER_CUE.test(before) && (endsThere || isRange) && !LOOKS_LIKE_A_YEAR.test(text)) return true;
+  if (clarity === 'probable') return !isMoney;
+  if (isRange) return besideDay || /between $/i.test(before) || before === '' || (endsThere && !isMoney);
+  if (/^\d{3,4}$/.test(text)) return besideDay && minutes % 5 === 0 && !isMoney && !LOOKS_LIKE_A_YEAR.test(text);
+  if (minutes > 12 * 60 || minutes === 0 || isMoney) return false;
+  if (/^one$/i.test(text) && !(AFTER_DAY.test(before) && endsThere)) return false;
+  if (/\bfor $/i.test(before)) return endsThere && AFTER_FOR.test(before) && !before.includes(FOUND_DAY);
+  if (AFTER_DAY.test(before)) return endsThere || !/^ \w+s\b/.test(after);
+  return (
+    besideDay ||
+    (endsThere && endsWithEvent(before)) ||
+    (before === '' && /^(?:\?| (?:works|is (?:fine|good|better)|it is|then)\b)/i.test(after))
+  );
+}
+
+const MONEY_BEFORE = pattern`\b${MONEY_WORD}:? (?:[a-z']+ ){0,2}$`;
+
+const clockTime = phraseParser(piece`(?<clock>${CLOCK})(?:,? ?\(?(?<zone>${ZONE})\b\)?)?`, (found) => {
+  const { clock = '', zone } = found.groups;
+  const start = readClock(clock);
+  if (!start || /\d[:.]$/.test(found.before) || /^:\d/.test(found.after)) return undefined;
+  if (start.clarity !== 'plain' && !(zone && zone.length > 2) && !readsAsTime(start, found, false)) return undefined;
+  return { start, ...(zone && { zone: zoneOf(zone) }) };
+});
+
+const clockRange = phraseParser(
+  piece`(?<from>${CLOCK})(?: (?<firstZone>${ZONE_NAMES.piece}))?(?:${UNTIL}|(?<and> and | & ))(?<until>${CLOCK})(?:,? ?\(?(?<zone>${ZONE})\)?)?`,
+  (found) => {
+    const { from = '', until = '', and, firstZone, zone = firstZone } = found.groups;
+    const [start, end] = [readClock(from), readClock(until)];
+    if (!start || !end || /\d[:.]$/.test(found.before)) return undefined;
+    if (and && !/\b(?:between|btwn?|b\/w) $/i.test(found.before)) return undefined;
+    if (LOOKS_LIKE_A_YEAR.test(from) && (start.minutes % 5 !== 0 || end.minutes % 5 !== 0)) return undefined;
+    // In "3pm - 4 people" and "10:30 - 11 Elm Grove" the second number is no time.
+    if (
+      start.clarity === 'plain' &&
+      end.clarity === 'bare' &&
+      found.text.includes(' - ') &&
+      !ENDS_THERE.test(found.after)
+    )
+      return undefined;
+    const isPlain = start.clarity === 'plain' || end.clarity === 'plain';
+    if (!isPlain && !readsAsTime(end.clarity === 'probable' ? end : start, found, true)) return undefined;
+    return { start, end, ...(zone && { zone: zoneOf(zone) }) };
+  },
+);
+
+/** "All times ET", and a column heading's "(UTC)". */
+const zoneNote = phraseParser(
+  piece`(?:all )?times (?:are |shown |listed |given )*(?:in )?(?<zone>${ZONE})|(?<=\()(?<bracketed>${ZONE})(?=\))`,
+  ({ groups: { zone, bracketed = '' } }) => ({ zone: zoneOf(zone ?? bracketed) }),
+);
+
+export const CLOCK_PARSERS: Parser[] = [clockTime, clockRange, zoneNote];

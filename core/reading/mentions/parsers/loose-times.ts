@@ -1,0 +1,60 @@
+import type { Parser } from 'chrono-node/en';
+import { anyOf, pattern, piece } from '../../patterns';
+import { TONIGHT } from '../../words/calendar';
+import { daysAhead } from '../day-rules';
+import { FOUND_DAY, phraseParser } from '../phrase-parser';
+import type { When } from '../when';
+
+const PART_OF_DAY = anyOf`mornings?, morn, afternoons?, arvo, aft, evenings?, eve, nights?, nite, [ap]m, [ap]\.m\.?`;
+const DEGREE = piece`(?:(?:early|late|later|mid|first thing|sometime)[ -])?`;
+
+const MOMENT = anyOf`
+  (after|before|over|during) (breakfast|lunch|dinner|tea|supper|work|school|class|bed|dark)(?! club| care| program| with),
+  at (lunch|dawn|dusk|sunrise|sunset|night)(?! with), (lunch|dinner|tea|bed|home) ?time, first thing(?! (is|to|i|we)\b), overnight(?! \w),
+  (times? )?(tb[acd]|to be (confirmed|announced|decided)), asap, as soon as (possible|you can), later( on)?(?! than| \w{3}), at some point`;
+const END_OF_DAY = anyOf`eod, cob, eob, eop, (the )?(end|close) of (the )?(business day|work ?day|day|business|play)`;
+
+const MORNING = pattern`morn|\ba\.?m|breakfast|dawn|sunrise|first thing|before (?:work|school)`;
+const LATER = pattern`aft(?:ernoon|\b)|arvo|eve|ni(?:ght|te)|\bp\.?m|lunch|dinner|tea|supper|bed|dusk|sunset|after (?:work|school)`;
+const AFTER_DAY = pattern`${FOUND_DAY}(?:, | \(| )$`;
+const BEFORE_DAY_OR_CLOCK = pattern`^ (?:of (?:the )?${FOUND_DAY}|(?:at |@ ?)?\d)`;
+const AFTER_CLOCK = pattern`(?:\d|clock) $`;
+
+export function looseTime(words: string): When['loose'] {
+  if (MORNING.test(words)) return { words, half: 'am' };
+  return LATER.test(words) ? { words, half: 'pm' } : { words };
+}
+
+const partOfToday = phraseParser(piece`${DEGREE}(?:${TONIGHT}|this ${PART_OF_DAY})(?:'?s)?`, ({ text }) => ({
+  day: daysAhead(0),
+  loose: looseTime(text.replace(/'?s$/, '')),
+}));
+
+/** "Friday morning" and "in the evening", but not "parents evening" or "quiz night". */
+const partOfDay = phraseParser(
+  piece`(?<lead>${DEGREE}(?:in the (?:early hours of the )?${DEGREE})?)(?<part>${PART_OF_DAY})(?:-?ish)?`,
+  ({ text, groups: { lead = '', part = '' }, before, after }) => {
+    const isSpelledOut = !/^[ap]\.?m/i.test(part);
+    const standsAlone =
+      (before === '' || /\b(?:the|on) $/i.test(before) || after.startsWith(' of')) && BEFORE_DAY_OR_CLOCK.test(after);
+    const isTime =
+      /in the/i.test(lead) ||
+      AFTER_DAY.test(before) ||
+      (isSpelledOut &&
+        (standsAlone ||
+          (AFTER_CLOCK.test(before) && !/^ [a-z]/i.test(after)) ||
+          (lead !== '' && !/^ (?!at\b|on\b)[a-z]/i.test(after))));
+    return isTime ? { loose: looseTime(text) } : undefined;
+  },
+);
+
+const moment = phraseParser(piece`${MOMENT}|${END_OF_DAY}`, ({ text }) => ({ loose: looseTime(text) }));
+
+const allDay = phraseParser(
+  anyOf`all[ -]day( long| event)?, (the )?(whole|entire) day, full day(?! of), for the day`,
+  () => ({
+    allDay: true,
+  }),
+);
+
+export const LOOSE_TIME_PARSERS: Parser[] = [partOfToday, partOfDay, moment, allDay];

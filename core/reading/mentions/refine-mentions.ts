@@ -1,0 +1,99 @@
+import { shiftDay } from '../../time/day';
+import { pattern } from '../patterns';
+import { checkedAgainst, comingWeekday, weekdayInWeek } from './day-rules';
+import { AMOUNT, amountOf, shiftBy } from './parsers/amounts';
+import { type DayRule, hasClock, isDated, type Mention } from './when';
+
+const NEARBY_CHARS = 40;
+const SAME_DAY_GAP = pattern`^[\s,.(|-]*(?:of |on |in )?(?:the )?$`;
+const ANCHOR_WORD = pattern` (?:from|after|before|on|prior to) (?:the )?$|\bweek $`;
+const COUNTED_FROM = pattern`(?<!\bfor )\b(?:in )?(?:(?<amount>${AMOUNT})|the (?:day|night)) (?:(?<way>from|after|before|on|prior to) (?:the )?)?$`;
+const WEEK_OF = pattern`\b(?:(?:the )?week (?:of|commencing|beginning|starting)|w/[cb]):? (?:the )?$`;
+
+export function textBefore({ start }: Pick<Mention, 'start'>, sentence: string, from = 0): string {
+  return sentence.slice(Math.max(from, start - NEARBY_CHARS), start);
+}
+
+/** One day from two ways of saying it: "Tue 12 May", "tomorrow, Friday", "Monday next week". */
+export function sameDay(left: DayRule, right: DayRule): DayRule | undefined {
+  const oneWay = (named: DayRule, other: DayRule): DayRule | undefined => {
+    const isDate = other.form === 'date' || other.form === 'dayOfMonth';
+    if (named.form === 'date' || named.form === 'dayOfMonth') return undefined;
+    if (named.form === 'past') return isDate ? { ...other, form: 'past' } : undefined;
+    if (!named.weekday) return isDate ? other : undefined;
+    if (other.weekday) return undefined;
+    return other.form === 'week' ? weekdayInWeek(named.weekday, other) : checkedAgainst(other, named.weekday);
+  };
+  return oneWay(left, right) ?? oneWay(right, left);
+}
+
+function joinDays(first: Mention, second: Mention, gap: string): Mention | undefined {
+  const [left, right] = [first.when.day, second.when.day];
+  if (!left || !right || first.inTitle || second.inTitle || first.when.lastDay) return undefined;
+  const joined = (day?: DayRule): Mention | undefined =>
+    day && { start: first.start, end: second.end, when: { ...first.when, ...second.when, day } };
+
+  const way = /^ (after|before) (?:the )?$/i.exec(gap)?.[1];
+  const { weekday } = left;
+  if (way && weekday) {
+    const on: DayRule['on'] = (today) => comingWeekday(shiftDay(right.on(today), /after/i.test(way) ? 1 : -7), weekday);
+    return joined({ form: 'relative', on });
+  }
+  // "Today, Friday" may be one day or the end of one thing and the start of the next.
+  const mayBeTwo = right.form === 'weekday' && left.form !== 'week' && gap.includes('-');
+  return SAME_DAY_GAP.test(gap) && !mayBeTwo ? joined(sameDay(left, right)) : undefined;
+}
+
+/** "A week on Friday", "two days before Christmas", "the week of 3 May". */
+function withLeadingOffset(mention: Mention, before: string): Mention {
+  const { day } = mention.when;
+  if (!day) return mention;
+  const extended = (words: string, rule: DayRule): Mention => ({
+    start: mention.start - words.length,
+    end: mention.end,
+    when: { ...mention.when, day: rule },
+  });
+
+  const week = WEEK_OF.exec(before);
+  if (week) return extended(week[0], { form: 'week', on: day.on });
+  const counted = ANCHOR_WORD.test(before) && COUNTED_FROM.exec(before);
+  if (!counted) return mention;
+  const { amount: words = 'a day', way = 'on' } = counted.groups ?? {};
+  const amount = amountOf(words);
+  if (amount.minute > 0 || (/on/i.test(way) && !/week|fortnight/i.test(words))) return mention;
+  return extended(counted[0], {
+    form: 'relative',
+    on: (today) => shiftBy(day.on(today), amount, /before|prior/i.test(way) ? -1 : 1),
+  });
+}
+
+/** Words that speak of time only in the right company: "6 sessions" beside a repeat, "Halloween" with no other day. */
+function withoutStrays(mentions: Mention[]): Mention[] {
+  const has = (test: (mention: Mention) => unknown): boolean => mentions.some(test);
+  const [repeats, timed, dated] = [
+    has(({ when }) => when.repeat),
+    has(({ when }) => hasClock(when)),
+    has(({ when }) => isDated(when)),
+  ];
+  const hasPlainDay = has(({ when, inTitle }) => when.day && !inTitle);
+  return mentions.flatMap((mention) => {
+    const { when, inTitle } = mention;
+    if (when.occurrences !== undefined && !repeats) return [];
+    if (when.dayCount !== undefined && !dated) return [];
+    if (when.day && inTitle && hasPlainDay) return [];
+    return when.lengthMin && timed ? { ...mention, inTitle: false } : mention;
+  });
+}
+
+/** Joins the mentions, found in separate passes, that together name one day. */
+export function refineMentions(mentions: Mention[], sentence: string): Mention[] {
+  const refined: Mention[] = [];
+  for (const found of withoutStrays(mentions)) {
+    const previous = refined.at(-1);
+    const mention = withLeadingOffset(found, textBefore(found, sentence, previous?.end));
+    const joined = previous && joinDays(previous, mention, sentence.slice(previous.end, mention.start));
+    if (joined) refined.pop();
+    refined.push(joined ?? mention);
+  }
+  return refined;
+}

@@ -1,0 +1,114 @@
+import { LIMITS } from '../../model/limits';
+import { shorten } from '../../model/text';
+import { FINITE_VERB, isNamed, PRONOUN_SUBJECT, SUBORDINATE, type Wording } from '../clauses/wording';
+import { anyOf, everyMatch, pattern, TIME_MARK, wordsOf } from '../patterns';
+import { isEventWord, namesEvent } from '../words/events';
+import { AUXILIARY, CONJUNCTION, DETERMINER, PREPOSITION, SUBJECT } from '../words/grammar';
+import { CALLED_OFF, MOVED } from '../words/messages';
+import { HAPPENS, TASK_VERBS } from '../words/verbs';
+
+/** A title takes more phrases only while it stays within so many words. The user's own words get more room. */
+const WORD_BUDGET = { command: 9, phrase: 8, statement: 6 };
+
+const TIME_AND_ITS_PUNCTUATION = everyMatch`\([^()]{0,12}§[^()]{0,12}\)|\[§\]|(?:\b(?:ko|kick[ -]?off|not|instead of|date|time|slot|was|now|to|starts?|doors(?: open)?):? )?§(?: (?:ko|kick[ -]?off|start)\b)?`;
+const LOOSE_START = pattern`^(?:[\s,.:;!?&|/*•>=)\]-]|(?:the|an?(?! [&-])|your|our|my|his|her|their|this|and|is|for)\s)+`;
+const LOOSE_END = pattern`(?:[\s,.:;!?&@|/*•>=([~-]|\s${anyOf`at, by, from, for, is, are, the, an?, and, or, to, this, next, of, with, between, until, about, on(?<!(put|turn|switch|try) .{0,30})`}(?<! A))$`;
+const PHRASE_START = pattern`(?= (?:${PREPOSITION}|and) |, | - | ?\(|: | ?§)`;
+const SCHEDULING_WORDS = pattern`
+  ^(?:\s|§|'\w+|\b${anyOf`
+    ${AUXILIARY}, ${HAPPENS}, ${MOVED}, ${CALLED_OFF}, be, been, being, not, all, also, still, just, held, set, planned, arranged, happening, taking place, go(ing)? ahead,
+    going to be, got, having, doing, expected, (to|for|on)(?= ?§| be\b| take place|$), start, begin, run(?= §), go to(?= an? )`}\b)+`;
+const TELLING_VERB = pattern`^ (?:opens|closes|ends|finishes|resumes|reopens|restarts|returns|expires|renews|starts|begins|leaves)\b`;
+const TO_BE_DONE = pattern`^ (?:must|should|needs? to|ha(?:ve|s) to|(?:is|are) to) be (\w+)`;
+const NEEDS = pattern` (?=needs? )`;
+const ENDS_A_NAME = pattern`^(?:${PREPOSITION}|${CONJUNCTION}|${DETERMINER}|${SUBJECT}|${AUXILIARY}|be|got|having|hosting|holding|next|no|me|us|§|-)$|[,:;!§]$`;
+const MAKES_A_VERB = pattern`^(?:to|will|can|i|we|you|they|please|\w+'ll)$`;
+const IRREGULAR_VERBS: Record<string, string> = {
+  paid: 'pay',
+  sent: 'send',
+  brought: 'bring',
+  made: 'make',
+  done: 'do',
+};
+
+export function asTitle(words: string): string {
+  const title = /^[a-z][A-Z]/.test(words) ? words : words.charAt(0).toUpperCase() + words.slice(1);
+  return shorten(title, LIMITS.titleChars);
+}
+
+/** Takes out the time marks, and the punctuation and small words that are left hanging. */
+export function tidy(words: string): string {
+  let text = words
+    .replace(TIME_AND_ITS_PUNCTUATION, ' ')
+    .replace(/\s+/g, ' ')
+    .replace(/ (?=[,:.] )|\( ?\)/g, '')
+    .replace(/([,:]| -)(?: ?[,:]| -)+/g, '$1')
+    .replace(LOOSE_START, '');
+  while (LOOSE_END.test(text.slice(-40))) text = text.replace(LOOSE_END, '');
+  if (text.includes('(') !== text.includes(')')) text = text.replace(/[()]/g, '');
+  if (text.split('"').length === 2) text = text.replace('"', '');
+  return text.replace(/^(["'])(.*)\1(?= |$)/, '$2');
+}
+
+/** The opening phrases of a clause, as many as fit the budget. */
+function brief(words: string, budget: number): string {
+  const [main = ''] = words.split(SUBORDINATE, 1);
+  const isEnough =
+    wordsOf(main).length >= 3 || namesEvent(main) || (isNamed(main) && main.trimEnd().endsWith(TIME_MARK));
+  let title = '';
+  for (const phrase of (isEnough ? main : words).replace(LOOSE_START, '').split(PHRASE_START)) {
+    const { length } = wordsOf(title);
+    const standsAlone = length > 2 || namesEvent(title);
+    const isAside = /^(?:,| -)/.test(phrase) && title.includes(TIME_MARK) && isNamed(title) && standsAlone;
+    if (isAside || (standsAlone && length + wordsOf(phrase).length > budget)) break;
+    title += phrase;
+  }
+  return tidy(title);
+}
+
+/** From the first words that name an occasion to the end: "full groom at Mutts" in "booked for a full groom at Mutts". */
+function fromOccasion(text: string): string {
+  const words = text.split(' ');
+  const plain = words.map((word) => word.toLowerCase().replace(/^\W+|\W+$/g, ''));
+  let first = plain.findIndex(
+    (word, index) =>
+      isEventWord(word, plain[index - 1]) && !(MAKES_A_VERB.test(plain[index - 1] ?? '') && TASK_VERBS.has(word)),
+  );
+  if (first < 0) return '';
+  for (const limit = first - 4; first > Math.max(0, limit) && !ENDS_A_NAME.test(words[first - 1] ?? '');) first--;
+  return words.slice(first).join(' ');
+}
+
+export function occasionIn(text: string): string {
+  return asTitle(brief(fromOccasion(text).split(FINITE_VERB, 1)[0] ?? '', WORD_BUDGET.statement));
+}
+
+function verbOf(participle: string): string | undefined {
+  const word = participle.toLowerCase();
+  return [IRREGULAR_VERBS[word], word.slice(0, -1), word.slice(0, -2), word.slice(0, -3)].find(
+    (verb) => verb && TASK_VERBS.has(verb),
+  );
+}
+
+/** What a sentence is about: its subject, or else the occasion that it tells of. */
+function topicOf(sentence: string): string {
+  const verbAt =
+    PRONOUN_SUBJECT.exec(sentence)?.[0].length ?? (NEEDS.exec(sentence) ?? FINITE_VERB.exec(sentence))?.index ?? 0;
+  const [subject, predicate] = [sentence.slice(0, verbAt), sentence.slice(verbAt)];
+  const rest = predicate.replace(SCHEDULING_WORDS, '');
+  if (!isNamed(subject))
+    return fromOccasion(predicate) || rest.replace(PRONOUN_SUBJECT, '').replace(SCHEDULING_WORDS, '');
+
+  const verb = verbOf(TO_BE_DONE.exec(predicate)?.[1] ?? '');
+  if (verb) return `${verb} ${subject.replace(/^[A-Z](?=[a-z]+(?: [a-z]|$))/, (first) => first.toLowerCase())}`;
+  if (namesEvent(subject)) return `${subject} ${TIME_MARK} ${rest}`;
+  if (TELLING_VERB.test(predicate)) return sentence;
+  const occasion = fromOccasion(rest);
+  const isLong = wordsOf(subject + rest.slice(0, -occasion.length)).length > 4;
+  return occasion && isLong ? occasion : `${subject} ${rest.replace(/^(?:in )?(?:for )?an? /i, '')}`;
+}
+
+/** The short name of what a clause speaks of, in its own words. */
+export function titleOf({ body, form }: Wording): string {
+  return asTitle(brief(form === 'statement' ? topicOf(body) : body, WORD_BUDGET[form]));
+}

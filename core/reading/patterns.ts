@@ -1,0 +1,65 @@
+type Template<Result> = (strings: TemplateStringsArray, ...parts: (string | number)[]) => Result;
+
+/** Stands where a date or time was taken out of a clause. Patterns write it as `§`. */
+export const TIME_MARK = '\x03';
+
+/** A piece of a regular expression. It may run over several lines: a line break and its indent are ignored. */
+export const piece: Template<string> = (strings, ...parts) =>
+  String.raw(strings, ...parts)
+    .replace(/\n\s*/g, '')
+    .replace(/§/g, TIME_MARK);
+
+/** A pattern that ignores case. */
+export const pattern: Template<RegExp> = (strings, ...parts) => new RegExp(piece(strings, ...parts), 'i');
+
+/** A pattern that ignores case and finds every match. */
+export const everyMatch: Template<RegExp> = (strings, ...parts) => new RegExp(piece(strings, ...parts), 'gi');
+
+/** A pattern in which capitals count. */
+export const casedPattern: Template<RegExp> = (strings, ...parts) => new RegExp(piece(strings, ...parts));
+
+/** A comma-separated list as a piece that matches any entry, longest first. `(a|b)` and `?` spell variants. */
+export const anyOf: Template<string> = (strings, ...parts) => {
+  const entries = String.raw(strings, ...parts)
+    .trim()
+    .split(/,\s+/)
+    .sort((left, right) => right.length - left.length);
+  return `(?:${entries.join('|').replace(/\((?!\?)/g, '(?:')})`;
+};
+
+/** A space-separated list of single words. */
+export const wordSet: Template<ReadonlySet<string>> = (strings, ...parts) =>
+  new Set(
+    String.raw(strings, ...parts)
+      .trim()
+      .split(/\s+/),
+  );
+
+export interface Glossary<Value> {
+  /** Matches any spelling. */
+  piece: string;
+  lookUp(text: string): Value | undefined;
+}
+
+/** Values by their spellings, each key a piece of a pattern. */
+export function glossary<Value>(entries: Record<string, Value>): Glossary<Value> {
+  const spellings = Object.entries(entries).map(([key, value]) => ({ whole: pattern`^${anyOf`${key}`}$`, value }));
+  return {
+    piece: anyOf`${Object.keys(entries).join(', ')}`,
+    lookUp: (text) => spellings.find(({ whole }) => whole.test(text))?.value,
+  };
+}
+
+/** Letters of any script, as ranges: a Unicode property class would be compiled into a large table. */
+export const LETTERS = piece`a-zA-Z\u00c0-\u1fff\u3040-\udfff\uf900-\ufdff\ufe70-\ufefc`;
+
+const WORD = everyMatch`[${LETTERS}\d]+(?:['-][${LETTERS}\d]+)*`;
+const WORD_CHARACTER = pattern`[${LETTERS}\d]`;
+
+export function wordsOf(text: string): string[] {
+  return text.toLowerCase().match(WORD) ?? [];
+}
+
+export function hasWords(text: string): boolean {
+  return WORD_CHARACTER.test(text);
+}

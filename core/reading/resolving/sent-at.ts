@@ -1,0 +1,24 @@
+import type { ReadingContext } from '../../model/reading';
+import { DAY_MINUTES, minutesToClock } from '../../time/clock';
+import { type Day, shiftDay } from '../../time/day';
+import { type Instant, toInstant, toWallTime } from '../../time/zone';
+import type { Timing } from '../mentions/combine-mentions';
+import { shiftMonths } from '../mentions/day-rules';
+import type { DayRule, When } from '../mentions/when';
+
+/** A stamp looks back: "Tuesday" is the last one, and 3/4 is whichever order is not in the future. */
+function stampDay(rule: DayRule, today: Day): Day {
+  if (rule.form === 'weekday') return rule.on(shiftDay(today, -6));
+  const day = rule.on(today);
+  const latest = shiftDay(today, 1);
+  return [day, rule.doubt?.(today)?.other, rule.on(shiftMonths(today, -11))].find((one) => one && one <= latest) ?? day;
+}
+
+/** The moment that a chat stamp or a mail's date header gives. */
+export function sentAt(stamp: string, read: (text: string) => Timing[], { now, zone }: ReadingContext): Instant {
+  const { day, start }: When = Object.assign({}, ...read(stamp).flatMap(({ whens }) => whens));
+  const wall = toWallTime(now, zone);
+  const clock = start ? minutesToClock(start.minutes % DAY_MINUTES) : wall.clock;
+  const sent = toInstant(day ? stampDay(day, wall.day) : wall.day, clock, zone);
+  return day ? sent : Math.min(sent, now);
+}

@@ -1,0 +1,81 @@
+import { type Excerpt, joinWithSpaces, slice, trim } from '../excerpt';
+import { anyOf, hasWords, pattern } from '../patterns';
+import { MONTH } from '../words/calendar';
+import { GREETING } from '../words/lead-ins';
+import type { Line, Role } from './segment';
+
+const MARKER = pattern`^(?:(?:->|[-+*o](?=\s)|-(?=[a-z[])|•|\(?\d\d?[.)](?=\s(?!${MONTH}\b)|[a-z]{2})|\(?[a-h]\)|\[ ?\]|\( \))\s*){1,3}`;
+const TICKED = pattern`^(?:\[[x✓]\]|\(x\)|✓|x (?=[a-z])|~.*~$|done ?[:-])|(?:✓|[([]done[)\]]|[-:] done!?)$`;
+const TICKED_NOTICE = pattern`✓.*\b(?:confirmed|booked|scheduled)\b|\b(?:confirmed|booked|scheduled)\b.*✓`;
+const TITLE_MARK = /^#{1,6} /;
+
+const UNFINISHED = pattern`\b${anyOf`a, an, the, of, to, at, and, or, with, for, from, your, our, their, is, are, be, will, that, between, until, please`}$`;
+const OWN_LINE = pattern`^[a-z][a-z &/-]{1,24}:\s|\t|\|| {3}\S`;
+const SALUTATION = pattern`^${GREETING}\b[^.!?]{0,40}$`;
+const MIN_WRAP_WIDTH = 48;
+
+function roleOf(text: string, isMarked: boolean): Role {
+  if (TICKED.test(text) && !TICKED_NOTICE.test(text.slice(0, 200))) return 'aside';
+  return isMarked ? 'entry' : 'sentence';
+}
+
+/** The lines that have words, without their bullets, numbers and boxes. */
+export function markedLines(rawLines: Excerpt[]): Line[] {
+  let paragraph = 0;
+  return rawLines.flatMap((raw) => {
+    if (!hasWords(raw.text)) {
+      if (!raw.text.includes('|')) paragraph++;
+      return [];
+    }
+    const line = trim(raw);
+    const indent = raw.text.search(/\S/);
+    const title = TITLE_MARK.exec(line.text);
+    const marker = title ?? MARKER.exec(line.text);
+    const excerpt = marker ? trim(slice(line, marker[0].length)) : line;
+    if (!hasWords(excerpt.text)) return [];
+    return { excerpt, indent, paragraph, role: title ? 'title' : roleOf(excerpt.text, marker !== null) };
+  });
+}
+
+function continues(above: Line, line: Line, isProse: boolean): boolean {
+  if (line.role !== 'sentence' || line.paragraph !== above.paragraph || !['sentence', 'entry'].includes(above.role))
+    return false;
+  const [first, second] = [above.excerpt.text, line.excerpt.text];
+  const ending = first.slice(-12);
+  if (
+    /[!?:]$|(?<!\b[ap]\.m|\b[DM]rs?)\.$/.test(ending) ||
+    OWN_LINE.test(second.replace(/[.!?] +/g, '. ')) ||
+    /\t|\|/.test(first)
+  )
+    return false;
+  if (UNFINISHED.test(ending) && first.length > 20 && !/\bA$/.test(ending)) return true;
+  if (above.role === 'entry') return line.indent > above.indent && first.length >= MIN_WRAP_WIDTH;
+  if (!isProse || SALUTATION.test(first)) return false;
+  return /^[a-z]/.test(second) || (first.length >= MIN_WRAP_WIDTH && !OWN_LINE.test(first.slice(0, 28)));
+}
+
+/** Rejoins sentences that a mail program or a printed page broke into lines. */
+export function joinHardWraps(lines: Line[]): Line[] {
+  // A typed list has no full stops and often no capitals, so its long lines stay apart.
+  const endsSentence = ({ excerpt }: Line): boolean => /[a-z\d)]{2}[.!?](?:$| +[A-Z])|[ap]\.m\.$/.test(excerpt.text);
+  const isProseAhead: boolean[] = [];
+  for (let index = lines.length - 1; index >= 0; index--) {
+    const [line, next] = [lines[index], lines[index + 1]];
+    const runsOn =
+      line &&
+      next?.paragraph === line.paragraph &&
+      (line.excerpt.text.length >= MIN_WRAP_WIDTH || /^[a-z]/.test(next.excerpt.text));
+    isProseAhead[index] = Boolean(line && (endsSentence(line) || (runsOn && isProseAhead[index + 1])));
+  }
+
+  const runs: { first: Line; parts: Excerpt[] }[] = [];
+  lines.forEach((line, index) => {
+    const [run, above] = [runs.at(-1), lines[index - 1]];
+    const isProse = Boolean(
+      run && isProseAhead[index] && (/^[^a-z]/.test(run.first.excerpt.text) || run.first.excerpt.text.length > 60),
+    );
+    if (run && above && continues(above, line, isProse)) run.parts.push(line.excerpt);
+    else runs.push({ first: line, parts: [line.excerpt] });
+  });
+  return runs.map(({ first, parts }) => (parts.length === 1 ? first : { ...first, excerpt: joinWithSpaces(parts) }));
+}

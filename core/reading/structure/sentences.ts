@@ -1,0 +1,39 @@
+import { type Excerpt, slice, trim } from '../excerpt';
+import { anyOf, hasWords, pattern } from '../patterns';
+import { MONTH, TOMORROW, WEEKDAY } from '../words/calendar';
+import { ZONE_NAMES } from '../words/zones';
+
+const SENTENCE_END = /(?<![.!?])[.!?]+["')]?(?: |$)/g;
+const SHORT_FORM = pattern`\b${anyOf`mrs?, ms, dr, prof, rev, fr, st, mt, vs?, e\.g, i\.e, approx, dept, conf, ext, ref, rs, rm, incl, p\.s, n\.b, sr, jr, pvt, attn`}$`;
+const SHORT_FORM_OR_END = pattern`(?:\b${anyOf`appts?, mtg, etc, inc, ltd, co, ave, rd, no, mins?, hrs?, tel, wk, tmrw, apt, [a-z]\.[a-z]`}|\d ?[ap]\.?m|\.\.)$`;
+const SHORT_DATE = pattern`\b(?=[a-z]{3,5}$)(?:${MONTH}|${WEEKDAY})$`;
+const DATE_CONTINUES = pattern`^(?:[\d(@&-]|(?:${MONTH}|at|the \d\w*|from|and|to|morning|afternoon|evening|night)\b)`;
+const TIME_CONTINUES = pattern`^(?:${WEEKDAY}|${TOMORROW}|${MONTH}|${ZONE_NAMES.piece})\b(?!'s|:| is\b)`;
+
+function endsSentence(before: string, mark: string, after: string): boolean {
+  if (mark.startsWith('..')) return /^[A-Z]/.test(after) && !TIME_CONTINUES.test(after);
+  if (mark.trim() !== '.') return true;
+  if (SHORT_FORM.test(before) && !/\d ?st$|[a-z] St$/.test(before)) return false;
+  if (/(?:^|\b(?:at|to|in|of) )St$|(?:^|[a-z.] )(?<!(?:oom|lock|all|ate|oach) )[A-HJ-Z]$/.test(before)) return false;
+  if (SHORT_DATE.test(before)) return !DATE_CONTINUES.test(after);
+  if (/[ap]\.m$/i.test(before) && TIME_CONTINUES.test(after)) return false;
+  if (/\d ?[ap]m$/i.test(before)) return !/^(?:on|at|in|to) /.test(after);
+  return !SHORT_FORM_OR_END.test(before) || (/^[A-Z]/.test(after) && !TIME_CONTINUES.test(after));
+}
+
+export function sentencesOf(line: Excerpt): Excerpt[] {
+  const { text } = line;
+  const sentences: Excerpt[] = [];
+  let start = 0;
+  for (const { 0: mark, index } of text.matchAll(SENTENCE_END)) {
+    const end = index + mark.length;
+    if (
+      end === text.length ||
+      !endsSentence(text.slice(Math.max(start, index - 12), index), mark, text.slice(end, end + 24))
+    )
+      continue;
+    sentences.push(slice(line, start, end));
+    start = end;
+  }
+  return [...sentences, slice(line, start)].filter((sentence) => hasWords(sentence.text)).map(trim);
+}

@@ -1,0 +1,44 @@
+import { anyOf, wordSet } from '../patterns';
+
+/** Verbs that begin a thing to do. */
+export const TASK_VERBS = wordSet`
+  accept add amend analyse analyze answer apply approve archive arrange ask assemble assign attend back backup bake bathe book
+  borrow bring brine build buy call cancel carve catch change charge chase check choose circulate claim clean clear collect
+  compare compile complete confirm contact cook copy create cut deal decide declutter decorate defrost delete deliver deploy
+  deposit descale design discuss do donate download draft drive drop dust edit e-mail email empty enrol enroll enter
+  exchange feed fetch figure file fill finalise finalize find finish fix fold follow forward freeze get give go grab hand hang
+  help hire hoover inform install investigate invite invoice iron label learn leave load lodge log look mail make measure meet
+  mend merge message mop move mow msg notify nudge order organise organize pack paint pay phone pick ping plan plant post
+  practice practise prep prepare present print proofread provide prune publish purchase put raise reach read rebook recharge
+  record recycle redo refill register remind remove renew reorder repair replace reply report repot request reschedule research
+  resend reserve reset respond restock return review revise rewrite ring rsvp run scan schedule sell send set settle sew
+  share ship shop sign sort speak start study submit swap sweep switch take talk tell test text thaw tidy top transfer trim
+  turn unload unpack update upgrade upload use vacuum venmo verify visit vote wake walk wash watch water weed wish withdraw wrap write`;
+
+export function startsWithTaskVerb(text: string): boolean {
+  return TASK_VERBS.has(/^\W*([a-z-]+)(?![\w'])/i.exec(text)?.[1]?.toLowerCase() ?? '');
+}
+
+export const PREP_VERB = anyOf`bring( along| in)?, pack, wear, carry, dress( up)?( in| as)?, come (dressed )?(in|wearing)(?! (at|on|for|to|by)\b), byo`;
+export const REMEMBER = anyOf`(don'?t|do not) forget, remember`;
+
+/** Verbs by which a sentence says when something is. */
+export const HAPPENS = anyOf`
+  starts, begins, commences, opens, closes, ends, finishes, runs, resumes, reopens, restarts, returns, follows, falls, meets,
+  continues, kicks off, takes? place, departs, leaves, expires, renews, moved, moves, changed, pushed, rescheduled, postponed,
+  delayed, shifted, bumped, switched, brought forward, scheduled, booked, confirmed, still on, now`;
+
+export const PAST_VERB = anyOf`
+  was(n'?t)?, were(n'?t)?, had, did(n'?t)?, went, met, saw, came, took, spent, spoke, sent, gave, won, lost, left, paid, bought,
+  ran, ate, found, heard, wrote, forgot, raised, enjoyed, loved, played, stayed, finished, visited, attended, received,
+  missed, talked, discussed, happened, arrived, called, emailed, tried, signed, submitted, completed, dropped, picked, ended`;
+
+export const DONE = anyOf`done, paid, sent, delivered, received, processed, completed, submitted, collected, refunded, credited, debited, sorted, finished, signed`;
+
+/** Verbs that tell how to attend a thing, and are not a second thing to do. */
+export const INSTRUCTION_VERB = anyOf`
+  arrive, be, park, use, enter, check[ -]in, report (to|at), allow, fast, avoid, ensure, keep, have, do not, don'?t, refrain, stay, wait,
+  label, apply sun\w*, send (in|your child|them), plan (to|on|accordingly), leave, store, follow (the )?signs, ask for, go to (the )?reception`;
+
+/** Verbs of taking part, which speak of the occasion that follows them. */
+export const ATTEND_VERB = anyOf`(plan (to|on) )?attend(ing)?, join( us| me)?( §)?( for| at| in)?, come( along| and join us| over| round)?( §)? (to|for), be (at|there for)`;

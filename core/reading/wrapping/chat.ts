@@ -1,0 +1,99 @@
+import { type Excerpt, slice } from '../excerpt';
+import { pattern, piece } from '../patterns';
+import { MONTH, TODAY, TOMORROW, WEEKDAY } from '../words/calendar';
+import { namesEvent } from '../words/events';
+import { DETAIL_LABEL, LIST_TITLE, NAME_LABEL, WHEN_LABEL } from '../words/messages';
+import { startsWithTaskVerb } from '../words/verbs';
+import { emptyMessage, type Message } from './message';
+import { DATED_STAMP, STAMP, STAMP_CLOCK } from './stamps';
+
+const SPEAKER = piece`(?<sender>[^:\t]{1,40}):(?: |$)`;
+const NAME = piece`(?<sender>[^\s\d:[•*-][^:\t[]{0,38}?)`;
+
+interface ChatFormat {
+  opening: RegExp;
+  /** A list or schedule can look the same, so the lines must also read as a conversation. */
+  lookAlike?: 'stampLine' | 'speaker';
+}
+
+const FORMATS: Record<string, ChatFormat> = {
+  whatsApp: { opening: pattern`^\[(?<stamp>${DATED_STAMP})\] ${SPEAKER}` },
+  whatsAppAndroid: {
+    opening: pattern`^(?<stamp>\d{1,4}[-/.]\d\d?[-/.]\d{2,4},? ${STAMP_CLOCK}) - (?:${SPEAKER}|(?=messages and calls))`,
+  },
+  chatRoom: { opening: pattern`^\[(?<stamp>${STAMP_CLOCK})\] <?(?<sender>[^:>\t]{1,40})[:>] ` },
+  meetingChat: { opening: pattern`^(?<stamp>${STAMP})\s+from (?<sender>[^:]{1,40}?)(?: to [^:]{1,40})? ?:` },
+  telegram: { opening: pattern`^${NAME},? {1,3}\[(?<stamp>${STAMP})\](?::|$| )` },
+  transcript: { opening: pattern`^${NAME} \((?<stamp>${STAMP})\): `, lookAlike: 'speaker' },
+  teams: { opening: pattern`^\[(?<stamp>${STAMP})\](?: ${NAME})?\s*$`, lookAlike: 'stampLine' },
+  slack: {
+    opening: pattern`^${NAME}(?:\s{2,8}|\t| {1,2}- {1,2}(?=${DATED_STAMP})|,? (?=yesterday))(?<stamp>${STAMP})\s*$`,
+    lookAlike: 'stampLine',
+  },
+  messages: {
+    opening: pattern`^(?:(?:imessage|text message|sms)\W{1,3})?(?<stamp>(?:today|yesterday)(?: at| •|,)? \d\d?:\d\d(?: [ap]m)?)\s*$`,
+    lookAlike: 'stampLine',
+  },
+  speakers: {
+    opening: pattern`^(?<sender>[a-z][a-z.'-]{0,15}(?: [a-z][a-z.'-]{0,15})?): (?=\S)`,
+    lookAlike: 'speaker',
+  },
+};
+
+const NOT_A_NAME = pattern`\b(?:${WEEKDAY}|${TODAY}|${TOMORROW}|tonight|week|weekend|morning|afternoon|evening)\b|^(?:${MONTH} \d|(?:${WHEN_LABEL}|${NAME_LABEL}|${DETAIL_LABEL}|${LIST_TITLE}|sent|cc|note|ps|nb|reminder|am|pm)$)`;
+const RECEIPT = pattern`^(?:(?:delivered|read|seen|sent|edited)(?: ${STAMP}| yesterday)?|imessage|text message|\d+ repl(?:y|ies).*|last reply .*|(?:liked|loved) ".*")\s*$`;
+const CONVERSATIONAL = pattern`\?|\b(?:i|i'm|i'll|you|u|we|yes|yeah|yep|ok|okay|sure|thanks|sorry|lol|sounds|perfect)\b`;
+
+interface Opening extends ChatFormat {
+  length: number;
+  stamp?: string;
+  sender?: string;
+}
+
+function openingOf({ text }: Excerpt): Opening | undefined {
+  if (!/[:.]\d\d|: /.test(text.slice(0, 80))) return undefined;
+  for (const format of Object.values(FORMATS)) {
+    const match = format.opening.exec(text);
+    if (!match) continue;
+    const { stamp, sender = '' } = match.groups ?? {};
+    const isName = !NOT_A_NAME.test(sender) && !namesEvent(sender) && !startsWithTaskVerb(sender);
+    if (!format.lookAlike || isName)
+      return { ...format, length: match[0].length, stamp, sender: sender.replace(/^~ ?/, '') || undefined };
+  }
+  return undefined;
+}
+
+/** Keeps the openings that truly start a message. */
+function confirmed(openings: (Opening | undefined)[], lines: Excerpt[]): (Opening | undefined)[] {
+  const spoken = lines.filter((_, index) => openings[index]?.lookAlike === 'speaker');
+  const hasStamps = openings.some((opening) => opening && opening.lookAlike !== 'speaker');
+  const isDialogue =
+    !hasStamps &&
+    spoken.length >= 2 &&
+    spoken.filter(({ text }) => CONVERSATIONAL.test(text)).length * 2 >= spoken.length;
+  return openings.map((opening, index) => {
+    if (opening?.lookAlike === 'speaker') return isDialogue ? opening : undefined;
+    const body = lines[index + 1]?.text.trim() ? index + 1 : index + 2;
+    const hasBody = lines[body] && (!openings[body] || openings[body].lookAlike === 'speaker');
+    return opening?.lookAlike && !hasBody ? undefined : opening;
+  });
+}
+
+/** The messages of a copied or exported chat, or nothing where the lines are no chat. */
+export function chatMessages(lines: Excerpt[]): Message[] | undefined {
+  const openings = confirmed(lines.map(openingOf), lines);
+  if (!openings.some(Boolean)) return undefined;
+  let message = emptyMessage('chat');
+  const messages = [message];
+  lines.forEach((line, index) => {
+    const opening = openings[index];
+    if (opening) {
+      message = emptyMessage('chat', { stamp: opening.stamp, sender: opening.sender ?? message.sender });
+      messages.push(message);
+    }
+    const body = opening ? slice(line, opening.length) : line;
+    if ((opening && !body.text.trim()) || RECEIPT.test(body.text)) message.wrapping.push(line);
+    else message.lines.push(body);
+  });
+  return messages;
+}

@@ -1,0 +1,40 @@
+import { type Excerpt, excerptOf, rewrite, split } from '../excerpt';
+import { everyMatch } from '../patterns';
+
+const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/g;
+const UNUSUAL_CHARACTER = /[\ud800-\udbff][\udc00-\udfff]|\d\ufe0f?\u20e3|&(?:nbsp|amp);|[^\t -~]/g;
+const EMPHASIS = everyMatch`\*\*|(?<![\w*])\*(?=[^\s*][^*]{0,200}\*)|(?<=[^\s*])\*(?![\w*])|\b_(?=[a-z\d])|(?<=[a-z\d.!])_\b`;
+const NEEDS_CLEANING = /[^\t -~]|[*_&]/;
+
+/** The first that matches gives a character's plain form. */
+const PLAIN_FORMS: [RegExp, string][] = [
+  [/\u20e3|[•◦▪▫‣⁃●○■□◆◇►▶▸➢➤☐⬜◻❑❏\uf0a7\uf0b7]|🔲/, '•'],
+  [/[✅✔✓☑☒]/, '✓'],
+  [/📍/, '@ '],
+  [/[\0-\x1f\x7f-\x9f\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe00-\ufe0f\ufeff\ufffc\ufffd]/, ''],
+  [/[‘’‚‛′´ʼ]/, "'"],
+  [/[“”„‟″«»]/, '"'],
+  [/[‐‑‒–−]/, '-'],
+  [/[—―]/, ' - '],
+  [/[→➡⇒➔]/, ' -> '],
+  [/[·⋅∙]/, '•'],
+  [/&amp;/, '&'],
+  [/&nbsp;|[\u2190-\u2bff]|[\ud83c-\ud83e\udb40][\udc00-\udfff]/, ' '],
+];
+
+/** Wide and styled forms of plain letters, digits and spaces fold to those; other scripts stay as written. */
+function plainForm(character: string): string {
+  const listed = PLAIN_FORMS.find(([form]) => form.test(character));
+  if (listed) return listed[1];
+  const folded = character.normalize('NFKC');
+  return /^[ -~]+$/.test(folded) ? folded : character;
+}
+
+function clean(line: Excerpt): Excerpt {
+  return rewrite(rewrite(line, UNUSUAL_CHARACTER, plainForm), EMPHASIS, () => '');
+}
+
+/** The text's lines with typography, emoji and invisible characters made plain, so no later stage meets them. */
+export function cleanLines(text: string): Excerpt[] {
+  return split(excerptOf(text), LINE_BREAK).map((line) => (NEEDS_CLEANING.test(line.text) ? clean(line) : line));
+}
