@@ -1,3 +1,4 @@
 import type { Bindings } from '@/services/bindings';
 
+/** A closed browser tab can ring nothing without a push service. */
 export const bindings: Bindings = {};

@@ -47,7 +47,9 @@ export async function startAlerts(): Promise<void> {
   });
   // The clock ticks each minute and on return to the app, when the zone or the permission may have changed.
   useClockStore.subscribe(mendSoon);
-  useAlertsStore.subscribe((state, before) => state.permission !== before.permission && mendSoon());
+  useAlertsStore.subscribe(
+    ({ permission }, before) => before.permission && before.permission !== permission && mendSoon(),
+  );
   mendSoon();
 
   notifier?.onTap(openItem);
