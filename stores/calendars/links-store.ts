@@ -1,0 +1,85 @@
+import * as z from 'zod/mini';
+import { create } from 'zustand';
+import {
+  CALENDAR_LIMITS,
+  LINK_KINDS,
+  type LinkedCalendar,
+  linkedCalendarSchema,
+  type LinkKind,
+} from '@/core/calendars/model';
+import { savedValue } from '@/services/storage/saved-value';
+import { showNotice } from '../notice-store';
+
+const linkSchema = z.object({
+  calendars: z.array(linkedCalendarSchema),
+  lastSyncAt: z.nullable(z.number()),
+  reach: z.enum(['long', 'short']),
+});
+
+const linksSchema = z.object({
+  web: z.nullable(linkSchema),
+  device: z.nullable(linkSchema),
+  defaultTargetId: z.nullable(z.string()),
+});
+
+export type Link = z.infer<typeof linkSchema>;
+export type Links = z.infer<typeof linksSchema>;
+
+export const LINK_NAMES: Record<LinkKind, string> = { web: 'Google Calendar', device: 'This phone’s calendar' };
+
+const NO_LINKS: Links = { web: null, device: null, defaultTargetId: null };
+const savedLinks = savedValue('calendar-links', linksSchema);
+
+/** What is linked on this device. It does not sync. */
+export const useLinksStore = create<Links>(() => NO_LINKS);
+
+export const linkOf = (kind: LinkKind): Link | null => useLinksStore.getState()[kind];
+export const linkedKinds = (): LinkKind[] => LINK_KINDS.filter(linkOf);
+export const calendarsOf = (links: Links): LinkedCalendar[] =>
+  LINK_KINDS.flatMap((kind) => links[kind]?.calendars ?? []);
+
+export function findCalendar(calendarId: string): LinkedCalendar | undefined {
+  return calendarsOf(useLinksStore.getState()).find(({ id }) => id === calendarId);
+}
+
+export async function openLinks(onChangeInOtherTab: () => void): Promise<void> {
+  useLinksStore.setState((await savedLinks.read()) ?? NO_LINKS);
+  savedLinks.onWriteByOtherTab((links) => {
+    useLinksStore.setState(links);
+    onChangeInOtherTab();
+  });
+}
+
+export function warnOfUnsavedCalendars(): void {
+  showNotice({
+    id: 'calendars-unsaved',
+    tone: 'warning',
+    text: 'Your calendars’ latest changes couldn’t be stored on this device. Free some space before you close Dayleaf.',
+  });
+}
+
+export function changeLinks(change: Partial<Links>): void {
+  useLinksStore.setState(change);
+  savedLinks.write(useLinksStore.getState()).catch(warnOfUnsavedCalendars);
+}
+
+/** Does nothing where the link was removed meanwhile. */
+export function changeLink(kind: LinkKind, change: (link: Link) => Partial<Link>): void {
+  const link = linkOf(kind);
+  if (link) changeLinks({ [kind]: { ...link, ...change(link) } });
+}
+
+export function shownCalendarIds(kind: LinkKind): string[] {
+  return linkOf(kind)?.calendars.flatMap(({ id, isShown }) => (isShown ? [id] : [])) ?? [];
+}
+
+/** Takes a fresh list of a link's calendars, and keeps the user's ticks. */
+export function acceptCalendars(kind: LinkKind, fresh: LinkedCalendar[]): void {
+  let room = CALENDAR_LIMITS.shownPerLink - shownCalendarIds(kind).length;
+  changeLink(kind, ({ calendars }) => ({
+    calendars: fresh.map((calendar) => ({
+      ...calendar,
+      isShown: calendars.find(({ id }) => id === calendar.id)?.isShown ?? (calendar.isShown && room-- > 0),
+    })),
+  }));
+}

@@ -1,0 +1,101 @@
+import { asCalendarError } from '@/core/calendars/failures';
+import { CALENDAR_LIMITS, kindOf, type LinkKind } from '@/core/calendars/model';
+import { currentAccount } from '../../cloud/account-store';
+import { showNotice } from '../../notice-store';
+import { ask } from '../../question-store';
+import { type LinkActivity, reportActivity } from '../activity-store';
+import { defaultTargetCalendarId, targetsOf } from '../default-target';
+import { changeLink, changeLinks, linkOf, shownCalendarIds, useLinksStore } from '../links-store';
+import { drawEvents } from './event-cache';
+import { forgetLink, inTurnOf, sendWaiting, syncLink } from './rounds';
+import { sourceOf } from './sources';
+
+const UNLINK_TITLES: Record<LinkKind, string> = {
+  web: 'Unlink Google Calendar?',
+  device: 'Unlink this phone’s calendar?',
+};
+
+/** Shows the task while it runs, and its failure after. Resolves to whether it worked. */
+function attempt(kind: LinkKind, task: LinkActivity['task'], work: () => Promise<unknown>): Promise<boolean> {
+  return inTurnOf(kind)(async () => {
+    reportActivity(kind, { task });
+    const error = await work().then(() => null, asCalendarError);
+    reportActivity(kind, error?.failure === 'cancelled' ? { task: null } : { task: null, error });
+    return error === null;
+  });
+}
+
+function switchOn(kind: LinkKind): Promise<void> {
+  if (!linkOf(kind)) changeLinks({ [kind]: { calendars: [], lastSyncAt: null, reach: 'long' } });
+  return syncLink(kind);
+}
+
+async function getTap(): Promise<boolean> {
+  const answer = await ask({
+    title: 'Continue to Google',
+    message: 'Google’s page opens in a new window. If it doesn’t, allow pop-ups for Dayleaf.',
+    answers: ['Continue', 'Not now'],
+  });
+  return answer === 'Continue';
+}
+
+/** Others may be able to read the calendar, so nothing goes into it unasked. */
+async function offerDefaultTarget(kind: LinkKind): Promise<void> {
+  const targets = targetsOf(useLinksStore.getState()).filter(({ id }) => kindOf(id) === kind);
+  const target = targets.find(({ isPrimary }) => isPrimary) ?? targets[0];
+  if (!target || defaultTargetCalendarId()) return;
+  const answer = await ask({
+    title: 'Add new items to it too?',
+    message: `Items that you add from now on can also go in “${target.name}”, with their title and time.`,
+    answers: ['Add them', 'Keep them in Dayleaf'],
+  });
+  if (answer === 'Add them') changeLinks({ defaultTargetId: target.id });
+}
+
+/** Also renews a link whose access was lost. */
+export async function linkCalendars(kind: LinkKind): Promise<void> {
+  const isNew = !linkOf(kind);
+  if (!(await attempt(kind, 'linking', () => sourceOf(kind).link(getTap)))) return;
+  await switchOn(kind);
+  if (isNew) await offerDefaultTarget(kind);
+}
+
+export async function unlinkCalendars(kind: LinkKind): Promise<void> {
+  const where = kind === 'web' && currentAccount() ? ' on all your devices' : '';
+  const answer = await ask({
+    title: UNLINK_TITLES[kind],
+    message: `Its events leave your timeline${where}. Items already added to it stay there, and no longer follow your edits.`,
+    answers: ['Unlink', 'Keep it linked'],
+    dangerous: 'Unlink',
+  });
+  if (answer !== 'Unlink') return;
+  await sendWaiting(kind);
+  await attempt(kind, 'unlinking', async () => {
+    await sourceOf(kind).unlink();
+    await forgetLink(kind);
+  });
+}
+
+/** After a sign-in: the account may have been linked on another device. */
+export async function adoptAccountLink(): Promise<void> {
+  const account = currentAccount();
+  const isLinked =
+    linkOf('web') ??
+    (await sourceOf('web')
+      .calendars()
+      .catch(() => null));
+  if (isLinked && account === currentAccount()) await switchOn('web');
+}
+
+export async function showCalendar(calendarId: string, isShown: boolean): Promise<void> {
+  const kind = kindOf(calendarId);
+  if (isShown && shownCalendarIds(kind).length >= CALENDAR_LIMITS.shownPerLink) {
+    const text = `Dayleaf shows up to ${CALENDAR_LIMITS.shownPerLink} of these calendars. Untick another first.`;
+    return showNotice({ id: 'calendars-shown', tone: 'warning', text });
+  }
+  changeLink(kind, ({ calendars }) => ({
+    calendars: calendars.map((calendar) => (calendar.id === calendarId ? { ...calendar, isShown } : calendar)),
+  }));
+  drawEvents();
+  await syncLink(kind);
+}

@@ -1,0 +1,42 @@
+import * as z from 'zod/mini';
+import { type CopyJob, copyJobSchema, jobKey } from '@/core/calendars/copy-jobs';
+import { kindOf, LINK_KINDS, type LinkKind } from '@/core/calendars/model';
+import { savedValue } from '@/services/storage/saved-value';
+import { reportActivity } from '../activity-store';
+import { warnOfUnsavedCalendars } from '../links-store';
+
+const savedJobs = savedValue('calendar-outbox', z.array(copyJobSchema));
+
+/** By `jobKey`. A job that changes is a new object. */
+let jobs = new Map<string, CopyJob>();
+
+export function waitingJobs(kind: LinkKind): CopyJob[] {
+  return [...jobs.values()].filter(({ calendarId }) => kindOf(calendarId) === kind);
+}
+
+export function waitingJobAt(place: Pick<CopyJob, 'itemId' | 'calendarId'>): CopyJob | undefined {
+  return jobs.get(jobKey(place));
+}
+
+function reportWaiting(): void {
+  for (const kind of LINK_KINDS) reportActivity(kind, { waiting: waitingJobs(kind).length });
+}
+
+export async function openOutbox(): Promise<void> {
+  const accept = (list: CopyJob[]): void => {
+    jobs = new Map(list.map((job) => [jobKey(job), job]));
+    reportWaiting();
+  };
+  accept((await savedJobs.read()) ?? []);
+  savedJobs.onWriteByOtherTab(accept);
+}
+
+export async function changeOutbox(change: (waiting: Map<string, CopyJob>) => void): Promise<void> {
+  change(jobs);
+  reportWaiting();
+  await savedJobs.write([...jobs.values()]).catch(warnOfUnsavedCalendars);
+}
+
+export async function dropJobs(dropped: CopyJob[]): Promise<void> {
+  if (dropped.length > 0) await changeOutbox((waiting) => dropped.forEach((job) => waiting.delete(jobKey(job))));
+}
