@@ -24,6 +24,7 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
   android: {
     package: APP_ID,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       backgroundColor: '#086f92',
       foregroundImage: './assets/icon-foreground.png',
@@ -44,6 +45,7 @@ const config: ExpoConfig = {
     ],
     '@react-native-community/datetimepicker',
     'expo-localization',
+    ['./plugins/with-phone-alerts', { icon: './assets/notification-icon.png', color: '#086f92' }],
     'expo-web-browser',
     [
       'expo-calendar',

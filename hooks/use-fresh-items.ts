@@ -12,3 +12,7 @@ export function useFreshItems(): Item[] {
   const items = [...(ids ?? [])].flatMap((id) => plan.find('items', id) ?? []);
   return byDay(items, zone).flatMap(([, ofDay]) => ofDay.filter((item) => item.status !== 'proposal'));
 }
+
+export function useIsFresh(itemId: string): boolean {
+  return useUndoStore((state) => state.offer?.freshItemIds?.has(itemId) ?? false);
+}

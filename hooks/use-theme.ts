@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { type Palette, PALETTES, TEXT_SCALES } from '@/constants/theme';
 import { useSettings } from './use-plan';
 
@@ -13,6 +13,11 @@ export const ThemeContext = createContext<Theme>({ scheme: 'light', colors: PALE
 
 export function useTheme(): Theme {
   return use(ThemeContext);
+}
+
+/** How much larger than designed the text is, by the app's setting and the system's. */
+export function useTextGrowth(): number {
+  return useTheme().textScale * useWindowDimensions().fontScale;
 }
 
 /** The theme that the settings and the system ask for. The root provides it to everything else. */

@@ -5,11 +5,11 @@ import type { Item, Prep } from '@/core/model/records';
 import { minutesIn, periodOf } from '@/core/schedule/period';
 import { describeMinutes } from '@/core/time/wording';
 import { useWording } from '@/hooks/use-clock';
+import { useIsFresh } from '@/hooks/use-fresh-items';
 import { usePlan } from '@/hooks/use-plan';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useTextGrowth } from '@/hooks/use-theme';
 import { openScreen } from '@/services/navigation';
 import { tickItem, tickPrep } from '@/stores/plan/ticks';
-import { useUndoStore } from '@/stores/undo-store';
 import { Checkbox } from '../ui/checkbox';
 import { layout } from '../ui/layout';
 import { Line } from '../ui/page';
@@ -25,17 +25,19 @@ interface Props {
   /** Said under the title of an untimed item. */
   note?: string;
   hasGutter?: boolean;
+  /** Sits at the end of the title's line. */
+  trailing?: ReactNode;
   /** Shown under the item, in line with its prep. */
   children?: ReactNode;
 }
 
 /** A planned item in ink on a ruled line, with its tick and its prep. */
-export function ItemLine({ item, note, hasGutter = true, children }: Props): ReactNode {
+export function ItemLine({ item, note, hasGutter = true, trailing, children }: Props): ReactNode {
   const styles = useStyles();
   const wording = useWording();
-  const { width, fontScale } = useWindowDimensions();
-  const scale = useTheme().textScale * fontScale;
-  const isFresh = useUndoStore((state) => state.offer?.freshItemIds?.has(item.id) ?? false);
+  const { width } = useWindowDimensions();
+  const scale = useTextGrowth();
+  const isFresh = useIsFresh(item.id);
   const isDone = item.status === 'done';
   const period = periodOf(item);
   const showsGutter = hasGutter && width / scale >= MIN_WIDTH_FOR_GUTTER;
@@ -68,6 +70,7 @@ export function ItemLine({ item, note, hasGutter = true, children }: Props): Rea
               </Text>
             ) : null}
           </Tappable>
+          {trailing}
         </View>
         <PrepLines itemId={item.id} />
         {item.link !== null && <ItemLink link={item.link} />}

@@ -25,11 +25,14 @@ function sessionChanges(plan: Plan, item: Item, isDone: boolean): Change[] {
   ];
 }
 
+export function tickChanges(plan: Plan, item: Item, isDone: boolean): Change[] {
+  return [put('items', { ...item, status: isDone ? 'done' : 'planned' }), ...sessionChanges(plan, item, isDone)];
+}
+
 export function tickItem(itemId: string, isDone: boolean): Promise<boolean> {
   return save((plan) => {
     const item = plan.find('items', itemId);
-    if (!item) return [];
-    return [put('items', { ...item, status: isDone ? 'done' : 'planned' }), ...sessionChanges(plan, item, isDone)];
+    return item ? tickChanges(plan, item, isDone) : [];
   });
 }
 
