@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ChoiceChips } from '@/components/ui/chip';
 import { Column } from '@/components/ui/layout';
-import { SectionTitle } from '@/components/ui/page';
+import { Section } from '@/components/ui/section';
 import { useSettings } from '@/hooks/use-plan';
 import { saveSettings } from '@/stores/plan/save';
 
@@ -21,8 +21,7 @@ const TEXT_SIZES = [
 export function AppearanceSettings(): ReactNode {
   const settings = useSettings();
   return (
-    <>
-      <SectionTitle>Appearance</SectionTitle>
+    <Section title="Appearance">
       <Column>
         <ChoiceChips
           label="Theme"
@@ -37,6 +36,6 @@ export function AppearanceSettings(): ReactNode {
           onChange={(textSize) => saveSettings({ textSize })}
         />
       </Column>
-    </>
+    </Section>
   );
 }

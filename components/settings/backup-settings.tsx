@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { SectionTitle } from '@/components/ui/page';
 import { LinkRow } from '@/components/ui/rows';
+import { Section } from '@/components/ui/section';
 import { backUpToFile, restoreFromFile } from '@/stores/backup';
 
 export function BackupSettings(): ReactNode {
   return (
-    <>
-      <SectionTitle>Backup</SectionTitle>
+    <Section title="Backup">
       <LinkRow
         icon="download"
         label="Back up to a file"
@@ -19,6 +18,6 @@ export function BackupSettings(): ReactNode {
         detail="Adds what is missing, and removes nothing"
         onPress={restoreFromFile}
       />
-    </>
+    </Section>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { SectionTitle } from '@/components/ui/page';
 import { LinkRow, SwitchRow } from '@/components/ui/rows';
+import { Section } from '@/components/ui/section';
 import { useSettings } from '@/hooks/use-plan';
 import { openScreen } from '@/services/navigation';
 import { saveSettings } from '@/stores/plan/save';
@@ -8,8 +8,7 @@ import { saveSettings } from '@/stores/plan/save';
 export function ConnectionSettings(): ReactNode {
   const settings = useSettings();
   return (
-    <>
-      <SectionTitle>Connections</SectionTitle>
+    <Section title="Connections">
       <SwitchRow
         label="Always allow cloud parsing"
         detail={
@@ -26,6 +25,6 @@ export function ConnectionSettings(): ReactNode {
         detail="See your other calendars on the timeline"
         onPress={() => openScreen('Calendars')}
       />
-    </>
+    </Section>
   );
 }

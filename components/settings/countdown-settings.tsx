@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { SectionTitle } from '@/components/ui/page';
 import { LinkRow, SwitchRow } from '@/components/ui/rows';
+import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { useSettings } from '@/hooks/use-plan';
 import { boundServices } from '@/services/bindings';
@@ -24,8 +24,7 @@ export function CountdownSettings(): ReactNode {
   const details = display && (display.isNotification ? AS_NOTIFICATION : AS_WIDGETS);
   const canShowOnLockScreen = settings.liveCountdown || !display?.isNotification;
   return (
-    <>
-      <SectionTitle>Countdowns</SectionTitle>
+    <Section title="Countdowns">
       <Text variant="small" color="muted">
         From an hour before an item until it ends.{display ? '' : ' They show on your phone, not here.'}
       </Text>
@@ -50,6 +49,6 @@ export function CountdownSettings(): ReactNode {
           onPress={openSystemSettings}
         />
       )}
-    </>
+    </Section>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ReminderField } from '@/components/alerts/reminder-field';
-import { SectionTitle } from '@/components/ui/page';
 import { LinkRow } from '@/components/ui/rows';
+import { Section } from '@/components/ui/section';
 import { useSettings } from '@/hooks/use-plan';
 import { boundServices } from '@/services/bindings';
 import { useAlertsStore } from '@/stores/alerts/alerts-store';
@@ -11,8 +11,7 @@ import { saveSettings } from '@/stores/plan/save';
 export function ReminderSettings(): ReactNode {
   const settings = useSettings();
   return (
-    <>
-      <SectionTitle>Reminders</SectionTitle>
+    <Section title="Reminders">
       <ReminderField
         label="Default reminder"
         hasStart
@@ -20,7 +19,7 @@ export function ReminderSettings(): ReactNode {
         onChange={(defaultReminderMin) => saveSettings({ defaultReminderMin })}
       />
       <PermissionRow />
-    </>
+    </Section>
   );
 }
 

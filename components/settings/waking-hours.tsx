@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Field } from '@/components/ui/field';
 import { Column, layout, Row } from '@/components/ui/layout';
-import { SectionTitle } from '@/components/ui/page';
 import { Picker } from '@/components/ui/picker';
+import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { clockToMinutes, DAY_MINUTES } from '@/core/time/clock';
 import { describeMinutes } from '@/core/time/wording';
@@ -20,8 +20,7 @@ export function WakingHours(): ReactNode {
   const length =
     minutes > 0 ? describeMinutes(minutes) : `${describeMinutes(minutes + DAY_MINUTES)}, into the next day`;
   return (
-    <>
-      <SectionTitle>Waking hours</SectionTitle>
+    <Section title="Waking hours">
       <Column gap="xs">
         <Row wrap>
           {EDGES.map(({ setting, label }) => (
@@ -39,6 +38,6 @@ export function WakingHours(): ReactNode {
           {length}. Free gaps and the month’s dots count only these hours.
         </Text>
       </Column>
-    </>
+    </Section>
   );
 }

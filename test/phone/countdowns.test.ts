@@ -1,9 +1,10 @@
 import { Platform } from 'react-native';
 import { MINUTE_MS } from '@/core/time/clock';
+import { at } from '@/test/support/alerts';
 import { anItem, TODAY } from '@/test/support/records';
 import { shade } from './support/android-shade';
 import { notificationCentre } from './support/notification-centre';
-import { at, launchRelease, unboxPhone } from './support/release-app';
+import { launchRelease, unboxPhone } from './support/release-app';
 import { drawLayout, widgetKit } from './support/widget-kit';
 
 const dentist = anItem('Dentist', `${TODAY} 15:00`, { durationMin: 30 });

@@ -1,9 +1,10 @@
 import { Platform } from 'react-native';
 import { put, removeItem } from '@/core/model/change';
 import { shiftDay } from '@/core/time/day';
+import { at } from '@/test/support/alerts';
 import { anItem, aPrep, TODAY } from '@/test/support/records';
 import { notificationCentre } from './support/notification-centre';
-import { at, launchRelease, settle, unboxPhone } from './support/release-app';
+import { launchRelease, settle, unboxPhone } from './support/release-app';
 
 const dentist = anItem('Dentist', `${TODAY} 15:00`, { reminderOffsetMin: 15 });
 const pending = () =>

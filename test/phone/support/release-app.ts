@@ -1,12 +1,10 @@
 import { put } from '@/core/model/change';
-import { toInstant } from '@/core/time/zone';
 import { storedRows } from '@/dev/sample-plan';
-import { entriesOf, NOW, TODAY, ZONE } from '@/test/support/records';
+import { entriesOf, NOW, ZONE } from '@/test/support/records';
 import { shade } from './android-shade';
 import { notificationCentre } from './notification-centre';
 import { widgetKit } from './widget-kit';
 
-export const at = (clock, day = TODAY) => toInstant(day, clock, ZONE);
 export const settle = () => jest.advanceTimersByTimeAsync(500);
 
 export function unboxPhone() {
