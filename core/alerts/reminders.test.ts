@@ -1,6 +1,7 @@
 import fc from 'fast-check';
-import { at, HABITS, planWith } from '@/test/support/alerts';
+import { at, HABITS } from '@/test/support/alerts';
 import { clocks, durations, SEEDED } from '@/test/support/arbitraries';
+import { planWith } from '@/test/support/plan-with';
 import { anItem, aPrep, NOW, TODAY, ZONE } from '@/test/support/records';
 import { LIMITS } from '../model/limits';
 import { DEFAULT_SETTINGS } from '../model/records';
