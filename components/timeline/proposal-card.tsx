@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { dayOfItem } from '@/core/model/item';
 import type { Item } from '@/core/model/records';
@@ -10,6 +11,7 @@ import { useDiary, usePlan } from '@/hooks/use-plan';
 import { themedStyles } from '@/hooks/use-theme';
 import { openScreen } from '@/services/navigation';
 import { addProposal, dismissProposal, moveProposal } from '@/stores/proposals';
+import { swallowSecondTap } from '@/stores/second-tap';
 import { FitBadge } from '../item/fit-badge';
 import { Button } from '../ui/button';
 import { Column, layout, Row } from '../ui/layout';
@@ -30,9 +32,14 @@ export function ProposalCard({ item, isBrief }: Props): ReactNode {
   const wording = useWording();
   const preps = usePlan().prepsOf(item.id);
   const fit = fitOf(diary, periodOf(item), item.id);
-  const isPlaced = fit.kind === 'fits' && item.start !== null;
+  const showsSlots = !item.allDay && (!isBrief || fit.kind !== 'fits' || item.start === null);
+  // The next card slides into this one's place.
+  const settle = (action: typeof addProposal): void => {
+    swallowSecondTap();
+    void action(item.id);
+  };
   return (
-    <Column gap="sm" role="group" aria-label={`Proposal: ${item.title}`} style={styles.card}>
+    <Column gap="xs" role="group" aria-label={`Proposal: ${item.title}`} style={styles.card}>
       <Tappable onPress={() => openScreen('Editor', { itemId: item.id })}>
         <Text variant="pencil">{item.title}</Text>
         <Text variant="small" color="muted">
@@ -44,11 +51,16 @@ export function ProposalCard({ item, isBrief }: Props): ReactNode {
           </Text>
         ))}
       </Tappable>
-      <FitBadge fit={fit} />
-      {!(isBrief && isPlaced) && <FreeSlots item={item} onPick={(start) => moveProposal(item.id, start)} />}
-      <Row wrap>
-        <Button kind="secondary" icon="plus" label="Add" onPress={() => addProposal(item.id)} style={layout.grow} />
-        <Button kind="quiet" label="Dismiss" onPress={() => dismissProposal(item.id)} style={layout.grow} />
+      {showsSlots && <FitBadge fit={fit} />}
+      {showsSlots && <FreeSlots item={item} onPick={(start) => moveProposal(item.id, start)} />}
+      <Row wrap style={styles.actions}>
+        {!showsSlots && (
+          <View style={layout.grow}>
+            <FitBadge fit={fit} />
+          </View>
+        )}
+        <Button kind="quiet" label="Dismiss" onPress={() => settle(dismissProposal)} />
+        <Button kind="secondary" icon="plus" label="Add" onPress={() => settle(addProposal)} />
       </Row>
     </Column>
   );
@@ -56,11 +68,12 @@ export function ProposalCard({ item, isBrief }: Props): ReactNode {
 
 const useStyles = themedStyles(({ colors }) => ({
   card: {
-    padding: SPACE.md,
-    paddingTop: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
     borderRadius: RADIUS.control,
     borderWidth: SIZE.line,
     borderStyle: 'dashed',
     borderColor: colors.pencil,
   },
+  actions: { justifyContent: 'flex-end' },
 }));

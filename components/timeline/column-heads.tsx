@@ -1,0 +1,135 @@
+import { format } from 'date-fns/format';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { scrollTo, useAnimatedReaction, useAnimatedRef } from 'react-native-reanimated';
+import { RADIUS, SIZE, SPACE, TYPE } from '@/constants/theme';
+import type { Grid, GridColumn } from '@/core/timeline/grid';
+import { describeTimeOf } from '@/core/timeline/wording';
+import { dayToDate } from '@/core/time/day';
+import { useToday, useWording } from '@/hooks/use-clock';
+import { themedStyles } from '@/hooks/use-theme';
+import { showDay } from '@/stores/timeline-store';
+import { useUndoStore } from '@/stores/undo-store';
+import { Tappable } from '../ui/tappable';
+import { Text } from '../ui/text';
+import { GRID } from './sizes';
+import type { Scroller } from './use-scroller';
+
+const MAX_NOTES = 2;
+
+interface Props {
+  grid: Grid;
+  gutter: number;
+  across: Scroller;
+  /** The keyboard has reached a day that is scrolled out of view. */
+  onReach: (left: number) => void;
+}
+
+/** Each day's name, over what it holds off the hour axis. They follow the hours sideways. */
+export function ColumnHeads({ grid, gutter, across: { offset, size }, onReach }: Props): ReactNode {
+  const styles = useStyles();
+  const heads = useAnimatedRef<Animated.ScrollView>();
+  useAnimatedReaction(
+    () => offset.get(),
+    (x) => scrollTo(heads, x, 0, false),
+  );
+  const reach = ({ left, width }: GridColumn): void => {
+    if (left + width <= offset.get() + 1 || left >= offset.get() + size.get() - 1) onReach(left);
+  };
+  return (
+    <View style={[styles.band, { paddingLeft: gutter }]}>
+      <Animated.ScrollView ref={heads} horizontal scrollEnabled={false} showsHorizontalScrollIndicator={false}>
+        {grid.columns.map((column, index) => {
+          const before = grid.columns[index - 1];
+          const marginLeft = before ? column.left - before.left - before.width : 0;
+          return <ColumnHead key={column.day} column={column} marginLeft={marginLeft} onFocus={() => reach(column)} />;
+        })}
+      </Animated.ScrollView>
+    </View>
+  );
+}
+
+interface HeadProps {
+  column: GridColumn;
+  marginLeft: number;
+  onFocus: () => void;
+}
+
+function ColumnHead({ column: { day, width, allDayEvents, looseItems }, marginLeft, onFocus }: HeadProps): ReactNode {
+  const styles = useStyles();
+  const wording = useWording();
+  const isToday = useToday() === day;
+  const freshIds = useUndoStore((state) => state.offer?.freshItemIds);
+  const notes = [
+    ...allDayEvents.map(({ key, title }) => ({ key, title, look: 'event' as const, when: 'All day' })),
+    ...looseItems.map((item) => ({
+      key: item.id,
+      title: item.title,
+      look: item.status === 'planned' && !item.allDay ? ('untimed' as const) : item.status,
+      when: describeTimeOf(item, wording),
+    })),
+  ];
+  const spoken = notes.map(({ title, when }) => `. ${title}, ${when}`).join('');
+  return (
+    <Tappable
+      aria-label={`Open ${wording.date(day)}${isToday ? ', today' : ''}${spoken}`}
+      onPress={() => showDay(day)}
+      onFocus={onFocus}
+      style={[styles.head, { width, marginLeft }]}
+    >
+      <View style={[styles.name, isToday && styles.today]}>
+        <Text variant="label" color={isToday ? 'onTint' : 'text'} numberOfLines={1}>
+          {format(dayToDate(day), 'EEE d')}
+        </Text>
+      </View>
+      {notes.slice(0, MAX_NOTES).map(({ key, title, look }) => (
+        <Text
+          key={key}
+          variant="caption"
+          numberOfLines={notes.length === 1 ? 2 : 1}
+          style={[styles.note, styles[look], freshIds?.has(key) && styles.fresh]}
+        >
+          {title}
+        </Text>
+      ))}
+      {notes.length > MAX_NOTES && (
+        <Text variant="caption" color="tint" style={styles.note}>
+          +{notes.length - MAX_NOTES} more
+        </Text>
+      )}
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  band: { marginLeft: SIZE.pageEdge, paddingRight: SPACE.xs },
+  head: {
+    justifyContent: 'flex-start',
+    gap: GRID.blockGap,
+    paddingLeft: GRID.blockGap,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.xs,
+    borderBottomWidth: SIZE.line,
+    borderBottomColor: colors.border,
+  },
+  name: {
+    alignSelf: 'center',
+    marginBottom: SPACE.hair,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.hair,
+    borderRadius: RADIUS.round,
+  },
+  today: { backgroundColor: colors.tint },
+  note: { paddingHorizontal: GRID.inkEdge, borderRadius: RADIUS.mark, overflow: 'hidden' },
+  planned: { backgroundColor: colors.tintWash, fontWeight: TYPE.label.fontWeight },
+  untimed: { borderWidth: SIZE.line, borderColor: colors.border },
+  done: { color: colors.muted, textDecorationLine: 'line-through' },
+  proposal: {
+    borderWidth: SIZE.line,
+    borderStyle: 'dashed',
+    borderColor: colors.pencil,
+    fontStyle: TYPE.pencil.fontStyle,
+  },
+  event: { color: colors.muted, backgroundColor: colors.field },
+  fresh: { backgroundColor: colors.highlight },
+}));

@@ -1,0 +1,126 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { type GestureResponderEvent, Pressable, StyleSheet, View } from 'react-native';
+import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { type ClockChange, minuteOn } from '@/core/timeline/day-layout';
+import type { GridColumn } from '@/core/timeline/grid';
+import { heightAt, type HourAxis, minuteAt } from '@/core/timeline/hour-axis';
+import { DAY_MINUTES, minutesToClock } from '@/core/time/clock';
+import type { Day } from '@/core/time/day';
+import { useNow, useToday, useWording, useZone } from '@/hooks/use-clock';
+import { themedStyles } from '@/hooks/use-theme';
+import { openScreen } from '@/services/navigation';
+import { Text } from '../ui/text';
+import { EventBlock, ItemBlock } from './blocks';
+
+const LINE_MINUTES = 30;
+const CLOCK_CHANGES = { forward: 'Clocks go forward', back: 'Clocks go back: this repeats' };
+
+const between = (axis: HourAxis, from: number, to: number): { top: number; height: number } => ({
+  top: heightAt(axis, from),
+  height: heightAt(axis, to) - heightAt(axis, from),
+});
+
+export function DayColumn({ column, axis }: { column: GridColumn; axis: HourAxis }): ReactNode {
+  const styles = useStyles();
+  const wording = useWording();
+  const { day, left, width, blocks, clockChange } = column;
+  const isToday = useToday() === day;
+  return (
+    <View role="group" aria-label={`Hours of ${wording.date(day)}`} style={[styles.column, { left, width }]}>
+      <BlankLines day={day} axis={axis} />
+      {clockChange && <ClockChangeBand change={clockChange} axis={axis} />}
+      {blocks.map((block) =>
+        'item' in block ? (
+          <ItemBlock key={block.key} block={block} item={block.item} />
+        ) : (
+          <EventBlock key={block.key} block={block} event={block.event} />
+        ),
+      )}
+      {isToday && <NowLine day={day} axis={axis} />}
+    </View>
+  );
+}
+
+/** A tap starts a new item at that half hour. A keyboard has no place on the page, so it leaves the time open. */
+function BlankLines({ day, axis }: { day: Day; axis: HourAxis }): ReactNode {
+  const styles = useStyles();
+  const wording = useWording();
+  const touched = useRef<number | null>(null);
+  const [pressed, setPressed] = useState<number | null>(null);
+  const press = ({ nativeEvent }: GestureResponderEvent): void => {
+    const line = Math.floor(minuteAt(axis, nativeEvent.locationY) / LINE_MINUTES) * LINE_MINUTES;
+    touched.current = line >= 0 && line < DAY_MINUTES ? line : null;
+    setPressed(touched.current);
+  };
+  const write = (): void => {
+    const start = touched.current === null ? null : minutesToClock(touched.current);
+    openScreen('Editor', { timing: { date: day, start } });
+  };
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Write on ${wording.date(day)}`}
+      onPressIn={press}
+      onPressOut={() => setPressed(null)}
+      onPress={write}
+      style={[StyleSheet.absoluteFill, styles.blank]}
+    >
+      {pressed !== null && (
+        <View style={[styles.band, styles.pressed, between(axis, pressed, pressed + LINE_MINUTES)]}>
+          <Text variant="caption" color="tint">
+            + {wording.clock(minutesToClock(pressed))}
+          </Text>
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
+function ClockChangeBand({ change, axis }: { change: ClockChange; axis: HourAxis }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.band, styles.clockChange, between(axis, change.from, change.to)]}>
+      <Text variant="caption" color="warning">
+        {CLOCK_CHANGES[change.kind]}
+      </Text>
+    </View>
+  );
+}
+
+function NowLine({ day, axis }: { day: Day; axis: HourAxis }): ReactNode {
+  const styles = useStyles();
+  const wording = useWording();
+  const now = useNow();
+  const top = heightAt(axis, minuteOn(day, now, useZone()));
+  return (
+    <View accessible role="img" aria-label={`Now, ${wording.time(now)}`} style={[styles.now, { top }]}>
+      <View style={styles.nowDot} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  column: { position: 'absolute', top: 0, bottom: 0 },
+  blank: { borderLeftWidth: SIZE.line, borderLeftColor: colors.rule },
+  band: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.sm,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  pressed: { borderRadius: RADIUS.mark, backgroundColor: colors.tintWash },
+  clockChange: { backgroundColor: colors.warningWash },
+  now: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: SIZE.boldLine,
+    justifyContent: 'center',
+    backgroundColor: colors.accent,
+    pointerEvents: 'none',
+  },
+  nowDot: { width: SPACE.sm, height: SPACE.sm, borderRadius: RADIUS.round, backgroundColor: colors.accent },
+}));

@@ -1,0 +1,107 @@
+import { type ReactNode, useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { handlesOf, type Point } from '@/core/timeline/drag';
+import type { Grid } from '@/core/timeline/grid';
+import { openingPoint } from '@/core/timeline/opening-point';
+import { useClockStore } from '@/stores/clock-store';
+import { currentDiary } from '@/stores/plan/diary';
+import { useUndoStore } from '@/stores/undo-store';
+import { ColumnHeads } from './column-heads';
+import { DayColumn } from './day-column';
+import { DragLayer } from './drag-layer';
+import { HourLabels, HourRules } from './hour-rules';
+import { OutOfSight } from './out-of-sight';
+import { Overview } from './overview';
+import { useScroller } from './use-scroller';
+
+interface Props {
+  grid: Grid;
+  gutter: number;
+  /** The width that one page has for its days. */
+  room: number;
+}
+
+/** Scrolls down the hours, and sideways where its days would otherwise be too narrow to read. */
+export function HourGrid({ grid, gutter, room }: Props): ReactNode {
+  const down = useScroller();
+  const across = useScroller();
+  const { view: downRef } = down;
+  const { view: acrossRef } = across;
+  const hasManyDays = grid.columns.length > grid.pages.length;
+  const handles = handlesOf(grid);
+  const freshIds = useUndoStore((state) => state.offer?.freshItemIds);
+  const fresh = handles.find(({ itemId }) => freshIds?.has(itemId));
+  const freshPoint = fresh && { x: grid.columns[fresh.column]?.left ?? 0, y: fresh.top - SIZE.target };
+
+  const scrollTo = ({ x, y }: Partial<Point>, animated = true): void => {
+    if (x !== undefined && grid.scrollsSideways) acrossRef.current?.scrollTo({ x, animated });
+    if (y !== undefined) downRef.current?.scrollTo({ y: Math.max(0, y - SPACE.md), animated });
+  };
+  const open = (): void =>
+    scrollTo(freshPoint ?? openingPoint(grid, currentDiary(), useClockStore.getState().now), false);
+
+  // A browser can scroll before its first paint; a phone only once it has measured the content.
+  const isMeasured = useRef(false);
+  const openWhenMeasured = (): void => {
+    if (!isMeasured.current) open();
+    isMeasured.current = true;
+  };
+  const openAtOnce = useEffectEvent(open);
+  useLayoutEffect(() => openAtOnce(), []);
+
+  const revealFresh = useEffectEvent(() => {
+    if (!fresh || !freshPoint || !isMeasured.current) return;
+    const top = fresh.top - down.offset.get();
+    const isInView = top >= 0 && top + SIZE.target <= down.size.get();
+    scrollTo(isInView ? { x: freshPoint.x } : freshPoint);
+  });
+  useEffect(() => revealFresh(), [fresh?.itemId]);
+
+  return (
+    <>
+      {hasManyDays && grid.scrollsSideways && (
+        <Overview grid={grid} room={room} offset={across.offset} onPick={(x) => scrollTo({ x })} />
+      )}
+      {hasManyDays && (
+        <ColumnHeads grid={grid} gutter={gutter} across={across} onReach={(x) => scrollTo({ x }, false)} />
+      )}
+      <View style={styles.window}>
+        <Animated.ScrollView
+          ref={downRef}
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={styles.hours}
+          onLayout={({ nativeEvent }) => down.size.set(nativeEvent.layout.height)}
+          onContentSizeChange={openWhenMeasured}
+        >
+          <HourLabels axis={grid.axis} width={gutter} />
+          <Animated.ScrollView
+            ref={acrossRef}
+            horizontal
+            bounces={false}
+            decelerationRate="fast"
+            snapToOffsets={grid.columns.map(({ left }) => left)}
+            showsHorizontalScrollIndicator={false}
+            onLayout={({ nativeEvent }) => across.size.set(nativeEvent.layout.width)}
+          >
+            <DragLayer grid={grid} handles={handles} down={down} across={across}>
+              {grid.pages.map((page, index) => (
+                <HourRules key={index} axis={grid.axis} page={page} gutter={index > 0 ? gutter : 0} />
+              ))}
+              {grid.columns.map((column) => (
+                <DayColumn key={column.day} column={column} axis={grid.axis} />
+              ))}
+            </DragLayer>
+          </Animated.ScrollView>
+        </Animated.ScrollView>
+        <OutOfSight grid={grid} down={down} onPick={(y) => scrollTo({ y })} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, marginLeft: SIZE.pageEdge, borderBottomRightRadius: RADIUS.page, overflow: 'hidden' },
+  hours: { flexDirection: 'row', paddingRight: SPACE.xs },
+});

@@ -1,0 +1,123 @@
+import { format } from 'date-fns/format';
+import { type ReactNode, useState } from 'react';
+import { type DimensionValue, type GestureResponderEvent, View } from 'react-native';
+import Animated, { interpolate, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { RADIUS, SIZE, SPACE, TYPE } from '@/constants/theme';
+import type { Grid, GridColumn } from '@/core/timeline/grid';
+import type { Extent } from '@/core/timeline/lanes';
+import { dayToDate } from '@/core/time/day';
+import { useToday } from '@/hooks/use-clock';
+import { themedStyles } from '@/hooks/use-theme';
+import { Tappable } from '../ui/tappable';
+import { Text } from '../ui/text';
+
+/** The least of the day that a miniature shows. */
+const DAYTIME: Extent = { from: 8 * 60, to: 20 * 60 };
+const MOST_DAYS_NAMED = 7;
+
+const percent = (share: number): DimensionValue => `${share * 100}%`;
+
+interface Props {
+  grid: Grid;
+  /** How much of the grid's width shows. */
+  room: number;
+  offset: SharedValue<number>;
+  onPick: (left: number) => void;
+}
+
+/**
+ * Every day in miniature, framed where the readable columns below are; a tap goes there.
+ * Screen readers skip it, since they reach each column anyway.
+ */
+export function Overview({ grid, room, offset, onPick }: Props): ReactNode {
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  const { columns } = grid;
+  const edges = [...columns.map(({ left }) => left), grid.width];
+  const miniEdges = edges.map((_, index) => (index * width) / columns.length);
+  const hours = columns
+    .flatMap(({ blocks }) => blocks)
+    .reduce((all, { from, to }) => ({ from: Math.min(all.from, from), to: Math.max(all.to, to) }), DAYTIME);
+
+  const frame = useAnimatedStyle(() => {
+    const left = interpolate(offset.get(), edges, miniEdges, 'clamp');
+    return { left, width: interpolate(offset.get() + room, edges, miniEdges, 'clamp') - left };
+  });
+  const pick = ({ nativeEvent }: GestureResponderEvent): void => {
+    const column = columns[Math.floor((nativeEvent.locationX / width) * columns.length)];
+    const centred = column && column.left + column.width / 2 - room / 2;
+    if (column) onPick(Math.min(column.left, edges.find((edge) => edge >= (centred ?? 0) - 1) ?? 0));
+  };
+
+  return (
+    <Tappable aria-hidden role="none" tabIndex={-1} onPressIn={pick} style={styles.overview} testID="overview">
+      <View style={styles.days} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        <Animated.View style={[styles.frame, frame]} />
+        {columns.map((column) => (
+          <Miniature key={column.day} column={column} hours={hours} isNamed={columns.length <= MOST_DAYS_NAMED} />
+        ))}
+      </View>
+    </Tappable>
+  );
+}
+
+function Miniature({ column, hours, isNamed }: { column: GridColumn; hours: Extent; isNamed: boolean }): ReactNode {
+  const styles = useStyles();
+  const isToday = useToday() === column.day;
+  const length = hours.to - hours.from;
+  const hasNotes = column.looseItems.length + column.allDayEvents.length > 0;
+  return (
+    <View style={styles.day}>
+      <Text color={isToday ? 'tint' : 'muted'} allowFontScaling={false} style={[styles.name, isToday && styles.today]}>
+        {format(dayToDate(column.day), isNamed ? 'EEE' : 'd')}
+      </Text>
+      <View style={[styles.paper, hasNotes && styles.noted]}>
+        {column.blocks.map((block) => (
+          <View
+            key={block.key}
+            style={[
+              styles.mark,
+              'item' in block && block.item.status !== 'proposal' && styles.ink,
+              {
+                top: percent((block.from - hours.from) / length),
+                height: percent((block.to - block.from) / length),
+                left: percent(block.lane / block.lanes),
+                width: percent(block.span / block.lanes),
+              },
+            ]}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  overview: { marginLeft: SIZE.pageEdge + SPACE.sm, marginRight: SPACE.sm, marginTop: SPACE.sm },
+  days: { flexDirection: 'row', pointerEvents: 'none' },
+  frame: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    borderRadius: RADIUS.control,
+    borderWidth: SIZE.line,
+    borderColor: colors.tint,
+    backgroundColor: colors.tintWash,
+  },
+  day: { flex: 1, alignItems: 'center', paddingTop: SPACE.hair, paddingBottom: SPACE.xs + SIZE.line },
+  // Up to fourteen share the width, so they keep their size at every text setting.
+  name: TYPE.caption,
+  today: { fontWeight: TYPE.heading.fontWeight },
+  paper: {
+    width: '64%',
+    height: SPACE.xxl,
+    overflow: 'hidden',
+    borderRadius: SPACE.hair,
+    borderWidth: SIZE.line,
+    borderColor: colors.border,
+    backgroundColor: colors.page,
+  },
+  noted: { borderTopWidth: SIZE.boldLine, borderTopColor: colors.pencil },
+  mark: { position: 'absolute', minHeight: SIZE.boldLine, backgroundColor: colors.pencil },
+  ink: { backgroundColor: colors.tint },
+}));

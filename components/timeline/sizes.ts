@@ -1,0 +1,16 @@
+import { SIZE, SPACE } from '@/constants/theme';
+
+/** The timeline's own measures, at regular text size. */
+export const GRID = {
+  hourHeight: 56,
+  /** Around each block, so that neighbours don't touch. */
+  blockGap: SPACE.hair,
+  minBlockHeight: SIZE.target + SPACE.hair,
+  /** Holds a ten-letter word. */
+  minLaneWidth: 78,
+  /** From this width, a block has room for its checkbox and larger words. */
+  roomyBlock: 124,
+  gutter: SIZE.target,
+  inkEdge: 3,
+  spine: SPACE.lg,
+} as const;

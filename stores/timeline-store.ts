@@ -1,0 +1,36 @@
+import { create } from 'zustand';
+import { dayAfterTurns, type TimelineView } from '@/core/timeline/views';
+import type { Day } from '@/core/time/day';
+import { useClockStore } from './clock-store';
+
+interface TimelineState {
+  view: TimelineView;
+  /** Null is today, and so rolls over at midnight. */
+  day: Day | null;
+  /** Counts jumps to a day, so that a jump to the open page scrolls it afresh. */
+  jumps: number;
+}
+
+/** Where the diary lies open. */
+export const useTimelineStore = create<TimelineState>(() => ({ view: 'day', day: null, jumps: 0 }));
+
+const unlessToday = (day: Day): Day | null => (day === useClockStore.getState().today ? null : day);
+
+/** "14 days" means the next fourteen, wherever the diary was open. */
+export function showView(view: TimelineView): void {
+  useTimelineStore.setState(({ day }) => ({ view, day: view === 'fortnight' ? null : day }));
+}
+
+export function showDay(day: Day): void {
+  useTimelineStore.setState(({ jumps }) => ({ view: 'day', day: unlessToday(day), jumps: jumps + 1 }));
+}
+
+export function showToday(): void {
+  useTimelineStore.setState(({ jumps }) => ({ day: null, jumps: jumps + 1 }));
+}
+
+export function turnPage(turns: number, pageCount: number): void {
+  useTimelineStore.setState(({ view, day }) => ({
+    day: unlessToday(dayAfterTurns(view, day ?? useClockStore.getState().today, turns, pageCount)),
+  }));
+}
