@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { Page } from '@/components/ui/page';
 import { Screen } from '@/components/ui/screen';
+import { WeeklyPlans } from '@/components/weekly/weekly-plans';
 
 export default function WeeklyScreen(): ReactNode {
   return (
     <Screen>
-      <Page />
+      <WeeklyPlans />
     </Screen>
   );
 }

@@ -1,0 +1,78 @@
+import { type Change, put, remove, removeItem } from '@/core/model/change';
+import { dayOfItem, newItem } from '@/core/model/item';
+import type { Plan } from '@/core/model/plan';
+import type { WeeklyPlan } from '@/core/model/records';
+import { countOf } from '@/core/model/text';
+import { dayOf } from '@/core/time/zone';
+import type { PlanFields } from '@/core/weekly/plan-form';
+import { planWeekOf } from '@/core/weekly/plan-week';
+import { suggestSessions } from '@/core/weekly/suggest';
+import { newId } from '@/services/ids';
+import { useClockStore } from './clock-store';
+import { currentDiary } from './plan/diary';
+import { allEntries, currentPlan, openWholePlan } from './plan/plan-store';
+import { save, saveWithUndo } from './plan/save';
+import { tickChanges } from './plan/ticks';
+
+const unsaved = (): { id: string; updatedAt: 0; deletedAt: null } => ({ id: newId(), updatedAt: 0, deletedAt: null });
+
+function removeProposals(plan: Plan, planId: string): Change[] {
+  return plan.proposals().flatMap((item) => (item.planId === planId ? removeItem(plan, item.id) : []));
+}
+
+export function saveWeeklyPlan(fields: PlanFields, existing?: WeeklyPlan): Promise<boolean> {
+  return save((_, now) => [put('plans', { ...(existing ?? { ...unsaved(), createdAt: now }), ...fields })]);
+}
+
+/** Its log and its proposals go with it. What the user added to the timeline stays. */
+export async function deleteWeeklyPlan({ id, name }: WeeklyPlan): Promise<boolean> {
+  await openWholePlan();
+  return saveWithUndo(`Deleted “${name}”`, (plan) => [
+    remove('plans', id),
+    ...removeProposals(plan, id),
+    ...allEntries()
+      .filter(({ collection, record }) => collection === 'sessions' && 'planId' in record && record.planId === id)
+      .map(({ record }) => remove('sessions', record.id)),
+  ]);
+}
+
+/** A session planned for today is the one meant, so it is ticked: ticking it later would count it twice. */
+export function logSession(weeklyPlan: WeeklyPlan): Promise<boolean> {
+  const { today, zone } = useClockStore.getState();
+  return saveWithUndo(`Logged a session of “${weeklyPlan.name}”`, (plan) => {
+    const due = planWeekOf(plan, weeklyPlan, today, zone).items.find(
+      (item) => item.status === 'planned' && dayOfItem(item, zone) === today,
+    );
+    if (due) return tickChanges(plan, due, true);
+    const { id: planId, minutesPerSession: minutes } = weeklyPlan;
+    return [put('sessions', { ...unsaved(), planId, date: today, minutes, itemId: null })];
+  });
+}
+
+export function removeSession(sessionId: string): Promise<boolean> {
+  return saveWithUndo('Removed the session', () => [remove('sessions', sessionId)]);
+}
+
+/** Pencils in the week's unplaced sessions, in place of earlier proposals. Returns how many, or null if not saved. */
+export async function suggestSlots(weeklyPlan: WeeklyPlan): Promise<number | null> {
+  const { now, today, zone } = useClockStore.getState();
+  const slots = suggestSessions(currentDiary(), planWeekOf(currentPlan(), weeklyPlan, today, zone), now);
+  if (slots.length === 0) return 0;
+  const isSaved = await saveWithUndo(`Suggested ${countOf(slots.length, 'slot')}`, (plan, createdAt) => {
+    const proposals = slots.map(({ start }) =>
+      newItem({
+        id: newId(),
+        title: weeklyPlan.name,
+        date: dayOf(start, zone),
+        start,
+        durationMin: weeklyPlan.minutesPerSession,
+        status: 'proposal',
+        source: 'commitment',
+        planId: weeklyPlan.id,
+        createdAt,
+      }),
+    );
+    return [...removeProposals(plan, weeklyPlan.id), ...proposals.map((item) => put('items', item))];
+  });
+  return isSaved ? slots.length : null;
+}
