@@ -24,7 +24,7 @@ async function takeIn(
   const read = rows.map((row) => ({ ...row, entry: parseEntry({ collection, record: row.record }) }));
   const entries = read.flatMap(({ entry }) => entry ?? []);
   await plan.merge(ledger.cursors[collection] ? entries : entries.map((entry) => joinSettings(entry, plan)));
-  // A record that only a newer app can read is marked too, so `rewindForMissing` asks for it again.
+  // A record that only a newer app can read is marked too, so `rewindIfMissing` asks for it again.
   for (const { position, record, entry } of read) {
     ledger.setMark(entryKey(collection, position.id), markOf(entry?.record ?? record));
   }
@@ -57,7 +57,7 @@ export async function pull(collection: Collection, parts: SyncParts): Promise<vo
 }
 
 /** Reads a collection again where this device lacks what it has seen on the server, as after damage to its storage. */
-export function rewindForMissing(keys: readonly string[], { plan, ledger }: Pick<SyncParts, 'plan' | 'ledger'>): void {
+export function rewindIfMissing(keys: readonly string[], { plan, ledger }: Pick<SyncParts, 'plan' | 'ledger'>): void {
   for (const key of keys) {
     const [collection, id] = key.split('/') as [Collection, string];
     if (!ledger.cursors[collection]?.after) continue;

@@ -3,7 +3,8 @@ import { type Remote, RemoteFailure } from '@/core/sync/ports';
 import type { Cloud } from '../cloud/connection';
 
 const PAGE_SIZE = 250;
-const REFUSALS = ['permission-denied', 'invalid-argument'];
+/** By the rules, by the SDK's own checks, and by any HTTP 400. */
+const REFUSALS = ['permission-denied', 'invalid-argument', 'failed-precondition'];
 
 const toMicros = ({ seconds, nanoseconds }: Timestamp): number => seconds * 1e6 + nanoseconds / 1000;
 const isRefusal = (error: unknown): boolean => REFUSALS.includes((error as FirestoreError).code);
@@ -17,16 +18,21 @@ function wellFormed(record: object): object {
   return Object.fromEntries(fields);
 }
 
-export function firestoreRemote({ db, firestore }: Pick<Cloud, 'db' | 'firestore'>, uid: string): Remote {
-  const { collection, doc, documentId, getDoc, getDocs, limit, orderBy, query, startAfter } = firestore;
+type Database = Pick<Cloud, 'db' | 'firestore'>;
+
+/** True only when the server says so. */
+export function isAccountDeleted({ db, firestore }: Database, uid: string): Promise<boolean> {
+  return firestore.getDoc(firestore.doc(db, 'users', uid)).then(
+    (user) => !user.exists(),
+    () => false,
+  );
+}
+
+export function firestoreRemote({ db, firestore }: Database, uid: string): Remote {
+  const { collection, doc, documentId, getDocs, limit, orderBy, query, startAfter } = firestore;
   const fromMicros = (micros: number): Timestamp =>
     new firestore.Timestamp(Math.floor(micros / 1e6), (micros % 1e6) * 1000);
   const user = doc(db, 'users', uid);
-  const isDeleted = (): Promise<boolean> =>
-    getDoc(user).then(
-      (stored) => !stored.exists(),
-      () => false,
-    );
 
   return {
     async pull(name, after) {
@@ -41,7 +47,7 @@ export function firestoreRemote({ db, firestore }: Pick<Cloud, 'db' | 'firestore
         return { rows, hasMore: rows.length === PAGE_SIZE };
       } catch (error) {
         if (!isRefusal(error)) throw new RemoteFailure('unreachable');
-        throw new RemoteFailure((await isDeleted()) ? 'account-deleted' : 'refused');
+        throw new RemoteFailure((await isAccountDeleted({ db, firestore }, uid)) ? 'account-deleted' : 'refused');
       }
     },
 

@@ -1,0 +1,76 @@
+import { onReturnToApp } from '@/services/app-state';
+import { onReconnect } from '@/services/network';
+import { savedOwner, savedSyncSwitch } from '@/services/sync/device-state';
+import { eraseLedger } from '@/services/sync/stored-ledger';
+import { inSyncTurn } from '@/services/sync/sync-turn';
+import { currentAccount, loseAccount } from '../cloud/account-store';
+import { showNotice } from '../notice-store';
+import { onPlanChange, wipePlan } from '../plan/plan-store';
+import { SyncSession } from './sync-session';
+import { useSyncStore } from './sync-store';
+
+let session: SyncSession | undefined;
+let subscriptions: (() => void)[] = [];
+
+/** Abandons any request on its way. */
+export function stopSync(): void {
+  for (const unsubscribe of subscriptions) unsubscribe();
+  subscriptions = [];
+  session?.stop();
+  session = undefined;
+}
+
+/** Starts afresh for whoever is signed in, and resolves after the first round. */
+export async function restartSync(): Promise<void> {
+  stopSync();
+  const account = currentAccount();
+  if (!account) return;
+  useSyncStore.setState(useSyncStore.getInitialState());
+  session = new SyncSession(account.uid, loseAccount);
+  subscriptions = [
+    onPlanChange(({ origin, entries }) => (origin === 'wipe' ? session?.noteWipe() : session?.noteChanges(entries))),
+    onReturnToApp(syncNow),
+    onReconnect(syncNow),
+  ];
+  await syncNow();
+}
+
+export async function syncNow(): Promise<void> {
+  await session?.sync();
+}
+
+export async function countUnsent(): Promise<number> {
+  return (await session?.countUnsent()) ?? 0;
+}
+
+/** Changes what is stored while no round runs. If that fails, it says so and returns false. */
+async function betweenRounds(change: () => Promise<unknown>): Promise<boolean> {
+  stopSync();
+  try {
+    await inSyncTurn(change);
+    return true;
+  } catch {
+    const text = 'That couldn’t be saved. This device’s storage may be full. Free some space and try again.';
+    showNotice({ id: 'sync-unsaved', tone: 'danger', text });
+    return false;
+  } finally {
+    void restartSync();
+  }
+}
+
+export function switchSync(isOn: boolean): Promise<boolean> {
+  return betweenRounds(() => savedSyncSwitch.write(isOn));
+}
+
+export function givePlanTo(uid: string): Promise<boolean> {
+  return betweenRounds(() => savedOwner.write(uid));
+}
+
+/** Erases this device's copy alone. In this order, a kill at any point leaves nothing to upload by mistake. */
+export function erasePlanHere(): Promise<boolean> {
+  return betweenRounds(async () => {
+    await eraseLedger();
+    await wipePlan();
+    await savedOwner.remove();
+  });
+}
