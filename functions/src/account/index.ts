@@ -1,1 +1,2 @@
-export {};
+export { deleteAccount } from './delete-account';
+export { finishDeletions } from './finish-deletions';
