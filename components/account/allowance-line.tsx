@@ -1,0 +1,48 @@
+import { useFocusEffect } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import type { Allowance } from '@/core/cloud/quota';
+import { describeAllowance } from '@/core/cloud/wording';
+import { dayOf, type Instant } from '@/core/time/zone';
+import { useAllowance } from '@/hooks/use-allowance';
+import { useWording, useZone } from '@/hooks/use-clock';
+import { onReturnToApp } from '@/services/app-state';
+import { currentAccount } from '@/stores/cloud/account-store';
+import { refreshEntitlement } from '@/stores/cloud/entitlement-store';
+import { FactLine } from './fact-line';
+
+const PLAN_NAMES = { monthly: 'Monthly plan', yearly: 'Yearly plan' };
+
+function detailOf(allowance: Allowance, dateOf: (instant: Instant) => string): string {
+  switch (allowance.kind) {
+    case 'trial':
+      return allowance.started
+        ? 'A run is one photo or text read in the cloud'
+        : 'It starts with your first cloud parse';
+    case 'subscription':
+      return `${PLAN_NAMES[allowance.plan]} · resets ${dateOf(allowance.resetsAt)}`;
+    case 'ended':
+      return 'Text is still parsed on this device, for free';
+  }
+}
+
+/** Another device or the store's own page may have changed an account's runs. */
+function keepFresh(): () => void {
+  const refresh = (): unknown => currentAccount() && refreshEntitlement();
+  refresh();
+  return onReturnToApp(refresh);
+}
+
+export function AllowanceLine(): ReactNode {
+  const allowance = useAllowance();
+  const wording = useWording();
+  const zone = useZone();
+  useFocusEffect(keepFresh);
+  return (
+    <FactLine
+      icon="zap"
+      color={allowance.runsLeft > 0 ? 'tint' : 'muted'}
+      label={describeAllowance(allowance)}
+      detail={detailOf(allowance, (instant) => wording.date(dayOf(instant, zone)))}
+    />
+  );
+}

@@ -1,0 +1,97 @@
+import { entitlementOf, setEntitlement, trialWith } from '@/test/support/cloud';
+import { tracesOf } from '@/test/support/database-scan';
+import { anItem, TODAY } from '@/test/support/records';
+import {
+  openAccountScreen,
+  openSynced,
+  returnToApp,
+  signInFromSettings,
+  syncStatus,
+  titlesOnServer,
+} from './support/account';
+import { button, captureBox, expect, openTab, screen, test } from './support/app';
+
+const stored = { items: [anItem('Book train', TODAY)] };
+const bookTrain = (page) => screen(page).getByRole('checkbox', { name: 'Done: Book train' });
+
+async function deleteAccount(page, email, planChoice) {
+  await openAccountScreen(page, email);
+  await button(page, 'Delete account').click();
+  await page.getByRole('radio', { name: planChoice }).click();
+  await expect(button(page, 'Delete for good')).toBeDisabled();
+  await page.getByRole('textbox', { name: 'Type DELETE to confirm' }).fill('delete ');
+  await button(page, 'Delete for good').click();
+  await expect(screen(page).getByRole('alert')).toContainText('Your account is deleted');
+}
+
+test('check 12: deleting the account leaves no server records, and a fresh sign-in finds no data', async ({
+  page,
+  browser,
+}) => {
+  const { email, uid } = await openSynced(page, { stored });
+  expect(await titlesOnServer(uid)).toEqual(['Book train']);
+  const tablet = await browser.newPage();
+  await openSynced(tablet, { email });
+
+  await deleteAccount(page, email, 'Erase it too');
+  await openTab(tablet, 'Today');
+  await bookTrain(tablet).click();
+  await expect(screen(tablet).getByRole('alert')).toContainText('Your account was deleted');
+  await expect(bookTrain(tablet)).toBeChecked();
+  await tablet.close();
+  expect(await tracesOf(uid, email)).toEqual([]);
+
+  const fresh = await signInFromSettings(page, email);
+  await expect(syncStatus(page, 'Synced')).toBeVisible();
+  expect(await titlesOnServer(fresh.uid)).toEqual([]);
+  await openTab(page, 'Today');
+  await expect(bookTrain(page)).toBeHidden();
+});
+
+test('a plan kept after a deletion reaches the next account only when the user says so', async ({ page }) => {
+  const { email } = await openSynced(page, { stored });
+  await page.route('**/deleteAccount', (route) => route.fetch().then(() => route.abort()));
+  await deleteAccount(page, email, 'Keep it');
+
+  const { uid } = await signInFromSettings(page, email);
+  await button(page, 'Not now').click();
+  await page.reload();
+  await openAccountScreen(page, email);
+  await expect(syncStatus(page, 'Sync is paused')).toBeVisible();
+  expect(await titlesOnServer(uid)).toEqual([]);
+
+  await button(page, 'Review').click();
+  await button(page, 'Add it to this account').click();
+  await expect(syncStatus(page, 'Synced')).toBeVisible();
+  expect(await titlesOnServer(uid)).toEqual(['Book train']);
+});
+
+test('a spent trial leads to a subscription, which can be restored and ended', async ({ page, context }) => {
+  const { email, uid } = await openSynced(page, { now: null });
+  await setEntitlement(uid, trialWith(20));
+  await openTab(page, 'Capture');
+  await captureBox(page).fill('Dentist tomorrow 9am');
+  await button(page, 'Use cloud parsing').click();
+  await button(page, 'Always allow').click();
+  await expect(page.getByRole('dialog')).toContainText('Your free trial has ended');
+  await button(page, 'Subscribe yearly · £24.99').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await button(page, 'Use cloud parsing').click();
+  await expect(screen(page)).toContainText('99 of 100 runs left this month');
+  expect(await entitlementOf(uid)).toMatchObject({ plan: 'yearly', periodUsed: 1, trialSuccessCount: 20 });
+
+  await setEntitlement(uid, { plan: 'expired' });
+  await openAccountScreen(page, email);
+  await expect(screen(page)).toContainText('Your subscription has ended');
+  await button(page, 'Restore subscription').click();
+  await expect(screen(page)).toContainText('Yearly plan');
+
+  const [store] = await Promise.all([context.waitForEvent('page'), button(page, 'Manage subscription').click()]);
+  await button(store, 'End subscription').click();
+  await expect(store.getByText('You have no subscription')).toBeVisible();
+  await returnToApp(page);
+  await expect(screen(page)).toContainText('Your subscription has ended');
+  await button(page, 'Restore subscription').click();
+  await expect(screen(page).getByRole('alert')).toContainText('no subscription to restore');
+});
