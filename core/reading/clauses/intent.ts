@@ -1,4 +1,4 @@
-import { hasClock, type When } from '../mentions/when';
+import type { When } from '../mentions/when';
 import { anyOf, pattern } from '../patterns';
 import { CLOSURE, namesEvent } from '../words/events';
 import {
@@ -8,6 +8,7 @@ import {
   CORRECTING,
   DECLINING,
   MOVED,
+  NOTHING_ON,
   OPENING_HOURS,
   SIGN_OFF,
   SMALL_TALK,
@@ -36,6 +37,8 @@ export type Intent =
 const has = (words: string): RegExp => pattern`(?:^|\b)${words}(?!\w)`;
 
 const IS_BOILERPLATE = has(`(?:${BOILERPLATE}|${OPENING_HOURS})`);
+const IS_FREE_DAY = pattern`^§\W+${NOTHING_ON}$`;
+const REFERS_TO_EARLIER_TALK = pattern`^(?:as )?(?:per|further to|following (?:up|on|our)|as (?:a recap|we|i|discussed|mentioned))\b[^,]*$`;
 const IS_SMALL_TALK = pattern`^(?:§ )?(?:${SMALL_TALK}\b|${SIGN_OFF}(?:,(?: \w+){0,2})?$)`;
 const IS_AGREEMENT = pattern`(?:^|[,!-] )(?:${AGREEMENT})(?!\w)`;
 const IS_CALLED_OFF = has(CALLED_OFF);
@@ -45,8 +48,9 @@ const IS_CORRECTED = pattern`(?:^|\b)${CORRECTING}(?!\w)|^\* ?§|^(?:sorry|oops|
 const IS_CLOSURE = has(CLOSURE);
 const GIVES_NEW_TIME = pattern`\b(?:${MOVED}|now)(?: \w+){0,3} ?§`;
 const IS_CONDITIONAL = pattern`^(?:if|should you|in case|in the event)\b|\b(?:may|might|could) be (?:cancel|postpone)`;
-const IS_PAST = pattern`\b${PAST_VERB}\b(?! (?:to|wondering|thinking|hoping|going|property|and found|off)\b)|\b(?:has|have|'ve) (?:now |already |just )?(?:been )?(?:successfully )?${DONE}\b|\balready\b`;
-const LOOKS_AHEAD = pattern`\b${anyOf`will, is, are, am, need, needs, due, ${MOVED}, booked, scheduled, invited, arranged, confirmed`}\b|'(?:ll|re|m)\b|\bit's\b`;
+const IS_PAST = pattern`\b${PAST_VERB}\b(?! (?:to|wondering|thinking|hoping|going|property|and found|off)\b)|\b(?:has|have|'ve) (?:now |already |just )?(?:been )?(?:successfully )?${DONE}\b|\balready\b|^got (?:the|in|home|back)\b|\bgot (?:in|home|back|up)\b`;
+const ALSO_AN_ADJECTIVE = pattern`^${anyOf`left, lost, paid, signed, missed, completed, finished, called, sent, saw, met`}$`;
+const LOOKS_AHEAD = pattern`\b${anyOf`will, is, are, am, be, need, needs, (?<!was )due, ${MOVED}, booked, scheduled, invited, arranged, confirmed`}\b|'(?:ll|re|m)\b|\bit's\b`;
 const IS_PREP = pattern`^(?:§ )?(?:(?:\S+ ){1,4}(?:should|must|needs? to|ha(?:ve|s) to|are to|can|may|(?:asked|welcome|free|invited|encouraged) to) (?:also |all )?)?${PREP_VERB}\b(?! (?:it )?(?:forward|up)\b)`;
 const NEEDS_THINGS = pattern`^(?:you|they|he|she|(?:all |your |each )?(?:child|children|kids|students?|pupils?|players?))(?:'ll| will)? (?:also )?needs? (?!to\b)`;
 const IS_REMEMBERED = pattern`\b${REMEMBER} (?!to\b|that\b|about\b)`;
@@ -61,15 +65,13 @@ function isPast({ body, form, leads }: Wording, whens: When[]): boolean {
   const isAhead = whens.some(({ day, minutesFromNow }) => day?.form === 'tomorrow' || day?.week || minutesFromNow);
   if (whens.length > 0 && whens.every(({ day }) => day?.form === 'past')) return form !== 'command';
   if (form === 'command' || isAhead || leads.has('noting')) return false;
-  const [main = ''] = body.split(SUBORDINATE, 1);
+  const [main = ''] = body.replace(/\(.*?\)/g, '').split(SUBORDINATE, 1);
   const verb = IS_PAST.exec(main);
   // In a bare name, a past form after the first word describes a noun: "MRI left knee".
   return (
     verb !== null &&
     !LOOKS_AHEAD.test(main) &&
-    (form === 'statement' ||
-      verb.index === 0 ||
-      !/^(?:left|lost|paid|signed|missed|completed|finished|called|sent|saw|met)$/i.test(verb[0]))
+    (form === 'statement' || verb.index === 0 || !ALSO_AN_ADJECTIVE.test(verb[0]))
   );
 }
 
@@ -98,17 +100,25 @@ type Test = (wording: Wording, whens: When[]) => boolean;
 /** The first that holds is the clause's intent. */
 const INTENTS: [Intent, Test][] = [
   ['boilerplate', ({ whole, leads }) => !leads.has('noting') && IS_BOILERPLATE.test(whole)],
+  ['detail', ({ whole }) => IS_FREE_DAY.test(whole)],
   ['cancellation', isCalledOff],
   ['refusal', ({ body, form }) => form !== 'command' && IS_DECLINED.test(body.split(/\bif\b/i, 1)[0] ?? '')],
-  ['smallTalk', ({ body, leads }, whens) => IS_SMALL_TALK.test(body) && !leads.has('noting') && !whens.some(hasClock)],
+  [
+    'smallTalk',
+    ({ body, leads }, whens) =>
+      IS_SMALL_TALK.test(body) &&
+      !leads.has('noting') &&
+      !whens.some(({ start }) => start && !/^congrat|^well done/i.test(body)),
+  ],
   ['past', isPast],
+  ['past', ({ whole, form, leads }) => form === 'phrase' && leads.size === 0 && REFERS_TO_EARLIER_TALK.test(whole)],
   ['prep', ({ body }) => IS_PREP.test(body) || NEEDS_THINGS.test(body)],
   [
     'prep',
     ({ whole, body, form }, whens) =>
       IS_REMEMBERED.test(whole) && form === 'phrase' && whens.length === 0 && isNamed(body),
   ],
-  ['instruction', ({ body }) => IS_INSTRUCTION.test(body)],
+  ['instruction', ({ body, leads }) => IS_INSTRUCTION.test(body) && !leads.has('resolving') && !leads.has('proposing')],
   [
     'task',
     ({ form, leads }) =>
@@ -117,16 +127,7 @@ const INTENTS: [Intent, Test][] = [
   ],
   ['label', ({ form }) => form === 'phrase'],
   ['remark', ({ body }) => IS_CONDITIONAL.test(body)],
-  [
-    'plan',
-    ({ body, leads }, whens) =>
-      whens.some(hasClock) ||
-      leads.has('noting') ||
-      namesEvent(body) ||
-      ANNOUNCES.test(body) ||
-      IS_CLOSURE.test(body) ||
-      IS_MOVED.test(body),
-  ],
+  ['plan', ({ body }) => ANNOUNCES.test(body) || IS_CLOSURE.test(body) || IS_MOVED.test(body)],
 ];
 
 export function intentOf(wording: Wording, whens: When[]): Intent {

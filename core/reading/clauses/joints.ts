@@ -1,8 +1,9 @@
 import { phrasesOf } from '../mentions/combine-mentions';
 import { textBefore } from '../mentions/refine-mentions';
 import { isDated } from '../mentions/when';
-import { anyOf, everyMatch, pattern } from '../patterns';
-import { AUXILIARY, CONJUNCTION, DETERMINER, PREPOSITION } from '../words/grammar';
+import { anyOf, everyMatch, pattern, piece } from '../patterns';
+import { isEventWord } from '../words/events';
+import { AUXILIARY, CONJUNCTION, DETERMINER, PREPOSITION, SUBJECT } from '../words/grammar';
 import { MOVED } from '../words/messages';
 import { HAPPENS, PREP_VERB, REMEMBER, TASK_VERBS } from '../words/verbs';
 import type { Gap, Stretch } from './stretch';
@@ -17,7 +18,11 @@ const ENCLOSED = everyMatch`\((?!${PREP_VERB}|${REMEMBER}|please|take\b|need)[^(
 const CARRIES_ON = pattern`^(?:[^\w\s]| (?:${PREPOSITION}|${CONJUNCTION}|${AUXILIARY}|${HAPPENS}|not|instead|that|before|after)\b| [^\w@])`;
 const TIES_TIMES = pattern`\b(?:${MOVED}|that|which|if|so|because|will|was|not|instead)\b|\b(?:for|of|to|until|the|before|after|about) $`;
 const ONLY_DESCRIBES = pattern`\b(?:for|about|of|my|our|your|a) $`;
-const WORD_AFTER_FULL_WORD = everyMatch`(?<!\b(?:${PREPOSITION}|${DETERMINER}|${AUXILIARY}|i|we|you|and|or)) ([a-z]+)(?= \w)`;
+const AFTER_FULL_WORD = piece`(?<!\b(?:${PREPOSITION}|${DETERMINER}|${AUXILIARY}|${SUBJECT}|and|or|go|come))`;
+const WORD_AFTER_FULL_WORD = everyMatch`${AFTER_FULL_WORD} ([a-z]+)(?= \w)`;
+
+const VERB_WITH_OBJECT = everyMatch`${AFTER_FULL_WORD} (?=[a-z]+ (?!${PREPOSITION}\b|the \d)[a-z])`;
+const TAKES_A_VERB = pattern`\b(?:help|watch|make|let|see|tell|ask|that|who)\b`;
 
 function matching(joint: RegExp): (stretch: Stretch) => Gap[] {
   return ({ text, mentions }) => {
@@ -58,6 +63,20 @@ function runOnGaps({ text, mentions }: Stretch): Gap[] {
   });
 }
 
+/** In a string of orders, each verb after a time or before "the" starts one: "call Mum tomorrow buy stamps". */
+function verbGaps({ text, mentions }: Stretch): Gap[] {
+  if (/[,.!?:]/.test(text.replace(/\d[:.]\d/g, '')) || TAKES_A_VERB.test(text)) return [];
+  const timeEnds = new Set(mentions.filter(({ when }) => isDated(when) || when.loose).map(({ end }) => end));
+  return matching(VERB_WITH_OBJECT)({ offset: 0, text, mentions }).filter(({ start, end }) => {
+    const [, verb = '', object = ''] = /^(\w+) (?:up )?(\w+)/.exec(text.slice(end, end + 40).toLowerCase()) ?? [];
+    const hasArticle = /^(?:the|my|some)$/.test(object);
+    return (
+      TASK_VERBS.has(verb) &&
+      (isEventWord(verb) ? timeEnds.has(start) && hasArticle : timeEnds.has(start) || hasArticle)
+    );
+  });
+}
+
 /** The places where a sentence may come apart, strongest first. */
 export const JOINTS: [JointKind, (stretch: Stretch) => Gap[]][] = [
   ['semicolon', matching(/ ?; ?| • /g)],
@@ -67,8 +86,13 @@ export const JOINTS: [JointKind, (stretch: Stretch) => Gap[]][] = [
       everyMatch`,? (?:(?:oh )?and )?(?:then|(?<!\b(?:i|we|will|is|are|can|should) )also|after that|followed by)\b,? |,? (?:oh and|plus|but) `,
     ),
   ],
-  ['comma', matching(everyMatch`, (?:and |so )?|(?<=[a-z]),(?=[a-z])| (?:--?|[|/]) |\.{2,4} ?| \((?=[a-z])`)],
+  ['and', matching(everyMatch`(?<!,) (?:and|&) (?=(?:${[...TASK_VERBS].join('|')}) )`)],
+  [
+    'comma',
+    matching(everyMatch`, (?:and |so )?|(?<=\w),(?=[a-z])| (?:--?|[|/]) |\.{2,4} ?| [:;]-?[)(dp] | \((?=[a-z])`),
+  ],
   ['and', matching(/ (?:and|&|\+|n|so) /gi)],
-  ['leadIn', matching(everyMatch`(?<!\b(?:to|that|if|you|when|because|as)) (?=${FRESH_START}\b)`)],
+  ['leadIn', matching(everyMatch`(?<!\b(?:to|that|if|you|when|because|as|no)) (?=${FRESH_START}\b)`)],
   ['runOn', runOnGaps],
+  ['runOn', verbGaps],
 ];

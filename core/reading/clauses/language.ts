@@ -2,13 +2,16 @@ import { pattern, wordsOf } from '../patterns';
 import { MONTH, TODAY, TOMORROW, TONIGHT, WEEKDAY } from '../words/calendar';
 import { FOREIGN_WORDS } from '../words/grammar';
 
-const ENGLISH = pattern`\b(?:${WEEKDAY}|${MONTH}|${TODAY}|${TOMORROW}|${TONIGHT}|the|at|with|and|to|for|next)\b|\d ?[ap]m\b`;
+const ENGLISH_WORD = pattern`^(?:${WEEKDAY}|${TODAY}|${TOMORROW}|${TONIGHT}|the|at|with|and|to|for|next|\d+[ap]m|pm)$`;
+const ENGLISH_MONTH = pattern`^${MONTH}$`;
 const OTHER_SCRIPT = /[\u0370-\u1dff\u3040-\ud7ff]/;
 
 /** Whether a sentence is in another language, whose dates and times would be misread as English. */
 export function isForeign(sentence: string): boolean {
-  if (ENGLISH.test(sentence)) return false;
   const words = wordsOf(sentence).filter((word) => !/^\d+$/.test(word));
-  const inOtherScript = words.filter((word) => OTHER_SCRIPT.test(word)).length;
-  return inOtherScript * 2 > words.length || words.filter((word) => FOREIGN_WORDS.has(word)).length >= 2;
+  const count = (test: (word: string) => boolean): number => words.filter(test).length;
+  const smallWords = count((word) => FOREIGN_WORDS.has(word));
+  if (smallWords < 2 && count((word) => OTHER_SCRIPT.test(word)) * 2 <= words.length) return false;
+  // Several languages spell some months as English does.
+  return !words.some((word) => ENGLISH_WORD.test(word) || (smallWords < 3 && ENGLISH_MONTH.test(word)));
 }

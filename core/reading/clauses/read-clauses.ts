@@ -1,16 +1,17 @@
 import { LIMITS } from '../../model/limits';
-import { combineMentions, type Timing } from '../mentions/combine-mentions';
+import { combineMentions, phrasesOf, type Timing } from '../mentions/combine-mentions';
 import type { MentionFinder } from '../mentions/find-mentions';
 import { LINK } from '../mentions/look-alikes';
+import { hasClock, hasDay } from '../mentions/when';
 import { prepTasksOf } from '../naming/prep';
 import { asTitle, occasionIn, titleOf } from '../naming/title';
 import { pattern, TIME_MARK } from '../patterns';
 import { DETAIL_LABEL, NAME_LABEL, PREP_LABEL, WHEN_LABEL } from '../words/messages';
-import { agrees, changesPlan, type Intent, intentOf, isIdle } from './intent';
+import { agrees, changesPlan, type Intent, intentOf } from './intent';
 import { isForeign } from './language';
 import { splitClauses } from './split-clauses';
 import { cutAt, headOf, type Stretch } from './stretch';
-import { isNamed, type Lead, wordingOf } from './wording';
+import { isNamed, type Lead, SUBORDINATE, wordingOf } from './wording';
 
 type Field = 'when' | 'name' | 'detail' | 'prep';
 
@@ -18,7 +19,10 @@ type Field = 'when' | 'name' | 'detail' | 'prep';
 export interface Clause extends Timing {
   offset: number;
   text: string;
+  /** Its words without lead-ins, dates and times. */
+  body: string;
   intent: Intent;
+  isStatement: boolean;
   /** Empty where the clause names nothing, as in "see you at 3". */
   title: string;
   /** An occasion that it speaks of in passing. */
@@ -29,7 +33,13 @@ export interface Clause extends Timing {
   /** The kind of label that opens it, as in "Date: 3 May". */
   field?: Field;
   sender?: string;
-  opensWithTime?: boolean;
+  opensWithDay?: boolean;
+  /** Its time stands only in a side remark: "meet Ana, who starts on Monday". */
+  timeIsAnAside?: boolean;
+  /** It adds to something named before: "it starts at 3 in the hall", "meet outside at 7". */
+  refersBack?: boolean;
+  /** How it reads in a day's timetable, where "9 standup" and "flute 4" give an hour. */
+  inTimetable?: Clause;
   changes: boolean;
   agrees: boolean;
 }
@@ -41,6 +51,13 @@ const FIELDS: [Field, RegExp][] = [
   ['name', labelled(NAME_LABEL)],
   ['prep', labelled(PREP_LABEL)],
 ];
+const REFERS_BACK = pattern`
+  ^(?:§ )?(?:(?:i|we)(?:'ll| will| can| could|'?m planning to)? )?(?:
+    (?:it|this|that)(?:'s|'ll| is| was| will| has| now| starts| runs)|meet(?: you| u| me| us| up)?(?: §)?(?:$| (?:at|in|outside|by|there|downstairs))
+    |at|in|outside|from|(?:be|get) (?:there|here)|come (?:over|round|by)|arriv\w+|see (?:you|u|ya)|doors|gates|starts?|kick[ -]?off(?= §| is)|ends|finish(?:es)?(?= §)
+  )\b`;
+const NAMES_AFRESH = pattern`^(?:§ )?\w+(?:'s| is) (?!§|(?:now|on|at|in|been|going|still|due|from|moved|scheduled|booked|only|actually)\b)`;
+const LONE_HOUR = /^(?:1[0-2]|[1-9])(?= (?:- )?(?![a-z]+[^s ]s\b)[a-z])|(?<=[a-z] (?:- )?)(?:1[0-2]|[1-9])$/i;
 const FIRST_LINK = pattern`${LINK}`;
 
 function linkIn(text: string): string | undefined {
@@ -59,6 +76,8 @@ function readClause(stretch: Stretch, label?: { field: Field; length: number }):
   const timing = combineMentions(mentions, text, changes);
   const ownIntent = intentOf(wording, timing.whens);
   const intent = field === 'detail' || field === 'prep' ? field : field ? 'label' : ownIntent;
+  const { body, form } = wording;
+  const [main = ''] = body.split(SUBORDINATE, 1);
   const keepsWhens = intent !== 'task' || !timing.whens.some(({ day }) => day?.form === 'past');
   return {
     ...timing,
@@ -67,7 +86,7 @@ function readClause(stretch: Stretch, label?: { field: Field; length: number }):
     text: stretch.text,
     intent,
     title:
-      field === 'when' || isIdle(intent) || !isNamed(wording.body)
+      field === 'when' || field === 'detail' || !isNamed(wording.body)
         ? ''
         : titleOf(keepsWhens ? wording : wordingOf(text, [])),
     occasion: intent === 'boilerplate' || intent === 'detail' ? '' : occasionIn(wording.body),
@@ -76,7 +95,11 @@ function readClause(stretch: Stretch, label?: { field: Field; length: number }):
     leads: wording.leads,
     field,
     sender: wording.sender,
-    opensWithTime: wording.body.startsWith(TIME_MARK),
+    body,
+    isStatement: form === 'statement',
+    opensWithDay: body.startsWith(TIME_MARK) && timing.whens.some(hasDay),
+    timeIsAnAside: isNamed(main) && !main.includes(TIME_MARK) && body.includes(TIME_MARK),
+    refersBack: REFERS_BACK.test(body) && (form !== 'statement' || !NAMES_AFRESH.test(body)),
     changes,
     agrees: agrees(wording),
   };
@@ -108,6 +131,22 @@ function readRow(row: Stretch): Clause[] {
   ];
 }
 
+/** A diary line, "Sat 16 Jan 10:00: Juniors v Colts, pitch 2", is one thing whatever its name holds. */
+function isDiaryLine({ text, mentions }: Stretch): boolean {
+  const [phrase, another] = phrasesOf(
+    mentions.filter(({ inTitle }) => !inTitle),
+    text,
+  );
+  const isExact = mentions.some(({ when }) => hasClock(when) || when.day?.form === 'date');
+  return (
+    phrase?.start === 0 &&
+    !another &&
+    isExact &&
+    text.startsWith(': ', phrase.end) &&
+    !/;|\b(?:bring|wear|pack)\b/i.test(text)
+  );
+}
+
 /** Stage 4. Splits a sentence or row into clauses, and says what each does, names and states about time. */
 export function readClauses(text: string, findMentions: MentionFinder): Clause[] {
   if (isForeign(text)) {
@@ -116,7 +155,9 @@ export function readClauses(text: string, findMentions: MentionFinder): Clause[]
       {
         offset: 0,
         text,
+        body: text,
         intent: 'task',
+        isStatement: false,
         title,
         occasion: '',
         whens: [],
@@ -133,5 +174,9 @@ export function readClauses(text: string, findMentions: MentionFinder): Clause[]
     const length = label.exec(text)?.[0].length;
     if (length) return [readClause(sentence, { field, length })];
   }
-  return splitClauses(sentence).map((clause) => readClause(clause));
+  const clauses = (isDiaryLine(sentence) ? [sentence] : splitClauses(sentence)).map((clause) => readClause(clause));
+  const [only] = clauses;
+  if (!only || clauses.length > 1 || only.whens.length > 0 || !LONE_HOUR.test(text)) return clauses;
+  const timed = text.replace(LONE_HOUR, 'at $&');
+  return [{ ...only, inTimetable: readClause({ offset: 0, text: timed, mentions: findMentions(timed) }) }];
 }

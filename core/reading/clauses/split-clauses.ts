@@ -1,139 +1,120 @@
-import { hasClock, hasDay } from '../mentions/when';
-import { pattern, TIME_MARK, wordsOf } from '../patterns';
-import { namesEvent } from '../words/events';
-import { DETERMINER, PREPOSITION } from '../words/grammar';
-import { changesPlan, type Intent, intentOf, isIdle } from './intent';
+import { isIdle } from './intent';
 import { type JointKind, JOINTS } from './joints';
-import { cutAt, headOf, type Stretch } from './stretch';
-import { isNamed, wordingOf } from './wording';
+import { joined, type Side, sideOf } from './side';
+import { cutAt, type Stretch } from './stretch';
 
-/** What can be seen of one side of a joint. */
-interface Side {
-  intent: Intent;
-  named: boolean;
-  event: boolean;
-  day: boolean;
-  clock: boolean;
-  startsWithTime: boolean;
-  endsWithTime: boolean;
-  /** It opens with a preposition or a label, so it adds to what went before. */
-  dependent: boolean;
-  /** A verb with an object of its own: "post the parcel", not "post it". */
-  fullCommand: boolean;
-  bareVerb: boolean;
-  /** It has a lead-in or a determiner, so its first word is surely a verb. */
-  surelyCommand: boolean;
-  statement: boolean;
-  changes: boolean;
-  proposes: boolean;
-}
+type Test = (left: Side, right: Side, joint: JointKind) => boolean;
 
-const DEPENDENT = pattern`^[§\s]*(?:${PREPOSITION}\b(?<!\bre)|@|(?:which|who|where|or|if|as|including|followed)\b|(?:location|venue|where|room|ref|time|date):)`;
-const LEANS_BACK = pattern`^\W*\w+ (?:it|them|him|her|one|back|there|up with|at|outside|by)\b(?! (?:a|the|some)\b)(?<!her(?= \w))|^\W*meet (?:at|in|outside|by)\b`;
-const VERB_THEN_DETERMINER = pattern`^\w+ (?:\w+ )?${DETERMINER}\b`;
-
-function sideOf(stretch: Stretch): Side {
-  const { text, mentions } = headOf(stretch);
-  const wording = wordingOf(text, mentions);
-  const { whole, body, form, leads } = wording;
-  const whens = mentions.map(({ when }) => when);
-  const isAsked = leads.has('asking') || leads.has('resolving') || leads.has('noting');
-  const bareVerb = form === 'command' && wordsOf(body).filter((word) => !/^(?:up|out|in|off)$/.test(word)).length === 1;
-  return {
-    intent: intentOf(wording, whens),
-    named: isNamed(body),
-    event: namesEvent(body),
-    day: whens.some(hasDay),
-    clock: whens.some(hasClock),
-    startsWithTime: whole.startsWith(TIME_MARK),
-    endsWithTime: whole.endsWith(TIME_MARK),
-    dependent: DEPENDENT.test(body),
-    fullCommand: form === 'command' && !bareVerb && (!LEANS_BACK.test(body) || leads.has('noting')),
-    bareVerb,
-    surelyCommand: isAsked || (form === 'command' && VERB_THEN_DETERMINER.test(body)),
-    statement: form === 'statement',
-    changes: changesPlan(wording),
-    proposes: leads.has('proposing'),
-  };
-}
-
-function joined(left: Side, right: Side): Side {
-  return {
-    ...(left.named || isIdle(left.intent) ? left : right),
-    event: left.event || right.event,
-    day: left.day || right.day,
-    clock: left.clock || right.clock,
-    startsWithTime: left.startsWithTime || (!left.named && right.startsWithTime),
-    endsWithTime: right.endsWithTime,
-    ...(left.bareVerb && right.named && { bareVerb: right.bareVerb, fullCommand: right.fullCommand }),
-  };
-}
-
-const isDated = ({ day, clock }: Side): boolean => day || clock;
 const plansNothing = ({ intent }: Side): boolean => isIdle(intent) || intent === 'cancellation' || intent === 'refusal';
+const saysSomething = ({ named, dated }: Side): boolean => named || dated;
+const startsAfresh = (side: Side): boolean => side.statement || side.surelyCommand || side.proposes || side.changes;
+const clash = (left: Side, right: Side): boolean => (left.day && right.day) || (left.clock && right.clock);
+const always: Test = () => true;
+const never: Test = () => false;
 
-/** Whether each side of a joint is a thing of its own. */
-function standApart(left: Side, right: Side, joint: JointKind): boolean {
-  const saysSomething = left.named || isDated(left);
-  const clash = (left.day && right.day) || (left.clock && right.clock);
-  const isNewStart = right.statement || right.surelyCommand || right.proposes || right.changes;
+/** The first case that `applies` to a joint says whether its two sides stand `apart`. */
+const CASES: { applies: Test; apart: Test }[] = [
+  {
+    // "Great game, training Thursday at 6"
+    applies: plansNothing,
+    apart: (left, right, joint) =>
+      left.intent === 'boilerplate'
+        ? startsAfresh(right) && right.dated
+        : startsAfresh(right) ||
+          (right.named &&
+            !right.dependent &&
+            (joint === 'and' ? clash(left, right) || right.clock : right.dated || right.fullCommand)),
+  },
+  {
+    // "Match on Saturday, hope you can come"
+    applies: (_, right) => plansNothing(right),
+    apart: (left, right, joint) =>
+      saysSomething(left) &&
+      (joint !== 'and' || left.dated) &&
+      !(right.intent === 'past' && (!right.named || right.dependent)),
+  },
+  {
+    // "Swim at 4, bring goggles"
+    applies: (_, right) => right.intent === 'prep',
+    apart: (left, right) => saysSomething(left) && (left.intent !== 'prep' || clash(left, right)),
+  },
+  // "Thursday at two, no wait, Friday"
+  { applies: (left, right) => right.changes && left.dated && right.dated && !right.dependent, apart: always },
+  {
+    // "On Friday, dentist at 3"
+    applies: (left) => !left.named,
+    apart: (left, right) => clash(left, right) && right.named && !right.startsWithTime && !right.dependent,
+  },
+  // "Party on Saturday, 2pm at the hall"
+  { applies: (_, right) => !right.named || right.dependent, apart: never },
+  { applies: (_, __, joint) => joint === 'semicolon', apart: always },
+  // "Sign and return the form"
+  { applies: (left, _, joint) => left.bareVerb && (joint === 'runOn' || !left.dated), apart: never },
+  // "Game at 10, arrive early"
+  { applies: (left, right, joint) => right.intent === 'instruction' && left.dated && joint !== 'runOn', apart: always },
+  {
+    // "Practice Tue and Thu at 5:30 Field 3", but "Mon dentist 3pm, Tue gym"
+    applies: (left, right) => left.dated && right.dated && left.endsWithTime && right.startsWithTime,
+    apart: (left, right, joint) =>
+      (clash(left, right) || right.fullCommand) &&
+      (left.clock || joint !== 'and' || right.fullCommand || right.statement),
+  },
+  {
+    // "Dentist Tuesday, gym at 6"
+    applies: (left, right) => left.dated && right.dated,
+    apart: (left, right, joint) =>
+      clash(left, right) ||
+      right.event ||
+      right.fullCommand ||
+      joint === 'then' ||
+      (joint === 'and' && !left.statement),
+  },
+  {
+    // "Ring the council and post the parcel", but "bring a hat and water bottle"
+    applies: (_, right) => right.fullCommand,
+    apart: (left, right, joint) =>
+      right.surelyCommand || right.dated || (left.intent !== 'prep' && !(left.statement && joint === 'and')),
+  },
+  { applies: (left) => left.intent === 'prep', apart: (_, right) => right.statement || (right.event && right.clock) },
+  {
+    // "The fair is on Friday and we need helpers"
+    applies: (_, right) => right.statement,
+    apart: (left, _, joint) => left.dated || left.fullCommand || (left.statement && joint !== 'leadIn'),
+  },
+  { applies: (_, __, joint) => joint === 'then', apart: (left) => !left.statement || left.dated },
+  {
+    applies: (left) => left.statement,
+    apart: (left, right, joint) => joint === 'comma' && right.event && right.clock && !left.event,
+  },
+  {
+    // "Dentist at 3 and groceries", but "lunch with Sam and Priya"
+    applies: (_, __, joint) => joint === 'and',
+    apart: (left, right) =>
+      (left.endsWithTime && (left.clock || right.event)) || (left.fullCommand && right.event && right.clock),
+  },
+  {
+    // "Groceries, laundry, gym", but "milk, eggs, bread"
+    applies: (_, __, joint) => joint === 'comma',
+    apart: (left, right) =>
+      right.event && (left.dated ? left.startsWithTime : left.event || (left.fullCommand && right.dated)),
+  },
+];
 
-  if (plansNothing(left))
-    return (
-      isNewStart ||
-      (right.named &&
-        !right.dependent &&
-        (joint === 'and' ? clash || right.clock : isDated(right) || right.fullCommand) &&
-        left.intent !== 'boilerplate')
-    );
-  if (plansNothing(right))
-    return saysSomething && !(right.intent === 'past' && !right.named) && (joint !== 'and' || isDated(left));
-  if (right.intent === 'prep') return saysSomething && (left.intent !== 'prep' || clash);
-  if (right.changes && isDated(left) && isDated(right)) return true;
-  if (!left.named) return clash && right.named && !right.startsWithTime && !right.dependent;
-  if (!right.named || (right.dependent && !right.statement)) return false;
-  if (joint === 'semicolon') return true;
-  if (left.bareVerb && (joint === 'runOn' || !isDated(left))) return false;
-  if (right.intent === 'instruction' && isDated(left) && joint !== 'runOn') return true;
-
-  if (isDated(left) && isDated(right)) {
-    const insideOneTime = left.endsWithTime && right.startsWithTime;
-    if (insideOneTime) return clash && (left.clock || joint !== 'and' || right.fullCommand || right.statement);
-    return clash || right.event || right.fullCommand || joint === 'then' || (joint === 'and' && !left.statement);
-  }
-  if (right.fullCommand)
-    return right.surelyCommand || isDated(right) || (left.intent !== 'prep' && !(left.statement && joint === 'and'));
-  if (left.intent === 'prep') return isDated(right) && (right.statement || (right.event && right.clock));
-  if (right.statement) return isDated(left) || (left.statement && joint !== 'leadIn') || left.fullCommand;
-  if (joint === 'then') return !left.statement || isDated(left);
-  if (left.statement) return joint === 'comma' && right.event && right.clock && !left.event;
-  if (joint === 'and')
-    return (left.endsWithTime && (left.clock || right.event)) || (left.fullCommand && right.event && right.clock);
-  return (
-    joint === 'comma' &&
-    right.event &&
-    (isDated(left) ? left.startsWithTime : left.event || (left.fullCommand && isDated(right)))
-  );
+function splitAt(stretch: Stretch, [joint, findGaps]: (typeof JOINTS)[number]): Stretch[] {
+  const gaps = findGaps(stretch);
+  if (gaps.length === 0) return [stretch];
+  const sides = cutAt(stretch, gaps).map(sideOf);
+  const cuts = gaps.filter((_, index) => {
+    const [left, right] = [sides[index], sides[index + 1]];
+    if (!left || !right) return false;
+    const isCut = CASES.find(({ applies }) => applies(left, right, joint))?.apart(left, right, joint);
+    if (!isCut) sides[index + 1] = joined(left, right);
+    return isCut;
+  });
+  return cutAt(stretch, cuts);
 }
 
 /** Cuts a sentence wherever both sides are things of their own. */
 export function splitClauses(sentence: Stretch): Stretch[] {
-  return JOINTS.reduce(
-    (stretches, [joint, findGaps]) =>
-      stretches.flatMap((stretch) => {
-        const gaps = findGaps(stretch);
-        if (gaps.length === 0) return stretch;
-        const sides = cutAt(stretch, gaps).map(sideOf);
-        let left = sides[0];
-        const cuts = gaps.filter((_, index) => {
-          const right = sides[index + 1];
-          if (!left || !right) return false;
-          const isCut = standApart(left, right, joint);
-          left = isCut ? right : joined(left, right);
-          return isCut;
-        });
-        return cutAt(stretch, cuts);
-      }),
-    [sentence],
-  );
+  return JOINTS.reduce((stretches, joint) => stretches.flatMap((stretch) => splitAt(stretch, joint)), [sentence]);
 }

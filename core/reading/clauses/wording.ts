@@ -4,7 +4,7 @@ import type { Mention } from '../mentions/when';
 import { anyOf, everyMatch, pattern, piece, TIME_MARK, wordsOf } from '../patterns';
 import { ROUGHLY } from '../words/calendar';
 import { namesEvent } from '../words/events';
-import { AUXILIARY, DETERMINER, EMPTY_WORDS, SUBJECT } from '../words/grammar';
+import { AUXILIARY, DETERMINER, EMPTY_WORDS, FOLLOWS_A_TIME, PLAIN_NAME, SUBJECT } from '../words/grammar';
 import * as LEAD_INS from '../words/lead-ins';
 import { ATTEND_VERB, HAPPENS, startsWithTaskVerb } from '../words/verbs';
 
@@ -42,6 +42,7 @@ const TIME_PREPOSITION = anyOf`
 const TIME_WITH_ITS_WORDS = everyMatch`(?:(?:\b${TIME_PREPOSITION} |[@~] ?){1,3}(?:the )?|\bthe (?=§(?! [a-z]{4})))?§(?: (?:sharp|onwards?|at the latest|latest|local time|(?:my|your|our) time|hrs)\b)?`;
 const LINKS = everyMatch`(?:(?:\b(?:at|via|on|here|link)|:) ){0,2}<?${LINK}>?`;
 const IN_PLANNER = everyMatch` ?\b(?:to|on|in|into|onto) (?:(?:my|our) (?:\w+ )?${PLANNER}|(?:the |your )?(?:cal[ae]nd[ae]rs?|diary|diaries))\b`;
+const NOUN_FOLLOWS = pattern`^ (?!${FOLLOWS_A_TIME}\b)[a-z]`;
 const PHRASAL_VERB = pattern`\b(?:put|turn|switch|try|is|are|still|stop|drop|come|swing)\b(?: (?:the |my )?\w+)? $`;
 
 const opening = (words: string): RegExp => pattern`^${words}(?![\w'&/]|-\w)`;
@@ -55,12 +56,17 @@ const LEADS: [Lead, RegExp][] = [
     'greeting',
     pattern`^(?:${GREETING}|morning(?= \w+[,!]))\b(?: (?!${CLAUSE_START})(?:${NAME}(?: (?:and|&) \w+| ${NAME})?(?= ?[,!:-]|\.?$)|${AUDIENCE}\b|${NAME}(?= ${CLAUSE_START})))?`,
   ],
+  ['greeting', pattern`^(?:${AUDIENCE}[,:]|[a-z]+,$)`],
   ['announcing', opening(ANNOUNCEMENT)],
   ['asking', opening(ASKING)],
   ['proposing', opening(PROPOSING)],
   ['resolving', opening(RESOLVING)],
   ['inviting', opening(ATTEND_VERB)],
   ['opener', opening(OPENER)],
+  [
+    'opener',
+    pattern`^(?:move|push|reschedule|change|shift|bump|switch)(?: the (?:date|time|day) (?:of|for))?(?= .{0,60}(?:\bto §|§ to\b))`,
+  ],
   [
     'opener',
     pattern`^(?:due to|owing to|as|per|following|further to|because|since|given|in (?:view|light|order|preparation)|before i|although)\b[^,§]{3,80}(?:,| -) `,
@@ -85,6 +91,7 @@ function formOf(words: string, leads: Set<Lead>): Wording['form'] {
   const isTold = /^(?:tell|ask|remind|check|confirm|text)\b/i.test(main);
   if (
     startsWithTaskVerb(main) &&
+    !/^\W*back (?!up)/i.test(main) &&
     !/^\w+ of\b/i.test(main) &&
     (isTold || leads.has('asking') || !NOUN_THEN_VERB.test(main))
   )
@@ -102,9 +109,10 @@ function markTimes(text: string, mentions: Mention[]): string {
     const before = text.slice(from, start);
     // "Slides for Monday's meeting" keeps its "for".
     const describesNoun =
-      /(?:'s|days|ows)$/i.test(text.slice(start, end)) &&
-      /^ [a-z]/i.test(text.slice(end, end + 2)) &&
-      /\b(?:for|of|about|to) $/i.test(before);
+      (/(?:'s|days|ows)$/i.test(text.slice(start, end))
+        ? /\b(?:for|of|about|to) $/i
+        : /\b(?:for|of|about|to) (?:the|my|our|your) $/i
+      ).test(before) && NOUN_FOLLOWS.test(text.slice(end, end + 20));
     marked += before + (describesNoun ? '' : TIME_MARK);
     const isLeftOpen = text.lastIndexOf('(', end) > start && text[end] === ')';
     from = end + Number(isLeftOpen);
@@ -120,8 +128,10 @@ function markTimes(text: string, mentions: Mention[]): string {
     .trim();
 }
 
+const IS_PLAIN_NAME = pattern`^\W*${PLAIN_NAME}\W*$`;
+
 export function isNamed(words: string): boolean {
-  return wordsOf(words).some((word) => !EMPTY_WORDS.has(word));
+  return wordsOf(words).some((word) => !EMPTY_WORDS.has(word)) || IS_PLAIN_NAME.test(words);
 }
 
 function withoutLeadIns(words: string, leads: Set<Lead>): string {
@@ -171,11 +181,7 @@ export function wordingOf(text: string, mentions: Mention[]): Wording {
     PLACES_ANYTHING.test(body.slice(time.length)) &&
     namesEvent(placed) &&
     !/\bby\b/i.test(text);
-  if (
-    placing &&
-    formOf(body, leads) !== (/^i /i.test(placing[0]) ? 'command' : 'statement') &&
-    (unplaced !== whole || isScheduled)
-  ) {
+  if (placing && (unplaced !== whole || (isScheduled && formOf(body, leads) !== 'statement'))) {
     body = withoutLeadIns(time + placed.replace(LINK_AFTER_NOTING, ''), leads);
     leads.add('noting');
   }

@@ -1,43 +1,51 @@
 import type { Zone } from '../../time/zone';
-import { isIdle } from '../clauses/intent';
 import { hasClock } from '../mentions/when';
 import { asTitle } from '../naming/title';
-import { addLink, addPrep, addTime, agree, callOff, mentionAgain, type Rule } from './follow-ups';
+import { CONVINCING } from './evidence';
 import { outlineOf } from './headings';
-import { rememberTopic, startThing } from './new-things';
-import type { Note } from './notes';
-import type { Gathering, Thing } from './thing';
-
-const passOver: Rule = (note, gathering) => {
-  const { isHeading, over } = gathering.outline;
-  if (over.get(note)?.section?.kind === 'background' && !isHeading.has(note)) return true;
-  return (isHeading.has(note) || isIdle(note.clause.intent)) && rememberTopic(note, gathering);
-};
+import { isFromUser, type Note } from './notes';
+import { addPrep } from './rules/add-prep';
+import { addTime } from './rules/add-time';
+import { addLink, agree, passOver, rememberTopic } from './rules/asides';
+import { callOff } from './rules/call-off';
+import { mentionAgain } from './rules/mention-again';
+import { startThing } from './rules/start-thing';
+import type { Gathering, Rule, Thing } from './thing';
 
 /** The first rule that can deal with a note does. */
 const RULES: Rule[] = [callOff, agree, addLink, passOver, addPrep, addTime, mentionAgain, startThing, rememberTopic];
 
 /** For a time that was agreed without a word on what it is for. */
-function standInTitle({ first, whens }: Thing, senders: string[]): string {
-  const asked = /\b(?:alarm|event|alert)\b/i.exec(first.clause.text)?.[0];
-  if (first.clause.leads.has('noting')) return asTitle(asked ?? 'reminder');
+function standInTitle({ first, whens }: Thing, otherPerson?: string): string {
+  if (first.clause.leads.has('noting'))
+    return asTitle(/\b(?:alarm|event|alert)\b/i.exec(first.clause.text)?.[0] ?? 'reminder');
   if (!whens.some(hasClock)) return '';
-  const other = senders.find((sender) => !/^(?:me|you)$/i.test(sender));
-  return other ? asTitle(`Meet ${other}`) : 'Event';
+  return otherPerson ? asTitle(`Meet ${otherPerson}`) : 'Meeting';
 }
 
 /** Stage 5. Follows the notes in order, and keeps the things that stand at the end. */
 export function gatherThings(notes: Note[], zone: Zone): Thing[] {
-  const senders = [...new Set(notes.flatMap(({ segment }) => segment.message.sender ?? []))];
-  const gathering: Gathering = { things: [], topics: [], outline: outlineOf(notes), zone, speakers: senders.length };
+  const gathering: Gathering = {
+    things: [],
+    topics: [],
+    outline: outlineOf(notes),
+    zone,
+    statedZone: notes.find(
+      ({ clause }) =>
+        /\btimes\b/i.test(clause.text) && clause.whens.some((when) => when.zone !== undefined && !hasClock(when)),
+    )?.clause.whens[0]?.zone,
+    speakers: new Set(notes.flatMap(({ segment }) => segment.message.sender ?? [])).size,
+  };
   for (const note of notes) {
     if (note.segment.role === 'subject' && note.clause.title) gathering.subject = note;
     RULES.some((rule) => rule(note, gathering));
   }
 
-  for (const thing of gathering.things) thing.title ||= standInTitle(thing, senders);
-  const withStatus = (wanted: Thing['status']): Thing[] =>
-    gathering.things.filter(({ status, title }) => status === wanted && title);
-  const planned = withStatus('planned');
-  return planned.length > 0 ? planned : withStatus('fallback');
+  const otherPerson = notes.find((note) => note.segment.message.sender && !isFromUser(note))?.segment.message.sender;
+  for (const thing of gathering.things) thing.title ||= standInTitle(thing, otherPerson);
+  const standing = gathering.things.filter(({ status, title }) => status === 'open' && title);
+  const convincing = standing.filter(({ evidence }) => evidence >= CONVINCING);
+  return convincing.length > 0
+    ? convincing
+    : standing.sort((left, right) => right.evidence - left.evidence).slice(0, 1);
 }

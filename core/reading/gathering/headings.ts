@@ -93,6 +93,7 @@ function headingKind(lines: NotedLine[], index: number, hasDayHeading: boolean):
     (hasColon || opensList || intent === 'boilerplate')
   )
     return 'background';
+  if (/\bagenda\b/i.test(text) && hasColon && !below.hasClock && !last.own) return 'background';
   if (noted.hasClock || (isListed(noted) && !opensList && !hasColon)) return undefined;
   if (noted.hasDay && !noted.named && noted.notes.length === 1 && intent === 'label')
     return headsADay(noted, above, below, hasDayHeading) ? 'day' : undefined;
@@ -139,6 +140,9 @@ export function outlineOf(notes: Note[]): Outline {
     else if (isNewParagraph && (leavesList || /[.!?]$/.test(noted.line.excerpt.text)))
       headings = { section: headings.section };
 
+    const { inTimetable } = noted.first.clause;
+    if (headings.day && inTimetable?.whens.some(hasClock))
+      Object.assign(noted.first, { clause: inTimetable, dated: true });
     const kind = headingKind(lines, index, headings.day !== undefined);
     for (const note of noted.notes) outline.over.set(note, headings);
     if (!kind) return;

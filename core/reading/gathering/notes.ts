@@ -4,7 +4,7 @@ import { isIdle } from '../clauses/intent';
 import type { Clause } from '../clauses/read-clauses';
 import { spanOf } from '../excerpt';
 import { isDated } from '../mentions/when';
-import { pattern, wordsOf } from '../patterns';
+import { pattern } from '../patterns';
 import { sentAt } from '../resolving/sent-at';
 import type { Segment } from '../structure/segment';
 import type { Message } from '../wrapping/message';
@@ -23,30 +23,41 @@ export interface Note {
 
 export type ClauseReader = (text: string) => Clause[];
 
-const SPEAKS_TO_READER = pattern`\b(?:your|you(?! (?:cards?|notes?))|we|our)\b`;
-const MIN_PROSE_WORDS = 4;
+export const isListed = ({ segment }: Note): boolean => segment.role === 'entry' || segment.role === 'row';
+export const isFromUser = ({ own, segment }: Note): boolean =>
+  own || /^(?:me|you)$/i.test(segment.message.sender ?? '');
 
-function isAddressedToReader({ intent, leads, text, field, sender }: Clause): boolean {
+const SPEAKS_TO_READER = pattern`\b(?:your|ur|u|you(?! (?:cards?|notes?))|we|our|confirmed|confirmation)\b`;
+
+function isAddressedToReader({ intent, leads, body, field, sender }: Clause): boolean {
   if (leads.has('noting') || leads.has('resolving')) return false;
   const isCourtesy = intent === 'boilerplate' || leads.has('greeting') || sender !== undefined || field === 'when';
-  return isCourtesy || (intent !== 'task' && intent !== 'prep' && SPEAKS_TO_READER.test(text));
+  return isCourtesy || (intent !== 'task' && intent !== 'prep' && SPEAKS_TO_READER.test(body));
 }
 
-function isOwnWriting(message: Message, notes: Omit<Note, 'own'>[]): boolean {
+function isConversation({ intent, text, title, agrees, isStatement }: Clause): boolean {
+  return (
+    isIdle(intent) ||
+    intent === 'cancellation' ||
+    intent === 'refusal' ||
+    (agrees && !title) ||
+    /[!?]$/.test(text) ||
+    (isStatement && text.endsWith('.'))
+  );
+}
+
+/** Jottings are short lines with no full stops. A message from someone greets, chats, or speaks of "you" and "we". */
+function isOwnWriting(message: Message, notes: Note[]): boolean {
   if (message.medium !== 'note') return false;
   const unmarked = notes.filter(({ segment }) => segment.role === 'sentence').map(({ clause }) => clause);
-  const tasks = notes.filter(({ clause }) => clause.intent === 'task' && !clause.leads.has('asking')).length;
-  const chat = unmarked.filter(
-    ({ intent, text, agrees }) =>
-      isIdle(intent) ||
-      (agrees && intent !== 'task' && unmarked.length > 1 && text.length < 30) ||
-      (intent !== 'task' &&
-        /[.!?]$/.test(text) &&
-        unmarked.length > 1 &&
-        (intent !== 'label' || /[!?]$/.test(text)) &&
-        (intent === 'label' || wordsOf(text).length >= MIN_PROSE_WORDS)),
-  ).length;
-  return unmarked.filter(isAddressedToReader).length * 2 + chat <= tasks / 2;
+  const jottings = notes.filter(
+    ({ clause, dated }) =>
+      (clause.intent === 'task' || (clause.intent === 'label' && dated && clause.title)) &&
+      clause.leads.size === 0 &&
+      !/[.!?]$/.test(clause.text),
+  );
+  const conversation = notes.length > 1 ? unmarked.filter(isConversation).length : 0;
+  return 2 * unmarked.filter(isAddressedToReader).length + conversation <= jottings.length / 2;
 }
 
 export function notesOf(segments: Segment[], read: ClauseReader, context: ReadingContext): Note[] {

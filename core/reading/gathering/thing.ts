@@ -1,4 +1,6 @@
+import { weekdayOf } from '../../time/day';
 import { type Instant, dayOf, type Zone } from '../../time/zone';
+import { stated } from '../mentions/combine-mentions';
 import { hasClock, hasDay, isDated, type When } from '../mentions/when';
 import { wordsOf } from '../patterns';
 import { lengthOf } from '../resolving/clock';
@@ -16,8 +18,10 @@ export interface Thing {
   /** The note that first gave it, and all that have added to it. */
   first: Note;
   notes: Note[];
-  /** A `fallback` counts only if nothing is planned; a `quoted` thing only once the reply takes it up. */
-  status: 'planned' | 'fallback' | 'quoted' | 'dropped';
+  /** A `quoted` thing counts only once the reply takes it up. */
+  status: 'open' | 'quoted' | 'dropped';
+  /** How sure it is that this is the reader's to do; see evidence.ts. */
+  evidence: number;
 }
 
 export interface Gathering {
@@ -27,9 +31,14 @@ export interface Gathering {
   subject?: Note;
   outline: Outline;
   zone: Zone;
+  /** "All times ET". */
+  statedZone?: When['zone'];
   /** How many people speak in a chat. */
   speakers: number;
 }
+
+/** Deals with a note and says so, or leaves it to the next rule. */
+export type Rule = (note: Note, gathering: Gathering) => boolean;
 
 /** A later note refers to one of the last few things, which also keeps a long paste linear. */
 const RECENT_THINGS = 12;
@@ -37,6 +46,8 @@ const RECENT_THINGS = 12;
 export const recentThings = ({ things }: Gathering): Thing[] => things.slice(-RECENT_THINGS).reverse();
 export const lastNoteOf = (thing: Thing): Note => thing.notes.at(-1) ?? thing.first;
 export const isScheduled = (thing: Thing): boolean => thing.whens.some(isDated);
+
+export const isOnSameLine = (thing: Thing, note: Note): boolean => lastNoteOf(thing).segment.line === note.segment.line;
 
 export function keyWordsOf(title: string): string[] {
   return wordsOf(title)
@@ -54,7 +65,13 @@ export function sharedWords(left: string, right: string): number {
   return keyWordsOf(right).filter((word) => words.includes(word)).length;
 }
 
-export type Match = 'same' | 'different' | 'unknown';
+/** The thing whose name has most words in common with these, if any has one. */
+export function bestNamed(words: string, things: Thing[]): Thing | undefined {
+  const scores = things.map(({ title }) => sharedWords(title, words));
+  return things[scores.indexOf(Math.max(1, ...scores))];
+}
+
+type Match = 'same' | 'different' | 'unknown';
 
 /** How the time that a note gives compares with a thing's. */
 export function compare(thing: Thing, { day, start }: When, now: Instant, zone: Zone): { day: Match; clock: Match } {
@@ -62,10 +79,8 @@ export function compare(thing: Thing, { day, start }: When, now: Instant, zone: 
     matches.includes(true) ? 'same' : matches.includes(false) ? 'different' : 'unknown';
   const sameDay = (when: When): boolean | undefined => {
     if (!day || !when.day) return undefined;
-    return (
-      when.day.on(dayOf(thing.now, zone)) === day.on(dayOf(now, zone)) ||
-      (day.form === 'weekday' && day.weekday === when.day.weekday)
-    );
+    const own = when.day.on(dayOf(thing.now, zone));
+    return day.form === 'weekday' ? day.weekday === weekdayOf(own) : own === day.on(dayOf(now, zone));
   };
   return {
     day: verdict(thing.whens.map(sameDay)),
@@ -73,11 +88,15 @@ export function compare(thing: Thing, { day, start }: When, now: Instant, zone: 
   };
 }
 
+export function differs(thing: Thing, { clause, now }: Note, { zone }: Gathering): boolean {
+  return Object.values(compare(thing, clause.whens[0] ?? {}, now, zone)).includes('different');
+}
+
 export function attach(thing: Thing, note: Note): void {
   thing.notes.push(note);
   thing.link ??= note.clause.link;
   if (thing.status === 'quoted' && !note.segment.message.quoted && note.segment.role !== 'subject')
-    thing.status = 'planned';
+    thing.status = 'open';
 }
 
 /** Adds what a note says to the parts of a thing's time that are still open. */
@@ -89,7 +108,6 @@ export function fillIn(thing: Thing, note: Note): void {
     thing.whens.length > 1 || whens.length === 0
       ? thing.whens.map((when) => ({ ...whens[0], ...when }))
       : whens.map((when) => ({ ...when, ...own }));
-  if (thing.status === 'fallback') thing.status = 'planned';
   attach(thing, note);
 }
 
@@ -99,13 +117,13 @@ function overwritten(old: When, change: When): When {
     ? { lengthMin: lengthOf(old) ?? undefined, zone }
     : { start, end, minutesFromNow, zone };
   const wasEvening = start?.exact && start.minutes >= 17 * 60 && change.start && !change.start.exact;
-  return {
+  return stated({
     ...rest,
     ...time,
     ...(wasEvening && { loose: { words: '', half: 'pm' } }),
     ...(change.day && { lastDay: undefined }),
     ...change,
-  };
+  });
 }
 
 /** The last word stands: what a note says of the time replaces what was said before, and the rest is kept. */
@@ -116,6 +134,6 @@ export function reschedule(thing: Thing, note: Note): void {
   thing.whens = whens.some(hasDay)
     ? whens.map((when) => overwritten(old, when))
     : [old, ...thing.whens.slice(1)].map((when) => overwritten(when, change));
-  thing.status = note.segment.message.quoted ? 'quoted' : 'planned';
+  thing.status = note.segment.message.quoted ? 'quoted' : 'open';
   attach(thing, note);
 }

@@ -19,7 +19,8 @@ const LIST_GAP = pattern`[,&/+]|\band\b|^\s$`;
 const ENDING = pattern`\b${anyOf`
   un?till?, till?, through, ends?, ending, end (time|date), finish(es|ing)?, (done|over|back|home) by, back, return(s|ing)?( to \w+)?, arrives, arriving, arr`}:?(?: at| by| on)?(?: ${ROUGHLY})?(?: the)?\s$`;
 const SUPERSEDED = pattern`\b${anyOf`was, instead of, rather than, not, originally( \w+)?, previously( \w+)?, formerly`}:?(?: at| on| for)?(?: the)? $`;
-const MOVED_FROM = pattern`\b(?:${MOVED}|move|push|change|reschedule)\b(?:(?! to ).)* from (?:the )?$`;
+const MOVE = anyOf`move, push, change, reschedule, shift, switch`;
+const MOVED_FROM = pattern`\b(?:${MOVED}|${MOVE})\b(?:(?! to ).){0,80} from (?:the )?$|\b${MOVE}(?:d|ed)? (?:our|the|my|your)(?: \w+){0,3}?(?<! to| for| back| forward) $`;
 const DEADLINE = pattern`\b(?:by|due|before|than|deadline)(?: is)?(?: on)?(?: the)?:? $`;
 
 export function phrasesOf(mentions: Mention[], sentence: string): Phrase[] {
@@ -83,7 +84,8 @@ function shareParts(whens: When[]): When[] {
   return shared.map(stated);
 }
 
-function stated(when: When): When {
+/** Without the parts that are undefined, so that spreading it overwrites nothing. */
+export function stated(when: When): When {
   return Object.fromEntries(Object.entries(when).filter(([, part]) => part !== undefined));
 }
 
@@ -104,12 +106,14 @@ function readPhrase({ mentions }: Phrase, sentence: string): When[] {
     const opensEnding = !when.end && (ENDING.test(gap) || (clashes && (RANGE_GAP.test(gap) || isSecondCell)));
     const continuesEnding: boolean =
       isEnding && clashes && !when.end && !/and|&/i.test(gap) && !(when.day ? current.lastDay : current.end);
+    const refinedDay = current.day && when.day && !/and|or|&/i.test(gap) && sameDay(current.day, when.day);
     previous = mention;
     isEnding = opensEnding || continuesEnding;
 
     if (clashes && when.zone !== undefined && current.zone !== undefined && when.zone !== current.zone) continue;
     if (isEnding) current = merged(current, { ...asEnding(when), ...(continuesEnding && { unbroken: true }) });
     else if (!clashes) current = merged(current, when);
+    else if (refinedDay) current.day = refinedDay;
     else if (/\bor\b/i.test(gap) || current.alternative) current.alternative = merged(current.alternative ?? {}, when);
     else if (LIST_GAP.test(gap)) {
       whens.push(current);
@@ -162,7 +166,7 @@ export function combineMentions(mentions: Mention[], sentence: string, changes: 
     const gap = textBefore(mention, sentence, previous?.end);
     const { start, end, day, lastDay } = mention.when;
     const isMovedFrom =
-      MOVED_FROM.test(gap) ||
+      MOVED_FROM.test(sentence.slice(previous?.end, mention.start)) ||
       (changes && / from $/i.test(gap) && current.some(({ when }) => overlaps(when, mention.when)));
     const followsFormer =
       previous &&

@@ -69,7 +69,7 @@ function createMentionFinder(locale: string): MentionFinder {
 
   function findInWindow(window: string, offset: number): Mention[] {
     const mentions: Mention[] = [];
-    let text = hideLookAlikes(window.replace(/\t/g, ' '));
+    let text = hideLookAlikes(window).replace(/\t/g, ' ');
     for (const { chrono, hide } of passes) {
       const visible = hide ? text.replace(hide, (found) => '#'.repeat(found.length)) : text;
       for (const result of chrono.parse(visible, ANY_DATE)) {
@@ -77,7 +77,10 @@ function createMentionFinder(locale: string): MentionFinder {
         const { inTitle, ...when } = result.meaning;
         const [start, end] = [result.index, result.index + result.text.length];
         mentions.push({ start: offset + start, end: offset + end, when, inTitle });
-        text = text.slice(0, start) + (hasDay(when) ? FOUND_DAY : FOUND_OTHER).repeat(end - start) + text.slice(end);
+        text =
+          text.slice(0, start) +
+          (hasDay(when) || when.loose ? FOUND_DAY : FOUND_OTHER).repeat(end - start) +
+          text.slice(end);
       }
     }
     return mentions.sort((left, right) => left.start - right.start);

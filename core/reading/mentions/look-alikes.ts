@@ -1,6 +1,16 @@
 import { everyMatch, piece } from '../patterns';
 import { MONTH, WEEKDAY } from '../words/calendar';
-import { AFTER_MODAL, AFTER_SAT, AFTER_SUN, MEASURE, NUMBER_LABEL, SERIAL_LABEL, STREET } from '../words/look-alikes';
+import { FOLLOWS_A_TIME } from '../words/grammar';
+import {
+  AFTER_MODAL,
+  AFTER_SAT,
+  AFTER_SUN,
+  MEASURE,
+  NUMBER_LABEL,
+  RANKED,
+  SERIAL_LABEL,
+  STREET,
+} from '../words/look-alikes';
 
 export const LINK = piece`\b(?:https?://|www\.)[^\s<>"]*[^\s<>".,;:!?)\]]`;
 
@@ -19,15 +29,17 @@ const LOOK_ALIKES = {
 
 const NUMERIC_LOOK_ALIKES = {
   phone: everyMatch`
-    (?<![\w:.])\+\d[\d ()-]{7,16}\d|\(\d{2,5}\) ?\d{3,4}[ -]?\d{3,4}\b|\b(?:1-)?\d{3}[-. ]\d{3}[-. ]\d{4}\b
-    |\b0\d{2,4} \d{3,4} ?\d{3,4}\b|\b\d(?![0-5][05])\d\d-\d{4}\b|\b\d{1,5}(?:-\d{1,5}){3,8}\b|\b\d{1,3}(?:\.\d{1,3}){3}\b`,
+    (?<![\w:.])\+\d[\d ()-]{7,16}\d|\(\d{2,5}\) ?\d{3,4}[ -]?\d{3,4}\b|\b(?:1-)?\d{3}[-./ ]\d{3}[-. ]\d{4}\b
+    |\b0\d{2,4} \d{3,4} ?\d{3,4}\b|\b(?!\d[0-5][05]-1\d[0-5][05])\d{3}-\d{4}\b|\b[a-z]{1,4}\d+-\d{3,}\b|\b\d{1,5}(?:-\d{1,5}){3,8}\b|\b\d{1,3}(?:\.\d{1,3}){3}\b`,
   price: everyMatch`(?:[$£€₹¥#]|\b(?:rs|inr|usd|no)\.? ?)\d(?:[\d,.]{0,12}\d)?(?:-\d+)?${NO_CLOCK_FOLLOWS}|\b\d[\d.]{0,6} ?[%°€]`,
   labelled: everyMatch`
     \b(?<!(?:next|this|every|last|half) )${NUMBER_LABEL}[.:]? ?\d{1,6}(?:\.\d{1,2}){0,2}(?:(?:-|/| & | and )\d{1,3})?\b
     ${NO_CLOCK_FOLLOWS}(?<!\d/\d+|[a-z] \d\d?\.[0-5][05])(?! ${MONTH}\b(?! \d\d?\b(?![:.]\d)))
-    |\b(?:years?|grades?|size) \d\d?/\d\d?\b
+    |^(?:day|week|wk|round|rd|game|session|lesson) \d\d?(?=[:,]? (?![ap]m))|\b(?:years?|grades?|size) \d\d?/\d\d?\b
     |\b${SERIAL_LABEL}:? (?:(?!at|by|on)[a-z]{2} ?)?\d{3,}\b${NO_CLOCK_FOLLOWS}`,
   measured: everyMatch`(?<![\w:./]|\b(?:at|${MONTH}) )\d{1,4}(?:[-/.]\d{1,3})?(?:[ -]?${MEASURE}(?![\w'/])(?<![/.]\d+ off)|"(?= \w))`,
+  fraction: everyMatch`(?<=\b(?:an?|and|buy|get|add|of|need|about|only|x|\d) )(?:1/[2348]|2/3|3/[48]|[57]/8|\d\d?/16)(?= (?!${FOLLOWS_A_TIME}\b|h\b|hour|hr)[a-z])`,
+  ranked: everyMatch`\b\d\d?(?:st|nd|rd|th)(?=[ -]${RANKED}\b)`,
   idiom: everyMatch`\b(?:24/7|1[-:/]1|1-2-1|(?:1|one)[ -](?:on|to)[ -](?:1|one)|1/2 (?:day|term|a|of))(?![\w/:]|[.-]\d)(?<!(?:on|by|due) 1/1)`,
   address: new RegExp(
     piece`(?<![\w:./-])\d{1,5}(?:/\d+)?(?= (?:[A-Z][a-z]+ ){1,2}${STREET}\b)|\b\d+(?:st|nd|rd|th)(?= ${STREET}\b(?!\.? [A-Z]))`,

@@ -1,8 +1,9 @@
+import { DAY_MINUTES } from '../../time/clock';
 import { shiftDay } from '../../time/day';
 import { pattern } from '../patterns';
 import { checkedAgainst, comingWeekday, weekdayInWeek } from './day-rules';
 import { AMOUNT, amountOf, shiftBy } from './parsers/amounts';
-import { type DayRule, hasClock, isDated, type Mention } from './when';
+import { type ClockTime, type DayRule, hasClock, isDated, type Mention } from './when';
 
 const NEARBY_CHARS = 40;
 const SAME_DAY_GAP = pattern`^[\s,.(|-]*(?:of |on |in )?(?:the )?$`;
@@ -44,9 +45,19 @@ function joinDays(first: Mention, second: Mention, gap: string): Mention | undef
   return SAME_DAY_GAP.test(gap) && !mayBeTwo ? joined(sameDay(left, right)) : undefined;
 }
 
+/** "Two hours after noon". */
+function withHoursOffset(mention: Mention, { minutes }: ClockTime, before: string): Mention {
+  const counted = / (?:after|before) $/i.test(before) ? COUNTED_FROM.exec(before) : null;
+  const offset = amountOf(counted?.groups?.amount ?? '').minute * (/before $/i.test(before) ? -1 : 1);
+  if (!counted || offset === 0 || Math.abs(offset) >= DAY_MINUTES) return mention;
+  const start = { minutes: Math.round(minutes + offset + DAY_MINUTES) % DAY_MINUTES, exact: true };
+  return { start: mention.start - counted[0].length, end: mention.end, when: { ...mention.when, start } };
+}
+
 /** "A week on Friday", "two days before Christmas", "the week of 3 May". */
 function withLeadingOffset(mention: Mention, before: string): Mention {
-  const { day } = mention.when;
+  const { day, start } = mention.when;
+  if (start?.exact && !day) return withHoursOffset(mention, start, before);
   if (!day) return mention;
   const extended = (words: string, rule: DayRule): Mention => ({
     start: mention.start - words.length,

@@ -2,7 +2,7 @@ import { LIMITS } from '../../model/limits';
 import { shorten } from '../../model/text';
 import { FINITE_VERB, isNamed, PRONOUN_SUBJECT, SUBORDINATE, type Wording } from '../clauses/wording';
 import { anyOf, everyMatch, pattern, TIME_MARK, wordsOf } from '../patterns';
-import { isEventWord, namesEvent } from '../words/events';
+import { CLOSURE, isEventWord, namesEvent } from '../words/events';
 import { AUXILIARY, CONJUNCTION, DETERMINER, PREPOSITION, SUBJECT } from '../words/grammar';
 import { CALLED_OFF, MOVED } from '../words/messages';
 import { HAPPENS, TASK_VERBS } from '../words/verbs';
@@ -12,14 +12,15 @@ const WORD_BUDGET = { command: 9, phrase: 8, statement: 6 };
 
 const TIME_AND_ITS_PUNCTUATION = everyMatch`\([^()]{0,12}§[^()]{0,12}\)|\[§\]|(?:\b(?:ko|kick[ -]?off|not|instead of|date|time|slot|was|now|to|starts?|doors(?: open)?):? )?§(?: (?:ko|kick[ -]?off|start)\b)?`;
 const LOOSE_START = pattern`^(?:[\s,.:;!?&|/*•>=)\]-]|(?:the|an?(?! [&-])|your|our|my|his|her|their|this|and|is|for)\s)+`;
-const LOOSE_END = pattern`(?:[\s,.:;!?&@|/*•>=([~-]|\s${anyOf`at, by, from, for, is, are, the, an?, and, or, to, this, next, of, with, between, until, about, on(?<!(put|turn|switch|try) .{0,30})`}(?<! A))$`;
+const LOOSE_END = pattern`(?:[\s,.:;!?&@|/*•>=([~-]|\s${anyOf`at, by, from, for, is, are, the, an?, and, or, to, this, next, of, with, between, until, about, in(?<!(hand|turn|fill|send|let|check|sign|log|gets?|put|take|drop|bring|pop|move|stay|lie|sleep|night|bins?)\b.{0,30}), on(?<!(put|turn|switch|try) .{0,30})`}(?<! A))$`;
 const PHRASE_START = pattern`(?= (?:${PREPOSITION}|and) |, | - | ?\(|: | ?§)`;
 const SCHEDULING_WORDS = pattern`
   ^(?:\s|§|'\w+|\b${anyOf`
-    ${AUXILIARY}, ${HAPPENS}, ${MOVED}, ${CALLED_OFF}, be, been, being, not, all, also, still, just, held, set, planned, arranged, happening, taking place, go(ing)? ahead,
+    ${AUXILIARY}, ${HAPPENS}, ${MOVED}, ${CALLED_OFF}, be, been, being, not, all, also, still, just, held, conducted, organi[sz]ed, observed, celebrated, remains?, set, planned, arranged, happening, taking place, go(ing)? ahead,
     going to be, got, having, doing, expected, (to|for|on)(?= ?§| be\b| take place|$), start, begin, run(?= §), go to(?= an? )`}\b)+`;
-const TELLING_VERB = pattern`^ (?:opens|closes|ends|finishes|resumes|reopens|restarts|returns|expires|renews|starts|begins|leaves)\b`;
+const TELLING_VERB = pattern`^ (?:opens|closes|ends|finishes|resumes|reopens|restarts|returns|expires|renews)\b`;
 const TO_BE_DONE = pattern`^ (?:must|should|needs? to|ha(?:ve|s) to|(?:is|are) to) be (\w+)`;
+const IS_CLOSED = pattern`^${CLOSURE}\b`;
 const NEEDS = pattern` (?=needs? )`;
 const ENDS_A_NAME = pattern`^(?:${PREPOSITION}|${CONJUNCTION}|${DETERMINER}|${SUBJECT}|${AUXILIARY}|be|got|having|hosting|holding|next|no|me|us|§|-)$|[,:;!§]$`;
 const MAKES_A_VERB = pattern`^(?:to|will|can|i|we|you|they|please|\w+'ll)$`;
@@ -101,8 +102,9 @@ function topicOf(sentence: string): string {
 
   const verb = verbOf(TO_BE_DONE.exec(predicate)?.[1] ?? '');
   if (verb) return `${verb} ${subject.replace(/^[A-Z](?=[a-z]+(?: [a-z]|$))/, (first) => first.toLowerCase())}`;
-  if (namesEvent(subject)) return `${subject} ${TIME_MARK} ${rest}`;
-  if (TELLING_VERB.test(predicate)) return sentence;
+  if (TELLING_VERB.test(predicate) || (!namesEvent(subject) && /^ (?:starts|begins|leaves)\b/i.test(predicate)))
+    return sentence;
+  if (namesEvent(subject) || IS_CLOSED.test(rest)) return `${subject} ${TIME_MARK} ${rest}`;
   const occasion = fromOccasion(rest);
   const isLong = wordsOf(subject + rest.slice(0, -occasion.length)).length > 4;
   return occasion && isLong ? occasion : `${subject} ${rest.replace(/^(?:in )?(?:for )?an? /i, '')}`;

@@ -57,7 +57,7 @@ function continues(above: Line, line: Line, isProse: boolean): boolean {
 /** Rejoins sentences that a mail program or a printed page broke into lines. */
 export function joinHardWraps(lines: Line[]): Line[] {
   // A typed list has no full stops and often no capitals, so its long lines stay apart.
-  const endsSentence = ({ excerpt }: Line): boolean => /[a-z\d)]{2}[.!?](?:$| +[A-Z])|[ap]\.m\.$/.test(excerpt.text);
+  const endsSentence = ({ excerpt }: Line): boolean => /[\w)]{2}[.!?](?:$| +[A-Z])|[ap]\.m\.$/.test(excerpt.text);
   const isProseAhead: boolean[] = [];
   for (let index = lines.length - 1; index >= 0; index--) {
     const [line, next] = [lines[index], lines[index + 1]];

@@ -3,7 +3,7 @@ import type { MentionFinder } from '../mentions/find-mentions';
 import { hasDay, isDated } from '../mentions/when';
 import { anyOf, hasWords, pattern } from '../patterns';
 import { namesEvent } from '../words/events';
-import { DETAIL_LABEL, NAME_LABEL, WHEN_LABEL } from '../words/messages';
+import { DETAIL_LABEL, NAME_LABEL, NOTHING_ON, WHEN_LABEL } from '../words/messages';
 import type { Line } from './segment';
 
 type Column = 'start' | 'end' | 'length' | 'when' | 'name' | 'person' | 'prep' | 'note' | 'status' | 'detail';
@@ -33,7 +33,7 @@ const COLUMNS: [Column, RegExp][] = [
 
 const SEPARATORS = [/ *\t */g, / ?\| ?/g, /(?<![.!?:, ]) {2,}/g];
 const SPREADSHEET_SEPARATORS = [/,(?=(?:[^"]*"[^"]*")*[^"]*$)/g, /;/g];
-const NOTHING_ON = pattern`^${anyOf`off, day off, rest( day)?, rdo, free, none, n/a, x, bye( week)?, no (game|match|class)`}$`;
+const IS_FREE = pattern`^(?:day )?${NOTHING_ON}$`;
 const FINISHED = pattern`^(?:done|completed?|paid|yes|y|closed|✓|[wld] ?\d+-\d+|\d+-\d+)$`;
 const LABEL = pattern`^(?:${WHEN_LABEL}|${NAME_LABEL}|${DETAIL_LABEL}):?$`;
 const MAX_ROW_CHARS = 600;
@@ -78,7 +78,7 @@ function rowUnderHeadings(line: Line, cells: Excerpt[], headings: string[]): Lin
   const zone = headings.map((heading) => /\(?\b([A-Z]{1,3}T|UTC)\b\)?/.exec(heading)?.[1]).find(Boolean);
   return row(line, line.excerpt, [
     `${isOpponent ? 'Vs ' : ''}${name?.text ?? ''} ${kind}`.trim(),
-    ...[...moreNames, ...under('when')].map(({ text }) => text),
+    ...[...moreNames.filter(({ text }) => !/^\W?\d/.test(text)), ...under('when')].map(({ text }) => text),
     ...under('start')
       .slice(0, 1)
       .map(({ text }) => `at ${text}`),
@@ -98,7 +98,7 @@ function gridCells(line: Line, [label, ...cells]: Excerpt[], headings: string[],
   return labelLine.concat(
     days.flatMap((cell, index) => {
       if (!cell || !hasWords(cell.text)) return [];
-      if (NOTHING_ON.test(cell.text)) return { ...line, excerpt: cell, role: 'aside' };
+      if (IS_FREE.test(cell.text)) return { ...line, excerpt: cell, role: 'aside' };
       return row(line, cell, [
         cellText(cell),
         headings[index + Number(hasLabels)] ?? '',
@@ -118,7 +118,7 @@ function readTable(lines: Line[], separator: RegExp, findMentions: MentionFinder
     findMentions(text).some(({ start, end, when }) => hasDay(when) && end - start >= text.length - 3);
   const headingLine: Line = { ...top.line, role: 'aside' };
   const isOff = (cells: Excerpt[]): boolean =>
-    cells.some(({ text }) => NOTHING_ON.test(text)) && !cells.some(({ text }) => /\d[:.]\d\d|\d ?[ap]m/i.test(text));
+    cells.some(({ text }) => IS_FREE.test(text)) && !cells.some(({ text }) => /\d[:.]\d\d|\d ?[ap]m/i.test(text));
 
   if (
     body.length > 0 &&
@@ -163,7 +163,7 @@ export function withTablesRead(lines: Line[], findMentions: MentionFinder): Line
     line.excerpt.text.length <= MAX_ROW_CHARS &&
     line.excerpt.text.search(separator) >= 0;
   const isSpreadsheetHeading = ({ excerpt }: Line): boolean =>
-    /(?:^|[,;])"? ?(?:(?:start |due )?date|day|time|when)"?(?:[,;]|$)/i.test(excerpt.text);
+    /(?:^|[,;])"? ?(?:(?:start |due )?date|day|time|when|due|deadline|start)"?(?:[,;]|$)/i.test(excerpt.text);
 
   let skipUntil = 0;
   return lines.flatMap((line, index) => {

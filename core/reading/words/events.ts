@@ -4,7 +4,7 @@ import { anyOf, wordSet, wordsOf } from '../patterns';
 export const GENERAL_EVENTS = wordSet`appointment appt apt booking reservation meeting mtg event session visit call order item`;
 
 const EVENTS = wordSet`
-  agm assembly assessment audition audit auction ballet baptism barbecue barbie baseball basketball bbq bday beers bingo birthday
+  agm ptm badminton squash padel pickleball lacrosse judo scouts cubs brownies spin zumba piano assembly assessment audition audit auction ballet baptism barbecue barbie baseball basketball bbq bday beers bingo birthday
   blowdry bootcamp bowling breakfast briefing brunch camp carnival carols catch-up catchup celebration ceremony checkup
   check-up check-in checkin check-out checkout choir christening church cinema class cleaning clinic club coaching cocktails
   coffee collection competition concert conference consult consultation course cricket curry dance deadline debrief delivery
@@ -18,7 +18,7 @@ const EVENTS = wordSet`
   repair residential retreat retro reunion review rugby sale scan screening scrimmage seminar service servicing shift show
   showcase shower sleepover soccer social softball stand-up standup summit supper surgery swim swimming sync table talk tasting taxi
   tea tennis test theater theatre therapy tour tournament train training trial trip tryout tuition tutorial tutoring ultrasound
-  vaccination vet viewing volleyball walk walkthrough webinar wedding workout workshop x-ray yoga zoom all-hands 1-1 1-on-1`;
+  vaccination vet viewing volleyball walk walkthrough webinar wedding workout workshop x-ray yoga zoom all-hands 1-1 1:1 1-on-1`;
 
 /** These end an occasion's name only after another word: "Sports Day", "open house". */
 const NAME_ENDINGS = wordSet`day night evening morning`;
@@ -50,7 +50,7 @@ export function namesEvent(text: string): boolean {
 
 export function endsWithEvent(text: string): boolean {
   const words = wordsOf(text);
-  return /[a-z] $/i.test(text) && isEventWord(words.at(-1) ?? '') && !NUMBERED_EVENTS.has(words.at(-1) ?? '');
+  return /(?:[a-z]|:1) $/i.test(text) && isEventWord(words.at(-1) ?? '') && !NUMBERED_EVENTS.has(words.at(-1) ?? '');
 }
 
 /** A number after these counts them: "lesson 4". */
@@ -59,9 +59,9 @@ const NUMBERED_EVENTS = wordSet`class lesson session lecture exam test quiz game
 export const EVENING_WORD = anyOf`
   dinner, supper, drinks?, tonight, evening, nights?, pub, bar, beers?, pints?, wine, cocktails?, movies?, film, cinema, concert, gig,
   theat(re|er), show, party, disco, quiz, trivia, karaoke, poker, bed, bedtime, date with, curry, pizza, takeaway, restaurant,
-  happy hour, book club, babysitter, sitter, bbq, barbecue, fireworks, gala, prom, sleepover, bowling, table for, comedy`;
+  happy hour, book club, babysitter, sitter, bbq, barbecue, fireworks, gala, prom, sleepover, bowling, table for, comedy, (people|friends) (over|round)`;
 
-export const MORNING_WORD = anyOf`breakfast, brekkie, brekky, brunch, morning, wake, get up, alarm, sunrise, school run, school drop`;
+export const MORNING_WORD = anyOf`breakfast, brekkie, brekky, brunch, morning, wake, get up, alarm, sunrise, school run, school drop, stand-?up, parkrun`;
 
 /** Things that are as likely at 5 or 6 in the morning as in the afternoon. */
 export const EARLY_START_WORD = anyOf`flight, fly, plane, airport, taxi, uber, cab, train, ferry, coach, gym, run, swim, workout, bootcamp, shift`;
@@ -78,3 +78,6 @@ export const CLOSURE = anyOf`
   pto, ooo, out of (the )?office`;
 
 export const WHOLE_DAY_OCCASION = anyOf`birthday, b'?-?day, anniversary, holidays?, vacation`;
+
+/** Alone these are outings; after another word they are places: "Oak Clinic". */
+export const VENUE = anyOf`clinic, surgery, church, pub, gym, cinema, theat(re|er), reception, market, practice`;

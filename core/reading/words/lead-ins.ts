@@ -15,7 +15,7 @@ export const OPENER = anyOf`
 /** Words that announce a notice. */
 export const ANNOUNCEMENT = anyOf`
   (this is |as )?(just )?(an? )?((quick|friendly|gentle|final|polite|courtesy|little|kind) )?reminders?( to (all )?(parents|everyone|families|staff))?( from [\w' ]{3,30}?(?= (that|of|about|for)\b))?( that| of| about| for| re)?(?! to\b),
-  (this is |i am writing |i'm writing |we are writing |(i |we )?(just )?(wanted|want|would like|wish) )?to (remind|inform|let|tell|notify|advise) you( all)?( know)?( that| of| about)?,
+  (this is |(just )?a (quick )?(note|word|message|line) |i am writing |i'm writing |we are writing |(i |we )?(just )?(wanted|want|would like|wish) )?to (remind|inform|let|tell|notify|advise) you( all)?( know)?( that| of| about)?,
   (this is |(i|we) (am|are) (pleased|writing|happy|delighted|excited) )?to (confirm|announce)( that)?, (this (email |message )?confirms|confirming|(i|we) (can )?confirm)( that)?,
   (please |pls |kindly )(note|be (advised|aware|informed|reminded))( that)?, note that, (a )?(quick )?heads[ -]up( that)?, save the date,
   (please )?mark your (calendars?|diary|diaries)( for| to reflect)?, (important|urgent|update|notice|note|alert|attention|action required|tip)(?= ?[:!-]),
@@ -37,21 +37,21 @@ export const RESOLVING = anyOf`
 
 /** Words that put an idea to the other person. */
 export const PROPOSING = anyOf`
-  let'?s( do| have| go for| say)?, (shall|can|could|should) we( do| have| say)?, (how|what) about, (do |would )?(you |u |anyone )?(fancy|wanna|up for), (do|would) (you|u)( guys| two)? (want|like) to,
-  (are |r )?(you|u|we|anyone|who'?s)( guys| all| both)? (still )?(free|around|available|up|ok|okay|good|on|in|keen)( §)? (for|to), still (on|ok|good|up) for`;
+  let'?s( do| have| go for| say)?, (shall|can|could|should) we( do| have| say)?, (how|what) about, (do |would )?(you |u |anyone )?(fancy(?! dress)|wanna|up for), (do|would) (you|u)( guys| two)? (want|like) to,
+  (are |r )?(you|u|we|anyone|who'?s)( guys| all| both)? (still )?(free|around|available|up|ok|okay|alright|good|on|in|keen|down|coming)( §)? (for|to), still (on|ok|good|up) for`;
 
 const NOTE = anyOf`remind(er|ar)s?, remainder, alarm, alert, notification, notice, event, entry, task, to-?do, note, memo`;
 const NOTE_KIND = anyOf`new, calend[ae]r, repeating, recurring, reoccurring, repeat, daily, weekly, monthly, yearly, annual, quick, following`;
-const MAKE = anyOf`set( up)?, setup, add, create, make, put( in)?, schedule, send, give, get, have, turn on, start, open, place, enter, insert, save, leave, (i )?(need|want), i('d| would) like`;
+const MAKE = anyOf`set( up)?, setup, add, create, make, put( in)?, schedule, send, give, get, have, turn on, start, open( up)?, place, enter, insert, save, leave, (i )?(need|want), i('d| would) like`;
 
 export const PLANNER = anyOf`cal[ae]nd[ae]rs?, diary, planner, schedule, agenda, (to[ -]?do |task |reminders? )list, list of (reminders|things to do), reminders, to-?dos`;
 
 /** Words that ask the app to note what follows. */
 export const NOTING = anyOf`
-  (remind|remaind|alert|notify|tell|ping|warn|inform|nudge|reminder) (me|us)( again)?, remind(?= (the|about|to|of|for|my|that|§)), help me( to)? remember, (don'?t|do not) let me forget,
+  (remind|remaind|remin|alert|notify|ping|warn|nudge|reminder) me( again)?, remind us, (tell|inform) me(?= (to|about|of|§)), remind(?= (the|about|to|of|for|my|that|§)), help me( to)?( remember)?, (don'?t|do not) let me forget,
   be (reminded|notified|alerted|told), (i )?(don'?t want to|can'?t|must not|mustn'?t) forget, note to self, (write|note|jot|put|mark) down, reminders?(?= (to|§)),
   ${MAKE} (me |myself )?((an?|the|my|your|this|another|one|some) )?(${NOTE_KIND} ){0,2}${NOTE}( ${NOTE})?( set( up)?| made)?( for (me|myself))?,
-  (${NOTE_KIND} ){1,2}${NOTE}, (open|update|mark|set|check|block) (up )?(my |the )?${PLANNER}( and| with)?, pencil( me)? in, block (out|off)( time)?, block(?= §)`;
+  (${NOTE_KIND} ){1,2}${NOTE}, (open|update|mark|set|check|block) (up )?(my |the )?${PLANNER}( and| with)?, pencil( me)? in, block (out|off)( time)?, block(?= §), (put|book|pop|stick)( me)?(?= .{3,40} (in|down) §)`;
 
 /** What joins those words to the thing itself. */
 export const NOTING_LINK = anyOf`to, about, of, that( says)?, for, regarding, towards, as, on, called, titled, named, labell?ed, entitled, saying, with the title, when(?= (i|it)), it'?s time (to|for), so( that)? i`;
@@ -61,6 +61,6 @@ export const PLACING = anyOf`add, put( in)?, schedule( in)?, set( up)?, create, 
 /** Words that trail a thing and add nothing to its name. */
 export const AFTERTHOUGHT = anyOf`
   please, pls, plz, thanks?( you)?, thx, ta, cheers, ok(ay)?, x+, lol, haha+, though, too, as well, instead, again, anyone, um+, uh+, or something, or so,
-  for me, sharp, (don'?t|do not) (be late|forget), who'?s in, (and )?((can|could|will) you )?(please )?(remind|notify|alert) me( (of|about) (it|this|that))?,
+  for me, sharp, sorry, (don'?t|do not) (be late|forget), who'?s in, (and )?((can|could|will) you )?(please )?(remind|notify|alert) me( (of|about) (it|this|that))?,
   (and )?(set|add|save|mark|put|schedule) (it|this|that|an? (reminder|alarm|alert))( for (it|this|that))?, i need to be reminded( of| about)?,
   as an? (new |repeating |recurring )?(event|reminder), (and )?(set (it )?to )?repeat(ing|s)?, recurring, yeah, right, maybe, i think, sometime, as (usual|normal|planned)`;

@@ -10,7 +10,7 @@ export const NUMBER_LABEL = anyOf`
   table( for)?, party of, top, locker, lot, rink, diamond`;
 
 /** These label a long number, but may be followed by an hour: "flight 1245", "flight 6:15". */
-export const SERIAL_LABEL = anyOf`flight, order, invoice, ticket, form, account, policy, case, claim, po, pr, bus, issue, bug`;
+export const SERIAL_LABEL = anyOf`flight, order, invoice, ticket, form, account, acct, ending( in)?, train, policy, case, claim, po, pr, bus, issue, bug`;
 
 /** A number before one of these measures or counts it. */
 export const MEASURE = anyOf`
@@ -32,3 +32,6 @@ export const AFTER_SAT = anyOf`nav, navs, down, prep, tests?, exams?, scores?, t
 export const AFTER_MODAL = anyOf`be, have, not, need, want, also, still, apply, take, come, bring, wear, arrive, attend, get, go`;
 
 export const MONEY_WORD = anyOf`pay, paid, owes?, costs?, price, total, transfer, venmo, refund, fee, balance, amount, only`;
+
+/** An ordinal before one of these ranks it. */
+export const RANKED = anyOf`grade(rs?)?, floor, year, form, place, period, quarter, annual, edition, century, draft, dose, attempt, xi`;

@@ -9,7 +9,7 @@ export const SMALL_TALK = anyOf`
   ((a )?(many|huge|big|special|massive) )?(thanks|thank[ -]you(?! (cards?|notes?|letters?|gifts?|emails?))), thx, cheers, ((i|we) )?(really |do )?hop(e|ing), hopefully, have (a (great|good|nice|lovely|wonderful|fab\w*|safe|happy|restful)|fun),
   enjoy, happy(?! hour), merry, congrat\w+, well done, good (luck|job|work|to), best of luck, welcome (back|to), (so |it was )?(good|great|nice|lovely) (to|seeing|meeting|talking|chatting|catching|speaking|game|job|work|effort),
   how (are|r|was|were|is|have|did|do)(?! §), how'?s(?! §), what an?, sorry (for|to|about), apologies for, ((i|we) )?apologi[sz]e, (i |we )?(really )?appreciate, (love|miss) (you|u|ya), can'?t (wait|believe), (so )?(glad|proud),
-  ((i|we)('m|'re| am| are)? )?(really )?look(ing)? forward, wishing, (we |i )?wish you, get well, feel better, safe travels, no (worries|problem|rush|pressure), take care, (talk|speak|chat) (soon|later), long time`;
+  ((i|we)('m|'re| am| are)? )?(really )?look(ing)? forward, wishing, (we |i )?wish you, get well, feel better, safe travels, no (worries|problem|rush|pressure), take care, (talk|speak|chat) (soon|later), long time, ((i'?m|we'?re) )?running (\w+ ){0,3}late, on my way, omw, omg, did (you|u) (see|hear|watch|enjoy), (please )?join (me|us) in (welcom|congratulat|thank|wish)ing`;
 
 /** Stock phrases of notices and mail, which ask nothing of the reader. */
 export const BOILERPLATE = anyOf`
@@ -20,10 +20,10 @@ export const BOILERPLATE = anyOf`
   (to|if you (need|wish|want|have|would like) to) (cancel|reschedule|rebook|rearrange|amend|track)(?=(,| or| please| call| visit| go| ring| reply|:| your| this)), (if you (are unable|can'?t|cannot|can no longer|need to))\b, need to (cancel|reschedule|change)[\w ]{0,20}(?=\?),
   track (it|your \w+|here), no (further )?action, nothing (more |else |further )?(is )?(needed|required|to do), let (me|us) know (if|what you think|your thoughts), (see|find) (the )?(attached|below|enclosed), attached (is|are|please|for), (ignore|disregard) (this|if),
   join (the meeting now|zoom meeting|on your|with google|by phone|microsoft teams), add to calendar$, (media|image|video|sticker|audio|gif|document) omitted, message was (deleted|edited), end-to-end encrypted, missed (voice|video) call,
-  \d+ ?% off, (promo|discount|use|verification|security) code, otp, shop now, limited time, (offer|sale) (ends|valid|expires), free (shipping|delivery), while (stocks|supplies) last`;
+  \d+ ?% off, (promo|discount|use|verification|security) code, otp, (shop|register|book|buy|order|sign up) (now|here), (learn|read|find out) more, free cancellation, one tap mobile, dial by your, limited time, (offer|sale) (ends|valid|expires), free (shipping|delivery), while (stocks|supplies) last`;
 
 export const OPENING_HOURS = anyOf`
-  (opening|office|business|store|shop|clinic|surgery|reception|working|trading|our|regular|normal|holiday|pharmacy|visiting) (hours|times)(?=( are| remain|:| ?§$)), ^hours, ^open(?= §),
+  (opening|office|business|store|shop|clinic|surgery|reception|working|trading|our|regular|normal|holiday|pharmacy|visiting) (hours|times)(?=( are| remain|:| ?§$)), ^hours, ^open(?=:? (§|m-f|24|7 days)),
   (we|lines|phones?|office|reception|shop|store|desk|pharmacy|library|branch|clinic|surgery|canteen|centre|center)( is| are|'re| will be| remains?)? open(?! for (booking|regist)), i (only )?work(?= §), my working (days|hours)`;
 
 export const AGREEMENT = anyOf`
@@ -46,10 +46,13 @@ export const CORRECTING = anyOf`
   actually, make (it|that)(?= §), instead, no wait, wait no, no sorry, scratch that, i meant?, correction, change of (plan|time|date)s?, (time|date) change, new (time|date|slot|appointment|delivery|departure|deadline),
   (is|are|it'?s|will|it) now, now(?= (§|starts|departs|at|on|be)), extended, better, rather`;
 
+/** What a rota or fixture list says of a day with nothing on. */
+export const NOTHING_ON = anyOf`off, rest( day)?, rdo, free, none, nothing( on| planned)?, n/a, x, bye( week)?, no (game|match|class)`;
+
 /** Titles of lists, which are not themselves things to do. */
 export const LIST_TITLE = anyOf`
   to[ -]?do'?s?, lists?, checklist, tasks, jobs, chores, errands, reminders, notes, brain ?dump, action (items|points), actions, next steps, priorities, plans?, agenda, schedule, timetable,
-  itinerary, programme, program, rota, roster, fixtures, dates, diary, calendar, newsletter, bulletin, news, what'?s on, coming up, upcoming( events)?, things, stuff, misc, other, someday, admin, follow[ -]ups`;
+  itinerary, shifts, programme, program, rota, roster, fixtures, dates, diary, calendar, newsletter, bulletin, news, what'?s on, coming up, upcoming( events)?, things, stuff, misc, other, someday, admin, follow[ -]ups`;
 
 export const WHEN_LABEL = anyOf`
   when, ((event|appointment|appt|start|new|delivery|due|travel|journey|exam|visit|meeting|departure|show) )?(dates?|day|times?|timings?), (date|day) ?(and|&|/) ?time, date of \w+,
@@ -59,7 +62,7 @@ export const NAME_LABEL = anyOf`what, event( name| type)?, title, topic, subject
 
 export const DETAIL_LABEL = anyOf`
   where, location, venue, address, place, room, who, with, host, organi[sz]er, attendees?, guests?, invitees?, speakers?, required, optional, patient, name, passengers?, provider, clinician, stylist, from, to,
-  ((booking|order|confirmation|meeting|tracking|your) )?(ref(erence)?|id|number|no|code), confirmation, pnr, passcode, password, pin, dial[ -]in, phone, tel, mobile, fax, e-?mail(?=: ?\S+@), web(site)?, link, contact,
+  ((booking|order|confirmation|meeting|tracking|your) )?(ref(erence)?|id|number|no|code), confirmation, pnr(?=:? ?\w+$), passcode, password, pin, dial[ -]in, phone, tel, mobile, fax, e-?mail(?=: ?\S+@), web(site)?, link, contact,
   cost, price, total, fee, amount, admission, entry, tickets?, seats?, gate, terminal, platform, status, party size, time ?zone, boarding( time)?,
   (order|issue|invoice|statement|booking|purchase|original|previous|old) (date|time), (issued|ordered|booked|printed|posted|updated|created)( on)?, was, previously, d\.?o\.?b\.?, date of birth`;
 
@@ -67,4 +70,4 @@ export const PREP_LABEL = anyOf`((what|things|items) )?to (bring|pack|wear), (yo
 
 /** Headings whose lines are background, not things to do. */
 export const BACKGROUND_HEADING = anyOf`
-  (opening|office|business|store|our) (hours|times), ^hours, done, completed, attendees, attending, present, apologies, results, decisions, highlights, attachments, discussed, menu, prices`;
+  (opening|office|business|store|our) (hours|times), ^hours, done, completed, attendees, attending, present, apologies, results, decisions, highlights, attachments, discussed, menu, prices, topics`;

@@ -19,7 +19,7 @@ export function startsWithTaskVerb(text: string): boolean {
   return TASK_VERBS.has(/^\W*([a-z-]+)(?![\w'])/i.exec(text)?.[1]?.toLowerCase() ?? '');
 }
 
-export const PREP_VERB = anyOf`bring( along| in)?, pack, wear, carry, dress( up)?( in| as)?, come (dressed )?(in|wearing)(?! (at|on|for|to|by)\b), byo`;
+export const PREP_VERB = anyOf`bring( along| in)?, pack, wear, carry, dress( up)?( in| as)?, come (dressed (in|as)|in|wearing)(?! (at|on|for|to|by)\b), byo`;
 export const REMEMBER = anyOf`(don'?t|do not) forget, remember`;
 
 /** Verbs by which a sentence says when something is. */
@@ -41,4 +41,4 @@ export const INSTRUCTION_VERB = anyOf`
   label, apply sun\w*, send (in|your child|them), plan (to|on|accordingly), leave, store, follow (the )?signs, ask for, go to (the )?reception`;
 
 /** Verbs of taking part, which speak of the occasion that follows them. */
-export const ATTEND_VERB = anyOf`(plan (to|on) )?attend(ing)?, join( us| me)?( §)?( for| at| in)?, come( along| and join us| over| round)?( §)? (to|for), be (at|there for)`;
+export const ATTEND_VERB = anyOf`(plan (to|on) )?attend(ing)?, join( us| me)?( §)?( for| at| in)?, come( along| and join us| over| round)?( §)? (to|for), be (at|there for), (we )?invite you( all)?( to attend| to join us for| to| for), (you|all \w+|\w+)( are|'re) (all )?(\w+ly )?invited( to attend| to join us for| to| for)`;

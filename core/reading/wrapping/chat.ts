@@ -5,7 +5,7 @@ import { namesEvent } from '../words/events';
 import { DETAIL_LABEL, LIST_TITLE, NAME_LABEL, WHEN_LABEL } from '../words/messages';
 import { startsWithTaskVerb } from '../words/verbs';
 import { emptyMessage, type Message } from './message';
-import { DATED_STAMP, STAMP, STAMP_CLOCK } from './stamps';
+import { DATED_STAMP, STAMP, STAMP_CLOCK, STAMP_DAY } from './stamps';
 
 const SPEAKER = piece`(?<sender>[^:\t]{1,40}):(?: |$)`;
 const NAME = piece`(?<sender>[^\s\d:[•*-][^:\t[]{0,38}?)`;
@@ -24,6 +24,7 @@ const FORMATS: Record<string, ChatFormat> = {
   chatRoom: { opening: pattern`^\[(?<stamp>${STAMP_CLOCK})\] <?(?<sender>[^:>\t]{1,40})[:>] ` },
   meetingChat: { opening: pattern`^(?<stamp>${STAMP})\s+from (?<sender>[^:]{1,40}?)(?: to [^:]{1,40})? ?:` },
   telegram: { opening: pattern`^${NAME},? {1,3}\[(?<stamp>${STAMP})\](?::|$| )` },
+  sentLine: { opening: pattern`^sent: (?<stamp>${STAMP}.{0,12}|${STAMP_DAY})\s*$` },
   transcript: { opening: pattern`^${NAME} \((?<stamp>${STAMP})\): `, lookAlike: 'speaker' },
   teams: { opening: pattern`^\[(?<stamp>${STAMP})\](?: ${NAME})?\s*$`, lookAlike: 'stampLine' },
   slack: {
@@ -66,11 +67,12 @@ function openingOf({ text }: Excerpt): Opening | undefined {
 /** Keeps the openings that truly start a message. */
 function confirmed(openings: (Opening | undefined)[], lines: Excerpt[]): (Opening | undefined)[] {
   const spoken = lines.filter((_, index) => openings[index]?.lookAlike === 'speaker');
-  const hasStamps = openings.some((opening) => opening && opening.lookAlike !== 'speaker');
+  const hasStamps = openings.some((opening) => opening?.sender && opening.lookAlike !== 'speaker');
+  const userSpeaks = spoken.some(({ text }) => /^(?:me|you):/i.test(text));
   const isDialogue =
     !hasStamps &&
     spoken.length >= 2 &&
-    spoken.filter(({ text }) => CONVERSATIONAL.test(text)).length * 2 >= spoken.length;
+    (userSpeaks || spoken.filter(({ text }) => CONVERSATIONAL.test(text)).length * 2 >= spoken.length);
   return openings.map((opening, index) => {
     if (opening?.lookAlike === 'speaker') return isDialogue ? opening : undefined;
     const body = lines[index + 1]?.text.trim() ? index + 1 : index + 2;
@@ -88,7 +90,10 @@ export function chatMessages(lines: Excerpt[]): Message[] | undefined {
   lines.forEach((line, index) => {
     const opening = openings[index];
     if (opening) {
-      message = emptyMessage('chat', { stamp: opening.stamp, sender: opening.sender ?? message.sender });
+      message = emptyMessage('chat', {
+        stamp: opening.stamp ?? message.stamp,
+        sender: opening.sender ?? message.sender,
+      });
       messages.push(message);
     }
     const body = opening ? slice(line, opening.length) : line;

@@ -44,7 +44,8 @@ function headersAt(lines: Excerpt[], first: number): HeaderBlock | undefined {
     )
       break;
   }
-  const isMail = fields.has('subject') || fields.has('sent') || fields.get('from')?.text.includes('@');
+  const isMail =
+    fields.has('subject') || (fields.has('sent') && fields.size > 1) || fields.get('from')?.text.includes('@');
   return isMail ? { length, fields } : undefined;
 }
 

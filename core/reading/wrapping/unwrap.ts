@@ -1,9 +1,13 @@
+import type { Excerpt } from '../excerpt';
 import { pattern, wordsOf } from '../patterns';
 import { SIGN_OFF } from '../words/messages';
 import { chatMessages } from './chat';
 import { cleanLines } from './clean-lines';
 import { mailMessages } from './mail';
 import { emptyMessage, hasBody, type Message } from './message';
+
+/** The lines under this one are kept in sight but not read. Text from a photo has its small print there. */
+export const OTHER_TEXT_HEADING = 'Other text:';
 
 const SIGN_OFF_LINE = pattern`^\s*(?:--\s*$|(?:[^/]{3,30} / )?${SIGN_OFF}(?:[,.!]*|, [a-z.]+(?: [a-z]+)?)\s*$)`;
 const POSTSCRIPT = pattern`^\s*(?:p\.? ?s|n\.?b)\b`;
@@ -29,16 +33,26 @@ function withoutSignature(message: Message): Message {
   };
 }
 
-/** Stage 1. Splits a paste into its messages, oldest first, without stamps, headers, quote marks and signatures. */
-export function unwrap(text: string): Message[] {
-  const lines = cleanLines(text);
+function messagesIn(lines: Excerpt[]): Message[] {
   const mails = mailMessages(lines);
   const hasHeaders = mails?.some(({ subject, stamp }) => subject ?? stamp);
   const chat = hasHeaders ? undefined : chatMessages(lines);
   if (chat) return chat;
 
   const [newest, older] = mails ?? [];
-  const isPassedOn = newest && (!hasBody(newest) || /^fwd?:/i.test(newest.subject?.text ?? ''));
+  const isPassedOn =
+    newest &&
+    (!hasBody(newest) ||
+      (/^fwd?:/i.test(newest.subject?.text ?? '') &&
+        !newest.lines.some(({ text }) => /\d(?::\d\d| ?[ap]m)/i.test(text))));
   if (older && isPassedOn) older.quoted = false;
   return (mails ?? [emptyMessage('note', { lines })]).map(withoutSignature).reverse();
+}
+
+/** Stage 1. Splits a paste into its messages, oldest first, without stamps, headers, quote marks and signatures. */
+export function unwrap(text: string): Message[] {
+  const lines = cleanLines(text);
+  const end = lines.findIndex((line) => line.text.trim() === OTHER_TEXT_HEADING);
+  if (end < 0) return messagesIn(lines);
+  return [...messagesIn(lines.slice(0, end)), emptyMessage('note', { wrapping: lines.slice(end + 1) })];
 }

@@ -24,7 +24,7 @@ const QUANTITIES = glossary({
 
 const AND_A_HALF = piece`(?: and an? half| 1/2| ?½)`;
 const QUANTITY = piece`(?:${QUANTITIES.piece}(?![a-z])|\d/\d|\d{1,3}\.\d\d?|\d{1,3}|${NUMBER}\b)`;
-const TERM = piece`${QUANTITY}${AND_A_HALF}?[ -]?(?:more |business |working )?${UNITS.piece}(?![a-z/'])${AND_A_HALF}?`;
+const TERM = piece`${QUANTITY}${AND_A_HALF}?[ -]?(?:more |business |working )?${UNITS.piece}(?<![a-z][ -][mhdw])(?![a-z/'])${AND_A_HALF}?`;
 const TERMS = everyMatch`(?<quantity>${QUANTITY})(?<half>${AND_A_HALF})?[ -]?(?:more |business |working )?(?<unit>${UNITS.piece})?(?<halfMore>${AND_A_HALF})?`;
 
 /** "2 hours", "an hour and a half", "1h30", "2 weeks and 3 days". */
@@ -71,7 +71,7 @@ const bareDelay = phraseParser(
 );
 
 const NOT_A_LENGTH_AFTER = pattern`^'? ?(?:early|earlier|late|before|beforehand|prior|after|ahead|in advance|notice|away|past|old|of\b|a day|a week|from (?:the )?${FOUND_DAY}$|to (?:\d|noon|midnight))`;
-const NOT_A_LENGTH_BEFORE = pattern`(?:\b(?:at|every|by|than|least|within|in|from|fast for|fasting for) |[-:/.@]|\d ?- )$`;
+const NOT_A_LENGTH_BEFORE = pattern`(?:\b(?:at|every|by|than|least|within|in|from|back|forward|fast for|fasting for) |[-:/.@]|\d ?- )$`;
 const COULD_BE_A_CLOCK = pattern`^(?:[7-9]|[012]\d)h(?:\d\d)?$|^\d{3} ?h`;
 
 /** "For 45 min", "(1 hr)", "for six weeks". */

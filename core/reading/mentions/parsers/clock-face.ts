@@ -49,12 +49,13 @@ function clarityOf({
   past,
   to,
   mark,
+  hour,
   minute = '',
   digits,
 }: Partial<Record<string, string>>): Clarity {
   if (noon || midnight || mark === ':' || mark === 'h' || suffix || (half && half.length > 1)) return 'plain';
   if (past || to || (mark && minutesIn(minute) % 5 === 0 && minute !== 'hundred') || (half && mark)) return 'probable';
-  return half === 'p' || digits?.startsWith('0') ? 'probable' : 'bare';
+  return half === 'p' || (half === 'a' && Number(hour) > 5) || digits?.startsWith('0') ? 'probable' : 'bare';
 }
 
 /** Reads one written or spoken clock time that matches `CLOCK`. */
@@ -65,7 +66,7 @@ export function readClock(text: string): ClockFace | undefined {
   const [hour, minute] = [numberOf(writtenHour), minutesIn(digits?.slice(-2) ?? parts.minute)];
   const half = parts.half?.trim().charAt(0).toLowerCase();
   const offset = minutesIn(past) - minutesIn(to);
-  if (hour > 24 || minute > 59 || Math.abs(offset) > 59 || (hour === 24 && minute > 0)) return undefined;
+  if (hour > 24 || minute > 59 || Math.abs(offset) > 59 || (hour === 24 && (minute > 0 || !mark))) return undefined;
   if (hour > 12 && (half === 'a' || parts.half?.length === 1)) return undefined;
 
   const isTwentyFourHour = hour > 12 || writtenHour.startsWith('0') || mark === 'h' || /^ ?h/i.test(suffix);

@@ -5,14 +5,13 @@ import { endsWithEvent } from '../../words/events';
 import { FOLLOWS_A_TIME } from '../../words/grammar';
 import { MEASURE, MONEY_WORD } from '../../words/look-alikes';
 import { ZONE_NAMES } from '../../words/zones';
-import { type Found, FOUND_DAY, FOUND_OTHER, phraseParser } from '../phrase-parser';
+import { type Found, FOUND_DAY, phraseParser } from '../phrase-parser';
 import type { When } from '../when';
 import { CLOCK, type ClockFace, readClock } from './clock-face';
 
 const UTC_OFFSET = piece`(?:utc|gmt) ?[+-]\d\d?(?::?\d\d)?`;
-const ZONE = piece`(?:(?:${UTC_OFFSET}\) )?${ZONE_NAMES.piece}(?! ?[+-]\d\d?(?::?\d\d)?(?![\d:]| ?[ap]m| gmt| utc))(?: \(US (?:&|and) Canada\)| - [a-z ]{4,14}$)?|${UTC_OFFSET}(?:\) [a-z, ]{4,50}$)?)`;
+const ZONE = piece`(?:(?:${UTC_OFFSET}\) )?${ZONE_NAMES.piece}(?! ?[+-]\d\d?(?::?\d\d)?(?![\d:]| ?[ap]m| gmt| utc))(?: \(US (?:&|and) Canada\)| - [a-z ]{4,14}$)?|${UTC_OFFSET}(?:\) [a-z, ]{4,60}(?=\.?$))?)`;
 const UNTIL = piece`(?: ?(?:--?>?|~) ?| (?:to|un?till?|'?till?|through|thru) )`;
-const FOUND = piece`[${FOUND_DAY}${FOUND_OTHER}]`;
 
 const AFTER_AT = pattern`(?:\bat|@) ?(?:${ROUGHLY} |~)?$`;
 const AFTER_CUE = pattern`(?:\b${anyOf`
@@ -20,17 +19,24 @@ const AFTER_CUE = pattern`(?:\b${anyOf`
   make (it|that), (how|what) about, (can|could)( we| you| i)?( only)? do, let'?s do, actually, instead of, not,
   (moved?|pushed|push|changed?|switched|bumped|rescheduled|shifted)( \w+){0,3} to`} |~)$`;
 const AFTER_FOR = pattern`\b(?:alarm|reminder|it|set|scheduled|there|here|come|over|round|ready|taxi|${FOUND_DAY}) for $|${FOUND_DAY} for $`;
-const AFTER_DAY = pattern`${FOUND}(?:,|:| -)? (?:${ROUGHLY} )?$`;
-const BEFORE_DAY = pattern`^,? (?:on |o[nf] the )?${FOUND}`;
+const AFTER_DAY = pattern`${FOUND_DAY}(?:,|:| -)? (?:${ROUGHLY} )?$`;
+const BEFORE_DAY = pattern`^,? (?:on |o[nf] the )?${FOUND_DAY}`;
 const ENDS_THERE = pattern`^(?:$|[,.;!?)\t]|: | [^a-z\d_]| (?!of\b)${FOLLOWS_A_TIME}\b)`;
 const COUNTS_SOMETHING = pattern`^(?:[-/']\w| (?:${MEASURE}|of|more|different|other|days?|weeks?|months?|years?|times|places|locations|point|stage)\b)`;
 const INSIDE_A_NUMBER = pattern`(?:\d[:.,/]|[a-z_]-(?=$))$`;
+const MONEY_BEFORE = pattern`\b${MONEY_WORD}:? (?:[a-z']+ ){0,2}$`;
+const SCORE_BEFORE = pattern`\b(?:won|lost|drew|beat \w+|scored?|win) $`;
 const LOOKS_LIKE_A_YEAR = /^(?:19|20)\d\d$/;
 
 function zoneOf(text: string): When['zone'] {
   const [, sign, hours, minutes = 0] = /([+-])(\d\d?):?(\d\d)?/.exec(text) ?? [];
   const named = ZONE_NAMES.lookUp(text.replace(/^.*\d\) | \(US.*| - .*/gi, ''));
-  return named ?? (sign === '-' ? -1 : 1) * (Number(hours ?? 0) * 60 + Number(minutes));
+  // Outlook lists cities after the winter offset, whatever the season.
+  const ofCity = text
+    .split(/[),] /)
+    .map((city) => ZONE_NAMES.lookUp(`${city} time`))
+    .find(Boolean);
+  return named ?? ofCity ?? (sign === '-' ? -1 : 1) * (Number(hours ?? 0) * 60 + Number(minutes));
 }
 
 /** Whether the words around a number with no am, pm or colon make it a time. */
@@ -39,23 +45,27 @@ function readsAsTime({ clarity, minutes }: ClockFace, { text, before, after }: F
   if (AFTER_AT.test(before)) return true;
   const endsThere = ENDS_THERE.test(after);
   const besideDay = BEFORE_DAY.test(after) || AFTER_DAY.test(before);
-  const isMoney = MONEY_BEFORE.test(before);
+  const isMoney = MONEY_BEFORE.test(before) || SCORE_BEFORE.test(before);
   if (AFTER_CUE.test(before) && (endsThere || isRange) && !LOOKS_LIKE_A_YEAR.test(text)) return true;
   if (clarity === 'probable') return !isMoney;
   if (isRange) return besideDay || /between $/i.test(before) || before === '' || (endsThere && !isMoney);
-  if (/^\d{3,4}$/.test(text)) return besideDay && minutes % 5 === 0 && !isMoney && !LOOKS_LIKE_A_YEAR.test(text);
+  if (/^\d{3,4}$/.test(text))
+    return (
+      (besideDay || (endsThere && minutes % 30 === 0 && !text.endsWith('00'))) &&
+      minutes % 5 === 0 &&
+      !isMoney &&
+      !LOOKS_LIKE_A_YEAR.test(text)
+    );
   if (minutes > 12 * 60 || minutes === 0 || isMoney) return false;
   if (/^one$/i.test(text) && !(AFTER_DAY.test(before) && endsThere)) return false;
   if (/\bfor $/i.test(before)) return endsThere && AFTER_FOR.test(before) && !before.includes(FOUND_DAY);
   if (AFTER_DAY.test(before)) return endsThere || !/^ \w+s\b/.test(after);
   return (
     besideDay ||
-    (endsThere && endsWithEvent(before)) ||
+    (endsThere && endsWithEvent(before.replace(/ w(?:ith|\/)? \w+ $/i, ' '))) ||
     (before === '' && /^(?:\?| (?:works|is (?:fine|good|better)|it is|then)\b)/i.test(after))
   );
 }
-
-const MONEY_BEFORE = pattern`\b${MONEY_WORD}:? (?:[a-z']+ ){0,2}$`;
 
 const clockTime = phraseParser(piece`(?<clock>${CLOCK})(?:,? ?\(?(?<zone>${ZONE})\b\)?)?`, (found) => {
   const { clock = '', zone } = found.groups;
@@ -80,6 +90,9 @@ const clockRange = phraseParser(
       found.text.includes(' - ') &&
       !ENDS_THERE.test(found.after)
     )
+      return undefined;
+    // A falling pair such as "3-2" is a score, unless it could be a working day.
+    if (end.clarity === 'bare' && start.clarity === 'bare' && end.minutes <= start.minutes && start.minutes < 6 * 60)
       return undefined;
     const isPlain = start.clarity === 'plain' || end.clarity === 'plain';
     if (!isPlain && !readsAsTime(end.clarity === 'probable' ? end : start, found, true)) return undefined;

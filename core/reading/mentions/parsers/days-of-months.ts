@@ -10,9 +10,10 @@ import { YEAR } from './written-dates';
 
 const LAST = 31;
 const WHICH_MONTH = piece`
-  (?:(?<month>${MONTH})(?: (?<year>${YEAR}))?(?! \d\d?\b(?![:.]\d))
+  (?:(?:this |next )?(?<month>${MONTH})(?: (?<year>${YEAR}))?(?! \d\d?\b(?![:.]\d))
   |(?:the )?(?:this |current |(?<next>${NEXT} |following )|(?<every>every |each ))?month)`;
 
+const WEEK_STARTS = glossary({ week: 1, weekend: 6 });
 const PARTS_OF_MONTH = glossary({ 'start of, beginning of, early': 1, 'middle of, mid': 15, 'end of, end': LAST });
 
 function inNamedMonth(inMonth: (year: number, month: number) => Day, groups: Found['groups']): When {
@@ -26,11 +27,12 @@ function inNamedMonth(inMonth: (year: number, month: number) => Day, groups: Fou
 
 /** "The last Friday of October", "the first day of next month", "the 20th of every month". */
 const countedDay = phraseParser(
-  piece`(?<each>every )?(?<nth>${ORDINAL}|\d\d?|last)(?: (?<unit>day|week|${WEEKDAY}))? (?:of|in) ${WHICH_MONTH}`,
-  ({ groups }) => {
+  piece`(?<each>every )?(?<nth>${ORDINAL}|\d\d?|last|final)(?: (?<unit>day|week|weekend|${WEEKDAY}))? (?:(?:of|in) |(?=this|next))${WHICH_MONTH}`,
+  ({ groups, before }) => {
+    if (/(?:\bat |[:.])$/i.test(before)) return undefined;
     const { nth = '', unit, month, each } = groups;
-    const count = /last/i.test(nth) ? -1 : numberOf(nth);
-    const weekday = unit?.toLowerCase() === 'week' ? 1 : WEEKDAYS.lookUp(unit ?? '');
+    const count = /last|final/i.test(nth) ? -1 : numberOf(nth);
+    const weekday = WEEK_STARTS.lookUp(unit ?? '') ?? WEEKDAYS.lookUp(unit ?? '');
     if ((month && !unit) || count === 0 || count > (weekday ? 5 : LAST)) return undefined;
     return inNamedMonth(
       (year, inMonth) =>

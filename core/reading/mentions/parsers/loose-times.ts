@@ -32,17 +32,18 @@ const partOfToday = phraseParser(piece`${DEGREE}(?:${TONIGHT}|this ${PART_OF_DAY
 
 /** "Friday morning" and "in the evening", but not "parents evening" or "quiz night". */
 const partOfDay = phraseParser(
-  piece`(?<lead>${DEGREE}(?:in the (?:early hours of the )?${DEGREE})?)(?<part>${PART_OF_DAY})(?:-?ish)?`,
+  piece`(?<lead>${DEGREE}(?:(?:in the|that|the same) (?:early hours of the )?${DEGREE})?)(?<part>${PART_OF_DAY})(?:-?ish)?`,
   ({ text, groups: { lead = '', part = '' }, before, after }) => {
+    if (/^mid.night/i.test(text)) return undefined;
     const isSpelledOut = !/^[ap]\.?m/i.test(part);
     const standsAlone =
       (before === '' || /\b(?:the|on) $/i.test(before) || after.startsWith(' of')) && BEFORE_DAY_OR_CLOCK.test(after);
     const isTime =
-      /in the/i.test(lead) ||
+      /\bth/i.test(lead) ||
       AFTER_DAY.test(before) ||
       (isSpelledOut &&
         (standsAlone ||
-          (AFTER_CLOCK.test(before) && !/^ [a-z]/i.test(after)) ||
+          (AFTER_CLOCK.test(before) && !part.endsWith('s') && !/^ [a-z]/i.test(after)) ||
           (lead !== '' && !/^ (?!at\b|on\b)[a-z]/i.test(after))));
     return isTime ? { loose: looseTime(text) } : undefined;
   },

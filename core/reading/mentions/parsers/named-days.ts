@@ -50,8 +50,9 @@ const namedDay = phraseParser(piece`(?<name>${NAMED_DAYS.piece})(?:'?s)?`, ({ gr
 const weekday = phraseParser(
   piece`
     (?:(?:${THIS}|(?<next>${NEXT}|the following)|(?<last>(?<!the )last|this past)) )?(?<name>${WEEKDAY})(?:'s|\.(?=,| \S))?
-    (?:(?<weekOn> week(?! \d| of\b))|(?<afterNext> after next))?`,
-  ({ groups: { name = '', next, last, weekOn, afterNext } }) => {
+    (?:(?<weekOn> week(?! \d| of\b))|(?<afterNext> after next(?! ${WEEKDAY}\b)))?`,
+  ({ groups: { name = '', next, last, weekOn, afterNext }, before, after }) => {
+    if (/\b(?:like|on|is) a $/i.test(before) && !/^ \w/.test(after)) return undefined;
     const number = WEEKDAYS.lookUp(name) ?? 1;
     const weeksFromComing = (weeks: number) => (today: Day) => shiftDay(comingWeekday(today, number), 7 * weeks);
     if (last) return { day: { form: 'past', on: weeksFromComing(-1) } };
@@ -78,7 +79,7 @@ export const NAMED_DAY_PARSERS: Parser[] = [namedDay, weekday, countedWeekdays, 
 const AFTER_DAY = pattern`${FOUND_DAY},? \(?(?:the )?$`;
 const AFTER_DATE_WORD = pattern`(?:^|\b(?:the|on|by|due|from|until|till|before|and|to) |- ?)$`;
 const ENDS_THERE = pattern`^(?:$|[^\w ]| [^a-z_]| (?!of\b)${FOLLOWS_A_TIME}\b)`;
-const RANKED_NOUN = pattern`^[ -](?:of|grade\w*|floor|birthday|bday|anniversary|year|class|form|place|time|period|quarter|round|annual|edition|century|draft|dose|attempt|half|session|team|xi)\b`;
+const RANKED_NOUN = pattern`^[ -](?:of|birthday|bday|anniversary|class|time|round|half|session|team)\b`;
 const CLOCK_FOLLOWS = pattern`^(?:,| at| @|:| -)? \d\d?(?:[:.]\d\d| ?[ap]m)`;
 const LIST_BEFORE_DATE = pattern`^(?:, \d\d?)*(?:,| and| &| or| ?-| to) ?${FOUND_DAY}`;
 const LIST_AFTER_DATE = pattern`${FOUND_DAY}(?:, \d\d?)*(?:,? (?:and|&|or)|(?<more>,)) $`;

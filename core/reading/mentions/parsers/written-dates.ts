@@ -15,7 +15,7 @@ const ALL_DIGITS = pattern`^\d\d?[-/.]\d\d?(?:[-/.]\d+)?$`;
 /** Numbers beside a date that chrono would take for its day or year, as in "3 Aug 11.10" and "May 5, 10-11". */
 export const TIMES_BESIDE_DATES = everyMatch`
   \b(?=\d)(?:
-    \d\d?:\d\d
+    \d\d?:\d\d|[13]/[24](?= (?:h|hr|hour)\b)
     |(?<!\d\.)\d\d?\.\d\d(?!\.?\d)
     |(?<!/|\d[-.]\d+[-.])\d{1,4} ?(?:[ap]\.?m|noon|o'? ?clock|h|hrs?|hours?|min(?:ute)?s?)\b
     |(?<=${DAY_AND_MONTH}(?:, ?| ))(?!${YEAR}\b(?!-\d{4})|(?:1[3-9]|[23]\d)(?:$|[,.]| at\b))\d+
@@ -56,6 +56,11 @@ const spokenDate = phraseParser(
     ),
 );
 
+const yearFirstDate = phraseParser(
+  piece`(?<year>${YEAR}),? (?<month>${MONTH}) (?<day>${ORDINAL})`,
+  ({ groups: { year, month = '', day = '' } }) => dateIfValid(MONTHS.lookUp(month), numberOf(day), Number(year)),
+);
+
 /** "15 / 2", and "15-2" or "15.2" where the word before shows that it is a date. */
 function looseNumericDate(dayFirst: boolean): Parser {
   return phraseParser(piece`(?<left>\d\d?)(?<mark> / |[-.])(?<right>\d\d?)(?![-/.:]\d)`, ({ groups, before }) => {
@@ -71,6 +76,7 @@ export function writtenDateParsers(dayFirst: boolean): Parser[] {
     ...stockParsers(['2001/02/03', '3 February', 'February 13'], false),
     ...stockParsers(['3/2'], dayFirst),
     spokenDate,
+    yearFirstDate,
     looseNumericDate(dayFirst),
   ];
 }

@@ -1,0 +1,78 @@
+import { hasClock, hasDay } from '../mentions/when';
+import { pattern, TIME_MARK, wordsOf } from '../patterns';
+import { namesEvent, VENUE } from '../words/events';
+import { AUXILIARY, DETERMINER, PREPOSITION } from '../words/grammar';
+import { changesPlan, type Intent, intentOf, isIdle } from './intent';
+import { headOf, type Stretch } from './stretch';
+import { isNamed, wordingOf } from './wording';
+
+/** What can be seen of the words on one side of a joint. */
+export interface Side {
+  intent: Intent;
+  named: boolean;
+  event: boolean;
+  day: boolean;
+  clock: boolean;
+  dated: boolean;
+  startsWithTime: boolean;
+  endsWithTime: boolean;
+  /** It opens with a preposition, a label or a verb with no subject, so it adds to what went before. */
+  dependent: boolean;
+  /** A verb with an object of its own: "post the parcel", not "post it". */
+  fullCommand: boolean;
+  bareVerb: boolean;
+  /** It has a lead-in or a determiner, so its first word is surely a verb. */
+  surelyCommand: boolean;
+  statement: boolean;
+  changes: boolean;
+  proposes: boolean;
+}
+
+const ADDS_DETAIL = pattern`^[§\s]*(?:${PREPOSITION}(?![\w-])|@|(?:which|who|where|or|if|as|including|vs?)\b|(?:location|venue|where|room|ref|time|date):)`;
+const LACKS_SUBJECT = pattern`^(?:${AUXILIARY} (?:be|also|now|arrive|\w+ed|§|in|at|on|due)\b|(?:(?:will )?(?:return|finish|end|run|last|continue|arriv(?:es|ing)|be|get)\w* )(?:back |home |to \w+ |at school )*§)`;
+const NAMED_VENUE = pattern`(?<=[a-z] )${VENUE}\b`;
+const LEANS_BACK = pattern`^\W*\w+ (?:it|them|him|her(?! \w)|one(?! \w)|back|there|up with|at|outside|by)\b|^\W*meet in\b`;
+const VERB_THEN_DETERMINER = pattern`^\w+ (?:\w+ )?${DETERMINER}\b`;
+
+export function sideOf(stretch: Stretch): Side {
+  const { text, mentions } = headOf(stretch);
+  const wording = wordingOf(text, mentions);
+  const { whole, body, form, leads } = wording;
+  const whens = mentions.map(({ when }) => when);
+  const day = whens.some(hasDay);
+  const clock = whens.some((when) => hasClock(when) || (when.loose?.half && !day));
+  const lacksSubject = LACKS_SUBJECT.test(whole);
+  const bareVerb = form === 'command' && wordsOf(body).filter((word) => !/^(?:up|out|in|off)$/.test(word)).length === 1;
+  const isAsked = leads.has('asking') || leads.has('resolving') || leads.has('noting');
+  return {
+    intent: intentOf(wording, whens),
+    named: isNamed(body),
+    event: namesEvent(body.replace(NAMED_VENUE, '')),
+    day,
+    clock,
+    dated: day || clock,
+    startsWithTime: whole.startsWith(TIME_MARK),
+    endsWithTime: whole.endsWith(TIME_MARK),
+    dependent: lacksSubject || (form !== 'statement' && ADDS_DETAIL.test(body)),
+    fullCommand: form === 'command' && !bareVerb && (!LEANS_BACK.test(body) || leads.has('noting')),
+    bareVerb,
+    surelyCommand: !lacksSubject && (isAsked || (form === 'command' && VERB_THEN_DETERMINER.test(body))),
+    statement: form === 'statement' && !lacksSubject,
+    changes: changesPlan(wording),
+    proposes: leads.has('proposing') || (text.endsWith('?') && (day || clock)),
+  };
+}
+
+/** Two sides as one, without reading their words again. */
+export function joined(left: Side, right: Side): Side {
+  return {
+    ...(left.named || isIdle(left.intent) ? left : right),
+    event: left.event || right.event,
+    day: left.day || right.day,
+    clock: left.clock || right.clock,
+    dated: left.dated || right.dated,
+    startsWithTime: left.startsWithTime || (!left.named && right.startsWithTime),
+    endsWithTime: right.endsWithTime,
+    ...(left.bareVerb && right.named && { bareVerb: right.bareVerb, fullCommand: right.fullCommand }),
+  };
+}

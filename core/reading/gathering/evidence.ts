@@ -1,0 +1,160 @@
+import { dayOf } from '../../time/zone';
+import { hasClock, hasDay } from '../mentions/when';
+import { anyOf, pattern, wordsOf } from '../patterns';
+import { CLOSURE, namesEvent } from '../words/events';
+import { SUBJECT } from '../words/grammar';
+import { startsWithTaskVerb } from '../words/verbs';
+import { isFromUser, isListed, type Note } from './notes';
+import { type Gathering, keyWordsOf, lastNoteOf, sharedWords } from './thing';
+
+/** A thing with this much evidence is an item. */
+export const CONVINCING = 3;
+/** With this much, it is one only where the text gives nothing better. */
+export const POSSIBLE = 1;
+
+type Sign = [points: number, holds: (note: Note, gathering: Gathering) => unknown];
+
+const DEADLINE = pattern`\b(?:due|deadline|later than|expires?|closes?|rsvp|(?:by|before|until) (?:the |this |next )?(?:\d|end|eod|cob|noon|to[dmn]|(?:mon|tue|wed|thu|fri|sat|sun|jan|feb|mar|apr|may|ju[nl]|aug|sep|oct|nov|dec)))`;
+const IS_CLOSURE = pattern`\b${CLOSURE}\b`;
+const WRITER_ACTS = pattern`^(?:§ )?(?:(?:i|i'll|i'm|im|i've|i'd)\b(?!.* (?:need|want)\b(?! to\b))|we (?:should|hope|expect|aim|may)\b|(?:\w+ ){0,3}\w+(?:'ll| will) (?:be )?${anyOf`sen[dt], e-?mail, let, confirm, contact, get back, update, share, follow, in touch, forward, circulat, announc, post`})`;
+const OTHERS_ACT = pattern`^(?:§ )?(?:he|she|they|his|her|their|my)\b`;
+const HEDGED = pattern`(?:^|[^,] |, )(?:if|unless|in case|in the event|should you|as (?:needed|appropriate))\b(?! (?:that|it|this)?(?:'s| is)? ?(?:suits|works|ok|possible|poss|alright)| you (?:can|could|get a|have a|don't mind|are free|'re free|fancy|haven't|have not)| not already)`;
+const HAS_PRONOUN = pattern`\b(?:${SUBJECT}|me|him|ur)\b`;
+const ASKS_FOR_CONTACT = pattern`^(?:let (?:me|us)|(?:call|contact|ring|phone|text|e-?mail|tell|inform|advise|notify|give) (?:me|us)\b|(?:call|contact|ring|phone|dial)\b.*\d{4}|(?:reply|respond|visit|see|read|forward|share|note|accept|excuse|download|log ?in|find)\b(?! (?:me|the \w+ (?:to|with) me)))`;
+const MAX_TERSE_WORDS = 9;
+const LONG_MESSAGE_CHARS = 420;
+
+function isPartOfProgramme(note: Note, { things }: Gathering): boolean {
+  const previous = things.at(-1);
+  if (
+    !previous ||
+    previous.evidence < CONVINCING ||
+    !previous.whens.some(hasDay) ||
+    previous.first.clause.intent === 'task'
+  )
+    return false;
+  const before = lastNoteOf(previous).segment;
+  return (
+    note.clause.isStatement &&
+    !note.clause.whens.some(hasDay) &&
+    before !== note.segment &&
+    before.message === note.segment.message
+  );
+}
+
+function isOpeningHours({ clause: { whens, title, intent } }: Note): boolean {
+  const isRoutine = whens.some(
+    ({ day, lastDay, repeat, end }) =>
+      end && ((day?.form === 'weekday' && lastDay) || repeat?.unit === 'day' || (repeat?.weekdays?.length ?? 0) >= 5),
+  );
+  return isRoutine && (intent === 'task' || !namesEvent(title));
+}
+
+function isOver({ clause: { whens, text }, now }: Note, { zone }: Gathering): boolean {
+  const today = dayOf(now, zone);
+  return (
+    whens.length > 0 &&
+    whens.every(({ day, lastDay = day, repeat }) => lastDay && !repeat && lastDay.on(today) < today) &&
+    !DEADLINE.test(text)
+  );
+}
+
+const FOR_DATED: Record<string, Sign> = {
+  givesDay: [1, ({ clause }) => clause.whens.some(hasDay)],
+  givesDate: [1, ({ clause }) => clause.whens.some(({ day }) => day?.form === 'date' || day?.form === 'dayOfMonth')],
+  givesClock: [2, ({ clause }) => clause.whens.some(hasClock)],
+  namesOccasion: [2, ({ clause }) => clause.occasion || IS_CLOSURE.test(clause.title)],
+  announces: [2, ({ clause }) => clause.intent === 'plan' || DEADLINE.test(clause.text)],
+  isTerse: [
+    2,
+    ({ clause }) =>
+      clause.intent === 'label' && wordsOf(clause.body).length <= MAX_TERSE_WORDS && !HAS_PRONOUN.test(clause.body),
+  ],
+  commands: [
+    2,
+    ({ clause }) => clause.intent === 'task' || clause.intent === 'prep' || clause.intent === 'instruction',
+  ],
+  invites: [
+    2,
+    ({ clause: { leads } }) =>
+      leads.has('asking') || leads.has('proposing') || leads.has('inviting') || leads.has('announcing'),
+  ],
+  isListed: [2, isListed],
+  echoesSubject: [
+    1,
+    (note, { subject }) => subject && subject !== note && sharedWords(subject.clause.title, note.clause.body) > 0,
+  ],
+  writerActs: [-3, (note) => WRITER_ACTS.test(note.clause.body) && !isFromUser(note)],
+  writerResolves: [
+    -3,
+    (note) =>
+      note.clause.leads.has('resolving') &&
+      /^(?:\w+,? )?(?:i|we should be)\b/i.test(note.clause.text) &&
+      !note.clause.leads.has('inviting') &&
+      note.segment.message.medium !== 'note' &&
+      !isFromUser(note),
+  ],
+  othersAct: [-2, ({ clause }) => OTHERS_ACT.test(clause.body)],
+  isHedged: [-2, ({ clause }) => HEDGED.test(clause.text)],
+  timeIsAnAside: [-3, ({ clause }) => clause.timeIsAnAside],
+  isPartOfProgramme: [-4, isPartOfProgramme],
+  isOpeningHours: [-9, isOpeningHours],
+};
+
+const FOR_UNDATED: Record<string, Sign> = {
+  commands: [
+    2,
+    ({ clause }) => (clause.intent === 'task' || clause.intent === 'prep') && startsWithTaskVerb(clause.title),
+  ],
+  asks: [
+    1,
+    ({ clause }) =>
+      !clause.isStatement &&
+      (clause.leads.has('asking') || (clause.whens.some(({ loose }) => loose) && clause.intent === 'task')),
+  ],
+  isListedTask: [3, (note) => isListed(note) && note.clause.intent === 'task'],
+  isListedUnderDay: [
+    3,
+    (note, { outline }) =>
+      outline.over.get(note)?.day && (note.segment.role === 'entry' || note.clause.intent === 'task'),
+  ],
+  isUsersResolve: [
+    2,
+    (note) => note.clause.leads.has('resolving') && (isFromUser(note) || note.segment.message.medium === 'note'),
+  ],
+  writerResolves: [
+    -2,
+    (note) => note.clause.leads.has('resolving') && note.segment.message.medium !== 'note' && !isFromUser(note),
+  ],
+  lacksObject: [
+    -2,
+    ({ clause }) => keyWordsOf(clause.title.replace(/^\S+/, '')).length === 0 && clause.intent !== 'label',
+  ],
+  asksForContact: [-2, (note) => ASKS_FOR_CONTACT.test(note.clause.body) && !isListed(note)],
+  isHedged: [-3, ({ clause }) => HEDGED.test(clause.text)],
+  isLostInLongMail: [
+    -0.5,
+    ({ segment: { message } }) =>
+      message.lines.length > 40 || message.lines.reduce((sum, { text }) => sum + text.length, 0) > LONG_MESSAGE_CHARS,
+  ],
+};
+
+const OPENS_WITH_PRONOUN = pattern`^${SUBJECT}\b`;
+
+/** How strongly a note's words say that it is something for the reader to do or attend. */
+export function evidenceFor(note: Note, gathering: Gathering): number {
+  const { clause, segment, dated, own } = note;
+  if (!dated && (!clause.title || segment.role === 'subject')) return clause.leads.has('noting') ? POSSIBLE : 0;
+  if (clause.leads.has('noting')) return CONVINCING;
+  if (own)
+    return !dated && !isListed(note) && !clause.occasion && OPENS_WITH_PRONOUN.test(clause.body)
+      ? POSSIBLE
+      : CONVINCING;
+  const points = Object.values(dated ? FOR_DATED : FOR_UNDATED).reduce(
+    (sum, [worth, holds]) => sum + (holds(note, gathering) ? worth : 0),
+    0,
+  );
+  // A subject line only sums up, so it counts where the mail's body gives nothing.
+  if (segment.role === 'subject') return Math.min(points - 4, CONVINCING - 1);
+  return isOver(note, gathering) ? Math.min(points, POSSIBLE) : points;
+}

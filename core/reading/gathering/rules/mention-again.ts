@@ -1,0 +1,110 @@
+import { hasClock, hasDay } from '../../mentions/when';
+import { asTitle } from '../../naming/title';
+import { pattern, wordsOf } from '../../patterns';
+import { namesEvent } from '../../words/events';
+import { CONVINCING, evidenceFor } from '../evidence';
+import { isListed, type Note } from '../notes';
+import {
+  bestNamed,
+  compare,
+  differs,
+  fillIn,
+  type Gathering,
+  keyWordsOf,
+  lastNoteOf,
+  recentThings,
+  reschedule,
+  type Rule,
+  sharedWords,
+  type Thing,
+} from '../thing';
+
+const THAT_OCCASION = pattern`^(?:§ )?(?:the|this|our|your) (?:meeting|call|event|session|appointment|booking|table)\b(?! with)`;
+
+const MAX_JOINED_WORDS = 7;
+
+const isFromSubject = ({ first }: Thing): boolean => first.segment.role === 'subject';
+/** "Pay for the trip" and "the trip" share a word and are two things. */
+const isSameKind = (thing: Thing, { clause }: Note): boolean =>
+  (thing.first.clause.intent === 'task') === (clause.intent === 'task') || isFromSubject(thing);
+
+function thingChangedBy(note: Note, things: Thing[], { zone }: Gathering): Thing | undefined {
+  const { title, former, occasion, intent } = note.clause;
+  const named = bestNamed(
+    title,
+    things.filter((thing) => isSameKind(thing, note)),
+  );
+  if (named) return named;
+  if (former) return things.find((thing) => Object.values(compare(thing, former, note.now, zone)).includes('same'));
+  const [latest] = things;
+  return !occasion && intent !== 'task' && (note.segment.message.medium === 'chat' || latest?.status === 'dropped')
+    ? latest
+    : undefined;
+}
+
+/** "Are you free Saturday? Party at ours from 7", "Trip on Friday. The coach leaves at 9": the day, then the time. */
+function completes({ title, whens, first }: Thing, note: Note): boolean {
+  const { clause, segment } = note;
+  if (!whens.some(hasDay) || clause.whens.some(hasDay) || isListed(note)) return false;
+  if (!title) return true;
+  const areOccasions =
+    first.clause.intent !== 'task' && (clause.intent !== 'task' || /^(?:meet|drop|pick you)/i.test(clause.title));
+  return (
+    areOccasions &&
+    first.segment !== segment &&
+    (whens.some(hasClock)
+      ? clause.whens.every(({ lengthMin, start }) => lengthMin && !start) && clause.occasion !== ''
+      : clause.whens.some(hasClock))
+  );
+}
+
+function isSameThing(thing: Thing, note: Note, gathering: Gathering): boolean {
+  const { title, whens, body, intent } = note.clause;
+  const { day, clock } = compare(thing, whens[0] ?? {}, note.now, gathering.zone);
+  const shared = sharedWords(thing.title, title);
+  const isSameName = shared > 0 && shared >= Math.min(keyWordsOf(title).length, keyWordsOf(thing.title).length);
+  const isLaterMessage = lastNoteOf(thing).segment.message !== note.segment.message;
+
+  if (day === 'different' || clock === 'different') return isSameName && isSameKind(thing, note) && isLaterMessage;
+  if (thing.status === 'dropped') return false;
+  if (clock === 'same' && (day === 'same' || shared > 0 || thing === gathering.things.at(-1))) return true;
+  if (thing === gathering.things.at(-1) && completes(thing, note)) return true;
+  if (!isSameKind(thing, note)) return false;
+  if (isFromSubject(thing)) return shared > 0 || day === 'same';
+  return (
+    isSameName || THAT_OCCASION.test(body) || (shared > 0 && day === 'same' && intent !== 'task' && !/\d/.test(title))
+  );
+}
+
+function betterTitle({ title, first }: Thing, other: string): string {
+  if (!title) return other;
+  if (namesEvent(title) || !namesEvent(other) || first.clause.intent === 'task') return title;
+  const both = `${title}: ${other}`;
+  return sharedWords(title, other) === 0 && wordsOf(both).length <= MAX_JOINED_WORDS
+    ? asTitle(both)
+    : sharedWords(title, other) > 0
+      ? other
+      : title;
+}
+
+/** A message often speaks twice of one thing, and a change names the thing that it changes. */
+export const mentionAgain: Rule = (note, gathering) => {
+  const { title, changes, whens, intent } = note.clause;
+  if (!title || (note.own && !changes) || note.segment.role === 'row' || (whens.length === 0 && intent !== 'task'))
+    return false;
+  // "We hold tables for 15 minutes" gives no length for the booking.
+  if (!note.dated && /\bfor (?:up to )?\d/i.test(note.clause.text)) return false;
+  const things = recentThings(gathering).filter(({ first }) => !(isListed(note) && isListed(first)));
+  const changed = changes && note.dated ? thingChangedBy(note, things, gathering) : undefined;
+  const thing = changed ?? things.find((one) => isSameThing(one, note, gathering));
+  if (!thing) return false;
+
+  thing.title = betterTitle(thing, title);
+  thing.evidence = Math.max(
+    thing.evidence,
+    changed || (note.dated && thing.first.dated) ? CONVINCING : evidenceFor(note, gathering),
+  );
+  if (changed || differs(thing, note, gathering)) reschedule(thing, note);
+  else fillIn(thing, note);
+  return true;
+};

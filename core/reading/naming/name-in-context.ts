@@ -1,0 +1,93 @@
+import type { Note } from '../gathering/notes';
+import { type Gathering, isScheduled, keyWordsOf, sharedWords } from '../gathering/thing';
+import { pattern, wordsOf } from '../patterns';
+import { GENERAL_EVENTS, namesEvent } from '../words/events';
+import { asTitle } from './title';
+
+export interface Name {
+  title: string;
+  /** The earlier note that the name was taken from. */
+  namer?: Note;
+}
+
+const SAYS_LITTLE = pattern`^(?:confirm(?:ed|ation)?|details?|reminder|invit(?:e|ed|ation)|upcoming|next|summary|info(?:rmation)?)$`;
+const LACKS_OBJECT = pattern`^(\S+(?: (?:me|us))?)(?: (?:it|them|this|these|that)\b(?! [a-z]{5})(.*))?$`;
+const LONG_SENTENCE_WORDS = 16;
+
+const isGeneral = (title: string): boolean =>
+  wordsOf(title).every((word) => GENERAL_EVENTS.has(word) || SAYS_LITTLE.test(word) || keyWordsOf(word).length === 0);
+const isBareName = ({ clause }: Note): boolean => clause.title !== '' && clause.intent === 'label' && !clause.agrees;
+const nameIn = (note: Note): string =>
+  isBareName(note) ? note.clause.title : note.clause.occasion || note.clause.title;
+const lowerFirst = (title: string): string =>
+  title.replace(/^[A-Z](?=[a-z]+(?: [a-z]|$))/, (first) => first.toLowerCase());
+
+/** The note that best names a thing whose own clause gives only its time. */
+function namerOf(note: Note, { topics, subject, outline }: Gathering): Note | undefined {
+  const { section, day } = outline.over.get(note) ?? {};
+  const names = topics.filter((topic) => isBareName(topic) && !isGeneral(topic.clause.title));
+  const occasions = topics.filter(({ clause }) => clause.occasion).reverse();
+  const isCardLine = note.clause.intent === 'label' && note.segment.message.medium !== 'chat';
+  const candidates = [
+    names.find(({ clause }) => clause.field === 'name'),
+    names.find((topic) => topic.clause.occasion && topic.segment.message === note.segment.message),
+    occasions.find(({ clause }) => !isGeneral(clause.occasion)),
+    topics.findLast(({ clause: { leads, title } }) => title && (leads.has('proposing') || leads.has('inviting'))),
+    ...[subject, day?.note, section?.note].filter(
+      (heading) => heading && (heading === subject || isBareName(heading)) && !isGeneral(heading.clause.title),
+    ),
+    isCardLine
+      ? (names.find(({ segment }) => segment.line.paragraph === note.segment.line.paragraph) ?? names[0])
+      : undefined,
+    occasions[0],
+    topics.findLast(({ clause }) => clause.title && ['plan', 'remark', 'task'].includes(clause.intent)),
+    subject,
+  ];
+  return candidates.find(Boolean);
+}
+
+/** "Pay it" and "Submit" take their object from what was spoken of just before. */
+function withObject(title: string, { topics, subject }: Gathering): string {
+  const [, verb, rest = ''] = LACKS_OBJECT.exec(title) ?? [];
+  const object =
+    topics.findLast(({ clause }) => clause.title && clause.intent !== 'task' && clause.intent !== 'smallTalk') ??
+    subject;
+  return verb && object && wordsOf(object.clause.title).length <= 5
+    ? asTitle(`${verb} ${lowerFirst(object.clause.title.replace(/ (?:due|ready)$/i, ''))}${rest}`)
+    : title;
+}
+
+/** A thing's name, made whole from the text around it where its own clause says too little. */
+export function nameFor(note: Note, gathering: Gathering): Name {
+  const { title, intent, sender, isStatement, body } = note.clause;
+  const { subject, topics, things } = gathering;
+  if (!title) {
+    const [namer, previous] = [namerOf(note, gathering), things.at(-1)];
+    const continuesList =
+      intent === 'label' &&
+      previous &&
+      isScheduled(previous) &&
+      previous.first.segment.message === note.segment.message &&
+      !topics.some((topic) => topic === namer);
+    return continuesList ? { title: previous.title } : { title: namer ? nameIn(namer) : '', namer };
+  }
+  if (intent === 'task') return { title: note.own && !/ /.test(title) ? title : withObject(title, gathering) };
+  if (note.own) return { title };
+
+  const about = sender ?? subject?.clause.title ?? '';
+  if (isGeneral(title) && !isGeneral(about))
+    return { title: namesEvent(about) && !sender ? about : asTitle(`${about} ${title.toLowerCase()}`) };
+  const topic = topics.findLast(
+    ({ clause }) =>
+      clause.occasion && !isGeneral(clause.occasion) && clause.intent !== 'past' && clause.intent !== 'smallTalk',
+  );
+  const isUnsure =
+    isStatement && (!namesEvent(title) || (topic === subject && wordsOf(body).length > LONG_SENTENCE_WORDS));
+  if (!topic || !isUnsure || sharedWords(nameIn(topic), title) > 0) return { title };
+  const both = `${nameIn(topic)}: ${lowerFirst(title)}`;
+  return wordsOf(both).length <= 7
+    ? { title: asTitle(both), namer: topic }
+    : topic === subject
+      ? { title: nameIn(topic), namer: topic }
+      : { title };
+}
