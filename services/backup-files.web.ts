@@ -1,6 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import type { PickedFile } from './backup-files';
 
+/** A download leaves no copy with the app. */
+export function discardExportedFile(): void {}
+
 export async function exportFile(name: string, json: string): Promise<void> {
   const href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
   Object.assign(document.createElement('a'), { href, download: name }).click();

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ReminderField } from '@/components/alerts/reminder-field';
+import { Column } from '@/components/ui/layout';
 import { LinkRow } from '@/components/ui/rows';
 import { Section } from '@/components/ui/section';
 import { useSettings } from '@/hooks/use-plan';
@@ -12,13 +13,15 @@ export function ReminderSettings(): ReactNode {
   const settings = useSettings();
   return (
     <Section title="Reminders">
-      <ReminderField
-        label="Default reminder"
-        hasStart
-        value={settings.defaultReminderMin}
-        onChange={(defaultReminderMin) => saveSettings({ defaultReminderMin })}
-      />
-      <PermissionRow />
+      <Column gap="sm">
+        <ReminderField
+          label="Default reminder"
+          hasStart
+          value={settings.defaultReminderMin}
+          onChange={(defaultReminderMin) => saveSettings({ defaultReminderMin })}
+        />
+        <PermissionRow />
+      </Column>
     </Section>
   );
 }

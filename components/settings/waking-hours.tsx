@@ -13,7 +13,7 @@ export function WakingHours(): ReactNode {
   const { wakeStart, wakeEnd } = useSettings();
   const minutes = clockToMinutes(wakeEnd) - clockToMinutes(wakeStart);
   const length =
-    minutes > 0 ? describeMinutes(minutes) : `${describeMinutes(minutes + DAY_MINUTES)}, into the next day`;
+    minutes > 0 ? `${describeMinutes(minutes)} a day` : `${describeMinutes(minutes + DAY_MINUTES)}, into the next day`;
   return (
     <Section title="Waking hours">
       <Column gap="xs">

@@ -5,7 +5,7 @@ import { MINUTE_MS } from '../time/clock';
 import { type TimeHabits, timeWording } from '../time/wording';
 import { dayOf, type Instant, type Zone } from '../time/zone';
 
-export const COUNTDOWN_LEAD_MS = 60 * MINUTE_MS;
+const COUNTDOWN_LEAD_MS = 60 * MINUTE_MS;
 const ITEMS_AHEAD = 20;
 const MAX_COUNTDOWNS = 2 * ITEMS_AHEAD;
 

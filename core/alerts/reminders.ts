@@ -9,7 +9,7 @@ import { type TimeHabits, timeWording } from '../time/wording';
 import { dayOf, type Instant, toInstant, type Zone } from '../time/zone';
 
 /** iOS keeps 64 pending notifications and drops the rest. */
-export const MAX_REMINDERS = 60;
+const MAX_REMINDERS = 60;
 const MAX_PREP_LINES = 3;
 /** With a day to spare for clock changes. */
 const LONGEST_NOTICE_MS = LIMITS.maxReminderMin * MINUTE_MS + DAY_MS;

@@ -9,7 +9,7 @@ const VERSION = 1;
 /** Enough of a file's start to hold its format, however it was indented. */
 const HEAD_CHARS = 100;
 
-/** About 90,000 items. */
+/** About 100,000 items. */
 export const MAX_BACKUP_BYTES = 50_000_000;
 
 type BackedUp = Exclude<Collection, 'captures'>;

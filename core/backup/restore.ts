@@ -1,5 +1,5 @@
 import { put, stamp } from '../model/change';
-import { type Entry, entryKey, outranks } from '../model/entry';
+import { type Entry, entryKey } from '../model/entry';
 import type { Settings } from '../model/records';
 import type { Instant } from '../time/zone';
 import type { BackupEntry } from './backup-file';
@@ -46,8 +46,8 @@ export function planRestoration(
     const owner = stored.get(ownerKey(entry));
     if (owner && owner.deletedAt !== null) restoration.revived.push(revive(entry, held, now));
     else if (!held) restoration.added.push(entry);
-    else if (outranks(entry.record, held)) restoration.updated.push(entry);
-    else if (outranks(held, entry.record)) restoration.outdated.push(entry);
+    else if (entry.record.updatedAt > held.updatedAt) restoration.updated.push(entry);
+    else if (entry.record.updatedAt < held.updatedAt) restoration.outdated.push(entry);
   }
   return restoration;
 }

@@ -40,7 +40,9 @@ export async function startAlerts(): Promise<void> {
   };
 
   onPlanChange(({ origin, entries }) => {
-    if (notifier && origin !== 'other-tab' && entries.some(holdsReminder)) {
+    // Reminders from a backup or another phone need permission too, but are no reason to bring up a refusal.
+    const mayAsk = origin === 'commit' || (origin === 'merge' && useAlertsStore.getState().permission === 'unasked');
+    if (notifier && mayAsk && entries.some(holdsReminder)) {
       setTimeout(() => askPermissionAfterSave(notifier).catch(reportReminderFailure), AFTER_PAINT_MS);
     }
     mendSoon();

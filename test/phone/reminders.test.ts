@@ -30,6 +30,13 @@ describe('permission', () => {
     expect(app.notices()).toEqual([]);
   });
 
+  test('is asked for reminders that come from a backup or another phone', async () => {
+    await launchRelease();
+    await require('@/stores/plan/plan-store').mergeEntries([{ collection: 'items', record: dentist }]);
+    await settle();
+    expect([notificationCentre.prompts, pending().length]).toEqual([1, 1]);
+  });
+
   test('a prompt left open for a minute does not use up the undo time', async () => {
     let answer;
     notificationCentre.userAllows = new Promise((resolve) => (answer = resolve));
