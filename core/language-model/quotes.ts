@@ -1,4 +1,6 @@
 import type { TextSpan } from '../model/reading';
+import { oneLine } from '../model/text';
+import { overlaps } from '../schedule/period';
 
 /** "3:30pm" and "12/3" are one word each, so a quote cannot take half of one. */
 const WORD = /[\p{L}\p{M}\p{N}]+(?:(?<=\d)[:./]\d[\p{L}\p{N}]*)*/gu;
@@ -10,7 +12,7 @@ export class Quotes {
   private readonly words: (TextSpan & { word: string })[];
   private readonly vocabulary: Set<string>;
 
-  constructor(text: string) {
+  constructor(private readonly text: string) {
     this.words = [...text.matchAll(WORD)].map(({ 0: word, index }) => ({
       word: word.toLowerCase(),
       start: index,
@@ -28,9 +30,19 @@ export class Quotes {
     });
   }
 
-  findNearest(quote: string, near: TextSpan): TextSpan | undefined {
+  /** The text's own words for some quotes, each from its place nearest to `near`. Null if one is not in the text. */
+  wordsNear(near: TextSpan, quotes: string[]): string | null {
     const distance = ({ start, end }: TextSpan): number => Math.max(0, start - near.end, near.start - end);
-    return this.findAll(quote).sort((left, right) => distance(left) - distance(right))[0];
+    const spans: TextSpan[] = [];
+    for (const quote of quotes.filter((words) => words.trim())) {
+      const [span] = this.findAll(quote).sort((left, right) => distance(left) - distance(right));
+      if (!span) return null;
+      // "2-3pm" may be quoted as both the time and the length.
+      const same = spans.find((earlier) => overlaps(earlier, span));
+      if (same) Object.assign(same, { start: Math.min(same.start, span.start), end: Math.max(same.end, span.end) });
+      else spans.push(span);
+    }
+    return oneLine(spans.map(({ start, end }) => this.text.slice(start, end)).join(' '));
   }
 
   usesOnlyItsWords(phrase: string): boolean {

@@ -1,9 +1,12 @@
 import { LIMITS } from '../model/limits';
 import { type Reading, type ReadingContext, readingSchema, type ReadItem, type TextSpan } from '../model/reading';
-import { shorten } from '../model/text';
+import { oneLine, shorten } from '../model/text';
+import { asTitle } from '../reading/naming/title';
 import { readText } from '../reading/read-text';
+import { crossCheck } from './cross-check';
 import { type ModelItem, modelOutputSchema, type ModelPrompt, promptFor } from './prompt';
 import { Quotes } from './quotes';
+import { contextAt, timingsOf } from './timing';
 
 /** With the prompt and the reply, more than this overflows a small model's 4,096 tokens. */
 export const MODEL_TEXT_CHARS = 5000;
@@ -22,20 +25,21 @@ export async function readWithModel(
 ): Promise<Reading | null> {
   const named = itemsIn(await model(promptFor(text)));
   const byRules = readText(text, context);
-  if (!named || !byRules.ok) return null;
+  if (!named || named.length > LIMITS.captureItems || !byRules.ok) return null;
 
   const quotes = new Quotes(text);
   const items: ReadItem[] = [];
-  for (const modelItem of named) {
-    const resolved = resolve(modelItem, text, quotes, context);
+  let previousStart = -1;
+  for (const item of named) {
+    // The same words twice are two things, so each takes the next place where they stand.
+    const places = quotes.findAll(item.quote);
+    const place = places.find(({ start }) => start > previousStart) ?? places[0];
+    const resolved = place && resolve(item, place, quotes, contextAt(text, place.start, context));
     if (!resolved) return null;
     items.push(...resolved);
+    previousStart = place.start;
   }
-  const used = items.flatMap(({ source }) => source);
-  const leftovers = [...byRules.reading.leftovers, ...byRules.reading.items.flatMap(({ source }) => source)].filter(
-    (span) => !used.some(({ start, end }) => start < span.end && end > span.start),
-  );
-  return readingSchema.safeParse({ items, leftovers }).data ?? null;
+  return readingSchema.safeParse(crossCheck(items, byRules.reading)).data ?? null;
 }
 
 function itemsIn(reply: string): ModelItem[] | undefined {
@@ -46,13 +50,14 @@ function itemsIn(reply: string): ModelItem[] | undefined {
   }
 }
 
-function resolve(item: ModelItem, text: string, quotes: Quotes, context: ReadingContext): ReadItem[] | null {
-  const [place] = quotes.findAll(item.quote);
-  if (!place || ![item.title, ...item.prep].every((phrase) => quotes.usesOnlyItsWords(phrase))) return null;
-  const spans = [item.day, item.time, item.length].filter(Boolean).map((words) => quotes.findNearest(words, place));
-  if (!spans.every((span): span is TextSpan => span !== undefined)) return null;
-  const timed = readText([item.title, ...spans.map(({ start, end }) => text.slice(start, end))].join(' '), context);
-  if (!timed.ok) return null;
-  const title = shorten(item.title, LIMITS.titleChars);
-  return timed.reading.items.map((timing) => ({ ...timing, title, prep: item.prep, source: [place] }));
+function resolve(item: ModelItem, place: TextSpan, quotes: Quotes, context: ReadingContext): ReadItem[] | null {
+  const prep = item.prep.filter((words) => words.trim());
+  const dateWords = quotes.wordsNear(place, [item.day, item.time, item.length]);
+  if (dateWords === null || ![item.title, ...prep].every((phrase) => quotes.usesOnlyItsWords(phrase))) return null;
+  const named = {
+    title: asTitle(oneLine(item.title)),
+    prep: prep.map((words) => shorten(asTitle(oneLine(words)), LIMITS.prepChars)),
+    source: [place],
+  };
+  return timingsOf(dateWords, named.title, context)?.map((timing) => ({ ...timing, ...named })) ?? null;
 }
