@@ -5,9 +5,17 @@ import { cancelPhotoReading, choosePhoto, readPhoto, turnPhoto, usePhotoStore } 
 import { Button } from '../ui/button';
 import { layout, Row } from '../ui/layout';
 
+const ANOTHER = {
+  camera: { icon: 'camera', tool: 'Retake', step: 'Take another' },
+  library: { icon: 'image', tool: 'Change', step: 'Choose another' },
+} as const;
+
+/** Sending the same photo again would end the same way. */
+const FAULTS_OF_THE_PHOTO = ['unreadable', 'nothing-found', 'too-many-items'];
+
 /** The next step for the photo. */
 export function PhotoActions(): ReactNode {
-  const { stage, photo, problem } = usePhotoStore();
+  const { stage, photo, problem, origin } = usePhotoStore();
   if (stage === 'choosing') {
     return (
       <Row wrap>
@@ -30,20 +38,25 @@ export function PhotoActions(): ReactNode {
   }
   if (stage === 'reading') return <Button kind="secondary" label="Cancel" onPress={cancelPhotoReading} />;
   if (!photo || stage === 'read') return null;
-  return <Button label={problem ? 'Try again' : 'Read photo'} disabled={stage !== 'ready'} onPress={readPhoto} />;
+  if (problem && FAULTS_OF_THE_PHOTO.includes(problem.reason)) {
+    return (
+      <Row wrap>
+        <Button label={ANOTHER[origin].step} onPress={() => choosePhoto(origin)} style={layout.grow} />
+        <Button kind="secondary" label="Try again" onPress={readPhoto} style={layout.grow} />
+      </Row>
+    );
+  }
+  return <Button label="Read photo" disabled={stage !== 'ready'} onPress={readPhoto} />;
 }
 
 export function PhotoTools(): ReactNode {
   const { stage, origin } = usePhotoStore();
   const disabled = stage !== 'ready';
-  const again =
-    origin === 'camera'
-      ? ({ icon: 'camera', label: 'Retake' } as const)
-      : ({ icon: 'image', label: 'Change' } as const);
+  const { icon, tool } = ANOTHER[origin];
   return (
     <Row wrap gap="hair" style={styles.tools}>
       <Button kind="quiet" icon="rotate-cw" label="Turn" disabled={disabled} onPress={turnPhoto} />
-      <Button kind="quiet" {...again} disabled={disabled} onPress={() => choosePhoto(origin)} />
+      <Button kind="quiet" icon={icon} label={tool} disabled={disabled} onPress={() => choosePhoto(origin)} />
     </Row>
   );
 }

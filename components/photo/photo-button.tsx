@@ -5,9 +5,6 @@ import { IconButton } from '../ui/button';
 
 export function PhotoButton(): ReactNode {
   const hasUnreadPhoto = usePhotoStore(({ photo, stage }) => photo !== null && stage !== 'read');
-  const start = (): void => {
-    Keyboard.dismiss();
-    void startPhoto();
-  };
+  const start = (): Promise<void> => startPhoto().then(() => Keyboard.dismiss());
   return <IconButton kind="secondary" icon="camera" label="Add a photo" disabled={hasUnreadPhoto} onPress={start} />;
 }

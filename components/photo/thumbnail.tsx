@@ -6,20 +6,19 @@ import { type Photo, photoUri } from '@/services/photo/prepare';
 import { Tappable } from '../ui/tappable';
 import { PhotoViewer } from './photo-viewer';
 
-const LONG_SIDE = 2 * SIZE.target;
-
 /** A print tucked into the page. A tap shows it large. */
-export function Thumbnail({ photo }: { photo: Photo }): ReactNode {
+export function Thumbnail({ photo, isSmall }: { photo: Photo; isSmall: boolean }): ReactNode {
   const styles = useStyles();
-  const [isLarge, setIsLarge] = useState(false);
+  const [isOpen, setIsOpen] = useState(false);
+  const longSide = (isSmall ? 1.25 : 2) * SIZE.target;
   const side = (pixels: number): number =>
-    Math.max(SIZE.target, (pixels * LONG_SIDE) / Math.max(photo.width, photo.height));
+    Math.max(SIZE.target, (pixels * longSide) / Math.max(photo.width, photo.height));
   return (
     <>
-      <Tappable aria-label="View photo" onPress={() => setIsLarge(true)} style={styles.print}>
+      <Tappable aria-label="View photo" onPress={() => setIsOpen(true)} style={styles.print}>
         <Image source={{ uri: photoUri(photo) }} style={{ width: side(photo.width), height: side(photo.height) }} />
       </Tappable>
-      {isLarge && <PhotoViewer photo={photo} onClose={() => setIsLarge(false)} />}
+      {isOpen && <PhotoViewer photo={photo} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

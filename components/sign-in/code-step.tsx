@@ -12,7 +12,8 @@ export function CodeStep({ sent }: { sent: SentCode }): ReactNode {
   return (
     <>
       <Text aria-live="polite">
-        We sent a {sent.isResend ? 'new code' : 'code'} to <Text variant="strong">{sent.to}</Text>
+        We sent a {sent.isResend ? 'new code' : 'code'} to{'\n'}
+        <Text variant="strong">{sent.to}</Text>
       </Text>
       <CodeField
         code={code}

@@ -33,7 +33,7 @@ export function SignInPage({ reason = USUAL_REASON }: { reason?: string }): Reac
       <Column gap="lg">
         <PageHeader title={sent ? 'Check your mail' : 'Your e-mail'}>
           <Text variant="capitals" color="muted">
-            {sent ? 2 : 1} of 2
+            {sent ? 2 : 1}&nbsp;of&nbsp;2
           </Text>
         </PageHeader>
         {sent ? <CodeStep sent={sent} /> : <EmailStep reason={reason} />}

@@ -4,7 +4,7 @@ import type { ParseFailure } from '@/core/cloud/parse';
 import { discardCopy } from '@/services/photo/discard';
 import { type PhotoOrigin, pickPhoto, type PickProblem } from '@/services/photo/pick';
 import { type Photo, photoUri, preparePhoto } from '@/services/photo/prepare';
-import { appendPhotoReading, useDraftStore } from '../capture/draft-store';
+import { appendPhotoReading } from '../capture/draft-store';
 import { useAccountStore } from '../cloud/account-store';
 import { refreshEntitlement } from '../cloud/entitlement-store';
 import { noteIfOutputFailed } from '../cloud/failed-capture';
@@ -21,9 +21,11 @@ interface PhotoState {
   photo: Photo | null;
   origin: PhotoOrigin;
   problem: PhotoProblem | null;
+  /** What was read from it. */
+  text: string | null;
 }
 
-const CLOSED: PhotoState = { stage: 'closed', photo: null, origin: 'camera', problem: null };
+const CLOSED: PhotoState = { stage: 'closed', photo: null, origin: 'camera', problem: null, text: null };
 
 export const usePhotoStore = create<PhotoState>(() => CLOSED);
 
@@ -42,8 +44,6 @@ export function closePhoto(): void {
   setState(CLOSED);
 }
 
-// A photo that was read goes when its text does.
-useDraftStore.subscribe(({ source }) => source !== 'photo' && getState().stage === 'read' && closePhoto());
 useAccountStore.subscribe(({ account }) => !account && getState().stage === 'choosing' && closePhoto());
 onPlanChange(({ origin }) => origin === 'wipe' && closePhoto());
 
@@ -87,7 +87,7 @@ export async function readPhoto(): Promise<void> {
   if (signal.aborted) return;
   if (result.ok) {
     appendPhotoReading({ ...result.value, parser: 'cloud' });
-    return setState({ stage: 'read' });
+    return setState({ stage: 'read', text: result.value.text });
   }
   noteIfOutputFailed(result, true);
   setState({ stage: 'ready', problem: result.reason === 'no-consent' ? null : result });

@@ -1,3 +1,4 @@
+import { logged } from './support/log';
 import { requestCode } from '@/functions/src/sign-in/request-code';
 import { verifyCode } from '@/functions/src/sign-in/verify-code';
 import { digest } from '@/functions/src/shared/documents';
@@ -125,7 +126,6 @@ test('a mail server that refuses is reported, and the user can try again at once
     onRcptTo: ({ address }, _session, done) => done(new Error(`No mailbox ${address}`)),
   });
   await new Promise((listening) => server.listen(0, '127.0.0.1', listening));
-  const logged = jest.spyOn(process.stderr, 'write').mockImplementation(() => true);
   const env = jest.replaceProperty(process, 'env', {
     ...process.env,
     SMTP_URL: `smtp://127.0.0.1:${server.server.address().port}`,
@@ -135,7 +135,7 @@ test('a mail server that refuses is reported, and the user can try again at once
   env.restore();
 
   expect(outcome).toBe('mail-failed');
-  expect(JSON.stringify(logged.mock.calls)).not.toContain(email);
+  expect(logged).toHaveBeenCalledWith(expect.not.stringContaining(email));
   expect(await outcomeOf(ask(email))).toBe('ok');
 });
 

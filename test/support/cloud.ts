@@ -7,11 +7,13 @@ import { ADMIN_ENV, APP_ENV, FUNCTIONS_URL, INBOX_URL, PROJECT_ID } from '../../
 
 Object.assign(process.env, ADMIN_ENV);
 const fromFunctions = createRequire(join(__dirname, '../../functions/package.json'));
-const adminApp = fromFunctions('firebase-admin/app').initializeApp({ projectId: PROJECT_ID }, 'tests');
+const adminAppOf = (projectId: string) => fromFunctions('firebase-admin/app').initializeApp({ projectId }, projectId);
 
 /** These bypass the rules, as the server does. */
-export const adminDb = fromFunctions('firebase-admin/firestore').getFirestore(adminApp);
-export const adminAuth = fromFunctions('firebase-admin/auth').getAuth(adminApp);
+export const adminDbOf = (projectId: string) =>
+  fromFunctions('firebase-admin/firestore').getFirestore(adminAppOf(projectId));
+export const adminDb = adminDbOf(PROJECT_ID);
+export const adminAuth = fromFunctions('firebase-admin/auth').getAuth(adminAppOf(PROJECT_ID));
 
 export interface Session {
   uid: string;

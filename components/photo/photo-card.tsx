@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { useDraftStore } from '@/stores/capture/draft-store';
+import { closePhoto, usePhotoStore } from '@/stores/photo/photo-store';
+import { RunsLine } from '../cloud/runs-line';
+import { IconButton } from '../ui/button';
+import { Column, layout, Row } from '../ui/layout';
+import { Text } from '../ui/text';
+import { PhotoActions, PhotoTools } from './photo-actions';
+import { PhotoProblemBanner } from './photo-problem-banner';
+import { Thumbnail } from './thumbnail';
+
+const WORDS = {
+  choosing: { title: 'Read a photo', detail: 'A school letter, an invitation, a timetable or a screenshot.' },
+  preparing: { title: 'Getting it ready…', detail: null },
+  ready: { title: 'Is it all in view?', detail: null },
+  reading: { title: 'Reading your photo…', detail: 'This takes a few seconds.' },
+  read: { title: 'Read from your photo', detail: 'Correcting the text below is free.' },
+};
+
+/** A photo on its way to the box: chosen, checked, read, then kept beside its text. */
+export function PhotoCard(): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { stage, photo, problem, text } = usePhotoStore();
+  // Once read, it leaves the page with its text, and Undo brings both back.
+  const isInBox = useDraftStore(({ source, supplied }) => source === 'photo' && supplied?.text === text);
+  const isRead = stage === 'read';
+  if (stage === 'closed' || (isRead && !isInBox)) return null;
+  const { title, detail } = WORDS[stage];
+  return (
+    <Column role="group" aria-label="Photo" style={styles.panel}>
+      <Row gap="md" style={styles.top}>
+        {photo && <Thumbnail photo={photo} isSmall={isRead} />}
+        <View style={layout.fill}>
+          <Row>
+            {(stage === 'preparing' || stage === 'reading') && <ActivityIndicator color={colors.tint} aria-hidden />}
+            <Text variant="strong" aria-live="polite" style={layout.fill}>
+              {title}
+            </Text>
+            {stage !== 'reading' && (
+              <IconButton
+                icon="x"
+                color="muted"
+                label={photo ? 'Remove photo' : 'No photo after all'}
+                onPress={closePhoto}
+                style={styles.close}
+              />
+            )}
+          </Row>
+          {detail ? (
+            <Text variant="small" color="muted">
+              {detail}
+            </Text>
+          ) : (
+            photo && <PhotoTools />
+          )}
+          {isRead && <RunsLine namesCost={false} />}
+        </View>
+      </Row>
+      {problem && <PhotoProblemBanner problem={problem} />}
+      <PhotoActions />
+      {!isRead && <RunsLine namesCost />}
+    </Column>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  panel: { padding: SPACE.md, borderRadius: RADIUS.control, backgroundColor: colors.desk },
+  top: { alignItems: 'flex-start' },
+  close: { margin: -SPACE.md + SPACE.hair },
+}));

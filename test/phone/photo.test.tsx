@@ -1,0 +1,121 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { Linking } from 'react-native';
+import { PhotoCard } from '@/components/photo/photo-card';
+import { callFunction } from '@/services/cloud/call-function';
+import { useDraftStore } from '@/stores/capture/draft-store';
+import { useAccountStore } from '@/stores/cloud/account-store';
+import { startPhoto } from '@/stores/photo/photo-store';
+import { allEntries } from '@/stores/plan/plan-store';
+import { saveSettings } from '@/stores/plan/save';
+
+jest.mock('expo-file-system', () => ({ File: jest.fn() }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+jest.mock('@/services/cloud/settings', () => ({ isCloudSetUp: () => true }));
+jest.mock('@/services/cloud/entitlement', () => ({ fetchEntitlement: async () => null }));
+jest.mock('@/services/cloud/call-function', () => ({ callFunction: jest.fn() }));
+jest.useFakeTimers();
+
+const PICKED = { canceled: false, assets: [{ uri: 'file:///cache/picked.heic' }] };
+const press = (name) => act(async () => void fireEvent.press(screen.getByRole('button', { name })));
+
+let deleted;
+let editor;
+
+function pictureOf(width, height) {
+  const saveAsync = async ({ format }) => ({ uri: 'file:///cache/saved', base64: format, width, height });
+  const renderAsync = async () => ({ width, height, saveAsync, release() {} });
+  editor = { renderAsync, resize: jest.fn(), rotate: jest.fn(), release: jest.fn() };
+  ImageManipulator.manipulate.mockReturnValue(editor);
+}
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  deleted = [];
+  File.mockImplementation((uri) => ({ delete: () => deleted.push(uri) }));
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  ImagePicker.launchCameraAsync.mockResolvedValue(PICKED);
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue(PICKED);
+  pictureOf(4032, 3024);
+  useAccountStore.setState({ account: { uid: 'sam', email: 'sam@dayleaf.test' } });
+  await saveSettings({ cloudConsent: true });
+  await startPhoto();
+  render(<PhotoCard />);
+  await act(async () => undefined);
+});
+
+test('only the camera asks for permission, on its tap, and a refusal leads to settings', async () => {
+  expect(ImagePicker.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+  await press('Camera');
+  expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+  await press('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+
+  await press('Library');
+  expect(screen.getByRole('button', { name: 'Read photo' })).toBeEnabled();
+  expect(ImagePicker.requestCameraPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a photo is shrunk, can be turned, and leaves no file behind', async () => {
+  await press('Camera');
+  expect(editor.resize).toHaveBeenCalledWith({ width: 2400 });
+  expect(deleted).toEqual(['file:///cache/saved', 'file:///cache/picked.heic']);
+  await press('Turn');
+  expect(editor.rotate).toHaveBeenCalledWith(90);
+  expect(editor.release).toHaveBeenCalledTimes(2);
+});
+
+test('a long screenshot keeps a legible width', async () => {
+  pictureOf(1170, 7000);
+  await press('Library');
+  expect(editor.resize.mock.calls[0][0].width).toBeGreaterThan(800);
+});
+
+test('backing out of a retake keeps the photo', async () => {
+  await press('Camera');
+  ImagePicker.launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
+  await press('Retake');
+  expect(screen.getByRole('button', { name: 'Read photo' })).toBeEnabled();
+});
+
+test.each([
+  ['unreadable', /too blurred/, 1],
+  ['nothing-found', /nothing to schedule/, 1],
+  ['offline', /no connection/, 0],
+  ['timeout', /took too long/, 0],
+  ['quota-spent', /no cloud runs left/, 0],
+])('"%s" has its own words and keeps the photo', async (reason, words, failedCaptures) => {
+  const countFailed = () => allEntries().filter(({ record }) => record.status === 'failed').length;
+  const before = countFailed();
+  callFunction.mockResolvedValue({ ok: false, reason });
+  await press('Camera');
+  await press('Read photo');
+  expect(callFunction.mock.calls[0][1].source).toEqual({ kind: 'photo', base64: 'jpeg' });
+  expect(screen.getByText(words)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'View photo' })).toBeVisible();
+  expect(countFailed() - before).toBe(failedCaptures);
+});
+
+test('a reading that arrives after Cancel is dropped', async () => {
+  let reply;
+  callFunction.mockResolvedValue({ ok: true }).mockReturnValueOnce(new Promise((resolve) => (reply = resolve)));
+  await press('Camera');
+  await press('Read photo');
+  await press('Cancel');
+  await act(async () => reply({ ok: true, value: { text: 'Trip Tue', reading: { items: [], leftovers: [] } } }));
+
+  const [[, { attemptId }], [{ name }, cancelled]] = callFunction.mock.calls;
+  expect([name, cancelled]).toEqual(['cancelParse', { attemptId }]);
+  expect(useDraftStore.getState().text).toBe('');
+});
