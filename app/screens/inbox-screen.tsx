@@ -1,11 +1,52 @@
-import type { ReactNode } from 'react';
-import { Page } from '@/components/ui/page';
+import { type ReactNode, useEffect } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { UpgradePrompt } from '@/components/cloud/upgrade-prompt';
+import { EmptyInbox } from '@/components/inbox/empty-inbox';
+import { ProposalList } from '@/components/inbox/proposal-list';
+import { SharePage } from '@/components/inbox/share-page';
+import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/layout';
+import { Page, PageHeader } from '@/components/ui/page';
 import { Screen } from '@/components/ui/screen';
+import { useInbox } from '@/hooks/use-inbox';
+import { useTheme } from '@/hooks/use-theme';
+import { useInboxStore } from '@/stores/shares/inbox-store';
+import { chooseFile, takeInArrivals } from '@/stores/shares/receive';
 
 export default function InboxScreen(): ReactNode {
+  const { colors } = useTheme();
+  const { waiting, others } = useInbox();
+  const arrivals = useInboxStore((state) => state.arrivals);
+  useEffect(() => {
+    if (arrivals.length > 0) void takeInArrivals();
+  }, [arrivals]);
+  const isEmpty = arrivals.length + waiting.length + others.length === 0;
   return (
-    <Screen title="Share inbox">
-      <Page />
+    <Screen
+      title="Share inbox"
+      footer={
+        <Button
+          kind={isEmpty ? 'primary' : 'quiet'}
+          icon="paperclip"
+          label="Choose a PDF or picture"
+          onPress={() => chooseFile()}
+        />
+      }
+    >
+      {arrivals.length > 0 && <ActivityIndicator color={colors.tint} aria-label="Taking in your share" />}
+      {isEmpty && <EmptyInbox />}
+      {waiting.map((entry) => (
+        <SharePage key={entry.share.id} {...entry} />
+      ))}
+      {others.length > 0 && (
+        <Page>
+          <Column>
+            <PageHeader title={waiting.length > 0 ? 'Other proposals' : 'Proposals'} />
+            <ProposalList proposals={others} />
+          </Column>
+        </Page>
+      )}
+      <UpgradePrompt />
     </Screen>
   );
 }

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { openTab } from '@/services/navigation';
+import { Button } from '../ui/button';
+import { EmptyState } from '../ui/empty-state';
+import { Page } from '../ui/page';
+
+const WAY_IN = Platform.select({
+  web: 'Choose a PDF or a picture below.',
+  default: 'In any app, tap Share on a message, link, picture or PDF, and choose Dayleaf.',
+});
+
+export function EmptyInbox(): ReactNode {
+  return (
+    <Page>
+      <EmptyState
+        icon="inbox"
+        title="Nothing is waiting"
+        detail={`${WAY_IN} What it asks of you is pencilled in here until you add it.`}
+      >
+        <Button kind="quiet" label="Go to Today" onPress={() => openTab('Today')} />
+      </EmptyState>
+    </Page>
+  );
+}

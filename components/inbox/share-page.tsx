@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { SIZE, SPACE } from '@/constants/theme';
+import { shorten } from '@/core/model/text';
+import type { Share, WaitingShare } from '@/core/shares/share';
+import { describeRefusal, nounOf, titleOf } from '@/core/shares/wording';
+import { dayOf } from '@/core/time/zone';
+import { useWording, useZone } from '@/hooks/use-clock';
+import { themedStyles } from '@/hooks/use-theme';
+import { moveToCapture, removeShare } from '@/stores/shares/remove-share';
+import { Banner } from '../ui/banner';
+import { Button, IconButton } from '../ui/button';
+import { Icon, type IconName } from '../ui/icon';
+import { Column, layout, Row } from '../ui/layout';
+import { Page } from '../ui/page';
+import { Text } from '../ui/text';
+import { ProposalList } from './proposal-list';
+import { SharedText } from './shared-text';
+import { UnreadShare } from './unread-share';
+
+const ICONS: Record<Share['kind'], IconName> = {
+  text: 'message-square',
+  page: 'globe',
+  photo: 'image',
+  pdf: 'file-text',
+};
+const PLANNED_TITLES_CHARS = 200;
+
+function Outcome({ share: { refusal, proposed, alreadyPlanned } }: { share: Share }): ReactNode {
+  if (refusal) return <Banner tone="warning" text={describeRefusal(refusal)} />;
+  if (alreadyPlanned.length > 0) {
+    return (
+      <Banner tone="info" text={`Already in your plan: ${shorten(alreadyPlanned.join(', '), PLANNED_TITLES_CHARS)}`} />
+    );
+  }
+  return (
+    proposed?.length === 0 && (
+      <Banner tone="info" text="Nothing to do was found. Edit it in Capture to make an item of any line." />
+    )
+  );
+}
+
+/** One share: where it came from, its text, then its proposals. */
+export function SharePage(waiting: WaitingShare): ReactNode {
+  const styles = useStyles();
+  const wording = useWording();
+  const zone = useZone();
+  const { share, proposals } = waiting;
+  const hasWords = share.text !== '' && share.text !== share.link;
+  return (
+    <Page role="group" aria-label={titleOf(share)}>
+      <Column>
+        <Row gap="md" style={styles.header}>
+          <Icon name={share.text === share.link ? 'link' : ICONS[share.kind]} />
+          <View style={layout.fill}>
+            <Text variant="strong" role="heading" aria-level={2} numberOfLines={2}>
+              {titleOf(share)}
+            </Text>
+            <Text variant="caption" color="muted">
+              {wording.date(dayOf(share.receivedAt, zone))}, {wording.time(share.receivedAt)}
+            </Text>
+          </View>
+          <IconButton
+            icon="trash-2"
+            color="muted"
+            label={`Remove this ${nounOf(share)}`}
+            onPress={() => removeShare(waiting)}
+          />
+        </Row>
+        {hasWords && <SharedText text={share.text} />}
+        {share.proposed || share.refusal ? <Outcome share={share} /> : <UnreadShare share={share} />}
+        <ProposalList proposals={proposals} />
+        {hasWords && (
+          <Button
+            kind="quiet"
+            icon="edit-3"
+            label="Edit in Capture"
+            onPress={() => moveToCapture(waiting)}
+            style={styles.edit}
+          />
+        )}
+      </Column>
+    </Page>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  header: { paddingBottom: SPACE.sm, borderBottomWidth: SIZE.boldLine, borderBottomColor: colors.tint },
+  edit: { alignSelf: 'flex-start', marginVertical: -SPACE.sm },
+}));

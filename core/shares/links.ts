@@ -1,0 +1,37 @@
+import { LIMITS } from '../model/limits';
+import { LINK } from '../reading/mentions/look-alikes';
+import { pattern } from '../reading/patterns';
+
+const FULL_LINK = pattern`(?=http)${LINK}`;
+
+function parseUrl(address: string): URL | null {
+  try {
+    return new URL(address);
+  } catch {
+    return null;
+  }
+}
+
+/** Apps often hand over a title, a text and an address of which one repeats another. */
+export function joinSharedParts(parts: readonly (string | null)[]): string {
+  const distinct = [...new Set(parts.map((part) => part?.trim() ?? ''))];
+  return distinct.filter((part) => !distinct.some((other) => other !== part && other.includes(part))).join('\n');
+}
+
+/** What `dayleaf://share?text=…` or `/share?text=…` carries. Null for any other address. */
+export function textOfShareLink(address: string): string | null {
+  const url = parseUrl(address);
+  if (!url) return null;
+  const route = url.protocol.startsWith('http') ? url.pathname : url.hostname + url.pathname;
+  if (route.replaceAll('/', '') !== 'share') return null;
+  return joinSharedParts(['title', 'text', 'url'].map((name) => url.searchParams.get(name)));
+}
+
+export function siteOf(link: string): string {
+  return parseUrl(link)?.hostname.replace(/^www\./, '') ?? link;
+}
+
+export function firstLinkIn(text: string): string | null {
+  const link = FULL_LINK.exec(text)?.[0];
+  return link && link.length <= LIMITS.linkChars && parseUrl(link) ? link : null;
+}

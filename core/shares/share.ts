@@ -1,0 +1,83 @@
+import * as z from 'zod/mini';
+import { idSchema, instantSchema } from '../model/fields';
+import { type Item, itemSchema } from '../model/records';
+
+/** Failures that lie in the share itself, so that another try cannot help. */
+export const refusalSchema = z.enum([
+  'nothing-found',
+  'text-too-long',
+  'too-many-items',
+  'file-too-large',
+  'not-an-image',
+  'unreadable',
+  'pdf-locked',
+  'pdf-damaged',
+  'pdf-too-long',
+  'scan-too-long',
+  'file-missing',
+]);
+
+/** Something that another app handed over. It stays on this device. */
+export const shareSchema = z.object({
+  id: idSchema,
+  receivedAt: instantSchema,
+  kind: z.enum(['text', 'page', 'photo', 'pdf']),
+  /** A file's name, or a page's site. */
+  name: z.nullable(z.string()),
+  link: itemSchema.shape.link,
+  /** Empty for a file that has not been read. */
+  text: z.string(),
+  /** A photo's size in pixels. */
+  picture: z.nullable(z.object({ width: z.number(), height: z.number() })),
+  /** Null until it has been read. */
+  proposed: z.nullable(z.array(z.object({ itemId: idSchema, doubts: z.array(z.string()) }))),
+  /** Titles of what it holds that was in the plan before. */
+  alreadyPlanned: z.array(z.string()),
+  refusal: z.nullable(refusalSchema),
+});
+
+export type Share = z.infer<typeof shareSchema>;
+export type ShareRefusal = z.infer<typeof refusalSchema>;
+
+export function newShare(seed: Pick<Share, 'id' | 'receivedAt' | 'kind'> & Partial<Share>): Share {
+  return {
+    name: null,
+    link: null,
+    text: '',
+    picture: null,
+    proposed: null,
+    alreadyPlanned: [],
+    refusal: null,
+    ...seed,
+  };
+}
+
+export interface OpenProposal {
+  item: Item;
+  doubts: string[];
+}
+
+export interface WaitingShare {
+  share: Share;
+  proposals: OpenProposal[];
+}
+
+export interface Inbox {
+  waiting: WaitingShare[];
+  /** Proposals whose share is on another device. */
+  others: OpenProposal[];
+}
+
+/** A share waits until its last proposal is added or dismissed. A proposal that two shares hold shows under the first. */
+export function inboxOf(shares: readonly Share[], openItems: readonly Item[]): Inbox {
+  const unclaimed = new Map(openItems.map((item) => [item.id, item]));
+  const waiting = shares.flatMap((share) => {
+    const proposals = (share.proposed ?? []).flatMap(({ itemId, doubts }) => {
+      const item = unclaimed.get(itemId);
+      unclaimed.delete(itemId);
+      return item ? [{ item, doubts }] : [];
+    });
+    return proposals.length > 0 || !share.proposed?.length ? [{ share, proposals }] : [];
+  });
+  return { waiting, others: [...unclaimed.values()].map((item) => ({ item, doubts: [] })) };
+}

@@ -1,0 +1,46 @@
+import { create } from 'zustand';
+import type { Share } from '@/core/shares/share';
+import { openScreen } from '@/services/navigation';
+import type { Arrival } from '@/services/shares/arrival';
+import { eraseShare, storeShare } from '@/services/shares/stored-shares';
+import { showNotice } from '../notice-store';
+
+interface InboxState {
+  /** Newest first. */
+  shares: Share[];
+  /** Not yet taken in. The inbox screen does that, so that none of its code loads before first paint. */
+  arrivals: Arrival[];
+}
+
+export const useInboxStore = create<InboxState>(() => ({ shares: [], arrivals: [] }));
+
+export function announceArrival(arrival: Arrival): void {
+  useInboxStore.setState(({ arrivals }) => ({ arrivals: [...arrivals, arrival] }));
+  openScreen('Inbox');
+}
+
+/** Adds a share, or replaces the one with its id. Returns whether it will outlast a restart. */
+export async function keepShare(share: Share): Promise<boolean> {
+  useInboxStore.setState(({ shares }) => ({
+    shares: shares.some(({ id }) => id === share.id)
+      ? shares.map((other) => (other.id === share.id ? share : other))
+      : [share, ...shares],
+  }));
+  try {
+    await storeShare(share);
+    return true;
+  } catch {
+    showNotice({
+      id: 'share-unsaved',
+      tone: 'warning',
+      text: 'This share couldn’t be stored on this device. It stays in the inbox until you close Dayleaf.',
+    });
+    return false;
+  }
+}
+
+export async function forgetShare({ id }: Share): Promise<void> {
+  useInboxStore.setState(({ shares }) => ({ shares: shares.filter((share) => share.id !== id) }));
+  // If this fails, the share is only back at the next launch.
+  await eraseShare(id).catch(() => undefined);
+}

@@ -1,0 +1,39 @@
+import { create } from 'zustand';
+import { useInboxStore } from './inbox-store';
+
+export interface Progress {
+  isReading?: boolean;
+  /** Why the last try failed, where another may work. */
+  setback?: string | null;
+  needsSignIn?: boolean;
+}
+
+/** By share id. */
+export const useProgressStore = create<Record<string, Progress | undefined>>(() => ({}));
+
+const attempts = new Map<string, AbortController>();
+
+export function setProgress(shareId: string, progress: Progress): void {
+  useProgressStore.setState({ [shareId]: progress });
+}
+
+/** Runs one try at a share at a time, and shows how it ended. */
+export async function attempt(shareId: string, work: (signal: AbortSignal) => Promise<Progress | void>): Promise<void> {
+  if (attempts.has(shareId)) return;
+  const controller = new AbortController();
+  attempts.set(shareId, controller);
+  const outcome = await work(controller.signal).catch(() => ({
+    setback: 'That couldn’t be read just now. Try again.',
+  }));
+  attempts.delete(shareId);
+  setProgress(shareId, (!controller.signal.aborted && outcome) || {});
+}
+
+export function cancelAttempt(shareId: string): void {
+  attempts.get(shareId)?.abort();
+}
+
+// A late result must not bring back a share that was removed.
+useInboxStore.subscribe(({ shares }) => {
+  for (const shareId of attempts.keys()) if (!shares.some(({ id }) => id === shareId)) cancelAttempt(shareId);
+});
