@@ -21,9 +21,9 @@ export const jobKey = ({ itemId, calendarId }: Pick<CopyJob, 'itemId' | 'calenda
 
 const liveOnly = (version: ItemVersion): Item | undefined => (version?.deletedAt === null ? version : undefined);
 
-/** A proposal is in no calendar, whatever its target. */
-const homeOf = (item: Item | undefined): string | null =>
-  item && item.status !== 'proposal' ? item.targetCalendarId : null;
+/** The calendar that should hold a copy. A proposal is in none, whatever its target. */
+export const homeOf = (item: ItemVersion): string | null =>
+  item?.deletedAt === null && item.status !== 'proposal' ? item.targetCalendarId : null;
 
 const eventIdIn = (item: Item | undefined, calendarId: string): string | null =>
   item?.externalRefs.find((ref) => ref.calendarId === calendarId)?.eventId ?? null;
@@ -42,15 +42,21 @@ export function jobsAfterChange(replaced: ItemVersion, saved: Item | Tombstone, 
     mayCreate,
   });
 
-  if (before && after && newHome && newHome === oldHome) {
+  // An undo can bring back the ref of a copy that was removed meanwhile.
+  const strayRefs = after?.externalRefs.filter(({ calendarId }) => isLocal && eventIdIn(before, calendarId) === null);
+  const left = new Set([oldHome, ...(strayRefs ?? []).map(({ calendarId }) => calendarId)]);
+  const written = before ?? after;
+  // If the item is back in a calendar by the time that its job there runs, so is its copy.
+  const jobs = [...left].flatMap((id) => (written && id && id !== newHome ? [jobIn(id, written, true)] : []));
+  if (!after || !newHome) return jobs;
+
+  if (before && newHome === oldHome) {
     const [hadRef, hasRef] = [before, after].map((item) => eventIdIn(item, newHome) !== null);
     const lacksCopy = isLocal && !hadRef && !hasRef;
     const isEdited = contentKey(contentOf(before)) !== contentKey(contentOf(after));
-    return isEdited || lacksCopy || (hadRef && !hasRef) ? [jobIn(newHome, before, lacksCopy)] : [];
+    const lostRef = hadRef && eventIdIn(before, newHome) !== eventIdIn(after, newHome);
+    return isEdited || lacksCopy || lostRef ? [...jobs, jobIn(newHome, before, lacksCopy)] : jobs;
   }
-
-  const jobs = before && oldHome ? [jobIn(oldHome, before, false)] : [];
-  if (!after || !newHome) return jobs;
   // Another device makes the copies that its own user asks for, but it can't put one back in this phone.
   const isComingBack = replaced !== undefined && (!before || kindOf(newHome) === 'device');
   return isLocal || isComingBack ? [...jobs, jobIn(newHome, after, true)] : jobs;
@@ -78,7 +84,7 @@ export function withOutcome(item: Item, { action, calendarId }: CopyChange, outc
   }
   if (outcome.state === 'refused' && action !== 'create') return null;
   // With its target kept, the next edit would bring back a copy that the user deleted.
-  const losesTarget = action !== 'remove' && item.targetCalendarId === calendarId;
+  const losesTarget = action !== 'remove' && homeOf(item) === calendarId;
   if (!losesTarget && others.length === item.externalRefs.length) return null;
   return { ...item, externalRefs: others, targetCalendarId: losesTarget ? null : item.targetCalendarId };
 }

@@ -85,7 +85,8 @@ export const deviceSource: CalendarSource | null = {
     const outcomes: CopyOutcome[] = [];
     for (const change of changes) {
       const calendar = calendars.get(change.calendarId);
-      outcomes.push(calendar ? await changeCopy(calendar, change, zone) : { state: 'refused' });
+      if (!calendar) throw new CalendarError('unreadable');
+      outcomes.push(await changeCopy(calendar, change, zone));
     }
     return outcomes;
   },

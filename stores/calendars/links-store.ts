@@ -12,6 +12,8 @@ import { showNotice } from '../notice-store';
 
 const linkSchema = z.object({
   calendars: z.array(linkedCalendarSchema),
+  /** Every calendar that was ever listed. One that is hidden in the calendar app can come back. */
+  knownIds: z.array(z.string()),
   lastSyncAt: z.nullable(z.number()),
   reach: z.enum(['long', 'short']),
 });
@@ -76,7 +78,8 @@ export function shownCalendarIds(kind: LinkKind): string[] {
 /** Takes a fresh list of a link's calendars, and keeps the user's ticks. */
 export function acceptCalendars(kind: LinkKind, fresh: LinkedCalendar[]): void {
   let room = CALENDAR_LIMITS.shownPerLink - shownCalendarIds(kind).length;
-  changeLink(kind, ({ calendars }) => ({
+  changeLink(kind, ({ calendars, knownIds }) => ({
+    knownIds: [...new Set([...knownIds, ...fresh.map(({ id }) => id)])],
     calendars: fresh.map((calendar) => ({
       ...calendar,
       isShown: calendars.find(({ id }) => id === calendar.id)?.isShown ?? (calendar.isShown && room-- > 0),

@@ -1,4 +1,4 @@
-import type { CopyChange } from '@/core/calendars/model';
+import type { CopyChange, CopyOutcome } from '@/core/calendars/model';
 import { shorten } from '@/core/model/text';
 import { showNotice, useNoticeStore } from '../../notice-store';
 import { findCalendar } from '../links-store';
@@ -8,8 +8,7 @@ const NAME_CHARS = 60;
 /** How many copies each notice speaks of, for as long as it is on screen. */
 const counts = new Map<string, number>();
 
-export function tellOfLostCopy({ action, calendarId, content }: CopyChange, state: 'gone' | 'refused'): void {
-  if (action === (state === 'gone' ? 'remove' : 'find')) return;
+export function tellOfLostCopy({ calendarId, content }: CopyChange, state: CopyOutcome['state']): void {
   const id = `calendar-copy-${state} ${calendarId}`;
   const isOnScreen = useNoticeStore.getState().notices.some((notice) => notice.id === id);
   const others = isOnScreen ? (counts.get(id) ?? 0) : 0;

@@ -1,6 +1,7 @@
 import { jobKey, jobsAfterChange, joinJobs } from '@/core/calendars/copy-jobs';
+import { kindOf } from '@/core/calendars/model';
 import type { PlanEvent } from '../../plan/plan-store';
-import { findCalendar, linkedKinds } from '../links-store';
+import { linkedKinds, linkOf } from '../links-store';
 import { changeOutbox } from './outbox';
 import { forgetLink, sendWaiting } from './rounds';
 
@@ -15,7 +16,7 @@ export async function followPlan({ origin, entries, replaced }: PlanEvent): Prom
       return entry.collection === 'items' ? jobsAfterChange(before, entry.record, origin === 'commit') : [];
     })
     // A calendar on another device is that device's to keep up.
-    .filter(({ calendarId }) => findCalendar(calendarId));
+    .filter(({ calendarId }) => linkOf(kindOf(calendarId))?.knownIds.includes(calendarId));
   if (jobs.length === 0) return;
   await changeOutbox((waiting) => {
     for (const job of jobs) {

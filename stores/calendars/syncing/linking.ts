@@ -26,7 +26,7 @@ function attempt(kind: LinkKind, task: LinkActivity['task'], work: () => Promise
 }
 
 function switchOn(kind: LinkKind): Promise<void> {
-  if (!linkOf(kind)) changeLinks({ [kind]: { calendars: [], lastSyncAt: null, reach: 'long' } });
+  if (!linkOf(kind)) changeLinks({ [kind]: { calendars: [], knownIds: [], lastSyncAt: null, reach: 'long' } });
   return syncLink(kind);
 }
 
@@ -45,7 +45,7 @@ async function offerDefaultTarget(kind: LinkKind): Promise<void> {
   const target = targets.find(({ isPrimary }) => isPrimary) ?? targets[0];
   if (!target || defaultTargetCalendarId()) return;
   const answer = await ask({
-    title: 'Add new items to it too?',
+    title: 'Add new items to your calendar?',
     message: `Items that you add from now on can also go in “${target.name}”, with their title and time.`,
     answers: ['Add them', 'Keep them in Dayleaf'],
   });

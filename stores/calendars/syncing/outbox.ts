@@ -3,7 +3,7 @@ import { type CopyJob, copyJobSchema, jobKey } from '@/core/calendars/copy-jobs'
 import { kindOf, LINK_KINDS, type LinkKind } from '@/core/calendars/model';
 import { savedValue } from '@/services/storage/saved-value';
 import { reportActivity } from '../activity-store';
-import { warnOfUnsavedCalendars } from '../links-store';
+import { linkOf, warnOfUnsavedCalendars } from '../links-store';
 
 const savedJobs = savedValue('calendar-outbox', z.array(copyJobSchema));
 
@@ -14,12 +14,18 @@ export function waitingJobs(kind: LinkKind): CopyJob[] {
   return [...jobs.values()].filter(({ calendarId }) => kindOf(calendarId) === kind);
 }
 
+/** The others wait for their calendar to be listed again. */
+export function readyJobs(kind: LinkKind): CopyJob[] {
+  const listed = new Set(linkOf(kind)?.calendars.map(({ id }) => id));
+  return waitingJobs(kind).filter(({ calendarId }) => listed.has(calendarId));
+}
+
 export function waitingJobAt(place: Pick<CopyJob, 'itemId' | 'calendarId'>): CopyJob | undefined {
   return jobs.get(jobKey(place));
 }
 
 function reportWaiting(): void {
-  for (const kind of LINK_KINDS) reportActivity(kind, { waiting: waitingJobs(kind).length });
+  for (const kind of LINK_KINDS) reportActivity(kind, { waiting: readyJobs(kind).length });
 }
 
 export async function openOutbox(): Promise<void> {

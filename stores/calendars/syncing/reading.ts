@@ -7,7 +7,7 @@ import { type Day, shiftDay } from '@/core/time/day';
 import type { Zone } from '@/core/time/zone';
 import { useClockStore } from '../../clock-store';
 import { currentPlan } from '../../plan/plan-store';
-import { acceptCalendars, changeLink, type Link, linkOf, shownCalendarIds } from '../links-store';
+import { changeLink, type Link, linkOf, shownCalendarIds } from '../links-store';
 import { searchForCopies } from './copies';
 import { cacheEvents, drawEvents } from './event-cache';
 import { sourceOf } from './sources';
@@ -38,9 +38,8 @@ async function readEvents(kind: LinkKind, reach: Link['reach']): Promise<void> {
   await searchForCopies(kind, unseen);
 }
 
-/** Reads a link's calendars and their events afresh. If it fails, the events read before stay. */
+/** Reads a link's events afresh. If it fails, the events read before stay. */
 export async function readLink(kind: LinkKind): Promise<void> {
-  acceptCalendars(kind, await sourceOf(kind).calendars());
   if (!linkOf(kind)) return;
   try {
     await readEvents(kind, 'long');

@@ -9,11 +9,12 @@ import { createQueue, type Queue } from '@/services/queue';
 import { useClockStore } from '../../clock-store';
 import { dismissNotice, showNotice } from '../../notice-store';
 import { reportActivity, useActivityStore } from '../activity-store';
-import { changeLinks, linkedKinds, linkOf, useLinksStore } from '../links-store';
+import { acceptCalendars, changeLinks, linkedKinds, linkOf, useLinksStore } from '../links-store';
 import { sendCopies } from './copies';
 import { cacheEvents, drawEvents, openEventCache } from './event-cache';
 import { dropJobs, openOutbox, waitingJobs } from './outbox';
 import { readLink } from './reading';
+import { sourceOf } from './sources';
 
 const MINUTES_BETWEEN_READS = 15;
 /** Waiting will not mend these, so they are said on whatever screen is open. */
@@ -68,15 +69,17 @@ async function reportFailure(kind: LinkKind, error: CalendarError): Promise<void
 
 async function runRound(kind: LinkKind): Promise<void> {
   const rounds = ROUNDS[kind];
-  const reads = rounds.wantsRead;
+  const reads = rounds.wantsRead || rounds.failures > 0;
   rounds.wantsRead = false;
   if (!linkOf(kind) || (!reads && waitingJobs(kind).length === 0)) return;
   reportActivity(kind, { task: 'syncing' });
   try {
-    // A calendar that takes no writes for now can still be read.
-    await sendCopies(kind).finally(() => reads && linkOf(kind) && readLink(kind));
-    if (!reads && rounds.failures > 0) await readLink(kind);
-    if (reads || rounds.failures > 0) rounds.dueAt = Date.now() + MINUTES_BETWEEN_READS * MINUTE_MS;
+    if (reads) {
+      acceptCalendars(kind, await sourceOf(kind).calendars());
+      // A calendar that takes no writes for now can still be read.
+      await sendCopies(kind).finally(() => readLink(kind));
+      rounds.dueAt = Date.now() + MINUTES_BETWEEN_READS * MINUTE_MS;
+    } else await sendCopies(kind);
     rounds.failures = 0;
     dismissNotice(noticeId(kind));
     reportActivity(kind, { error: null });

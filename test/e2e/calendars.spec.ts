@@ -1,0 +1,54 @@
+import { googleEvent, newGoogleAccount } from '@/test/support/google';
+import { TODAY } from '@/test/support/records';
+import { button, expect, group, openApp, openTab, screen, test } from './support/app';
+import { googleSwitch, linkGoogle, openCalendars, syncNow } from './support/calendars';
+
+const copiesIn = (google) =>
+  expect.poll(async () =>
+    (await google.events())
+      .filter(({ description }) => description)
+      .map(({ summary, start }) => [summary, start.dateTime]),
+  );
+
+async function backTo(page, tab) {
+  await button(page, 'Close').click();
+  await openTab(page, tab);
+}
+
+test('Google’s events take time offline too, a copy waits for the connection, and unlinking clears all', async ({
+  page,
+}) => {
+  const google = newGoogleAccount();
+  await google.addEvents([googleEvent('Budget review', `${TODAY}T14:00:00Z`, `${TODAY}T15:00:00Z`)]);
+  await openApp(page, { stored: {} });
+  await linkGoogle(page, google);
+  await expect(screen(page)).toContainText('Last synced today at 10:0');
+
+  await page.route('**/us-central1/**', (route) => route.abort());
+  await page.reload();
+  await button(page, 'Free 15:00–22:00').click();
+  await page.getByLabel('Title').fill('Piano');
+  await page.getByLabel('Start time').fill('14:30');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toContainText('Budget review');
+  await button(page, 'Save anyway').click();
+  await openCalendars(page);
+  await expect(screen(page)).toContainText('1 change waiting to be sent');
+  await expect(screen(page)).toContainText('There’s no connection');
+
+  await page.unrouteAll();
+  await syncNow(page);
+  await copiesIn(google).toEqual([['Piano', `${TODAY}T14:30:00.000Z`]]);
+
+  await google.changeEvent((await google.events())[1].id, { status: 'cancelled' });
+  await syncNow(page);
+  await expect(screen(page)).toContainText(`“Piano” was deleted from ${google.address}. It’s still in your plan.`);
+
+  await googleSwitch(page).click();
+  await button(page, 'Unlink').click();
+  await expect(button(page, 'Sync now')).toBeHidden();
+  expect(await google.isGranted()).toBe(false);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Budget review');
+  await backTo(page, 'Today');
+  await expect(group(page, 'Today')).toContainText('Piano');
+});

@@ -1,0 +1,67 @@
+import { put, removeItem } from '@/core/model/change';
+import { phone } from './phone-calendar';
+
+export const settle = (ms = 100) => jest.advanceTimersByTimeAsync(ms);
+
+const storage = () => require('@react-native-async-storage/async-storage');
+export const storedRows = async () => storage().multiGet(await storage().getAllKeys());
+
+/** A new process with the plan and the calendars running, on these storage rows. Questions get their first answer. */
+export async function startApp(rows = []) {
+  jest.useFakeTimers({ now: Date.now() });
+  jest.resetModules();
+  jest.doMock('@/services/region', () => ({
+    deviceRegion: () => ({ zone: phone.zone, locale: 'en-GB', uses24Hours: true, monthFirst: false }),
+  }));
+  jest.doMock('@/services/navigation', () => ({ navigationRef: {} }));
+  jest.doMock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+  await storage().multiSet(rows);
+
+  const { currentPlan, mergeEntries, openPlan, wipePlan } = require('@/stores/plan/plan-store');
+  const { saveWithUndo } = require('@/stores/plan/save');
+  const { currentDiary } = require('@/stores/plan/diary');
+  const { withSyncing } = require('@/stores/calendars/with-syncing');
+  const { defaultTargetCalendarId } = require('@/stores/calendars/default-target');
+  require('@/stores/question-store').useQuestionStore.subscribe(({ questions: [open] }) =>
+    open?.settle(open.answers[0]),
+  );
+  await openPlan();
+  require('@/stores/clock-store').startClock();
+  await require('@/stores/calendars/start').startCalendars();
+
+  const item = ({ id }) => currentPlan().find('items', id);
+  /** These return once the plan is saved, while the calendar is still being written. */
+  const hasty = {
+    add: (record) => saveWithUndo('', () => [put('items', { ...record, targetCalendarId: defaultTargetCalendarId() })]),
+    edit: (record, patch) => saveWithUndo('', () => [put('items', { ...(item(record) ?? record), ...patch })]),
+    remove: ({ id }) => saveWithUndo('', (plan) => removeItem(plan, id)),
+    undo: require('@/stores/undo-store').takeUndo,
+    merge: (record) => mergeEntries([{ collection: 'items', record }]),
+    wipe: wipePlan,
+    run: (action, ...values) => void withSyncing((syncing) => syncing[action](...values)),
+  };
+  const patient = Object.entries(hasty).map(([name, act]) => [
+    name,
+    async (...values) => {
+      await act(...values);
+      await settle();
+    },
+  ]);
+  return {
+    ...Object.fromEntries(patient),
+    hasty,
+    item,
+    diary: currentDiary,
+    titlesOn: (day) =>
+      currentDiary()
+        .eventsOn(day)
+        .map(({ title }) => title),
+    calendars: () => require('@/stores/calendars/links-store').linkOf('device')?.calendars,
+    notices: () =>
+      require('@/stores/notice-store')
+        .useNoticeStore.getState()
+        .notices.map(({ text }) => text),
+  };
+}
+
+export const restartApp = async () => startApp(await storedRows());
