@@ -6,6 +6,6 @@ export async function textLayerOf(page: PDFPageProxy): Promise<TextBox[]> {
   return items.flatMap((item) => {
     if (!('str' in item) || !item.str.trim()) return [];
     const [, , , , x, y] = item.transform;
-    return { text: item.str, left: x, right: x + item.width, top: -y - item.height, bottom: -y };
+    return { text: item.str, size: item.height, left: x, right: x + item.width, top: -y - item.height, bottom: -y };
   });
 }

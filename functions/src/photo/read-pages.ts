@@ -1,9 +1,17 @@
 import type { ReadingContext } from '@/core/model/reading';
 import type { TextBox } from './layout/box';
+import { rebuildText } from './layout/rebuild-text';
 import { repairAndRead } from './repair-and-read';
 import type { ReadResult } from './result';
+import { rivalPages, withDigitDoubts } from './shaky-digits';
 
+/** Reads pages of placed text, whether the OCR or a PDF placed it. */
 export function readPages(pages: TextBox[][], context: ReadingContext): ReadResult {
-  const lines = pages.flatMap((boxes) => boxes.toSorted((a, b) => a.top - b.top));
-  return repairAndRead(lines.map(({ text }) => text).join('\n'), context);
+  const read = (version: TextBox[][]): ReadResult => repairAndRead(rebuildText(version, context), context);
+  const result = read(pages);
+  if (!result.ok) return result;
+  const rivals = rivalPages(pages)
+    .map(read)
+    .map((rival) => (rival.ok ? rival.reading.items : []));
+  return { ...result, reading: { ...result.reading, items: withDigitDoubts(result.reading.items, rivals) } };
 }

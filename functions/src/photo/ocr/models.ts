@@ -1,7 +1,8 @@
-/// <reference path="./ocr-models.d.ts" />
+/// <reference path="../untyped-packages.d.ts" />
 import { readFile } from 'node:fs/promises';
 import { DetectionService, Image, type OrtModule, type Box } from 'paddleocr';
 import type { Bitmap } from './bitmap';
+import type { Step } from './spell';
 
 export type Corners = NonNullable<Box['points']>;
 
@@ -10,12 +11,41 @@ export const LINE_HEIGHT = 48;
 
 /** PP-OCRv4: one network finds the lines of text, and another reads one line. */
 export interface Models {
-  /** The recogniser's classes in order. The first, '', is the pause between characters. */
-  alphabet: string[];
   /** Clockwise outlines of the lines in an image whose sides are multiples of 32. */
   detect(image: Bitmap): Promise<Corners[]>;
-  /** For each step along a line, the probability of each class. */
-  recognise(planes: Float32Array): Promise<Float32Array>;
+  recognise(planes: Float32Array): Promise<Step[]>;
+}
+
+const LEAST_CHANCE = 0.0005;
+const LATIN = /^[ -~£€·À-ÿ]?$/;
+const PLAIN_MARKS: Record<string, string> = {
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+  '—': '-',
+  '–': '-',
+  一: '-',
+  '。': '.',
+  '、': ',',
+};
+
+/** Keeps the Latin characters of the model's classes, and counts their Chinese look-alikes towards them. */
+function stepReader(dictionary: string): (chances: Float32Array) => Step[] {
+  const classes = ['', ...dictionary.trimEnd().split('\n'), ' '];
+  const latin = classes
+    .map((character, index) => ({ character: PLAIN_MARKS[character] ?? character.normalize('NFKC'), index }))
+    .filter(({ character }) => LATIN.test(character));
+  return (chances) =>
+    Array.from({ length: chances.length / classes.length }, (_, position) => {
+      const step: Step = [];
+      for (const { character, index } of latin) {
+        const chance = chances[position * classes.length + index] ?? 0;
+        // A pause is always possible, so that an icon or a foreign character is passed over.
+        if (chance > LEAST_CHANCE || index === 0) step.push({ character, chance: Math.max(chance, LEAST_CHANCE) });
+      }
+      return step.sort((a, b) => b.chance - a.chance);
+    });
 }
 
 async function load(): Promise<Models> {
@@ -40,8 +70,8 @@ async function load(): Promise<Models> {
     unclipRatio: 1.6,
     minimumAreaThreshold: 10,
   });
+  const toSteps = stepReader(dictionary);
   return {
-    alphabet: ['', ...dictionary.trimEnd().split('\n'), ' '],
     async detect({ width, height, data }) {
       const boxes = await detection.run(new Image(width, height, 3, data));
       return boxes.flatMap(({ points }) => (points ? [points] : []));
@@ -49,7 +79,7 @@ async function load(): Promise<Models> {
     async recognise(planes) {
       const x = new ort.Tensor('float32', planes, [1, 3, LINE_HEIGHT, planes.length / 3 / LINE_HEIGHT]);
       const [output] = Object.values(await recogniser.run({ x }));
-      return output?.data as Float32Array;
+      return toSteps(output?.data as Float32Array);
     },
   };
 }

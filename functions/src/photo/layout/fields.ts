@@ -1,0 +1,52 @@
+import { everyMatch, pattern } from '@/core/reading/patterns';
+import { WHEN_LABEL } from '@/core/reading/words/messages';
+import { gapBelow, nextBelow, nextRight, topDown, without } from './box';
+import { hasWhen, isSentence, type Phrase, phraseOf } from './phrase';
+import { LABEL } from './words';
+
+const IS_LABEL = pattern`^(?:${LABEL}[:?]?|[a-z]+(?: [a-z]+)?:)$`;
+const ASKS_WHEN = pattern`^${WHEN_LABEL}\W?$`;
+const FIELD = pattern`^(${LABEL})[:?] *(.+)`;
+const NEXT_FIELD = everyMatch`(?<=[:?] .+) (?=${LABEL}: )(?<!\b(?:start|end|due|departure|arrival|boarding|and|&|order|booking) )`;
+
+export function fieldOf({ text }: Phrase): { label: string; value: string } {
+  const [, label = '', value = ''] = FIELD.exec(text) ?? [];
+  return { label, value };
+}
+
+/** The value of the first field whose whole label matches. */
+export function valueOf(lines: Phrase[], label: string): string | undefined {
+  return lines.map(fieldOf).find((field) => pattern`^(?:${label})$`.test(field.label))?.value;
+}
+
+export const isLabel = (phrase: Phrase): boolean => IS_LABEL.test(phrase.text) && !hasWhen(phrase);
+
+/** Forms set a value beside its label, and tickets close under it. */
+function valueFor(label: Phrase, phrases: Phrase[]): Phrase | undefined {
+  const fits = (value?: Phrase): value is Phrase =>
+    value !== undefined && !value.finished && !isLabel(value) && !FIELD.test(value.text);
+  const [beside, under] = [nextRight(label, phrases), nextBelow(label, phrases)];
+  const gap = under && !isSentence(under) ? gapBelow(label, under) : Infinity;
+  const isCaption = under && gap < 0.5 && under.size > 1.15 * label.size;
+  const choices = (isCaption ? [under, beside] : [beside, gap < 1.2 ? under : undefined]).filter(fits);
+  return (ASKS_WHEN.test(label.text) && choices.find(hasWhen)) || choices[0];
+}
+
+/** Rewrites each label and its value as one phrase, "Label: value", and parts fields that share a line. */
+export function withFieldsPaired(phrases: Phrase[]): Phrase[] {
+  let paired = phrases;
+  for (const label of topDown(phrases).filter(isLabel)) {
+    const value = valueFor(label, paired);
+    if (!value) continue;
+    paired = [
+      ...without(paired, [label, value]),
+      phraseOf([label, value], `${label.text.replace(/[:?]$/, '')}: ${value.text}`),
+    ];
+  }
+  return paired;
+}
+
+export function splitFields(line: Phrase): Phrase[] {
+  const parts = FIELD.test(line.text) && !line.finished ? line.text.split(NEXT_FIELD) : [];
+  return parts.length > 1 ? parts.map((text) => phraseOf([line], text)) : [line];
+}

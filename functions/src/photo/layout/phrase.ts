@@ -1,0 +1,77 @@
+import { isNamed } from '@/core/reading/clauses/wording';
+import { mentionFinder } from '@/core/reading/mentions/find-mentions';
+import { hasClock, hasDay, type Mention } from '@/core/reading/mentions/when';
+import { pattern, wordsOf } from '@/core/reading/patterns';
+import { WEEKDAY } from '@/core/reading/words/calendar';
+import { merge, type TextBox, textOf } from './box';
+
+export interface WhenWords {
+  /** The words that name a day, or ''. */
+  day: string;
+  /** The words that give a clock time, or ''. */
+  time: string;
+  /** All the others. */
+  rest: string;
+}
+
+/** Placed text, with its date words spotted. What they mean is left to the core reader. */
+export interface Phrase extends TextBox, WhenWords {
+  /** Whole rows of items, which need no more work. */
+  finished?: boolean;
+  /** Known to be no plan, whatever it says. */
+  aside?: boolean;
+}
+
+/** Any locale would do, since 3/4 is a date in either order. */
+const findMentions = mentionFinder('en');
+/** In print, "Mon 8" alone is a date and not eight o'clock. */
+const COLUMN_HEADING = pattern`^(?:${WEEKDAY}\.? \d\d?|\d\d? ${WEEKDAY})$`;
+const JOINS_TWO = /^\W*(?:to|until|till|and|thru|through)?\W*$/i;
+
+function wordsIn(text: string, mentions: Mention[]): string {
+  const parts = mentions.map(({ start, end }, index) => {
+    const between = text.slice(mentions[index - 1]?.end ?? start, start);
+    return (JOINS_TWO.test(between) ? between : ' ') + text.slice(start, end);
+  });
+  return parts.join('');
+}
+
+export function splitWhen(text: string): WhenWords {
+  if (COLUMN_HEADING.test(text)) return { day: text, time: '', rest: '' };
+  const mentions = findMentions(text).filter(({ inTitle }) => !inTitle);
+  const days = mentions.filter(({ when }) => hasDay(when));
+  const others = mentions.filter(({ when }) => !hasDay(when));
+  const times = others.some(({ when }) => hasClock(when)) ? others : [];
+  const taken = times.length > 0 ? mentions : days;
+  const rest = [...taken, { start: text.length }].map(({ start }, index) =>
+    text.slice(taken[index - 1]?.end ?? 0, start),
+  );
+  return { day: wordsIn(text, days), time: wordsIn(text, times), rest: rest.join(' ').replace(/\s+/g, ' ').trim() };
+}
+
+/** One phrase in the place of several boxes. */
+export function phraseOf(boxes: TextBox[], text = textOf(boxes)): Phrase {
+  return { ...merge(boxes, text), ...splitWhen(text) };
+}
+
+/** Each run as one phrase. */
+export function joined(runs: Phrase[][]): Phrase[] {
+  return runs.flatMap((run) => (run.length > 1 ? phraseOf(run) : run));
+}
+
+/** Table rows, as the core reader takes them, in the place of the boxes that they were made from. */
+export function finishedRows(boxes: TextBox[], rows: string[][]): Phrase {
+  const text = rows
+    .map((cells) => cells.map((cell) => cell.replace(/[|\s]+/g, ' ').trim() || '-').join(' | '))
+    .join('\n');
+  return { ...merge(boxes, text), day: '', time: '', rest: '', finished: true };
+}
+
+export const wordCount = (text: string): number => wordsOf(text).length;
+export const hasWhen = ({ day, time }: WhenWords): boolean => day !== '' || time !== '';
+export const isOnlyWhen = (words: WhenWords): boolean =>
+  hasWhen(words) && wordCount(words.rest) <= 3 && !isNamed(words.rest);
+export const isOnlyDay = (words: WhenWords): boolean => isOnlyWhen(words) && words.time === '';
+export const isOnlyTime = (words: WhenWords): boolean => isOnlyWhen(words) && words.day === '';
+export const isSentence = ({ text }: TextBox): boolean =>
+  wordCount(text) >= 5 && /[a-z\d)M][.?!](?: [A-Z]|$)/.test(text);

@@ -1,0 +1,28 @@
+import { anyOf, pattern } from '@/core/reading/patterns';
+import { STAMP_CLOCK } from '@/core/reading/wrapping/stamps';
+import { merge, rowsOf, textOf, widthOf } from './box';
+import type { Phrase } from './phrase';
+
+const SIGNAL = anyOf`[345]g\+?, lte, wi-?fi, \d{1,3} ?%`;
+const STATUS_BAR = pattern`^(?=.*\b${STAMP_CLOCK})(?=.*\b${SIGNAL}).{0,45}$`;
+const LONE_CLOCK = /^\d\d?:\d\d(?: \S{1,4}){0,3}$/;
+export const PRESENCE_WORDS = anyOf`online, typing, active now, last seen .*`;
+const BUTTON = anyOf`
+  (all )?inbox(es)?, mail, compose, starred, snoozed, sent( items)?, drafts, junk( email)?, spam, trash, archive, delete, reply( all)?, forward, search( mail)?,
+  back, done, edit, share, more, send, view (details|booking|order), add to (calendar|wallet), track (order|package|parcel), ${PRESENCE_WORDS}`;
+const BUTTONS = pattern`^\W*(?:${BUTTON}(?: \(?\d+\)?)?\W*)+$`;
+
+/** A phone's clock, signal and battery along the top of a screenshot. */
+export function statusBarOf(phrases: Phrase[]): Phrase[] {
+  const [row] = rowsOf(phrases);
+  if (!row) return [];
+  const page = merge(phrases);
+  const isInCorner =
+    row[0].left < page.left + widthOf(page) / 6 &&
+    !phrases.some(
+      (other) => other !== row[0] && LONE_CLOCK.test(other.text) && Math.abs(other.left - row[0].left) < other.size / 3,
+    );
+  return STATUS_BAR.test(textOf(row)) || (isInCorner && LONE_CLOCK.test(textOf(row))) ? row : [];
+}
+
+export const isButton = ({ text }: Phrase): boolean => text.length < 60 && BUTTONS.test(text);

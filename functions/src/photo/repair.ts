@@ -1,0 +1,92 @@
+import { anyOf, everyMatch, pattern } from '@/core/reading/patterns';
+import { MONTH, WEEKDAY } from '@/core/reading/words/calendar';
+import { DATE_NAMES, SHORT_DATE_NAMES, WORD_RARITY } from './english';
+
+const DIGIT_LOOK_ALIKES: Record<string, string> = { o: '0', l: '1', i: '1', '|': '1', z: '2', s: '5', q: '9', g: '9' };
+const GARBLED_CLOCK =
+  /(?<![\w:.'])([\dlIi|SZqg][\dlI|oO]?)(?:([:.])([\dlIoOS]{2}))?( ?(?:[ap](?:m|rn)|[AP]M))?(?![\w'])/g;
+const CLOCK = /^(?:(?:1[0-2]|0?[1-9])(?:[:.][0-5]\d)? ?[ap]m|(?:2[0-3]|[01]?\d):[0-5]\d)$/i;
+const GARBLED_DAY_NUMBER = everyMatch`(?<=\b${MONTH} )(?:[li]\d|[1-3][ols])(?:th)?\b|\b(?:[li]\d|[1-3][ols])(?:th)?(?= ${MONTH}\b)`;
+const IS_MONTH = pattern`^${MONTH}$`;
+const DATE_BEFORE = pattern`(?:\d(?:st|nd|rd|th)?(?: of)?|\b${WEEKDAY},?) $`;
+const DATE_AFTER = /^\.? \d{1,2}(?!\d|[:.]\d| ?[ap]m)/i;
+const LINK = /((?<!\S)\S*(?:@[a-z]|:\/\/|www\.)\S*)/i;
+
+/** Spaces and commas that go missing in and around dates. */
+const SPACING: [RegExp, string][] = [
+  [
+    everyMatch`\b(${WEEKDAY}|${MONTH}|${anyOf`at, on, by, to, from, until, today, tomorrow`})(?=\d{1,2}(?:\b|[ap]m|st|nd|rd|th))`,
+    '$1 ',
+  ],
+  [everyMatch`\b(${WEEKDAY},?)(?=${MONTH}(?![a-z])|(?<=,)\d)`, '$1 '],
+  [everyMatch`\b(\d\d?(?:st|nd|rd|th)?)(${MONTH})(?![a-z])`, '$1 $2'],
+  [everyMatch`\b(${MONTH}(?: \d\d?,?)?)(?=20\d\d\b|(?<=\d [a-z]{3})\d\d\b)`, '$1 '],
+  [
+    everyMatch`(?<=[a-z]{3}day)\.(?= (?:${MONTH} \d|\d\d?(?:st|nd|rd|th)? ${MONTH}\b))|(?<=\b${MONTH} \d\d?)\.(?= 20\d\d\b)`,
+    ',',
+  ],
+  [/(?<=\b\d\d?)(?: : ?|: |;)(?=[0-5]\d ?[ap]m\b)(?!1[0-2])/gi, ':'],
+  [/(?<=\d ?[AP]M)(?=[ECMP][SD]?T\b)/g, ' '],
+];
+
+const toDigits = (text: string): string =>
+  text.replace(/[^\d:.]/g, (mark) => DIGIT_LOOK_ALIKES[mark.toLowerCase()] ?? mark);
+
+function repairClock(found: string, hour: string, colon = '', minutes = '', half = ''): string {
+  const clock = toDigits(hour + colon + minutes) + half.replace('rn', 'm');
+  // Without one true digit, "Sam" and "I am" would be times.
+  const isWord = !/\d|:|^[lIi][lIoO] ?[ap]|^[qlI]pm|^qam/.test(found);
+  return CLOCK.test(clock) && !isWord ? clock : found;
+}
+
+/** A word's outline, in which characters that look alike and doubled letters are the same. */
+const shapeOf = (word: string): string =>
+  word
+    .replace(/rn/g, 'm')
+    .replace(/cl/g, 'd')
+    .replace(/vv/g, 'w')
+    .replace(/[1i]/g, 'l')
+    .replace(/0/g, 'o')
+    .replace(/5/g, 's')
+    .replace(/(?<=..)(.)\1(?=..)/g, '$1');
+
+const withOneDropped = (word: string): string[] => [
+  word,
+  ...[...word].map((_, at) => word.slice(0, at) + word.slice(at + 1)),
+];
+
+/** One letter inside the word is wrong, extra, missing or out of place. Its ends must agree, or Frida would be Friday. */
+function isOneSlipFrom(word: string, name: string): boolean {
+  if (name.length < 6 || word[0] !== name[0] || word.at(-1) !== name.at(-1)) return false;
+  const near = new Set(withOneDropped(name));
+  return withOneDropped(word).some((variant) => near.has(variant));
+}
+
+const NAMES_BY_SHAPE = new Map([...DATE_NAMES, ...SHORT_DATE_NAMES].map((name) => [shapeOf(name), name]));
+
+function repairName(found: string, at: number, text: string): string {
+  const word = found.toLowerCase();
+  if (WORD_RARITY.has(word)) return found;
+  const name = NAMES_BY_SHAPE.get(shapeOf(word)) ?? DATE_NAMES.find((candidate) => isOneSlipFrom(word, candidate));
+  if (!name) return found;
+  const end = at + found.length;
+  const isInDate = DATE_BEFORE.test(text.slice(Math.max(0, at - 12), at)) || DATE_AFTER.test(text.slice(end, end + 9));
+  if (IS_MONTH.test(name) && !isInDate) return found;
+  return /^[a-z]/.test(found) ? name : name.charAt(0).toUpperCase() + name.slice(1);
+}
+
+function repairWords(text: string): string {
+  const respaced = (words: string): string =>
+    SPACING.reduce((result, [flaw, mend]) => result.replace(flaw, mend), words);
+  return respaced(respaced(text).replace(/(?<![\p{L}\d])[a-z015]{3,11}(?![\p{L}\d])/giu, repairName))
+    .replace(GARBLED_DAY_NUMBER, toDigits)
+    .replace(GARBLED_CLOCK, repairClock);
+}
+
+/** Mends misread and mistyped dates and times: "Tuesclay l0:3Oam". Real words, names and links stay as they are. */
+export function repairDates(text: string): string {
+  return text
+    .split(LINK)
+    .map((part, index) => (index % 2 === 0 ? repairWords(part) : part))
+    .join('');
+}
