@@ -4,6 +4,7 @@ import { CLOSURE, namesEvent } from '../words/events';
 import {
   AGREEMENT,
   BOILERPLATE,
+  BOOKING_DETAIL,
   CALLED_OFF,
   CORRECTING,
   DECLINING,
@@ -37,7 +38,8 @@ export type Intent =
 const has = (words: string): RegExp => pattern`(?:^|\b)${words}(?!\w)`;
 
 const IS_BOILERPLATE = has(`(?:${BOILERPLATE}|${OPENING_HOURS})`);
-const IS_FREE_DAY = pattern`^§\W+${NOTHING_ON}$`;
+const IS_FREE_DAY = pattern`^(?:§\W+${NOTHING_ON}|nothing)$`;
+const IS_BOOKING_DETAIL = pattern`^${BOOKING_DETAIL}`;
 const REFERS_TO_EARLIER_TALK = pattern`^(?:as )?(?:per|further to|following (?:up|on|our)|as (?:a recap|we|i|discussed|mentioned))\b[^,]*$`;
 const IS_SMALL_TALK = pattern`^(?:§ )?(?:${SMALL_TALK}\b|${SIGN_OFF}(?:,(?: \w+){0,2})?$)`;
 const IS_AGREEMENT = pattern`(?:^|[,!-] )(?:${AGREEMENT})(?!\w)`;
@@ -48,13 +50,13 @@ const IS_CORRECTED = pattern`(?:^|\b)${CORRECTING}(?!\w)|^\* ?§|^(?:sorry|oops|
 const IS_CLOSURE = has(CLOSURE);
 const GIVES_NEW_TIME = pattern`\b(?:${MOVED}|now)(?: \w+){0,3} ?§`;
 const IS_CONDITIONAL = pattern`^(?:if|should you|in case|in the event)\b|\b(?:may|might|could) be (?:cancel|postpone)`;
-const IS_PAST = pattern`\b${PAST_VERB}\b(?! (?:to|wondering|thinking|hoping|going|property|and found|off)\b)|\b(?:has|have|'ve) (?:now |already |just )?(?:been )?(?:successfully )?${DONE}\b|\balready\b|^got (?:the|in|home|back)\b|\bgot (?:in|home|back|up)\b`;
+const IS_PAST = pattern`\b${PAST_VERB}\b(?! (?:to|wondering|thinking|hoping|going|property|and found|off)\b)|\b(?:has|have|'ve) (?:now |already |just )?(?:been )?(?:successfully )?${DONE}\b|\balready\b|\b(?:i|we|you|he|she|they) (?:just |also )?(?!(?:ne|want|wonder|ask|agre|decid|promis|plann|reserv|offer|suggest)ed)\w{2,}[^e]ed\b|^got (?:the|in|home|back)\b|\bgot (?:in|home|back|up)\b`;
 const ALSO_AN_ADJECTIVE = pattern`^${anyOf`left, lost, paid, signed, missed, completed, finished, called, sent, saw, met`}$`;
 const LOOKS_AHEAD = pattern`\b${anyOf`will, is, are, am, be, need, needs, (?<!was )due, ${MOVED}, booked, scheduled, invited, arranged, confirmed`}\b|'(?:ll|re|m)\b|\bit's\b`;
 const IS_PREP = pattern`^(?:§ )?(?:(?:\S+ ){1,4}(?:should|must|needs? to|ha(?:ve|s) to|are to|can|may|(?:asked|welcome|free|invited|encouraged) to) (?:also |all )?)?${PREP_VERB}\b(?! (?:it )?(?:forward|up)\b)`;
 const NEEDS_THINGS = pattern`^(?:you|they|he|she|(?:all |your |each )?(?:child|children|kids|students?|pupils?|players?))(?:'ll| will)? (?:also )?needs? (?!to\b)`;
 const IS_REMEMBERED = pattern`\b${REMEMBER} (?!to\b|that\b|about\b)`;
-const IS_INSTRUCTION = pattern`^${INSTRUCTION_VERB}\b`;
+const IS_INSTRUCTION = pattern`^${INSTRUCTION_VERB}\b|\bthe (?:night|day) before\b`;
 const ANNOUNCES = pattern`
   \b${anyOf`
     due, deadline, held, takes? place, scheduled, booked, confirmed, starts?, begins?, opens?, closes?, ends, resumes?, reopens?, expires?, renews?, coming, come, arriv\w+, lands?,
@@ -75,7 +77,8 @@ function isPast({ body, form, leads }: Wording, whens: When[]): boolean {
   );
 }
 
-function isCalledOff({ body, form }: Wording): boolean {
+function isCalledOff({ whole, body, form }: Wording): boolean {
+  if (/^(?:cancel|postpone)\W*$/i.test(body)) return IS_CALLED_OFF.test(whole);
   if (IS_CONDITIONAL.test(body) || GIVES_NEW_TIME.test(body.replace(/postponed(?! (?:to|until))/i, ''))) return false;
   if (/^(?:\W*there (?:is|will be) |\W*there's |\W*)no /i.test(body) && !IS_CLOSURE.test(body))
     return namesEvent(body.split(/\bno /i)[1]?.split(' ', 3).join(' ') ?? '') || IS_CALLED_OFF.test(body);
@@ -100,9 +103,9 @@ type Test = (wording: Wording, whens: When[]) => boolean;
 /** The first that holds is the clause's intent. */
 const INTENTS: [Intent, Test][] = [
   ['boilerplate', ({ whole, leads }) => !leads.has('noting') && IS_BOILERPLATE.test(whole)],
-  ['detail', ({ whole }) => IS_FREE_DAY.test(whole)],
+  ['detail', ({ whole }, whens) => IS_FREE_DAY.test(whole) || (whens.length === 0 && IS_BOOKING_DETAIL.test(whole))],
   ['cancellation', isCalledOff],
-  ['refusal', ({ body, form }) => form !== 'command' && IS_DECLINED.test(body.split(/\bif\b/i, 1)[0] ?? '')],
+  ['refusal', ({ whole, form }) => form !== 'command' && IS_DECLINED.test(whole.split(/\bif\b/i, 1)[0] ?? '')],
   [
     'smallTalk',
     ({ body, leads }, whens) =>

@@ -79,7 +79,7 @@ function verbGaps({ text, mentions }: Stretch): Gap[] {
 
 /** The places where a sentence may come apart, strongest first. */
 export const JOINTS: [JointKind, (stretch: Stretch) => Gap[]][] = [
-  ['semicolon', matching(/ ?; ?| • /g)],
+  ['semicolon', matching(/ ?; ?| • |,? [2-9]\) /g)],
   [
     'then',
     matching(

@@ -5,7 +5,8 @@ import { LINK } from '../mentions/look-alikes';
 import { hasClock, hasDay } from '../mentions/when';
 import { prepTasksOf } from '../naming/prep';
 import { asTitle, occasionIn, titleOf } from '../naming/title';
-import { pattern, TIME_MARK } from '../patterns';
+import { pattern, TIME_MARK, wordsOf } from '../patterns';
+import { namesEvent } from '../words/events';
 import { DETAIL_LABEL, NAME_LABEL, PREP_LABEL, WHEN_LABEL } from '../words/messages';
 import { agrees, changesPlan, type Intent, intentOf } from './intent';
 import { isForeign } from './language';
@@ -53,11 +54,12 @@ const FIELDS: [Field, RegExp][] = [
 ];
 const REFERS_BACK = pattern`
   ^(?:§ )?(?:(?:i|we)(?:'ll| will| can| could|'?m planning to)? )?(?:
-    (?:it|this|that)(?:'s|'ll| is| was| will| has| now| starts| runs)|meet(?: you| u| me| us| up)?(?: §)?(?:$| (?:at|in|outside|by|there|downstairs))
+    (?:it|this|that)(?:'s|'ll| is| was| will| has| now| starts| runs)|meet(?: you| u| me| us| up)?(?: §)?(?:$| (?:at|in|outside|by|for a(?= §)|there|downstairs))
     |at|in|outside|from|(?:be|get) (?:there|here)|come (?:over|round|by)|arriv\w+|see (?:you|u|ya)|doors|gates|starts?|kick[ -]?off(?= §| is)|ends|finish(?:es)?(?= §)
   )\b`;
 const NAMES_AFRESH = pattern`^(?:§ )?\w+(?:'s| is) (?!§|(?:now|on|at|in|been|going|still|due|from|moved|scheduled|booked|only|actually)\b)`;
-const LONE_HOUR = /^(?:1[0-2]|[1-9])(?= (?:- )?(?![a-z]+[^s ]s\b)[a-z])|(?<=[a-z] (?:- )?)(?:1[0-2]|[1-9])$/i;
+const LONE_HOUR = /^(?:1[0-2]|[1-9])(?= (?:- )?(?![a-z]+[^s ]s\b)[a-z])|(?<=^|[a-z] (?:- )?)(?:1[0-2]|[1-9])$/i;
+const MAX_VERBATIM_WORDS = 8;
 const FIRST_LINK = pattern`${LINK}`;
 
 function linkIn(text: string): string | undefined {
@@ -105,28 +107,40 @@ function readClause(stretch: Stretch, label?: { field: Field; length: number }):
   };
 }
 
-/** A row is one thing, named by its first cell that names anything, unless several cells each hold a dated thing. */
+/** A row is one thing, named by its first cell that names anything, unless every cell holds a dated thing. */
 function readRow(row: Stretch): Clause[] {
   const tabs = [...row.text.matchAll(/\t/g)].map(({ index }) => ({ start: index, end: index + 1 }));
-  const cells = cutAt(row, tabs)
-    .flatMap(splitClauses)
-    .map((cell) => readClause(cell));
-  const named = cells.filter(({ title, intent }) => /\D{2}/.test(title) && intent !== 'prep');
-  if (named.length > 1 && cells.every(({ title, whens }) => title && whens.length > 0)) return cells;
-  const [first, second] = named;
+  const cells = cutAt(row, tabs).map((cell) => readClause(cell));
+  if (cells.every(({ title, whens }) => title && whens.length > 0)) return cells;
+
+  // Beside a cell that is only a day, the "Sunday" of "Sunday Roast Club" is part of the name.
+  const hasDayCell = cells.some(({ title, whens }) => !title && whens.some(hasDay));
+  const isVerbatim = ({ title, whens, changes, text }: Clause): boolean =>
+    title !== '' &&
+    !changes &&
+    wordsOf(text).length <= MAX_VERBATIM_WORDS &&
+    (whens.length === 0 || (hasDayCell && whens.every((when) => when.day && !hasClock(when))));
+  const verbatim = cells.filter(isVerbatim);
+  const mentions = row.mentions.filter(
+    ({ start }) => !verbatim.some(({ offset, text }) => start >= offset && start < offset + text.length),
+  );
+  const whole = readClause({ ...row, mentions });
+
+  const named = cells.filter(
+    ({ title, intent }, index) => /[^\d\s.,$£€]{2}/.test(title) && (intent !== 'prep' || index === 0),
+  );
+  const [first, second] = named.map((cell) => (isVerbatim(cell) ? cell.text : cell.title));
   const needsSecond =
-    first &&
-    second &&
-    !first.occasion &&
-    (second.occasion || /^vs?\b/i.test(second.title) || !first.title.includes(' '));
-  const whole = readClause(row);
+    first && second && !namesEvent(first) && (namesEvent(second) || /^vs?\b/i.test(second) || !first.includes(' '));
+  const isCalledOff = cells.some(({ intent }) => intent === 'cancellation') && !whole.former;
   return [
     {
       ...whole,
-      intent: cells.some(({ intent }) => intent === 'cancellation') && !whole.former ? 'cancellation' : 'label',
-      title: needsSecond ? asTitle(`${first.title} - ${second.title}`) : (first?.title ?? ''),
-      prep: cells.flatMap(({ prep }) => prep),
+      intent: isCalledOff ? 'cancellation' : 'label',
+      title: asTitle(needsSecond ? `${first} - ${second}` : (first ?? '')),
+      prep: cells.flatMap((cell) => (cell === named[0] ? [] : cell.prep)),
       changes: false,
+      refersBack: false,
     },
   ];
 }

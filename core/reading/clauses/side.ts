@@ -16,6 +16,9 @@ export interface Side {
   dated: boolean;
   startsWithTime: boolean;
   endsWithTime: boolean;
+  /** It is, or follows, the start of a day's list: "Monday: bank, vet". */
+  inDayList: boolean;
+  lowerCase: boolean;
   /** It opens with a preposition, a label or a verb with no subject, so it adds to what went before. */
   dependent: boolean;
   /** A verb with an object of its own: "post the parcel", not "post it". */
@@ -53,6 +56,8 @@ export function sideOf(stretch: Stretch): Side {
     dated: day || clock,
     startsWithTime: whole.startsWith(TIME_MARK),
     endsWithTime: whole.endsWith(TIME_MARK),
+    inDayList: !clock && whole.startsWith(`${TIME_MARK}:`),
+    lowerCase: /^[a-z]/.test(text),
     dependent: lacksSubject || (form !== 'statement' && ADDS_DETAIL.test(body)),
     fullCommand: form === 'command' && !bareVerb && (!LEANS_BACK.test(body) || leads.has('noting')),
     bareVerb,

@@ -35,11 +35,16 @@ const CASES: { applies: Test; apart: Test }[] = [
   },
   {
     // "Swim at 4, bring goggles"
-    applies: (_, right) => right.intent === 'prep',
+    applies: (_, right) => right.intent === 'prep' && !right.bareVerb,
     apart: (left, right) => saysSomething(left) && (left.intent !== 'prep' || clash(left, right)),
   },
   // "Thursday at two, no wait, Friday"
   { applies: (left, right) => right.changes && left.dated && right.dated && !right.dependent, apart: always },
+  // "Alfie is ill could we do Friday"
+  {
+    applies: (left, right) => right.proposes && left.statement && !left.event && !right.dependent,
+    apart: (left, right) => !left.dated || clash(left, right),
+  },
   {
     // "On Friday, dentist at 3"
     applies: (left) => !left.named,
@@ -96,7 +101,11 @@ const CASES: { applies: Test; apart: Test }[] = [
     // "Groceries, laundry, gym", but "milk, eggs, bread"
     applies: (_, __, joint) => joint === 'comma',
     apart: (left, right) =>
-      right.event && (left.dated ? left.startsWithTime : left.event || (left.fullCommand && right.dated)),
+      (left.inDayList && right.lowerCase && (!left.fullCommand || left.endsWithTime)) ||
+      (right.event &&
+        (left.dated
+          ? left.startsWithTime || (left.endsWithTime && right.lowerCase)
+          : left.event || (left.fullCommand && right.dated))),
   },
 ];
 
@@ -108,7 +117,7 @@ function splitAt(stretch: Stretch, [joint, findGaps]: (typeof JOINTS)[number]): 
     const [left, right] = [sides[index], sides[index + 1]];
     if (!left || !right) return false;
     const isCut = CASES.find(({ applies }) => applies(left, right, joint))?.apart(left, right, joint);
-    if (!isCut) sides[index + 1] = joined(left, right);
+    sides[index + 1] = { ...(isCut ? right : joined(left, right)), inDayList: left.inDayList };
     return isCut;
   });
   return cutAt(stretch, cuts);

@@ -16,13 +16,18 @@ export interface Gap {
 /** Only so much of a clause is looked at, which keeps the time for an endless line in step with its length. */
 const MAX_CLAUSE_CHARS = 500;
 
-/** The stretches between gaps, which must be in order and outside mentions. */
+/** The stretches between gaps, which must be in order. A mention that spans a gap is on both sides of it. */
 export function cutAt({ offset, text, mentions }: Stretch, gaps: Gap[]): Stretch[] {
-  let [from, next] = [0, 0];
+  let [from, first] = [0, 0];
   return [...gaps, { start: text.length, end: text.length }].map((gap) => {
     const part: Stretch = { offset: offset + from, text: text.slice(from, gap.start), mentions: [] };
-    for (let mention = mentions[next]; mention && mention.end <= gap.start; mention = mentions[++next]) {
-      part.mentions.push({ ...mention, start: mention.start - from, end: mention.end - from });
+    while ((mentions[first]?.end ?? Infinity) <= from) first++;
+    for (let next = first, mention = mentions[next]; mention && mention.start < gap.start; mention = mentions[++next]) {
+      part.mentions.push({
+        ...mention,
+        start: Math.max(mention.start - from, 0),
+        end: Math.min(mention.end, gap.start) - from,
+      });
     }
     from = gap.end;
     return part;

@@ -81,7 +81,7 @@ const PLACES = pattern`^${PLACING} (?!(?:of|for|is|up)\b)`;
 const PLACES_ANYTHING = pattern`^(?:(?:add|schedule|set(?: up)?|create)\b|(?:make|put|fix) an? (?:meeting|appointment))`;
 const AFTERTHOUGHTS = pattern`(?:[\s,.!?-]+${AFTERTHOUGHT})+$`;
 
-export const SUBORDINATE = pattern`,? \b(?:so(?= that| ${SUBJECT}\b| the\b| no)|because|cos|coz|cuz|if|unless|which|who(?=m| )|where|when|while|whether|since|otherwise|but|(?:as|that|before|after|once|until|and|what|how)(?= (?:${SUBJECT}|is|are|will)\b ))(?!$)`;
+export const SUBORDINATE = pattern`,? \b(?:so(?= that| ${SUBJECT}\b| the\b| no)|because|cos|coz|cuz|if|unless|which|who(?=m| )|where|when|while|whether|since|otherwise|but|(?:as|that|before|after|once|until|and|what|how)(?= (?:${SUBJECT}|is|are|will)\b ))\b(?!$)`;
 export const FINITE_VERB = pattern`(?:^| )(?<!\b(?:to|a|the|trash|of) )(?:${AUXILIARY}|(?<=\S )${HAPPENS})\b(?!['-])|'(?:ll|re|ve|m)\b|(?<=\b(?:it|that|there|he|she))'s\b`;
 export const PRONOUN_SUBJECT = pattern`^(?:§ )?${SUBJECT}(?= (?!§)|$)(?<!^IT)`;
 const NOUN_THEN_VERB = pattern`^(?:(?!(?:${DETERMINER}|${SUBJECT}|me|us|him|them|sure)\b)[^\s§]+ ){1,3}(?:§ )?(?:is|are|was|will|has|starts|moved)\b`;
@@ -96,6 +96,7 @@ function formOf(words: string, leads: Set<Lead>): Wording['form'] {
     (isTold || leads.has('asking') || !NOUN_THEN_VERB.test(main))
   )
     return 'command';
+  if (/^(?:don'?t|do not) /i.test(main)) return 'command';
   const [head = ''] = main.split(pattern`(?<=§)[,(]| [-(]`, 1);
   return FINITE_VERB.test(head) || PRONOUN_SUBJECT.test(head) ? 'statement' : 'phrase';
 }

@@ -1,4 +1,4 @@
-import { dayOf } from '../../time/zone';
+import { toWallTime } from '../../time/zone';
 import { hasClock, hasDay } from '../mentions/when';
 import { anyOf, pattern, wordsOf } from '../patterns';
 import { CLOSURE, namesEvent } from '../words/events';
@@ -42,16 +42,29 @@ function isPartOfProgramme(note: Note, { things }: Gathering): boolean {
   );
 }
 
-function isOpeningHours({ clause: { whens, title, intent } }: Note): boolean {
-  const isRoutine = whens.some(
+/** Opening hours, and what happens every day in any case. */
+function isRoutine({ clause: { whens, title, intent, isStatement } }: Note): boolean {
+  if (
+    isStatement &&
+    whens.some(({ repeat, day, lastDay, dayCount }) => repeat?.unit === 'day' && !day && !lastDay && !dayCount)
+  )
+    return true;
+  const fillsTheWeek = whens.some(
     ({ day, lastDay, repeat, end }) =>
       end && ((day?.form === 'weekday' && lastDay) || repeat?.unit === 'day' || (repeat?.weekdays?.length ?? 0) >= 5),
   );
-  return isRoutine && (intent === 'task' || !namesEvent(title));
+  return fillsTheWeek && (intent === 'task' || !namesEvent(title));
 }
 
 function isOver({ clause: { whens, text }, now }: Note, { zone }: Gathering): boolean {
-  const today = dayOf(now, zone);
+  const { day: today, clock } = toWallTime(now, zone);
+  if (
+    whens.some(
+      ({ day, loose }) =>
+        loose?.half === 'am' && day?.form === 'relative' && day.on(today) === today && clock > '12:00',
+    )
+  )
+    return true;
   return (
     whens.length > 0 &&
     whens.every(({ day, lastDay = day, repeat }) => lastDay && !repeat && lastDay.on(today) < today) &&
@@ -84,6 +97,11 @@ const FOR_DATED: Record<string, Sign> = {
     1,
     (note, { subject }) => subject && subject !== note && sharedWords(subject.clause.title, note.clause.body) > 0,
   ],
+  isOnlyAWeek: [
+    -2,
+    ({ clause }) =>
+      clause.intent !== 'task' && clause.whens.every((when) => when.day?.form === 'week' && !hasClock(when)),
+  ],
   writerActs: [-3, (note) => WRITER_ACTS.test(note.clause.body) && !isFromUser(note)],
   writerResolves: [
     -3,
@@ -94,11 +112,15 @@ const FOR_DATED: Record<string, Sign> = {
       note.segment.message.medium !== 'note' &&
       !isFromUser(note),
   ],
+  writerIsAway: [
+    -3,
+    (note) => WRITER_ACTS.test(note.clause.body) && IS_CLOSURE.test(note.clause.body) && !isFromUser(note),
+  ],
+  isOnlyAllowed: [-5, ({ clause }) => /^you (?:can|may)\b/i.test(clause.body)],
   othersAct: [-2, ({ clause }) => OTHERS_ACT.test(clause.body)],
   isHedged: [-2, ({ clause }) => HEDGED.test(clause.text)],
   timeIsAnAside: [-3, ({ clause }) => clause.timeIsAnAside],
   isPartOfProgramme: [-4, isPartOfProgramme],
-  isOpeningHours: [-9, isOpeningHours],
 };
 
 const FOR_UNDATED: Record<string, Sign> = {
@@ -112,6 +134,7 @@ const FOR_UNDATED: Record<string, Sign> = {
       !clause.isStatement &&
       (clause.leads.has('asking') || (clause.whens.some(({ loose }) => loose) && clause.intent === 'task')),
   ],
+  isOutOf: [3, ({ clause }) => /^we(?: need(?! to\b)|(?:'re| are) out of) (?:\S+ ?){1,4}$/i.test(clause.body)],
   isListedTask: [3, (note) => isListed(note) && note.clause.intent === 'task'],
   isListedUnderDay: [
     3,
@@ -150,11 +173,14 @@ export function evidenceFor(note: Note, gathering: Gathering): number {
     return !dated && !isListed(note) && !clause.occasion && OPENS_WITH_PRONOUN.test(clause.body)
       ? POSSIBLE
       : CONVINCING;
+  if (isRoutine(note)) return 0;
   const points = Object.values(dated ? FOR_DATED : FOR_UNDATED).reduce(
     (sum, [worth, holds]) => sum + (holds(note, gathering) ? worth : 0),
     0,
   );
   // A subject line only sums up, so it counts where the mail's body gives nothing.
   if (segment.role === 'subject') return Math.min(points - 4, CONVINCING - 1);
-  return isOver(note, gathering) ? Math.min(points, POSSIBLE) : points;
+  if (isOver(note, gathering)) return Math.min(points, POSSIBLE);
+  const isExact = clause.whens.some((when) => when.day && hasClock(when));
+  return isExact ? Math.max(points, POSSIBLE) : points;
 }

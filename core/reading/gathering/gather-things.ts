@@ -19,7 +19,8 @@ const RULES: Rule[] = [callOff, agree, addLink, passOver, addPrep, addTime, ment
 function standInTitle({ first, whens }: Thing, otherPerson?: string): string {
   if (first.clause.leads.has('noting'))
     return asTitle(/\b(?:alarm|event|alert)\b/i.exec(first.clause.text)?.[0] ?? 'reminder');
-  if (!whens.some(hasClock)) return '';
+  if (!whens.some(({ start }) => start)) return '';
+  if (first.segment.role === 'row') return whens.some(({ end }) => end) ? 'Shift' : 'Event';
   return otherPerson ? asTitle(`Meet ${otherPerson}`) : 'Meeting';
 }
 
@@ -39,6 +40,7 @@ export function gatherThings(notes: Note[], zone: Zone): Thing[] {
   for (const note of notes) {
     if (note.segment.role === 'subject' && note.clause.title) gathering.subject = note;
     RULES.some((rule) => rule(note, gathering));
+    if (note.clause.intent !== 'past') gathering.lastDay = note.clause.whens[0]?.day ?? gathering.lastDay;
   }
 
   const otherPerson = notes.find((note) => note.segment.message.sender && !isFromUser(note))?.segment.message.sender;

@@ -1,6 +1,7 @@
-import { hasClock, hasDay, type When } from '../mentions/when';
+import { hasClock, hasDay, isPeriod, type When } from '../mentions/when';
 import { pattern, wordsOf } from '../patterns';
 import type { Line } from '../structure/segment';
+import { HOLIDAYS } from '../words/holidays';
 import { BACKGROUND_HEADING, LIST_TITLE, PREP_LABEL } from '../words/messages';
 import type { Note } from './notes';
 
@@ -51,7 +52,7 @@ function linesOf(notes: Note[]): NotedLine[] {
     noted.notes.push((noted.last = note));
     noted.hasDay ||= note.clause.whens.some(hasDay);
     noted.hasClock ||= note.clause.whens.some(hasClock);
-    noted.named ||= note.clause.title !== '';
+    noted.named ||= note.clause.title !== '' && !(note.dated && HOLIDAYS.lookUp(note.clause.title));
   }
   return lines;
 }
@@ -62,7 +63,8 @@ const isTimedThing = (noted?: NotedLine): boolean => Boolean(noted?.hasClock && 
 /** A day on a line of its own heads what follows, unless it dates the name above it, as on a poster. */
 function headsADay(noted: NotedLine, above: NotedLine | undefined, below: NotedLine, hasDayHeading: boolean): boolean {
   if (noted.first.clause.field) return isListed(below) && isTimedThing(below);
-  if (below.hasDay && !isListed(below) && noted.first.clause.whens[0]?.day?.form !== 'week') return false;
+  if (below.hasDay && !isListed(below) && !isPeriod(noted.first.clause.whens[0]?.day)) return false;
+  if (below.hasDay) return true;
   const nameAbove = above?.named && !above.hasDay && !above.hasClock && !IS_LIST_TITLE.test(above.last.clause.title);
   const timeAbove = above?.hasClock && !above.hasDay && above.line.paragraph === noted.line.paragraph && !above.named;
   return (
@@ -102,11 +104,21 @@ function headingKind(lines: NotedLine[], index: number, hasDayHeading: boolean):
   const isShort = wordsOf(text).length <= MAX_TITLE_WORDS;
   const isListTitle =
     isShort && IS_LIST_TITLE.test(title || text.replace(/\W+$/, '')) && (intent !== 'task' || !title.includes(' '));
+  if (last.dated && /\b(?:from|notes|minutes)\b/i.test(text) && isListTitle) return 'title';
   if (last.dated) {
     const headsTimetable =
       isTimedThing(below) && (opensList || (isTimedThing(further) && /^\d/.test(below.line.excerpt.text)));
     return isListTitle || headsTimetable || (hasColon && (below.named || below.hasDay)) ? 'day' : undefined;
   }
+  if (
+    intent === 'label' &&
+    !hasDayHeading &&
+    below.hasDay &&
+    !below.named &&
+    !below.hasClock &&
+    (isListed(further) || isTimedThing(further))
+  )
+    return 'title';
   const startsParagraph = above?.line.paragraph !== line.paragraph;
   const headsDates =
     intent === 'label' &&
@@ -141,14 +153,19 @@ export function outlineOf(notes: Note[]): Outline {
       headings = { section: headings.section };
 
     const { inTimetable } = noted.first.clause;
-    if (headings.day && inTimetable?.whens.some(hasClock))
+    const isAnswer = noted.first.segment.message.medium === 'chat' && inTimetable?.title === '';
+    if ((headings.day || isAnswer) && inTimetable?.whens.some(hasClock))
       Object.assign(noted.first, { clause: inTimetable, dated: true });
     const kind = headingKind(lines, index, headings.day !== undefined);
     for (const note of noted.notes) outline.over.set(note, headings);
     if (!kind) return;
-    const heading = { kind, note: noted.last, when: noted.last.clause.whens[0] ?? {} };
+    const heading = {
+      kind,
+      note: noted.last,
+      when: noted.last.clause.whens.find(({ day }) => !day || (kind === 'day' && day.form !== 'past')) ?? {},
+    };
     outline.isHeading.add(noted.last);
-    if (kind === 'day' && heading.when.day?.form !== 'week')
+    if (kind === 'day' && !isPeriod(heading.when.day))
       headings = { section: isShortLived ? undefined : headings.section, day: heading };
     else headings = { section: heading, day: kind === 'day' || isNewParagraph ? undefined : headings.day };
   });

@@ -29,10 +29,15 @@ export const isFromUser = ({ own, segment }: Note): boolean =>
 
 const SPEAKS_TO_READER = pattern`\b(?:your|ur|u|you(?! (?:cards?|notes?))|we|our|confirmed|confirmation)\b`;
 
-function isAddressedToReader({ intent, leads, body, field, sender }: Clause): boolean {
+function isAddressedToReader({ intent, leads, body, text, field, sender }: Clause): boolean {
   if (leads.has('noting') || leads.has('resolving')) return false;
-  const isCourtesy = intent === 'boilerplate' || leads.has('greeting') || sender !== undefined || field === 'when';
-  return isCourtesy || (intent !== 'task' && intent !== 'prep' && SPEAKS_TO_READER.test(body));
+  const isCourtesy =
+    intent === 'boilerplate' ||
+    (intent === 'smallTalk' && /[.!]$/.test(text)) ||
+    leads.has('greeting') ||
+    sender !== undefined ||
+    field === 'when';
+  return isCourtesy || (intent === 'task' || intent === 'prep' ? /\byour\b/i : SPEAKS_TO_READER).test(body);
 }
 
 function isConversation({ intent, text, title, agrees, isStatement }: Clause): boolean {

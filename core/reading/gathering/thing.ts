@@ -29,6 +29,8 @@ export interface Gathering {
   /** Undated notes since the last dated thing, any of which may name the next. */
   topics: Note[];
   subject?: Note;
+  /** The day last spoken of, for "by then" and "that evening". */
+  lastDay?: When['day'];
   outline: Outline;
   zone: Zone;
   /** "All times ET". */
@@ -103,6 +105,9 @@ export function attach(thing: Thing, note: Note): void {
 export function fillIn(thing: Thing, note: Note): void {
   const { whens } = note.clause;
   if (!thing.whens.some(hasDay) && whens.some(hasDay)) thing.now = note.now;
+  // Of "Tuesday and Wednesday", "your slot is Wednesday at 4" picks one.
+  if (thing.whens.length > 1 && !thing.whens.some(hasClock) && whens.some((when) => when.day && when.start))
+    thing.whens = [];
   const [own = {}] = thing.whens;
   thing.whens =
     thing.whens.length > 1 || whens.length === 0

@@ -56,12 +56,13 @@ function merged(base: When, part: When): When {
 }
 
 /** "Mon 15" takes its month from "Fri 19 Feb", and "Tue" its week from "Thu next week". */
-function completedBy(day: DayRule | undefined, other: DayRule | undefined): DayRule | undefined {
-  if (day?.dayOfMonth && other?.form === 'date') {
+export function completedBy(day: DayRule | undefined, other: DayRule | undefined): DayRule | undefined {
+  if (day?.dayOfMonth && (other?.form === 'date' || other?.form === 'month')) {
     const date = inMonthOf(day.dayOfMonth, other);
     return day.weekday ? checkedAgainst(date, day.weekday) : date;
   }
-  return day?.form === 'weekday' && day.weekday && other?.week ? weekdayInWeek(day.weekday, other.week) : day;
+  const week = other?.form === 'week' ? other : other?.week;
+  return day?.form === 'weekday' && day.weekday && week ? weekdayInWeek(day.weekday, week) : day;
 }
 
 /** In "Mon and Wed at 7" both days have the time; in "Tue 9am and 2pm" both times have the day. */

@@ -69,7 +69,7 @@ function createMentionFinder(locale: string): MentionFinder {
 
   function findInWindow(window: string, offset: number): Mention[] {
     const mentions: Mention[] = [];
-    let text = hideLookAlikes(window).replace(/\t/g, ' ');
+    let text = hideLookAlikes(window);
     for (const { chrono, hide } of passes) {
       const visible = hide ? text.replace(hide, (found) => '#'.repeat(found.length)) : text;
       for (const result of chrono.parse(visible, ANY_DATE)) {

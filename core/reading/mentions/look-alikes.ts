@@ -35,10 +35,11 @@ const NUMERIC_LOOK_ALIKES = {
   labelled: everyMatch`
     \b(?<!(?:next|this|every|last|half) )${NUMBER_LABEL}[.:]? ?\d{1,6}(?:\.\d{1,2}){0,2}(?:(?:-|/| & | and )\d{1,3})?\b
     ${NO_CLOCK_FOLLOWS}(?<!\d/\d+|[a-z] \d\d?\.[0-5][05])(?! ${MONTH}\b(?! \d\d?\b(?![:.]\d)))
-    |^(?:day|week|wk|round|rd|game|session|lesson) \d\d?(?=[:,]? (?![ap]m))|\b(?:years?|grades?|size) \d\d?/\d\d?\b
+    |^(?:day|week|wk|round|rd|game|session|lesson) \d\d?(?=[:,]? (?![ap]m))|\b(?:years?|grades?|size|flat|unit|apartment|scored?|rated) \d\d?/\d\d?\b
     |\b${SERIAL_LABEL}:? (?:(?!at|by|on)[a-z]{2} ?)?\d{3,}\b${NO_CLOCK_FOLLOWS}`,
   measured: everyMatch`(?<![\w:./]|\b(?:at|${MONTH}) )\d{1,4}(?:[-/.]\d{1,3})?(?:[ -]?${MEASURE}(?![\w'/])(?<![/.]\d+ off)|"(?= \w))`,
   fraction: everyMatch`(?<=\b(?:an?|and|buy|get|add|of|need|about|only|x|\d) )(?:1/[2348]|2/3|3/[48]|[57]/8|\d\d?/16)(?= (?!${FOLLOWS_A_TIME}\b|h\b|hour|hr)[a-z])`,
+  listNumber: everyMatch`(?<= )[2-9](?=\) )(?<!\([^)]{0,80})`,
   ranked: everyMatch`\b\d\d?(?:st|nd|rd|th)(?=[ -]${RANKED}\b)`,
   idiom: everyMatch`\b(?:24/7|1[-:/]1|1-2-1|(?:1|one)[ -](?:on|to)[ -](?:1|one)|1/2 (?:day|term|a|of))(?![\w/:]|[.-]\d)(?<!(?:on|by|due) 1/1)`,
   address: new RegExp(

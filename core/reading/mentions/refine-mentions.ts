@@ -1,7 +1,7 @@
 import { DAY_MINUTES } from '../../time/clock';
-import { shiftDay } from '../../time/day';
+import { mondayOf, shiftDay } from '../../time/day';
 import { pattern } from '../patterns';
-import { checkedAgainst, comingWeekday, weekdayInWeek } from './day-rules';
+import { checkedAgainst, comingWeekday, nextDayOfMonth, weekdayInWeek } from './day-rules';
 import { AMOUNT, amountOf, shiftBy } from './parsers/amounts';
 import { type ClockTime, type DayRule, hasClock, isDated, type Mention } from './when';
 
@@ -9,7 +9,7 @@ const NEARBY_CHARS = 40;
 const SAME_DAY_GAP = pattern`^[\s,.(|-]*(?:of |on |in )?(?:the )?$`;
 const ANCHOR_WORD = pattern` (?:from|after|before|on|prior to) (?:the )?$|\bweek $`;
 const COUNTED_FROM = pattern`(?<!\bfor )\b(?:in )?(?:(?<amount>${AMOUNT})|the (?:day|night)) (?:(?<way>from|after|before|on|prior to) (?:the )?)?$`;
-const WEEK_OF = pattern`\b(?:(?:the )?week (?:of|commencing|beginning|starting)|w/[cb]):? (?:the )?$`;
+const WEEK_OF = pattern`\b(?:(?:the )?week (?:of|commencing|beginning|starting|ending)|w/[cbe]):? (?:the )?$`;
 
 export function textBefore({ start }: Pick<Mention, 'start'>, sentence: string, from = 0): string {
   return sentence.slice(Math.max(from, start - NEARBY_CHARS), start);
@@ -66,7 +66,11 @@ function withLeadingOffset(mention: Mention, before: string): Mention {
   });
 
   const week = WEEK_OF.exec(before);
-  if (week) return extended(week[0], { form: 'week', on: day.on });
+  if (week)
+    return extended(week[0], {
+      form: 'week',
+      on: (today) => (/ending|\/e/i.test(week[0]) ? mondayOf(day.on(today)) : day.on(today)),
+    });
   const counted = ANCHOR_WORD.test(before) && COUNTED_FROM.exec(before);
   if (!counted) return mention;
   const { amount: words = 'a day', way = 'on' } = counted.groups ?? {};
@@ -96,10 +100,31 @@ function withoutStrays(mentions: Mention[]): Mention[] {
   });
 }
 
+/** What the mentions after one show about it: "Ruby Tuesday on Friday" is a name, and "Tue 12 - Deli 9am" a date. */
+function withHindsight(mentions: Mention[], sentence: string): Mention[] {
+  return mentions.flatMap((mention, index) => {
+    const [previous, next] = [mentions[index - 1], mentions[index + 1]];
+    const [words, gap] = [sentence.slice(mention.start, mention.end), sentence.slice(mention.end, next?.start)];
+    const { day } = mention.when;
+    if (
+      day?.form === 'weekday' &&
+      next?.when.day &&
+      /^ (?:on )?$/i.test(gap) &&
+      !sameDay(day, next.when.day) &&
+      /[A-Z]\w+ $/.test(textBefore(mention, sentence).slice(1)) &&
+      (gap !== ' ' || next.when.day.form !== 'weekday')
+    )
+      return [];
+    const followsWeekday = previous?.when.day?.form === 'weekday' && previous.end + 1 === mention.start;
+    const isDayNumber = followsWeekday && /^\d\d?$/.test(words) && /^(?:\t| [-|] |: )/.test(gap) && next?.when.start;
+    return isDayNumber ? { ...mention, when: { day: nextDayOfMonth(Number(words)) } } : mention;
+  });
+}
+
 /** Joins the mentions, found in separate passes, that together name one day. */
 export function refineMentions(mentions: Mention[], sentence: string): Mention[] {
   const refined: Mention[] = [];
-  for (const found of withoutStrays(mentions)) {
+  for (const found of withHindsight(withoutStrays(mentions), sentence)) {
     const previous = refined.at(-1);
     const mention = withLeadingOffset(found, textBefore(found, sentence, previous?.end));
     const joined = previous && joinDays(previous, mention, sentence.slice(previous.end, mention.start));

@@ -4,7 +4,7 @@ import type { DoubtKind } from '../resolving/doubts';
 
 /** How to find a written day. It holds no "now", so what was read from a sentence can be kept and reused. */
 export interface DayRule {
-  form: 'weekday' | 'week' | 'dayOfMonth' | 'date' | 'relative' | 'tomorrow' | 'past';
+  form: 'weekday' | 'week' | 'month' | 'dayOfMonth' | 'date' | 'relative' | 'tomorrow' | 'past';
   on(today: Day): Day;
   /** The weekday or the day of the month that the words name. */
   weekday?: number;
@@ -79,4 +79,9 @@ export function hasClock(when: When): boolean {
 
 export function isDated(when: When): boolean {
   return hasDay(when) || hasClock(when);
+}
+
+/** A week or a month, within which other words may pick the day. */
+export function isPeriod(day?: DayRule): boolean {
+  return day?.form === 'week' || day?.form === 'month';
 }

@@ -10,14 +10,14 @@ import { HAPPENS, TASK_VERBS } from '../words/verbs';
 /** A title takes more phrases only while it stays within so many words. The user's own words get more room. */
 const WORD_BUDGET = { command: 9, phrase: 8, statement: 6 };
 
-const TIME_AND_ITS_PUNCTUATION = everyMatch`\([^()]{0,12}§[^()]{0,12}\)|\[§\]|(?:\b(?:ko|kick[ -]?off|not|instead of|date|time|slot|was|now|to|starts?|doors(?: open)?):? )?§(?: (?:ko|kick[ -]?off|start)\b)?`;
+const TIME_AND_ITS_PUNCTUATION = everyMatch`\([^()]{0,12}§[^()]{0,12}\)|\[§\]|(?:\b(?:ko|originally(?: scheduled)?|kick[ -]?off|not|instead of|date|time|slot|was|now|to|starts?|doors(?: open)?):? )?§(?: (?:ko|kick[ -]?off|start)\b)?`;
 const LOOSE_START = pattern`^(?:[\s,.:;!?&|/*•>=)\]-]|(?:the|an?(?! [&-])|your|our|my|his|her|their|this|and|is|for)\s)+`;
 const LOOSE_END = pattern`(?:[\s,.:;!?&@|/*•>=([~-]|\s${anyOf`at, by, from, for, is, are, the, an?, and, or, to, this, next, of, with, between, until, about, in(?<!(hand|turn|fill|send|let|check|sign|log|gets?|put|take|drop|bring|pop|move|stay|lie|sleep|night|bins?)\b.{0,30}), on(?<!(put|turn|switch|try) .{0,30})`}(?<! A))$`;
 const PHRASE_START = pattern`(?= (?:${PREPOSITION}|and) |, | - | ?\(|: | ?§)`;
 const SCHEDULING_WORDS = pattern`
   ^(?:\s|§|'\w+|\b${anyOf`
     ${AUXILIARY}, ${HAPPENS}, ${MOVED}, ${CALLED_OFF}, be, been, being, not, all, also, still, just, held, conducted, organi[sz]ed, observed, celebrated, remains?, set, planned, arranged, happening, taking place, go(ing)? ahead,
-    going to be, got, having, doing, expected, (to|for|on)(?= ?§| be\b| take place|$), start, begin, run(?= §), go to(?= an? )`}\b)+`;
+    going to be, got, having, doing, expected, (to|for|on)(?= ?§| be\b| take place|$), start, begin, (and )?run(?= §), (with you|round|over|out|there|by)(?= §), com(e|ing), arriv(e|es|ing), (and will )?arrive, delivered, shipped, carried out, (?<=§ )to, go to(?= an? )`}\b)+`;
 const TELLING_VERB = pattern`^ (?:opens|closes|ends|finishes|resumes|reopens|restarts|returns|expires|renews)\b`;
 const TO_BE_DONE = pattern`^ (?:must|should|needs? to|ha(?:ve|s) to|(?:is|are) to) be (\w+)`;
 const IS_CLOSED = pattern`^${CLOSURE}\b`;
@@ -98,7 +98,10 @@ function topicOf(sentence: string): string {
   const [subject, predicate] = [sentence.slice(0, verbAt), sentence.slice(verbAt)];
   const rest = predicate.replace(SCHEDULING_WORDS, '');
   if (!isNamed(subject))
-    return fromOccasion(predicate) || rest.replace(PRONOUN_SUBJECT, '').replace(SCHEDULING_WORDS, '');
+    return (
+      (wordsOf(rest).length > 6 && fromOccasion(predicate)) ||
+      rest.replace(PRONOUN_SUBJECT, '').replace(SCHEDULING_WORDS, '')
+    );
 
   const verb = verbOf(TO_BE_DONE.exec(predicate)?.[1] ?? '');
   if (verb) return `${verb} ${subject.replace(/^[A-Z](?=[a-z]+(?: [a-z]|$))/, (first) => first.toLowerCase())}`;

@@ -2,6 +2,7 @@ import { type Excerpt, spanOf, split, trim } from '../excerpt';
 import type { MentionFinder } from '../mentions/find-mentions';
 import { hasDay, isDated } from '../mentions/when';
 import { anyOf, hasWords, pattern } from '../patterns';
+import { WEEKDAY } from '../words/calendar';
 import { namesEvent } from '../words/events';
 import { DETAIL_LABEL, NAME_LABEL, NOTHING_ON, WHEN_LABEL } from '../words/messages';
 import type { Line } from './segment';
@@ -10,7 +11,7 @@ type Column = 'start' | 'end' | 'length' | 'when' | 'name' | 'person' | 'prep' |
 
 /** The first that matches a column's heading says what it holds. */
 const COLUMNS: [Column, RegExp][] = [
-  ['length', pattern`^${anyOf`duration, length, mins?, minutes`}\b`],
+  ['length', pattern`^${anyOf`duration, length, mins?, minutes, (total )?h(ou)?rs`}\b`],
   ['end', pattern`^${anyOf`ends?, finish, until, to, out, arr, arrives?, arrival, check-?out`}\b`],
   [
     'start',
@@ -22,7 +23,7 @@ const COLUMNS: [Column, RegExp][] = [
   ['note', pattern`^${anyOf`notes?, comments?, remarks?, info`}\b`],
   [
     'detail',
-    pattern`^#|\b${anyOf`no, id, ref, code, week, wk, round, rd, location, venue, where, room, place, field, ground, court, address, amount, cost, price, fee, ticket, seat, priority, h/a, home/away, hours, hrs, break, period`}\b`,
+    pattern`^#|\b${anyOf`no, id, ref, code, week, wk, round, rd, location, venue, where, room, place, field, ground, court, address, amount, cost, price, fee, ticket, seat, priority, h/a, home/away, break, period`}\b`,
   ],
   [
     'name',
@@ -36,6 +37,7 @@ const SPREADSHEET_SEPARATORS = [/,(?=(?:[^"]*"[^"]*")*[^"]*$)/g, /;/g];
 const IS_FREE = pattern`^(?:day )?${NOTHING_ON}$`;
 const FINISHED = pattern`^(?:done|completed?|paid|yes|y|closed|✓|[wld] ?\d+-\d+|\d+-\d+)$`;
 const LABEL = pattern`^(?:${WHEN_LABEL}|${NAME_LABEL}|${DETAIL_LABEL}):?$`;
+const WEEKDAY_AND_NUMBER = pattern`^${WEEKDAY} \d\d?$`;
 const MAX_ROW_CHARS = 600;
 
 const columnOf = (heading: string): Column | undefined => COLUMNS.find(([, words]) => words.test(heading))?.[0];
@@ -83,7 +85,9 @@ function rowUnderHeadings(line: Line, cells: Excerpt[], headings: string[]): Lin
       .slice(0, 1)
       .map(({ text }) => `at ${text}`),
     ...under('end').map(({ text }) => `until ${text}`),
-    ...under('length').map(({ text }) => (/^\d+$/.test(text) ? `for ${text} min` : `for ${text}`)),
+    ...under('length').map(({ text, heading }) =>
+      /^[\d.]+$/.test(text) ? `for ${text} ${/h(?:ou)?r/i.test(heading) ? 'hr' : 'min'}` : text,
+    ),
     zone ? `(${zone})` : '',
     ...under('status', 'note').map(({ text }) => text),
     ...under('prep').map(({ text }) => (/^(?:bring|wear|pack)/i.test(text) ? text : `bring ${text}`)),
@@ -112,7 +116,8 @@ function readTable(lines: Line[], separator: RegExp, findMentions: MentionFinder
   const rows = lines.map((line) => ({ line, cells: cellsOf(line, separator) }));
   const [top, ...body] = rows;
   if (!top) return undefined;
-  const headings = top.cells.map(cellText);
+  // Over a column, "Mon 8" is the 8th and not 8 o'clock.
+  const headings = top.cells.map((cell) => cellText(cell).replace(WEEKDAY_AND_NUMBER, '$&th'));
   const dated = headings.map((heading) => findMentions(heading).some(({ when }) => isDated(when)));
   const isOnlyADay = (text: string): boolean =>
     findMentions(text).some(({ start, end, when }) => hasDay(when) && end - start >= text.length - 3);
@@ -145,7 +150,10 @@ function readTable(lines: Line[], separator: RegExp, findMentions: MentionFinder
       ),
     ];
   }
-  const isPlainlyATable = SEPARATORS.indexOf(separator) === 0 || (SEPARATORS.includes(separator) && body.length > 0);
+  const isPlainlyATable =
+    SEPARATORS.indexOf(separator) === 0 ||
+    (SEPARATORS.includes(separator) && body.length > 0) ||
+    (separator === SEPARATORS[1] && dated.includes(true));
   if (!isPlainlyATable) return undefined;
   return rows.map(({ line, cells }) => {
     const texts = cells.map(cellText).filter(hasWords);

@@ -6,7 +6,7 @@ export const AUDIENCE = anyOf`all, everyone, everybody, team, guys, folks, both,
 
 /** Words that open a sentence and add nothing to it. */
 export const OPENER = anyOf`
-  ok(ay)?, so, um+, uh+, erm?, hmm+, oh+, ah+, ugh, argh, oops, right, alright, well(?! (done|check|child|visit)), yeah, yes, yep, yup, and,
+  ok(ay)?, so, um+, uh+, erm?, hmm+, oh+, ah+, ugh, argh, oops, righto?, alright, all right, cool, great(?=,), listen(?! to), look(?=,), like, now(?=,), let me see, let'?s see(?=,| i\b), oh yeah, you know, well(?! (done|check|child|visit)), yeah, yes, yep, yup, and,
   but, also, then, plus, anyway, actually, just, btw, fyi, p\.?s\.?, n\.?b\.?, lol, haha+, sorry(?! (for|to|about)), apologies(?! for), maybe, perhaps,
   finally, lastly, first(ly)?(?=,), next(?=,), after that, afterwards, by the way, as (discussed|agreed|promised|usual|always), however, therefore,
   unfortunately, (good|great) news, one more thing, (two|three|four|a few|a couple of|couple) things, before i forget, quick one, basically,
@@ -16,7 +16,7 @@ export const OPENER = anyOf`
 export const ANNOUNCEMENT = anyOf`
   (this is |as )?(just )?(an? )?((quick|friendly|gentle|final|polite|courtesy|little|kind) )?reminders?( to (all )?(parents|everyone|families|staff))?( from [\w' ]{3,30}?(?= (that|of|about|for)\b))?( that| of| about| for| re)?(?! to\b),
   (this is |(just )?a (quick )?(note|word|message|line) |i am writing |i'm writing |we are writing |(i |we )?(just )?(wanted|want|would like|wish) )?to (remind|inform|let|tell|notify|advise) you( all)?( know)?( that| of| about)?,
-  (this is |(i|we) (am|are) (pleased|writing|happy|delighted|excited) )?to (confirm|announce)( that)?, (this (email |message )?confirms|confirming|(i|we) (can )?confirm)( that)?,
+  (this is |i write |(i|we) (am|are) (pleased|writing|happy|delighted|excited) )?to (confirm|announce)( that)?, (this (email |message )?confirms|confirming|(i|we) (can )?confirm)( that)?,
   (please |pls |kindly )(note|be (advised|aware|informed|reminded))( that)?, note that, (a )?(quick )?heads[ -]up( that)?, save the date,
   (please )?mark your (calendars?|diary|diaries)( for| to reflect)?, (important|urgent|update|notice|note|alert|attention|action required|tip)(?= ?[:!-]),
   ((updated|new) )?(invitation|invite|event)(?=:), accepted(?=:), (re|fwd?)(?=:), checking( that)?`;
@@ -49,7 +49,7 @@ export const PLANNER = anyOf`cal[ae]nd[ae]rs?, diary, planner, schedule, agenda,
 /** Words that ask the app to note what follows. */
 export const NOTING = anyOf`
   (remind|remaind|remin|alert|notify|ping|warn|nudge|reminder) me( again)?, remind us, (tell|inform) me(?= (to|about|of|§)), remind(?= (the|about|to|of|for|my|that|§)), help me( to)?( remember)?, (don'?t|do not) let me forget,
-  be (reminded|notified|alerted|told), (i )?(don'?t want to|can'?t|must not|mustn'?t) forget, note to self, (write|note|jot|put|mark) down, reminders?(?= (to|§)),
+  be (reminded|notified|alerted|told), (i )?(don'?t want to|can'?t|must not|mustn'?t) forget, note to self, (write|note|jot|put|mark) down, put in(?= that), reminders?(?= (to|§)),
   ${MAKE} (me |myself )?((an?|the|my|your|this|another|one|some) )?(${NOTE_KIND} ){0,2}${NOTE}( ${NOTE})?( set( up)?| made)?( for (me|myself))?,
   (${NOTE_KIND} ){1,2}${NOTE}, (open|update|mark|set|check|block) (up )?(my |the )?${PLANNER}( and| with)?, pencil( me)? in, block (out|off)( time)?, block(?= §), (put|book|pop|stick)( me)?(?= .{3,40} (in|down) §)`;
 
@@ -61,6 +61,6 @@ export const PLACING = anyOf`add, put( in)?, schedule( in)?, set( up)?, create, 
 /** Words that trail a thing and add nothing to its name. */
 export const AFTERTHOUGHT = anyOf`
   please, pls, plz, thanks?( you)?, thx, ta, cheers, ok(ay)?, x+, lol, haha+, though, too, as well, instead, again, anyone, um+, uh+, or something, or so,
-  for me, sharp, sorry, (don'?t|do not) (be late|forget), who'?s in, (and )?((can|could|will) you )?(please )?(remind|notify|alert) me( (of|about) (it|this|that))?,
+  for me, actually, sharp, sorry, (don'?t|do not) (be late|forget), who'?s in, (and )?((can|could|will) you )?(please )?(remind|notify|alert) me( (of|about) (it|this|that))?,
   (and )?(set|add|save|mark|put|schedule) (it|this|that|an? (reminder|alarm|alert))( for (it|this|that))?, i need to be reminded( of| about)?,
   as an? (new |repeating |recurring )?(event|reminder), (and )?(set (it )?to )?repeat(ing|s)?, recurring, yeah, right, maybe, i think, sometime, as (usual|normal|planned)`;

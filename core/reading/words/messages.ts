@@ -8,16 +8,16 @@ export const SIGN_OFF = anyOf`
 export const SMALL_TALK = anyOf`
   ((a )?(many|huge|big|special|massive) )?(thanks|thank[ -]you(?! (cards?|notes?|letters?|gifts?|emails?))), thx, cheers, ((i|we) )?(really |do )?hop(e|ing), hopefully, have (a (great|good|nice|lovely|wonderful|fab\w*|safe|happy|restful)|fun),
   enjoy, happy(?! hour), merry, congrat\w+, well done, good (luck|job|work|to), best of luck, welcome (back|to), (so |it was )?(good|great|nice|lovely) (to|seeing|meeting|talking|chatting|catching|speaking|game|job|work|effort),
-  how (are|r|was|were|is|have|did|do)(?! §), how'?s(?! §), what an?, sorry (for|to|about), apologies for, ((i|we) )?apologi[sz]e, (i |we )?(really )?appreciate, (love|miss) (you|u|ya), can'?t (wait|believe), (so )?(glad|proud),
+  how (are|r|was|were|is|have|did|do)(?! §), how'?s(?! §), what an?, (wonderful|fantastic|brilliant|amazing|awesome|lovely|fab|great|good|nice|excellent) \w+( \w+)?(?= §( everyone| all| guys| team)?$), sorry (for|to|about), apologies for, ((i|we) )?apologi[sz]e, (i |we )?(really )?appreciate, (love|miss) (you|u|ya), can'?t (wait|believe), (so )?(glad|proud),
   ((i|we)('m|'re| am| are)? )?(really )?look(ing)? forward, wishing, (we |i )?wish you, get well, feel better, safe travels, no (worries|problem|rush|pressure), take care, (talk|speak|chat) (soon|later), long time, ((i'?m|we'?re) )?running (\w+ ){0,3}late, on my way, omw, omg, did (you|u) (see|hear|watch|enjoy), (please )?join (me|us) in (welcom|congratulat|thank|wish)ing`;
 
 /** Stock phrases of notices and mail, which ask nothing of the reader. */
 export const BOILERPLATE = anyOf`
   unsubscribe(?! from (?!th|our|all|future)), opt[ -]?out, (reply|text|txt|send|respond|press)( back| with)? "?(stop|help|yes|no|[ycnrx\d]|cancel|confirm)"?(?= (to|for|or|if)\b|$), (do not|don'?t) (reply|respond|hesitate), rates (may )?apply,
   sent from (my|mail|outlook|yahoo), get outlook for, privileged, (is|are|be|contains?|strictly) confidential, intended (only |solely )?(for the|recipient), in error, all rights reserved, privacy (policy|notice), terms (and|&) conditions, t&cs?,
-  (this is an )?automated (message|e-?mail|reminder), view (this \w+ )?in (your )?browser, you (are receiving|received) this, manage (your )?(booking|preferences|appointment|subscription), cancellation (policy|fee)s?,
+  (this is an )?automated (message|e-?mail|reminder), view (this \w+ )?in (your )?browser, you (are receiving|received) this, manage (your )?(booking|preferences|appointment|subscription), cancellation (policy|fee|charge)s?, (late )?cancellations, no-shows?, hours'? notice,
   (any|have|with|for|further) (further |other )?(questions|queries|concerns|enquiries|inquiries), (for )?(more|further) (info|information|details), feel free, click (here|the|on|below), tap (here|the),
-  (to|if you (need|wish|want|have|would like) to) (cancel|reschedule|rebook|rearrange|amend|track)(?=(,| or| please| call| visit| go| ring| reply|:| your| this)), (if you (are unable|can'?t|cannot|can no longer|need to))\b, need to (cancel|reschedule|change)[\w ]{0,20}(?=\?),
+  ((?<!\b(ha(ve|s|d|ving)|need|going|decided|got) )to|if you (need|wish|want|have|would like) to) (cancel|reschedule|rebook|rearrange|amend|track)(?=(,| or| please| call| visit| go| ring| reply|:| your| this)), (if you (are unable|can'?t|cannot|can no longer|need to))\b, need to (cancel|reschedule|change)[\w ]{0,20}(?=\?),
   track (it|your \w+|here), no (further )?action, nothing (more |else |further )?(is )?(needed|required|to do), let (me|us) know (if|what you think|your thoughts), (see|find) (the )?(attached|below|enclosed), attached (is|are|please|for), (ignore|disregard) (this|if),
   join (the meeting now|zoom meeting|on your|with google|by phone|microsoft teams), add to calendar$, (media|image|video|sticker|audio|gif|document) omitted, message was (deleted|edited), end-to-end encrypted, missed (voice|video) call,
   \d+ ?% off, (promo|discount|use|verification|security) code, otp, (shop|register|book|buy|order|sign up) (now|here), (learn|read|find out) more, free cancellation, one tap mobile, dial by your, limited time, (offer|sale) (ends|valid|expires), free (shipping|delivery), while (stocks|supplies) last`;
@@ -32,11 +32,11 @@ export const AGREEMENT = anyOf`
 
 export const CALLED_OFF = anyOf`
   cancell?ed, called off, rained (off|out), scrapped, postponed, (is|are|'s) off(?=$|[,.!]| §| (as|because|due|now|sorry)), (not|n'?t|no longer) (be )?(go(ing)? ahead|happening|running|taking place|take place|meeting|needed|required|on(?=$|[,.!]| §)),
-  (have|has|had|having|need|going|decided) to (cancel|postpone)(?=$|[,.!]| §| (our|on|it|as|sorry|lunch|dinner|coffee)), (i'?m|we'?re|i am|we are) cancell?ing, (let'?s|can we) (cancel|skip), ^(cancel|scrap|forget) (that|it), never ?mind, no need( to| for)?, don'?t (bother|worry about|need to), ^bye(?= week| §|$)`;
+  (have|has|had|having|need|going|decided) to (cancel|postpone)(?=$|[,.!]| §| (our|on|it|as|sorry|lunch|dinner|coffee)), (i'?m |we'?re |i am |we are |^)(cancell?ing|skipping(?! rope)), (is|are|'s)(n'?t| not| no longer) §, (let'?s|can we) (cancel|skip), ^(cancel|scrap|forget) (that|it), never ?mind, no need( to| for)?, don'?t (come|bother|worry about|need to), ^bye(?= week| §|$)`;
 
 export const DECLINING = anyOf`
   (can'?t|cannot|can not|won'?t|(un|not |n'?t be |not be )able to|not going to|not gonna) (make|do|come|attend|go|join|be there), ^(i |we )?can'?t(?=$|[,.!]| §| sorry), (doesn'?t|does not|won'?t|don'?t) (work|suit),
-  no good, (i'?ll|have to) (pass|skip), count (me|us) out, rain ?check, another time, not (free|available|around), ^no,? (thanks|sorry)$, (i'?m|i am|we'?re) (busy|out(?=$|[,.!]))`;
+  no good, not possible, (i'?ll|have to|gonna|need to) (pass|skip|bail|pull out|drop out|miss|give it a miss), count (me|us) out, rain ?check, another time, not (free|available|around), ^no,? (thanks|sorry)$, (i'?m|i am|we'?re) (busy|out(?=$|[,.!]))`;
 
 export const MOVED = anyOf`
   moved, moving(?= (it|to|from|our|the)), moves to, (move|push|shift|switch|change|bump) (it|that|this|to|our \w+|back), pushed, pushing, shifted, switched, bumped, changed, rescheduled, reschedul(e|ing) (it |that )?(to|for), rearranged, rebooked, postponed, preponed,
@@ -52,7 +52,7 @@ export const NOTHING_ON = anyOf`off, rest( day)?, rdo, free, none, nothing( on| 
 /** Titles of lists, which are not themselves things to do. */
 export const LIST_TITLE = anyOf`
   to[ -]?do'?s?, lists?, checklist, tasks, jobs, chores, errands, reminders, notes, brain ?dump, action (items|points), actions, next steps, priorities, plans?, agenda, schedule, timetable,
-  itinerary, shifts, programme, program, rota, roster, fixtures, dates, diary, calendar, newsletter, bulletin, news, what'?s on, coming up, upcoming( events)?, things, stuff, misc, other, someday, admin, follow[ -]ups`;
+  itinerary, shifts, programme, program, rota, roster, fixtures, dates, diary, calendar, newsletter, bulletin, e-?blast, updates, news, what'?s on, coming up, upcoming( events)?, things, stuff, misc, other, someday, admin, follow[ -]ups`;
 
 export const WHEN_LABEL = anyOf`
   when, ((event|appointment|appt|start|new|delivery|due|travel|journey|exam|visit|meeting|departure|show) )?(dates?|day|times?|timings?), (date|day) ?(and|&|/) ?time, date of \w+,
@@ -65,6 +65,11 @@ export const DETAIL_LABEL = anyOf`
   ((booking|order|confirmation|meeting|tracking|your) )?(ref(erence)?|id|number|no|code), confirmation, pnr(?=:? ?\w+$), passcode, password, pin, dial[ -]in, phone, tel, mobile, fax, e-?mail(?=: ?\S+@), web(site)?, link, contact,
   cost, price, total, fee, amount, admission, entry, tickets?, seats?, gate, terminal, platform, status, party size, time ?zone, boarding( time)?,
   (order|issue|invoice|statement|booking|purchase|original|previous|old) (date|time), (issued|ordered|booked|printed|posted|updated|created)( on)?, was, previously, d\.?o\.?b\.?, date of birth`;
+
+/** The same, with no colon. */
+export const BOOKING_DETAIL = anyOf`
+  ((your )?(booking|order|confirmation) )?(ref(erence)?|conf|confirmation|(?<=\w )(number|no|id|code))\.?( is | ?#| )\w*\d, (row|seats?|coach|gate|platform) ([a-z]?\d+|[a-z])\b,
+  (outbound|outward|inbound|return)( journey| trip)?:?$, \d+ (adults?|guests?|nights?|people)\b`;
 
 export const PREP_LABEL = anyOf`((what|things|items) )?to (bring|pack|wear), (you|they|child|children|students)('ll| will)? needs?, (kit|packing) list, dress code, kit, prep, equipment`;
 

@@ -13,7 +13,7 @@ const NAME = piece`(?<sender>[^\s\d:[•*-][^:\t[]{0,38}?)`;
 interface ChatFormat {
   opening: RegExp;
   /** A list or schedule can look the same, so the lines must also read as a conversation. */
-  lookAlike?: 'stampLine' | 'speaker';
+  lookAlike?: 'stampLine' | 'nameAndClock' | 'speaker';
 }
 
 const FORMATS: Record<string, ChatFormat> = {
@@ -35,6 +35,10 @@ const FORMATS: Record<string, ChatFormat> = {
     opening: pattern`^(?:(?:imessage|text message|sms)\W{1,3})?(?<stamp>(?:today|yesterday)(?: at| •|,)? \d\d?:\d\d(?: [ap]m)?)\s*$`,
     lookAlike: 'stampLine',
   },
+  googleChat: {
+    opening: pattern`^(?:(?<sender>[a-z][a-z.'-]+(?: [a-z][a-z.'-]+){0,2}),? )?(?<stamp>${STAMP})\s*$`,
+    lookAlike: 'nameAndClock',
+  },
   speakers: {
     opening: pattern`^(?<sender>[a-z][a-z.'-]{0,15}(?: [a-z][a-z.'-]{0,15})?): (?=\S)`,
     lookAlike: 'speaker',
@@ -43,7 +47,8 @@ const FORMATS: Record<string, ChatFormat> = {
 
 const NOT_A_NAME = pattern`\b(?:${WEEKDAY}|${TODAY}|${TOMORROW}|tonight|week|weekend|morning|afternoon|evening)\b|^(?:${MONTH} \d|(?:${WHEN_LABEL}|${NAME_LABEL}|${DETAIL_LABEL}|${LIST_TITLE}|sent|cc|note|ps|nb|reminder|am|pm)$)`;
 const RECEIPT = pattern`^(?:(?:delivered|read|seen|sent|edited)(?: ${STAMP}| yesterday)?|imessage|text message|\d+ repl(?:y|ies).*|last reply .*|(?:liked|loved) ".*")\s*$`;
-const CONVERSATIONAL = pattern`\?|\b(?:i|i'm|i'll|you|u|we|yes|yeah|yep|ok|okay|sure|thanks|sorry|lol|sounds|perfect)\b`;
+const CONVERSATIONAL = pattern`\?|\b(?:i|i'm|i'll|you|u|we|yes|yeah|yep|ok|okay|sure|thanks|sorry|lol|sounds|perfect|pls|hey)\b`;
+const TRAVEL = pattern`\b(?:depart\w*|arriv(?:es|al)|platform|gate|seat|tee|confirm(?:ed|ation))\b`;
 
 interface Opening extends ChatFormat {
   length: number;
@@ -58,6 +63,7 @@ function openingOf({ text }: Excerpt): Opening | undefined {
     if (!match) continue;
     const { stamp, sender = '' } = match.groups ?? {};
     const isName = !NOT_A_NAME.test(sender) && !namesEvent(sender) && !startsWithTaskVerb(sender);
+    if (format.lookAlike === 'nameAndClock' && /^[a-z]/.test(sender)) continue;
     if (!format.lookAlike || isName)
       return { ...format, length: match[0].length, stamp, sender: sender.replace(/^~ ?/, '') || undefined };
   }
@@ -67,13 +73,22 @@ function openingOf({ text }: Excerpt): Opening | undefined {
 /** Keeps the openings that truly start a message. */
 function confirmed(openings: (Opening | undefined)[], lines: Excerpt[]): (Opening | undefined)[] {
   const spoken = lines.filter((_, index) => openings[index]?.lookAlike === 'speaker');
-  const hasStamps = openings.some((opening) => opening?.sender && opening.lookAlike !== 'speaker');
+  const hasStamps = openings.some(
+    (opening) => opening?.sender && (!opening.lookAlike || opening.lookAlike === 'stampLine'),
+  );
   const userSpeaks = spoken.some(({ text }) => /^(?:me|you):/i.test(text));
   const isDialogue =
     !hasStamps &&
     spoken.length >= 2 &&
     (userSpeaks || spoken.filter(({ text }) => CONVERSATIONAL.test(text)).length * 2 >= spoken.length);
+  // Plans are made for round times; messages are sent at any minute.
+  const clocks = openings.flatMap((opening) => (opening?.lookAlike === 'nameAndClock' ? (opening.stamp ?? []) : []));
+  const areSendingTimes =
+    clocks.filter((stamp) => /:\d[1-46-9]/.test(stamp)).length * 2 >= clocks.length &&
+    lines.some(({ text }) => CONVERSATIONAL.test(text)) &&
+    !lines.some(({ text }) => TRAVEL.test(text));
   return openings.map((opening, index) => {
+    if (opening?.lookAlike === 'nameAndClock' && !areSendingTimes) return undefined;
     if (opening?.lookAlike === 'speaker') return isDialogue ? opening : undefined;
     const body = lines[index + 1]?.text.trim() ? index + 1 : index + 2;
     const hasBody = lines[body] && (!openings[body] || openings[body].lookAlike === 'speaker');

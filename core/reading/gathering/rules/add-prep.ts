@@ -65,7 +65,7 @@ function tasksIn(note: Note, owner: Thing, { outline }: Gathering): string[] {
   }
   if (standsAlone(note, owner)) return [];
   if (intent === 'prep') return prep;
-  return intent === 'instruction' || TAKES_ALONG.test(title)
+  return intent === 'instruction' || (TAKES_ALONG.test(title) && isOnSameLine(owner, note))
     ? [prepTask(text.replace(/^(?:please|pls|kindly) |[.!)]+$/gi, ''))]
     : [];
 }

@@ -77,6 +77,7 @@ export const addTime: Rule = (note, gathering) => {
     !isOnSameLine(thing, note);
   const startsCard = intent === 'label' && !isScheduled(thing) && gathering.topics.length > 1;
 
+  if (isDropped && thing.first.segment.role === 'subject' && field) return true;
   if (
     PARTING.test(text) &&
     !hasClock(when) &&
@@ -92,7 +93,11 @@ export const addTime: Rule = (note, gathering) => {
         (isDifferent || !isScheduled(thing) || (isComplete && intent === 'label' && !when.end && note.dated))))
   )
     return false;
-  if (changes || (isOffer && (isDifferent || isDropped)) || (isDropped && intent === 'plan' && hasClock(when)))
+  if (
+    changes ||
+    (isOffer && (isDifferent || isDropped)) ||
+    (isDropped && intent === 'plan' && (hasClock(when) || isOnSameLine(thing, note)))
+  )
     reschedule(thing, note);
   else if (isDropped || isNextEntry || day === 'different') return false;
   else if (!isDifferent) fillIn(thing, note);

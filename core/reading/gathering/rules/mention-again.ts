@@ -48,13 +48,15 @@ function completes({ title, whens, first }: Thing, note: Note): boolean {
   if (!whens.some(hasDay) || clause.whens.some(hasDay) || isListed(note)) return false;
   if (!title) return true;
   const areOccasions =
-    first.clause.intent !== 'task' && (clause.intent !== 'task' || /^(?:meet|drop|pick you)/i.test(clause.title));
+    first.clause.intent !== 'task' &&
+    !/\bdue\b/i.test(first.clause.body) &&
+    (clause.intent !== 'task' || /^(?:meet|drop|pick you)/i.test(clause.title));
   return (
     areOccasions &&
     first.segment !== segment &&
     (whens.some(hasClock)
       ? clause.whens.every(({ lengthMin, start }) => lengthMin && !start) && clause.occasion !== ''
-      : clause.whens.some(hasClock))
+      : clause.whens.some(({ start }) => start))
   );
 }
 

@@ -1,6 +1,5 @@
-import { stated } from '../../mentions/combine-mentions';
-import { weekdayInWeek } from '../../mentions/day-rules';
-import { hasClock, hasDay, type When } from '../../mentions/when';
+import { completedBy, stated } from '../../mentions/combine-mentions';
+import { hasClock, hasDay, isPeriod, type When } from '../../mentions/when';
 import { nameFor } from '../../naming/name-in-context';
 import { pattern } from '../../patterns';
 import { evidenceFor, POSSIBLE } from '../evidence';
@@ -9,14 +8,17 @@ import { type Gathering, lastNoteOf, recentThings, type Rule, sharedWords } from
 import { PARTING } from './add-time';
 import { rememberTopic } from './asides';
 
-const FOLLOWS_ON = pattern`^(?:and )?(?:then|after(?:wards| that)|later)\b|\b(?:same|that) (?:day|evening|night|afternoon|morning)\b`;
+const FOLLOWS_ON = pattern`^(?:and )?(?:then|after(?:wards| that)|later)\b`;
+const THAT_DAY = pattern`\b(?:(?:same|that|on the) (?:day|evening|night|afternoon|morning)|(?:by|before) then|beforehand)\b`;
 
 /** The earlier thing whose day also holds for this note: "Saturday swim at 9, party at 1". */
-function governingWhen(when: When, note: Note, { things, outline }: Gathering): When | undefined {
+function governingWhen(when: When, note: Note, { things, outline, lastDay }: Gathering): When | undefined {
+  if (THAT_DAY.test(note.clause.text) && lastDay) return { day: lastDay };
   const previous = things.at(-1);
   if (!previous) return undefined;
   const before = lastNoteOf(previous).segment;
-  const followsOn = FOLLOWS_ON.test(note.clause.text);
+  const followsOn =
+    FOLLOWS_ON.test(note.clause.text) || note.segment.excerpt.text.endsWith('then ', note.clause.offset);
   const isTimed = Boolean(when.start ?? when.loose) || followsOn;
   const leadsWithDay = (): boolean =>
     things.slice(-8).some(({ first }) => first.segment === note.segment && first.clause.opensWithDay);
@@ -41,9 +43,8 @@ function inContext(when: When, note: Note, gathering: Gathering): When {
       ? own
       : { day, repeat, loose, inheritsDay: Boolean(day ?? repeat), ...own };
 
-  const week = section?.when.day;
-  if (placed.day?.form === 'weekday' && placed.day.weekday && week?.form === 'week')
-    placed.day = weekdayInWeek(placed.day.weekday, week);
+  const period = section?.when.day;
+  if (isPeriod(period)) placed.day = completedBy(placed.day, period);
   return stated({ ...placed, zone: own.zone ?? heading?.when.zone ?? section?.when.zone ?? gathering.statedZone });
 }
 

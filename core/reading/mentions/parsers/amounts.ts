@@ -58,7 +58,8 @@ const delay = phraseParser(
   ({ groups: { lead, amount = '', trail, ago }, after }) => {
     if (ago) return { day: daysAhead(-1) };
     const countsFromElsewhere = /^(?: of| from| before| after|-)/i.test(after);
-    return trail || (lead && !countsFromElsewhere) ? fromNow(amount) : undefined;
+    const isCondition = /within/i.test(lead ?? '') && /^ (?!or\b|to\b|please)[a-z]/i.test(after);
+    return trail || (lead && !countsFromElsewhere && !isCondition) ? fromNow(amount) : undefined;
   },
 );
 
@@ -83,7 +84,9 @@ const length = phraseParser(
     if (NOT_A_LENGTH_AFTER.test(after) && !(lead && after.startsWith(' from'))) return undefined;
     const { minute, day, month } = amountOf(amount);
     if (day + month === 0)
-      return minute >= 1 && minute < DAY_MINUTES ? { lengthMin: Math.round(minute), inTitle: !lead } : undefined;
+      return minute >= 1 && minute < DAY_MINUTES
+        ? { lengthMin: Math.round(minute), inTitle: !lead && /^ [a-z]/i.test(after) }
+        : undefined;
     const standsAlone = /[(,] ?$/.test(before) && !/^ [a-z]/i.test(after);
     return lead || standsAlone ? { dayCount: Math.ceil(day + month * DAYS_PER_MONTH) } : undefined;
   },

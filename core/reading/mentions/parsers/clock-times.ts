@@ -18,13 +18,14 @@ const AFTER_CUE = pattern`(?:\b${anyOf`
   by, from, before, after, around, approx(imately)?, un?till?, till?, ko, kick[ -]?off, starts?, starting, time:?, say,
   make (it|that), (how|what) about, (can|could)( we| you| i)?( only)? do, let'?s do, actually, instead of, not,
   (moved?|pushed|push|changed?|switched|bumped|rescheduled|shifted)( \w+){0,3} to`} |~)$`;
-const AFTER_FOR = pattern`\b(?:alarm|reminder|it|set|scheduled|there|here|come|over|round|ready|taxi|${FOUND_DAY}) for $|${FOUND_DAY} for $`;
+const AFTER_FOR = pattern`\b(?:alarm|reminder|it|set|scheduled|there|here|come|over|round|ready|taxi|aim|mine|ours) for $`;
 const AFTER_DAY = pattern`${FOUND_DAY}(?:,|:| -)? (?:${ROUGHLY} )?$`;
-const BEFORE_DAY = pattern`^,? (?:on |o[nf] the )?${FOUND_DAY}`;
-const ENDS_THERE = pattern`^(?:$|[,.;!?)\t]|: | [^a-z\d_]| (?!of\b)${FOLLOWS_A_TIME}\b)`;
-const COUNTS_SOMETHING = pattern`^(?:[-/']\w| (?:${MEASURE}|of|more|different|other|days?|weeks?|months?|years?|times|places|locations|point|stage)\b)`;
+const BEFORE_DAY = pattern`^ (?:on |o[nf] the )?${FOUND_DAY}`;
+const ENDS_THERE = pattern`^(?:$|[,.;!?)\t]|: | [^a-z\d_]| _\)| (?!of\b)${FOLLOWS_A_TIME}\b)`;
+const COUNTS_SOMETHING = pattern`^(?:[-/']\w| (?:${MEASURE}|of|more|different|other|days|weeks|months|years|times|places|locations|point|stage)\b)`;
 const INSIDE_A_NUMBER = pattern`(?:\d[:.,/]|[a-z_]-(?=$))$`;
 const MONEY_BEFORE = pattern`\b${MONEY_WORD}:? (?:[a-z']+ ){0,2}$`;
+const OVEN_BEFORE = pattern`\b(?:bake|roast|oven|preheat|cook)\b`;
 const SCORE_BEFORE = pattern`\b(?:won|lost|drew|beat \w+|scored?|win) $`;
 const LOOKS_LIKE_A_YEAR = /^(?:19|20)\d\d$/;
 
@@ -42,7 +43,7 @@ function zoneOf(text: string): When['zone'] {
 /** Whether the words around a number with no am, pm or colon make it a time. */
 function readsAsTime({ clarity, minutes }: ClockFace, { text, before, after }: Found, isRange: boolean): boolean {
   if (COUNTS_SOMETHING.test(after) || INSIDE_A_NUMBER.test(before)) return false;
-  if (AFTER_AT.test(before)) return true;
+  if (AFTER_AT.test(before)) return !(/^\d{3}$/.test(text) && OVEN_BEFORE.test(before));
   const endsThere = ENDS_THERE.test(after);
   const besideDay = BEFORE_DAY.test(after) || AFTER_DAY.test(before);
   const isMoney = MONEY_BEFORE.test(before) || SCORE_BEFORE.test(before);
@@ -58,7 +59,7 @@ function readsAsTime({ clarity, minutes }: ClockFace, { text, before, after }: F
     );
   if (minutes > 12 * 60 || minutes === 0 || isMoney) return false;
   if (/^one$/i.test(text) && !(AFTER_DAY.test(before) && endsThere)) return false;
-  if (/\bfor $/i.test(before)) return endsThere && AFTER_FOR.test(before) && !before.includes(FOUND_DAY);
+  if (/\bfor $/i.test(before)) return endsThere && AFTER_FOR.test(before);
   if (AFTER_DAY.test(before)) return endsThere || !/^ \w+s\b/.test(after);
   return (
     besideDay ||

@@ -1,13 +1,23 @@
 import type { Parser } from 'chrono-node/en';
 import { type Day, shiftDay, weekdayOf } from '../../../time/day';
 import { anyOf, glossary, pattern, piece } from '../../patterns';
-import { NEXT, TODAY, TOMORROW, WEEK, WEEKDAY, WEEKDAYS } from '../../words/calendar';
+import { MONTH, MONTHS, NEXT, TODAY, TOMORROW, WEEK, WEEKDAY, WEEKDAYS } from '../../words/calendar';
 import { FOLLOWS_A_TIME } from '../../words/grammar';
 import { NUMBER, numberOf, ORDINAL } from '../../words/numbers';
 import { startsWithTaskVerb } from '../../words/verbs';
-import { bareWeekday, comingWeekday, daysAhead, nextDayOfMonth, weekdayInWeek, weeksAhead } from '../day-rules';
+import {
+  bareWeekday,
+  calendarDay,
+  comingWeekday,
+  daysAhead,
+  nextDayOfMonth,
+  weekdayInWeek,
+  weeksAhead,
+  yearly,
+} from '../day-rules';
 import { FOUND_DAY, phraseParser } from '../phrase-parser';
 import type { DayRule } from '../when';
+import { YEAR } from './written-dates';
 
 const FRIDAY = 5;
 const SATURDAY = 6;
@@ -47,12 +57,14 @@ const namedDay = phraseParser(piece`(?<name>${NAMED_DAYS.piece})(?:'?s)?`, ({ gr
   day: NAMED_DAYS.lookUp(name),
 }));
 
+const ONLY_SPOKEN_OF = pattern`\b(?:(?:like|on|is) a|(?<!\b(?:how|what|me) )about|\w re) $`;
+
 const weekday = phraseParser(
   piece`
     (?:(?:${THIS}|(?<next>${NEXT}|the following)|(?<last>(?<!the )last|this past)) )?(?<name>${WEEKDAY})(?:'s|\.(?=,| \S))?
     (?:(?<weekOn> week(?! \d| of\b))|(?<afterNext> after next(?! ${WEEKDAY}\b)))?`,
   ({ groups: { name = '', next, last, weekOn, afterNext }, before, after }) => {
-    if (/\b(?:like|on|is) a $/i.test(before) && !/^ \w/.test(after)) return undefined;
+    if (ONLY_SPOKEN_OF.test(before) && !/^ \w/.test(after) && !after.startsWith('?')) return undefined;
     const number = WEEKDAYS.lookUp(name) ?? 1;
     const weeksFromComing = (weeks: number) => (today: Day) => shiftDay(comingWeekday(today, number), 7 * weeks);
     if (last) return { day: { form: 'past', on: weeksFromComing(-1) } };
@@ -74,13 +86,24 @@ const bareWeekend = phraseParser(WEEKEND, ({ before, after }) =>
   before === '' && /^(?::|$)/.test(after) ? { day: thisWeekFrom(SATURDAY) } : undefined,
 );
 
-export const NAMED_DAY_PARSERS: Parser[] = [namedDay, weekday, countedWeekdays, bareWeekend];
+/** A month's name alone on a line, over a list of its days. */
+const monthHeading = phraseParser(
+  piece`^(?<month>${MONTH})(?: ${YEAR})?(?=:?$)`,
+  ({ groups: { month = '' }, before }) => {
+    const firstOfMonth = yearly((year) => calendarDay(year, MONTHS.lookUp(month) ?? 1, 1));
+    return before === ''
+      ? { day: { form: 'month', on: (today) => firstOfMonth.on(`${today.slice(0, 8)}01`) } }
+      : undefined;
+  },
+);
+
+export const NAMED_DAY_PARSERS: Parser[] = [namedDay, weekday, countedWeekdays, bareWeekend, monthHeading];
 
 const AFTER_DAY = pattern`${FOUND_DAY},? \(?(?:the )?$`;
 const AFTER_DATE_WORD = pattern`(?:^|\b(?:the|on|by|due|from|until|till|before|and|to) |- ?)$`;
 const ENDS_THERE = pattern`^(?:$|[^\w ]| [^a-z_]| (?!of\b)${FOLLOWS_A_TIME}\b)`;
 const RANKED_NOUN = pattern`^[ -](?:of|birthday|bday|anniversary|class|time|round|half|session|team)\b`;
-const CLOCK_FOLLOWS = pattern`^(?:,| at| @|:| -)? \d\d?(?:[:.]\d\d| ?[ap]m)`;
+const CLOCK_FOLLOWS = pattern`^(?:,| at| @|:| -)?\s(?:at )?\d\d?(?:[:.]\d\d| ?[ap]m)`;
 const LIST_BEFORE_DATE = pattern`^(?:, \d\d?)*(?:,| and| &| or| ?-| to) ?${FOUND_DAY}`;
 const LIST_AFTER_DATE = pattern`${FOUND_DAY}(?:, \d\d?)*(?:,? (?:and|&|or)|(?<more>,)) $`;
 
@@ -107,7 +130,9 @@ const plainDayNumber = phraseParser(piece`(?:[12]\d|3[01]|0?[1-9])(?![:./]\d)`, 
   const endsThere = ENDS_THERE.test(after) && !/^ ?(?:-|to|till?|until) ?\d/.test(after);
   const listed = LIST_AFTER_DATE.exec(before);
   const isDay =
-    (afterDay && CLOCK_FOLLOWS.test(after) && (Number(text) > 12 || !after.startsWith(' -'))) ||
+    (afterDay &&
+      CLOCK_FOLLOWS.test(after) &&
+      (Number(text) > 12 || !after.startsWith(' -') || /^ - [\d:.apm]+ ?-/i.test(after))) ||
     (afterDay && Number(text) > 12 && endsThere) ||
     (LIST_BEFORE_DATE.test(after) &&
       !/(?:\bat |@ ?|[-:./])$/i.test(before) &&
