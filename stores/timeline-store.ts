@@ -14,6 +14,12 @@ interface TimelineState {
 /** Where the diary lies open. */
 export const useTimelineStore = create<TimelineState>(() => ({ view: 'day', day: null, jumps: 0 }));
 
+// A page that today catches up with follows today from then on.
+useClockStore.subscribe(({ today }, before) => {
+  const { day } = useTimelineStore.getState();
+  if (day !== null && before.today < day && day <= today) useTimelineStore.setState({ day: null });
+});
+
 const unlessToday = (day: Day): Day | null => (day === useClockStore.getState().today ? null : day);
 
 /** "14 days" means the next fourteen, wherever the diary was open. */

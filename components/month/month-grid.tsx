@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Calendar, type DateData } from 'react-native-calendars';
+import { lazy, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import type { DateData } from 'react-native-calendars';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { loadOn } from '@/core/timeline/load';
 import { type Day, daysFrom, dayToDate, mondayOf } from '@/core/time/day';
@@ -14,11 +14,15 @@ import { Tappable } from '../ui/tappable';
 import { Text } from '../ui/text';
 import { LoadDots, LOADS } from './load-dots';
 
+const Calendar = lazy(async () => ({ default: (await import('react-native-calendars')).Calendar }));
+
 const MONDAY = 1;
+/** Below this window height, six weeks fit only when their rows are tight. */
+const SHORT_WINDOW = 800;
 /** Seven days share the width, so their text grows only so far. */
 const MAX_TEXT_GROWTH = 1.3;
 
-export default function MonthGrid({ month }: { month: Day }): ReactNode {
+export function MonthGrid({ month }: { month: Day }): ReactNode {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const theme = { calendarBackground: colors.page, 'stylesheet.calendar.main': { container: {}, week: styles.week } };
@@ -65,9 +69,14 @@ function MonthDay({ day, number }: { day: Day; number: number }): ReactNode {
   const wording = useWording();
   const load = loadOn(useDiary(), day);
   const isToday = useToday() === day;
+  const isAiry = useWindowDimensions().height >= SHORT_WINDOW;
   const label = [wording.date(day), isToday && 'today', load ? `${LOADS[load].name} day` : 'nothing planned'];
   return (
-    <Tappable aria-label={label.filter(Boolean).join(', ')} onPress={() => showDay(day)} style={styles.day}>
+    <Tappable
+      aria-label={label.filter(Boolean).join(', ')}
+      onPress={() => showDay(day)}
+      style={[styles.day, isAiry && styles.airy]}
+    >
       <View style={[styles.number, isToday && styles.today]}>
         <Text
           variant={isToday ? 'strong' : 'body'}
@@ -85,7 +94,8 @@ function MonthDay({ day, number }: { day: Day; number: number }): ReactNode {
 const useStyles = themedStyles(({ colors }) => ({
   week: { flexDirection: 'row', borderBottomWidth: SIZE.line, borderBottomColor: colors.rule },
   weekday: { paddingVertical: SPACE.sm, textAlign: 'center' },
-  day: { alignSelf: 'stretch', alignItems: 'center', gap: SPACE.xs, paddingTop: SPACE.md, paddingBottom: SPACE.lg },
+  day: { alignSelf: 'stretch', alignItems: 'center', gap: SPACE.hair, paddingTop: SPACE.hair, paddingBottom: SPACE.xs },
+  airy: { gap: SPACE.xs, paddingTop: SPACE.sm, paddingBottom: SPACE.lg },
   number: {
     minWidth: SPACE.xxl,
     minHeight: SPACE.xxl,

@@ -1,19 +1,18 @@
 import { format } from 'date-fns/format';
-import { lazy, type ReactNode, Suspense } from 'react';
+import { type ReactNode, Suspense } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import type { Load } from '@/core/timeline/load';
 import { monthFrom } from '@/core/timeline/views';
 import { type Day, dayToDate } from '@/core/time/day';
 import { useTheme } from '@/hooks/use-theme';
-import { PageTurner } from '../timeline/page-turner';
+import { PageTurner, swipeable } from '../timeline/page-turner';
 import { AcrossPages, Spread } from '../timeline/spread';
 import { Column, layout, Row } from '../ui/layout';
 import { PageHeader } from '../ui/page';
 import { Text } from '../ui/text';
 import { LoadDots, LOADS } from './load-dots';
-
-const MonthGrid = lazy(() => import('./month-grid'));
+import { MonthGrid } from './month-grid';
 
 interface Props {
   day: Day;
@@ -48,7 +47,7 @@ function MonthPage({ month, hasLegend }: { month: Day; hasLegend: boolean }): Re
           </Text>
         </PageHeader>
       </View>
-      <ScrollView style={styles.swipeable}>
+      <ScrollView style={swipeable}>
         <Suspense
           fallback={<ActivityIndicator aria-label="Opening the month" color={colors.tint} style={styles.loading} />}
         >
@@ -77,8 +76,6 @@ function Legend(): ReactNode {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm },
-  // A browser would otherwise keep sideways swipes for scrolling. React Native's types lack the property.
-  swipeable: { touchAction: 'pan-y' } as object,
   loading: { padding: SPACE.xxl },
   legend: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.lg },
 });

@@ -7,12 +7,13 @@ import { heightAt, type HourAxis, minuteAt } from '@/core/timeline/hour-axis';
 import { DAY_MINUTES, minutesToClock } from '@/core/time/clock';
 import type { Day } from '@/core/time/day';
 import { useNow, useToday, useWording, useZone } from '@/hooks/use-clock';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles, useTextGrowth } from '@/hooks/use-theme';
 import { openScreen } from '@/services/navigation';
 import { Text } from '../ui/text';
+import type { BlockProps } from './block-parts';
 import { EventBlock, ItemBlock } from './blocks';
+import { GRID } from './sizes';
 
-const LINE_MINUTES = 30;
 const CLOCK_CHANGES = { forward: 'Clocks go forward', back: 'Clocks go back: this repeats' };
 
 const between = (axis: HourAxis, from: number, to: number): { top: number; height: number } => ({
@@ -20,35 +21,44 @@ const between = (axis: HourAxis, from: number, to: number): { top: number; heigh
   height: heightAt(axis, to) - heightAt(axis, from),
 });
 
-export function DayColumn({ column, axis }: { column: GridColumn; axis: HourAxis }): ReactNode {
+interface Props extends Pick<BlockProps, 'scrolled'> {
+  column: GridColumn;
+  axis: HourAxis;
+  /** The day has a page to itself. */
+  isAlone: boolean;
+}
+
+export function DayColumn({ column, axis, isAlone, scrolled }: Props): ReactNode {
   const styles = useStyles();
   const wording = useWording();
   const { day, left, width, blocks, clockChange } = column;
   const isToday = useToday() === day;
+  const roomyWidth = GRID.roomyBlock * useTextGrowth();
   return (
     <View role="group" aria-label={`Hours of ${wording.date(day)}`} style={[styles.column, { left, width }]}>
-      <BlankLines day={day} axis={axis} />
+      <BlankLines day={day} axis={axis} lineMinutes={isAlone ? 30 : 60} />
       {clockChange && <ClockChangeBand change={clockChange} axis={axis} />}
-      {blocks.map((block) =>
-        'item' in block ? (
-          <ItemBlock key={block.key} block={block} item={block.item} />
+      {blocks.map((block) => {
+        const props = { block, scrolled, isRoomy: isAlone && block.frame.width >= roomyWidth };
+        return 'item' in block ? (
+          <ItemBlock key={block.key} {...props} item={block.item} />
         ) : (
-          <EventBlock key={block.key} block={block} event={block.event} />
-        ),
-      )}
+          <EventBlock key={block.key} {...props} event={block.event} />
+        );
+      })}
       {isToday && <NowLine day={day} axis={axis} />}
     </View>
   );
 }
 
-/** A tap starts a new item at that half hour. A keyboard has no place on the page, so it leaves the time open. */
-function BlankLines({ day, axis }: { day: Day; axis: HourAxis }): ReactNode {
+/** A tap starts a new item on that line. A keyboard has no place on the page, so it leaves the time open. */
+function BlankLines({ day, axis, lineMinutes }: { day: Day; axis: HourAxis; lineMinutes: number }): ReactNode {
   const styles = useStyles();
   const wording = useWording();
   const touched = useRef<number | null>(null);
   const [pressed, setPressed] = useState<number | null>(null);
   const press = ({ nativeEvent }: GestureResponderEvent): void => {
-    const line = Math.floor(minuteAt(axis, nativeEvent.locationY) / LINE_MINUTES) * LINE_MINUTES;
+    const line = Math.floor(minuteAt(axis, nativeEvent.locationY) / lineMinutes) * lineMinutes;
     touched.current = line >= 0 && line < DAY_MINUTES ? line : null;
     setPressed(touched.current);
   };
@@ -66,7 +76,7 @@ function BlankLines({ day, axis }: { day: Day; axis: HourAxis }): ReactNode {
       style={[StyleSheet.absoluteFill, styles.blank]}
     >
       {pressed !== null && (
-        <View style={[styles.band, styles.pressed, between(axis, pressed, pressed + LINE_MINUTES)]}>
+        <View style={[styles.band, styles.pressed, between(axis, pressed, pressed + lineMinutes)]}>
           <Text variant="caption" color="tint">
             + {wording.clock(minutesToClock(pressed))}
           </Text>

@@ -64,7 +64,7 @@ function LiftedBlock({ grid, handle, spot }: LiftedProps): ReactNode {
   return (
     <>
       <View style={[styles.vacated, { left, top, width, height }]} />
-      <Animated.View style={[styles.lifted, { height }, position]}>
+      <Animated.View testID="lifted-block" style={[styles.lifted, { height }, position]}>
         <Text variant="caption" color="onTint" numberOfLines={1} style={styles.time}>
           {day && wording.time(instantAt(day, shown.minute, zone))}
         </Text>

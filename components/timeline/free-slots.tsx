@@ -7,16 +7,33 @@ import { freeSlotsFor } from '@/core/timeline/free-slots';
 import { dayOf, type Instant } from '@/core/time/zone';
 import { useNow, useWording } from '@/hooks/use-clock';
 import { useDiary } from '@/hooks/use-plan';
+import { IconButton } from '../ui/button';
 import { Chip } from '../ui/chip';
 import { Column, Row } from '../ui/layout';
 import { Text } from '../ui/text';
+
+interface ButtonProps {
+  item: Item;
+  isOpen: boolean;
+  onToggle: (isOpen: boolean) => void;
+}
+
+export function FindTimeButton({ item, isOpen, onToggle }: ButtonProps): ReactNode {
+  return (
+    <IconButton
+      icon={isOpen ? 'chevron-up' : 'clock'}
+      label={`Find a time for ${item.title}`}
+      aria-expanded={isOpen}
+      onPress={() => onToggle(!isOpen)}
+    />
+  );
+}
 
 /** The free times that an item could start at. */
 export function FreeSlots({ item, onPick }: { item: Item; onPick: (start: Instant) => void }): ReactNode {
   const diary = useDiary();
   const wording = useWording();
   const slots = freeSlotsFor(diary, item, useNow());
-  if (item.allDay) return null;
   if (!slots[0]) {
     return (
       <Text variant="small" color="muted">

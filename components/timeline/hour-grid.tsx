@@ -14,6 +14,7 @@ import { DragLayer } from './drag-layer';
 import { HourLabels, HourRules } from './hour-rules';
 import { OutOfSight } from './out-of-sight';
 import { Overview } from './overview';
+import { swipeable } from './page-turner';
 import { useScroller } from './use-scroller';
 
 interface Props {
@@ -25,10 +26,8 @@ interface Props {
 
 /** Scrolls down the hours, and sideways where its days would otherwise be too narrow to read. */
 export function HourGrid({ grid, gutter, room }: Props): ReactNode {
-  const down = useScroller();
-  const across = useScroller();
-  const { view: downRef } = down;
-  const { view: acrossRef } = across;
+  const down = useScroller('y');
+  const across = useScroller('x');
   const hasManyDays = grid.columns.length > grid.pages.length;
   const handles = handlesOf(grid);
   const freshIds = useUndoStore((state) => state.offer?.freshItemIds);
@@ -36,8 +35,8 @@ export function HourGrid({ grid, gutter, room }: Props): ReactNode {
   const freshPoint = fresh && { x: grid.columns[fresh.column]?.left ?? 0, y: fresh.top - SIZE.target };
 
   const scrollTo = ({ x, y }: Partial<Point>, animated = true): void => {
-    if (x !== undefined && grid.scrollsSideways) acrossRef.current?.scrollTo({ x, animated });
-    if (y !== undefined) downRef.current?.scrollTo({ y: Math.max(0, y - SPACE.md), animated });
+    if (x !== undefined && grid.scrollsSideways) across.view.current?.scrollTo({ x, animated });
+    if (y !== undefined) down.view.current?.scrollTo({ y: Math.max(0, y - SPACE.md), animated });
   };
   const open = (): void =>
     scrollTo(freshPoint ?? openingPoint(grid, currentDiary(), useClockStore.getState().now), false);
@@ -69,28 +68,30 @@ export function HourGrid({ grid, gutter, room }: Props): ReactNode {
       )}
       <View style={styles.window}>
         <Animated.ScrollView
-          ref={downRef}
-          showsVerticalScrollIndicator={false}
+          {...down.props}
+          style={swipeable}
           contentContainerStyle={styles.hours}
-          onLayout={({ nativeEvent }) => down.size.set(nativeEvent.layout.height)}
           onContentSizeChange={openWhenMeasured}
         >
           <HourLabels axis={grid.axis} width={gutter} />
           <Animated.ScrollView
-            ref={acrossRef}
-            horizontal
+            {...across.props}
             bounces={false}
             decelerationRate="fast"
             snapToOffsets={grid.columns.map(({ left }) => left)}
-            showsHorizontalScrollIndicator={false}
-            onLayout={({ nativeEvent }) => across.size.set(nativeEvent.layout.width)}
           >
             <DragLayer grid={grid} handles={handles} down={down} across={across}>
               {grid.pages.map((page, index) => (
                 <HourRules key={index} axis={grid.axis} page={page} gutter={index > 0 ? gutter : 0} />
               ))}
               {grid.columns.map((column) => (
-                <DayColumn key={column.day} column={column} axis={grid.axis} />
+                <DayColumn
+                  key={column.day}
+                  column={column}
+                  axis={grid.axis}
+                  isAlone={!hasManyDays}
+                  scrolled={down.offset}
+                />
               ))}
             </DragLayer>
           </Animated.ScrollView>

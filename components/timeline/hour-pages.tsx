@@ -43,7 +43,7 @@ export function HourPages({ view, day, width, pageCount, onTurn }: Props): React
   const pages = isSpread ? [layouts.slice(0, half), layouts.slice(half)] : [layouts];
   const room = roomOn(isSpread ? pagePitch - GRID.spine : width);
   const grid = measureGrid(pages, {
-    hourHeight: GRID.hourHeight * growth,
+    hourHeight: (view === 'day' ? GRID.hourHeight : GRID.sharedHourHeight) * growth,
     minBlockHeight: GRID.minBlockHeight * growth,
     minLaneWidth,
     room,

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SIZE, SPACE } from '@/constants/theme';
 import type { Item } from '@/core/model/records';
@@ -6,80 +6,83 @@ import type { DiaryEvent } from '@/core/schedule/diary';
 import { themedStyles } from '@/hooks/use-theme';
 import { scheduleItem } from '@/stores/move-item';
 import { ItemLine } from '../item/item-line';
-import { IconButton } from '../ui/button';
 import { Icon } from '../ui/icon';
 import { layout } from '../ui/layout';
 import { Line } from '../ui/page';
 import { Text } from '../ui/text';
-import { FreeSlots } from './free-slots';
+import { FindTimeButton, FreeSlots } from './free-slots';
+import { swipeable } from './page-turner';
 
 /** What a day holds off the hour axis. It stays in view above the hours. */
 export function LooseLines({ items, events }: { items: Item[]; events: DiaryEvent[] }): ReactNode {
   const styles = useStyles();
   const planned = items.filter(({ status }) => status !== 'proposal');
   const untimed = planned.filter(({ allDay }) => !allDay);
+  const tray = useRef<ScrollView>(null);
+  const lines = useRef<View>(null);
+  const reveal = (line: View | null): void => {
+    if (lines.current) line?.measureLayout(lines.current, (_, y) => tray.current?.scrollTo({ y }));
+  };
   if (planned.length + events.length === 0) return null;
   return (
-    <ScrollView style={styles.tray} contentContainerStyle={styles.lines} persistentScrollbar>
-      {events.map((event) => (
-        <Line key={event.key} accessible style={layout.row}>
-          <View style={styles.eventMark}>
-            <Icon name="calendar" color="muted" size={SIZE.smallIcon} />
-          </View>
-          <Text variant="small" color="muted" style={layout.fill}>
-            {event.title}
-          </Text>
-          <Text variant="caption" color="muted">
-            All day
-          </Text>
-        </Line>
-      ))}
-      {planned
-        .filter(({ allDay }) => allDay)
-        .map((item) => (
-          <ItemLine key={item.id} item={item} hasGutter={false} />
-        ))}
-      {untimed.length > 0 && (
-        <View role="group" aria-label="Not yet scheduled">
-          <View style={styles.title}>
-            <Text variant="capitals" color="muted" role="heading" aria-level={2}>
-              Not yet scheduled
+    <ScrollView ref={tray} style={[styles.tray, swipeable]} persistentScrollbar>
+      <View ref={lines} collapsable={false} style={styles.lines}>
+        {events.map((event) => (
+          <Line key={event.key} accessible style={layout.row}>
+            <View style={styles.eventMark}>
+              <Icon name="calendar" color="muted" size={SIZE.smallIcon} />
+            </View>
+            <Text variant="small" color="muted" style={layout.fill}>
+              {event.title}
             </Text>
-            {untimed.length > 1 && (
-              <Text variant="capitals" color="tint">
-                {untimed.length}
-              </Text>
-            )}
-          </View>
-          {untimed.map((item) => (
-            <UntimedLine key={item.id} item={item} />
+            <Text variant="caption" color="muted">
+              All day
+            </Text>
+          </Line>
+        ))}
+        {planned
+          .filter(({ allDay }) => allDay)
+          .map((item) => (
+            <ItemLine key={item.id} item={item} hasGutter={false} />
           ))}
-        </View>
-      )}
+        {untimed.length > 0 && (
+          <View role="group" aria-label="Not yet scheduled">
+            <View style={styles.title}>
+              <Text variant="capitals" color="muted" role="heading" aria-level={2}>
+                Not yet scheduled
+              </Text>
+              {untimed.length > 1 && (
+                <Text variant="capitals" color="tint">
+                  {untimed.length}
+                </Text>
+              )}
+            </View>
+            {untimed.map((item) => (
+              <UntimedLine key={item.id} item={item} onUnfold={reveal} />
+            ))}
+          </View>
+        )}
+      </View>
     </ScrollView>
   );
 }
 
-function UntimedLine({ item }: { item: Item }): ReactNode {
+function UntimedLine({ item, onUnfold }: { item: Item; onUnfold: (line: View | null) => void }): ReactNode {
   const styles = useStyles();
-  const [showsSlots, setShowsSlots] = useState(false);
-  const isOpen = item.status === 'planned';
-  const findTime = (
-    <IconButton
-      icon={showsSlots ? 'chevron-up' : 'clock'}
-      label={`Find a time for ${item.title}`}
-      aria-expanded={showsSlots}
-      onPress={() => setShowsSlots(!showsSlots)}
-    />
-  );
+  const line = useRef<View>(null);
+  const [isOpen, setIsOpen] = useState(false);
+  const needsTime = item.status === 'planned';
+  const findTime = needsTime && <FindTimeButton item={item} isOpen={isOpen} onToggle={setIsOpen} />;
   return (
-    <ItemLine item={item} hasGutter={false} trailing={isOpen && findTime}>
-      {isOpen && showsSlots && (
-        <View style={styles.slots}>
-          <FreeSlots item={item} onPick={(start) => scheduleItem(item, start)} />
-        </View>
-      )}
-    </ItemLine>
+    <View ref={line} collapsable={false}>
+      <ItemLine item={item} hasGutter={false} trailing={findTime}>
+        {needsTime && isOpen && (
+          <View style={styles.slots} onLayout={() => onUnfold(line.current)}>
+            <FreeSlots item={item} onPick={(start) => scheduleItem(item, start)} />
+          </View>
+        )}
+      </ItemLine>
+    </View>
   );
 }
 

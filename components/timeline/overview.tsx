@@ -35,8 +35,9 @@ export function Overview({ grid, room, offset, onPick }: Props): ReactNode {
   const { columns } = grid;
   const edges = [...columns.map(({ left }) => left), grid.width];
   const miniEdges = edges.map((_, index) => (index * width) / columns.length);
+  // What runs over from the night before is cut off, or one night train would shrink every day.
   const hours = columns
-    .flatMap(({ blocks }) => blocks)
+    .flatMap(({ blocks }) => blocks.filter(({ startMinute }) => startMinute >= 0))
     .reduce((all, { from, to }) => ({ from: Math.min(all.from, from), to: Math.max(all.to, to) }), DAYTIME);
 
   const frame = useAnimatedStyle(() => {
@@ -45,8 +46,9 @@ export function Overview({ grid, room, offset, onPick }: Props): ReactNode {
   });
   const pick = ({ nativeEvent }: GestureResponderEvent): void => {
     const column = columns[Math.floor((nativeEvent.locationX / width) * columns.length)];
-    const centred = column && column.left + column.width / 2 - room / 2;
-    if (column) onPick(Math.min(column.left, edges.find((edge) => edge >= (centred ?? 0) - 1) ?? 0));
+    if (!column) return;
+    const centred = column.left + (column.width - room) / 2;
+    onPick(Math.min(column.left, ...edges.filter((edge) => edge >= centred - 1)));
   };
 
   return (
@@ -109,7 +111,7 @@ const useStyles = themedStyles(({ colors }) => ({
   name: TYPE.caption,
   today: { fontWeight: TYPE.heading.fontWeight },
   paper: {
-    width: '64%',
+    width: '72%',
     height: SPACE.xxl,
     overflow: 'hidden',
     borderRadius: SPACE.hair,

@@ -15,6 +15,9 @@ const FLICK_SECONDS = 0.1;
 const SLIDE_IN = 48;
 const TURN = { duration: PAGE_TURN_MS };
 
+/** For a scroller on the page, where a browser would keep sideways swipes. React Native's types lack the property. */
+export const swipeable = { touchAction: 'pan-y' } as object;
+
 interface Props {
   /** The first day on the page. When it changes, the new page slides in from that side. */
   day: Day;

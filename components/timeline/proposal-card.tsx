@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { dayOfItem } from '@/core/model/item';
@@ -14,14 +14,16 @@ import { addProposal, dismissProposal, moveProposal } from '@/stores/proposals';
 import { swallowSecondTap } from '@/stores/second-tap';
 import { FitBadge } from '../item/fit-badge';
 import { Button } from '../ui/button';
-import { Column, layout, Row } from '../ui/layout';
+import { layout, Row } from '../ui/layout';
 import { Tappable } from '../ui/tappable';
 import { Text } from '../ui/text';
-import { FreeSlots } from './free-slots';
+import { FindTimeButton, FreeSlots } from './free-slots';
+
+const PROPOSAL = { minHalfWidth: 280, minBadgeWidth: 140 };
 
 interface Props {
   item: Item;
-  /** Leaves out the free slots of a proposal that already fits. */
+  /** Keeps the free slots behind a button, and leaves out the prep. */
   isBrief?: boolean;
 }
 
@@ -30,43 +32,52 @@ export function ProposalCard({ item, isBrief }: Props): ReactNode {
   const styles = useStyles();
   const diary = useDiary();
   const wording = useWording();
-  const preps = usePlan().prepsOf(item.id);
+  const plan = usePlan();
   const fit = fitOf(diary, periodOf(item), item.id);
-  const showsSlots = !item.allDay && (!isBrief || fit.kind !== 'fits' || item.start === null);
+  const [isOpen, setIsOpen] = useState(!isBrief);
   // The next card slides into this one's place.
   const settle = (action: typeof addProposal): void => {
     swallowSecondTap();
     void action(item.id);
   };
   return (
-    <Column gap="xs" role="group" aria-label={`Proposal: ${item.title}`} style={styles.card}>
-      <Tappable onPress={() => openScreen('Editor', { itemId: item.id })}>
-        <Text variant="pencil">{item.title}</Text>
-        <Text variant="small" color="muted">
-          {wording.date(dayOfItem(item, diary.zone))} · {describeTimeOf(item, wording)}
-        </Text>
-        {preps.map((prep) => (
-          <Text key={prep.id} variant="small" color="muted">
-            – {prep.text}
+    <Row wrap gap="xs" role="group" aria-label={`Proposal: ${item.title}`} style={styles.card}>
+      <Row style={styles.half}>
+        <Tappable onPress={() => openScreen('Editor', { itemId: item.id })} style={layout.fill}>
+          <Text variant="pencil" numberOfLines={isBrief ? 2 : undefined}>
+            {item.title}
           </Text>
-        ))}
-      </Tappable>
-      {showsSlots && <FitBadge fit={fit} />}
-      {showsSlots && <FreeSlots item={item} onPick={(start) => moveProposal(item.id, start)} />}
-      <Row wrap style={styles.actions}>
-        {!showsSlots && (
-          <View style={layout.grow}>
-            <FitBadge fit={fit} />
-          </View>
-        )}
-        <Button kind="quiet" label="Dismiss" onPress={() => settle(dismissProposal)} />
-        <Button kind="secondary" icon="plus" label="Add" onPress={() => settle(addProposal)} />
+          <Text variant="small" color="muted">
+            {wording.date(dayOfItem(item, diary.zone))} · {describeTimeOf(item, wording)}
+          </Text>
+          {!isBrief &&
+            plan.prepsOf(item.id).map((prep) => (
+              <Text key={prep.id} variant="small" color="muted">
+                – {prep.text}
+              </Text>
+            ))}
+        </Tappable>
+        {isBrief && !item.allDay && <FindTimeButton item={item} isOpen={isOpen} onToggle={setIsOpen} />}
       </Row>
-    </Column>
+      {isOpen && !item.allDay && (
+        <View style={styles.slots}>
+          <FreeSlots item={item} onPick={(start) => moveProposal(item.id, start)} />
+        </View>
+      )}
+      <Row wrap gap="xs" style={[styles.half, styles.actions]}>
+        <View style={[layout.grow, fit.kind !== 'fits' && styles.longFit]}>
+          <FitBadge fit={fit} />
+        </View>
+        <Row gap="xs">
+          <Button kind="quiet" label="Dismiss" onPress={() => settle(dismissProposal)} />
+          <Button kind="secondary" label="Add" onPress={() => settle(addProposal)} />
+        </Row>
+      </Row>
+    </Row>
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, textScale }) => ({
   card: {
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
@@ -75,5 +86,9 @@ const useStyles = themedStyles(({ colors }) => ({
     borderStyle: 'dashed',
     borderColor: colors.pencil,
   },
+  // The words and the buttons share a line where the card is wide.
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: PROPOSAL.minHalfWidth * textScale },
+  slots: { width: '100%', paddingBottom: SPACE.xs },
   actions: { justifyContent: 'flex-end' },
+  longFit: { flexBasis: PROPOSAL.minBadgeWidth * textScale },
 }));

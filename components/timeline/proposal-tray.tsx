@@ -14,7 +14,7 @@ export function ProposalTray({ days, width }: { days: Day[]; width: number }): R
   const proposals = [...items].filter(({ status }) => status === 'proposal');
   if (proposals.length === 0) return null;
   // The edge of the next slip shows that there are more.
-  const slipWidth = Math.min(SIZE.dialog, proposals.length > 1 ? width - SPACE.xxl : width);
+  const slipWidth = Math.min(SIZE.column, proposals.length > 1 ? width - SPACE.xxl : width);
   return (
     <ScrollView style={styles.tray}>
       <ScrollView

@@ -49,7 +49,7 @@ const useStyles = themedStyles(({ colors }) => ({
   onPage: { flex: 1, paddingLeft: SIZE.pageEdge },
   spine: { alignItems: 'center', justifyContent: 'space-evenly', pointerEvents: 'none' },
   ring: {
-    width: GRID.spine + SPACE.md,
+    width: GRID.spine + SPACE.sm,
     height: SPACE.sm,
     borderRadius: RADIUS.round,
     borderWidth: SIZE.boldLine,

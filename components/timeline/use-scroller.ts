@@ -1,9 +1,9 @@
-import type Animated from 'react-native-reanimated';
-import {
+import type { ComponentProps } from 'react';
+import Animated, {
   type AnimatedRef,
   type SharedValue,
   useAnimatedRef,
-  useScrollOffset,
+  useAnimatedScrollHandler,
   useSharedValue,
 } from 'react-native-reanimated';
 
@@ -13,11 +13,21 @@ export interface Scroller {
   offset: SharedValue<number>;
   /** How much of the grid shows. */
   size: SharedValue<number>;
+  props: ComponentProps<typeof Animated.ScrollView>;
 }
 
-export function useScroller(): Scroller {
+export function useScroller(axis: 'x' | 'y'): Scroller {
   const view = useAnimatedRef<Animated.ScrollView>();
-  const offset = useScrollOffset(view);
+  const offset = useSharedValue(0);
   const size = useSharedValue(0);
-  return { view, offset, size };
+  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => offset.set(contentOffset[axis]));
+  const props: Scroller['props'] = {
+    ref: view,
+    horizontal: axis === 'x',
+    showsHorizontalScrollIndicator: false,
+    showsVerticalScrollIndicator: false,
+    onScroll,
+    onLayout: ({ nativeEvent: { layout } }) => size.set(axis === 'x' ? layout.width : layout.height),
+  };
+  return { view, offset, size, props };
 }

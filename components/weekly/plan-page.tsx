@@ -77,6 +77,7 @@ function shortfallOf({ weeklyPlan, unplaced }: PlanWeek, proposed: number): stri
 
 function NextSteps({ week }: { week: PlanWeek }): ReactNode {
   const [shortfall, setShortfall] = useState<string | null>(null);
+  const isMet = week.sessions.length >= week.weeklyPlan.sessionsPerWeek;
   const log = (): void => {
     swallowSecondTap();
     setShortfall(null);
@@ -89,7 +90,7 @@ function NextSteps({ week }: { week: PlanWeek }): ReactNode {
   return (
     <>
       <Row wrap>
-        <Button label="Log session" onPress={log} style={layout.grow} />
+        <Button kind={isMet ? 'secondary' : 'primary'} label="Log session" onPress={log} style={layout.grow} />
         <Button kind="secondary" label="Suggest slots" onPress={suggest} style={layout.grow} />
       </Row>
       {shortfall && <Banner tone="info" text={shortfall} onDismiss={() => setShortfall(null)} />}

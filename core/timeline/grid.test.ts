@@ -93,7 +93,7 @@ describe('the grid', () => {
     expect(gridOf(diaryWith([]))).toMatchObject({ scrollsSideways: false, width: 320 });
   });
 
-  test('today opens an hour before now, another day near its first item, and a week on today’s column', () => {
+  test('today opens just before now, another day near its first item, and a week on today’s column', () => {
     const diary = diaryWith([anItem('Flight', '2027-01-08 05:00'), anItem('Dinner', '2027-01-09 19:00')]);
     const opening = (day, count) => openingPoint(gridOf(diary, day, count), diary, NOW);
     expect(daysFrom(TODAY, 4).map((day) => opening(day).y / 60)).toEqual([9, 5, 18, 7]);

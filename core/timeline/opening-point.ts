@@ -4,18 +4,19 @@ import { dayOf, type Instant } from '../time/zone';
 import { minuteOn } from './day-layout';
 import type { Point } from './drag';
 import type { Grid } from './grid';
-import { heightAt } from './hour-axis';
 
-const LEAD_MINUTES = 60;
+const LEAD_MINUTES = 30;
 
 /** What a page first shows at its top left: today's column, at the present hour or else at the earliest item. */
 export function openingPoint(grid: Grid, { zone, waking }: Diary, now: Instant): Point {
   const today = grid.columns.find(({ day }) => day === dayOf(now, zone));
   const x = today?.left ?? 0;
+  const topOfHour = (minute: number): number => grid.axis[Math.floor(minute / 60)] ?? 0;
   const hasDayPerPage = grid.columns.length === grid.pages.length;
-  if (today && hasDayPerPage) return { x, y: heightAt(grid.axis, minuteOn(today.day, now, zone) - LEAD_MINUTES) };
+  if (today && hasDayPerPage) return { x, y: topOfHour(minuteOn(today.day, now, zone) - LEAD_MINUTES) };
   const wake = clockToMinutes(waking.wakeStart);
   const starts = grid.columns.flatMap(({ blocks }) => blocks.find(({ startMinute }) => startMinute >= 0)?.from ?? []);
   const first = starts.length > 0 ? Math.min(...starts) : wake;
-  return { x, y: heightAt(grid.axis, Math.min(first, Math.max(wake, first - LEAD_MINUTES))) };
+  const minute = hasDayPerPage ? Math.min(first, Math.max(wake, first - LEAD_MINUTES)) : first;
+  return { x, y: topOfHour(minute) };
 }

@@ -39,10 +39,8 @@ export function suggestSessions(diary: Diary, week: PlanWeek, now: Instant): Per
 
   function bestOn(day: Day): Period | undefined {
     const { start, end } = wakingPeriod(diary, day);
-    const wanted =
-      usualStart && countOn(day) === 0
-        ? toInstant(day, toWallTime(usualStart, zone).clock, zone)
-        : start + (PARTS_OF_DAY[countOn(day)] ?? MIDDAY) * (end - start);
+    const usual = usualStart && countOn(day) === 0 && toInstant(day, toWallTime(usualStart, zone).clock, zone);
+    const wanted = usual && usual > now ? usual : start + (PARTS_OF_DAY[countOn(day)] ?? MIDDAY) * (end - start);
     const openings = openingsOn(diary, day, weeklyPlan.minutesPerSession, now).filter((slot) => slot.start < weekEnd);
     return nearestOpening(openings, wanted, [...pencilled, ...slots]);
   }

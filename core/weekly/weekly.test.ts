@@ -33,7 +33,7 @@ describe('suggested sessions', () => {
   });
 
   test('make up for a planned session whose day has passed', () => {
-    expect(suggested({ items: [aRun('2027-01-05 18:00')] })).toHaveLength(3);
+    expect(suggested({ items: [aRun('2027-01-05 08:00')] })).toEqual(['07 18:00', '09 08:00', '10 08:00']);
   });
 
   test('keep clear of other proposals, and spread over a last day', () => {

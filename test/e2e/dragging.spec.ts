@@ -1,0 +1,74 @@
+import { GRID } from '@/components/timeline/sizes';
+import { anItem, TODAY } from '@/test/support/records';
+import { button, expect, group, screen, test } from './support/app';
+import { block, centreOf, mouseDrag, openTimeline, touch } from './support/timeline';
+
+const HOUR = GRID.hourHeight;
+const ITEMS = [anItem('Dentist', `${TODAY} 11:00`), anItem('Lunch', `${TODAY} 13:00`)];
+const dentist = (page) => block(page, 'Dentist, 11:00–12:00');
+const question = (page) => page.getByRole('dialog', { name: 'Move “Dentist”?' });
+
+test('a drag is confirmed, then checked for overlaps, and cancelling puts it back', async ({ page }) => {
+  await openTimeline(page, ITEMS);
+  await mouseDrag(page, await centreOf(dentist(page)), 0, HOUR * 0.6);
+  await expect(question(page)).toContainText('To Thu 7 Jan, 11:35–12:35');
+  await button(page, 'Cancel').click();
+
+  await mouseDrag(page, await centreOf(dentist(page)), 0, HOUR * 1.5);
+  await button(question(page), 'Move').click();
+  await expect(page.getByRole('dialog', { name: 'Times overlap' })).toContainText('Lunch');
+  await button(page, 'Save anyway').click();
+  await expect(block(page, 'Dentist, 12:30–13:30')).toBeVisible();
+
+  await button(page, 'Undo').click();
+  await dentist(page).click();
+  await expect(page.getByLabel('Start time')).toHaveValue('11:00');
+});
+
+test('a wide window shows two pages, and an item is dragged across the spine', async ({ page }) => {
+  await page.setViewportSize({ width: 1100, height: 800 });
+  await openTimeline(page, ITEMS);
+  await expect(page.getByTestId('spine')).toBeVisible();
+  await mouseDrag(page, await centreOf(dentist(page)), 550, 0);
+  await button(question(page), 'Move').click();
+  await expect(button(group(page, 'Hours of Fri 8 Jan'), 'Dentist, 11:00–12:00')).toBeVisible();
+});
+
+test.describe('with a finger', () => {
+  test.use({ hasTouch: true });
+
+  test('a held item follows it, and the hours scroll when it reaches their edge', async ({ page }) => {
+    await openTimeline(page, ITEMS);
+    const lifted = page.getByTestId('lifted-block');
+    let finger = await touch(page, await centreOf(dentist(page)));
+    await expect(lifted).toContainText('11:00');
+    await finger.slide(0, HOUR * 3);
+    await expect(lifted).toContainText('14:00');
+    await finger.lift();
+    await button(question(page), 'Cancel').tap();
+    await expect(lifted).toBeHidden();
+
+    const from = await centreOf(dentist(page));
+    finger = await touch(page, from);
+    await expect(lifted).toBeVisible();
+    await finger.slide(0, 60 - from.y);
+    await expect(lifted).toContainText('00:00');
+    await finger.lift();
+    await expect(question(page)).toContainText('To Thu 7 Jan, 00:00–01:00');
+  });
+
+  test('a swipe turns the page or scrolls the hours', async ({ page }) => {
+    await openTimeline(page, ITEMS);
+    let finger = await touch(page, { x: 300, y: 600 });
+    await finger.slide(0, -300);
+    await finger.lift();
+    await expect(screen(page).getByRole('button', { name: /^Show \d earlier$/ })).toBeVisible();
+
+    await button(page, 'Today').tap();
+    await expect(dentist(page)).toBeInViewport();
+    finger = await touch(page, { x: 340, y: 600 });
+    await finger.slide(-240, 0);
+    await finger.lift();
+    await expect(group(page, 'Hours of Fri 8 Jan')).toBeVisible();
+  });
+});
