@@ -60,7 +60,7 @@ export const parseTextEndpoint = defineEndpoint({
 /** The callable protocol cannot abort a call, so the app says when it has stopped waiting for one. */
 export const cancelParseEndpoint = defineEndpoint({
   name: 'cancelParse',
-  access: 'guest',
+  access: 'anyone',
   request: z.object({ attemptId: idSchema }),
   response: z.null(),
   failures: [],

@@ -108,6 +108,11 @@ export function countRun(entitlement: Entitlement, now: Instant): Entitlement {
     : { ...entitlement, trialSuccessCount: entitlement.trialSuccessCount + 1 };
 }
 
+export function refundRun(entitlement: Entitlement, wasTrialRun: boolean): Entitlement {
+  const counter = wasTrialRun ? 'trialSuccessCount' : 'periodUsed';
+  return { ...entitlement, [counter]: Math.max(0, entitlement[counter] - 1) };
+}
+
 /** Moves a guest's trial into an account. `carriedRuns` were made before the guest existed, so they are not new. */
 export function absorbTrial(account: Entitlement, guest: Trial, carriedRuns: number): Entitlement {
   if (guest.trialStartedAt === null) return account;

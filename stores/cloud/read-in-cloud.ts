@@ -11,6 +11,7 @@ import { trialSchema } from '@/core/cloud/quota';
 import { callFunction } from '@/services/cloud/call-function';
 import { isCloudSetUp } from '@/services/cloud/settings';
 import { newId } from '@/services/ids';
+import { onReconnect } from '@/services/network';
 import { readingContext } from '../clock-store';
 import { currentAccount } from './account-store';
 import { askConsent } from './consent';
@@ -28,12 +29,25 @@ export interface CloudReadOptions {
   onSend?: () => void;
 }
 
-/** The server counts one run for each id and source, so any retry while the app is open is free. */
+const UNANSWERED = ['cancelled', 'timeout', 'offline'];
+
+/** Kept until a reading arrives. The server counts one run for each id and source, so a retry never costs a second. */
 let requestId: string | undefined;
 
 function failureBeforeSending(source: CloudSource): CloudFailure<ParseFailure>['reason'] | null {
   if (!isCloudSetUp()) return 'not-set-up';
   return sizeFailure(source) ?? (source.kind === 'photo' && !currentAccount() ? 'sign-in-needed' : null);
+}
+
+/** Tells the server, now or once the connection is back, that an attempt's reply was not received. */
+async function giveUp(attemptId: string): Promise<void> {
+  const cancel = async (): Promise<boolean> => {
+    const { ok } = await callFunction(cancelParseEndpoint, { attemptId });
+    if (ok) void refreshEntitlement();
+    return ok;
+  };
+  if (await cancel()) return;
+  const stopListening = onReconnect(async () => (await cancel()) && stopListening());
 }
 
 async function send(source: CloudSource, signal?: AbortSignal): Promise<CloudReadResult> {
@@ -55,14 +69,14 @@ async function send(source: CloudSource, signal?: AbortSignal): Promise<CloudRea
   ]);
 
   if (result.ok) {
+    requestId = undefined;
     const { entitlement, ...value } = result.value;
     if (entitlement) acceptEntitlement(entitlement);
     return { ok: true, value };
   }
   if (result.reason === 'quota-spent') await refreshEntitlement().then(showUpgradePrompt);
-  else if (result.reason === 'cancelled' || result.reason === 'timeout') {
-    void callFunction(cancelParseEndpoint, { attemptId }).then(refreshEntitlement);
-  } else if (result.reason !== 'offline') void refreshEntitlement();
+  else if (UNANSWERED.includes(result.reason)) void giveUp(attemptId);
+  else void refreshEntitlement();
   return result;
 }
 

@@ -59,7 +59,11 @@ export async function sendCode(): Promise<void> {
     return setState({ busyWith: null, error: describeSignInFailure(result) });
   }
   const waitSec = (result.ok ? result.value.resendAfterSec : result.retryAfterSec) ?? CODE.resendAfterSec;
-  setState({ ...FRESH, email, sent: { to, resendAt: Date.now() + waitSec * 1000, isResend: sent !== null } });
+  setState({
+    ...FRESH,
+    email,
+    sent: { to, resendAt: Date.now() + waitSec * 1000, isResend: result.ok && sent !== null },
+  });
 }
 
 /** Checks the code as soon as it is whole. */

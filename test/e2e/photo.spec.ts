@@ -74,14 +74,14 @@ test('a photo that cannot be read is kept and costs nothing, and the sign-in sur
   await expect(panel(page)).toContainText('no connection');
   await context.setOffline(false);
 
-  // The upload is held back until the cancellation has arrived.
-  const heldUpload = new Promise((hold) => page.route('**/parseText', hold));
+  // The server finishes and counts the run, but Cancel is tapped before its reply gets through.
+  const finished = new Promise((done) => page.route('**/parseText', (route) => route.fetch().then(done)));
   await button(page, 'Read photo').click();
-  const upload = await heldUpload;
-  await Promise.all([page.waitForResponse('**/cancelParse'), button(page, 'Cancel').click()]);
-  await Promise.all([page.waitForResponse('**/parseText'), upload.continue()]);
+  await finished;
+  expect(await entitlementOf(uid)).toMatchObject({ trialSuccessCount: 1 });
+  await button(page, 'Cancel').click();
 
   await expect(button(page, 'Read photo')).toBeEnabled();
   await expect(captureBox(page)).toHaveValue('');
-  expect(await entitlementOf(uid)).toMatchObject({ trialSuccessCount: 0 });
+  await expect.poll(() => entitlementOf(uid)).toMatchObject({ trialSuccessCount: 0 });
 });

@@ -233,6 +233,18 @@ describe('runs that do not count', () => {
     await expectLastRunUnspent();
   });
 
+  test('one whose reply never arrived, five times a month', async () => {
+    const usedAfterEach = [];
+    for (let lost = 0; lost < 6; lost += 1) {
+      const attempt = { attemptId: randomUUID() };
+      await parse(account, TEXT, attempt);
+      await run(cancelParse, attempt, account);
+      await run(cancelParse, attempt, account);
+      usedAfterEach.push(await runsUsed(account));
+    }
+    expect(usedAfterEach).toEqual([19, 19, 19, 19, 19, 20]);
+  });
+
   test('one whose account is deleted meanwhile writes nothing back', async () => {
     const underWay = nextPhotoUnderWay();
     const outcome = outcomeOf(parse(account, PHOTO));

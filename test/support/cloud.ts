@@ -58,8 +58,9 @@ export async function mailTo(email: string): Promise<{ subject: string; text: st
 }
 
 export async function mailedCode(email: string): Promise<string> {
-  const [{ text }] = await mailTo(email);
-  return text.match(/\b\d{6}\b/)![0];
+  const code = (await mailTo(email))[0]?.text.match(/\b\d{6}\b/)?.[0];
+  if (!code) throw new Error(`No code was mailed to ${email}.`);
+  return code;
 }
 
 /** Signs in through the real e-mailed code, optionally from a guest's session. */

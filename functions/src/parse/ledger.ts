@@ -7,9 +7,10 @@ import {
   countRun,
   type Entitlement,
   entitlementSchema,
+  refundRun,
   startTrial,
 } from '@/core/cloud/quota';
-import { MINUTE_MS } from '@/core/time/clock';
+import { DAY_MS, MINUTE_MS } from '@/core/time/clock';
 import { digest, entitlementDoc } from '../shared/documents';
 import { db } from '../shared/firebase';
 import { Refusal } from '../shared/refusal';
@@ -18,6 +19,8 @@ import { Refusal } from '../shared/refusal';
 const HOLD_MS = 30_000;
 const CANCELLED_MS = 5 * MINUTE_MS;
 const FREE_RETRY_MS = 60 * MINUTE_MS;
+/** Only the app can say that a reply never reached it, so it is believed a few times a month. */
+const REFUNDS = { max: 5, withinMs: 30 * DAY_MS };
 
 const listOf = <T extends z.ZodMiniType>(entry: T): z.ZodMiniDefault<z.ZodMiniArray<T>> =>
   z._default(z.array(entry), () => []);
@@ -27,7 +30,10 @@ const ledgerSchema = z.object({
   ...entitlementSchema.shape,
   carriedRuns: z._default(z.number(), 0),
   holds: listOf(z.object({ id: z.string(), attemptId: z.string(), receipt: z.string(), until: z.number() })),
-  counted: listOf(z.object({ receipt: z.string(), until: z.number() })),
+  counted: listOf(
+    z.object({ attemptId: z.string(), receipt: z.string(), wasTrialRun: z.boolean(), until: z.number() }),
+  ),
+  refunds: listOf(z.object({ until: z.number() })),
   cancelled: listOf(z.object({ attemptId: z.string(), until: z.number() })),
 });
 
@@ -39,14 +45,18 @@ interface Step {
   refusal?: ParseFailure;
 }
 
+function withoutLapsedNotes(ledger: Ledger, now: number): Ledger {
+  const live = <T extends { until: number }>(notes: T[]): T[] => notes.filter(({ until }) => until > now);
+  const { holds, counted, refunds, cancelled } = ledger;
+  return { ...ledger, holds: live(holds), counted: live(counted), refunds: live(refunds), cancelled: live(cancelled) };
+}
+
 /** Runs one step in a transaction. A refusal is thrown only after the step's changes are saved. */
 async function amend(uid: string, step: (ledger: Ledger, now: number) => Step): Promise<Entitlement> {
   const { ledger, refusal } = await db.runTransaction(async (transaction) => {
     const stored = ledgerSchema.parse((await transaction.get(entitlementDoc(uid))).data() ?? {});
     const now = Date.now();
-    const live = <T extends { until: number }>(notes: T[]): T[] => notes.filter(({ until }) => until > now);
-    const { holds, counted, cancelled } = stored;
-    const outcome = step({ ...stored, holds: live(holds), counted: live(counted), cancelled: live(cancelled) }, now);
+    const outcome = step(withoutLapsedNotes(stored, now), now);
     if (outcome.ledger) transaction.set(entitlementDoc(uid), outcome.ledger);
     return { ledger: stored, ...outcome };
   });
@@ -102,18 +112,35 @@ export async function spendRun<T>(
   const entitlement = await amend(uid, (stored, now) => {
     const ledger = withoutHold(stored, id);
     if (!ledger) return { refusal: 'cancelled' };
-    if (isCounted(ledger, receipt)) return { ledger };
-    const counted = [...ledger.counted, { receipt, until: now + FREE_RETRY_MS }];
-    return { ledger: { ...ledger, ...countRun(ledger, now), counted } };
+    if (isCounted(ledger, receipt)) {
+      // The retry takes the run over, so giving up on the first try no longer refunds it.
+      const counted = ledger.counted.map((run) => (run.receipt === receipt ? { ...run, attemptId } : run));
+      return { ledger: { ...ledger, counted } };
+    }
+    const spent = countRun(ledger, now);
+    const wasTrialRun = spent.trialSuccessCount > ledger.trialSuccessCount;
+    const counted = [...ledger.counted, { attemptId, receipt, wasTrialRun, until: now + FREE_RETRY_MS }];
+    return { ledger: { ...ledger, ...spent, counted } };
   });
   return { ...result, entitlement };
 }
 
-/** Drops an attempt's hold, and refuses the attempt should it still be on its way. A finished run stays counted. */
+function withRefund(ledger: Ledger, attemptId: string, now: number): Ledger {
+  const run = ledger.counted.find((counted) => counted.attemptId === attemptId);
+  if (!run || ledger.refunds.length >= REFUNDS.max) return ledger;
+  return {
+    ...ledger,
+    ...refundRun(ledger, run.wasTrialRun),
+    counted: ledger.counted.filter((other) => other !== run),
+    refunds: [...ledger.refunds, { until: now + REFUNDS.withinMs }],
+  };
+}
+
+/** Makes an attempt count for nothing, whether it is on its way, under way or just finished. */
 export async function cancelAttempt(uid: string, attemptId: string): Promise<void> {
   await amend(uid, (ledger, now) => ({
     ledger: {
-      ...ledger,
+      ...withRefund(ledger, attemptId, now),
       holds: ledger.holds.filter((hold) => hold.attemptId !== attemptId),
       cancelled: [...ledger.cancelled, { attemptId, until: now + CANCELLED_MS }],
     },

@@ -7,7 +7,6 @@ import { Refusal } from '../shared/refusal';
 import { type Call, serve } from '../shared/serve';
 import { LANGUAGE_MODEL } from './language-model';
 import { cancelAttempt, spendRun } from './ledger';
-import { readSource, readTextLayer } from './readers';
 
 /** Leaves time for the reply to arrive, so a run is not counted after the app has stopped waiting. */
 const DEADLINE_MS = CALL_TIMEOUT_MS - 1500;
@@ -16,6 +15,7 @@ const PER_ACCOUNT: RateLimit = { name: 'parses-per-account', max: 120, windowMin
 const PER_GUEST: RateLimit = { name: 'parses-per-guest', max: 40, windowMin: 60 };
 /** Anyone can make new guests, so those on one network share a limit too. */
 const GUESTS_PER_NETWORK: RateLimit = { name: 'guest-parses-per-network', max: 120, windowMin: 60 };
+const CANCELLATIONS: RateLimit = { ...PER_ACCOUNT, name: 'cancellations' };
 
 function limitCalls({ caller, network }: Call): Promise<unknown> {
   if (caller.kind === 'account') return enforceLimit(PER_ACCOUNT, caller.uid);
@@ -37,7 +37,8 @@ export const parseText = serve(
     const { consent, source, context } = request;
     const failure = consent ? sizeFailure(source) : 'no-consent';
     if (failure) throw new Refusal<ParseFailure>(failure);
-    await limitCalls(call);
+    // Every function starts from one bundle, and only this one should pay for loading the readers.
+    const [, { readSource, readTextLayer }] = await Promise.all([limitCalls(call), import('./readers')]);
 
     const textLayer =
       source.kind === 'pdf' && (await before(deadline, readTextLayer(source.base64, context, deadline)));
@@ -53,8 +54,9 @@ export const parseText = serve(
   },
 );
 
-export const cancelParse = serve(cancelParseEndpoint, {}, async ({ attemptId }, call) => {
-  await limitCalls(call);
-  await cancelAttempt(call.caller.uid, attemptId);
+export const cancelParse = serve(cancelParseEndpoint, {}, async ({ attemptId }, { caller }) => {
+  if (!caller) return null;
+  await enforceLimit(CANCELLATIONS, caller.uid);
+  await cancelAttempt(caller.uid, attemptId);
   return null;
 });

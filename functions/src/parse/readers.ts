@@ -34,7 +34,7 @@ async function readTypedText(typed: string, context: ReadingContext, signal: Abo
   return { text: byRules.text, reading };
 }
 
-// The file readers load on first use, so that no other function pays for their native libraries.
+// Each file reader loads its native libraries on first use, so plain text never waits for them.
 
 /** A PDF's own text, which is free to read. Null for a scan. */
 export async function readTextLayer(
