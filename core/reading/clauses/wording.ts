@@ -86,13 +86,14 @@ export const FINITE_VERB = pattern`(?:^| )(?<!\b(?:to|a|the|trash|of) )(?:${AUXI
 export const PRONOUN_SUBJECT = pattern`^(?:§ )?${SUBJECT}(?= (?!§)|$)(?<!^IT)`;
 const NOUN_THEN_VERB = pattern`^(?:(?!(?:${DETERMINER}|${SUBJECT}|me|us|him|them|sure)\b)[^\s§]+ ){1,3}(?:§ )?(?:is|are|was|will|has|starts|moved)\b`;
 
+const NOT_AN_ORDER = pattern`^\W*(?:\w+ of\b|back (?!up)|do (?:you|u|we|i|they)\b|\w+(?: \w+)? (?:id|date|number|type|name) ?:)`;
+
 function formOf(words: string, leads: Set<Lead>): Wording['form'] {
   const [main = ''] = words.split(SUBORDINATE, 1);
   const isTold = /^(?:tell|ask|remind|check|confirm|text)\b/i.test(main);
   if (
     startsWithTaskVerb(main) &&
-    !/^\W*back (?!up)/i.test(main) &&
-    !/^\w+ of\b/i.test(main) &&
+    !NOT_AN_ORDER.test(main) &&
     (isTold || leads.has('asking') || !NOUN_THEN_VERB.test(main))
   )
     return 'command';
@@ -180,7 +181,7 @@ export function wordingOf(text: string, mentions: Mention[]): Wording {
   const isScheduled =
     body.includes(TIME_MARK) &&
     PLACES_ANYTHING.test(body.slice(time.length)) &&
-    namesEvent(placed) &&
+    (namesEvent(placed) || /^['"]/.test(placed)) &&
     !/\bby\b/i.test(text);
   if (placing && (unplaced !== whole || (isScheduled && formOf(body, leads) !== 'statement'))) {
     body = withoutLeadIns(time + placed.replace(LINK_AFTER_NOTING, ''), leads);

@@ -5,7 +5,7 @@ import { CLOSURE, namesEvent } from '../words/events';
 import { SUBJECT } from '../words/grammar';
 import { startsWithTaskVerb } from '../words/verbs';
 import { isFromUser, isListed, type Note } from './notes';
-import { type Gathering, keyWordsOf, lastNoteOf, sharedWords } from './thing';
+import { type Gathering, keyWordsOf, lastNoteOf, sharedWords, type Thing } from './thing';
 
 /** A thing with this much evidence is an item. */
 export const CONVINCING = 3;
@@ -22,7 +22,20 @@ const HEDGED = pattern`(?:^|[^,] |, )(?:if|unless|in case|in the event|should yo
 const HAS_PRONOUN = pattern`\b(?:${SUBJECT}|me|him|ur)\b`;
 const ASKS_FOR_CONTACT = pattern`^(?:let (?:me|us)|(?:call|contact|ring|phone|text|e-?mail|tell|inform|advise|notify|give) (?:me|us)\b|(?:call|contact|ring|phone|dial)\b.*\d{4}|(?:reply|respond|visit|see|read|forward|share|note|accept|excuse|download|log ?in|find)\b(?! (?:me|the \w+ (?:to|with) me)))`;
 const MAX_TERSE_WORDS = 9;
-const LONG_MESSAGE_CHARS = 420;
+const SHORT_MESSAGE_CHARS = 420;
+const ESSAY_CHARS = 2500;
+const LONG_SENTENCE_CHARS = 110;
+
+/** A piece cut from a long sentence can look like a bare name or an order without being one. */
+const isCutFromProse = ({ clause, segment }: Note): boolean =>
+  segment.message.medium === 'mail' &&
+  segment.excerpt.text.length > Math.max(LONG_SENTENCE_CHARS, clause.text.length) &&
+  !clause.leads.has('asking');
+
+function isOnlyToday({ clause: { whens }, now }: Note, { zone }: Gathering): boolean {
+  const { day: today } = toWallTime(now, zone);
+  return whens.every((when) => !hasClock(when) && !when.lastDay && when.day?.on(today) === today);
+}
 
 function isPartOfProgramme(note: Note, { things }: Gathering): boolean {
   const previous = things.at(-1);
@@ -97,10 +110,30 @@ const FOR_DATED: Record<string, Sign> = {
     1,
     (note, { subject }) => subject && subject !== note && sharedWords(subject.clause.title, note.clause.body) > 0,
   ],
+  datesSubject: [1, (note, { subject, things }) => subject?.clause.occasion && subject !== note && things.length === 0],
   isOnlyAWeek: [
     -2,
     ({ clause }) =>
       clause.intent !== 'task' && clause.whens.every((when) => when.day?.form === 'week' && !hasClock(when)),
+  ],
+  isCutFromProse: [-2, (note) => !note.clause.isStatement && isCutFromProse(note)],
+  isNewsOfToday: [
+    -2,
+    (note, gathering) =>
+      note.segment.message.medium === 'mail' &&
+      note.clause.intent !== 'task' &&
+      !note.clause.occasion &&
+      !DEADLINE.test(note.clause.text) &&
+      isOnlyToday(note, gathering),
+  ],
+  isLostInEssay: [
+    -2,
+    (note) =>
+      note.messageChars > ESSAY_CHARS && !isListed(note) && !note.clause.whens.some(({ day }) => day?.form === 'date'),
+  ],
+  isSpeculation: [
+    -2,
+    ({ clause }) => clause.isStatement && /\b(?:may|might|would|could) (?!like|love|you|we)/.test(clause.body),
   ],
   writerActs: [-3, (note) => WRITER_ACTS.test(note.clause.body) && !isFromUser(note)],
   writerResolves: [
@@ -121,6 +154,11 @@ const FOR_DATED: Record<string, Sign> = {
   isHedged: [-2, ({ clause }) => HEDGED.test(clause.text)],
   timeIsAnAside: [-3, ({ clause }) => clause.timeIsAnAside],
   isPartOfProgramme: [-4, isPartOfProgramme],
+  resumesProgramme: [
+    -2,
+    (note, gathering) =>
+      isPartOfProgramme(note, gathering) && sharedWords(gathering.things.at(-1)?.title ?? '', note.clause.title) > 0,
+  ],
 };
 
 const FOR_UNDATED: Record<string, Sign> = {
@@ -154,12 +192,11 @@ const FOR_UNDATED: Record<string, Sign> = {
     ({ clause }) => keyWordsOf(clause.title.replace(/^\S+/, '')).length === 0 && clause.intent !== 'label',
   ],
   asksForContact: [-2, (note) => ASKS_FOR_CONTACT.test(note.clause.body) && !isListed(note)],
-  isHedged: [-3, ({ clause }) => HEDGED.test(clause.text)],
-  isLostInLongMail: [
-    -0.5,
-    ({ segment: { message } }) =>
-      message.lines.length > 40 || message.lines.reduce((sum, { text }) => sum + text.length, 0) > LONG_MESSAGE_CHARS,
-  ],
+  isHedged: [-2, ({ clause }) => HEDGED.test(clause.text)],
+  followsCondition: [-3, ({ segment: { excerpt } }) => HEDGED.exec(excerpt.text.slice(0, 60))?.index === 0],
+  isCutFromProse: [-2, isCutFromProse],
+  isAmongMuchElse: [-0.5, ({ messageChars }) => messageChars > SHORT_MESSAGE_CHARS],
+  isLostInEssay: [-2, ({ messageChars }) => messageChars > ESSAY_CHARS],
 };
 
 const OPENS_WITH_PRONOUN = pattern`^${SUBJECT}\b`;
@@ -181,6 +218,16 @@ export function evidenceFor(note: Note, gathering: Gathering): number {
   // A subject line only sums up, so it counts where the mail's body gives nothing.
   if (segment.role === 'subject') return Math.min(points - 4, CONVINCING - 1);
   if (isOver(note, gathering)) return Math.min(points, POSSIBLE);
-  const isExact = clause.whens.some((when) => when.day && hasClock(when));
+  const isExact = clause.whens.some(
+    (when) => when.day && (hasClock(when) || (segment.message.quoted && clause.occasion)),
+  );
   return isExact ? Math.max(points, POSSIBLE) : points;
+}
+
+/** Whether a thing is worth showing when the text gives nothing better. The longer the text, the likelier a stray date. */
+export function isWorthAGuess({ evidence, first }: Thing): boolean {
+  return (
+    evidence >=
+    (first.messageChars > SHORT_MESSAGE_CHARS && first.segment.role !== 'subject' ? CONVINCING - 0.5 : POSSIBLE)
+  );
 }

@@ -1,7 +1,7 @@
 import type { Zone } from '../../time/zone';
 import { hasClock } from '../mentions/when';
 import { asTitle } from '../naming/title';
-import { CONVINCING } from './evidence';
+import { CONVINCING, isWorthAGuess } from './evidence';
 import { outlineOf } from './headings';
 import { isFromUser, type Note } from './notes';
 import { addPrep } from './rules/add-prep';
@@ -18,7 +18,7 @@ const RULES: Rule[] = [callOff, agree, addLink, passOver, addPrep, addTime, ment
 /** For a time that was agreed without a word on what it is for. */
 function standInTitle({ first, whens }: Thing, otherPerson?: string): string {
   if (first.clause.leads.has('noting'))
-    return asTitle(/\b(?:alarm|event|alert)\b/i.exec(first.clause.text)?.[0] ?? 'reminder');
+    return asTitle(/\b(?:alarm|event|entry|alert|notification)\b/i.exec(first.clause.text)?.[0] ?? 'reminder');
   if (!whens.some(({ start }) => start)) return '';
   if (first.segment.role === 'row') return whens.some(({ end }) => end) ? 'Shift' : 'Event';
   return otherPerson ? asTitle(`Meet ${otherPerson}`) : 'Meeting';
@@ -49,5 +49,8 @@ export function gatherThings(notes: Note[], zone: Zone): Thing[] {
   const convincing = standing.filter(({ evidence }) => evidence >= CONVINCING);
   return convincing.length > 0
     ? convincing
-    : standing.sort((left, right) => right.evidence - left.evidence).slice(0, 1);
+    : standing
+        .filter(isWorthAGuess)
+        .sort((left, right) => right.evidence - left.evidence)
+        .slice(0, 1);
 }

@@ -7,6 +7,7 @@ import { isDated } from '../mentions/when';
 import { pattern } from '../patterns';
 import { sentAt } from '../resolving/sent-at';
 import type { Segment } from '../structure/segment';
+import { CHAT_SPEAK } from '../words/messages';
 import type { Message } from '../wrapping/message';
 
 /** A clause in its place in the text. */
@@ -17,6 +18,8 @@ export interface Note {
   /** The moment from which its relative words count. */
   now: Instant;
   dated: boolean;
+  /** The length of the message that it is part of. */
+  messageChars: number;
   /** Whether it is in the user's own jottings, where every line counts, and not in a message from someone. */
   own: boolean;
 }
@@ -27,7 +30,7 @@ export const isListed = ({ segment }: Note): boolean => segment.role === 'entry'
 export const isFromUser = ({ own, segment }: Note): boolean =>
   own || /^(?:me|you)$/i.test(segment.message.sender ?? '');
 
-const SPEAKS_TO_READER = pattern`\b(?:your|ur|u|you(?! (?:cards?|notes?))|we|our|confirmed|confirmation)\b`;
+const SPEAKS_TO_READER = pattern`\b(?:your|ur|u|you(?! (?:cards?|notes?))|we|our|confirmed|confirmation|${CHAT_SPEAK})\b|[:;]-?[)(]`;
 
 function isAddressedToReader({ intent, leads, body, text, field, sender }: Clause): boolean {
   if (leads.has('noting') || leads.has('resolving')) return false;
@@ -69,6 +72,7 @@ export function notesOf(segments: Segment[], read: ClauseReader, context: Readin
   const message = segments[0]?.message;
   if (!message) return [];
   const now = message.stamp ? sentAt(message.stamp, read, context) : context.now;
+  const messageChars = message.lines.reduce((sum, { text }) => sum + text.length, 0);
   const notes = segments
     .filter(({ role }) => role !== 'aside')
     .flatMap((segment) =>
@@ -78,6 +82,7 @@ export function notesOf(segments: Segment[], read: ClauseReader, context: Readin
         segment,
         now,
         dated: clause.whens.some(isDated),
+        messageChars,
         own: false,
       })),
     );

@@ -44,12 +44,16 @@ export type Rule = (note: Note, gathering: Gathering) => boolean;
 
 /** A later note refers to one of the last few things, which also keeps a long paste linear. */
 const RECENT_THINGS = 12;
+const NEAR_CHARS = 200;
 
 export const recentThings = ({ things }: Gathering): Thing[] => things.slice(-RECENT_THINGS).reverse();
 export const lastNoteOf = (thing: Thing): Note => thing.notes.at(-1) ?? thing.first;
 export const isScheduled = (thing: Thing): boolean => thing.whens.some(isDated);
 
 export const isOnSameLine = (thing: Thing, note: Note): boolean => lastNoteOf(thing).segment.line === note.segment.line;
+
+export const isNear = (thing: Thing, note: Note): boolean =>
+  Math.abs(note.span.start - lastNoteOf(thing).span.end) <= NEAR_CHARS;
 
 export function keyWordsOf(title: string): string[] {
   return wordsOf(title)

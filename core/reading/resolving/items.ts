@@ -10,7 +10,7 @@ import { HOLIDAYS } from '../words/holidays';
 import { startsWithTaskVerb } from '../words/verbs';
 import { slotsOf } from './slots';
 
-const TAKES_THE_DAY = pattern`\b${CLOSURE}\b(?! (?:club|camp|party|homework))|\b${WHOLE_DAY_OCCASION}(?:$|\W{2}|[,:]| ${PREPOSITION}\b)|^${HOLIDAYS.piece}$|\bturns \d`;
+const TAKES_THE_DAY = pattern`\b${CLOSURE}\b(?! (?:club|camp|party|homework))|\b${WHOLE_DAY_OCCASION}(?:$|\W{2}|[,:]| (?:${PREPOSITION}|and)\b)|^${HOLIDAYS.piece}$|\bturns \d`;
 
 function sourceOf({ notes }: Thing): TextSpan[] {
   const spans = new Map(notes.map(({ span }) => [span.start, span]));

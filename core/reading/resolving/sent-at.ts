@@ -1,5 +1,5 @@
 import type { ReadingContext } from '../../model/reading';
-import { DAY_MINUTES, minutesToClock } from '../../time/clock';
+import { DAY_MINUTES, DAY_MS, minutesToClock } from '../../time/clock';
 import { type Day, shiftDay } from '../../time/day';
 import { type Instant, toInstant, toWallTime } from '../../time/zone';
 import type { Timing } from '../mentions/combine-mentions';
@@ -20,5 +20,6 @@ export function sentAt(stamp: string, read: (text: string) => Timing[], { now, z
   const wall = toWallTime(now, zone);
   const clock = start ? minutesToClock(start.minutes % DAY_MINUTES) : wall.clock;
   const sent = toInstant(day ? stampDay(day, wall.day) : wall.day, clock, zone);
-  return day ? sent : Math.min(sent, now);
+  // Zones can put a stamp some hours ahead of the reader's clock, but not days.
+  return sent - now < (day ? DAY_MS : 0) ? sent : now;
 }

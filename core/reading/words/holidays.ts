@@ -30,7 +30,7 @@ export const HOLIDAYS = glossary<Holiday>({
   'good friday': { daysAfterEaster: -2 },
   '(easter|holy) saturday': { daysAfterEaster: -1 },
   'easter, easter (sun)?day': { daysAfterEaster: 0 },
-  'easter monday': { daysAfterEaster: 1 },
+  'easter mon(day)?': { daysAfterEaster: 1 },
   'ascension day': { daysAfterEaster: 39 },
   'pentecost, whit sunday': { daysAfterEaster: 49 },
   "april fool'?s'?( day)?": { month: 4, day: 1 },

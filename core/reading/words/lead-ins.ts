@@ -27,7 +27,7 @@ export const ASKING = anyOf`
   (any chance|(i was |was )?wondering if|do you think|it would be (great|helpful) if|i'?d appreciate it if) (you|u) (can|could), are you able to, do you mind,
   if you (can|could)(?= (please|just)), (i |we )?(need|want|would like|'d like|ask|request|encourage) (you|u|everyone|all parents|parents) to, (i|we)'d like you to, we (kindly )?(ask|request) that( you| parents| all \w+)?,
   (you|u|everyone|(all )?(parents|staff|employees|residents|families|members|students|pupils|children|kids|players|participants|attendees))('ll| will)? (also |still )?(needs? to|ha(ve|s) to|must|should|(is|are) (kindly )?(requested|asked|required|reminded|advised|expected|encouraged) to),
-  (make|be) sure (to|(that )?you)( have)?, ensure (that )?you, (don'?t|do not) forget( to| about| that)?, remember( to| that)?`;
+  (make|be) sure (to|(that )?you)( have)?, ensure (that )?you, it is (very )?(important|essential|imperative|vital) that you, (don'?t|do not) forget( to| about| that)?, remember( to| that)?`;
 
 /** Words by which writers set themselves a task. */
 export const RESOLVING = anyOf`
@@ -41,7 +41,7 @@ export const PROPOSING = anyOf`
   (are |r )?(you|u|we|anyone|who'?s)( guys| all| both)? (still )?(free|around|available|up|ok|okay|alright|good|on|in|keen|down|coming)( §)? (for|to), still (on|ok|good|up) for`;
 
 const NOTE = anyOf`remind(er|ar)s?, remainder, alarm, alert, notification, notice, event, entry, task, to-?do, note, memo`;
-const NOTE_KIND = anyOf`new, calend[ae]r, repeating, recurring, reoccurring, repeat, daily, weekly, monthly, yearly, annual, quick, following`;
+const NOTE_KIND = anyOf`new, latest, generic, calend[ae]r, repeating, recurring, reoccurring, repeat, daily, weekly, monthly, yearly, annual, quick, following`;
 const MAKE = anyOf`set( up)?, setup, add, create, make, put( in)?, schedule, send, give, get, have, turn on, start, open( up)?, place, enter, insert, save, leave, (i )?(need|want), i('d| would) like`;
 
 export const PLANNER = anyOf`cal[ae]nd[ae]rs?, diary, planner, schedule, agenda, (to[ -]?do |task |reminders? )list, list of (reminders|things to do), reminders, to-?dos`;
@@ -62,5 +62,5 @@ export const PLACING = anyOf`add, put( in)?, schedule( in)?, set( up)?, create, 
 export const AFTERTHOUGHT = anyOf`
   please, pls, plz, thanks?( you)?, thx, ta, cheers, ok(ay)?, x+, lol, haha+, though, too, as well, instead, again, anyone, um+, uh+, or something, or so,
   for me, actually, sharp, sorry, (don'?t|do not) (be late|forget), who'?s in, (and )?((can|could|will) you )?(please )?(remind|notify|alert) me( (of|about) (it|this|that))?,
-  (and )?(set|add|save|mark|put|schedule) (it|this|that|an? (reminder|alarm|alert))( for (it|this|that))?, i need to be reminded( of| about)?,
+  (and )?(set|add|save|mark|put|place|schedule) (it|this|that|an? (reminder|alarm|alert))( for (it|this|that))?, i need to be reminded( of| about)?,
   as an? (new |repeating |recurring )?(event|reminder), (and )?(set (it )?to )?repeat(ing|s)?, recurring, yeah, right, maybe, i think, sometime, as (usual|normal|planned)`;

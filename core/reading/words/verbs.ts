@@ -19,7 +19,7 @@ export function startsWithTaskVerb(text: string): boolean {
   return TASK_VERBS.has(/^\W*([a-z-]+)(?![\w'])/i.exec(text)?.[1]?.toLowerCase() ?? '');
 }
 
-export const PREP_VERB = anyOf`bring( along| in)?, pack, wear, carry, dress( up)?( in| as)?, come (dressed (in|as)|in|wearing)(?! (at|on|for|to|by)\b), byo`;
+export const PREP_VERB = anyOf`bring( along| in)?(?! (and|&) (buy|share)| your \w+ to \w+ day), pack(?! meeting), wear, carry, dress( up)?( in| as)?(?! (rehearsal|fitting|shop|down day|up day|code)), come (dressed (in|as)|in|wearing)(?! (at|on|for|to|by)\b), byo`;
 export const REMEMBER = anyOf`(don'?t|do not) forget, remember`;
 
 /** Verbs by which a sentence says when something is. */
@@ -30,7 +30,7 @@ export const HAPPENS = anyOf`
 
 export const PAST_VERB = anyOf`
   was(n'?t)?, were(n'?t)?, had, did(n'?t)?, went, met, saw, came, took, spent, spoke, sent, gave, won, lost, left, paid, bought,
-  ran, ate, found, heard, wrote, forgot, raised, enjoyed, loved, played, stayed, finished, visited, attended, received,
+  told, got (his|her|their), ran, ate, found, heard, wrote, forgot, raised, enjoyed, loved, played, stayed, finished, visited, attended, received,
   missed, talked, discussed, happened, arrived, called, emailed, tried, signed, submitted, completed, dropped, picked, ended`;
 
 export const DONE = anyOf`done, paid, sent, delivered, received, processed, completed, submitted, collected, refunded, credited, debited, sorted, finished, signed`;

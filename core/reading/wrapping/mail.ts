@@ -9,7 +9,8 @@ const FORWARD_MARK = pattern`^\s*(?:-{2,} ?forwarded (?:message|by)|begin forwar
 const REPLY_MARK = pattern`^\s*-{2,} ?original (?:message|appointment)|(?:^on .{6,200}|@.{1,80}|^)\bwrote:\s*$`;
 const ATTRIBUTION_START = pattern`^on .{0,30}${STAMP}.{0,100}$`;
 const SENDER_AND_STAMP = pattern`(?:^|\s)(${DATED_STAMP})(?: [a-z]{3})?(?: \(.{3,20} ago\))?\s*$`;
-const ADDRESS_LINE = pattern`^[^:]{0,60}<\S+@\S+>\s*$`;
+const ADDRESS_LINE = pattern`^[^:]{0,60}<\S+@\S+>(?: on [\d/]+)?\s*$`;
+const ATTACHMENT = pattern`^(?: - |\s*<<|\s*\(see attached file).{1,120}\.[a-z]{3,4}[>) ]*$`;
 const TO_ME = /^to (?:me\b.{0,60}|\w+, me)$/;
 const MAX_HEADER_LINES = 60;
 
@@ -25,6 +26,9 @@ function headersAt(lines: Excerpt[], first: number): HeaderBlock | undefined {
   for (let offset = 0; offset < MAX_HEADER_LINES; offset++) {
     const line = lines[first + offset];
     const header = line && HEADER.exec(line.text);
+    const isBlankBetweenHeaders =
+      line?.text.trim() === '' && HEADER.test(lines[first + offset + 1]?.text ?? '') && !fields.has('subject');
+    if (isBlankBetweenHeaders) continue;
     if (header) {
       name = header[1]?.toLowerCase() ?? '';
       const isEventDate =
@@ -36,13 +40,7 @@ function headersAt(lines: Excerpt[], first: number): HeaderBlock | undefined {
       if (fields.has(name) || isEventDate) break;
       fields.set(name, trim(slice(line, header[0].length)));
       length = offset + 1;
-    } else if (
-      !line ||
-      !/^(?:to|cc)$/.test(name) ||
-      fields.has('subject') ||
-      (!line.text.trim() && !HEADER.test(lines[first + offset + 1]?.text ?? ''))
-    )
-      break;
+    } else if (!line || !/^(?:to|cc)$/.test(name) || fields.has('subject') || !line.text.trim()) break;
   }
   const isMail =
     fields.has('subject') || (fields.has('sent') && fields.size > 1) || fields.get('from')?.text.includes('@');
@@ -104,7 +102,7 @@ export function mailMessages(rawLines: Excerpt[]): Message[] | undefined {
       const isReplyBelowQuote =
         !marks[index] && message.quoted && text.trim() && !lines[index - 1]?.text.trim() && marks[index - 2];
       if (isReplyBelowQuote) message = newest;
-      (text.includes('@') && ADDRESS_LINE.test(text) ? message.wrapping : message.lines).push(line);
+      (ADDRESS_LINE.test(text) || ATTACHMENT.test(text) ? message.wrapping : message.lines).push(line);
     }
   });
   const isMail = messages.length > 1 || newest.wrapping.length > 0 || newest.subject || marks.some(Boolean);

@@ -5,13 +5,16 @@ import { chatMessages } from './chat';
 import { cleanLines } from './clean-lines';
 import { mailMessages } from './mail';
 import { emptyMessage, hasBody, type Message } from './message';
+import { STAMP_DAY } from './stamps';
 
 /** The lines under this one are kept in sight but not read. Text from a photo has its small print there. */
 export const OTHER_TEXT_HEADING = 'Other text:';
 
 const SIGN_OFF_LINE = pattern`^\s*(?:--\s*$|(?:[^/]{3,30} / )?${SIGN_OFF}(?:[,.!]*|, [a-z.]+(?: [a-z]+)?)\s*$)`;
 const POSTSCRIPT = pattern`^\s*(?:p\.? ?s|n\.?b)\b`;
+const DATELINE = pattern`^\s*(?:dated?: ?)?${STAMP_DAY}\s*$`;
 const MAX_NAME_WORDS = 6;
+const MAX_LETTERHEAD_LINES = 16;
 
 /** Moves everything from the sign-off down, a postscript aside, into the wrapping. */
 function withoutSignature(message: Message): Message {
@@ -33,6 +36,20 @@ function withoutSignature(message: Message): Message {
   };
 }
 
+/** A letter's date, above its "Dear…", says when it was written. */
+function withoutDateline(message: Message): Message {
+  const head = message.lines.slice(0, MAX_LETTERHEAD_LINES);
+  const salutation = head.findIndex(({ text }) => /^\s*dear\b/i.test(text));
+  const dateline = head.slice(0, Math.max(0, salutation)).find(({ text }) => DATELINE.test(text));
+  if (!dateline) return message;
+  return {
+    ...message,
+    stamp: dateline.text,
+    lines: message.lines.filter((line) => line !== dateline),
+    wrapping: [...message.wrapping, dateline],
+  };
+}
+
 function messagesIn(lines: Excerpt[]): Message[] {
   const mails = mailMessages(lines);
   const hasHeaders = mails?.some(({ subject, stamp }) => subject ?? stamp);
@@ -46,7 +63,7 @@ function messagesIn(lines: Excerpt[]): Message[] {
       (/^fwd?:/i.test(newest.subject?.text ?? '') &&
         !newest.lines.some(({ text }) => /\d(?::\d\d| ?[ap]m)/i.test(text))));
   if (older && isPassedOn) older.quoted = false;
-  return (mails ?? [emptyMessage('note', { lines })]).map(withoutSignature).reverse();
+  return (mails ?? [emptyMessage('note', { lines })]).map(withoutSignature).map(withoutDateline).reverse();
 }
 
 /** Stage 1. Splits a paste into its messages, oldest first, without stamps, headers, quote marks and signatures. */

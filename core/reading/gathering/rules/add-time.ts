@@ -7,6 +7,7 @@ import {
   compare,
   fillIn,
   type Gathering,
+  isNear,
   isOnSameLine,
   isScheduled,
   lastNoteOf,
@@ -30,6 +31,7 @@ function hasMovedOn(thing: Thing, note: Note, { topics }: Gathering): boolean {
     (topic) =>
       topic !== thing.first &&
       topic.segment.role !== 'subject' &&
+      (topic.segment.message === note.segment.message || !topic.segment.message.quoted) &&
       ((isCardLine && topic.clause.intent === 'label') ||
         (topic.clause.occasion && topic.clause.intent !== 'past' && !sharedWords(topic.clause.occasion, thing.title))),
   );
@@ -53,9 +55,7 @@ export const addTime: Rule = (note, gathering) => {
   const { title, whens, changes, text, field, intent, leads, agrees, refersBack } = note.clause;
   const [when] = whens;
   const recent = recentThings(gathering);
-  const thing =
-    recent.find((one) => one.evidence >= CONVINCING || lastNoteOf(one).segment.message === note.segment.message) ??
-    recent[0];
+  const thing = recent.find((one) => one.evidence >= CONVINCING || one.status === 'quoted' || isNear(one, note));
   if (!thing || !when || (title && !(refersBack && (!note.own || isOnSameLine(thing, note))))) return false;
 
   const { day, clock } = compare(thing, when, note.now, gathering.zone);

@@ -10,6 +10,7 @@ import {
   differs,
   fillIn,
   type Gathering,
+  isNear,
   keyWordsOf,
   lastNoteOf,
   recentThings,
@@ -70,7 +71,7 @@ function isSameThing(thing: Thing, note: Note, gathering: Gathering): boolean {
   if (day === 'different' || clock === 'different') return isSameName && isSameKind(thing, note) && isLaterMessage;
   if (thing.status === 'dropped') return false;
   if (clock === 'same' && (day === 'same' || shared > 0 || thing === gathering.things.at(-1))) return true;
-  if (thing === gathering.things.at(-1) && completes(thing, note)) return true;
+  if (thing === gathering.things.at(-1) && isNear(thing, note) && completes(thing, note)) return true;
   if (!isSameKind(thing, note)) return false;
   if (isFromSubject(thing)) return shared > 0 || day === 'same';
   return (
@@ -104,7 +105,7 @@ export const mentionAgain: Rule = (note, gathering) => {
   thing.title = betterTitle(thing, title);
   thing.evidence = Math.max(
     thing.evidence,
-    changed || (note.dated && thing.first.dated) ? CONVINCING : evidenceFor(note, gathering),
+    changed || (note.dated && thing.first.dated && isNear(thing, note)) ? CONVINCING : evidenceFor(note, gathering),
   );
   if (changed || differs(thing, note, gathering)) reschedule(thing, note);
   else fillIn(thing, note);

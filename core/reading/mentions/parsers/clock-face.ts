@@ -29,7 +29,7 @@ function clockPiece(group: (name: string, body: string) => string): string {
       (?:${group('mark', piece`[:.h]|[ -](?=[a-z])| (?=[0-5]\d ?[ap]\.?m|(?:00|15|30|45)\b(?![:.]\d))`)}
         ${group('minute', piece`[0-5]\d(?!\d)|(?:oh?|zero)[ -]${DIGIT_WORD}|${TWO_DIGIT_WORD}|hundred`)}(?::[0-5]\d(?:\.\d{1,6})?)?)?
     )
-    ${group('suffix', piece`(?:[ -]?ish\b)?(?: ?o'? ?clock| ?(?:hrs?|hours)\b(?<=\d\d ?\w+)|h\b)?`)}
+    ${group('suffix', piece`(?:[ -]?ish\b)?(?:[ ']?o ?'? ?clock| ?(?:hrs?|hours)\b(?<=\d\d ?\w+)|h\b)?`)}
     (?:${group('half', piece` ?[ap](?:\. ?m\b\.?| ?m\b)|[ap]\b`)}(?:[ -]?ish\b)?)?`;
 }
 

@@ -3,12 +3,12 @@ import { type Day, shiftDay } from '../../../time/day';
 import { pattern, piece } from '../../patterns';
 import { FOLLOWS_A_TIME } from '../../words/grammar';
 import { type HolidayDate, HOLIDAYS } from '../../words/holidays';
-import { calendarDay, comingWeekday, nthWeekday, yearly } from '../day-rules';
+import { calendarDay, comingWeekday, nthWeekday, yearly, yearOf } from '../day-rules';
 import { phraseParser } from '../phrase-parser';
 import { YEAR } from './written-dates';
 
 const INTRODUCED = pattern`\b(?:on|by|until|till|before|after|due|at) $`;
-const ONLY_A_TOPIC = pattern`\b(?:for|about|re|of|happy|merry|the|a|our|last) $`;
+const ONLY_A_TOPIC = pattern`\b(?:for|about|re|(?<!ing )of|happy|merry|the|a|our|last) $`;
 const NOUN_FOLLOWS = pattern`^ (?!${FOLLOWS_A_TIME}\b|morning|afternoon|evening|night)[a-z]`;
 const HELD_ON_THE_DAY = pattern`(?:day|eve|nye) \w|^(?:thanksgiving|christmas|xmas|easter) (?:dinner|lunch|brunch|mass|service)`;
 
@@ -28,8 +28,8 @@ function holidayIn(year: number, date: HolidayDate): Day {
 
 /** A holiday's name as its date: "on Halloween" and "Boxing Day walk", but not "buy Christmas cards". */
 export function holidayParser(country: string): Parser {
-  const source = piece`(?<which>this |next )?(?<name>${HOLIDAYS.piece})(?: (?<year>${YEAR}))?`;
-  return phraseParser(source, ({ groups: { which, name = '', year }, before, after }) => {
+  const source = piece`(?<which>this |next )?(?<name>${HOLIDAYS.piece})(?: (?<year>${YEAR})|(?: of)? this year|(?<nextYear>(?: of)? next year| in a year))?`;
+  return phraseParser(source, ({ groups: { which, name = '', year, nextYear }, before, after }) => {
     const holiday = HOLIDAYS.lookUp(name);
     const namesSomething = NOUN_FOLLOWS.test(after);
     const isIntroduced = Boolean(which) || INTRODUCED.test(before);
@@ -37,6 +37,7 @@ export function holidayParser(country: string): Parser {
     if (namesSomething && !(HELD_ON_THE_DAY.test(name + after) && (isIntroduced || !/\w $/.test(before))))
       return undefined;
     const date = holiday.elsewhere?.[country] ?? holiday;
+    if (nextYear) return { day: { form: 'date', on: (today) => holidayIn(yearOf(today) + 1, date) } };
     return {
       day: yearly((inYear) => holidayIn(inYear, date), year ? Number(year) : undefined),
       inTitle: !isIntroduced,

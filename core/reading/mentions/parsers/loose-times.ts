@@ -32,7 +32,7 @@ const partOfToday = phraseParser(piece`${DEGREE}(?:${TONIGHT}|this ${PART_OF_DAY
 
 /** "Friday morning" and "in the evening", but not "parents evening" or "quiz night". */
 const partOfDay = phraseParser(
-  piece`(?<lead>${DEGREE}(?:(?:in the|that|the same) (?:early hours of the )?${DEGREE})?)(?<part>${PART_OF_DAY})(?:-?ish)?`,
+  piece`(?<lead>${DEGREE}(?:(?:in the|in(?= morning| afternoon| evening)|that|the same) (?:early hours of the )?${DEGREE})?)(?<part>${PART_OF_DAY})(?:-?ish)?`,
   ({ text, groups: { lead = '', part = '' }, before, after }) => {
     if (/^mid.night/i.test(text)) return undefined;
     const isSpelledOut = !/^[ap]\.?m/i.test(part);
@@ -40,7 +40,7 @@ const partOfDay = phraseParser(
       (before === '' || /\b(?:the|on) $/i.test(before) || after.startsWith(' of')) && BEFORE_DAY_OR_CLOCK.test(after);
     const isTime =
       (before === '' && /^(?::| -)/.test(after)) ||
-      /\bth/i.test(lead) ||
+      /\b(?:th|in )/i.test(lead) ||
       AFTER_DAY.test(before) ||
       (isSpelledOut &&
         (standsAlone ||

@@ -41,8 +41,8 @@ const NAMED_DAYS = glossary<DayRule>({
   [`(the )?${WEEK} after next`]: weeksAhead(2),
   [`(${THIS}|(at|on|over|by|for|before) the) ${WEEKEND}, this week end`]: thisWeekFrom(SATURDAY),
   [`${NEXT} ${WEEKEND}`]: nextWeeks(SATURDAY),
-  [`(the )?end of (the |this )?(work(ing)? )?${WEEK}, eow`]: { ...bareWeekday(FRIDAY), form: 'relative' },
-  [`(the )?end of (the )?${NEXT} ${WEEK}`]: weekdayInWeek(FRIDAY, weeksAhead(1)),
+  [`(the )?end of (the |this )?(current |work(ing)? )?${WEEK}, eow`]: { ...bareWeekday(FRIDAY), form: 'relative' },
+  [`(the )?end of (the )?(${NEXT}|following|coming) ${WEEK}`]: weekdayInWeek(FRIDAY, weeksAhead(1)),
   [`(the )?mid(dle of |-| )${NEXT} ${WEEK}`]: weekdayInWeek(3, weeksAhead(1)),
 });
 
@@ -101,11 +101,11 @@ export const NAMED_DAY_PARSERS: Parser[] = [namedDay, weekday, countedWeekdays, 
 
 const AFTER_DAY = pattern`${FOUND_DAY},? \(?(?:the )?$`;
 const AFTER_DATE_WORD = pattern`(?:^|\b(?:the|on|by|due|from|until|till|before|and|to) |- ?)$`;
-const ENDS_THERE = pattern`^(?:$|[^\w ]| [^a-z_]| (?!of\b)${FOLLOWS_A_TIME}\b)`;
+const ENDS_THERE = pattern`^(?:$|[^\w ]| (?!\d+ [a-z]{4})[^a-z_]| (?!of\b)${FOLLOWS_A_TIME}\b)`;
 const RANKED_NOUN = pattern`^[ -](?:of|birthday|bday|anniversary|class|time|round|half|session|team)\b`;
 const CLOCK_FOLLOWS = pattern`^(?:,| at| @|:| -)?\s(?:at )?\d\d?(?:[:.]\d\d| ?[ap]m)`;
-const LIST_BEFORE_DATE = pattern`^(?:, \d\d?)*(?:,| and| &| or| ?-| to) ?${FOUND_DAY}`;
-const LIST_AFTER_DATE = pattern`${FOUND_DAY}(?:, \d\d?)*(?:,? (?:and|&|or)|(?<more>,)) $`;
+const LIST_BEFORE_DATE = pattern`^(?:, \d\d?)*(?:,| and| &| or| ?-| to)(?: the)? ?${FOUND_DAY}`;
+const LIST_AFTER_DATE = pattern`${FOUND_DAY}(?:, \d\d?)*(?:,? (?:and|&|or|through|thru)|(?<more>,)) $`;
 
 /** "The 15th", but not "the 3rd floor" or "Mia's 5th". */
 const ordinalDay = phraseParser(
@@ -130,6 +130,7 @@ const plainDayNumber = phraseParser(piece`(?:[12]\d|3[01]|0?[1-9])(?![:./]\d)`, 
   const endsThere = ENDS_THERE.test(after) && !/^ ?(?:-|to|till?|until) ?\d/.test(after);
   const listed = LIST_AFTER_DATE.exec(before);
   const isDay =
+    (/\b(?:on|by) the $/i.test(before) && endsThere) ||
     (afterDay &&
       CLOCK_FOLLOWS.test(after) &&
       (Number(text) > 12 || !after.startsWith(' -') || /^ - [\d:.apm]+ ?-/i.test(after))) ||

@@ -18,7 +18,7 @@ export const TIMES_BESIDE_DATES = everyMatch`
     \d\d?:\d\d|[13]/[24](?= (?:h|hr|hour)\b)
     |(?<!\d\.)\d\d?\.\d\d(?!\.?\d)
     |(?<!/|\d[-.]\d+[-.])\d{1,4} ?(?:[ap]\.?m|noon|o'? ?clock|h|hrs?|hours?|min(?:ute)?s?)\b
-    |(?<=${DAY_AND_MONTH}(?:, ?| ))(?!${YEAR}\b(?!-\d{4})|(?:1[3-9]|[23]\d)(?:$|[,.]| at\b))\d+
+    |(?<=${DAY_AND_MONTH}(?:, ?| ))(?!${YEAR}\b(?!-\d{4})|(?:1[3-9]|[23]\d)(?:$|[,\t]|\.(?!\d)| at\b| \d\d?:))\d+
     |(?<=(?:\bat|@) )\d\d?(?= ${MONTH}\.? (?:the )?${DAY_NUMBER}\b)
   )`;
 
