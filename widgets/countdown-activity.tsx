@@ -51,7 +51,7 @@ function CountdownActivity(props: Props, environment: LiveActivityEnvironment): 
     </HStack>
   );
   // The Dynamic Island is black in either scheme.
-  const mark = <Image systemName={countsTo === 'start' ? 'leaf' : 'leaf.fill'} color={props.tint.dark} />;
+  const mark = <Image systemName={countsTo === 'start' ? 'leaf' : 'leaf.fill'} size={16} color={props.tint.dark} />;
   return {
     banner: summary(props.tint[environment.colorScheme], 16),
     compactLeading: mark,
