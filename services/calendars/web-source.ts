@@ -47,7 +47,7 @@ export const webSource: CalendarSource = {
     await call(finishCalendarLinkEndpoint, { state, code }, SLOW_CALL_MS);
   },
   unlink: () => call(unlinkCalendarEndpoint, {}),
-  calendars: () => call(listCalendarsEndpoint, {}),
+  calendars: () => call(listCalendarsEndpoint, {}, SLOW_CALL_MS),
   events: (calendarIds, period) => call(listCalendarEventsEndpoint, { calendarIds, ...period }, SLOW_CALL_MS),
   changeCopies: (changes) => call(changeCalendarCopiesEndpoint, { changes }, SLOW_CALL_MS),
 };

@@ -9,7 +9,7 @@ export interface LinkActivity {
   waiting: number;
 }
 
-export const IDLE: LinkActivity = { task: null, error: null, waiting: 0 };
+const IDLE: LinkActivity = { task: null, error: null, waiting: 0 };
 
 export const useActivityStore = create<Record<LinkKind, LinkActivity>>(() => ({ web: IDLE, device: IDLE }));
 

@@ -15,6 +15,36 @@ async function backTo(page, tab) {
   await openTab(page, tab);
 }
 
+test('check 5: a shared text is a dashed proposal, and reaches the linked calendar only on Add', async ({ page }) => {
+  const google = newGoogleAccount();
+  await google.addEvents([googleEvent('Stand-up', '2027-01-14T09:00:00Z', '2027-01-14T10:00:00Z')]);
+  await openApp(page, { stored: {}, now: Date.parse('2027-01-13T08:00:00Z') });
+  await linkGoogle(page, google);
+
+  await page.goto(`/share?${new URLSearchParams({ text: 'Team sync Thursday 10am' })}`);
+  await expect(group(page, 'Proposal: Team sync')).toContainText('Thu 14 Jan');
+  await backTo(page, 'Timeline');
+  await button(page, 'Next day').click();
+  const proposal = group(page, 'Proposal: Team sync');
+  await expect(proposal).toHaveCSS('border-style', 'dashed');
+  await expect(proposal).toContainText('Fits');
+  await expect(group(page, 'Stand-up, 09:00–10:00, calendar event, read-only')).toBeVisible();
+
+  await openCalendars(page);
+  await syncNow(page);
+  expect((await google.requests()).filter((request) => !request.startsWith('GET'))).toEqual([]);
+
+  await backTo(page, 'Timeline');
+  await button(proposal, 'Add').click();
+  await copiesIn(google).toEqual([['Team sync', '2027-01-14T10:00:00.000Z']]);
+
+  await openCalendars(page);
+  await syncNow(page);
+  await backTo(page, 'Timeline');
+  await expect(button(page, /^Team sync, 10:00–11:00(, just added)?$/)).toBeVisible();
+  await expect(group(page, 'Hours of Thu 14 Jan').getByText('Team sync')).toHaveCount(1);
+});
+
 test('Google’s events take time offline too, a copy waits for the connection, and unlinking clears all', async ({
   page,
 }) => {
