@@ -40,7 +40,7 @@ const has = (words: string): RegExp => pattern`(?:^|\b)${words}(?!\w)`;
 const IS_BOILERPLATE = has(`(?:${BOILERPLATE}|${OPENING_HOURS})`);
 const IS_FREE_DAY = pattern`^(?:§\W+${NOTHING_ON}|nothing)$`;
 const IS_BOOKING_DETAIL = pattern`^${BOOKING_DETAIL}`;
-const REFERS_TO_EARLIER_TALK = pattern`^(?:(?:as )?per|further to|following|as a)\b[^,§]{0,50}\b(?:conversation|discussion|talk|chat|call|meeting|e-?mail|letter|message)s? §[^§]*$`;
+const REFERS_TO_EARLIER_TALK = pattern`^(?:(?:as )?per|further to|following|as a)\b[^,§]{0,50}\b(?:conversation|discussion|talk|chat|call|meeting|e-?mail|letter|message)s? §[^§]*$|^as (?:we |i )?(?:discussed|mentioned|agreed|promised|announced)(?: (?:in|at|during)(?: \w+){0,2})? §(?: \w+)?$`;
 const IS_SMALL_TALK = pattern`^(?:§ )?(?:${SMALL_TALK}\b|${SIGN_OFF}(?:,(?: \w+){0,2})?$)`;
 const IS_AGREEMENT = pattern`(?:^|[,!-] )(?:${AGREEMENT})(?!\w)`;
 const IS_CALLED_OFF = has(CALLED_OFF);
@@ -50,11 +50,12 @@ const IS_CORRECTED = pattern`(?:^|\b)${CORRECTING}(?!\w)|^\* ?§|^(?:sorry|oops|
 const IS_CLOSURE = has(CLOSURE);
 const GIVES_NEW_TIME = pattern`\b(?:${MOVED}|now)(?: \w+){0,3} ?§`;
 const IS_CONDITIONAL = pattern`^(?:if|should you|in case|in the event)\b|\b(?:may|might|could) be (?:cancel|postpone)`;
-const IS_PAST = pattern`\b${PAST_VERB}\b(?! (?:to|wondering|thinking|hoping|going|property|and found|off)\b)|\b(?:has|have|'ve) (?:now |already |just )?(?:been )?(?:successfully )?${DONE}\b|\balready\b|(?<=\w \w+ |ly )(?<!\b(?:be|get|been|and) )\w{3,}[^e]ed (?:the|an?|his|her|their|that)\b|\b(?:i|we|you|he|she|they) (?:just |also )?(?!(?:ne|want|wonder|ask|agre|decid|promis|plann|reserv|offer|suggest)ed)\w{2,}[^e]ed\b|^got (?:the|in|home|back)\b|\bgot (?:in|home|back|up)\b`;
+const IS_PAST = pattern`\b${PAST_VERB}\b(?! (?:to|wondering|thinking|hoping|going|property|and found|off)\b)|\b(?:has|have|'ve) (?:now |already |just )?(?:been )?(?:successfully )?${DONE}\b|\balready\b|(?<=\w \w+ |ly )(?<!\b(?:be|get|been|and) )\w{3,}[^e]ed (?:the|an?|his|her|their|that)\b|\b(?:i|we|you|he|she|they) (?:just |also )?(?!(?:ne|want|wonder|ask|agre|decid|promis|plann|reserv|offer|suggest)ed)\w{2,}[^e]ed\b|^got (?:the|\d+)\b|\bgot (?:in|home|back|up)\b`;
 const ALSO_AN_ADJECTIVE = pattern`^${anyOf`left, lost, paid, signed, missed, completed, finished, called, sent, saw, met`}$`;
-const LOOKS_AHEAD = pattern`\b${anyOf`will, is, are, am, be, need, needs, (?<!was )due, ${MOVED}, booked, scheduled, invited, arranged, confirmed`}\b|'(?:ll|re|m)\b|\bit's\b`;
+const LOOKS_AHEAD = pattern`\b${anyOf`will, is, are, am, be, need, needs, (?<!was )due, ${MOVED}(?! (house|in|out|here)), booked, scheduled, invited, arranged, confirmed`}\b|'(?:ll|re|m)\b|\bit's\b`;
 const IS_PREP = pattern`^(?:§ )?(?:(?:\S+ ){1,4}(?:should|must|needs? to|ha(?:ve|s) to|are to|can|may|(?:asked|welcome|free|invited|encouraged) to) (?:also |all )?)?${PREP_VERB}\b(?! (?:it )?(?:forward|up)\b)`;
 const NEEDS_THINGS = pattern`^(?:you|they|he|she|(?:all |your |each )?(?:child|children|kids|students?|pupils?|players?))(?:'ll| will)? (?:also )?needs? (?!to\b)`;
+const IS_REQUIRED = pattern`^(?!no |action|volunteers|help|booking|registration|rsvp)(?:[\w']+,? ){1,5}(?:needed|required)\)?$`;
 const IS_REMEMBERED = pattern`\b${REMEMBER} (?!to\b|that\b|about\b)`;
 const IS_INSTRUCTION = pattern`^${INSTRUCTION_VERB}\b|\bthe (?:night|day) before\b`;
 const ANNOUNCES = pattern`
@@ -78,7 +79,8 @@ function isPast({ body, form, leads }: Wording, whens: When[]): boolean {
 }
 
 function isCalledOff({ whole, body, form }: Wording): boolean {
-  if (/^(?:cancel|postpone)\W*$/i.test(body)) return IS_CALLED_OFF.test(whole);
+  if (/^(?:(?:cancel|postpone)\W*$|(?:cancel|postpone|reschedule|rearrange|move) our\b)/i.test(body))
+    return IS_CALLED_OFF.test(whole);
   if (IS_CONDITIONAL.test(body) || GIVES_NEW_TIME.test(body.replace(/postponed(?! (?:to|until))/i, ''))) return false;
   if (/^(?:\W*there (?:is|will be) |\W*there's |\W*)no /i.test(body) && !IS_CLOSURE.test(body))
     return namesEvent(body.split(/\bno /i)[1]?.split(' ', 3).join(' ') ?? '') || IS_CALLED_OFF.test(body);
@@ -114,8 +116,8 @@ const INTENTS: [Intent, Test][] = [
       !whens.some(({ start }) => start && !/^congrat|^well done/i.test(body)),
   ],
   ['past', isPast],
-  ['past', ({ whole, leads }) => leads.size === 0 && REFERS_TO_EARLIER_TALK.test(whole)],
-  ['prep', ({ body }) => IS_PREP.test(body) || NEEDS_THINGS.test(body)],
+  ['past', ({ whole }) => REFERS_TO_EARLIER_TALK.test(whole)],
+  ['prep', ({ body }) => IS_PREP.test(body) || NEEDS_THINGS.test(body) || IS_REQUIRED.test(body)],
   [
     'prep',
     ({ whole, body, form }, whens) =>

@@ -14,7 +14,7 @@ export type JointKind = 'semicolon' | 'then' | 'comma' | 'and' | 'leadIn' | 'run
 const FRESH_START = anyOf`
   ${REMEMBER}, remind me, (i|we) (also )?(need to|have to|gotta|must), i'?ve got( to)?, no wait, wait no, no sorry, sorry, actually, scratch that, i mean,
   make (it|that), (can|could) (you|we), how about, please, pls, kindly, (?<=(\d|[ap]m|day|noon|clock|thirty|row) )${PREP_VERB}`;
-const ENCLOSED = everyMatch`\((?!${PREP_VERB}|${REMEMBER}|please|take\b|need)[^()]{0,120}\)|(?<=\w )"[^"]{0,80}"`;
+const ENCLOSED = everyMatch`\((?!(?:${PREP_VERB}|${REMEMBER}|please|take|needs?)\b|[\w ]{1,30} (?:needed|required)\))[^()]{0,120}\)|(?<=\w )"[^"]{0,80}"`;
 const CARRIES_ON = pattern`^(?:[^\w\s]| (?:${PREPOSITION}|${CONJUNCTION}|${AUXILIARY}|${HAPPENS}|not|instead|that|before|after)\b| [^\w@])`;
 const TIES_TIMES = pattern`[()]|\b(?:${MOVED}|that|which|if|so|because|will|was|not|instead)\b|\b(?:for|of|to|until|the|before|after|about) $`;
 const ONLY_DESCRIBES = pattern`\b(?:for|about|of|my|our|your|a) $`;

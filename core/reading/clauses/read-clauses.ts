@@ -88,7 +88,9 @@ function readClause(stretch: Stretch, label?: { field: Field; length: number }):
     text: stretch.text,
     intent,
     title:
-      field === 'when' || field === 'detail' || !isNamed(wording.body)
+      field === 'when' ||
+      field === 'detail' ||
+      !isNamed(main.includes(TIME_MARK) && wordsOf(main).length > 0 ? main : body)
         ? ''
         : titleOf(keepsWhens ? wording : wordingOf(text, [])),
     occasion: intent === 'boilerplate' || intent === 'detail' ? '' : occasionIn(wording.body),

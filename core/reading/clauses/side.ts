@@ -1,6 +1,6 @@
 import { hasClock, hasDay } from '../mentions/when';
 import { pattern, TIME_MARK, wordsOf } from '../patterns';
-import { namesEvent, VENUE } from '../words/events';
+import { namesEvent, STEP_OF_OCCASION, VENUE } from '../words/events';
 import { AUXILIARY, DETERMINER, PREPOSITION } from '../words/grammar';
 import { changesPlan, type Intent, intentOf, isIdle } from './intent';
 import { headOf, type Stretch } from './stretch';
@@ -34,6 +34,7 @@ export interface Side {
 const ADDS_DETAIL = pattern`^[§\s]*(?:${PREPOSITION}(?![\w-])|@|(?:which|who|where|or|if|as|including|vs?)\b|(?:location|venue|where|room|ref|time|date):)`;
 const LACKS_SUBJECT = pattern`^(?:${AUXILIARY} (?:be|also|now|arrive|\w+ed|§|in|at|on|due)\b|(?:(?:will )?(?:return|finish|end|run|last|continue|arriv(?:es|ing)|be|get)\w* )(?:back |home |to \w+ |at school )*§)`;
 const NAMED_VENUE = pattern`(?<=[a-z] )${VENUE}\b`;
+const IS_A_STEP = pattern`^${STEP_OF_OCCASION}\b`;
 const LEANS_BACK = pattern`^\W*\w+ (?:it|them|him|her(?! \w)|one(?! \w)|back|there|up with|at|outside|by)\b|^\W*meet in\b`;
 const VERB_THEN_DETERMINER = pattern`^\w+ (?:\w+ )?${DETERMINER}\b`;
 
@@ -58,7 +59,8 @@ export function sideOf(stretch: Stretch): Side {
     endsWithTime: whole.endsWith(TIME_MARK),
     inDayList: !clock && whole.startsWith(`${TIME_MARK}:`),
     lowerCase: /^[a-z]/.test(text),
-    dependent: lacksSubject || (form !== 'statement' && ADDS_DETAIL.test(body)),
+    dependent:
+      lacksSubject || (IS_A_STEP.test(body) && !day && clock) || (form !== 'statement' && ADDS_DETAIL.test(body)),
     fullCommand: form === 'command' && !bareVerb && (!LEANS_BACK.test(body) || leads.has('noting')),
     bareVerb,
     surelyCommand: !lacksSubject && (isAsked || (form === 'command' && VERB_THEN_DETERMINER.test(body))),

@@ -61,7 +61,7 @@ const CASES: { applies: Test; apart: Test }[] = [
     // "Practice Tue and Thu at 5:30 Field 3", but "Mon dentist 3pm, Tue gym"
     applies: (left, right) => left.dated && right.dated && left.endsWithTime && right.startsWithTime,
     apart: (left, right, joint) =>
-      (clash(left, right) || right.fullCommand) &&
+      (clash(left, right) || right.fullCommand || right.statement) &&
       (left.clock || joint !== 'and' || right.fullCommand || right.statement),
   },
   {
@@ -71,6 +71,7 @@ const CASES: { applies: Test; apart: Test }[] = [
       clash(left, right) ||
       right.event ||
       right.fullCommand ||
+      right.statement ||
       joint === 'then' ||
       (joint === 'and' && !left.statement),
   },

@@ -56,7 +56,7 @@ const LEADS: [Lead, RegExp][] = [
     'greeting',
     pattern`^(?:${GREETING}|morning(?= \w+[,!]))\b(?: (?!${CLAUSE_START})(?:${NAME}(?: (?:and|&) \w+| ${NAME})?(?= ?[,!:-]|\.?$)|${AUDIENCE}\b|${NAME}(?= ${CLAUSE_START})))?`,
   ],
-  ['greeting', pattern`^(?:${AUDIENCE}[,:]|[a-z]+,$)`],
+  ['greeting', pattern`^(?:${AUDIENCE}(?:[,:]| -)|[a-z]+,$)`],
   ['announcing', opening(ANNOUNCEMENT)],
   ['asking', opening(ASKING)],
   ['proposing', opening(PROPOSING)],
@@ -65,7 +65,7 @@ const LEADS: [Lead, RegExp][] = [
   ['opener', opening(OPENER)],
   [
     'opener',
-    pattern`^(?:move|push|reschedule|change|shift|bump|switch)(?: the (?:date|time|day) (?:of|for))?(?= .{0,60}(?:\bto §|§ to\b))`,
+    pattern`^(?:move|push|reschedule|change|shift|bump|switch)(?: the (?:date|time|day) (?:of|for))?(?= .{0,60}(?:\bto §|§ to\b))|^change the (?:date|time|day) (?:of|for)(?= .{0,60}§)`,
   ],
   [
     'opener',
@@ -81,12 +81,14 @@ const PLACES = pattern`^${PLACING} (?!(?:of|for|is|up)\b)`;
 const PLACES_ANYTHING = pattern`^(?:(?:add|schedule|set(?: up)?|create)\b|(?:make|put|fix) an? (?:meeting|appointment))`;
 const AFTERTHOUGHTS = pattern`(?:[\s,.!?-]+${AFTERTHOUGHT})+$`;
 
-export const SUBORDINATE = pattern`,? \b(?:so(?= that| ${SUBJECT}\b| the\b| no)|because|cos|coz|cuz|if|unless|which|who(?=m| )|where|when|while|whether|since|otherwise|but|(?:as|that|before|after|once|until|and|what|how)(?= (?:${SUBJECT}|is|are|will)\b ))\b(?!$)`;
+export const SUBORDINATE = pattern`,? \b(?:so(?= that| ${SUBJECT}\b| the\b| no)|because|cos|coz|cuz|if|unless|which|who(?=m| )|where|when|while|whether|since|otherwise|due to|owing to|but|(?:as|that|before|after|once|until|and|what|how)(?= (?:${SUBJECT}|is|are|will)\b ))\b(?!$)`;
 export const FINITE_VERB = pattern`(?:^| )(?<!\b(?:to|a|the|trash|of) )(?:${AUXILIARY}|(?<=\S )${HAPPENS})\b(?!['-])|'(?:ll|re|ve|m)\b|(?<=\b(?:it|that|there|he|she))'s\b`;
 export const PRONOUN_SUBJECT = pattern`^(?:§ )?${SUBJECT}(?= (?!§)|$)(?<!^IT)`;
 const NOUN_THEN_VERB = pattern`^(?:(?!(?:${DETERMINER}|${SUBJECT}|me|us|him|them|sure)\b)[^\s§]+ ){1,3}(?:§ )?(?:is|are|was|will|has|starts|moved)\b`;
 
 const NOT_AN_ORDER = pattern`^\W*(?:\w+ of\b|back (?!up)|do (?:you|u|we|i|they)\b|\w+(?: \w+)? (?:id|date|number|type|name) ?:)`;
+
+const END_OF_HEAD = pattern`(?<=§)[,(]| [-(]|(?<=^[^,]{0,80}),(?= ${AUXILIARY} )`;
 
 function formOf(words: string, leads: Set<Lead>): Wording['form'] {
   const [main = ''] = words.split(SUBORDINATE, 1);
@@ -98,7 +100,7 @@ function formOf(words: string, leads: Set<Lead>): Wording['form'] {
   )
     return 'command';
   if (/^(?:don'?t|do not) /i.test(main)) return 'command';
-  const [head = ''] = main.split(pattern`(?<=§)[,(]| [-(]`, 1);
+  const [head = ''] = main.split(END_OF_HEAD, 1);
   return FINITE_VERB.test(head) || PRONOUN_SUBJECT.test(head) ? 'statement' : 'phrase';
 }
 
@@ -168,7 +170,7 @@ export function wordingOf(text: string, mentions: Mention[]): Wording {
     const notice = withoutLeadIns(body.slice(label[0].length), innerLeads);
     if (
       isNamed(notice) &&
-      (innerLeads.size > 0 || /^your\b/i.test(notice) || formOf(notice, innerLeads) === 'statement')
+      (innerLeads.size > 0 || /\byour\b/i.test(notice) || formOf(notice, innerLeads) === 'statement')
     ) {
       [sender, body] = [label[1] ?? label[2], notice];
       innerLeads.forEach((lead) => leads.add(lead));

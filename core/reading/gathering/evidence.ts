@@ -199,17 +199,28 @@ const FOR_UNDATED: Record<string, Sign> = {
   isLostInEssay: [-2, ({ messageChars }) => messageChars > ESSAY_CHARS],
 };
 
+const LEAD_IN_FOLLOWS = pattern`^,? (?:i|we|remind|don'?t|can|could|please)\b`;
 const OPENS_WITH_PRONOUN = pattern`^${SUBJECT}\b`;
+
+/** Even the user's own words hold some that are no thing: "oh shoot, I have to…", "it's going to rain". */
+function isPassingRemark(note: Note): boolean {
+  const { clause, segment } = note;
+  if (note.dated || clause.occasion || clause.intent === 'task' || (isListed(note) && clause.offset === 0))
+    return false;
+  const sharesLine = clause.text.length < segment.line.excerpt.text.length - 2 && !segment.excerpt.text.includes(';');
+  const following = segment.excerpt.text.slice(clause.offset + clause.text.length).slice(0, 40);
+  return (
+    OPENS_WITH_PRONOUN.test(clause.body) ||
+    (sharesLine && (clause.intent === 'remark' || /[!?]$/.test(clause.text) || LEAD_IN_FOLLOWS.test(following)))
+  );
+}
 
 /** How strongly a note's words say that it is something for the reader to do or attend. */
 export function evidenceFor(note: Note, gathering: Gathering): number {
   const { clause, segment, dated, own } = note;
   if (!dated && (!clause.title || segment.role === 'subject')) return clause.leads.has('noting') ? POSSIBLE : 0;
   if (clause.leads.has('noting')) return CONVINCING;
-  if (own)
-    return !dated && !isListed(note) && !clause.occasion && OPENS_WITH_PRONOUN.test(clause.body)
-      ? POSSIBLE
-      : CONVINCING;
+  if (own) return isPassingRemark(note) ? POSSIBLE : CONVINCING;
   if (isRoutine(note)) return 0;
   const points = Object.values(dated ? FOR_DATED : FOR_UNDATED).reduce(
     (sum, [worth, holds]) => sum + (holds(note, gathering) ? worth : 0),

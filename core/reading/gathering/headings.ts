@@ -116,7 +116,15 @@ function headingKind(lines: NotedLine[], index: number, hasDayHeading: boolean):
     below.hasDay &&
     !below.named &&
     !below.hasClock &&
-    (isListed(further) || isTimedThing(further))
+    (isListed(further) || isTimedThing(further) || below.line.excerpt.text.endsWith(':'))
+  )
+    return 'title';
+  if (
+    index === 0 &&
+    intent === 'label' &&
+    further &&
+    /^[^a-z]\S* \S/.test(text) &&
+    lines.every((other) => other === noted || other.hasDay || other.hasClock)
   )
     return 'title';
   const startsParagraph = above?.line.paragraph !== line.paragraph;

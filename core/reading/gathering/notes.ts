@@ -30,6 +30,7 @@ export const isListed = ({ segment }: Note): boolean => segment.role === 'entry'
 export const isFromUser = ({ own, segment }: Note): boolean =>
   own || /^(?:me|you)$/i.test(segment.message.sender ?? '');
 
+export const THAT_DAY = pattern`\b(?:(?:same|that|on the) (?:day|evening|night|afternoon|morning)|(?:by|before) then|beforehand)\b`;
 const SPEAKS_TO_READER = pattern`\b(?:your|ur|u|you(?! (?:cards?|notes?))|we|our|confirmed|confirmation|${CHAT_SPEAK})\b|[:;]-?[)(]`;
 
 function isAddressedToReader({ intent, leads, body, text, field, sender }: Clause): boolean {
@@ -81,7 +82,9 @@ export function notesOf(segments: Segment[], read: ClauseReader, context: Readin
         span: spanOf(segment.excerpt, clause.offset, clause.offset + clause.text.length),
         segment,
         now,
-        dated: clause.whens.some(isDated),
+        dated:
+          clause.whens.some(isDated) ||
+          (clause.intent === 'plan' && /\bdue\b/i.test(clause.text) && THAT_DAY.test(clause.text)),
         messageChars,
         own: false,
       })),

@@ -22,6 +22,8 @@ export interface Thing {
   status: 'open' | 'quoted' | 'dropped';
   /** How sure it is that this is the reader's to do; see evidence.ts. */
   evidence: number;
+  /** For a time with no day: a day named earlier, which it may belong to. */
+  likelyDay?: When['day'];
 }
 
 export interface Gathering {
@@ -109,6 +111,12 @@ export function attach(thing: Thing, note: Note): void {
 export function fillIn(thing: Thing, note: Note): void {
   const { whens } = note.clause;
   if (!thing.whens.some(hasDay) && whens.some(hasDay)) thing.now = note.now;
+  // A meeting time on one day of a trip is not the time of every day.
+  if (
+    thing.whens.some(({ lastDay, repeat }) => lastDay && !repeat) &&
+    whens.some(({ day, lastDay }) => day && !lastDay)
+  )
+    return attach(thing, note);
   // Of "Tuesday and Wednesday", "your slot is Wednesday at 4" picks one.
   if (thing.whens.length > 1 && !thing.whens.some(hasClock) && whens.some((when) => when.day && when.start))
     thing.whens = [];

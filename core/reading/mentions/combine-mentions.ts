@@ -20,7 +20,7 @@ const ENDING = pattern`\b${anyOf`
   un?till?, till?, through, ends?, ending, end (time|date), finish(es|ing)?, (done|over|back|home) by, back, return(s|ing)?( to \w+)?, arrives, arriving, arr`}:?(?: at| by| on)?(?: ${ROUGHLY})?(?: the)?\s$`;
 const SUPERSEDED = pattern`\b${anyOf`was, instead of, rather than, not, originally( \w+)?, previously( \w+)?, formerly`}:?(?: at| on| for)?(?: the)? $`;
 const MOVE = anyOf`move, push, change, reschedule, shift, switch`;
-const MOVED_FROM = pattern`\b(?:${MOVED}|${MOVE})\b(?:(?! to ).){0,80} from (?:the )?$|\b${MOVE}(?:d|ed)? (?:our|the|my|your)(?: \w+){0,3}?(?<! to| for| back| forward) $`;
+const MOVED_FROM = pattern`\b(?:${MOVED}|${MOVE})\b(?:(?! to ).){0,80} from (?:the )?$|\b${MOVE}(?:d|ed)? (?:our|the|my|your)(?: \w+){0,3}?(?<! to| for| back| forward) $|\b(?:pushing|moving|push|move) $`;
 const DEADLINE = pattern`\b(?:by|due|before|than|deadline)(?: is)?(?: on)?(?: the)?:? $`;
 
 export function phrasesOf(mentions: Mention[], sentence: string): Phrase[] {
@@ -132,12 +132,13 @@ function weight({ start, end, mentions }: Phrase, sentence: string): number {
     (mentions.some(({ when }) => hasClock(when)) ? 2 : 0) +
     (mentions.some(({ when }) => when.day && when.day.form !== 'week') ? 1 : 0) +
     (/\bon (?:the )?$/i.test(before) ? 1 : 0) -
-    (/\b(?:for|about|of|the|my|our|your) $/i.test(before) ? 1 : 0) -
+    (/\b(?:(?<!come |there )for|about|of|the|my|our|your) $/i.test(before) ? 1 : 0) -
     (sentence.slice(start, end).endsWith("'s") ? 2 : 0)
   );
 }
 
 function combine(mentions: Mention[], sentence: string): When[] {
+  const isDeadline = mentions.some((mention) => DEADLINE.test(textBefore(mention, sentence)));
   const [main = [], ...others] = phrasesOf(mentions, sentence)
     .map((phrase) => ({ phrase, weight: weight(phrase, sentence) }))
     .sort((left, right) => right.weight - left.weight)
@@ -146,7 +147,8 @@ function combine(mentions: Mention[], sentence: string): When[] {
     const [when = {}, part = {}] = [whens[0], parts[0]];
     const day = when.day?.form === 'weekday' && part.day?.form === 'week' ? sameDay(when.day, part.day) : undefined;
     if (day && whens.length === 1) return [{ ...when, day }];
-    if (overlaps(when, part)) return whens;
+    if (overlaps(when, part))
+      return whens.map((each) => (hasClock(part) && !isDeadline ? { alternative: part, ...each } : each));
     return whens.length === 1 ? parts.map((each) => merged(when, each)) : whens.map((each) => merged(each, part));
   }, main);
 }
@@ -181,7 +183,12 @@ export function combineMentions(mentions: Mention[], sentence: string, changes: 
         ...mention,
         when: stated({ ...mention.when, start: end, end: undefined, day: lastDay, lastDay: undefined }),
       });
-    } else if (isMovedFrom || followsFormer || (SUPERSEDED.test(gap) && mentions.length > 1)) former.push(mention);
+    } else if (
+      (isMovedFrom && (current.length > 0 || / to /i.test(sentence.slice(mention.end)))) ||
+      followsFormer ||
+      (SUPERSEDED.test(gap) && mentions.length > 1)
+    )
+      former.push(mention);
     else if (changes && /\b(?:to|now|for|until|it|that)\b/i.test(gap) && !RANGE_GAP.test(gap)) {
       former.push(...current);
       current = [mention];

@@ -24,7 +24,7 @@ const LOOK_ALIKES = {
   quotedTitle: everyMatch`${QUOTED_TITLE('"')}|${QUOTED_TITLE("'")}`,
   weekdayWord: everyMatch`
     \bsun(?=[ -]${AFTER_SUN}\b)|\bsat(?=[ -]${AFTER_SAT}\b)|\b(?:the|some|much|full) sun\b(?! \d)
-    |\b(?:i|we|he|she|they|was|just) sat\b|\bmay(?= ${AFTER_MODAL}\b)|\bc'mon\b`,
+    |\b(?:i|we|he|she|they|was|just) sat\b|\bmay(?= ${AFTER_MODAL}\b)|\bc'mon\b|\b(?:mrs?|ms|tgi)\.? ${WEEKDAY}s?\b(?! (?:at )?\d)`,
 };
 
 const NUMERIC_LOOK_ALIKES = {
@@ -35,6 +35,7 @@ const NUMERIC_LOOK_ALIKES = {
   labelled: everyMatch`
     \b(?<!(?:next|this|every|last|half) )${NUMBER_LABEL}[.:]? ?\d{1,6}(?:\.\d{1,2}){0,2}(?:(?:-|/| & | and )\d{1,3})?\b
     ${NO_CLOCK_FOLLOWS}(?<!\d/\d+|[a-z] \d\d?\.[0-5][05])(?! ${MONTH}\b(?! \d\d?\b(?![:.]\d)))
+    |\b(?:sections?|clause|chapter|version|exercise|figure|item|rule|v) ?\d\d?\.\d\d?\b
     |^(?:day|week|wk|round|rd|game|session|lesson) \d\d?(?=[:,]? (?![ap]m))|\b(?:years?|grades?|size|flat|unit|apartment|scored?|rated) \d\d?/\d\d?\b
     |\b${SERIAL_LABEL}:? (?:(?!at|by|on)[a-z]{2} ?)?\d{3,}\b${NO_CLOCK_FOLLOWS}`,
   measured: everyMatch`(?<![\w:./]|\b(?:at|${MONTH}) )\d{1,4}(?:[-/.]\d{1,3})?(?:[ -]?${MEASURE}(?![\w'/])(?<![/.]\d+ off)|"(?= \w))`,

@@ -11,7 +11,7 @@ export interface Name {
 }
 
 const SAYS_LITTLE = pattern`^(?:confirm(?:ed|ation)?|details?|reminder|invit(?:e|ed|ation)|upcoming|next|summary|info(?:rmation)?)$`;
-const LACKS_OBJECT = pattern`^(\S+(?: (?:me|us))?)(?: (?:it|them|this|these|that)\b(?! [a-z]{5})(.*))?$`;
+const LACKS_OBJECT = pattern`^(\S+)(?: (?:it|them|this|these|that)\b(?! [a-z]{5})(.*))?$`;
 const LONG_SENTENCE_WORDS = 16;
 
 const isGeneral = (title: string): boolean =>
@@ -71,6 +71,13 @@ export function nameFor(note: Note, gathering: Gathering): Name {
       !topics.some((topic) => topic === namer);
     return continuesList ? { title: previous.title } : { title: namer ? nameIn(namer) : '', namer };
   }
+  const subjectOfPlace =
+    note.clause.refersBack && /^(?:at|in|outside) /i.test(title) ? namerOf(note, gathering) : undefined;
+  if (subjectOfPlace)
+    return {
+      title: asTitle(`${nameIn(subjectOfPlace)} ${title.replace(/^\w+/, (word) => word.toLowerCase())}`),
+      namer: subjectOfPlace,
+    };
   if (intent === 'task') return { title: note.own && !/ /.test(title) ? title : withObject(title, gathering) };
   if (note.own) return { title };
 

@@ -8,7 +8,7 @@ import { asTitle, tidy } from './title';
 const UP_TO_THE_THINGS = pattern`^.*?(?=\b${PREP_VERB}\b)|^.*?\bneeds? `;
 const OPENING_VERB = pattern`^(?:${PREP_VERB}|take)\b:?`;
 const BETWEEN_THINGS = /(?:,? (?:and|&|\+|plus|as well as) |[,;] )(?![^(]*\))/i;
-const WITH_YOU = / (?:along )?with (?:you|them|me)\b/i;
+const PADDING = / (?:along )?with (?:you|them|me)\b|(?: is| are)? (?:needed|required)/i;
 
 export function prepTask(words: string): string {
   return shorten(asTitle(words), LIMITS.prepChars);
@@ -19,7 +19,7 @@ export function prepTasksOf(body: string): string[] {
   const [main = ''] = body.replace(UP_TO_THE_THINGS, '').split(SUBORDINATE, 1);
   let verb = 'Bring';
   return main
-    .replace(WITH_YOU, '')
+    .replace(PADDING, '')
     .split(BETWEEN_THINGS)
     .flatMap((words) => {
       const ownVerb = OPENING_VERB.exec(words.trim())?.[0] ?? '';

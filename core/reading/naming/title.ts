@@ -10,17 +10,19 @@ import { HAPPENS, TASK_VERBS } from '../words/verbs';
 /** A title takes more phrases only while it stays within so many words. The user's own words get more room. */
 const WORD_BUDGET = { command: 9, phrase: 8, statement: 6 };
 
-const TIME_AND_ITS_PUNCTUATION = everyMatch`\([^()]{0,12}§[^()]{0,12}\)|\[§\]|(?:\b(?:ko|originally(?: scheduled)?|kick[ -]?off|not|instead of|date|time|slot|was|now|to|starts?|doors(?: open)?):? )?§(?: (?:ko|kick[ -]?off|start)\b)?`;
+const TIME_AND_ITS_PUNCTUATION = everyMatch`\([^()]{0,24}§[^()]{0,12}\)|\[§\]|(?:\b(?:ko|originally(?: scheduled)?|kick[ -]?off|not|instead of|date|time|slot|was|now|to|starts?|doors(?: open)?):? )?§(?: (?:ko|kick[ -]?off|start)\b)?`;
 const LOOSE_START = pattern`^(?:[\s,.:;!?&|/*•>=)\]-]|(?:the|an?(?! [&-])|your|our|my|his|her|their|this|and|is|for)\s)+`;
 const LOOSE_END = pattern`(?:[\s,.:;!?&@|/*•>=([~-]|\s${anyOf`at, by, from, for, is, are, the, an?, and, or, to, this, next, of, with, between, until, about, in(?<!(hand|turn|fill|send|let|check|sign|log|gets?|put|take|drop|bring|pop|move|stay|lie|sleep|night|bins?)\b.{0,30}), on(?<!(put|turn|switch|try) .{0,30})`}(?<! A))$`;
 const PHRASE_START = pattern`(?= (?:${PREPOSITION}|and) |, | - | ?\(|: | ?§)`;
 const SCHEDULING_WORDS = pattern`
   ^(?:\s|§|'\w+|\b${anyOf`
-    ${AUXILIARY}, ${HAPPENS}, ${MOVED}, ${CALLED_OFF}, be, been, being, not, all, also, still, just, held, conducted, organi[sz]ed, observed, celebrated, remains?, set, planned, arranged, happening, taking place, go(ing)? ahead,
+    ${AUXILIARY}, ${HAPPENS}, ${MOVED}, ${CALLED_OFF}, be, been, being, not, all, also, still, just, back on, follow, (us|you|me) down( §)? for, held, conducted, organi[sz]ed, observed, celebrated, remains?, set, planned, arranged, happening, taking place, go(ing)? ahead,
     going to be, got, having, doing, expected, (to|for|on)(?= ?§| be\b| take place|$), start, begin, (and )?run(?= §), (with you|round|over|out|there|by)(?= §), com(e|ing), arriv(e|es|ing), (and will )?arrive, delivered, shipped, carried out, (?<=§ )to, go to(?= an? )`}\b)+`;
-const TELLING_VERB = pattern`^ (?:opens|closes|ends|finishes|resumes|reopens|restarts|returns|expires|renews)\b`;
+const TELLING_VERB = pattern`^ (?:opens|closes|ends|finishes|resumes|reopens|restarts|returns|expires|renews|runs out)\b`;
 const TO_BE_DONE = pattern`^ (?:must|should|needs? to|ha(?:ve|s) to|(?:is|are) to) be (\w+)`;
 const IS_CLOSED = pattern`^${CLOSURE}\b`;
+const OPENING_REASON = pattern`^(?:due to|owing to|because of|in view of) (?:.* (?=(?:the|our|your|all) )|.* (?=\w+$))`;
+const SIGNED_UP_FOR = pattern`\b(?:register(?:ed|ing)|sign(?:ed|ing) up|enroll?(?:ed|ing)|tickets?) (?:for|in|to) (?!§)(.+)`;
 const NEEDS = pattern` (?=needs? )`;
 const ENDS_A_NAME = pattern`^(?:${PREPOSITION}|${CONJUNCTION}|${DETERMINER}|${SUBJECT}|${AUXILIARY}|be|got|having|hosting|holding|next|no|me|us|§|-)$|[,:;!§]$`;
 const MAKES_A_VERB = pattern`^(?:to|will|can|i|we|you|they|please|\w+'ll)$`;
@@ -44,6 +46,7 @@ export function tidy(words: string): string {
     .replace(/\s+/g, ' ')
     .replace(/ (?=[,:.] )|\( ?\)/g, '')
     .replace(/([,:]| -)(?: ?[,:]| -)+/g, '$1')
+    .replace(/:(?= (?:at|with|w\/|in) )/i, '')
     .replace(LOOSE_START, '');
   while (LOOSE_END.test(text.slice(-40))) text = text.replace(LOOSE_END, '');
   if (text.includes('(') !== text.includes(')')) text = text.replace(/[()]/g, '');
@@ -75,7 +78,7 @@ function fromOccasion(text: string): string {
     (word, index) =>
       isEventWord(word, plain[index - 1]) && !(MAKES_A_VERB.test(plain[index - 1] ?? '') && TASK_VERBS.has(word)),
   );
-  if (first < 0) return '';
+  if (first < 0) return SIGNED_UP_FOR.exec(text)?.[1] ?? '';
   for (const limit = first - 4; first > Math.max(0, limit) && !ENDS_A_NAME.test(words[first - 1] ?? '');) first--;
   return words.slice(first).join(' ');
 }
@@ -95,7 +98,7 @@ function verbOf(participle: string): string | undefined {
 function topicOf(sentence: string): string {
   const verbAt =
     PRONOUN_SUBJECT.exec(sentence)?.[0].length ?? (NEEDS.exec(sentence) ?? FINITE_VERB.exec(sentence))?.index ?? 0;
-  const [subject, predicate] = [sentence.slice(0, verbAt), sentence.slice(verbAt)];
+  const [subject, predicate] = [sentence.slice(0, verbAt).replace(OPENING_REASON, ''), sentence.slice(verbAt)];
   const rest = predicate.replace(SCHEDULING_WORDS, '');
   if (!isNamed(subject))
     return (
@@ -105,6 +108,7 @@ function topicOf(sentence: string): string {
 
   const verb = verbOf(TO_BE_DONE.exec(predicate)?.[1] ?? '');
   if (verb) return `${verb} ${subject.replace(/^[A-Z](?=[a-z]+(?: [a-z]|$))/, (first) => first.toLowerCase())}`;
+  if (/^ (?:must|needs? to|ha(?:ve|s) to) be (?:in|back)\b/i.test(predicate)) return `${subject} due`;
   if (TELLING_VERB.test(predicate) || (!namesEvent(subject) && /^ (?:starts|begins|leaves)\b/i.test(predicate)))
     return sentence;
   if (namesEvent(subject) || IS_CLOSED.test(rest)) return `${subject} ${TIME_MARK} ${rest}`;

@@ -11,6 +11,8 @@ const REASONS = {
   'small-hours': 'Just after midnight, “tomorrow” can mean later today.',
   'repeat-cut': 'This repeat has no end, so the next 28 days are planned.',
   'span-cut': 'Only the first 31 days are planned.',
+  'no-day': 'The text doesn’t say which day this time is on.',
+  unsure: 'This may not be something for you to do.',
   choice: 'The text gives more than one time.',
 };
 

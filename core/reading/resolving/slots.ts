@@ -21,6 +21,7 @@ export interface Setting {
 }
 
 const SMALL_HOURS_END = '04:00';
+const NOON = '12:00';
 
 function instantOf(day: Day, minutes: number, written: When['zone'], zone: Zone): Instant {
   if (typeof written === 'number') return Date.parse(day) + (minutes - written) * MINUTE_MS;
@@ -55,6 +56,7 @@ export function slotsOf(when: When, setting: Setting): Slot[] {
     minutes === undefined ? day >= today : instantOf(day, minutes, when.zone, zone) > writtenAt - MINUTE_MS;
   let start = startOf(when, words, after);
   let first = rule?.on(today) ?? today;
+  if (!rule && !start && when.loose?.half === 'am' && clock >= NOON) first = shiftDay(today, 1);
   if (start && !when.repeat && !isAhead(first, start.minutes)) {
     const tonight = start.minutes + HALF_DAY;
     if (!rule && start.guessed && tonight < DAY_MINUTES && isAhead(first, tonight))
@@ -90,7 +92,9 @@ export function slotsOf(when: When, setting: Setting): Slot[] {
   }
   if (when.alternative) {
     const [other] = slotsOf({ ...when, ...when.alternative, alternative: undefined }, setting);
-    if (other) doubts.push(doubtOf('choice', { date: other.date, start: other.start }));
+    const picked = place(day);
+    if (other && (other.date !== picked.date || other.start !== picked.start))
+      doubts.push(doubtOf('choice', { date: other.date, start: other.start }));
   }
   if (cut) doubts.push(doubtOf(cut, null));
 

@@ -1,165 +1,111 @@
 import { type Excerpt, spanOf, split, trim } from '../excerpt';
 import type { MentionFinder } from '../mentions/find-mentions';
 import { hasDay, isDated } from '../mentions/when';
-import { anyOf, hasWords, pattern } from '../patterns';
+import { hasWords, pattern } from '../patterns';
 import { WEEKDAY } from '../words/calendar';
-import { namesEvent } from '../words/events';
 import { DETAIL_LABEL, NAME_LABEL, NOTHING_ON, WHEN_LABEL } from '../words/messages';
+import { headsTimes, rowReader } from './columns';
 import type { Line } from './segment';
 
-type Column = 'start' | 'end' | 'length' | 'when' | 'name' | 'person' | 'prep' | 'note' | 'status' | 'detail';
+const TAB = /\t/g;
+const PIPE = /\|/g;
+const SPACES = /(?<![.!?:, ]) {2,}/g;
+const COMMA = /,(?=(?:[^"]*"[^"]*")*[^"]*$)/g;
+const SEMICOLON = /;/g;
 
-/** The first that matches a column's heading says what it holds. */
-const COLUMNS: [Column, RegExp][] = [
-  ['length', pattern`^${anyOf`duration, length, mins?, minutes, (total )?h(ou)?rs`}\b`],
-  ['end', pattern`^${anyOf`ends?, finish, until, to, out, arr, arrives?, arrival, check-?out`}\b`],
-  [
-    'start',
-    pattern`\b${anyOf`times?, timings?, starts?, from, in, ko, kick[ -]?off, dep, departs?, departure, slot, window`}\b`,
-  ],
-  ['when', pattern`\b${anyOf`dates?, day, when, due, deadline`}\b`],
-  ['prep', pattern`\b${anyOf`bring, kit, wear, equipment, prep`}\b`],
-  ['status', pattern`^${anyOf`status, done, paid, result`}\b`],
-  ['note', pattern`^${anyOf`notes?, comments?, remarks?, info`}\b`],
-  [
-    'detail',
-    pattern`^#|\b${anyOf`no, id, ref, code, week, wk, round, rd, location, venue, where, room, place, field, ground, court, address, amount, cost, price, fee, ticket, seat, priority, h/a, home/away, break, period`}\b`,
-  ],
-  [
-    'name',
-    pattern`\b${anyOf`${NAME_LABEL}, task, item, description, details, session, class, course, module, paper, exam, shift, duty, role, opponent, opposition, vs, fixture, match, game, bill, assignment, milestone, deliverable, programme, meeting, appointment, action`}s?\b`,
-  ],
-  ['person', pattern`\b${anyOf`name, who, child, kid, client, patient, student, candidate, owner, with, team`}\b`],
-];
-
-const SEPARATORS = [/ *\t */g, / ?\| ?/g, /(?<![.!?:, ]) {2,}/g];
-const SPREADSHEET_SEPARATORS = [/,(?=(?:[^"]*"[^"]*")*[^"]*$)/g, /;/g];
+const SPREADSHEET_HEADING = pattern`(?:^|[,;])"? ?(?:(?:start |due )?date|day|time|when|due|deadline|start)"?(?:[,;]|$)`;
 const IS_FREE = pattern`^(?:day )?${NOTHING_ON}$`;
-const FINISHED = pattern`^(?:done|completed?|paid|yes|y|closed|✓|[wld] ?\d+-\d+|\d+-\d+)$`;
 const LABEL = pattern`^(?:${WHEN_LABEL}|${NAME_LABEL}|${DETAIL_LABEL}):?$`;
 const WEEKDAY_AND_NUMBER = pattern`^${WEEKDAY} \d\d?$`;
 const MAX_ROW_CHARS = 600;
+const MAX_HEADING_CHARS = 30;
 
-const columnOf = (heading: string): Column | undefined => COLUMNS.find(([, words]) => words.test(heading))?.[0];
-const cellText = (cell?: Excerpt): string => cell?.text.replace(/^"|"$/g, '').replace(/\s+/g, ' ') ?? '';
+interface Row {
+  line: Line;
+  cells: Excerpt[];
+  texts: string[];
+}
 
-function cellsOf({ excerpt, indent }: Line, separator: RegExp): Excerpt[] {
+interface Table {
+  top: Row;
+  body: Row[];
+  separator: RegExp;
+  isDated(text: string): boolean;
+  isOnlyADay(text: string): boolean;
+}
+
+function rowOf(line: Line, separator: RegExp): Row {
+  const { excerpt, indent } = line;
   const cells = split(excerpt, separator).map(trim);
-  if (excerpt.text.startsWith('|')) return cells.slice(1);
-  return indent > 0 && separator === SEPARATORS[0] ? [{ ...excerpt, text: '' }, ...cells] : cells;
+  if (excerpt.text.startsWith('|')) cells.shift();
+  else if (separator === TAB)
+    cells.unshift(...Array<Excerpt>(Math.min(indent, cells.length)).fill({ ...excerpt, text: '' }));
+  return { line, cells, texts: cells.map(({ text }) => text.replace(/^"|"$/g, '').replace(/\s+/g, ' ')) };
 }
 
-/** A row rewritten as tab-separated cells, its name first. All of it points at the cells that it came from. */
-function row(line: Line, from: Excerpt, cells: string[]): Line {
+const setAside = (line: Line, excerpt = line.excerpt): Line => ({ ...line, excerpt, role: 'aside' });
+
+/** Cells joined by tabs, all of it pointing at the text that it came from. */
+function asRow(line: Line, texts: string[] | undefined, from = line.excerpt): Line {
+  const isFree =
+    texts?.some((text) => IS_FREE.test(text.replace(/^(?:at|Vs) | shift$/g, ''))) &&
+    !texts.some((text) => /\d[:.]\d\d|\d ?[ap]m/i.test(text));
+  const text = texts?.filter(hasWords).join('\t');
+  if (!text || isFree) return setAside(line, from);
   const span = spanOf(from);
-  return { ...line, role: 'row', excerpt: { text: cells.filter(hasWords).join('\t'), originOf: () => span } };
+  return { ...line, role: 'row', excerpt: { text, originOf: () => span } };
 }
 
-function rowUnderHeadings(line: Line, cells: Excerpt[], headings: string[]): Line {
-  const columns = headings.map(columnOf);
-  const under = (...wanted: (Column | undefined)[]): { text: string; heading: string }[] =>
-    wanted.flatMap((column) =>
-      cells.flatMap((cell, index) =>
-        columns[index] === column && hasWords(cell.text)
-          ? { text: cellText(cell), heading: headings[index] ?? '' }
-          : [],
-      ),
-    );
-  if (under('status').some(({ text }) => FINISHED.test(text))) return { ...line, role: 'aside' };
+/** Days across the top: each filled cell is a thing, at its row's time or for its row's name. */
+function asGrid({ top, body, isOnlyADay }: Table): Line[] | undefined {
+  // Over a column, "Mon 8" is the 8th and not 8 o'clock.
+  const headings = top.texts.map((text) => text.replace(WEEKDAY_AND_NUMBER, '$&th'));
+  const hasDaysAcross = headings.filter(isOnlyADay).length >= Math.max(2, headings.filter(hasWords).length - 1);
+  if (body.length === 0 || !hasDaysAcross || body.some(({ texts }) => texts.some(isOnlyADay))) return undefined;
+  if (isOnlyADay(headings[0] ?? '') && body.some(({ cells }) => cells.length > headings.length)) headings.unshift('');
 
-  const [name, ...moreNames] = under('name', undefined, 'person');
-  const kind =
-    name &&
-    /^\w+$/.test(name.heading) &&
-    namesEvent(name.heading) &&
-    !/^(?:event|session|item)/i.test(name.heading) &&
-    !namesEvent(name.text)
-      ? name.heading.toLowerCase()
-      : '';
-  const isOpponent = /^(?:opp|vs)/i.test(name?.heading ?? '') && !/^(?:vs?|at|@)\W/i.test(name?.text ?? '');
-  const zone = headings.map((heading) => /\(?\b([A-Z]{1,3}T|UTC)\b\)?/.exec(heading)?.[1]).find(Boolean);
-  return row(line, line.excerpt, [
-    `${isOpponent ? 'Vs ' : ''}${name?.text ?? ''} ${kind}`.trim(),
-    ...[...moreNames.filter(({ text }) => !/^\W?\d/.test(text)), ...under('when')].map(({ text }) => text),
-    ...under('start')
-      .slice(0, 1)
-      .map(({ text }) => `at ${text}`),
-    ...under('end').map(({ text }) => `until ${text}`),
-    ...under('length').map(({ text, heading }) =>
-      /^[\d.]+$/.test(text) ? `for ${text} ${/h(?:ou)?r/i.test(heading) ? 'hr' : 'min'}` : text,
-    ),
-    zone ? `(${zone})` : '',
-    ...under('status', 'note').map(({ text }) => text),
-    ...under('prep').map(({ text }) => (/^(?:bring|wear|pack)/i.test(text) ? text : `bring ${text}`)),
-  ]);
-}
-
-/** A timetable with days across the top: each filled cell is a thing, at its row's time or for its row's name. */
-function gridCells(line: Line, [label, ...cells]: Excerpt[], headings: string[], hasLabels: boolean): Line[] {
-  const days = hasLabels ? cells : [label, ...cells];
-  const labelLine: Line[] =
-    hasLabels && label && hasWords(label.text) ? [{ ...line, excerpt: label, role: 'aside' }] : [];
-  return labelLine.concat(
-    days.flatMap((cell, index) => {
-      if (!cell || !hasWords(cell.text)) return [];
-      if (IS_FREE.test(cell.text)) return { ...line, excerpt: cell, role: 'aside' };
-      return row(line, cell, [
-        cellText(cell),
-        headings[index + Number(hasLabels)] ?? '',
-        hasLabels ? cellText(label) : '',
-      ]);
+  const hasLabels = !isOnlyADay(headings[0] ?? '');
+  const things = body.flatMap(({ line, cells, texts }) =>
+    cells.flatMap((cell, index) => {
+      const [text = '', day = ''] = [texts[index], headings[index]];
+      if (!hasWords(text)) return [];
+      return isOnlyADay(day) && !IS_FREE.test(text)
+        ? asRow(line, [text, day, hasLabels ? (texts[0] ?? '') : ''], cell)
+        : setAside(line, cell);
     }),
   );
+  return [setAside(top.line), ...things];
 }
 
-function readTable(lines: Line[], separator: RegExp, findMentions: MentionFinder): Line[] | undefined {
-  const rows = lines.map((line) => ({ line, cells: cellsOf(line, separator) }));
-  const [top, ...body] = rows;
-  if (!top) return undefined;
-  // Over a column, "Mon 8" is the 8th and not 8 o'clock.
-  const headings = top.cells.map((cell) => cellText(cell).replace(WEEKDAY_AND_NUMBER, '$&th'));
-  const dated = headings.map((heading) => findMentions(heading).some(({ when }) => isDated(when)));
-  const isOnlyADay = (text: string): boolean =>
-    findMentions(text).some(({ start, end, when }) => hasDay(when) && end - start >= text.length - 3);
-  const headingLine: Line = { ...top.line, role: 'aside' };
-  const isOff = (cells: Excerpt[]): boolean =>
-    cells.some(({ text }) => IS_FREE.test(text)) && !cells.some(({ text }) => /\d[:.]\d\d|\d ?[ap]m/i.test(text));
+function underHeadings({ top, body, isDated }: Table): Line[] | undefined {
+  const couldHead = body.length > 0 && top.texts.every((text) => text.length <= MAX_HEADING_CHARS && !isDated(text));
+  const isLabelPair = top.texts.length === 2 && body.every(({ texts }) => LABEL.test(texts[0] ?? ''));
+  if (!couldHead || isLabelPair) return undefined;
+  if (top.texts.some(headsTimes)) {
+    const read = rowReader(top.texts);
+    return [setAside(top.line), ...body.map(({ line, texts }) => asRow(line, read(texts)))];
+  }
+  const headsDatedRows = body.length > 1 && body.every(({ texts }) => texts.some(isDated));
+  return headsDatedRows ? [setAside(top.line), ...body.map(({ line, texts }) => asRow(line, texts))] : undefined;
+}
 
-  if (
+function withoutHeadings({ top, body, separator, isDated }: Table): Line[] | undefined {
+  const rows = [top, ...body];
+  const isAligned =
     body.length > 0 &&
-    headings.filter(isOnlyADay).length >= Math.max(2, headings.filter(hasWords).length - 1) &&
-    !body.some(({ cells }) => cells.some(({ text }) => isOnlyADay(text)))
-  ) {
-    const lacksCorner = body.some(({ cells }) => cells.length > headings.length);
-    const days = lacksCorner ? ['', ...headings] : headings;
-    return [
-      headingLine,
-      ...body.flatMap(({ line, cells }) => gridCells(line, cells, days, !isOnlyADay(days[0] ?? ''))),
-    ];
-  }
-  if (
-    body.length > 0 &&
-    !dated.includes(true) &&
-    headings.some((heading) => /^(?:when|start)$/.test(columnOf(heading) ?? '')) &&
-    headings.every(({ length }) => length <= 30)
-  ) {
-    return [
-      headingLine,
-      ...body.map(({ line, cells }): Line =>
-        isOff(cells) ? { ...line, role: 'aside' } : rowUnderHeadings(line, cells, headings),
-      ),
-    ];
-  }
-  const isPlainlyATable =
-    SEPARATORS.indexOf(separator) === 0 ||
-    (SEPARATORS.includes(separator) && body.length > 0) ||
-    (separator === SEPARATORS[1] && dated.includes(true));
-  if (!isPlainlyATable) return undefined;
-  return rows.map(({ line, cells }) => {
-    const texts = cells.map(cellText).filter(hasWords);
-    if (texts.length === 2 && LABEL.test(texts[0] ?? ''))
-      return { ...row(line, line.excerpt, [texts.join(': ').replace('::', ':')]), role: 'row' };
-    return isOff(cells) ? { ...line, role: 'aside' } : row(line, line.excerpt, texts);
+    rows.some(({ texts }) => texts.some(isDated)) &&
+    !rows.some(({ line }) => /[a-z]{3}[.!?](?: |$)/.test(line.excerpt.text));
+  const isTable =
+    separator === TAB ||
+    (separator === PIPE && rows.some(({ texts }) => texts.some(isDated))) ||
+    (separator === SPACES && isAligned);
+  if (!isTable) return undefined;
+  return rows.map(({ line, texts }) => {
+    const [label = '', value, ...more] = texts.filter(hasWords);
+    return asRow(
+      line,
+      value && more.length === 0 && LABEL.test(label) ? [`${label.replace(':', '')}: ${value}`] : texts,
+    );
   });
 }
 
@@ -170,18 +116,21 @@ export function withTablesRead(lines: Line[], findMentions: MentionFinder): Line
     line.role !== 'aside' &&
     line.excerpt.text.length <= MAX_ROW_CHARS &&
     line.excerpt.text.search(separator) >= 0;
-  const isSpreadsheetHeading = ({ excerpt }: Line): boolean =>
-    /(?:^|[,;])"? ?(?:(?:start |due )?date|day|time|when|due|deadline|start)"?(?:[,;]|$)/i.test(excerpt.text);
+  const cellTests = {
+    isDated: (text: string) => findMentions(text).some(({ when }) => isDated(when)),
+    isOnlyADay: (text: string) =>
+      findMentions(text).some(({ start, end, when }) => hasDay(when) && end - start >= text.length - 3),
+  };
 
-  let skipUntil = 0;
+  let end = 0;
   return lines.flatMap((line, index) => {
-    if (index < skipUntil) return [];
-    const separators = isSpreadsheetHeading(line) ? [...SEPARATORS, ...SPREADSHEET_SEPARATORS] : SEPARATORS;
+    if (index < end) return [];
+    const separators = [TAB, PIPE, SPACES, ...(SPREADSHEET_HEADING.test(line.excerpt.text) ? [SEMICOLON, COMMA] : [])];
     const separator = separators.find((candidate) => splits(line, candidate));
     if (!separator) return line;
-    skipUntil = index + 1;
-    while (splits(lines[skipUntil], separator)) skipUntil++;
-    const run = lines.slice(index, skipUntil);
-    return readTable(run, separator, findMentions) ?? run;
+    for (end = index + 1; splits(lines[end], separator);) end++;
+    const body = lines.slice(index + 1, end).map((below) => rowOf(below, separator));
+    const table = { top: rowOf(line, separator), body, separator, ...cellTests };
+    return asGrid(table) ?? underHeadings(table) ?? withoutHeadings(table) ?? lines.slice(index, end);
   });
 }

@@ -4,7 +4,7 @@ import { anyOf, wordSet, wordsOf } from '../patterns';
 export const GENERAL_EVENTS = wordSet`appointment appt apt booking reservation meeting mtg event session visit call order item`;
 
 const EVENTS = wordSet`
-  agm ptm badminton squash padel pickleball lacrosse judo scouts cubs brownies spin zumba piano assembly assessment audition audit auction ballet baptism barbecue barbie baseball basketball bbq bday beers bingo birthday
+  agm roast campout showing ptm badminton squash padel pickleball lacrosse judo scouts cubs brownies spin zumba piano assembly assessment audition audit auction ballet baptism barbecue barbie baseball basketball bbq bday beers bingo birthday
   blowdry bootcamp bowling breakfast briefing brunch camp carnival carols catch-up catchup celebration ceremony checkup
   check-up check-in checkin check-out checkout choir christening church cinema class cleaning clinic club coaching cocktails
   coffee collection competition concert conference consult consultation course cricket curry dance deadline debrief delivery
@@ -81,3 +81,8 @@ export const WHOLE_DAY_OCCASION = anyOf`birthday, b'?-?day, anniversary, holiday
 
 /** Alone these are outings; after another word they are places: "Oak Clinic". */
 export const VENUE = anyOf`clinic, surgery, church, pub, gym, cinema, theat(re|er), reception, market, practice`;
+
+/** Steps within an occasion, whose times do not make them things of their own. */
+export const STEP_OF_OCCASION = anyOf`
+  boarding, eating, warm[ -]?ups?, first (game|match|pitch|race), tee (time|off), doors, gates?, closes?(?= §), last entry, carriages,
+  (the )?(bus|buses|coach) (leaves?|departs?|returns?), arrival( time)?, call time, speeches`;

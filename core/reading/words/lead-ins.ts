@@ -6,7 +6,7 @@ export const AUDIENCE = anyOf`all, everyone, everybody, team, guys, folks, both,
 
 /** Words that open a sentence and add nothing to it. */
 export const OPENER = anyOf`
-  ok(ay)?, so, um+, uh+, erm?, hmm+, oh+, ah+, ugh, argh, oops, righto?, alright, all right, cool, great(?=,), listen(?! to), look(?=,), like, now(?=,), let me see, let'?s see(?=,| i\b), oh yeah, you know, well(?! (done|check|child|visit)), yeah, yes, yep, yup, and,
+  @(here|channel|all|everyone), ok(ay)?, so, next up(?=:), um+, uh+, erm?, hmm+, oh+, ah+, ugh, argh, oops, shoot(?! (a|an|the|him|her|them|me)\b), crap, damn, gosh, god, righto?, alright, all right, cool, great(?=,), listen(?! to), look(?=,), like, now(?=,), let me see, let'?s see(?=,| i\b), oh yeah, you know, well(?! (done|check|child|visit)), yeah, yes, yep, yup, and,
   but, also, then, plus, anyway, actually, just, btw, fyi, p\.?s\.?, n\.?b\.?, lol, haha+, sorry(?! (for|to|about)), apologies(?! for), maybe, perhaps,
   finally, lastly, first(ly)?(?=,), next(?=,), after that, afterwards, by the way, as (discussed|agreed|promised|usual|always), however, therefore,
   unfortunately, (good|great) news, one more thing, (two|three|four|a few|a couple of|couple) things, before i forget, quick one, basically,
@@ -24,8 +24,8 @@ export const ANNOUNCEMENT = anyOf`
 /** Words that ask the reader to do what follows. */
 export const ASKING = anyOf`
   please( do)?, pls, plz, kindly, (can|could|would|will) (you|u|ya|someone|everyone|all parents|parents)( all| both| guys)?( mind| be able to| possibly)?,
-  (any chance|(i was |was )?wondering if|do you think|it would be (great|helpful) if|i'?d appreciate it if) (you|u) (can|could), are you able to, do you mind,
-  if you (can|could)(?= (please|just)), (i |we )?(need|want|would like|'d like|ask|request|encourage) (you|u|everyone|all parents|parents) to, (i|we)'d like you to, we (kindly )?(ask|request) that( you| parents| all \w+)?,
+  (any chance|(i was |was )?wondering if|do you think|([\w']+ ){0,4}(great|grateful|helpful|good|lovely|appreciated?( it)?) if) (you|u) (can|could|would), are you able to, do you mind,
+  if you could, if you can(?= (please|just)), (when|if) you (get|have) a (chance|sec(ond)?|min(ute)?|mo(ment)?), (i |we )?(need|want|would like|'d like|ask|request|encourage) (you|u|everyone|all parents|parents) to, (i|we)'d like you to, we (kindly )?(ask|request) that( you| parents| all \w+)?,
   (you|u|everyone|(all )?(parents|staff|employees|residents|families|members|students|pupils|children|kids|players|participants|attendees))('ll| will)? (also |still )?(needs? to|ha(ve|s) to|must|should|(is|are) (kindly )?(requested|asked|required|reminded|advised|expected|encouraged) to),
   (make|be) sure (to|(that )?you)( have)?, ensure (that )?you, it is (very )?(important|essential|imperative|vital) that you, (don'?t|do not) forget( to| about| that)?, remember( to| that)?`;
 
@@ -38,11 +38,11 @@ export const RESOLVING = anyOf`
 /** Words that put an idea to the other person. */
 export const PROPOSING = anyOf`
   let'?s( do| have| go for| say)?, (shall|can|could|should) we( do| have| say)?, (how|what) about, (do |would )?(you |u |anyone )?(fancy(?! dress)|wanna|up for), (do|would) (you|u)( guys| two)? (want|like) to,
-  (are |r )?(you|u|we|anyone|who'?s)( guys| all| both)? (still )?(free|around|available|up|ok|okay|alright|good|on|in|keen|down|coming)( §)? (for|to), still (on|ok|good|up) for`;
+  (are |r )?(you|u|we|anyone|who'?s|you'?re|we're)( guys| all| both)? (still )?(free|around|available|up|ok|okay|alright|good|on|in|keen|down|coming)( §)? (for|to), still (on|ok|good|up) for`;
 
 const NOTE = anyOf`remind(er|ar)s?, remainder, alarm, alert, notification, notice, event, entry, task, to-?do, note, memo`;
 const NOTE_KIND = anyOf`new, latest, generic, calend[ae]r, repeating, recurring, reoccurring, repeat, daily, weekly, monthly, yearly, annual, quick, following`;
-const MAKE = anyOf`set( up)?, setup, add, create, make, put( in)?, schedule, send, give, get, have, turn on, start, open( up)?, place, enter, insert, save, leave, (i )?(need|want), i('d| would) like`;
+const MAKE = anyOf`set( up)?, setup, (chuck|stick|pop|throw|bung|whack|drop|log)( in| on)?, add, create, make, put( in)?, schedule, send, give, get, have, turn on, start, open( up)?, place, enter, insert, save, leave, (i )?(need|want), i('d| would) like`;
 
 export const PLANNER = anyOf`cal[ae]nd[ae]rs?, diary, planner, schedule, agenda, (to[ -]?do |task |reminders? )list, list of (reminders|things to do), reminders, to-?dos`;
 

@@ -26,7 +26,7 @@ export const STREET = anyOf`
 
 /** Things named after the sun or sitting, which are not Sunday and Saturday. */
 export const AFTER_SUN = anyOf`cream, screen, block, hats?, lotion, glasses, tan, beds?, loungers?, shades?, room, dried, protection, safe, visor, valley, salutations?, is (out|shining)`;
-export const AFTER_SAT = anyOf`nav, navs, down, prep, tests?, exams?, scores?, tutor(ing)?, registration, phone`;
+export const AFTER_SAT = anyOf`nav, navs, down, prep, tests?, exams?, scores?, tutor(ing)?, registration, phone, is (on )?\w+day`;
 
 /** "May" and "march" before one of these are verbs. */
 export const AFTER_MODAL = anyOf`be, have, not, need, want, also, still, apply, take, come, bring, wear, arrive, attend, get, go`;

@@ -20,7 +20,7 @@ export const BOILERPLATE = anyOf`
   ((?<!\b(ha(ve|s|d|ving)|need|going|decided|got) )to|if you (need|wish|want|have|would like) to) (cancel|reschedule|rebook|rearrange|amend|track)(?=(,| or| please| call| visit| go| ring| reply|:| your| this)), (if you (are unable|can'?t|cannot|can no longer|need to))\b, need to (cancel|reschedule|change)[\w ]{0,20}(?=\?),
   track (it|your \w+|here), no (further )?action, nothing (more |else |further )?(is )?(needed|required|to do), let (me|us) know (if|what you think|your thoughts), (see|find) (the )?(attached|below|enclosed), attached (is|are|please|for), (ignore|disregard) (this|if),
   join (the meeting now|zoom meeting|on your|with google|by phone|microsoft teams), add to calendar$, (media|image|video|sticker|audio|gif|document) omitted, message was (deleted|edited), end-to-end encrypted, missed (voice|video) call,
-  \d+ ?% off, (promo|discount|use|verification|security) code, otp, (shop|register|book|buy|order|sign up) (now|here), (learn|read|find out) more, free cancellation, one tap mobile, dial by your, limited time, (offer|sale) (ends|valid|expires), free (shipping|delivery), while (stocks|supplies) last`;
+  \d+ ?% off, (promo|discount|use|verification|security) code, otp, (shop|register|book|buy|order|sign up) (now|here), (learn|read|find out) more, free cancellation, one tap mobile, dial by your, limited time, offer (ends|valid|expires), free (shipping|delivery), while (stocks|supplies) last`;
 
 export const OPENING_HOURS = anyOf`
   (opening|office|business|store|shop|clinic|surgery|reception|working|trading|our|regular|normal|holiday|pharmacy|visiting) (hours|times)(?=( are| remain|:| ?§$)), ^hours, ^open(?=:? (§|m-f|24|7 days)),
@@ -32,14 +32,14 @@ export const AGREEMENT = anyOf`
 
 export const CALLED_OFF = anyOf`
   cancell?ed, called off, rained (off|out), scrapped, postponed, (is|are|'s) off(?=$|[,.!]| §| (as|because|due|now|sorry)), (not|n'?t|no longer) (be )?(go(ing)? ahead|happening|running|taking place|take place|meeting|needed|required|on(?=$|[,.!]| §)),
-  (have|has|had|having|need|going|decided) to (cancel|postpone)(?=$|[,.!]| §| (our|on|it|as|sorry|lunch|dinner|coffee)), (i'?m |we'?re |i am |we are |^)(cancell?ing|skipping(?! rope)), (is|are|'s)(n'?t| not| no longer) §, (let'?s|can we) (cancel|skip), ^(cancel|scrap|forget) (that|it), never ?mind, no need( to| for)?, don'?t (come|bother|worry about|need to), ^bye(?= week| §|$)`;
+  (have|has|had|having|need|going|decided) to (cancel|postpone)(?=$|[,.!]| §| (our|on|it|as|sorry|lunch|dinner|coffee)), (i'?m |we'?re |i am |we are |^)(cancell?ing|skipping(?! rope)), (is|are|'s)(n'?t| not| no longer) §, (need|have) to (reschedule|rearrange|move) our(?!.* to §), (let'?s|can we) (cancel|skip), ^(cancel|scrap|forget) (that|it), never ?mind, no need( to| for)?, don'?t (come|bother|worry about|need to), ^bye(?= week| §|$)`;
 
 export const DECLINING = anyOf`
   (can'?t|cannot|can not|won'?t|(un|not |n'?t be |not be )able to|not going to|not gonna) (make|do|come|attend|go|join|be there), ^(i |we )?can'?t(?=$|[,.!]| §| sorry), (doesn'?t|does not|won'?t|don'?t) (work|suit),
   no good, not possible, (i'?ll|have to|gonna|need to) (pass|skip|bail|pull out|drop out|miss|give it a miss), count (me|us) out, rain ?check, another time, not (free|available|around), ^no,? (thanks|sorry)$, (i'?m|i am|we'?re) (busy|out(?=$|[,.!]))`;
 
 export const MOVED = anyOf`
-  moved, moving(?= (it|to|from|our|the)), moves to, (move|push|shift|switch|change|bump) (it|that|this|to|our \w+|back), pushed, pushing, shifted, switched, bumped, changed, rescheduled, reschedul(e|ing) (it |that )?(to|for), rearranged, rebooked, postponed, preponed,
+  moved, moving(?= (it|to|from|our|the|§)), moves to, (move|push|shift|switch|change|bump) (it|that|this|to|our \w+|back), pushed, pushing, shifted, switched, bumped, changed, rescheduled, reschedul(e|ing) (it |that )?(to|for), rearranged, rebooked, postponed, preponed,
   delayed, (brought|bring it) forward, put back, revised`;
 
 export const CORRECTING = anyOf`

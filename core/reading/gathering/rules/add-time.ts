@@ -26,6 +26,8 @@ const ADMITS = pattern`\b(?:doors|gates)\b`;
 
 /** Whether the text has turned to something else since the thing was spoken of. */
 function hasMovedOn(thing: Thing, note: Note, { topics }: Gathering): boolean {
+  // "I have a late meeting. 6:30?" gives a reason, and then a new time for the same plan.
+  if (note.clause.text.endsWith('?') && !topics.some(({ clause }) => clause.text.endsWith('?'))) return false;
   const isCardLine = note.clause.intent === 'label' && note.segment.message.medium !== 'chat';
   return topics.some(
     (topic) =>
@@ -90,7 +92,7 @@ export const addTime: Rule = (note, gathering) => {
     !changes &&
     (startsCard ||
       (hasMovedOn(thing, note, gathering) &&
-        (isDifferent || !isScheduled(thing) || (isComplete && intent === 'label' && !when.end && note.dated))))
+        (isDifferent || !isScheduled(thing) || (isComplete && intent === 'label' && clock !== 'same' && note.dated))))
   )
     return false;
   if (

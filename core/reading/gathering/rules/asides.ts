@@ -32,7 +32,12 @@ export const addLink: Rule = (note, { things }) => {
 export const rememberTopic: Rule = (note, gathering) => {
   const { title, occasion, intent, field, agrees } = note.clause;
   const last = gathering.things.at(-1);
-  const name = intent === 'label' && !agrees && (occasion || note.segment.message.medium !== 'chat') ? title : occasion;
+  const name =
+    intent === 'label' &&
+    !agrees &&
+    (occasion || note.segment.message.medium !== 'chat' || note.segment.message === last?.first.segment.message)
+      ? title
+      : occasion;
   const outranksName =
     field === 'name' && last && !last.first.clause.title && !last.notes.some(({ clause }) => clause.field === 'name');
   if (last && name && (!last.title || outranksName)) {

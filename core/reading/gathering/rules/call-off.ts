@@ -1,7 +1,9 @@
+import { asTitle, tidy } from '../../naming/title';
 import { isFromUser } from '../notes';
 import { bestNamed, differs, keyWordsOf, recentThings, type Rule } from '../thing';
 
-const CALLING_OFF = /\b(?:cancell?(?:ed|ing)?|postponed?|never ?mind|no need|scrap|forget)\b/gi;
+const CALLING_OFF =
+  /\b(?:cancell?(?:ed|ing)?|postponed?|never ?mind|no need|scrap|forget|reschedule|rearrange|move|our)\b/gi;
 
 /** "Practice is cancelled", "sorry, can't make it". */
 export const callOff: Rule = (note, gathering) => {
@@ -19,7 +21,7 @@ export const callOff: Rule = (note, gathering) => {
   // Kept by name, since the next sentence may give it a new time.
   else if (isNamed)
     gathering.things.push({
-      title: name,
+      title: asTitle(tidy(name)),
       whens,
       now: note.now,
       prep: [],

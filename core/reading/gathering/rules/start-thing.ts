@@ -3,13 +3,12 @@ import { hasClock, hasDay, isPeriod, type When } from '../../mentions/when';
 import { nameFor } from '../../naming/name-in-context';
 import { pattern } from '../../patterns';
 import { evidenceFor, POSSIBLE } from '../evidence';
-import type { Note } from '../notes';
+import { type Note, THAT_DAY } from '../notes';
 import { type Gathering, lastNoteOf, recentThings, type Rule, sharedWords } from '../thing';
 import { PARTING } from './add-time';
 import { rememberTopic } from './asides';
 
 const FOLLOWS_ON = pattern`^(?:and )?(?:then|after(?:wards| that)|later)\b`;
-const THAT_DAY = pattern`\b(?:(?:same|that|on the) (?:day|evening|night|afternoon|morning)|(?:by|before) then|beforehand)\b`;
 
 /** The earlier thing whose day also holds for this note: "Saturday swim at 9, party at 1". */
 function governingWhen(when: When, note: Note, { things, outline, lastDay }: Gathering): When | undefined {
@@ -19,7 +18,8 @@ function governingWhen(when: When, note: Note, { things, outline, lastDay }: Gat
   const before = lastNoteOf(previous).segment;
   const followsOn =
     FOLLOWS_ON.test(note.clause.text) || note.segment.excerpt.text.endsWith('then ', note.clause.offset);
-  const isTimed = Boolean(when.start ?? when.loose) || followsOn;
+  const isTimed =
+    Boolean(when.start ?? when.loose) || followsOn || /^\w+ (?:her|him|them) up\b/i.test(note.clause.title);
   const leadsWithDay = (): boolean =>
     things.slice(-8).some(({ first }) => first.segment === note.segment && first.clause.opensWithDay);
   const carriesOver =
@@ -89,6 +89,10 @@ export const startThing: Rule = (note, gathering) => {
     notes: [heading ?? [], namer ?? [], note].flat(),
     status: segment.message.quoted || (segment.role === 'subject' && /^re:/i.test(clause.text)) ? 'quoted' : 'open',
     evidence,
+    likelyDay:
+      note.own && things.some(({ whens: others }) => others.some((when) => when.day && when.start))
+        ? undefined
+        : gathering.lastDay,
   });
   if (note.dated || segment.role === 'entry' || (note.own && clause.intent !== 'label')) gathering.topics = [];
   else rememberTopic(note, gathering);

@@ -77,7 +77,7 @@ const COULD_BE_A_CLOCK = pattern`^(?:[7-9]|[012]\d)h(?:\d\d)?$|^\d{3} ?h`;
 
 /** "For 45 min", "(1 hr)", "for six weeks". */
 const length = phraseParser(
-  piece`(?<lead>(?:for|lasts?|lasting|takes?|allow|duration:?) (?:the next |up to )?)?(?:${ROUGHLY} )?(?<amount>${AMOUNT})(?:[ -]long)?`,
+  piece`(?<lead>(?:for|lasts?|lasting|takes?|allow|duration:?) (?:the next |up to |(?:no )?(?:more|longer) than )?)?(?:${ROUGHLY} )?(?<amount>${AMOUNT})(?:[ -]long)?`,
   ({ text, groups: { lead, amount = '' }, before, after }) => {
     if (NOT_A_LENGTH_BEFORE.test(before) || /fast(?:ing)? $/i.test(before) || COULD_BE_A_CLOCK.test(text))
       return undefined;

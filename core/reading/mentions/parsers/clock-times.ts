@@ -11,19 +11,19 @@ import { CLOCK, type ClockFace, readClock } from './clock-face';
 
 const UTC_OFFSET = piece`(?:utc|gmt) ?[+-]\d\d?(?::?\d\d)?`;
 const ZONE = piece`(?:(?:${UTC_OFFSET}\) )?${ZONE_NAMES.piece}(?! ?[+-]\d\d?(?::?\d\d)?(?![\d:]| ?[ap]m| gmt| utc))(?: \(US (?:&|and) Canada\)| - [a-z ]{4,14}$)?|${UTC_OFFSET}(?:\) [a-z, ]{4,60}(?=\.?$))?)`;
-const UNTIL = piece`(?: ?(?:--?>?|~) ?| (?:to|un?till?|'?till?|through|thru) )`;
+const UNTIL = piece`(?: ?(?:--?>?|~) ?| (?:to|un?till?|'?till?|through|thru) (?:${ROUGHLY} )?)`;
 
 const AFTER_AT = pattern`(?:\bat|@) ?(?:${ROUGHLY} |~)?$`;
 const AFTER_CUE = pattern`(?:\b${anyOf`
   by, from, before, after, around, approx(imately)?, un?till?, till?, ko, kick[ -]?off, starts?, starting, time:?, say,
-  make (it|that), (how|what) about, (can|could)( we| you| i)?( only)? do, let'?s do, actually, instead of, not,
+  make (it|that), (how|what) about, (can|could)( we| you| i)?( only)? do, let'?s do, actually, rather than, instead of, not,
   (moved?|pushed|push|changed?|switched|bumped|rescheduled|shifted)( \w+){0,3} to`} |~)$`;
 const AFTER_FOR = pattern`\b(?:alarm|reminder|it|set|scheduled|there|here|come|over|round|ready|taxi|aim|mine|ours) for $`;
 const AFTER_DAY = pattern`${FOUND_DAY}(?:,|:| -)? (?:${ROUGHLY} )?$`;
 const BEFORE_DAY = pattern`^ (?:on |o[nf] the )?${FOUND_DAY}`;
 const ENDS_THERE = pattern`^(?:$|[,.;!?)\t]|: | [^a-z\d_]| _\)| (?!of\b)${FOLLOWS_A_TIME}\b)`;
 const COUNTS_SOMETHING = pattern`^(?:[-/']\w| (?:${MEASURE}|of|more|different|other|days|weeks|months|years|times|places|locations|point|stage)\b)`;
-const INSIDE_A_NUMBER = pattern`(?:\d[:.,/]|[a-z_]-(?=$))$`;
+const INSIDE_A_NUMBER = pattern`(?:\d[:.,/]|\w-|\b(?:code|pin|number|password|ref|id) is )$`;
 const MONEY_BEFORE = pattern`\b${MONEY_WORD}:? (?:[a-z']+ ){0,2}$`;
 const OVEN_BEFORE = pattern`\b(?:bake|roast|oven|preheat|cook)\b`;
 const SCORE_BEFORE = pattern`\b(?:won|lost|drew|beat \w+|scored?|win) $`;
@@ -52,7 +52,7 @@ function readsAsTime({ clarity, minutes }: ClockFace, { text, before, after }: F
   if (isRange) return besideDay || /between $/i.test(before) || before === '' || (endsThere && !isMoney);
   if (/^\d{3,4}$/.test(text))
     return (
-      (besideDay || (endsThere && minutes % 30 === 0 && !text.endsWith('00'))) &&
+      (besideDay || (endsThere && before.includes(FOUND_DAY) && text.endsWith('30'))) &&
       minutes % 5 === 0 &&
       !isMoney &&
       !LOOKS_LIKE_A_YEAR.test(text)
