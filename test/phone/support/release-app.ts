@@ -21,11 +21,7 @@ export async function launchRelease(stored = {}) {
     getCalendars: () => [{ timeZone: ZONE, uses24hourClock: true }],
   }));
   jest.doMock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-  // Every launch loads the app afresh, so what has no part in alerts is left out.
   jest.doMock('@/app/root', () => ({ Root: () => null }));
-  jest.doMock('@/stores/calendars/start', () => ({ startCalendars() {} }));
-  jest.doMock('@/stores/shares/start', () => ({ startShares() {} }));
-  jest.doMock('@/stores/sync/start', () => ({ startSync() {} }));
   const { AppRegistry, AppState } = require('react-native');
   const headlessTasks = {};
   jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation((name, task) => (headlessTasks[name] = task));
