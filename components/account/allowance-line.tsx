@@ -10,7 +10,7 @@ import { currentAccount } from '@/stores/cloud/account-store';
 import { refreshEntitlement } from '@/stores/cloud/entitlement-store';
 import { FactLine } from './fact-line';
 
-const PLAN_NAMES = { monthly: 'Monthly plan', yearly: 'Yearly plan' };
+const PLAN_NAMES = { monthly: 'Monthly subscription', yearly: 'Yearly subscription' };
 
 function detailOf(allowance: Allowance, dateOf: (instant: Instant) => string): string {
   switch (allowance.kind) {

@@ -11,7 +11,7 @@ export function LeaveButtons({ account }: { account: Account }): ReactNode {
 
   function startSignOut(): void {
     setLeavingBy('sign-out');
-    void signOut().finally(stay);
+    void signOut(account.uid).finally(stay);
   }
 
   return (

@@ -13,7 +13,7 @@ export function SubscriptionPage(): ReactNode {
       <Column>
         <AllowanceLine />
         <Text variant="small" color="muted">
-          Either plan reads {QUOTA.monthlyRuns} photos or texts a month, and renews until you cancel. Sync is free.
+          A subscription covers {QUOTA.monthlyRuns} photos or texts a month, and renews until you cancel. Sync is free.
         </Text>
         <SubscribeButtons />
       </Column>

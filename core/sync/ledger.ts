@@ -33,9 +33,9 @@ export interface Ledger {
   save(): Promise<void>;
 }
 
-/** For records that came through `parseEntry`, which puts their fields in one order. */
 export function markOf(record: { updatedAt: Instant }): Mark {
-  const text = JSON.stringify(record);
+  const names = Object.keys(record).sort() as (keyof typeof record)[];
+  const text = JSON.stringify(names.map((name) => record[name]));
   let hash = 0x811c9dc5; // FNV-1a
   for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
   return [record.updatedAt, hash];

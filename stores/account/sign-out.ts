@@ -7,19 +7,18 @@ import { currentSyncStatus } from '../sync/sync-store';
 const KEEP = 'Sign out and keep my plan';
 const ERASE = 'Sign out and erase it here';
 
-async function describeWhatIsAtStake(): Promise<string> {
+async function describeWhatIsAtStake(uid: string): Promise<string> {
   if (currentSyncStatus().phase === 'held') {
     return 'The plan on this device isn’t in this account. If you erase it, anything that was never synced is lost.';
   }
-  const unsent = await countUnsent();
-  if (unsent === 0)
-    return 'Every change has reached your account. You can keep your plan on this device too, or erase it here.';
+  const unsent = await countUnsent(uid);
+  if (unsent === 0) return 'Your whole plan is in your account, so you can keep it here or erase it.';
   const [have, them] = unsent === 1 ? ['hasn’t', 'it'] : ['haven’t', 'them'];
   return `${countOf(unsent, 'change')} ${have} reached your account yet. If you erase the plan here, you lose ${them} for good.`;
 }
 
-export async function signOut(): Promise<void> {
-  const message = await describeWhatIsAtStake();
+export async function signOut(uid: string): Promise<void> {
+  const message = `${await describeWhatIsAtStake(uid)} Drafts and text read from files are only on this device.`;
   const answer = await ask({ title: 'Sign out?', message, answers: [KEEP, ERASE, 'Stay signed in'], dangerous: ERASE });
   if (answer !== KEEP && answer !== ERASE) return;
   await Promise.all([endSession(), answer === ERASE && erasePlanHere()]);

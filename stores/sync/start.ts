@@ -1,7 +1,9 @@
 import { savedOwner, savedSyncSwitch } from '@/services/sync/device-state';
-import { useAccountStore } from '../cloud/account-store';
+import { currentAccount, useAccountStore } from '../cloud/account-store';
 import { askAboutForeignPlan } from './foreign-plan';
 import { restartSync, syncNow } from './sync';
+
+const AFTER_FIRST_PAINT_MS = 500;
 
 /** Follows who is signed in. For anyone who is not, it reads nothing and loads no Firebase. */
 export async function startSync(): Promise<void> {
@@ -10,5 +12,5 @@ export async function startSync(): Promise<void> {
   });
   savedOwner.onWriteByOtherTab(syncNow);
   savedSyncSwitch.onWriteByOtherTab(restartSync);
-  await restartSync();
+  if (currentAccount()) setTimeout(restartSync, AFTER_FIRST_PAINT_MS);
 }

@@ -8,7 +8,7 @@ import { MINUTE_MS } from '@/core/time/clock';
 import { forEachWithPauses } from '@/services/queue';
 import { accountRemote } from '@/services/sync/account-remote';
 import { savedOwner, savedSyncSwitch } from '@/services/sync/device-state';
-import { StoredLedger } from '@/services/sync/stored-ledger';
+import { eraseLedger, StoredLedger } from '@/services/sync/stored-ledger';
 import { inSyncTurn } from '@/services/sync/sync-turn';
 import { allEntries, findEntry, mergeEntries, openWholePlan } from '../plan/plan-store';
 import { currentSyncStatus, useSyncStore } from './sync-store';
@@ -114,6 +114,7 @@ export class SyncSession {
     const owner = await savedOwner.read();
     if (owner === this.uid) return true;
     if (owner !== undefined && (await openWholePlan().then(allEntries)).length > 0) return false;
+    await eraseLedger();
     await savedOwner.write(this.uid);
     return true;
   }

@@ -1,4 +1,5 @@
 import { onReturnToApp } from '@/services/app-state';
+import { discardExportedFile } from '@/services/backup-files';
 import { onReconnect } from '@/services/network';
 import { savedOwner, savedSyncSwitch } from '@/services/sync/device-state';
 import { eraseLedger } from '@/services/sync/stored-ledger';
@@ -39,8 +40,8 @@ export async function syncNow(): Promise<void> {
   await session?.sync();
 }
 
-export async function countUnsent(): Promise<number> {
-  return (await session?.countUnsent()) ?? 0;
+export function countUnsent(uid: string): Promise<number> {
+  return (session ?? new SyncSession(uid, loseAccount)).countUnsent();
 }
 
 /** Changes what is stored while no round runs. If that fails, it says so and returns false. */
@@ -72,5 +73,6 @@ export function erasePlanHere(): Promise<boolean> {
     await eraseLedger();
     await wipePlan();
     await savedOwner.remove();
+    discardExportedFile();
   });
 }

@@ -1,3 +1,4 @@
+import { FORMAT_VERSION, KEY_PREFIX } from '@/services/storage/keys';
 import { entitlementOf, setEntitlement, trialWith } from '@/test/support/cloud';
 import { tracesOf } from '@/test/support/database-scan';
 import { anItem, TODAY } from '@/test/support/records';
@@ -10,6 +11,7 @@ import {
   titlesOnServer,
 } from './support/account';
 import { button, captureBox, expect, openTab, screen, test } from './support/app';
+import { signInWithCode } from './support/sign-in';
 
 const stored = { items: [anItem('Book train', TODAY)] };
 const bookTrain = (page) => screen(page).getByRole('checkbox', { name: 'Done: Book train' });
@@ -66,16 +68,21 @@ test('a plan kept after a deletion reaches the next account only when the user s
   expect(await titlesOnServer(uid)).toEqual(['Book train']);
 });
 
-test('a spent trial leads to a subscription, which can be restored and ended', async ({ page, context }) => {
-  const { email, uid } = await openSynced(page, { now: null });
-  await setEntitlement(uid, trialWith(20));
-  await openTab(page, 'Capture');
+test('a spent trial leads through sign-in to a subscription, which can be restored and ended', async ({
+  page,
+  context,
+}) => {
+  const spentTrial = JSON.stringify({ version: FORMAT_VERSION, value: trialWith(20) });
+  await page.goto('/metadata.json');
+  await page.evaluate((row) => localStorage.setItem(...row), [`${KEY_PREFIX.value}entitlement`, spentTrial]);
+  await openApp(page, { now: null });
   await captureBox(page).fill('Dentist tomorrow 9am');
   await button(page, 'Use cloud parsing').click();
   await button(page, 'Always allow').click();
   await expect(page.getByRole('dialog')).toContainText('Your free trial has ended');
   await button(page, 'Subscribe yearly · £24.99').click();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  const { email, uid } = await signInWithCode(page);
+  await expect(screen(page)).toContainText('100 of 100 runs left this month');
 
   await button(page, 'Use cloud parsing').click();
   await expect(screen(page)).toContainText('99 of 100 runs left this month');
@@ -85,7 +92,7 @@ test('a spent trial leads to a subscription, which can be restored and ended', a
   await openAccountScreen(page, email);
   await expect(screen(page)).toContainText('Your subscription has ended');
   await button(page, 'Restore subscription').click();
-  await expect(screen(page)).toContainText('Yearly plan');
+  await expect(screen(page)).toContainText('Yearly subscription');
 
   const [store] = await Promise.all([context.waitForEvent('page'), button(page, 'Manage subscription').click()]);
   await button(store, 'End subscription').click();

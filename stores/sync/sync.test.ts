@@ -1,0 +1,130 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { addNetworkStateListener } from 'expo-network';
+import { put } from '@/core/model/change';
+import { RemoteFailure } from '@/core/sync/ports';
+import { accountRemote } from '@/services/sync/account-remote';
+import { anItem, entriesOf, NOW } from '@/test/support/records';
+import { MemoryServer } from '@/test/support/sync';
+import { useAccountStore } from '../cloud/account-store';
+import { allEntries, commit, mergeEntries, openPlan, wipePlan } from '../plan/plan-store';
+import { useQuestionStore } from '../question-store';
+import { startSync } from './start';
+import { erasePlanHere, restartSync, stopSync, syncNow } from './sync';
+import { currentSyncStatus } from './sync-store';
+
+jest.mock('@/services/sync/account-remote');
+jest.mock('@/services/backup-files');
+jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
+
+let servers;
+
+const pass = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
+const titlesOf = (entries) => [...entries.values()].map(({ record }) => record.title).sort();
+
+async function add(title) {
+  await commit(() => [put('items', anItem(title, '2027-01-12'))]);
+  await pass(1);
+}
+
+async function signInAs(uid) {
+  useAccountStore.setState({ account: uid && { uid, email: `${uid}@dayleaf.test` } });
+  await pass(1);
+}
+
+beforeAll(async () => {
+  jest.useFakeTimers({ now: NOW });
+  accountRemote.mockImplementation((uid) => servers[uid]);
+  await openPlan();
+  await startSync();
+});
+
+beforeEach(async () => {
+  servers = { ada: new MemoryServer(), ben: new MemoryServer() };
+  await signInAs(null);
+  await erasePlanHere();
+  accountRemote.mockClear();
+});
+
+test('nothing is sent before a sign-in, and an idle app falls silent after one', async () => {
+  await add('Dentist');
+  expect(accountRemote).not.toHaveBeenCalled();
+  await signInAs('ada');
+  expect(titlesOf(servers.ada.documents)).toEqual(['Dentist']);
+  await pass(60);
+  accountRemote.mockClear();
+  await pass(3600);
+  expect(accountRemote).not.toHaveBeenCalled();
+});
+
+test('a save that sync never heard of is sent at the next launch, alone', async () => {
+  await add('Dentist');
+  await signInAs('ada');
+  stopSync();
+  await add('Book train');
+  void restartSync();
+  await pass(1);
+  expect(titlesOf(servers.ada.documents)).toEqual(['Book train', 'Dentist']);
+  expect(servers.ada.counts.writes).toBe(2);
+});
+
+test.each([
+  ['on reconnecting', () => addNetworkStateListener.mock.lastCall[0]({ isInternetReachable: true })],
+  ['after a wait', () => pass(5)],
+])('a change made out of reach is pending, and goes %s', async (_, comeBack) => {
+  await signInAs('ada');
+  const pull = jest.spyOn(servers.ada, 'pull').mockRejectedValue(new RemoteFailure('unreachable'));
+  await add('Dentist');
+  expect(currentSyncStatus()).toEqual({ phase: 'pending', unsent: 1, trouble: 'unreachable' });
+  pull.mockRestore();
+  await comeBack();
+  await pass(1);
+  expect(currentSyncStatus().phase).toBe('synced');
+  expect(titlesOf(servers.ada.documents)).toEqual(['Dentist']);
+});
+
+test('a refused change stays pending while later ones go', async () => {
+  servers.ada.refuses = ({ record }) => record.title === 'Dentist';
+  await signInAs('ada');
+  await add('Dentist');
+  await add('Book train');
+  expect(currentSyncStatus()).toEqual({ phase: 'pending', unsent: 1, trouble: 'refused' });
+  expect(titlesOf(servers.ada.documents)).toEqual(['Book train']);
+});
+
+test.each([
+  ['Not now', ['Ada’s'], ['Ben’s']],
+  ['Erase it from this device', ['Ben’s'], ['Ben’s']],
+  ['Add it to this account', ['Ada’s', 'Ben’s'], ['Ada’s', 'Ben’s']],
+])('another account’s plan waits for an answer: %s', async (answer, onDevice, onServer) => {
+  await servers.ben.push(entriesOf({ items: [anItem('Ben’s', '2027-01-12')] }));
+  await add('Ada’s');
+  for (const uid of ['ada', null, 'ben']) await signInAs(uid);
+  expect(currentSyncStatus().phase).toBe('held');
+  useQuestionStore.getState().questions[0].settle(answer);
+  await pass(60);
+  expect(titlesOf(allEntries())).toEqual(onDevice);
+  expect(titlesOf(servers.ben.documents)).toEqual(onServer);
+  expect(titlesOf(servers.ada.documents)).toEqual(['Ada’s']);
+});
+
+test('a plan wiped while signed in comes back from the account', async () => {
+  await add('Dentist');
+  await signInAs('ada');
+  await pass(60);
+  await wipePlan();
+  await pass(1);
+  expect(titlesOf(allEntries())).toEqual(['Dentist']);
+});
+
+test('syncing one edit rewrites a small part of a large ledger', async () => {
+  void mergeEntries(entriesOf({ items: Array.from({ length: 1000 }, () => anItem('Task', '2027-01-12')) }));
+  await pass(1);
+  await signInAs('ada');
+  await syncNow();
+  AsyncStorage.setItem.mockClear();
+  await add('Dentist');
+  const written = AsyncStorage.setItem.mock.calls.filter(([key]) => key.includes('/sync/')).map(([, value]) => value);
+  expect(servers.ada.documents.size).toBe(1001);
+  expect(written).toHaveLength(2);
+  expect(written.join('').length).toBeLessThan(8000);
+});
