@@ -66,7 +66,7 @@ export function BlockWords({ block, isRoomy, title, color, style }: WordsProps):
         {title}
       </Text>
       <Text variant="caption" color="muted" numberOfLines={1} style={styles.line}>
-        {isRoomy ? wording.period(block.period) : shortTime}
+        {isRoomy && block.span === block.lanes ? wording.period(block.period) : shortTime}
       </Text>
     </View>
   );

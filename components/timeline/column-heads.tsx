@@ -10,6 +10,7 @@ import { useToday, useWording } from '@/hooks/use-clock';
 import { themedStyles } from '@/hooks/use-theme';
 import { showDay } from '@/stores/timeline-store';
 import { useUndoStore } from '@/stores/undo-store';
+import { layout } from '../ui/layout';
 import { Tappable } from '../ui/tappable';
 import { Text } from '../ui/text';
 import { GRID } from './sizes';
@@ -77,9 +78,12 @@ function ColumnHead({ column: { day, width, allDayEvents, looseItems }, marginLe
       onFocus={onFocus}
       style={[styles.head, { width, marginLeft }]}
     >
-      <View style={[styles.name, isToday && styles.today]}>
-        <Text variant="label" color={isToday ? 'onTint' : 'text'} numberOfLines={1}>
-          {format(dayToDate(day), 'EEE d')}
+      <Text variant="caption" color={isToday ? 'tint' : 'muted'} style={layout.centredText}>
+        {format(dayToDate(day), 'EEE')}
+      </Text>
+      <View style={[styles.number, isToday && styles.today]}>
+        <Text variant="strong" color={isToday ? 'onTint' : 'text'} numberOfLines={1}>
+          {dayToDate(day).getDate()}
         </Text>
       </View>
       {notes.slice(0, MAX_NOTES).map(({ key, title, look }) => (
@@ -107,18 +111,11 @@ const useStyles = themedStyles(({ colors }) => ({
     justifyContent: 'flex-start',
     gap: GRID.blockGap,
     paddingLeft: GRID.blockGap,
-    paddingTop: SPACE.sm,
-    paddingBottom: SPACE.xs,
+    paddingVertical: SPACE.xs,
     borderBottomWidth: SIZE.line,
     borderBottomColor: colors.border,
   },
-  name: {
-    alignSelf: 'center',
-    marginBottom: SPACE.hair,
-    paddingHorizontal: SPACE.sm,
-    paddingVertical: SPACE.hair,
-    borderRadius: RADIUS.round,
-  },
+  number: { alignSelf: 'center', paddingHorizontal: SPACE.sm, borderRadius: RADIUS.round },
   today: { backgroundColor: colors.tint },
   note: { paddingHorizontal: GRID.inkEdge, borderRadius: RADIUS.mark, overflow: 'hidden' },
   planned: { backgroundColor: colors.tintWash, fontWeight: TYPE.label.fontWeight },

@@ -12,6 +12,7 @@ import { useWording, useZone } from '@/hooks/use-clock';
 import { usePlan } from '@/hooks/use-plan';
 import { themedStyles } from '@/hooks/use-theme';
 import { Text } from '../ui/text';
+import { GRID } from './sizes';
 import { type DragArea, useDrag } from './use-drag';
 import { useGestureGuard } from './use-gesture-guard';
 
@@ -76,10 +77,11 @@ function LiftedBlock({ grid, handle, spot }: LiftedProps): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, textScale }) => ({
   vacated: { position: 'absolute', backgroundColor: colors.page, opacity: OPACITY.pressed, pointerEvents: 'none' },
   lifted: {
     position: 'absolute',
+    minWidth: GRID.minLaneWidth * textScale,
     paddingHorizontal: SPACE.sm,
     paddingTop: SPACE.xs,
     borderRadius: RADIUS.mark,

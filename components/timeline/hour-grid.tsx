@@ -1,13 +1,15 @@
 import { type ReactNode, useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { handlesOf, type Point } from '@/core/timeline/drag';
 import type { Grid } from '@/core/timeline/grid';
 import { openingPoint } from '@/core/timeline/opening-point';
+import { themedStyles } from '@/hooks/use-theme';
 import { useClockStore } from '@/stores/clock-store';
 import { currentDiary } from '@/stores/plan/diary';
 import { useUndoStore } from '@/stores/undo-store';
+import { Text } from '../ui/text';
 import { ColumnHeads } from './column-heads';
 import { DayColumn } from './day-column';
 import { DragLayer } from './drag-layer';
@@ -15,6 +17,7 @@ import { HourLabels, HourRules } from './hour-rules';
 import { OutOfSight } from './out-of-sight';
 import { Overview } from './overview';
 import { swipeable } from './page-turner';
+import { GRID } from './sizes';
 import { useScroller } from './use-scroller';
 
 interface Props {
@@ -22,36 +25,39 @@ interface Props {
   gutter: number;
   /** The width that one page has for its days. */
   room: number;
+  hasOverview: boolean;
 }
 
 /** Scrolls down the hours, and sideways where its days would otherwise be too narrow to read. */
-export function HourGrid({ grid, gutter, room }: Props): ReactNode {
+export function HourGrid({ grid, gutter, room, hasOverview }: Props): ReactNode {
+  const styles = useStyles();
   const down = useScroller('y');
   const across = useScroller('x');
   const hasManyDays = grid.columns.length > grid.pages.length;
   const handles = handlesOf(grid);
   const freshIds = useUndoStore((state) => state.offer?.freshItemIds);
   const fresh = handles.find(({ itemId }) => freshIds?.has(itemId));
-  const freshPoint = fresh && { x: grid.columns[fresh.column]?.left ?? 0, y: fresh.top - SIZE.target };
+  const freshPoint = fresh && { x: grid.columns[fresh.column]?.left ?? 0, y: fresh.top - GRID.hourHeight };
 
   const scrollTo = ({ x, y }: Partial<Point>, animated = true): void => {
     if (x !== undefined && grid.scrollsSideways) across.view.current?.scrollTo({ x, animated });
     if (y !== undefined) down.view.current?.scrollTo({ y: Math.max(0, y - SPACE.md), animated });
   };
-  const open = (): void =>
+  const isOpen = useRef(false);
+  const open = (): void => {
+    if (isOpen.current) return;
+    isOpen.current = true;
     scrollTo(freshPoint ?? openingPoint(grid, currentDiary(), useClockStore.getState().now), false);
+  };
 
   // A browser can scroll before its first paint; a phone only once it has measured the content.
-  const isMeasured = useRef(false);
-  const openWhenMeasured = (): void => {
-    if (!isMeasured.current) open();
-    isMeasured.current = true;
-  };
   const openAtOnce = useEffectEvent(open);
-  useLayoutEffect(() => openAtOnce(), []);
+  useLayoutEffect(() => {
+    if (Platform.OS === 'web') openAtOnce();
+  }, []);
 
   const revealFresh = useEffectEvent(() => {
-    if (!fresh || !freshPoint || !isMeasured.current) return;
+    if (!fresh || !freshPoint || down.size.get() === 0) return;
     const top = fresh.top - down.offset.get();
     const isInView = top >= 0 && top + SIZE.target <= down.size.get();
     scrollTo(isInView ? { x: freshPoint.x } : freshPoint);
@@ -60,8 +66,14 @@ export function HourGrid({ grid, gutter, room }: Props): ReactNode {
 
   return (
     <>
-      {hasManyDays && grid.scrollsSideways && (
-        <Overview grid={grid} room={room} offset={across.offset} onPick={(x) => scrollTo({ x })} />
+      {hasOverview && hasManyDays && grid.scrollsSideways && (
+        <Overview
+          grid={grid}
+          width={gutter + room - SPACE.md}
+          room={room}
+          offset={across.offset}
+          onPick={(x) => scrollTo({ x })}
+        />
       )}
       {hasManyDays && (
         <ColumnHeads grid={grid} gutter={gutter} across={across} onReach={(x) => scrollTo({ x }, false)} />
@@ -71,7 +83,7 @@ export function HourGrid({ grid, gutter, room }: Props): ReactNode {
           {...down.props}
           style={swipeable}
           contentContainerStyle={styles.hours}
-          onContentSizeChange={openWhenMeasured}
+          onContentSizeChange={open}
         >
           <HourLabels axis={grid.axis} width={gutter} />
           <Animated.ScrollView
@@ -96,13 +108,28 @@ export function HourGrid({ grid, gutter, room }: Props): ReactNode {
             </DragLayer>
           </Animated.ScrollView>
         </Animated.ScrollView>
-        <OutOfSight grid={grid} down={down} onPick={(y) => scrollTo({ y })} />
+        {grid.columns.every(({ blocks }) => blocks.length === 0) && (
+          <Text variant="small" color="muted" style={styles.hint}>
+            Tap a line to write on it
+          </Text>
+        )}
+        <OutOfSight grid={grid} width={gutter} down={down} onPick={(y) => scrollTo({ y })} />
       </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   window: { flex: 1, marginLeft: SIZE.pageEdge, borderBottomRightRadius: RADIUS.page, overflow: 'hidden' },
   hours: { flexDirection: 'row', paddingRight: SPACE.xs },
-});
+  hint: {
+    position: 'absolute',
+    top: '45%',
+    alignSelf: 'center',
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.chip,
+    backgroundColor: colors.desk,
+    pointerEvents: 'none',
+  },
+}));

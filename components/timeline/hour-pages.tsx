@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SIZE, SPACE } from '@/constants/theme';
 import { layOutDay } from '@/core/timeline/day-layout';
 import { measureGrid } from '@/core/timeline/grid';
@@ -30,6 +30,7 @@ export function HourPages({ view, day, width, pageCount, onTurn }: Props): React
   const diary = useDiary();
   const jumps = useTimelineStore((state) => state.jumps);
   const growth = Math.max(1, useTextGrowth());
+  const height = useWindowDimensions().height / growth;
   const days = daysShown(view, day, pageCount);
   const layouts = days.map((shown) => layOutDay(diary, shown));
   const firstDay = days[0] ?? day;
@@ -46,6 +47,7 @@ export function HourPages({ view, day, width, pageCount, onTurn }: Props): React
     hourHeight: (view === 'day' ? GRID.hourHeight : GRID.sharedHourHeight) * growth,
     minBlockHeight: GRID.minBlockHeight * growth,
     minLaneWidth,
+    minBlankDayWidth: GRID.minBlankDayWidth * growth,
     room,
     pagePitch,
   });
@@ -71,10 +73,20 @@ export function HourPages({ view, day, width, pageCount, onTurn }: Props): React
               </AcrossPages>
             </View>
           )}
-          <HourGrid key={[view, firstDay, jumps].join()} grid={grid} gutter={gutter} room={room} />
+          <HourGrid
+            key={[view, firstDay, jumps].join()}
+            grid={grid}
+            gutter={gutter}
+            room={room}
+            hasOverview={height >= GRID.crampedWindow}
+          />
         </Spread>
       </PageTurner>
-      <ProposalTray days={days} width={width} />
+      <ProposalTray
+        days={days}
+        width={width}
+        folds={height < (view === 'day' ? GRID.crampedWindow : GRID.shortWindow)}
+      />
     </>
   );
 }

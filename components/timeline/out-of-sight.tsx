@@ -14,6 +14,7 @@ import type { Scroller } from './use-scroller';
 const SLIVER = SPACE.md;
 
 interface Props {
+  width: number;
   down: Scroller;
   onPick: (top: number) => void;
 }
@@ -38,7 +39,13 @@ function hiddenTops(frames: Frame[], side: Side, from: number, size: number): nu
     .map(({ top }) => top);
 }
 
-function Counter({ frames, side, down: { offset, size }, onPick }: Props & { frames: Frame[]; side: Side }): ReactNode {
+function Counter({
+  frames,
+  side,
+  width,
+  down: { offset, size },
+  onPick,
+}: Props & { frames: Frame[]; side: Side }): ReactNode {
   const styles = useStyles();
   const [count, setCount] = useState(0);
   useAnimatedReaction(
@@ -53,7 +60,11 @@ function Counter({ frames, side, down: { offset, size }, onPick }: Props & { fra
     if (tops.length > 0) onPick((side === 'earlier' ? Math.max(...tops) : Math.min(...tops)) - size.get() / 3);
   };
   return (
-    <Tappable aria-label={`Show ${count} ${side}`} onPress={showNearest} style={[styles.target, styles[side]]}>
+    <Tappable
+      aria-label={`Show ${count} ${side}`}
+      onPress={showNearest}
+      style={[styles.target, styles[side], { width }]}
+    >
       <View style={styles.pill}>
         <Icon name={side === 'earlier' ? 'arrow-up' : 'arrow-down'} size={TYPE.caption.fontSize} />
         <Text variant="caption" color="tint">

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
-import { type ReactNode, useState } from 'react';
-import { type DimensionValue, type GestureResponderEvent, View } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { type DimensionValue, View } from 'react-native';
 import Animated, { interpolate, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { RADIUS, SIZE, SPACE, TYPE } from '@/constants/theme';
 import type { Grid, GridColumn } from '@/core/timeline/grid';
@@ -19,6 +19,7 @@ const percent = (share: number): DimensionValue => `${share * 100}%`;
 
 interface Props {
   grid: Grid;
+  width: number;
   /** How much of the grid's width shows. */
   room: number;
   offset: SharedValue<number>;
@@ -29,9 +30,8 @@ interface Props {
  * Every day in miniature, framed where the readable columns below are; a tap goes there.
  * Screen readers skip it, since they reach each column anyway.
  */
-export function Overview({ grid, room, offset, onPick }: Props): ReactNode {
+export function Overview({ grid, width, room, offset, onPick }: Props): ReactNode {
   const styles = useStyles();
-  const [width, setWidth] = useState(0);
   const { columns } = grid;
   const edges = [...columns.map(({ left }) => left), grid.width];
   const miniEdges = edges.map((_, index) => (index * width) / columns.length);
@@ -44,16 +44,26 @@ export function Overview({ grid, room, offset, onPick }: Props): ReactNode {
     const left = interpolate(offset.get(), edges, miniEdges, 'clamp');
     return { left, width: interpolate(offset.get() + room, edges, miniEdges, 'clamp') - left };
   });
-  const pick = ({ nativeEvent }: GestureResponderEvent): void => {
-    const column = columns[Math.floor((nativeEvent.locationX / width) * columns.length)];
+  // A browser gives the place of a press only as it begins.
+  const touchedAt = useRef(0);
+  const pick = (): void => {
+    const column = columns[Math.floor((touchedAt.current / width) * columns.length)];
     if (!column) return;
     const centred = column.left + (column.width - room) / 2;
     onPick(Math.min(column.left, ...edges.filter((edge) => edge >= centred - 1)));
   };
 
   return (
-    <Tappable aria-hidden role="none" tabIndex={-1} onPressIn={pick} style={styles.overview} testID="overview">
-      <View style={styles.days} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <Tappable
+      aria-hidden
+      role="none"
+      tabIndex={-1}
+      onPressIn={({ nativeEvent }) => (touchedAt.current = nativeEvent.locationX)}
+      onPress={pick}
+      style={[styles.overview, { width }]}
+      testID="overview"
+    >
+      <View style={styles.days}>
         <Animated.View style={[styles.frame, frame]} />
         {columns.map((column) => (
           <Miniature key={column.day} column={column} hours={hours} isNamed={columns.length <= MOST_DAYS_NAMED} />
@@ -73,7 +83,7 @@ function Miniature({ column, hours, isNamed }: { column: GridColumn; hours: Exte
       <Text color={isToday ? 'tint' : 'muted'} allowFontScaling={false} style={[styles.name, isToday && styles.today]}>
         {format(dayToDate(column.day), isNamed ? 'EEE' : 'd')}
       </Text>
-      <View style={[styles.paper, hasNotes && styles.noted]}>
+      <View style={styles.paper}>
         {column.blocks.map((block) => (
           <View
             key={block.key}
@@ -90,23 +100,25 @@ function Miniature({ column, hours, isNamed }: { column: GridColumn; hours: Exte
           />
         ))}
       </View>
+      {hasNotes && <View style={styles.noteDot} />}
     </View>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  overview: { marginLeft: SIZE.pageEdge + SPACE.sm, marginRight: SPACE.sm, marginTop: SPACE.sm },
+  overview: { marginLeft: SIZE.pageEdge + SPACE.sm, marginTop: SPACE.sm },
   days: { flexDirection: 'row', pointerEvents: 'none' },
   frame: {
     position: 'absolute',
     top: 0,
     bottom: 0,
-    borderRadius: RADIUS.control,
-    borderWidth: SIZE.line,
+    borderTopLeftRadius: RADIUS.control,
+    borderTopRightRadius: RADIUS.control,
+    borderBottomWidth: SIZE.boldLine,
     borderColor: colors.tint,
     backgroundColor: colors.tintWash,
   },
-  day: { flex: 1, alignItems: 'center', paddingTop: SPACE.hair, paddingBottom: SPACE.xs + SIZE.line },
+  day: { flex: 1, alignItems: 'center', paddingTop: SPACE.hair, paddingBottom: SPACE.sm },
   // Up to fourteen share the width, so they keep their size at every text setting.
   name: TYPE.caption,
   today: { fontWeight: TYPE.heading.fontWeight },
@@ -119,7 +131,14 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.page,
   },
-  noted: { borderTopWidth: SIZE.boldLine, borderTopColor: colors.pencil },
+  noteDot: {
+    position: 'absolute',
+    bottom: SPACE.xs + SIZE.line,
+    width: SPACE.sm - SPACE.hair,
+    height: SPACE.sm - SPACE.hair,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.text,
+  },
   mark: { position: 'absolute', minHeight: SIZE.boldLine, backgroundColor: colors.pencil },
   ink: { backgroundColor: colors.tint },
 }));

@@ -8,11 +8,15 @@ export const GRID = {
   /** Around each block, so that neighbours don't touch. */
   blockGap: SPACE.hair,
   minBlockHeight: SIZE.target + SPACE.hair,
-  /** Holds a ten-letter word. */
-  minLaneWidth: 78,
+  /** Holds "appointment" on one line. */
+  minLaneWidth: 82,
+  minBlankDayWidth: SIZE.target,
   /** From this width, a block has room for its checkbox and larger words. */
-  roomyBlock: 120,
+  roomyBlock: 130,
   gutter: SIZE.target,
   inkEdge: 3,
   spine: SPACE.pageGap,
+  /** Window heights below which the hours need the room that proposals, and then the overview, would take. */
+  shortWindow: 700,
+  crampedWindow: 560,
 } as const;

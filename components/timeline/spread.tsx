@@ -17,7 +17,7 @@ export function Spread({ pageCount, children }: { pageCount: number; children: R
         <Page style={layout.fill} />
         {pageCount > 1 && <Page style={[layout.fill, styles.facingPage]} />}
       </View>
-      {children}
+      <View style={styles.content}>{children}</View>
       {pageCount > 1 && (
         <View style={[StyleSheet.absoluteFill, styles.spine]} testID="spine">
           {Array.from({ length: RINGS }, (_, ring) => (
@@ -45,6 +45,7 @@ export function AcrossPages({ children, shrinks }: { children: ReactNode[]; shri
 
 const useStyles = themedStyles(({ colors }) => ({
   pages: { flexDirection: 'row', gap: GRID.spine },
+  content: { flex: 1, overflow: 'hidden' },
   facingPage: { borderLeftColor: colors.page },
   onPage: { flex: 1, paddingLeft: SIZE.pageEdge },
   spine: { alignItems: 'center', justifyContent: 'space-evenly', pointerEvents: 'none' },

@@ -25,6 +25,7 @@ export function Timeline(): ReactNode {
     <GestureHandlerRootView style={styles.root}>
       <ViewSwitch current={view} />
       <View
+        testID="pages"
         style={[layout.fill, windowWidth < NARROW_WINDOW && styles.edgeToEdge]}
         // A hidden tab measures nothing, and must keep its place for when it is shown again.
         onLayout={({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last)}

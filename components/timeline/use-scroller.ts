@@ -27,7 +27,8 @@ export function useScroller(axis: 'x' | 'y'): Scroller {
     showsHorizontalScrollIndicator: false,
     showsVerticalScrollIndicator: false,
     onScroll,
-    onLayout: ({ nativeEvent: { layout } }) => size.set(axis === 'x' ? layout.width : layout.height),
+    // A browser measures nothing while another screen covers this one.
+    onLayout: ({ nativeEvent: { layout } }) => size.set((axis === 'x' ? layout.width : layout.height) || size.get()),
   };
   return { view, offset, size, props };
 }

@@ -49,10 +49,10 @@ export function SessionLines({ week: { sessions, items } }: { week: PlanWeek }):
               isChecked={isDone}
               onChange={(isChecked) => (isItem ? tickItem(id, isChecked) : removeSession(id))}
             />
-            <Text style={layout.fill}>
-              {wording.date(day)}
-              <Text color="muted"> · {detail}</Text>
-            </Text>
+            <View style={styles.words}>
+              <Text>{wording.date(day)}</Text>
+              <Text color="muted">{detail}</Text>
+            </View>
             {isItem && (
               <IconButton
                 icon="chevron-right"
@@ -68,5 +68,8 @@ export function SessionLines({ week: { sessions, items } }: { week: PlanWeek }):
   );
 }
 
-// The targets are wider than their marks, which line up with the page's margins.
-const styles = StyleSheet.create({ flush: { marginHorizontal: -(SPACE.sm + SPACE.hair) } });
+const styles = StyleSheet.create({
+  // The targets are wider than their marks, which line up with the page's margins.
+  flush: { marginHorizontal: -(SPACE.sm + SPACE.hair) },
+  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
+});

@@ -11,7 +11,7 @@ import { measureGrid } from './grid';
 import { heightAt, minuteAt } from './hour-axis';
 import { openingPoint } from './opening-point';
 
-const SIZES = { hourHeight: 60, minBlockHeight: 46, minLaneWidth: 78, room: 320, pagePitch: 400 };
+const SIZES = { hourHeight: 60, minBlockHeight: 46, minLaneWidth: 78, minBlankDayWidth: 44, room: 320, pagePitch: 400 };
 
 const gridOf = (diary, first = TODAY, count = 1) =>
   measureGrid([daysFrom(first, count).map((day) => layOutDay(diary, day))], SIZES);
@@ -88,16 +88,19 @@ describe('the grid', () => {
     );
   });
 
-  test('a week scrolls sideways on a phone, in whole columns', () => {
-    expect(gridOf(diaryWith([]), TODAY, 7)).toMatchObject({ scrollsSideways: true, width: 7 * 80 });
-    expect(gridOf(diaryWith([]))).toMatchObject({ scrollsSideways: false, width: 320 });
+  test('blank days give way to full ones, and a week that still lacks room scrolls sideways', () => {
+    const items = ['2027-01-08', '2027-01-09 10:00', '2027-01-09 10:30'].map((when) => anItem('Item', when));
+    const grid = gridOf(diaryWith(items), TODAY, 7);
+    expect(grid.columns.map(({ width }) => width)).toEqual([44, 78, 156, 44, 44, 44, 44]);
+    expect(grid.scrollsSideways).toBe(true);
+    expect(gridOf(diaryWith([]), TODAY, 7).scrollsSideways).toBe(false);
   });
 
   test('today opens just before now, another day near its first item, and a week on today’s column', () => {
     const diary = diaryWith([anItem('Flight', '2027-01-08 05:00'), anItem('Dinner', '2027-01-09 19:00')]);
     const opening = (day, count) => openingPoint(gridOf(diary, day, count), diary, NOW);
     expect(daysFrom(TODAY, 4).map((day) => opening(day).y / 60)).toEqual([9, 5, 18, 7]);
-    expect(opening('2027-01-04', 7)).toEqual({ x: 240, y: 300 });
+    expect(opening('2027-01-04', 7)).toEqual({ x: 132, y: 300 });
   });
 });
 
@@ -110,7 +113,7 @@ describe('a drag', () => {
 
   test('lands on 5-minute steps, in the column under the finger, within the day', () => {
     expect(dragged(call, 0, 31)).toEqual({ column: 0, minute: 615 });
-    expect(dragged(call, 170, 1)).toEqual({ column: 2, minute: 582 });
+    expect(dragged(call, 100, 1)).toEqual({ column: 2, minute: 582 });
     expect(dragged(call, -500, -5000)).toEqual({ column: 0, minute: 0 });
     expect(dragged(call, 5000, 5000)).toEqual({ column: 6, minute: 1435 });
   });

@@ -16,6 +16,7 @@ export interface GridSizes {
   minBlockHeight: number;
   /** The narrowest that a block's words can be read at. */
   minLaneWidth: number;
+  minBlankDayWidth: number;
   /** The width that one page has for its days. */
   room: number;
   /** From the left of one page of a spread to the left of the next. */
@@ -37,15 +38,19 @@ export interface Grid {
 
 const sum = (values: readonly number[]): number => values.reduce((total, value) => total + value, 0);
 
-/** Equal columns where that is legible. Otherwise a day with overlaps gets more, and a lone page outgrows its room. */
-function columnWidths(days: readonly DayLayout[], { room, minLaneWidth }: GridSizes, mayOutgrow: boolean): number[] {
-  const lanes = days.map(({ blocks }) => blocks.reduce((most, block) => Math.max(most, block.lanes), 1));
-  const equal = room / days.length;
-  if (equal >= Math.max(...lanes) * minLaneWidth) return lanes.map(() => equal);
-  const spare = room - sum(lanes) * minLaneWidth;
-  if (spare >= 0) return lanes.map((count) => count * minLaneWidth + spare / days.length);
-  const lanesInRoom = mayOutgrow ? Math.max(1, Math.floor(room / minLaneWidth)) : sum(lanes);
-  return lanes.map((count) => (count * room) / lanesInRoom);
+function widthNeeded({ blocks, looseItems, allDayEvents }: DayLayout, sizes: GridSizes): number {
+  if (blocks.length + looseItems.length + allDayEvents.length === 0) return sizes.minBlankDayWidth;
+  return sizes.minLaneWidth * blocks.reduce((most, { lanes }) => Math.max(most, lanes), 1);
+}
+
+/** Equal columns where that is legible. Otherwise each day gets what it needs, and a lone page may outgrow its room. */
+function columnWidths(days: readonly DayLayout[], sizes: GridSizes, mayOutgrow: boolean): number[] {
+  const needs = days.map((day) => widthNeeded(day, sizes));
+  const equal = sizes.room / days.length;
+  if (equal >= Math.max(...needs)) return needs.map(() => equal);
+  const spare = sizes.room - sum(needs);
+  if (spare >= 0) return needs.map((need) => need + spare / days.length);
+  return mayOutgrow ? needs : needs.map((need) => (need * sizes.room) / sum(needs));
 }
 
 function place(block: Block, columnWidth: number, axis: HourAxis): PlacedBlock {

@@ -6,6 +6,8 @@ import type { Point } from './drag';
 import type { Grid } from './grid';
 
 const LEAD_MINUTES = 30;
+/** The most of the waking day that several days together skip for being blank. */
+const EARLY_MORNING_MINUTES = 120;
 
 /** What a page first shows at its top left: today's column, at the present hour or else at the earliest item. */
 export function openingPoint(grid: Grid, { zone, waking }: Diary, now: Instant): Point {
@@ -17,6 +19,6 @@ export function openingPoint(grid: Grid, { zone, waking }: Diary, now: Instant):
   const wake = clockToMinutes(waking.wakeStart);
   const starts = grid.columns.flatMap(({ blocks }) => blocks.find(({ startMinute }) => startMinute >= 0)?.from ?? []);
   const first = starts.length > 0 ? Math.min(...starts) : wake;
-  const minute = hasDayPerPage ? Math.min(first, Math.max(wake, first - LEAD_MINUTES)) : first;
-  return { x, y: topOfHour(minute) };
+  const latest = hasDayPerPage ? Math.max(wake, first - LEAD_MINUTES) : wake + EARLY_MORNING_MINUTES;
+  return { x, y: topOfHour(Math.min(first, latest)) };
 }
