@@ -13,7 +13,7 @@ interface RowWords {
   detail?: string;
 }
 
-function Words({ label, detail }: RowWords): ReactNode {
+export function Words({ label, detail }: RowWords): ReactNode {
   return (
     <View style={layout.fill}>
       <Text>{label}</Text>
@@ -48,7 +48,7 @@ interface SwitchRowProps extends RowWords {
 export function SwitchRow({ value, onChange, disabled, ...words }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
   // The web's switch has a colour of its own for the thumb when on.
-  const thumb = { thumbColor: colors.page, activeThumbColor: colors.page };
+  const thumb = { thumbColor: colors.thumb, activeThumbColor: colors.thumb };
   return (
     <Line style={layout.row}>
       {/* The words widen the thumb's target; screen readers use the switch itself. */}
