@@ -49,11 +49,7 @@ export function Screen({
   const column = [styles.column, !isWide && styles.narrow];
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.desk}>
-      <SafeAreaView
-        edges={title || isFirstOpen ? undefined : EDGES_ABOVE_TAB_BAR}
-        style={layout.fill}
-        role={isFocused ? 'main' : undefined}
-      >
+      <SafeAreaView edges={title || isFirstOpen ? undefined : EDGES_ABOVE_TAB_BAR} style={layout.fill} role="main">
         <View style={column}>
           {title ? (
             <View style={styles.bar}>
