@@ -1,0 +1,1 @@
+module.exports = { ExpoSpeechRecognitionModule: require('../test/phone/support/speech').recogniser };

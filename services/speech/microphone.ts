@@ -1,0 +1,68 @@
+import {
+  AudioQuality,
+  type AudioRecorder,
+  IOSOutputFormat,
+  type RecordingOptions,
+  RecordingPresets,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+  setIsAudioActiveAsync,
+  useAudioRecorder,
+} from 'expo-audio';
+import { ExpoSpeechRecognitionModule as recogniser } from 'expo-speech-recognition';
+import { discardCopy } from '../photo/discard';
+import { deviceRegion } from '../region';
+import { type Dictation, type Microphone, type SpeechProblem, whenFinished } from './dictation';
+import { recognise } from './recognise';
+
+/** 16 kHz, 16-bit mono WAV, which the recogniser lists as verified. */
+const RECORDING: RecordingOptions = {
+  ...RecordingPresets.HIGH_QUALITY,
+  extension: '.wav',
+  sampleRate: 16_000,
+  numberOfChannels: 1,
+  bitRate: 256_000,
+  ios: {
+    outputFormat: IOSOutputFormat.LINEARPCM,
+    audioQuality: AudioQuality.HIGH,
+    linearPCMBitDepth: 16,
+    linearPCMIsBigEndian: false,
+    linearPCMIsFloat: false,
+  },
+};
+
+async function record(recorder: AudioRecorder, dictation: Dictation): Promise<void> {
+  await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true, interruptionMode: 'doNotMix' });
+  try {
+    await recorder.prepareToRecordAsync();
+    recorder.record();
+    dictation.onListening();
+    await whenFinished(dictation);
+    await recorder.stop();
+  } finally {
+    // Lets any music play on. Failing to is no reason to lose the words.
+    await setIsAudioActiveAsync(false).catch(() => undefined);
+  }
+}
+
+async function listen(recorder: AudioRecorder, dictation: Dictation): Promise<SpeechProblem | null> {
+  // This answers for the phone's own language alone, so no other is ever asked for.
+  if (!recogniser.supportsOnDeviceRecognition()) return 'unsupported';
+  const lang = deviceRegion().locale;
+  if (!lang.startsWith('en-') || !(await recogniser.getSupportedLocales({})).locales.includes(lang))
+    return 'no-english';
+  if (!(await requestRecordingPermissionsAsync()).granted) return 'denied';
+  if (dictation.finished.aborted) return null;
+  try {
+    await record(recorder, dictation);
+    return recorder.uri ? await recognise({ lang, audioSource: { uri: recorder.uri } }, dictation) : 'failed';
+  } finally {
+    if (recorder.uri) discardCopy(recorder.uri);
+  }
+}
+
+/** On iOS speech is recorded, recognised from the recording, and then deleted. */
+export function useMicrophone(): Microphone {
+  const recorder = useAudioRecorder(RECORDING);
+  return { listen: (dictation) => listen(recorder, dictation) };
+}

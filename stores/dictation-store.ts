@@ -1,0 +1,106 @@
+import { AppState, Linking, Platform } from 'react-native';
+import { create } from 'zustand';
+import { joinParagraphs, withText } from '@/core/capture/draft';
+import type { Microphone, SpeechProblem } from '@/services/speech/dictation';
+import { changeDraft, useDraftStore } from './capture/draft-store';
+import { dismissNotice, type Notice, showNotice } from './notice-store';
+
+const NOTICE_ID = 'dictation';
+const MAX_MINUTES = 2;
+const USE_KEYBOARD = 'You can dictate with your keyboard’s microphone instead.';
+
+const WORDS: Record<SpeechProblem | 'too-long' | 'no-download', string> = {
+  unsupported: `Dayleaf never sends your voice anywhere, and ${Platform.OS === 'web' ? 'a browser can’t promise that' : 'this phone can’t turn speech into text by itself'}. ${USE_KEYBOARD}`,
+  'no-english': `With its language and region, this phone can’t turn English speech into text by itself. ${USE_KEYBOARD}`,
+  'needs-download': `This phone needs its English speech pack first. ${USE_KEYBOARD}`,
+  'no-download': 'The English speech pack couldn’t be downloaded. Check your connection and try again.',
+  denied: `Dayleaf isn’t allowed to use the microphone. ${USE_KEYBOARD}`,
+  'no-speech': 'No words were heard. Tap the microphone and try again.',
+  'too-long': `Listening stops after ${MAX_MINUTES} minutes. Tap the microphone to go on.`,
+  failed: `Listening stopped early. Check what is in the box, and try again.`,
+};
+
+interface DictationState {
+  stage: 'off' | 'starting' | 'listening' | 'writing';
+  seconds: number;
+}
+
+export const useDictationStore = create<DictationState>(() => ({ stage: 'off', seconds: 0 }));
+
+const { getState, setState } = useDictationStore;
+let session: AbortController | undefined;
+
+function explain(problem: keyof typeof WORDS, microphone: Microphone): void {
+  const download = (): void => {
+    dismissNotice(NOTICE_ID);
+    microphone.downloadEnglish?.().catch(() => explain('no-download', microphone));
+  };
+  const actions: Partial<Record<typeof problem, Notice['action']>> = {
+    denied: { label: 'Open settings', run: () => void Linking.openSettings() },
+    'needs-download': { label: 'Download it', run: download },
+  };
+  showNotice({ id: NOTICE_ID, tone: 'info', text: WORDS[problem], action: actions[problem] });
+}
+
+/** Puts `words` where `earlier` stands. False where the user has since changed, cleared or added those. */
+function writeInBox(words: string, earlier: string): boolean {
+  const { text, source } = useDraftStore.getState();
+  const start = text.lastIndexOf(earlier);
+  if (start < 0) return false;
+  const next = earlier
+    ? text.slice(0, start) + words + text.slice(start + earlier.length)
+    : joinParagraphs(text, words);
+  changeDraft((draft) => ({ ...withText(draft, next), source: source === 'photo' ? 'photo' : 'voice' }));
+  return true;
+}
+
+export function finishDictation(): void {
+  session?.abort();
+  if (getState().stage === 'listening') setState({ stage: 'writing' });
+}
+
+/** Finishes when the app is left or time is up. Returns a function that stops watching. */
+function watchListening(): () => void {
+  const clock = setInterval(() => {
+    if (getState().stage === 'listening') setState(({ seconds }) => ({ seconds: seconds + 1 }));
+    if (isTimeUp()) finishDictation();
+  }, 1000);
+  const appState = AppState.addEventListener('change', (state) => state === 'background' && finishDictation());
+  return () => {
+    clearInterval(clock);
+    appState.remove();
+  };
+}
+
+const isTimeUp = (): boolean => getState().seconds >= MAX_MINUTES * 60;
+
+/** Writes what is said under whatever is in the box. */
+export async function dictate(microphone: Microphone): Promise<void> {
+  if (getState().stage !== 'off') return;
+  session = new AbortController();
+  const finished = session.signal;
+  setState({ stage: 'starting', seconds: 0 });
+  dismissNotice(NOTICE_ID);
+
+  let written = '';
+  let stopWatching: (() => void) | undefined;
+  const problem = await microphone
+    .listen({
+      finished,
+      onListening() {
+        setState({ stage: finished.aborted ? 'writing' : 'listening' });
+        stopWatching = watchListening();
+      },
+      onWords(words) {
+        if (writeInBox(words, written)) written = words;
+        else finishDictation();
+      },
+    })
+    .catch((): SpeechProblem => 'failed');
+  stopWatching?.();
+  setState({ stage: 'off' });
+
+  if (problem && problem !== 'no-speech') explain(problem, microphone);
+  else if (stopWatching && !written) explain('no-speech', microphone);
+  else if (isTimeUp()) explain('too-long', microphone);
+}
