@@ -1,1 +1,2 @@
+/** Only iOS has a built-in model that Dayleaf uses. */
 export function usePhoneModel(): void {}
