@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = 'app.dayleaf.planner';
+const MICROPHONE_REASON = 'Dayleaf listens when you tap the microphone. Your voice never leaves this phone.';
+const SHARED_FILE_TYPES = ['image/*', 'application/pdf'];
 const { env } = process;
 
 // Without a project the app works on the device alone, and says that cloud features aren't set up.
@@ -61,8 +63,38 @@ const config: ExpoConfig = {
         cameraPermission:
           'Dayleaf uses the camera when you photograph a letter or notice to add its dates to your plan.',
         photosPermission: 'Dayleaf opens only the photo that you choose, to add its dates to your plan.',
+        microphonePermission: MICROPHONE_REASON,
       },
     ],
+    ['expo-audio', { microphonePermission: MICROPHONE_REASON, enableBackgroundPlayback: false }],
+    [
+      'expo-speech-recognition',
+      {
+        microphonePermission: MICROPHONE_REASON,
+        speechRecognitionPermission: 'Dayleaf turns what you say into text, on this phone.',
+      },
+    ],
+    [
+      'expo-sharing',
+      {
+        ios: {
+          enabled: true,
+          appGroupId: `group.${APP_ID}`,
+          activationRule: {
+            supportsText: true,
+            supportsWebUrlWithMaxCount: 1,
+            supportsImageWithMaxCount: 10,
+            supportsFileWithMaxCount: 10,
+          },
+        },
+        android: {
+          enabled: true,
+          singleShareMimeTypes: ['text/plain', ...SHARED_FILE_TYPES],
+          multipleShareMimeTypes: SHARED_FILE_TYPES,
+        },
+      },
+    ],
+    './plugins/with-share-once',
   ],
   experiments: { reactCompiler: true },
   extra: { firebase },
