@@ -15,6 +15,7 @@ import { Column, layout, Row } from '../ui/layout';
 import { Page } from '../ui/page';
 import { Text } from '../ui/text';
 import { ProposalList } from './proposal-list';
+import { SharedLink } from './shared-link';
 import { SharedText } from './shared-text';
 import { UnreadShare } from './unread-share';
 
@@ -68,6 +69,7 @@ export function SharePage(waiting: WaitingShare): ReactNode {
           />
         </Row>
         {hasWords && <SharedText text={share.text} />}
+        {share.link && share.proposed ? <SharedLink share={share} link={share.link} /> : null}
         {share.proposed || share.refusal ? <Outcome share={share} /> : <UnreadShare share={share} />}
         <ProposalList proposals={proposals} />
         {hasWords && (
