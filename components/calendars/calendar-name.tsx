@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import type { LinkedCalendar } from '@/core/calendars/model';
 import { themedStyles } from '@/hooks/use-theme';
-import { layout, Row } from '../ui/layout';
-import { Text } from '../ui/text';
+import { Row } from '../ui/layout';
+import { Words } from '../ui/rows';
 
 export interface CalendarLook extends Pick<LinkedCalendar, 'name' | 'color'> {
   detail?: string;
@@ -15,14 +15,7 @@ export function CalendarName({ name, color, detail }: CalendarLook): ReactNode {
   return (
     <Row gap="md" style={styles.row}>
       <View style={[styles.dot, { backgroundColor: color }]} />
-      <View style={layout.fill}>
-        <Text>{name}</Text>
-        {detail ? (
-          <Text variant="small" color="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </View>
+      <Words label={name} detail={detail} />
     </Row>
   );
 }
