@@ -1,4 +1,4 @@
-import { AppState, Linking, Platform } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { create } from 'zustand';
 import { joinParagraphs, withText } from '@/core/capture/draft';
 import type { Microphone, SpeechProblem } from '@/services/speech/dictation';
@@ -10,14 +10,14 @@ const MAX_MINUTES = 2;
 const USE_KEYBOARD = 'You can dictate with your keyboard’s microphone instead.';
 
 const WORDS: Record<SpeechProblem | 'too-long' | 'no-download', string> = {
-  unsupported: `Dayleaf never sends your voice anywhere, and ${Platform.OS === 'web' ? 'a browser can’t promise that' : 'this phone can’t turn speech into text by itself'}. ${USE_KEYBOARD}`,
+  unsupported: `Dayleaf never sends your voice anywhere, and this phone can’t turn speech into text by itself. ${USE_KEYBOARD}`,
   'no-english': `With its language and region, this phone can’t turn English speech into text by itself. ${USE_KEYBOARD}`,
   'needs-download': `This phone needs its English speech pack first. ${USE_KEYBOARD}`,
   'no-download': 'The English speech pack couldn’t be downloaded. Check your connection and try again.',
   denied: `Dayleaf isn’t allowed to use the microphone. ${USE_KEYBOARD}`,
   'no-speech': 'No words were heard. Tap the microphone and try again.',
   'too-long': `Listening stops after ${MAX_MINUTES} minutes. Tap the microphone to go on.`,
-  failed: `Listening stopped early. Check what is in the box, and try again.`,
+  failed: 'Listening stopped early. Check what is in the box, and try again.',
 };
 
 interface DictationState {

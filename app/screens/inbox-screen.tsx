@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { ActivityIndicator, type ScrollView } from 'react-native';
 import { UpgradePrompt } from '@/components/cloud/upgrade-prompt';
 import { EmptyInbox } from '@/components/inbox/empty-inbox';
 import { ProposalList } from '@/components/inbox/proposal-list';
@@ -20,10 +20,16 @@ export default function InboxScreen(): ReactNode {
   useEffect(() => {
     if (arrivals.length > 0) void takeInArrivals();
   }, [arrivals]);
+  const scroll = useRef<ScrollView>(null);
+  const latestAt = useInboxStore(({ shares }) => Math.max(...shares.map(({ receivedAt }) => receivedAt)));
+  useEffect(() => {
+    scroll.current?.scrollTo({ y: 0 });
+  }, [latestAt]);
   const isEmpty = arrivals.length + waiting.length + others.length === 0;
   return (
     <Screen
       title="Share inbox"
+      scrollRef={scroll}
       footer={
         <Button
           kind={isEmpty ? 'primary' : 'quiet'}

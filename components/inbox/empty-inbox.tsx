@@ -16,7 +16,7 @@ export function EmptyInbox(): ReactNode {
       <EmptyState
         icon="inbox"
         title="Nothing is waiting"
-        detail={`${WAY_IN} What it asks of you is pencilled in here until you add it.`}
+        detail={`${WAY_IN} Its dates wait here in pencil until you add them.`}
       >
         <Button kind="quiet" label="Go to Today" onPress={() => openTab('Today')} />
       </EmptyState>

@@ -68,10 +68,11 @@ export interface Inbox {
   others: OpenProposal[];
 }
 
-/** A share waits until its last proposal is added or dismissed. A proposal that two shares hold shows under the first. */
+/** A share waits until its last proposal is added or dismissed. One that two shares hold goes to the newer. */
 export function inboxOf(shares: readonly Share[], openItems: readonly Item[]): Inbox {
   const unclaimed = new Map(openItems.map((item) => [item.id, item]));
-  const waiting = shares.flatMap((share) => {
+  const newestFirst = [...shares].sort((left, right) => right.receivedAt - left.receivedAt);
+  const waiting = newestFirst.flatMap((share) => {
     const proposals = (share.proposed ?? []).flatMap(({ itemId, doubts }) => {
       const item = unclaimed.get(itemId);
       unclaimed.delete(itemId);

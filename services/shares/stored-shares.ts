@@ -14,7 +14,6 @@ async function changeIds(change: (ids: string[]) => string[]): Promise<void> {
   await savedIds.write(change((await savedIds.read()) ?? []));
 }
 
-/** Newest first. */
 export function loadShares(): Promise<Share[]> {
   return inTurn(async () => {
     const shares = await Promise.all(((await savedIds.read()) ?? []).map((id) => savedShare(id).read()));

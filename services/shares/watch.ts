@@ -19,34 +19,51 @@ function fileOf({ value: uri, mimeType }: SharePayload): ArrivingFile {
 
 /** Tells of each share once: one that opened the app, and all that come while it runs. */
 export function watchArrivals(listener: (arrival: Arrival) => void): void {
-  let announced: string | undefined;
+  let announcedPayloads: string | null = null;
+  let announcedLink: string | null = null;
 
   function checkSheet(isExpected: boolean): void {
     // The "resolved" payloads are not used, because resolving opens any shared link.
     const payloads = getSharedPayloads();
     const identity = JSON.stringify(payloads);
-    if (identity === announced || (payloads.length === 0 && !isExpected)) return;
-    announced = identity;
+    if (identity === announcedPayloads || (payloads.length === 0 && !isExpected)) return;
+    announcedPayloads = identity;
     listener({
       text: joinSharedParts(payloads.filter((payload) => !isFile(payload)).map(({ value }) => value)),
       files: payloads.filter(isFile).map(fileOf),
       release() {
         // A newer share may have taken its place.
         if (JSON.stringify(getSharedPayloads()) !== identity) return;
-        announced = undefined;
+        announcedPayloads = null;
         clearSharedPayloads();
       },
     });
   }
 
-  function checkLink(url: string): void {
-    const text = textOfShareLink(url);
-    if (text !== null) listener({ text, files: [], release: clearInitialURL });
-    checkSheet(SHARE_SHEET_LINK.test(url));
+  function checkLink(url: string | null): void {
+    const text = url === null || url === announcedLink ? null : textOfShareLink(url);
+    if (text === null) return;
+    announcedLink = url;
+    listener({
+      text,
+      files: [],
+      release() {
+        announcedLink = null;
+        clearInitialURL();
+      },
+    });
   }
 
-  addEventListener('url', ({ url }) => checkLink(url));
-  // iOS does not promise that a share extension can open its app.
-  onReturnToApp(() => checkSheet(false));
-  checkLink(getLinkingURL() ?? '');
+  function onOpened(url: string | null): void {
+    checkLink(url);
+    checkSheet(SHARE_SHEET_LINK.test(url ?? ''));
+  }
+
+  addEventListener('url', ({ url }) => onOpened(url));
+  // No link is announced when iOS keeps an extension from opening its app, or Android rebuilds a closed window.
+  onReturnToApp(() => {
+    checkLink(getLinkingURL());
+    checkSheet(false);
+  });
+  onOpened(getLinkingURL());
 }

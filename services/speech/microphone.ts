@@ -10,6 +10,8 @@ import {
   useAudioRecorder,
 } from 'expo-audio';
 import { ExpoSpeechRecognitionModule as recogniser } from 'expo-speech-recognition';
+import { AppState } from 'react-native';
+import { onReturnToApp } from '../app-state';
 import { discardCopy } from '../photo/discard';
 import { deviceRegion } from '../region';
 import { type Dictation, type Microphone, type SpeechProblem, whenFinished } from './dictation';
@@ -45,6 +47,17 @@ async function record(recorder: AudioRecorder, dictation: Dictation): Promise<vo
   }
 }
 
+/** Recognition would be cut off in the background, and the words lost. */
+function whenInFront(): Promise<void> {
+  return new Promise((resolve) => {
+    if (AppState.currentState !== 'background') return resolve();
+    const stopWaiting = onReturnToApp(() => {
+      stopWaiting();
+      resolve();
+    });
+  });
+}
+
 async function listen(recorder: AudioRecorder, dictation: Dictation): Promise<SpeechProblem | null> {
   // This answers for the phone's own language alone, so no other is ever asked for.
   if (!recogniser.supportsOnDeviceRecognition()) return 'unsupported';
@@ -55,6 +68,7 @@ async function listen(recorder: AudioRecorder, dictation: Dictation): Promise<Sp
   if (dictation.finished.aborted) return null;
   try {
     await record(recorder, dictation);
+    await whenInFront();
     return recorder.uri ? await recognise({ lang, audioSource: { uri: recorder.uri } }, dictation) : 'failed';
   } finally {
     if (recorder.uri) discardCopy(recorder.uri);

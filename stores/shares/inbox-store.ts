@@ -6,7 +6,6 @@ import { eraseShare, storeShare } from '@/services/shares/stored-shares';
 import { showNotice } from '../notice-store';
 
 interface InboxState {
-  /** Newest first. */
   shares: Share[];
   /** Not yet taken in. The inbox screen does that, so that none of its code loads before first paint. */
   arrivals: Arrival[];

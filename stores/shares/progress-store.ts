@@ -13,13 +13,15 @@ export const useProgressStore = create<Record<string, Progress | undefined>>(() 
 
 const attempts = new Map<string, AbortController>();
 
+const isInInbox = (shareId: string): boolean => useInboxStore.getState().shares.some(({ id }) => id === shareId);
+
 export function setProgress(shareId: string, progress: Progress): void {
   useProgressStore.setState({ [shareId]: progress });
 }
 
 /** Runs one try at a share at a time, and shows how it ended. */
 export async function attempt(shareId: string, work: (signal: AbortSignal) => Promise<Progress | void>): Promise<void> {
-  if (attempts.has(shareId)) return;
+  if (attempts.has(shareId) || !isInInbox(shareId)) return;
   const controller = new AbortController();
   attempts.set(shareId, controller);
   const outcome = await work(controller.signal).catch(() => ({
@@ -34,6 +36,6 @@ export function cancelAttempt(shareId: string): void {
 }
 
 // A late result must not bring back a share that was removed.
-useInboxStore.subscribe(({ shares }) => {
-  for (const shareId of attempts.keys()) if (!shares.some(({ id }) => id === shareId)) cancelAttempt(shareId);
+useInboxStore.subscribe(() => {
+  for (const shareId of attempts.keys()) if (!isInInbox(shareId)) cancelAttempt(shareId);
 });

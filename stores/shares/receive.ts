@@ -8,6 +8,7 @@ import type { Arrival, ArrivingFile } from '@/services/shares/arrival';
 import { keepFile } from '@/services/shares/kept-files';
 import { openFile } from '@/services/shares/open-file';
 import { pickArrival } from '@/services/shares/pick';
+import { storeShare } from '@/services/shares/stored-shares';
 import { currentAccount } from '../cloud/account-store';
 import { dismissNotice, showNotice } from '../notice-store';
 import { ignoringRepeats } from '../second-tap';
@@ -15,6 +16,7 @@ import { announceArrival, keepShare, useInboxStore } from './inbox-store';
 import { readShare } from './read-share';
 
 const NOTICE_ID = 'share-not-taken';
+const MAX_FILES = 10;
 
 const inTurn = createQueue();
 
@@ -43,6 +45,8 @@ async function fileShare({ uri, name }: ArrivingFile, kind: 'photo' | 'pdf'): Pr
   const { base64, ...facts } = await contentsOf(uri, kind);
   const share = newShare({ id: newId(), receivedAt: Date.now(), kind, name, ...facts });
   try {
+    // The share goes first, so that no file is ever kept without one.
+    await storeShare(share);
     if (base64 !== undefined) await keepFile(share.id, base64);
     return share;
   } catch {
@@ -56,17 +60,21 @@ function textShare(text: string): Share {
   return newShare({ id: earlier?.id ?? newId(), receivedAt: Date.now(), kind: 'text', text, link: firstLinkIn(text) });
 }
 
-function turnDown(what: string): void {
-  showNotice({ id: NOTICE_ID, tone: 'warning', text: `${what} Share a message’s words, a link, a picture or a PDF.` });
+function turnDown(cause: string, advice = 'Share a message’s words, a link, a picture or a PDF.'): void {
+  showNotice({ id: NOTICE_ID, tone: 'warning', text: `${cause} ${advice}` });
 }
 
 async function takeIn({ text, files, release }: Arrival): Promise<void> {
   dismissNotice(NOTICE_ID);
+  if (files.length > MAX_FILES) {
+    turnDown(`One share takes up to ${MAX_FILES} files.`, 'Share them a few at a time.');
+    return release();
+  }
   if (!text && files.length === 0) turnDown('That share held nothing that Dayleaf can read.');
   const shares = text ? [textShare(text)] : [];
   for (const file of files) {
     const kind = kindOf(file);
-    if (kind) shares.unshift(await fileShare(file, kind));
+    if (kind) shares.push(await fileShare(file, kind));
     else turnDown(`Dayleaf can’t read ${file.name ? `“${file.name}”` : 'that kind of file'}.`);
   }
   if ((await Promise.all(shares.map(keepShare))).every(Boolean)) release();

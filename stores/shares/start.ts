@@ -20,6 +20,5 @@ async function emptyInbox(): Promise<void> {
 
 export async function startShares(): Promise<void> {
   onPlanChange(({ origin }) => origin === 'wipe' && void emptyInbox());
-  await openInbox();
-  watchArrivals(announceArrival);
+  await openInbox().finally(() => watchArrivals(announceArrival));
 }

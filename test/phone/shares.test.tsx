@@ -120,6 +120,19 @@ test('a share link arrives once, with its signs intact, and other links are left
   expect([proposals().length, useNoticeStore.getState().notices]).toEqual([1, []]);
 });
 
+test('shares that come with no word are found on return to the app, once', async () => {
+  mockLaunchUrl = 'dayleaf://share?text=Dentist+Friday+9am';
+  shareSheet.payloads = [words('Concert Friday 6pm')];
+  act(() => tell(AppState, 'active'));
+  await pass();
+  expect(proposals()).toHaveLength(2);
+
+  await act(wipePlan);
+  act(() => tell(AppState, 'active'));
+  await pass();
+  expect(proposals()).toEqual([]);
+});
+
 test('a page’s title and link make one proposal, and the link is not opened', async () => {
   const fetched = jest.spyOn(globalThis, 'fetch');
   await share(words('Spring fair Saturday 2pm'), link('https://school.example/fair'));
@@ -178,6 +191,11 @@ test.each([
   ['an oversized PDF', () => [pdf(new Uint8Array(LIMITS.uploadBytes + 1))], /over the limit of 10 MB/],
   ['a text past the limit', () => [words('a '.repeat(LIMITS.captureChars))], /more than 100,000 characters/],
   ['another kind of file', () => [file('Rota.xlsx', 'application/vnd.ms-excel')], /can’t read “Rota.xlsx”/],
+  [
+    'a share of too many files',
+    () => Array.from({ length: 11 }, (_, n) => file(`${n}.png`, 'image/png')),
+    /up to 10 files/,
+  ],
   ['an empty share', () => [], /held nothing/],
 ])('%s is turned down with its cause', async (_, payloads, message) => {
   await share(...payloads());

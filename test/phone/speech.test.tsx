@@ -136,6 +136,16 @@ if (isIos) {
     expect([new File(recorder.uri).exists, speech.holdsAudioSession]).toEqual([false, false]);
   });
 
+  test('what was said before the app was left is written on return', async () => {
+    const moveTo = (state) => AppState.addEventListener.mock.lastCall[1]((AppState.currentState = state));
+    await tap('Speak');
+    await recogniserDoes(() => void moveTo('background'));
+    await pass(60_000);
+    await recogniserDoes(() => void moveTo('active'));
+    await recogniserDoes(() => speech.hear('Pay the club'));
+    expect(draft().text).toBe('Pay the club');
+  });
+
   test.each(['de-DE', 'en-DE'])(
     'a phone set to %s is not asked for an English that may need a server',
     async (locale) => {
