@@ -16,3 +16,18 @@ export class Memo<Value> {
     };
   }
 }
+
+const MAX_REMEMBERED = 2000;
+
+/** A pure function of a short text, made to keep its recent results. */
+export function remembering<Value>(compute: (text: string) => Value): (text: string) => Value {
+  const known = new Map<string, Value>();
+  return (text) => {
+    let value = known.get(text);
+    if (value === undefined) {
+      if (known.size >= MAX_REMEMBERED) known.clear();
+      known.set(text, (value = compute(text)));
+    }
+    return value;
+  };
+}

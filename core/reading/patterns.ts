@@ -43,18 +43,21 @@ export interface Glossary<Value> {
 
 /** Values by their spellings, each key a piece of a pattern. */
 export function glossary<Value>(entries: Record<string, Value>): Glossary<Value> {
-  const spellings = Object.entries(entries).map(([key, value]) => ({ whole: pattern`^${anyOf`${key}`}$`, value }));
+  let spellings: { whole: RegExp; value: Value }[] | undefined;
   return {
     piece: anyOf`${Object.keys(entries).join(', ')}`,
-    lookUp: (text) => spellings.find(({ whole }) => whole.test(text))?.value,
+    lookUp(text) {
+      spellings ??= Object.entries(entries).map(([key, value]) => ({ whole: pattern`^${anyOf`${key}`}$`, value }));
+      return spellings.find(({ whole }) => whole.test(text))?.value;
+    },
   };
 }
 
 /** Letters of any script, as ranges: a Unicode property class would be compiled into a large table. */
 export const LETTERS = piece`a-zA-Z\u00c0-\u1fff\u3040-\udfff\uf900-\ufdff\ufe70-\ufefc`;
 
-const WORD = everyMatch`[${LETTERS}\d]+(?:['-][${LETTERS}\d]+|:1\b)*`;
-const WORD_CHARACTER = pattern`[${LETTERS}\d]`;
+const WORD = new RegExp(piece`[${LETTERS}\d]+(?:['-][${LETTERS}\d]+|:1\b)*`, 'g');
+const WORD_CHARACTER = casedPattern`[${LETTERS}\d]`;
 
 export function wordsOf(text: string): string[] {
   return text.toLowerCase().match(WORD) ?? [];

@@ -1,5 +1,5 @@
 import { LIMITS } from '../model/limits';
-import type { ReadingContext, ReadingResult } from '../model/reading';
+import type { Reading, ReadingContext, ReadingResult } from '../model/reading';
 import { type Clause, readClauses } from './clauses/read-clauses';
 import { gatherThings } from './gathering/gather-things';
 import { type ClauseReader, notesOf } from './gathering/notes';
@@ -13,6 +13,25 @@ import { unwrap } from './wrapping/unwrap';
 
 export type Reader = (text: string, context: ReadingContext) => ReadingResult;
 
+/** The two stages that look at one sentence alone, and so can be remembered by its text. */
+interface SentenceStages {
+  findMentions: MentionFinder;
+  readSentence: ClauseReader;
+}
+
+/** A text with too many items usually has them in its first part, so that is read first and the refusal is quick. */
+const FIRST_PART_CHARS = LIMITS.captureChars / 4;
+
+function runStages(text: string, context: ReadingContext, { findMentions, readSentence }: SentenceStages): Reading {
+  const messages = unwrap(text);
+  const segments = messages.map((message) => findStructure(message, findMentions));
+  const notes = segments.flatMap((ofMessage) => notesOf(ofMessage, readSentence, context));
+  const things = gatherThings(notes);
+  const items = resolveItems(things, context);
+  const leftovers = findLeftovers(segments.flat(), notes, things);
+  return { items, leftovers };
+}
+
 /** A reader for text that is being typed: it remembers the sentences of its last reading and reads only new ones. */
 export function createReader(): Reader {
   const knownMentions = new Memo<Mention[]>();
@@ -20,18 +39,14 @@ export function createReader(): Reader {
 
   return (text, context) => {
     if (text.length > LIMITS.captureChars) return { ok: false, limit: 'captureChars' };
-    const findMentions: MentionFinder = knownMentions.startReading(context.locale, mentionFinder(context.locale));
-    const read: ClauseReader = knownClauses.startReading(context.locale, (sentence) =>
-      readClauses(sentence, findMentions),
-    );
-
-    const messages = unwrap(text);
-    const segments = messages.map((message) => findStructure(message, findMentions));
-    const notes = segments.flatMap((ofMessage) => notesOf(ofMessage, read, context));
-    const things = gatherThings(notes, context.zone);
-    const items = resolveItems(things, context);
-    if (items.length > LIMITS.captureItems) return { ok: false, limit: 'captureItems' };
-    return { ok: true, reading: { items, leftovers: findLeftovers(segments.flat(), notes, things) } };
+    const findMentions = knownMentions.startReading(context.locale, mentionFinder(context.locale));
+    const readSentence = knownClauses.startReading(context.locale, (sentence) => readClauses(sentence, findMentions));
+    const read = (part: string): ReadingResult => {
+      const reading = runStages(part, context, { findMentions, readSentence });
+      return reading.items.length > LIMITS.captureItems ? { ok: false, limit: 'captureItems' } : { ok: true, reading };
+    };
+    const firstPart = text.length > 2 * FIRST_PART_CHARS ? read(text.slice(0, FIRST_PART_CHARS)) : undefined;
+    return firstPart?.ok === false ? firstPart : read(text);
   };
 }
 

@@ -15,7 +15,7 @@ import {
   SMALL_TALK,
 } from '../words/messages';
 import { DONE, INSTRUCTION_VERB, PAST_VERB, PREP_VERB, REMEMBER } from '../words/verbs';
-import { isNamed, SUBORDINATE, type Wording } from './wording';
+import { isNamed, mainPartOf, type Wording } from './wording';
 
 /**
  * What a clause does. A `label` is a bare name such as "Dentist"; a `plan` is a sentence that announces something;
@@ -68,7 +68,7 @@ function isPast({ body, form, leads }: Wording, whens: When[]): boolean {
   const isAhead = whens.some(({ day, minutesFromNow }) => day?.form === 'tomorrow' || day?.week || minutesFromNow);
   if (whens.length > 0 && whens.every(({ day }) => day?.form === 'past')) return form !== 'command';
   if (form === 'command' || isAhead || leads.has('noting')) return false;
-  const [main = ''] = body.replace(/\(.*?\)/g, '').split(SUBORDINATE, 1);
+  const main = mainPartOf(body.replace(/\(.*?\)/g, ''));
   const verb = IS_PAST.exec(main);
   // In a bare name, a past form after the first word describes a noun: "MRI left knee".
   return (

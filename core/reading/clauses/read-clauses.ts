@@ -5,14 +5,15 @@ import { LINK } from '../mentions/look-alikes';
 import { hasClock, hasDay } from '../mentions/when';
 import { prepTasksOf } from '../naming/prep';
 import { asTitle, occasionIn, titleOf } from '../naming/title';
-import { pattern, TIME_MARK, wordsOf } from '../patterns';
+import { hasWords, pattern, TIME_MARK, wordsOf } from '../patterns';
 import { namesEvent } from '../words/events';
 import { DETAIL_LABEL, NAME_LABEL, PREP_LABEL, WHEN_LABEL } from '../words/messages';
 import { agrees, changesPlan, type Intent, intentOf } from './intent';
 import { isForeign } from './language';
+import { canBeSkimmed } from './narrative';
 import { splitClauses } from './split-clauses';
 import { cutAt, headOf, type Stretch } from './stretch';
-import { isNamed, type Lead, SUBORDINATE, wordingOf } from './wording';
+import { isNamed, type Lead, mainPartOf, wordingOf } from './wording';
 
 type Field = 'when' | 'name' | 'detail' | 'prep';
 
@@ -76,23 +77,20 @@ function readClause(stretch: Stretch, label?: { field: Field; length: number }):
   );
   const changes = changesPlan(wording);
   const timing = combineMentions(mentions, text, changes);
-  const ownIntent = intentOf(wording, timing.whens);
-  const intent = field === 'detail' || field === 'prep' ? field : field ? 'label' : ownIntent;
+  const intent = field === 'detail' || field === 'prep' ? field : field ? 'label' : intentOf(wording, timing.whens);
   const { body, form } = wording;
-  const [main = ''] = body.split(SUBORDINATE, 1);
+  const main = mainPartOf(body);
+  const namesSomething =
+    field !== 'when' && field !== 'detail' && isNamed(main.includes(TIME_MARK) && hasWords(main) ? main : body);
+  // "Send the notes from yesterday" is for today.
   const keepsWhens = intent !== 'task' || !timing.whens.some(({ day }) => day?.form === 'past');
   return {
-    ...timing,
+    former: timing.former,
     whens: keepsWhens ? timing.whens : [],
     offset: stretch.offset,
     text: stretch.text,
     intent,
-    title:
-      field === 'when' ||
-      field === 'detail' ||
-      !isNamed(main.includes(TIME_MARK) && wordsOf(main).length > 0 ? main : body)
-        ? ''
-        : titleOf(keepsWhens ? wording : wordingOf(text, [])),
+    title: namesSomething ? titleOf(keepsWhens ? wording : wordingOf(text, [])) : '',
     occasion: intent === 'boilerplate' || intent === 'detail' ? '' : occasionIn(wording.body),
     prep: intent === 'prep' ? prepTasksOf(wording.body) : [],
     link: linkIn(stretch.text),
@@ -102,10 +100,27 @@ function readClause(stretch: Stretch, label?: { field: Field; length: number }):
     body,
     isStatement: form === 'statement',
     opensWithDay: body.startsWith(TIME_MARK) && timing.whens.some(hasDay),
-    timeIsAnAside: isNamed(main) && !main.includes(TIME_MARK) && body.includes(TIME_MARK),
+    timeIsAnAside: body.includes(TIME_MARK) && !main.includes(TIME_MARK) && isNamed(main),
     refersBack: REFERS_BACK.test(body) && (form !== 'statement' || !NAMES_AFRESH.test(body)),
     changes,
     agrees: agrees(wording),
+  };
+}
+
+function takenWhole(text: string, intent: 'task' | 'remark'): Clause {
+  return {
+    whens: [],
+    offset: 0,
+    text,
+    body: text,
+    intent,
+    isStatement: intent === 'remark',
+    title: asTitle(text.replace(/\t/g, ' ')),
+    occasion: '',
+    prep: [],
+    leads: new Set(intent === 'task' ? ['noting'] : []),
+    changes: false,
+    agrees: false,
   };
 }
 
@@ -165,25 +180,8 @@ function isDiaryLine({ text, mentions }: Stretch): boolean {
 
 /** Stage 4. Splits a sentence or row into clauses, and says what each does, names and states about time. */
 export function readClauses(text: string, findMentions: MentionFinder): Clause[] {
-  if (isForeign(text)) {
-    const title = asTitle(text.replace(/\t/g, ' '));
-    return [
-      {
-        offset: 0,
-        text,
-        body: text,
-        intent: 'task',
-        isStatement: false,
-        title,
-        occasion: '',
-        whens: [],
-        prep: [],
-        leads: new Set(['noting']),
-        changes: false,
-        agrees: false,
-      },
-    ];
-  }
+  if (canBeSkimmed(text)) return [takenWhole(text, 'remark')];
+  if (isForeign(text)) return [takenWhole(text, 'task')];
   const sentence = { offset: 0, text, mentions: findMentions(text) };
   if (text.includes('\t')) return readRow(sentence);
   for (const [field, label] of FIELDS) {

@@ -1,5 +1,6 @@
 import { isIdle } from './intent';
 import { type JointKind, JOINTS } from './joints';
+import { isNarrative } from './narrative';
 import { joined, type Side, sideOf } from './side';
 import { cutAt, type Stretch } from './stretch';
 
@@ -126,5 +127,6 @@ function splitAt(stretch: Stretch, [joint, findGaps]: (typeof JOINTS)[number]): 
 
 /** Cuts a sentence wherever both sides are things of their own. */
 export function splitClauses(sentence: Stretch): Stretch[] {
+  if (sentence.mentions.length === 0 && isNarrative(sentence.text)) return [sentence];
   return JOINTS.reduce((stretches, joint) => stretches.flatMap((stretch) => splitAt(stretch, joint)), [sentence]);
 }

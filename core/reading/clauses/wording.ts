@@ -5,14 +5,12 @@ import { anyOf, everyMatch, pattern, piece, TIME_MARK, wordsOf } from '../patter
 import { ROUGHLY } from '../words/calendar';
 import { namesEvent } from '../words/events';
 import { AUXILIARY, DETERMINER, EMPTY_WORDS, FOLLOWS_A_TIME, PLAIN_NAME, SUBJECT } from '../words/grammar';
-import * as LEAD_INS from '../words/lead-ins';
-import { ATTEND_VERB, HAPPENS, startsWithTaskVerb } from '../words/verbs';
-
-const {
+import {
   AFTERTHOUGHT,
   ANNOUNCEMENT,
   ASKING,
   AUDIENCE,
+  FIRST_WORD,
   GREETING,
   NOTING,
   NOTING_LINK,
@@ -21,7 +19,8 @@ const {
   PLANNER,
   PROPOSING,
   RESOLVING,
-} = LEAD_INS;
+} from '../words/lead-ins';
+import { ATTEND_VERB, HAPPENS, startsWithTaskVerb } from '../words/verbs';
 
 export type Lead = 'greeting' | 'announcing' | 'asking' | 'resolving' | 'noting' | 'proposing' | 'inviting' | 'opener';
 
@@ -47,7 +46,7 @@ const PHRASAL_VERB = pattern`\b(?:put|turn|switch|try|is|are|still|stop|drop|com
 
 const opening = (words: string): RegExp => pattern`^${words}(?![\w'&/]|-\w)`;
 const NAME = piece`(?:(?:mr|mrs|ms|miss|dr)\.? )?[^\s,.!:§]+`;
-const CLAUSE_START = piece`(?:${SUBJECT}|${DETERMINER}|${ASKING}|${ANNOUNCEMENT}|${NOTING}|${PROPOSING})\b`;
+const CLAUSE_START = piece`${FIRST_WORD}\b`;
 
 /** Tried in order, again and again, until none matches. */
 const LEADS: [Lead, RegExp][] = [
@@ -79,19 +78,29 @@ const LEADING_TIME = pattern`^(?:[\s,:;!.*>•|)\]-]|§)+`;
 const LINK_AFTER_NOTING = opening(NOTING_LINK);
 const PLACES = pattern`^${PLACING} (?!(?:of|for|is|up)\b)`;
 const PLACES_ANYTHING = pattern`^(?:(?:add|schedule|set(?: up)?|create)\b|(?:make|put|fix) an? (?:meeting|appointment))`;
-const AFTERTHOUGHTS = pattern`(?:[\s,.!?-]+${AFTERTHOUGHT})+$`;
+const AFTERTHOUGHTS = pattern`(?:[\s,.!?-]{1,4}${AFTERTHOUGHT})+$`;
 
-export const SUBORDINATE = pattern`,? \b(?:so(?= that| ${SUBJECT}\b| the\b| no)|because|cos|coz|cuz|if|unless|which|who(?=m| )|where|when|while|whether|since|otherwise|due to|owing to|but|(?:as|that|before|after|once|until|and|what|how)(?= (?:${SUBJECT}|is|are|will)\b ))\b(?!$)`;
+const SUBORDINATE = pattern`,? \b(?:so(?= that| ${SUBJECT}\b| the\b| no)|because|cos|coz|cuz|if|unless|which|who(?=m| )|where|when|while|whether|since|otherwise|due to|owing to|but|(?:as|that|before|after|once|until|and|what|how)(?= (?:${SUBJECT}|is|are|will)\b ))\b(?!$)`;
 export const FINITE_VERB = pattern`(?:^| )(?<!\b(?:to|a|the|trash|of) )(?:${AUXILIARY}|(?<=\S )${HAPPENS})\b(?!['-])|'(?:ll|re|ve|m)\b|(?<=\b(?:it|that|there|he|she))'s\b`;
 export const PRONOUN_SUBJECT = pattern`^(?:§ )?${SUBJECT}(?= (?!§)|$)(?<!^IT)`;
 const NOUN_THEN_VERB = pattern`^(?:(?!(?:${DETERMINER}|${SUBJECT}|me|us|him|them|sure)\b)[^\s§]+ ){1,3}(?:§ )?(?:is|are|was|will|has|starts|moved)\b`;
 
 const NOT_AN_ORDER = pattern`^\W*(?:\w+ of\b|back (?!up)|do (?:you|u|we|i|they)\b|\w+(?: \w+)? (?:id|date|number|type|name) ?:)`;
 
-const END_OF_HEAD = pattern`(?<=§)[,(]| [-(]|(?<=^[^,]{0,80}),(?= ${AUXILIARY} )`;
+const END_OF_HEAD = pattern`[,(](?<=§.)| [-(]|,(?= ${AUXILIARY} )(?<=^[^,]{0,80},)`;
+
+function upTo(end: RegExp, words: string): string {
+  const index = words.search(end);
+  return index < 0 ? words : words.slice(0, index);
+}
+
+/** The words before any "because…", "if…" or "which…". */
+export function mainPartOf(words: string): string {
+  return upTo(SUBORDINATE, words);
+}
 
 function formOf(words: string, leads: Set<Lead>): Wording['form'] {
-  const [main = ''] = words.split(SUBORDINATE, 1);
+  const main = mainPartOf(words);
   const isTold = /^(?:tell|ask|remind|check|confirm|text)\b/i.test(main);
   if (
     startsWithTaskVerb(main) &&
@@ -100,7 +109,7 @@ function formOf(words: string, leads: Set<Lead>): Wording['form'] {
   )
     return 'command';
   if (/^(?:don'?t|do not) /i.test(main)) return 'command';
-  const [head = ''] = main.split(END_OF_HEAD, 1);
+  const head = upTo(END_OF_HEAD, main);
   return FINITE_VERB.test(head) || PRONOUN_SUBJECT.test(head) ? 'statement' : 'phrase';
 }
 

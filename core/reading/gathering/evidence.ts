@@ -1,4 +1,3 @@
-import { toWallTime } from '../../time/zone';
 import { hasClock, hasDay } from '../mentions/when';
 import { anyOf, pattern, wordsOf } from '../patterns';
 import { CLOSURE, namesEvent } from '../words/events';
@@ -32,8 +31,8 @@ const isCutFromProse = ({ clause, segment }: Note): boolean =>
   segment.excerpt.text.length > Math.max(LONG_SENTENCE_CHARS, clause.text.length) &&
   !clause.leads.has('asking');
 
-function isOnlyToday({ clause: { whens }, now }: Note, { zone }: Gathering): boolean {
-  const { day: today } = toWallTime(now, zone);
+function isOnlyToday({ clause: { whens }, now }: Note): boolean {
+  const { day: today } = now;
   return whens.every((when) => !hasClock(when) && !when.lastDay && when.day?.on(today) === today);
 }
 
@@ -69,8 +68,8 @@ function isRoutine({ clause: { whens, title, intent, isStatement } }: Note): boo
   return fillsTheWeek && (intent === 'task' || !namesEvent(title));
 }
 
-function isOver({ clause: { whens, text }, now }: Note, { zone }: Gathering): boolean {
-  const { day: today, clock } = toWallTime(now, zone);
+function isOver({ clause: { whens, text }, now }: Note): boolean {
+  const { day: today, clock } = now;
   if (
     whens.some(
       ({ day, loose }) =>
@@ -119,12 +118,12 @@ const FOR_DATED: Record<string, Sign> = {
   isCutFromProse: [-2, (note) => !note.clause.isStatement && isCutFromProse(note)],
   isNewsOfToday: [
     -2,
-    (note, gathering) =>
+    (note) =>
       note.segment.message.medium === 'mail' &&
       note.clause.intent !== 'task' &&
       !note.clause.occasion &&
       !DEADLINE.test(note.clause.text) &&
-      isOnlyToday(note, gathering),
+      isOnlyToday(note),
   ],
   isLostInEssay: [
     -2,
@@ -228,7 +227,7 @@ export function evidenceFor(note: Note, gathering: Gathering): number {
   );
   // A subject line only sums up, so it counts where the mail's body gives nothing.
   if (segment.role === 'subject') return Math.min(points - 4, CONVINCING - 1);
-  if (isOver(note, gathering)) return Math.min(points, POSSIBLE);
+  if (isOver(note)) return Math.min(points, POSSIBLE);
   const isExact = clause.whens.some(
     (when) => when.day && (hasClock(when) || (segment.message.quoted && clause.occasion)),
   );

@@ -1,4 +1,3 @@
-import type { Zone } from '../../time/zone';
 import { hasClock } from '../mentions/when';
 import { asTitle } from '../naming/title';
 import { CONVINCING, isWorthAGuess } from './evidence';
@@ -25,12 +24,11 @@ function standInTitle({ first, whens }: Thing, otherPerson?: string): string {
 }
 
 /** Stage 5. Follows the notes in order, and keeps the things that stand at the end. */
-export function gatherThings(notes: Note[], zone: Zone): Thing[] {
+export function gatherThings(notes: Note[]): Thing[] {
   const gathering: Gathering = {
     things: [],
     topics: [],
     outline: outlineOf(notes),
-    zone,
     statedZone: notes.find(
       ({ clause }) =>
         /\btimes\b/i.test(clause.text) && clause.whens.some((when) => when.zone !== undefined && !hasClock(when)),

@@ -1,11 +1,10 @@
 import type { ReadingContext, TextSpan } from '../../model/reading';
-import type { Instant } from '../../time/zone';
 import { isIdle } from '../clauses/intent';
 import type { Clause } from '../clauses/read-clauses';
 import { spanOf } from '../excerpt';
 import { isDated } from '../mentions/when';
 import { pattern } from '../patterns';
-import { sentAt } from '../resolving/sent-at';
+import { type Moment, momentAt, sentAt } from '../resolving/sent-at';
 import type { Segment } from '../structure/segment';
 import { CHAT_SPEAK } from '../words/messages';
 import type { Message } from '../wrapping/message';
@@ -16,7 +15,7 @@ export interface Note {
   span: TextSpan;
   segment: Segment;
   /** The moment from which its relative words count. */
-  now: Instant;
+  now: Moment;
   dated: boolean;
   /** The length of the message that it is part of. */
   messageChars: number;
@@ -72,7 +71,7 @@ function isOwnWriting(message: Message, notes: Note[]): boolean {
 export function notesOf(segments: Segment[], read: ClauseReader, context: ReadingContext): Note[] {
   const message = segments[0]?.message;
   if (!message) return [];
-  const now = message.stamp ? sentAt(message.stamp, read, context) : context.now;
+  const now = momentAt(message.stamp ? sentAt(message.stamp, read, context) : context.now, context.zone);
   const messageChars = message.lines.reduce((sum, { text }) => sum + text.length, 0);
   const notes = segments
     .filter(({ role }) => role !== 'aside')

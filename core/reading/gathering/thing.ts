@@ -1,9 +1,10 @@
 import { weekdayOf } from '../../time/day';
-import { type Instant, dayOf, type Zone } from '../../time/zone';
+import { remembering } from '../memo';
 import { stated } from '../mentions/combine-mentions';
 import { hasClock, hasDay, isDated, type When } from '../mentions/when';
 import { wordsOf } from '../patterns';
 import { lengthOf } from '../resolving/clock';
+import type { Moment } from '../resolving/sent-at';
 import { EMPTY_WORDS } from '../words/grammar';
 import type { Outline } from './headings';
 import type { Note } from './notes';
@@ -12,7 +13,7 @@ import type { Note } from './notes';
 export interface Thing {
   title: string;
   whens: When[];
-  now: Instant;
+  now: Moment;
   prep: string[];
   link?: string;
   /** The note that first gave it, and all that have added to it. */
@@ -34,7 +35,6 @@ export interface Gathering {
   /** The day last spoken of, for "by then" and "that evening". */
   lastDay?: When['day'];
   outline: Outline;
-  zone: Zone;
   /** "All times ET". */
   statedZone?: When['zone'];
   /** How many people speak in a chat. */
@@ -57,16 +57,16 @@ export const isOnSameLine = (thing: Thing, note: Note): boolean => lastNoteOf(th
 export const isNear = (thing: Thing, note: Note): boolean =>
   Math.abs(note.span.start - lastNoteOf(thing).span.end) <= NEAR_CHARS;
 
-export function keyWordsOf(title: string): string[] {
-  return wordsOf(title)
+export const keyWordsOf = remembering((title): string[] =>
+  wordsOf(title)
     .filter((word) => !EMPTY_WORDS.has(word))
     .map((word) =>
       word
         .replace(/(?:'s|s|ing)$/, '')
         .replace(/^(?:appt|apt)$/, 'appointment')
         .replace(/^mtg$/, 'meet'),
-    );
-}
+    ),
+);
 
 export function sharedWords(left: string, right: string): number {
   const words = keyWordsOf(left);
@@ -82,13 +82,13 @@ export function bestNamed(words: string, things: Thing[]): Thing | undefined {
 type Match = 'same' | 'different' | 'unknown';
 
 /** How the time that a note gives compares with a thing's. */
-export function compare(thing: Thing, { day, start }: When, now: Instant, zone: Zone): { day: Match; clock: Match } {
+export function compare(thing: Thing, { day, start }: When, now: Moment): { day: Match; clock: Match } {
   const verdict = (matches: (boolean | undefined)[]): Match =>
     matches.includes(true) ? 'same' : matches.includes(false) ? 'different' : 'unknown';
   const sameDay = (when: When): boolean | undefined => {
     if (!day || !when.day) return undefined;
-    const own = when.day.on(dayOf(thing.now, zone));
-    return day.form === 'weekday' ? day.weekday === weekdayOf(own) : own === day.on(dayOf(now, zone));
+    const own = when.day.on(thing.now.day);
+    return day.form === 'weekday' ? day.weekday === weekdayOf(own) : own === day.on(now.day);
   };
   return {
     day: verdict(thing.whens.map(sameDay)),
@@ -96,8 +96,8 @@ export function compare(thing: Thing, { day, start }: When, now: Instant, zone: 
   };
 }
 
-export function differs(thing: Thing, { clause, now }: Note, { zone }: Gathering): boolean {
-  return Object.values(compare(thing, clause.whens[0] ?? {}, now, zone)).includes('different');
+export function differs(thing: Thing, { clause, now }: Note): boolean {
+  return Object.values(compare(thing, clause.whens[0] ?? {}, now)).includes('different');
 }
 
 export function attach(thing: Thing, note: Note): void {

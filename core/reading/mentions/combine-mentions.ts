@@ -121,7 +121,7 @@ function readPhrase({ mentions }: Phrase, sentence: string): When[] {
       current = { ...when };
     }
   }
-  return shareParts([...whens, current]);
+  return whens.length > 0 || current.lastDay ? shareParts([...whens, current]) : [current];
 }
 
 /** Of two times in one clause, a deadline or a clock time says when; "Monday's meeting" only says which. */
@@ -138,6 +138,7 @@ function weight({ start, end, mentions }: Phrase, sentence: string): number {
 }
 
 function combine(mentions: Mention[], sentence: string): When[] {
+  if (mentions.length === 0) return [];
   const isDeadline = mentions.some((mention) => DEADLINE.test(textBefore(mention, sentence)));
   const [main = [], ...others] = phrasesOf(mentions, sentence)
     .map((phrase) => ({ phrase, weight: weight(phrase, sentence) }))

@@ -1,5 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import { dateToDay, type Day, daysBetween, dayToDate, mondayOf, shiftDay, weekdayOf } from '../../time/day';
+import { remembering } from '../memo';
 import type { DayRule } from './when';
 
 /** A date with no year this recently gone stays in the past. */
@@ -40,7 +41,7 @@ export function fixedDay(day: Day): DayRule {
 }
 
 export function bareWeekday(weekday: number): DayRule {
-  return { form: 'weekday', weekday, on: (today) => comingWeekday(today, weekday) };
+  return { form: 'weekday', weekday, on: remembering((today) => comingWeekday(today, weekday)) };
 }
 
 /** "This week" is today; a later week is its Monday. */
@@ -97,8 +98,9 @@ export function inMonthOf(dayOfMonth: number, date: DayRule): DayRule {
 }
 
 export function writtenDate(month: number, dayOfMonth: number, year?: number): DayRule {
-  const on = (today: Day): Day =>
-    year ? calendarDay(year, month, dayOfMonth) : firstRealDay(shiftDay(today, -RECENT_DAYS), month, dayOfMonth, 12);
+  const on = remembering((today) =>
+    year ? calendarDay(year, month, dayOfMonth) : firstRealDay(shiftDay(today, -RECENT_DAYS), month, dayOfMonth, 12),
+  );
   const doubt: DayRule['doubt'] = (today) => {
     const day = on(today);
     if (dayOfMonthOf(day) !== dayOfMonth) return { kind: 'no-such-day', other: shiftDay(day, 1) };

@@ -7,7 +7,14 @@ import { holidayParser } from './parsers/holidays';
 import { LOOSE_TIME_PARSERS } from './parsers/loose-times';
 import { DAY_NUMBER_PARSERS, NAMED_DAY_PARSERS } from './parsers/named-days';
 import { occurrencesParser, REPEAT_PARSERS } from './parsers/repeats';
-import { statedPartsRefiner, TIMES_BESIDE_DATES, timestampParsers, writtenDateParsers } from './parsers/written-dates';
+import {
+  HAS_DATE_PART,
+  statedPartsRefiner,
+  TIMES_BESIDE_DATES,
+  timestampParsers,
+  writtenDateParsers,
+} from './parsers/written-dates';
+import { zoneNoteParser, zoneRefiner } from './parsers/zones';
 import { FOUND_DAY, FOUND_OTHER, PhraseResult } from './phrase-parser';
 import { refineMentions } from './refine-mentions';
 import { hasDay, type Mention } from './when';
@@ -18,6 +25,8 @@ interface Pass {
   parsers: Parser[];
   /** Text that these parsers must not see. */
   hide?: RegExp;
+  /** The pass is skipped for text that lacks this. */
+  needs?: RegExp;
 }
 
 /** Chrono's time grows faster than its input, so a very long sentence is read in windows. */
@@ -54,23 +63,24 @@ function passesFor(locale: string): Pass[] {
   const country = /-([A-Z]{2})\b/.exec(locale)?.[1] ?? '';
   return [
     { parsers: [...timestampParsers(), holidayParser(country), ...DAY_OF_MONTH_PARSERS, ...REPEAT_PARSERS] },
-    { parsers: writtenDateParsers(writesDayFirst(locale)), hide: TIMES_BESIDE_DATES },
+    { parsers: writtenDateParsers(writesDayFirst(locale)), hide: TIMES_BESIDE_DATES, needs: HAS_DATE_PART },
     { parsers: NAMED_DAY_PARSERS },
     { parsers: [...DAY_NUMBER_PARSERS, ...AMOUNT_PARSERS, ...LOOSE_TIME_PARSERS, occurrencesParser] },
-    { parsers: CLOCK_PARSERS },
+    { parsers: [...CLOCK_PARSERS, zoneNoteParser] },
   ];
 }
 
 function createMentionFinder(locale: string): MentionFinder {
-  const passes = passesFor(locale).map(({ parsers, hide }) => ({
-    chrono: new Chrono({ parsers, refiners: [statedPartsRefiner, overlapRefiner] }),
-    hide,
+  const passes = passesFor(locale).map(({ parsers, ...pass }) => ({
+    chrono: new Chrono({ parsers, refiners: [statedPartsRefiner, zoneRefiner, overlapRefiner] }),
+    ...pass,
   }));
 
   function findInWindow(window: string, offset: number): Mention[] {
     const mentions: Mention[] = [];
     let text = hideLookAlikes(window);
-    for (const { chrono, hide } of passes) {
+    for (const { chrono, hide, needs } of passes) {
+      if (needs?.test(text) === false) continue;
       const visible = hide ? text.replace(hide, (found) => '#'.repeat(found.length)) : text;
       for (const result of chrono.parse(visible, ANY_DATE)) {
         if (!(result instanceof PhraseResult)) continue;

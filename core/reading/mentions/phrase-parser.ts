@@ -1,5 +1,5 @@
 import { type Parser, ParsingResult, type ReferenceWithTimezone } from 'chrono-node/en';
-import { LETTERS, pattern } from '../patterns';
+import { pattern } from '../patterns';
 import type { When } from './when';
 
 /** What earlier passes found is overwritten with these, so a parser can ask what it stands beside. */
@@ -7,7 +7,8 @@ export const FOUND_DAY = '\x01';
 export const FOUND_OTHER = '\x02';
 
 const NEARBY_CHARS = 40;
-const ENDS_INSIDE_WORD = pattern`[${LETTERS}\d_]$`;
+const WORD_CHARACTER = /[\w\u00c0-\u024f]/;
+const NOTHING = /^(?!)/;
 
 export type Meaning = When & { inTitle?: boolean };
 
@@ -29,15 +30,18 @@ export interface Found {
   after: string;
 }
 
-/** A chrono parser for whole words that match `source`. `read` gives their meaning, or nothing to pass them by. */
-export function phraseParser(source: string, read: (found: Found) => Meaning | undefined): Parser {
-  const wholeWords = pattern`\b(?:${source})(?![${LETTERS}\d_])`;
+/**
+ * A chrono parser for whole words that match `source`. `read` gives their meaning, or nothing to pass them by.
+ * A large pattern comes with a small `hint` that any match contains, and is neither compiled nor run without it.
+ */
+export function phraseParser(source: string, read: (found: Found) => Meaning | undefined, hint?: RegExp): Parser {
+  let wholeWords: RegExp | undefined;
   return {
-    pattern: () => wholeWords,
+    pattern: ({ text }) => (hint?.test(text) === false ? NOTHING : (wholeWords ??= pattern`\b(?:${source})(?!\w)`)),
     extract({ text: sentence, reference }, { 0: text, index = 0, groups = {} }) {
       const before = sentence.slice(Math.max(0, index - NEARBY_CHARS), index);
       // After a refusal chrono tries again one character on, which may be inside a word.
-      if (ENDS_INSIDE_WORD.test(before.slice(-1))) return null;
+      if (WORD_CHARACTER.test(before.slice(-1) + sentence.charAt(index + text.length))) return null;
       const after = sentence.slice(index + text.length, index + text.length + NEARBY_CHARS);
       const meaning = read({ text, groups, before, after });
       return meaning ? new PhraseResult(reference, index, text, meaning) : null;

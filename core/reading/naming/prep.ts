@@ -1,6 +1,6 @@
 import { LIMITS } from '../../model/limits';
 import { shorten } from '../../model/text';
-import { isNamed, SUBORDINATE } from '../clauses/wording';
+import { isNamed, mainPartOf } from '../clauses/wording';
 import { pattern } from '../patterns';
 import { PREP_VERB } from '../words/verbs';
 import { asTitle, tidy } from './title';
@@ -16,7 +16,7 @@ export function prepTask(words: string): string {
 
 /** One task for each thing named: "bring goggles and a towel" gives "Bring goggles" and "Bring a towel". */
 export function prepTasksOf(body: string): string[] {
-  const [main = ''] = body.replace(UP_TO_THE_THINGS, '').split(SUBORDINATE, 1);
+  const main = mainPartOf(body.replace(UP_TO_THE_THINGS, ''));
   let verb = 'Bring';
   return main
     .replace(PADDING, '')

@@ -1,6 +1,6 @@
 import { LIMITS } from '../../model/limits';
 import { shorten } from '../../model/text';
-import { FINITE_VERB, isNamed, PRONOUN_SUBJECT, SUBORDINATE, type Wording } from '../clauses/wording';
+import { FINITE_VERB, isNamed, PRONOUN_SUBJECT, mainPartOf, type Wording } from '../clauses/wording';
 import { anyOf, everyMatch, pattern, TIME_MARK, wordsOf } from '../patterns';
 import { CLOSURE, isEventWord, namesEvent } from '../words/events';
 import { AUXILIARY, CONJUNCTION, DETERMINER, PREPOSITION, SUBJECT } from '../words/grammar';
@@ -56,7 +56,7 @@ export function tidy(words: string): string {
 
 /** The opening phrases of a clause, as many as fit the budget. */
 function brief(words: string, budget: number): string {
-  const [main = ''] = words.split(SUBORDINATE, 1);
+  const main = mainPartOf(words);
   const isEnough =
     wordsOf(main).length >= 3 || namesEvent(main) || (isNamed(main) && main.trimEnd().endsWith(TIME_MARK));
   let title = '';
@@ -72,19 +72,21 @@ function brief(words: string, budget: number): string {
 
 /** From the first words that name an occasion to the end: "full groom at Mutts" in "booked for a full groom at Mutts". */
 function fromOccasion(text: string): string {
+  if (!namesEvent(text)) return SIGNED_UP_FOR.exec(text)?.[1] ?? '';
   const words = text.split(' ');
   const plain = words.map((word) => word.toLowerCase().replace(/^\W+|\W+$/g, ''));
   let first = plain.findIndex(
     (word, index) =>
       isEventWord(word, plain[index - 1]) && !(MAKES_A_VERB.test(plain[index - 1] ?? '') && TASK_VERBS.has(word)),
   );
-  if (first < 0) return SIGNED_UP_FOR.exec(text)?.[1] ?? '';
+  if (first < 0) return '';
   for (const limit = first - 4; first > Math.max(0, limit) && !ENDS_A_NAME.test(words[first - 1] ?? '');) first--;
   return words.slice(first).join(' ');
 }
 
 export function occasionIn(text: string): string {
-  return asTitle(brief(fromOccasion(text).split(FINITE_VERB, 1)[0] ?? '', WORD_BUDGET.statement));
+  const words = fromOccasion(text);
+  return words && asTitle(brief(words.slice(0, FINITE_VERB.exec(words)?.index), WORD_BUDGET.statement));
 }
 
 function verbOf(participle: string): string | undefined {

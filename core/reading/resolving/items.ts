@@ -2,6 +2,7 @@ import { LIMITS } from '../../model/limits';
 import type { Doubt, ReadingContext, ReadItem, TextSpan } from '../../model/reading';
 import { shorten } from '../../model/text';
 import { clockToMinutes } from '../../time/clock';
+import { dayOf } from '../../time/zone';
 import { CONVINCING } from '../gathering/evidence';
 import type { Thing } from '../gathering/thing';
 import { hasDay, type When } from '../mentions/when';
@@ -54,7 +55,8 @@ function itemsOf(thing: Thing, setting: Setting): ReadItem[] {
 }
 
 /** Stage 6. Gives each thing its days and times. Stops as soon as there are more items than a capture may hold. */
-export function resolveItems(things: Thing[], context: ReadingContext): ReadItem[] {
+export function resolveItems(things: Thing[], { now, zone }: ReadingContext): ReadItem[] {
+  const readOn = dayOf(now, zone);
   const items: ReadItem[] = [];
   for (const [index, thing] of things.entries()) {
     if (items.length > LIMITS.captureItems) break;
@@ -63,10 +65,11 @@ export function resolveItems(things: Thing[], context: ReadingContext): ReadItem
       things[index - 1]?.first.segment === segment && !clause.whens.some(hasDay) && items.at(-1)?.start;
     items.push(
       ...itemsOf(thing, {
-        writtenAt: thing.now,
+        written: thing.now,
+        readOn,
+        zone,
         words: segment.role === 'row' ? thing.title : `${thing.title} ${clause.body.slice(0, LIMITS.titleChars)}`,
         after: startBefore ? clockToMinutes(startBefore) : undefined,
-        context,
       }),
     );
   }

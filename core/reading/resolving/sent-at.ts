@@ -1,10 +1,19 @@
 import type { ReadingContext } from '../../model/reading';
 import { DAY_MINUTES, DAY_MS, minutesToClock } from '../../time/clock';
 import { type Day, shiftDay } from '../../time/day';
-import { type Instant, toInstant, toWallTime } from '../../time/zone';
+import { type Instant, toInstant, toWallTime, type WallTime, type Zone } from '../../time/zone';
 import type { Timing } from '../mentions/combine-mentions';
 import { shiftMonths } from '../mentions/day-rules';
 import type { DayRule, When } from '../mentions/when';
+
+/** A moment, with the day and clock time that it is in the reader's zone. */
+export interface Moment extends WallTime {
+  instant: Instant;
+}
+
+export function momentAt(instant: Instant, zone: Zone): Moment {
+  return { instant, ...toWallTime(instant, zone) };
+}
 
 /** A stamp looks back: "Tuesday" is the last one, and 3/4 is whichever order is not in the future. */
 function stampDay(rule: DayRule, today: Day): Day {

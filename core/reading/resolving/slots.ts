@@ -1,23 +1,25 @@
-import type { Doubt, ReadingContext, ReadItem } from '../../model/reading';
+import type { Doubt, ReadItem } from '../../model/reading';
 import { DAY_MINUTES, MINUTE_MS, minutesToClock } from '../../time/clock';
 import { type Day, shiftDay } from '../../time/day';
-import { dayOf, type Instant, toInstant, toWallTime, type Zone } from '../../time/zone';
+import { type Instant, toInstant, toWallTime, type Zone } from '../../time/zone';
 import type { When } from '../mentions/when';
 import { HALF_DAY, lengthOf, startOf } from './clock';
 import { daysOf } from './days';
 import { doubtOf } from './doubts';
+import type { Moment } from './sent-at';
 
 type Place = Pick<ReadItem, 'date' | 'start'>;
 export type Slot = Place & Pick<ReadItem, 'durationMin' | 'allDay' | 'doubts'>;
 
 export interface Setting {
-  /** When the words were written; `context.now` is when they are read. */
-  writtenAt: Instant;
+  written: Moment;
+  /** The day on which the words are read. */
+  readOn: Day;
+  zone: Zone;
   /** The thing's own words, which may say am or pm. */
   words: string;
   /** The start of the thing before it on the same day. */
   after?: number;
-  context: ReadingContext;
 }
 
 const SMALL_HOURS_END = '04:00';
@@ -36,9 +38,8 @@ function placeAt(instant: Instant, zone: Zone): Place {
 
 /** Where on the timeline a stated time falls: one slot, or one for each day of a span or repeat. */
 export function slotsOf(when: When, setting: Setting): Slot[] {
-  const { writtenAt, words, after, context } = setting;
-  const { zone } = context;
-  const { day: today, clock } = toWallTime(writtenAt, zone);
+  const { written, readOn, zone, words, after } = setting;
+  const { instant: writtenAt, day: today, clock } = written;
   if (when.minutesFromNow !== undefined && !when.start) {
     const from = when.day ? toInstant(when.day.on(today), clock, zone) : writtenAt;
     return [
@@ -85,7 +86,6 @@ export function slotsOf(when: When, setting: Setting): Slot[] {
       doubtOf('half-day', place(rule || when.repeat ? day : isAhead(today, other) ? today : shiftDay(today, 1), other)),
     );
   }
-  const readOn = dayOf(context.now, zone);
   if ((days.at(-1) ?? day) < readOn && place(day).date < readOn) {
     const next = [rule?.on(readOn), rule?.on(shiftDay(readOn, 31))].find((other) => other && other >= readOn);
     doubts.push(doubtOf('past-day', place(next ?? readOn)));

@@ -5,7 +5,7 @@ import { ZONE_NAMES } from '../words/zones';
 
 /** In chat, an emoji often stands for the full stop, and only the capital after it is left to tell. */
 const SENTENCE_END =
-  /(?<![.!?])[.!?]+["')]?(?: |$)|(?<= [a-z\d]{3,12}) (?=(?:We|Can|Could|Are|Do|Please|Don't|See|Hope|Let|Also|Thanks|It's|Just|Sorry)\b(?! [A-Z]))/g;
+  /[.!?](?<![.!?].)[.!?]*["')]?(?: |$)| (?=(?:We|Can|Could|Are|Do|Please|Don't|See|Hope|Let|Also|Thanks|It's|Just|Sorry)\b(?! [A-Z]))(?<= [a-z\d]{3,12} )/g;
 const SHORT_FORM = pattern`\b${anyOf`mrs?, ms, dr, prof, rev, fr, st, mt, vs?, e\.g, i\.e, approx, dept, conf, ext, ref, rs, rm, incl, p\.s, n\.b, sr, jr, pvt, attn`}$`;
 const SHORT_FORM_OR_END = pattern`(?:\b${anyOf`appts?, mtg, etc, inc, ltd, co, ave, rd, no, mins?, hrs?, tel, wk, tmrw, apt, [a-z]\.[a-z]`}|\d ?[ap]\.?m|\.\.)$`;
 const SHORT_DATE = pattern`\b(?=[a-z]{3,5}$)(?:${MONTH}|${WEEKDAY})$`;

@@ -36,8 +36,8 @@ const TWO_WORD_EVENTS = new Set([
 const NOT_A_NAME = wordSet`a the good great nice lovely this that one each every all same next last other long per of what any your my`;
 
 export function isEventWord(word: string, previous?: string): boolean {
-  const singular = word.replace(/(?:'s|(?<=ss|ch)es|(?<!s)s)$/, '');
-  if ([word, singular].some((form) => EVENTS.has(form) || GENERAL_EVENTS.has(form))) return true;
+  const singular = word.endsWith('s') ? word.replace(/(?:'s|(?<=ss|ch)es|(?<!s)s)$/, '') : word;
+  if (EVENTS.has(word) || EVENTS.has(singular) || GENERAL_EVENTS.has(singular)) return true;
   return (
     previous !== undefined &&
     (TWO_WORD_EVENTS.has(`${previous} ${word}`) || (NAME_ENDINGS.has(word) && !NOT_A_NAME.has(previous)))

@@ -4,6 +4,9 @@ export const GREETING = anyOf`hi+, hiya, hey+, hello, dear(est)?, good (morning|
 
 export const AUDIENCE = anyOf`all, everyone, everybody, team, guys, folks, both, there, mate, hun, babe, love, y'?all, parents, families, ladies, lads, sir, ma'?am, olly, siri, alexa, google`;
 
+/** After a greeting, these begin the sentence and are no one's name. */
+export const FIRST_WORD = anyOf`i, we, you, u, it, its, there, the, this, an?, my, your, our, can, could, would, will, are, is, do, please, pls, just, quick, remind(er)?, set, add, put, make, create, need, don'?t, let'?s, how, what, shall, fancy, wanna, still, sorry, thanks`;
+
 /** Words that open a sentence and add nothing to it. */
 export const OPENER = anyOf`
   @(here|channel|all|everyone), ok(ay)?, so, next up(?=:), um+, uh+, erm?, hmm+, oh+, ah+, ugh, argh, oops, shoot(?! (a|an|the|him|her|them|me)\b), crap, damn, gosh, god, righto?, alright, all right, cool, great(?=,), listen(?! to), look(?=,), like, now(?=,), let me see, let'?s see(?=,| i\b), oh yeah, you know, well(?! (done|check|child|visit)), yeah, yes, yep, yup, and,

@@ -57,7 +57,7 @@ interface Opening extends ChatFormat {
 }
 
 function openingOf({ text }: Excerpt): Opening | undefined {
-  if (!/[:.]\d\d|: /.test(text.slice(0, 80))) return undefined;
+  if (!/:|\d\.\d\d(?:\]| - |\s*$)/.test(text.slice(0, 80))) return undefined;
   for (const format of Object.values(FORMATS)) {
     const match = format.opening.exec(text);
     if (!match) continue;
@@ -98,7 +98,8 @@ function confirmed(openings: (Opening | undefined)[], lines: Excerpt[]): (Openin
 
 /** The messages of a copied or exported chat, or nothing where the lines are no chat. */
 export function chatMessages(lines: Excerpt[]): Message[] | undefined {
-  const openings = confirmed(lines.map(openingOf), lines);
+  const candidates = lines.map(openingOf);
+  const openings = candidates.some(Boolean) ? confirmed(candidates, lines) : [];
   if (!openings.some(Boolean)) return undefined;
   let message = emptyMessage('chat');
   const messages = [message];

@@ -102,7 +102,10 @@ export function mailMessages(rawLines: Excerpt[]): Message[] | undefined {
       const isReplyBelowQuote =
         !marks[index] && message.quoted && text.trim() && !lines[index - 1]?.text.trim() && marks[index - 2];
       if (isReplyBelowQuote) message = newest;
-      (ADDRESS_LINE.test(text) || ATTACHMENT.test(text) ? message.wrapping : message.lines).push(line);
+      ((text.includes('@') && ADDRESS_LINE.test(text)) || ATTACHMENT.test(text)
+        ? message.wrapping
+        : message.lines
+      ).push(line);
     }
   });
   const isMail = messages.length > 1 || newest.wrapping.length > 0 || newest.subject || marks.some(Boolean);

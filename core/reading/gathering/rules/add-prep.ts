@@ -22,8 +22,7 @@ const TAKES_ALONG = pattern`^(?:take|need) (?!.*\b(?:out|off|to|back|down)\b)`;
 function ownerOf(note: Note, gathering: Gathering): Thing | undefined {
   const { whens, body } = note.clause;
   const candidates = recentThings(gathering).filter(
-    (thing) =>
-      thing.status !== 'dropped' && compare(thing, whens[0] ?? {}, note.now, gathering.zone).day !== 'different',
+    (thing) => thing.status !== 'dropped' && compare(thing, whens[0] ?? {}, note.now).day !== 'different',
   );
   const [latest] = candidates;
   if (!latest || note.own || lastNoteOf(latest).segment === note.segment) return latest;

@@ -60,7 +60,7 @@ export const addTime: Rule = (note, gathering) => {
   const thing = recent.find((one) => one.evidence >= CONVINCING || one.status === 'quoted' || isNear(one, note));
   if (!thing || !when || (title && !(refersBack && (!note.own || isOnSameLine(thing, note))))) return false;
 
-  const { day, clock } = compare(thing, when, note.now, gathering.zone);
+  const { day, clock } = compare(thing, when, note.now);
   const isDifferent = day === 'different' || clock === 'different';
   const isDropped = thing.status === 'dropped';
   const isOffer =

@@ -11,7 +11,7 @@ export const callOff: Rule = (note, gathering) => {
   if (intent !== 'cancellation' && intent !== 'refusal') return false;
   const name = intent === 'refusal' || refersBack ? occasion : title.replace(CALLING_OFF, '').trim();
   const isNamed = keyWordsOf(name).length > 0;
-  const candidates = recentThings(gathering).filter((thing) => !differs(thing, note, gathering));
+  const candidates = recentThings(gathering).filter((thing) => !differs(thing, note));
   const target = isNamed ? bestNamed(name, candidates) : candidates[0];
 
   // In a group, one guest's regrets leave the plan standing.

@@ -29,14 +29,14 @@ const isFromSubject = ({ first }: Thing): boolean => first.segment.role === 'sub
 const isSameKind = (thing: Thing, { clause }: Note): boolean =>
   (thing.first.clause.intent === 'task') === (clause.intent === 'task') || isFromSubject(thing);
 
-function thingChangedBy(note: Note, things: Thing[], { zone }: Gathering): Thing | undefined {
+function thingChangedBy(note: Note, things: Thing[]): Thing | undefined {
   const { title, former, occasion, intent } = note.clause;
   const named = bestNamed(
     title,
     things.filter((thing) => isSameKind(thing, note)),
   );
   if (named) return named;
-  if (former) return things.find((thing) => Object.values(compare(thing, former, note.now, zone)).includes('same'));
+  if (former) return things.find((thing) => Object.values(compare(thing, former, note.now)).includes('same'));
   const [latest] = things;
   return !occasion && intent !== 'task' && (note.segment.message.medium === 'chat' || latest?.status === 'dropped')
     ? latest
@@ -63,7 +63,7 @@ function completes({ title, whens, first }: Thing, note: Note): boolean {
 
 function isSameThing(thing: Thing, note: Note, gathering: Gathering): boolean {
   const { title, whens, body, intent } = note.clause;
-  const { day, clock } = compare(thing, whens[0] ?? {}, note.now, gathering.zone);
+  const { day, clock } = compare(thing, whens[0] ?? {}, note.now);
   const shared = sharedWords(thing.title, title);
   const isSameName = shared > 0 && shared >= Math.min(keyWordsOf(title).length, keyWordsOf(thing.title).length);
   const isLaterMessage = lastNoteOf(thing).segment.message !== note.segment.message;
@@ -98,7 +98,7 @@ export const mentionAgain: Rule = (note, gathering) => {
   // "We hold tables for 15 minutes" gives no length for the booking.
   if (!note.dated && /\bfor (?:up to )?\d/i.test(note.clause.text)) return false;
   const things = recentThings(gathering).filter(({ first }) => !(isListed(note) && isListed(first)));
-  const changed = changes && note.dated ? thingChangedBy(note, things, gathering) : undefined;
+  const changed = changes && note.dated ? thingChangedBy(note, things) : undefined;
   const thing = changed ?? things.find((one) => isSameThing(one, note, gathering));
   if (!thing) return false;
 
@@ -107,7 +107,7 @@ export const mentionAgain: Rule = (note, gathering) => {
     thing.evidence,
     changed || (note.dated && thing.first.dated && isNear(thing, note)) ? CONVINCING : evidenceFor(note, gathering),
   );
-  if (changed || differs(thing, note, gathering)) reschedule(thing, note);
+  if (changed || differs(thing, note)) reschedule(thing, note);
   else fillIn(thing, note);
   return true;
 };

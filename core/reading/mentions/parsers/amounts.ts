@@ -28,7 +28,9 @@ const TERM = piece`${QUANTITY}${AND_A_HALF}?[ -]?(?:more |business |working )?${
 const TERMS = everyMatch`(?<quantity>${QUANTITY})(?<half>${AND_A_HALF})?[ -]?(?:more |business |working )?(?<unit>${UNITS.piece})?(?<halfMore>${AND_A_HALF})?`;
 
 /** "2 hours", "an hour and a half", "1h30", "2 weeks and 3 days". */
-export const AMOUNT = piece`${TERM}(?:(?:,? and |, | )?${TERM}){0,2}(?:(?<=h|hr)[0-5]\d)?`;
+export const AMOUNT = piece`(?=\w)(?!and )(?:(?:,? and |, | )?${TERM})+(?:(?<=h|hr)[0-5]\d)?`;
+
+const HAS_UNIT = pattern`[\d -]${UNITS.piece}(?![a-z])`;
 
 export function amountOf(text: string): Amount {
   const amount = { minute: 0, day: 0, month: 0 };
@@ -61,6 +63,7 @@ const delay = phraseParser(
     const isCondition = /within/i.test(lead ?? '') && /^ (?!or\b|to\b|please)[a-z]/i.test(after);
     return trail || (lead && !countsFromElsewhere && !isCondition) ? fromNow(amount) : undefined;
   },
+  HAS_UNIT,
 );
 
 /** "Leave in 20". */
@@ -90,6 +93,7 @@ const length = phraseParser(
     const standsAlone = /[(,] ?$/.test(before) && !/^ [a-z]/i.test(after);
     return lead || standsAlone ? { dayCount: Math.ceil(day + month * DAYS_PER_MONTH) } : undefined;
   },
+  HAS_UNIT,
 );
 
 export const AMOUNT_PARSERS: Parser[] = [delay, bareDelay, length];

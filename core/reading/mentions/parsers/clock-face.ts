@@ -15,26 +15,27 @@ const MIDNIGHT = anyOf`(12(:00|\.00)? ?|twelve )?mid[ -]?ni(ght|te)`;
 const MINUTES = piece`${NUMBER} min(?:ute)?s?`;
 const QUARTER = piece`(?:a )?quarter`;
 
-/** Builds the pattern with or without named groups, since a range holds two clocks and a name can be used once. */
-function clockPiece(group: (name: string, body: string) => string): string {
-  return piece`
+export const CLOCK = piece`
     (?:
-      ${group('past', piece`(?:${QUARTER}|half|${MINUTES}|${NUMBER})[ -](?:past|after)|half`)}[ -]
-      |${group('to', piece`(?:${QUARTER}|${MINUTES})[ -](?:to|till?|before|of)|(?<!from )(?:five|ten|twenty(?:[ -]five)?|15|2[05]) to(?! 1[3-9]| 2\d)`)}[ -]
+      (?<past>(?:${QUARTER}|half|${MINUTES}|${NUMBER})[ -](?:past|after)|half)[ -]
+      |(?<to>(?:${QUARTER}|${MINUTES})[ -](?:to|till?|before|of)|(?<!from )(?:five|ten|twenty(?:[ -]five)?|15|2[05]) to(?! 1[3-9]| 2\d))[ -]
     )?
     (?:
-      ${group('noon', NOON)}|${group('midnight', MIDNIGHT)}
-      |${group('digits', piece`\d{3,4}`)}
-      |${group('hour', piece`\d\d?|${TWO_DIGIT_WORD}(?= hundred| thirty| fifteen| forty)|${HOUR_WORD}`)}
-      (?:${group('mark', piece`[:.h]|[ -](?=[a-z])| (?=[0-5]\d ?[ap]\.?m|(?:00|15|30|45)\b(?![:.]\d))`)}
-        ${group('minute', piece`[0-5]\d(?!\d)|(?:oh?|zero)[ -]${DIGIT_WORD}|${TWO_DIGIT_WORD}|hundred`)}(?::[0-5]\d(?:\.\d{1,6})?)?)?
+      (?<noon>${NOON})|(?<midnight>${MIDNIGHT})
+      |(?<digits>\d{3,4})
+      |(?<hour>\d\d?|${TWO_DIGIT_WORD}(?= hundred| thirty| fifteen| forty)|${HOUR_WORD})
+      (?:(?<mark>[:.h]|[ -](?=[a-z])| (?=[0-5]\d ?[ap]\.?m|(?:00|15|30|45)\b(?![:.]\d)))
+        (?<minute>[0-5]\d(?!\d)|(?:oh?|zero)[ -]${DIGIT_WORD}|${TWO_DIGIT_WORD}|hundred)(?::[0-5]\d(?:\.\d{1,6})?)?)?
     )
-    ${group('suffix', piece`(?:[ -]?ish\b)?(?:[ ']?o ?'? ?clock| ?(?:hrs?|hours)\b(?<=\d\d ?\w+)|h\b)?`)}
-    (?:${group('half', piece` ?[ap](?:\. ?m\b\.?| ?m\b)|[ap]\b`)}(?:[ -]?ish\b)?)?`;
-}
+    (?<suffix>(?:[ -]?ish\b)?(?:[ ']?o ?'? ?clock| ?(?:hrs?|hours)\b(?<=\d\d ?\w+)|h\b)?)
+    (?:(?<half> ?[ap](?:\. ?m\b\.?| ?m\b)|[ap]\b)(?:[ -]?ish\b)?)?`;
 
-export const CLOCK = clockPiece((_, body) => `(?:${body})`);
-const CLOCK_PARTS = pattern`^${clockPiece((name, body) => `(?<${name}>${body})`)}$`;
+/** The shorter forms, which are all that people write at the ends of a range. */
+export const SIMPLE_CLOCK = piece`
+  (?:half (?:past )?|quarter (?:past|to) )?(?:(?:12 ?)?(?:noon|midday|midnight)|\d{1,4}(?:[:.h][0-5]\d(?::\d\d)?)?|${HOUR_WORD}(?:[ -](?:fifteen|thirty|forty[ -]five))?)
+  (?:-?ish| o'?clock| ?hrs|h\b)?(?: ?[ap](?:\. ?m\b\.?|m\b)|[ap]\b)?`;
+export const HAS_CLOCK_WORD = pattern`\d|\b(?:${HOUR_WORD}\b|noon|mid|hundred|thirty)`;
+const CLOCK_PARTS = pattern`^${CLOCK}$`;
 
 function minutesIn(words = ''): number {
   if (/quarter/i.test(words)) return 15;

@@ -4,13 +4,10 @@ import { ROUGHLY } from '../../words/calendar';
 import { endsWithEvent } from '../../words/events';
 import { FOLLOWS_A_TIME } from '../../words/grammar';
 import { MEASURE, MONEY_WORD } from '../../words/look-alikes';
-import { ZONE_NAMES } from '../../words/zones';
 import { type Found, FOUND_DAY, phraseParser } from '../phrase-parser';
-import type { When } from '../when';
-import { CLOCK, type ClockFace, readClock } from './clock-face';
+import { CLOCK, type ClockFace, HAS_CLOCK_WORD, readClock, SIMPLE_CLOCK } from './clock-face';
+import { zoneAtStartOf } from './zones';
 
-const UTC_OFFSET = piece`(?:utc|gmt) ?[+-]\d\d?(?::?\d\d)?`;
-const ZONE = piece`(?:(?:${UTC_OFFSET}\) )?${ZONE_NAMES.piece}(?! ?[+-]\d\d?(?::?\d\d)?(?![\d:]| ?[ap]m| gmt| utc))(?: \(US (?:&|and) Canada\)| - [a-z ]{4,14}$)?|${UTC_OFFSET}(?:\) [a-z, ]{4,60}(?=\.?$))?)`;
 const UNTIL = piece`(?: ?(?:--?>?|~) ?| (?:to|un?till?|'?till?|through|thru) (?:${ROUGHLY} )?)`;
 
 const AFTER_AT = pattern`(?:\bat|@) ?(?:${ROUGHLY} |~)?$`;
@@ -28,17 +25,6 @@ const MONEY_BEFORE = pattern`\b${MONEY_WORD}:? (?:[a-z']+ ){0,2}$`;
 const OVEN_BEFORE = pattern`\b(?:bake|roast|oven|preheat|cook)\b`;
 const SCORE_BEFORE = pattern`\b(?:won|lost|drew|beat \w+|scored?|win) $`;
 const LOOKS_LIKE_A_YEAR = /^(?:19|20)\d\d$/;
-
-function zoneOf(text: string): When['zone'] {
-  const [, sign, hours, minutes = 0] = /([+-])(\d\d?):?(\d\d)?/.exec(text) ?? [];
-  const named = ZONE_NAMES.lookUp(text.replace(/^.*\d\) | \(US.*| - .*/gi, ''));
-  // Outlook lists cities after the winter offset, whatever the season.
-  const ofCity = text
-    .split(/[),] /)
-    .map((city) => ZONE_NAMES.lookUp(`${city} time`))
-    .find(Boolean);
-  return named ?? ofCity ?? (sign === '-' ? -1 : 1) * (Number(hours ?? 0) * 60 + Number(minutes));
-}
 
 /** Whether the words around a number with no am, pm or colon make it a time. */
 function readsAsTime({ clarity, minutes }: ClockFace, { text, before, after }: Found, isRange: boolean): boolean {
@@ -68,20 +54,25 @@ function readsAsTime({ clarity, minutes }: ClockFace, { text, before, after }: F
   );
 }
 
-const clockTime = phraseParser(piece`(?<clock>${CLOCK})(?:,? ?\(?(?<zone>${ZONE})\b\)?)?`, (found) => {
-  const { clock = '', zone } = found.groups;
-  const start = readClock(clock);
-  if (!start || /\d[:.]$/.test(found.before) || /^:\d/.test(found.after)) return undefined;
-  if (start.clarity !== 'plain' && !(zone && zone.length > 2) && !readsAsTime(start, found, false)) return undefined;
-  return { start, ...(zone && { zone: zoneOf(zone) }) };
-});
+const clockTime = phraseParser(
+  CLOCK,
+  (found) => {
+    const start = readClock(found.text);
+    if (!start || /\d[:.]$/.test(found.before) || /^:\d/.test(found.after)) return undefined;
+    const isTime =
+      start.clarity === 'plain' || readsAsTime(start, found, false) || (zoneAtStartOf(found.after)?.length ?? 0) > 3;
+    return isTime ? { start } : undefined;
+  },
+  HAS_CLOCK_WORD,
+);
 
 const clockRange = phraseParser(
-  piece`(?<from>${CLOCK})(?: (?<firstZone>${ZONE_NAMES.piece}))?(?:${UNTIL}|(?<and> and | & ))(?<until>${CLOCK})(?:,? ?\(?(?<zone>${ZONE})\)?)?`,
+  piece`(?<from>${SIMPLE_CLOCK})(?: (?<zone>[a-z]{1,3}t|utc))?(?:${UNTIL}|(?<and> and | & ))(?<until>${SIMPLE_CLOCK})`,
   (found) => {
-    const { from = '', until = '', and, firstZone, zone = firstZone } = found.groups;
+    const { from = '', until = '', and, zone: zoneName } = found.groups;
     const [start, end] = [readClock(from), readClock(until)];
-    if (!start || !end || /\d[:.]$/.test(found.before)) return undefined;
+    const zone = zoneName && zoneAtStartOf(` ${zoneName}`)?.zone;
+    if (!start || !end || (zoneName && !zone) || /\d[:.]$/.test(found.before)) return undefined;
     if (and && !/\b(?:between|btwn?|b\/w) $/i.test(found.before)) return undefined;
     if (LOOKS_LIKE_A_YEAR.test(from) && (start.minutes % 5 !== 0 || end.minutes % 5 !== 0)) return undefined;
     // In "3pm - 4 people" and "10:30 - 11 Elm Grove" the second number is no time.
@@ -97,14 +88,9 @@ const clockRange = phraseParser(
       return undefined;
     const isPlain = start.clarity === 'plain' || end.clarity === 'plain';
     if (!isPlain && !readsAsTime(end.clarity === 'probable' ? end : start, found, true)) return undefined;
-    return { start, end, ...(zone && { zone: zoneOf(zone) }) };
+    return zone ? { start, end, zone } : { start, end };
   },
+  pattern`(?:-|~|>|to|till?|through|thru|and|&) ?(?:\w+ ){0,2}(?:${HAS_CLOCK_WORD.source})`,
 );
 
-/** "All times ET", and a column heading's "(UTC)". */
-const zoneNote = phraseParser(
-  piece`(?:all )?times (?:are |shown |listed |given )*(?:in )?(?<zone>${ZONE})|(?<=\()(?<bracketed>${ZONE})(?=\))`,
-  ({ groups: { zone, bracketed = '' } }) => ({ zone: zoneOf(zone ?? bracketed) }),
-);
-
-export const CLOCK_PARSERS: Parser[] = [clockTime, clockRange, zoneNote];
+export const CLOCK_PARSERS: Parser[] = [clockTime, clockRange];

@@ -6,7 +6,7 @@ import { numberOf, ORDINAL } from '../../words/numbers';
 import { calendarDay, monthly, monthOf, nthWeekday, yearly, yearOf } from '../day-rules';
 import { type Found, phraseParser } from '../phrase-parser';
 import type { When } from '../when';
-import { YEAR } from './written-dates';
+import { HAS_MONTH, YEAR } from './written-dates';
 
 const LAST = 31;
 const WHICH_MONTH = piece`
@@ -40,10 +40,14 @@ const countedDay = phraseParser(
       { ...groups, every: groups.every ?? each },
     );
   },
+  HAS_MONTH,
 );
 
-const partOfMonth = phraseParser(piece`(?<part>${PARTS_OF_MONTH.piece})[ -]${WHICH_MONTH}`, ({ groups }) =>
-  inNamedMonth((year, month) => calendarDay(year, month, PARTS_OF_MONTH.lookUp(groups.part ?? '') ?? 1), groups),
+const partOfMonth = phraseParser(
+  piece`(?<part>${PARTS_OF_MONTH.piece})[ -]${WHICH_MONTH}`,
+  ({ groups }) =>
+    inNamedMonth((year, month) => calendarDay(year, month, PARTS_OF_MONTH.lookUp(groups.part ?? '') ?? 1), groups),
+  HAS_MONTH,
 );
 
 const PERIODS = glossary<(year: number, month: number) => Day>({

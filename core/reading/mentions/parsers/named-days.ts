@@ -80,6 +80,7 @@ const countedWeekdays = phraseParser(
     const first = (today: Day): Day => comingWeekday(shiftDay(today, 1), WEEKDAYS.lookUp(name) ?? 1);
     return { day: { form: 'relative', on: (today) => shiftDay(first(today), 7 * (numberOf(count) - 1)) } };
   },
+  / from (?:now|today)/i,
 );
 
 const bareWeekend = phraseParser(WEEKEND, ({ before, after }) =>

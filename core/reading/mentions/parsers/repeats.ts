@@ -60,15 +60,20 @@ const repeatedWeekdays = phraseParser(
     const isPlural = /days\b/i.test(list) && !isPossessive && !/^ from (?:now|today)/i.test(after);
     return every || isPlural ? { repeat: weekly(weekdaysIn(list), intervalOf(interval ?? alternate)) } : undefined;
   },
+  /every|each|alternate|days/i,
 );
 
-const repeatedPeriod = phraseParser(piece`${EVERY}(?<period>${PERIODS.piece})`, ({ groups }) => {
-  const { interval, alternate, period = '' } = groups;
-  const repeat = PERIODS.lookUp(period);
-  if (!repeat) return undefined;
-  const partOfDay = /^(?:morning|afternoon|evening|night)/i.test(period) && { loose: looseTime(period) };
-  return { repeat: { ...repeat, interval: repeat.interval * intervalOf(interval ?? alternate) }, ...partOfDay };
-});
+const repeatedPeriod = phraseParser(
+  piece`${EVERY}(?<period>${PERIODS.piece})`,
+  ({ groups }) => {
+    const { interval, alternate, period = '' } = groups;
+    const repeat = PERIODS.lookUp(period);
+    if (!repeat) return undefined;
+    const partOfDay = /^(?:morning|afternoon|evening|night)/i.test(period) && { loose: looseTime(period) };
+    return { repeat: { ...repeat, interval: repeat.interval * intervalOf(interval ?? alternate) }, ...partOfDay };
+  },
+  /every|each|alternate/i,
+);
 
 /** "Daily at 8", but not "the weekly report". */
 const repeatAdverb = phraseParser(ADVERBS.piece, ({ text, after }) =>

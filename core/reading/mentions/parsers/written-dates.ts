@@ -8,6 +8,9 @@ import type { DayRule, When } from '../when';
 
 export const YEAR = piece`(?:199\d|20\d\d)`;
 
+export const HAS_DATE_PART = pattern`\d ?[-/.] ?\d|(?:\b|\d|st|nd|rd|th)${MONTH}(?![a-z])`;
+export const HAS_MONTH = pattern`\b(?:${MONTH}|month)\b`;
+
 const DAY_NUMBER = piece`\d\d?(?:st|nd|rd|th)?`;
 const DAY_AND_MONTH = piece`\b(?:(?<![:.]|\bat )${DAY_NUMBER} ?(?:of )?${MONTH}\.?|${MONTH}\.? ?${DAY_NUMBER})`;
 const ALL_DIGITS = pattern`^\d\d?[-/.]\d\d?(?:[-/.]\d+)?$`;
@@ -54,6 +57,7 @@ const spokenDate = phraseParser(
       numberOf(day ?? leadingDay),
       year ? Number(year.replace("'", '20')) : undefined,
     ),
+  HAS_MONTH,
 );
 
 const yearFirstDate = phraseParser(

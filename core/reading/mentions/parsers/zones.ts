@@ -1,0 +1,50 @@
+import type { Refiner } from 'chrono-node/en';
+import { pattern, piece } from '../../patterns';
+import { ZONE_NAMES } from '../../words/zones';
+import { phraseParser, PhraseResult } from '../phrase-parser';
+import type { When } from '../when';
+
+const UTC_OFFSET = piece`(?:utc|gmt) ?[+-]\d\d?(?::?\d\d)?`;
+const ZONE = piece`(?:(?:${UTC_OFFSET}\) )?${ZONE_NAMES.piece}(?! ?[+-]\d\d?(?::?\d\d)?(?![\d:]| ?[ap]m| gmt| utc))(?: \(US (?:&|and) Canada\)| - [a-z ]{4,14}$)?|${UTC_OFFSET}(?:\) [a-z, ]{4,60}(?=\.?$))?)`;
+const LEADING_ZONE = pattern`^,? ?\(?(${ZONE})(?!\w)\)?`;
+const COULD_BE_A_ZONE =
+  /^,? ?\(?(?:[a-z]{1,3}t\b(?<!\bat)|utc|msk|zulu|us |eastern|central|mountain|pacific|[a-z ]{2,30} time)/i;
+const MAX_ZONE_CHARS = 90;
+
+function zoneOf(text: string): When['zone'] {
+  const [, sign, hours, minutes = 0] = /([+-])(\d\d?):?(\d\d)?/.exec(text) ?? [];
+  const named = ZONE_NAMES.lookUp(text.replace(/^.*\d\) | \(US.*| - .*/gi, ''));
+  // Outlook lists cities after the winter offset, whatever the season.
+  const ofCity = text
+    .split(/[),] /)
+    .map((city) => ZONE_NAMES.lookUp(`${city} time`))
+    .find(Boolean);
+  return named ?? ofCity ?? (sign === '-' ? -1 : 1) * (Number(hours ?? 0) * 60 + Number(minutes));
+}
+
+export function zoneAtStartOf(text: string): { zone: When['zone']; length: number } | undefined {
+  const [found, name] = (COULD_BE_A_ZONE.test(text) && LEADING_ZONE.exec(text)) || [];
+  return found && name ? { zone: zoneOf(name), length: found.length } : undefined;
+}
+
+/** Adds to each clock time the zone that is named after it. */
+export const zoneRefiner: Refiner = {
+  refine({ text }, results) {
+    for (const result of results) {
+      if (!(result instanceof PhraseResult) || !result.meaning.start) continue;
+      const end = result.index + result.text.length;
+      const named = zoneAtStartOf(text.slice(end, end + MAX_ZONE_CHARS));
+      if (!named) continue;
+      result.meaning.zone = named.zone;
+      result.text = text.slice(result.index, end + named.length);
+    }
+    return results;
+  },
+};
+
+/** "All times ET", and a column heading's "(UTC)". */
+export const zoneNoteParser = phraseParser(
+  piece`(?:(?:all )?times (?:are |shown |listed |given )*(?:in )?|(?<=\()(?=[a-z ]+\)))(?<zone>${ZONE})`,
+  ({ groups: { zone = '' } }) => ({ zone: zoneOf(zone) }),
+  /times |\([a-z ]+\)/i,
+);
