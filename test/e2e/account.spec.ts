@@ -10,7 +10,7 @@ import {
   syncStatus,
   titlesOnServer,
 } from './support/account';
-import { button, captureBox, expect, openTab, screen, test } from './support/app';
+import { button, captureBox, expect, openApp, openTab, screen, test } from './support/app';
 import { signInWithCode } from './support/sign-in';
 
 const stored = { items: [anItem('Book train', TODAY)] };
