@@ -8,6 +8,7 @@ import { SecondTapShield } from '@/components/ui/second-tap-shield';
 import { ThemeContext, useChosenTheme } from '@/hooks/use-theme';
 import { navigationRef, openWaitingScreens } from '@/services/navigation';
 import { launch, useLaunchStore } from '@/stores/launch';
+import { loadTheRest } from './later-screens';
 import { StackNavigator } from './stack-navigator';
 
 void SplashScreen.preventAutoHideAsync();
@@ -28,6 +29,7 @@ export function Root(): ReactNode {
 
   useEffect(() => {
     if (stage !== 'opening') SplashScreen.hide();
+    if (stage === 'open') void loadTheRest();
   }, [stage]);
 
   return (

@@ -1,14 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { StackRoutes } from '@/services/navigation';
+import { AccountScreen, CalendarsScreen, InboxScreen, SignInScreen } from './later-screens';
 import { screenLayout } from './screen-layout';
 import EditorScreen from './screens/editor-screen';
 import { TabNavigator } from './tab-navigator';
-
-const SignInScreen = lazy(() => import('./screens/sign-in-screen'));
-const AccountScreen = lazy(() => import('./screens/account-screen'));
-const CalendarsScreen = lazy(() => import('./screens/calendars-screen'));
-const InboxScreen = lazy(() => import('./screens/inbox-screen'));
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 

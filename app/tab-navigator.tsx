@@ -1,15 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { lazy, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { TabBar } from '@/components/ui/tab-bar';
 import type { TabRoutes } from '@/services/navigation';
 import { endFirstOpen, useFirstOpenStore } from '@/stores/first-open-store';
+import { SettingsScreen, TimelineScreen, WeeklyScreen } from './later-screens';
 import { screenLayout } from './screen-layout';
 import CaptureScreen from './screens/capture-screen';
 import TodayScreen from './screens/today-screen';
-
-const TimelineScreen = lazy(() => import('./screens/timeline-screen'));
-const WeeklyScreen = lazy(() => import('./screens/weekly-screen'));
-const SettingsScreen = lazy(() => import('./screens/settings-screen'));
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 

@@ -9,6 +9,7 @@ import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { Column } from '../ui/layout';
 import { Section } from '../ui/section';
+import { Text } from '../ui/text';
 import { PencilRow } from './pencil-row';
 import { RowDialog } from './row-dialog';
 
@@ -19,7 +20,7 @@ const LIMIT_NAMES = {
   captureItems: countOf(LIMITS.captureItems, 'item'),
 };
 
-export function PreviewList({ preview: { rows, pastLimit } }: { preview: Preview }): ReactNode {
+export function PreviewList({ preview: { rows, pastLimit, parser } }: { preview: Preview }): ReactNode {
   const wording = useWording();
   const [count, setCount] = useState(ROWS_AT_A_TIME);
   const [changing, setChanging] = useState<PreviewRow | null>(null);
@@ -52,6 +53,11 @@ export function PreviewList({ preview: { rows, pastLimit } }: { preview: Preview
           label={`Show more of the ${rows.length} items`}
           onPress={() => setCount(count + ROWS_AT_A_TIME)}
         />
+      )}
+      {parser === 'on_device_model' && (
+        <Text variant="caption" color="muted" role="status">
+          Organised by this phone’s own model. Nothing was sent.
+        </Text>
       )}
       {changing && <RowDialog row={changing} onClose={() => setChanging(null)} />}
     </View>

@@ -1,24 +1,21 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { SIZE, SPACE } from '@/constants/theme';
+import { View } from 'react-native';
+import { SPACE } from '@/constants/theme';
 import type { Item, Prep } from '@/core/model/records';
 import { minutesIn, periodOf } from '@/core/schedule/period';
 import { describeMinutes } from '@/core/time/wording';
 import { useWording } from '@/hooks/use-clock';
 import { useIsFresh } from '@/hooks/use-fresh-items';
 import { usePlan } from '@/hooks/use-plan';
-import { themedStyles, useTextGrowth } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks/use-theme';
 import { openScreen } from '@/services/navigation';
 import { tickItem, tickPrep } from '@/stores/plan/ticks';
 import { Checkbox } from '../ui/checkbox';
 import { layout } from '../ui/layout';
-import { Line } from '../ui/page';
 import { Tappable } from '../ui/tappable';
 import { Text } from '../ui/text';
+import { GutterLine, useHasRoomForGutter } from './gutter-line';
 import { ItemLink } from './item-link';
-
-/** Narrower than this, at the text's size, a gutter would squeeze the title. */
-const MIN_WIDTH_FOR_GUTTER = 300;
 
 interface Props {
   item: Item;
@@ -35,48 +32,37 @@ interface Props {
 export function ItemLine({ item, note, hasGutter = true, trailing, children }: Props): ReactNode {
   const styles = useStyles();
   const wording = useWording();
-  const { width } = useWindowDimensions();
-  const scale = useTextGrowth();
   const isFresh = useIsFresh(item.id);
   const isDone = item.status === 'done';
   const period = periodOf(item);
-  const showsGutter = hasGutter && width / scale >= MIN_WIDTH_FOR_GUTTER;
+  const showsGutter = useHasRoomForGutter() && hasGutter;
   const time = period ? wording.time(period.start) : item.allDay && 'All day';
   const details = period ? [describeMinutes(minutesIn(period))] : [!item.allDay && note, item.timeWords];
   const detail = [!showsGutter && time, ...details].filter(Boolean).join(' · ');
   return (
-    <Line style={[styles.line, isFresh && styles.fresh]}>
-      {showsGutter && (
-        <View style={[styles.gutter, { width: SIZE.timeGutter * scale }]}>
-          <Text variant="label" color="muted">
-            {time || '·'}
+    <GutterLine gutter={showsGutter && (time || '·')} style={isFresh && styles.fresh}>
+      <View style={styles.line}>
+        <Checkbox label={`Done: ${item.title}`} isChecked={isDone} onChange={(done) => tickItem(item.id, done)} />
+        <Tappable
+          aria-label={[item.title, time, ...details, isFresh && 'just added'].filter(Boolean).join(', ')}
+          onPress={() => openScreen('Editor', { itemId: item.id })}
+          style={styles.words}
+        >
+          <Text color={isDone ? 'muted' : 'text'} style={isDone && styles.struck}>
+            {item.title}
           </Text>
-        </View>
-      )}
-      <View style={layout.fill}>
-        <View style={styles.line}>
-          <Checkbox label={`Done: ${item.title}`} isChecked={isDone} onChange={(done) => tickItem(item.id, done)} />
-          <Tappable
-            aria-label={[item.title, time, ...details, isFresh && 'just added'].filter(Boolean).join(', ')}
-            onPress={() => openScreen('Editor', { itemId: item.id })}
-            style={styles.words}
-          >
-            <Text color={isDone ? 'muted' : 'text'} style={isDone && styles.struck}>
-              {item.title}
+          {detail ? (
+            <Text variant="caption" color="muted">
+              {detail}
             </Text>
-            {detail ? (
-              <Text variant="caption" color="muted">
-                {detail}
-              </Text>
-            ) : null}
-          </Tappable>
-          {trailing}
-        </View>
-        <PrepLines itemId={item.id} />
-        {item.link !== null && <ItemLink link={item.link} />}
-        {children}
+          ) : null}
+        </Tappable>
+        {trailing}
       </View>
-    </Line>
+      <PrepLines itemId={item.id} />
+      {item.link !== null && <ItemLink link={item.link} />}
+      {children}
+    </GutterLine>
   );
 }
 
@@ -101,7 +87,6 @@ function PrepLine({ prep }: { prep: Prep }): ReactNode {
 const useStyles = themedStyles(({ colors }) => ({
   line: { flexDirection: 'row', alignItems: 'flex-start' },
   fresh: { backgroundColor: colors.highlight, marginHorizontal: -SPACE.md, paddingHorizontal: SPACE.md },
-  gutter: { minHeight: SIZE.target, justifyContent: 'center' },
   words: { flex: 1, paddingVertical: SPACE.sm + SPACE.hair },
   prep: { flexDirection: 'row', alignItems: 'center', marginLeft: SPACE.xxl },
   struck: { textDecorationLine: 'line-through' },

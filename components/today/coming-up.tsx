@@ -25,7 +25,7 @@ export function ComingUp({ fresh }: { fresh: Item[] }): ReactNode {
     <Page>
       <PageHeader title="Coming up" />
       {byDay(shown, zone).map(([day, items]) => (
-        <ItemSection key={day} title={wording.day(day)} items={items} note="Not yet scheduled" />
+        <ItemSection key={day} title={wording.day(day)} lines={items} note="Not yet scheduled" />
       ))}
       {nearest.some((item) => !shown.has(item)) && (
         <Button kind="quiet" label="Show more" onPress={() => setCount(count + MORE_COUNT)} />

@@ -30,7 +30,7 @@ export function Earlier({ fresh }: { fresh: Item[] }): ReactNode {
   return (
     <>
       {freshDays.map(([day, items]) => (
-        <ItemSection key={day} title={wording.day(day)} items={items} note="Not yet scheduled" />
+        <ItemSection key={day} title={wording.day(day)} lines={items} note="Not yet scheduled" />
       ))}
       {shown.length > 0 && (
         <Section title="Earlier">

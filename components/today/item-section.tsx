@@ -1,6 +1,8 @@
 import { type ComponentProps, createContext, type ReactNode, type Ref, use } from 'react';
 import { View } from 'react-native';
 import type { Item } from '@/core/model/records';
+import type { DiaryEvent } from '@/core/schedule/diary';
+import { EventLine } from '../item/event-line';
 import { ItemLine } from '../item/item-line';
 import { Section } from '../ui/section';
 
@@ -9,19 +11,23 @@ export const SoughtLineContext = createContext<{ itemId?: string; attach?: Ref<V
 
 interface Props extends Pick<ComponentProps<typeof ItemLine>, 'note' | 'hasGutter'> {
   title: string;
-  items: Item[];
+  lines: (Item | DiaryEvent)[];
 }
 
-export function ItemSection({ title, items, ...lineProps }: Props): ReactNode {
+export function ItemSection({ title, lines, ...lineProps }: Props): ReactNode {
   const { itemId, attach } = use(SoughtLineContext);
-  if (items.length === 0) return null;
+  if (lines.length === 0) return null;
   return (
     <Section title={title}>
-      {items.map((item) => (
-        <View key={item.id} ref={item.id === itemId ? attach : undefined}>
-          <ItemLine item={item} {...lineProps} />
-        </View>
-      ))}
+      {lines.map((line) =>
+        'key' in line ? (
+          <EventLine key={line.key} event={line} />
+        ) : (
+          <View key={line.id} ref={line.id === itemId ? attach : undefined}>
+            <ItemLine item={line} {...lineProps} />
+          </View>
+        ),
+      )}
     </Section>
   );
 }

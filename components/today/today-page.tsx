@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { take } from '@/core/model/collections';
 import type { Item } from '@/core/model/records';
+import type { DiaryEvent } from '@/core/schedule/diary';
 import { itemsAfter } from '@/core/schedule/outlook';
 import { periodOf } from '@/core/schedule/period';
 import { useNow, useToday, useZone } from '@/hooks/use-clock';
-import { usePlan } from '@/hooks/use-plan';
+import { useDiary, usePlan } from '@/hooks/use-plan';
 import { openTab } from '@/services/navigation';
 import { CAPTURE_PROMPT } from '../capture/capture-box';
 import { InboxLink } from '../inbox/inbox-link';
@@ -25,7 +26,12 @@ export function TodayPage({ fresh }: { fresh: Item[] }): ReactNode {
   const unscheduled = items.filter((item) => item.start === null && !item.allDay);
   const isOver = (item: Item): boolean => (periodOf(item)?.end ?? Infinity) <= now && !fresh.includes(item);
   const scheduled = items.filter((item) => (item.start !== null || item.allDay) && !isOver(item));
-  const isEmpty = items.length === 0 && take(itemsAfter(plan, today, zone), 1).length === 0;
+  const events = useDiary()
+    .eventsOn(today)
+    .filter(({ end }) => end > now);
+  const placeOf = ({ allDay, start }: Item | DiaryEvent): number => (allDay ? 0 : (start ?? 0));
+  const ahead = [...scheduled, ...events].sort((left, right) => placeOf(left) - placeOf(right));
+  const isEmpty = items.length + events.length === 0 && take(itemsAfter(plan, today, zone), 1).length === 0;
   return (
     <Page>
       <DayHeader day={today} />
@@ -37,8 +43,8 @@ export function TodayPage({ fresh }: { fresh: Item[] }): ReactNode {
       <NextUp />
       <InboxLink onlyWhenWaiting />
       <GapChips />
-      <ItemSection title="Today" items={scheduled} />
-      <ItemSection title="Not yet scheduled" items={unscheduled} hasGutter={false} />
+      <ItemSection title="Today" lines={ahead} />
+      <ItemSection title="Not yet scheduled" lines={unscheduled} hasGutter={false} />
       <Earlier fresh={fresh} />
     </Page>
   );

@@ -13,7 +13,7 @@ import { save } from '../plan/save';
 import { ignoringRepeats, swallowSecondTap } from '../second-tap';
 import { offerUndo } from '../undo-store';
 import { changeDraft, useDraftStore } from './draft-store';
-import { previewDraft } from './preview';
+import { loadReader, previewDraft } from './reader-store';
 import { undoCapture } from './undo-capture';
 
 /** Adds what the preview shows, all or nothing, and leads to Today. */
@@ -22,7 +22,7 @@ export const addCapture = ignoringRepeats(async (shown: Preview): Promise<void> 
   const context = readingContext();
   // The preview may be a keystroke behind.
   const isCurrent = shown.draft.text === draft.text && shown.draft.edits === draft.edits;
-  const preview = isCurrent ? shown : previewDraft(draft, currentDiary(), context);
+  const preview = isCurrent ? shown : previewDraft(draft, await loadReader(), currentDiary(), context);
   const rows = preview.rows.filter((row) => row.isIncluded);
   if (rows.length === 0) return;
   if (!(await acceptClashes(rows.map((row) => ({ title: row.item.title, with: row.conflicts }))))) return;

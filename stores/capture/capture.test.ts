@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { put } from '@/core/model/change';
+import { readText } from '@/core/reading/read-text';
 import { sampleEntries, storedRows } from '@/dev/sample-plan';
 import { toInstant } from '@/core/time/zone';
 import { clocks, SEEDED, zonedDays } from '@/test/support/arbitraries';
@@ -14,7 +15,7 @@ import { useQuestionStore } from '../question-store';
 import { pauseUndoDuring, takeUndo, useUndoStore } from '../undo-store';
 import { addCapture } from './add-capture';
 import { changeDraft, openDraft, setDraftText, useDraftStore } from './draft-store';
-import { previewDraft } from './preview';
+import { previewDraft } from './reader-store';
 
 jest.useFakeTimers();
 
@@ -36,7 +37,7 @@ async function start({ zone = ZONE, day = TODAY, now = NOW, stored = [] } = {}) 
   await Promise.all([openPlan(), openDraft()]);
 }
 
-const shown = () => previewDraft(useDraftStore.getState(), currentDiary(), readingContext());
+const shown = () => previewDraft(useDraftStore.getState(), readText, currentDiary(), readingContext());
 const live = (...collections) =>
   allEntries()
     .filter(({ collection, record }) => collections.includes(collection) && record.deletedAt === null)

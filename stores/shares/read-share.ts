@@ -1,10 +1,10 @@
 import type { Reading } from '@/core/model/reading';
-import { readText } from '@/core/reading/read-text';
 import { propose } from '@/core/shares/proposals';
 import { refusalSchema, type Share } from '@/core/shares/share';
 import { describeSetback } from '@/core/shares/wording';
 import { newId } from '@/services/ids';
 import { dropKeptFile, keptFile } from '@/services/shares/kept-files';
+import { loadReader } from '../capture/reader-store';
 import { readingContext } from '../clock-store';
 import { noteIfOutputFailed } from '../cloud/failed-capture';
 import { readInCloud } from '../cloud/read-in-cloud';
@@ -32,7 +32,7 @@ async function saveProposals(unread: Share, reading: Reading): Promise<boolean> 
 }
 
 async function readOnDevice(share: Share): Promise<void> {
-  const result = readText(share.text, readingContext());
+  const result = (await loadReader())(share.text, readingContext());
   if (result.ok) await saveProposals(share, result.reading);
   else await keepShare({ ...share, refusal: LIMIT_REFUSALS[result.limit] });
 }

@@ -1,0 +1,36 @@
+import { type FunctionComponent, lazy, type ReactNode, useState } from 'react';
+import { loadReader } from '@/stores/capture/reader-store';
+
+const FIRST_LOAD_AFTER_MS = 300;
+const PAUSE_BETWEEN_LOADS_MS = 50;
+
+const loads: (() => Promise<unknown>)[] = [loadReader];
+
+/** A screen that stays out of the first paint. Once loaded it shows at once, where `lazy` alone would flash blank. */
+function later<Props extends object>(
+  load: () => Promise<{ default: FunctionComponent<Props> }>,
+): FunctionComponent<Props> {
+  let best: FunctionComponent<Props> = lazy(load);
+  loads.push(async () => (best = (await load()).default));
+  return function LaterScreen(props: Props): ReactNode {
+    const [Loaded] = useState(() => best);
+    return <Loaded {...props} />;
+  };
+}
+
+export const TimelineScreen = later(() => import('./screens/timeline-screen'));
+export const WeeklyScreen = later(() => import('./screens/weekly-screen'));
+export const SettingsScreen = later(() => import('./screens/settings-screen'));
+export const InboxScreen = later(() => import('./screens/inbox-screen'));
+export const SignInScreen = later(() => import('./screens/sign-in-screen'));
+export const AccountScreen = later(() => import('./screens/account-screen'));
+export const CalendarsScreen = later(() => import('./screens/calendars-screen'));
+
+/** Loads the rest of the app a part at a time, so that it opens at once and a browser can go offline. */
+export async function loadTheRest(): Promise<void> {
+  for (const [index, load] of loads.entries()) {
+    await new Promise((resume) => setTimeout(resume, index === 0 ? FIRST_LOAD_AFTER_MS : PAUSE_BETWEEN_LOADS_MS));
+    // A part that fails now is asked for again when it is needed.
+    await load().catch(() => undefined);
+  }
+}
