@@ -57,7 +57,7 @@ async function amend(uid: string, step: (ledger: Ledger, now: number) => Step): 
     const stored = ledgerSchema.parse((await transaction.get(entitlementDoc(uid))).data() ?? {});
     const now = Date.now();
     const outcome = step(withoutLapsedNotes(stored, now), now);
-    if (outcome.ledger) transaction.set(entitlementDoc(uid), outcome.ledger);
+    if (outcome.ledger) transaction.set(entitlementDoc(uid), outcome.ledger, { merge: true });
     return { ledger: stored, ...outcome };
   });
   if (refusal) throw new Refusal<ParseFailure>(refusal);
