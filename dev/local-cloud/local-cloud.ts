@@ -4,6 +4,7 @@ import path from 'node:path';
 import { ADMIN_ENV, REGION } from './addresses';
 import { startEmulators } from './emulators';
 import { ROOT, runCommand } from './processes';
+import { keepImportedSessions } from './sessions';
 import type { SideServer, Stop } from './side-server';
 
 function loadSideServers(): SideServer[] {
@@ -38,6 +39,7 @@ export async function startLocalCloud(interrupted: AbortSignal, dataFolder?: str
   try {
     for (const server of sideServers) if (server.start) stops.push(await server.start());
     stops.push(await startEmulators(interrupted, dataFolder));
+    if (dataFolder) await keepImportedSessions();
   } catch (error) {
     await stopAll();
     throw error;
