@@ -4,9 +4,8 @@ import { View } from 'react-native';
 import Animated, { scrollTo, useAnimatedReaction, useAnimatedRef } from 'react-native-reanimated';
 import { RADIUS, SIZE, SPACE, TYPE } from '@/constants/theme';
 import type { Grid, GridColumn } from '@/core/timeline/grid';
-import { describeTimeOf } from '@/core/timeline/wording';
 import { dayToDate } from '@/core/time/day';
-import { useToday, useWording } from '@/hooks/use-clock';
+import { useToday } from '@/hooks/use-clock';
 import { themedStyles } from '@/hooks/use-theme';
 import { showDay } from '@/stores/timeline-store';
 import { useUndoStore } from '@/stores/undo-store';
@@ -58,22 +57,27 @@ interface HeadProps {
 
 function ColumnHead({ column: { day, width, allDayEvents, looseItems }, marginLeft, onFocus }: HeadProps): ReactNode {
   const styles = useStyles();
-  const wording = useWording();
   const isToday = useToday() === day;
   const freshIds = useUndoStore((state) => state.offer?.freshItemIds);
   const notes = [
-    ...allDayEvents.map(({ key, title }) => ({ key, title, look: 'event' as const, when: 'All day' })),
+    ...allDayEvents.map(({ key, title }) => ({ key, title, look: 'event' as const })),
     ...looseItems.map((item) => ({
       key: item.id,
       title: item.title,
       look: item.status === 'planned' && !item.allDay ? ('untimed' as const) : item.status,
-      when: describeTimeOf(item, wording),
     })),
   ];
-  const spoken = notes.map(({ title, when }) => `. ${title}, ${when}`).join('');
+  const shown = notes.slice(0, MAX_NOTES);
+  const more = notes.length > MAX_NOTES && `+${notes.length - MAX_NOTES} more`;
+  const label = [
+    `Open ${isToday ? 'today, ' : ''}${format(dayToDate(day), 'EEE d')}`,
+    ...shown.map(({ title }) => title),
+    more,
+    shown.length > 0 && 'with no set time',
+  ];
   return (
     <Tappable
-      aria-label={`Open ${wording.date(day)}${isToday ? ', today' : ''}${spoken}`}
+      aria-label={label.filter(Boolean).join(', ')}
       onPress={() => showDay(day)}
       onFocus={onFocus}
       style={[styles.head, { width, marginLeft }]}
@@ -86,7 +90,7 @@ function ColumnHead({ column: { day, width, allDayEvents, looseItems }, marginLe
           {dayToDate(day).getDate()}
         </Text>
       </View>
-      {notes.slice(0, MAX_NOTES).map(({ key, title, look }) => (
+      {shown.map(({ key, title, look }) => (
         <Text
           key={key}
           variant="caption"
@@ -96,9 +100,9 @@ function ColumnHead({ column: { day, width, allDayEvents, looseItems }, marginLe
           {title}
         </Text>
       ))}
-      {notes.length > MAX_NOTES && (
+      {more && (
         <Text variant="caption" color="tint" style={styles.note}>
-          +{notes.length - MAX_NOTES} more
+          {more}
         </Text>
       )}
     </Tappable>

@@ -122,7 +122,7 @@ const useStyles = themedStyles(({ colors }) => ({
     pointerEvents: 'none',
   },
   pressed: { borderRadius: RADIUS.mark, backgroundColor: colors.tintWash },
-  clockChange: { backgroundColor: colors.warningWash },
+  clockChange: { justifyContent: 'flex-start', paddingTop: SPACE.hair, backgroundColor: colors.warningWash },
   now: {
     position: 'absolute',
     left: 0,

@@ -88,6 +88,8 @@ export function HourGrid({ grid, gutter, room, hasOverview }: Props): ReactNode 
           <HourLabels axis={grid.axis} width={gutter} />
           <Animated.ScrollView
             {...across.props}
+            // Android would keep a swipe even with nowhere to scroll. In a browser, false would lock the hours too.
+            scrollEnabled={grid.scrollsSideways || Platform.OS === 'web'}
             bounces={false}
             decelerationRate="fast"
             snapToOffsets={grid.columns.map(({ left }) => left)}

@@ -6,6 +6,7 @@ import type { DiaryEvent } from '@/core/schedule/diary';
 import { themedStyles } from '@/hooks/use-theme';
 import { scheduleItem } from '@/stores/move-item';
 import { ItemLine } from '../item/item-line';
+import { Button } from '../ui/button';
 import { Icon } from '../ui/icon';
 import { layout } from '../ui/layout';
 import { Line } from '../ui/page';
@@ -13,11 +14,15 @@ import { Text } from '../ui/text';
 import { FindTimeButton, FreeSlots } from './free-slots';
 import { swipeable } from './page-turner';
 
+/** A long pasted list would otherwise hold up the page turn. */
+const FIRST_LINES = 20;
+
 /** What a day holds off the hour axis. It stays in view above the hours. */
 export function LooseLines({ items, events }: { items: Item[]; events: DiaryEvent[] }): ReactNode {
   const styles = useStyles();
   const planned = items.filter(({ status }) => status !== 'proposal');
   const untimed = planned.filter(({ allDay }) => !allDay);
+  const [shownCount, setShownCount] = useState(FIRST_LINES);
   const tray = useRef<ScrollView>(null);
   const lines = useRef<View>(null);
   const reveal = (line: View | null): void => {
@@ -57,9 +62,12 @@ export function LooseLines({ items, events }: { items: Item[]; events: DiaryEven
                 </Text>
               )}
             </View>
-            {untimed.map((item) => (
+            {untimed.slice(0, shownCount).map((item) => (
               <UntimedLine key={item.id} item={item} onUnfold={reveal} />
             ))}
+            {untimed.length > shownCount && (
+              <Button kind="quiet" label="Show more" onPress={() => setShownCount(shownCount * 2)} />
+            )}
           </View>
         )}
       </View>

@@ -44,9 +44,16 @@ export function PageTurner({ day, canSwipe = true, onTurn, children }: Props): R
     .enabled(canSwipe)
     .activeOffsetX([-SWIPE_START, SWIPE_START])
     .failOffsetY([-SWIPE_START, SWIPE_START])
-    .onStart(() => scheduleOnRN(claimTouch))
-    .onUpdate(({ translationX }) => shift.set(translationX / 2))
+    .onStart(() => {
+      'worklet';
+      scheduleOnRN(claimTouch);
+    })
+    .onUpdate(({ translationX }) => {
+      'worklet';
+      shift.set(translationX / 2);
+    })
     .onEnd(({ translationX, velocityX }, isFinished) => {
+      'worklet';
       const reach = translationX + velocityX * FLICK_SECONDS;
       shift.set(withTiming(0, TURN));
       if (isFinished && Math.abs(reach) >= SWIPE_TO_TURN) scheduleOnRN(onTurn, reach < 0 ? 1 : -1);
