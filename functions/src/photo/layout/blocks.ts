@@ -1,7 +1,6 @@
 import {
   columnsOf,
   gapBelow,
-  inOneColumn,
   merge,
   ofOneSize,
   type Run,
@@ -48,8 +47,8 @@ export function blocksOf(phrases: Phrase[]): Block[] {
         other !== one &&
         wordCount(other.rest) > 1 &&
         Math.abs(other.top - one.top) < one.size / 2 &&
-        inOneColumn(wide, other) &&
-        other !== wide,
+        other !== wide &&
+        Math.min(wide.right, other.right) - Math.max(wide.left, other.left) > other.size,
     );
   const stacks = stacksOf(
     phrases,
@@ -62,8 +61,10 @@ const opensWithDay = ({ text, day }: Phrase): boolean => day !== '' && text.repl
 
 function wrapsOnto(upper: Phrase, lower: Phrase, opening: Phrase, block: Block): boolean {
   if (BULLET.test(lower.text) || fieldOf(lower).label || !ofOneSize(upper, lower)) return false;
+  const isSetApart = isOnlyWhen(lower) && !block.slice(block.indexOf(lower)).some(({ text }) => /[.,!?]$/.test(text));
+  if (isSetApart && !upper.day) return false;
   if (UNFINISHED.test(upper.text)) return true;
-  if (SALUTATION.test(lower.text) || wordCount(opening.text) < 3) return false;
+  if (SALUTATION.test(lower.text) || wordCount(opening.text) < 3 || /^to me\b/.test(lower.text)) return false;
   if (SALUTATION.test(upper.text) && wordCount(upper.text) < 5) return false;
   if (SENTENCE_END.test(upper.text) && !/^[a-z\d]/.test(lower.text)) return false;
   if (opensWithDay(opening) && opensWithDay(lower)) return false;

@@ -1,5 +1,6 @@
 import { isNamed } from '@/core/reading/clauses/wording';
 import { anyOf, everyMatch, pattern } from '@/core/reading/patterns';
+import { namesEvent } from '@/core/reading/words/events';
 import { best } from '../numbers';
 import { gapBelow, inOneColumn, ofOneSize, runsOf } from './box';
 import { fieldOf } from './fields';
@@ -11,10 +12,11 @@ const FANFARE = everyMatch`\b${anyOf`
   invit(ed|ation|es?), cordially, warmly, join, save the date, free, notice, important, attention, reminder, welcome, admit one, boarding pass, e?-?tickets?,
   registered, confirm(ed|ation), thanks?, details, card, coming soon, don'?t miss, shh+, surprise, live, presents?, celebrate, hooray, upcoming, next, general admission`}\b`;
 const PRESENTER = pattern`\bpresents?\W*$`;
+const ADDRESSES_READER = pattern`^(?:you|we|it|let)(?:'\w+)? |^your .*\b(?:is|are|has|have)\b|^(?:see|thank) you\b`;
 const MAX_HEADLINE_WORDS = 10;
 
 export const namesSomething = (text: string): boolean =>
-  /\p{L}{2}/u.test(text) && isNamed(text.replace(FANFARE, ' ').replace(/\b\d+\b/g, ''));
+  namesEvent(text) || (/\p{L}{2}/u.test(text) && isNamed(text.replace(FANFARE, ' ').replace(/\b\d+\b/g, '')));
 
 /** The largest words that name something, with the lines that they wrap onto. Of two alike in size, the earlier. */
 export function headlineOf(lines: Phrase[]): Phrase | undefined {
@@ -36,6 +38,8 @@ export function headlineOf(lines: Phrase[]): Phrase | undefined {
         wordCount(upper.text) <= 4 &&
         wordCount(lower.text) <= 3));
   const headlines = joined(runsOf(candidates, wraps)).filter(({ rest }) => namesSomething(rest));
-  const largest = best(headlines, ({ size }) => size);
-  return largest && headlines.find((headline) => ofOneSize(headline, largest, 1.08));
+  const names = headlines.filter(({ text }) => !ADDRESSES_READER.test(text) || namesEvent(text));
+  const choices = names.length > 0 ? names : headlines;
+  const largest = best(choices, ({ size }) => size);
+  return largest && choices.find((headline) => ofOneSize(headline, largest, 1.08));
 }

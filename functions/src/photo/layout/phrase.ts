@@ -23,7 +23,7 @@ export interface Phrase extends TextBox, WhenWords {
 }
 
 /** Any locale would do, since 3/4 is a date in either order. */
-const findMentions = mentionFinder('en');
+export const findMentions = mentionFinder('en');
 /** In print, "Mon 8" alone is a date and not eight o'clock. */
 const COLUMN_HEADING = pattern`^(?:${WEEKDAY}\.? \d\d?|\d\d? ${WEEKDAY})$`;
 const JOINS_TWO = /^\W*(?:to|until|till|and|thru|through)?\W*$/i;
@@ -73,5 +73,5 @@ export const isOnlyWhen = (words: WhenWords): boolean =>
   hasWhen(words) && wordCount(words.rest) <= 3 && !isNamed(words.rest);
 export const isOnlyDay = (words: WhenWords): boolean => isOnlyWhen(words) && words.time === '';
 export const isOnlyTime = (words: WhenWords): boolean => isOnlyWhen(words) && words.day === '';
-export const isSentence = ({ text }: TextBox): boolean =>
+export const isSentence = ({ text }: Pick<TextBox, 'text'>): boolean =>
   wordCount(text) >= 5 && /[a-z\d)M][.?!](?: [A-Z]|$)/.test(text);

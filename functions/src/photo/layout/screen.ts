@@ -1,7 +1,9 @@
 import { anyOf, pattern } from '@/core/reading/patterns';
 import { STAMP_CLOCK } from '@/core/reading/wrapping/stamps';
+import { best } from '../numbers';
 import { merge, rowsOf, textOf, widthOf } from './box';
 import type { Phrase } from './phrase';
+import { SALUTATION } from './words';
 
 const SIGNAL = anyOf`[345]g\+?, lte, wi-?fi, \d{1,3} ?%`;
 const STATUS_BAR = pattern`^(?=.*\b${STAMP_CLOCK})(?=.*\b${SIGNAL}).{0,45}$`;
@@ -23,6 +25,14 @@ export function statusBarOf(phrases: Phrase[]): Phrase[] {
       (other) => other !== row[0] && LONE_CLOCK.test(other.text) && Math.abs(other.left - row[0].left) < other.size / 3,
     );
   return STATUS_BAR.test(textOf(row)) || (isInCorner && LONE_CLOCK.test(textOf(row))) ? row : [];
+}
+
+/** A mail program's folders and list of other mail, to the left of the open one. */
+export function sidePanesOf(phrases: Phrase[]): Phrase[] {
+  const openings = phrases.filter(({ text }) => SALUTATION.test(text) || /^(?:to me\b|to:)/i.test(text));
+  const opening = best(openings, ({ left }) => left);
+  const beside = phrases.filter(({ right }) => opening && right < opening.left);
+  return beside.some(({ text }) => /^\W*(?:inbox|drafts)\b/i.test(text)) ? beside : [];
 }
 
 export const isButton = ({ text }: Phrase): boolean => text.length < 60 && BUTTONS.test(text);

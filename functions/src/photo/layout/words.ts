@@ -1,4 +1,5 @@
 import { anyOf, pattern } from '@/core/reading/patterns';
+import { MONTH, WEEKDAY } from '@/core/reading/words/calendar';
 import { GREETING } from '@/core/reading/words/lead-ins';
 import { STREET } from '@/core/reading/words/look-alikes';
 import { DETAIL_LABEL, NAME_LABEL, OPENING_HOURS, PREP_LABEL, WHEN_LABEL } from '@/core/reading/words/messages';
@@ -21,14 +22,20 @@ export const PAPERWORK = pattern`
 
 export const CONTACT = pattern`@\w+\.|\bwww\b|\.(?:com|org|net|example|co\.uk)\b|\d{3}[ )-]+\d{3}[ -]?\d{3}|^\W*\d[\d/-]*[a-z]? (?:[a-z']+ ){1,3}${STREET}\b`;
 
-export const RECEIPT_TOTAL = pattern`^(?:sub ?total|total|amount paid|change|cash)\b`;
+/** A line that ends in a price, or in a time that looks like one. */
+export const PRICE = pattern`(?<!(?:\b(?:at|to|from|by|${WEEKDAY}|${MONTH})|-) ?)(?<![\d.])\d+\.\d\d$`;
 
-export const PREP = pattern`(?:^|[.!:] |\b(?:please|should|must|to|child|children|kindly) )(?:${PREP_VERB}|${REMEMBER})\b|^${PREP_LABEL}:`;
+/** These label the times within one event or journey. */
+export const STAGE_OF_EVENT = pattern`\b(?:doors?|gates?|starts?|show|ends?|finish\w*|depart\w*|arriv\w+|board\w+)\b`;
+
+export const PREP = pattern`(?:^|[.!:] |\b(?:please|should|must|to|child|children|kindly) )(?:${PREP_VERB}|${REMEMBER})\b|^${PREP_LABEL}(?::|$)`;
 
 export const DEADLINE = pattern`\b(?:r\.?s\.?v\.?p|reply|respond|regrets|regist\w+|sign[ -]?ups?|due|deadline|clos(?:es?|ing)|expires?|on sale|by|before)\b`;
 
 /** A line that ends in one of these runs on. */
 export const UNFINISHED = pattern`(?:[&@-]|\b${anyOf`an, the, of, to, at, on, in, by, and, or, with, for, from, your, our, is, are, be, will, until, between, due, next, this`})$`;
+
+export const leadsOn = (text: string): boolean => text.endsWith(':') || UNFINISHED.test(text);
 
 /** A line that starts with one of these carries on from the line above. */
 export const CARRIES_ON = pattern`^(?:[&@]|${anyOf`of, to(?! ?do\b|:), at, on, by, and, with(?!:), for(?!:), from(?!:), until, due`}\b)`;

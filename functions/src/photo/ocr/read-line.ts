@@ -19,6 +19,7 @@ export interface Views {
 
 const SURE_CONFIDENCE = 0.93;
 const SURE_SHARE = 0.9;
+const MAY_BE_ELEVEN = /(?<!\d)1(?!\d)/;
 const RIVAL_ODDS = 0.12;
 
 /** Where to part a line that runs across table cells, as shares of its length from 0 to 1. */
@@ -39,11 +40,9 @@ function pooled(spellings: Spelling[]): Spelling[] {
 const digitsOf = (text: string): string => text.replace(/\D/g, '');
 const lettersOf = (text: string): string => text.replace(/\W/g, '').toLowerCase();
 
-function isSure(steps: Step[]): boolean {
-  if (confidenceOf(steps) < SURE_CONFIDENCE) return false;
-  const spellings = spell(steps);
+function isSure(spellings: Spelling[]): boolean {
   const likeliest = spellings[0]?.text ?? '';
-  if (likeliest.split(' ').some(isStrange)) return false;
+  if (MAY_BE_ELEVEN.test(likeliest) || likeliest.split(' ').some(isStrange)) return false;
   const agreeing = spellings.filter(({ text }) => lettersOf(text) === lettersOf(likeliest));
   return sum(agreeing.map(({ weight }) => weight)) > SURE_SHARE * sum(spellings.map(({ weight }) => weight));
 }
@@ -68,8 +67,11 @@ export async function readLine(models: Models, views: Views, found: Strip): Prom
   const strip = { ...found, length: found.length + 0.4 * found.height };
   const first = await models.recognise(cutOut(views.sharpened, strip, 1.2));
   const looks = [first];
-  if (!isSure(first)) {
+  const spellings = spell(first);
+  if (confidenceOf(first) < SURE_CONFIDENCE || !isSure(spellings)) {
     looks.push(await models.recognise(cutOut(views.plain, { ...strip, height: 1.25 * strip.height }, 1.25)));
+    // Stretching parts narrow digits that ran together.
+    if (/\d/.test(spellings[0]?.text ?? '')) looks.push(await models.recognise(cutOut(views.plain, strip, 1.7)));
   }
   const edges = cellEdges(first, strip);
   return edges.slice(1).map((to, index) => {

@@ -32,7 +32,8 @@ function partCost(part: string, finished: boolean): number {
   if (rarity !== undefined) return caseCost + RARITY_COST * rarity;
   if (CODE.test(word)) return ODDITY_COST;
   if (word.length === 1) return /\w/.test(word) ? UNKNOWN_COST : WORD_COST;
-  return caseCost + UNKNOWN_COST + UNKNOWN_LETTER_COST * word.length + (/^\p{L}+$/u.test(word) ? 0 : ODDITY_COST);
+  const mayBeName = /^\p{Lu}\p{L}+$/u.test(word);
+  return caseCost + UNKNOWN_COST + UNKNOWN_LETTER_COST * word.length + (mayBeName ? 0 : ODDITY_COST);
 }
 
 export const isStrange = (word: string): boolean => wordCost(word, true) >= WORD_COST + UNKNOWN_COST;

@@ -6,7 +6,7 @@ import { pattern } from '@/core/reading/patterns';
 import { MONTH, MONTHS, WEEKDAY, WEEKDAYS } from '@/core/reading/words/calendar';
 import { type Day, dayToDate, mondayOf, shiftDay, weekdayOf } from '@/core/time/day';
 import { dayOf } from '@/core/time/zone';
-import { isSentence, type Phrase } from './phrase';
+import { isSentence, type Phrase } from '../layout/phrase';
 
 const MONTH_HEADING = pattern`\b(${MONTH})\b(?:.*?\b(20\d\d)\b)?`;
 const PART_OF_A_DATE = pattern`^(?:(${WEEKDAY})[.,]?)? ?(?:(\d\d?)(?:st|nd|rd|th)?)?(?: (${WEEKDAY}))?$`;

@@ -1,9 +1,9 @@
 import { tidy } from '@/core/reading/naming/title';
 import { anyOf, pattern } from '@/core/reading/patterns';
 import { best } from '../numbers';
-import { centreX, gapBelow, rowsOf, runsOf, type TextBox } from './box';
-import { isOnlyTime, joined, type Phrase } from './phrase';
-import { UNFINISHED } from './words';
+import { centreX, gapBelow, rowsOf, runsOf, type TextBox } from '../layout/box';
+import { isOnlyTime, joined, type Phrase } from '../layout/phrase';
+import { UNFINISHED } from '../layout/words';
 
 const NOTHING_ON = pattern`^\W*${anyOf`off, day off, rest( day)?, rdo, free( period)?, none, n/a, x, break, recess`}?\W*$`;
 

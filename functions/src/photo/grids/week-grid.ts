@@ -1,10 +1,10 @@
 import type { ReadingContext } from '@/core/model/reading';
 import { best, median } from '../numbers';
-import { centreX, centreY, gapBelow, merge, rowsOf, type Run, runsOf, topDown, without } from './box';
+import { centreX, centreY, gapBelow, merge, rowsOf, type Run, runsOf, topDown, without } from '../layout/box';
 import { columnFinder, entriesIn, entryRow } from './cells';
 import { completeDay } from './headed-days';
-import { headlineOf } from './headline';
-import { finishedRows, isOnlyDay, isOnlyTime, isSentence, type Phrase, phraseOf } from './phrase';
+import { headlineOf } from '../layout/headline';
+import { finishedRows, isOnlyDay, isOnlyTime, isSentence, type Phrase, phraseOf } from '../layout/phrase';
 
 /** The times or names down the left side. "9:00" close over "10:00" is a range. */
 function rowLabelsIn(margin: Phrase[]): Phrase[] {

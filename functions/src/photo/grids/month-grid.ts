@@ -3,10 +3,10 @@ import { pattern } from '@/core/reading/patterns';
 import { MONTH, WEEKDAY } from '@/core/reading/words/calendar';
 import { shiftDay } from '@/core/time/day';
 import { best, median } from '../numbers';
-import { centreY, rowsOf, topDown, without } from './box';
+import { centreY, rowsOf, topDown, without } from '../layout/box';
 import { columnFinder, entriesIn, entryRow } from './cells';
 import { monthIn, spelledOut } from './headed-days';
-import { finishedRows, type Phrase, phraseOf } from './phrase';
+import { finishedRows, type Phrase, phraseOf } from '../layout/phrase';
 
 const WEEKDAY_HEADING = pattern`^(?:${WEEKDAY}\.?|[mtwfs][ouehra]?)$`;
 const DAY_NUMBER = pattern`^(?:${MONTH} )?(\d\d?)(?: ${MONTH})?(?= (?![ap]m\b)|$) ?`;

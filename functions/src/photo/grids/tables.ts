@@ -1,13 +1,13 @@
 import type { ReadingContext } from '@/core/model/reading';
 import { isNamed } from '@/core/reading/clauses/wording';
 import { best } from '../numbers';
-import { centreY, topDown, without } from './box';
+import { centreY, topDown, without } from '../layout/box';
 import { entryRow } from './cells';
 
 import { findTable, type Table } from './find-table';
 import { completeDay } from './headed-days';
-import { headlineOf } from './headline';
-import { finishedRows, isOnlyWhen, type Phrase, splitWhen } from './phrase';
+import { headlineOf } from '../layout/headline';
+import { finishedRows, isOnlyWhen, type Phrase, splitWhen } from '../layout/phrase';
 
 type Cells = Table['rows'][number]['cells'];
 

@@ -2,12 +2,13 @@ import { isNamed } from '@/core/reading/clauses/wording';
 import { pattern } from '@/core/reading/patterns';
 import { namesEvent } from '@/core/reading/words/events';
 import { best } from '../numbers';
-import { runsOf, usualSize, without } from './box';
+import { runsOf, usualSize, without } from '../layout/box';
 import { eventTitle } from './event-title';
-import { fieldOf, valueOf } from './fields';
-import { headlineOf, namesSomething } from './headline';
-import { finishedRows, hasWhen, isOnlyWhen, isSentence, type Phrase, splitWhen, wordCount } from './phrase';
-import { DEADLINE, PREP, SALUTATION } from './words';
+import { fieldOf, valueOf } from '../layout/fields';
+import { headlineOf, namesSomething } from '../layout/headline';
+import { finishedRows, hasWhen, isOnlyWhen, isSentence, type Phrase, splitWhen, wordCount } from '../layout/phrase';
+import { DEADLINE, leadsOn, SALUTATION } from '../layout/words';
+import { type PageKind, prepLinesOf, textsOf } from './page';
 
 const BEFORE_THE_START = pattern`\b(?:doors?|gates?|board(?:s|ing)|check[ -]?in|arrive by|bag drop|registration|warm[ -]?up)\b`;
 const THE_END = pattern`^\W*(?:ends?|finish(?:es)?|until|till|to|arr|arriv(?:es|al|ing|e(?! by))|carriages)\b`;
@@ -69,31 +70,41 @@ function programmeRows(dates: Phrase[][], lines: Phrase[], names: Phrase[]): str
 }
 
 /** A page that sets its dates apart from their names: a poster, a card, an invitation, a ticket, a booking. */
-export function readNotice(lines: Phrase[]): { plans: Phrase[]; spent: Phrase[] } | undefined {
+export const asNotice: PageKind = (page) => {
+  const { lines } = page;
   const headline = headlineOf(lines);
   const isPoster = !lines.some(({ text }) => SALUTATION.test(text)) && lines.filter(isSentence).length <= 3;
   const dated = lines.filter((line) => line.day && !DEADLINE.test(line.rest));
   const standsOut = headline !== undefined && !hasWhen(headline) && headline.size > 1.4 * usualSize(lines);
   const onlyDate =
     isPoster && standsOut && dated.length === 1
-      ? dated.find(({ rest }) => wordCount(rest) <= 8 && !namesEvent(rest))
+      ? dated.find(({ day, time, rest }) => /\d/.test(day + time) && wordCount(rest) <= 8 && !namesEvent(rest))
       : undefined;
   const whens = lines.filter((line) => line === onlyDate || isBareWhen(line, isPoster));
   if (!whens.some(({ day }) => day)) return undefined;
 
-  const tasks = without(lines, whens).filter(
-    (line) => (line.day && line.text !== headline?.text) || PREP.test(line.text),
-  );
-  const names = without(lines, [...whens, ...tasks]);
+  const leadIn = lines[lines.findIndex((line) => whens.includes(line)) - 1];
+  const preps = without(prepLinesOf(page), whens);
+  const isPartOfEvent = (line: Phrase): boolean =>
+    line.text === headline?.text || (line === leadIn && leadsOn(line.text));
+  const tasks = without(lines, [...whens, ...preps]).filter((line) => line.day && !isPartOfEvent(line));
+  const names = without(lines, [...whens, ...preps, ...tasks]);
   const hasNumber = ({ day }: Phrase): boolean => /\d| /.test(day);
   const dates = runsOf(
     whens,
     (_, next, date) =>
       !next.day || !date.some((line) => line.day && line.day !== next.day && hasNumber(line) === hasNumber(next)),
   );
-  const leadIn = lines[lines.findIndex((line) => whens.includes(line)) - 1];
+
   const rows =
     dates.length > 1 ? programmeRows(dates, lines, names) : [eventRow(eventTitle(names, leadIn), whens, lines)];
-  const [preps, others] = [tasks.filter(({ day }) => !day), tasks.filter(({ day }) => day)];
-  return { plans: [finishedRows(whens, rows), ...preps, ...others], spent: whens.filter(isOnlyWhen) };
-}
+  return {
+    plans: [textsOf([finishedRows(whens, rows), ...preps]).join('\n'), ...textsOf(tasks)],
+    spent: [
+      ...whens.filter(isOnlyWhen),
+      ...preps,
+      ...tasks,
+      ...names.filter(({ text }) => rows.some(([title]) => title?.toLowerCase().includes(text.toLowerCase()))),
+    ],
+  };
+};

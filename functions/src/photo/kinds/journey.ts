@@ -1,8 +1,8 @@
 import { casedPattern, pattern } from '@/core/reading/patterns';
-import { inOneRow, textOf } from './box';
-import { fieldOf, valueOf } from './fields';
-import { headlineOf } from './headline';
-import { isSentence, type Phrase } from './phrase';
+import { inOneRow, textOf } from '../layout/box';
+import { fieldOf, valueOf } from '../layout/fields';
+import { headlineOf } from '../layout/headline';
+import { isSentence, type Phrase } from '../layout/phrase';
 
 const MEANS: [name: string, words: RegExp][] = [
   ['Flight', pattern`\b(?:flight|boarding pass|airlines?|airways)\b`],

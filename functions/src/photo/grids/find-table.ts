@@ -1,5 +1,5 @@
 import { best, median } from '../numbers';
-import { blocksOf } from './blocks';
+import { blocksOf } from '../layout/blocks';
 import {
   centreX,
   centreY,
@@ -8,14 +8,15 @@ import {
   inOneRow,
   merge,
   nextAbove,
+  nextRight,
   rowsOf,
   runsOf,
   textOf,
   topDown,
   without,
-} from './box';
-import { isLabel } from './fields';
-import { hasWhen, isOnlyTime, isOnlyWhen, isSentence, type Phrase, phraseOf, wordCount } from './phrase';
+} from '../layout/box';
+import { isLabel } from '../layout/fields';
+import { hasWhen, isOnlyTime, isOnlyWhen, isSentence, type Phrase, phraseOf, wordCount } from '../layout/phrase';
 
 export interface Table {
   /** Everything that the table is made of. */
@@ -89,11 +90,7 @@ export function findTable(page: Phrase[]): Table | undefined {
   if (!first || !last) return undefined;
   const pitch = median(marks.slice(1).map((mark, index) => mark.top - (marks[index]?.top ?? 0)));
   const headings = headingRow(first, phrases, Math.max(pitch, 2 * first.size));
-  const arePrices =
-    marks.every(({ text }) => PRICE_LIKE.test(text)) &&
-    marks.some(
-      (mark, index) => Number(mark.text) < Number(marks[index - 1]?.text) && Number(marks[index - 1]?.text) < 11,
-    );
+  const arePrices = marks.every((mark) => PRICE_LIKE.test(mark.text) && !nextRight(mark, phrases));
   if (arePrices && !headings.some(isLabel)) return undefined;
 
   // A wrapped cell hangs below its row's mark more often than it rises above it.

@@ -1,0 +1,139 @@
+import { anyOf, pattern } from '@/core/reading/patterns';
+import { namesEvent } from '@/core/reading/words/events';
+import { STAMP_CLOCK } from '@/core/reading/wrapping/stamps';
+import {
+  centreX,
+  columnsOf,
+  gapBelow,
+  inOneRow,
+  merge,
+  rowsOf,
+  type Run,
+  runsOf,
+  type TextBox,
+  textOf,
+  widthOf,
+  without,
+} from '../layout/box';
+import { hasWhen, isOnlyWhen, isSentence, type Phrase, wordCount } from '../layout/phrase';
+import { PRESENCE_WORDS } from '../layout/screen';
+import { UNFINISHED } from '../layout/words';
+
+const COMPOSER = pattern`^\W*(?:(?:type|write|send) (?:a |your )?(?:new )?|text |i|rcs |sms )?message(?: [#@].*|\W*(?:sms|rcs)?)$`;
+const PRESENCE = pattern`^${PRESENCE_WORDS}$`;
+const RECEIPT = pattern`^${anyOf`delivered, read, seen, sent, edited`}(?: (?:at )?${STAMP_CLOCK}| yesterday)?$`;
+const MAIL = pattern`^(?:to me\b|to:|subject:|\W*inbox)`;
+const TALK = pattern`[?!]|\b(?:i|you|we|thanks|ok)\b`;
+const NAME = /^[~#]? ?\p{Lu}[\p{L}.'-]*(?: \(?\p{Lu}[\p{L}.')-]*){0,2}(?: \(.*\))?$/u;
+
+// Delivery ticks are read as a stray mark or two.
+const LONE_STAMP = pattern`^(?:\S )?${STAMP_CLOCK}(?: ?[^\s?!]{1,2})?$`;
+const CLOSING_STAMP = pattern` (?:today at )?\d\d?:\d\d(?: ?[ap]m)?(?: ?[/vy]{1,2})?$`;
+const AWAITS_A_TIME = pattern`(?:[@-]|\b${anyOf`at, to, by, from, until, till, for, around, about, say, or, is`})$`;
+
+const unstamped = (text: string): string => text.replace(CLOSING_STAMP, '');
+
+/** "Yesterday", across the middle of the page. */
+function isDivider(line: Phrase, page: TextBox): boolean {
+  return line.day !== '' && isOnlyWhen(line) && Math.abs(centreX(line) - centreX(page)) < widthOf(page) / 8;
+}
+
+/** A time alone on a line is a stamp, unless the message above wrapped just before it. */
+function isStamp(line: Phrase, above?: Phrase): boolean {
+  if (!LONE_STAMP.test(line.text)) return RECEIPT.test(line.text);
+  if (!above || Math.abs(above.left - line.left) > line.size / 2 || gapBelow(above, line) > 0.5) return true;
+  return (
+    !UNFINISHED.test(above.text) && (line.size < 0.9 * above.size || above.time !== '' || /[.!?]$/.test(above.text))
+  );
+}
+
+export function isChat(phrases: Phrase[], onPhone: boolean): boolean {
+  const talk = phrases.filter(({ rest }) => wordCount(rest) >= 3);
+  if (talk.length === 0 || phrases.some(({ text }) => MAIL.test(text))) return false;
+  if (phrases.some(({ text }, index) => COMPOSER.test(text) || (index < 4 && PRESENCE.test(text)))) return true;
+
+  const page = merge(phrases);
+  const stamps = phrases.filter((phrase) => isStamp(phrase));
+  const signatures = phrases.filter(
+    ({ text, day }) => CLOSING_STAMP.test(text) && NAME.test(unstamped(text)) && !namesEvent(text) && !day,
+  );
+  const hasDivider = phrases.some((phrase) => /^(?:today|yesterday)/i.test(phrase.text) && isDivider(phrase, page));
+  const isTalk =
+    talk.some((line) => TALK.test(line.text) || isSentence(line)) || (hasDivider && columnsOf(stamps).length > 1);
+  const signs = [
+    onPhone,
+    hasDivider,
+    stamps.length + signatures.length >= 2,
+    signatures.length >= 3,
+    stamps.some(({ text }) => RECEIPT.test(text)),
+  ];
+  return isTalk && signs.filter(Boolean).length >= 2;
+}
+
+interface Bubble {
+  lines: Run<Phrase>;
+  sender?: string;
+  /** Its stamp was found apart from its words. */
+  isStamped: boolean;
+}
+
+function bubblesOf(phrases: Phrase[], page: TextBox): Bubble[] {
+  const all = rowsOf(phrases.filter(({ text }) => !COMPOSER.test(text))).flat();
+  const stamps = all.filter((line, index) => isStamp(line, all[index - 1]));
+  const lines = without(all, stamps);
+  const stampAfter = (line: Phrase): Phrase | undefined => stamps.find((stamp) => stamp === all[all.indexOf(line) + 1]);
+  const isName = (line: Phrase): boolean => {
+    const below = lines[lines.indexOf(line) + 1];
+    return (
+      NAME.test(unstamped(line.text)) &&
+      !isOnlyWhen(line) &&
+      below !== undefined &&
+      gapBelow(line, below) < 0.7 &&
+      Math.abs(below.left - line.left) < 2 * line.size
+    );
+  };
+  const isSignature = (line: Phrase): boolean =>
+    isName(line) && (line.time !== '' || stamps.some((stamp) => inOneRow(stamp, line)));
+  const carriesOn = (upper: Phrase, lower: Phrase, { length }: Phrase[]): boolean => {
+    if (isDivider(upper, page) || isSignature(lower)) return false;
+    return (
+      (length === 1 && isName(upper)) ||
+      (gapBelow(upper, lower) < 0.55 && Math.abs(upper.left - lower.left) < lower.size)
+    );
+  };
+  return runsOf(lines, carriesOn).map((run) => {
+    const [first, second, ...others] = run;
+    const isStamped = isSignature(first) || run.some(stampAfter);
+    return second && isName(first)
+      ? { lines: [second, ...others], sender: unstamped(first.text), isStamped }
+      : { lines: run, isStamped };
+  });
+}
+
+/** A chat as "Name: message" lines, with a "Sent:" line wherever the day of writing changes. */
+export function chatLines(phrases: Phrase[], page: TextBox): string[] {
+  const [header] = rowsOf(phrases).flat();
+  const isHeader = header && !hasWhen(header) && wordCount(header.text) <= 5 && !/[?!]/.test(header.text);
+  const heading = isHeader ? phrases.filter((line) => !hasWhen(line) && gapBelow(header, line) < 0.5) : [];
+  const bubbles = bubblesOf(without(phrases, heading), page);
+  const messages = bubbles.filter(({ lines: [first] }) => !isDivider(first, page));
+  const stamped = messages.filter(({ lines, isStamped }) => isStamped || CLOSING_STAMP.test(textOf(lines)));
+  const stampsEveryMessage = stamped.length >= Math.max(2, 0.7 * messages.length);
+  const margin = Math.min(...messages.map(({ lines: [{ left }] }) => left), page.left + widthOf(page) / 6);
+
+  const title = isHeader ? header.text.replace(/^\W+|\W+$/g, '') : '';
+  let speaker = NAME.test(title) && !namesEvent(title) ? title : 'Them';
+  let isToday = true;
+  return bubbles.flatMap(({ lines, sender, isStamped }) => {
+    const { text, left, right, size } = merge(lines);
+    if (isDivider(lines[0], page) && lines.length === 1) {
+      const wasToday = isToday;
+      isToday = /^today/i.test(text);
+      return wasToday && isToday ? [] : `Sent: ${text}`;
+    }
+    speaker = sender ?? speaker;
+    const isMine = !sender && left > margin + 2 * size && right > page.right - widthOf(page) / 4;
+    const endsInStamp = stampsEveryMessage && !isStamped && !AWAITS_A_TIME.test(unstamped(text));
+    return `${isMine ? 'Me' : speaker}: ${endsInStamp ? unstamped(text) : text}`;
+  });
+}

@@ -1,0 +1,81 @@
+import { pattern } from '@/core/reading/patterns';
+import { namesEvent } from '@/core/reading/words/events';
+import { SIGN_OFF } from '@/core/reading/words/messages';
+import { BULLET } from '../layout/blocks';
+import { centreY, topDown } from '../layout/box';
+import { headlineOf } from '../layout/headline';
+import { hasWhen, isOnlyWhen, isSentence, type Phrase, wordCount } from '../layout/phrase';
+import { SALUTATION } from '../layout/words';
+import { asTheyStand, type Page, prepLinesOf, type Selection, textsOf } from './page';
+
+const MAIL_HEADER = pattern`^(?:to me\b|(?:cc|subject|sent):)|\w@\w`;
+const ADDRESSED = /^(?:to|from):/i;
+const SENT_LABEL = pattern`^(?:sent|dated?|received):? *`;
+const SIGNS_OFF = pattern`^${SIGN_OFF}[,.!]?$`;
+const SUBJECT_LABEL = /^(?:subject|sub|re): */i;
+
+const isStamp = (line: Phrase): boolean => isOnlyWhen({ ...line, rest: line.rest.replace(SENT_LABEL, '') });
+const isRunningText = (line: Phrase): boolean =>
+  (isSentence(line) || wordCount(line.rest) > 9) && !MAIL_HEADER.test(line.text);
+
+/** A mail's time of sending stands among its headers, alone or after the sender's name. */
+function mailStampIn(head: Phrase[], onScreen: boolean): Phrase | undefined {
+  const headers = head.slice(0, 8).filter(({ text }) => MAIL_HEADER.test(text) || (onScreen && ADDRESSED.test(text)));
+  const near = head.filter((line) =>
+    headers.some((header) => Math.abs(centreY(header) - centreY(line)) < 2.2 * line.size),
+  );
+  const followsName = ({ text, rest, day, time }: Phrase): boolean =>
+    text.endsWith(time || day) && !namesEvent(rest) && !SUBJECT_LABEL.test(text);
+  return near.find(isStamp) ?? near.find((line) => hasWhen(line) && followsName(line));
+}
+
+/** The date on which a letter, newsletter or mail was written. */
+export function datelineOf(phrases: Phrase[], onScreen: boolean): Phrase | undefined {
+  const lines = topDown(phrases);
+  const bodyStart = lines.findIndex((line) => SALUTATION.test(line.text) || isRunningText(line));
+  const head = lines.slice(0, bodyStart < 0 ? -3 : bodyStart);
+  const isLetter = lines.some(({ text }) => SALUTATION.test(text) || SIGNS_OFF.test(text));
+  const isNewsletter = lines.some((line) => line.day && isRunningText(line)) && !head.some(({ time }) => time);
+  const isPrintedDate = (line: Phrase): boolean =>
+    (isLetter && isStamp(line)) ||
+    ((isLetter || isNewsletter) && /\d{4}/.test(line.day) && !line.time && !namesEvent(line.rest));
+  const dateline = mailStampIn(head, onScreen) ?? (bodyStart < 0 ? undefined : head.find(isPrintedDate));
+  // The only date on a page is what the page is about.
+  const hasOtherDates = lines.some(
+    (line) => line !== dateline && (line.day || line.finished || (hasWhen(line) && !head.includes(line) && isLetter)),
+  );
+  return hasOtherDates || isLetter ? dateline : undefined;
+}
+
+export function sentLine({ day, time }: Phrase): string {
+  return `Sent: ${day.replace(/\W*\d+ \w+ ago\b/, '')} ${time}`.replace(/ +/g, ' ').trim();
+}
+
+/** Running text goes to the reader as it stands, without its letterhead, captions and signature. */
+export function asLetter(page: Page): Selection {
+  const { lines, blocks } = page;
+  if (
+    !lines.some(
+      ({ day, time, text }) =>
+        day || (time && isSentence({ text })) || SALUTATION.test(text) || /^please\b/i.test(text),
+    )
+  )
+    return asTheyStand([]);
+  const start = lines.findIndex((line) => SALUTATION.test(line.text) || isSentence(line) || hasWhen(line));
+  const head = lines.slice(0, Math.max(0, start));
+  const subject = head.find(({ text }) => SUBJECT_LABEL.test(text)) ?? headlineOf(head);
+  const preps = prepLinesOf(page);
+  const says = (line: Phrase): boolean =>
+    hasWhen(line) ||
+    preps.includes(line) ||
+    wordCount(line.text) > 7 ||
+    (/[:.?!]$/.test(line.text) && !SIGNS_OFF.test(line.text)) ||
+    BULLET.test(line.text) ||
+    SALUTATION.test(line.text);
+  const body = lines.filter((line, index) => !head.includes(line) && (says(line) || lines[index + 1]?.day));
+  const paragraphs = blocks
+    .map((block) => textsOf(block.filter((line) => body.includes(line))).join('\n'))
+    .filter(Boolean);
+  if (!subject) return { plans: paragraphs, spent: body };
+  return { plans: [`Subject: ${subject.text.replace(SUBJECT_LABEL, '')}`, ...paragraphs], spent: [subject, ...body] };
+}

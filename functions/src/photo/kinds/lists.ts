@@ -1,0 +1,100 @@
+import { pattern } from '@/core/reading/patterns';
+import { startsWithTaskVerb } from '@/core/reading/words/verbs';
+import { type Block, BULLET } from '../layout/blocks';
+import { inOneColumn, runsOf, textOf, usualSize } from '../layout/box';
+import { fieldOf } from '../layout/fields';
+import { headlineOf } from '../layout/headline';
+import { hasWhen, isOnlyDay, isOnlyWhen, isSentence, joined, type Phrase, phraseOf, wordCount } from '../layout/phrase';
+import { CARRIES_ON, CONTACT, DEADLINE, PREP, PRICE, SALUTATION, STAGE_OF_EVENT } from '../layout/words';
+import { asTheyStand, type PageKind, prepLinesOf, textsOf } from './page';
+
+const LIST_HEADING = pattern`^(?:\w+ ){0,2}(?:to[ -]?do'?s?|list|jobs|chores|errands|tasks|reminders|this week|don'?t forget|remember)\W*$`;
+const TOTAL = pattern`^(?:sub ?total|total|amount paid|change|cash)\b`;
+const STILL_TO_COME = pattern`\b(?:ready|collect\w*|pick ?up|due|deliver\w*|next)\b`;
+
+/** A till receipt tells of the past, unless it says when something is ready or due. */
+export const asTillReceipt: PageKind = ({ all, lines }) => {
+  const totals = all.filter(({ text }) => TOTAL.test(text));
+  const prices = all.filter(({ text }) => PRICE.test(text));
+  const isTicket = /\b(?:seats?|admi(?:t|ssion)|screen|booking|reservation)\b/i.test(textOf(all));
+  if (totals.length === 0 || prices.length < 3 || isTicket) return undefined;
+  return asTheyStand(lines.filter(({ day, rest }) => day && STILL_TO_COME.test(rest)));
+};
+
+/** Beside a table or a grid, only lines with a date of their own or something to bring are plans. */
+export const asSchedule: PageKind = (page) => {
+  if (!page.lines.some(({ finished }) => finished)) return undefined;
+  const preps = prepLinesOf(page);
+  const isPlan = (line: Phrase): boolean =>
+    line.day !== '' && !isOnlyWhen(line) && (line.time !== '' || isSentence(line) || DEADLINE.test(line.rest));
+  return asTheyStand(page.lines.filter((line) => line.finished || preps.includes(line) || isPlan(line)));
+};
+
+/** Days as headings, with things at their own times under them. */
+export const asAgenda: PageKind = ({ lines }) => {
+  const things = lines.filter(
+    (line) => line.time && !line.day && !isOnlyWhen(line) && !fieldOf(line).label && !STAGE_OF_EVENT.test(line.rest),
+  );
+  const isHeaded = lines.some((line, index) => isOnlyDay(line) && things.some((thing) => thing === lines[index + 1]));
+  if (things.length < 2 || !isHeaded) return undefined;
+  const spent = lines.filter((line) => hasWhen(line) || BULLET.test(line.text) || PREP.test(line.text));
+  return { plans: [textsOf(spent).join('\n')], spent };
+};
+
+const isTask = ({ text }: Phrase): boolean => BULLET.test(text) || startsWithTaskVerb(text);
+
+/** A sticky note is one thing, however many lines it takes. */
+function isOneNote(block: Block): boolean {
+  const count = (part: 'day' | 'time'): number => block.filter((line) => line[part]).length;
+  const isList = block.filter(isTask).length > 1 || block.some(({ text }) => PREP.test(text));
+  return (
+    !isList &&
+    count('day') <= 1 &&
+    count('time') <= 1 &&
+    block.some(isOnlyWhen) &&
+    wordCount(textOf(block)) <= 12 &&
+    (count('time') > 0 || !block.slice(0, 1).some(isOnlyDay))
+  );
+}
+
+function jottedThings(blocks: Block[]): Phrase[] {
+  const lines = blocks.flatMap((block) => (isOneNote(block) ? phraseOf(block) : block));
+  const daysLead = lines
+    .filter(({ text }) => !LIST_HEADING.test(text))
+    .slice(0, 1)
+    .some(isOnlyDay);
+  const finishes = (upper: Phrase, lower: Phrase, thing: Phrase[]): boolean => {
+    const repeats = thing.some(({ day, time }) => (day && lower.day) || (time && lower.time));
+    if (repeats || !inOneColumn(upper, lower) || BULLET.test(lower.text) || LIST_HEADING.test(upper.text)) return false;
+    const next = lines[lines.indexOf(lower) + 1];
+    const isHeading =
+      isOnlyDay(lower) && next !== undefined && !next.day && !isOnlyWhen(next) && (daysLead || next.time !== '');
+    return CARRIES_ON.test(lower.text) || (isOnlyWhen(lower) && !isHeading);
+  };
+  return joined(runsOf(lines, finishes));
+}
+
+/** Someone's own notes: short lines of one size, with none of the marks of print. Every line is a plan. */
+export const asJottings: PageKind = ({ all, lines, blocks, hasDateline }) => {
+  const things = jottedThings(blocks);
+  const selection = { plans: [textsOf(things).join('\n')], spent: all };
+  if (all.slice(0, 2).some(({ text }) => LIST_HEADING.test(text))) return selection;
+
+  const headline = headlineOf(lines);
+  const standsOut = headline !== undefined && !hasWhen(headline) && headline.size > 1.4 * usualSize(lines);
+  const isPrinted = (line: Phrase): boolean =>
+    fieldOf(line).label !== '' || SALUTATION.test(line.text) || (CONTACT.test(line.text) && !isTask(line));
+  if (
+    standsOut ||
+    hasDateline ||
+    lines.length < all.length ||
+    lines.some(isPrinted) ||
+    lines.filter(isSentence).length > 1
+  )
+    return undefined;
+
+  const isOneEvent = things.filter(({ day }) => day).length === 1 && lines.some(isOnlyWhen);
+  const unexplained = things.filter((thing) => !hasWhen(thing) && !isTask(thing));
+  const isOwn = isOneEvent ? unexplained.length === 0 : unexplained.length <= (2 / 3) * things.length;
+  return isOwn ? selection : undefined;
+};
