@@ -13,3 +13,8 @@ export function best<Thing>(things: Thing[], score: (thing: Thing) => number): T
   const scores = things.map(score);
   return things[scores.indexOf(scores.reduce((a, b) => Math.max(a, b), -Infinity))];
 }
+
+/** The typical distance from each value to the next. */
+export function usualStep(values: number[]): number {
+  return median(values.slice(1).map((value, index) => value - (values[index] ?? value)));
+}

@@ -35,7 +35,7 @@ const toDigits = (text: string): string =>
 function repairClock(found: string, hour: string, colon = '', minutes = '', half = ''): string {
   const clock = toDigits(hour + colon + minutes) + half.replace('rn', 'm');
   // Without one true digit, "Sam" and "I am" would be times.
-  const isWord = !/\d|:|^[lIi][lIoO] ?[ap]|^[qlI]pm|^qam/.test(found);
+  const isWord = !/\d|:|^[lIi][lIoO] ?[ap]|^[qlIS]pm|^qam/.test(found);
   return CLOCK.test(clock) && !isWord ? clock : found;
 }
 

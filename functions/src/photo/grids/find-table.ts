@@ -1,38 +1,42 @@
-import { best, median } from '../numbers';
 import { blocksOf } from '../layout/blocks';
 import {
   centreX,
   centreY,
   columnsOf,
   inOneColumn,
-  inOneRow,
   merge,
-  nextAbove,
   nextRight,
+  overlapAcross,
   rowsOf,
   runsOf,
+  type TextBox,
   textOf,
   topDown,
   without,
 } from '../layout/box';
 import { isLabel } from '../layout/fields';
-import { hasWhen, isOnlyTime, isOnlyWhen, isSentence, type Phrase, phraseOf, wordCount } from '../layout/phrase';
+import { hasWhen, isOnlyTime, isOnlyWhen, isSentence, type Phrase, wordCount } from '../layout/phrase';
+import { best, usualStep } from '../numbers';
+
+export interface TableRow {
+  top: number;
+  /** The lines of each cell; none where it is empty. */
+  cells: Phrase[][];
+}
 
 export interface Table {
   /** Everything that the table is made of. */
   phrases: Phrase[];
   /** One for each column, '' where it has none. */
   headings: string[];
-  rows: { top: number; cells: (Phrase | undefined)[] }[];
+  rows: TableRow[];
 }
 
-const PRICE_LIKE = /^\d+\.\d\d$/;
+const ORDINAL_ALONE = /^\d\d?(?:st|nd|rd|th)$/;
+const PRICE_OR_TIME = /^\d+\.\d\d$/;
 
-/** The kinds of cell that can mark a table's rows, one to a row. */
-const ROW_MARKS: ((phrase: Phrase) => boolean)[] = [
-  (phrase) => (isOnlyWhen(phrase) && phrase.day !== '') || /^\d\d?(?:st|nd|rd|th)$/.test(phrase.text),
-  isOnlyTime,
-];
+export const isDayCell = (cell: Phrase): boolean =>
+  (isOnlyWhen(cell) && cell.day !== '') || ORDINAL_ALONE.test(cell.text);
 
 /** Running text, which may stand beside a table and is no part of it. */
 function proseIn(phrases: Phrase[]): Phrase[] {
@@ -41,34 +45,32 @@ function proseIn(phrases: Phrase[]): Phrase[] {
   return blocksOf(phrases).filter(isProse).flat();
 }
 
-/** Runs of like marks straight under one another, most of them with something beside them. */
+/** Rows are known by their marks: days or times straight under one another, each with something beside it. */
 function markColumns(phrases: Phrase[]): Phrase[][] {
-  const isAccompanied = (mark: Phrase): boolean =>
-    phrases.some((other) => other !== mark && inOneRow(mark, other) && !isLabel(other));
-  return ROW_MARKS.flatMap((isMark) => columnsOf(phrases.filter(isMark)))
+  const isAccompanied = (cell: Phrase): boolean =>
+    phrases.some(
+      (other) =>
+        Math.abs(centreY(other) - centreY(cell)) < 0.75 * (cell.bottom - cell.top) &&
+        !inOneColumn(cell, other) &&
+        !isLabel(other),
+    );
+  const inOneTable = (upper: Phrase, lower: Phrase, markCount: number): boolean =>
+    phrases
+      .filter((other) => centreY(other) > upper.bottom && centreY(other) < lower.top && inOneColumn(other, lower))
+      .every((other) => !isSentence(other) && (markCount >= 3 || hasWhen(other) || !isAccompanied(other)));
+  return [isDayCell, isOnlyTime]
+    .flatMap((isMark) => columnsOf(phrases.filter(isMark)))
     .map((column) => topDown(column).filter(isAccompanied))
-    .flatMap((column) =>
-      runsOf(column, (upper, lower) => {
-        const between = phrases.filter(
-          (other) => centreY(other) > upper.bottom && centreY(other) < lower.top && inOneColumn(other, lower),
-        );
-        return !between.some(
-          (other) => isSentence(other) || (column.length < 3 && !hasWhen(other) && isAccompanied(other)),
-        );
-      }),
-    )
+    .flatMap((column) => runsOf(column, (upper, lower) => inOneTable(upper, lower, column.length)))
     .filter(({ length }) => length >= 2);
 }
 
-/** One phrase for each row: the longest column of marks, and any mark of another column that has a row to itself. */
+/** One mark for each row: the longest column of them, and any mark of another column that has a row to itself. */
 function rowMarks(columns: Phrase[][]): Phrase[] {
-  const main = best(columns, ({ length }) => length) ?? [];
-  const partners = columns.filter(
-    (column) => column !== main && column.some((mark) => main.some((other) => inOneRow(mark, other))),
-  );
-  const marks = [...main];
-  for (const mark of partners.flat()) {
-    if (marks.every((other) => Math.abs(centreY(other) - centreY(mark)) > 0.9 * mark.size)) marks.push(mark);
+  const marks = [...(best(columns, ({ length }) => length) ?? [])];
+  const hasRow = (mark: Phrase): boolean => marks.some(({ top, bottom }) => top < mark.bottom && bottom > mark.top);
+  for (const mark of columns.filter((column) => column.some(hasRow)).flat()) {
+    if (!hasRow(mark)) marks.push(mark);
   }
   return topDown(marks);
 }
@@ -78,53 +80,50 @@ function headingRow(first: Phrase, phrases: Phrase[], reach: number): Phrase[] {
     row.length >= 2 &&
     (row.every((cell) => !hasWhen(cell) && wordCount(cell.text) <= 4) || row.slice(1).every(isOnlyTime));
   const rows = rowsOf(phrases.filter((phrase) => centreY(phrase) < first.top && phrase.bottom > first.top - reach));
-  const over = nextAbove(first, phrases);
-  return rows.find((row) => over && row.includes(over) && isHeading(row)) ?? rows.findLast(isHeading) ?? [];
+  return best(rows.filter(isHeading).toReversed(), (row) => Number(row.some((cell) => inOneColumn(cell, first)))) ?? [];
+}
+
+/** A wrapped cell hangs below its row's mark more often than it rises above it. */
+const distance = (phrase: Phrase, mark: Phrase): number =>
+  Math.max(2 * (mark.top - centreY(phrase)), centreY(phrase) - mark.bottom);
+
+/** The further lines of cells that wrap: each lies within one column and touches a line that is level with a mark. */
+function wrappedLines(phrases: Phrase[], level: Phrase[], columns: TextBox[]): Phrase[] {
+  return phrases.filter((phrase) => {
+    const touched = level.find(
+      (cell) => inOneColumn(cell, phrase) && Math.abs(centreY(cell) - centreY(phrase)) < 1.4 * cell.size,
+    );
+    const isInOneColumn = columns.filter((column) => overlapAcross(column, phrase) > phrase.size / 2).length === 1;
+    return touched && isInOneColumn && (!isOnlyWhen(touched) || phrase.top < touched.top !== hasWhen(phrase));
+  });
 }
 
 /** Finds rows by a column of days or times, and columns by the white strips between cells. */
 export function findTable(page: Phrase[]): Table | undefined {
+  if (page.filter(isOnlyWhen).length < 2) return undefined;
   const phrases = without(page, proseIn(page)).filter(({ finished }) => !finished);
   const marks = rowMarks(markColumns(phrases));
-  const [first, last] = [marks[0], marks.at(-1)];
-  if (!first || !last) return undefined;
-  const pitch = median(marks.slice(1).map((mark, index) => mark.top - (marks[index]?.top ?? 0)));
-  const headings = headingRow(first, phrases, Math.max(pitch, 2 * first.size));
-  const arePrices = marks.every((mark) => PRICE_LIKE.test(mark.text) && !nextRight(mark, phrases));
+  const [first] = marks;
+  if (!first) return undefined;
+  const headings = headingRow(first, phrases, Math.max(usualStep(marks.map(({ top }) => top)), 2 * first.size));
+  const arePrices = marks.every((mark) => PRICE_OR_TIME.test(mark.text) && !nextRight(mark, phrases));
   if (arePrices && !headings.some(isLabel)) return undefined;
 
-  // A wrapped cell hangs below its row's mark more often than it rises above it.
-  const distance = (phrase: Phrase, mark: Phrase): number =>
-    Math.max(2 * (mark.top - centreY(phrase)), centreY(phrase) - mark.bottom);
   const markOf = (phrase: Phrase): Phrase => best(marks, (mark) => -distance(phrase, mark)) ?? first;
-  const level = without(phrases, headings).filter((phrase) => distance(phrase, markOf(phrase)) <= 0.4 * phrase.size);
+  const level = without(phrases, headings).filter((phrase) => distance(phrase, markOf(phrase)) <= 0.5 * phrase.size);
   const columns = columnsOf(level).map((column) => merge(column));
-  const isWrapped = (phrase: Phrase): boolean => {
-    const [column, another] = columns.filter(
-      (one) => inOneColumn(one, phrase) || (phrase.left < one.left && phrase.right > one.left + one.size),
-    );
-    const touches = level.some(
-      (cell) => inOneColumn(cell, phrase) && Math.abs(centreY(cell) - centreY(phrase)) < 1.3 * cell.size,
-    );
-    return Boolean(
-      column && !another && touches && !marks.some((mark) => inOneColumn(mark, column) && !isOnlyTime(phrase)),
-    );
-  };
-  const body = [...level, ...without(phrases, [...headings, ...level]).filter(isWrapped)];
-  const columnOf = (phrase: Phrase): unknown =>
+  const body = [...level, ...wrappedLines(without(phrases, [...headings, ...level]), level, columns)];
+  const columnOf = (phrase: Phrase): TextBox | undefined =>
     best(columns, (column) => (inOneColumn(column, phrase) ? 0 : -Math.abs(centreX(column) - centreX(phrase))));
   const cellsOf = (row: Phrase[]): Phrase[][] =>
     columns.map((column) => rowsOf(row.filter((phrase) => columnOf(phrase) === column)).flat());
+  const rows = runsOf(topDown(body), (upper, lower) => markOf(upper) === markOf(lower));
   return {
     phrases: [...headings, ...body],
-    headings: cellsOf(headings).map((cell, index) =>
-      textOf(cell.length > 1 ? cell.filter((one) => inOneColumn(one, columns[index] ?? one)) : cell),
+    // The heading of an empty column falls to its neighbour, which has no use for it.
+    headings: cellsOf(headings).map((cell) =>
+      textOf(cell.filter((one) => cell.length === 1 || columns.some((column) => inOneColumn(one, column)))),
     ),
-    rows: marks.map((mark) => ({
-      top: mark.top,
-      cells: cellsOf(body.filter((phrase) => markOf(phrase) === mark)).map((cell) =>
-        cell.length > 1 ? phraseOf(cell) : cell[0],
-      ),
-    })),
+    rows: rows.map((row) => ({ top: markOf(row[0]).top, cells: cellsOf(row) })),
   };
 }

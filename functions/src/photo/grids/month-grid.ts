@@ -2,11 +2,11 @@ import type { ReadingContext } from '@/core/model/reading';
 import { pattern } from '@/core/reading/patterns';
 import { MONTH, WEEKDAY } from '@/core/reading/words/calendar';
 import { shiftDay } from '@/core/time/day';
-import { best, median } from '../numbers';
-import { centreY, rowsOf, topDown, without } from '../layout/box';
-import { columnFinder, entriesIn, entryRow } from './cells';
-import { monthIn, spelledOut } from './headed-days';
+import { centreX, centreY, columnsOf, merge, rowsOf, type TextBox, topDown, without } from '../layout/box';
 import { finishedRows, type Phrase, phraseOf } from '../layout/phrase';
+import { best, median, usualStep } from '../numbers';
+import { entriesIn, entryRow } from './cells';
+import { monthIn, spelledOut } from './headed-days';
 
 const WEEKDAY_HEADING = pattern`^(?:${WEEKDAY}\.?|[mtwfs][ouehra]?)$`;
 const DAY_NUMBER = pattern`^(?:${MONTH} )?(\d\d?)(?: ${MONTH})?(?= (?![ap]m\b)|$) ?`;
@@ -15,28 +15,56 @@ const MIN_DAY_NUMBERS = 12;
 const numberOf = ({ text }: Phrase): number => Number(DAY_NUMBER.exec(text)?.[1]);
 const isDayNumber = ({ text }: Phrase): boolean => text.replace(DAY_NUMBER, '') === '';
 
+/** How far a square's middle lies to the right of its number, which may be set left, right or centred. */
+function middleOffset(columns: TextBox[], headings: TextBox[], width: number): number {
+  const offsetOf = (edge: (box: TextBox) => number): number =>
+    median(
+      headings.map(
+        (heading) =>
+          best(
+            columns.map((column) => edge(heading) - edge(column)),
+            (offset) => -Math.abs(offset),
+          ) ?? 0,
+      ),
+    );
+  const [left = 0, centre = 0, right = 0] = [(box: TextBox) => box.left, centreX, (box: TextBox) => box.right].map(
+    offsetOf,
+  );
+  const isFlush = (offset: number): boolean => Math.abs(offset) < Math.min(width / 25, Math.abs(centre) / 2);
+  if (headings.length === 0 || isFlush(left)) return 0.4 * width;
+  return isFlush(right) ? -0.4 * width : centre;
+}
+
 /** A wall calendar or a month view: each thing takes the date of the square that it stands in. */
 export function withMonthGridRead(phrases: Phrase[], context: ReadingContext): Phrase[] {
-  const headings = rowsOf(phrases.filter(({ text }) => WEEKDAY_HEADING.test(text))).find(({ length }) => length >= 5);
-  if (!headings) return phrases;
-  const body = phrases.filter((phrase) => centreY(phrase) > headings[0].bottom);
-  const month = monthIn(topDown(without(phrases, body)), context);
-  const weeks = rowsOf(body.filter(isDayNumber));
-  if (!month || weeks.flat().length < MIN_DAY_NUMBERS || weeks.length < 3) return phrases;
+  const numberColumns = columnsOf(phrases.filter(isDayNumber)).filter(({ length }) => length >= 2);
+  const numbers = numberColumns.flat();
+  if (numberColumns.length < 5 || numbers.length < MIN_DAY_NUMBERS) return phrases;
+  const headings = phrases.filter(
+    (phrase) => WEEKDAY_HEADING.test(phrase.text) && centreY(phrase) < merge(numbers).top,
+  );
+  const gridTop = headings.length > 0 ? merge(headings).bottom : merge(numbers).top;
+  const month = monthIn(topDown(phrases.filter((phrase) => centreY(phrase) < gridTop)), context);
+
+  const columns = numberColumns.map((column) => merge(column));
+  const width = usualStep(columns.map(centreX));
+  const firstMiddle = Math.min(...columns.map(centreX)) + middleOffset(columns, headings, width);
+  const rowTops = rowsOf(numbers).map((week) => median(week.map(({ top }) => top)));
+  const height = usualStep(rowTops);
+  const weekTops = rowTops.filter((top, index) => top - (rowTops[index - 1] ?? -Infinity) > height / 2);
+  const squareOf = (phrase: Phrase): number =>
+    7 * weekTops.findLastIndex((top) => top < centreY(phrase)) + Math.round((centreX(phrase) - firstMiddle) / width);
 
   // The OCR misses small numbers, so those that it found vote on the date of the first square.
-  const columnOf = columnFinder(headings, body);
-  const pitch = median(weeks.slice(1).map(([{ top }], index) => top - (weeks[index]?.[0].top ?? 0)));
-  const tops = weeks
-    .map((week) => median(week.map(({ top }) => top)))
-    .filter((top, index, all) => top - (all[index - 1] ?? -Infinity) > pitch / 2);
-  const squareOf = (phrase: Phrase): number =>
-    7 * tops.findLastIndex((top) => top < centreY(phrase)) + columnOf(phrase);
-  const votes = weeks.flat().map((number) => numberOf(number) - squareOf(number));
-  const firstNumber = best(votes, (vote) => votes.filter((other) => other === vote).length) ?? 1;
+  const votes = numbers.map((number) => numberOf(number) - squareOf(number));
+  const support = (vote: number): number => votes.filter((other) => other === vote).length;
+  const firstNumber = best(votes, support) ?? 1;
+  if (!month || support(firstNumber) < votes.length / 2) return phrases;
 
-  const inGrid = body.filter(({ bottom }) => bottom < (tops.at(-1) ?? 0) + pitch);
-  const written = inGrid.filter((phrase) => !isDayNumber(phrase));
+  const inGrid = phrases.filter(
+    (phrase) => centreY(phrase) > gridTop && phrase.bottom < Math.max(...weekTops) + height,
+  );
+  const written = inGrid.filter((phrase) => !isDayNumber(phrase) && phrase.text.length > 1);
   const rows = [...new Set(written.map(squareOf))]
     .sort((a, b) => a - b)
     .flatMap((square) => {
@@ -48,5 +76,5 @@ export function withMonthGridRead(phrases: Phrase[], context: ReadingContext): P
         entryRow(rest, spelledOut(shiftDay(month, number - 1)), time),
       );
     });
-  return [...without(phrases, [...headings, ...inGrid]), finishedRows([...headings, ...inGrid], rows)];
+  return [...without(phrases, [...headings, ...inGrid]), finishedRows(inGrid, rows)];
 }

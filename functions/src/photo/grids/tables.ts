@@ -1,82 +1,75 @@
 import type { ReadingContext } from '@/core/model/reading';
 import { isNamed } from '@/core/reading/clauses/wording';
-import { best } from '../numbers';
-import { centreY, topDown, without } from '../layout/box';
-import { entryRow } from './cells';
-
-import { findTable, type Table } from './find-table';
-import { completeDay } from './headed-days';
+import { centreY, textOf, topDown, without } from '../layout/box';
 import { headlineOf } from '../layout/headline';
-import { finishedRows, isOnlyWhen, type Phrase, splitWhen } from '../layout/phrase';
+import { finishedRows, type Phrase, splitWhen } from '../layout/phrase';
+import { HOURS_CAPTION } from '../layout/words';
+import { entriesIn, entryRow } from './cells';
+import { findTable, isDayCell, type Table, type TableRow } from './find-table';
+import { completeDay } from './headed-days';
 
-type Cells = Table['rows'][number]['cells'];
+const MAX_TABLES = 8;
 
-const MAX_TABLES = 12;
-
-const isDayCell = (cell?: Phrase): cell is Phrase =>
-  cell !== undefined && ((isOnlyWhen(cell) && cell.day !== '') || /^\d\d?(?:st|nd|rd|th)$/.test(cell.text));
-const isNameCell = (cell?: Phrase): cell is Phrase =>
-  cell !== undefined && /\p{L}{2}/u.test(cell.rest) && isNamed(cell.rest);
+const isName = ({ rest }: Phrase): boolean => /\p{L}{2}/u.test(rest) && isNamed(rest);
+const dayCellsOf = ({ cells }: TableRow): Phrase[] => cells.flat().filter(isDayCell);
 
 /** Each row's day: its own, or else the last one above it, in a row or a heading. */
 function daysOf({ rows }: Table, outside: Phrase[], context: ReadingContext): string[] {
-  const dayCells = rows.flatMap(({ cells }) => cells.filter(isDayCell));
-  return rows.map(({ top, cells }) => {
-    const isAbove = (phrase: Phrase): boolean => centreY(phrase) < top;
-    const own = cells.filter(isDayCell).map(({ day, text }) => day || text);
-    const inherited = topDown([...outside, ...dayCells]).findLast((phrase) => phrase.day && isAbove(phrase));
-    return completeDay(own.join(' ') || (inherited?.day ?? ''), topDown(outside.filter(isAbove)), context);
+  const dated = topDown([...outside, ...rows.flatMap(dayCellsOf)]).filter(({ day }) => day);
+  return rows.map((row) => {
+    const isAbove = (phrase: Phrase): boolean => centreY(phrase) < row.top;
+    const own = dayCellsOf(row).map(({ day, text }) => day || text);
+    return completeDay(own.join(' ') || (dated.findLast(isAbove)?.day ?? ''), outside.filter(isAbove), context);
   });
 }
 
-/** Days down the side, and a thing in every cell: at its column's time, or with a time of its own. */
+/** Several things a row, each at its column's time or with a time of its own. */
 function gridRows({ headings, rows }: Table, days: string[]): string[][] | undefined {
   const times = headings.map((heading) => splitWhen(heading).time);
-  const timedColumns = headings.filter(
-    (_, column) => times[column] || rows.some(({ cells }) => isNameCell(cells[column]) && cells[column].time),
-  );
-  if (timedColumns.length < 2) return undefined;
-  return rows.flatMap(({ cells }, row) =>
+  const things = rows.map(({ cells }) =>
     cells.flatMap((cell, column) =>
-      isNameCell(cell) ? entryRow(cell.rest, days[row] ?? '', cell.time || (times[column] ?? '')) : [],
+      entriesIn(cell)
+        .filter(isName)
+        .map(({ rest, time }) => ({ name: rest, time: time || (times[column] ?? '') })),
     ),
   );
+  if (things.every((row) => row.filter(({ time }) => time).length < 2) && !times.some(Boolean)) return undefined;
+  return things.flatMap((row, index) => row.flatMap(({ name, time }) => entryRow(name, days[index] ?? '', time)));
 }
 
-/** One thing a row, each with its whole date. The core reader knows what the headings mean. */
+/** One thing a row, with its whole date, and the page's title if it has no name. The core reader knows the headings. */
 function listRows({ headings, rows }: Table, days: string[], title: string): string[][] {
-  const columnCells = (column: number): Cells => rows.map(({ cells }) => cells[column]).filter(Boolean);
-  const isSpent = (column: number): boolean =>
-    columnCells(column).every(
-      (cell) =>
-        cell &&
-        ((isDayCell(cell) && !cell.time) || (/^\d{1,3}$/.test(cell.text) && !/[a-z]/i.test(headings[column] ?? ''))),
-    );
-  const kept = <Cell>(cells: Cell[]): Cell[] => cells.filter((_, column) => !isSpent(column));
-  const isUnnamed =
-    rows.every(({ cells }) => !cells.some(isNameCell) || !cells.some((cell) => cell?.time)) &&
-    rows.some(({ cells }) => cells.some((cell) => cell?.time));
-  const body = rows.map(({ cells }, row) => [
-    ...(days.some(Boolean) ? [days[row] ?? ''] : []),
-    ...kept(cells).map((cell) => (isDayCell(cell) ? cell.time : ((cell as Phrase | undefined)?.text ?? ''))),
-    ...(isUnnamed ? [title] : []),
-  ]);
-  if (!headings.some(Boolean)) return body.map((cells) => cells.filter(Boolean));
-  return [[...(days.some(Boolean) ? ['Date'] : []), ...kept(headings), ...(isUnnamed ? ['What'] : [])], ...body];
+  const isSpent = (heading: string, column: number): boolean =>
+    rows
+      .flatMap(({ cells }) => cells[column] ?? [])
+      .every((line) => (isDayCell(line) && !line.time) || (/^\d{1,3}$/.test(line.text) && !/[a-z]/i.test(heading)));
+  const spent = headings.map(isSpent);
+  const timed = rows.map(({ cells }) => cells.flat()).filter((lines) => lines.some(({ time }) => time));
+  const isUnnamed = timed.length > 0 && !timed.flat().some(isName);
+  const asRow = (day: string, cells: string[], name: string): string[] => [
+    ...(isUnnamed ? [name] : []),
+    ...(days.some(Boolean) ? [day] : []),
+    ...cells.filter((_, column) => !spent[column]),
+  ];
+  const withoutDay = (cell: Phrase[]): string =>
+    textOf(cell.map((line) => (isDayCell(line) ? { ...line, text: line.time } : line)));
+  const body = rows.map(({ cells }, index) => asRow(days[index] ?? '', cells.map(withoutDay), title));
+  return headings.some(Boolean)
+    ? [asRow('Date', headings, 'What'), ...body]
+    : body.map((cells) => cells.filter(Boolean));
 }
 
-/** Rewrites each table as rows of text. Opening hours become a line that nothing takes for a plan. */
+/** Rewrites each table as rows of text. */
 export function withTablesRead(page: Phrase[], context: ReadingContext, tablesLeft = MAX_TABLES): Phrase[] {
   const table = tablesLeft > 0 && findTable(page);
   if (!table) return page;
-  const outside = without(page, table.phrases);
+  const outside = topDown(without(page, table.phrases));
   const above = outside.filter((phrase) => centreY(phrase) < (table.rows[0]?.top ?? 0));
   const days = daysOf(table, outside, context);
   const rows = finishedRows(
     table.phrases,
     gridRows(table, days) ?? listRows(table, days, headlineOf(above)?.rest ?? ''),
   );
-  const caption = best(above, ({ bottom }) => bottom)?.text ?? '';
-  const areHours = /\b(?:hours|open|opening times)\W*$/i.test(caption);
-  return withTablesRead([...outside, { ...rows, aside: areHours }], context, tablesLeft - 1);
+  const areOpeningHours = HOURS_CAPTION.test(above.at(-1)?.text ?? '') && !/\d/.test(days.join());
+  return withTablesRead([...outside, { ...rows, aside: areOpeningHours }], context, tablesLeft - 1);
 }

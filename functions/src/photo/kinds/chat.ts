@@ -16,10 +16,9 @@ import {
   without,
 } from '../layout/box';
 import { hasWhen, isOnlyWhen, isSentence, type Phrase, wordCount } from '../layout/phrase';
-import { PRESENCE_WORDS } from '../layout/screen';
+import { COMPOSER, PRESENCE_WORDS } from '../layout/screen';
 import { UNFINISHED } from '../layout/words';
 
-const COMPOSER = pattern`^\W*(?:(?:type|write|send) (?:a |your )?(?:new )?|text |i|rcs |sms )?message(?: [#@].*|\W*(?:sms|rcs)?)$`;
 const PRESENCE = pattern`^${PRESENCE_WORDS}$`;
 const RECEIPT = pattern`^${anyOf`delivered, read, seen, sent, edited`}(?: (?:at )?${STAMP_CLOCK}| yesterday)?$`;
 const MAIL = pattern`^(?:to me\b|to:|subject:|\W*inbox)`;
@@ -60,9 +59,13 @@ export function isChat(phrases: Phrase[], onPhone: boolean): boolean {
   const hasDivider = phrases.some((phrase) => /^(?:today|yesterday)/i.test(phrase.text) && isDivider(phrase, page));
   const isTalk =
     talk.some((line) => TALK.test(line.text) || isSentence(line)) || (hasDivider && columnsOf(stamps).length > 1);
+  const hasReplies = talk.some(
+    (line) => TALK.test(line.text) && line.left > page.left + widthOf(page) / 4 && line.right > page.right - line.size,
+  );
   const signs = [
     onPhone,
     hasDivider,
+    hasReplies,
     stamps.length + signatures.length >= 2,
     signatures.length >= 3,
     stamps.some(({ text }) => RECEIPT.test(text)),
@@ -79,7 +82,9 @@ interface Bubble {
 
 function bubblesOf(phrases: Phrase[], page: TextBox): Bubble[] {
   const all = rowsOf(phrases.filter(({ text }) => !COMPOSER.test(text))).flat();
-  const stamps = all.filter((line, index) => isStamp(line, all[index - 1]));
+  const times = all.map((line, index) => isStamp(line, all[index - 1]));
+  // A time between two stamps is a message.
+  const stamps = all.filter((_, index) => times[index] && !(times[index - 1] && times[index + 1]));
   const lines = without(all, stamps);
   const stampAfter = (line: Phrase): Phrase | undefined => stamps.find((stamp) => stamp === all[all.indexOf(line) + 1]);
   const isName = (line: Phrase): boolean => {

@@ -1,4 +1,5 @@
 import { readClauses } from '@/core/reading/clauses/read-clauses';
+import { FINITE_VERB } from '@/core/reading/clauses/wording';
 import { occasionIn, tidy } from '@/core/reading/naming/title';
 import { pattern, wordsOf } from '@/core/reading/patterns';
 import { GENERAL_EVENTS, isEventWord, namesEvent } from '@/core/reading/words/events';
@@ -9,7 +10,6 @@ import { headlineOf, namesSomething } from '../layout/headline';
 import { findMentions, isSentence, type Phrase, wordCount } from '../layout/phrase';
 import { CONTACT, leadsOn } from '../layout/words';
 import { best } from '../numbers';
-import { journeyIn } from './journey';
 
 /** A name that ends in one of these is where it happens, not what. */
 const VENUE = pattern`\b(?:clinic|surgery|club|church|cinemas?|theat(?:re|er)|gym|practice|dentist|school|cent(?:re|er)|hospital|salon|studio|library|hall|arena|stadium|museum|playhouse)\W*$`;
@@ -19,7 +19,7 @@ const PADDING =
 const MAX_TITLE_WORDS = 7;
 
 /** Capitals suit a poster and shout in a plan. Short words that are not English are taken for initials. */
-function withoutShouting(title: string): string {
+export function withoutShouting(title: string): string {
   return title.replace(/\b[A-Z][A-Z']+\b/g, (word) => {
     const isInitials =
       /^(?:PTA|BBQ|RSVP|ID)$/.test(word) || (word.length <= 4 && (WORD_RARITY.get(word.toLowerCase()) ?? Infinity) > 2);
@@ -79,11 +79,12 @@ function titleAmong(lines: Phrase[], leadIn?: Phrase): string {
   const headline = headlineOf(particular);
   const smaller = lines.filter(({ text }) => !headline?.text.includes(text));
   const name = nameIn(headline);
-  const labelled = valueOf(lines, `${NAME_LABEL}|appointment|clinic|department|for`);
+  const labelled = valueOf(lines, `${NAME_LABEL}|re|appointment|clinic|department|for`);
   if (labelled) return combined(labelled, name);
-  if (namesEvent(name) && !VENUE.test(name)) return name;
+  const isStatement = FINITE_VERB.test(name) && /^your\b/i.test(headline?.text ?? '');
+  if (namesEvent(name) && !VENUE.test(name) && !isStatement) return name;
   const occasion = occasionAmong(smaller, leadIn);
-  if (occasion) return combined(occasion, name);
+  if (occasion) return combined(occasion, isStatement ? '' : name);
   // With no word for an occasion anywhere, the largest name may be the host's and the next the show's.
   const second = headlineOf(particular.filter((line) => smaller.includes(line) && !/\d|[.!]$/.test(line.text)));
   const isAsProminent = headline && second && second.size > (VENUE.test(name) ? 0.6 : 0.85) * headline.size;
@@ -94,5 +95,5 @@ function titleAmong(lines: Phrase[], leadIn?: Phrase): string {
 
 /** The name of the one thing that a poster, card, invitation or ticket is about. `leadIn` is the line before its date. */
 export function eventTitle(lines: Phrase[], leadIn?: Phrase): string {
-  return withoutShouting(journeyIn(lines) ?? titleAmong(lines, leadIn));
+  return withoutShouting(titleAmong(lines, leadIn));
 }

@@ -2,11 +2,11 @@ import { pattern } from '@/core/reading/patterns';
 import { namesEvent } from '@/core/reading/words/events';
 import { SIGN_OFF } from '@/core/reading/words/messages';
 import { BULLET } from '../layout/blocks';
-import { centreY, topDown } from '../layout/box';
+import { centreY, runsOf, topDown } from '../layout/box';
 import { headlineOf } from '../layout/headline';
 import { hasWhen, isOnlyWhen, isSentence, type Phrase, wordCount } from '../layout/phrase';
 import { SALUTATION } from '../layout/words';
-import { asTheyStand, type Page, prepLinesOf, type Selection, textsOf } from './page';
+import { asTheyStand, isPrep, type Page, type Selection, textsOf } from './page';
 
 const MAIL_HEADER = pattern`^(?:to me\b|(?:cc|subject|sent):)|\w@\w`;
 const ADDRESSED = /^(?:to|from):/i;
@@ -52,8 +52,7 @@ export function sentLine({ day, time }: Phrase): string {
 }
 
 /** Running text goes to the reader as it stands, without its letterhead, captions and signature. */
-export function asLetter(page: Page): Selection {
-  const { lines, blocks } = page;
+export function asLetter({ lines }: Page): Selection {
   if (
     !lines.some(
       ({ day, time, text }) =>
@@ -64,18 +63,19 @@ export function asLetter(page: Page): Selection {
   const start = lines.findIndex((line) => SALUTATION.test(line.text) || isSentence(line) || hasWhen(line));
   const head = lines.slice(0, Math.max(0, start));
   const subject = head.find(({ text }) => SUBJECT_LABEL.test(text)) ?? headlineOf(head);
-  const preps = prepLinesOf(page);
+
   const says = (line: Phrase): boolean =>
     hasWhen(line) ||
-    preps.includes(line) ||
+    isPrep(line) ||
     wordCount(line.text) > 7 ||
     (/[:.?!]$/.test(line.text) && !SIGNS_OFF.test(line.text)) ||
     BULLET.test(line.text) ||
     SALUTATION.test(line.text);
   const body = lines.filter((line, index) => !head.includes(line) && (says(line) || lines[index + 1]?.day));
-  const paragraphs = blocks
-    .map((block) => textsOf(block.filter((line) => body.includes(line))).join('\n'))
-    .filter(Boolean);
+  // A blank line keeps the reader from joining two lines, but would part a list from its heading.
+  const paragraphs = runsOf(textsOf(body), (upper, lower) => upper.endsWith(':') || lower.startsWith('- ')).map((run) =>
+    run.join('\n'),
+  );
   if (!subject) return { plans: paragraphs, spent: body };
   return { plans: [`Subject: ${subject.text.replace(SUBJECT_LABEL, '')}`, ...paragraphs], spent: [subject, ...body] };
 }

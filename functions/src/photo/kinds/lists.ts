@@ -5,29 +5,20 @@ import { inOneColumn, runsOf, textOf, usualSize } from '../layout/box';
 import { fieldOf } from '../layout/fields';
 import { headlineOf } from '../layout/headline';
 import { hasWhen, isOnlyDay, isOnlyWhen, isSentence, joined, type Phrase, phraseOf, wordCount } from '../layout/phrase';
-import { CARRIES_ON, CONTACT, DEADLINE, PREP, PRICE, SALUTATION, STAGE_OF_EVENT } from '../layout/words';
-import { asTheyStand, type PageKind, prepLinesOf, textsOf } from './page';
+import { CARRIES_ON, CONTACT, DEADLINE, SALUTATION, STAGE_OF_EVENT } from '../layout/words';
+import { asTheyStand, isPrep, type PageKind, textsOf } from './page';
 
 const LIST_HEADING = pattern`^(?:\w+ ){0,2}(?:to[ -]?do'?s?|list|jobs|chores|errands|tasks|reminders|this week|don'?t forget|remember)\W*$`;
-const TOTAL = pattern`^(?:sub ?total|total|amount paid|change|cash)\b`;
-const STILL_TO_COME = pattern`\b(?:ready|collect\w*|pick ?up|due|deliver\w*|next)\b`;
 
-/** A till receipt tells of the past, unless it says when something is ready or due. */
-export const asTillReceipt: PageKind = ({ all, lines }) => {
-  const totals = all.filter(({ text }) => TOTAL.test(text));
-  const prices = all.filter(({ text }) => PRICE.test(text));
-  const isTicket = /\b(?:seats?|admi(?:t|ssion)|screen|booking|reservation)\b/i.test(textOf(all));
-  if (totals.length === 0 || prices.length < 3 || isTicket) return undefined;
-  return asTheyStand(lines.filter(({ day, rest }) => day && STILL_TO_COME.test(rest)));
-};
+const isTask = ({ text }: Phrase): boolean => BULLET.test(text) || startsWithTaskVerb(text);
 
 /** Beside a table or a grid, only lines with a date of their own or something to bring are plans. */
 export const asSchedule: PageKind = (page) => {
   if (!page.lines.some(({ finished }) => finished)) return undefined;
-  const preps = prepLinesOf(page);
+
   const isPlan = (line: Phrase): boolean =>
     line.day !== '' && !isOnlyWhen(line) && (line.time !== '' || isSentence(line) || DEADLINE.test(line.rest));
-  return asTheyStand(page.lines.filter((line) => line.finished || preps.includes(line) || isPlan(line)));
+  return asTheyStand(page.lines.filter((line) => line.finished || isPrep(line) || isPlan(line)));
 };
 
 /** Days as headings, with things at their own times under them. */
@@ -37,28 +28,26 @@ export const asAgenda: PageKind = ({ lines }) => {
   );
   const isHeaded = lines.some((line, index) => isOnlyDay(line) && things.some((thing) => thing === lines[index + 1]));
   if (things.length < 2 || !isHeaded) return undefined;
-  const spent = lines.filter((line) => hasWhen(line) || BULLET.test(line.text) || PREP.test(line.text));
+  const spent = lines.filter(
+    (line, index) => hasWhen(line) || isTask(line) || isPrep(line) || lines.slice(index - 1, index).some(isOnlyDay),
+  );
   return { plans: [textsOf(spent).join('\n')], spent };
 };
-
-const isTask = ({ text }: Phrase): boolean => BULLET.test(text) || startsWithTaskVerb(text);
 
 /** A sticky note is one thing, however many lines it takes. */
 function isOneNote(block: Block): boolean {
   const count = (part: 'day' | 'time'): number => block.filter((line) => line[part]).length;
-  const isList = block.filter(isTask).length > 1 || block.some(({ text }) => PREP.test(text));
-  return (
-    !isList &&
-    count('day') <= 1 &&
-    count('time') <= 1 &&
-    block.some(isOnlyWhen) &&
-    wordCount(textOf(block)) <= 12 &&
-    (count('time') > 0 || !block.slice(0, 1).some(isOnlyDay))
-  );
+  const [first, ...others] = block;
+  const isList =
+    block.filter(isTask).length > 1 || (first !== undefined && isOnlyDay(first) && !others.some(isOnlyWhen));
+  return !isList && count('day') <= 1 && count('time') <= 1 && block.some(isOnlyWhen) && wordCount(textOf(block)) <= 12;
 }
 
 function jottedThings(blocks: Block[]): Phrase[] {
-  const lines = blocks.flatMap((block) => (isOneNote(block) ? phraseOf(block) : block));
+  const lines = blocks.flatMap((block) => {
+    const note = block.filter((line) => !isPrep(line));
+    return isOneNote(note) ? [phraseOf(note), ...block.filter(isPrep)] : block;
+  });
   const daysLead = lines
     .filter(({ text }) => !LIST_HEADING.test(text))
     .slice(0, 1)

@@ -1,8 +1,9 @@
 import { pattern } from '@/core/reading/patterns';
 import { WEEKDAY } from '@/core/reading/words/calendar';
 import { type Block, blocksOf, BULLET, unwrapped } from '../layout/blocks';
+import { inOneColumn, gapBelow, type Run, runsOf } from '../layout/box';
 import { splitFields } from '../layout/fields';
-import { hasWhen, type Phrase, wordCount } from '../layout/phrase';
+import { hasWhen, type Phrase, phraseOf, wordCount } from '../layout/phrase';
 import { PAPERWORK, PREP, PRICE } from '../layout/words';
 
 export interface Page {
@@ -26,10 +27,35 @@ export interface Selection {
 export type PageKind = (page: Page) => Selection | undefined;
 
 const RUN_OF_WEEKDAYS = pattern`^${WEEKDAY} ?(?:-|to) ?${WEEKDAY}\b`;
+const OPENS_LIST = /(?::|\b(?:bring|pack|wear))$/i;
 const MAX_PAPERWORK_WORDS = 16;
 
+/** Folds each list of things to bring into the line that heads it. */
+function withPrepListsFolded(blocks: Block[]): Block[] {
+  const isListed = (last: Phrase, next: Phrase, [heading]: Run<Phrase>): boolean =>
+    isPrep(heading) &&
+    OPENS_LIST.test(heading.text) &&
+    !hasWhen(next) &&
+    wordCount(next.text) <= 7 &&
+    inOneColumn(heading, next) &&
+    gapBelow(last, next) < (last === heading ? 1.5 : 0.7);
+  const lists = runsOf(blocks.flat(), isListed).filter(({ length }) => length > 1);
+  const folded = ([heading, ...things]: Run<Phrase>): Phrase =>
+    phraseOf(
+      [heading, ...things],
+      `${heading.text.replace(/:?$/, ':')} ${things.map(({ text }) => text.replace(BULLET, '')).join(', ')}`,
+    );
+  return blocks.map((block) =>
+    block.flatMap((line) => {
+      const list = lists.find((lines) => lines.includes(line));
+      if (!list) return line;
+      return list[0] === line ? folded(list) : [];
+    }),
+  );
+}
+
 export function pageOf(phrases: Phrase[], hasDateline: boolean): Page {
-  const blocks = blocksOf(phrases).map((block) => unwrapped(block).flatMap(splitFields));
+  const blocks = withPrepListsFolded(blocksOf(phrases).map((block) => unwrapped(block).flatMap(splitFields)));
   const all = blocks.flat();
   const areHours = (line: Phrase): boolean =>
     RUN_OF_WEEKDAYS.test(line.day) &&
@@ -47,11 +73,12 @@ export const textsOf = (lines: Phrase[]): string[] =>
 
 export const asTheyStand = (lines: Phrase[]): Selection => ({ plans: textsOf(lines), spent: lines });
 
-/** The lines that say what to bring or wear, and the lists under them. */
-export function prepLinesOf({ blocks }: Page): Phrase[] {
-  return blocks.flatMap((block, index) => {
-    const heading = block.findIndex(({ text }) => PREP.test(text) && /(?::|\bto (?:bring|pack|wear))$/i.test(text));
-    if (heading < 0) return block.filter(({ text, finished }) => !finished && PREP.test(text));
-    return [...block.slice(heading), ...(heading === block.length - 1 ? (blocks[index + 1] ?? []) : [])];
-  });
+export const isPrep = ({ text, finished }: Phrase): boolean => !finished && PREP.test(text);
+
+/** The sentences of a line that say what to bring or wear. */
+export function prepIn({ text }: Phrase): string {
+  return text
+    .split(/(?<=[.!?]) (?=[A-Z])/)
+    .filter((sentence) => PREP.test(sentence))
+    .join(' ');
 }

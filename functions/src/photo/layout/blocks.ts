@@ -3,6 +3,7 @@ import {
   gapBelow,
   merge,
   ofOneSize,
+  overlapAcross,
   type Run,
   runsOf,
   stacksOf,
@@ -48,7 +49,7 @@ export function blocksOf(phrases: Phrase[]): Block[] {
         wordCount(other.rest) > 1 &&
         Math.abs(other.top - one.top) < one.size / 2 &&
         other !== wide &&
-        Math.min(wide.right, other.right) - Math.max(wide.left, other.left) > other.size,
+        overlapAcross(wide, other) > other.size,
     );
   const stacks = stacksOf(
     phrases,
@@ -76,7 +77,7 @@ function wrapsOnto(upper: Phrase, lower: Phrase, opening: Phrase, block: Block):
   const isProse = ahead.some(({ text }) => /\w[.!?](?: |$)|[,:]$/.test(text));
   if (/^[a-z]/.test(lower.text))
     return isProse ? isFull || /^[A-Z]/.test(opening.text) : isFull && BULLET.test(opening.text);
-  const isHeading = upper === opening && wordCount(upper.text) < 5;
+  const isHeading = upper === opening && (wordCount(upper.text) < 5 || gapBelow(upper, lower) > 0.6);
   return isFull && !isHeading && !isOnlyWhen(opening) && (isProse || BULLET.test(opening.text));
 }
 

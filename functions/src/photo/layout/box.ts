@@ -24,8 +24,10 @@ export function without<Box>(boxes: Box[], unwanted: (Box | undefined)[]): Box[]
   return boxes.filter((box) => !gone.has(box));
 }
 
+export const overlapAcross = (a: TextBox, b: TextBox): number => Math.min(a.right, b.right) - Math.max(a.left, b.left);
+
 export function inOneColumn(a: TextBox, b: TextBox): boolean {
-  return Math.min(a.right, b.right) - Math.max(a.left, b.left) > 0.4 * Math.min(widthOf(a), widthOf(b));
+  return overlapAcross(a, b) > 0.4 * Math.min(widthOf(a), widthOf(b));
 }
 
 export function inOneRow(a: TextBox, b: TextBox): boolean {

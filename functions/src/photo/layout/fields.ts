@@ -1,11 +1,13 @@
 import { everyMatch, pattern } from '@/core/reading/patterns';
+import { WEEKDAY } from '@/core/reading/words/calendar';
 import { WHEN_LABEL } from '@/core/reading/words/messages';
-import { gapBelow, nextBelow, nextRight, topDown, without } from './box';
+import { gapBelow, nextBelow, nextRight, rowsOf, textOf, topDown, without } from './box';
 import { hasWhen, isSentence, type Phrase, phraseOf } from './phrase';
-import { LABEL } from './words';
+import { LABEL, PREP } from './words';
 
-const IS_LABEL = pattern`^(?:${LABEL}[:?]?|[a-z]+(?: [a-z]+)?:)$`;
+const IS_LABEL = pattern`^(?:(?!no$)${LABEL}[:?]?|[a-z]+(?: [a-z]+){0,2}:|\w+ (?:date|due))$`;
 const ASKS_WHEN = pattern`^${WHEN_LABEL}\W?$`;
+const RUN_OF_WEEKDAYS = pattern`(?:\b${WEEKDAY}\b\D{0,4}?){4}`;
 const FIELD = pattern`^(${LABEL})[:?] *(.+)`;
 const NEXT_FIELD = everyMatch`(?<=[:?] .+) (?=${LABEL}: )(?<!\b(?:start|end|due|departure|arrival|boarding|and|&|order|booking) )`;
 
@@ -36,7 +38,7 @@ function valueFor(label: Phrase, phrases: Phrase[]): Phrase | undefined {
 export function withFieldsPaired(phrases: Phrase[]): Phrase[] {
   let paired = phrases;
   for (const label of topDown(phrases).filter(isLabel)) {
-    const value = valueFor(label, paired);
+    const value = PREP.test(label.text) ? nextRight(label, paired) : valueFor(label, paired);
     if (!value) continue;
     paired = [
       ...without(paired, [label, value]),
@@ -44,6 +46,17 @@ export function withFieldsPaired(phrases: Phrase[]): Phrase[] {
     ];
   }
   return paired;
+}
+
+/** An appointment card prints every weekday, for one to be ticked, over the date that it gives in full. */
+export function withoutTickBoxes(phrases: Phrase[]): Phrase[] {
+  const rows = rowsOf(phrases);
+  const isOverDate = (index: number): boolean =>
+    rows
+      .slice(index + 1, index + 3)
+      .flat()
+      .filter(({ day }) => /\d/.test(day)).length === 1;
+  return rows.filter((row, index) => !(RUN_OF_WEEKDAYS.test(textOf(row)) && isOverDate(index))).flat();
 }
 
 export function splitFields(line: Phrase): Phrase[] {

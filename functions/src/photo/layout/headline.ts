@@ -9,7 +9,7 @@ import { CONTACT, SALUTATION } from './words';
 
 /** Words that are often set large and name nothing. */
 const FANFARE = everyMatch`\b${anyOf`
-  invit(ed|ation|es?), cordially, warmly, join, save the date, free, notice, important, attention, reminder, welcome, admit one, boarding pass, e?-?tickets?,
+  invit(ed|ation|es?), cordially, warmly, join, save the( date)?, free, notice, important, attention, reminder, welcome, admit one, boarding pass, e?-?tickets?,
   registered, confirm(ed|ation), thanks?, details, card, coming soon, don'?t miss, shh+, surprise, live, presents?, celebrate, hooray, upcoming, next, general admission`}\b`;
 const PRESENTER = pattern`\bpresents?\W*$`;
 const ADDRESSES_READER = pattern`^(?:you|we|it|let)(?:'\w+)? |^your .*\b(?:is|are|has|have)\b|^(?:see|thank) you\b`;
@@ -33,7 +33,7 @@ export function headlineOf(lines: Phrase[]): Phrase | undefined {
     (/^(?:&|and)$/i.test(upper.text) ||
       /^(?:&|and)$/i.test(lower.text) ||
       (ofOneSize(upper, lower, 1.25) &&
-        gapBelow(upper, lower) < 0.6 &&
+        gapBelow(upper, lower) < (wordCount(`${upper.text} ${lower.text}`) === 2 ? 2 : 0.6) &&
         run.length < 3 &&
         wordCount(upper.text) <= 4 &&
         wordCount(lower.text) <= 3));

@@ -2,7 +2,7 @@ import { isNamed } from '@/core/reading/clauses/wording';
 import { mentionFinder } from '@/core/reading/mentions/find-mentions';
 import { hasClock, hasDay, type Mention } from '@/core/reading/mentions/when';
 import { pattern, wordsOf } from '@/core/reading/patterns';
-import { WEEKDAY } from '@/core/reading/words/calendar';
+import { MONTH, WEEKDAY } from '@/core/reading/words/calendar';
 import { merge, type TextBox, textOf } from './box';
 
 export interface WhenWords {
@@ -26,6 +26,8 @@ export interface Phrase extends TextBox, WhenWords {
 export const findMentions = mentionFinder('en');
 /** In print, "Mon 8" alone is a date and not eight o'clock. */
 const COLUMN_HEADING = pattern`^(?:${WEEKDAY}\.? \d\d?|\d\d? ${WEEKDAY})$`;
+const WHOLE_MONTH = pattern`^(?:in )?${MONTH}(?: 20\d\d)?$`;
+const ANY_DAY = '2000-01-01';
 const JOINS_TWO = /^\W*(?:to|until|till|and|thru|through)?\W*$/i;
 
 function wordsIn(text: string, mentions: Mention[]): string {
@@ -38,7 +40,9 @@ function wordsIn(text: string, mentions: Mention[]): string {
 
 export function splitWhen(text: string): WhenWords {
   if (COLUMN_HEADING.test(text)) return { day: text, time: '', rest: '' };
-  const mentions = findMentions(text).filter(({ inTitle }) => !inTitle);
+  const mentions = findMentions(text).filter(
+    ({ start, end, inTitle }) => !inTitle && !WHOLE_MONTH.test(text.slice(start, end)),
+  );
   const days = mentions.filter(({ when }) => hasDay(when));
   const others = mentions.filter(({ when }) => !hasDay(when));
   const times = others.some(({ when }) => hasClock(when)) ? others : [];
@@ -47,6 +51,14 @@ export function splitWhen(text: string): WhenWords {
     text.slice(taken[index - 1]?.end ?? 0, start),
   );
   return { day: wordsIn(text, days), time: wordsIn(text, times), rest: rest.join(' ').replace(/\s+/g, ' ').trim() };
+}
+
+/** Two lines may speak of one day: a date and its weekday, or one date written twice, in either order of its numbers. */
+export function mayBeOneDay(first: string, second: string): boolean {
+  return ['en-US', 'en-GB'].some((locale) => {
+    const [a, b] = [first, second].map((words) => mentionFinder(locale)(words)[0]?.when.day);
+    return (a?.form === 'weekday') !== (b?.form === 'weekday') || a?.on(ANY_DAY).slice(5) === b?.on(ANY_DAY).slice(5);
+  });
 }
 
 /** One phrase in the place of several boxes. */

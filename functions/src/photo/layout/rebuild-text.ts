@@ -3,15 +3,16 @@ import { OTHER_TEXT_HEADING } from '@/core/reading/wrapping/unwrap';
 import { chatLines, isChat } from '../kinds/chat';
 import { meansOf } from '../kinds/journey';
 import { asLetter, datelineOf, sentLine } from '../kinds/letter';
-import { asAgenda, asJottings, asSchedule, asTillReceipt } from '../kinds/lists';
+import { asAgenda, asJottings, asSchedule } from '../kinds/lists';
 import { asNotice } from '../kinds/notice';
 import { type PageKind, pageOf, textsOf } from '../kinds/page';
+import { asReceipt, asSign } from '../kinds/paperwork';
 import { withMonthGridRead } from '../grids/month-grid';
 import { withTablesRead } from '../grids/tables';
-import { withWeekGridsRead } from '../grids/week-grid';
+import { withDayViewRead, withWeekGridsRead } from '../grids/week-grid';
 import { merge, rowsOf, type TextBox, textOf, without } from './box';
-import { withFieldsPaired } from './fields';
-import { phrasesOf, withDatesJoined, withGapsClosed } from './fragments';
+import { withFieldsPaired, withoutTickBoxes } from './fields';
+import { phrasesOf, withDatesJoined, withGapsClosed, withRangesJoined } from './fragments';
 import type { Phrase } from './phrase';
 import { isButton, sidePanesOf, statusBarOf } from './screen';
 
@@ -23,17 +24,33 @@ interface PageText {
 }
 
 /** The first that recognises a page decides which of its lines are plans. Any other page is read as a letter. */
-const PAGE_KINDS: PageKind[] = [asTillReceipt, asSchedule, asJottings, asAgenda, asNotice];
+const PAGE_KINDS: PageKind[] = [asReceipt, asSign, asSchedule, asJottings, asAgenda, asNotice];
 
 /** Finding a layout compares every box with every other, so a page of more is taken row by row. */
 const MAX_LAYOUT_BOXES = 500;
 
-function withGridsRead(phrases: Phrase[], context: ReadingContext): Phrase[] {
-  const page = withDatesJoined(withMonthGridRead(phrases, context));
-  const isOneJourney =
-    meansOf(page) && page.filter(({ time }) => time).length <= 3 && page.filter(({ day }) => day).length <= 2;
-  return isOneJourney ? page : withTablesRead(withWeekGridsRead(page, context), context);
+/** A ticket's two or four times are stops on the way, and no table of things to do. */
+function withTablesUnlessTicket(phrases: Phrase[], context: ReadingContext): Phrase[] {
+  const datedRows = rowsOf(phrases).filter((row) => row.some(({ day }) => day) && row.some(({ time }) => time));
+  const isTicket =
+    meansOf(phrases) &&
+    phrases.filter(({ time }) => time).length <= 6 &&
+    datedRows.filter(({ length }) => length > 2).length < 2;
+  return isTicket ? phrases : withTablesRead(phrases, context);
 }
+
+/** In order, each puts what belongs together on the page into one phrase. */
+const STAGES: ((phrases: Phrase[], context: ReadingContext) => Phrase[])[] = [
+  withMonthGridRead,
+  withDatesJoined,
+  withRangesJoined,
+  withoutTickBoxes,
+  withWeekGridsRead,
+  withDayViewRead,
+  withTablesUnlessTicket,
+  withFieldsPaired,
+  withGapsClosed,
+];
 
 function rebuildPage(boxes: TextBox[], context: ReadingContext): PageText {
   if (boxes.length > MAX_LAYOUT_BOXES) return { plans: [rowsOf(boxes).map(textOf).join('\n')], other: [] };
@@ -43,9 +60,9 @@ function rebuildPage(boxes: TextBox[], context: ReadingContext): PageText {
   const panes = without(sidePanesOf(everything), controls);
   const content = without(everything, [...controls, ...panes]);
   if (isChat(without(everything, statusBar), statusBar.length > 0))
-    return { plans: [chatLines(content, merge(everything)).join('\n')], other: [] };
+    return { plans: [chatLines(content, merge([...statusBar, ...content])).join('\n')], other: [] };
 
-  const phrases = withGapsClosed(withFieldsPaired(withGridsRead(content, context)));
+  const phrases = STAGES.reduce((found, stage) => stage(found, context), content);
   const dateline = datelineOf(phrases, controls.length > 0);
   const page = pageOf(without(phrases, [dateline]), dateline !== undefined);
   const { plans, spent } =

@@ -9,6 +9,7 @@ const SIGNAL = anyOf`[345]g\+?, lte, wi-?fi, \d{1,3} ?%`;
 const STATUS_BAR = pattern`^(?=.*\b${STAMP_CLOCK})(?=.*\b${SIGNAL}).{0,45}$`;
 const LONE_CLOCK = /^\d\d?:\d\d(?: \S{1,4}){0,3}$/;
 export const PRESENCE_WORDS = anyOf`online, typing, active now, last seen .*`;
+export const COMPOSER = pattern`^\W*(?:(?:type|write|send) (?:a |your )?(?:new )?|text |i|rcs |sms )?message(?: [#@]?[\w-]+|\W*(?:sms|rcs)?)$`;
 const BUTTON = anyOf`
   (all )?inbox(es)?, mail, compose, starred, snoozed, sent( items)?, drafts, junk( email)?, spam, trash, archive, delete, reply( all)?, forward, search( mail)?,
   back, done, edit, share, more, send, view (details|booking|order), add to (calendar|wallet), track (order|package|parcel), ${PRESENCE_WORDS}`;
@@ -27,12 +28,14 @@ export function statusBarOf(phrases: Phrase[]): Phrase[] {
   return STATUS_BAR.test(textOf(row)) || (isInCorner && LONE_CLOCK.test(textOf(row))) ? row : [];
 }
 
-/** A mail program's folders and list of other mail, to the left of the open one. */
+/** The folders, channels and other conversations to the left of the open mail or chat. */
 export function sidePanesOf(phrases: Phrase[]): Phrase[] {
-  const openings = phrases.filter(({ text }) => SALUTATION.test(text) || /^(?:to me\b|to:)/i.test(text));
+  const openings = phrases.filter(
+    ({ text }) => SALUTATION.test(text) || COMPOSER.test(text) || /^(?:to me\b|to:)/i.test(text),
+  );
   const opening = best(openings, ({ left }) => left);
   const beside = phrases.filter(({ right }) => opening && right < opening.left);
-  return beside.some(({ text }) => /^\W*(?:inbox|drafts)\b/i.test(text)) ? beside : [];
+  return beside.some(({ text }) => /^\W*(?:inbox|drafts|channels|chats)\b/i.test(text)) ? beside : [];
 }
 
 export const isButton = ({ text }: Phrase): boolean => text.length < 60 && BUTTONS.test(text);

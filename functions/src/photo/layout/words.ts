@@ -9,16 +9,18 @@ import { PREP_VERB, REMEMBER } from '@/core/reading/words/verbs';
 
 export const LABEL = anyOf`
   ${WHEN_LABEL}, ${NAME_LABEL}, ${DETAIL_LABEL}, ${PREP_LABEL}, flight( no\.?| number)?, train, coach, destination, origin, boards, gate closes,
-  section, row, screen, class, group, zone, pet, for, doctor, dentist, clinic, department, appointment, (entry|start|show|arrival) ?time, valid( on)?,
+  section, row, screen, class, group, zone, pet, re, for, doctor, dentist, clinic, department, appointment, (entry|start|show|arrival) ?time, valid( on)?,
   check[ -]?(in|out), rsvp( by| to)?, bring, wear`;
 
 export const SALUTATION = pattern`^(?:${GREETING}\b|to (?:all|the) (?:residents|parents|families|staff|members))[^.?]{0,50}$`;
 
 /** Dates and times that tell of the paper or the business, and of no plan. */
 export const PAPERWORK = pattern`
-  (?:^|[\W\d] )${anyOf`sold, issued, printed, purchased, ordered, posted, published, paid, generated, booked on, last updated, est, established, since, (order|issue|invoice|statement|bill|booking|purchase) date, date of (birth|issue), d\.?o\.?b`}\b
+  (?:^|[\W\d] )${anyOf`sold, issued, printed, purchased, ordered, posted, published, paid, generated, booked on, last updated, (rain|wet weather|reserve) date, established, since, (order|issue|invoice|statement|bill|booking|purchase) date, date of (birth|issue), d\.?o\.?b`}\b
   |\b(?:issue|vol|volume)\.? (?:no\.? )?\d|\bnewsletter\b|\b${OPENING_HOURS}\b|\b(?:opening|office|business|store|support) (?:hours|times)\b
   |(?:^|\W )open:? (?:daily|every|weekdays|7 days|(?:mon|tue|wed)\w* ?(?:-|to\b))`;
+
+export const HOURS_CAPTION = pattern`^(?:(?:[a-z]+ ){0,2}hours|(?:we are |we're )?open|opening times|(?:no )?parking)\W*$`;
 
 export const CONTACT = pattern`@\w+\.|\bwww\b|\.(?:com|org|net|example|co\.uk)\b|\d{3}[ )-]+\d{3}[ -]?\d{3}|^\W*\d[\d/-]*[a-z]? (?:[a-z']+ ){1,3}${STREET}\b`;
 
@@ -26,7 +28,7 @@ export const CONTACT = pattern`@\w+\.|\bwww\b|\.(?:com|org|net|example|co\.uk)\b
 export const PRICE = pattern`(?<!(?:\b(?:at|to|from|by|${WEEKDAY}|${MONTH})|-) ?)(?<![\d.])\d+\.\d\d$`;
 
 /** These label the times within one event or journey. */
-export const STAGE_OF_EVENT = pattern`\b(?:doors?|gates?|starts?|show|ends?|finish\w*|depart\w*|arriv\w+|board\w+)\b`;
+export const STAGE_OF_EVENT = pattern`\b(?:doors?|gates?|starts?|show|ends?|return\w*|finish\w*|depart\w*|arriv\w+|board\w+)\b`;
 
 export const PREP = pattern`(?:^|[.!:] |\b(?:please|should|must|to|child|children|kindly) )(?:${PREP_VERB}|${REMEMBER})\b|^${PREP_LABEL}(?::|$)`;
 

@@ -1,4 +1,5 @@
-import { median, sum } from '../numbers';
+import { runsOf } from '../layout/box';
+import { sum, usualStep } from '../numbers';
 import type { Bitmap } from './bitmap';
 import type { Models } from './models';
 import { confidenceOf, isInked, spell, type Spelling, type Step } from './spell';
@@ -19,16 +20,15 @@ export interface Views {
 
 const SURE_CONFIDENCE = 0.93;
 const SURE_SHARE = 0.9;
-const MAY_BE_ELEVEN = /(?<!\d)1(?!\d)/;
+const MAY_BE_ELEVEN = /(?<!\d)1(?!\d)|\b[lI]+[ap]m/;
 const RIVAL_ODDS = 0.12;
 
-/** Where to part a line that runs across table cells, as shares of its length from 0 to 1. */
-function cellEdges(steps: Step[], { length, height }: Strip): number[] {
+/** The first and last inked step of each stretch between wide gaps, such as those between table cells. */
+function stretchesOf(steps: Step[], { length, height }: Strip): [first: number, last: number][] {
   const inked = steps.flatMap((step, index) => (isInked(step) ? [index] : []));
-  const gaps = inked.slice(1).map((end, index) => ({ end, size: end - (inked[index] ?? 0) }));
-  const usual = median(gaps.map(({ size }) => size).filter((size) => size > 1));
-  const wide = gaps.filter(({ size }) => size > Math.max(3 * usual, (1.1 * steps.length * height) / length));
-  return [0, ...wide.map(({ end, size }) => (end - size / 2) / steps.length), 1];
+  const pitch = usualStep(inked.filter((index) => !inked.includes(index - 1)));
+  const widestSpace = Math.max(2.5 * pitch, (0.85 * steps.length * height) / length);
+  return runsOf(inked, (last, next) => next - last <= widestSpace).map((run) => [run[0], Math.max(...run)]);
 }
 
 function pooled(spellings: Spelling[]): Spelling[] {
@@ -53,13 +53,11 @@ function choose(looks: Step[][]): Pick<ReadLine, 'text' | 'rival' | 'confidence'
   return { text, rival: rival?.text, confidence: Math.max(...looks.map(confidenceOf)) };
 }
 
-/** The part of a strip between two shares of its length, drawn in from any edge where it was parted. */
+/** The part of a strip between two shares of its length, with room for half a character at each end. */
 function partOf(strip: Strip, from: number, to: number): Strip {
-  const start = (from - 0.5) * strip.length + (from > 0 ? 0.45 : 0.3) * strip.height;
-  const end = (to - 0.5) * strip.length - (to < 1 ? 0.45 : 0.3) * strip.height;
-  const middle = (start + end) / 2;
+  const middle = ((from + to) / 2 - 0.5) * strip.length;
   const [x, y] = [strip.x + middle * Math.cos(strip.angle), strip.y + middle * Math.sin(strip.angle)];
-  return { ...strip, x, y, length: Math.max(end - start, strip.height / 4) };
+  return { ...strip, x, y, length: (to - from) * strip.length + 0.4 * strip.height };
 }
 
 /** Reads one strip, as several lines where wide gaps part it. */
@@ -71,12 +69,13 @@ export async function readLine(models: Models, views: Views, found: Strip): Prom
   if (confidenceOf(first) < SURE_CONFIDENCE || !isSure(spellings)) {
     looks.push(await models.recognise(cutOut(views.plain, { ...strip, height: 1.25 * strip.height }, 1.25)));
     // Stretching parts narrow digits that ran together.
-    if (/\d/.test(spellings[0]?.text ?? '')) looks.push(await models.recognise(cutOut(views.plain, strip, 1.7)));
+    if (/\d|[ap]m\b/.test(spellings[0]?.text ?? ''))
+      looks.push(await models.recognise(cutOut(views.plain, strip, 1.7)));
   }
-  const edges = cellEdges(first, strip);
-  return edges.slice(1).map((to, index) => {
-    const from = edges[index] ?? 0;
+  return stretchesOf(first, strip).map(([start, end], index, stretches) => {
+    const from = (start + (stretches[index - 1]?.[1] ?? -start)) / 2 / first.length;
+    const to = (end + (stretches[index + 1]?.[0] ?? Infinity)) / 2 / first.length;
     const parts = looks.map((steps) => steps.slice(Math.round(from * steps.length), Math.round(to * steps.length)));
-    return { ...partOf(strip, from, to), ...choose(parts) };
+    return { ...partOf(strip, start / first.length, (end + 1) / first.length), ...choose(parts) };
   });
 }

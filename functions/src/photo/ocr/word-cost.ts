@@ -14,6 +14,10 @@ const NUMBER = new RegExp(String.raw`^(?:${CLOCK}|${ORDINAL}|${AMOUNT}|\d\d?\.\d
 const NUMBER_START = /^[$£€#]?[\d:.,]*(?:\d(?:[ap]\.?m?|st?|nd?|rd?|th?|%))?$/i;
 /** A seat, a gate or a year group: 23A, B12. */
 const CODE = /^(?:[A-Z]\d{1,3}|\d{1,3}[A-Z])$/;
+const SMALL_HOURS = /^[1-3lI](?:[:.]\d\d)?am$/;
+/** "llam", "Spm": mended later, so they need not turn into words here. */
+const CLOCK_IN_LETTERS = /^(?:[1lI][lIoO1][ap]m|qam|[qS]pm)$/;
+const ABBREVIATION = /^(?:w\/[bce]?|[ap]\.m|o'c?l?o?c?k?)\W?$/i;
 const OUTER_PUNCTUATION = /^[("']+|[)"'.,:;!?]+$/g;
 const CONTRACTION = /'(?:s|re?|ve?|ll?|d|m|t)$/i;
 const USUAL_CASE = /^(?:[A-Z]?[^A-Z]*|[^a-z]*)$/;
@@ -24,6 +28,8 @@ for (const word of WORD_RARITY.keys()) {
 }
 
 function partCost(part: string, finished: boolean): number {
+  if (SMALL_HOURS.test(part)) return UNKNOWN_COST;
+  if (CLOCK_IN_LETTERS.test(part)) return WORD_COST;
   if (part === '' || (finished ? NUMBER : NUMBER_START).test(part)) return 0;
   const word = part.replace(CONTRACTION, '');
   const caseCost = USUAL_CASE.test(word) ? 0 : ODDITY_COST;
@@ -42,6 +48,7 @@ export const isStrange = (word: string): boolean => wordCost(word, true) >= WORD
 export function wordCost(word: string, finished: boolean): number {
   if (word === '') return 0;
   if (finished && /^[.,:;!?'"]+$/.test(word)) return WORD_COST + ODDITY_COST;
+  if (ABBREVIATION.test(word)) return WORD_COST;
   const parts = word.replace(OUTER_PUNCTUATION, '').split(/[-/]/);
   const costs = parts.map((part, index) => partCost(part, finished || index < parts.length - 1));
   return costs.reduce((sum, cost) => sum + cost, WORD_COST);

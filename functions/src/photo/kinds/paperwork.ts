@@ -1,0 +1,36 @@
+import { tidy } from '@/core/reading/naming/title';
+import { pattern } from '@/core/reading/patterns';
+import { textOf } from '../layout/box';
+import { headlineOf } from '../layout/headline';
+import { finishedRows, isSentence, type Phrase } from '../layout/phrase';
+import { HOURS_CAPTION, PRICE } from '../layout/words';
+import { withoutShouting } from './event-title';
+import { asTheyStand, type PageKind } from './page';
+
+const TOTAL = pattern`^(?:sub ?total|total|amount paid|change|cash)\b`;
+const AMOUNT_OWED = pattern`^(?:total )?(?:amount|balance|total|minimum payment) (?:due|owing|payable|to pay)\b`;
+const ADMITS = pattern`\b(?:seats?|admi(?:t|ssion)|screen|booking|reservation)\b`;
+const STILL_TO_COME = pattern`\b(?:ready|collect\w*|pick ?up|due|pay|deliver\w*|next)\b`;
+
+const hasPrices = (lines: Phrase[]): boolean => lines.filter(({ text }) => PRICE.test(text)).length >= 3;
+
+/** A receipt or a bill tells of the past, but for the line that says when something is ready or due. */
+export const asReceipt: PageKind = ({ all, lines }) => {
+  const isReceipt = hasPrices(all) && all.some(({ text }) => TOTAL.test(text)) && !ADMITS.test(textOf(all));
+  const isBill = all.some(({ text }) => AMOUNT_OWED.test(text)) && !lines.some((line) => line.day && isSentence(line));
+  if (!isReceipt && !isBill) return undefined;
+  const issuer = headlineOf(lines.slice(0, 3))?.text ?? '';
+  const spent = lines.filter(({ day, rest }) => day && STILL_TO_COME.test(rest)).slice(0, 1);
+  const rows = spent.map(({ rest, day, time }) => [
+    withoutShouting(tidy(`${issuer}: ${rest.replace(/ date\b/i, '')}`)),
+    `${day} ${time}`,
+  ]);
+  return { plans: spent.length > 0 ? [finishedRows(spent, rows).text] : [], spent };
+};
+
+/** A menu or a sign has weekdays and hours on it, and no date. */
+export const asSign: PageKind = ({ all }) => {
+  const isSign = hasPrices(all) || all.some(({ text }) => HOURS_CAPTION.test(text));
+  const hasPlans = all.some((line) => /\d|tomorrow/i.test(line.day) || (line.finished && !line.aside));
+  return isSign && !hasPlans ? asTheyStand([]) : undefined;
+};
