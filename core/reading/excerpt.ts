@@ -3,20 +3,27 @@ import type { TextSpan } from '../model/reading';
 /** Text that may have been cut, joined or rewritten, and still knows where it stood in the original. */
 export interface Excerpt {
   text: string;
+  /** Where it starts in the text that `origin` knows. */
+  offset: number;
   /** The original of the character at an index. */
-  originOf(index: number): TextSpan;
+  origin(index: number): TextSpan;
 }
 
 export function excerptOf(text: string): Excerpt {
-  return { text, originOf: (index) => ({ start: index, end: index + 1 }) };
+  return { text, offset: 0, origin: (index) => ({ start: index, end: index + 1 }) };
 }
 
-export function spanOf({ text, originOf }: Excerpt, start = 0, end = text.length): TextSpan {
-  return { start: originOf(start).start, end: originOf(end - 1).end };
+/** New words, all of which stand for one stretch of the original. */
+export function standingFor(span: TextSpan, text: string): Excerpt {
+  return { text, offset: 0, origin: () => span };
 }
 
-export function slice({ text, originOf }: Excerpt, start: number, end?: number): Excerpt {
-  return { text: text.slice(start, end), originOf: (index) => originOf(start + index) };
+export function spanOf({ text, offset, origin }: Excerpt, start = 0, end = text.length): TextSpan {
+  return { start: origin(offset + start).start, end: origin(offset + end - 1).end };
+}
+
+export function slice({ text, offset, origin }: Excerpt, start: number, end?: number): Excerpt {
+  return { text: text.slice(start, end), offset: offset + start, origin };
 }
 
 export function trim(excerpt: Excerpt): Excerpt {
@@ -46,7 +53,7 @@ function concat(excerpts: Excerpt[]): Excerpt {
     text += excerpt.text;
     return { start, excerpt };
   });
-  const originOf = (index: number): TextSpan => {
+  const origin = (index: number): TextSpan => {
     let [low, high] = [0, parts.length - 1];
     while (low < high) {
       const middle = Math.ceil((low + high) / 2);
@@ -54,23 +61,24 @@ function concat(excerpts: Excerpt[]): Excerpt {
       else high = middle - 1;
     }
     const part = parts[low];
-    return part ? part.excerpt.originOf(index - part.start) : { start: 0, end: 0 };
+    return part ? part.excerpt.origin(part.excerpt.offset + index - part.start) : { start: 0, end: 0 };
   };
-  return { text, originOf };
+  return { text, offset: 0, origin };
 }
 
 export function joinWithSpaces(excerpts: Excerpt[]): Excerpt {
-  return concat(excerpts.flatMap((next) => [{ text: ' ', originOf: () => next.originOf(0) }, next]).slice(1));
+  return concat(excerpts.flatMap((next) => [standingFor(spanOf(next, 0, 1), ' '), next]).slice(1));
 }
 
 /** Replaces each match of a global pattern. */
 export function rewrite(excerpt: Excerpt, target: RegExp, replace: (found: string) => string): Excerpt {
+  if (excerpt.text.search(target) < 0) return excerpt;
   const parts: Excerpt[] = [];
   let start = 0;
   for (const { 0: found, index } of excerpt.text.matchAll(target)) {
     const text = replace(found);
     if (text === found) continue;
-    parts.push(slice(excerpt, start, index), { text, originOf: () => spanOf(excerpt, index, index + found.length) });
+    parts.push(slice(excerpt, start, index), standingFor(spanOf(excerpt, index, index + found.length), text));
     start = index + found.length;
   }
   return parts.length === 0 ? excerpt : concat([...parts, slice(excerpt, start)]);

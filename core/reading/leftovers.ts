@@ -7,11 +7,13 @@ import type { Segment } from './structure/segment';
 
 /** Stage 7. The text that gave no item, a sentence or line each. */
 export function findLeftovers(segments: Segment[], notes: Note[], things: Thing[]): TextSpan[] {
-  const used = new Set(things.flatMap((thing) => thing.notes.map(({ span }) => span.start)));
+  const used = new Set<Note>();
+  for (const thing of things) for (const note of thing.notes) used.add(note);
   const leftovers = segments.filter(({ role }) => role === 'aside').map(({ excerpt }) => spanOf(excerpt));
   let open: { segment: Segment; span: TextSpan } | undefined;
-  for (const { segment, span, clause } of notes) {
-    if (used.has(span.start) || !hasWords(clause.text)) open = undefined;
+  for (const note of notes) {
+    const { segment, span, clause } = note;
+    if (used.has(note) || !hasWords(clause.text)) open = undefined;
     else if (open?.segment === segment) open.span.end = span.end;
     else {
       open = { segment, span: { ...span } };

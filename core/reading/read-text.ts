@@ -20,7 +20,7 @@ interface SentenceStages {
 }
 
 /** A text with too many items usually has them in its first part, so that is read first and the refusal is quick. */
-const FIRST_PART_CHARS = LIMITS.captureChars / 4;
+const FIRST_PART_CHARS = LIMITS.captureChars / 5;
 
 function runStages(text: string, context: ReadingContext, { findMentions, readSentence }: SentenceStages): Reading {
   const messages = unwrap(text);

@@ -1,5 +1,5 @@
 import type { When } from '../mentions/when';
-import { anyOf, pattern } from '../patterns';
+import { anyOf, pattern, TIME_MARK } from '../patterns';
 import { CLOSURE, namesEvent } from '../words/events';
 import {
   AGREEMENT,
@@ -14,7 +14,7 @@ import {
   SIGN_OFF,
   SMALL_TALK,
 } from '../words/messages';
-import { DONE, INSTRUCTION_VERB, PAST_VERB, PREP_VERB, REMEMBER } from '../words/verbs';
+import { DONE, HAPPENS, INSTRUCTION_VERB, PAST_VERB, PREP_VERB, REMEMBER } from '../words/verbs';
 import { isNamed, mainPartOf, type Wording } from './wording';
 
 /**
@@ -38,7 +38,7 @@ export type Intent =
 const has = (words: string): RegExp => pattern`(?:^|\b)${words}(?!\w)`;
 
 const IS_BOILERPLATE = has(`(?:${BOILERPLATE}|${OPENING_HOURS})`);
-const IS_FREE_DAY = pattern`^(?:§\W+${NOTHING_ON}|nothing)$`;
+const IS_FREE_DAY = pattern`^(?:§\W+${NOTHING_ON}|nothing|not §)$`;
 const IS_BOOKING_DETAIL = pattern`^${BOOKING_DETAIL}`;
 const REFERS_TO_EARLIER_TALK = pattern`^(?:(?:as )?per|further to|following|as a)\b[^,§]{0,50}\b(?:conversation|discussion|talk|chat|call|meeting|e-?mail|letter|message)s? §[^§]*$|^as (?:we |i )?(?:discussed|mentioned|agreed|promised|announced)(?: (?:in|at|during)(?: \w+){0,2})? §(?: \w+)?$`;
 const IS_SMALL_TALK = pattern`^(?:§ )?(?:${SMALL_TALK}\b|${SIGN_OFF}(?:,(?: \w+){0,2})?$)`;
@@ -50,7 +50,7 @@ const IS_CORRECTED = pattern`(?:^|\b)${CORRECTING}(?!\w)|^\* ?§|^(?:sorry|oops|
 const IS_CLOSURE = has(CLOSURE);
 const GIVES_NEW_TIME = pattern`\b(?:${MOVED}|now)(?: \w+){0,3} ?§`;
 const IS_CONDITIONAL = pattern`^(?:if|should you|in case|in the event)\b|\b(?:may|might|could) be (?:cancel|postpone)`;
-const IS_PAST = pattern`\b${PAST_VERB}\b(?! (?:to|wondering|thinking|hoping|going|property|and found|off)\b)|\b(?:has|have|'ve) (?:now |already |just )?(?:been )?(?:successfully )?${DONE}\b|\balready\b|(?<=\w \w+ |ly )(?<!\b(?:be|get|been|and) )\w{3,}[^e]ed (?:the|an?|his|her|their|that)\b|\b(?:i|we|you|he|she|they) (?:just |also )?(?!(?:ne|want|wonder|ask|agre|decid|promis|plann|reserv|offer|suggest)ed)\w{2,}[^e]ed\b|^got (?:the|\d+)\b|\bgot (?:in|home|back|up)\b`;
+const IS_PAST = pattern`\b${PAST_VERB}\b(?! (?:to|wondering|thinking|hoping|going|property|and found|(?<!went )off)\b)|\b(?:has|have|'ve) (?:now |already |just )?(?:been )?(?:successfully )?${DONE}\b|\balready\b|(?<=\w \w+ |ly )(?<!\b(?:be|get|been|and) )\w{3,}[^e]ed (?:the|an?|his|her|their|that)\b|\b(?:i|we|you|he|she|they) (?:just |also )?(?!(?:ne|want|wonder|ask|agre|decid|promis|plann|reserv|offer|suggest)ed)\w{2,}[^e]ed\b|^got (?:the|\d+)\b|\bgot (?:in|home|back|up)\b`;
 const ALSO_AN_ADJECTIVE = pattern`^${anyOf`left, lost, paid, signed, missed, completed, finished, called, sent, saw, met`}$`;
 const LOOKS_AHEAD = pattern`\b${anyOf`will, is, are, am, be, need, needs, (?<!was )due, ${MOVED}(?! (house|in|out|here)), booked, scheduled, invited, arranged, confirmed`}\b|'(?:ll|re|m)\b|\bit's\b`;
 const IS_PREP = pattern`^(?:§ )?(?:(?:\S+ ){1,4}(?:should|must|needs? to|ha(?:ve|s) to|are to|can|may|(?:asked|welcome|free|invited|encouraged) to) (?:also |all )?)?${PREP_VERB}\b(?! (?:it )?(?:forward|up)\b)`;
@@ -60,7 +60,7 @@ const IS_REMEMBERED = pattern`\b${REMEMBER} (?!to\b|that\b|about\b)`;
 const IS_INSTRUCTION = pattern`^${INSTRUCTION_VERB}\b|\bthe (?:night|day) before\b`;
 const ANNOUNCES = pattern`
   \b${anyOf`
-    due, deadline, held, takes? place, scheduled, booked, confirmed, starts?, begins?, opens?, closes?, ends, resumes?, reopens?, expires?, renews?, coming, come, arriv\w+, lands?,
+    ${HAPPENS}, due, deadline, held, start, begin, open, close, resume, reopen, expire, renew, pencill?ed, coming, come, arriv\w+, lands?,
     deliver\w*, collect\w*, visit\w*, meet, needs?, must, required, shut, off, unavailable, interrupted, suspended, ready, invited?, going (to|on|ahead), attend, should be, play(ing)?`}\b
   |^(?!(?:i|we|he|she|they)\b).*(?:\b(?:is|are|be)|'s)(?: still| now| on)* §|^§ (?:is|will be) `;
 
@@ -68,7 +68,9 @@ function isPast({ body, form, leads }: Wording, whens: When[]): boolean {
   const isAhead = whens.some(({ day, minutesFromNow }) => day?.form === 'tomorrow' || day?.week || minutesFromNow);
   if (whens.length > 0 && whens.every(({ day }) => day?.form === 'past')) return form !== 'command';
   if (form === 'command' || isAhead || leads.has('noting')) return false;
-  const main = mainPartOf(body.replace(/\(.*?\)/g, ''));
+  const whole = mainPartOf(body.replace(/\(.*?\)/g, ''));
+  // Of two joined statements, the one with the time in it decides.
+  const main = whole.split(' and ').find((part) => part.includes(TIME_MARK) && part.search(IS_PAST) > 0) ?? whole;
   const verb = IS_PAST.exec(main);
   // In a bare name, a past form after the first word describes a noun: "MRI left knee".
   return (
@@ -81,7 +83,8 @@ function isPast({ body, form, leads }: Wording, whens: When[]): boolean {
 function isCalledOff({ whole, body, form }: Wording): boolean {
   if (/^(?:(?:cancel|postpone)\W*$|(?:cancel|postpone|reschedule|rearrange|move) our\b)/i.test(body))
     return IS_CALLED_OFF.test(whole);
-  if (IS_CONDITIONAL.test(body) || GIVES_NEW_TIME.test(body.replace(/postponed(?! (?:to|until))/i, ''))) return false;
+  if (IS_CONDITIONAL.test(body) || GIVES_NEW_TIME.test(body.replace(/postponed(?! (?:to|until|till|from))/i, '')))
+    return false;
   if (/^(?:\W*there (?:is|will be) |\W*there's |\W*)no /i.test(body) && !IS_CLOSURE.test(body))
     return namesEvent(body.split(/\bno /i)[1]?.split(' ', 3).join(' ') ?? '') || IS_CALLED_OFF.test(body);
   return (
@@ -104,7 +107,12 @@ type Test = (wording: Wording, whens: When[]) => boolean;
 
 /** The first that holds is the clause's intent. */
 const INTENTS: [Intent, Test][] = [
-  ['boilerplate', ({ whole, leads }) => !leads.has('noting') && IS_BOILERPLATE.test(whole)],
+  [
+    'boilerplate',
+    ({ whole, leads }, whens) =>
+      !leads.has('noting') &&
+      IS_BOILERPLATE.test(whens.some(({ start }) => start) ? whole.replace(/attached/i, '') : whole),
+  ],
   ['detail', ({ whole }, whens) => IS_FREE_DAY.test(whole) || (whens.length === 0 && IS_BOOKING_DETAIL.test(whole))],
   ['cancellation', isCalledOff],
   ['refusal', ({ whole, form }) => form !== 'command' && IS_DECLINED.test(whole.split(/\bif\b/i, 1)[0] ?? '')],

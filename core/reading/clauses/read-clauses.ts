@@ -53,6 +53,7 @@ const FIELDS: [Field, RegExp][] = [
   ['name', labelled(NAME_LABEL)],
   ['prep', labelled(PREP_LABEL)],
 ];
+const FIELD_INTENTS: Record<Field, Intent> = { detail: 'detail', prep: 'prep', when: 'label', name: 'label' };
 const REFERS_BACK = pattern`
   ^(?:§ )?(?:(?:i|we)(?:'ll| will| can| could|'?m planning to)? )?(?:
     (?:it|this|that)(?:'s|'ll| is| was| will| has| now| starts| runs)|meet(?: you| u| me| us| up)?(?: §)?(?:$| (?:at|in|outside|by|for a(?= §)|there|downstairs))
@@ -77,7 +78,9 @@ function readClause(stretch: Stretch, label?: { field: Field; length: number }):
   );
   const changes = changesPlan(wording);
   const timing = combineMentions(mentions, text, changes);
-  const intent = field === 'detail' || field === 'prep' ? field : field ? 'label' : intentOf(wording, timing.whens);
+  const said = field ? FIELD_INTENTS[field] : intentOf(wording, timing.whens);
+  // "Postponed from Monday to Friday" is no cancellation.
+  const intent = said === 'cancellation' && timing.former ? 'plan' : said;
   const { body, form } = wording;
   const main = mainPartOf(body);
   const namesSomething =

@@ -56,6 +56,18 @@ const CASES: { applies: Test; apart: Test }[] = [
   { applies: (_, __, joint) => joint === 'semicolon', apart: always },
   // "Sign and return the form"
   { applies: (left, _, joint) => left.bareVerb && (joint === 'runOn' || !left.dated), apart: never },
+  // "Hmm right Tuesday I've got the vet at four"
+  {
+    applies: (left, right, joint) =>
+      joint === 'leadIn' &&
+      left.endsWithTime &&
+      !left.clock &&
+      !left.event &&
+      !left.fullCommand &&
+      right.clock &&
+      !right.day,
+    apart: never,
+  },
   // "Game at 10, arrive early"
   { applies: (left, right, joint) => right.intent === 'instruction' && left.dated && joint !== 'runOn', apart: always },
   {

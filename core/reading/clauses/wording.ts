@@ -73,6 +73,7 @@ const LEADS: [Lead, RegExp][] = [
 ];
 
 const ADDRESSEE = pattern`^@?[a-z]+(?: [a-z]+)?(?:,| -|:)? (?=(?:can|could|would|will) (?:you|u)\b|please \w|pls \w|need you|remind me)`;
+const HAILS_A_GROUP = /^[a-z]+[^s]s!$/i;
 const SENDER = pattern`^(?:\[([^\]§]{2,40})\]:?|([^:§]{2,44}):) (?=.)`;
 const LEADING_TIME = pattern`^(?:[\s,:;!.*>•|)\]-]|§)+`;
 const LINK_AFTER_NOTING = opening(NOTING_LINK);
@@ -168,7 +169,7 @@ function withoutLeadIns(words: string, leads: Set<Lead>): string {
 /** `mentions` have offsets into `text`. */
 export function wordingOf(text: string, mentions: Mention[]): Wording {
   const whole = markTimes(text, mentions).replace(/[\s.!]+$/, '');
-  const leads = new Set<Lead>();
+  const leads = new Set<Lead>(HAILS_A_GROUP.test(text) ? ['greeting'] : []);
   const unplaced = whole.replace(IN_PLANNER, '');
   let body = withoutLeadIns(unplaced, leads);
 

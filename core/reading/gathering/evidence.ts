@@ -15,8 +15,8 @@ type Sign = [points: number, holds: (note: Note, gathering: Gathering) => unknow
 
 const DEADLINE = pattern`\b(?:due|deadline|later than|expires?|closes?|rsvp|(?:by|before|until) (?:the |this |next )?(?:\d|end|eod|cob|noon|to[dmn]|(?:mon|tue|wed|thu|fri|sat|sun|jan|feb|mar|apr|may|ju[nl]|aug|sep|oct|nov|dec)))`;
 const IS_CLOSURE = pattern`\b${CLOSURE}\b`;
-const WRITER_ACTS = pattern`^(?:§ )?(?:(?:i|i'll|i'm|im|i've|i'd)\b(?!.* (?:need|want)\b(?! to\b))|we (?:should|hope|expect|aim|may)\b|(?:\w+ ){0,3}\w+(?:'ll| will) (?:be )?${anyOf`sen[dt], e-?mail, let, confirm, contact, get back, update, share, follow, in touch, forward, circulat, announc, post`})`;
-const OTHERS_ACT = pattern`^(?:§ )?(?:he|she|they|his|her|their|my)\b`;
+const WRITER_ACTS = pattern`^(?:§ )?(?:(?:i|i'll|i'm|im|i've|i'd)\b(?!.* (?:need|want)\b(?! to\b))|we (?:should|hope|expect|aim|may)\b|(?:\w+ ){0,3}\w+(?:'ll| will| should) (?:be )?${anyOf`sen[dt], e-?mail, let, confirm, contact, get back, update, share, follow, in touch, forward, circulat, advis, notif, provid, publish, releas, distribut, announc, post`})`;
+const OTHERS_ACT = pattern`^(?:§ )?(?:he|she|they|his|her|their|my)\b|\b(?:is|are|be|'re) (?:out|away|travell?ing) §`;
 const HEDGED = pattern`(?:^|[^,] |, )(?:if|unless|in case|in the event|should you|as (?:needed|appropriate))\b(?! (?:that|it|this)?(?:'s| is)? ?(?:suits|works|ok|possible|poss|alright)| you (?:can|could|get a|have a|don't mind|are free|'re free|fancy|haven't|have not)| not already)`;
 const HAS_PRONOUN = pattern`\b(?:${SUBJECT}|me|him|ur)\b`;
 const ASKS_FOR_CONTACT = pattern`^(?:let (?:me|us)|(?:call|contact|ring|phone|text|e-?mail|tell|inform|advise|notify|give) (?:me|us)\b|(?:call|contact|ring|phone|dial)\b.*\d{4}|(?:reply|respond|visit|see|read|forward|share|note|accept|excuse|download|log ?in|find)\b(?! (?:me|the \w+ (?:to|with) me)))`;
@@ -87,6 +87,11 @@ function isOver({ clause: { whens, text }, now }: Note): boolean {
 const FOR_DATED: Record<string, Sign> = {
   givesDay: [1, ({ clause }) => clause.whens.some(hasDay)],
   givesDate: [1, ({ clause }) => clause.whens.some(({ day }) => day?.form === 'date' || day?.form === 'dayOfMonth')],
+  givesDateInBrief: [
+    1,
+    ({ clause, messageChars }) =>
+      messageChars <= SHORT_MESSAGE_CHARS && clause.whens.some(({ day }) => day?.form === 'date'),
+  ],
   givesClock: [2, ({ clause }) => clause.whens.some(hasClock)],
   namesOccasion: [2, ({ clause }) => clause.occasion || IS_CLOSURE.test(clause.title)],
   announces: [2, ({ clause }) => clause.intent === 'plan' || DEADLINE.test(clause.text)],
@@ -172,7 +177,11 @@ const FOR_UNDATED: Record<string, Sign> = {
       (clause.leads.has('asking') || (clause.whens.some(({ loose }) => loose) && clause.intent === 'task')),
   ],
   isOutOf: [3, ({ clause }) => /^we(?: need(?! to\b)|(?:'re| are) out of) (?:\S+ ?){1,4}$/i.test(clause.body)],
-  isListedTask: [3, (note) => isListed(note) && note.clause.intent === 'task'],
+  isListedTask: [
+    3,
+    (note) =>
+      isListed(note) && note.clause.intent === 'task' && note.segment.line.excerpt.text.length <= LONG_SENTENCE_CHARS,
+  ],
   isListedUnderDay: [
     3,
     (note, { outline }) =>
@@ -219,14 +228,15 @@ export function evidenceFor(note: Note, gathering: Gathering): number {
   const { clause, segment, dated, own } = note;
   if (!dated && (!clause.title || segment.role === 'subject')) return clause.leads.has('noting') ? POSSIBLE : 0;
   if (clause.leads.has('noting')) return CONVINCING;
-  if (own) return isPassingRemark(note) ? POSSIBLE : CONVINCING;
+  if (own) return isPassingRemark(note) || (segment.role === 'row' && isOver(note)) ? POSSIBLE : CONVINCING;
   if (isRoutine(note)) return 0;
   const points = Object.values(dated ? FOR_DATED : FOR_UNDATED).reduce(
     (sum, [worth, holds]) => sum + (holds(note, gathering) ? worth : 0),
     0,
   );
-  // A subject line only sums up, so it counts where the mail's body gives nothing.
-  if (segment.role === 'subject') return Math.min(points - 4, CONVINCING - 1);
+  // With no clock time, a subject line only sums up, and counts where the mail's body gives nothing.
+  if (segment.role === 'subject')
+    return clause.whens.some(hasClock) ? CONVINCING : Math.min(points - 4, CONVINCING - 1);
   if (isOver(note)) return Math.min(points, POSSIBLE);
   const isExact = clause.whens.some(
     (when) => when.day && (hasClock(when) || (segment.message.quoted && clause.occasion)),
@@ -240,4 +250,10 @@ export function isWorthAGuess({ evidence, first }: Thing): boolean {
     evidence >=
     (first.messageChars > SHORT_MESSAGE_CHARS && first.segment.role !== 'subject' ? CONVINCING - 0.5 : POSSIBLE)
   );
+}
+
+/** Whether a thing should be marked as a guess. In a long message, bare sufficiency is not enough to be sure. */
+export function isAGuess({ evidence, first }: Thing): boolean {
+  const isAmongMuchElse = !first.own && first.messageChars > SHORT_MESSAGE_CHARS && first.segment.role === 'sentence';
+  return first.dated && evidence < CONVINCING + (isAmongMuchElse && !first.clause.leads.has('noting') ? 2 : 0);
 }

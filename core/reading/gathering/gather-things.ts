@@ -1,8 +1,9 @@
-import { hasClock } from '../mentions/when';
 import { asTitle } from '../naming/title';
 import { CONVINCING, isWorthAGuess } from './evidence';
 import { outlineOf } from './headings';
+import { focusOnSubject } from './main-occasion';
 import { isFromUser, type Note } from './notes';
+import { findRivals } from './rivals';
 import { addPrep } from './rules/add-prep';
 import { addTime } from './rules/add-time';
 import { addLink, agree, passOver, rememberTopic } from './rules/asides';
@@ -29,10 +30,8 @@ export function gatherThings(notes: Note[]): Thing[] {
     things: [],
     topics: [],
     outline: outlineOf(notes),
-    statedZone: notes.find(
-      ({ clause }) =>
-        /\btimes\b/i.test(clause.text) && clause.whens.some((when) => when.zone !== undefined && !hasClock(when)),
-    )?.clause.whens[0]?.zone,
+    statedZone: notes.find(({ clause }) => clause.whens[0]?.zone !== undefined && /\btimes\b/i.test(clause.text))
+      ?.clause.whens[0]?.zone,
     speakers: new Set(notes.flatMap(({ segment }) => segment.message.sender ?? [])).size,
   };
   for (const note of notes) {
@@ -45,10 +44,13 @@ export function gatherThings(notes: Note[]): Thing[] {
   for (const thing of gathering.things) thing.title ||= standInTitle(thing, otherPerson);
   const standing = gathering.things.filter(({ status, title }) => status === 'open' && title);
   const convincing = standing.filter(({ evidence }) => evidence >= CONVINCING);
-  return convincing.length > 0
-    ? convincing
-    : standing
-        .filter(isWorthAGuess)
-        .sort((left, right) => right.evidence - left.evidence)
-        .slice(0, 1);
+  const things =
+    convincing.length > 0
+      ? focusOnSubject(convincing, gathering.subject)
+      : standing
+          .filter(isWorthAGuess)
+          .sort((left, right) => right.evidence - left.evidence)
+          .slice(0, 1);
+  findRivals(things, notes);
+  return things;
 }

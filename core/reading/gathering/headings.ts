@@ -29,6 +29,7 @@ interface NotedLine {
 }
 
 const IS_LIST_TITLE = pattern`(?:^|\s)${LIST_TITLE}(?: (?:for|of|from|in|to do|this|-) .*| to do)?$`;
+const IS_HOLIDAY = pattern`^${HOLIDAYS.piece}$`;
 const IS_PREP_TITLE = pattern`\b${PREP_LABEL}\b`;
 const IS_BACKGROUND = pattern`(?:^|\s)${BACKGROUND_HEADING}\W*$`;
 const MAX_TITLE_WORDS = 8;
@@ -52,7 +53,7 @@ function linesOf(notes: Note[]): NotedLine[] {
     noted.notes.push((noted.last = note));
     noted.hasDay ||= note.clause.whens.some(hasDay);
     noted.hasClock ||= note.clause.whens.some(hasClock);
-    noted.named ||= note.clause.title !== '' && !(note.dated && HOLIDAYS.lookUp(note.clause.title));
+    noted.named ||= note.clause.title !== '' && !(note.dated && IS_HOLIDAY.test(note.clause.title));
   }
   return lines;
 }
@@ -77,6 +78,17 @@ function headsADay(noted: NotedLine, above: NotedLine | undefined, below: NotedL
   );
 }
 
+/** A first line that is unlike all the others is their title. */
+function standsOut({ line: { excerpt } }: NotedLine, others: NotedLine[]): boolean {
+  const all = (look: RegExp): boolean => others.every(({ line }) => look.test(line.excerpt.text));
+  if (!/^[^a-z]\S* \S/.test(excerpt.text)) return false;
+  return (
+    others.every((other) => other.hasDay || other.hasClock) ||
+    all(/^[a-z]/) ||
+    (!/[a-z]/.test(excerpt.text) && all(/[a-z]{3}/))
+  );
+}
+
 function headingKind(lines: NotedLine[], index: number, hasDayHeading: boolean): Heading['kind'] | undefined {
   const [above, noted, below, further] = [lines[index - 1], lines[index], lines[index + 1], lines[index + 2]];
   if (!noted || !below || noted.line.role === 'subject' || below.first.segment.message !== noted.first.segment.message)
@@ -89,7 +101,7 @@ function headingKind(lines: NotedLine[], index: number, hasDayHeading: boolean):
   if ((hasColon || opensList) && ((intent === 'prep' && prep.length === 0) || IS_PREP_TITLE.test(text))) return 'prep';
   if (
     !last.dated &&
-    text.length < 40 &&
+    text.length < 80 &&
     IS_BACKGROUND.test(text) &&
     intent !== 'task' &&
     (hasColon || opensList || intent === 'boilerplate')
@@ -119,14 +131,7 @@ function headingKind(lines: NotedLine[], index: number, hasDayHeading: boolean):
     (isListed(further) || isTimedThing(further) || below.line.excerpt.text.endsWith(':'))
   )
     return 'title';
-  if (
-    index === 0 &&
-    intent === 'label' &&
-    further &&
-    /^[^a-z]\S* \S/.test(text) &&
-    lines.every((other) => other === noted || other.hasDay || other.hasClock)
-  )
-    return 'title';
+  if (index === 0 && intent === 'label' && further && standsOut(noted, lines.slice(1))) return 'title';
   const startsParagraph = above?.line.paragraph !== line.paragraph;
   const headsDates =
     intent === 'label' &&

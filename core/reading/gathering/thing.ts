@@ -1,9 +1,9 @@
 import { weekdayOf } from '../../time/day';
 import { remembering } from '../memo';
 import { stated } from '../mentions/combine-mentions';
-import { hasClock, hasDay, isDated, type When } from '../mentions/when';
+import { type DayRule, hasClock, hasDay, isDated, type When } from '../mentions/when';
 import { wordsOf } from '../patterns';
-import { lengthOf } from '../resolving/clock';
+import { HALF_DAY, lengthOf } from '../resolving/clock';
 import type { Moment } from '../resolving/sent-at';
 import { EMPTY_WORDS } from '../words/grammar';
 import type { Outline } from './headings';
@@ -23,8 +23,8 @@ export interface Thing {
   status: 'open' | 'quoted' | 'dropped';
   /** How sure it is that this is the reader's to do; see evidence.ts. */
   evidence: number;
-  /** For a time with no day: a day named earlier, which it may belong to. */
-  likelyDay?: When['day'];
+  /** A day or time nearby that was not used, and may be the one meant. */
+  rival?: When;
 }
 
 export interface Gathering {
@@ -81,19 +81,21 @@ export function bestNamed(words: string, things: Thing[]): Thing | undefined {
 
 type Match = 'same' | 'different' | 'unknown';
 
-/** How the time that a note gives compares with a thing's. */
-export function compare(thing: Thing, { day, start }: When, now: Moment): { day: Match; clock: Match } {
-  const verdict = (matches: (boolean | undefined)[]): Match =>
-    matches.includes(true) ? 'same' : matches.includes(false) ? 'different' : 'unknown';
-  const sameDay = (when: When): boolean | undefined => {
-    if (!day || !when.day) return undefined;
-    const own = when.day.on(thing.now.day);
-    return day.form === 'weekday' ? day.weekday === weekdayOf(own) : own === day.on(now.day);
-  };
-  return {
-    day: verdict(thing.whens.map(sameDay)),
-    clock: verdict(thing.whens.map((when) => start && when.start && (start.minutes - when.start.minutes) % 720 === 0)),
-  };
+function isSameDay(own: DayRule, thing: Thing, other: DayRule, now: Moment): boolean {
+  const day = own.on(thing.now.day);
+  return other.form === 'weekday' ? other.weekday === weekdayOf(day) : other.on(now.day) === day;
+}
+
+/** How the time that a note gives compares with a thing's. A match with any one of its times is a match. */
+export function compare(thing: Thing, other: When, now: Moment): { day: Match; clock: Match } {
+  let [day, clock]: [Match, Match] = ['unknown', 'unknown'];
+  for (const own of thing.whens) {
+    if (own.day && other.day && day !== 'same') day = isSameDay(own.day, thing, other.day, now) ? 'same' : 'different';
+    if (own.start && other.start && clock !== 'same') {
+      clock = (own.start.minutes - other.start.minutes) % HALF_DAY === 0 ? 'same' : 'different';
+    }
+  }
+  return { day, clock };
 }
 
 export function differs(thing: Thing, { clause, now }: Note): boolean {

@@ -14,7 +14,7 @@ const SAYS_LITTLE = pattern`^(?:confirm(?:ed|ation)?|details?|reminder|invit(?:e
 const LACKS_OBJECT = pattern`^(\S+)(?: (?:it|them|this|these|that)\b(?! [a-z]{5})(.*))?$`;
 const LONG_SENTENCE_WORDS = 16;
 
-const isGeneral = (title: string): boolean =>
+export const isGeneral = (title: string): boolean =>
   wordsOf(title).every((word) => GENERAL_EVENTS.has(word) || SAYS_LITTLE.test(word) || keyWordsOf(word).length === 0);
 const isBareName = ({ clause }: Note): boolean => clause.title !== '' && clause.intent === 'label' && !clause.agrees;
 const nameIn = (note: Note): string =>
@@ -72,7 +72,7 @@ export function nameFor(note: Note, gathering: Gathering): Name {
     return continuesList ? { title: previous.title } : { title: namer ? nameIn(namer) : '', namer };
   }
   const subjectOfPlace =
-    note.clause.refersBack && /^(?:at|in|outside) /i.test(title) ? namerOf(note, gathering) : undefined;
+    note.clause.refersBack && /^(?:at(?! least)|in|outside) /i.test(title) ? namerOf(note, gathering) : undefined;
   if (subjectOfPlace)
     return {
       title: asTitle(`${nameIn(subjectOfPlace)} ${title.replace(/^\w+/, (word) => word.toLowerCase())}`),

@@ -16,7 +16,7 @@ const LOOSE_END = pattern`(?:[\s,.:;!?&@|/*•>=([~-]|\s${anyOf`at, by, from, fo
 const PHRASE_START = pattern`(?= (?:${PREPOSITION}|and) |, | - | ?\(|: | ?§)`;
 const SCHEDULING_WORDS = pattern`
   ^(?:\s|§|'\w+|\b${anyOf`
-    ${AUXILIARY}, ${HAPPENS}, ${MOVED}, ${CALLED_OFF}, be, been, being, not, all, also, still, just, back on, follow, (us|you|me) down( §)? for, held, conducted, organi[sz]ed, observed, celebrated, remains?, set, planned, arranged, happening, taking place, go(ing)? ahead,
+    ${AUXILIARY}, ${HAPPENS}, ${MOVED}, ${CALLED_OFF}, be, been, being, not, all, also, still, just, back on, pencill?ed in, stands, follow, (us|you|me) down( §)? for, held, conducted, organi[sz]ed, observed, celebrated, remains?, set, planned, arranged, happening, taking place, go(ing)? ahead,
     going to be, got, having, doing, expected, (to|for|on)(?= ?§| be\b| take place|$), start, begin, (and )?run(?= §), (with you|round|over|out|there|by)(?= §), com(e|ing), arriv(e|es|ing), (and will )?arrive, delivered, shipped, carried out, (?<=§ )to, go to(?= an? )`}\b)+`;
 const TELLING_VERB = pattern`^ (?:opens|closes|ends|finishes|resumes|reopens|restarts|returns|expires|renews|runs out)\b`;
 const TO_BE_DONE = pattern`^ (?:must|should|needs? to|ha(?:ve|s) to|(?:is|are) to) be (\w+)`;
@@ -46,7 +46,7 @@ export function tidy(words: string): string {
     .replace(/\s+/g, ' ')
     .replace(/ (?=[,:.] )|\( ?\)/g, '')
     .replace(/([,:]| -)(?: ?[,:]| -)+/g, '$1')
-    .replace(/:(?= (?:at|with|w\/|in) )/i, '')
+    .replace(/:(?= (?:(?:at|with|w\/|in) |\())/i, '')
     .replace(LOOSE_START, '');
   while (LOOSE_END.test(text.slice(-40))) text = text.replace(LOOSE_END, '');
   if (text.includes('(') !== text.includes(')')) text = text.replace(/[()]/g, '');

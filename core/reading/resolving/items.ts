@@ -3,7 +3,7 @@ import type { Doubt, ReadingContext, ReadItem, TextSpan } from '../../model/read
 import { shorten } from '../../model/text';
 import { clockToMinutes } from '../../time/clock';
 import { dayOf } from '../../time/zone';
-import { CONVINCING } from '../gathering/evidence';
+import { isAGuess } from '../gathering/evidence';
 import type { Thing } from '../gathering/thing';
 import { hasDay, type When } from '../mentions/when';
 import { pattern } from '../patterns';
@@ -12,46 +12,42 @@ import { PREPOSITION } from '../words/grammar';
 import { HOLIDAYS } from '../words/holidays';
 import { startsWithTaskVerb } from '../words/verbs';
 import { doubtOf } from './doubts';
-import { type Setting, slotsOf } from './slots';
+import type { Setting } from './placing';
+import { placeWith, type Slot, slotsOf } from './slots';
 
 const TAKES_THE_DAY = pattern`
   \b${CLOSURE}\b(?! (?:club|camp|party|homework))
   |\b${WHOLE_DAY_OCCASION}(?:$|\W{2}|[,:]| (?:${PREPOSITION}|and)\b)
   |^${HOLIDAYS.piece}$|\bturns \d`;
 
-function sourceOf({ notes }: Thing): TextSpan[] {
-  const spans = new Map(notes.map(({ span }) => [span.start, span]));
-  return [...spans.values()].sort((left, right) => left.start - right.start);
+function sourceOf({ notes, first }: Thing): TextSpan[] {
+  if (notes.length === 1) return [first.span];
+  return [...new Set(notes)].map(({ span }) => span).sort((left, right) => left.start - right.start);
 }
 
 /** Doubts about the reading of the text as a whole, where those of a slot are about one date or time. */
-function doubtsAbout({ evidence, likelyDay, first }: Thing, when: When, setting: Setting): Doubt[] {
-  if (evidence < CONVINCING && first.dated) return [doubtOf('unsure', null)];
-  const [other] = when.start && !hasDay(when) && likelyDay ? slotsOf({ ...when, day: likelyDay }, setting) : [];
-  return other ? [doubtOf('no-day', { date: other.date, start: other.start })] : [];
+function doubtsAbout(thing: Thing, when: When, slot: Slot, setting: Setting): Doubt[] {
+  const { rival } = thing;
+  if (isAGuess(thing)) return [doubtOf('unsure', null)];
+  const other = rival && slot.doubts.length === 0 && placeWith(rival, when, slot, setting);
+  return other ? [doubtOf(hasDay(when) ? 'choice' : 'no-day', other)] : [];
 }
 
 function itemsOf(thing: Thing, setting: Setting): ReadItem[] {
   const { title, link = null } = thing;
-  const takesTheDay = TAKES_THE_DAY.test(title) && !startsWithTaskVerb(title);
-  const [source, prep] = [sourceOf(thing), [...new Set(thing.prep)]];
-  return thing.whens.flatMap((when) =>
-    slotsOf(when, setting).map((slot, index) => {
-      const isUntimed = slot.start === null;
-      const doubts =
-        index === 0 ? doubtsAbout(thing, when, setting).filter(({ other }) => other?.date !== slot.date) : [];
-      return {
-        title,
-        ...slot,
-        allDay: slot.allDay || (takesTheDay && isUntimed && !when.loose),
-        doubts: [...slot.doubts, ...doubts],
-        timeWords: isUntimed && when.loose?.words ? shorten(when.loose.words, LIMITS.timeWordsChars) : null,
-        link,
-        prep,
-        source,
-      };
-    }),
-  );
+  const source = sourceOf(thing);
+  const prep = thing.prep.length > 1 ? [...new Set(thing.prep)] : thing.prep;
+  const items: ReadItem[] = [];
+  for (const when of thing.whens) {
+    for (const slot of items.length > LIMITS.captureItems ? [] : slotsOf(when, setting)) {
+      const { date, start, durationMin } = slot;
+      const allDay = slot.allDay || (!start && !when.loose && TAKES_THE_DAY.test(title) && !startsWithTaskVerb(title));
+      const timeWords = !start && when.loose?.words ? shorten(when.loose.words, LIMITS.timeWordsChars) : null;
+      const doubts = items.length === 0 ? slot.doubts.concat(doubtsAbout(thing, when, slot, setting)) : slot.doubts;
+      items.push({ title, date, start, durationMin, allDay, timeWords, link, prep, doubts, source });
+    }
+  }
+  return items;
 }
 
 /** Stage 6. Gives each thing its days and times. Stops as soon as there are more items than a capture may hold. */
@@ -68,7 +64,12 @@ export function resolveItems(things: Thing[], { now, zone }: ReadingContext): Re
         written: thing.now,
         readOn,
         zone,
-        words: segment.role === 'row' ? thing.title : `${thing.title} ${clause.body.slice(0, LIMITS.titleChars)}`,
+        words:
+          segment.role === 'row'
+            ? thing.title
+            : thing.title === clause.title
+              ? clause.body
+              : `${thing.title} ${clause.body}`,
         after: startBefore ? clockToMinutes(startBefore) : undefined,
       }),
     );

@@ -37,7 +37,7 @@ const COLUMNS: [Column, RegExp][] = [
   ],
 ];
 
-const FINISHED = pattern`^(?:done|completed?|paid|yes|y|closed|✓|[wld]? ?\d+-\d+)$`;
+const FINISHED = pattern`^(?:done|given|submitted|attended|completed?|paid|yes|y|closed|✓|[wld]? ?\d+-\d+)$`;
 const OPENS_WITH_PREP_VERB = pattern`^${PREP_VERB}\b`;
 
 interface Cell {

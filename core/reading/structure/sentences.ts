@@ -6,7 +6,7 @@ import { ZONE_NAMES } from '../words/zones';
 /** In chat, an emoji often stands for the full stop, and only the capital after it is left to tell. */
 const SENTENCE_END =
   /[.!?](?<![.!?].)[.!?]*["')]?(?: |$)| (?=(?:We|Can|Could|Are|Do|Please|Don't|See|Hope|Let|Also|Thanks|It's|Just|Sorry)\b(?! [A-Z]))(?<= [a-z\d]{3,12} )/g;
-const SHORT_FORM = pattern`\b${anyOf`mrs?, ms, dr, prof, rev, fr, st, mt, vs?, e\.g, i\.e, approx, dept, conf, ext, ref, rs, rm, incl, p\.s, n\.b, sr, jr, pvt, attn`}$`;
+const SHORT_FORM = pattern`\b${anyOf`mrs?, ms, dr, prof, rev, fr, st, mt, vs?, e\.g, i\.e, approx, dept, conf, ext, ref, rs, rm, incl, p\.s, n\.b, sr, jr, pvt, attn, atty, capt, sgt, gov, sen, asst`}$`;
 const SHORT_FORM_OR_END = pattern`(?:\b${anyOf`appts?, mtg, etc, inc, ltd, co, ave, rd, no, mins?, hrs?, tel, wk, tmrw, apt, [a-z]\.[a-z]`}|\d ?[ap]\.?m|\.\.)$`;
 const SHORT_DATE = pattern`\b(?=[a-z]{3,5}$)(?:${MONTH}|${WEEKDAY})$`;
 const DATE_CONTINUES = pattern`^(?:[\d(@&-]|(?:${MONTH}|at|the \d\w*|from|and|to|morning|afternoon|evening|night)\b)`;
@@ -25,6 +25,8 @@ function endsSentence(before: string, mark: string, after: string): boolean {
 
 export function sentencesOf(line: Excerpt): Excerpt[] {
   const { text } = line;
+  const firstEnd = text.search(SENTENCE_END);
+  if (firstEnd < 0 || firstEnd === text.length - 1) return [line];
   const sentences: Excerpt[] = [];
   let start = 0;
   for (const { 0: mark, index } of text.matchAll(SENTENCE_END)) {

@@ -1,4 +1,4 @@
-import { type Excerpt, spanOf, split, trim } from '../excerpt';
+import { type Excerpt, spanOf, split, standingFor, trim } from '../excerpt';
 import type { MentionFinder } from '../mentions/find-mentions';
 import { hasDay, isDated } from '../mentions/when';
 import { hasWords, pattern } from '../patterns';
@@ -52,8 +52,7 @@ function asRow(line: Line, texts: string[] | undefined, from = line.excerpt): Li
     !texts.some((text) => /\d[:.]\d\d|\d ?[ap]m/i.test(text));
   const text = texts?.filter(hasWords).join('\t');
   if (!text || isFree) return setAside(line, from);
-  const span = spanOf(from);
-  return { ...line, role: 'row', excerpt: { text, originOf: () => span } };
+  return { ...line, role: 'row', excerpt: standingFor(spanOf(from), text) };
 }
 
 /** Days across the top: each filled cell is a thing, at its row's time or for its row's name. */

@@ -6,7 +6,7 @@ export const NUMBER_LABEL = anyOf`
   seats?, row, bay, ward, court, pitch, field, lane, studio, screen, route, highway, junction, exit, zone, years?, yrs?,
   grades?, std, term, stage, phase, sprint, season, episode, series, chapters?, ch, pages?, pp?, pg, sections?,
   questions?, problems, exercises, paper, part, step, module, volume, vol, version, ver, ios, windows, python, ages?, aged,
-  size, number, ref, reference, id, code, pin, passcode, ext, extn, extension, box, channel, district, troop, under,
+  size, number, ref, reference, id, code, pin, passcode, ext, extn, extension, box, channel, district, troop, teams, groups, under,
   table( for)?, party of, top, locker, lot, rink, diamond`;
 
 /** These label a long number, but may be followed by an hour: "flight 1245", "flight 6:15". */

@@ -6,7 +6,7 @@ export const SIGN_OFF = anyOf`
 
 /** Sentences that open with these are courtesies and chat. */
 export const SMALL_TALK = anyOf`
-  ((a )?(many|huge|big|special|massive) )?(thanks|thank[ -]you(?! (cards?|notes?|letters?|gifts?|emails?))), thx, cheers, ((i|we) )?(really |do )?hop(e|ing), hopefully, have (a (great|good|nice|lovely|wonderful|fab\w*|safe|happy|restful)|fun),
+  ((a )?(many|huge|big|special|massive) )?(thanks|thank[ -]you(?! (cards?|notes?|letters?|gifts?|emails?))), thx, cheers, (\w+ ){0,3}to (say (a big )?thank|thank you)\w*, ((i|we) )?(really |do )?hop(e|ing), hopefully, have (a (great|good|nice|lovely|wonderful|fab\w*|safe|happy|restful)|fun),
   enjoy, happy(?! hour), merry, congrat\w+, well done, good (luck|job|work|to), best of luck, welcome (back|to), (so |it was )?(good|great|nice|lovely) (to|seeing|meeting|talking|chatting|catching|speaking|game|job|work|effort),
   how (are|r|was|were|is|have|did|do)(?! §), how'?s(?! §), what an?, (wonderful|fantastic|brilliant|amazing|awesome|lovely|fab|great|good|nice|excellent) \w+( \w+)?(?= §( everyone| all| guys| team)?$), sorry (for|to|about), apologies for, ((i|we) )?apologi[sz]e, (i |we )?(really )?appreciate, (love|miss) (you|u|ya), can'?t (wait|believe), (so )?(glad|proud),
   ((i|we)('m|'re| am| are)? )?(really )?look(ing)? forward, wishing, (we |i )?wish you, get well, feel better, safe travels, no (worries|problem|rush|pressure), take care, (talk|speak|chat) (soon|later), long time, ((i'?m|we'?re) )?running (\w+ ){0,3}late, on my way, omw, omg, did (you|u) (see|hear|watch|enjoy), (welcom|congratulat|thank)ing`;
@@ -23,7 +23,7 @@ export const BOILERPLATE = anyOf`
   \d+ ?% off, (promo|discount|use|verification|security) code, otp, (shop|register|book|buy|order|sign up) (now|here), (learn|read|find out) more, free cancellation, one tap mobile, dial by your, limited time, offer (ends|valid|expires), free (shipping|delivery), while (stocks|supplies) last`;
 
 export const OPENING_HOURS = anyOf`
-  (opening|office|business|store|shop|clinic|surgery|reception|working|trading|our|regular|normal|holiday|pharmacy|visiting) (hours|times)(?=( are| remain|:| ?§$)), ^hours, ^open(?=:? (§|m-f|24|7 days)),
+  (opening|operating|office|business|store|shop|clinic|surgery|reception|working|trading|our|regular|normal|holiday|pharmacy|visiting) (hours|times)(?=( are| remain|:| ?§$)), ^hours, ^open(?=:? (§|m-f|24|7 days)),
   (we|lines|phones?|office|reception|shop|store|desk|pharmacy|library|branch|clinic|surgery|canteen|centre|center)( is| are|'re| will be| remains?)? open(?! for (booking|regist)), i (only )?work(?= §), my working (days|hours)`;
 
 export const AGREEMENT = anyOf`
@@ -75,7 +75,7 @@ export const PREP_LABEL = anyOf`((what|things|items) )?to (bring|pack|wear), (yo
 
 /** Headings whose lines are background, not things to do. */
 export const BACKGROUND_HEADING = anyOf`
-  (opening|office|business|store|our) (hours|times), ^hours, done, completed, attendees, attending, present, apologies, results, decisions, highlights, attachments, discussed, menu, prices, topics`;
+  (opening|operating|office|business|store|our) (hours|times)[\w ]*, ^hours, done, completed, attendees, attending, present, apologies, results, decisions, highlights, attachments, discussed, menu, prices, topics`;
 
 /** Words that people write to each other and not to themselves. */
 export const CHAT_SPEAK = anyOf`ü, ya, lol, lmao, haha+, hehe+, dunno, wat, luv, babe, hun, dude, bro, lor, lah, leh, liao, yaar`;

@@ -8,7 +8,7 @@ import { emptyMessage, type Message } from './message';
 import { DATED_STAMP, STAMP, STAMP_CLOCK, STAMP_DAY } from './stamps';
 
 const SPEAKER = piece`(?<sender>[^:\t]{1,40}):(?: |$)`;
-const NAME = piece`(?<sender>[^\s\d:[•*-][^:\t[]{0,38}?)`;
+const NAME = piece`(?<sender>[^\s\d:([•*-][^:\t[]{0,38}?)`;
 
 interface ChatFormat {
   opening: RegExp;
@@ -28,7 +28,7 @@ const FORMATS: Record<string, ChatFormat> = {
   transcript: { opening: pattern`^${NAME} \((?<stamp>${STAMP})\): `, lookAlike: 'speaker' },
   teams: { opening: pattern`^\[(?<stamp>${STAMP})\](?: ${NAME})?\s*$`, lookAlike: 'stampLine' },
   slack: {
-    opening: pattern`^${NAME}(?:\s{2,8}|\t| {1,2}- {1,2}(?=${DATED_STAMP})|,? (?=yesterday))(?<stamp>${STAMP})\s*$`,
+    opening: pattern`^${NAME}(?:\s{2,8}|\t| {1,2}- {1,2}(?=(?:today|yesterday) at|\d+/\d+/\d)|,? (?=yesterday))(?<stamp>${STAMP})\s*$`,
     lookAlike: 'stampLine',
   },
   messages: {
@@ -36,7 +36,7 @@ const FORMATS: Record<string, ChatFormat> = {
     lookAlike: 'stampLine',
   },
   googleChat: {
-    opening: pattern`^(?:(?<sender>[a-z][a-z.'-]+(?: [a-z][a-z.'-]+){0,2}),? )?(?<stamp>${STAMP})\s*$`,
+    opening: pattern`^(?:(?<sender>[a-z][a-z.'-]+(?: [a-z][a-z.'-]*){0,2}),? )?(?<stamp>${STAMP})\s*$`,
     lookAlike: 'nameAndClock',
   },
   speakers: {
@@ -46,6 +46,7 @@ const FORMATS: Record<string, ChatFormat> = {
 };
 
 const NOT_A_NAME = pattern`\b(?:${WEEKDAY}|${TODAY}|${TOMORROW}|tonight|week|weekend|morning|afternoon|evening)\b|^(?:${MONTH} \d|(?:${WHEN_LABEL}|${NAME_LABEL}|${DETAIL_LABEL}|${LIST_TITLE}|sent|cc|note|ps|nb|reminder|am|pm)$)`;
+const COULD_OPEN = /:(?: |$)|[:.]\d\d(?: ?[ap]\.? ?m\.?)?(?:\]| - |\s*$)/i;
 const RECEIPT = pattern`^(?:(?:delivered|read|seen|sent|edited)(?: ${STAMP}| yesterday)?|imessage|text message|\d+ repl(?:y|ies).*|last reply .*|(?:liked|loved) ".*")\s*$`;
 const CONVERSATIONAL = pattern`\?|\b(?:i|i'm|i'll|you|u|we|yes|yeah|yep|ok|okay|sure|thanks|sorry|lol|sounds|perfect|pls|hey)\b`;
 const TRAVEL = pattern`\b(?:depart\w*|arriv(?:es|al)|platform|gate|seat|tee|confirm(?:ed|ation))\b`;
@@ -57,7 +58,7 @@ interface Opening extends ChatFormat {
 }
 
 function openingOf({ text }: Excerpt): Opening | undefined {
-  if (!/:|\d\.\d\d(?:\]| - |\s*$)/.test(text.slice(0, 80))) return undefined;
+  if (!COULD_OPEN.test(text.slice(0, 100))) return undefined;
   for (const format of Object.values(FORMATS)) {
     const match = format.opening.exec(text);
     if (!match) continue;
@@ -72,28 +73,31 @@ function openingOf({ text }: Excerpt): Opening | undefined {
 
 /** Keeps the openings that truly start a message. */
 function confirmed(openings: (Opening | undefined)[], lines: Excerpt[]): (Opening | undefined)[] {
-  const spoken = lines.filter((_, index) => openings[index]?.lookAlike === 'speaker');
-  const hasStamps = openings.some(
-    (opening) => opening?.sender && (!opening.lookAlike || opening.lookAlike === 'stampLine'),
-  );
-  const userSpeaks = spoken.some(({ text }) => /^(?:me|you):/i.test(text));
-  const isDialogue =
-    !hasStamps &&
-    spoken.length >= 2 &&
-    (userSpeaks || spoken.filter(({ text }) => CONVERSATIONAL.test(text)).length * 2 >= spoken.length);
+  const share = (kind: ChatFormat['lookAlike'], holds: (index: number) => unknown): number => {
+    const indexes = openings.flatMap((opening, index) => (opening?.lookAlike === kind ? index : []));
+    return indexes.filter(holds).length / indexes.length;
+  };
+  const textAt = (index: number): string => lines[index]?.text.trim() ?? '';
+  const hasBody = (index: number): boolean => {
+    const body = textAt(index + 1) ? index + 1 : index + 2;
+    return textAt(body) !== '' && (!openings[body] || openings[body].lookAlike === 'speaker');
+  };
+  const senders = openings.flatMap((opening) => opening?.sender ?? []);
+  const isTalk = new Set(senders).size < senders.length || lines.some(({ text }) => CONVERSATIONAL.test(text));
   // Plans are made for round times; messages are sent at any minute.
-  const clocks = openings.flatMap((opening) => (opening?.lookAlike === 'nameAndClock' ? (opening.stamp ?? []) : []));
-  const areSendingTimes =
-    clocks.filter((stamp) => /:\d[1-46-9]/.test(stamp)).length * 2 >= clocks.length &&
-    lines.some(({ text }) => CONVERSATIONAL.test(text)) &&
-    !lines.some(({ text }) => TRAVEL.test(text));
-  return openings.map((opening, index) => {
-    if (opening?.lookAlike === 'nameAndClock' && !areSendingTimes) return undefined;
-    if (opening?.lookAlike === 'speaker') return isDialogue ? opening : undefined;
-    const body = lines[index + 1]?.text.trim() ? index + 1 : index + 2;
-    const hasBody = lines[body] && (!openings[body] || openings[body].lookAlike === 'speaker');
-    return opening?.lookAlike && !hasBody ? undefined : opening;
-  });
+  const hasOddMinutes = share('nameAndClock', (index) => /:\d[1-46-9]/.test(textAt(index))) >= 0.5;
+
+  const stampLine = share('stampLine', hasBody) > 0.5;
+  const nameAndClock =
+    isTalk && hasOddMinutes && share('nameAndClock', hasBody) >= 0.5 && !lines.some(({ text }) => TRAVEL.test(text));
+  const areNamedAbove = openings.some(
+    (opening) => opening?.sender && (!opening.lookAlike || (opening.lookAlike === 'stampLine' && stampLine)),
+  );
+  const isDialogue =
+    senders.some((sender) => /^(?:me|you)$/i.test(sender)) ||
+    share('speaker', (index) => CONVERSATIONAL.test(textAt(index))) >= 0.5;
+  const isReal = { stampLine, nameAndClock, speaker: senders.length >= 2 && isDialogue && !areNamedAbove };
+  return openings.map((opening) => (!opening?.lookAlike || isReal[opening.lookAlike] ? opening : undefined));
 }
 
 /** The messages of a copied or exported chat, or nothing where the lines are no chat. */

@@ -4,6 +4,7 @@ import { everyMatch } from '../patterns';
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/g;
 const UNUSUAL_CHARACTER = /[\ud800-\udbff][\udc00-\udfff]|\d\ufe0f?\u20e3|&(?:nbsp|amp);|[^\t -~]/g;
 const EMPHASIS = everyMatch`\*\*|(?<![\w*])\*(?=[^\s*][^*]{0,200}\*)|(?<=[^\s*])\*(?![\w*])|\b_(?=[a-z\d])|(?<=[a-z\d.!])_\b`;
+const OPENING_EMOJI = /^(?:[\ud83c-\ud83e][\udc00-\udfff]|[➡⭐✨])/g;
 const NEEDS_CLEANING = /[^\t -~]|[*_&]/;
 
 /** The first that matches gives a character's plain form. */
@@ -36,5 +37,10 @@ function clean(line: Excerpt): Excerpt {
 
 /** The text's lines with typography, emoji and invisible characters made plain, so no later stage meets them. */
 export function cleanLines(text: string): Excerpt[] {
-  return split(excerptOf(text), LINE_BREAK).map((line) => (NEEDS_CLEANING.test(line.text) ? clean(line) : line));
+  return split(excerptOf(text), LINE_BREAK).map((line, index, lines) => {
+    if (!NEEDS_CLEANING.test(line.text)) return line;
+    const [emoji] = line.text.match(OPENING_EMOJI) ?? [];
+    const isBullet = emoji && [lines[index - 1], lines[index + 1]].some((next) => next?.text.startsWith(emoji));
+    return clean(isBullet ? rewrite(line, OPENING_EMOJI, () => '•') : line);
+  });
 }

@@ -3,7 +3,7 @@ import { prepTask } from '../../naming/prep';
 import { pattern } from '../../patterns';
 import { PREP_VERB } from '../../words/verbs';
 import { CONVINCING } from '../evidence';
-import { isListed, type Note } from '../notes';
+import { isFromUser, isListed, type Note } from '../notes';
 import {
   bestNamed,
   compare,
@@ -21,6 +21,7 @@ const TAKES_ALONG = pattern`^(?:take|need) (?!.*\b(?:out|off|to|back|down)\b)`;
 
 function ownerOf(note: Note, gathering: Gathering): Thing | undefined {
   const { whens, body } = note.clause;
+  if (note.own && !note.dated) return gathering.things.at(-1);
   const candidates = recentThings(gathering).filter(
     (thing) => thing.status !== 'dropped' && compare(thing, whens[0] ?? {}, note.now).day !== 'different',
   );
@@ -73,6 +74,8 @@ function tasksIn(note: Note, owner: Thing, { outline }: Gathering): string[] {
 export const addPrep: Rule = (note, gathering) => {
   const { intent } = note.clause;
   if (note.dated && intent !== 'prep' && intent !== 'instruction') return false;
+  // What the sender will bring is nothing for the reader to do.
+  if (/^i(?:'?ll| will| can)\b/i.test(note.clause.text) && !isFromUser(note)) return intent === 'prep';
   const owner = ownerOf(note, gathering);
   const tasks = owner ? tasksIn(note, owner, gathering) : [];
   if (!owner || tasks.length === 0) return false;

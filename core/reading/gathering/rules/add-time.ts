@@ -79,7 +79,7 @@ export const addTime: Rule = (note, gathering) => {
     !isOnSameLine(thing, note);
   const startsCard = intent === 'label' && !isScheduled(thing) && gathering.topics.length > 1;
 
-  if (isDropped && thing.first.segment.role === 'subject' && field) return true;
+  if (isDropped && thing.first.segment.role === 'subject' && !changes && day !== 'different') return true;
   if (
     PARTING.test(text) &&
     !hasClock(when) &&

@@ -1,6 +1,6 @@
 import { isIdle } from '../../clauses/intent';
 import { CONVINCING } from '../evidence';
-import { attach, isScheduled, recentThings, type Rule } from '../thing';
+import { attach, isNear, isScheduled, recentThings, type Rule } from '../thing';
 
 const MAX_TOPICS = 12;
 
@@ -40,7 +40,7 @@ export const rememberTopic: Rule = (note, gathering) => {
       : occasion;
   const outranksName =
     field === 'name' && last && !last.first.clause.title && !last.notes.some(({ clause }) => clause.field === 'name');
-  if (last && name && (!last.title || outranksName)) {
+  if (last && name && isNear(last, note) && (!last.title || outranksName)) {
     last.title = name;
     last.notes.push(note);
   } else if (title || occasion) gathering.topics = [...gathering.topics.slice(1 - MAX_TOPICS), note];

@@ -8,55 +8,56 @@ import { type Gathering, lastNoteOf, recentThings, type Rule, sharedWords } from
 import { PARTING } from './add-time';
 import { rememberTopic } from './asides';
 
-const FOLLOWS_ON = pattern`^(?:and )?(?:then|after(?:wards| that)|later)\b`;
+const FOLLOWS_ON = pattern`^(?:and )?(?:then|after(?:wards| that)|later)\b|\bpick (?:her|him|them) up\b`;
 
-/** The earlier thing whose day also holds for this note: "Saturday swim at 9, party at 1". */
-function governingWhen(when: When, note: Note, { things, outline, lastDay }: Gathering): When | undefined {
-  if (THAT_DAY.test(note.clause.text) && lastDay) return { day: lastDay };
+/** The day of an earlier thing, where it also holds for this note: "Saturday swim at 9, party at 1". */
+function governingDay(when: When, note: Note, { things, outline, lastDay }: Gathering): When['day'] {
+  const { clause, segment, own } = note;
+  if (THAT_DAY.test(clause.text)) return lastDay;
   const previous = things.at(-1);
   if (!previous) return undefined;
   const before = lastNoteOf(previous).segment;
-  const followsOn =
-    FOLLOWS_ON.test(note.clause.text) || note.segment.excerpt.text.endsWith('then ', note.clause.offset);
-  const isTimed =
-    Boolean(when.start ?? when.loose) || followsOn || /^\w+ (?:her|him|them) up\b/i.test(note.clause.title);
-  const leadsWithDay = (): boolean =>
-    things.slice(-8).some(({ first }) => first.segment === note.segment && first.clause.opensWithDay);
-  const carriesOver =
-    (before.message === note.segment.message || before.message.medium === 'chat') &&
-    previous.status !== 'dropped' &&
-    !outline.over.get(note)?.day &&
-    (!note.own || note.segment.role === 'row' || followsOn);
-  const governs = before === note.segment ? isTimed || leadsWithDay() : isTimed && carriesOver;
-  const governing = previous.whens.at(-1);
-  return governs && governing?.day ? { day: governing.day } : undefined;
+  const day = previous.whens.at(-1)?.day;
+  const followsOn = FOLLOWS_ON.test(clause.text) || segment.excerpt.text.endsWith('then ', clause.offset);
+  const isTimed = Boolean(when.start ?? when.loose) || followsOn;
+  if (before === segment) {
+    const leadsWithDay = things.slice(-8).some(({ first }) => first.segment === segment && first.clause.opensWithDay);
+    return isTimed || leadsWithDay ? day : undefined;
+  }
+  const isSameTalk = before.message === segment.message || before.message.medium === 'chat';
+  const carriesOver = isSameTalk && previous.status !== 'dropped' && (!own || segment.role === 'row' || followsOn);
+  return isTimed && carriesOver && !outline.over.get(note)?.day ? day : undefined;
 }
 
-/** Adds what headings and earlier things say of a note's day, week and zone. */
-function inContext(when: When, note: Note, gathering: Gathering): When {
+/** Adds what its former time, headings and earlier things say of a note's day, week and zone. */
+function inContext(written: When, note: Note, gathering: Gathering): When {
   const { section, day: heading } = gathering.outline.over.get(note) ?? {};
   const { former } = note.clause;
-  const own = { ...(former && (hasClock(when) ? stated({ day: former.day }) : former)), ...when };
-  const { day, repeat, loose } = governingWhen(own, note, gathering) ?? heading?.when ?? section?.when ?? {};
-  const placed: When =
-    hasDay(own) || own.minutesFromNow !== undefined
-      ? own
-      : { day, repeat, loose, inheritsDay: Boolean(day ?? repeat), ...own };
-
+  let when = former
+    ? stated({
+        ...(hasClock(written) ? { day: former.day, repeat: written.day ? undefined : former.repeat } : former),
+        ...written,
+      })
+    : written;
+  if (!hasDay(when) && when.minutesFromNow === undefined) {
+    const earlierDay = governingDay(when, note, gathering);
+    const { day, repeat, loose }: When = earlierDay ? { day: earlierDay } : (heading?.when ?? section?.when ?? {});
+    if (day ?? repeat ?? loose) when = stated({ day, repeat, loose, inheritsDay: Boolean(day ?? repeat), ...when });
+  }
   const period = section?.when.day;
-  if (isPeriod(period)) placed.day = completedBy(placed.day, period);
-  return stated({ ...placed, zone: own.zone ?? heading?.when.zone ?? section?.when.zone ?? gathering.statedZone });
+  if (isPeriod(period) && when.day) when = { ...when, day: completedBy(when.day, period) };
+  const zone = heading?.when.zone ?? section?.when.zone ?? gathering.statedZone;
+  return zone === undefined ? when : { zone, ...when };
 }
 
 /** The lines around a name and its date, as on a poster or a ticket, are its details and not things of their own. */
 function isDetailLine({ dated, clause, segment }: Note, { things }: Gathering): boolean {
-  const timeLine = things
-    .at(-1)
-    ?.notes.find(
-      (note) => note.dated && !note.clause.title && note.clause.offset === 0 && !things.at(-1)?.whens[0]?.inheritsDay,
-    );
-  const awaitsName = things.at(-1)?.title === '';
-  return !dated && clause.intent === 'label' && segment.role !== 'entry' && (awaitsName || timeLine !== undefined);
+  const last = things.at(-1);
+  if (!last || dated || clause.intent !== 'label' || segment.role === 'entry') return false;
+  const hasTimeLine = last.notes
+    .slice(0, 4)
+    .some((note) => note.dated && !note.clause.title && note.clause.offset === 0);
+  return !last.title || (hasTimeLine && !last.whens[0]?.inheritsDay);
 }
 
 export const startThing: Rule = (note, gathering) => {
@@ -86,13 +87,9 @@ export const startThing: Rule = (note, gathering) => {
     prep: segment.role === 'row' ? [...clause.prep] : [],
     link: clause.link,
     first: note,
-    notes: [heading ?? [], namer ?? [], note].flat(),
+    notes: [heading, namer, note].filter((source) => source !== undefined),
     status: segment.message.quoted || (segment.role === 'subject' && /^re:/i.test(clause.text)) ? 'quoted' : 'open',
     evidence,
-    likelyDay:
-      note.own && things.some(({ whens: others }) => others.some((when) => when.day && when.start))
-        ? undefined
-        : gathering.lastDay,
   });
   if (note.dated || segment.role === 'entry' || (note.own && clause.intent !== 'label')) gathering.topics = [];
   else rememberTopic(note, gathering);

@@ -18,7 +18,7 @@ const QUARTER = piece`(?:a )?quarter`;
 export const CLOCK = piece`
     (?:
       (?<past>(?:${QUARTER}|half|${MINUTES}|${NUMBER})[ -](?:past|after)|half)[ -]
-      |(?<to>(?:${QUARTER}|${MINUTES})[ -](?:to|till?|before|of)|(?<!from )(?:five|ten|twenty(?:[ -]five)?|15|2[05]) to(?! 1[3-9]| 2\d))[ -]
+      |(?<to>(?:${QUARTER}|${MINUTES})[ -](?:to|till?|before|of)|(?<!from )(?:five|ten|twenty(?:[ -]five)?|15|2[05]|(?<!from )(?:5|10)(?= to (?!noon|mid)[a-z])) to(?! 1[3-9]| 2\d))[ -]
     )?
     (?:
       (?<noon>${NOON})|(?<midnight>${MIDNIGHT})
@@ -27,7 +27,7 @@ export const CLOCK = piece`
       (?:(?<mark>[:.h]|[ -](?=[a-z])| (?=[0-5]\d ?[ap]\.?m|(?:00|15|30|45)\b(?![:.]\d)))
         (?<minute>[0-5]\d(?!\d)|(?:oh?|zero)[ -]${DIGIT_WORD}|${TWO_DIGIT_WORD}|hundred)(?::[0-5]\d(?:\.\d{1,6})?)?)?
     )
-    (?<suffix>(?:[ -]?ish\b)?(?:[ ']?o ?'? ?clock| ?(?:hrs?|hours)\b(?<=\d\d ?\w+)|h\b)?)
+    (?<suffix>(?:[ -]?ish\b)?(?:[ ']?o ?'? ?clock| ?(?:hrs?|hours)\b(?<=\d[:.]?\d\d ?[a-z]+)|h\b)?)
     (?:(?<half> ?[ap](?:\. ?m\b\.?| ?m\b)|[ap]\b)(?:[ -]?ish\b)?)?`;
 
 /** The shorter forms, which are all that people write at the ends of a range. */

@@ -1,7 +1,7 @@
 import type { Parser } from 'chrono-node/en';
 import { anyOf, pattern, piece } from '../../patterns';
 import { ROUGHLY } from '../../words/calendar';
-import { endsWithEvent } from '../../words/events';
+import { endsWithEvent, isEventWord } from '../../words/events';
 import { FOLLOWS_A_TIME } from '../../words/grammar';
 import { MEASURE, MONEY_WORD } from '../../words/look-alikes';
 import { type Found, FOUND_DAY, phraseParser } from '../phrase-parser';
@@ -19,9 +19,10 @@ const AFTER_FOR = pattern`\b(?:alarm|reminder|it|set|scheduled|there|here|come|o
 const AFTER_DAY = pattern`${FOUND_DAY}(?:,|:| -)? (?:${ROUGHLY} )?$`;
 const BEFORE_DAY = pattern`^ (?:on |o[nf] the )?${FOUND_DAY}`;
 const ENDS_THERE = pattern`^(?:$|[,.;!?)\t]|: | [^a-z\d_]| _\)| (?!of\b)${FOLLOWS_A_TIME}\b)`;
-const COUNTS_SOMETHING = pattern`^(?:[-/']\w| (?:${MEASURE}|of|more|different|other|days|weeks|months|years|times|places|locations|point|stage)\b)`;
+const COUNTS_SOMETHING = pattern`^(?:[-/']\w|\.\d| (?:${MEASURE}|of|more|different|other|days|weeks|months|years|times|places|locations|point|stage)\b)`;
 const INSIDE_A_NUMBER = pattern`(?:\d[:.,/]|\w-|\b(?:code|pin|number|password|ref|id) is )$`;
 const MONEY_BEFORE = pattern`\b${MONEY_WORD}:? (?:[a-z']+ ){0,2}$`;
+const AFTER_A_TIMED_THING = pattern`\d(?:[:.]\d\d|[ap]m) .*(?:[,;]| /| then) $`;
 const OVEN_BEFORE = pattern`\b(?:bake|roast|oven|preheat|cook)\b`;
 const SCORE_BEFORE = pattern`\b(?:won|lost|drew|beat \w+|scored?|win) $`;
 const LOOKS_LIKE_A_YEAR = /^(?:19|20)\d\d$/;
@@ -36,6 +37,7 @@ function readsAsTime({ clarity, minutes }: ClockFace, { text, before, after }: F
   if (AFTER_CUE.test(before) && (endsThere || isRange) && !LOOKS_LIKE_A_YEAR.test(text)) return true;
   if (clarity === 'probable') return !isMoney;
   if (isRange) return besideDay || /between $/i.test(before) || before === '' || (endsThere && !isMoney);
+  if (/^\d{4}$/.test(text) && before === '' && /^(?:\t| - |: | [A-Z])/.test(after) && minutes % 15 === 0) return true;
   if (/^\d{3,4}$/.test(text))
     return (
       (besideDay || (endsThere && before.includes(FOUND_DAY) && text.endsWith('30'))) &&
@@ -44,6 +46,7 @@ function readsAsTime({ clarity, minutes }: ClockFace, { text, before, after }: F
       !LOOKS_LIKE_A_YEAR.test(text)
     );
   if (minutes > 12 * 60 || minutes === 0 || isMoney) return false;
+  if (AFTER_A_TIMED_THING.test(before) && isEventWord(/^ ([a-z]*[^s\W])\b/.exec(after)?.[1] ?? '')) return true;
   if (/^one$/i.test(text) && !(AFTER_DAY.test(before) && endsThere)) return false;
   if (/\bfor $/i.test(before)) return endsThere && AFTER_FOR.test(before);
   if (AFTER_DAY.test(before)) return endsThere || !/^ \w+s\b/.test(after);

@@ -32,7 +32,8 @@ export function holidayParser(country: string): Parser {
   return phraseParser(source, ({ groups: { which, name = '', year, nextYear }, before, after }) => {
     const holiday = HOLIDAYS.lookUp(name);
     const namesSomething = NOUN_FOLLOWS.test(after);
-    const isIntroduced = Boolean(which) || INTRODUCED.test(before);
+    const isIntroduced =
+      Boolean(which) || INTRODUCED.test(before) || (/\w $/.test(before) && /^ (?:at |@ ?)?\d/.test(after));
     if (!holiday || ONLY_A_TOPIC.test(before)) return undefined;
     if (namesSomething && !(HELD_ON_THE_DAY.test(name + after) && (isIntroduced || !/\w $/.test(before))))
       return undefined;

@@ -57,6 +57,8 @@ const namedDay = phraseParser(piece`(?<name>${NAMED_DAYS.piece})(?:'?s)?`, ({ gr
   day: NAMED_DAYS.lookUp(name),
 }));
 
+const BEFORE_A_PERSON = pattern`^(?:ask|tell|call|ring|text|e-?mail|thank|invite) $|\bwith $`;
+const STARTS_A_TIME = pattern`^ (?:${FOLLOWS_A_TIME}|morning|afternoon|evening|night|noon)\b`;
 const ONLY_SPOKEN_OF = pattern`\b(?:(?:like|on|is) a|(?<!\b(?:how|what|me) )about|\w re) $`;
 
 const weekday = phraseParser(
@@ -65,6 +67,7 @@ const weekday = phraseParser(
     (?:(?<weekOn> week(?! \d| of\b))|(?<afterNext> after next(?! ${WEEKDAY}\b)))?`,
   ({ groups: { name = '', next, last, weekOn, afterNext }, before, after }) => {
     if (ONLY_SPOKEN_OF.test(before) && !/^ \w/.test(after) && !after.startsWith('?')) return undefined;
+    if (BEFORE_A_PERSON.test(before) && /^ [A-Z][a-z]{2}/.test(after) && !STARTS_A_TIME.test(after)) return undefined;
     const number = WEEKDAYS.lookUp(name) ?? 1;
     const weeksFromComing = (weeks: number) => (today: Day) => shiftDay(comingWeekday(today, number), 7 * weeks);
     if (last) return { day: { form: 'past', on: weeksFromComing(-1) } };

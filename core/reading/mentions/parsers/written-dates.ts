@@ -1,6 +1,6 @@
 import { Chrono, configuration, type Parser, type ParsingComponents, type Refiner } from 'chrono-node/en';
 import { everyMatch, pattern, piece } from '../../patterns';
-import { MONTH, MONTHS } from '../../words/calendar';
+import { MONTH, MONTHS, WEEKDAY } from '../../words/calendar';
 import { DIGIT_WORD, numberOf, ORDINAL, TWO_DIGIT_WORD } from '../../words/numbers';
 import { eitherOrder, writtenDate } from '../day-rules';
 import { phraseParser, PhraseResult } from '../phrase-parser';
@@ -13,14 +13,15 @@ export const HAS_MONTH = pattern`\b(?:${MONTH}|month)\b`;
 
 const DAY_NUMBER = piece`\d\d?(?:st|nd|rd|th)?`;
 const DAY_AND_MONTH = piece`\b(?:(?<![:.]|\bat )${DAY_NUMBER} ?(?:of )?${MONTH}\.?|${MONTH}\.? ?${DAY_NUMBER})`;
+const AFTER_WEEKDAY = pattern`\b${WEEKDAY},? $`;
 const ALL_DIGITS = pattern`^\d\d?[-/.]\d\d?(?:[-/.]\d+)?$`;
 
 /** Numbers beside a date that chrono would take for its day or year, as in "3 Aug 11.10" and "May 5, 10-11". */
 export const TIMES_BESIDE_DATES = everyMatch`
   \b(?=\d)(?:
     \d\d?:\d\d|[13]/[24](?= (?:h|hr|hour)\b)
-    |(?<!\d\.)\d\d?\.\d\d(?!\.?\d)
-    |(?<!/|\d[-.]\d+[-.])\d{1,4} ?(?:[ap]\.?m|noon|o'? ?clock|h|hrs?|hours?|min(?:ute)?s?)\b
+    |(?<!\d\.|\bon )\d\d?\.\d\d(?!\.?\d)
+    |(?<!/|\d[-.]\d+[-.])\d{1,4} ?(?:[ap]\.?m|(?<=12 ?)noon|o'? ?clock|h|hrs?|hours?|min(?:ute)?s?)\b
     |(?<=${DAY_AND_MONTH}(?:, ?| ))(?!${YEAR}\b(?!-\d{4})|(?:1[3-9]|[23]\d)(?:$|[,\t]|\.(?!\d)| at\b| \d\d?:))\d+
     |(?<=(?:\bat|@) )\d\d?(?= ${MONTH}\.? (?:the )?${DAY_NUMBER}\b)
   )`;
@@ -67,12 +68,16 @@ const yearFirstDate = phraseParser(
 
 /** "15 / 2", and "15-2" or "15.2" where the word before shows that it is a date. */
 function looseNumericDate(dayFirst: boolean): Parser {
-  return phraseParser(piece`(?<left>\d\d?)(?<mark> / |[-.])(?<right>\d\d?)(?![-/.:]\d)`, ({ groups, before }) => {
-    if (groups.mark !== ' / ' && !/\b(?:on|dated) $/i.test(before)) return undefined;
-    const [left, right] = [Number(groups.left), Number(groups.right)];
-    const [day, month] = dayFirst ? [left, right] : [right, left];
-    return dateIfValid(month, day) ?? (groups.mark === '.' && left <= 12 ? undefined : dateIfValid(day, month));
-  });
+  return phraseParser(
+    piece`(?<left>\d\d?)(?<mark> / |[-.])(?<right>\d\d?)(?![-/.:]\d)`,
+    ({ text, groups, before, after }) => {
+      const hasClosingDot = /\.\d$/.test(text) && /^\.(?: [a-z\d]|$)/.test(after) && AFTER_WEEKDAY.test(before);
+      if (groups.mark !== ' / ' && !hasClosingDot && !/\b(?:on|dated) $/i.test(before)) return undefined;
+      const [left, right] = [Number(groups.left), Number(groups.right)];
+      const [day, month] = dayFirst ? [left, right] : [right, left];
+      return dateIfValid(month, day) ?? (groups.mark === '.' && left <= 12 ? undefined : dateIfValid(day, month));
+    },
+  );
 }
 
 export function writtenDateParsers(dayFirst: boolean): Parser[] {

@@ -1,0 +1,49 @@
+import { hasClock, hasDay } from '../mentions/when';
+import { isGeneral } from '../naming/name-in-context';
+import { namesEvent } from '../words/events';
+import { CONVINCING } from './evidence';
+import type { Note } from './notes';
+import { compare, sharedWords, type Thing } from './thing';
+
+/** How much less evidence than the main occasion marks a passing mention. */
+const CLEAR_MARGIN = 3;
+
+const isOccasion = ({ first, whens }: Thing): boolean =>
+  first.clause.intent !== 'task' &&
+  !/\b(?:due|deadline)\b/i.test(first.clause.body) &&
+  whens.some((when) => hasDay(when) || hasClock(when));
+const isExact = ({ whens }: Thing): boolean =>
+  whens.some((when) => hasDay(when) && !when.inheritsDay && hasClock(when));
+const rankOf = (thing: Thing): number =>
+  thing.evidence +
+  (isExact(thing) ? 2 : 0) +
+  (thing.first.segment.role === 'subject' || thing.first.clause.field ? 2 * CONVINCING : 0);
+
+function isPassingMention(thing: Thing, main: Thing): boolean {
+  const { role } = thing.first.segment;
+  if (thing === main || !isOccasion(thing) || role === 'entry' || role === 'row') return false;
+  const { day } = compare(main, thing.whens[0] ?? {}, thing.now);
+  if (isExact(thing))
+    return day === 'same' && sharedWords(thing.title, main.title) > 0 && thing.evidence < main.evidence;
+  const namesAnother = namesEvent(thing.first.clause.title) && sharedWords(thing.title, main.title) === 0;
+  return (
+    day !== 'different' ||
+    (!namesAnother && thing.evidence <= main.evidence - CLEAR_MARGIN) ||
+    thing.title === main.title
+  );
+}
+
+/** A mail whose subject names an occasion is about that one: the subject names it, and the rest is talk around it. */
+export function focusOnSubject(things: Thing[], subject: Note | undefined): Thing[] {
+  const [main] = things.filter(isOccasion).sort((left, right) => rankOf(right) - rankOf(left));
+  if (!subject || !main) return things;
+  const { title, occasion, isStatement } = subject.clause;
+  const name = isStatement && occasion ? occasion : title;
+  const isOnlyOccasion = things.filter(isOccasion).length === 1;
+  const isUnclear = !namesEvent(main.title) && main.first.clause.isStatement && main.title.split(' ').length > 4;
+  if (!isGeneral(name) && sharedWords(main.title, name) === 0 && isOnlyOccasion && isUnclear) {
+    main.title = name;
+    main.notes.push(subject);
+  }
+  return occasion || subject.dated ? things.filter((thing) => !isPassingMention(thing, main)) : things;
+}
