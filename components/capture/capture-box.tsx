@@ -7,7 +7,7 @@ import { clearDraft, setDraftText, useDraftStore } from '@/stores/capture/draft-
 import { pasteIntoDraft } from '@/stores/capture/paste';
 import { PhotoButton } from '../photo/photo-button';
 import { MicButton } from '../speech/mic-button';
-import { Button } from '../ui/button';
+import { Button, IconButton } from '../ui/button';
 import { Input } from '../ui/field';
 import { Column, layout, Row } from '../ui/layout';
 
@@ -48,7 +48,7 @@ export function CaptureBox(): ReactNode {
         <PhotoButton />
         <Button kind="secondary" icon="clipboard" label="Paste" onPress={pasteIntoDraft} />
         <View style={layout.fill} />
-        {text ? <Button kind="quiet" label="Clear" onPress={clearDraft} /> : null}
+        {text ? <IconButton icon="delete" color="muted" label="Clear" onPress={clearDraft} /> : null}
       </Row>
     </Column>
   );

@@ -43,7 +43,7 @@ export function CapturePage({ preview, isFirstOpen }: { preview: Preview; isFirs
         {!hasText && isFirstOpen && (
           <Column gap="xs">
             <Text variant="small" color="muted">
-              Dayleaf finds what there is to do, and when. It is read on this device, and you can undo it.
+              Dayleaf finds what there is to do, and when. What you type or paste is read on this device.
             </Text>
             <Button
               kind="quiet"

@@ -37,14 +37,17 @@ export function ItemLine({ item, note, hasGutter = true, trailing, children }: P
   const period = periodOf(item);
   const showsGutter = useHasRoomForGutter() && hasGutter;
   const time = period ? wording.time(period.start) : item.allDay && 'All day';
-  const details = period ? [describeMinutes(minutesIn(period))] : [!item.allDay && note, item.timeWords];
-  const detail = [!showsGutter && time, ...details].filter(Boolean).join(' · ');
+  const details = [
+    !showsGutter && time,
+    ...(period ? [describeMinutes(minutesIn(period))] : [!item.allDay && note, item.timeWords]),
+  ];
+  const detail = details.filter(Boolean).join(' · ');
   return (
     <GutterLine gutter={showsGutter && (time || '·')} style={isFresh && styles.fresh}>
       <View style={styles.line}>
         <Checkbox label={`Done: ${item.title}`} isChecked={isDone} onChange={(done) => tickItem(item.id, done)} />
         <Tappable
-          aria-label={[item.title, time, ...details, isFresh && 'just added'].filter(Boolean).join(', ')}
+          aria-label={[item.title, ...details, showsGutter && time, isFresh && 'just added'].filter(Boolean).join(', ')}
           onPress={() => openScreen('Editor', { itemId: item.id })}
           style={styles.words}
         >

@@ -62,7 +62,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: RADIUS.control,
   },
   square: { paddingHorizontal: 0 },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
   primary: { backgroundColor: colors.tint },
   secondary: { borderWidth: SIZE.line, borderColor: colors.border, backgroundColor: colors.page },
   quiet: { paddingHorizontal: SPACE.sm },

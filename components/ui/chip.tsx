@@ -53,7 +53,7 @@ export function ChoiceChips<Value>({ label, options, value, onChange, hint }: Ch
 const useStyles = themedStyles(({ colors }) => ({
   chip: {
     maxWidth: '100%',
-    paddingHorizontal: SPACE.lg,
+    paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.chip,
     backgroundColor: colors.tintWash,

@@ -1,4 +1,5 @@
 import { type Change, put, remove, removeItem, wasEditedSinceCreation } from '../model/change';
+import { groupBy } from '../model/collections';
 import { LIMITS } from '../model/limits';
 import type { Plan } from '../model/plan';
 import type { Capture, Item } from '../model/records';
@@ -33,7 +34,8 @@ export function addingChanges({ draft, parser, rows }: Preview, plan: Plan, circ
     return itemChanges(item, fields, zone, newId);
   });
   const itemIds = included.map(({ id }) => id);
-  const agedOut = plan.captures().slice(LIMITS.captureHistory - 1);
+  const earlier = groupBy(plan.captures(), ({ status }) => status === 'failed');
+  const agedOut = [...(earlier.get(true) ?? []), ...(earlier.get(false) ?? []).slice(LIMITS.captureHistory - 1)];
   return [
     ...items,
     put('captures', {

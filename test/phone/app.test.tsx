@@ -31,7 +31,7 @@ test('from a first open: add, move with the system pickers, visit each tab, undo
   await tap('Add to plan');
   expect(screen.getByRole('checkbox', { name: 'Bring the card' })).not.toBeChecked();
 
-  await tap('Dentist, 15:00, 1 h, just added');
+  await tap('Dentist, 1 h, 15:00, just added');
   await pick('Date', new Date(2027, 0, 8, 23, 59));
   await pick('Start time', new Date(2026, 0, 15, 8, 45));
   await tap('Save');
