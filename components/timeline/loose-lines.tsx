@@ -5,11 +5,9 @@ import type { Item } from '@/core/model/records';
 import type { DiaryEvent } from '@/core/schedule/diary';
 import { themedStyles } from '@/hooks/use-theme';
 import { scheduleItem } from '@/stores/move-item';
+import { EventLine } from '../item/event-line';
 import { ItemLine } from '../item/item-line';
 import { Button } from '../ui/button';
-import { Icon } from '../ui/icon';
-import { layout } from '../ui/layout';
-import { Line } from '../ui/page';
 import { Text } from '../ui/text';
 import { FindTimeButton, FreeSlots } from './free-slots';
 import { swipeable } from './page-turner';
@@ -33,17 +31,7 @@ export function LooseLines({ items, events }: { items: Item[]; events: DiaryEven
     <ScrollView ref={tray} style={[styles.tray, swipeable]} persistentScrollbar>
       <View ref={lines} collapsable={false} style={styles.lines}>
         {events.map((event) => (
-          <Line key={event.key} accessible style={layout.row}>
-            <View style={styles.eventMark}>
-              <Icon name="calendar" color="muted" size={SIZE.smallIcon} />
-            </View>
-            <Text variant="small" color="muted" style={layout.fill}>
-              {event.title}
-            </Text>
-            <Text variant="caption" color="muted">
-              All day
-            </Text>
-          </Line>
+          <EventLine key={event.key} event={event} hasGutter={false} />
         ))}
         {planned
           .filter(({ allDay }) => allDay)
@@ -98,7 +86,6 @@ const useStyles = themedStyles(({ colors }) => ({
   tray: { borderBottomWidth: SIZE.line, borderBottomColor: colors.border },
   // The tray's own border stands in for the last line's.
   lines: { paddingLeft: SPACE.hair, paddingRight: SPACE.md, marginBottom: -SIZE.line },
-  eventMark: { width: SIZE.target, alignItems: 'center' },
   title: { flexDirection: 'row', gap: SPACE.sm, paddingTop: SPACE.sm, paddingLeft: SPACE.md - SPACE.hair },
   slots: { paddingLeft: SIZE.target, paddingBottom: SPACE.sm },
 }));

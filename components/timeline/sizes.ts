@@ -17,6 +17,6 @@ export const GRID = {
   inkEdge: 3,
   spine: SPACE.pageGap,
   /** Window heights below which the hours need the room that proposals, and then the overview, would take. */
-  shortWindow: 700,
+  shortWindow: 900,
   crampedWindow: 560,
 } as const;
