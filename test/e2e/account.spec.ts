@@ -75,7 +75,8 @@ test('a spent trial leads through sign-in to a subscription, which can be restor
   const spentTrial = JSON.stringify({ version: FORMAT_VERSION, value: trialWith(20) });
   await page.goto('/metadata.json');
   await page.evaluate((row) => localStorage.setItem(...row), [`${KEY_PREFIX.value}entitlement`, spentTrial]);
-  await openApp(page, { now: null });
+  await openApp(page, { stored: {}, now: null });
+  await openTab(page, 'Capture');
   await captureBox(page).fill('Dentist tomorrow 9am');
   await button(page, 'Use cloud parsing').click();
   await button(page, 'Always allow').click();
