@@ -38,7 +38,7 @@ export type Intent =
 const has = (words: string): RegExp => pattern`(?:^|\b)${words}(?!\w)`;
 
 const IS_BOILERPLATE = has(`(?:${BOILERPLATE}|${OPENING_HOURS})`);
-const IS_FREE_DAY = pattern`^(?:§\W+${NOTHING_ON}|nothing|not §)$`;
+const IS_FREE_DAY = pattern`^(?:§\W+${NOTHING_ON}|§: ?-{1,3}|nothing|not §)$`;
 const IS_BOOKING_DETAIL = pattern`^${BOOKING_DETAIL}`;
 const REFERS_TO_EARLIER_TALK = pattern`^(?:(?:as )?per|further to|following|as a)\b[^,§]{0,50}\b(?:conversation|discussion|talk|chat|call|meeting|e-?mail|letter|message)s? §[^§]*$|^as (?:we |i )?(?:discussed|mentioned|agreed|promised|announced)(?: (?:in|at|during)(?: \w+){0,2})? §(?: \w+)?$`;
 const IS_SMALL_TALK = pattern`^(?:§ )?(?:${SMALL_TALK}\b|${SIGN_OFF}(?:,(?: \w+){0,2})?$)`;
@@ -46,18 +46,18 @@ const IS_AGREEMENT = pattern`(?:^|[,!-] )(?:${AGREEMENT})(?!\w)`;
 const IS_CALLED_OFF = has(CALLED_OFF);
 const IS_DECLINED = has(DECLINING);
 const IS_MOVED = has(MOVED);
-const IS_CORRECTED = pattern`(?:^|\b)${CORRECTING}(?!\w)|^\* ?§|^(?:sorry|oops|no),? §`;
+const IS_CORRECTED = pattern`(?:^|\b)${CORRECTING}(?!\w)|^\* ?§|^(?:sorry|oops|no),? (?:(?:\w+ ){0,2}it'?s )?§`;
 const IS_CLOSURE = has(CLOSURE);
 const GIVES_NEW_TIME = pattern`\b(?:${MOVED}|now)(?: \w+){0,3} ?§`;
 const IS_CONDITIONAL = pattern`^(?:if|should you|in case|in the event)\b|\b(?:may|might|could) be (?:cancel|postpone)`;
-const IS_PAST = pattern`\b${PAST_VERB}\b(?! (?:to|wondering|thinking|hoping|going|property|and found|(?<!went )off)\b)|\b(?:has|have|'ve) (?:now |already |just )?(?:been )?(?:successfully )?${DONE}\b|\balready\b|(?<=\w \w+ |ly )(?<!\b(?:be|get|been|and) )\w{3,}[^e]ed (?:the|an?|his|her|their|that)\b|\b(?:i|we|you|he|she|they) (?:just |also )?(?!(?:ne|want|wonder|ask|agre|decid|promis|plann|reserv|offer|suggest)ed)\w{2,}[^e]ed\b|^got (?:the|\d+)\b|\bgot (?:in|home|back|up)\b`;
+const IS_PAST = pattern`\b${PAST_VERB}\b(?! (?:to|wondering|thinking|hoping|going|property|and found|(?<!went )off)\b)|\b(?:has|have|'ve) (?:now |already |just )?(?:been )?(?:successfully )?${DONE}\b|\balready\b|\b(?:placed|issued|ordered|purchased|printed) §|(?<=\w \w+ |ly )(?<!\b(?:be|get|been|and) )\w{3,}[^e]ed (?:the|an?|his|her|their|that)\b|\b(?:i|we|you|he|she|they) (?:just |also )?(?!(?:ne|want|wonder|ask|agre|decid|promis|plann|reserv|offer|suggest)ed)\w{2,}[^e]ed\b|^got (?:the|\d+)\b|\bgot (?:in|home|back|up)\b`;
 const ALSO_AN_ADJECTIVE = pattern`^${anyOf`left, lost, paid, signed, missed, completed, finished, called, sent, saw, met`}$`;
 const LOOKS_AHEAD = pattern`\b${anyOf`will, is, are, am, be, need, needs, (?<!was )due, ${MOVED}(?! (house|in|out|here)), booked, scheduled, invited, arranged, confirmed`}\b|'(?:ll|re|m)\b|\bit's\b`;
 const IS_PREP = pattern`^(?:§ )?(?:(?:\S+ ){1,4}(?:should|must|needs? to|ha(?:ve|s) to|are to|can|may|(?:asked|welcome|free|invited|encouraged) to) (?:also |all )?)?${PREP_VERB}\b(?! (?:it )?(?:forward|up)\b)`;
 const NEEDS_THINGS = pattern`^(?:you|they|he|she|(?:all |your |each )?(?:child|children|kids|students?|pupils?|players?))(?:'ll| will)? (?:also )?needs? (?!to\b)`;
 const IS_REQUIRED = pattern`^(?!no |action|volunteers|help|booking|registration|rsvp)(?:[\w']+,? ){1,5}(?:needed|required)\)?$`;
 const IS_REMEMBERED = pattern`\b${REMEMBER} (?!to\b|that\b|about\b)`;
-const IS_INSTRUCTION = pattern`^${INSTRUCTION_VERB}\b|\bthe (?:night|day) before\b`;
+const IS_INSTRUCTION = pattern`^${INSTRUCTION_VERB}\b`;
 const ANNOUNCES = pattern`
   \b${anyOf`
     ${HAPPENS}, due, deadline, held, start, begin, open, close, resume, reopen, expire, renew, pencill?ed, coming, come, arriv\w+, lands?,
@@ -114,6 +114,8 @@ const INTENTS: [Intent, Test][] = [
       IS_BOILERPLATE.test(whens.some(({ start }) => start) ? whole.replace(/attached/i, '') : whole),
   ],
   ['detail', ({ whole }, whens) => IS_FREE_DAY.test(whole) || (whens.length === 0 && IS_BOOKING_DETAIL.test(whole))],
+  // A sign-in code's few minutes are no deadline.
+  ['detail', ({ whole }, [when]) => /\bexpires?\b/i.test(whole) && (when?.minutesFromNow ?? Infinity) <= 30],
   ['cancellation', isCalledOff],
   ['refusal', ({ whole, form }) => form !== 'command' && IS_DECLINED.test(whole.split(/\bif\b/i, 1)[0] ?? '')],
   [
@@ -134,8 +136,8 @@ const INTENTS: [Intent, Test][] = [
   ['instruction', ({ body, leads }) => IS_INSTRUCTION.test(body) && !leads.has('resolving') && !leads.has('proposing')],
   [
     'task',
-    ({ form, leads }) =>
-      form === 'command' ||
+    ({ form, leads, body }) =>
+      (form === 'command' && isNamed(body)) ||
       (form === 'phrase' && (leads.has('asking') || leads.has('resolving')) && !leads.has('inviting')),
   ],
   ['label', ({ form }) => form === 'phrase'],

@@ -12,11 +12,11 @@ import { isNamed, wordingOf } from './wording';
 export type JointKind = 'semicolon' | 'then' | 'comma' | 'and' | 'leadIn' | 'runOn';
 
 const FRESH_START = anyOf`
-  ${REMEMBER}, remind me, (i|we) (also )?(need to|have to|gotta|must), i'?ve got( to)?, i said i'?d, i'll bring, no wait, wait no, no sorry, sorry, actually, scratch that, i mean,
+  ${REMEMBER}, remind me, (i|we) (also )?(need to|have to|gotta|must), i'?ve got( to)?, i said i'?d, i'll bring, no wait, (no )?hang on, wait no, no sorry, sorry, actually, scratch that, i mean,
   make (it|that), (can|could) (you|we), how about, please, pls, kindly, (?<=(\d|[ap]m|day|noon|clock|thirty|row) )${PREP_VERB}`;
 const ENCLOSED = everyMatch`\((?!(?:${PREP_VERB}|${REMEMBER}|please|take|needs?)\b|[\w ]{1,30} (?:needed|required)\))[^()]{0,120}\)|(?<=\w )"[^"]{0,80}"`;
 const CARRIES_ON = pattern`^(?:[^\w\s]| (?:${PREPOSITION}|${CONJUNCTION}|${AUXILIARY}|${HAPPENS}|not|instead|that|before|after)\b| [^\w@])`;
-const TIES_TIMES = pattern`[()]|\b(?:${MOVED}|that|which|if|so|because|will|was|not|instead)\b|\b(?:for|of|to|until|the|before|after|about) $`;
+const TIES_TIMES = pattern`[(),]|\b(?:${MOVED}|that|which|if|so|because|will|was|not|instead)\b|\b(?:for|of|to|until|the|before|after|about) $`;
 const ONLY_DESCRIBES = pattern`\b(?:for|about|of|my|our|your|a) $`;
 const AFTER_FULL_WORD = piece`(?<!\b(?:${PREPOSITION}|${DETERMINER}|${AUXILIARY}|${SUBJECT}|and|or|go|come))`;
 const WORD_AFTER_FULL_WORD = everyMatch`${AFTER_FULL_WORD} ([a-z]+)(?= \w)`;

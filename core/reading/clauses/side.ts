@@ -1,6 +1,6 @@
 import { hasClock, hasDay } from '../mentions/when';
 import { pattern, TIME_MARK, wordsOf } from '../patterns';
-import { namesEvent, STEP_OF_OCCASION, VENUE } from '../words/events';
+import { NAMED_VENUE, namesEvent, STEP_OF_OCCASION } from '../words/events';
 import { AUXILIARY, DETERMINER, PREPOSITION } from '../words/grammar';
 import { changesPlan, type Intent, intentOf, isIdle } from './intent';
 import { headOf, type Stretch } from './stretch';
@@ -11,6 +11,8 @@ export interface Side {
   intent: Intent;
   named: boolean;
   event: boolean;
+  /** One word that may be an outing or only its place: "gym". */
+  venue: boolean;
   day: boolean;
   clock: boolean;
   dated: boolean;
@@ -33,7 +35,6 @@ export interface Side {
 
 const ADDS_DETAIL = pattern`^[§\s]*(?:${PREPOSITION}(?![\w-])|@|(?:which|who|where|or|if|as|including|vs?)\b|(?:location|venue|where|room|ref|time|date):)`;
 const LACKS_SUBJECT = pattern`^(?:${AUXILIARY} (?:be|also|now|arrive|\w+ed|§|in|at|on|due)\b|(?:(?:will )?(?:return|finish|end|run|last|continue|arriv(?:es|ing)|be|get)\w* )(?:back |home |to \w+ |at school )*§)`;
-const NAMED_VENUE = pattern`(?<=[a-z] )${VENUE}\b`;
 const IS_A_STEP = pattern`^${STEP_OF_OCCASION}\b`;
 const LEANS_BACK = pattern`^\W*\w+ (?:it|them|him|her(?! \w)|one(?! \w)|back|there|up with|at|outside|by)\b|^\W*meet in\b`;
 const VERB_THEN_DETERMINER = pattern`^\w+ (?:\w+ )?${DETERMINER}\b`;
@@ -52,6 +53,7 @@ export function sideOf(stretch: Stretch): Side {
     intent: intentOf(wording, whens),
     named: isNamed(body),
     event: namesEvent(body.replace(NAMED_VENUE, '')),
+    venue: NAMED_VENUE.test(`the ${body}`),
     day,
     clock,
     dated: day || clock,
@@ -60,7 +62,10 @@ export function sideOf(stretch: Stretch): Side {
     inDayList: !clock && whole.startsWith(`${TIME_MARK}:`),
     lowerCase: /^[a-z]/.test(text),
     dependent:
-      lacksSubject || (IS_A_STEP.test(body) && !day && clock) || (form !== 'statement' && ADDS_DETAIL.test(body)),
+      lacksSubject ||
+      /^(?:which|who) /i.test(text) ||
+      (IS_A_STEP.test(body) && !day && clock) ||
+      (form !== 'statement' && ADDS_DETAIL.test(body)),
     fullCommand: form === 'command' && !bareVerb && (!LEANS_BACK.test(body) || leads.has('noting')),
     bareVerb,
     surelyCommand: !lacksSubject && (isAsked || (form === 'command' && VERB_THEN_DETERMINER.test(body))),

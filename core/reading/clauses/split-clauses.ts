@@ -21,7 +21,7 @@ const CASES: { applies: Test; apart: Test }[] = [
     apart: (left, right, joint) =>
       left.intent === 'boilerplate'
         ? startsAfresh(right) && right.dated
-        : startsAfresh(right) ||
+        : (startsAfresh(right) && !right.dependent) ||
           (right.named &&
             !right.dependent &&
             (joint === 'and' ? clash(left, right) || right.clock : right.dated || right.fullCommand)),
@@ -52,7 +52,11 @@ const CASES: { applies: Test; apart: Test }[] = [
     apart: (left, right) => clash(left, right) && right.named && !right.startsWithTime && !right.dependent,
   },
   // "Party on Saturday, 2pm at the hall"
-  { applies: (_, right) => !right.named || right.dependent, apart: never },
+  {
+    applies: (_, right) => !right.named || right.dependent,
+    apart: (left, right, joint) =>
+      right.named && (joint === 'semicolon' || (joint === 'then' && left.clock && right.clock)),
+  },
   { applies: (_, __, joint) => joint === 'semicolon', apart: always },
   // "Sign and return the form"
   { applies: (left, _, joint) => left.bareVerb && (joint === 'runOn' || !left.dated), apart: never },
@@ -92,7 +96,9 @@ const CASES: { applies: Test; apart: Test }[] = [
     // "Ring the council and post the parcel", but "bring a hat and water bottle"
     applies: (_, right) => right.fullCommand,
     apart: (left, right, joint) =>
-      right.surelyCommand || right.dated || (left.intent !== 'prep' && !(left.statement && joint === 'and')),
+      right.surelyCommand ||
+      (right.dated && (right.lowerCase || !left.statement || joint !== 'and')) ||
+      (left.intent !== 'prep' && !(left.statement && joint === 'and')),
   },
   { applies: (left) => left.intent === 'prep', apart: (_, right) => right.statement || (right.event && right.clock) },
   {
@@ -117,6 +123,7 @@ const CASES: { applies: Test; apart: Test }[] = [
     apart: (left, right) =>
       (left.inDayList && right.lowerCase && (!left.fullCommand || left.endsWithTime)) ||
       (right.event &&
+        !(left.clock && right.venue) &&
         (left.dated
           ? left.startsWithTime || (left.endsWithTime && right.lowerCase)
           : left.event || (left.fullCommand && right.dated))),

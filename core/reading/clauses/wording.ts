@@ -72,7 +72,7 @@ const LEADS: [Lead, RegExp][] = [
   ],
 ];
 
-const ADDRESSEE = pattern`^@?[a-z]+(?: [a-z]+)?(?:,| -|:)? (?=(?:can|could|would|will) (?:you|u)\b|please \w|pls \w|need you|remind me)`;
+const ADDRESSEE = pattern`^@?[a-z]+(?: [\w-]+)?(?:,| -|:)? (?=(?:can|could|would|will) (?:you|u)\b|please \w|pls \w|need you|remind me)`;
 const HAILS_A_GROUP = /^[a-z]+[^s]s!$/i;
 const SENDER = pattern`^(?:\[([^\]§]{2,40})\]:?|([^:§]{2,44}):) (?=.)`;
 const LEADING_TIME = pattern`^(?:[\s,:;!.*>•|)\]-]|§)+`;
@@ -86,7 +86,7 @@ export const FINITE_VERB = pattern`(?:^| )(?<!\b(?:to|a|the|trash|of) )(?:${AUXI
 export const PRONOUN_SUBJECT = pattern`^(?:§ )?${SUBJECT}(?= (?!§)|$)(?<!^IT)`;
 const NOUN_THEN_VERB = pattern`^(?:(?!(?:${DETERMINER}|${SUBJECT}|me|us|him|them|sure)\b)[^\s§]+ ){1,3}(?:§ )?(?:is|are|was|will|has|starts|moved)\b`;
 
-const NOT_AN_ORDER = pattern`^\W*(?:\w+ of\b|back (?!up)|do (?:you|u|we|i|they)\b|\w+(?: \w+)? (?:id|date|number|type|name) ?:)`;
+const NOT_AN_ORDER = pattern`^\W*(?:\w+ (?:of\b|#)|back (?!up)|do (?:you|u|we|i|they)\b|\w+(?: \w+)? (?:id|date|number|type|name) ?:)`;
 
 const END_OF_HEAD = pattern`[,(](?<=§.)| [-(]|,(?= ${AUXILIARY} )(?<=^[^,]{0,80},)`;
 
@@ -175,12 +175,16 @@ export function wordingOf(text: string, mentions: Mention[]): Wording {
 
   const label = SENDER.exec(body);
   let sender: string | undefined;
-  if (label && formOf(label[0], leads) === 'phrase') {
+  if (
+    label &&
+    !/^\w+ (?:the|an?|my)\b|^(?:ask|tell|call|text|e-?mail|remind)\b/i.test(label[0]) &&
+    formOf(label[0], leads) !== 'statement'
+  ) {
     const innerLeads = new Set<Lead>();
     const notice = withoutLeadIns(body.slice(label[0].length), innerLeads);
     if (
       isNamed(notice) &&
-      (innerLeads.size > 0 || /\byour\b/i.test(notice) || formOf(notice, innerLeads) === 'statement')
+      (innerLeads.size > 0 || /\byour\b|^thank/i.test(notice) || formOf(notice, innerLeads) === 'statement')
     ) {
       [sender, body] = [label[1] ?? label[2], notice];
       innerLeads.forEach((lead) => leads.add(lead));

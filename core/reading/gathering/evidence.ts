@@ -1,6 +1,7 @@
+import { daysBetween } from '../../time/day';
 import { hasClock, hasDay } from '../mentions/when';
 import { anyOf, pattern, wordsOf } from '../patterns';
-import { CLOSURE, namesEvent } from '../words/events';
+import { CLOSURE } from '../words/events';
 import { SUBJECT } from '../words/grammar';
 import { startsWithTaskVerb } from '../words/verbs';
 import { isFromUser, isListed, type Note } from './notes';
@@ -20,8 +21,10 @@ const OTHERS_ACT = pattern`^(?:§ )?(?:he|she|they|his|her|their|my)\b|\b(?:is|a
 const HEDGED = pattern`(?:^|[^,] |, )(?:if|unless|in case|in the event|should you|as (?:needed|appropriate))\b(?! (?:that|it|this)?(?:'s| is)? ?(?:suits|works|ok|possible|poss|alright)| you (?:can|could|get a|have a|don't mind|are free|'re free|fancy|haven't|have not)| not already)`;
 const HAS_PRONOUN = pattern`\b(?:${SUBJECT}|me|him|ur)\b`;
 const ASKS_FOR_CONTACT = pattern`^(?:let (?:me|us)|(?:call|contact|ring|phone|text|e-?mail|tell|inform|advise|notify|give) (?:me|us)\b|(?:call|contact|ring|phone|dial)\b.*\d{4}|(?:reply|respond|visit|see|read|forward|share|note|accept|excuse|download|log ?in|find)\b(?! (?:me|the \w+ (?:to|with) me)))`;
+const RUNS_FOR_A_WEEK = pattern`\b(?:camp|club|course|class|lesson|training|conference|fair|exam|shift|rehearsal|tryout|work|closed|closure)`;
 const MAX_TERSE_WORDS = 9;
-const SHORT_MESSAGE_CHARS = 420;
+export const SHORT_MESSAGE_CHARS = 420;
+const FAR_AHEAD_DAYS = 240;
 const ESSAY_CHARS = 2500;
 const LONG_SENTENCE_CHARS = 110;
 
@@ -55,7 +58,7 @@ function isPartOfProgramme(note: Note, { things }: Gathering): boolean {
 }
 
 /** Opening hours, and what happens every day in any case. */
-function isRoutine({ clause: { whens, title, intent, isStatement } }: Note): boolean {
+function isRoutine({ clause: { whens, title, isStatement } }: Note): boolean {
   if (
     isStatement &&
     whens.some(({ repeat, day, lastDay, dayCount }) => repeat?.unit === 'day' && !day && !lastDay && !dayCount)
@@ -65,7 +68,7 @@ function isRoutine({ clause: { whens, title, intent, isStatement } }: Note): boo
     ({ day, lastDay, repeat, end }) =>
       end && ((day?.form === 'weekday' && lastDay) || repeat?.unit === 'day' || (repeat?.weekdays?.length ?? 0) >= 5),
   );
-  return fillsTheWeek && (intent === 'task' || !namesEvent(title));
+  return fillsTheWeek && !RUNS_FOR_A_WEEK.test(title);
 }
 
 function isOver({ clause: { whens, text }, now }: Note): boolean {
@@ -115,6 +118,15 @@ const FOR_DATED: Record<string, Sign> = {
     (note, { subject }) => subject && subject !== note && sharedWords(subject.clause.title, note.clause.body) > 0,
   ],
   datesSubject: [1, (note, { subject, things }) => subject?.clause.occasion && subject !== note && things.length === 0],
+  isLikelyLastYears: [
+    -3,
+    ({ clause, now }) =>
+      clause.intent !== 'plan' &&
+      clause.isStatement &&
+      clause.whens.every(
+        ({ day, start }) => !start && day?.form === 'date' && daysBetween(now.day, day.on(now.day)) > FAR_AHEAD_DAYS,
+      ),
+  ],
   isOnlyAWeek: [
     -2,
     ({ clause }) =>
@@ -156,7 +168,7 @@ const FOR_DATED: Record<string, Sign> = {
   isOnlyAllowed: [-5, ({ clause }) => /^you (?:can|may)\b/i.test(clause.body)],
   othersAct: [-2, ({ clause }) => OTHERS_ACT.test(clause.body)],
   isHedged: [-2, ({ clause }) => HEDGED.test(clause.text)],
-  timeIsAnAside: [-3, ({ clause }) => clause.timeIsAnAside],
+  timeIsAnAside: [-3, ({ clause }) => clause.timeIsAnAside && !clause.whens.some(({ day, start }) => day && start)],
   isPartOfProgramme: [-4, isPartOfProgramme],
   resumesProgramme: [
     -2,
@@ -175,6 +187,13 @@ const FOR_UNDATED: Record<string, Sign> = {
     ({ clause }) =>
       !clause.isStatement &&
       (clause.leads.has('asking') || (clause.whens.some(({ loose }) => loose) && clause.intent === 'task')),
+  ],
+  addsAnErrand: [
+    1,
+    ({ clause, segment }) =>
+      segment.message.medium === 'chat' &&
+      clause.intent === 'task' &&
+      /^(?:(?:oh )?and|also|\w+(?: up| off)? (?:the|your|some))\b/i.test(clause.text),
   ],
   isOutOf: [3, ({ clause }) => /^we(?: need(?! to\b)|(?:'re| are) out of) (?:\S+ ?){1,4}$/i.test(clause.body)],
   isListedTask: [
@@ -219,7 +238,12 @@ function isPassingRemark(note: Note): boolean {
   const following = segment.excerpt.text.slice(clause.offset + clause.text.length).slice(0, 40);
   return (
     OPENS_WITH_PRONOUN.test(clause.body) ||
-    (sharesLine && (clause.intent === 'remark' || /[!?]$/.test(clause.text) || LEAD_IN_FOLLOWS.test(following)))
+    (clause.isStatement && clause.text.endsWith('!')) ||
+    (sharesLine &&
+      (clause.intent === 'remark' ||
+        /[!?]$/.test(clause.text) ||
+        LEAD_IN_FOLLOWS.test(following) ||
+        (!clause.text.includes(' ') && /^ (?!and|then)[a-z]/i.test(following))))
   );
 }
 
@@ -237,7 +261,7 @@ export function evidenceFor(note: Note, gathering: Gathering): number {
   // With no clock time, a subject line only sums up, and counts where the mail's body gives nothing.
   if (segment.role === 'subject')
     return clause.whens.some(hasClock) ? CONVINCING : Math.min(points - 4, CONVINCING - 1);
-  if (isOver(note)) return Math.min(points, POSSIBLE);
+  if (isOver(note)) return clause.whens.some(hasClock) ? Math.min(points, POSSIBLE) : 0;
   const isExact = clause.whens.some(
     (when) => when.day && (hasClock(when) || (segment.message.quoted && clause.occasion)),
   );

@@ -1,7 +1,7 @@
 import { asTitle } from '../naming/title';
 import { CONVINCING, isWorthAGuess } from './evidence';
 import { outlineOf } from './headings';
-import { focusOnSubject } from './main-occasion';
+import { focusOnSubject, isCalledOffBy } from './main-occasion';
 import { isFromUser, type Note } from './notes';
 import { findRivals } from './rivals';
 import { addPrep } from './rules/add-prep';
@@ -37,12 +37,15 @@ export function gatherThings(notes: Note[]): Thing[] {
   for (const note of notes) {
     if (note.segment.role === 'subject' && note.clause.title) gathering.subject = note;
     RULES.some((rule) => rule(note, gathering));
+    gathering.lastStart = note.clause.whens[0]?.start ?? gathering.lastStart;
     if (note.clause.intent !== 'past') gathering.lastDay = note.clause.whens[0]?.day ?? gathering.lastDay;
   }
 
   const otherPerson = notes.find((note) => note.segment.message.sender && !isFromUser(note))?.segment.message.sender;
   for (const thing of gathering.things) thing.title ||= standInTitle(thing, otherPerson);
-  const standing = gathering.things.filter(({ status, title }) => status === 'open' && title);
+  const standing = gathering.things.filter(
+    (thing) => thing.status === 'open' && thing.title && !isCalledOffBy(gathering.subject, thing),
+  );
   const convincing = standing.filter(({ evidence }) => evidence >= CONVINCING);
   const things =
     convincing.length > 0

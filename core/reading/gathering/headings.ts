@@ -120,7 +120,11 @@ function headingKind(lines: NotedLine[], index: number, hasDayHeading: boolean):
   if (last.dated) {
     const headsTimetable =
       isTimedThing(below) && (opensList || (isTimedThing(further) && /^\d/.test(below.line.excerpt.text)));
-    return isListTitle || headsTimetable || (hasColon && (below.named || below.hasDay)) ? 'day' : undefined;
+    const headsWeekdays =
+      isPeriod(last.clause.whens[0]?.day) && [below, further].every((next) => next?.first.clause.opensWithDay);
+    return isListTitle || headsTimetable || headsWeekdays || (hasColon && (below.named || below.hasDay))
+      ? 'day'
+      : undefined;
   }
   if (
     intent === 'label' &&
@@ -129,6 +133,15 @@ function headingKind(lines: NotedLine[], index: number, hasDayHeading: boolean):
     !below.named &&
     !below.hasClock &&
     (isListed(further) || isTimedThing(further) || below.line.excerpt.text.endsWith(':'))
+  )
+    return 'title';
+  if (
+    index === 0 &&
+    intent === 'label' &&
+    !below.first.dated &&
+    further &&
+    IS_LIST_TITLE.test(below.last.clause.title) &&
+    below.last.clause.intent === 'label'
   )
     return 'title';
   if (index === 0 && intent === 'label' && further && standsOut(noted, lines.slice(1))) return 'title';

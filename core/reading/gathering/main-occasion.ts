@@ -1,7 +1,7 @@
 import { hasClock, hasDay } from '../mentions/when';
 import { isGeneral } from '../naming/name-in-context';
 import { namesEvent } from '../words/events';
-import { CONVINCING } from './evidence';
+import { CONVINCING, SHORT_MESSAGE_CHARS } from './evidence';
 import type { Note } from './notes';
 import { compare, sharedWords, type Thing } from './thing';
 
@@ -40,10 +40,24 @@ export function focusOnSubject(things: Thing[], subject: Note | undefined): Thin
   const { title, occasion, isStatement } = subject.clause;
   const name = isStatement && occasion ? occasion : title;
   const isOnlyOccasion = things.filter(isOccasion).length === 1;
-  const isUnclear = !namesEvent(main.title) && main.first.clause.isStatement && main.title.split(' ').length > 4;
+  const isUnclear =
+    main.first.clause.isStatement &&
+    (namesEvent(main.title)
+      ? occasion && main.first.clause.text.length > 100
+      : main.title.split(' ').length > 4 && (occasion || main.first.messageChars > SHORT_MESSAGE_CHARS));
   if (!isGeneral(name) && sharedWords(main.title, name) === 0 && isOnlyOccasion && isUnclear) {
     main.title = name;
     main.notes.push(subject);
   }
   return occasion || subject.dated ? things.filter((thing) => !isPassingMention(thing, main)) : things;
+}
+
+/** Under "Cancelled: Budget review", the mail's body only repeats the time that is off. */
+export function isCalledOffBy(subject: Note | undefined, { title, notes }: Thing): boolean {
+  return (
+    subject?.clause.intent === 'cancellation' &&
+    /^cancel/i.test(subject.clause.text) &&
+    sharedWords(subject.clause.title, title) > 0 &&
+    !notes.some(({ clause }) => clause.changes)
+  );
 }

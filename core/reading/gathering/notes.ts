@@ -8,6 +8,7 @@ import { type Moment, momentAt, sentAt } from '../resolving/sent-at';
 import type { Segment } from '../structure/segment';
 import { CHAT_SPEAK } from '../words/messages';
 import type { Message } from '../wrapping/message';
+import { withTimeLinesJoined } from './time-lines';
 
 /** A clause in its place in the text. */
 export interface Note {
@@ -29,6 +30,7 @@ export const isListed = ({ segment }: Note): boolean => segment.role === 'entry'
 export const isFromUser = ({ own, segment }: Note): boolean =>
   own || /^(?:me|you)$/i.test(segment.message.sender ?? '');
 
+export const DAY_BEFORE = pattern`\bthe (?:day|night|evening) before\W*(?:$| to )`;
 export const THAT_DAY = pattern`\b(?:(?:same|that|on the) (?:day|evening|night|afternoon|morning)|(?:by|before) then|beforehand)\b`;
 const SPEAKS_TO_READER = pattern`\b(?:your|ur|u|you(?! (?:cards?|notes?))|we|our|confirmed|confirmation|${CHAT_SPEAK})\b|[:;]-?[)(]`;
 
@@ -54,9 +56,22 @@ function isConversation({ intent, text, title, agrees, isStatement }: Clause): b
   );
 }
 
+/** A club's or school's dates: several of them, and no undated job or bullet such as a to-do list has. */
+function isListOfDates(notes: Note[]): boolean {
+  const dates = notes.filter(
+    ({ clause }) => clause.whens[0]?.day?.form === 'date' && clause.title && clause.intent !== 'task',
+  );
+  return (
+    dates.length >= 3 &&
+    !notes.some(
+      (note) => !note.dated && (note.clause.intent === 'task' || isListed(note) || /^[a-z]/.test(note.clause.text)),
+    )
+  );
+}
+
 /** Jottings are short lines with no full stops. A message from someone greets, chats, or speaks of "you" and "we". */
 function isOwnWriting(message: Message, notes: Note[]): boolean {
-  if (message.medium !== 'note') return false;
+  if (message.medium !== 'note' || isListOfDates(notes)) return false;
   const unmarked = notes.filter(({ segment }) => segment.role === 'sentence').map(({ clause }) => clause);
   const jottings = notes.filter(
     ({ clause, dated }) =>
@@ -83,6 +98,7 @@ export function notesOf(segments: Segment[], read: ClauseReader, context: Readin
         now,
         dated:
           clause.whens.some(isDated) ||
+          (clause.intent === 'task' && DAY_BEFORE.test(clause.text)) ||
           (clause.intent === 'plan' && /\bdue\b/i.test(clause.text) && THAT_DAY.test(clause.text)),
         messageChars,
         own: false,
@@ -90,5 +106,5 @@ export function notesOf(segments: Segment[], read: ClauseReader, context: Readin
     );
   const own = isOwnWriting(message, notes);
   for (const note of notes) note.own = own;
-  return notes;
+  return message.medium === 'chat' ? notes : withTimeLinesJoined(notes);
 }

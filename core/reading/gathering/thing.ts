@@ -34,6 +34,8 @@ export interface Gathering {
   subject?: Note;
   /** The day last spoken of, for "by then" and "that evening". */
   lastDay?: When['day'];
+  /** The clock time last spoken of, for "same time". */
+  lastStart?: When['start'];
   outline: Outline;
   /** "All times ET". */
   statedZone?: When['zone'];

@@ -17,7 +17,7 @@ const GLUE = pattern`^(?:[\s,.:()@&/|>~+•-]|\b(?:at|on|in|of|the|from|for|by|b
 const RANGE_GAP = pattern`^[.,)]? ?(?:--?>?|${UNTIL_WORD}) ?(?:on )?(?:the )?$`;
 const LIST_GAP = pattern`[,&/+]|\band\b|^\s$`;
 const ENDING = pattern`\b${anyOf`
-  un?till?, till?, through, ends?, ending, end (time|date), finish(es|ing)?, (done|over|back|home) by, back, return(s|ing)?( to \w+)?, arrives, arriving, arr`}:?(?: at| by| on)?(?: ${ROUGHLY})?(?: the)?\s$`;
+  un?till?, till?, through, ends?, ending, end (time|date), finish(es|ing)?, (done|over|back|home) by, back, (?<!^)return(s|ing)?( to \w+)?, arrives, arriving, arr`}:?(?: at| by| on)?(?: ${ROUGHLY})?(?: the)?\s$`;
 const SUPERSEDED = pattern`\b${anyOf`was, instead of, rather than, not, originally( \w+)?, previously( \w+)?, formerly`}:?(?: at| on| for)?(?: the)? $`;
 const MOVE = anyOf`move, push, reschedule, (change|shift|switch)(?= (the|our|my|your|it|of)\b)`;
 const MOVED_FROM = pattern`\b(?:${MOVED}|${MOVE})\b(?:(?! to ).){0,80} from (?:the )?$|\b${MOVE}(?:d|ed)? (?:our|the|my|your)(?: \w+){0,3}?(?<! to| for| back| forward) $|\b(?:pushing|moving|push|move) $`;
@@ -82,7 +82,9 @@ function shareParts(whens: When[]): When[] {
       day,
     });
   }
-  return shared.map(stated);
+  // "Tuesdays on 7, 14 and 21 May" lists its own days.
+  const listsItsDays = shared.filter(({ day }) => day?.form === 'date').length > 1 && whens.every(({ day }) => day);
+  return shared.map((when) => stated(listsItsDays ? { ...when, repeat: undefined } : when));
 }
 
 /** Without the parts that are undefined, so that spreading it overwrites nothing. */
@@ -114,7 +116,7 @@ function readPhrase({ mentions }: Phrase, sentence: string): When[] {
     // The same moment, given again for another zone.
     if (clashes && when.start && current.zone !== undefined && when.zone !== current.zone && !isEnding) continue;
     if (isEnding) current = merged(current, { ...asEnding(when), ...(continuesEnding && { unbroken: true }) });
-    else if (!clashes) current = merged(current, when);
+    else if (!clashes && !(current.alternative && hasClock(current))) current = merged(current, when);
     else if (refinedDay) current.day = refinedDay;
     else if (/\bor\b/i.test(gap) || current.alternative) current.alternative = merged(current.alternative ?? {}, when);
     else if (LIST_GAP.test(gap)) {

@@ -36,8 +36,9 @@ export function daysAhead(days: number): DayRule {
   return { form: days < 0 ? 'past' : 'relative', on: (today) => shiftDay(today, days) };
 }
 
-export function fixedDay(day: Day): DayRule {
-  return { form: 'date', on: () => day };
+/** The "Sunday" of "check-in is 12 March and check-out is Sunday". */
+export function countedFrom(anchor: DayRule, rule: DayRule): DayRule {
+  return { form: 'relative', on: (today) => rule.on(anchor.on(today)) };
 }
 
 export function bareWeekday(weekday: number): DayRule {

@@ -28,6 +28,7 @@ export interface Found {
   /** The few words on each side. */
   before: string;
   after: string;
+  sentence: string;
 }
 
 /**
@@ -43,7 +44,7 @@ export function phraseParser(source: string, read: (found: Found) => Meaning | u
       // After a refusal chrono tries again one character on, which may be inside a word.
       if (WORD_CHARACTER.test(before.slice(-1) + sentence.charAt(index + text.length))) return null;
       const after = sentence.slice(index + text.length, index + text.length + NEARBY_CHARS);
-      const meaning = read({ text, groups, before, after });
+      const meaning = read({ text, groups, before, after, sentence });
       return meaning ? new PhraseResult(reference, index, text, meaning) : null;
     },
   };

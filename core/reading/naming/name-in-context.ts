@@ -1,7 +1,7 @@
 import type { Note } from '../gathering/notes';
 import { type Gathering, isScheduled, keyWordsOf, sharedWords } from '../gathering/thing';
 import { pattern, wordsOf } from '../patterns';
-import { GENERAL_EVENTS, namesEvent } from '../words/events';
+import { GENERAL_EVENTS, NAMED_VENUE, namesEvent } from '../words/events';
 import { asTitle } from './title';
 
 export interface Name {
@@ -10,7 +10,7 @@ export interface Name {
   namer?: Note;
 }
 
-const SAYS_LITTLE = pattern`^(?:confirm(?:ed|ation)?|details?|reminder|invit(?:e|ed|ation)|upcoming|next|summary|info(?:rmation)?)$`;
+const SAYS_LITTLE = pattern`^(?:confirm(?:ed|ation)?|details?|reminder|invit(?:e|ed|ation)|upcoming|e?-?tickets?|next|summary|info(?:rmation)?)$`;
 const LACKS_OBJECT = pattern`^(\S+)(?: (?:it|them|this|these|that)\b(?! [a-z]{5})(.*))?$`;
 const LONG_SENTENCE_WORDS = 16;
 
@@ -30,8 +30,15 @@ function namerOf(note: Note, { topics, subject, outline }: Gathering): Note | un
   const isCardLine = note.clause.intent === 'label' && note.segment.message.medium !== 'chat';
   const candidates = [
     names.find(({ clause }) => clause.field === 'name'),
-    names.find((topic) => topic.clause.occasion && topic.segment.message === note.segment.message),
-    occasions.find(({ clause }) => !isGeneral(clause.occasion)),
+    names.find(
+      (topic) =>
+        topic.clause.occasion &&
+        namesEvent(topic.clause.title.replace(NAMED_VENUE, '')) &&
+        topic.segment.message === note.segment.message,
+    ),
+    occasions.find(
+      (topic) => !isGeneral(topic.clause.occasion) && !(isBareName(topic) && NAMED_VENUE.test(topic.clause.title)),
+    ),
     topics.findLast(({ clause: { leads, title } }) => title && (leads.has('proposing') || leads.has('inviting'))),
     ...[subject, day?.note, section?.note].filter(
       (heading) => heading && (heading === subject || isBareName(heading)) && !isGeneral(heading.clause.title),
@@ -50,6 +57,7 @@ function namerOf(note: Note, { topics, subject, outline }: Gathering): Note | un
 function withObject(title: string, { topics, subject }: Gathering): string {
   const [, verb, rest = ''] = LACKS_OBJECT.exec(title) ?? [];
   const object =
+    topics.findLast((topic) => topic.clause.occasion && isBareName(topic)) ??
     topics.findLast(({ clause }) => clause.title && clause.intent !== 'task' && clause.intent !== 'smallTalk') ??
     subject;
   return verb && object && wordsOf(object.clause.title).length <= 5

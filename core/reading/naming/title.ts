@@ -9,20 +9,24 @@ import { HAPPENS, TASK_VERBS } from '../words/verbs';
 
 /** A title takes more phrases only while it stays within so many words. The user's own words get more room. */
 const WORD_BUDGET = { command: 9, phrase: 8, statement: 6 };
+/** Less room is given to what follows the time and a comma: "Dinner Friday, Nobu, all welcome". */
+const ASIDE_PENALTY = 3;
 
 const TIME_AND_ITS_PUNCTUATION = everyMatch`\([^()]{0,24}§[^()]{0,12}\)|\[§\]|(?:\b(?:ko|originally(?: scheduled)?|kick[ -]?off|not|instead of|date|time|slot|was|now|to|starts?|doors(?: open)?):? )?§(?: (?:ko|kick[ -]?off|start)\b)?`;
 const LOOSE_START = pattern`^(?:[\s,.:;!?&|/*•>=)\]-]|(?:the|an?(?! [&-])|your|our|my|his|her|their|this|and|is|for)\s)+`;
 const LOOSE_END = pattern`(?:[\s,.:;!?&@|/*•>=([~-]|\s${anyOf`at, by, from, for, is, are, the, an?, and, or, to, this, next, of, with, between, until, about, in(?<!(hand|turn|fill|send|let|check|sign|log|gets?|put|take|drop|bring|pop|move|stay|lie|sleep|night|bins?)\b.{0,30}), on(?<!(put|turn|switch|try) .{0,30})`}(?<! A))$`;
-const PHRASE_START = pattern`(?= (?:${PREPOSITION}|and) |, | - | ?\(|: | ?§)`;
+const PHRASE_START = pattern`(?= (?!of )(?:${PREPOSITION}|and) |, | - | ?\(|: | ?§)`;
 const SCHEDULING_WORDS = pattern`
   ^(?:\s|§|'\w+|\b${anyOf`
-    ${AUXILIARY}, ${HAPPENS}, ${MOVED}, ${CALLED_OFF}, be, been, being, not, all, also, still, just, back on, pencill?ed in, stands, follow, (us|you|me) down( §)? for, held, conducted, organi[sz]ed, observed, celebrated, remains?, set, planned, arranged, happening, taking place, go(ing)? ahead,
-    going to be, got, having, doing, expected, (to|for|on)(?= ?§| be\b| take place|$), start, begin, (and )?run(?= §), (with you|round|over|out|there|by)(?= §), com(e|ing), arriv(e|es|ing), (and will )?arrive, delivered, shipped, carried out, (?<=§ )to, go to(?= an? )`}\b)+`;
+    ${AUXILIARY}, ${HAPPENS}, ${MOVED}, ${CALLED_OFF}, be, been, being, not, all, also, still, just, attend(?= to| §), (to )?carry out, back on, pencill?ed in, stands, follow, (us|you|me) down( §)? for, held, conducted, organi[sz]ed, observed, celebrated, remains?, set, planned, arranged, happening, taking place, go(ing)? ahead,
+    going to be, got, having, doing, expected, (to|for|on)(?= ?§| be\b| take place|$), start, begin, (and )?(run|finish|end)(?= §), stays, thinking, fixed, (with you|round|over|out|there|by)(?= §), com(e|ing), arriv(e|es|ing), (and will )?arrive, delivered, shipped, carried out, (?<=§ )to, go to(?= an? )`}\b)+`;
 const TELLING_VERB = pattern`^ (?:opens|closes|ends|finishes|resumes|reopens|restarts|returns|expires|renews|runs out)\b`;
-const TO_BE_DONE = pattern`^ (?:must|should|needs? to|ha(?:ve|s) to|(?:is|are) to) be (\w+)`;
+const TO_BE_DONE = pattern`^ (?:must|should|needs? to|ha(?:ve|s) to|(?:is|are) to) be (\w+)( (?:in|back|out|off)(?= §| to|$))?`;
 const IS_CLOSED = pattern`^${CLOSURE}\b`;
 const OPENING_REASON = pattern`^(?:due to|owing to|because of|in view of) (?:.* (?=(?:the|our|your|all) )|.* (?=\w+$))`;
 const SIGNED_UP_FOR = pattern`\b(?:register(?:ed|ing)|sign(?:ed|ing) up|enroll?(?:ed|ing)|tickets?) (?:for|in|to) (?!§)(.+)`;
+const REPORTING = pattern`^(?:we|i|it|this)\b[^§]{0,50} that (?=(?:the|our|your|an?|all|there) )`;
+const SENDER_LABEL = /^[^:]{2,40}: /;
 const NEEDS = pattern` (?=needs? )`;
 const ENDS_A_NAME = pattern`^(?:${PREPOSITION}|${CONJUNCTION}|${DETERMINER}|${SUBJECT}|${AUXILIARY}|be|got|having|hosting|holding|next|no|me|us|§|-)$|[,:;!§]$`;
 const MAKES_A_VERB = pattern`^(?:to|will|can|i|we|you|they|please|\w+'ll)$`;
@@ -64,7 +68,8 @@ function brief(words: string, budget: number): string {
     const { length } = wordsOf(title);
     const standsAlone = length > 2 || namesEvent(title);
     const isAside = /^(?:,| -)/.test(phrase) && title.includes(TIME_MARK) && isNamed(title) && standsAlone;
-    if (isAside || (standsAlone && length + wordsOf(phrase).length > budget)) break;
+    const room = isAside ? budget - ASIDE_PENALTY : budget;
+    if (standsAlone && length + wordsOf(phrase).length > room) break;
     title += phrase;
   }
   return tidy(title);
@@ -108,8 +113,10 @@ function topicOf(sentence: string): string {
       rest.replace(PRONOUN_SUBJECT, '').replace(SCHEDULING_WORDS, '')
     );
 
-  const verb = verbOf(TO_BE_DONE.exec(predicate)?.[1] ?? '');
-  if (verb) return `${verb} ${subject.replace(/^[A-Z](?=[a-z]+(?: [a-z]|$))/, (first) => first.toLowerCase())}`;
+  const [, participle = '', particle = ''] = TO_BE_DONE.exec(predicate) ?? [];
+  const verb = verbOf(participle);
+  if (verb)
+    return `${verb}${particle} ${subject.replace(/^[A-Z](?=[a-z]+(?: [a-z]|$))/, (first) => first.toLowerCase())}`;
   if (/^ (?:must|needs? to|ha(?:ve|s) to) be (?:in|back)\b/i.test(predicate)) return `${subject} due`;
   if (TELLING_VERB.test(predicate) || (!namesEvent(subject) && /^ (?:starts|begins|leaves)\b/i.test(predicate)))
     return sentence;
@@ -119,7 +126,27 @@ function topicOf(sentence: string): string {
   return occasion && isLong ? occasion : `${subject} ${rest.replace(/^(?:in )?(?:for )?an? /i, '')}`;
 }
 
+/** The longest run of words that name something: "family sausage sizzle" in "love to see you at the family sausage sizzle". */
+function fromFullestName(text: string): string {
+  const words = text.split(' ');
+  let [bestStart, bestLength, start] = [0, 0, 0];
+  words.forEach((word, index) => {
+    if (!isNamed(word)) start = index + 1;
+    else if (index + 1 - start > bestLength) [bestStart, bestLength] = [start, index + 1 - start];
+  });
+  return words.slice(bestStart).join(' ');
+}
+
 /** The short name of what a clause speaks of, in its own words. */
 export function titleOf({ body, form }: Wording): string {
-  return asTitle(brief(form === 'statement' ? topicOf(body) : body, WORD_BUDGET[form]));
+  const budget = WORD_BUDGET[form];
+  const title = brief(form === 'statement' ? topicOf(body.replace(REPORTING, '')) : body, budget);
+  if (form === 'command') return asTitle(title);
+
+  // The opening words may miss the point or run on, and then the name is looked for further in.
+  const isTooLong = wordsOf(title).length > WORD_BUDGET.statement + 1 && (form === 'statement' || title.includes(': '));
+  const missesThePoint = form === 'statement' && PRONOUN_SUBJECT.test(body) && !namesEvent(title);
+  const further = isTooLong || missesThePoint ? fromOccasion(body.replace(SENDER_LABEL, '')) : '';
+  if (further) return asTitle(brief(FINITE_VERB.test(further) ? topicOf(further) : further, budget));
+  return asTitle(isNamed(title) ? title : brief(fromFullestName(body), budget));
 }

@@ -60,12 +60,14 @@ function firstOccasion(when: When, rule: DayRule | undefined, setting: Setting):
   const first = rule?.on(today) ?? today;
   const hasPassed = start
     ? !isAhead(first, start.minutes, when, setting)
-    : !rule && when.loose?.half === 'am' && clock >= NOON;
+    : !rule && /^in the morning/i.test(when.loose?.words ?? '') && clock >= NOON;
   if (!hasPassed || when.repeat) return { first, start };
   if (rule) return { first: rule.form === 'weekday' && !when.inheritsDay ? shiftDay(first, 7) : first, start };
 
   const isTonight =
-    start?.guessed && start.minutes < HALF_DAY && isAhead(first, start.minutes + HALF_DAY, when, setting);
+    start?.guessed &&
+    start.minutes + (lengthOf(when) ?? 0) < HALF_DAY &&
+    isAhead(first, start.minutes + HALF_DAY, when, setting);
   if (isTonight) return { first, start: { minutes: start.minutes + HALF_DAY, guessed: true, doubtful: true } };
   return { first: shiftDay(first, 1), start };
 }

@@ -8,6 +8,7 @@ type Column =
 
 /** The first that matches a column's heading says what it holds. */
 const COLUMNS: [Column, RegExp][] = [
+  ['detail', pattern`^${anyOf`usual, old, original, previous, was, issued?, (date )?(set|assigned|added|created)`}\b`],
   ['length', pattern`^${anyOf`duration, length, mins?, minutes, (total )?h(ou)?rs`}\b`],
   ['end', pattern`^${anyOf`ends?, finish, until, to, out, arr, arrives?, check-?out`}\b`],
   ['day', pattern`\b${anyOf`dates?, days?, when, due, deadline`}\b`],

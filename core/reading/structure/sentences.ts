@@ -7,7 +7,7 @@ import { ZONE_NAMES } from '../words/zones';
 const SENTENCE_END =
   /[.!?](?<![.!?].)[.!?]*["')]?(?: |$)| (?=(?:We|Can|Could|Are|Do|Please|Don't|See|Hope|Let|Also|Thanks|It's|Just|Sorry)\b(?! [A-Z]))(?<= [a-z\d]{3,12} )/g;
 const SHORT_FORM = pattern`\b${anyOf`mrs?, ms, dr, prof, rev, fr, st, mt, vs?, e\.g, i\.e, approx, dept, conf, ext, ref, rs, rm, incl, p\.s, n\.b, sr, jr, pvt, attn, atty, capt, sgt, gov, sen, asst`}$`;
-const SHORT_FORM_OR_END = pattern`(?:\b${anyOf`appts?, mtg, etc, inc, ltd, co, ave, rd, no, mins?, hrs?, tel, wk, tmrw, apt, [a-z]\.[a-z]`}|\d ?[ap]\.?m|\.\.)$`;
+const SHORT_FORM_OR_END = pattern`(?:\b${anyOf`appts?, ch, pp?, pg, vol, fig, acct, mtg, etc, inc, ltd, co, ave, rd, no, mins?, hrs?, tel, wk, tmrw, apt, [a-z]\.[a-z]`}|\d ?[ap]\.?m|\.\.)$`;
 const SHORT_DATE = pattern`\b(?=[a-z]{3,5}$)(?:${MONTH}|${WEEKDAY})$`;
 const DATE_CONTINUES = pattern`^(?:[\d(@&-]|(?:${MONTH}|at|the \d\w*|from|and|to|morning|afternoon|evening|night)\b)`;
 const TIME_CONTINUES = pattern`^(?:${WEEKDAY}|${TOMORROW}|${MONTH}|${ZONE_NAMES.piece})\b(?!'s|:| is\b)`;

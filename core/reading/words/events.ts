@@ -1,4 +1,4 @@
-import { anyOf, wordSet, wordsOf } from '../patterns';
+import { anyOf, pattern, wordSet, wordsOf } from '../patterns';
 
 /** Nouns for an occasion, too general to tell one from another. */
 export const GENERAL_EVENTS = wordSet`appointment appt apt booking reservation meeting mtg event session visit call order item`;
@@ -21,7 +21,7 @@ const EVENTS = wordSet`
   vaccination vet viewing volleyball walk walkthrough webinar wedding workout workshop x-ray yoga zoom all-hands 1-1 1:1 1-on-1`;
 
 /** These end an occasion's name only after another word: "Sports Day", "open house". */
-const NAME_ENDINGS = wordSet`day night evening morning`;
+const NAME_ENDINGS = wordSet`day night evening morning check`;
 const TWO_WORD_EVENTS = new Set([
   'town hall',
   'open house',
@@ -33,7 +33,7 @@ const TWO_WORD_EVENTS = new Set([
   'play date',
   'swim meet',
 ]);
-const NOT_A_NAME = wordSet`a the good great nice lovely this that one each every all same next last other long per of what any your my`;
+const NOT_A_NAME = wordSet`a the good great nice lovely this that one each every all same next last other long per of what any your my to and please will can i we you`;
 
 export function isEventWord(word: string, previous?: string): boolean {
   const singular = word.endsWith('s') ? word.replace(/(?:'s|(?<=ss|ch)es|(?<!s)s)$/, '') : word;
@@ -59,7 +59,7 @@ const NUMBERED_EVENTS = wordSet`class lesson session lecture exam test quiz game
 export const EVENING_WORD = anyOf`
   dinner, supper, drinks?, tonight, evening, nights?, pub, bar, beers?, pints?, wine, cocktails?, movies?, film, cinema, concert, gig,
   theat(re|er), show, party, disco, quiz, trivia, karaoke, poker, bed, bedtime, date with, curry, pizza, takeaway, restaurant,
-  happy hour, book club, babysitter, sitter, bbq, barbecue, fireworks, gala, prom, sleepover, bowling, table for, comedy, (people|friends) (over|round)`;
+  happy hour, pta, hoa, book club, babysitter, sitter, bbq, barbecue, fireworks, gala, prom, sleepover, bowling, table for, comedy, (people|friends) (over|round)`;
 
 export const MORNING_WORD = anyOf`breakfast, brekkie, brekky, brunch, morning, wake, get up, alarm, sunrise, school run, school drop, stand-?up, parkrun`;
 
@@ -72,7 +72,7 @@ export const DAYTIME_WORD = anyOf`
   interview, work, office, coffee, mot, service, delivery, plumber, exam, test, parkrun, church, drop, assembly, bank, haircut, physio`;
 
 export const CLOSURE = anyOf`
-  no (school|classes|nursery|daycare|preschool|kinder), closed, closure, shut, inset, half[ -]term, days? off, off (work|school),
+  no (school|classes|nursery|daycare|after-?care|preschool|kinder), closed, closure, shut, inset, half[ -]term, days? off, off (work|school),
   (pupil|student)[ -]free, curriculum day, (teacher|staff) (training|development|work|planning|in-?service) ?day, snow day, pd day,
   (spring|winter|fall|autumn|summer|easter|christmas|thanksgiving|mid-?term|term|diwali) (break|recess), annual leave, on leave,
   pto, ooo, out of (the )?office`;
@@ -80,7 +80,7 @@ export const CLOSURE = anyOf`
 export const WHOLE_DAY_OCCASION = anyOf`birthday, b'?-?day, anniversary, holidays?, vacation`;
 
 /** Alone these are outings; after another word they are places: "Oak Clinic". */
-export const VENUE = anyOf`clinic, surgery, church, pub, gym, cinema, theat(re|er), reception, market, practice`;
+export const NAMED_VENUE = pattern`(?<=[a-z] )${anyOf`clinic, surgery, church, pub, gym, cinema, theat(re|er)`}\b`;
 
 /** Steps within an occasion, whose times do not make them things of their own. */
 export const STEP_OF_OCCASION = anyOf`

@@ -10,7 +10,7 @@ export const AUXILIARY = anyOf`
 
 /** After a number, these show that it counts nothing and so may be an hour or a day. */
 export const FOLLOWS_A_TIME = anyOf`
-  ${PREPOSITION}, ${CONJUNCTION}, ${SUBJECT}, ${AUXILIARY}, ${DETERMINER}, next, every, sharp, please, pls, plz, ok, okay, works?,
+  ${PREPOSITION}, ${CONJUNCTION}, ${SUBJECT}, ${AUXILIARY}, ${DETERMINER}, next, every, sometime, anytime, between, around, sharp, please, pls, plz, ok, okay, works?,
   suits?, sounds, instead, now, not, no, sorry, latest, onwards?, ko, kick, start(s|ing)?, also, plus, after, before, through,
   thru, um+, uh+, oh, actually, remind, bring, maybe, though, too, right, yeah, thanks, thx, x+, latest, good, fine, still, due`;
 
@@ -32,7 +32,7 @@ export const EMPTY_WORDS = wordSet`
   end ends ending finish finishes finishing run runs running last lasts take takes taking place held happening
   arrive arrives arriving arrival depart departs departing departure leaves leaving returning returns
   scheduled booked confirmed set planned arranged due moved move moving changed change pushed pushing push shifted switched
-  rescheduled reschedule postponed rearranged delayed brought bumped revised duration length repeat repeats keep shouldn't won't anymore normal usual ü x xx xxx`;
+  rescheduled reschedule postponed rearranged delayed brought bumped revised duration length repeat repeats keep hang says know love shouldn't won't anymore normal usual ü x xx xxx`;
 
 /** Empty words that, standing alone, do name something. */
 export const PLAIN_NAME = anyOf`(go (for a |to )?|back to |start |finish |off )?(run(ning)?|work), work out, planning, (open|moving|last) day, (day |time )off, early (finish|start), late start, early, late, i'?m off, kickoff, come (over|round)`;

@@ -9,7 +9,7 @@ export const FIRST_WORD = anyOf`i, we, you, u, it, its, there, the, this, an?, m
 
 /** Words that open a sentence and add nothing to it. */
 export const OPENER = anyOf`
-  @(here|channel|all|everyone), ok(ay)?, so, next up(?=:), um+, uh+, erm?, hmm+, oh+, ah+, ugh, argh, oops, shoot(?! (a|an|the|him|her|them|me)\b), crap, damn, gosh, god, righto?, alright, all right, cool, great(?=,), listen(?! to), look(?=,), like, now(?=,), let me see, let'?s see(?=,| i\b), oh yeah, you know, well(?! (done|check|child|visit)), yeah, nah, separately, additionally, meanwhile, in addition, yes, yep, yup, and,
+  @(here|channel|all|everyone), ok(ay)?, so, next up(?=:), um+, uh+, erm?, hmm+, oh+, ah+, ugh, argh, oops, shoot(?! (a|an|the|him|her|them|me)\b), crap, damn, gosh, god, righto?, alright, all right, cool, great(?=,), listen(?! to), look(?=,), like, now(?=,), let me see, what was it, let'?s see(?=,| i\b), oh yeah, you know, well(?! (done|check|child|visit)), yeah, nah, separately, additionally, meanwhile, in addition, yes, yep, yup, and,
   but, also, then, plus, anyway, actually, just, btw, fyi, p\.?s\.?, n\.?b\.?, lol, haha+, sorry(?! (for|to|about)), apologies(?! for), maybe, perhaps,
   finally, lastly, first(ly)?(?=,), next(?=,), after that, afterwards, by the way, as (discussed|agreed|promised|usual|always), however, therefore,
   unfortunately, (good|great) news, one more thing, (two|three|four|a few|a couple of|couple) things, before i forget, quick one, basically,
@@ -20,14 +20,14 @@ export const ANNOUNCEMENT = anyOf`
   (this is |as )?(just )?(an? )?((quick|friendly|gentle|final|polite|courtesy|little|kind) )?reminders?( to (all )?(parents|everyone|families|staff))?( from [\w' ]{3,30}?(?= (that|of|about|for)\b))?( that| of| about| for| re)?(?! to\b),
   (this is |(just )?a (quick )?(note|word|message|line) |i am writing |i'm writing |we are writing |(i |we )?(just )?(wanted|want|would like|wish) )?to (remind|inform|let|tell|notify|advise) you( all)?( know)?( that| of| about)?,
   (this is |i write |(i|we) (am|are) (pleased|writing|happy|delighted|excited) )?to (confirm|announce)( that)?, (this (email |message )?confirms|confirming|(i|we) (can )?confirm)( that)?,
-  (please |pls |kindly )(note|be (advised|aware|informed|reminded))( that)?, note that, (a )?(quick )?heads[ -]up( that)?, save the date,
+  (please |pls |kindly )(note|be (advised|aware|informed|reminded))( that)?, note that, (a )?(quick )?heads[ -]up( that)?, save the date, notice is hereby given that,
   (please )?mark your (calendars?|diary|diaries)( for| to reflect)?, (important|urgent|update|notice|note|alert|attention|action required|tip)(?= ?[:!-]),
   ((updated|new) )?(invitation|invite|event)(?=:), (accepted|tentative|updated)(?=:), (re|fwd?)(?=:), checking( that)?`;
 
 /** Words that ask the reader to do what follows. */
 export const ASKING = anyOf`
   please( do)?, pls, plz, kindly, (can|could|would|will) (you|u|ya|someone|everyone|all parents|parents)( all| both| guys)?( mind| be able to| possibly)?,
-  (any chance|(i was |was )?wondering if|do you think|([\w']+ ){0,4}(great|grateful|helpful|good|lovely|appreciated?( it)?) if) (you|u) (can|could|would), are you able to, do you mind,
+  (any chance|(i was |was )?wondering if|do you think|([\w']+ ){0,4}(great|delighted|pleased|glad|honou?red|love it|grateful|helpful|good|lovely|appreciated?( it)?) if) (you|u) (can|could|would), are you able to, do you mind,
   if you could, if you can(?= (please|just)), (when|if) you (get|have) a (chance|sec(ond)?|min(ute)?|mo(ment)?), (i |we )?(need|want|would like|'d like|ask|request|encourage) (you|u|everyone|all parents|parents) to, (i|we)'d like you to, we (kindly )?(ask|request) that( you| parents| all \w+)?,
   (you|u|everyone|all|(all )?(parents|staff|employees|residents|families|members|students|pupils|children|kids|players|participants|attendees))('ll| will)? (also |still )?(needs? to|ha(ve|s) to|must|should|(is|are) (kindly )?(requested|asked|required|reminded|advised|expected|encouraged) to),
   (make|be) sure (to|(that )?you)( have)?, ensure (that )?you, it is (very )?(important|essential|imperative|vital) that you, (don'?t|do not) forget( to| about| that)?, remember( to| that)?`;

@@ -9,7 +9,7 @@ export const SMALL_TALK = anyOf`
   ((a )?(many|huge|big|special|massive) )?(thanks|thank[ -]you(?! (cards?|notes?|letters?|gifts?|emails?))), thx, cheers, (\w+ ){0,3}to (say (a big )?thank|thank you)\w*, ((i|we) )?(really |do )?hop(e|ing), hopefully, have (a (great|good|nice|lovely|wonderful|fab\w*|safe|happy|restful)|fun),
   enjoy, happy(?! hour), merry, congrat\w+, well done, good (luck|job|work|to), best of luck, welcome (back|to), (so |it was )?(good|great|nice|lovely) (to|seeing|meeting|talking|chatting|catching|speaking|game|job|work|effort),
   how (are|r|was|were|is|have|did|do)(?! §), how'?s(?! §), what an?, (wonderful|fantastic|brilliant|amazing|awesome|lovely|fab|great|good|nice|excellent) \w+( \w+)?(?= §( everyone| all| guys| team)?$), sorry (for|to|about), apologies for, ((i|we) )?apologi[sz]e, (i |we )?(really )?appreciate, (love|miss) (you|u|ya), can'?t (wait|believe), (so )?(glad|proud),
-  ((i|we)('m|'re| am| are)? )?(really )?look(ing)? forward, wishing, (we |i )?wish you, get well, feel better, safe travels, no (worries|problem|rush|pressure), take care, (talk|speak|chat) (soon|later), long time, ((i'?m|we'?re) )?running (\w+ ){0,3}late, on my way, omw, omg, did (you|u) (see|hear|watch|enjoy), (welcom|congratulat|thank)ing`;
+  ((i|we)('m|'re| am| are)? )?(really )?look(ing)? forward, wishing, (we |i )?wish you, get well, feel better, safe travels, no (worries|problem|rush|pressure), take care, (talk|speak|chat) (soon|later), long time, ((i'?m|we'?re) )?running (\w+ ){0,3}late, on my way, omw, take your time, drive safe(ly)?, check (this|it) out, go for it, keep me posted, omg, did (you|u) (see|hear|watch|enjoy), (welcom|congratulat|thank)ing`;
 
 /** Stock phrases of notices and mail, which ask nothing of the reader. */
 export const BOILERPLATE = anyOf`
@@ -20,7 +20,7 @@ export const BOILERPLATE = anyOf`
   ((?<!\b(ha(ve|s|d|ving)|need|going|decided|got) )to|if you (need|wish|want|have|would like) to) (cancel|reschedule|rebook|rearrange|amend|track)(?=(,| or| please| call| visit| go| ring| reply|:| your| this)), (if you (are unable|can'?t|cannot|can no longer|need to))\b, need to (cancel|reschedule|change)[\w ]{0,20}(?=\?),
   track (it|your \w+|here), no (further )?action, nothing (more |else |further )?(is )?(needed|required|to do), let (me|us) know (if|what you think|your thoughts), (see|find) (the )?(attached|below|enclosed), attached (is|are|please|for), (ignore|disregard) (this|if),
   join (the meeting now|zoom meeting|on your|with google|by phone|microsoft teams), add to calendar$, (media|image|video|sticker|audio|gif|document) omitted, message was (deleted|edited), end-to-end encrypted, missed (voice|video) call,
-  \d+ ?% off, (promo|discount|use|verification|security) code, otp, (shop|register|book|buy|order|sign up) (now|here), (learn|read|find out) more, free cancellation, one tap mobile, dial by your, limited time, offer (ends|valid|expires), free (shipping|delivery), while (stocks|supplies) last`;
+  \d+ ?% off, (promo|discount|use|verification|security) code, otp, one-time (pass)?(code|password), (shop|register|book|buy|order|sign up) (now|here), (learn|read|find out) more, free cancellation, one tap mobile, dial by your, limited time, offer (ends|valid|expires), free (shipping|delivery), while (stocks|supplies) last`;
 
 export const OPENING_HOURS = anyOf`
   (opening|operating|office|business|store|shop|clinic|surgery|reception|working|trading|our|regular|normal|holiday|pharmacy|visiting) (hours|times)(?=( are| remain|:| ?§$)), ^hours, ^open(?=:? (§|m-f|24|7 days)),
@@ -64,12 +64,12 @@ export const DETAIL_LABEL = anyOf`
   where, location, venue, address, place, room, who, with, host, organi[sz]er, attendees?, guests?, invitees?, speakers?, required, optional, patient, name, passengers?, provider, clinician, stylist, from, to,
   ((booking|order|confirmation|meeting|tracking|your) )?(ref(erence)?|id|number|no|code), confirmation, pnr(?=:? ?\w+$), passcode, password, pin, dial[ -]in, phone, tel, mobile, fax, e-?mail(?=: ?\S+@), web(site)?, link, contact,
   cost, price, total, fee, amount, admission, entry, tickets?, seats?, gate, terminal, platform, status, party size, time ?zone, boarding( time)?,
-  (order|issue|invoice|statement|booking|purchase|original|previous|old) (date|time), (issued|ordered|booked|printed|posted|updated|created)( on)?, was, previously, d\.?o\.?b\.?, date of birth`;
+  (order|issue|invoice|statement|booking|purchase|original|previous|old) (date|time), (issued|ordered|booked|printed|posted|last updated|created)( on)?, was, previously, d\.?o\.?b\.?, date of birth`;
 
 /** The same, with no colon. */
 export const BOOKING_DETAIL = anyOf`
   ((your )?(booking|order|confirmation) )?(ref(erence)?|conf|confirmation|(?<=\w )(number|no|id|code))\.?( is | ?#| )\w*\d, (row|seats?|coach|gate|platform) ([a-z]?\d+|[a-z])\b,
-  (outbound|outward|inbound|return)( journey| trip)?:?$, \d+ (adults?|guests?|nights?|people)\b`;
+  (outbound|outward|inbound|return)( journey| trip)?:?$, party of \d+$, \d+ (adults?|guests?|nights?|people)\b`;
 
 export const PREP_LABEL = anyOf`((what|things|items) )?to (bring|pack|wear), (you|they|child|children|students)('ll| will)? needs?, (kit|packing) list, dress code, kit, prep, equipment`;
 

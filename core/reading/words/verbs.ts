@@ -10,7 +10,7 @@ export const TASK_VERBS = wordSet`
   help hire hoover inform install investigate invite invoice iron label learn leave load lodge log look mail make measure meet
   mend merge message mop move mow msg notify nudge order organise organize pack paint pay phone pick ping plan plant post
   practice practise prep prepare present print proofread provide prune publish purchase put raise reach read rebook recharge
-  record recycle redo refill register remind remove renew reorder repair replace reply report repot request reschedule research
+  record recycle redo refill register remind remit remove renew reorder repair replace reply report repot request reschedule research
   resend reserve reset respond restock return review revise rewrite ring rsvp run scan schedule sell send set settle sew
   share ship shop sign sort speak start study submit swap sweep switch take talk tell test text thaw tidy top transfer trim
   turn unload unpack update upgrade upload use vacuum venmo verify visit vote wake walk wash watch water weed wish withdraw wrap write`;

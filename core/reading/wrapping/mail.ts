@@ -12,6 +12,7 @@ const SENDER_AND_STAMP = pattern`(?:^|\s)(${DATED_STAMP})(?: [a-z]{3})?(?: \(.{3
 const ADDRESS_LINE = pattern`^[^:]{0,60}<\S+@\S+>(?: on [\d/]+)?\s*$`;
 const ATTACHMENT = pattern`^(?: - |\s*<<|\s*\(see attached file).{1,120}\.[a-z]{3,4}[>) ]*$`;
 const TO_ME = /^to (?:me\b.{0,60}|\w+, me)$/;
+const READS_AS_MAIL = pattern`.{60}|[.?!,]\s*$|[.?!] |wrote:|^>* ?(?:from|subject):`;
 const MAX_HEADER_LINES = 60;
 
 interface HeaderBlock {
@@ -60,6 +61,8 @@ function takeSenderLines({ lines }: Message): { taken: Excerpt[]; stamp?: string
 /** The mails of a thread, newest first, or nothing where the lines have no sign of mail. */
 export function mailMessages(rawLines: Excerpt[]): Message[] | undefined {
   const marks = rawLines.map(({ text }) => QUOTE_MARKS.exec(text)?.[0].length ?? 0);
+  // Among short lines with no punctuation, ">" is a bullet.
+  if (marks.some(Boolean) && !rawLines.some(({ text }) => READS_AS_MAIL.test(text))) return undefined;
   const lines = rawLines.map((line, index) => (marks[index] ? slice(line, marks[index]) : line));
   const newest = emptyMessage('mail');
   const messages = [newest];

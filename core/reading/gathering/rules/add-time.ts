@@ -19,6 +19,7 @@ import {
 } from '../thing';
 
 export const PARTING = pattern`\b(?:see(?:ing)?|c|talk to|speak to) (?:you|u|ya)\b`;
+const FALLBACK = pattern`^(?:if|otherwise|alternatively|or|rain date|back-?up)\b|\b(?:too|as well)\W*$`;
 const SAYS_IT_STARTS = pattern`\b(?:starts?|begins?)\b`;
 const DEPARTS = pattern`\bdep(?:art\w*)?\b`;
 const ARRIVES = pattern`^arriv`;
@@ -79,6 +80,7 @@ export const addTime: Rule = (note, gathering) => {
     !isOnSameLine(thing, note);
   const startsCard = intent === 'label' && !isScheduled(thing) && gathering.topics.length > 1;
 
+  if (isDifferent && !isDropped && FALLBACK.test(note.segment.excerpt.text.slice(0, 200))) return true;
   if (isDropped && thing.first.segment.role === 'subject' && !changes && day !== 'different') return true;
   if (
     PARTING.test(text) &&

@@ -1,9 +1,10 @@
 import { completedBy, stated } from '../../mentions/combine-mentions';
+import { countedFrom, daysAhead } from '../../mentions/day-rules';
 import { hasClock, hasDay, isPeriod, type When } from '../../mentions/when';
 import { nameFor } from '../../naming/name-in-context';
 import { pattern } from '../../patterns';
 import { evidenceFor, POSSIBLE } from '../evidence';
-import { type Note, THAT_DAY } from '../notes';
+import { DAY_BEFORE, type Note, THAT_DAY } from '../notes';
 import { type Gathering, lastNoteOf, recentThings, type Rule, sharedWords } from '../thing';
 import { PARTING } from './add-time';
 import { rememberTopic } from './asides';
@@ -14,6 +15,7 @@ const FOLLOWS_ON = pattern`^(?:and )?(?:then|after(?:wards| that)|later)\b|\bpic
 function governingDay(when: When, note: Note, { things, outline, lastDay }: Gathering): When['day'] {
   const { clause, segment, own } = note;
   if (THAT_DAY.test(clause.text)) return lastDay;
+  if (DAY_BEFORE.test(clause.text)) return lastDay && countedFrom(lastDay, daysAhead(-1));
   const previous = things.at(-1);
   if (!previous) return undefined;
   const before = lastNoteOf(previous).segment;
@@ -27,6 +29,15 @@ function governingDay(when: When, note: Note, { things, outline, lastDay }: Gath
   const isSameTalk = before.message === segment.message || before.message.medium === 'chat';
   const carriesOver = isSameTalk && previous.status !== 'dropped' && (!own || segment.role === 'row' || followsOn);
   return isTimed && carriesOver && !outline.over.get(note)?.day ? day : undefined;
+}
+
+function dateEarlierInSentence({ segment, clause }: Note, { things }: Gathering): When['day'] {
+  const previous = things.at(-1);
+  const day =
+    previous?.first.segment === segment && clause.isStatement && !/\b(?:due|by)\b/i.test(clause.text)
+      ? previous.whens[0]?.day
+      : undefined;
+  return day?.form === 'date' ? day : undefined;
 }
 
 /** Adds what its former time, headings and earlier things say of a note's day, week and zone. */
@@ -44,6 +55,10 @@ function inContext(written: When, note: Note, gathering: Gathering): When {
     const { day, repeat, loose }: When = earlierDay ? { day: earlierDay } : (heading?.when ?? section?.when ?? {});
     if (day ?? repeat ?? loose) when = stated({ day, repeat, loose, inheritsDay: Boolean(day ?? repeat), ...when });
   }
+  if (!hasClock(when) && gathering.lastStart && /\bsame time\b/i.test(note.clause.text))
+    when = { ...when, start: gathering.lastStart };
+  const date = note.own || when.day?.form !== 'weekday' ? undefined : dateEarlierInSentence(note, gathering);
+  if (date && when.day) when = { ...when, day: countedFrom(date, when.day) };
   const period = section?.when.day;
   if (isPeriod(period) && when.day) when = { ...when, day: completedBy(when.day, period) };
   const zone = heading?.when.zone ?? section?.when.zone ?? gathering.statedZone;

@@ -14,7 +14,7 @@ const AFTER_AT = pattern`(?:\bat|@) ?(?:${ROUGHLY} |~)?$`;
 const AFTER_CUE = pattern`(?:\b${anyOf`
   by, from, before, after, around, approx(imately)?, un?till?, till?, ko, kick[ -]?off, starts?, starting, time:?, say,
   make (it|that), (how|what) about, (can|could)( we| you| i)?( only)? do, let'?s do, actually, rather than, instead of, not,
-  (moved?|pushed|push|changed?|switched|bumped|rescheduled|shifted)( \w+){0,3} to`} |~)$`;
+  (moved?|pushed|push|changed?|switched|bumped|rescheduled|shifted)( \w+){0,3} to`} |~|\(was )$`;
 const AFTER_FOR = pattern`\b(?:alarm|reminder|it|set|scheduled|there|here|come|over|round|ready|taxi|aim|mine|ours) for $`;
 const AFTER_DAY = pattern`${FOUND_DAY}(?:,|:| -)? (?:${ROUGHLY} )?$`;
 const BEFORE_DAY = pattern`^ (?:on |o[nf] the )?${FOUND_DAY}`;
@@ -23,12 +23,19 @@ const COUNTS_SOMETHING = pattern`^(?:[-/']\w|\.\d| (?:${MEASURE}|of|more|differe
 const INSIDE_A_NUMBER = pattern`(?:\d[:.,/]|\w-|\b(?:code|pin|number|password|ref|id) is )$`;
 const MONEY_BEFORE = pattern`\b${MONEY_WORD}:? (?:[a-z']+ ){0,2}$`;
 const AFTER_A_TIMED_THING = pattern`\d(?:[:.]\d\d|[ap]m) .*(?:[,;]| /| then) $`;
+const ENDS_AN_ENTRY = /^(?:$|[,;] [a-z]| [+/] | then )/i;
+const TWO_WORDS_BEFORE = pattern`(?:^|[,;:+/] |then )(?!buy|get|order|need|bring)(?:[^\s\d,;]+ |1:1 ){1,3}[a-z]{2,} $`;
+const LISTS_TIMED_THINGS = pattern`\d(?:[ap]m)?(?: [a-z ]+)?(?:[,;]| [+/]| then) .{0,80}[a-z] (?:at )?\d`;
 const OVEN_BEFORE = pattern`\b(?:bake|roast|oven|preheat|cook)\b`;
 const SCORE_BEFORE = pattern`\b(?:won|lost|drew|beat \w+|scored?|win) $`;
 const LOOKS_LIKE_A_YEAR = /^(?:19|20)\d\d$/;
 
 /** Whether the words around a number with no am, pm or colon make it a time. */
-function readsAsTime({ clarity, minutes }: ClockFace, { text, before, after }: Found, isRange: boolean): boolean {
+function readsAsTime(
+  { clarity, minutes }: ClockFace,
+  { text, before, after, sentence }: Found,
+  isRange: boolean,
+): boolean {
   if (COUNTS_SOMETHING.test(after) || INSIDE_A_NUMBER.test(before)) return false;
   if (AFTER_AT.test(before)) return !(/^\d{3}$/.test(text) && OVEN_BEFORE.test(before));
   const endsThere = ENDS_THERE.test(after);
@@ -47,8 +54,19 @@ function readsAsTime({ clarity, minutes }: ClockFace, { text, before, after }: F
     );
   if (minutes > 12 * 60 || minutes === 0 || isMoney) return false;
   if (AFTER_A_TIMED_THING.test(before) && isEventWord(/^ ([a-z]*[^s\W])\b/.exec(after)?.[1] ?? '')) return true;
+  if (
+    ENDS_AN_ENTRY.test(after) &&
+    /^\d/.test(text) &&
+    TWO_WORDS_BEFORE.test(before) &&
+    LISTS_TIMED_THINGS.test(sentence)
+  )
+    return true;
   if (/^one$/i.test(text) && !(AFTER_DAY.test(before) && endsThere)) return false;
-  if (/\bfor $/i.test(before)) return endsThere && AFTER_FOR.test(before);
+  if (/\bfor $/i.test(before))
+    return (
+      endsThere &&
+      (AFTER_FOR.test(before) || (/\b(?:put|set|schedule|pencil)\b/i.test(before) && !/\bat \w|\d/.test(after)))
+    );
   if (AFTER_DAY.test(before)) return endsThere || !/^ \w+s\b/.test(after);
   return (
     besideDay ||

@@ -57,7 +57,7 @@ const namedDay = phraseParser(piece`(?<name>${NAMED_DAYS.piece})(?:'?s)?`, ({ gr
   day: NAMED_DAYS.lookUp(name),
 }));
 
-const BEFORE_A_PERSON = pattern`^(?:ask|tell|call|ring|text|e-?mail|thank|invite) $|\bwith $`;
+const BEFORE_A_NAME = pattern`^(?:ask|tell|call|ring|text|e-?mail|thank|invite) $|\b(?:with|the) $`;
 const STARTS_A_TIME = pattern`^ (?:${FOLLOWS_A_TIME}|morning|afternoon|evening|night|noon)\b`;
 const ONLY_SPOKEN_OF = pattern`\b(?:(?:like|on|is) a|(?<!\b(?:how|what|me) )about|\w re) $`;
 
@@ -67,7 +67,7 @@ const weekday = phraseParser(
     (?:(?<weekOn> week(?! \d| of\b))|(?<afterNext> after next(?! ${WEEKDAY}\b)))?`,
   ({ groups: { name = '', next, last, weekOn, afterNext }, before, after }) => {
     if (ONLY_SPOKEN_OF.test(before) && !/^ \w/.test(after) && !after.startsWith('?')) return undefined;
-    if (BEFORE_A_PERSON.test(before) && /^ [A-Z][a-z]{2}/.test(after) && !STARTS_A_TIME.test(after)) return undefined;
+    if (BEFORE_A_NAME.test(before) && /^ [A-Z][a-z]{2}/.test(after) && !STARTS_A_TIME.test(after)) return undefined;
     const number = WEEKDAYS.lookUp(name) ?? 1;
     const weeksFromComing = (weeks: number) => (today: Day) => shiftDay(comingWeekday(today, number), 7 * weeks);
     if (last) return { day: { form: 'past', on: weeksFromComing(-1) } };
@@ -122,7 +122,8 @@ const ordinalDay = phraseParser(
     const isDay = inDigits
       ? (isIntroduced && !RANKED_NOUN.test(after)) ||
         (endsThere && (AFTER_DATE_WORD.test(before) || !/(?:'s?|his|her|my|our|came) $/i.test(before)))
-      : /\bthe $/i.test(before) && (endsThere || (isIntroduced && startsWithTaskVerb(after)));
+      : (/\bthe $/i.test(before) || (/\b(?:on|by) $/i.test(before) && !/^(?:first|second)$/i.test(ordinal))) &&
+        (endsThere || (isIntroduced && startsWithTaskVerb(after)));
     const number = numberOf(ordinal);
     return (isDay || ofMonth) && number >= 1 && number <= 31 ? { day: nextDayOfMonth(number) } : undefined;
   },
