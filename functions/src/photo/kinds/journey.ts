@@ -10,11 +10,11 @@ const MEANS: [name: string, words: RegExp][] = [
   ['Flight', pattern`\b(?:flights?|boarding pass|airlines?|airways)\b`],
   ['Train', pattern`\b(?:trains?|rail\w*|platform)\b`],
   ['Ferry', pattern`\b(?:ferry|ferries|sailing)\b`],
-  ['Coach', pattern`\bcoach(?:es|lines)?\b`],
-  ['Bus', pattern`\bbus\b`],
+  ['Coach', pattern`\bcoach(?:es|lines)?\b(?! (?:departs|leaves))`],
+  ['Bus', pattern`\bbus\b(?! (?:departs|leaves))`],
 ];
 const TRAVEL_WORDS = pattern`\b(?:depart(?:s|ure|ing)?|dep|boarding|boards|seat|platform|gate|passengers?|outbound|outward|one[ -]way)\b`;
-const OUTING = pattern`\b(?<!(?:round|your|return) )(?:trip|tour|excursion|outing|visit)\b`;
+const OUTING = pattern`\b(?<!(?:round|your|return) )(?:trip|camp|tour|excursion|outing|visit)\b`;
 const ROUTE = casedPattern`[A-Z][\w.')]+ (?:to|TO|-?>) ([A-Z][A-Za-z.']+(?: [A-Z][A-Za-z.']+){0,2})`;
 const FLIGHT_NUMBER = /\b(?:[Ff]light|FLIGHT)\b\D{0,9}?\b([A-Z\d]{2} ?\d{1,4})\b/;
 

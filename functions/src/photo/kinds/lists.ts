@@ -6,6 +6,7 @@ import { fieldOf } from '../layout/fields';
 import { headlineOf } from '../layout/headline';
 import { hasWhen, isOnlyDay, isOnlyWhen, isSentence, joined, type Phrase, phraseOf, wordCount } from '../layout/phrase';
 import { CARRIES_ON, CONTACT, DEADLINE, SALUTATION, STAGE_OF_EVENT } from '../layout/words';
+import { meansOf } from './journey';
 import { asTheyStand, isPrep, type PageKind, textsOf } from './page';
 
 const LIST_HEADING = pattern`^(?:\w+ ){0,2}(?:to[ -]?do'?s?|list|jobs|chores|errands|tasks|reminders|this week|don'?t forget|remember)\W*$`;
@@ -76,6 +77,7 @@ export const asJottings: PageKind = ({ all, lines, blocks, hasDateline }) => {
   if (
     standsOut ||
     hasDateline ||
+    meansOf(lines) ||
     lines.length < all.length ||
     lines.some(isPrinted) ||
     lines.filter(isSentence).length > 1

@@ -14,11 +14,20 @@ const STILL_TO_COME = pattern`\b(?:ready|collect\w*|pick ?up|due|pay|deliver\w*|
 
 const hasPrices = (lines: Phrase[]): boolean => lines.filter(({ text }) => PRICE.test(text)).length >= 3;
 
+export function isBill(lines: Phrase[]): boolean {
+  const hasPlans = lines.some((line) => line.day && isSentence(line)) || lines.filter(({ day }) => day).length > 5;
+  return (
+    lines.some(({ text }) => AMOUNT_OWED.test(text)) &&
+    /\b(?:account|invoice|statement|bill)\b/i.test(textOf(lines)) &&
+    !hasPlans
+  );
+}
+
 /** A receipt or a bill tells of the past, but for the line that says when something is ready or due. */
 export const asReceipt: PageKind = ({ all, lines }) => {
   const isReceipt = hasPrices(all) && all.some(({ text }) => TOTAL.test(text)) && !ADMITS.test(textOf(all));
-  const isBill = all.some(({ text }) => AMOUNT_OWED.test(text)) && !lines.some((line) => line.day && isSentence(line));
-  if (!isReceipt && !isBill) return undefined;
+
+  if (!isReceipt && !isBill(all)) return undefined;
   const issuer = headlineOf(lines.slice(0, 3))?.text ?? '';
   const spent = lines.filter(({ day, rest }) => day && STILL_TO_COME.test(rest)).slice(0, 1);
   const rows = spent.map(({ rest, day, time }) => [

@@ -64,7 +64,7 @@ function wrapsOnto(upper: Phrase, lower: Phrase, opening: Phrase, block: Block):
   if (BULLET.test(lower.text) || fieldOf(lower).label || !ofOneSize(upper, lower)) return false;
   const isSetApart = isOnlyWhen(lower) && !block.slice(block.indexOf(lower)).some(({ text }) => /[.,!?]$/.test(text));
   if (isSetApart && !upper.day) return false;
-  if (UNFINISHED.test(upper.text)) return true;
+  if (UNFINISHED.test(upper.text)) return !/^(?:Bring|Wear|Please|RSVP)\b/.test(lower.text);
   if (SALUTATION.test(lower.text) || wordCount(opening.text) < 3 || /^to me\b/.test(lower.text)) return false;
   if (SALUTATION.test(upper.text) && wordCount(upper.text) < 5) return false;
   if (SENTENCE_END.test(upper.text) && !/^[a-z\d]/.test(lower.text)) return false;
@@ -77,7 +77,7 @@ function wrapsOnto(upper: Phrase, lower: Phrase, opening: Phrase, block: Block):
   const isProse = ahead.some(({ text }) => /\w[.!?](?: |$)|[,:]$/.test(text));
   if (/^[a-z]/.test(lower.text))
     return isProse ? isFull || /^[A-Z]/.test(opening.text) : isFull && BULLET.test(opening.text);
-  const isHeading = upper === opening && (wordCount(upper.text) < 5 || gapBelow(upper, lower) > 0.6);
+  const isHeading = upper === opening && (wordCount(upper.text) < 6 || gapBelow(upper, lower) > 0.6);
   return isFull && !isHeading && !isOnlyWhen(opening) && (isProse || BULLET.test(opening.text));
 }
 

@@ -2,7 +2,7 @@ import { everyMatch, pattern, piece } from '@/core/reading/patterns';
 import { MONTH, WEEKDAY } from '@/core/reading/words/calendar';
 import { repairDates } from '../repair';
 import { gapBelow, gapBeside, ofOneSize, rowsOf, runsOf, stacksOf, type TextBox, textOf, without } from './box';
-import { isOnlyTime, isOnlyWhen, joined, type Phrase, phraseOf } from './phrase';
+import { isOnlyTime, isOnlyWhen, joined, type Phrase, phraseOf, wordCount } from './phrase';
 
 const DATE_PARTS = [WEEKDAY, MONTH, piece`\d\d?(?:st|nd|rd|th)?`, piece`20\d\d`];
 const HAS_DATE_PART = DATE_PARTS.map((part) => pattern`(?:^| )${part}[.,]?(?= |$)`);
@@ -17,7 +17,7 @@ const FORM_CAPTION = everyMatch`(?<=^|(?:\d|${WEEKDAY}|${MONTH}) )(?:day (?=${WE
 /** Other rows nearby start just where this does, so the gap before it is a gutter. */
 function startsColumn(box: TextBox, boxes: TextBox[]): boolean {
   const aligned = boxes.filter(
-    ({ left, top }) => Math.abs(left - box.left) < box.size / 3 && Math.abs(top - box.top) < 8 * box.size,
+    ({ left, top }) => Math.abs(left - box.left) < box.size / 2 && Math.abs(top - box.top) < 8 * box.size,
   );
   return aligned.length > 3;
 }
@@ -47,14 +47,15 @@ export function phrasesOf(boxes: TextBox[]): Phrase[] {
 
 /** Once tables are out of the way, a wide gap is a space if the next line bridges it or it parts a thing from its time. */
 export function withGapsClosed(phrases: Phrase[]): Phrase[] {
+  const longLines = phrases.filter(({ text }) => wordCount(text) >= 4);
   const isBridged = (first: Phrase, second: Phrase): boolean =>
-    !startsColumn(second, phrases) &&
-    phrases.some(
+    !startsColumn(second, [second, ...longLines]) &&
+    longLines.some(
       (line) =>
         line.left < first.right &&
         line.right > second.left &&
         ofOneSize(line, first, 1.25) &&
-        Math.abs(line.top - first.top) < 1.6 * line.size,
+        Math.abs(line.top - first.top) < 2.6 * line.size,
     );
   const isOneLine = (first: Phrase, second: Phrase): boolean => {
     const gap = gapBeside(first, second);

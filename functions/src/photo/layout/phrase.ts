@@ -57,7 +57,11 @@ export function splitWhen(text: string): WhenWords {
 export function mayBeOneDay(first: string, second: string): boolean {
   return ['en-US', 'en-GB'].some((locale) => {
     const [a, b] = [first, second].map((words) => mentionFinder(locale)(words)[0]?.when.day);
-    return (a?.form === 'weekday') !== (b?.form === 'weekday') || a?.on(ANY_DAY).slice(5) === b?.on(ANY_DAY).slice(5);
+    const stated = a?.form === 'dayOfMonth' || b?.form === 'dayOfMonth' ? -'DD'.length : -'MM-DD'.length;
+    return (
+      (a?.form === 'weekday') !== (b?.form === 'weekday') ||
+      a?.on(ANY_DAY).slice(stated) === b?.on(ANY_DAY).slice(stated)
+    );
   });
 }
 

@@ -6,7 +6,7 @@ import { asLetter, datelineOf, sentLine } from '../kinds/letter';
 import { asAgenda, asJottings, asSchedule } from '../kinds/lists';
 import { asNotice } from '../kinds/notice';
 import { type PageKind, pageOf, textsOf } from '../kinds/page';
-import { asReceipt, asSign } from '../kinds/paperwork';
+import { asReceipt, asSign, isBill } from '../kinds/paperwork';
 import { withMonthGridRead } from '../grids/month-grid';
 import { withTablesRead } from '../grids/tables';
 import { withDayViewRead, withWeekGridsRead } from '../grids/week-grid';
@@ -29,14 +29,14 @@ const PAGE_KINDS: PageKind[] = [asReceipt, asSign, asSchedule, asJottings, asAge
 /** Finding a layout compares every box with every other, so a page of more is taken row by row. */
 const MAX_LAYOUT_BOXES = 500;
 
-/** A ticket's two or four times are stops on the way, and no table of things to do. */
-function withTablesUnlessTicket(phrases: Phrase[], context: ReadingContext): Phrase[] {
+/** A ticket's stops and a bill's entries are set out like tables, but are not things to do. */
+function withTablesOfPlansRead(phrases: Phrase[], context: ReadingContext): Phrase[] {
   const datedRows = rowsOf(phrases).filter((row) => row.some(({ day }) => day) && row.some(({ time }) => time));
   const isTicket =
     meansOf(phrases) &&
     phrases.filter(({ time }) => time).length <= 6 &&
     datedRows.filter(({ length }) => length > 2).length < 2;
-  return isTicket ? phrases : withTablesRead(phrases, context);
+  return isTicket || isBill(phrases) ? phrases : withTablesRead(phrases, context);
 }
 
 /** In order, each puts what belongs together on the page into one phrase. */
@@ -47,7 +47,7 @@ const STAGES: ((phrases: Phrase[], context: ReadingContext) => Phrase[])[] = [
   withoutTickBoxes,
   withWeekGridsRead,
   withDayViewRead,
-  withTablesUnlessTicket,
+  withTablesOfPlansRead,
   withFieldsPaired,
   withGapsClosed,
 ];

@@ -18,10 +18,16 @@ export interface Views {
   plain: Bitmap;
 }
 
-const SURE_CONFIDENCE = 0.93;
+/** Taller cuts take in the loops and tails of handwriting. */
+const SECOND_LOOKS = [
+  { room: 1.1, stretch: 1.2 },
+  { room: 1.5, stretch: 1.5 },
+];
+
+const SURE_OF_WORDS = 0.9;
+const SURE_OF_DIGITS = 0.96;
 const SURE_SHARE = 0.9;
-const MAY_BE_ELEVEN = /(?<!\d)1(?!\d)|\b[lI]+[ap]m/;
-const RIVAL_ODDS = 0.12;
+const RIVAL_ODDS = 0.08;
 
 /** The first and last inked step of each stretch between wide gaps, such as those between table cells. */
 function stretchesOf(steps: Step[], { length, height }: Strip): [first: number, last: number][] {
@@ -37,12 +43,17 @@ function pooled(spellings: Spelling[]): Spelling[] {
   return [...weights].map(([text, weight]) => ({ text, weight })).sort((a, b) => b.weight - a.weight);
 }
 
+/** The two strokes of an 11 run together, and the model does not notice. */
+const ONE_IN_THE_MORNING = /(?<![\w:.])[1l](?=(?:[:.]\d\d)? ?am\b)/i;
+
 const digitsOf = (text: string): string => text.replace(/\D/g, '');
 const lettersOf = (text: string): string => text.replace(/\W/g, '').toLowerCase();
 
-function isSure(spellings: Spelling[]): boolean {
+function isPlainlyRight(steps: Step[]): boolean {
+  const spellings = spell(steps);
   const likeliest = spellings[0]?.text ?? '';
-  if (MAY_BE_ELEVEN.test(likeliest) || likeliest.split(' ').some(isStrange)) return false;
+  const needed = /\d|[ap]m\b/.test(likeliest) ? SURE_OF_DIGITS : SURE_OF_WORDS;
+  if (confidenceOf(steps) < needed || likeliest.split(' ').some(isStrange)) return false;
   const agreeing = spellings.filter(({ text }) => lettersOf(text) === lettersOf(likeliest));
   return sum(agreeing.map(({ weight }) => weight)) > SURE_SHARE * sum(spellings.map(({ weight }) => weight));
 }
@@ -50,7 +61,12 @@ function isSure(spellings: Spelling[]): boolean {
 function choose(looks: Step[][]): Pick<ReadLine, 'text' | 'rival' | 'confidence'> {
   const [{ text, weight } = { text: '', weight: 0 }, ...others] = pooled(looks.flatMap(spell));
   const rival = others.find((other) => other.weight > RIVAL_ODDS * weight && digitsOf(other.text) !== digitsOf(text));
-  return { text, rival: rival?.text, confidence: Math.max(...looks.map(confidenceOf)) };
+  const withEleven = text.replace(ONE_IN_THE_MORNING, '11');
+  return {
+    text,
+    rival: withEleven === text ? rival?.text : withEleven,
+    confidence: Math.max(...looks.map(confidenceOf)),
+  };
 }
 
 /** The part of a strip between two shares of its length, with room for half a character at each end. */
@@ -65,12 +81,11 @@ export async function readLine(models: Models, views: Views, found: Strip): Prom
   const strip = { ...found, length: found.length + 0.4 * found.height };
   const first = await models.recognise(cutOut(views.sharpened, strip, 1.2));
   const looks = [first];
-  const spellings = spell(first);
-  if (confidenceOf(first) < SURE_CONFIDENCE || !isSure(spellings)) {
-    looks.push(await models.recognise(cutOut(views.plain, { ...strip, height: 1.25 * strip.height }, 1.25)));
-    // Stretching parts narrow digits that ran together.
-    if (/\d|[ap]m\b/.test(spellings[0]?.text ?? ''))
-      looks.push(await models.recognise(cutOut(views.plain, strip, 1.7)));
+  if (!isPlainlyRight(first)) {
+    for (const { room, stretch } of SECOND_LOOKS) {
+      const planes = cutOut(views.plain, { ...strip, height: room * strip.height }, stretch);
+      looks.push(await models.recognise(withFullContrast(planes)));
+    }
   }
   return stretchesOf(first, strip).map(([start, end], index, stretches) => {
     const from = (start + (stretches[index - 1]?.[1] ?? -start)) / 2 / first.length;

@@ -46,3 +46,15 @@ export function cutOut({ data, width, height }: Bitmap, strip: Strip, stretch = 
   }
   return planes;
 }
+
+/** The same planes in grey, stretched so that the ink is black and the paper white, or the reverse. */
+export function withFullContrast(planes: Float32Array): Float32Array {
+  const size = planes.length / 3;
+  const grey = planes
+    .subarray(0, size)
+    .map((blue, at) => blue + (planes[size + at] ?? 0) + (planes[2 * size + at] ?? 0));
+  const sorted = grey.toSorted();
+  const [dark = 0, light = 0] = [0.02, 0.98].map((share) => sorted[Math.floor(share * size)]);
+  const gain = 1.8 / Math.max(0.1, light - dark);
+  return planes.map((_, at) => Math.min(1, Math.max(-1, ((grey[at % size] ?? 0) - dark) * gain - 0.9)));
+}

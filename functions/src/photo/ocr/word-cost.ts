@@ -16,8 +16,9 @@ const NUMBER_START = /^[$£€#]?[\d:.,]*(?:\d(?:[ap]\.?m?|st?|nd?|rd?|th?|%))?$
 const CODE = /^(?:[A-Z]\d{1,3}|\d{1,3}[A-Z])$/;
 const SMALL_HOURS = /^[1-3lI](?:[:.]\d\d)?am$/;
 /** "llam", "Spm": mended later, so they need not turn into words here. */
-const CLOCK_IN_LETTERS = /^(?:[1lI][lIoO1][ap]m|qam|[qS]pm)$/;
+const CLOCK_IN_LETTERS = /^(?:[1lIi][lIoO1][ap]m|qam|[qS]pm)$/;
 const ABBREVIATION = /^(?:w\/[bce]?|[ap]\.m|o'c?l?o?c?k?)\W?$/i;
+const SLASHED_DATE = /^[1-3]?\d\/[1-3]?\d$/;
 const OUTER_PUNCTUATION = /^[("']+|[)"'.,:;!?]+$/g;
 const CONTRACTION = /'(?:s|re?|ve?|ll?|d|m|t)$/i;
 const USUAL_CASE = /^(?:[A-Z]?[^A-Z]*|[^a-z]*)$/;
@@ -48,6 +49,8 @@ export const isStrange = (word: string): boolean => wordCost(word, true) >= WORD
 export function wordCost(word: string, finished: boolean): number {
   if (word === '') return 0;
   if (finished && /^[.,:;!?'"]+$/.test(word)) return WORD_COST + ODDITY_COST;
+  // A handwritten slash is mostly read as a 1.
+  if (finished && SLASHED_DATE.test(word)) return -WORD_COST;
   if (ABBREVIATION.test(word)) return WORD_COST;
   const parts = word.replace(OUTER_PUNCTUATION, '').split(/[-/]/);
   const costs = parts.map((part, index) => partCost(part, finished || index < parts.length - 1));
