@@ -3,7 +3,7 @@ import { sum, usualStep } from '../numbers';
 import type { Bitmap } from './bitmap';
 import type { Models } from './models';
 import { confidenceOf, isInked, spell, type Spelling, type Step } from './spell';
-import { cutOut, type Strip } from './strip';
+import { cutOut, type Strip, withFullContrast } from './strip';
 import { isStrange } from './word-cost';
 
 export interface ReadLine extends Strip {
