@@ -45,13 +45,14 @@ const IS_SMALL_TALK = pattern`^(?:§ )?(?:${SMALL_TALK}\b|${SIGN_OFF}(?:,(?: \w+
 const IS_AGREEMENT = pattern`(?:^|[,!-] )(?:${AGREEMENT})(?!\w)`;
 const IS_CALLED_OFF = has(CALLED_OFF);
 const IS_DECLINED = has(DECLINING);
+const IS_AN_EXCUSE = pattern`^(?:(?:so |ah |oh )?(?:sorry|afraid|sadly|unfortunately)\b.{0,12}\b(?:i|we)(?:'?m|'re| am| are) (?!running|late)|§ (?:i|we)(?:'?m|'re| am| are) (?:in|at|away|out|working)\b)`;
 const IS_MOVED = has(MOVED);
 const IS_CORRECTED = pattern`(?:^|\b)${CORRECTING}(?!\w)|^\* ?§|^(?:sorry|oops|no),? (?:(?:\w+ ){0,2}it'?s )?§`;
 const IS_CLOSURE = has(CLOSURE);
 const GIVES_NEW_TIME = pattern`\b(?:${MOVED}|now)(?: \w+){0,3} ?§`;
 const IS_CONDITIONAL = pattern`^(?:if|should you|in case|in the event)\b|\b(?:may|might|could) be (?:cancel|postpone)`;
 const IS_PAST = pattern`\b${PAST_VERB}\b(?! (?:to|wondering|thinking|hoping|going|property|and found|(?<!went )off)\b)|\b(?:has|have|'ve) (?:now |already |just )?(?:been )?(?:successfully )?${DONE}\b|\balready\b|\b(?:placed|issued|ordered|purchased|printed) §|(?<=\w \w+ |ly )(?<!\b(?:be|get|been|and) )\w{3,}[^e]ed (?:the|an?|his|her|their|that)\b|\b(?:i|we|you|he|she|they) (?:just |also )?(?!(?:ne|want|wonder|ask|agre|decid|promis|plann|reserv|offer|suggest)ed)\w{2,}[^e]ed\b|^got (?:the|\d+)\b|\bgot (?:in|home|back|up)\b`;
-const ALSO_AN_ADJECTIVE = pattern`^${anyOf`left, lost, paid, signed, missed, completed, finished, called, sent, saw, met`}$`;
+const ALSO_AN_ADJECTIVE = pattern`^${anyOf`left, lost, paid, signed, missed, completed, finished, called, sent, saw, met`}(?! §)`;
 const LOOKS_AHEAD = pattern`\b${anyOf`will, is, are, am, be, need, needs, (?<!was )due, ${MOVED}(?! (house|in|out|here)), booked, scheduled, invited, arranged, confirmed`}\b|'(?:ll|re|m)\b|\bit's\b`;
 const IS_PREP = pattern`^(?:§ )?(?:(?:\S+ ){1,4}(?:should|must|needs? to|ha(?:ve|s) to|are to|can|may|(?:asked|welcome|free|invited|encouraged) to) (?:also |all )?)?${PREP_VERB}\b(?! (?:it )?(?:forward|up)\b)`;
 const NEEDS_THINGS = pattern`^(?:you|they|he|she|(?:all |your |each )?(?:child|children|kids|students?|pupils?|players?))(?:'ll| will)? (?:also )?needs? (?!to\b)`;
@@ -64,10 +65,10 @@ const ANNOUNCES = pattern`
     deliver\w*, collect\w*, visit\w*, meet, needs?, must, required, shut, off, unavailable, interrupted, suspended, ready, invited?, going (to|on|ahead), attend, should be, play(ing)?`}\b
   |^(?!(?:i|we|he|she|they)\b).*(?:\b(?:is|are|be)|'s)(?: still| now| on)* §|^§ (?:is|will be) `;
 
-function isPast({ body, form, leads }: Wording, whens: When[]): boolean {
+function isPast({ body, form, leads, isDeadline }: Wording, whens: When[]): boolean {
   const isAhead = whens.some(({ day, minutesFromNow }) => day?.form === 'tomorrow' || day?.week || minutesFromNow);
   if (whens.length > 0 && whens.every(({ day }) => day?.form === 'past')) return form !== 'command';
-  if (form === 'command' || isAhead || leads.has('noting')) return false;
+  if (form === 'command' || isAhead || isDeadline || leads.has('noting')) return false;
   const whole = mainPartOf(body.replace(/\(.*?\)/g, ''));
   // Of two joined statements, the one with the time in it decides.
   const main = whole.split(' and ').find((part) => part.includes(TIME_MARK) && part.search(IS_PAST) > 0) ?? whole;
@@ -76,7 +77,7 @@ function isPast({ body, form, leads }: Wording, whens: When[]): boolean {
   return (
     verb !== null &&
     !LOOKS_AHEAD.test(main) &&
-    (form === 'statement' || verb.index === 0 || !ALSO_AN_ADJECTIVE.test(verb[0]))
+    (form === 'statement' || verb.index === 0 || !ALSO_AN_ADJECTIVE.test(main.slice(verb.index)))
   );
 }
 
@@ -126,6 +127,7 @@ const INTENTS: [Intent, Test][] = [
       !whens.some(({ start }) => start && !/^congrat|^well done/i.test(body)),
   ],
   ['past', isPast],
+  ['refusal', ({ whole }, whens) => IS_AN_EXCUSE.test(whole) && !whens.some(({ start }) => start)],
   ['past', ({ whole }) => REFERS_TO_EARLIER_TALK.test(whole)],
   ['prep', ({ body }) => IS_PREP.test(body) || NEEDS_THINGS.test(body) || IS_REQUIRED.test(body)],
   [

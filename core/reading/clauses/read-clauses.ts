@@ -59,6 +59,7 @@ const REFERS_BACK = pattern`
     (?:it|this|that)(?:'s|'ll| is| was| will| has| now| starts| runs)|meet(?: you| u| me| us| up)?(?: §)?(?:$| (?:at|in|outside|by|for a(?= §)|there|downstairs))
     |at|in|outside|from|(?:be|get) (?:there|here)|come (?:over|round|by)|arriv\w+|see (?:you|u|ya)|doors|gates|starts?|kick[ -]?off(?= §| is)|ends|finish(?:es)?(?= §)
   )\b`;
+const ACCEPTS_A_TIME = pattern`^§ (?:works|suits|it is|(?:is|sounds|would be) (?:fine|good|great|perfect|ok|better|best))\b(?! for (?:the|an?|our) )`;
 const NAMES_AFRESH = pattern`^(?:§ )?\w+(?:'s| is) (?!§|(?:now|on|at|in|been|going|still|due|from|moved|scheduled|booked|only|actually)\b)`;
 const LONE_HOUR = /^(?:1[0-2]|[1-9])(?= (?:- )?(?![a-z]+[^s ]s\b)[a-z])|(?<=^|[a-z] (?:- )?)(?:1[0-2]|[1-9])$/i;
 const MAX_VERBATIM_WORDS = 8;
@@ -104,7 +105,8 @@ function readClause(stretch: Stretch, label?: { field: Field; length: number }):
     isStatement: form === 'statement',
     opensWithDay: body.startsWith(TIME_MARK) && timing.whens.some(hasDay),
     timeIsAnAside: body.includes(TIME_MARK) && !main.includes(TIME_MARK) && isNamed(main),
-    refersBack: REFERS_BACK.test(body) && (form !== 'statement' || !NAMES_AFRESH.test(body)),
+    refersBack:
+      (REFERS_BACK.test(body) && (form !== 'statement' || !NAMES_AFRESH.test(body))) || ACCEPTS_A_TIME.test(body),
     changes,
     agrees: agrees(wording),
   };

@@ -16,6 +16,7 @@ export interface Side {
   day: boolean;
   clock: boolean;
   dated: boolean;
+  repeats: boolean;
   startsWithTime: boolean;
   endsWithTime: boolean;
   /** It is, or follows, the start of a day's list: "Monday: bank, vet". */
@@ -57,6 +58,7 @@ export function sideOf(stretch: Stretch): Side {
     day,
     clock,
     dated: day || clock,
+    repeats: whens.some(({ repeat }) => repeat),
     startsWithTime: whole.startsWith(TIME_MARK),
     endsWithTime: whole.endsWith(TIME_MARK),
     inDayList: !clock && whole.startsWith(`${TIME_MARK}:`),

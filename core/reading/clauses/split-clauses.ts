@@ -72,6 +72,12 @@ const CASES: { applies: Test; apart: Test }[] = [
       !right.day,
     apart: never,
   },
+  // "Mondays at 4, from 8 to 29 November"
+  {
+    applies: (left, right) =>
+      left.repeats && right.startsWithTime && !right.clock && !right.event && !right.fullCommand,
+    apart: never,
+  },
   // "Game at 10, arrive early"
   { applies: (left, right, joint) => right.intent === 'instruction' && left.dated && joint !== 'runOn', apart: always },
   {

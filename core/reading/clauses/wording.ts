@@ -32,6 +32,8 @@ export interface Wording {
   leads: Set<Lead>;
   /** Who a notice says it is from: "Oak Dental: your check-up…". */
   sender?: string;
+  /** Its time is a "by when", so it cannot be past. */
+  isDeadline: boolean;
   form: 'command' | 'statement' | 'phrase';
 }
 
@@ -82,7 +84,7 @@ const PLACES_ANYTHING = pattern`^(?:(?:add|schedule|set(?: up)?|create)\b|(?:mak
 const AFTERTHOUGHTS = pattern`(?:[\s,.!?-]{1,4}${AFTERTHOUGHT})+$`;
 
 const SUBORDINATE = pattern`,? \b(?:so(?= that| ${SUBJECT}\b| the\b| no)|because|cos|coz|cuz|if|unless|which|who(?=m| )|where|when|while|whether|since|otherwise|due to|owing to|but|(?:as|that|before|after|once|until|and|what|how)(?= (?:${SUBJECT}|is|are|will)\b ))\b(?!$)`;
-export const FINITE_VERB = pattern`(?:^| )(?<!\b(?:to|a|the|trash|of) )(?:${AUXILIARY}|(?<=\S )${HAPPENS})\b(?!['-])|'(?:ll|re|ve|m)\b|(?<=\b(?:it|that|there|he|she))'s\b`;
+export const FINITE_VERB = pattern`(?:^| )(?<!\b(?:to|a|the|trash|of) )(?:${AUXILIARY}|(?<=\S )(?:${HAPPENS}|needs? to be))\b(?!['-])|'(?:ll|re|ve|m)\b|(?<=\b(?:it|that|there|he|she))'s\b`;
 export const PRONOUN_SUBJECT = pattern`^(?:§ )?${SUBJECT}(?= (?!§)|$)(?<!^IT)`;
 const NOUN_THEN_VERB = pattern`^(?:(?!(?:${DETERMINER}|${SUBJECT}|me|us|him|them|sure)\b)[^\s§]+ ){1,3}(?:§ )?(?:is|are|was|will|has|starts|moved)\b`;
 
@@ -204,5 +206,8 @@ export function wordingOf(text: string, mentions: Mention[]): Wording {
     leads.add('noting');
   }
   body = body.replace(/[\s.,!?]+$/, '').replace(AFTERTHOUGHTS, '');
-  return { whole, body, leads, sender, form: formOf(body, leads) };
+  const isDeadline = mentions.some(
+    ({ start, when }) => when.day && text.endsWith(' by ', text.endsWith('the ', start) ? start - 4 : start),
+  );
+  return { whole, body, leads, sender, isDeadline, form: formOf(body, leads) };
 }

@@ -4,7 +4,7 @@ import { anyOf, pattern, wordsOf } from '../patterns';
 import { CLOSURE } from '../words/events';
 import { SUBJECT } from '../words/grammar';
 import { startsWithTaskVerb } from '../words/verbs';
-import { isFromUser, isListed, type Note } from './notes';
+import { isListed, type Note } from './notes';
 import { type Gathering, keyWordsOf, lastNoteOf, sharedWords, type Thing } from './thing';
 
 /** A thing with this much evidence is an item. */
@@ -151,7 +151,18 @@ const FOR_DATED: Record<string, Sign> = {
     -2,
     ({ clause }) => clause.isStatement && /\b(?:may|might|would|could) (?!like|love|you|we)/.test(clause.body),
   ],
-  writerActs: [-3, (note) => WRITER_ACTS.test(note.clause.body) && !isFromUser(note)],
+  writerActs: [
+    -3,
+    ({ clause, fromUser }) =>
+      WRITER_ACTS.test(clause.body) &&
+      !fromUser &&
+      !(
+        clause.whens.some(hasClock) &&
+        /\b(?:your?|us|can)\b/i.test(clause.body) &&
+        !/\bsend|\badvise/i.test(clause.body)
+      ),
+  ],
+  isAsEver: [-4, ({ clause }) => /\bopen as (?:usual|normal)\b/i.test(clause.body)],
   writerResolves: [
     -3,
     (note) =>
@@ -159,11 +170,11 @@ const FOR_DATED: Record<string, Sign> = {
       /^(?:\w+,? )?(?:i|we should be)\b/i.test(note.clause.text) &&
       !note.clause.leads.has('inviting') &&
       note.segment.message.medium !== 'note' &&
-      !isFromUser(note),
+      !note.fromUser,
   ],
   writerIsAway: [
     -3,
-    (note) => WRITER_ACTS.test(note.clause.body) && IS_CLOSURE.test(note.clause.body) && !isFromUser(note),
+    (note) => WRITER_ACTS.test(note.clause.body) && IS_CLOSURE.test(note.clause.body) && !note.fromUser,
   ],
   isOnlyAllowed: [-5, ({ clause }) => /^you (?:can|may)\b/i.test(clause.body)],
   othersAct: [-2, ({ clause }) => OTHERS_ACT.test(clause.body)],
@@ -208,11 +219,11 @@ const FOR_UNDATED: Record<string, Sign> = {
   ],
   isUsersResolve: [
     2,
-    (note) => note.clause.leads.has('resolving') && (isFromUser(note) || note.segment.message.medium === 'note'),
+    (note) => note.clause.leads.has('resolving') && (note.fromUser || note.segment.message.medium === 'note'),
   ],
   writerResolves: [
     -2,
-    (note) => note.clause.leads.has('resolving') && note.segment.message.medium !== 'note' && !isFromUser(note),
+    (note) => note.clause.leads.has('resolving') && note.segment.message.medium !== 'note' && !note.fromUser,
   ],
   lacksObject: [
     -2,
@@ -241,9 +252,21 @@ function isPassingRemark(note: Note): boolean {
     (clause.isStatement && clause.text.endsWith('!')) ||
     (sharesLine &&
       (clause.intent === 'remark' ||
+        clause.agrees ||
         /[!?]$/.test(clause.text) ||
         LEAD_IN_FOLLOWS.test(following) ||
         (!clause.text.includes(' ') && /^ (?!and|then)[a-z]/i.test(following))))
+  );
+}
+
+/** "Ran the 10k this morning, 5:15 splits": with no verb or day of its own, a phrase shares its sentence's tense. */
+function continuesThePast({ previous, segment, clause, messageChars }: Note): boolean {
+  return (
+    previous?.segment === segment &&
+    previous.clause.intent === 'past' &&
+    clause.intent === 'label' &&
+    !clause.occasion &&
+    (!clause.whens.some(hasDay) || messageChars > SHORT_MESSAGE_CHARS)
   );
 }
 
@@ -252,6 +275,7 @@ export function evidenceFor(note: Note, gathering: Gathering): number {
   const { clause, segment, dated, own } = note;
   if (!dated && (!clause.title || segment.role === 'subject')) return clause.leads.has('noting') ? POSSIBLE : 0;
   if (clause.leads.has('noting')) return CONVINCING;
+  if (continuesThePast(note)) return 0;
   if (own) return isPassingRemark(note) || (segment.role === 'row' && isOver(note)) ? POSSIBLE : CONVINCING;
   if (isRoutine(note)) return 0;
   const points = Object.values(dated ? FOR_DATED : FOR_UNDATED).reduce(

@@ -2,7 +2,7 @@ import { asTitle } from '../naming/title';
 import { CONVINCING, isWorthAGuess } from './evidence';
 import { outlineOf } from './headings';
 import { focusOnSubject, isCalledOffBy } from './main-occasion';
-import { isFromUser, type Note } from './notes';
+import type { Note } from './notes';
 import { findRivals } from './rivals';
 import { addPrep } from './rules/add-prep';
 import { addTime } from './rules/add-time';
@@ -41,7 +41,7 @@ export function gatherThings(notes: Note[]): Thing[] {
     if (note.clause.intent !== 'past') gathering.lastDay = note.clause.whens[0]?.day ?? gathering.lastDay;
   }
 
-  const otherPerson = notes.find((note) => note.segment.message.sender && !isFromUser(note))?.segment.message.sender;
+  const otherPerson = notes.find((note) => note.segment.message.sender && !note.fromUser)?.segment.message.sender;
   for (const thing of gathering.things) thing.title ||= standInTitle(thing, otherPerson);
   const standing = gathering.things.filter(
     (thing) => thing.status === 'open' && thing.title && !isCalledOffBy(gathering.subject, thing),

@@ -107,7 +107,13 @@ function headingKind(lines: NotedLine[], index: number, hasDayHeading: boolean):
     (hasColon || opensList || intent === 'boilerplate')
   )
     return 'background';
-  if (/\bagenda\b/i.test(text) && hasColon && !below.hasClock && !last.own) return 'background';
+  if (
+    /\b(?:agenda|objectives|topics|will (?:cover|discuss|include))\b/i.test(text) &&
+    hasColon &&
+    !below.hasClock &&
+    !last.own
+  )
+    return 'background';
   if (noted.hasClock || (isListed(noted) && !opensList && !hasColon)) return undefined;
   if (noted.hasDay && !noted.named && noted.notes.length === 1 && intent === 'label')
     return headsADay(noted, above, below, hasDayHeading) ? 'day' : undefined;

@@ -3,7 +3,7 @@ import { isGeneral } from '../naming/name-in-context';
 import { namesEvent } from '../words/events';
 import { CONVINCING, SHORT_MESSAGE_CHARS } from './evidence';
 import type { Note } from './notes';
-import { compare, sharedWords, type Thing } from './thing';
+import { compare, isScheduled, sharedWords, type Thing } from './thing';
 
 /** How much less evidence than the main occasion marks a passing mention. */
 const CLEAR_MARGIN = 3;
@@ -21,7 +21,12 @@ const rankOf = (thing: Thing): number =>
 
 function isPassingMention(thing: Thing, main: Thing): boolean {
   const { role } = thing.first.segment;
-  if (thing === main || !isOccasion(thing) || role === 'entry' || role === 'row') return false;
+  if (thing === main || role === 'entry' || role === 'row') return false;
+  if (!isOccasion(thing))
+    return (
+      !isScheduled(thing) &&
+      (sharedWords(thing.title, main.title) > 0 || namesEvent(thing.title) || /^rsvp/i.test(thing.title))
+    );
   const { day } = compare(main, thing.whens[0] ?? {}, thing.now);
   if (isExact(thing))
     return day === 'same' && sharedWords(thing.title, main.title) > 0 && thing.evidence < main.evidence;
@@ -49,7 +54,9 @@ export function focusOnSubject(things: Thing[], subject: Note | undefined): Thin
     main.title = name;
     main.notes.push(subject);
   }
-  return occasion || subject.dated ? things.filter((thing) => !isPassingMention(thing, main)) : things;
+  return occasion || subject.dated || main.first.clause.field || main.title === name
+    ? things.filter((thing) => !isPassingMention(thing, main))
+    : things;
 }
 
 /** Under "Cancelled: Budget review", the mail's body only repeats the time that is off. */

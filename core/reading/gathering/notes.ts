@@ -22,13 +22,14 @@ export interface Note {
   messageChars: number;
   /** Whether it is in the user's own jottings, where every line counts, and not in a message from someone. */
   own: boolean;
+  /** Whether "I" in it is the user. */
+  fromUser: boolean;
+  previous?: Note;
 }
 
 export type ClauseReader = (text: string) => Clause[];
 
 export const isListed = ({ segment }: Note): boolean => segment.role === 'entry' || segment.role === 'row';
-export const isFromUser = ({ own, segment }: Note): boolean =>
-  own || /^(?:me|you)$/i.test(segment.message.sender ?? '');
 
 export const DAY_BEFORE = pattern`\bthe (?:day|night|evening) before\W*(?:$| to )`;
 export const THAT_DAY = pattern`\b(?:(?:same|that|on the) (?:day|evening|night|afternoon|morning)|(?:by|before) then|beforehand)\b`;
@@ -74,8 +75,10 @@ function isOwnWriting(message: Message, notes: Note[]): boolean {
   if (message.medium !== 'note' || isListOfDates(notes)) return false;
   const unmarked = notes.filter(({ segment }) => segment.role === 'sentence').map(({ clause }) => clause);
   const jottings = notes.filter(
-    ({ clause, dated }) =>
-      (clause.intent === 'task' || (clause.intent === 'label' && dated && clause.title)) &&
+    ({ clause, dated, segment }) =>
+      (clause.intent === 'task' ||
+        (segment.role === 'entry' && !dated) ||
+        (clause.intent === 'label' && dated && clause.title)) &&
       clause.leads.size === 0 &&
       !/[.!?]$/.test(clause.text),
   );
@@ -88,7 +91,7 @@ export function notesOf(segments: Segment[], read: ClauseReader, context: Readin
   if (!message) return [];
   const now = momentAt(message.stamp ? sentAt(message.stamp, read, context) : context.now, context.zone);
   const messageChars = message.lines.reduce((sum, { text }) => sum + text.length, 0);
-  const notes = segments
+  const notes: Note[] = segments
     .filter(({ role }) => role !== 'aside')
     .flatMap((segment) =>
       read(segment.excerpt.text).map((clause) => ({
@@ -102,9 +105,14 @@ export function notesOf(segments: Segment[], read: ClauseReader, context: Readin
           (clause.intent === 'plan' && /\bdue\b/i.test(clause.text) && THAT_DAY.test(clause.text)),
         messageChars,
         own: false,
+        fromUser: false,
       })),
     );
   const own = isOwnWriting(message, notes);
-  for (const note of notes) note.own = own;
+  const fromUser =
+    message.medium === 'note'
+      ? own || !notes.some(({ clause }) => isAddressedToReader(clause) || clause.agrees || /[!?]$/.test(clause.text))
+      : /^(?:me|you)$/i.test(message.sender ?? '');
+  notes.forEach((note, index) => Object.assign(note, { own, fromUser, previous: notes[index - 1] }));
   return message.medium === 'chat' ? notes : withTimeLinesJoined(notes);
 }

@@ -15,7 +15,9 @@ const LACKS_OBJECT = pattern`^(\S+)(?: (?:it|them|this|these|that)\b(?! [a-z]{5}
 const LONG_SENTENCE_WORDS = 16;
 
 export const isGeneral = (title: string): boolean =>
-  wordsOf(title).every((word) => GENERAL_EVENTS.has(word) || SAYS_LITTLE.test(word) || keyWordsOf(word).length === 0);
+  wordsOf(title).every(
+    (word) => GENERAL_EVENTS.has(word.replace(/s$/, '')) || SAYS_LITTLE.test(word) || keyWordsOf(word).length === 0,
+  );
 const isBareName = ({ clause }: Note): boolean => clause.title !== '' && clause.intent === 'label' && !clause.agrees;
 const nameIn = (note: Note): string =>
   isBareName(note) ? note.clause.title : note.clause.occasion || note.clause.title;
@@ -30,6 +32,13 @@ function namerOf(note: Note, { topics, subject, outline }: Gathering): Note | un
   const isCardLine = note.clause.intent === 'label' && note.segment.message.medium !== 'chat';
   const candidates = [
     names.find(({ clause }) => clause.field === 'name'),
+    names.find(
+      (topic) =>
+        topic === note.previous &&
+        topic.clause.occasion &&
+        !/,/.test(topic.clause.text) &&
+        !NAMED_VENUE.test(topic.clause.title),
+    ),
     names.find(
       (topic) =>
         topic.clause.occasion &&
@@ -97,8 +106,10 @@ export function nameFor(note: Note, gathering: Gathering): Name {
       clause.occasion && !isGeneral(clause.occasion) && clause.intent !== 'past' && clause.intent !== 'smallTalk',
   );
   const isUnsure =
-    isStatement && (!namesEvent(title) || (topic === subject && wordsOf(body).length > LONG_SENTENCE_WORDS));
+    isStatement &&
+    (!namesEvent(title) || isGeneral(title) || (topic === subject && wordsOf(body).length > LONG_SENTENCE_WORDS));
   if (!topic || !isUnsure || sharedWords(nameIn(topic), title) > 0) return { title };
+  if (isGeneral(title)) return { title: nameIn(topic), namer: topic };
   const both = `${nameIn(topic)}: ${lowerFirst(title)}`;
   return wordsOf(both).length <= 7
     ? { title: asTitle(both), namer: topic }

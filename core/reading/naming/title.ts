@@ -23,9 +23,10 @@ const SCHEDULING_WORDS = pattern`
 const TELLING_VERB = pattern`^ (?:opens|closes|ends|finishes|resumes|reopens|restarts|returns|expires|renews|runs out)\b`;
 const TO_BE_DONE = pattern`^ (?:must|should|needs? to|ha(?:ve|s) to|(?:is|are) to) be (\w+)( (?:in|back|out|off)(?= §| to|$))?`;
 const IS_CLOSED = pattern`^${CLOSURE}\b`;
-const OPENING_REASON = pattern`^(?:due to|owing to|because of|in view of) (?:.* (?=(?:the|our|your|all) )|.* (?=\w+$))`;
+const OPENING_REASON = pattern`^(?:due to|owing to|because of|in view of) (?:.* (?=(?:the|our|your|all) )|.* (?=\w+$))|^(?:${PREPOSITION}|the \w+ (?:after|before))\b[^,]*, (?=\w)`;
 const SIGNED_UP_FOR = pattern`\b(?:register(?:ed|ing)|sign(?:ed|ing) up|enroll?(?:ed|ing)|tickets?) (?:for|in|to) (?!§)(.+)`;
 const REPORTING = pattern`^(?:we|i|it|this)\b[^§]{0,50} that (?=(?:the|our|your|an?|all|there) )`;
+const POINTS_AT = pattern`^(?:let (?:me|us) know your availability|(?:find|see) attached)\b`;
 const SENDER_LABEL = /^[^:]{2,40}: /;
 const NEEDS = pattern` (?=needs? )`;
 const ENDS_A_NAME = pattern`^(?:${PREPOSITION}|${CONJUNCTION}|${DETERMINER}|${SUBJECT}|${AUXILIARY}|be|got|having|hosting|holding|next|no|me|us|§|-)$|[,:;!§]$`;
@@ -141,11 +142,12 @@ function fromFullestName(text: string): string {
 export function titleOf({ body, form }: Wording): string {
   const budget = WORD_BUDGET[form];
   const title = brief(form === 'statement' ? topicOf(body.replace(REPORTING, '')) : body, budget);
-  if (form === 'command') return asTitle(title);
+  if (form === 'command' && !(POINTS_AT.test(body) && namesEvent(body))) return asTitle(title);
 
   // The opening words may miss the point or run on, and then the name is looked for further in.
   const isTooLong = wordsOf(title).length > WORD_BUDGET.statement + 1 && (form === 'statement' || title.includes(': '));
-  const missesThePoint = form === 'statement' && PRONOUN_SUBJECT.test(body) && !namesEvent(title);
+  const missesThePoint =
+    POINTS_AT.test(body) || (form === 'statement' && PRONOUN_SUBJECT.test(body) && !namesEvent(title));
   const further = isTooLong || missesThePoint ? fromOccasion(body.replace(SENDER_LABEL, '')) : '';
   if (further) return asTitle(brief(FINITE_VERB.test(further) ? topicOf(further) : further, budget));
   return asTitle(isNamed(title) ? title : brief(fromFullestName(body), budget));

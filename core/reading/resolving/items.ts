@@ -30,7 +30,11 @@ function doubtsAbout(thing: Thing, when: When, slot: Slot, setting: Setting): Do
   const { rival } = thing;
   if (isAGuess(thing)) return [doubtOf('unsure', null)];
   const other = rival && slot.doubts.length === 0 && placeWith(rival, when, slot, setting);
-  return other ? [doubtOf(hasDay(when) ? 'choice' : 'no-day', other)] : [];
+  if (other) return [doubtOf(hasDay(when) ? 'choice' : 'no-day', other)];
+  // People who write a letter about a time say which day they mean, so it was probably missed.
+  const isDayMissed =
+    when.start && !hasDay(when) && thing.first.segment.message.medium === 'mail' && slot.doubts.length === 0;
+  return isDayMissed ? [doubtOf('no-day', null)] : [];
 }
 
 function itemsOf(thing: Thing, setting: Setting): ReadItem[] {

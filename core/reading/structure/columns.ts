@@ -1,4 +1,4 @@
-import { anyOf, hasWords, pattern } from '../patterns';
+import { anyOf, hasWords, pattern, wordsOf } from '../patterns';
 import { namesEvent } from '../words/events';
 import { NAME_LABEL } from '../words/messages';
 import { PREP_VERB } from '../words/verbs';
@@ -40,6 +40,7 @@ const COLUMNS: [Column, RegExp][] = [
 
 const FINISHED = pattern`^(?:done|given|submitted|attended|completed?|paid|yes|y|closed|✓|[wld]? ?\d+-\d+)$`;
 const OPENS_WITH_PREP_VERB = pattern`^${PREP_VERB}\b`;
+const MAX_NAME_WORDS = 6;
 
 interface Cell {
   text: string;
@@ -78,10 +79,12 @@ export function rowReader(headings: string[]): (texts: string[]) => string[] | u
       'unknown',
       'person',
     );
+    const others = moreNames.map(({ text }) => text).filter((text) => !/^\W?[\d.,]+(?: (?![ap]m)[a-z]+)?$/.test(text));
+    const isBrief = wordsOf(`${name?.text} ${others[0]}`).length <= MAX_NAME_WORDS && !/\d/.test(others[0] ?? '');
     const [start] = under('start');
     return [
-      name ? nameOf(name) : '',
-      ...moreNames.map(({ text }) => text).filter((text) => !/^\W?[\d.,]+(?: (?![ap]m)[a-z]+)?$/.test(text)),
+      [name ? nameOf(name) : '', ...(isBrief ? others.splice(0, 1) : [])].join(' - '),
+      ...others,
       ...under('day').map(({ text }) => text),
       start ? `at ${start.text}` : '',
       ...under('end').map(({ text }) => `until ${text}`),

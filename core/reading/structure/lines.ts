@@ -4,7 +4,7 @@ import { MONTH } from '../words/calendar';
 import { GREETING } from '../words/lead-ins';
 import type { Line, Role } from './segment';
 
-const MARKER = pattern`^(?:(?:-?>|[-+*o](?=\s)|-(?=[a-z[])|•|\(?\d\d?[.)](?=\s(?!${MONTH}\b)|[a-z]{2})|\(?[a-h]\)|\[ ?\]|\( \))\s*){1,3}`;
+const MARKER = pattern`^(?:(?:-?>|[-+*o](?=\s)|-(?=[a-z[])|•|\(?\d\d?[.)](?=\s(?!${MONTH}\b)|[a-z]{2})|\(?(?:[a-h]|[ivx]{1,4})(?:\)|\.(?= [a-z]{2}))|\[ ?\]|\( \))\s*){1,3}`;
 const TICKED = pattern`^(?:\[[x✓]\]|\(x\)|✓|x (?=[a-z])|~.*~$|done ?[:-])|(?:✓|[([]done[)\]]|[-:] done!?)$`;
 const TICKED_NOTICE = pattern`✓.*\b(?:confirmed|booked|scheduled)\b|\b(?:confirmed|booked|scheduled)\b.*✓`;
 const TITLE_MARK = /^#{1,6} /;

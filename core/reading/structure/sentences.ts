@@ -15,6 +15,7 @@ const TIME_CONTINUES = pattern`^(?:${WEEKDAY}|${TOMORROW}|${MONTH}|${ZONE_NAMES.
 function endsSentence(before: string, mark: string, after: string): boolean {
   if (mark.startsWith('..')) return /^[A-Z]/.test(after) && !TIME_CONTINUES.test(after);
   if (mark.trim() !== '.') return true;
+  if (/ \d\d?\.\d\d?$/.test(before) && /^\d\d?:/.test(after)) return false;
   if (SHORT_FORM.test(before) && !/\d ?st$|[a-z] St$/.test(before)) return false;
   if (/(?:^|\b(?:at|to|in|of) )St$|(?:^|[a-z.] )(?<!(?:oom|lock|all|ate|oach) )[A-HJ-Z]$/.test(before)) return false;
   if (SHORT_DATE.test(before)) return !DATE_CONTINUES.test(after);

@@ -49,4 +49,4 @@ export const UNITS = glossary<[size: number, unit: Unit]>({
   'years?, yrs?': [12, 'month'],
 });
 
-export const ROUGHLY = anyOf`about, around, approx(imately|\.)?, roughly, abt, like, say, maybe, exactly, circa`;
+export const ROUGHLY = anyOf`about, around, approx(imately|\.)?, roughly, abt, ard, like, say, maybe, exactly, circa`;

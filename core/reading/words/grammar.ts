@@ -32,7 +32,7 @@ export const EMPTY_WORDS = wordSet`
   end ends ending finish finishes finishing run runs running last lasts take takes taking place held happening
   arrive arrives arriving arrival depart departs departing departure leaves leaving returning returns
   scheduled booked confirmed set planned arranged due moved move moving changed change pushed pushing push shifted switched
-  rescheduled reschedule postponed rearranged delayed brought bumped revised duration length repeat repeats keep hang says know love shouldn't won't anymore normal usual ü x xx xxx`;
+  rescheduled reschedule postponed rearranged delayed brought bumped revised duration length repeat repeats keep inclusive hang says know love shouldn't won't anymore normal usual ü x xx xxx`;
 
 /** Empty words that, standing alone, do name something. */
 export const PLAIN_NAME = anyOf`(go (for a |to )?|back to |start |finish |off )?(run(ning)?|work), work out, planning, (open|moving|last) day, (day |time )off, early (finish|start), late start, early, late, i'?m off, kickoff, come (over|round)`;

@@ -2,18 +2,23 @@ import { anyOf, wordSet } from '../patterns';
 
 /** Verbs that begin a thing to do. */
 export const TASK_VERBS = wordSet`
-  accept add amend analyse analyze answer apply approve archive arrange ask assemble assign attend back backup bake bathe book
-  borrow bring brine build buy call cancel carve catch change charge chase check choose circulate claim clean clear collect
-  compare compile complete confirm contact cook copy create cut deal decide declutter decorate defrost delete deliver deploy
-  deposit descale design discuss do donate download draft drive drop dust edit e-mail email empty enrol enroll enter
-  exchange feed fetch figure file fill finalise finalize find finish fix fold follow forward freeze get give go grab hand hang
-  help hire hoover inform install investigate invite invoice iron label learn leave load lodge log look mail make measure meet
-  mend merge message mop move mow msg notify nudge order organise organize pack paint pay phone pick ping plan plant post
-  practice practise prep prepare present print proofread provide prune publish purchase put raise reach read rebook recharge
-  record recycle redo refill register remind remit remove renew reorder repair replace reply report repot request reschedule research
-  resend reserve reset respond restock return review revise rewrite ring rsvp run scan schedule sell send set settle sew
-  share ship shop sign sort speak start study submit swap sweep switch take talk tell test text thaw tidy top transfer trim
-  turn unload unpack update upgrade upload use vacuum venmo verify visit vote wake walk wash watch water weed wish withdraw wrap write`;
+  accept activate add adjust amend analyse analyze answer appeal apply approve archive arrange ask assemble assign
+  attend authorise authorize back backup bake bathe book borrow brine bring browse build buy calculate call cancel
+  carve catch change charge chase check choose circulate claim clean clear close collect compare compile complete
+  confirm contact cook copy count create cut deal decide declare declutter decorate defrost delete deliver deploy
+  deposit descale design dig discuss dispute do donate download draft drive drop dust e-mail edit email empty enquire
+  enrol enroll enter escalate exchange export extend fax feed fetch figure file fill finalise finalize find finish fix
+  flag fold follow forward frame freeze gather get give go grab hand hang help hem hire hold hoover inform inquire
+  inspect install insure investigate invite invoice iron join label lay learn leave load lock lodge log look mail make
+  measure meet mend merge message migrate mop move mow msg notify nudge order organise organize outline pack paint pay
+  peel phone photocopy pick ping plan plant plug polish post practice practise pre-order prep prepare present print
+  proofread provide prune publish pull pump purchase put raise reach read rebook recharge reconcile record recycle
+  redeem redo refill refund register rehearse reimburse remind remit remove renew reorder repair replace reply report
+  repot request reschedule research resend reserve reset resolve respond restock resubmit return review revise rewrite
+  ring rotate rsvp run save scan schedule scrub search sell send set settle sew share ship shop shred sign soak sort
+  sow speak spray start strip study submit summarise summarize swap sweep switch take talk tell test text thaw tidy
+  tighten top transfer trim turn unblock unload unpack unsubscribe update upgrade upload use vacate vacuum validate
+  venmo verify visit vote wake walk wash watch water weed weigh wipe wire wish withdraw wrap write`;
 
 export function startsWithTaskVerb(text: string): boolean {
   return TASK_VERBS.has(/^\W*([a-z-]+)(?![\w'])/i.exec(text)?.[1]?.toLowerCase() ?? '');
@@ -30,7 +35,7 @@ export const HAPPENS = anyOf`
 
 export const PAST_VERB = anyOf`
   was(n'?t)?, were(n'?t)?, had, did(n'?t)?, went, met, saw, came, took, spent, spoke, sent, gave, won, lost, left, paid, bought,
-  told, got (his|her|their), ran, ate, found, heard, wrote, forgot, raised, enjoyed, loved, played, stayed, finished, visited, attended, received,
+  woke, slept, informed, drove, flew, felt, brought(?! forward), caught, told, got (his|her|their), ran, ate, found, heard, wrote, forgot, raised, enjoyed, loved, played, stayed, finished, visited, attended, received,
   missed, talked, discussed, happened, arrived, called, emailed, tried, signed, submitted, completed, dropped, picked, ended`;
 
 export const DONE = anyOf`done, paid, sent, delivered, received, processed, completed, submitted, collected, refunded, credited, debited, sorted, finished, signed`;

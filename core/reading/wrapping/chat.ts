@@ -32,11 +32,11 @@ const FORMATS: Record<string, ChatFormat> = {
     lookAlike: 'stampLine',
   },
   messages: {
-    opening: pattern`^(?:(?:imessage|text message|sms)\W{1,3})?(?<stamp>(?:today|yesterday)(?: at| •|,)? \d\d?:\d\d(?: [ap]m)?)\s*$`,
+    opening: pattern`^ {0,8}(?:(?:imessage|text message|sms)\W{1,3})?(?<stamp>(?:today|yesterday)(?: at| •|,)? \d\d?:\d\d(?: [ap]m)?)\s*$`,
     lookAlike: 'stampLine',
   },
   googleChat: {
-    opening: pattern`^(?:(?<sender>[a-z][a-z.'-]+(?: [a-z][a-z.'-]*){0,2}),? )?(?<stamp>${STAMP})\s*$`,
+    opening: pattern`^ {0,8}(?:(?<sender>[a-z][a-z.'-]+(?: [a-z][a-z.'-]*){0,2}),? )?(?<stamp>${STAMP})\s*$`,
     lookAlike: 'nameAndClock',
   },
   speakers: {

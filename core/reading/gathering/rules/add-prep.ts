@@ -3,7 +3,7 @@ import { prepTask } from '../../naming/prep';
 import { pattern } from '../../patterns';
 import { PREP_VERB } from '../../words/verbs';
 import { CONVINCING } from '../evidence';
-import { isFromUser, isListed, type Note } from '../notes';
+import { isListed, type Note } from '../notes';
 import {
   bestNamed,
   compare,
@@ -75,7 +75,7 @@ export const addPrep: Rule = (note, gathering) => {
   const { intent } = note.clause;
   if (note.dated && intent !== 'prep' && intent !== 'instruction') return false;
   // What the sender will bring is nothing for the reader to do.
-  if (/^i(?:'?ll| will| can)\b/i.test(note.clause.text) && !isFromUser(note)) return intent === 'prep';
+  if (/^i(?:'?ll| will| can)\b/i.test(note.clause.text) && !note.fromUser) return intent === 'prep';
   const owner = ownerOf(note, gathering);
   const tasks = owner ? tasksIn(note, owner, gathering) : [];
   if (!owner || tasks.length === 0) return false;

@@ -1,5 +1,4 @@
 import { asTitle, tidy } from '../../naming/title';
-import { isFromUser } from '../notes';
 import { bestNamed, differs, keyWordsOf, recentThings, type Rule } from '../thing';
 
 const CALLING_OFF =
@@ -16,7 +15,7 @@ export const callOff: Rule = (note, gathering) => {
 
   // In a group, one guest's regrets leave the plan standing.
   const isHost = note.segment.message.sender === target?.first.segment.message.sender;
-  if (intent === 'refusal' && gathering.speakers > 2 && !isFromUser(note) && !isHost) return true;
+  if (intent === 'refusal' && gathering.speakers > 2 && !note.fromUser && !isHost) return true;
   if (target) target.status = 'dropped';
   // Kept by name, since the next sentence may give it a new time.
   else if (isNamed)

@@ -1,4 +1,5 @@
 import { hasClock, hasDay } from '../../mentions/when';
+import { isGeneral } from '../../naming/name-in-context';
 import { asTitle } from '../../naming/title';
 import { pattern, wordsOf } from '../../patterns';
 import { namesEvent } from '../../words/events';
@@ -35,7 +36,7 @@ function thingChangedBy(note: Note, things: Thing[]): Thing | undefined {
     title,
     things.filter((thing) => isSameKind(thing, note)),
   );
-  if (named) return named;
+  if (named || (occasion && !isGeneral(occasion))) return named;
   if (former) return things.find((thing) => Object.values(compare(thing, former, note.now)).includes('same'));
   const [latest] = things;
   return !occasion && intent !== 'task' && (note.segment.message.medium === 'chat' || latest?.status === 'dropped')

@@ -90,7 +90,7 @@ const length = phraseParser(
       return minute >= 1 && minute < DAY_MINUTES
         ? { lengthMin: Math.round(minute), inTitle: !lead && /^ [a-z]/i.test(after) }
         : undefined;
-    const standsAlone = /[(,] ?$/.test(before) && !/^ [a-z]/i.test(after);
+    const standsAlone = /[(,] ?$/.test(before) && !after.startsWith(' ');
     return lead || standsAlone ? { dayCount: Math.ceil(day + month * DAYS_PER_MONTH) } : undefined;
   },
   HAS_UNIT,

@@ -10,7 +10,7 @@ export interface ClockFace extends ClockTime {
   clarity: Clarity;
 }
 
-const NOON = anyOf`(12(:00|\.00)? ?|twelve )?(noon|mid[ -]?day)`;
+const NOON = anyOf`(12(:00|\.00)? ?|twelve )?(noon|mid[ -]?day), 12 ?nn`;
 const MIDNIGHT = anyOf`(12(:00|\.00)? ?|twelve )?mid[ -]?ni(ght|te)`;
 const MINUTES = piece`${NUMBER} min(?:ute)?s?`;
 const QUARTER = piece`(?:a )?quarter`;
@@ -32,7 +32,7 @@ export const CLOCK = piece`
 
 /** The shorter forms, which are all that people write at the ends of a range. */
 export const SIMPLE_CLOCK = piece`
-  (?:half (?:past )?|quarter (?:past|to) )?(?:(?:12 ?)?(?:noon|midday|midnight)|\d{1,4}(?:[:.h][0-5]\d(?::\d\d)?)?|${HOUR_WORD}(?:[ -](?:fifteen|thirty|forty[ -]five))?)
+  (?:half (?:past )?|quarter (?:past|to) )?(?:(?:12 ?)?(?:noon|midday|midnight)|12 ?nn|\d{1,4}(?:[:.h][0-5]\d(?::\d\d)?)?|${HOUR_WORD}(?:[ -](?:fifteen|thirty|forty[ -]five))?)
   (?:-?ish| o'?clock| ?hrs|h\b)?(?: ?[ap](?:\. ?m\b\.?|m\b)|[ap]\b)?`;
 export const HAS_CLOCK_WORD = pattern`\d|\b(?:${HOUR_WORD}\b|noon|mid|hundred|thirty)`;
 const CLOCK_PARTS = pattern`^${CLOCK}$`;

@@ -12,7 +12,7 @@ const UNTIL = piece`(?: ?(?:--?>?|~) ?| (?:to|un?till?|'?till?|through|thru) (?:
 
 const AFTER_AT = pattern`(?:\bat|@) ?(?:${ROUGHLY} |~)?$`;
 const AFTER_CUE = pattern`(?:\b${anyOf`
-  by, from, before, after, around, approx(imately)?, un?till?, till?, ko, kick[ -]?off, starts?, starting, time:?, say,
+  by, from, before, after, around, ard, approx(imately)?, un?till?, till?, ko, kick[ -]?off, starts?, starting, time:?, say,
   make (it|that), (how|what) about, (can|could)( we| you| i)?( only)? do, let'?s do, actually, rather than, instead of, not,
   (moved?|pushed|push|changed?|switched|bumped|rescheduled|shifted)( \w+){0,3} to`} |~|\(was )$`;
 const AFTER_FOR = pattern`\b(?:alarm|reminder|it|set|scheduled|there|here|come|over|round|ready|taxi|aim|mine|ours) for $`;

@@ -3,6 +3,7 @@ import { type Day, shiftDay } from '../../../time/day';
 import { pattern, piece } from '../../patterns';
 import { FOLLOWS_A_TIME } from '../../words/grammar';
 import { type HolidayDate, HOLIDAYS } from '../../words/holidays';
+import { startsWithTaskVerb } from '../../words/verbs';
 import { calendarDay, comingWeekday, nthWeekday, yearly, yearOf } from '../day-rules';
 import { phraseParser } from '../phrase-parser';
 import { YEAR } from './written-dates';
@@ -35,7 +36,10 @@ export function holidayParser(country: string): Parser {
     const isIntroduced =
       Boolean(which) || INTRODUCED.test(before) || (/\w $/.test(before) && /^ (?:at |@ ?)?\d/.test(after));
     if (!holiday || ONLY_A_TOPIC.test(before)) return undefined;
-    if (namesSomething && !(HELD_ON_THE_DAY.test(name + after) && (isIntroduced || !/\w $/.test(before))))
+    if (
+      namesSomething &&
+      !(HELD_ON_THE_DAY.test(name + after) && (isIntroduced || !(/\w $/.test(before) && startsWithTaskVerb(before))))
+    )
       return undefined;
     const date = holiday.elsewhere?.[country] ?? holiday;
     if (nextYear) return { day: { form: 'date', on: (today) => holidayIn(yearOf(today) + 1, date) } };

@@ -20,7 +20,7 @@ const ALL_DIGITS = pattern`^\d\d?[-/.]\d\d?(?:[-/.]\d+)?$`;
 export const TIMES_BESIDE_DATES = everyMatch`
   \b(?=\d)(?:
     \d\d?:\d\d|[13]/[24](?= (?:h|hr|hour)\b)
-    |(?<!\d\.|\bon )\d\d?\.\d\d(?!\.?\d)
+    |(?<!\d\.|\bon )\d\d?\.\d\d(?!\.?\d|\.,? (?:at )?\d\d?:)
     |(?<!/|\d[-.]\d+[-.])\d{1,4} ?(?:[ap]\.?m|(?<=12 ?)noon|o'? ?clock|h|hrs?|hours?|min(?:ute)?s?)\b
     |(?<=${DAY_AND_MONTH}(?:, ?| ))(?!${YEAR}\b(?!-\d{4})|(?:1[3-9]|[23]\d)(?:$|[,\t]|\.(?!\d)| at\b| \d\d?:))\d+
     |(?<=(?:\bat|@) )\d\d?(?= ${MONTH}\.? (?:the )?${DAY_NUMBER}\b)
@@ -71,7 +71,9 @@ function looseNumericDate(dayFirst: boolean): Parser {
   return phraseParser(
     piece`(?<left>\d\d?)(?<mark> / |[-.])(?<right>\d\d?)(?![-/.:]\d)`,
     ({ text, groups, before, after }) => {
-      const hasClosingDot = /\.\d$/.test(text) && /^\.(?: [a-z\d]|$)/.test(after) && AFTER_WEEKDAY.test(before);
+      const hasClosingDot =
+        groups.mark === '.' &&
+        (/^\.,? (?:at )?#/.test(after) || (/\.\d$/.test(text) && after.startsWith('.') && AFTER_WEEKDAY.test(before)));
       if (groups.mark !== ' / ' && !hasClosingDot && !/\b(?:on|dated) $/i.test(before)) return undefined;
       const [left, right] = [Number(groups.left), Number(groups.right)];
       const [day, month] = dayFirst ? [left, right] : [right, left];
