@@ -3,7 +3,6 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SIZE, SPACE } from '@/constants/theme';
 import { describeFallback } from '@/core/cloud/wording';
 import { useTheme } from '@/hooks/use-theme';
-import { isCloudSetUp } from '@/services/cloud/settings';
 import { useDraftStore } from '@/stores/capture/draft-store';
 import { cancelCloudText, readDraftInCloud, useCloudTextStore } from '@/stores/cloud/cloud-text-store';
 import { Banner } from '../ui/banner';
@@ -38,7 +37,7 @@ export function CloudChoice(): ReactNode {
       ) : (
         <Button kind="quiet" icon="cloud" label="Use cloud parsing" onPress={readDraftInCloud} style={styles.offer} />
       )}
-      {isCloudSetUp() && <RunsLine namesCost={!isRead} />}
+      <RunsLine namesCost={!isRead} />
     </View>
   );
 }

@@ -1,6 +1,5 @@
 import type { CloudFailure, CloudResult } from '@/core/cloud/endpoint';
 import {
-  cancelParseEndpoint,
   type CloudReading,
   type CloudSource,
   type ParseFailure,
@@ -11,11 +10,11 @@ import { trialSchema } from '@/core/cloud/quota';
 import { callFunction } from '@/services/cloud/call-function';
 import { isCloudSetUp } from '@/services/cloud/settings';
 import { newId } from '@/services/ids';
-import { onReconnect } from '@/services/network';
 import { readingContext } from '../clock-store';
 import { currentAccount } from './account-store';
 import { askConsent } from './consent';
 import { acceptEntitlement, currentEntitlement, refreshEntitlement } from './entitlement-store';
+import { giveUp, noteAnswered, noteSent } from './unanswered-attempts';
 import { showUpgradePrompt } from './upgrade-prompt-store';
 
 export type CloudReadResult = CloudResult<CloudReading, ParseFailure>;
@@ -39,21 +38,11 @@ function failureBeforeSending(source: CloudSource): CloudFailure<ParseFailure>['
   return sizeFailure(source) ?? (source.kind === 'photo' && !currentAccount() ? 'sign-in-needed' : null);
 }
 
-/** Tells the server, now or once the connection is back, that an attempt's reply was not received. */
-async function giveUp(attemptId: string): Promise<void> {
-  const cancel = async (): Promise<boolean> => {
-    const { ok } = await callFunction(cancelParseEndpoint, { attemptId });
-    if (ok) void refreshEntitlement();
-    return ok;
-  };
-  if (await cancel()) return;
-  const stopListening = onReconnect(async () => (await cancel()) && stopListening());
-}
-
 async function send(source: CloudSource, signal?: AbortSignal): Promise<CloudReadResult> {
   requestId ??= newId();
   const attemptId = newId();
   const deviceTrial = trialSchema.parse(currentEntitlement());
+  noteSent(attemptId);
   const result = await Promise.race([
     callFunction(parseTextEndpoint, {
       requestId,
@@ -68,6 +57,11 @@ async function send(source: CloudSource, signal?: AbortSignal): Promise<CloudRea
     ),
   ]);
 
+  if (!result.ok && UNANSWERED.includes(result.reason)) {
+    void giveUp(attemptId);
+    return result;
+  }
+  noteAnswered(attemptId);
   if (result.ok) {
     requestId = undefined;
     const { entitlement, ...value } = result.value;
@@ -75,7 +69,6 @@ async function send(source: CloudSource, signal?: AbortSignal): Promise<CloudRea
     return { ok: true, value };
   }
   if (result.reason === 'quota-spent') await refreshEntitlement().then(showUpgradePrompt);
-  else if (UNANSWERED.includes(result.reason)) void giveUp(attemptId);
   else void refreshEntitlement();
   return result;
 }

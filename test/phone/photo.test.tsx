@@ -4,9 +4,11 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { PhotoCard } from '@/components/photo/photo-card';
+import { CALL_TIMEOUT_MS } from '@/core/cloud/endpoint';
 import { callFunction } from '@/services/cloud/call-function';
 import { useDraftStore } from '@/stores/capture/draft-store';
 import { useAccountStore } from '@/stores/cloud/account-store';
+import { openCloudState } from '@/stores/cloud/open-cloud-state';
 import { startPhoto } from '@/stores/photo/photo-store';
 import { allEntries } from '@/stores/plan/plan-store';
 import { saveSettings } from '@/stores/plan/save';
@@ -119,4 +121,17 @@ test('a reading that arrives after Cancel is dropped', async () => {
   const [[, { attemptId }], [{ name }, cancelled]] = callFunction.mock.calls;
   expect([name, cancelled]).toEqual(['cancelParse', { attemptId }]);
   expect(useDraftStore.getState().text).toBe('');
+});
+
+test('a reading that the app was closed in the middle of is given back at the next launch, once', async () => {
+  callFunction.mockResolvedValue({ ok: true }).mockReturnValueOnce(new Promise(() => undefined));
+  await press('Camera');
+  await press('Read photo');
+  const { attemptId } = callFunction.mock.calls[0][1];
+
+  for (let launch = 0; launch < 2; launch += 1) {
+    await act(() => openCloudState().then(() => jest.advanceTimersByTimeAsync(2 * CALL_TIMEOUT_MS)));
+  }
+  const calls = callFunction.mock.calls.filter(([, request]) => request.attemptId === attemptId);
+  expect(calls.map(([{ name }]) => name)).toEqual(['parseText', 'cancelParse']);
 });
