@@ -2,6 +2,7 @@ import { anItem, NOW, TODAY } from '@/test/support/records';
 import {
   openAccountScreen,
   openSynced,
+  reconnect,
   returnToApp,
   signInFromSettings,
   syncStatus,
@@ -37,7 +38,7 @@ test('two browsers edit offline, and converge when they reconnect', async ({ pag
   for (const device of [tablet, phone]) {
     await openTab(device, 'Settings');
     await expect(syncStatus(device, '2 changes pending')).toBeVisible();
-    await device.context().setOffline(false);
+    await reconnect(device);
     await expect(syncStatus(device, 'Synced')).toBeVisible();
   }
   await returnToApp(tablet);
@@ -60,23 +61,26 @@ test('an unsent change outlasts its tab, and two tabs sign out and in together',
 
   const otherTab = await context.newPage();
   for (const tab of [otherTab, page]) {
+    await tab.bringToFront();
     await tab.goto('/');
     await openTab(tab, 'Settings');
     await expect(syncStatus(tab, 'Synced')).toBeVisible();
   }
   expect(await titlesOnServer(uid)).toEqual(['Book bus']);
 
+  await otherTab.bringToFront();
   await rename(otherTab, 'Book bus', 'Book ferry');
   await expect.poll(() => titlesOnServer(uid)).toEqual(['Book ferry']);
+  await page.bringToFront();
   await openAccountScreen(page, email);
   await button(page, 'Sign out').click();
   await button(page, 'Sign out and erase it here').click();
   await expect(line(otherTab, 'Book ferry')).toBeHidden();
 
-  await signInFromSettings(otherTab, email);
-  await openTab(page, 'Today');
-  await expect(line(page, 'Book ferry')).toBeVisible();
-  await openTab(page, 'Settings');
+  await signInFromSettings(page, email);
+  await otherTab.bringToFront();
+  await expect(line(otherTab, 'Book ferry')).toBeVisible();
+  await openTab(otherTab, 'Settings');
   for (const tab of [page, otherTab]) await expect(syncStatus(tab, 'Synced')).toBeVisible();
 });
 

@@ -27,6 +27,15 @@ export async function openAccountScreen(page, email) {
 
 export const returnToApp = (page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 
+/** On a machine with no network, Chromium never calls itself online, so this says it too. */
+export async function reconnect(page) {
+  await page.context().setOffline(false);
+  await page.evaluate(() => {
+    Object.defineProperty(navigator, 'onLine', { value: true, configurable: true });
+    dispatchEvent(new Event('online'));
+  });
+}
+
 /** The titles of an account's live items, sorted. */
 export async function titlesOnServer(uid) {
   const { docs } = await adminDb.collection(`users/${uid}/items`).get();
