@@ -12,13 +12,29 @@ const PROBLEMS: Record<string, PdfProblem> = {
   UnknownErrorException: 'damaged',
 };
 
+/** It is an ES module, which the bundle can load only this way. */
+const loadPdfjs = (): Promise<typeof import('pdfjs-dist')> => import('pdfjs-dist/legacy/build/pdf.mjs');
+
+/** Lettering that was turned into outlines counts as a picture. */
+const MIN_OUTLINES = 20;
+
+export async function hasPicture(page: PDFPageProxy): Promise<boolean> {
+  const [{ OPS }, { fnArray }] = await Promise.all([loadPdfjs(), page.getOperatorList()]);
+  page.cleanup();
+  const images = [OPS.paintImageXObject, OPS.paintImageMaskXObject, OPS.paintInlineImageXObject];
+  return (
+    fnArray.some((step) => images.includes(step)) ||
+    fnArray.filter((step) => step === OPS.constructPath).length >= MIN_OUTLINES
+  );
+}
+
 /** Opens a PDF in memory for the length of `work`. */
 export async function withPdfPages<Result>(
   bytes: Uint8Array,
   work: (pages: PDFPageProxy[]) => Promise<Result>,
 ): Promise<Result | Refusal<PdfProblem>> {
   if (bytes.length > LIMITS.uploadBytes) return { ok: false, problem: 'tooLarge' };
-  const { getDocument, VerbosityLevel } = await import('pdfjs-dist/legacy/build/pdf.mjs');
+  const { getDocument, VerbosityLevel } = await loadPdfjs();
   const task = getDocument({
     // A copy, because pdfjs empties the buffer that it is given.
     data: new Uint8Array(bytes),

@@ -13,12 +13,13 @@ const DIARY_WORDS = 'a i am pm rsvp pta bbq appt dr mr mrs ms st rd ave tel id o
 const DIALECTS = ['english', 'english/american', 'english/british'];
 const FREQUENCY_BANDS = [10, 20, 35, 40, 50];
 
-const rarities = new Map([...DATE_NAMES, ...SHORT_DATE_NAMES, ...DIARY_WORDS].map((word) => [word, 0]));
+const rarities = new Map(DIARY_WORDS.map((word) => [word, 0]));
+for (const name of [...DATE_NAMES, ...SHORT_DATE_NAMES]) rarities.set(name, -3);
 FREQUENCY_BANDS.forEach((band, rarity) => {
   for (const word of DIALECTS.flatMap((dialect) => lists[`${dialect}/${band}`] ?? [])) {
     if (word.length > 1 && !rarities.has(word)) rarities.set(word, rarity);
   }
 });
 
-/** Lower-case English words, from 0 for the commonest to 4 for the rarest. */
+/** Lower-case English words, from 0 for the commonest to 4 for the rarest. The names of days and months rank below 0. */
 export const WORD_RARITY: ReadonlyMap<string, number> = rarities;

@@ -5,9 +5,9 @@ import { repairAndRead } from './repair-and-read';
 import type { ReadResult } from './result';
 import { rivalPages, withDigitDoubts } from './shaky-digits';
 
-/** Reads pages of placed text, whether the OCR or a PDF placed it. */
-export function readPages(pages: TextBox[][], context: ReadingContext): ReadResult {
-  const read = (version: TextBox[][]): ReadResult => repairAndRead(rebuildText(version, context), context);
+/** Reads pages of placed text, whether the OCR or a PDF placed it. `remarks` are shown with the text that gave no item. */
+export function readPages(pages: TextBox[][], context: ReadingContext, remarks: string[] = []): ReadResult {
+  const read = (version: TextBox[][]): ReadResult => repairAndRead(rebuildText(version, context, remarks), context);
   const result = read(pages);
   if (!result.ok) return result;
   const rivals = rivalPages(pages)

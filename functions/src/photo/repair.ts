@@ -12,7 +12,7 @@ const DATE_BEFORE = pattern`(?:\d(?:st|nd|rd|th)?(?: of)?|\b${WEEKDAY},?) $`;
 const DATE_AFTER = /^\.? \d{1,2}(?!\d|[:.]\d| ?[ap]m)/i;
 const LINK = /((?<!\S)\S*(?:@[a-z]|:\/\/|www\.)\S*)/i;
 
-/** Spaces and commas that go missing in and around dates. */
+/** Spaces, commas and dividing bars that are lost or misread in and around dates. */
 const SPACING: [RegExp, string][] = [
   [
     everyMatch`\b(${WEEKDAY}|${MONTH}|${anyOf`at, on, by, to, from, until, today, tomorrow`})(?=\d{1,2}(?:\b|[ap]m|st|nd|rd|th))`,
@@ -27,6 +27,10 @@ const SPACING: [RegExp, string][] = [
   ],
   [/(?<=\b\d\d?)(?: : ?|: |;)(?=[0-5]\d ?[ap]m\b)(?!1[0-2])/gi, ':'],
   [/(?<=\b\d\d?)(?:\/ | \/)(?=\d\d?\b(?![:.]\d| ?[ap]m))/g, '/'],
+  [
+    everyMatch`(?<=\b(?:${MONTH} \d\d?(?:st|nd|rd|th)?|\d\d?(?:st|nd|rd|th)? ${MONTH}|20\d\d)) [1il] (?=\d\d?(?:[:.]\d\d| ?[ap]m| ?-| to ))`,
+    ' · ',
+  ],
   [/(?<=\d ?[AP]M)(?=[ECMP][SD]?T\b)/g, ' '],
 ];
 
@@ -36,7 +40,7 @@ const toDigits = (text: string): string =>
 function repairClock(found: string, hour: string, colon = '', minutes = '', half = ''): string {
   const clock = toDigits(hour + colon + minutes) + half.replace('rn', 'm');
   // Without one true digit, "Sam" and "I am" would be times.
-  const isWord = !/\d|:|^[lIi][lIoO] ?[ap]|^[qlIS]pm|^qam/.test(found);
+  const isWord = WORD_RARITY.has(found) || !/\d|:|^[lIi][lIoO] ?[ap]|^[qlIS]pm|^qam/.test(found);
   return CLOCK.test(clock) && !isWord ? clock : found;
 }
 

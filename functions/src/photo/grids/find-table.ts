@@ -98,6 +98,18 @@ function wrappedLines(phrases: Phrase[], level: Phrase[], columns: TextBox[]): P
   });
 }
 
+/** Two or three dates among a form's values, as "Last visit" and "Next visit" over "Time". */
+function isForm(marks: Phrase[], phrases: Phrase[]): boolean {
+  const values = phrases.filter(isLabel).map((label) => nextRight(label, phrases));
+  return (
+    marks.length <= 3 &&
+    values.filter(
+      (value) =>
+        value && !isLabel(value) && !nextRight(value, phrases) && marks.some((mark) => inOneColumn(mark, value)),
+    ).length >= 2
+  );
+}
+
 /** Finds rows by a column of days or times, and columns by the white strips between cells. */
 export function findTable(page: Phrase[]): Table | undefined {
   if (page.filter(isOnlyWhen).length < 2) return undefined;
@@ -107,7 +119,7 @@ export function findTable(page: Phrase[]): Table | undefined {
   if (!first) return undefined;
   const headings = headingRow(first, phrases, Math.max(usualStep(marks.map(({ top }) => top)), 2 * first.size));
   const arePrices = marks.every((mark) => PRICE_OR_TIME.test(mark.text) && !nextRight(mark, phrases));
-  if (arePrices && !headings.some(isLabel)) return undefined;
+  if ((arePrices && !headings.some(isLabel)) || isForm(marks, phrases)) return undefined;
 
   const markOf = (phrase: Phrase): Phrase => best(marks, (mark) => -distance(phrase, mark)) ?? first;
   const level = without(phrases, headings).filter((phrase) => distance(phrase, markOf(phrase)) <= 0.5 * phrase.size);

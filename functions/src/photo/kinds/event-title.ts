@@ -15,7 +15,7 @@ import { best } from '../numbers';
 const VENUE = pattern`\b(?:clinic|surgery|club|church|cinemas?|theat(?:re|er)|gym|practice|dentist|school|cent(?:re|er)|hospital|salon|studio|library|hall|arena|stadium|museum|playhouse)\W*$`;
 const SPEAKS_TO_READER = pattern`\b(?:your?|join us|come|invit\w+|celebrate|next|their)\b`;
 const PADDING =
-  /^your\b|\b(?:next|upcoming|reminder|confirmation|card$|details|(?:is |has been )?(?:confirmed|booked))\b/gi;
+  /^your\b|\b(?:next|upcoming|reminder|invitation|confirmation|card$|details|(?:is |has been )?(?:confirmed|booked))\b/gi;
 const MAX_TITLE_WORDS = 7;
 
 /** Capitals suit a poster and shout in a plan. Short words that are not English are taken for initials. */
@@ -63,7 +63,8 @@ function occasionAmong(lines: Phrase[], leadIn?: Phrase): string {
 }
 
 function nameIn(line?: Phrase): string {
-  const words = line?.rest ?? '';
+  // Day words with no number or time are part of the name.
+  const words = (line && /\d/.test(line.day + line.time) ? line.rest : line?.text) ?? '';
   const isInvitation = /\b(?:come|join|invited?)\b/i.test(words) && namesEvent(words);
   return isInvitation ? occasionIn(words) : tidy(words.replace(PADDING, ' ')).replace(/[!.]+(?= |$)/g, '');
 }

@@ -21,9 +21,12 @@ const isRunningText = (line: Phrase): boolean =>
 /** A mail's time of sending stands among its headers, alone or after the sender's name. */
 function mailStampIn(head: Phrase[], onScreen: boolean): Phrase | undefined {
   const headers = head.slice(0, 8).filter(({ text }) => MAIL_HEADER.test(text) || (onScreen && ADDRESSED.test(text)));
-  const near = head.filter((line) =>
-    headers.some((header) => Math.abs(centreY(header) - centreY(line)) < 2.2 * line.size),
-  );
+  const isNearHeader = (line: Phrase): boolean =>
+    headers.some((header) => Math.abs(centreY(header) - centreY(line)) < 2.2 * line.size);
+  const near =
+    headers.length > 0
+      ? head.filter(isNearHeader)
+      : head.slice(0, 3).filter((line) => onScreen && !line.day && !isStamp(line));
   const followsName = ({ text, rest, day, time }: Phrase): boolean =>
     text.endsWith(time || day) && !namesEvent(rest) && !SUBJECT_LABEL.test(text);
   return near.find(isStamp) ?? near.find((line) => hasWhen(line) && followsName(line));

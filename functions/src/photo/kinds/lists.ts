@@ -7,7 +7,7 @@ import { headlineOf } from '../layout/headline';
 import { hasWhen, isOnlyDay, isOnlyWhen, isSentence, joined, type Phrase, phraseOf, wordCount } from '../layout/phrase';
 import { CARRIES_ON, CONTACT, DEADLINE, SALUTATION, STAGE_OF_EVENT } from '../layout/words';
 import { meansOf } from './journey';
-import { asTheyStand, isPrep, type PageKind, textsOf } from './page';
+import { asTheyStand, datesAPlan, isPrep, type PageKind, textsOf } from './page';
 
 const LIST_HEADING = pattern`^(?:\w+ ){0,2}(?:to[ -]?do'?s?|list|jobs|chores|errands|tasks|reminders|this week|don'?t forget|remember)\W*$`;
 
@@ -18,7 +18,7 @@ export const asSchedule: PageKind = (page) => {
   if (!page.lines.some(({ finished }) => finished)) return undefined;
 
   const isPlan = (line: Phrase): boolean =>
-    line.day !== '' && !isOnlyWhen(line) && (line.time !== '' || isSentence(line) || DEADLINE.test(line.rest));
+    datesAPlan(line) && !isOnlyWhen(line) && (line.time !== '' || isSentence(line) || DEADLINE.test(line.rest));
   return asTheyStand(page.lines.filter((line) => line.finished || isPrep(line) || isPlan(line)));
 };
 
@@ -84,7 +84,7 @@ export const asJottings: PageKind = ({ all, lines, blocks, hasDateline }) => {
   )
     return undefined;
 
-  const isOneEvent = things.filter(({ day }) => day).length === 1 && lines.some(isOnlyWhen);
+  const isOneEvent = things.filter(datesAPlan).length === 1 && lines.some(isOnlyWhen);
   const unexplained = things.filter((thing) => !hasWhen(thing) && !isTask(thing));
   const isOwn = isOneEvent ? unexplained.length === 0 : unexplained.length <= (2 / 3) * things.length;
   return isOwn ? selection : undefined;

@@ -8,6 +8,7 @@ import { headlineOf, namesSomething } from '../layout/headline';
 import {
   finishedRows,
   hasWhen,
+  isOnlyTime,
   isOnlyWhen,
   isSentence,
   mayBeOneDay,
@@ -19,7 +20,7 @@ import { DEADLINE, leadsOn, SALUTATION, STAGE_OF_EVENT } from '../layout/words';
 import { best } from '../numbers';
 import { eventTitle, withoutShouting } from './event-title';
 import { journeyTitle, meansOf } from './journey';
-import { isPrep, type PageKind, prepIn, textsOf } from './page';
+import { datesAPlan, isPrep, type PageKind, prepIn, textsOf } from './page';
 
 const BEFORE_THE_START = pattern`\b(?:doors?|gates?|board(?:s|ing)|check[ -]?in|arrive by|bag drop|registration|warm[ -]?up)\b`;
 const THE_END = pattern`^\W*(?:ends?|finish(?:es)?|until|till|to|arr|arriv(?:es|al|ing|e(?! by))|return\w*|back|carriages)\b`;
@@ -43,8 +44,9 @@ function isBareWhen(line: Phrase, isPoster: boolean): boolean {
 function headlineDate(lines: Phrase[]): Phrase | undefined {
   const headline = headlineOf(lines);
   const [date, another] = lines.filter((line) => line.day && !DEADLINE.test(line.rest) && line.text !== headline?.text);
-  if (!headline || headline.size < 1.4 * usualSize(lines) || !date || another || CHANGE_OF_PLAN.test(date.text))
-    return undefined;
+  if (!date || another || CHANGE_OF_PLAN.test(date.text)) return undefined;
+  if (!date.time && !isSentence(date) && lines.some(isOnlyTime)) return date;
+  if (!headline || headline.size < 1.4 * usualSize(lines)) return undefined;
   const isAboutHeadline = namesEvent(headline.text) || (wordCount(date.rest) <= 8 && !namesEvent(date.rest));
   return isAboutHeadline && /\d/.test(date.day + date.time) && wordCount(date.day) <= 5 ? date : undefined;
 }
@@ -59,7 +61,7 @@ function timeAmong(lines: Phrase[], isJourney: boolean): string {
   const start =
     best(
       main.filter(({ rest }) => !THE_END.test(rest)),
-      ({ rest }) => Number(isJourney || !isNamed(rest.replace(PLACE, ''))),
+      ({ rest }) => (isJourney || !isNamed(rest.replace(PLACE, '')) ? 0 : -wordCount(rest)),
     ) ?? times[0];
   const end = main.find(({ time, rest }) => time !== start?.time && (isJourney || THE_END.test(rest)));
   return [start?.time, end?.time].filter(Boolean).join(' - ');
@@ -116,7 +118,7 @@ export const asNotice: PageKind = (page) => {
   const isPartOfEvent = (line: Phrase): boolean =>
     (line === leadIn && leadsOn(line.text)) ||
     (!line.time && !DEADLINE.test(line.rest) && whens.some((when) => when.day && mayBeOneDay(when.day, line.day)));
-  const tasks = without(lines, whens).filter((line) => line.day && !isPartOfEvent(line));
+  const tasks = without(lines, whens).filter((line) => datesAPlan(line) && !isPartOfEvent(line));
   const preps = without(lines, tasks).filter(isPrep);
   const names = without(lines, [...whens, ...preps, ...tasks]);
 

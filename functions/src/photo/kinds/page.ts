@@ -1,10 +1,12 @@
 import { pattern } from '@/core/reading/patterns';
-import { WEEKDAY } from '@/core/reading/words/calendar';
+import { MONTH, WEEKDAY } from '@/core/reading/words/calendar';
+import { CLOSURE, namesEvent } from '@/core/reading/words/events';
+import { startsWithTaskVerb } from '@/core/reading/words/verbs';
 import { type Block, blocksOf, BULLET, unwrapped } from '../layout/blocks';
 import { inOneColumn, gapBelow, type Run, runsOf } from '../layout/box';
 import { splitFields } from '../layout/fields';
-import { hasWhen, type Phrase, phraseOf, wordCount } from '../layout/phrase';
-import { PAPERWORK, PREP, PRICE } from '../layout/words';
+import { hasWhen, isOnlyWhen, isSentence, type Phrase, phraseOf, wordCount } from '../layout/phrase';
+import { DEADLINE, PAPERWORK, PREP, PRICE } from '../layout/words';
 
 export interface Page {
   blocks: Block[];
@@ -27,6 +29,9 @@ export interface Selection {
 export type PageKind = (page: Page) => Selection | undefined;
 
 const RUN_OF_WEEKDAYS = pattern`^${WEEKDAY} ?(?:-|to) ?${WEEKDAY}\b`;
+const RECURRING = pattern`days\b|\bevery\b|\bdaily\b`;
+const NAMED_DATE = pattern`\b${MONTH}\b`;
+const CLOSES = pattern`\b${CLOSURE}\b`;
 const OPENS_LIST = /(?::|\b(?:bring|pack|wear))$/i;
 const MAX_PAPERWORK_WORDS = 16;
 
@@ -72,6 +77,19 @@ export const textsOf = (lines: Phrase[]): string[] =>
   lines.map(({ text, finished }) => (finished ? text : text.replace(BULLET, '- ')));
 
 export const asTheyStand = (lines: Phrase[]): Selection => ({ plans: textsOf(lines), spent: lines });
+
+/** A line whose day words date a plan, unlike those in a name, a slogan or "closed Sundays". */
+export function datesAPlan(line: Phrase): boolean {
+  const { day, time, rest, text } = line;
+  if (!day || (RECURRING.test(day) && !namesEvent(rest))) return false;
+  const isAsked = DEADLINE.test(rest) || startsWithTaskVerb(text.replace(/^(?:please|kindly) /i, ''));
+  return (
+    time !== '' ||
+    isOnlyWhen(line) ||
+    isAsked ||
+    (NAMED_DATE.test(day) && (namesEvent(rest) || isSentence(line) || CLOSES.test(rest)))
+  );
+}
 
 export const isPrep = ({ text, finished }: Phrase): boolean => !finished && PREP.test(text);
 

@@ -74,9 +74,9 @@ function rebuildPage(boxes: TextBox[], context: ReadingContext): PageText {
 }
 
 /** Turns placed text into the plain text that a person would have typed from the same pages. */
-export function rebuildText(pages: TextBox[][], context: ReadingContext): string {
+export function rebuildText(pages: TextBox[][], context: ReadingContext, remarks: string[] = []): string {
   const rebuilt = pages.map((boxes) => rebuildPage(boxes, context));
-  const other = rebuilt.flatMap((page) => page.other);
+  const other = [...remarks, ...rebuilt.flatMap((page) => page.other)];
   const ending = other.length > 0 ? [OTHER_TEXT_HEADING, ...other].join('\n') : '';
   return [...rebuilt.flatMap(({ plans }) => plans), ending].filter(Boolean).join('\n\n');
 }

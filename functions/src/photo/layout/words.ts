@@ -16,7 +16,7 @@ export const SALUTATION = pattern`^(?:${GREETING}\b|to (?:all|the) (?:residents|
 
 /** Dates and times that tell of the paper or the business, and of no plan. */
 export const PAPERWORK = pattern`
-  (?:^|[\W\d] )${anyOf`sold, issued, printed, purchased, ordered, posted, published, paid, generated, booked on, last updated, (rain|wet weather|reserve) date, established, since, (order|issue|invoice|statement|bill|booking|purchase) date, date of (birth|issue), d\.?o\.?b`}\b
+  (?:^|[\W\d] )${anyOf`sold, issued, printed, purchased, ordered, posted, published, paid, generated, booked on, last (updated|seen|visit|service|appointment), (previous|original|old) (date|time|appointment), packed, (rain|wet weather|reserve) date, established, since, (order|issue|invoice|statement|bill|booking|purchase) date, date of (birth|issue), d\.?o\.?b`}\b
   |\b(?:issue|vol|volume)\.? (?:no\.? )?\d|\bnewsletter\b|\b${OPENING_HOURS}\b|\b(?:opening|office|business|store|support) (?:hours|times)\b
   |(?:^|\W )open:? (?:daily|every|weekdays|7 days|(?:mon|tue|wed)\w* ?(?:-|to\b))`;
 

@@ -12,6 +12,9 @@ export interface Bitmap {
 /** Enough for the small print of a full page. */
 export const MAX_BITMAP_PIXELS = 6_000_000;
 
+/** Levelling a longer ribbon would need a square as wide. */
+const MAX_SIDE = 6000;
+
 // An upload reaches no other decoder, and no photo lingers in a cache.
 sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({ operation: ['Jpeg', 'Png', 'Webp'].map((format) => `VipsForeignLoad${format}Buffer`) });
@@ -39,8 +42,11 @@ export async function decodePhoto(
     const image = sharp(bytes, { autoOrient: true, limitInputPixels: false, failOn: 'error' });
     const { width, height } = (await image.metadata()).autoOrient;
     if (width * height > LIMITS.uploadPixels) return { ok: false, problem: 'tooLarge' };
-    const scale = Math.min(1, Math.sqrt(MAX_BITMAP_PIXELS / (width * height)));
-    return { ok: true, bitmap: await toBitmap(image.resize(Math.ceil(width * scale))) };
+    const scale = Math.min(1, Math.sqrt(MAX_BITMAP_PIXELS / (width * height)), MAX_SIDE / Math.max(width, height));
+    return {
+      ok: true,
+      bitmap: await toBitmap(image.resize(Math.ceil(width * scale), Math.ceil(height * scale), { fit: 'fill' })),
+    };
   } catch {
     return { ok: false, problem: 'notImage' };
   }

@@ -13,9 +13,11 @@ export interface ReadLine extends Strip {
 }
 
 /** Sharpening helps small print and hurts handwriting, so a hard line is read from both. */
-export interface Views {
+export interface PageViews {
   sharpened: Bitmap;
   plain: Bitmap;
+  /** There is time for second looks only at lines with numbers. */
+  isDense: boolean;
 }
 
 /** Taller cuts take in the loops and tails of handwriting. */
@@ -44,22 +46,28 @@ function pooled(spellings: Spelling[]): Spelling[] {
 }
 
 /** The two strokes of an 11 run together, and the model does not notice. */
-const ONE_IN_THE_MORNING = /(?<![\w:.])[1l](?=(?:[:.]\d\d)? ?am\b)/i;
+const ONE_IN_THE_MORNING = /(?<![\w:.])1(?=(?:[:.]\d\d)? ?am\b)/i;
+
+/** On a note, "loam" is ten in the morning. */
+const ONE_AS_A_LETTER = /\bl(?=o?am\b)/;
 
 const digitsOf = (text: string): string => text.replace(/\D/g, '');
 const lettersOf = (text: string): string => text.replace(/\W/g, '').toLowerCase();
 
-function isPlainlyRight(steps: Step[]): boolean {
+function isGoodEnough(steps: Step[], isDense: boolean): boolean {
   const spellings = spell(steps);
   const likeliest = spellings[0]?.text ?? '';
-  const needed = /\d|[ap]m\b/.test(likeliest) ? SURE_OF_DIGITS : SURE_OF_WORDS;
+  const hasNumbers = /\d|\b\w?\w?[ap]m\b/.test(likeliest);
+  if (isDense && !hasNumbers) return true;
+  const needed = hasNumbers ? SURE_OF_DIGITS : SURE_OF_WORDS;
   if (confidenceOf(steps) < needed || likeliest.split(' ').some(isStrange)) return false;
   const agreeing = spellings.filter(({ text }) => lettersOf(text) === lettersOf(likeliest));
   return sum(agreeing.map(({ weight }) => weight)) > SURE_SHARE * sum(spellings.map(({ weight }) => weight));
 }
 
 function choose(looks: Step[][]): Pick<ReadLine, 'text' | 'rival' | 'confidence'> {
-  const [{ text, weight } = { text: '', weight: 0 }, ...others] = pooled(looks.flatMap(spell));
+  const spellings = looks.flatMap(spell).map((one) => ({ ...one, text: one.text.replace(ONE_AS_A_LETTER, '1') }));
+  const [{ text, weight } = { text: '', weight: 0 }, ...others] = pooled(spellings);
   const rival = others.find((other) => other.weight > RIVAL_ODDS * weight && digitsOf(other.text) !== digitsOf(text));
   const withEleven = text.replace(ONE_IN_THE_MORNING, '11');
   return {
@@ -77,11 +85,11 @@ function partOf(strip: Strip, from: number, to: number): Strip {
 }
 
 /** Reads one strip, as several lines where wide gaps part it. */
-export async function readLine(models: Models, views: Views, found: Strip): Promise<ReadLine[]> {
+export async function readLine(models: Models, views: PageViews, found: Strip): Promise<ReadLine[]> {
   const strip = { ...found, length: found.length + 0.4 * found.height };
   const first = await models.recognise(cutOut(views.sharpened, strip, 1.2));
   const looks = [first];
-  if (!isPlainlyRight(first)) {
+  if (!isGoodEnough(first, views.isDense)) {
     for (const { room, stretch } of SECOND_LOOKS) {
       const planes = cutOut(views.plain, { ...strip, height: room * strip.height }, stretch);
       looks.push(await models.recognise(withFullContrast(planes)));

@@ -5,25 +5,33 @@ import { findLines } from './find-lines';
 import { loadModels } from './models';
 import { type ReadLine, readLine } from './read-line';
 import { straighten } from './straighten';
+import type { Strip } from './strip';
 
 const LEGIBLE_CONFIDENCE = 0.6;
 
 /** With less of a page legible than this, the part that was read would mislead. */
 const LEGIBLE_SHARE = 0.6;
 
+/** About 1,500 characters. */
+const DENSE_EXTENT = 500;
+
+/** The length of all the lines, in line heights. */
+const extent = (strips: Strip[]): number => sum(strips.map(({ length, height }) => length / height));
+
 async function recogniseNow(image: Bitmap, signal?: AbortSignal): Promise<TextBox[]> {
   signal?.throwIfAborted();
   const models = await loadModels();
   const { page, strips } = await findLines(models, image);
   if (strips.length === 0) return [];
-  const views = { plain: page, sharpened: await toBitmap(fromBitmap(page).sharpen({ sigma: 1.5 })) };
+  const sharpened = await toBitmap(fromBitmap(page).sharpen({ sigma: 1.5 }));
+  const views = { plain: page, sharpened, isDense: extent(strips) > DENSE_EXTENT };
   const lines: ReadLine[] = [];
   for (const strip of strips) {
     signal?.throwIfAborted();
     lines.push(...(await readLine(models, views, strip)));
   }
   const legible = lines.filter(({ text, confidence }) => text !== '' && confidence >= LEGIBLE_CONFIDENCE);
-  const extent = (some: ReadLine[]): number => sum(some.map(({ length, height }) => length / height));
+
   return extent(legible) >= LEGIBLE_SHARE * extent(lines) ? straighten(legible) : [];
 }
 

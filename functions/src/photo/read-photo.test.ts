@@ -1,0 +1,107 @@
+import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import sharp from 'sharp';
+import { LIMITS } from '@/core/model/limits';
+import { readText } from '@/core/reading/read-text';
+import { CONTEXT, runReaders, slotsOf } from '@/test/support/file-readers';
+import { blurredPhoto, letterPhoto } from '@/test/support/photos';
+
+const LETTER_ITEMS = ['2027-01-12 09:30 Museum trip', '2027-01-07 18:00 School concert'];
+
+const TIMETABLE = [
+  ['', 'Mon 15 Feb', 'Tue 16 Feb', 'Wed 17 Feb'],
+  ['9:30am', 'Pottery', '', 'Archery'],
+  ['2:00pm', '', 'Baking', ''],
+].flatMap((row, y) => row.map((text, x) => ({ text, x: 50 + 130 * x, y: 200 + 60 * y, size: 16 })));
+
+const blank = (width, height) => sharp({ create: { width, height, channels: 3, background: 'white' } });
+
+/** A small JPEG whose header claims another size. */
+async function claiming(width, height) {
+  const jpeg = await blank(16, 16).jpeg().toBuffer();
+  const frame = jpeg.indexOf(Buffer.from([0xff, 0xc0]));
+  jpeg.writeUInt16BE(height, frame + 5);
+  jpeg.writeUInt16BE(width, frame + 7);
+  return jpeg;
+}
+
+const scratch = mkdtempSync(join(tmpdir(), 'dayleaf-photo-'));
+let results, logged;
+
+beforeAll(async () => {
+  const letter = await letterPhoto();
+  const photos = {
+    letter,
+    'lying on its side': await letterPhoto(undefined, { turn: 98, format: 'webp' }),
+    'upside down': await letterPhoto(undefined, { turn: 172 }),
+    'mirrored by its orientation tag': await sharp(letter).flop().withMetadata({ orientation: 2 }).toBuffer(),
+    'in 16-bit grey': await sharp(letter).toColourspace('grey16').png().toBuffer(),
+    timetable: await letterPhoto(TIMETABLE, { turn: -14 }),
+    'a blurred letter': await blurredPhoto(),
+    'one pixel': await blank(1, 1).png().toBuffer(),
+    'a long ribbon': await blank(60_000, 2).png().toBuffer(),
+    'an empty file': Buffer.alloc(0),
+    'a text file': Buffer.from('Dentist Tue 3pm'),
+    'a drawing': Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
+    'half a JPEG': letter.subarray(0, letter.length / 2),
+    'too many bytes': Buffer.concat([letter], LIMITS.uploadBytes + 1),
+    'too many pixels': await claiming(10_000, 5001),
+  };
+  const jobs = Object.fromEntries(
+    Object.entries(photos).map(([name, bytes]) => [name, { reader: 'readPhoto', bytes }]),
+  );
+  ({ results, logged } = await runReaders(
+    { cancelled: { reader: 'readPhoto', bytes: letter, abortAfterMs: 0 }, ...jobs },
+    { TMPDIR: scratch, HOME: scratch, TSX_DISABLE_CACHE: '1' },
+  ));
+}, 120_000);
+
+afterAll(() => rmSync(scratch, { recursive: true }));
+
+test('reads a letter, with what to bring', () => {
+  expect(slotsOf(results.letter)).toEqual(LETTER_ITEMS);
+  expect(results.letter.reading.items[0].prep).toEqual(['Bring a packed lunch']);
+});
+
+test('gives text in which the core reader alone finds the same', () => {
+  expect(readText(results.letter.text, CONTEXT)).toEqual({ ok: true, reading: results.letter.reading });
+});
+
+test.each(['lying on its side', 'upside down', 'mirrored by its orientation tag', 'in 16-bit grey'])(
+  'reads a letter %s',
+  (name) => {
+    expect(slotsOf(results[name])).toEqual(LETTER_ITEMS);
+  },
+);
+
+test('keeps the rows and columns of a tilted timetable', () => {
+  expect(slotsOf(results.timetable)).toEqual([
+    '2027-02-15 09:30 Pottery',
+    '2027-02-16 14:00 Baking',
+    '2027-02-17 09:30 Archery',
+  ]);
+});
+
+test.each([
+  ['a blurred letter', 'unreadable'],
+  ['one pixel', 'unreadable'],
+  ['a long ribbon', 'unreadable'],
+  ['an empty file', 'notImage'],
+  ['a text file', 'notImage'],
+  ['a drawing', 'notImage'],
+  ['half a JPEG', 'notImage'],
+  ['too many bytes', 'tooLarge'],
+  ['too many pixels', 'tooLarge'],
+])('refuses %s as %s', (name, problem) => {
+  expect(results[name]).toEqual({ ok: false, problem });
+});
+
+test('stops when its signal is aborted', () => {
+  expect(results.cancelled).toEqual({ threw: 'TimeoutError' });
+});
+
+test('logs nothing and leaves no temporary file', () => {
+  expect(logged).toBe('');
+  expect(readdirSync(scratch)).toEqual([]);
+});

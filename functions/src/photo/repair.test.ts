@@ -1,0 +1,49 @@
+import { LIMITS } from '@/core/model/limits';
+import { CONTEXT, slotsOf } from '@/test/support/file-readers';
+import { WORD_RARITY } from './english';
+import { repairDates } from './repair';
+import { repairAndRead } from './repair-and-read';
+
+test.each([
+  ['Tuesclay l0:3Oam', 'Tuesday 10:30am'],
+  ['Satunday, Januany 23', 'Saturday, January 23'],
+  ['tornorrow at 6prn', 'tomorrow at 6pm'],
+  ['Fr1day 2O Oct', 'Friday 20 Oct'],
+  ['gym llam, tea Spm', 'gym 11am, tea 5pm'],
+  ['Tuesday,January19 at3pm', 'Tuesday, January 19 at 3pm'],
+  ['09MAR27', '09 MAR 27'],
+  ['5 0ct', '5 Oct'],
+  ['MAR 192027', 'MAR 19 2027'],
+  ['Thursday. January 21. 2027', 'Thursday, January 21, 2027'],
+  ['June 5 I 2-4 PM', 'June 5 · 2-4 PM'],
+  ['due 7/ 16', 'due 7/16'],
+])('mends "%s"', (garbled, clean) => {
+  expect(repairDates(garbled)).toBe(clean);
+});
+
+test.each([
+  'I am seeing Sam, Frida, Sundar and Marco',
+  'Spam and loam for Augusta',
+  'See you Friday. March is busy.',
+  'Day 2: 10am',
+  'https://example.com/jan19?at3pm and sat12@example.com',
+  'Order FRI-2041, seat 1S, gate B12',
+])('leaves "%s" alone', (text) => {
+  expect(repairDates(text)).toBe(text);
+});
+
+test('changes no English word, even beside a date', () => {
+  const changed = [...WORD_RARITY.keys()].filter((word) => repairDates(`${word} 12`) !== `${word} 12`);
+  expect(changed).toEqual([]);
+});
+
+test('reads the mended text, which its spans index', () => {
+  const result = repairAndRead('Dentist Wednesclay at3:l5pm', CONTEXT);
+  expect(slotsOf(result)).toEqual(['2027-01-13 15:15 Dentist']);
+  const [{ start, end }] = result.reading.items[0].source;
+  expect(result.text.slice(start, end)).toBe('Dentist Wednesday at 3:15pm');
+});
+
+test('refuses text past the limit', () => {
+  expect(repairAndRead('a'.repeat(LIMITS.captureChars + 1), CONTEXT)).toEqual({ ok: false, problem: 'captureChars' });
+});
