@@ -1,29 +1,16 @@
 import { type ReactNode, useState } from 'react';
-import { wasEditedSinceCreation } from '@/core/model/change';
-import type { OpenProposal } from '@/core/shares/share';
-import { openScreen } from '@/services/navigation';
+import type { Item } from '@/core/model/records';
 import { ProposalCard } from '../timeline/proposal-card';
-import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
-import { Column } from '../ui/layout';
 
 const CARDS_AT_A_TIME = 12;
 
-export function ProposalList({ proposals }: { proposals: OpenProposal[] }): ReactNode {
+export function ProposalList({ proposals }: { proposals: Item[] }): ReactNode {
   const [count, setCount] = useState(CARDS_AT_A_TIME);
   return (
     <>
-      {proposals.slice(0, count).map(({ item, doubts }) => (
-        <Column key={item.id} gap="xs">
-          {doubts.length > 0 && !wasEditedSinceCreation(item) && (
-            <Banner
-              tone="warning"
-              text={`${item.title}: ${doubts.join(' ')}`}
-              action={{ label: 'Change it', run: () => openScreen('Editor', { itemId: item.id }) }}
-            />
-          )}
-          <ProposalCard item={item} />
-        </Column>
+      {proposals.slice(0, count).map((item) => (
+        <ProposalCard key={item.id} item={item} />
       ))}
       {proposals.length > count && (
         <Button

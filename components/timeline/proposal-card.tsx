@@ -12,6 +12,7 @@ import { themedStyles } from '@/hooks/use-theme';
 import { openScreen } from '@/services/navigation';
 import { addProposal, dismissProposal, moveProposal } from '@/stores/proposals';
 import { swallowSecondTap } from '@/stores/second-tap';
+import { ProposalDoubts } from '../inbox/proposal-doubts';
 import { FitBadge } from '../item/fit-badge';
 import { Button } from '../ui/button';
 import { layout, Row } from '../ui/layout';
@@ -56,6 +57,7 @@ export function ProposalCard({ item, isBrief }: Props): ReactNode {
                 – {prep.text}
               </Text>
             ))}
+          <ProposalDoubts item={item} />
         </Tappable>
         {isBrief && !item.allDay && <FindTimeButton item={item} isOpen={isOpen} onToggle={setIsOpen} />}
       </Row>

@@ -4,7 +4,7 @@ import { anItem, NOW, TODAY, ZONE } from '@/test/support/records';
 import { readText } from '../reading/read-text';
 import { firstLinkIn } from './links';
 import { propose } from './proposals';
-import { inboxOf, newShare } from './share';
+import { doubtsAbout, inboxOf, newShare } from './share';
 
 function shared(text, { items = [], ...fields } = {}) {
   const unread = newShare({
@@ -55,17 +55,18 @@ test('a message that two people forward gives one proposal, under the newer shar
   const second = shared('Hi all!\nConcert Friday 6pm', { items: first.items });
   expect(second.items).toEqual([]);
   expect(inboxOf([second.share, first.share], first.items)).toEqual({
-    waiting: [{ share: second.share, proposals: [{ item: first.items[0], doubts: [] }] }],
+    waiting: [{ share: second.share, proposals: first.items }],
     others: [],
   });
 });
 
-test('the reader’s doubts stay with their proposal', () => {
+test('the reader’s doubts stay with their proposal until it is edited', () => {
   const { share, items } = shared('Dentist 3/4 at 9am');
-  expect(inboxOf([share], items).waiting[0].proposals[0].doubts).toHaveLength(1);
+  expect(doubtsAbout(items[0], [share])).toHaveLength(1);
+  expect(doubtsAbout({ ...items[0], updatedAt: items[0].createdAt + 5000 }, [share])).toEqual([]);
 });
 
 test('a proposal from another device shows without its share', () => {
   const { items } = shared('Concert Friday 6pm');
-  expect(inboxOf([], items).others).toEqual([{ item: items[0], doubts: [] }]);
+  expect(inboxOf([], items).others).toEqual(items);
 });

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { wasEditedSinceCreation } from '../model/change';
 import { idSchema, instantSchema } from '../model/fields';
 import { type Item, itemSchema } from '../model/records';
 
@@ -52,20 +53,21 @@ export function newShare(seed: Pick<Share, 'id' | 'receivedAt' | 'kind'> & Parti
   };
 }
 
-export interface OpenProposal {
-  item: Item;
-  doubts: string[];
+/** What was unclear about a proposal. Once the user has moved or edited it, nothing is. */
+export function doubtsAbout(item: Item, shares: readonly Share[]): string[] {
+  if (wasEditedSinceCreation(item)) return [];
+  return shares.flatMap(({ proposed }) => proposed ?? []).find(({ itemId }) => itemId === item.id)?.doubts ?? [];
 }
 
 export interface WaitingShare {
   share: Share;
-  proposals: OpenProposal[];
+  proposals: Item[];
 }
 
 export interface Inbox {
   waiting: WaitingShare[];
   /** Proposals whose share is on another device. */
-  others: OpenProposal[];
+  others: Item[];
 }
 
 /** A share waits until its last proposal is added or dismissed. One that two shares hold goes to the newer. */
@@ -73,12 +75,12 @@ export function inboxOf(shares: readonly Share[], openItems: readonly Item[]): I
   const unclaimed = new Map(openItems.map((item) => [item.id, item]));
   const newestFirst = [...shares].sort((left, right) => right.receivedAt - left.receivedAt);
   const waiting = newestFirst.flatMap((share) => {
-    const proposals = (share.proposed ?? []).flatMap(({ itemId, doubts }) => {
+    const proposals = (share.proposed ?? []).flatMap(({ itemId }) => {
       const item = unclaimed.get(itemId);
       unclaimed.delete(itemId);
-      return item ? [{ item, doubts }] : [];
+      return item ? [item] : [];
     });
     return proposals.length > 0 || !share.proposed?.length ? [{ share, proposals }] : [];
   });
-  return { waiting, others: [...unclaimed.values()].map((item) => ({ item, doubts: [] })) };
+  return { waiting, others: [...unclaimed.values()] };
 }

@@ -2,6 +2,8 @@ import * as z from 'zod/mini';
 import { idSchema } from '@/core/model/fields';
 import { type Share, shareSchema } from '@/core/shares/share';
 import { createQueue } from '../queue';
+import { KEY_PREFIX } from '../storage/keys';
+import { onWriteByOtherTab } from '../storage/other-tabs';
 import { type SavedValue, savedValue } from '../storage/saved-value';
 import { dropKeptFile } from './kept-files';
 
@@ -19,6 +21,11 @@ export function loadShares(): Promise<Share[]> {
     const shares = await Promise.all(((await savedIds.read()) ?? []).map((id) => savedShare(id).read()));
     return shares.filter((share) => share !== undefined);
   });
+}
+
+/** A share link often opens a browser tab of its own. */
+export function onSharesChangedByOtherTab(listener: (shares: Share[]) => void): void {
+  onWriteByOtherTab((key) => key.startsWith(`${KEY_PREFIX.value}share`) && void loadShares().then(listener));
 }
 
 export function storeShare(share: Share): Promise<void> {

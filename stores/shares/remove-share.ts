@@ -1,7 +1,8 @@
 import { EMPTY_DRAFT } from '@/core/capture/draft';
 import { removeItem } from '@/core/model/change';
+import type { Item } from '@/core/model/records';
 import { countOf } from '@/core/model/text';
-import type { OpenProposal, WaitingShare } from '@/core/shares/share';
+import type { WaitingShare } from '@/core/shares/share';
 import { nounOf } from '@/core/shares/wording';
 import { openTab } from '@/services/navigation';
 import { keepFile, keptFile } from '@/services/shares/kept-files';
@@ -12,11 +13,9 @@ import { ignoringRepeats, swallowSecondTap } from '../second-tap';
 import { offerUndo } from '../undo-store';
 import { forgetShare, keepShare } from './inbox-store';
 
-function dismissing(proposals: OpenProposal[]): Edit {
+function dismissing(proposals: Item[]): Edit {
   return (plan) =>
-    proposals.flatMap(({ item }) =>
-      plan.find('items', item.id)?.status === 'proposal' ? removeItem(plan, item.id) : [],
-    );
+    proposals.flatMap((item) => (plan.find('items', item.id)?.status === 'proposal' ? removeItem(plan, item.id) : []));
 }
 
 /** Takes a share out of the inbox, with undo. What was already added from it stays in the plan. */

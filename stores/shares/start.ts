@@ -1,5 +1,5 @@
 import { inboxOf } from '@/core/shares/share';
-import { loadShares } from '@/services/shares/stored-shares';
+import { loadShares, onSharesChangedByOtherTab } from '@/services/shares/stored-shares';
 import { watchArrivals } from '@/services/shares/watch';
 import { currentPlan, onPlanChange } from '../plan/plan-store';
 import { announceArrival, forgetShare, useInboxStore } from './inbox-store';
@@ -20,5 +20,6 @@ async function emptyInbox(): Promise<void> {
 
 export async function startShares(): Promise<void> {
   onPlanChange(({ origin }) => origin === 'wipe' && void emptyInbox());
+  onSharesChangedByOtherTab((shares) => useInboxStore.setState({ shares }));
   await openInbox().finally(() => watchArrivals(announceArrival));
 }
