@@ -13,7 +13,7 @@ export default function SignInScreen({ route }: NativeStackScreenProps<StackRout
   }, [isSignedIn]);
   useEffect(() => leaveSignIn, []);
   return (
-    <Screen title="Sign in">
+    <Screen title="Sign in" hidesUndo>
       <SignInPage reason={route.params?.reason} />
     </Screen>
   );

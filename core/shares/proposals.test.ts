@@ -70,3 +70,8 @@ test('a proposal from another device shows without its share', () => {
   const { items } = shared('Concert Friday 6pm');
   expect(inboxOf([], items).others).toEqual(items);
 });
+
+test('a weekly plan’s suggestions never wait in the inbox, where a missed week would linger', () => {
+  const run = anItem('Running', '2026-12-29 18:00', { status: 'proposal', source: 'commitment' });
+  expect(inboxOf([], [run])).toEqual({ waiting: [], others: [] });
+});

@@ -72,7 +72,7 @@ export interface Inbox {
 
 /** A share waits until its last proposal is added or dismissed. One that two shares hold goes to the newer. */
 export function inboxOf(shares: readonly Share[], openItems: readonly Item[]): Inbox {
-  const unclaimed = new Map(openItems.map((item) => [item.id, item]));
+  const unclaimed = new Map(openItems.filter(({ source }) => source !== 'commitment').map((item) => [item.id, item]));
   const newestFirst = [...shares].sort((left, right) => right.receivedAt - left.receivedAt);
   const waiting = newestFirst.flatMap((share) => {
     const proposals = (share.proposed ?? []).flatMap(({ itemId }) => {

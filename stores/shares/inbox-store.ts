@@ -3,7 +3,9 @@ import type { Share } from '@/core/shares/share';
 import { openScreen } from '@/services/navigation';
 import type { Arrival } from '@/services/shares/arrival';
 import { eraseShare, storeShare } from '@/services/shares/stored-shares';
-import { showNotice } from '../notice-store';
+import { dismissNotice, showNotice } from '../notice-store';
+
+const NOTICE_ID = 'share-unsaved';
 
 interface InboxState {
   shares: Share[];
@@ -27,10 +29,11 @@ export async function keepShare(share: Share): Promise<boolean> {
   }));
   try {
     await storeShare(share);
+    dismissNotice(NOTICE_ID);
     return true;
   } catch {
     showNotice({
-      id: 'share-unsaved',
+      id: NOTICE_ID,
       tone: 'warning',
       text: 'This share couldn’t be stored on this device. It stays in the inbox until you close Dayleaf.',
     });
