@@ -23,7 +23,13 @@ const config: ExpoConfig = {
   version: '1.0.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    // AsyncStorage stays out of the phone's backups unless told otherwise, and the plan may be nowhere else.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APP_ID,
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],

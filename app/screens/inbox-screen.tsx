@@ -39,7 +39,7 @@ export default function InboxScreen(): ReactNode {
         />
       }
     >
-      {arrivals.length > 0 && <ActivityIndicator color={colors.tint} aria-label="Taking in your share" />}
+      {arrivals.length > 0 && <ActivityIndicator color={colors.tint} accessibilityLabel="Taking in your share" />}
       {isEmpty && <EmptyInbox />}
       {waiting.map((entry) => (
         <SharePage key={entry.share.id} {...entry} />

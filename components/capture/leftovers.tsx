@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SIZE, SPACE } from '@/constants/theme';
 import type { Leftover } from '@/core/capture/preview';
+import { leftoverAnchor } from '@/core/capture/row-edit';
 import type { TextSpan } from '@/core/model/reading';
 import { oneLine } from '@/core/model/text';
 import { editRow } from '@/stores/capture/draft-store';
@@ -35,7 +36,7 @@ function LeftoverLine({ words, start, end }: TextSpan & { words: string }): Reac
     <Line>
       <Tappable
         aria-label={`Make an item of: ${words}`}
-        onPress={() => editRow({ span: { start, end }, nth: 0 }, { included: true })}
+        onPress={() => editRow(leftoverAnchor({ start, end }), { included: true })}
         style={styles.line}
       >
         <Text variant="small" color="muted" numberOfLines={3} style={layout.fill}>

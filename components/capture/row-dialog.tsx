@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import type { RowEdit } from '@/core/capture/draft';
+import type { RowEdit } from '@/core/capture/row-edit';
 import type { PreviewRow } from '@/core/capture/preview';
 import { changedFields, errorsIn, formOf, type ItemForm, prepLinesOf, timingOf } from '@/core/editor/item-form';
 import { oneLine } from '@/core/model/text';

@@ -19,6 +19,7 @@ export function PhotoViewer({ photo, onClose }: { photo: Photo; onClose: () => v
   const width = Math.min(useWindowDimensions().width, SIZE.column) * (isZoomed ? ZOOM : 1);
   return (
     <Modal
+      supportedOrientations={['portrait', 'landscape']}
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent

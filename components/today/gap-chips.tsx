@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { LIMITS } from '@/core/model/limits';
-import { gapsOn } from '@/core/schedule/gaps';
+import { gapsLeftToday } from '@/core/schedule/gaps';
 import { minutesIn, type Period } from '@/core/schedule/period';
 import { MINUTE_MS } from '@/core/time/clock';
 import { toWallTime } from '@/core/time/zone';
@@ -17,7 +17,7 @@ const ROUND_START_MS = 5 * MINUTE_MS;
 export function GapChips(): ReactNode {
   const diary = useDiary();
   const wording = useWording();
-  const gaps = gapsOn(diary, useToday(), Math.ceil(useNow() / ROUND_START_MS) * ROUND_START_MS);
+  const gaps = gapsLeftToday(diary, useToday(), Math.ceil(useNow() / ROUND_START_MS) * ROUND_START_MS);
   const fill = (gap: Period): void => {
     const { day, clock } = toWallTime(gap.start, diary.zone);
     openScreen('Editor', {

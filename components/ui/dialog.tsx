@@ -19,7 +19,14 @@ interface Props {
 export function Dialog({ title, onClose, children, actions }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      supportedOrientations={['portrait', 'landscape']}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <SafeAreaView style={styles.centre}>
           <View style={styles.dialog}>

@@ -1,8 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { clockToMinutes, minutesToClock } from '@/core/time/clock';
-import { dateToDay, dayToDate } from '@/core/time/day';
+import { toWallTime } from '@/core/time/zone';
 import { useWording } from '@/hooks/use-clock';
 import { useTheme } from '@/hooks/use-theme';
 import { useFieldStyles } from './field';
@@ -28,10 +27,11 @@ export function Picker({ mode, label, value, onChange }: PickerProps): ReactNode
   const current = value ?? FIRST_TIME;
   const options = {
     mode,
-    // A clock rides on a day without a clock change.
-    value: mode === 'date' ? dayToDate(current) : new Date(2026, 0, 15, 0, clockToMinutes(current)),
+    // In UTC, because Hermes keeps the old zone after travel while the picker takes the new one.
+    timeZoneName: 'UTC',
+    value: new Date(mode === 'date' ? `${current}T12:00:00Z` : `2026-01-15T${current}:00Z`),
     onValueChange: (_: unknown, picked: Date) =>
-      onChange(mode === 'date' ? dateToDay(picked) : minutesToClock(picked.getHours() * 60 + picked.getMinutes())),
+      onChange(toWallTime(picked.getTime(), 'UTC')[mode === 'date' ? 'day' : 'clock']),
   };
 
   if (Platform.OS === 'ios' && value !== null) {
@@ -39,7 +39,7 @@ export function Picker({ mode, label, value, onChange }: PickerProps): ReactNode
       <DateTimePicker
         {...options}
         display="compact"
-        aria-label={label}
+        accessibilityLabel={label}
         accentColor={colors.tint}
         themeVariant={scheme}
         style={layout.start}

@@ -64,7 +64,7 @@ export function SwitchRow({ value, onChange, disabled, ...words }: SwitchRowProp
       </Tappable>
       <Switch
         {...thumb}
-        aria-label={words.label}
+        accessibilityLabel={words.label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}

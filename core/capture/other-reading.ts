@@ -1,6 +1,6 @@
 import { changedFields } from '../editor/item-form';
 import type { Doubt, ReadItem } from '../model/reading';
-import type { RowEdit } from './draft';
+import type { RowEdit } from './row-edit';
 
 /** Takes a doubt's other reading. The item's remaining doubts stay open, about their own part of the slot only. */
 export function takeOtherReading({ date, start, doubts }: ReadItem, taken: Doubt): RowEdit['patch'] {

@@ -66,6 +66,18 @@ test('one occurrence of a repeat can be dropped', () => {
   );
 });
 
+test('a dropped occurrence passes to no other when its day is deleted', () => {
+  const dropped = edited(draftOf('Swimming Mon, Wed and Fri at 5pm'), 1, { included: false });
+  expect(included(dropped)).toHaveLength(2);
+  expect(included(withText(dropped, 'Swimming Thu and Fri at 5pm'))).toHaveLength(2);
+});
+
+test('a time retyped after an edit wins over it', () => {
+  const moved = edited(draftOf('Dentist Tuesday 3pm'), 0, { patch: { start: '16:00', title: 'Hygienist' } });
+  expect(included(withText(moved, 'Dentist Wednesday 3pm'))).toEqual(['Hygienist 2027-01-13 16:00']);
+  expect(included(withText(moved, 'Dentist Tuesday 5pm'))).toEqual(['Hygienist 2027-01-12 17:00']);
+});
+
 test('a leftover becomes an item', () => {
   const draft = draftOf('Hi all,\n\nThe concert is on Friday at 6pm. Thanks for your patience.');
   const leftover = preview(draft).leftovers.find(({ words }) => words.startsWith('Thanks'));

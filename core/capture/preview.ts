@@ -8,9 +8,10 @@ import { type BusyPeriod, conflictsWith } from '../schedule/busy';
 import type { Diary } from '../schedule/diary';
 import { daysTouched, type Period, periodOf } from '../schedule/period';
 import type { Day } from '../time/day';
-import { type Draft, editAt, type RowAnchor } from './draft';
+import type { Draft } from './draft';
 import { wordsAt } from './item-records';
 import { type Read, readDraft } from './read-draft';
+import { editAt, leftoverAnchor, type RowAnchor, standingPatch } from './row-edit';
 
 export interface PreviewRow {
   key: string;
@@ -39,7 +40,7 @@ export interface Preview {
   leftovers: Leftover[];
 }
 
-type Candidate = Pick<PreviewRow, 'anchor' | 'item'>;
+type Candidate = Pick<PreviewRow, 'anchor' | 'item' | 'words'>;
 
 const folded = (title: string): string =>
   title
@@ -48,16 +49,25 @@ const folded = (title: string): string =>
     .trim();
 
 /** Items can share a heading's words, so each is tied to the words that name it. */
+function namingSpan({ title, source }: ReadItem, text: string): TextSpan {
+  const firstWord = title.toLowerCase().split(' ', 1)[0] ?? '';
+  const namesIt = ({ start, end }: TextSpan): boolean => text.slice(start, end).toLowerCase().includes(firstWord);
+  return source.reduce((best, next) => (namesIt(best) && !namesIt(next) ? best : next));
+}
+
 function candidatesOf(items: ReadItem[], text: string): Candidate[] {
-  const countAt = new Map<number, number>();
-  return items.map((item) => {
-    const firstWord = item.title.toLowerCase().split(' ', 1)[0] ?? '';
-    const namesIt = ({ start, end }: TextSpan): boolean => text.slice(start, end).toLowerCase().includes(firstWord);
-    const span = item.source.reduce((best, next) => (namesIt(best) && !namesIt(next) ? best : next));
-    const nth = countAt.get(span.start) ?? 0;
-    countAt.set(span.start, nth + 1);
-    return { item, anchor: { span, nth } };
-  });
+  const named = items.map((item) => ({ item, span: namingSpan(item, text) }));
+  return [...groupBy(named, ({ span }) => span.start).values()].flatMap((sharing) =>
+    sharing.map(({ item, span }, index) => {
+      const nth = sharing.slice(0, index).filter((other) => other.item.date === item.date).length;
+      const words = wordsAt(text, item.source);
+      return {
+        item,
+        words,
+        anchor: { span, isShared: sharing.length > 1, nth, asRead: { words, date: item.date, start: item.start } },
+      };
+    }),
+  );
 }
 
 /** Read as a line of the user's own list, leftover words keep any day and time that they name. */
@@ -77,16 +87,16 @@ function promote({ anchor, words }: Leftover, read: Read, today: Day): Candidate
     doubts: [],
   };
   const [only, second] = asListLine.ok ? asListLine.reading.items : [];
-  return { anchor, item: { ...(only && !second ? only : plain), source: [anchor.span] } };
+  return { anchor, words, item: { ...(only && !second ? only : plain), source: [anchor.span] } };
 }
 
 function rowsOf(candidates: Candidate[], draft: Draft, diary: Diary): PreviewRow[] {
   let unusedEdits = draft.edits;
   const seen = new Set<string>();
-  return candidates.map(({ anchor, item: asRead }, index) => {
+  return candidates.map(({ anchor, words, item: asRead }, index) => {
     const edit = editAt(unusedEdits, anchor);
     if (edit) unusedEdits = unusedEdits.filter((other) => other !== edit);
-    const item = { ...asRead, ...edit?.patch };
+    const item = { ...asRead, ...(edit && standingPatch(edit, anchor)) };
     const period = periodOf(resolveTiming(item, diary.zone));
     const title = folded(item.title);
     const isPlanned = diary
@@ -105,7 +115,7 @@ function rowsOf(candidates: Candidate[], draft: Draft, diary: Diary): PreviewRow
       key: `row-${index}`,
       anchor,
       item,
-      words: wordsAt(draft.text, item.source),
+      words,
       period,
       alreadyIn,
       isIncluded,
@@ -145,7 +155,7 @@ function byTime(left: PreviewRow, right: PreviewRow): number {
 
 function leftoversOf({ leftovers }: Reading, text: string): Leftover[] {
   return leftovers
-    .map((span) => ({ anchor: { span, nth: 0 }, words: wordsAt(text, [span]) }))
+    .map((span) => ({ anchor: leftoverAnchor(span), words: wordsAt(text, [span]) }))
     .filter(({ words }) => words);
 }
 

@@ -29,3 +29,8 @@ export function gapsOn(diary: Diary, day: Day, notBefore: Instant = -Infinity): 
     (gap) => minutesIn(gap) >= MIN_GAP_MINUTES,
   );
 }
+
+/** Waking hours that began yesterday may still be running. */
+export function gapsLeftToday(diary: Diary, today: Day, now: Instant): Period[] {
+  return [shiftDay(today, -1), today].flatMap((day) => gapsOn(diary, day, now));
+}

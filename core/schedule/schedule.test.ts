@@ -6,7 +6,7 @@ import { resolveTiming } from '../model/item';
 import { shiftDay } from '../time/day';
 import { conflictsWith } from './busy';
 import { describeFit, fitOf } from './fit';
-import { gapsOn, wakingPeriod } from './gaps';
+import { gapsLeftToday, gapsOn, wakingPeriod } from './gaps';
 import { periodOf } from './period';
 
 const MINUTE = 60_000;
@@ -69,4 +69,10 @@ test.each([
 ])('an hour from %s: %s', (clock, badge) => {
   const diary = diaryWith([anItem('Dentist', `${TODAY} 15:00`)]);
   expect(describeFit(fitOf(diary, periodOf(anItem('New', `${TODAY} ${clock}`))))).toBe(badge);
+});
+
+test('after midnight, what is left of a night shift’s waking hours is free', () => {
+  const diary = diaryWith([], { waking: { wakeStart: '18:00', wakeEnd: '06:00' } });
+  const [start, end] = ['01:00', '06:00'].map((clock) => Date.parse(`${TODAY}T${clock}Z`));
+  expect(gapsLeftToday(diary, TODAY, start)[0]).toEqual({ start, end });
 });

@@ -8,6 +8,7 @@ const period = (from, to) => ({ start: Date.parse(`2027-01-07T${from}Z`), end: D
 test('times follow the device’s clock', () => {
   expect(british.period(period('15:00', '16:00'))).toBe('15:00–16:00');
   expect(american.period(period('15:00', '16:00'))).toBe('3:00–4:00 pm');
+  expect(american.period(period('01:00', '24:00'))).toBe('1:00 am–12:00 am');
   expect(american.period(period('00:05', '12:00'))).toBe('12:05 am–12:00 pm');
 });
 

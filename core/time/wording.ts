@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { type Clock, DAY_MINUTES, minutesToClock } from './clock';
+import { type Clock, DAY_MINUTES, DAY_MS, minutesToClock } from './clock';
 import { type Day, daysBetween, dayToDate } from './day';
 import { type Instant, toWallTime, type Zone } from './zone';
 
@@ -40,7 +40,8 @@ export function timeWording({ today, zone, uses24Hours, monthFirst }: TimeHabits
     time,
     period({ start, end }) {
       const [from, to] = [time(start), time(end)];
-      return `${!uses24Hours && from.slice(-2) === to.slice(-2) ? from.slice(0, -3) : from}–${to}`;
+      const sharesHalfDay = !uses24Hours && from.slice(-2) === to.slice(-2) && end - start < DAY_MS / 2;
+      return `${sharesHalfDay ? from.slice(0, -3) : from}–${to}`;
     },
     date: (day) => spell(day, 'EEE', 'MMM'),
     day: (day) => NEAR_DAYS[daysBetween(today, day)] ?? spell(day, 'EEEE', 'MMMM'),

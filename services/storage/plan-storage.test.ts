@@ -69,6 +69,19 @@ test('a kill between any two writes leaves all of a save or none', async () => {
   expect(troubles.size).toBe(0);
 });
 
+test.each([1, 2, 3])('a deleted item stays deleted after a kill at write %i', async (writes) => {
+  const dentist = anItem('Dentist', TODAY);
+  disk = installFaultyStorage(storedRows(entriesOf({ items: [dentist] })));
+  const storage = await opened();
+  expect(titlesOn(storage, TODAY)).toEqual(['Dentist']);
+  disk.writesLeft = writes;
+  const deletedAt = dentist.updatedAt + 1000;
+  await expect(saveAndSettle(storage, [{ id: dentist.id, updatedAt: deletedAt, deletedAt }])).rejects.toThrow('killed');
+  disk.writesLeft = Infinity;
+  await (await opened()).settle();
+  expect(titlesOn(await opened(), TODAY)).toEqual([]);
+});
+
 test.each([
   ['cut short', (piece) => piece.slice(0, -40), ['Dentist', 'Holiday']],
   ['not JSON', () => '\u0000 garbage', ['Holiday']],

@@ -47,16 +47,15 @@ export class RecordIndex {
   }
 
   find(collection: Collection, id: string): Entry | undefined {
-    if (!this.known(collection, id)) for (const shelf of this.shelves.keys()) this.open(shelf, id);
-    return this.known(collection, id);
+    return this.known(collection, id) ?? this.search(collection, id);
   }
 
-  /** Those of the entries that beat what is held. */
+  /** Those of the entries that beat what is held. It opens every shelf that has a version of one. */
   winnersAmong(entries: readonly Entry[]): Entry[] {
     const isMany = entries.length > MAX_SEARCHES;
     if (isMany) for (const shelf of this.shelves.keys()) this.open(shelf);
     return entries.filter(({ collection, record }) => {
-      const held = isMany ? this.known(collection, record.id) : this.find(collection, record.id);
+      const held = isMany ? this.known(collection, record.id) : this.search(collection, record.id);
       return !held || outranks(record, held.record);
     });
   }
@@ -84,6 +83,11 @@ export class RecordIndex {
     this.shelf(shelf).entries.set(key, entry);
     this.newest.set(key, { entry, shelf });
     return true;
+  }
+
+  private search(collection: Collection, id: string): Entry | undefined {
+    for (const shelf of this.shelves.keys()) this.open(shelf, id);
+    return this.known(collection, id);
   }
 
   private shelf(name: string): Shelf {

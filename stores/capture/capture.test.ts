@@ -9,12 +9,13 @@ import { NOW, TODAY, ZONE } from '@/test/support/records';
 import { readingContext, useClockStore } from '../clock-store';
 import { useNoticeStore } from '../notice-store';
 import { currentDiary } from '../plan/diary';
-import { allEntries, commit, currentPlan, openPlan } from '../plan/plan-store';
+import { deleteItem, moveToToday } from '../plan/editing';
+import { allEntries, commit, currentPlan, openPlan, wipePlan } from '../plan/plan-store';
 import { tickItem } from '../plan/ticks';
 import { useQuestionStore } from '../question-store';
 import { pauseUndoDuring, takeUndo, useUndoStore } from '../undo-store';
 import { addCapture } from './add-capture';
-import { changeDraft, openDraft, setDraftText, useDraftStore } from './draft-store';
+import { changeDraft, editRow, openDraft, setDraftText, useDraftStore } from './draft-store';
 import { previewDraft } from './reader-store';
 
 jest.useFakeTimers();
@@ -121,6 +122,25 @@ test('undo keeps a newer draft', async () => {
   setDraftText('Buy milk');
   await takeUndo();
   expect(boxText()).toBe('Dentist Tue 3pm\n\nBuy milk');
+});
+
+test('undo above a newer draft keeps the preview’s edits', async () => {
+  setDraftText('Dentist Tue 3pm');
+  editRow(shown().rows[0].anchor, { patch: { title: 'Hygienist' } });
+  await addCapture(shown());
+  setDraftText('Buy milk');
+  await takeUndo();
+  expect(shown().rows.map(({ item }) => item.title)).toEqual(['Buy milk', 'Hygienist']);
+});
+
+test('an undo that would overwrite a later edit, or refill an erased device, is withdrawn', async () => {
+  await add('Book train Fri');
+  await moveToToday(live('items')[0]);
+  await tickItem(live('items')[0].id, true);
+  expect(useUndoStore.getState().offer).toBeNull();
+  await deleteItem(live('items')[0]);
+  await wipePlan();
+  expect(useUndoStore.getState().offer).toBeNull();
 });
 
 test('undo asks first after an edit, but not after the app’s own bookkeeping', async () => {

@@ -4,12 +4,11 @@ import {
   draftSchema,
   EMPTY_DRAFT,
   joinParagraphs,
-  type RowAnchor,
-  type RowEdit,
   type SuppliedReading,
   withRowEdit,
   withText,
 } from '@/core/capture/draft';
+import type { RowAnchor, RowChange } from '@/core/capture/row-edit';
 import { savedValue } from '@/services/storage/saved-value';
 import { dismissNotice, showNotice } from '../notice-store';
 import { onPlanChange } from '../plan/plan-store';
@@ -59,11 +58,16 @@ export function restoreDraft(earlier: Draft): void {
   changeDraft((newer) => {
     if (!newer.text.trim() || newer.text === earlier.text) return earlier;
     const joined = withText(newer, joinParagraphs(earlier.text, newer.text));
-    return earlier.source === 'photo' ? { ...joined, source: 'photo' } : joined;
+    return {
+      text: joined.text,
+      source: earlier.source === 'photo' ? 'photo' : newer.source,
+      edits: [...earlier.edits, ...joined.edits],
+      supplied: newer.supplied ?? earlier.supplied,
+    };
   });
 }
 
-export function editRow(anchor: RowAnchor, change: Partial<Pick<RowEdit, 'patch' | 'included'>>): void {
+export function editRow(anchor: RowAnchor, change: RowChange): void {
   changeDraft((draft) => withRowEdit(draft, anchor, change));
 }
 

@@ -32,8 +32,8 @@ test('from a first open: add, move with the system pickers, visit each tab, undo
   expect(screen.getByRole('checkbox', { name: 'Bring the card' })).not.toBeChecked();
 
   await tap('Dentist, 1 h, 15:00, just added');
-  await pick('Date', new Date(2027, 0, 8, 23, 59));
-  await pick('Start time', new Date(2026, 0, 15, 8, 45));
+  await pick('Date', new Date('2027-01-08T12:00Z'));
+  await pick('Start time', new Date('2026-01-15T08:45Z'));
   await tap('Save');
   expect(screen.getByText('Tomorrow, 08:45–09:45')).toBeOnTheScreen();
 

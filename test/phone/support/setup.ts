@@ -9,3 +9,11 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: () => require('node:crypto').randomUUID(),
 }));
+
+// As in Hermes, whose matchAll loses named groups.
+const { matchAll } = String.prototype;
+Object.assign(String.prototype, {
+  *matchAll(pattern) {
+    for (const match of matchAll.call(this, pattern)) yield Object.assign(match, { groups: undefined });
+  },
+});
