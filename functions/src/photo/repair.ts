@@ -7,6 +7,7 @@ const GARBLED_CLOCK =
   /(?<![\w:.'])([\dlIi|SZqg][\dlI|oO]?)(?:([:.])([\dlIoOS]{2}))?( ?(?:[ap](?:m|rn)|[AP]M))?(?![\w'])/g;
 const CLOCK = /^(?:(?:1[0-2]|0?[1-9])(?:[:.][0-5]\d)? ?[ap]m|(?:2[0-3]|[01]?\d):[0-5]\d)$/i;
 const GARBLED_DAY_NUMBER = everyMatch`(?<=\b${MONTH} )(?:[li]\d|[1-3][ols])(?:th)?\b|\b(?:[li]\d|[1-3][ols])(?:th)?(?= ${MONTH}\b)`;
+const GARBLED_RSVP = /\br(?:5v|[s5][uy])p\b/gi;
 const IS_MONTH = pattern`^${MONTH}$`;
 const DATE_BEFORE = pattern`(?:\d(?:st|nd|rd|th)?(?: of)?|\b${WEEKDAY},?) $`;
 const DATE_AFTER = /^\.? \d{1,2}(?!\d|[:.]\d| ?[ap]m)/i;
@@ -84,6 +85,7 @@ function repairWords(text: string): string {
   const respaced = (words: string): string =>
     SPACING.reduce((result, [flaw, mend]) => result.replace(flaw, mend), words);
   return respaced(respaced(text).replace(/(?<![\p{L}\d])[a-z015]{3,11}(?![\p{L}\d])/giu, repairName))
+    .replace(GARBLED_RSVP, 'RSVP')
     .replace(GARBLED_DAY_NUMBER, toDigits)
     .replace(GARBLED_CLOCK, repairClock);
 }

@@ -94,7 +94,12 @@ function wrappedLines(phrases: Phrase[], level: Phrase[], columns: TextBox[]): P
       (cell) => inOneColumn(cell, phrase) && Math.abs(centreY(cell) - centreY(phrase)) < 1.4 * cell.size,
     );
     const isInOneColumn = columns.filter((column) => overlapAcross(column, phrase) > phrase.size / 2).length === 1;
-    return touched && isInOneColumn && (!isOnlyWhen(touched) || phrase.top < touched.top !== hasWhen(phrase));
+    return (
+      touched &&
+      isInOneColumn &&
+      !(isSentence(phrase) && /^[A-Z]/.test(phrase.text)) &&
+      (!isOnlyWhen(touched) || phrase.top < touched.top !== hasWhen(phrase))
+    );
   });
 }
 

@@ -1,5 +1,7 @@
 import type { ReadingContext } from '@/core/model/reading';
 import { isNamed } from '@/core/reading/clauses/wording';
+import { pattern } from '@/core/reading/patterns';
+import { WHEN_LABEL } from '@/core/reading/words/messages';
 import { centreY, textOf, topDown, without } from '../layout/box';
 import { headlineOf } from '../layout/headline';
 import { finishedRows, type Phrase, splitWhen } from '../layout/phrase';
@@ -9,6 +11,7 @@ import { findTable, isDayCell, type Table, type TableRow } from './find-table';
 import { completeDay } from './headed-days';
 
 const MAX_TABLES = 8;
+const HEADS_A_TIME = pattern`\b(?:${WHEN_LABEL}|from|to|mins?|minutes|hours)\b`;
 
 const isName = ({ rest }: Phrase): boolean => /\p{L}{2}/u.test(rest) && isNamed(rest);
 const dayCellsOf = ({ cells }: TableRow): Phrase[] => cells.flat().filter(isDayCell);
@@ -42,7 +45,9 @@ function listRows({ headings, rows }: Table, days: string[], title: string): str
   const isSpent = (heading: string, column: number): boolean =>
     rows
       .flatMap(({ cells }) => cells[column] ?? [])
-      .every((line) => (isDayCell(line) && !line.time) || (/^\d{1,3}$/.test(line.text) && !/[a-z]/i.test(heading)));
+      .every(
+        (line) => (isDayCell(line) && !line.time) || (/^\d{1,3}%?$/.test(line.text) && !HEADS_A_TIME.test(heading)),
+      );
   const spent = headings.map(isSpent);
   const timed = rows.map(({ cells }) => cells.flat()).filter((lines) => lines.some(({ time }) => time));
   const isUnnamed = timed.length > 0 && !timed.flat().some(isName);

@@ -1,8 +1,7 @@
 import { anyOf, pattern } from '@/core/reading/patterns';
 import { namesEvent } from '@/core/reading/words/events';
-import { STAMP_CLOCK } from '@/core/reading/wrapping/stamps';
+import { DATED_STAMP, STAMP_CLOCK } from '@/core/reading/wrapping/stamps';
 import {
-  centreX,
   columnsOf,
   gapBelow,
   inOneRow,
@@ -27,14 +26,17 @@ const NAME = /^[~#]? ?\p{Lu}[\p{L}.'-]*(?: \(?\p{Lu}[\p{L}.')-]*){0,2}(?: \(.*\)
 
 // Delivery ticks are read as a stray mark or two.
 const LONE_STAMP = pattern`^(?:\S )?${STAMP_CLOCK}(?: ?[^\s?!]{1,2})?$`;
-const CLOSING_STAMP = pattern` (?:today at )?\d\d?:\d\d(?: ?[ap]m)?(?: ?[/vy]{1,2})?$`;
+const CLOSING_STAMP = pattern` \d\d?:\d\d(?: ?[ap]m)?(?: ?[/vy]{1,2})?$`;
+const DATED_SIGNATURE = pattern`,? (${DATED_STAMP})$`;
 const AWAITS_A_TIME = pattern`(?:[@-]|\b${anyOf`at, to, by, from, until, till, for, around, about, say, or, is`})$`;
 
+const senderIn = (text: string): string => unstamped(text.replace(DATED_SIGNATURE, ''));
 const unstamped = (text: string): string => text.replace(CLOSING_STAMP, '');
 
 /** "Yesterday", across the middle of the page. */
 function isDivider(line: Phrase, page: TextBox): boolean {
-  return line.day !== '' && isOnlyWhen(line) && Math.abs(centreX(line) - centreX(page)) < widthOf(page) / 8;
+  const margin = Math.min(line.left - page.left, page.right - line.right);
+  return line.day !== '' && isOnlyWhen(line) && margin > widthOf(page) / 8;
 }
 
 /** A time alone on a line is a stamp, unless the message above wrapped just before it. */
@@ -52,6 +54,8 @@ export function isChat(phrases: Phrase[], onPhone: boolean): boolean {
   if (phrases.some(({ text }, index) => COMPOSER.test(text) || (index < 4 && PRESENCE.test(text)))) return true;
 
   const page = merge(phrases);
+  // A booking or a ticket has lone times too, but also a date on a line of its own.
+  if (phrases.some((line) => isOnlyWhen(line) && /\d/.test(line.day) && !isDivider(line, page))) return false;
   const stamps = phrases.filter((phrase) => isStamp(phrase));
   const signatures = phrases.filter(
     ({ text, day }) => CLOSING_STAMP.test(text) && NAME.test(unstamped(text)) && !namesEvent(text) && !day,
@@ -76,6 +80,8 @@ export function isChat(phrases: Phrase[], onPhone: boolean): boolean {
 interface Bubble {
   lines: Run<Phrase>;
   sender?: string;
+  /** The day and time that stand beside the sender's name. */
+  sent?: string;
   /** Its stamp was found apart from its words. */
   isStamped: boolean;
 }
@@ -90,10 +96,11 @@ function bubblesOf(phrases: Phrase[], page: TextBox): Bubble[] {
   const isName = (line: Phrase): boolean => {
     const below = lines[lines.indexOf(line) + 1];
     return (
-      NAME.test(unstamped(line.text)) &&
+      NAME.test(senderIn(line.text)) &&
+      !namesEvent(line.text) &&
       !isOnlyWhen(line) &&
       below !== undefined &&
-      gapBelow(line, below) < 0.7 &&
+      gapBelow(line, below) < (line.time && wordCount(line.rest) > 1 ? 1.1 : 0.7) &&
       Math.abs(below.left - line.left) < 2 * line.size
     );
   };
@@ -110,7 +117,12 @@ function bubblesOf(phrases: Phrase[], page: TextBox): Bubble[] {
     const [first, second, ...others] = run;
     const isStamped = isSignature(first) || run.some(stampAfter);
     return second && isName(first)
-      ? { lines: [second, ...others], sender: unstamped(first.text), isStamped }
+      ? {
+          lines: [second, ...others],
+          sender: senderIn(first.text),
+          sent: DATED_SIGNATURE.exec(first.text)?.[1],
+          isStamped,
+        }
       : { lines: run, isStamped };
   });
 }
@@ -126,10 +138,11 @@ export function chatLines(phrases: Phrase[], page: TextBox): string[] {
   const stampsEveryMessage = stamped.length >= Math.max(2, 0.7 * messages.length);
   const margin = Math.min(...messages.map(({ lines: [{ left }] }) => left), page.left + widthOf(page) / 6);
 
+  const datesItsSenders = messages.some(({ sent }) => sent);
   const title = isHeader ? header.text.replace(/^\W+|\W+$/g, '') : '';
   let speaker = NAME.test(title) && !namesEvent(title) ? title : 'Them';
   let isToday = true;
-  return bubbles.flatMap(({ lines, sender, isStamped }) => {
+  return bubbles.flatMap(({ lines, sender, sent, isStamped }) => {
     const { text, left, right, size } = merge(lines);
     if (isDivider(lines[0], page) && lines.length === 1) {
       const wasToday = isToday;
@@ -139,6 +152,7 @@ export function chatLines(phrases: Phrase[], page: TextBox): string[] {
     speaker = sender ?? speaker;
     const isMine = !sender && left > margin + 2 * size && right > page.right - widthOf(page) / 4;
     const endsInStamp = stampsEveryMessage && !isStamped && !AWAITS_A_TIME.test(unstamped(text));
-    return `${isMine ? 'Me' : speaker}: ${endsInStamp ? unstamped(text) : text}`;
+    const message = `${isMine ? 'Me' : speaker}: ${endsInStamp ? unstamped(text) : text}`;
+    return sender && datesItsSenders ? [`Sent: ${sent ?? 'Today'}`, message] : message;
   });
 }

@@ -28,7 +28,7 @@ export function meansOf(lines: Phrase[]): string | undefined {
 /** The last stop of a list of times and places. */
 function lastStopIn(lines: Phrase[]): string | undefined {
   const arrival = lines
-    .filter(({ time }) => time)
+    .filter((line) => line.time && !fieldOf(line).label)
     .slice(1)
     .at(-1);
   return (
@@ -58,6 +58,6 @@ function farEndIn(lines: Phrase[]): string | undefined {
 /** "Flight ZV 14 to Oslo". */
 export function journeyTitle(means: string, lines: Phrase[]): string {
   const route = lines.map(({ rest }) => ROUTE.exec(rest)?.[1]).find(Boolean);
-  const destination = valueOf(lines, 'to|destination') || route || farEndIn(lines) || lastStopIn(lines);
+  const destination = valueOf(lines, 'to|destination') || route || lastStopIn(lines) || farEndIn(lines);
   return [means, FLIGHT_NUMBER.exec(textOf(lines))?.[1], destination && `to ${destination}`].filter(Boolean).join(' ');
 }

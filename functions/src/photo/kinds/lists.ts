@@ -84,7 +84,7 @@ export const asJottings: PageKind = ({ all, lines, blocks, hasDateline }) => {
   )
     return undefined;
 
-  const isOneEvent = things.filter(datesAPlan).length === 1 && lines.some(isOnlyWhen);
+  const isOneEvent = things.filter(datesAPlan).length <= 1 && lines.some(isOnlyWhen);
   const unexplained = things.filter((thing) => !hasWhen(thing) && !isTask(thing));
   const isOwn = isOneEvent ? unexplained.length === 0 : unexplained.length <= (2 / 3) * things.length;
   return isOwn ? selection : undefined;

@@ -120,7 +120,9 @@ export const asNotice: PageKind = (page) => {
     (!line.time && !DEADLINE.test(line.rest) && whens.some((when) => when.day && mayBeOneDay(when.day, line.day)));
   const tasks = without(lines, whens).filter((line) => datesAPlan(line) && !isPartOfEvent(line));
   const preps = without(lines, tasks).filter(isPrep);
-  const names = without(lines, [...whens, ...preps, ...tasks]);
+  const names = without(lines, [...preps, ...tasks]).filter(
+    (line) => !whens.includes(line) || (line === mainDate && namesEvent(line.rest)),
+  );
 
   const events = runsOf(
     whens,

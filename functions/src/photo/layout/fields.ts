@@ -1,8 +1,8 @@
 import { everyMatch, pattern } from '@/core/reading/patterns';
 import { WEEKDAY } from '@/core/reading/words/calendar';
 import { WHEN_LABEL } from '@/core/reading/words/messages';
-import { gapBelow, nextBelow, nextRight, rowsOf, textOf, topDown, without } from './box';
-import { hasWhen, isSentence, type Phrase, phraseOf } from './phrase';
+import { gapBelow, inOneColumn, nextBelow, nextRight, ofOneSize, rowsOf, textOf, topDown, without } from './box';
+import { hasWhen, isOnlyWhen, isSentence, type Phrase, phraseOf, wordCount } from './phrase';
 import { LABEL, PREP } from './words';
 
 const IS_LABEL = pattern`^(?:(?!no$)${LABEL}[:?]?|[a-z]+(?: [a-z]+){0,2}:|\w+ (?:date|due))$`;
@@ -34,10 +34,26 @@ function valueFor(label: Phrase, phrases: Phrase[]): Phrase | undefined {
   return (ASKS_WHEN.test(label.text) && choices.find(hasWhen)) || choices[0];
 }
 
+/** The known labels, and any short words that stand in line with them before a date. */
+function labelsAmong(phrases: Phrase[]): Phrase[] {
+  const known = phrases.filter(isLabel);
+  const isInLine = (phrase: Phrase): boolean => known.some(({ left, size }) => Math.abs(left - phrase.left) < size / 2);
+  return phrases.filter((phrase) => {
+    if (known.includes(phrase)) return true;
+    const value = !hasWhen(phrase) && wordCount(phrase.text) <= 3 && isInLine(phrase) && nextRight(phrase, phrases);
+    return (
+      value &&
+      isOnlyWhen(value) &&
+      ofOneSize(phrase, value) &&
+      known.some((label) => inOneColumn(value, nextRight(label, phrases) ?? label))
+    );
+  });
+}
+
 /** Rewrites each label and its value as one phrase, "Label: value", and parts fields that share a line. */
 export function withFieldsPaired(phrases: Phrase[]): Phrase[] {
   let paired = phrases;
-  for (const label of topDown(phrases).filter(isLabel)) {
+  for (const label of topDown(labelsAmong(phrases))) {
     const value = PREP.test(label.text) ? nextRight(label, paired) : valueFor(label, paired);
     if (!value) continue;
     paired = [

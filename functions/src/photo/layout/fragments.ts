@@ -49,17 +49,17 @@ export function phrasesOf(boxes: TextBox[]): Phrase[] {
 export function withGapsClosed(phrases: Phrase[]): Phrase[] {
   const longLines = phrases.filter(({ text }) => wordCount(text) >= 4);
   const isBridged = (first: Phrase, second: Phrase): boolean =>
-    !startsColumn(second, [second, ...longLines]) &&
     longLines.some(
       (line) =>
         line.left < first.right &&
         line.right > second.left &&
-        ofOneSize(line, first, 1.25) &&
+        ofOneSize(line, first) &&
         Math.abs(line.top - first.top) < 2.6 * line.size,
     );
   const isOneLine = (first: Phrase, second: Phrase): boolean => {
     const gap = gapBeside(first, second);
     if (first.finished || second.finished || gap > 2) return false;
+    if (startsColumn(second, [second, ...longLines]) && !(isOnlyWhen(first) && first.rest.length < 2)) return false;
     return (
       (isOnlyTime(second) && !first.time) || (gap < 1.4 && isOnlyWhen(first) && !second.day) || isBridged(first, second)
     );
