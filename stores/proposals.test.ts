@@ -1,11 +1,14 @@
 import fc from 'fast-check';
+import { put } from '@/core/model/change';
 import { storedRows } from '@/dev/sample-plan';
 import { SEEDED } from '@/test/support/arbitraries';
 import { installFaultyStorage } from '@/test/support/faulty-storage';
 import { anItem, aPrep, aRecord, entriesOf, NOW, TODAY, ZONE } from '@/test/support/records';
 import { useClockStore } from './clock-store';
 import { scheduleItem } from './move-item';
-import { currentPlan, openPlan } from './plan/plan-store';
+import { deleteItem } from './plan/editing';
+import { commit, currentPlan, openPlan, wipePlan } from './plan/plan-store';
+import { tickItem } from './plan/ticks';
 import { addProposal, dismissProposal, moveProposal } from './proposals';
 import { useQuestionStore } from './question-store';
 import { takeUndo } from './undo-store';
@@ -85,4 +88,39 @@ test('nothing done to proposals or weekly plans moves a planned item', async () 
     }),
     { ...SEEDED, numRuns: 40 },
   );
+});
+
+test('undo never takes a later edit with it, but outlasts a calendar’s bookkeeping', async () => {
+  const run = anItem('Running', `${TODAY} 18:00`, { status: 'proposal', planId: running.id });
+  await start({ plans: [running], items: [run] });
+  await addProposal(run.id);
+  await commit(() => [{ ...put('items', stored(run)), isBookkeeping: true }]);
+  await takeUndo();
+  expect(stored(run).status).toBe('proposal');
+
+  await addProposal(run.id);
+  await tickItem(run.id, true);
+  await takeUndo();
+  expect([stored(run).status, currentPlan().sessionsInWeekOf(TODAY).length]).toEqual(['done', 1]);
+});
+
+test('nothing of an erased plan comes back by undo', async () => {
+  await start({ items: [sync] });
+  await deleteItem(sync);
+  await wipePlan();
+  await takeUndo();
+  expect(stored(sync)).toBeUndefined();
+});
+
+test('a ticked item takes its session along when it moves, and leaves it logged when it is deleted', async () => {
+  const run = anItem('Running', `${TODAY} 08:00`, { planId: running.id });
+  const lastWeek = anItem('Running', '2027-01-03 08:00');
+  const counts = () => [lastWeek.date, TODAY].map((day) => currentPlan().sessionsInWeekOf(day).length);
+  await start({ plans: [running], items: [run] });
+  await tickItem(run.id, true);
+  await scheduleItem(stored(run), lastWeek.start);
+  expect(counts()).toEqual([1, 0]);
+  await takeUndo();
+  await deleteItem(run);
+  expect(counts()).toEqual([0, 1]);
 });

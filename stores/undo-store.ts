@@ -1,4 +1,6 @@
 import { create } from 'zustand';
+import { isRealEdit } from '@/core/model/change';
+import { onPlanChange } from './plan/plan-store';
 
 const UNDO_MS = 30_000;
 
@@ -7,6 +9,8 @@ export interface UndoOffer {
   undo: () => Promise<unknown>;
   /** Highlighted wherever they show, for as long as the offer stands. */
   freshItemIds?: ReadonlySet<string>;
+  /** The records that it would put back. A later edit to one ends the offer, or Undo would take that edit with it. */
+  recordIds?: ReadonlySet<string>;
 }
 
 export const useUndoStore = create<{ offer: UndoOffer | null }>(() => ({ offer: null }));
@@ -28,6 +32,15 @@ export function withdrawUndo(): void {
   useUndoStore.setState({ offer: null });
   restartExpiry();
 }
+
+onPlanChange(({ origin, entries, replaced }) => {
+  const { offer } = useUndoStore.getState();
+  const isOvertaken = entries.some(
+    ({ record }, index) =>
+      offer?.recordIds?.has(record.id) && isRealEdit(replaced?.[index]?.record.updatedAt ?? 0, record.updatedAt),
+  );
+  if (origin === 'wipe' || isOvertaken) withdrawUndo();
+});
 
 export async function takeUndo(): Promise<void> {
   const { offer } = useUndoStore.getState();

@@ -44,6 +44,11 @@ export function stamp(change: Change, replaced: Entry['record'] | undefined, now
   return { collection, record: record ? { ...record, updatedAt } : { id, updatedAt, deletedAt: updatedAt } } as Entry;
 }
 
+/** Whether more than bookkeeping lies between two of a record's dates. */
+export function isRealEdit(from: Instant, to: Instant): boolean {
+  return to - from >= EDIT_STEP_MS;
+}
+
 export function wasEditedSinceCreation(record: { createdAt: Instant; updatedAt: Instant }): boolean {
-  return record.updatedAt - record.createdAt >= EDIT_STEP_MS;
+  return isRealEdit(record.createdAt, record.updatedAt);
 }

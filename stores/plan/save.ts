@@ -1,5 +1,7 @@
 import { type Change, put, reverseOf } from '@/core/model/change';
 import type { Settings } from '@/core/model/records';
+import { withSessionsInStep } from '@/core/weekly/sessions';
+import { useClockStore } from '../clock-store';
 import { dismissNotice, showNotice } from '../notice-store';
 import { offerUndo } from '../undo-store';
 import { commit, type Edit } from './plan-store';
@@ -9,7 +11,7 @@ const NOTICE_ID = 'save-failed';
 /** Commits a user's edit. If that fails, it says so and returns false. */
 export async function save(edit: Edit): Promise<boolean> {
   try {
-    await commit(edit);
+    await commit((plan, now) => withSessionsInStep(edit(plan, now), plan, useClockStore.getState().zone));
     dismissNotice(NOTICE_ID);
     return true;
   } catch (error) {
@@ -30,7 +32,8 @@ export async function saveWithUndo(message: string, edit: Edit, freshItemIds?: R
     reverse = reverseOf(changes, plan);
     return changes;
   });
-  if (isSaved && reverse.length > 0) offerUndo({ message, undo: () => save(() => reverse), freshItemIds });
+  const recordIds = new Set(reverse.map(({ id }) => id));
+  if (isSaved && reverse.length > 0) offerUndo({ message, undo: () => save(() => reverse), freshItemIds, recordIds });
   return isSaved;
 }
 
