@@ -26,7 +26,9 @@ export function PhotoCard(): ReactNode {
   const { colors } = useTheme();
   const { stage, photo, problem, text } = usePhotoStore();
   // Once read, it leaves the page with its text, and Undo brings both back.
-  const isInBox = useDraftStore(({ source, supplied }) => source === 'photo' && supplied?.text === text);
+  const isInBox = useDraftStore(
+    ({ source, supplied }) => source === 'photo' && text !== null && supplied?.text.endsWith(text),
+  );
   const isRead = stage === 'read';
   if (stage === 'closed' || (isRead && !isInBox)) return null;
   const { title, detail } = WORDS[stage];

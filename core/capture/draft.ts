@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { readingSchema } from '../model/reading';
+import { type Reading, readingSchema, type TextSpan } from '../model/reading';
 import { captureSchema } from '../model/records';
 import { followSpan, replacedSpan } from './follow-span';
 import { editAt, type RowAnchor, type RowChange, rowEditSchema, standingPatch } from './row-edit';
@@ -26,6 +26,25 @@ export const EMPTY_DRAFT: Draft = { text: '', source: 'typed', edits: [], suppli
 export function joinParagraphs(first: string, second: string): string {
   if (!first.trim()) return second;
   return second.trim() ? `${first}\n\n${second}` : first;
+}
+
+/** `offset` is where the second reading's text starts within the first's. */
+export function joinReadings(first: Reading, second: Reading, offset: number): Reading {
+  const shift = ({ start, end }: TextSpan): TextSpan => ({ start: start + offset, end: end + offset });
+  return {
+    items: [...first.items, ...second.items.map((item) => ({ ...item, source: item.source.map(shift) }))],
+    leftovers: [...first.leftovers, ...second.leftovers.map(shift)],
+  };
+}
+
+/** Puts a photo's text under whatever is in the box. A letter's second page joins the reading of its first. */
+export function withPhotoReading(draft: Draft, photo: SuppliedReading): Draft {
+  const next: Draft = { ...draft, text: joinParagraphs(draft.text, photo.text), source: 'photo', supplied: photo };
+  if (draft.source !== 'photo' || !draft.supplied) return next;
+  const text = joinParagraphs(draft.supplied.text, photo.text);
+  const reading = joinReadings(draft.supplied.reading, photo.reading, text.length - photo.text.length);
+  // Past a capture's limits, the stored draft could not be opened again.
+  return readingSchema.safeParse(reading).success ? { ...next, supplied: { ...photo, text, reading } } : next;
 }
 
 export function withText(draft: Draft, text: string): Draft {

@@ -1,7 +1,7 @@
 import { diaryWith } from '@/test/support/diary';
 import { anItem, NOW, TODAY, ZONE } from '@/test/support/records';
 import { readText } from '../reading/read-text';
-import { EMPTY_DRAFT, withRowEdit, withText } from './draft';
+import { EMPTY_DRAFT, withPhotoReading, withRowEdit, withText } from './draft';
 import { takeOtherReading } from './other-reading';
 import { previewOf } from './preview';
 
@@ -120,4 +120,16 @@ test('taking one doubt’s other reading leaves the next doubt about its own par
 
 test('past a limit there are no rows, and the limit is named', () => {
   expect(preview(draftOf('a'.repeat(100_001)))).toMatchObject({ pastLimit: 'captureChars', rows: [] });
+});
+
+test('a photo’s doubt outlasts a second photo and other corrections, and goes when its own words change', () => {
+  const doubts = [{ kind: 'shakyDigits', reason: 'The time was hard to make out.', other: null }];
+  const photoOf = (text) => {
+    const { reading } = read(text);
+    return { text, parser: 'cloud', reading: { ...reading, items: [{ ...reading.items[0], doubts }] } };
+  };
+  const doubted = (draft) => preview(draft).rows.flatMap(({ item }) => (item.doubts.length > 0 ? item.title : []));
+  const draft = ['Recital Fri 6pm', 'Trip Tue 9:30am'].map(photoOf).reduce(withPhotoReading, draftOf('Gym Mon 6pm'));
+  expect(doubted(draft)).toEqual(['Recital', 'Trip']);
+  expect(doubted(withText(draft, draft.text.replace('9:30', '8:30')))).toEqual(['Recital']);
 });

@@ -1,7 +1,7 @@
 import { LIMITS } from '../model/limits';
-import type { ReadingResult, TextSpan } from '../model/reading';
+import type { ReadingResult, ReadItem } from '../model/reading';
 import type { Capture } from '../model/records';
-import type { Draft } from './draft';
+import { type Draft, joinReadings, type SuppliedReading } from './draft';
 
 export type Read = (text: string) => ReadingResult;
 
@@ -14,22 +14,31 @@ function offsetOfLines(text: string, part: string): number {
   return before?.trim() || after?.trim() ? -1 : start;
 }
 
+/** Some doubts, such as a photo's unclear digit, can't be told from the text. They stay until their own words change. */
+function keepingDoubts(result: ReadingResult, text: string, supplied: SuppliedReading | null): ReadingResult {
+  if (!supplied || !result.ok) return result;
+  const identify = ({ date, start, source }: ReadItem, within: string): string =>
+    [date, start, ...source.map((span) => within.slice(span.start, span.end))].join('\n');
+  const doubted = supplied.reading.items.filter(({ doubts }) => doubts.length > 0);
+  const earlier = new Map(doubted.map((item) => [identify(item, supplied.text), item.doubts]));
+  const items = result.reading.items.map((item) => ({
+    ...item,
+    doubts: earlier.get(identify(item, text)) ?? item.doubts,
+  }));
+  return { ok: true, reading: { ...result.reading, items } };
+}
+
 /** Reads the draft on the device, except for a part whose reading was supplied. */
 export function readDraft({ text, supplied }: Draft, read: Read): ReadingResult & { parser: Capture['parser'] } {
   const offset = supplied ? offsetOfLines(text, supplied.text) : -1;
-  if (!supplied || offset < 0) return { ...read(text), parser: 'on_device_local' };
+  if (!supplied || offset < 0) return { ...keepingDoubts(read(text), text, supplied), parser: 'on_device_local' };
 
-  const { parser, reading } = supplied;
+  const { parser } = supplied;
   const rest = read(
     text.slice(0, offset) + '\n'.repeat(supplied.text.length) + text.slice(offset + supplied.text.length),
   );
   if (!rest.ok) return { ...rest, parser };
-  const shift = ({ start, end }: TextSpan): TextSpan => ({ start: start + offset, end: end + offset });
-  const items = [...rest.reading.items, ...reading.items.map((item) => ({ ...item, source: item.source.map(shift) }))];
-  if (items.length > LIMITS.captureItems) return { ok: false, limit: 'captureItems', parser };
-  return {
-    ok: true,
-    reading: { items, leftovers: [...rest.reading.leftovers, ...reading.leftovers.map(shift)] },
-    parser,
-  };
+  const reading = joinReadings(rest.reading, supplied.reading, offset);
+  if (reading.items.length > LIMITS.captureItems) return { ok: false, limit: 'captureItems', parser };
+  return { ok: true, reading, parser };
 }

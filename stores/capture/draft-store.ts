@@ -5,6 +5,7 @@ import {
   EMPTY_DRAFT,
   joinParagraphs,
   type SuppliedReading,
+  withPhotoReading,
   withRowEdit,
   withText,
 } from '@/core/capture/draft';
@@ -76,7 +77,6 @@ export function supplyReading(supplied: SuppliedReading): void {
   changeDraft((draft) => ({ ...draft, supplied }));
 }
 
-/** Puts a photo's text under whatever is in the box, with its reading. */
 export function appendPhotoReading(supplied: SuppliedReading): void {
-  changeDraft((draft) => ({ ...draft, text: joinParagraphs(draft.text, supplied.text), source: 'photo', supplied }));
+  changeDraft((draft) => withPhotoReading(draft, supplied));
 }
