@@ -1,4 +1,5 @@
 import { type FunctionComponent, lazy, type ReactNode, useState } from 'react';
+import { loadCalendar } from '@/components/month/load-calendar';
 import { loadReader } from '@/stores/capture/reader-store';
 
 const FIRST_LOAD_AFTER_MS = 300;
@@ -28,7 +29,7 @@ export const CalendarsScreen = later(() => import('./screens/calendars-screen'))
 
 /** Loads the rest of the app a part at a time, so that it opens at once and a browser can go offline. */
 export async function loadTheRest(): Promise<void> {
-  for (const [index, load] of loads.entries()) {
+  for (const [index, load] of [...loads, loadCalendar].entries()) {
     await new Promise((resume) => setTimeout(resume, index === 0 ? FIRST_LOAD_AFTER_MS : PAUSE_BETWEEN_LOADS_MS));
     // A part that fails now is asked for again when it is needed.
     await load().catch(() => undefined);

@@ -8,7 +8,9 @@ import { SecondTapShield } from '@/components/ui/second-tap-shield';
 import { ThemeContext, useChosenTheme } from '@/hooks/use-theme';
 import { navigationRef, openWaitingScreens } from '@/services/navigation';
 import { launch, useLaunchStore } from '@/stores/launch';
+import { dismissPassingNotices } from '@/stores/notice-store';
 import { loadTheRest } from './later-screens';
+import { LINKING } from './linking';
 import { StackNavigator } from './stack-navigator';
 
 void SplashScreen.preventAutoHideAsync();
@@ -47,7 +49,9 @@ export function Root(): ReactNode {
           <MishapBoundary>
             <NavigationContainer
               ref={navigationRef}
+              linking={LINKING}
               onReady={openWaitingScreens}
+              onStateChange={dismissPassingNotices}
               theme={{ ...base, colors: navigationColors }}
               documentTitle={{ enabled: false }}
             >

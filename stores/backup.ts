@@ -30,7 +30,7 @@ const FAULT_TEXTS: Record<RestoreFault, string> = {
 };
 
 function say(text: string, tone: Notice['tone'] = 'info'): void {
-  showNotice({ id: NOTICE_ID, tone, text });
+  showNotice({ id: NOTICE_ID, tone, text, isPassing: true });
 }
 
 function refuse(fault: RestoreFault): void {

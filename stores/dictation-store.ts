@@ -39,7 +39,7 @@ function explain(problem: keyof typeof WORDS, microphone: Microphone): void {
     denied: { label: 'Open settings', run: () => void Linking.openSettings() },
     'needs-download': { label: 'Download it', run: download },
   };
-  showNotice({ id: NOTICE_ID, tone: 'info', text: WORDS[problem], action: actions[problem] });
+  showNotice({ id: NOTICE_ID, tone: 'info', isPassing: true, text: WORDS[problem], action: actions[problem] });
 }
 
 /** Puts `words` where `earlier` stands. False where the user has since changed, cleared or added those. */

@@ -5,9 +5,9 @@ import { startCalendars } from './calendars/start';
 import { openDraft } from './capture/draft-store';
 import { startClock } from './clock-store';
 import { openCloudState } from './cloud/open-cloud-state';
-import { readFirstOpen } from './first-open-store';
-import { showNotice } from './notice-store';
-import { openPlan } from './plan/plan-store';
+import { endFirstOpen, readFirstOpen } from './first-open-store';
+import { dismissNotices, showNotice } from './notice-store';
+import { onPlanChange, openPlan, type PlanEvent } from './plan/plan-store';
 import { startShares } from './shares/start';
 import { startSync } from './sync/start';
 
@@ -17,6 +17,13 @@ const TROUBLE_TEXTS: Record<StorageTrouble, string> = {
 };
 
 export const useLaunchStore = create<{ stage: 'opening' | 'open' | 'failed' }>(() => ({ stage: 'opening' }));
+
+function followPlan({ origin, entries }: PlanEvent): void {
+  // A notice can name an item.
+  if (origin === 'wipe') dismissNotices(() => true);
+  // Whoever brings a plan from another device or tab is no newcomer, and needs the tabs to see it.
+  else if (origin !== 'commit' && entries.some(({ collection }) => collection === 'items')) endFirstOpen();
+}
 
 /** Opens what the first screen needs, then starts everything that follows the plan. */
 export async function launch(): Promise<void> {
@@ -30,6 +37,7 @@ export async function launch(): Promise<void> {
     return;
   }
   startClock();
+  onPlanChange(followPlan);
   useLaunchStore.setState({ stage: 'open' });
   await Promise.all([startAlerts(), startCalendars(), startShares(), startSync()]);
 }

@@ -6,6 +6,8 @@ export interface Notice {
   id: string;
   text: string;
   tone: 'info' | 'warning' | 'danger';
+  /** An answer to a tap, which goes when the user leaves the screen. */
+  isPassing?: boolean;
   action?: { label: string; run: () => void };
 }
 
@@ -15,8 +17,16 @@ export function showNotice(notice: Notice): void {
   useNoticeStore.setState(({ notices }) => ({ notices: [...notices.filter(({ id }) => id !== notice.id), notice] }));
 }
 
-export function dismissNotice(id: string): void {
+export function dismissNotices(isOver: (notice: Notice) => boolean | undefined): void {
   const { notices } = useNoticeStore.getState();
-  const others = notices.filter((notice) => notice.id !== id);
+  const others = notices.filter((notice) => !isOver(notice));
   if (others.length < notices.length) useNoticeStore.setState({ notices: others });
+}
+
+export function dismissNotice(id: string): void {
+  dismissNotices((notice) => notice.id === id);
+}
+
+export function dismissPassingNotices(): void {
+  dismissNotices(({ isPassing }) => isPassing);
 }

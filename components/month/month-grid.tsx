@@ -12,9 +12,10 @@ import { showDay } from '@/stores/timeline-store';
 import { layout } from '../ui/layout';
 import { Tappable } from '../ui/tappable';
 import { Text } from '../ui/text';
+import { loadCalendar } from './load-calendar';
 import { LoadDots, LOADS } from './load-dots';
 
-const Calendar = lazy(async () => ({ default: (await import('react-native-calendars')).Calendar }));
+const Calendar = lazy(async () => ({ default: (await loadCalendar()).Calendar }));
 
 const MONDAY = 1;
 /** Below this window height, six weeks fit only when their rows are tight. */

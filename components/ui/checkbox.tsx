@@ -3,6 +3,7 @@ import BouncyCheckbox from 'react-native-bouncy-checkbox';
 import { RADIUS, SIZE } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import { Icon } from './icon';
+import { PRESS_ON_SPACE } from './press-on-space';
 
 interface Props {
   label: string;
@@ -15,6 +16,7 @@ export function Checkbox({ label, isChecked, onChange }: Props): ReactNode {
   const { colors } = useTheme();
   return (
     <BouncyCheckbox
+      {...PRESS_ON_SPACE}
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}

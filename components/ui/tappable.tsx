@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { OPACITY, SIZE } from '@/constants/theme';
+import { PRESS_ON_SPACE } from './press-on-space';
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -10,6 +11,7 @@ export interface TappableProps extends Omit<PressableProps, 'style'> {
 export function Tappable({ style, disabled, role = 'button', ...props }: TappableProps): ReactNode {
   return (
     <Pressable
+      {...PRESS_ON_SPACE}
       {...props}
       role={role}
       disabled={disabled}

@@ -13,6 +13,7 @@ export async function pasteIntoDraft(): Promise<void> {
     showNotice({
       id: NOTICE_ID,
       tone: 'info',
+      isPassing: true,
       text: 'There was no text to paste. Copy a message first, and allow pasting if you are asked.',
     });
     return;

@@ -61,7 +61,7 @@ function textShare(text: string): Share {
 }
 
 function turnDown(cause: string, advice = 'Share a message’s words, a link, a picture or a PDF.'): void {
-  showNotice({ id: NOTICE_ID, tone: 'warning', text: `${cause} ${advice}` });
+  showNotice({ id: NOTICE_ID, tone: 'warning', isPassing: true, text: `${cause} ${advice}` });
 }
 
 async function takeIn({ text, files, release }: Arrival): Promise<void> {

@@ -91,7 +91,7 @@ export async function showCalendar(calendarId: string, isShown: boolean): Promis
   const kind = kindOf(calendarId);
   if (isShown && shownCalendarIds(kind).length >= CALENDAR_LIMITS.shownPerLink) {
     const text = `Dayleaf shows up to ${CALENDAR_LIMITS.shownPerLink} of these calendars. Untick another first.`;
-    return showNotice({ id: 'calendars-shown', tone: 'warning', text });
+    return showNotice({ id: 'calendars-shown', tone: 'warning', isPassing: true, text });
   }
   changeLink(kind, ({ calendars }) => ({
     calendars: calendars.map((calendar) => (calendar.id === calendarId ? { ...calendar, isShown } : calendar)),
