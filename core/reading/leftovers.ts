@@ -7,13 +7,12 @@ import type { Segment } from './structure/segment';
 
 /** Stage 7. The text that gave no item, a sentence or line each. */
 export function findLeftovers(segments: Segment[], notes: Note[], things: Thing[]): TextSpan[] {
-  const used = new Set<Note>();
-  for (const thing of things) for (const note of thing.notes) used.add(note);
+  const used = new Set<number>();
+  for (const thing of things) for (const note of thing.notes) used.add(note.span.start);
   const leftovers = segments.filter(({ role }) => role === 'aside').map(({ excerpt }) => spanOf(excerpt));
   let open: { segment: Segment; span: TextSpan } | undefined;
-  for (const note of notes) {
-    const { segment, span, clause } = note;
-    if (used.has(note) || !hasWords(clause.text)) open = undefined;
+  for (const { segment, span, clause } of notes) {
+    if (used.has(span.start) || !hasWords(clause.text)) open = undefined;
     else if (open?.segment === segment) open.span.end = span.end;
     else {
       open = { segment, span: { ...span } };

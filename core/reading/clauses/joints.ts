@@ -17,7 +17,7 @@ const FRESH_START = anyOf`
 const ENCLOSED = everyMatch`\((?!(?:${PREP_VERB}|${REMEMBER}|please|take|needs?)\b|[\w ]{1,30} (?:needed|required)\))[^()]{0,120}\)|(?<=\w )"[^"]{0,80}"`;
 const CARRIES_ON = pattern`^(?:[^\w\s]| (?:${PREPOSITION}|${CONJUNCTION}|${AUXILIARY}|${HAPPENS}|not|instead|that|before|after)\b| [^\w@])`;
 const TIES_TIMES = pattern`[(),]|\b(?:${MOVED}|that|which|if|so|because|will|was|not|instead)\b|\b(?:for|of|to|until|the|before|after|about) $`;
-const ONLY_DESCRIBES = pattern`\b(?:for|about|of|my|our|your|a) $`;
+const ONLY_DESCRIBES = pattern`\b(?:(?:for|about|of)(?: the)?|my|our|your|a) $`;
 const AFTER_FULL_WORD = piece`(?<!\b(?:${PREPOSITION}|${DETERMINER}|${AUXILIARY}|${SUBJECT}|and|or|go|come))`;
 const WORD_AFTER_FULL_WORD = everyMatch`${AFTER_FULL_WORD} ([a-z]+)(?= \w)`;
 

@@ -120,7 +120,7 @@ function takenWhole(text: string, intent: 'task' | 'remark'): Clause {
     body: text,
     intent,
     isStatement: intent === 'remark',
-    title: asTitle(text.replace(/\t/g, ' ')),
+    title: asTitle(text),
     occasion: '',
     prep: [],
     leads: new Set(intent === 'task' ? ['noting'] : []),

@@ -4,7 +4,16 @@ import type { Mention } from '../mentions/when';
 import { anyOf, everyMatch, pattern, piece, TIME_MARK, wordsOf } from '../patterns';
 import { ROUGHLY } from '../words/calendar';
 import { namesEvent } from '../words/events';
-import { AUXILIARY, DETERMINER, EMPTY_WORDS, FOLLOWS_A_TIME, PLAIN_NAME, SUBJECT } from '../words/grammar';
+import {
+  AUXILIARY,
+  CONJUNCTION,
+  DETERMINER,
+  EMPTY_WORDS,
+  FOLLOWS_A_TIME,
+  PLAIN_NAME,
+  PREPOSITION,
+  SUBJECT,
+} from '../words/grammar';
 import {
   AFTERTHOUGHT,
   ANNOUNCEMENT,
@@ -20,7 +29,7 @@ import {
   PROPOSING,
   RESOLVING,
 } from '../words/lead-ins';
-import { ATTEND_VERB, HAPPENS, startsWithTaskVerb } from '../words/verbs';
+import { ATTEND_VERB, HAPPENS, PAST_VERB, startsWithTaskVerb } from '../words/verbs';
 
 export type Lead = 'greeting' | 'announcing' | 'asking' | 'resolving' | 'noting' | 'proposing' | 'inviting' | 'opener';
 
@@ -86,8 +95,10 @@ const AFTERTHOUGHTS = pattern`(?:[\s,.!?-]{1,4}${AFTERTHOUGHT})+$`;
 const SUBORDINATE = pattern`,? \b(?:so(?= that| ${SUBJECT}\b| the\b| no)|because|cos|coz|cuz|if|unless|which|who(?=m| )|where|when|while|whether|since|otherwise|due to|owing to|but|(?:as|that|before|after|once|until|and|what|how)(?= (?:${SUBJECT}|is|are|will)\b ))\b(?!$)`;
 export const FINITE_VERB = pattern`(?:^| )(?<!\b(?:to|a|the|trash|of) )(?:${AUXILIARY}|(?<=\S )(?:${HAPPENS}|needs? to be))\b(?!['-])|'(?:ll|re|ve|m)\b|(?<=\b(?:it|that|there|he|she))'s\b`;
 export const PRONOUN_SUBJECT = pattern`^(?:§ )?${SUBJECT}(?= (?!§)|$)(?<!^IT)`;
-const NOUN_THEN_VERB = pattern`^(?:(?!(?:${DETERMINER}|${SUBJECT}|me|us|him|them|sure)\b)[^\s§]+ ){1,3}(?:§ )?(?:is|are|was|will|has|starts|moved)\b`;
+const NOUN_THEN_VERB = pattern`^(?:§ )?(?:(?!(?:${DETERMINER}|${SUBJECT}|me|us|him|them|sure)\b)[^\s§]+ ){1,3}(?:§ )?(?:is|are|was|will|has|must|should|starts|moved)\b`;
 
+/** A verb that the lists lack still shows by its object: "oil the gate". */
+const WORD_WITH_OBJECT = pattern`^(?:§ )?(?!${PAST_VERB} |got |${CONJUNCTION} |${PREPOSITION} |half |under |behind )([a-z]{3,})(?<!ing|ed|ly|s) (?:the|my) [a-z]+(?: [a-z]+)?(?: §)?$`;
 const NOT_AN_ORDER = pattern`^\W*(?:\w+ (?:of\b|#)|back (?!up)|do (?:you|u|we|i|they)\b|\w+(?: \w+)? (?:id|date|number|type|name) ?:)`;
 
 const END_OF_HEAD = pattern`[,(](?<=§.)| [-(]|,(?= ${AUXILIARY} )(?<=^[^,]{0,80},)`;
@@ -106,7 +117,7 @@ function formOf(words: string, leads: Set<Lead>): Wording['form'] {
   const main = mainPartOf(words);
   const isTold = /^(?:tell|ask|remind|check|confirm|text)\b/i.test(main);
   if (
-    startsWithTaskVerb(main) &&
+    (startsWithTaskVerb(main) || isNamed(WORD_WITH_OBJECT.exec(main)?.[1] ?? '')) &&
     !NOT_AN_ORDER.test(main) &&
     (isTold || leads.has('asking') || !NOUN_THEN_VERB.test(main))
   )

@@ -1,8 +1,9 @@
 import { hasClock, hasDay } from '../mentions/when';
 import { isGeneral } from '../naming/name-in-context';
 import { namesEvent } from '../words/events';
-import { CONVINCING, SHORT_MESSAGE_CHARS } from './evidence';
+import { CONVINCING } from './evidence';
 import type { Note } from './notes';
+import { SHORT_MESSAGE_CHARS } from './signs';
 import { compare, isScheduled, sharedWords, type Thing } from './thing';
 
 /** How much less evidence than the main occasion marks a passing mention. */

@@ -1,3 +1,4 @@
+import { shiftDay } from '../../time/day';
 import { anyOf, hasWords, pattern, wordsOf } from '../patterns';
 import { namesEvent } from '../words/events';
 import { NAME_LABEL } from '../words/messages';
@@ -40,6 +41,7 @@ const COLUMNS: [Column, RegExp][] = [
 
 const FINISHED = pattern`^(?:done|given|submitted|attended|completed?|paid|yes|y|closed|✓|[wld]? ?\d+-\d+)$`;
 const OPENS_WITH_PREP_VERB = pattern`^${PREP_VERB}\b`;
+const SPREADSHEET_EPOCH = '1899-12-30';
 const MAX_NAME_WORDS = 6;
 
 interface Cell {
@@ -58,12 +60,20 @@ function nameOf({ text, heading }: Cell): string {
   return isKindOfThing && !namesEvent(text) ? `${text} ${heading.toLowerCase()}` : text;
 }
 
+/** A spreadsheet's unformatted date is a count of days. */
+function dayOf({ text }: Cell): string {
+  return /^[45]\d{4}$/.test(text) ? shiftDay(SPREADSHEET_EPOCH, Number(text)) : text;
+}
+
 function lengthOf({ text, heading }: Cell): string {
   return /^[\d.]+$/.test(text) ? `for ${text} ${/h(?:ou)?r/i.test(heading) ? 'hr' : 'min'}` : text;
 }
 
-/** Returns a function that words a row's cells so that they need no headings, or gives nothing for a finished row. */
-export function rowReader(headings: string[]): (texts: string[]) => string[] | undefined {
+/** Returns a function that words a row's cells so that they need no headings, or gives nothing for a row to leave. */
+export function rowReader(
+  headings: string[],
+  isDated: (text: string) => boolean,
+): (texts: string[]) => string[] | undefined {
   const columns = headings.map(columnOf);
   const zone = headings.map((heading) => /[a-z] \(?([A-Z]{1,3}T|UTC)\b/.exec(heading)?.[1]).find(Boolean);
   return (texts) => {
@@ -82,10 +92,14 @@ export function rowReader(headings: string[]): (texts: string[]) => string[] | u
     const others = moreNames.map(({ text }) => text).filter((text) => !/^\W?[\d.,]+(?: (?![ap]m)[a-z]+)?$/.test(text));
     const isBrief = wordsOf(`${name?.text} ${others[0]}`).length <= MAX_NAME_WORDS && !/\d/.test(others[0] ?? '');
     const [start] = under('start');
+    const days = under('day').map(dayOf);
+    // A time whose date cannot be read would otherwise land on today.
+    if (start && days.length > 0 && !days.some(isDated) && headings.some((heading) => /date/i.test(heading)))
+      return undefined;
     return [
       [name ? nameOf(name) : '', ...(isBrief ? others.splice(0, 1) : [])].join(' - '),
       ...others,
-      ...under('day').map(({ text }) => text),
+      ...days,
       start ? `at ${start.text}` : '',
       ...under('end').map(({ text }) => `until ${text}`),
       ...under('length').map(lengthOf),

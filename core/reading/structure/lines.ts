@@ -6,7 +6,8 @@ import type { Line, Role } from './segment';
 
 const MARKER = pattern`^(?:(?:-?>|[-+*o](?=\s)|-(?=[a-z[])|•|\(?\d\d?[.)](?=\s(?!${MONTH}\b)|[a-z]{2})|\(?(?:[a-h]|[ivx]{1,4})(?:\)|\.(?= [a-z]{2}))|\[ ?\]|\( \))\s*){1,3}`;
 const TICKED = pattern`^(?:\[[x✓]\]|\(x\)|✓|x (?=[a-z])|~.*~$|done ?[:-])|(?:✓|[([]done[)\]]|[-:] done!?)$`;
-const TICKED_NOTICE = pattern`✓.*\b(?:confirmed|booked|scheduled)\b|\b(?:confirmed|booked|scheduled)\b.*✓`;
+/** On a confirmation or a full sentence, a tick is decoration. */
+const NOT_A_CHECKLIST = pattern`\b(?:confirmed|booked|scheduled|your|please)\b|[a-z]{2}[.!?] [a-z]`;
 const TITLE_MARK = /^#{1,6} /;
 
 const UNFINISHED = pattern`\b${anyOf`a, an, the, of, to, at, and, or, with, for, from, your, our, their, is, are, be, will, that, between, until, please`}$`;
@@ -15,7 +16,7 @@ const SALUTATION = pattern`^${GREETING}\b[^.!?]{0,40}$`;
 const MIN_WRAP_WIDTH = 48;
 
 function roleOf(text: string, isMarked: boolean): Role {
-  if (TICKED.test(text) && !TICKED_NOTICE.test(text.slice(0, 200))) return 'aside';
+  if (TICKED.test(text) && !(text.includes('✓') && NOT_A_CHECKLIST.test(text) && /\d/.test(text))) return 'aside';
   return isMarked ? 'entry' : 'sentence';
 }
 

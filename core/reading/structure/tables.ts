@@ -10,10 +10,11 @@ import type { Line } from './segment';
 const TAB = /\t/g;
 const PIPE = /\|/g;
 const SPACES = /(?<![.!?:, ]) {2,}/g;
+const EVERY_SPACE_DOUBLED = /^(?:\S+ {2}){3,}\S+$/;
 const COMMA = /,(?=(?:[^"]*"[^"]*")*[^"]*$)/g;
 const SEMICOLON = /;/g;
 
-const SPREADSHEET_HEADING = pattern`(?:^|[,;])"? ?(?:(?:start |due )?date|day|time|when|due|deadline|start)"?(?:[,;]|$)`;
+const SPREADSHEET_HEADING = pattern`(?:^|[,;])[" ]*(?:(?:start |due )?date|day|time|when|due|deadline|start)[" ]*(?:[,;]|$)`;
 const IS_FREE = pattern`^(?:day )?${NOTHING_ON}$`;
 const LABEL = pattern`^(?:${WHEN_LABEL}|${NAME_LABEL}|${DETAIL_LABEL}):?$`;
 const WEEKDAY_AND_NUMBER = pattern`^${WEEKDAY} \d\d?$`;
@@ -81,7 +82,7 @@ function underHeadings({ top, body, isDated }: Table): Line[] | undefined {
   const isLabelPair = top.texts.length === 2 && body.every(({ texts }) => LABEL.test(texts[0] ?? ''));
   if (!couldHead || isLabelPair) return undefined;
   if (top.texts.some(headsTimes)) {
-    const read = rowReader(top.texts);
+    const read = rowReader(top.texts, isDated);
     return [setAside(top.line), ...body.map(({ line, texts }) => asRow(line, read(texts)))];
   }
   const headsDatedRows = body.length > 1 && body.every(({ texts }) => texts.some(isDated));
@@ -114,7 +115,8 @@ export function withTablesRead(lines: Line[], findMentions: MentionFinder): Line
     line !== undefined &&
     line.role !== 'aside' &&
     line.excerpt.text.length <= MAX_ROW_CHARS &&
-    line.excerpt.text.search(separator) >= 0;
+    line.excerpt.text.search(separator) >= 0 &&
+    !EVERY_SPACE_DOUBLED.test(line.excerpt.text);
   const cellTests = {
     isDated: (text: string) => findMentions(text).some(({ when }) => isDated(when)),
     isOnlyADay: (text: string) =>

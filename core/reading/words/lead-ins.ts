@@ -13,7 +13,7 @@ export const OPENER = anyOf`
   but, also, then, plus, anyway, actually, just, btw, fyi, p\.?s\.?, n\.?b\.?, lol, haha+, sorry(?! (for|to|about)), apologies(?! for), maybe, perhaps,
   finally, lastly, first(ly)?(?=,), next(?=,), after that, afterwards, by the way, as (discussed|agreed|promised|usual|always), however, therefore,
   unfortunately, (good|great) news, one more thing, (two|three|four|a few|a couple of|couple) things, before i forget, quick one, basically,
-  no wait, wait(?! (for|in)), scratch that, i (mean|think|guess|believe), looks like, pda, olly, alexa, siri`;
+  no wait, wait(?! (for|in)), scratch that, i (mean|think|guess|believe), looks like, (do|grab)(?= (lunch|dinner|coffee|drinks|brunch|breakfast)\b), pda, olly, alexa, siri`;
 
 /** Words that announce a notice. */
 export const ANNOUNCEMENT = anyOf`
@@ -64,6 +64,6 @@ export const PLACING = anyOf`add, put( in)?, schedule( in)?, set( up)?, create, 
 /** Words that trail a thing and add nothing to its name. */
 export const AFTERTHOUGHT = anyOf`
   please, pls, plz, thanks?( you)?, thx, ta, cheers, ok(ay)?, x+, lol, haha+, though, too, as well, instead, again, anyone, um+, uh+, or something, or so,
-  for me, actually, sharp, sorry, (don'?t|do not) (be late|forget), who'?s in, (and )?((can|could|will) you )?(please )?(remind|notify|alert) me( (of|about) (it|this|that))?,
+  for me, no wait, wait no, scratch that, actually, sharp, sorry, (don'?t|do not) (be late|forget), who'?s in, (and )?((can|could|will) you )?(please )?(remind|notify|alert) me( (of|about) (it|this|that))?,
   (and )?(set|add|save|mark|put|place|schedule) (it|this|that|an? (reminder|alarm|alert))( for (it|this|that))?, i need to be reminded( of| about)?,
   as an? (new |repeating |recurring )?(event|reminder), (and )?(set (it )?to )?repeat(ing|s)?, recurring, yeah, right, maybe, i think, sometime, as (usual|normal|planned)`;

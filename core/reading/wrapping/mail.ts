@@ -104,7 +104,10 @@ export function mailMessages(rawLines: Excerpt[]): Message[] | undefined {
       if (marks[index] && message === newest && hasBody(newest)) startOlder(true);
       const isReplyBelowQuote =
         !marks[index] && message.quoted && text.trim() && !lines[index - 1]?.text.trim() && marks[index - 2];
-      if (isReplyBelowQuote) message = newest;
+      if (isReplyBelowQuote) {
+        message = newest;
+        message.lines.push(slice(line, 0, 0));
+      }
       ((text.includes('@') && ADDRESS_LINE.test(text)) || ATTACHMENT.test(text)
         ? message.wrapping
         : message.lines

@@ -58,7 +58,17 @@ export const addTime: Rule = (note, gathering) => {
   const { title, whens, changes, text, field, intent, leads, agrees, refersBack } = note.clause;
   const [when] = whens;
   const recent = recentThings(gathering);
-  const thing = recent.find((one) => one.evidence >= CONVINCING || one.status === 'quoted' || isNear(one, note));
+  // A new offer is for the plan, not for the excuse that came just before it.
+  const plan =
+    changes || leads.has('proposing')
+      ? recent.find(
+          (one) =>
+            one.evidence >= CONVINCING &&
+            !(one.first.segment === note.segment && /^i\b/i.test(one.first.clause.body) && !note.own),
+        )
+      : undefined;
+  const thing =
+    plan ?? recent.find((one) => one.evidence >= CONVINCING || one.status === 'quoted' || isNear(one, note));
   if (!thing || !when || (title && !(refersBack && (!note.own || isOnSameLine(thing, note))))) return false;
 
   const { day, clock } = compare(thing, when, note.now);
