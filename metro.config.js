@@ -17,6 +17,12 @@ config.cacheVersion = JSON.stringify(
     .sort(),
 );
 
+// A module runs when first used, not at start. Web only, since it changes the order of side effects
+// and no test runs a phone's bundle.
+config.transformer.getTransformOptions = async (_, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+});
+
 // The app imports nothing from these, and Metro would otherwise watch every file in them.
 config.resolver.blockList = [
   config.resolver.blockList,

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { type Draft, EMPTY_DRAFT } from '@/core/capture/draft';
 import type { Preview } from '@/core/capture/preview';
 import { LIMITS } from '@/core/model/limits';
@@ -37,15 +37,16 @@ function useDraftToRead(): Draft {
     const unsubscribe = draftStore.subscribe((next) => {
       clearTimeout(pause);
       const isLong = next.text.length > LONG_TEXT_CHARS && next.text.length <= LIMITS.captureChars;
-      if (isLong) pause = setTimeout(() => setDraft(next), TYPING_PAUSE_MS);
-      else setDraft(next);
+      const read = (): void => startTransition(() => setDraft(next));
+      if (isLong) pause = setTimeout(read, TYPING_PAUSE_MS);
+      else read();
     });
     return () => {
       clearTimeout(pause);
       unsubscribe();
     };
   }, []);
-  return useDeferredValue(draft);
+  return draft;
 }
 
 export function usePreview(): Preview {
@@ -56,5 +57,5 @@ export function usePreview(): Preview {
   useEffect(() => {
     if (!reader) loadReader().catch(reportMissingReader);
   }, [reader, draft]);
-  return reader ? previewDraft(draft, reader, diary, { now, zone, locale }) : NOTHING_READ;
+  return reader && draft.text ? previewDraft(draft, reader, diary, { now, zone, locale }) : NOTHING_READ;
 }

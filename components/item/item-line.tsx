@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import type { Item, Prep } from '@/core/model/records';
@@ -29,7 +29,7 @@ interface Props {
 }
 
 /** A planned item in ink on a ruled line, with its tick and its prep. */
-export function ItemLine({ item, note, hasGutter = true, trailing, children }: Props): ReactNode {
+export const ItemLine = memo(function ItemLine({ item, note, hasGutter = true, trailing, children }: Props): ReactNode {
   const styles = useStyles();
   const wording = useWording();
   const isFresh = useIsFresh(item.id);
@@ -67,7 +67,7 @@ export function ItemLine({ item, note, hasGutter = true, trailing, children }: P
       {children}
     </GutterLine>
   );
-}
+});
 
 function PrepLines({ itemId }: { itemId: string }): ReactNode {
   return usePlan()

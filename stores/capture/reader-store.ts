@@ -5,13 +5,22 @@ import type { ReadingContext } from '@/core/model/reading';
 import type { Reader } from '@/core/reading/read-text';
 import type { Diary } from '@/core/schedule/diary';
 import { dayOf } from '@/core/time/zone';
+import { readingContext } from '../clock-store';
 
 /** The reader is a sixth of the app's code, so it loads after first paint. */
 export const useReaderStore = create<{ reader: Reader | null }>(() => ({ reader: null }));
 
+const WARM_UP_TEXT =
+  'Hi Sam,\n\nThe school play is on Friday 3 May at 6pm. Please bring a cake, and pay by Tuesday.\n\nThanks';
+
 export async function loadReader(): Promise<Reader> {
-  const reader = useReaderStore.getState().reader ?? (await import('@/core/reading/read-text')).createReader();
+  const { createReader } = await import('@/core/reading/read-text');
+  const loaded = useReaderStore.getState().reader;
+  if (loaded) return loaded;
+  const reader = createReader();
   useReaderStore.setState({ reader });
+  // Its patterns compile on first use, which should not be the user's first paste.
+  setTimeout(() => reader(WARM_UP_TEXT, readingContext()), 0);
   return reader;
 }
 
