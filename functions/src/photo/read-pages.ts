@@ -1,6 +1,6 @@
 import type { ReadingContext } from '@/core/model/reading';
 import type { TextBox } from './layout/box';
-import { rebuildText } from './layout/rebuild-text';
+import { rebuildText } from './rebuild-text';
 import { repairAndRead } from './repair-and-read';
 import type { ReadResult } from './result';
 import { rivalPages, withDigitDoubts } from './shaky-digits';

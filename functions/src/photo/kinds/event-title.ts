@@ -5,17 +5,18 @@ import { pattern, wordsOf } from '@/core/reading/patterns';
 import { GENERAL_EVENTS, isEventWord, namesEvent } from '@/core/reading/words/events';
 import { NAME_LABEL } from '@/core/reading/words/messages';
 import { WORD_RARITY } from '../english';
+import { usualSize } from '../layout/box';
 import { fieldOf, valueOf } from '../layout/fields';
-import { headlineOf, namesSomething } from '../layout/headline';
+import { AND_ALONE, headlineOf, namesSomething } from '../layout/headline';
 import { findMentions, isSentence, type Phrase, wordCount } from '../layout/phrase';
 import { CONTACT, leadsOn } from '../layout/words';
 import { best } from '../numbers';
 
 /** A name that ends in one of these is where it happens, not what. */
-const VENUE = pattern`\b(?:clinic|surgery|club|church|cinemas?|theat(?:re|er)|gym|practice|dentist|school|cent(?:re|er)|hospital|salon|studio|library|hall|arena|stadium|museum|playhouse)\W*$`;
-const SPEAKS_TO_READER = pattern`\b(?:your?|join us|come|invit\w+|celebrate|next|their)\b`;
+const VENUE = pattern`\b(?:clinic|surgery|club|church|cinemas?|theat(?:re|er)|gym|practice|dentist|vets|services?|school|cent(?:re|er)|hospital|salon|studio|library|hall|arena|stadium|museum|playhouse)\W*$`;
+const SPEAKS_TO_READER = pattern`\b(?:your?|join us|come|invit\w+|celebrate|next|their|turning|due for)\b`;
 const PADDING =
-  /^your\b|\b(?:next|upcoming|reminder|invitation|confirmation|card$|details|(?:is |has been )?(?:confirmed|booked))\b/gi;
+  /^(?:your|it's)\b|\b20\d\d$|\b(?:next|upcoming|reminder|invitation|confirmation|card$|details|(?:is |has been )?(?:confirmed|booked))\b/gi;
 const MAX_TITLE_WORDS = 7;
 
 /** Capitals suit a poster and shout in a plan. Short words that are not English are taken for initials. */
@@ -76,7 +77,7 @@ function combined(what: string, whose: string): string {
 }
 
 function titleAmong(lines: Phrase[], leadIn?: Phrase): string {
-  const particular = lines.filter((line) => !isGeneral(nameIn(line)) || /^(?:&|and)$/i.test(line.text));
+  const particular = lines.filter((line) => !isGeneral(nameIn(line)) || AND_ALONE.test(line.text));
   const headline = headlineOf(particular);
   const smaller = lines.filter(({ text }) => !headline?.text.includes(text));
   const name = nameIn(headline);
@@ -87,8 +88,11 @@ function titleAmong(lines: Phrase[], leadIn?: Phrase): string {
   const occasion = occasionAmong(smaller, leadIn);
   if (occasion) return combined(occasion, isStatement ? '' : name);
   // With no word for an occasion anywhere, the largest name may be the host's and the next the show's.
-  const second = headlineOf(particular.filter((line) => smaller.includes(line) && !/\d|[.!]$/.test(line.text)));
-  const isAsProminent = headline && second && second.size > (VENUE.test(name) ? 0.6 : 0.85) * headline.size;
+  const second = headlineOf(particular.filter((line) => smaller.includes(line) && !/[\d.!]$/.test(line.text)));
+  const isAsProminent =
+    headline &&
+    second &&
+    second.size > Math.min((VENUE.test(name) ? 0.6 : 0.85) * headline.size, 1.25 * usualSize(lines));
   return isAsProminent && !VENUE.test(nameIn(second)) && wordCount(`${name} ${nameIn(second)}`) <= MAX_TITLE_WORDS
     ? `${name}: ${nameIn(second)}`
     : name;

@@ -40,6 +40,17 @@ describe('a notice', () => {
     expect(result.reading.items[0].prep).toEqual(['Bring your insurance card']);
   });
 
+  test('keeps a window of time, and drops the date that it was moved from', () => {
+    expect(
+      read(`
+      ##Gas Safety Check
+      Postponed from 12 January
+
+      #Tuesday 19 January
+      #between 8am and 1pm`),
+    ).toEqual(['2027-01-19 08:00 +300 Gas Safety Check']);
+  });
+
   test('passes over a row of weekdays to tick', () => {
     expect(
       read(`
@@ -129,6 +140,16 @@ describe('a letter', () => {
   });
 });
 
+test('a date in one sentence survives opening hours in the next', () => {
+  expect(read('Dear Sam,\n\nPlease collect your glasses by 14 January. Opening hours: 9am-5pm.')).toEqual([
+    expect.stringMatching(/^2027-01-14 Collect/),
+  ]);
+});
+
+test('a list that starts with a time is not a status bar', () => {
+  expect(read('11:30 vet\nbuy milk')).toEqual(['2027-01-07 11:30 Vet', '2027-01-07 Buy milk']);
+});
+
 describe('a chat', () => {
   test('loses its status bar and stamps, and keeps who spoke and when', () => {
     const { text } = resultOf(`
@@ -194,6 +215,7 @@ test.each([
   ['a receipt', '#Corner Shop\n05/01/2027 17:42\nMilk     3.15\nEggs     4.30\nTotal    7.45'],
   ['a menu', '##The Kettle\nSoup            6.30\nSunday roast    14.50\nTea             2.15'],
   ['opening hours', '##Store hours\nMon-Fri     9am-8pm\nSaturday    10am-6pm'],
+  ['a certificate', '##Swimming Award\nMia Ford\n12 December 2026'],
   ['a business card', '##April Mayfield\nArchitect\n330 March Street\napril@mayfield.example'],
 ])('%s gives nothing', (_, drawing) => {
   expect(read(drawing)).toEqual([]);

@@ -51,30 +51,31 @@ export function datelineOf(phrases: Phrase[], onScreen: boolean): Phrase | undef
 }
 
 export function sentLine({ day, time }: Phrase): string {
-  return `Sent: ${day.replace(/\W*\d+ \w+ ago\b/, '')} ${time}`.replace(/ +/g, ' ').trim();
+  return ['Sent:', day, time].filter(Boolean).join(' ');
+}
+
+const couldHoldPlan = (line: Phrase): boolean =>
+  line.day !== '' ||
+  (line.time !== '' && isSentence(line)) ||
+  SALUTATION.test(line.text) ||
+  /^please\b/i.test(line.text);
+
+/** It is part of the message, and not a caption, an address or a name. */
+function saysSomething(line: Phrase): boolean {
+  const { text } = line;
+  const isPunctuated = /[:.?!]$/.test(text) && !SIGNS_OFF.test(text);
+  return (
+    isPunctuated || wordCount(text) > 7 || hasWhen(line) || isPrep(line) || BULLET.test(text) || SALUTATION.test(text)
+  );
 }
 
 /** Running text goes to the reader as it stands, without its letterhead, captions and signature. */
 export function asLetter({ lines }: Page): Selection {
-  if (
-    !lines.some(
-      ({ day, time, text }) =>
-        day || (time && isSentence({ text })) || SALUTATION.test(text) || /^please\b/i.test(text),
-    )
-  )
-    return asTheyStand([]);
+  if (!lines.some(couldHoldPlan)) return asTheyStand([]);
   const start = lines.findIndex((line) => SALUTATION.test(line.text) || isSentence(line) || hasWhen(line));
   const head = lines.slice(0, Math.max(0, start));
   const subject = head.find(({ text }) => SUBJECT_LABEL.test(text)) ?? headlineOf(head);
-
-  const says = (line: Phrase): boolean =>
-    hasWhen(line) ||
-    isPrep(line) ||
-    wordCount(line.text) > 7 ||
-    (/[:.?!]$/.test(line.text) && !SIGNS_OFF.test(line.text)) ||
-    BULLET.test(line.text) ||
-    SALUTATION.test(line.text);
-  const body = lines.filter((line, index) => !head.includes(line) && (says(line) || lines[index + 1]?.day));
+  const body = lines.filter((line, index) => !head.includes(line) && (saysSomething(line) || lines[index + 1]?.day));
   // A blank line keeps the reader from joining two lines, but would part a list from its heading.
   const paragraphs = runsOf(textsOf(body), (upper, lower) => upper.endsWith(':') || lower.startsWith('- ')).map((run) =>
     run.join('\n'),

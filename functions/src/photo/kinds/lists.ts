@@ -9,7 +9,7 @@ import { CARRIES_ON, CONTACT, DEADLINE, SALUTATION, STAGE_OF_EVENT } from '../la
 import { meansOf } from './journey';
 import { asTheyStand, datesAPlan, isPrep, type PageKind, textsOf } from './page';
 
-const LIST_HEADING = pattern`^(?:\w+ ){0,2}(?:to[ -]?do'?s?|list|jobs|chores|errands|tasks|reminders|this week|don'?t forget|remember)\W*$`;
+const LIST_HEADING = pattern`^(?:\w+ ){0,2}(?:to[ -]?do'?s?|list|shopping|groceries|jobs|chores|errands|tasks|reminders|this week|don'?t forget|remember)\W*$`;
 
 const isTask = ({ text }: Phrase): boolean => BULLET.test(text) || startsWithTaskVerb(text);
 

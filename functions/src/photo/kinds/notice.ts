@@ -16,7 +16,7 @@ import {
   splitWhen,
   wordCount,
 } from '../layout/phrase';
-import { DEADLINE, leadsOn, SALUTATION, STAGE_OF_EVENT } from '../layout/words';
+import { ATTRIBUTION, DEADLINE, leadsOn, SALUTATION, STAGE_OF_EVENT } from '../layout/words';
 import { best } from '../numbers';
 import { eventTitle, withoutShouting } from './event-title';
 import { journeyTitle, meansOf } from './journey';
@@ -24,10 +24,11 @@ import { datesAPlan, isPrep, type PageKind, prepIn, textsOf } from './page';
 
 const BEFORE_THE_START = pattern`\b(?:doors?|gates?|board(?:s|ing)|check[ -]?in|arrive by|bag drop|registration|warm[ -]?up)\b`;
 const THE_END = pattern`^\W*(?:ends?|finish(?:es)?|until|till|to|arr|arriv(?:es|al|ing|e(?! by))|return\w*|back|carriages)\b`;
-const BETWEEN_STAGES = pattern` [·|/] |(?<=\d|\d ?[ap]m)[,.;]? (?=for \d|${STAGE_OF_EVENT.source}|kick|music|film|curtain)`;
+const BETWEEN_STAGES = pattern` [·•|/] |(?<=\d|\d ?[ap]m)[,.;]? (?=for \d|${STAGE_OF_EVENT.source}|kick|music|film|curtain)`;
 const CHANGE_OF_PLAN = pattern`\b(?:${MOVED}|${CALLED_OFF})`;
+const LENGTH = pattern`(?:^|\b(?:allow|lasts|takes|approx\.?) (?:about )?)([\d.]+ ?(?:min(?:ute)?|h(?:ou)?r)s?)\b(?!'? (?:notice|before|early|prior|in advance|free|a day|of))`;
 const SPELT_YEAR = pattern`\btwo thousand\b.*`;
-const PLACE = pattern`(?:^|\s)(?:at|in|@|[·|,-])\s.*`;
+const PLACE = pattern`(?:^|\s)(?:at|in|@|[·•|,-])\s.*`;
 
 /** A line that says when and leaves the naming to the lines around it. */
 function isBareWhen(line: Phrase, isPoster: boolean): boolean {
@@ -68,7 +69,7 @@ function timeAmong(lines: Phrase[], isJourney: boolean): string {
 }
 
 function whenCell(whens: Phrase[], lines: Phrase[]): string {
-  const length = valueOf(lines, 'duration|length');
+  const length = valueOf(lines, 'duration|length') ?? lines.map(({ rest }) => LENGTH.exec(rest)?.[1]).find(Boolean);
   const day = best(whens, (line) => line.day.length + 100 * Number(/\d/.test(line.day)))?.day;
   return `${day} ${timeAmong(whens, meansOf(lines) !== undefined)}${length ? ` for ${length}` : ''}`;
 }
@@ -109,7 +110,8 @@ function titlesOf(dates: Phrase[], lines: Phrase[], names: Phrase[], leadIn?: Ph
 /** A page that sets its dates apart from their names: a poster, a card, an invitation, a ticket, a booking. */
 export const asNotice: PageKind = (page) => {
   const lines = meansOf(page.lines) ? rowsOf(page.lines).flat() : page.lines;
-  const isPoster = !lines.some(({ text }) => SALUTATION.test(text)) && lines.filter(isSentence).length <= 3;
+  const isPoster =
+    !lines.some(({ text }) => SALUTATION.test(text) || ATTRIBUTION.test(text)) && lines.filter(isSentence).length <= 3;
   const mainDate = isPoster ? headlineDate(lines) : undefined;
   const whens = lines.filter((line) => line === mainDate || isBareWhen(line, isPoster));
   if (!whens.some(({ day }) => day)) return undefined;

@@ -1,18 +1,21 @@
+import type { ReadingContext } from '@/core/model/reading';
+import { mentionFinder } from '@/core/reading/mentions/find-mentions';
 import { pattern } from '@/core/reading/patterns';
 import { MONTH, WEEKDAY } from '@/core/reading/words/calendar';
 import { CLOSURE, namesEvent } from '@/core/reading/words/events';
 import { startsWithTaskVerb } from '@/core/reading/words/verbs';
+import { dayOf } from '@/core/time/zone';
 import { type Block, blocksOf, BULLET, unwrapped } from '../layout/blocks';
 import { inOneColumn, gapBelow, type Run, runsOf } from '../layout/box';
 import { splitFields } from '../layout/fields';
-import { hasWhen, isOnlyWhen, isSentence, type Phrase, phraseOf, wordCount } from '../layout/phrase';
-import { DEADLINE, PAPERWORK, PREP, PRICE } from '../layout/words';
+import { hasWhen, isOnlyWhen, isSentence, type Phrase, phraseOf, splitWhen, wordCount } from '../layout/phrase';
+import { ATTRIBUTION, DEADLINE, PAPERWORK, PREP, PRICE } from '../layout/words';
 
 export interface Page {
   blocks: Block[];
   /** Every line, in reading order. */
   all: Phrase[];
-  /** The lines that may tell of a plan: no opening hours, prices or dates of issue. */
+  /** The lines that may tell of a plan: no opening hours, prices, dates of issue or days gone by. */
   lines: Phrase[];
   /** It says when it was written, as a letter or a mail does. */
   hasDateline: boolean;
@@ -59,7 +62,24 @@ function withPrepListsFolded(blocks: Block[]): Block[] {
   );
 }
 
-export function pageOf(phrases: Phrase[], hasDateline: boolean): Page {
+const sentencesOf = ({ text }: Phrase): string[] => text.split(/(?<=[.!?]) (?=[A-Z])/);
+
+function isAllPaperwork(line: Phrase): boolean {
+  return (
+    PAPERWORK.test(line.text) &&
+    sentencesOf(line).every((words) => PAPERWORK.test(words) || !/\d/.test(splitWhen(words).day))
+  );
+}
+
+/** A line's one date is over, by the year that it gives. */
+function isHistory({ day, rest }: Phrase, { now, zone, locale }: ReadingContext): boolean {
+  if (DEADLINE.test(rest) || ATTRIBUTION.test(rest)) return false;
+  const [date, another] = /\d{4}/.test(day) ? mentionFinder(locale)(day) : [];
+  const today = dayOf(now, zone);
+  return !another && ((date?.when.lastDay ?? date?.when.day)?.on(today) ?? today) < today;
+}
+
+export function pageOf(phrases: Phrase[], hasDateline: boolean, context: ReadingContext): Page {
   const blocks = withPrepListsFolded(blocksOf(phrases).map((block) => unwrapped(block).flatMap(splitFields)));
   const all = blocks.flat();
   const areHours = (line: Phrase): boolean =>
@@ -67,7 +87,9 @@ export function pageOf(phrases: Phrase[], hasDateline: boolean): Page {
     line.time !== '' &&
     all.some((other) => other.time && !RUN_OF_WEEKDAYS.test(other.day));
   const isPaperwork = (line: Phrase): boolean =>
-    hasWhen(line) && wordCount(line.rest) <= MAX_PAPERWORK_WORDS && (PAPERWORK.test(line.text) || areHours(line));
+    hasWhen(line) &&
+    wordCount(line.rest) <= MAX_PAPERWORK_WORDS &&
+    (isAllPaperwork(line) || areHours(line) || isHistory(line, context));
   const prices = all.filter(({ text }) => PRICE.test(text));
   const isPrice = (line: Phrase): boolean => prices.length >= 3 && prices.includes(line);
   return { blocks, all, hasDateline, lines: all.filter((line) => !line.aside && !isPaperwork(line) && !isPrice(line)) };
@@ -94,9 +116,8 @@ export function datesAPlan(line: Phrase): boolean {
 export const isPrep = ({ text, finished }: Phrase): boolean => !finished && PREP.test(text);
 
 /** The sentences of a line that say what to bring or wear. */
-export function prepIn({ text }: Phrase): string {
-  return text
-    .split(/(?<=[.!?]) (?=[A-Z])/)
+export function prepIn(line: Phrase): string {
+  return sentencesOf(line)
     .filter((sentence) => PREP.test(sentence))
     .join(' ');
 }

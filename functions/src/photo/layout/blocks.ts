@@ -60,25 +60,35 @@ export function blocksOf(phrases: Phrase[]): Block[] {
 
 const opensWithDay = ({ text, day }: Phrase): boolean => day !== '' && text.replace(BULLET, '').startsWith(day);
 
+/** The next line's first word would not have fitted on this one. */
+function isFull(line: Phrase, next: Phrase, block: Block): boolean {
+  const nextWord = (widthOf(next) * (next.text.search(/ |$/) + 3)) / next.text.length;
+  const measure = Math.max(...block.filter((other) => ofOneSize(other, line, 1.25)).map(widthOf));
+  return widthOf(line) + nextWord > 0.95 * measure;
+}
+
+/** The words alone show that a new line starts here. */
+function isPlainBreak(upper: Phrase, lower: Phrase, opening: Phrase): boolean {
+  const isGreeting = SALUTATION.test(upper.text) && wordCount(upper.text) < 5;
+  const endsSentence = SENTENCE_END.test(upper.text) && !/^[a-z\d]/.test(lower.text);
+  const opensMessage = SALUTATION.test(lower.text) || /^to me\b/.test(lower.text);
+  const areListedDates = opensWithDay(opening) && opensWithDay(lower);
+  return isGreeting || endsSentence || opensMessage || areListedDates || wordCount(opening.text) < 3;
+}
+
 function wrapsOnto(upper: Phrase, lower: Phrase, opening: Phrase, block: Block): boolean {
   if (BULLET.test(lower.text) || fieldOf(lower).label || !ofOneSize(upper, lower)) return false;
-  const isSetApart = isOnlyWhen(lower) && !block.slice(block.indexOf(lower)).some(({ text }) => /[.,!?]$/.test(text));
-  if (isSetApart && !upper.day) return false;
-  if (UNFINISHED.test(upper.text)) return !/^(?:Bring|Wear|Please|RSVP)\b/.test(lower.text);
-  if (SALUTATION.test(lower.text) || wordCount(opening.text) < 3 || /^to me\b/.test(lower.text)) return false;
-  if (SALUTATION.test(upper.text) && wordCount(upper.text) < 5) return false;
-  if (SENTENCE_END.test(upper.text) && !/^[a-z\d]/.test(lower.text)) return false;
-  if (opensWithDay(opening) && opensWithDay(lower)) return false;
-
-  const nextWord = (widthOf(lower) * (lower.text.search(/ |$/) + 3)) / lower.text.length;
-  const isFull =
-    widthOf(upper) + nextWord > 0.95 * Math.max(...block.filter((line) => ofOneSize(line, upper, 1.25)).map(widthOf));
   const ahead = block.slice(block.indexOf(lower));
+  const isDateSetApart = isOnlyWhen(lower) && !upper.day && !ahead.some(({ text }) => /[.,!?]$/.test(text));
+  if (isDateSetApart) return false;
+  if (UNFINISHED.test(upper.text)) return !/^(?:Bring|Wear|Please|RSVP)\b/.test(lower.text);
+  if (isPlainBreak(upper, lower, opening)) return false;
+
   const isProse = ahead.some(({ text }) => /\w[.!?](?: |$)|[,:]$/.test(text));
-  if (/^[a-z]/.test(lower.text))
-    return isProse ? isFull || /^[A-Z]/.test(opening.text) : isFull && BULLET.test(opening.text);
+  const ranOutOfRoom = isFull(upper, lower, block) && (isProse || BULLET.test(opening.text));
+  if (/^[a-z]/.test(lower.text)) return ranOutOfRoom || (isProse && /^[A-Z]/.test(opening.text));
   const isHeading = upper === opening && (wordCount(upper.text) < 6 || gapBelow(upper, lower) > 0.6);
-  return isFull && !isHeading && !isOnlyWhen(opening) && (isProse || BULLET.test(opening.text));
+  return ranOutOfRoom && !isHeading;
 }
 
 /** Rejoins the sentences that the page's width broke into lines. */

@@ -6,10 +6,10 @@ import { hasWhen, isOnlyWhen, isSentence, type Phrase, phraseOf, wordCount } fro
 import { LABEL, PREP } from './words';
 
 const IS_LABEL = pattern`^(?:(?!no$)${LABEL}[:?]?|[a-z]+(?: [a-z]+){0,2}:|\w+ (?:date|due))$`;
-const ASKS_WHEN = pattern`^${WHEN_LABEL}\W?$`;
+const ASKS_WHEN = pattern`^(?:${WHEN_LABEL}|\w+ date)\W?$`;
 const RUN_OF_WEEKDAYS = pattern`(?:\b${WEEKDAY}\b\D{0,4}?){4}`;
 const FIELD = pattern`^(${LABEL})[:?] *(.+)`;
-const NEXT_FIELD = everyMatch`(?<=[:?] .+) (?=${LABEL}: )(?<!\b(?:start|end|due|departure|arrival|boarding|and|&|order|booking) )`;
+const NEXT_FIELD = everyMatch` (?=${LABEL}: )(?<=[:?] .{2,80})(?<!\b(?:start|end|due|departure|arrival|boarding|and|&|order|booking) )`;
 
 export function fieldOf({ text }: Phrase): { label: string; value: string } {
   const [, label = '', value = ''] = FIELD.exec(text) ?? [];
@@ -31,7 +31,8 @@ function valueFor(label: Phrase, phrases: Phrase[]): Phrase | undefined {
   const gap = under && !isSentence(under) ? gapBelow(label, under) : Infinity;
   const isCaption = under && gap < 0.5 && under.size > 1.15 * label.size;
   const choices = (isCaption ? [under, beside] : [beside, gap < 1.2 ? under : undefined]).filter(fits);
-  return (ASKS_WHEN.test(label.text) && choices.find(hasWhen)) || choices[0];
+  if (!ASKS_WHEN.test(label.text)) return choices[0];
+  return choices.find(hasWhen) ?? choices.find(({ text }) => /^\d/.test(text));
 }
 
 /** The known labels, and any short words that stand in line with them before a date. */
@@ -50,7 +51,7 @@ function labelsAmong(phrases: Phrase[]): Phrase[] {
   });
 }
 
-/** Rewrites each label and its value as one phrase, "Label: value", and parts fields that share a line. */
+/** Rewrites each label and its value as one phrase, "Label: value". */
 export function withFieldsPaired(phrases: Phrase[]): Phrase[] {
   let paired = phrases;
   for (const label of topDown(labelsAmong(phrases))) {
@@ -75,6 +76,7 @@ export function withoutTickBoxes(phrases: Phrase[]): Phrase[] {
   return rows.filter((row, index) => !(RUN_OF_WEEKDAYS.test(textOf(row)) && isOverDate(index))).flat();
 }
 
+/** Parts fields that share a line: "Time: 2pm With: Jo". */
 export function splitFields(line: Phrase): Phrase[] {
   const parts = FIELD.test(line.text) && !line.finished ? line.text.split(NEXT_FIELD) : [];
   return parts.length > 1 ? parts.map((text) => phraseOf([line], text)) : [line];

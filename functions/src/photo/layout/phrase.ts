@@ -26,7 +26,8 @@ export interface Phrase extends TextBox, WhenWords {
 export const findMentions = mentionFinder('en');
 /** In print, "Mon 8" alone is a date and not eight o'clock. */
 const COLUMN_HEADING = pattern`^(?:${WEEKDAY}\.? \d\d?|\d\d? ${WEEKDAY})$`;
-const WHOLE_MONTH = pattern`^(?:in )?${MONTH}(?: 20\d\d)?$`;
+/** In print these are headings and names: "March 2027", "28 Days Later". */
+const NO_ONE_DAY = pattern`^(?:in )?${MONTH}(?: 20\d\d)?$|\b(?:later|ago)$`;
 const ANY_DAY = '2000-01-01';
 const JOINS_TWO = /^\W*(?:to|until|till|and|thru|through)?\W*$/i;
 
@@ -35,13 +36,13 @@ function wordsIn(text: string, mentions: Mention[]): string {
     const between = text.slice(mentions[index - 1]?.end ?? start, start);
     return (JOINS_TWO.test(between) ? between : ' ') + text.slice(start, end);
   });
-  return parts.join('');
+  return parts.join('').replace(/(?<=\d|\d ?[ap]m|noon) and /i, (and) => (/\bbetween\b/i.test(text) ? ' - ' : and));
 }
 
 export function splitWhen(text: string): WhenWords {
   if (COLUMN_HEADING.test(text)) return { day: text, time: '', rest: '' };
   const mentions = findMentions(text).filter(
-    ({ start, end, inTitle }) => !inTitle && !WHOLE_MONTH.test(text.slice(start, end)),
+    ({ start, end, inTitle }) => !inTitle && !NO_ONE_DAY.test(text.slice(start, end)),
   );
   const days = mentions.filter(({ when }) => hasDay(when));
   const others = mentions.filter(({ when }) => !hasDay(when));

@@ -2,12 +2,12 @@ import { anyOf, pattern } from '@/core/reading/patterns';
 import { STAMP_CLOCK } from '@/core/reading/wrapping/stamps';
 import { best } from '../numbers';
 import { merge, rowsOf, textOf, widthOf } from './box';
-import type { Phrase } from './phrase';
+import { type Phrase, wordCount } from './phrase';
 import { SALUTATION } from './words';
 
 const SIGNAL = anyOf`[345]g\+?, lte, wi-?fi, \d{1,3} ?%`;
 const STATUS_BAR = pattern`^(?=.*\b${STAMP_CLOCK})(?=.*\b${SIGNAL}).{0,45}$`;
-const LONE_CLOCK = /^\d\d?:\d\d(?: \S{1,4}){0,3}$/;
+const LONE_CLOCK = /^\d\d?:\d\d(?: (?![a-z]{2})\S{1,4}){0,3}$/i;
 export const PRESENCE_WORDS = anyOf`online, typing, active now, last seen .*`;
 export const COMPOSER = pattern`^\W*(?:(?:type|write|send) (?:a |your )?(?:new )?|text |i|rcs |sms )?message(?: [#@]?[\w-]+|\W*(?:sms|rcs)?)$`;
 const BUTTON = anyOf`
@@ -38,4 +38,8 @@ export function sidePanesOf(phrases: Phrase[]): Phrase[] {
   return beside.some(({ text }) => /^\W*(?:inbox|drafts|channels|chats)\b/i.test(text)) ? beside : [];
 }
 
-export const isButton = ({ text }: Phrase): boolean => text.length < 60 && BUTTONS.test(text);
+/** An app's buttons and folders. One such word on its own, off a phone's screen, may be on someone's list. */
+export function buttonsIn(phrases: Phrase[], onPhone: boolean): Phrase[] {
+  const buttons = phrases.filter(({ text }) => text.length < 60 && BUTTONS.test(text));
+  return onPhone || wordCount(textOf(buttons)) > 1 ? buttons : [];
+}

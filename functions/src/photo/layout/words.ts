@@ -1,4 +1,4 @@
-import { anyOf, pattern } from '@/core/reading/patterns';
+import { anyOf, pattern, piece } from '@/core/reading/patterns';
 import { MONTH, WEEKDAY } from '@/core/reading/words/calendar';
 import { GREETING } from '@/core/reading/words/lead-ins';
 import { STREET } from '@/core/reading/words/look-alikes';
@@ -14,15 +14,38 @@ export const LABEL = anyOf`
 
 export const SALUTATION = pattern`^(?:${GREETING}\b|to (?:all|the) (?:residents|parents|families|staff|members))[^.?]{0,50}$`;
 
-/** Dates and times that tell of the paper or the business, and of no plan. */
+/** The line over an older mail that a reply quotes. */
+export const ATTRIBUTION = /\bwrote:$/;
+
+const DONE_TO_PAPER = anyOf`
+  sold, issued, printed, purchased, ordered, posted, published, paid, generated, packed, established, since`;
+
+const DATE_OF_RECORD = anyOf`
+  ${DONE_TO_PAPER}(?=( on| at)?:? (\d|${WEEKDAY}\b|${MONTH}\b)), booked on, last (updated|seen|visit|service|appointment),
+  (order|issue|invoice|statement|bill|booking|purchase) date, date of (birth|issue), d\.?o\.?b`;
+
+const DATE_NOT_IN_FORCE = anyOf`
+  (previous|original|old) (date|time|appointment), (rain|wet weather|reserve) date,
+  ((postponed|moved|rescheduled|changed) from|originally|instead of|was)(?!.* (to|now) )`;
+
+const MASTHEAD = anyOf`(issue|vol|volume)\.? (no\.? )?\d+, newsletter(?!.*\b(by|due|deadline)\b)`;
+
+const BUSINESS_HOURS = anyOf`
+  ${OPENING_HOURS}, (opening|office|business|store|support) (hours|times), ^(\w+ )?(hours|timings)(?=:.*(,|day)),
+  (?<=^|\W )open:? (daily|every|weekdays|7 days|(mon|tue|wed)\w* ?(-|to) ?${WEEKDAY}),
+  ^${WEEKDAY}s?:? closed$, ^closed (on )?${WEEKDAY}$`;
+
+/** Marks a date or time that tells of the paper or the business, and of no plan. */
 export const PAPERWORK = pattern`
-  (?:^|[\W\d] )${anyOf`sold, issued, printed, purchased, ordered, posted, published, paid, generated, booked on, last (updated|seen|visit|service|appointment), (previous|original|old) (date|time|appointment), packed, (rain|wet weather|reserve) date, established, since, (order|issue|invoice|statement|bill|booking|purchase) date, date of (birth|issue), d\.?o\.?b`}\b
-  |\b(?:issue|vol|volume)\.? (?:no\.? )?\d|\bnewsletter\b|\b${OPENING_HOURS}\b|\b(?:opening|office|business|store|support) (?:hours|times)\b
-  |(?:^|\W )open:? (?:daily|every|weekdays|7 days|(?:mon|tue|wed)\w* ?(?:-|to\b))`;
+  (?:^|[\W\d] )(?:${DATE_OF_RECORD}|${DATE_NOT_IN_FORCE})\b|\b(?:${MASTHEAD}|${BUSINESS_HOURS})\b`;
 
 export const HOURS_CAPTION = pattern`^(?:(?:[a-z]+ ){0,2}hours|(?:we are |we're )?open|opening times|(?:no )?parking)\W*$`;
 
-export const CONTACT = pattern`@\w+\.|\bwww\b|\.(?:com|org|net|example|co\.uk)\b|\d{3}[ )-]+\d{3}[ -]?\d{3}|^\W*\d[\d/-]*[a-z]? (?:[a-z']+ ){1,3}${STREET}\b`;
+const WEB_ADDRESS = piece`@\w+\.|\bwww\b|\.(?:com|org|net|co\.uk)\b`;
+const PHONE_NUMBER = piece`\d{3}[ )-]+\d{3}[ -]?\d{3}`;
+const STREET_ADDRESS = piece`^\W*\d[\d/-]*[a-z]? (?:[a-z']+ ){1,3}${STREET}\b`;
+
+export const CONTACT = pattern`${WEB_ADDRESS}|${PHONE_NUMBER}|${STREET_ADDRESS}`;
 
 /** A line that ends in a price, or in a time that looks like one. */
 export const PRICE = pattern`(?<!(?:\b(?:at|to|from|by|${WEEKDAY}|${MONTH})|-) ?)(?<![\d.])\d+\.\d\d$`;
@@ -40,4 +63,4 @@ export const UNFINISHED = pattern`(?:[&@-]|\b${anyOf`an, the, of, to, at, on, in
 export const leadsOn = (text: string): boolean => text.endsWith(':') || UNFINISHED.test(text);
 
 /** A line that starts with one of these carries on from the line above. */
-export const CARRIES_ON = pattern`^(?:[&@]|${anyOf`of, to(?! ?do\b|:), at, on, by, and, with(?!:), for(?!:), from(?!:), until, due`}\b)`;
+export const CARRIES_ON = pattern`^(?:[&@]|${anyOf`of, to(?! ?do\b|:), at, on, by, and, with(?!:), for(?!:), from(?!:), until, due, about, before, after, re(?!:)`}\b)`;

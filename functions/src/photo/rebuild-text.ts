@@ -1,20 +1,20 @@
 import type { ReadingContext } from '@/core/model/reading';
 import { OTHER_TEXT_HEADING } from '@/core/reading/wrapping/unwrap';
-import { chatLines, isChat } from '../kinds/chat';
-import { meansOf } from '../kinds/journey';
-import { asLetter, datelineOf, sentLine } from '../kinds/letter';
-import { asAgenda, asJottings, asSchedule } from '../kinds/lists';
-import { asNotice } from '../kinds/notice';
-import { type PageKind, pageOf, textsOf } from '../kinds/page';
-import { asReceipt, asSign, isBill } from '../kinds/paperwork';
-import { withMonthGridRead } from '../grids/month-grid';
-import { withTablesRead } from '../grids/tables';
-import { withDayViewRead, withWeekGridsRead } from '../grids/week-grid';
-import { merge, rowsOf, type TextBox, textOf, without } from './box';
-import { withFieldsPaired, withoutTickBoxes } from './fields';
-import { phrasesOf, withDatesJoined, withGapsClosed, withRangesJoined } from './fragments';
-import type { Phrase } from './phrase';
-import { isButton, sidePanesOf, statusBarOf } from './screen';
+import { chatLines, isChat } from './kinds/chat';
+import { meansOf } from './kinds/journey';
+import { asLetter, datelineOf, sentLine } from './kinds/letter';
+import { asAgenda, asJottings, asSchedule } from './kinds/lists';
+import { asNotice } from './kinds/notice';
+import { type Page, type PageKind, pageOf, type Selection, textsOf } from './kinds/page';
+import { asReceipt, asSign, isBill } from './kinds/paperwork';
+import { withMonthGridRead } from './grids/month-grid';
+import { withTablesRead } from './grids/tables';
+import { withDayViewRead, withWeekGridsRead } from './grids/week-grid';
+import { merge, rowsOf, type TextBox, textOf, without } from './layout/box';
+import { withFieldsPaired, withoutTickBoxes } from './layout/fields';
+import { phrasesOf, withDatesJoined, withGapsClosed, withRangesJoined } from './layout/fragments';
+import type { Phrase } from './layout/phrase';
+import { buttonsIn, sidePanesOf, statusBarOf } from './layout/screen';
 
 interface PageText {
   /** Paragraphs for the reader to find items in. */
@@ -52,21 +52,30 @@ const STAGES: ((phrases: Phrase[], context: ReadingContext) => Phrase[])[] = [
   withGapsClosed,
 ];
 
+function plansOn(page: Page): Selection {
+  for (const asKind of PAGE_KINDS) {
+    const selection = asKind(page);
+    if (selection) return selection;
+  }
+  return asLetter(page);
+}
+
 function rebuildPage(boxes: TextBox[], context: ReadingContext): PageText {
   if (boxes.length > MAX_LAYOUT_BOXES) return { plans: [rowsOf(boxes).map(textOf).join('\n')], other: [] };
   const everything = phrasesOf(boxes);
   const statusBar = statusBarOf(everything);
-  const controls = [...statusBar, ...everything.filter(isButton)];
+  const onPhone = statusBar.length > 0;
+  const controls = [...statusBar, ...buttonsIn(everything, onPhone)];
   const panes = without(sidePanesOf(everything), controls);
   const content = without(everything, [...controls, ...panes]);
-  if (isChat(without(everything, statusBar), statusBar.length > 0))
+  if (isChat(without(everything, statusBar), onPhone)) {
     return { plans: [chatLines(content, merge([...statusBar, ...content])).join('\n')], other: [] };
+  }
 
   const phrases = STAGES.reduce((found, stage) => stage(found, context), content);
   const dateline = datelineOf(phrases, controls.length > 0);
-  const page = pageOf(without(phrases, [dateline]), dateline !== undefined);
-  const { plans, spent } =
-    PAGE_KINDS.reduce<ReturnType<PageKind>>((found, kind) => found ?? kind(page), undefined) ?? asLetter(page);
+  const page = pageOf(without(phrases, [dateline]), dateline !== undefined, context);
+  const { plans, spent } = plansOn(page);
   return {
     plans: dateline && plans.length > 0 ? [`${sentLine(dateline)}\n${plans[0]}`, ...plans.slice(1)] : plans,
     other: textsOf([...without(page.all, spent), ...panes]),
