@@ -79,6 +79,7 @@ describe('mail', () => {
 
   test('a short reply takes what it lacks from the mail that it quotes', () => {
     reads(['Works for me.', ...quote], 'Site visit: Mon 11 Jan 11:00');
+    reads(["Let's push it back half an hour.", ...quote], 'Site visit: Mon 11 Jan 11:30');
     reads(['Could we say 12 instead?', ...quote], 'Site visit: Mon 11 Jan 12:00');
   });
 

@@ -150,7 +150,10 @@ describe('tables', () => {
     reads('\tMon 11\tTue 12\n10:00\tArt\t\n14:00\t\tDrama', 'Art: Mon 11 Jan 10:00', 'Drama: Tue 12 Jan 14:00');
   });
 
-  test('a weekday in a name is no date beside a date cell', () => {
+  test('beside a date cell, a name is only a name', () => {
+    reads('Month of Sundays | Wed 10 March 7pm', 'Month of Sundays: Wed 10 Mar 19:00');
+    reads('Date | Assignment\nJan 22 | Lab report 1', 'Lab report 1: Fri 22 Jan');
+    reads('Walk | Tue 19/1 9am\nMovie | Tue 19/1 1pm', 'Walk: Tue 19 Jan 09:00', 'Movie: Tue 19 Jan 13:00');
     reads('Friday Film Club | Mon 18 Jan 19:00', 'Friday Film Club: Mon 18 Jan 19:00');
   });
 });

@@ -18,7 +18,12 @@ export function slotInWords({ date, start }) {
 /** Each item as one line: "Swim: Fri 8 Jan 16:00, 45 min (Bring goggles)". */
 export function itemsIn(text, options?) {
   return readingOf(text, options).items.map((item) => {
-    const when = [slotInWords(item), item.allDay && 'all day', item.durationMin && `${item.durationMin} min`, item.timeWords];
+    const when = [
+      slotInWords(item),
+      item.allDay && 'all day',
+      item.durationMin && `${item.durationMin} min`,
+      item.timeWords,
+    ];
     return `${item.title}: ${when.filter(Boolean).join(', ')}${item.prep.length > 0 ? ` (${item.prep.join('; ')})` : ''}`;
   });
 }

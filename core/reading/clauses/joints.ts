@@ -89,7 +89,9 @@ export const JOINTS: [JointKind, (stretch: Stretch) => Gap[]][] = [
   ['and', matching(everyMatch`(?<!,) (?:and|&) (?=(?:${[...TASK_VERBS].join('|')}) )`)],
   [
     'comma',
-    matching(everyMatch`, (?:and |so )?|(?<=\w),(?=[a-z])| (?:--?|[|/]) |\.{2,4} ?| [:;]-?[)(dp] | \((?=[a-z])`),
+    matching(
+      everyMatch`, (?:and |so )?| (?:comma|full stop) |(?<=\w),(?=[a-z])| (?:--?|[|/]) |\.{2,4} ?| [:;]-?[)(dp] | \((?=[a-z])`,
+    ),
   ],
   ['and', matching(/ (?:and|&|\+|n|so) /gi)],
   ['leadIn', matching(everyMatch`(?<!\b(?:to|that|if|you|when|because|as|no)) (?=${FRESH_START}\b)`)],

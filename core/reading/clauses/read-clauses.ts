@@ -54,6 +54,7 @@ const FIELDS: [Field, RegExp][] = [
   ['prep', labelled(PREP_LABEL)],
 ];
 const FIELD_INTENTS: Record<Field, Intent> = { detail: 'detail', prep: 'prep', when: 'label', name: 'label' };
+const LABELS_A_DATE = /date|time|ed\b|was|previous|d\.?o\.?b|from|to\b|boarding|@/i;
 const REFERS_BACK = pattern`
   ^(?:§ )?(?:(?:i|we)(?:'ll| will| can| could|'?m planning to)? )?(?:
     (?:it|this|that)(?:'s|'ll| is| was| will| has| now| starts| runs)|meet(?: you| u| me| us| up)?(?: §)?(?:$| (?:at|in|outside|by|for a(?= §)|there|downstairs))
@@ -141,7 +142,7 @@ function readRow(row: Stretch): Clause[] {
     title !== '' &&
     !changes &&
     wordsOf(text).length <= MAX_VERBATIM_WORDS &&
-    (whens.length === 0 || (hasDayCell && whens.every((when) => when.day && !hasClock(when))));
+    (whens.length === 0 || (hasDayCell && whens.every((when) => hasDay(when) && !hasClock(when))));
   const verbatim = cells.filter(isVerbatim);
   const mentions = row.mentions.filter(
     ({ start }) => !verbatim.some(({ offset, text }) => start >= offset && start < offset + text.length),
@@ -149,7 +150,11 @@ function readRow(row: Stretch): Clause[] {
   const whole = readClause({ ...row, mentions });
 
   const named = cells.filter(
-    ({ title, intent }, index) => /[^\d\s.,$£€]{2}/.test(title) && (intent !== 'prep' || index === 0),
+    ({ title, text, intent }, index) =>
+      title &&
+      /[^\d\s.,$£€]{2}/.test(text) &&
+      !/^(?:day|week|round) \d+$/i.test(title) &&
+      (intent !== 'prep' || index === 0),
   );
   const [first, second] = named.map((cell) => (isVerbatim(cell) ? cell.text : cell.title));
   const needsSecond =
@@ -191,7 +196,10 @@ export function readClauses(text: string, findMentions: MentionFinder): Clause[]
   if (text.includes('\t')) return readRow(sentence);
   for (const [field, label] of FIELDS) {
     const length = label.exec(text)?.[0].length;
-    if (length) return [readClause(sentence, { field, length })];
+    // "Stylist: Thursday 10am" is an appointment, where "Stylist: Jo" and "Issued: 3 May" are details.
+    const isThing =
+      field !== 'when' && sentence.mentions[0]?.start === length && !LABELS_A_DATE.test(text.slice(0, length));
+    if (length && !isThing) return [readClause(sentence, { field, length })];
   }
   const clauses = (isDiaryLine(sentence) ? [sentence] : splitClauses(sentence)).map((clause) => readClause(clause));
   const [only] = clauses;

@@ -1,5 +1,5 @@
 import { hasClock, hasDay } from '../mentions/when';
-import { pattern, TIME_MARK, wordsOf } from '../patterns';
+import { pattern, TIME_MARK } from '../patterns';
 import { NAMED_VENUE, namesEvent, STEP_OF_OCCASION } from '../words/events';
 import { AUXILIARY, DETERMINER, PREPOSITION } from '../words/grammar';
 import { changesPlan, type Intent, intentOf, isIdle } from './intent';
@@ -31,6 +31,8 @@ export interface Side {
   surelyCommand: boolean;
   statement: boolean;
   changes: boolean;
+  /** It opens with "let's" or the like; `proposes` also holds for any question about a time. */
+  suggests: boolean;
   proposes: boolean;
 }
 
@@ -38,6 +40,7 @@ const ADDS_DETAIL = pattern`^[§\s]*(?:${PREPOSITION}(?![\w-])|@|(?:which|who|wh
 const LACKS_SUBJECT = pattern`^(?:${AUXILIARY} (?:be|also|now|arrive|\w+ed|§|in|at|on|due)\b|(?:(?:will )?(?:return|finish|end|run|last|continue|arriv(?:es|ing)|be|get)\w* )(?:back |home |to \w+ |at school )*§)`;
 const IS_A_STEP = pattern`^${STEP_OF_OCCASION}\b`;
 const LEANS_BACK = pattern`^\W*\w+ (?:it|them|him|her(?! \w)|one(?! \w)|back|there|up with|at|outside|by)\b|^\W*meet in\b`;
+const VERB_ALONE = pattern`^\W*[\w-]+(?: up| out| in| off)?(?:\W*$| §,)`;
 const VERB_THEN_DETERMINER = pattern`^\w+ (?:\w+ )?${DETERMINER}\b`;
 
 export function sideOf(stretch: Stretch): Side {
@@ -48,7 +51,7 @@ export function sideOf(stretch: Stretch): Side {
   const day = whens.some(hasDay);
   const clock = whens.some((when) => hasClock(when) || (when.loose?.half && !day));
   const lacksSubject = LACKS_SUBJECT.test(whole);
-  const bareVerb = form === 'command' && wordsOf(body).filter((word) => !/^(?:up|out|in|off)$/.test(word)).length === 1;
+  const bareVerb = form === 'command' && VERB_ALONE.test(body);
   const isAsked = leads.has('asking') || leads.has('resolving') || leads.has('noting');
   return {
     intent: intentOf(wording, whens),
@@ -73,6 +76,7 @@ export function sideOf(stretch: Stretch): Side {
     surelyCommand: !lacksSubject && (isAsked || (form === 'command' && VERB_THEN_DETERMINER.test(body))),
     statement: form === 'statement' && !lacksSubject,
     changes: changesPlan(wording),
+    suggests: leads.has('proposing'),
     proposes: leads.has('proposing') || (text.endsWith('?') && (day || clock)),
   };
 }

@@ -46,6 +46,8 @@ const CASES: { applies: Test; apart: Test }[] = [
     applies: (left, right) => right.proposes && left.statement && !left.event && !right.dependent,
     apart: (left, right) => !left.dated || clash(left, right),
   },
+  // "No dramas, let's say 3"
+  { applies: (left, right) => right.suggests && !left.dated && !left.event && !left.fullCommand, apart: always },
   {
     // "On Friday, dentist at 3"
     applies: (left) => !left.named,
@@ -127,7 +129,7 @@ const CASES: { applies: Test; apart: Test }[] = [
     // "Groceries, laundry, gym", but "milk, eggs, bread"
     applies: (_, __, joint) => joint === 'comma',
     apart: (left, right) =>
-      (left.inDayList && right.lowerCase && (!left.fullCommand || left.endsWithTime)) ||
+      (left.inDayList && right.lowerCase && !left.fullCommand && !left.clock) ||
       (right.event &&
         !(left.clock && right.venue) &&
         (left.dated

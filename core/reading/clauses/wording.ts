@@ -99,7 +99,7 @@ const NOUN_THEN_VERB = pattern`^(?:§ )?(?:(?!(?:${DETERMINER}|${SUBJECT}|me|us|
 
 /** A verb that the lists lack still shows by its object: "oil the gate". */
 const WORD_WITH_OBJECT = pattern`^(?:§ )?(?!${PAST_VERB} |got |${CONJUNCTION} |${PREPOSITION} |half |under |behind )([a-z]{3,})(?<!ing|ed|ly|s) (?:the|my) [a-z]+(?: [a-z]+)?(?: §)?$`;
-const NOT_AN_ORDER = pattern`^\W*(?:\w+ (?:of\b|#)|back (?!up)|do (?:you|u|we|i|they)\b|\w+(?: \w+)? (?:id|date|number|type|name) ?:)`;
+const NOT_AN_ORDER = pattern`^\W*(?:\w+ (?:of\b|#|[\d-]{6,20}$)|back (?!up)|do (?:you|u|we|i|they)\b|\w+(?: \w+)? (?:id|date|number|type|name) ?:)`;
 
 const END_OF_HEAD = pattern`[,(](?<=§.)| [-(]|,(?= ${AUXILIARY} )(?<=^[^,]{0,80},)`;
 

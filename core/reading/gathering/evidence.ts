@@ -1,5 +1,7 @@
+import { clockToMinutes } from '../../time/clock';
 import { hasClock, hasDay } from '../mentions/when';
 import { pattern } from '../patterns';
+import { HALF_DAY } from '../resolving/clock';
 import { SUBJECT } from '../words/grammar';
 import { isListed, type Note } from './notes';
 import { pointsFor, SETS_A_DEADLINE, SHORT_MESSAGE_CHARS } from './signs';
@@ -28,11 +30,12 @@ function isRoutine({ clause: { whens, title, isStatement } }: Note): boolean {
 }
 
 function isOver({ clause: { whens, text }, now }: Note): boolean {
-  const hasPassed = whens.map(({ day, lastDay = day, repeat, loose }) => {
+  const hasPassed = whens.map(({ day, lastDay = day, repeat, loose, start, end, zone }) => {
     const last = repeat ? undefined : lastDay?.on(now.day);
+    const endsAt =
+      start?.exact && !end && zone === undefined ? start.minutes : loose?.half === 'am' ? HALF_DAY : Infinity;
     return (
-      last &&
-      (last < now.day || (last === now.day && day?.form === 'relative' && loose?.half === 'am' && now.clock > '12:00'))
+      last && (last < now.day || (last === now.day && day?.form !== 'weekday' && endsAt < clockToMinutes(now.clock)))
     );
   });
   return whens.length > 0 && hasPassed.every(Boolean) && !SETS_A_DEADLINE.test(text);

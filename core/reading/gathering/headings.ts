@@ -64,7 +64,7 @@ const isTimedThing = (noted?: NotedLine): boolean => Boolean(noted?.hasClock && 
 /** A day on a line of its own heads what follows, unless it dates the name above it, as on a poster. */
 function headsADay(noted: NotedLine, above: NotedLine | undefined, below: NotedLine, hasDayHeading: boolean): boolean {
   if (noted.first.clause.field) return isListed(below) && isTimedThing(below);
-  if (below.hasDay && !isListed(below) && !isPeriod(noted.first.clause.whens[0]?.day)) return false;
+  if (below.hasDay && !hasDayHeading && !isListed(below) && !isPeriod(noted.first.clause.whens[0]?.day)) return false;
   if (below.hasDay) return true;
   const nameAbove = above?.named && !above.hasDay && !above.hasClock && !IS_LIST_TITLE.test(above.last.clause.title);
   const timeAbove = above?.hasClock && !above.hasDay && above.line.paragraph === noted.line.paragraph && !above.named;
@@ -83,7 +83,7 @@ function standsOut({ line: { excerpt } }: NotedLine, others: NotedLine[]): boole
   const all = (look: RegExp): boolean => others.every(({ line }) => look.test(line.excerpt.text));
   if (!/^[^a-z]\S* \S/.test(excerpt.text)) return false;
   return (
-    others.every((other) => other.hasDay || other.hasClock) ||
+    others.every(({ notes }) => notes.some(({ clause }) => clause.whens.length > 0)) ||
     all(/^[a-z]/) ||
     (!/[a-z]/.test(excerpt.text) && all(/[a-z]{3}/))
   );
@@ -185,7 +185,7 @@ export function outlineOf(notes: Note[]): Outline {
       headings = { section: headings.section };
 
     const { inTimetable } = noted.first.clause;
-    const isAnswer = noted.first.segment.message.medium === 'chat' && inTimetable?.title === '';
+    const isAnswer = index > 0 && inTimetable?.title === '';
     if ((headings.day || isAnswer) && inTimetable?.whens.some(hasClock))
       Object.assign(noted.first, { clause: inTimetable, dated: true });
     const kind = headingKind(lines, index, headings.day !== undefined);

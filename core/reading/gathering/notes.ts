@@ -32,6 +32,7 @@ export type ClauseReader = (text: string) => Clause[];
 export const isListed = ({ segment }: Note): boolean => segment.role === 'entry' || segment.role === 'row';
 
 export const DAY_BEFORE = pattern`\bthe (?:day|night|evening) before\W*(?:$| to )`;
+export const DAY_AFTER = pattern`\bthe (?:(?:next|following) (?:day|morning|evening)|(?:day|morning) after(?! \w{3}))\b`;
 export const THAT_DAY = pattern`\b(?:(?:same|that|on the) (?:day|evening|night|afternoon|morning)|(?:by|before) then|beforehand)\b`;
 const SPEAKS_TO_READER = pattern`\b(?:your|ur|u|you(?! (?:cards?|notes?))|we|our|confirmed|confirmation|${CHAT_SPEAK})\b|[:;]-?[)(]`;
 

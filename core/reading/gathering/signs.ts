@@ -95,6 +95,7 @@ const SIGNS_WHEN_DATED: Record<string, Sign> = {
     ({ clause }) => (['asking', 'proposing', 'inviting', 'announcing'] as const).some((lead) => clause.leads.has(lead)),
   ],
   isListed: [2, isListed],
+  continuesAPlan: [1, (note, { things }) => givesClock(note) && things.at(-1)?.first.segment === note.segment],
   echoesSubject: [
     1,
     (note, { subject }) => subject && subject !== note && sharedWords(subject.clause.title, note.clause.body),
@@ -110,7 +111,10 @@ const SIGNS_WHEN_DATED: Record<string, Sign> = {
   isNewsOfToday: [-2, isNewsOfToday],
   isLostInEssay: [-2, (note) => note.messageChars > ESSAY_CHARS && !isListed(note) && !givesDate(note)],
   speculates: [-2, ({ clause }) => clause.isStatement && SPECULATES.test(clause.body)],
-  writerActs: [-3, (note) => isAboutWriter(note) && !(givesClock(note) && INVOLVES_READER.test(note.clause.body))],
+  writerActs: [
+    -3,
+    (note) => isAboutWriter(note) && !((givesClock(note) || givesDate(note)) && INVOLVES_READER.test(note.clause.body)),
+  ],
   writerResolves: [
     -3,
     (note) =>

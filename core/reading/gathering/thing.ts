@@ -1,9 +1,10 @@
+import { DAY_MINUTES } from '../../time/clock';
 import { weekdayOf } from '../../time/day';
 import { remembering } from '../memo';
 import { stated } from '../mentions/combine-mentions';
 import { type DayRule, hasClock, hasDay, isDated, type When } from '../mentions/when';
 import { wordsOf } from '../patterns';
-import { HALF_DAY, lengthOf } from '../resolving/clock';
+import { HALF_DAY, lengthOf, startOf } from '../resolving/clock';
 import type { Moment } from '../resolving/sent-at';
 import { EMPTY_WORDS } from '../words/grammar';
 import type { Outline } from './headings';
@@ -133,6 +134,15 @@ export function fillIn(thing: Thing, note: Note): void {
 }
 
 function overwritten(old: When, change: When): When {
+  const { laterByMin = 0 } = change;
+  if (laterByMin && old.start && !change.start) {
+    const minutes = ((startOf(old, '')?.minutes ?? 0) + laterByMin + DAY_MINUTES) % DAY_MINUTES;
+    return overwritten(old, { ...change, start: { minutes, exact: old.start.exact } });
+  }
+  // Of "Wed 6pm or Thu 11am", "Thursday" takes the whole second offer.
+  if (change.day?.weekday && change.day.weekday === old.alternative?.day?.weekday) {
+    return overwritten({ ...old, ...old.alternative, alternative: undefined }, change);
+  }
   const { start, end, minutesFromNow, zone, alternative, ...rest } = old;
   const time = hasClock(change)
     ? { lengthMin: lengthOf(old) ?? undefined, zone }

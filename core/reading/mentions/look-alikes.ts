@@ -35,7 +35,7 @@ const NUMERIC_LOOK_ALIKES = {
   labelled: everyMatch`
     \b(?<!(?:next|this|every|last|half) )${NUMBER_LABEL}[.:]? ?\d{1,6}(?:\.\d{1,2}){0,2}(?:(?:-|/| & | and )\d{1,3})?\b
     ${NO_CLOCK_FOLLOWS}(?<!\d/\d+|[a-z] \d\d?\.[0-5][05])(?! ${MONTH}\b(?! \d\d?\b(?![:.]\d)))
-    |\b(?:sections?|clause|chapter|version|exercise|figure|item|rule|v) ?\d\d?\.\d\d?\b
+    |\b(?:room|rm|sections?|clause|chapter|version|exercise|figure|item|rule|v) ?\d\d?\.\d\d?\b
     |^(?:day|week|wk|round|rd|game|session|lesson) \d\d?(?=[:,]? (?![ap]m))|\b(?:years?|grades?|size|flat|unit|apartment|no\.|scored?|rated) \d\d?/\d\d?\b
     |\b${SERIAL_LABEL}:? (?:(?!at|by|on)[a-z]{2} ?)?\d{3,}\b${NO_CLOCK_FOLLOWS}`,
   measured: everyMatch`(?<![\w:./]|\b(?:at|${MONTH}) )\d{1,4}(?:[-/.]\d{1,3})?(?:[ -]?${MEASURE}(?![\w'/])(?<![/.]\d+ off)|"(?= \w))`,

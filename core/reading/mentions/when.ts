@@ -51,6 +51,8 @@ export interface When {
   /** "In 2 hours". */
   minutesFromNow?: number;
   lengthMin?: number;
+  /** "Push it back an hour". */
+  laterByMin?: number;
   /** The zones that a name can mean, or minutes ahead of UTC. */
   zone?: Zone[] | number;
   /** Loose time words, such as "tonight". */

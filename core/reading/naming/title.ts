@@ -41,7 +41,7 @@ const IRREGULAR_VERBS: Record<string, string> = {
 
 export function asTitle(words: string): string {
   const title = /^[a-z][A-Z]/.test(words) ? words : words.charAt(0).toUpperCase() + words.slice(1);
-  return shorten(title.replace(/[\s✓]+/g, ' ').trim(), LIMITS.titleChars);
+  return shorten(title.replace(/\t/g, ' '), LIMITS.titleChars);
 }
 
 /** Takes out the time marks, and the punctuation and small words that are left hanging. */

@@ -1,4 +1,4 @@
-import { type Excerpt, joinWithSpaces, slice, trim } from '../excerpt';
+import { type Excerpt, joinWithSpaces, rewrite, slice, trim } from '../excerpt';
 import { anyOf, hasWords, pattern } from '../patterns';
 import { MONTH } from '../words/calendar';
 import { GREETING } from '../words/lead-ins';
@@ -8,6 +8,7 @@ const MARKER = pattern`^(?:(?:-?>|[-+*o](?=\s)|-(?=[a-z[])|•|\(?\d\d?[.)](?=\s
 const TICKED = pattern`^(?:\[[x✓]\]|\(x\)|✓|x (?=[a-z])|~.*~$|done ?[:-])|(?:✓|[([]done[)\]]|[-:] done!?)$`;
 /** On a confirmation or a full sentence, a tick is decoration. */
 const NOT_A_CHECKLIST = pattern`\b(?:confirmed|booked|scheduled|your|please)\b|[a-z]{2}[.!?] [a-z]`;
+const TICKS = /✓/g;
 const TITLE_MARK = /^#{1,6} /;
 
 const UNFINISHED = pattern`\b${anyOf`a, an, the, of, to, at, and, or, with, for, from, your, our, their, is, are, be, will, that, between, until, please`}$`;
@@ -16,7 +17,11 @@ const SALUTATION = pattern`^${GREETING}\b[^.!?]{0,40}$`;
 const MIN_WRAP_WIDTH = 48;
 
 function roleOf(text: string, isMarked: boolean): Role {
-  if (TICKED.test(text) && !(text.includes('✓') && NOT_A_CHECKLIST.test(text) && /\d/.test(text))) return 'aside';
+  if (
+    (TICKED.test(text) || /[a-z] DONE$/.test(text)) &&
+    !(text.includes('✓') && NOT_A_CHECKLIST.test(text) && /\d/.test(text))
+  )
+    return 'aside';
   return isMarked ? 'entry' : 'sentence';
 }
 
@@ -34,7 +39,8 @@ export function markedLines(rawLines: Excerpt[]): Line[] {
     const marker = title ?? MARKER.exec(line.text);
     const excerpt = marker ? trim(slice(line, marker[0].length)) : line;
     if (!hasWords(excerpt.text)) return [];
-    return { excerpt, indent, paragraph, role: title ? 'title' : roleOf(excerpt.text, marker !== null) };
+    const role = title ? 'title' : roleOf(excerpt.text, marker !== null);
+    return { excerpt: role === 'aside' ? excerpt : trim(rewrite(excerpt, TICKS, () => '')), indent, paragraph, role };
   });
 }
 

@@ -4,7 +4,7 @@ import { anyOf, pattern, wordSet, wordsOf } from '../patterns';
 export const GENERAL_EVENTS = wordSet`appointment appt apt booking reservation meeting mtg event session visit call order item`;
 
 const EVENTS = wordSet`
-  agm roast campout showing ptm badminton squash padel pickleball lacrosse judo scouts cubs brownies spin zumba piano assembly assessment audition audit auction ballet baptism barbecue barbie baseball basketball bbq bday beers bingo birthday
+  agm shoot photoshoot closing verification registration deposition postmortem roast campout showing ptm badminton squash padel pickleball lacrosse judo scouts cubs brownies spin zumba piano assembly assessment audition audit auction ballet baptism barbecue barbie baseball basketball bbq bday beers bingo birthday
   blowdry bootcamp bowling breakfast briefing brunch camp carnival carols catch-up catchup celebration ceremony checkup
   check-up check-in checkin check-out checkout choir christening church cinema class cleaning clinic club coaching cocktails
   coffee collection competition concert conference consult consultation course cricket curry dance deadline debrief delivery

@@ -2,7 +2,7 @@ import { anyOf } from '../patterns';
 
 /** A number after one of these labels something: "Room 12", "Years 3-6". */
 export const NUMBER_LABEL = anyOf`
-  rooms?, rm, suite, ste, apt, apartment, flat, unit, floor, level, building, bldg, block, gate, terminal, platform,
+  rooms?, rm, suite, ste, apt, apartment, flat, units?, floors?, levels?, building, bldg, block, gate, terminal, platform,
   seats?, row, bay, ward, court, pitch, field, lane, studio, screen, route, highway, junction, exit, zone, years?, yrs?,
   grades?, std, term, stage, phase, sprint, season, episode, series, chapters?, ch, pages?, pp?, pg, sections?,
   questions?, problems, exercises, paper, part, step, module, volume, vol, version, ver, ios, windows, python, ages?, aged,

@@ -4,7 +4,7 @@ import { hasClock, hasDay, isPeriod, type When } from '../../mentions/when';
 import { nameFor } from '../../naming/name-in-context';
 import { pattern } from '../../patterns';
 import { evidenceFor, POSSIBLE } from '../evidence';
-import { DAY_BEFORE, type Note, THAT_DAY } from '../notes';
+import { DAY_AFTER, DAY_BEFORE, type Note, THAT_DAY } from '../notes';
 import { type Gathering, lastNoteOf, recentThings, type Rule, sharedWords } from '../thing';
 import { PARTING } from './add-time';
 import { rememberTopic } from './asides';
@@ -16,6 +16,7 @@ function governingDay(when: When, note: Note, { things, outline, lastDay }: Gath
   const { clause, segment, own } = note;
   if (THAT_DAY.test(clause.text)) return lastDay;
   if (DAY_BEFORE.test(clause.text)) return lastDay && countedFrom(lastDay, daysAhead(-1));
+  if (DAY_AFTER.test(clause.text)) return lastDay && countedFrom(lastDay, daysAhead(1));
   const previous = things.at(-1);
   if (!previous) return undefined;
   const before = lastNoteOf(previous).segment;

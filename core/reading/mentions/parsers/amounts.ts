@@ -30,6 +30,7 @@ const TERMS = everyMatch`(?<quantity>${QUANTITY})(?<half>${AND_A_HALF})?[ -]?(?:
 /** "2 hours", "an hour and a half", "1h30", "2 weeks and 3 days". */
 export const AMOUNT = piece`(?=\w)(?!and )(?:(?:,? and |, | )?${TERM})+(?:(?<=h|hr)[0-5]\d)?`;
 
+const SHIFTS = pattern`\b(?:push|mov|bump|delay|bring it|brought|make it|can we)`;
 const HAS_UNIT = pattern`[\d -]${UNITS.piece}(?![a-z])`;
 
 export function amountOf(text: string): Amount {
@@ -96,4 +97,15 @@ const length = phraseParser(
   HAS_UNIT,
 );
 
-export const AMOUNT_PARSERS: Parser[] = [delay, bareDelay, length];
+/** "Push it back an hour", "delayed by 40 minutes", "make it half an hour earlier". */
+const shift = phraseParser(
+  piece`(?:(?<way>back|forward|delayed|up) (?:by )?)?(?<amount>${AMOUNT})(?: (?<trail>earlier|later))?`,
+  ({ groups: { way, amount = '', trail } }) => {
+    const { minute } = amountOf(amount);
+    if (!(way ?? trail) || minute < 1 || minute >= DAY_MINUTES) return undefined;
+    return { laterByMin: Math.round(minute) * (/forward|up|earlier/i.test(way ?? trail ?? '') ? -1 : 1) };
+  },
+  SHIFTS,
+);
+
+export const AMOUNT_PARSERS: Parser[] = [shift, delay, bareDelay, length];

@@ -76,8 +76,10 @@ const repeatedPeriod = phraseParser(
 );
 
 /** "Daily at 8", but not "the weekly report". */
-const repeatAdverb = phraseParser(ADVERBS.piece, ({ text, after }) =>
-  /ly$/i.test(text) && NOUN_FOLLOWS.test(after) ? undefined : { repeat: ADVERBS.lookUp(text) },
+const repeatAdverb = phraseParser(ADVERBS.piece, ({ text, after, sentence }) =>
+  /ly$/i.test(text) && (NOUN_FOLLOWS.test(after) || /^(?:[A-Z][\w']* )+[A-Z][a-z]+$/.test(sentence))
+    ? undefined
+    : { repeat: ADVERBS.lookUp(text) },
 );
 
 export const REPEAT_PARSERS: Parser[] = [repeatedWeekdays, repeatedPeriod, repeatAdverb];

@@ -18,7 +18,7 @@ const ALL_DIGITS = pattern`^\d\d?[-/.]\d\d?(?:[-/.]\d+)?$`;
 
 /** Numbers beside a date that chrono would take for its day or year, as in "3 Aug 11.10" and "May 5, 10-11". */
 export const TIMES_BESIDE_DATES = everyMatch`
-  \b(?=\d)(?:
+  \t|\b(?=\d)(?:
     \d\d?:\d\d|[13]/[24](?= (?:h|hr|hour)\b)
     |(?<!\d\.|\bon )\d\d?\.\d\d(?!\.?\d|\.,? (?:at )?\d\d?:)
     |(?<!/|\d[-.]\d+[-.])\d{1,4} ?(?:[ap]\.?m|(?<=12 ?)noon|o'? ?clock|h|hrs?|hours?|min(?:ute)?s?)\b
