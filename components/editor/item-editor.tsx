@@ -4,6 +4,7 @@ import { type Editing, type EditorForm, hasStart, isChanged, patchedForm } from 
 import { errorsIn } from '@/core/editor/item-form';
 import { useSettings } from '@/hooks/use-plan';
 import { closeScreen } from '@/services/navigation';
+import { askBeforeUnload } from '@/services/page-unload';
 import { deleteItem, saveEditing } from '@/stores/plan/editing';
 import { ask } from '@/stores/question-store';
 import { ignoringRepeats, swallowSecondTap } from '@/stores/second-tap';
@@ -24,6 +25,11 @@ const finishWith = ignoringRepeats(async (action: () => Promise<boolean>, onDone
   onDone();
 });
 
+const offerDiscard = ignoringRepeats(async (leave: () => void) => {
+  const answer = await ask({ title: 'Discard your changes?', answers: ['Discard', 'Keep editing'], dangerous: 'Discard' });
+  if (answer === 'Discard') leave();
+});
+
 export function ItemEditor({ initial }: { initial: Editing }): ReactNode {
   const navigation = useNavigation();
   const { defaultReminderMin } = useSettings();
@@ -34,14 +40,9 @@ export function ItemEditor({ initial }: { initial: Editing }): ReactNode {
   const { item } = initial;
   const isNew = item.updatedAt === 0;
 
-  usePreventRemove(isChanged(editing) && !isFinished, async ({ data }) => {
-    const answer = await ask({
-      title: 'Discard your changes?',
-      answers: ['Discard', 'Keep editing'],
-      dangerous: 'Discard',
-    });
-    if (answer === 'Discard') navigation.dispatch(data.action);
-  });
+  const isUnsaved = isChanged(editing) && !isFinished;
+  usePreventRemove(isUnsaved, ({ data }) => offerDiscard(() => navigation.dispatch(data.action)));
+  useEffect(() => (isUnsaved ? askBeforeUnload() : undefined), [isUnsaved]);
   useEffect(() => {
     if (isFinished) closeScreen();
   }, [isFinished]);

@@ -5,13 +5,14 @@ import { showView } from './support/timeline';
 const stored = { items: [anItem('Book train', TODAY)] };
 const selectedTab = (page) => page.getByRole('tab', { selected: true });
 
-test('Back closes a screen, and asks before it loses typing', async ({ page }) => {
+test('Back closes a screen, and neither it nor a reload loses typing unasked', async ({ page }) => {
   await openApp(page, { stored });
   await button(screen(page), 'Book train').click();
   const title = page.getByRole('textbox', { name: 'Title' });
   await title.fill('Book the night train');
   await page.goBack();
   await button(page, 'Keep editing').click();
+  await Promise.all([page.waitForEvent('dialog').then((dialog) => dialog.dismiss()), page.evaluate('location.reload()')]);
   await expect(title).toHaveValue('Book the night train');
   await page.goBack();
   await button(page, 'Discard').click();
