@@ -100,6 +100,10 @@ describe('mail', () => {
     );
   });
 
+  test('a sender named Jan or April is no month', () => {
+    reads(['Hi Kim,', 'The audit is on Monday at 2.', 'April'], 'Audit: Mon 11 Jan 14:00');
+  });
+
   test("a letter's date is no item", () => {
     reads(
       ['5 January 2027', 'Dear Parents,', 'Reply slips must be returned by Monday.'],

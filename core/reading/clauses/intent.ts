@@ -38,7 +38,7 @@ export type Intent =
 const has = (words: string): RegExp => pattern`(?:^|\b)${words}(?!\w)`;
 
 const IS_BOILERPLATE = has(`(?:${BOILERPLATE}|${OPENING_HOURS})`);
-const IS_FREE_DAY = pattern`^(?:§\W+${NOTHING_ON}|§: ?-{1,3}|nothing|not §)$`;
+const IS_FREE_DAY = pattern`^(?:§\W+${NOTHING_ON}|§: ?-{1,3}|nothing)$`;
 const IS_BOOKING_DETAIL = pattern`^${BOOKING_DETAIL}`;
 const REFERS_TO_EARLIER_TALK = pattern`^(?:(?:as )?per|further to|following|as a)\b[^,§]{0,50}\b(?:conversation|discussion|talk|chat|call|meeting|e-?mail|letter|message)s? §[^§]*$|^as (?:we |i )?(?:discussed|mentioned|agreed|promised|announced)(?: (?:in|at|during)(?: \w+){0,2})? §(?: \w+)?$`;
 const IS_SMALL_TALK = pattern`^(?:§ )?(?:${SMALL_TALK}\b|${SIGN_OFF}(?:,(?: \w+){0,2})?$)`;

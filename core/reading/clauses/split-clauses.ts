@@ -47,7 +47,14 @@ const CASES: { applies: Test; apart: Test }[] = [
     apart: (left, right) => !left.dated || clash(left, right),
   },
   // "No dramas, let's say 3"
-  { applies: (left, right) => right.suggests && !left.dated && !left.event && !left.fullCommand, apart: always },
+  {
+    applies: (left, right) =>
+      (right.suggests || (right.proposes && !right.day && !right.named)) &&
+      !left.dated &&
+      !left.event &&
+      !left.fullCommand,
+    apart: always,
+  },
   {
     // "On Friday, dentist at 3"
     applies: (left) => !left.named,

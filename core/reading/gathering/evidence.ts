@@ -60,7 +60,11 @@ function isPassingRemark(note: Note): boolean {
 function continuesThePast({ previous, segment, clause, messageChars }: Note): boolean {
   const isBarePhrase =
     clause.intent === 'label' && !clause.occasion && (!clause.whens.some(hasDay) || messageChars > SHORT_MESSAGE_CHARS);
-  return isBarePhrase && previous?.segment === segment && previous.clause.intent === 'past';
+  return (
+    isBarePhrase &&
+    previous?.segment === segment &&
+    (previous.clause.intent === 'past' || (previous.clause.intent === 'refusal' && !clause.whens.length))
+  );
 }
 
 /** How strongly a note's words say that it is something for the reader to do or attend. */

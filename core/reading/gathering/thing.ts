@@ -108,6 +108,7 @@ export function differs(thing: Thing, { clause, now }: Note): boolean {
 export function attach(thing: Thing, note: Note): void {
   thing.notes.push(note);
   thing.link ??= note.clause.link;
+  if (note.dated) thing.title ||= note.clause.title;
   if (thing.status === 'quoted' && !note.segment.message.quoted && note.segment.role !== 'subject')
     thing.status = 'open';
 }

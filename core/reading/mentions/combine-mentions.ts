@@ -19,8 +19,8 @@ const LIST_GAP = pattern`[,&/+]|\band\b|^\s$`;
 const ENDING = pattern`\b${anyOf`
   un?till?, till?, through, ends?, ending, end (time|date), finish(es|ing)?, (done|over|back|home) by, back, (?<!^)return(s|ing)?( to \w+)?, arrives, arriving, arr`}:?(?: at| by| on)?(?: ${ROUGHLY})?(?: the)?\s$`;
 const SUPERSEDED = pattern`\b${anyOf`was, instead of, rather than, not, originally( \w+)?, previously( \w+)?, formerly`}:?(?: at| on| for)?(?: the)? $`;
-const MOVE = anyOf`move, push, reschedule, rearrange, (pre|post)pone, bring forward, (change|shift|switch)(?= (the|our|my|your|it|of)\b)`;
-const MOVED_FROM = pattern`\b(?:${MOVED}|${MOVE})\b(?:(?! to ).){0,80} from (?:the )?$|\b${MOVE}(?:d|ed)? (?:our|the|my|your)(?: \w+){0,3}?(?<! to| for| back| forward) $|\b(?:pushing|moving|push|move) $`;
+const MOVE = anyOf`move, push, swap, reschedule, rearrange, (pre|post)pone, bring forward, (change|shift|switch)(?= (the|our|my|your|it|of)\b)`;
+const MOVED_FROM = pattern`\b(?:${MOVED}|${MOVE})\b(?:(?! to ).){0,80} from (?:the )?$|\b${MOVE}(?:d|ed)? (?:our|the|my|your)(?: \w+){0,3}?(?<! to| for| back| forward) $|\b(?:pushing|moving|${MOVE}) $`;
 const DEADLINE = pattern`\b(?:by|due|before|than|deadline)(?: is)?(?: on)?(?: the)?:? $`;
 
 export function phrasesOf(mentions: Mention[], sentence: string): Phrase[] {

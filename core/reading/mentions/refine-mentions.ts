@@ -115,6 +115,7 @@ function withHindsight(mentions: Mention[], sentence: string): Mention[] {
       (gap !== ' ' || next.when.day.form !== 'weekday')
     )
       return [];
+    if (day && /\b(?:dated|issued(?: on)?) $/i.test(textBefore(mention, sentence))) return [];
     const followsWeekday = previous?.when.day?.form === 'weekday' && previous.end + 1 === mention.start;
     const isDayNumber = followsWeekday && /^\d\d?$/.test(words) && /^(?:\t| [-|] |: )/.test(gap) && next?.when.start;
     return isDayNumber ? { ...mention, when: { day: nextDayOfMonth(Number(words)) } } : mention;

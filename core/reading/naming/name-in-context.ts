@@ -56,6 +56,7 @@ function namerOf(note: Note, { topics, subject, outline }: Gathering): Note | un
       ? (names.find(({ segment }) => segment.line.paragraph === note.segment.line.paragraph) ?? names[0])
       : undefined,
     occasions[0],
+    names.find(({ segment }) => segment === note.segment),
     topics.findLast(({ clause }) => clause.title && ['plan', 'remark', 'task'].includes(clause.intent)),
     subject,
   ];
@@ -82,6 +83,7 @@ export function nameFor(note: Note, gathering: Gathering): Name {
     const [namer, previous] = [namerOf(note, gathering), things.at(-1)];
     const continuesList =
       intent === 'label' &&
+      !note.clause.leads.has('opener') &&
       previous &&
       isScheduled(previous) &&
       previous.first.segment.message === note.segment.message &&

@@ -12,24 +12,24 @@ const WORD_BUDGET = { command: 9, phrase: 8, statement: 6 };
 /** Less room is given to what follows the time and a comma: "Dinner Friday, Nobu, all welcome". */
 const ASIDE_PENALTY = 3;
 
-const TIME_AND_ITS_PUNCTUATION = everyMatch`\([^()]{0,24}§[^()]{0,12}\)|\[§\]|(?:\b(?:ko|originally(?: scheduled)?|kick[ -]?off|not|instead of|date|time|slot|was|now|to|starts?|doors(?: open)?):? )?§(?: (?:ko|kick[ -]?off|start)\b)?`;
-const LOOSE_START = pattern`^(?:[\s,.:;!?&|/*•>=)\]-]|(?:the|an?(?! [&-])|your|our|my|his|her|their|this|and|is|for)\s)+`;
+const TIME_AND_ITS_PUNCTUATION = everyMatch`\([^()]{0,24}§[^()]{0,12}\)|\[§\]|(?:(?!^)\b(?:ko|originally(?: scheduled)?|kick[ -]?off|not|instead of|date|time|slot|was|now|to|starts?|doors(?: open)?):? )?§(?: (?:ko|kick[ -]?off|start)\b)?`;
+const LOOSE_START = pattern`^(?:[\s,.:;!?&|/*•>=)\]-]|(?:the|an?(?! [&-])|your|our|my|his|her|their|this|and|is|for|see (?:you|u|ya)(?: at| in)?(?= \S* ?(?:the|for) ))\s)+`;
 const LOOSE_END = pattern`(?:[\s,.:;!?&@|/*•>=([~-]|\s${anyOf`at, by, from, for, is, are, the, an?, and, or, to, this, next, of, with, between, until, about, in(?<!(hand|turn|fill|send|let|check|sign|log|gets?|put|take|drop|bring|pop|move|stay|lie|sleep|night|bins?)\b.{0,30}), on(?<!(put|turn|switch|try) .{0,30})`}(?<! A))$`;
 const PHRASE_START = pattern`(?= (?!of )(?:${PREPOSITION}|and) |, | - | ?\(|: | ?§)`;
 const SCHEDULING_WORDS = pattern`
   ^(?:\s|§|'\w+|\b${anyOf`
     ${AUXILIARY}, ${HAPPENS}, ${MOVED}, ${CALLED_OFF}, be, been, being, not, all, also, still, just, attend(?= to| §), (to )?carry out, back on, pencill?ed in, stands, follow, (us|you|me) down( §)? for, held, conducted, organi[sz]ed, observed, celebrated, remains?, set, planned, arranged, happening, taking place, go(ing)? ahead,
-    going to be, got, having, doing, expected, (to|for|on)(?= ?§| be\b| take place|$), start, begin, (and )?(run|finish|end)(?= §), stays, thinking, fixed, (with you|round|over|out|there|by)(?= §), com(e|ing), arriv(e|es|ing), (and will )?arrive, delivered, shipped, carried out, (?<=§ )to, go to(?= an? )`}\b)+`;
+    going to be, got, having, doing, expected, (to|for|on)(?= ?§| be\b| take place|$), start, begin, (and )?(run|finish|end)(?= §), stays, itself, like to, thinking, fixed, (with you|round|over|out|there|by)(?= §), com(e|ing), arriv(e|es|ing), (and will )?arrive, delivered, shipped, carried out, (?<=§ )to, go to(?= an? )`}\b)+`;
 const TELLING_VERB = pattern`^ (?:opens|closes|ends|finishes|resumes|reopens|restarts|returns|expires|renews|runs out)\b`;
 const TO_BE_DONE = pattern`^ (?:must|should|needs? to|ha(?:ve|s) to|(?:is|are) to) be (\w+)( (?:in|back|out|off)(?= §| to|$))?`;
 const IS_CLOSED = pattern`^${CLOSURE}\b`;
 const OPENING_REASON = pattern`^(?:due to|owing to|because of|in view of) (?:.* (?=(?:the|our|your|all) )|.* (?=\w+$))|^(?:${PREPOSITION}|the \w+ (?:after|before))\b[^,]*, (?=\w)`;
 const SIGNED_UP_FOR = pattern`\b(?:register(?:ed|ing)|sign(?:ed|ing) up|enroll?(?:ed|ing)|tickets?) (?:for|in|to) (?!§)(.+)`;
 const REPORTING = pattern`^(?:we|i|it|this)\b[^§]{0,50} that (?=(?:the|our|your|an?|all|there) )`;
-const POINTS_AT = pattern`^(?:let (?:me|us) know your availability|(?:find|see) attached)\b`;
+const POINTS_AT = pattern`^(?:let (?:me|us) know your availability|(?:find|see) attached|attached is)\b`;
 const SENDER_LABEL = /^[^:]{2,40}: /;
 const NEEDS = pattern` (?=needs? )`;
-const ENDS_A_NAME = pattern`^(?:${PREPOSITION}|${CONJUNCTION}|${DETERMINER}|${SUBJECT}|${AUXILIARY}|be|got|having|hosting|holding|next|no|me|us|§|-)$|[,:;!§]$`;
+const ENDS_A_NAME = pattern`^(?:${PREPOSITION}|${CONJUNCTION}|${DETERMINER}|${SUBJECT}|${AUXILIARY}|be|got|having|hosting|holding|next|me|us|§|-)$|[,:;!§]$`;
 const MAKES_A_VERB = pattern`^(?:to|will|can|i|we|you|they|please|\w+'ll)$`;
 const IRREGULAR_VERBS: Record<string, string> = {
   paid: 'pay',

@@ -2,7 +2,7 @@ import { anyOf } from '../patterns';
 
 export const GREETING = anyOf`hi+, hiya, hey+, hello, dear(est)?, good (morning|afternoon|evening|day), g'?day, greetings, namaste, howdy, kia ora, yo`;
 
-export const AUDIENCE = anyOf`all, everyone, everybody, team, guys, folks, both, there, mate, hun, babe, love, y'?all, parents, families, ladies, lads, sir, ma'?am, olly, siri, alexa, google`;
+export const AUDIENCE = anyOf`all, everyone, everybody, team, guys, folks, both, there, mate, hun, babe, love, y'?all, parents, families, ladies, girls, boys, gang, lads, sir, ma'?am, olly, siri, alexa, google`;
 
 /** After a greeting, these begin the sentence and are no one's name. */
 export const FIRST_WORD = anyOf`i, we, you, u, it, its, there, the, this, an?, my, your, our, can, could, would, will, are, is, do, please, pls, just, quick, remind(er)?, set, add, put, make, create, need, don'?t, let'?s, how, what, shall, fancy, wanna, still, sorry, thanks`;
@@ -22,7 +22,7 @@ export const ANNOUNCEMENT = anyOf`
   (this is |i write |(i|we) (am|are) (pleased|writing|happy|delighted|excited) )?to (confirm|announce)( that)?, (this (email |message )?confirms|confirming|(i|we) (can )?confirm)( that)?,
   (please |pls |kindly )(note|be (advised|aware|informed|reminded))( that)?, note that, (a )?(quick )?heads[ -]up( that)?, save the date, notice is hereby given that,
   (please )?mark your (calendars?|diary|diaries)( for| to reflect)?, (important|urgent|update|notice|note|alert|attention|action required|tip)(?= ?[:!-]),
-  ((updated|new) )?(invitation|invite|event)(?=:), (accepted|tentative|updated)(?=:), (re|fwd?)(?=:), checking( that)?`;
+  ((updated|new) )?(invitation|invite|event)(?=:), (accepted|tentative|updated|moved|rescheduled)(?=:), (re|fwd?)(?=:), checking( that)?`;
 
 /** Words that ask the reader to do what follows. */
 export const ASKING = anyOf`
@@ -64,6 +64,6 @@ export const PLACING = anyOf`add, put( in)?, schedule( in)?, set( up)?, create, 
 /** Words that trail a thing and add nothing to its name. */
 export const AFTERTHOUGHT = anyOf`
   please, pls, plz, thanks?( you)?, thx, ta, cheers, ok(ay)?, x+, lol, haha+, though, too, as well, instead, again, anyone, um+, uh+, or something, or so,
-  for me, no wait, wait no, scratch that, actually, sharp, sorry, (don'?t|do not) (be late|forget), who'?s in, (and )?((can|could|will) you )?(please )?(remind|notify|alert) me( (of|about) (it|this|that))?,
+  for me, btw, no wait, wait no, scratch that, actually, sharp, sorry, (don'?t|do not) (be late|forget), who'?s in, (and )?((can|could|will) you )?(please )?(remind|notify|alert) me( (of|about) (it|this|that))?,
   (and )?(set|add|save|mark|put|place|schedule) (it|this|that|an? (reminder|alarm|alert))( for (it|this|that))?, i need to be reminded( of| about)?,
   as an? (new |repeating |recurring )?(event|reminder), (and )?(set (it )?to )?repeat(ing|s)?, recurring, yeah, right, maybe, i think, sometime, as (usual|normal|planned)`;

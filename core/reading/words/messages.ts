@@ -24,7 +24,7 @@ export const BOILERPLATE = anyOf`
 
 export const OPENING_HOURS = anyOf`
   (opening|operating|office|business|store|shop|clinic|surgery|reception|working|trading|our|regular|normal|holiday|pharmacy|visiting) (hours|times)(?=( are| remain|:| ?§$)), ^hours, ^open(?=:? (§|m-f|24|7 days)),
-  (we|lines|phones?|office|reception|shop|store|desk|pharmacy|library|branch|clinic|surgery|canteen|centre|center)( is| are|'re| will be| remains?)? open(?! for (booking|regist)), i (only )?work(?= §), my working (days|hours)`;
+  (we|lines|phones?|office|reception|shop|store|desk|pharmacy|library|branch|clinic|surgery|canteen|centre|center)( is| are|'re| will be| remains?)? open(?! for (booking|regist)), (pharmacy|store|shop|branch|lines) closes?(?= §), i (only )?work(?= §), my working (days|hours)`;
 
 export const AGREEMENT = anyOf`
   yes+, yeah, yep, yup, sure, ok(ay)?, fine, perfect, great, deal, agreed, confirmed, absolutely, definitely, will do, on it, works?( fine| well)? for (me|us), (that|this|it|§) (works|suits|is (fine|good|great|perfect|ok)),
@@ -36,15 +36,15 @@ export const CALLED_OFF = anyOf`
 
 export const DECLINING = anyOf`
   (can'?t|cannot|can not|won'?t|(un|not |n'?t be |not be )able to|not going to|not gonna) (make|do|come|attend|go|join|be there), ^(i |we )?can'?t(?=$|[,.!]| §| sorry), (doesn'?t|does not|won'?t|don'?t) (work|suit),
-  no good, not possible, (i'?ll|have to|gonna|need to) (pass|skip|bail|pull out|drop out|miss|give it a miss), count (me|us) out, rain ?check, another time, not (free|available|around), ^no,? (thanks|sorry)$, (i'?m|i am|we'?re) (busy|out(?=$|[,.!]))`;
+  ^(sorry |no )?not §$, no good, not possible, (i'?ll|have to|gonna|need to) (pass|skip|bail|pull out|drop out|miss|give it a miss), count (me|us) out, rain ?check, another time, not (free|available|around), ^no,? (thanks|sorry)$, (i'?m|i am|we'?re) (busy|out(?=$|[,.!]))`;
 
 export const MOVED = anyOf`
   moved, moving(?= (it|to|from|our|the|§)), moves to, (move|push|shift|switch|change|bump) (it|that|this|to|our \w+|back), pushed, pushing, shifted, switched, bumped, changed, rescheduled, reschedul(e|ing) (it |that )?(to|for), rearranged, rebooked, postponed, preponed,
-  delayed, (brought|bring it) forward, put back, revised`;
+  delayed, (brought|bring it) forward, put back, extended, revised`;
 
 export const CORRECTING = anyOf`
   actually, make (it|that)(?= §), instead, no wait, wait no, no sorry, scratch that, i meant?, correction, change of (plan|time|date)s?, (time|date) change, new (time|date|slot|appointment|delivery|departure|deadline),
-  (is|are|it'?s|will|it) now, now(?= (§|starts|departs|at|on|be)), extended, better, rather`;
+  (is|are|it'?s|will|it) now, now(?= (§|starts|departs|at|on|be)), better, rather`;
 
 /** What a rota or fixture list says of a day with nothing on. */
 export const NOTHING_ON = anyOf`off, rest( day)?, rdo, free, none, nothing( on| planned)?, n/a, x, bye( week)?, no (game|match|class)`;

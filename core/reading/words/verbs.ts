@@ -30,7 +30,7 @@ export const REMEMBER = anyOf`(don'?t|do not) forget, remember`;
 /** Verbs by which a sentence says when something is. */
 export const HAPPENS = anyOf`
   starts, begins, commences, opens, closes, ends, finishes, runs, resumes, reopens, restarts, returns, follows, falls, meets,
-  (?<=s )(run|start|begin|open|close|resume|end|meet|finish)(?= §), continues, kicks off, takes? place, departs, leaves, expires, renews, moved, moves, changed, pushed, rescheduled, postponed,
+  (?<=s )(run|start|begin|open|close|resume|end|meet|finish)(?= §), got (moved|changed|pushed), continues, kicks off, takes? place, departs, leaves, expires, renews, moved, moves, changed, pushed, rescheduled, postponed,
   delayed, shifted, bumped, switched, brought forward, scheduled, booked, confirmed, still on, now`;
 
 export const PAST_VERB = anyOf`

@@ -52,6 +52,8 @@ export const passOver: Rule = (note, gathering) => {
   const { isHeading, over } = gathering.outline;
   if (isHeading.has(note)) return rememberTopic(note, gathering);
   if (over.get(note)?.section?.kind === 'background') return true;
+  // A month's name that heads nothing is someone's name: "Jan", "April".
+  if (note.clause.whens[0]?.day?.form === 'month') return true;
   const isOwnEntry =
     note.own &&
     note.segment.role === 'entry' &&

@@ -48,7 +48,7 @@ function thingChangedBy(note: Note, things: Thing[]): Thing | undefined {
 function completes({ title, whens, first }: Thing, note: Note): boolean {
   const { clause, segment } = note;
   if (!whens.some(hasDay) || clause.whens.some(hasDay) || isListed(note)) return false;
-  if (!title) return true;
+  if (!title) return note.dated || clause.leads.has('asking') || clause.leads.has('proposing');
   const areOccasions =
     first.clause.intent !== 'task' &&
     !/\bdue\b/i.test(first.clause.body) &&
@@ -72,7 +72,12 @@ function isSameThing(thing: Thing, note: Note, gathering: Gathering): boolean {
   if (day === 'different' || clock === 'different') return isSameName && isSameKind(thing, note) && isLaterMessage;
   if (thing.status === 'dropped') return false;
   if (clock === 'same' && (day === 'same' || shared > 0 || thing === gathering.things.at(-1))) return true;
-  if (thing === gathering.things.at(-1) && isNear(thing, note) && completes(thing, note)) return true;
+  if (
+    (thing === gathering.things.at(-1) || /\b(?:starts|begins)\b/i.test(body)) &&
+    isNear(thing, note) &&
+    completes(thing, note)
+  )
+    return true;
   if (!isSameKind(thing, note)) return false;
   if (isFromSubject(thing)) return shared > 0 || day === 'same';
   return (

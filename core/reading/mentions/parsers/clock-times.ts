@@ -71,7 +71,7 @@ function readsAsTime(
   return (
     besideDay ||
     (endsThere && endsWithEvent(before.replace(/ w(?:ith|\/)? \w+ $/i, ' '))) ||
-    (before === '' && /^(?:\?| (?:works|is (?:fine|good|better)|it is|then)\b)/i.test(after))
+    (/(?:^|[,.!] )$/.test(before) && /^(?:\?| (?:works|is (?:fine|good|better)|it is|then)\b)/i.test(after))
   );
 }
 
