@@ -39,6 +39,7 @@ beforeAll(async () => {
     'in 16-bit grey': await sharp(letter).toColourspace('grey16').png().toBuffer(),
     timetable: await letterPhoto(TIMETABLE, { turn: -14 }),
     'a blurred letter': await blurredPhoto(),
+    'a letter just too soft to trust': await letterPhoto(undefined, { blur: 1.6 }),
     'one pixel': await blank(1, 1).png().toBuffer(),
     'a long ribbon': await blank(60_000, 2).png().toBuffer(),
     'an empty file': Buffer.alloc(0),
@@ -85,6 +86,7 @@ test('keeps the rows and columns of a tilted timetable', () => {
 
 test.each([
   ['a blurred letter', 'unreadable'],
+  ['a letter just too soft to trust', 'unreadable'],
   ['one pixel', 'unreadable'],
   ['a long ribbon', 'unreadable'],
   ['an empty file', 'notImage'],

@@ -30,7 +30,11 @@ export const asAgenda: PageKind = ({ lines }) => {
   const isHeaded = lines.some((line, index) => isOnlyDay(line) && things.some((thing) => thing === lines[index + 1]));
   if (things.length < 2 || !isHeaded) return undefined;
   const spent = lines.filter(
-    (line, index) => hasWhen(line) || isTask(line) || isPrep(line) || lines.slice(index - 1, index).some(isOnlyDay),
+    (line, index) =>
+      hasWhen(line) ||
+      (isTask(line) && index > lines.findIndex(isOnlyDay)) ||
+      isPrep(line) ||
+      lines.slice(index - 1, index).some(isOnlyDay),
   );
   return { plans: [textsOf(spent).join('\n')], spent };
 };

@@ -63,7 +63,10 @@ const opensWithDay = ({ text, day }: Phrase): boolean => day !== '' && text.repl
 /** The next line's first word would not have fitted on this one. */
 function isFull(line: Phrase, next: Phrase, block: Block): boolean {
   const nextWord = (widthOf(next) * (next.text.search(/ |$/) + 3)) / next.text.length;
-  const measure = Math.max(...block.filter((other) => ofOneSize(other, line, 1.25)).map(widthOf));
+  const neighbours = block.filter(
+    (other) => ofOneSize(other, line, 1.25) && Math.abs(other.top - line.top) < 4 * line.size,
+  );
+  const measure = Math.max(...neighbours.map(widthOf));
   return widthOf(line) + nextWord > 0.95 * measure;
 }
 

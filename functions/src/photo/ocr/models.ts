@@ -55,7 +55,7 @@ async function load(): Promise<Models> {
     intraOpNumThreads: 2,
     // Every input has a new shape, so planned memory would only pile up.
     enableMemPattern: false,
-    extra: { session: { intra_op: { allow_spinning: '0' } } },
+    extra: { session: { set_denormal_as_zero: '1', intra_op: { allow_spinning: '0' } } },
   };
   const [detector, recogniser, dictionary] = await Promise.all([
     ort.InferenceSession.create(paths.detectionPath, options),

@@ -16,9 +16,13 @@ export interface ReadLine extends Strip {
 export interface PageViews {
   sharpened: Bitmap;
   plain: Bitmap;
-  /** There is time for second looks only at lines with numbers. */
+  /** There is time only to skim, and for one more look at lines with numbers. */
   isDense: boolean;
 }
+
+// The model reads better for wider letters, and its time grows with their width.
+const FIRST_STRETCH = 1.2;
+const SKIM_STRETCH = 0.8;
 
 /** Taller cuts take in the loops and tails of handwriting. */
 const SECOND_LOOKS = [
@@ -87,10 +91,10 @@ function partOf(strip: Strip, from: number, to: number): Strip {
 /** Reads one strip, as several lines where wide gaps part it. */
 export async function readLine(models: Models, views: PageViews, found: Strip): Promise<ReadLine[]> {
   const strip = { ...found, length: found.length + 0.4 * found.height };
-  const first = await models.recognise(cutOut(views.sharpened, strip, 1.2));
+  const first = await models.recognise(cutOut(views.sharpened, strip, views.isDense ? SKIM_STRETCH : FIRST_STRETCH));
   const looks = [first];
   if (!isGoodEnough(first, views.isDense)) {
-    for (const { room, stretch } of SECOND_LOOKS) {
+    for (const { room, stretch } of SECOND_LOOKS.slice(0, views.isDense ? 1 : undefined)) {
       const planes = cutOut(views.plain, { ...strip, height: room * strip.height }, stretch);
       looks.push(await models.recognise(withFullContrast(planes)));
     }

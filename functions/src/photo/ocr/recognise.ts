@@ -1,5 +1,5 @@
 import type { TextBox } from '../layout/box';
-import { sum } from '../numbers';
+import { median, sum } from '../numbers';
 import { type Bitmap, fromBitmap, toBitmap } from './bitmap';
 import { findLines } from './find-lines';
 import { loadModels } from './models';
@@ -8,6 +8,7 @@ import { straighten } from './straighten';
 import type { Strip } from './strip';
 
 const LEGIBLE_CONFIDENCE = 0.6;
+const SHARP_CONFIDENCE = 0.91;
 
 /** With less of a page legible than this, the part that was read would mislead. */
 const LEGIBLE_SHARE = 0.6;
@@ -17,6 +18,12 @@ const DENSE_EXTENT = 500;
 
 /** The length of all the lines, in line heights. */
 const extent = (strips: Strip[]): number => sum(strips.map(({ length, height }) => length / height));
+
+/** Blur makes the model skip words unnoticed, but it also shows in its confidence over long lines. */
+function isBlurred(lines: ReadLine[]): boolean {
+  const long = lines.filter(({ text }) => text.length > 25);
+  return extent(long) > extent(lines) / 2 && median(long.map(({ confidence }) => confidence)) < SHARP_CONFIDENCE;
+}
 
 async function recogniseNow(image: Bitmap, signal?: AbortSignal): Promise<TextBox[]> {
   signal?.throwIfAborted();
@@ -32,7 +39,8 @@ async function recogniseNow(image: Bitmap, signal?: AbortSignal): Promise<TextBo
   }
   const legible = lines.filter(({ text, confidence }) => text !== '' && confidence >= LEGIBLE_CONFIDENCE);
 
-  return extent(legible) >= LEGIBLE_SHARE * extent(lines) ? straighten(legible) : [];
+  const isTrusted = extent(legible) >= LEGIBLE_SHARE * extent(lines) && !isBlurred(legible);
+  return isTrusted ? straighten(legible) : [];
 }
 
 let lastTurn: Promise<unknown> = Promise.resolve();
