@@ -26,7 +26,11 @@ const finishWith = ignoringRepeats(async (action: () => Promise<boolean>, onDone
 });
 
 const offerDiscard = ignoringRepeats(async (leave: () => void) => {
-  const answer = await ask({ title: 'Discard your changes?', answers: ['Discard', 'Keep editing'], dangerous: 'Discard' });
+  const answer = await ask({
+    title: 'Discard your changes?',
+    answers: ['Discard', 'Keep editing'],
+    dangerous: 'Discard',
+  });
   if (answer === 'Discard') leave();
 });
 

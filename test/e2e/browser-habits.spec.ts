@@ -12,7 +12,10 @@ test('Back closes a screen, and neither it nor a reload loses typing unasked', a
   await title.fill('Book the night train');
   await page.goBack();
   await button(page, 'Keep editing').click();
-  await Promise.all([page.waitForEvent('dialog').then((dialog) => dialog.dismiss()), page.evaluate('location.reload()')]);
+  await Promise.all([
+    page.waitForEvent('dialog').then((dialog) => dialog.dismiss()),
+    page.evaluate('location.reload()'),
+  ]);
   await expect(title).toHaveValue('Book the night train');
   await page.goBack();
   await button(page, 'Discard').click();
