@@ -2,7 +2,7 @@ import type { ReadingContext } from '@/core/model/reading';
 import { OTHER_TEXT_HEADING } from '@/core/reading/wrapping/unwrap';
 import { chatLines, isChat } from './kinds/chat';
 import { meansOf } from './kinds/journey';
-import { asLetter, datelineOf, sentLine } from './kinds/letter';
+import { asLetter, datelineOf, quotedMailIn, sentLine } from './kinds/letter';
 import { asAgenda, asJottings, asSchedule } from './kinds/lists';
 import { asNotice } from './kinds/notice';
 import { type Page, type PageKind, pageOf, type Selection, textsOf } from './kinds/page';
@@ -52,6 +52,8 @@ const STAGES: ((phrases: Phrase[], context: ReadingContext) => Phrase[])[] = [
   withGapsClosed,
 ];
 
+const rowByRow = (boxes: TextBox[]): string => rowsOf(boxes).map(textOf).join('\n');
+
 function plansOn(page: Page): Selection {
   for (const asKind of PAGE_KINDS) {
     const selection = asKind(page);
@@ -61,23 +63,26 @@ function plansOn(page: Page): Selection {
 }
 
 function rebuildPage(boxes: TextBox[], context: ReadingContext): PageText {
-  if (boxes.length > MAX_LAYOUT_BOXES) return { plans: [rowsOf(boxes).map(textOf).join('\n')], other: [] };
+  if (boxes.length > MAX_LAYOUT_BOXES) return { plans: [rowByRow(boxes)], other: [] };
   const everything = phrasesOf(boxes);
   const statusBar = statusBarOf(everything);
   const onPhone = statusBar.length > 0;
   const controls = [...statusBar, ...buttonsIn(everything, onPhone)];
   const panes = without(sidePanesOf(everything), controls);
   const content = without(everything, [...controls, ...panes]);
-  if (isChat(without(everything, statusBar), onPhone)) {
-    return { plans: [chatLines(content, merge([...statusBar, ...content])).join('\n')], other: [] };
+  const screen = merge([...statusBar, ...content]);
+  if (isChat(without(everything, [...statusBar, ...panes]), screen, onPhone)) {
+    return { plans: [chatLines(content, screen).join('\n')], other: [] };
   }
 
-  const phrases = STAGES.reduce((found, stage) => stage(found, context), content);
+  const quoted = quotedMailIn(content);
+  const phrases = STAGES.reduce((found, stage) => stage(found, context), without(content, quoted));
   const dateline = datelineOf(phrases, controls.length > 0);
   const page = pageOf(without(phrases, [dateline]), dateline !== undefined, context);
   const { plans, spent } = plansOn(page);
+  const [opening = '', ...others] = plans;
   return {
-    plans: dateline && plans.length > 0 ? [`${sentLine(dateline)}\n${plans[0]}`, ...plans.slice(1)] : plans,
+    plans: [dateline ? `${sentLine(dateline)}\n${opening}`.trim() : opening, ...others, rowByRow(quoted)],
     other: textsOf([...without(page.all, spent), ...panes]),
   };
 }

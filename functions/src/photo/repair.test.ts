@@ -16,6 +16,7 @@ test.each([
   ['MAR 192027', 'MAR 19 2027'],
   ['Thursday. January 21. 2027', 'Thursday, January 21, 2027'],
   ['June 5 I 2-4 PM', 'June 5 · 2-4 PM'],
+  ['19 Jely', '19 July'],
   ['due 7/ 16', 'due 7/16'],
 ])('mends "%s"', (garbled, clean) => {
   expect(repairDates(garbled)).toBe(clean);
@@ -26,6 +27,7 @@ test.each([
   'Spam and loam for Augusta',
   'See you Friday. March is busy.',
   'Day 2: 10am',
+  'Jane 12, Judy 14',
   'https://example.com/jan19?at3pm and sat12@example.com',
   'Order FRI-2041, seat 1S, gate B12',
 ])('leaves "%s" alone', (text) => {

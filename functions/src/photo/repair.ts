@@ -63,7 +63,9 @@ const withOneDropped = (word: string): string[] => [
 
 /** One letter inside the word is wrong, extra, missing or out of place. Its ends must agree, or Frida would be Friday. */
 function isOneSlipFrom(word: string, name: string): boolean {
-  if (name.length < 6 || word[0] !== name[0] || word.at(-1) !== name.at(-1)) return false;
+  if (word[0] !== name[0] || word.at(-1) !== name.at(-1)) return false;
+  // Jane and Judy are one slip from June and July, so a short name may differ only by a vowel that looks alike.
+  if (name.length < 6) return word.replace(/[eou]/g, 'e') === name.replace(/[eou]/g, 'e');
   const near = new Set(withOneDropped(name));
   return withOneDropped(word).some((variant) => near.has(variant));
 }

@@ -10,7 +10,7 @@ import { monthIn, spelledOut } from './headed-days';
 
 const WEEKDAY_HEADING = pattern`^(?:${WEEKDAY}\.?|[mtwfs][ouehra]?)$`;
 const DAY_NUMBER = pattern`^(?:${MONTH} )?(\d\d?)(?: ${MONTH})?(?= (?![ap]m\b)|$) ?`;
-const MIN_DAY_NUMBERS = 12;
+const MIN_DAY_NUMBERS = 6;
 
 const numberOf = ({ text }: Phrase): number => Number(DAY_NUMBER.exec(text)?.[1]);
 const isDayNumber = ({ text }: Phrase): boolean => text.replace(DAY_NUMBER, '') === '';
@@ -37,9 +37,11 @@ function middleOffset(columns: TextBox[], headings: TextBox[], width: number): n
 
 /** A wall calendar or a month view: each thing takes the date of the square that it stands in. */
 export function withMonthGridRead(phrases: Phrase[], context: ReadingContext): Phrase[] {
-  const numberColumns = columnsOf(phrases.filter(isDayNumber)).filter(({ length }) => length >= 2);
+  const found = columnsOf(phrases.filter(isDayNumber));
+  const weekCount = Math.max(...found.map(({ length }) => length));
+  const numberColumns = found.filter(({ length }) => length >= weekCount / 3);
   const numbers = numberColumns.flat();
-  if (numberColumns.length < 5 || numbers.length < MIN_DAY_NUMBERS) return phrases;
+  if (weekCount < 2 || numberColumns.length < 4 || numbers.length < MIN_DAY_NUMBERS) return phrases;
   const headings = phrases.filter(
     (phrase) => WEEKDAY_HEADING.test(phrase.text) && centreY(phrase) < merge(numbers).top,
   );
@@ -59,7 +61,7 @@ export function withMonthGridRead(phrases: Phrase[], context: ReadingContext): P
   const votes = numbers.map((number) => numberOf(number) - squareOf(number));
   const support = (vote: number): number => votes.filter((other) => other === vote).length;
   const firstNumber = best(votes, support) ?? 1;
-  if (!month || support(firstNumber) < votes.length / 2) return phrases;
+  if (!month || support(firstNumber) <= votes.length / 2) return phrases;
 
   const inGrid = phrases.filter(
     (phrase) => centreY(phrase) > gridTop && phrase.bottom < Math.max(...weekTops) + height,

@@ -6,11 +6,14 @@ import {
   gapBelow,
   inOneRow,
   merge,
+  nextAbove,
+  ofOneSize,
   rowsOf,
   type Run,
   runsOf,
   type TextBox,
   textOf,
+  usualSize,
   widthOf,
   without,
 } from '../layout/box';
@@ -20,6 +23,7 @@ import { UNFINISHED } from '../layout/words';
 
 const PRESENCE = pattern`^${PRESENCE_WORDS}$`;
 const RECEIPT = pattern`^${anyOf`delivered, read, seen, sent, edited`}(?: (?:at )?${STAMP_CLOCK}| yesterday)?$`;
+const DIVIDER = pattern`^(?:today|yesterday)\b|^${DATED_STAMP}$`;
 const MAIL = pattern`^(?:to me\b|to:|subject:|\W*inbox)`;
 const TALK = pattern`[?!]|\b(?:i|you|we|thanks|ok)\b`;
 const NAME = /^[~#]? ?\p{Lu}[\p{L}.'-]*(?: \(?\p{Lu}[\p{L}.')-]*){0,2}(?: \(.*\))?$/u;
@@ -48,21 +52,30 @@ function isStamp(line: Phrase, above?: Phrase): boolean {
   );
 }
 
-export function isChat(phrases: Phrase[], onPhone: boolean): boolean {
+function endsAMessage(line: Phrase, above?: Phrase): boolean {
+  return (
+    above !== undefined && wordCount(above.text) >= 4 && gapBelow(above, line) < 0.5 && ofOneSize(above, line, 1.2)
+  );
+}
+
+export function isChat(phrases: Phrase[], page: TextBox, onPhone: boolean): boolean {
   const talk = phrases.filter(({ rest }) => wordCount(rest) >= 3);
   if (talk.length === 0 || phrases.some(({ text }) => MAIL.test(text))) return false;
   if (phrases.some(({ text }, index) => COMPOSER.test(text) || (index < 4 && PRESENCE.test(text)))) return true;
 
-  const page = merge(phrases);
   // A booking or a ticket has lone times too, but also a date on a line of its own.
-  if (phrases.some((line) => isOnlyWhen(line) && /\d/.test(line.day) && !isDivider(line, page))) return false;
+  const loneDates = phrases.filter((line) => isOnlyWhen(line) && /\d/.test(line.day) && !isDivider(line, page));
+  if (loneDates.some((date) => !endsAMessage(date, nextAbove(date, phrases)))) return false;
   const stamps = phrases.filter((phrase) => isStamp(phrase));
   const signatures = phrases.filter(
     ({ text, day }) => CLOSING_STAMP.test(text) && NAME.test(unstamped(text)) && !namesEvent(text) && !day,
   );
-  const hasDivider = phrases.some((phrase) => /^(?:today|yesterday)/i.test(phrase.text) && isDivider(phrase, page));
+  const hasDivider = phrases.some(
+    (line) => isDivider(line, page) && DIVIDER.test(line.text) && line.size <= usualSize(talk),
+  );
+  const areStampsStaggered = columnsOf(stamps).length > 1 && (hasDivider || usualSize(stamps) < 0.9 * usualSize(talk));
   const isTalk =
-    talk.some((line) => TALK.test(line.text) || isSentence(line)) || (hasDivider && columnsOf(stamps).length > 1);
+    areStampsStaggered || talk.some(({ text }) => TALK.test(text)) || isSentence(merge(rowsOf(phrases).flat()));
   const hasReplies = talk.some(
     (line) => TALK.test(line.text) && line.left > page.left + widthOf(page) / 4 && line.right > page.right - line.size,
   );

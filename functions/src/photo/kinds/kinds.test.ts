@@ -127,6 +127,19 @@ describe('a letter', () => {
     expect(result.reading.items[0].prep).toEqual(['Bring a packed lunch', 'Bring a raincoat']);
   });
 
+  test('takes no plan from the older mail that it quotes', () => {
+    expect(
+      read(`
+      The budget review is on Thursday 14 January at 10.30am.
+
+      From: Owen Platt
+      Sent: 4 January 2027 16:10
+      Subject: Budget
+
+      Are you free Tuesday at 2?`),
+    ).toEqual(['2027-01-14 10:30 Budget review']);
+  });
+
   test('counts "tomorrow" from the day that the open mail was sent, and leaves other mail out', () => {
     expect(
       read(`
@@ -167,6 +180,18 @@ describe('a chat', () => {
 
       Message`);
     expect(text).toBe('Sent: Yesterday\nSaskia: Shall we have dinner tomorrow at 6:30\nMe: Yes, see you then');
+  });
+
+  test('is known by its dividers when only one side writes', () => {
+    const { text } = resultOf(`
+      9:41                            5G 82%
+
+      Oakfield
+
+               Mon 4 Jan at 10:02
+
+      Your eye test is on Friday at 3pm.`);
+    expect(text).toBe('Sent: Mon 4 Jan at 10:02\nOakfield: Your eye test is on Friday at 3pm.');
   });
 
   test('takes a name and a time over a message as its sender', () => {

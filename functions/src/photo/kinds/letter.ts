@@ -1,17 +1,16 @@
 import { pattern } from '@/core/reading/patterns';
 import { namesEvent } from '@/core/reading/words/events';
-import { SIGN_OFF } from '@/core/reading/words/messages';
 import { BULLET } from '../layout/blocks';
-import { centreY, runsOf, topDown } from '../layout/box';
+import { centreY, rowsOf, runsOf, topDown } from '../layout/box';
 import { headlineOf } from '../layout/headline';
 import { hasWhen, isOnlyWhen, isSentence, type Phrase, wordCount } from '../layout/phrase';
-import { SALUTATION } from '../layout/words';
-import { asTheyStand, isPrep, type Page, type Selection, textsOf } from './page';
+import { SALUTATION, SIGNS_OFF } from '../layout/words';
+import { asTheyStand, datesAPlan, isPrep, type Page, type Selection, textsOf } from './page';
 
 const MAIL_HEADER = pattern`^(?:to me\b|(?:cc|subject|sent):)|\w@\w`;
 const ADDRESSED = /^(?:to|from):/i;
 const SENT_LABEL = pattern`^(?:sent|dated?|received):? *`;
-const SIGNS_OFF = pattern`^${SIGN_OFF}[,.!]?$`;
+
 const SUBJECT_LABEL = /^(?:subject|sub|re): */i;
 
 const isStamp = (line: Phrase): boolean => isOnlyWhen({ ...line, rest: line.rest.replace(SENT_LABEL, '') });
@@ -50,13 +49,23 @@ export function datelineOf(phrases: Phrase[], onScreen: boolean): Phrase | undef
   return hasOtherDates || isLetter ? dateline : undefined;
 }
 
+/** The older mail under a reply, from its headers down. The core reader knows what to take from it. */
+export function quotedMailIn(phrases: Phrase[]): Phrase[] {
+  const lines = rowsOf(phrases).flat();
+  const opensQuote = ({ text }: Phrase, index: number): boolean =>
+    /\bwrote:$/.test(text) ||
+    (/^from:/i.test(text) && lines.slice(index, index + 4).some((line) => /^sent:/i.test(line.text)));
+  const start = lines.findIndex((line, index) => opensQuote(line, index) && lines.slice(0, index).some(isSentence));
+  return start < 0 ? [] : lines.slice(start);
+}
+
 export function sentLine({ day, time }: Phrase): string {
   return ['Sent:', day, time].filter(Boolean).join(' ');
 }
 
 const couldHoldPlan = (line: Phrase): boolean =>
-  line.day !== '' ||
-  (line.time !== '' && isSentence(line)) ||
+  datesAPlan(line) ||
+  (hasWhen(line) && (isSentence(line) || /\d/.test(line.day))) ||
   SALUTATION.test(line.text) ||
   /^please\b/i.test(line.text);
 
@@ -74,8 +83,14 @@ export function asLetter({ lines }: Page): Selection {
   if (!lines.some(couldHoldPlan)) return asTheyStand([]);
   const start = lines.findIndex((line) => SALUTATION.test(line.text) || isSentence(line) || hasWhen(line));
   const head = lines.slice(0, Math.max(0, start));
-  const subject = head.find(({ text }) => SUBJECT_LABEL.test(text)) ?? headlineOf(head);
-  const body = lines.filter((line, index) => !head.includes(line) && (saysSomething(line) || lines[index + 1]?.day));
+  const heading = lines.slice(start + 1, start + 2).find((line) => !saysSomething(line) && namesEvent(line.text));
+  const subject =
+    lines.slice(0, start + 2).find((line) => SUBJECT_LABEL.test(line.text) && !hasWhen(line)) ??
+    heading ??
+    headlineOf(head);
+  const body = lines.filter(
+    (line, index) => line !== subject && !head.includes(line) && (saysSomething(line) || lines[index + 1]?.day),
+  );
   // A blank line keeps the reader from joining two lines, but would part a list from its heading.
   const paragraphs = runsOf(textsOf(body), (upper, lower) => upper.endsWith(':') || lower.startsWith('- ')).map((run) =>
     run.join('\n'),

@@ -3,7 +3,7 @@ import { pattern } from '@/core/reading/patterns';
 import { namesEvent } from '@/core/reading/words/events';
 import { CALLED_OFF, MOVED } from '@/core/reading/words/messages';
 import { gapBelow, rowsOf, runsOf, usualSize, without } from '../layout/box';
-import { fieldOf, valueOf } from '../layout/fields';
+import { ASKS_WHEN, fieldOf, valueOf } from '../layout/fields';
 import { headlineOf, namesSomething } from '../layout/headline';
 import {
   finishedRows,
@@ -16,7 +16,7 @@ import {
   splitWhen,
   wordCount,
 } from '../layout/phrase';
-import { ATTRIBUTION, DEADLINE, leadsOn, SALUTATION, STAGE_OF_EVENT } from '../layout/words';
+import { DEADLINE, leadsOn, SALUTATION, STAGE_OF_EVENT } from '../layout/words';
 import { best } from '../numbers';
 import { eventTitle, withoutShouting } from './event-title';
 import { journeyTitle, meansOf } from './journey';
@@ -33,7 +33,8 @@ const PLACE = pattern`(?:^|\s)(?:at|in|@|[·•|,-])\s.*`;
 /** A line that says when and leaves the naming to the lines around it. */
 function isBareWhen(line: Phrase, isPoster: boolean): boolean {
   if (!hasWhen(line) || (line.day !== '' && DEADLINE.test(line.rest))) return false;
-  if (isOnlyWhen(line) || fieldOf(line).label) return true;
+  if (isOnlyWhen(line) || fieldOf(line).label || ASKS_WHEN.test(line.rest)) return true;
+  if (line.text.endsWith('?')) return false;
   const words = line.rest.replace(SPELT_YEAR, '');
   const isStage = line.day === '' && wordCount(words) <= 4 && STAGE_OF_EVENT.test(words);
   if (isStage || !namesSomething(words)) return isPoster || !isSentence(line);
@@ -47,7 +48,8 @@ function headlineDate(lines: Phrase[]): Phrase | undefined {
   const [date, another] = lines.filter((line) => line.day && !DEADLINE.test(line.rest) && line.text !== headline?.text);
   if (!date || another || CHANGE_OF_PLAN.test(date.text)) return undefined;
   if (!date.time && !isSentence(date) && lines.some(isOnlyTime)) return date;
-  if (!headline || headline.size < 1.4 * usualSize(lines)) return undefined;
+  const isTerse = wordCount(date.rest) <= 2 && !namesEvent(date.rest) && !lines.some(isSentence);
+  if (!headline || headline.size < (isTerse ? 1.1 : 1.4) * usualSize(lines)) return undefined;
   const isAboutHeadline = namesEvent(headline.text) || (wordCount(date.rest) <= 8 && !namesEvent(date.rest));
   return isAboutHeadline && /\d/.test(date.day + date.time) && wordCount(date.day) <= 5 ? date : undefined;
 }
@@ -111,7 +113,7 @@ function titlesOf(dates: Phrase[], lines: Phrase[], names: Phrase[], leadIn?: Ph
 export const asNotice: PageKind = (page) => {
   const lines = meansOf(page.lines) ? rowsOf(page.lines).flat() : page.lines;
   const isPoster =
-    !lines.some(({ text }) => SALUTATION.test(text) || ATTRIBUTION.test(text)) && lines.filter(isSentence).length <= 3;
+    !page.hasDateline && !lines.some(({ text }) => SALUTATION.test(text)) && lines.filter(isSentence).length <= 3;
   const mainDate = isPoster ? headlineDate(lines) : undefined;
   const whens = lines.filter((line) => line === mainDate || isBareWhen(line, isPoster));
   if (!whens.some(({ day }) => day)) return undefined;

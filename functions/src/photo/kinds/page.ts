@@ -4,12 +4,12 @@ import { pattern } from '@/core/reading/patterns';
 import { MONTH, WEEKDAY } from '@/core/reading/words/calendar';
 import { CLOSURE, namesEvent } from '@/core/reading/words/events';
 import { startsWithTaskVerb } from '@/core/reading/words/verbs';
-import { dayOf } from '@/core/time/zone';
+import { toWallTime } from '@/core/time/zone';
 import { type Block, blocksOf, BULLET, unwrapped } from '../layout/blocks';
 import { inOneColumn, gapBelow, type Run, runsOf } from '../layout/box';
 import { splitFields } from '../layout/fields';
 import { hasWhen, isOnlyWhen, isSentence, type Phrase, phraseOf, splitWhen, wordCount } from '../layout/phrase';
-import { ATTRIBUTION, DEADLINE, PAPERWORK, PREP, PRICE } from '../layout/words';
+import { DEADLINE, PAPERWORK, PREP, PRICE, SIGNS_OFF } from '../layout/words';
 
 export interface Page {
   blocks: Block[];
@@ -44,6 +44,7 @@ function withPrepListsFolded(blocks: Block[]): Block[] {
     isPrep(heading) &&
     OPENS_LIST.test(heading.text) &&
     !hasWhen(next) &&
+    !SIGNS_OFF.test(next.text) &&
     wordCount(next.text) <= 7 &&
     inOneColumn(heading, next) &&
     gapBelow(last, next) < (last === heading ? 1.5 : 0.7);
@@ -71,12 +72,14 @@ function isAllPaperwork(line: Phrase): boolean {
   );
 }
 
-/** A line's one date is over, by the year that it gives. */
-function isHistory({ day, rest }: Phrase, { now, zone, locale }: ReadingContext): boolean {
-  if (DEADLINE.test(rest) || ATTRIBUTION.test(rest)) return false;
+/** A line's one date is over, by the year that it gives, or it is a till's stamp from earlier today. */
+function isHistory({ day, time, rest }: Phrase, { now, zone, locale }: ReadingContext): boolean {
+  if (DEADLINE.test(rest)) return false;
   const [date, another] = /\d{4}/.test(day) ? mentionFinder(locale)(day) : [];
-  const today = dayOf(now, zone);
-  return !another && ((date?.when.lastDay ?? date?.when.day)?.on(today) ?? today) < today;
+  const { day: today, clock } = toWallTime(now, zone);
+  const last = (date?.when.lastDay ?? date?.when.day)?.on(today);
+  if (!last || another) return false;
+  return last < today || (last === today && !/[a-z]/i.test(day) && /^\d\d:\d\d$/.test(time) && time <= clock);
 }
 
 export function pageOf(phrases: Phrase[], hasDateline: boolean, context: ReadingContext): Page {

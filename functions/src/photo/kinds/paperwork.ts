@@ -1,8 +1,9 @@
 import { tidy } from '@/core/reading/naming/title';
 import { pattern } from '@/core/reading/patterns';
+import { startsWithTaskVerb } from '@/core/reading/words/verbs';
 import { textOf } from '../layout/box';
 import { headlineOf } from '../layout/headline';
-import { finishedRows, isSentence, type Phrase } from '../layout/phrase';
+import { finishedRows, isSentence, type Phrase, wordCount } from '../layout/phrase';
 import { HOURS_CAPTION, PRICE } from '../layout/words';
 import { withoutShouting } from './event-title';
 import { asTheyStand, type PageKind } from './page';
@@ -12,7 +13,7 @@ const AMOUNT_OWED = pattern`^(?:total )?(?:amount|balance|total|minimum payment)
 const ADMITS = pattern`\b(?:seats?|admi(?:t|ssion)|screen|booking|reservation)\b`;
 const STILL_TO_COME = pattern`\b(?:ready|collect\w*|pick ?up|due|pay|deliver\w*|next)\b`;
 
-const hasPrices = (lines: Phrase[]): boolean => lines.filter(({ text }) => PRICE.test(text)).length >= 3;
+const countPrices = (lines: Phrase[]): number => lines.filter(({ text }) => PRICE.test(text)).length;
 
 export function isBill(lines: Phrase[]): boolean {
   const hasPlans = lines.some((line) => line.day && isSentence(line)) || lines.filter(({ day }) => day).length > 5;
@@ -25,13 +26,18 @@ export function isBill(lines: Phrase[]): boolean {
 
 /** A receipt or a bill tells of the past, but for the line that says when something is ready or due. */
 export const asReceipt: PageKind = ({ all, lines }) => {
-  const isReceipt = hasPrices(all) && all.some(({ text }) => TOTAL.test(text)) && !ADMITS.test(textOf(all));
+  const isFromTill = all.some((line) => TOTAL.test(line.text) || (line.day && line.time && !lines.includes(line)));
+  const isReceipt = countPrices(all) >= 2 && isFromTill && !ADMITS.test(textOf(all));
 
   if (!isReceipt && !isBill(all)) return undefined;
   const issuer = headlineOf(lines.slice(0, 3))?.text ?? '';
+  const titled = (words: string): string =>
+    wordCount(tidy(words)) > 2 && startsWithTaskVerb(words) ? words : `${issuer}: ${words}`;
   const spent = lines.filter(({ day, rest }) => day && STILL_TO_COME.test(rest)).slice(0, 1);
+  const isTicket = spent.length === 0 && lines.some(({ day }) => /[a-z].*\d|\d.*[a-z]/i.test(day)) && !isBill(all);
+  if (isTicket) return undefined;
   const rows = spent.map(({ rest, day, time }) => [
-    withoutShouting(tidy(`${issuer}: ${rest.replace(/ date\b/i, '')}`)),
+    withoutShouting(tidy(titled(rest.replace(/ date\b/i, '')))),
     `${day} ${time}`,
   ]);
   return { plans: spent.length > 0 ? [finishedRows(spent, rows).text] : [], spent };
@@ -39,7 +45,7 @@ export const asReceipt: PageKind = ({ all, lines }) => {
 
 /** A menu or a sign has weekdays and hours on it, and no date. */
 export const asSign: PageKind = ({ all }) => {
-  const isSign = hasPrices(all) || all.some(({ text }) => HOURS_CAPTION.test(text));
+  const isSign = countPrices(all) >= 3 || all.some(({ text }) => HOURS_CAPTION.test(text));
   const hasPlans = all.some((line) => /\d|tomorrow/i.test(line.day) || (line.finished && !line.aside));
   return isSign && !hasPlans ? asTheyStand([]) : undefined;
 };

@@ -21,7 +21,7 @@ export type Block = Phrase[];
 type PlacedBlock = TextBox & { lines: Run<Phrase> };
 
 export const BULLET = /^(?:[-*·•▪●>]|\d\d?[.)](?= \D))\s*/;
-const SENTENCE_END = /[.!?:]["')]?$/;
+const SENTENCE_END = /[.!?]["')]?$/;
 
 function linesUp(upper: Phrase, lower: Phrase): boolean {
   return !upper.finished && !lower.finished && gapBelow(upper, lower) < (UNFINISHED.test(upper.text) ? 2 : 0.9);
@@ -73,7 +73,7 @@ function isFull(line: Phrase, next: Phrase, block: Block): boolean {
 /** The words alone show that a new line starts here. */
 function isPlainBreak(upper: Phrase, lower: Phrase, opening: Phrase): boolean {
   const isGreeting = SALUTATION.test(upper.text) && wordCount(upper.text) < 5;
-  const endsSentence = SENTENCE_END.test(upper.text) && !/^[a-z\d]/.test(lower.text);
+  const endsSentence = upper.text.endsWith(':') || (SENTENCE_END.test(upper.text) && !/^[a-z\d]/.test(lower.text));
   const opensMessage = SALUTATION.test(lower.text) || /^to me\b/.test(lower.text);
   const areListedDates = opensWithDay(opening) && opensWithDay(lower);
   return isGreeting || endsSentence || opensMessage || areListedDates || wordCount(opening.text) < 3;

@@ -6,7 +6,7 @@ import { hasWhen, isOnlyWhen, isSentence, type Phrase, phraseOf, wordCount } fro
 import { LABEL, PREP } from './words';
 
 const IS_LABEL = pattern`^(?:(?!no$)${LABEL}[:?]?|[a-z]+(?: [a-z]+){0,2}:|\w+ (?:date|due))$`;
-const ASKS_WHEN = pattern`^(?:${WHEN_LABEL}|\w+ date)\W?$`;
+export const ASKS_WHEN = pattern`^(?:${WHEN_LABEL}|\w+ date)\W?$`;
 const RUN_OF_WEEKDAYS = pattern`(?:\b${WEEKDAY}\b\D{0,4}?){4}`;
 const FIELD = pattern`^(${LABEL})[:?] *(.+)`;
 const NEXT_FIELD = everyMatch` (?=${LABEL}: )(?<=[:?] .{2,80})(?<!\b(?:start|end|due|departure|arrival|boarding|and|&|order|booking) )`;

@@ -2,7 +2,14 @@ import { anyOf, pattern, piece } from '@/core/reading/patterns';
 import { MONTH, WEEKDAY } from '@/core/reading/words/calendar';
 import { GREETING } from '@/core/reading/words/lead-ins';
 import { STREET } from '@/core/reading/words/look-alikes';
-import { DETAIL_LABEL, NAME_LABEL, OPENING_HOURS, PREP_LABEL, WHEN_LABEL } from '@/core/reading/words/messages';
+import {
+  DETAIL_LABEL,
+  NAME_LABEL,
+  OPENING_HOURS,
+  PREP_LABEL,
+  SIGN_OFF,
+  WHEN_LABEL,
+} from '@/core/reading/words/messages';
 import { PREP_VERB, REMEMBER } from '@/core/reading/words/verbs';
 
 // The wording of printed matter, beyond what the core reader knows of typed text.
@@ -12,10 +19,9 @@ export const LABEL = anyOf`
   section, row, screen, class, group, zone, pet, re, for, doctor, dentist, clinic, department, appointment, (entry|start|show|arrival) ?time, valid( on)?,
   check[ -]?(in|out), rsvp( by| to)?, bring, wear`;
 
-export const SALUTATION = pattern`^(?:${GREETING}\b|to (?:all|the) (?:residents|parents|families|staff|members))[^.?]{0,50}$`;
+export const SALUTATION = pattern`^(?:${GREETING}\b|to (?:all|the) (?:residents|parents|families|staff|members))(?: (?:mrs?|ms|dr|prof)\.)?[^.?\d]{0,40}(?:\d [^.?\d]{0,20})?\.?$`;
 
-/** The line over an older mail that a reply quotes. */
-export const ATTRIBUTION = /\bwrote:$/;
+export const SIGNS_OFF = pattern`^${SIGN_OFF}[,.!]?$`;
 
 const DONE_TO_PAPER = anyOf`
   sold, issued, printed, purchased, ordered, posted, published, paid, generated, packed, established, since`;

@@ -8,7 +8,7 @@ import { straighten } from './straighten';
 import type { Strip } from './strip';
 
 const LEGIBLE_CONFIDENCE = 0.6;
-const SHARP_CONFIDENCE = 0.91;
+const SHARP_CONFIDENCE = 0.9;
 
 /** With less of a page legible than this, the part that was read would mislead. */
 const LEGIBLE_SHARE = 0.6;
