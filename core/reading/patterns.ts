@@ -54,7 +54,7 @@ export function glossary<Value>(entries: Record<string, Value>): Glossary<Value>
 }
 
 /** Letters of any script, as ranges: a Unicode property class would be compiled into a large table. */
-export const LETTERS = piece`a-zA-Z\u00c0-\u1fff\u3040-\udfff\uf900-\ufdff\ufe70-\ufefc`;
+const LETTERS = piece`a-zA-Z\u00c0-\u1fff\u3040-\udfff\uf900-\ufdff\ufe70-\ufefc`;
 
 const WORD = new RegExp(piece`[${LETTERS}\d]+(?:['-][${LETTERS}\d]+|:1\b)*`, 'g');
 const WORD_CHARACTER = casedPattern`[${LETTERS}\d]`;

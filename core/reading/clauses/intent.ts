@@ -41,6 +41,7 @@ const IS_BOILERPLATE = has(`(?:${BOILERPLATE}|${OPENING_HOURS})`);
 const IS_FREE_DAY = pattern`^(?:§\W+${NOTHING_ON}|§: ?-{1,3}|nothing)$`;
 const IS_BOOKING_DETAIL = pattern`^${BOOKING_DETAIL}`;
 const REFERS_TO_EARLIER_TALK = pattern`^(?:(?:as )?per|further to|following|as a)\b[^,§]{0,50}\b(?:conversation|discussion|talk|chat|call|meeting|e-?mail|letter|message)s? §[^§]*$|^as (?:we |i )?(?:discussed|mentioned|agreed|promised|announced)(?: (?:in|at|during)(?: \w+){0,2})? §(?: \w+)?$`;
+const GIVES_A_REASON = pattern`^(?:due to|owing to|because of) [^,]*§$`;
 const IS_SMALL_TALK = pattern`^(?:§ )?(?:${SMALL_TALK}\b|${SIGN_OFF}(?:,(?: \w+){0,2})?$)`;
 const IS_AGREEMENT = pattern`(?:^|[,!-] )(?:${AGREEMENT})(?!\w)`;
 const IS_CALLED_OFF = has(CALLED_OFF);
@@ -117,6 +118,7 @@ const INTENTS: [Intent, Test][] = [
   ['detail', ({ whole }, whens) => IS_FREE_DAY.test(whole) || (whens.length === 0 && IS_BOOKING_DETAIL.test(whole))],
   // A sign-in code's few minutes are no deadline.
   ['detail', ({ whole }, [when]) => /\bexpires?\b/i.test(whole) && (when?.minutesFromNow ?? Infinity) <= 30],
+  ['detail', ({ whole, form }) => form === 'phrase' && GIVES_A_REASON.test(whole)],
   ['cancellation', isCalledOff],
   ['refusal', ({ whole, form }) => form !== 'command' && IS_DECLINED.test(whole.split(/\bif\b/i, 1)[0] ?? '')],
   [

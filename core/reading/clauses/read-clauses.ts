@@ -54,13 +54,13 @@ const FIELDS: [Field, RegExp][] = [
   ['prep', labelled(PREP_LABEL)],
 ];
 const FIELD_INTENTS: Record<Field, Intent> = { detail: 'detail', prep: 'prep', when: 'label', name: 'label' };
-const LABELS_A_DATE = /date|time|ed\b|was|previous|d\.?o\.?b|from|to\b|boarding|@/i;
+const LABELS_A_DATE = /date|time|ed\b|was|previous|d\.?o\.?b|from|to\b|@/i;
 const REFERS_BACK = pattern`
   ^(?:§ )?(?:(?:i|we)(?:'ll| will| can| could|'?m planning to)? )?(?:
     (?:it|this|that)(?:'s|'ll| is| was| will| has| now| starts| runs)|meet(?: you| u| me| us| up)?(?: §)?(?:$| (?:at|in|outside|by|for a(?= §)|there|downstairs))
     |at|in|outside|from|(?:be|get) (?:there|here)|come (?:over|round|by)|arriv\w+|see (?:you|u|ya)|doors|gates|starts?|kick[ -]?off(?= §| is)|ends|finish(?:es)?(?= §)
   )\b`;
-const ACCEPTS_A_TIME = pattern`^§ (?:works|suits|it is|(?:is|sounds|would be) (?:fine|good|great|perfect|ok|better|best))\b(?! for (?:the|an?|our) )`;
+const ACCEPTS_A_TIME = pattern`^§ (?:works|suits|it is|(?:is|sounds|would be) (?:fine|good|great|perfect|ok|better|best))\b(?! for (?:the|an?|our) )|^(?:i|we)(?:'ll| will) (?:take|go with)(?: the)? §`;
 const NAMES_AFRESH = pattern`^(?:§ )?\w+(?:'s| is) (?!§|(?:now|on|at|in|been|going|still|due|from|moved|scheduled|booked|only|actually)\b)`;
 const LONE_HOUR = /^(?:1[0-2]|[1-9])(?= (?:- )?(?![a-z]+[^s ]s\b)[a-z])|(?<=^|[a-z] (?:- )?)(?:1[0-2]|[1-9])$/i;
 const MAX_VERBATIM_WORDS = 8;
@@ -153,7 +153,7 @@ function readRow(row: Stretch): Clause[] {
     ({ title, text, intent }, index) =>
       title &&
       /[^\d\s.,$£€]{2}/.test(text) &&
-      !/^(?:day|week|round) \d+$/i.test(title) &&
+      !/^(?:day|week|round|section|item|slot) \d+$/i.test(title) &&
       (intent !== 'prep' || index === 0),
   );
   const [first, second] = named.map((cell) => (isVerbatim(cell) ? cell.text : cell.title));

@@ -64,7 +64,9 @@ const CASES: { applies: Test; apart: Test }[] = [
   {
     applies: (_, right) => !right.named || right.dependent,
     apart: (left, right, joint) =>
-      right.named && (joint === 'semicolon' || (joint === 'then' && left.clock && right.clock)),
+      right.named &&
+      (joint === 'semicolon' ||
+        (left.clock && right.clock && (joint === 'then' || (right.event && left.day && right.day)))),
   },
   { applies: (_, __, joint) => joint === 'semicolon', apart: always },
   // "Sign and return the form"
@@ -104,6 +106,7 @@ const CASES: { applies: Test; apart: Test }[] = [
       right.event ||
       right.fullCommand ||
       right.statement ||
+      (left.clock && left.endsWithTime && joint === 'comma') ||
       joint === 'then' ||
       (joint === 'and' && !left.statement),
   },
@@ -115,7 +118,10 @@ const CASES: { applies: Test; apart: Test }[] = [
       (right.dated && (right.lowerCase || !left.statement || joint !== 'and')) ||
       (left.intent !== 'prep' && !(left.statement && joint === 'and')),
   },
-  { applies: (left) => left.intent === 'prep', apart: (_, right) => right.statement || (right.event && right.clock) },
+  {
+    applies: (left) => left.intent === 'prep',
+    apart: (_, right) => right.statement || (right.clock && (right.event || right.day)),
+  },
   {
     // "The fair is on Friday and we need helpers"
     applies: (_, right) => right.statement,

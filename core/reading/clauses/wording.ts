@@ -47,7 +47,7 @@ export interface Wording {
 }
 
 const TIME_PREPOSITION = anyOf`
-  at, on, by, from, for, between, btwn?, before, after, un?till?, till?, of, this, on or before, (no|not) later than, latest by, starting( from)?, beginning, commencing,
+  at, on, by, from, for, between, btwn?, b4, before, after, un?till?, till?, of, this, on or before, (no|not) later than, latest by, starting( from)?, beginning, commencing,
   effective, as of, w\.?e\.?f\.?, dated, sometime, any ?time, ${ROUGHLY}`;
 const TIME_WITH_ITS_WORDS = everyMatch`(?:(?:\b${TIME_PREPOSITION} |[@~] ?){1,3}(?:the )?|\bthe (?=§(?! [a-z]{4})))?§(?: (?:sharp|onwards?|at the latest|latest|local time|(?:my|your|our) time|hrs)\b)?`;
 const LINKS = everyMatch`(?:(?:\b(?:at|via|on|here|link)|:) ){0,2}<?${LINK}>?`;
@@ -92,7 +92,7 @@ const PLACES = pattern`^${PLACING} (?!(?:of|for|is|up)\b)`;
 const PLACES_ANYTHING = pattern`^(?:(?:add|schedule|set(?: up)?|create)\b|(?:make|put|fix) an? (?:meeting|appointment))`;
 const AFTERTHOUGHTS = pattern`(?:[\s,.!?-]{1,4}${AFTERTHOUGHT})+$`;
 
-const SUBORDINATE = pattern`,? \b(?:so(?= that| ${SUBJECT}\b| the\b| no)|because|cos|coz|cuz|if|unless|which|who(?=m| )|where|when|while|whether|since|otherwise|due to|owing to|but|(?:as|that|before|after|once|until|and|what|how)(?= (?:${SUBJECT}|is|are|will)\b ))\b(?!$)`;
+const SUBORDINATE = pattern`,? \b(?:so(?= that| ${SUBJECT}\b| the\b| no)|because|cos|coz|cuz|if|unless|which|who(?=m| )|where|when|while|whether|since|otherwise|as(?= § is)|due to|owing to|but|(?:as|that|before|after|once|until|and|what|how)(?= (?:${SUBJECT}|is|are|will)\b ))\b(?!$)`;
 export const FINITE_VERB = pattern`(?:^| )(?<!\b(?:to|a|the|trash|of) )(?:${AUXILIARY}|(?<=\S )(?:${HAPPENS}|needs? to be))\b(?!['-])|'(?:ll|re|ve|m)\b|(?<=\b(?:it|that|there|he|she))'s\b`;
 export const PRONOUN_SUBJECT = pattern`^(?:§ )?${SUBJECT}(?= (?!§)|$)(?<!^IT)`;
 const NOUN_THEN_VERB = pattern`^(?:§ )?(?:(?!(?:${DETERMINER}|${SUBJECT}|me|us|him|them|sure)\b)[^\s§]+ ){1,3}(?:§ )?(?:is|are|was|will|has|must|should|starts|moved)\b`;

@@ -28,9 +28,11 @@ function isPassingMention(thing: Thing, main: Thing): boolean {
       !isScheduled(thing) &&
       (sharedWords(thing.title, main.title) > 0 || namesEvent(thing.title) || /^rsvp/i.test(thing.title))
     );
-  const { day } = compare(main, thing.whens[0] ?? {}, thing.now);
+  const { day, clock } = compare(main, thing.whens[0] ?? {}, thing.now);
   if (isExact(thing))
-    return day === 'same' && sharedWords(thing.title, main.title) > 0 && thing.evidence < main.evidence;
+    return (
+      day === 'same' && sharedWords(thing.title, main.title) > 0 && (clock === 'same' || thing.evidence < main.evidence)
+    );
   const namesAnother = namesEvent(thing.first.clause.title) && sharedWords(thing.title, main.title) === 0;
   return (
     day !== 'different' ||

@@ -105,7 +105,7 @@ function createMentionFinder(locale: string): MentionFinder {
 
 const finders = new Map<string, MentionFinder>();
 
-/** Finds the words that speak of days and times in a sentence, in order. */
+/** Stage 3. Finds the words that speak of days and times in a sentence, in order. */
 export function mentionFinder(locale: string): MentionFinder {
   const finder = finders.get(locale) ?? createMentionFinder(locale);
   finders.set(locale, finder);

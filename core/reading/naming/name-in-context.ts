@@ -56,7 +56,7 @@ function namerOf(note: Note, { topics, subject, outline }: Gathering): Note | un
       ? (names.find(({ segment }) => segment.line.paragraph === note.segment.line.paragraph) ?? names[0])
       : undefined,
     occasions[0],
-    names.find(({ segment }) => segment === note.segment),
+    names.findLast(({ segment }) => segment.line === note.segment.line),
     topics.findLast(({ clause }) => clause.title && ['plan', 'remark', 'task'].includes(clause.intent)),
     subject,
   ];

@@ -62,7 +62,7 @@ export function startOf({ start: written, end, loose }: When, words: string, aft
   return { minutes: onDial, guessed: true, doubtful: onDial < 9 * HOUR && !SAYS_DAYTIME.test(words) };
 }
 
-export function clampLength(minutes: number): number {
+function clampLength(minutes: number): number {
   return Math.min(Math.max(minutes, LIMITS.minDurationMin), LIMITS.maxDurationMin);
 }
 

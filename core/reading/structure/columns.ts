@@ -41,6 +41,7 @@ const COLUMNS: [Column, RegExp][] = [
 
 const FINISHED = pattern`^(?:done|given|submitted|attended|completed?|paid|yes|y|closed|✓|[wld]? ?\d+-\d+)$`;
 const OPENS_WITH_PREP_VERB = pattern`^${PREP_VERB}\b`;
+const IS_A_FIGURE = /^\W?[\d.,]+(?: (?![ap]m)[a-z]+)?$/;
 const SPREADSHEET_EPOCH = '1899-12-30';
 const MAX_NAME_WORDS = 6;
 
@@ -88,8 +89,8 @@ export function rowReader(
       'name',
       'unknown',
       'person',
-    );
-    const others = moreNames.map(({ text }) => text).filter((text) => !/^\W?[\d.,]+(?: (?![ap]m)[a-z]+)?$/.test(text));
+    ).filter(({ text }) => !IS_A_FIGURE.test(text));
+    const others = moreNames.map(({ text }) => text);
     const isBrief = wordsOf(`${name?.text} ${others[0]}`).length <= MAX_NAME_WORDS && !/\d/.test(others[0] ?? '');
     const [start] = under('start');
     const days = under('day').map(dayOf);

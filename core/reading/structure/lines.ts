@@ -13,6 +13,7 @@ const TITLE_MARK = /^#{1,6} /;
 
 const UNFINISHED = pattern`\b${anyOf`a, an, the, of, to, at, and, or, with, for, from, your, our, their, is, are, be, will, that, between, until, please`}$`;
 const OWN_LINE = pattern`^[a-z][a-z &/-]{1,24}:\s|\t|\|| {3}\S`;
+const DIARY_LINE = pattern`^[^-]{1,30} - .*\d(?: ?[ap]m)?$`;
 const SALUTATION = pattern`^${GREETING}\b[^.!?]{0,40}$`;
 const MIN_WRAP_WIDTH = 48;
 
@@ -58,7 +59,10 @@ function continues(above: Line, line: Line, isProse: boolean): boolean {
   if (UNFINISHED.test(ending) && first.length > 20 && !/\bA$/.test(ending)) return true;
   if (above.role === 'entry') return line.indent > above.indent && first.length >= MIN_WRAP_WIDTH;
   if (!isProse || SALUTATION.test(first)) return false;
-  return /^[a-z]/.test(second) || (first.length >= MIN_WRAP_WIDTH && !OWN_LINE.test(first.slice(0, 28)));
+  return (
+    /^[a-z]/.test(second) ||
+    (first.length >= MIN_WRAP_WIDTH && !OWN_LINE.test(first.slice(0, 28)) && !DIARY_LINE.test(first))
+  );
 }
 
 /** Rejoins sentences that a mail program or a printed page broke into lines. */

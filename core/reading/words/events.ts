@@ -58,7 +58,7 @@ const NUMBERED_EVENTS = wordSet`class lesson session lecture exam test quiz game
 
 export const EVENING_WORD = anyOf`
   dinner, supper, drinks?, tonight, evening, nights?, pub, bar, beers?, pints?, wine, cocktails?, movies?, film, cinema, concert, gig,
-  theat(re|er), show, party, disco, trivia, karaoke, poker, bed, bedtime, date with, curry, pizza, takeaway, restaurant,
+  theat(re|er), show, party, disco, trivia, karaoke, poker, bed, bedtime, date with, curry, pizza, sushi, tacos, ramen, tapas, takeaway, restaurant,
   happy hour, pta, hoa, book club, babysitter, sitter, bbq, barbecue, fireworks, gala, prom, sleepover, bowling, table for, comedy, (people|friends) (over|round)`;
 
 export const MORNING_WORD = anyOf`breakfast, brekkie, brekky, brunch, morning, wake, get up, alarm, sunrise, school run, school drop, stand-?up, parkrun`;

@@ -35,7 +35,7 @@ export const EMPTY_WORDS = wordSet`
   rescheduled reschedule postponed rearranged delayed brought bumped revised duration length repeat repeats keep inclusive hang says know love shouldn't won't anymore normal usual ü x xx xxx`;
 
 /** Empty words that, standing alone, do name something. */
-export const PLAIN_NAME = anyOf`(go (for a |to )?|back to |start |finish |off )?(run(ning)?|work), work out, planning, (your |the )?((open|moving|last) day|start date)( is)?, (day |time )off, early (finish|start), late start, early, late, i'?m off, kickoff, come (over|round)`;
+export const PLAIN_NAME = anyOf`(go (for a |to )?|back to |start |finish |off )?(run(ning)?|work), work out, planning, (your |the )?((open|moving|last) day|start date)( is)?, (day |time )off, early (finish|start), late start, early, late, i'?m off( work)?, kickoff, come (over|round)`;
 
 /** Small words of languages that share English's letters. */
 export const FOREIGN_WORDS = wordSet`

@@ -29,8 +29,8 @@ export const ASKING = anyOf`
   please( do)?, pls, plz, kindly, (can|could|would|will) (you|u|ya|someone|everyone|all parents|parents)( all| both| guys)?( mind| be able to| possibly)?,
   (any chance|(i was |was )?wondering if|do you think|([\w']+ ){0,4}(great|delighted|pleased|glad|honou?red|love it|grateful|helpful|good|lovely|appreciated?( it)?) if) (you|u) (can|could|would), are you able to, do you mind,
   if you could, if you can(?= (please|just)), (when|if) you (get|have) a (chance|sec(ond)?|min(ute)?|mo(ment)?), (i |we )?(need|want|would like|'d like|ask|request|encourage) (you|u|everyone|all parents|parents) to, (i|we)'d like you to, we (kindly )?(ask|request) that( you| parents| all \w+)?,
-  (you|u|everyone|all|(all )?(parents|staff|employees|residents|families|members|students|pupils|children|kids|players|participants|attendees))('ll| will)? (also |still )?(needs? to|ha(ve|s) to|must|should|(is|are) (kindly |hereby )?(informed|directed|instructed|requested|asked|required|reminded|advised|expected|encouraged) to),
-  (make|be) sure (to|(that )?you)( have)?, ensure (that )?you, it is (very )?(important|essential|imperative|vital) that you, (don'?t|do not) forget( to| about| that)?, remember( to| that)?`;
+  (you|u|everyone|all( \w+s)?|(all )?(parents|staff|employees|residents|families|members|students|pupils|children|kids|players|participants|attendees))('ll| will)? (also |still )?(needs? to|ha(ve|s) to|must|should|(is|are) (kindly |hereby )?(informed|directed|instructed|requested|asked|required|reminded|advised|expected|encouraged) to),
+  (make|be) sure (to|(that )?you)( have)?, ensure (that )?you, (i|we)('d| would) appreciate( receiving)?(?! it| if), it is (very )?(important|essential|imperative|vital) that you, (don'?t|do not) forget( to| about| that)?, remember( to| that)?`;
 
 /** Words by which writers set themselves a task. */
 export const RESOLVING = anyOf`

@@ -36,7 +36,7 @@ export const CALLED_OFF = anyOf`
 
 export const DECLINING = anyOf`
   (can'?t|cannot|can not|won'?t|(un|not |n'?t be |not be )able to|not going to|not gonna) (make|do|come|attend|go|join|be there), ^(i |we )?can'?t(?=$|[,.!]| §| sorry), (doesn'?t|does not|won'?t|don'?t) (work|suit),
-  ^(sorry |no )?not §$, no good, not possible, (i'?ll|have to|gonna|need to) (pass|skip|bail|pull out|drop out|miss|give it a miss), count (me|us) out, rain ?check, another time, not (free|available|around), ^no,? (thanks|sorry)$, (i'?m|i am|we'?re) (busy|out(?=$|[,.!]))`;
+  ^(sorry |no )?not §(?=$|,| as), no good, not possible, (i'?ll|have to|gonna|need to) (pass|skip|bail|pull out|drop out|miss|give it a miss), count (me|us) out, rain ?check, another time, not (free|available|around), ^no,? (thanks|sorry)$, (i'?m|i am|we'?re) (busy|out(?=$|[,.!]))`;
 
 export const MOVED = anyOf`
   moved, moving(?= (it|to|from|our|the|§)), moves to, (move|push|shift|switch|change|bump) (it|that|this|to|our \w+|back), pushed, pushing, shifted, switched, bumped, changed, rescheduled, reschedul(e|ing) (it |that )?(to|for), rearranged, rebooked, postponed, preponed,
@@ -56,14 +56,14 @@ export const LIST_TITLE = anyOf`
 
 export const WHEN_LABEL = anyOf`
   when, ((event|appointment|appt|start|new|delivery|due|travel|journey|exam|visit|meeting|departure|show) )?(dates?|day|times?|timings?), (date|day) ?(and|&|/) ?time, date of \w+,
-  starts?, ends?, end (time|date), finish, duration, length, (time )?slot, (arrival |delivery )?window, departs?, departure, arrives?, arrival, dep, arr, doors( open)?, kick[ -]?off, due, repeats?`;
+  starts?, ends?, end (time|date), finish, duration, length, (time )?slot, (arrival |delivery )?window, departs?, departure, arrives?, arrival, dep, arr, boarding( time)?, doors( open)?, kick[ -]?off, due, repeats?`;
 
 export const NAME_LABEL = anyOf`what, event( name| type)?, title, topic, subject, service, treatment, (appointment |visit )?type, reason( for visit)?, purpose, activity, occasion, procedure, movie, film`;
 
 export const DETAIL_LABEL = anyOf`
   where, location, venue, address, place, room, who, with, host, organi[sz]er, attendees?, guests?, invitees?, speakers?, required, optional, patient, name, passengers?, provider, clinician, stylist, from, to,
   ((booking|order|confirmation|meeting|tracking|your) )?(ref(erence)?|id|number|no|code), confirmation, pnr(?=:? ?\w+$), passcode, password, pin, dial[ -]in, phone, tel, mobile, fax, e-?mail(?=: ?\S+@), web(site)?, link, contact,
-  cost, price, total, fee, amount, admission, entry, tickets?, seats?, gate, terminal, platform, status, party size, time ?zone, boarding( time)?,
+  cost, price, total, fee, amount, admission, entry, tickets?, seats?, gate, terminal, platform, status, party size, time ?zone,
   (order|issue|invoice|statement|booking|purchase|original|previous|old) (date|time), (issued|ordered|booked|printed|posted|last updated|created)( on)?, was, previously, d\.?o\.?b\.?, date of birth`;
 
 /** The same, with no colon. */

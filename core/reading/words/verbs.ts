@@ -35,7 +35,7 @@ export const HAPPENS = anyOf`
 
 export const PAST_VERB = anyOf`
   was(n'?t)?, were(n'?t)?, had, did(n'?t)?, went, met, saw, came, took, spent, spoke, sent, gave, won, lost, left, paid, bought,
-  woke, slept, informed, drove, flew, felt, brought(?! forward), caught, told, got (his|her|their), ran, ate, found, heard, wrote, forgot, raised, enjoyed, loved, played, stayed, finished, visited, attended, received,
+  debited(?<!(be|ly) debited), credited(?<!(be|ly) credited), woke, slept, informed, drove, flew, felt, brought(?! forward), caught, told, got (his|her|their), ran, ate, found, heard, wrote, forgot, raised, enjoyed, loved, played, stayed, finished, visited, attended, received,
   missed, talked, discussed, happened, arrived, called, emailed, tried, signed, submitted, completed, dropped, picked, ended`;
 
 export const DONE = anyOf`done, paid, sent, delivered, received, processed, completed, submitted, collected, refunded, credited, debited, sorted, finished, signed`;

@@ -17,7 +17,9 @@ interface ChatFormat {
 }
 
 const FORMATS: Record<string, ChatFormat> = {
-  whatsApp: { opening: pattern`^\[(?<stamp>${DATED_STAMP})\] ${SPEAKER}` },
+  whatsApp: {
+    opening: pattern`^\[(?<stamp>${DATED_STAMP})\] (?:${SPEAKER}|[^:]* (?:left|joined|added|removed|changed)\b[^:]*$)`,
+  },
   whatsAppAndroid: {
     opening: pattern`^(?<stamp>\d{1,4}[-/.]\d\d?[-/.]\d{2,4},? ${STAMP_CLOCK}) - (?:${SPEAKER}|(?=messages and calls))`,
   },

@@ -2,7 +2,7 @@ import { piece } from '../patterns';
 import { MONTH, WEEKDAY } from '../words/calendar';
 
 export const STAMP_CLOCK = piece`\d\d?[:.]\d\d(?:[:.]\d\d)?(?: ?[ap]\.? ?m\.?)?`;
-export const NUMERIC_DATE = piece`\d{1,4}[-/.]\d\d?(?:[-/.]\d{2,4})?`;
+const NUMERIC_DATE = piece`\d{1,4}[-/.]\d\d?(?:[-/.]\d{2,4})?`;
 
 const NAMED_DATE = piece`(?:${MONTH}\.? \d\d?(?:st|nd|rd|th)?|\d\d?(?:st|nd|rd|th)? ${MONTH})(?:,? \d{4})?`;
 export const STAMP_DAY = piece`(?:today|yesterday|(?:${WEEKDAY},? )?(?:${NUMERIC_DATE}|${NAMED_DATE})|${WEEKDAY})`;

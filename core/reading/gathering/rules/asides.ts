@@ -37,7 +37,9 @@ export const rememberTopic: Rule = (note, gathering) => {
     !agrees &&
     (occasion || note.segment.message.medium !== 'chat' || note.segment.message === last?.first.segment.message)
       ? title
-      : occasion;
+      : note.fromUser && !note.own
+        ? ''
+        : occasion;
   const outranksName =
     field === 'name' && last && !last.first.clause.title && !last.notes.some(({ clause }) => clause.field === 'name');
   if (last && name && isNear(last, note) && (!last.title || outranksName)) {

@@ -73,7 +73,7 @@ function isSameThing(thing: Thing, note: Note, gathering: Gathering): boolean {
   if (thing.status === 'dropped') return false;
   if (clock === 'same' && (day === 'same' || shared > 0 || thing === gathering.things.at(-1))) return true;
   if (
-    (thing === gathering.things.at(-1) || /\b(?:starts|begins)\b/i.test(body)) &&
+    (thing === gathering.things.at(-1) || !thing.title || /\b(?:starts|begins)\b/i.test(body)) &&
     isNear(thing, note) &&
     completes(thing, note)
   )

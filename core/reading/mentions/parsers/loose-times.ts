@@ -39,7 +39,7 @@ const partOfDay = phraseParser(
     const standsAlone =
       (before === '' || /\b(?:the|on) $/i.test(before) || after.startsWith(' of')) && BEFORE_DAY_OR_CLOCK.test(after);
     const isTime =
-      (before === '' && /^(?::| -)/.test(after)) ||
+      (before === '' && /^(?::| -|$)/.test(after)) ||
       /\b(?:th|in )/i.test(lead) ||
       AFTER_DAY.test(before) ||
       (isSpelledOut &&

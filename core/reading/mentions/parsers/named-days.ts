@@ -33,7 +33,7 @@ const NAMED_DAYS = glossary<DayRule>({
   [TODAY]: daysAhead(0),
   [TOMORROW]: { ...daysAhead(1), form: 'tomorrow' },
   [`(the )?day after ${TOMORROW}, overmorrow`]: daysAhead(2),
-  'yesterday, yday, last night': daysAhead(-1),
+  'yesterday, yday, last ni(ght|te)': daysAhead(-1),
   '(the )?day before yesterday': daysAhead(-2),
   [`(last|this past) (${WEEK}|${WEEKEND}|month|year|term)(?! of)`]: daysAhead(-7),
   [`this ${WEEK}, (the )?current ${WEEK}`]: weeksAhead(0),
