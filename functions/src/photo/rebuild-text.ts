@@ -71,13 +71,13 @@ function rebuildPage(boxes: TextBox[], context: ReadingContext): PageText {
   const panes = without(sidePanesOf(everything), controls);
   const content = without(everything, [...controls, ...panes]);
   const screen = merge([...statusBar, ...content]);
-  if (isChat(without(everything, [...statusBar, ...panes]), screen, onPhone)) {
+  if (isChat(without(everything, [...statusBar, ...panes]), screen, onPhone, context)) {
     return { plans: [chatLines(content, screen).join('\n')], other: [] };
   }
 
   const quoted = quotedMailIn(content);
   const phrases = STAGES.reduce((found, stage) => stage(found, context), without(content, quoted));
-  const dateline = datelineOf(phrases, controls.length > 0);
+  const dateline = datelineOf(phrases, controls.length > 0, context);
   const page = pageOf(without(phrases, [dateline]), dateline !== undefined, context);
   const { plans, spent } = plansOn(page);
   const [opening = '', ...others] = plans;

@@ -57,6 +57,18 @@ test('a timetable cell takes its column in the named week, and its row', () => {
   ).toEqual(['2027-01-18 09:00 +90 Physics', '2027-01-19 13:00 +60 Drama', '2027-01-20 09:00 +90 Art']);
 });
 
+test('a row may name its own week', () => {
+  expect(
+    read(`
+    #Swim lessons
+    Week of     Monday     Tuesday    Friday
+
+    1 Feb       4pm
+
+    8 Feb                             5pm`),
+  ).toEqual(['2027-02-01 16:00 Swim lessons', '2027-02-12 17:00 Swim lessons']);
+});
+
 test('a timetable may have its days down the side', () => {
   expect(
     read(`

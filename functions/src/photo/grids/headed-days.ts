@@ -1,14 +1,14 @@
 import { format } from 'date-fns/format';
 import type { ReadingContext } from '@/core/model/reading';
 import { calendarDay, comingWeekday, monthOf, yearOf } from '@/core/reading/mentions/day-rules';
-import { mentionFinder } from '@/core/reading/mentions/find-mentions';
 import { pattern } from '@/core/reading/patterns';
 import { MONTH, MONTHS, WEEKDAY, WEEKDAYS } from '@/core/reading/words/calendar';
 import { type Day, dayToDate, mondayOf, shiftDay, weekdayOf } from '@/core/time/day';
 import { dayOf } from '@/core/time/zone';
-import { isSentence, type Phrase } from '../layout/phrase';
+import { daysNamed, isSentence, type Phrase } from '../layout/phrase';
 
 const MONTH_HEADING = pattern`\b(${MONTH})\b(?:.*?\b(20\d\d)\b)?`;
+const WEEK_HEADING = /\bw(?:eek|k|\/?[cb]|\/e)\b/i;
 const PART_OF_A_DATE = pattern`^(?:(${WEEKDAY})[.,]?)? ?(?:(\d\d?)(?:st|nd|rd|th)?)?(?: (${WEEKDAY}))?$`;
 
 export const spelledOut = (day: Day): string => format(dayToDate(day), 'EEE d MMM yyyy');
@@ -25,14 +25,14 @@ export function monthIn(headings: Phrase[], { now, zone }: ReadingContext): Day 
   return calendarDay(Number(year ?? yearOf(lately) + Number(month < monthOf(lately))), month, 1);
 }
 
-function weekIn(headings: Phrase[], { now, zone, locale }: ReadingContext): Day | undefined {
+/** The first day of the week that the nearest of the headings names: "w/c 11 Jan", "11-15 January", "next week". */
+function weekIn(headings: Phrase[], context: ReadingContext): Day | undefined {
   const heading = headings.findLast(
-    ({ text, day }) => /\d/.test(day) && (/\bw(?:eek|k|\/?[cbe])\b/i.test(text) || /-|\bto\b/.test(day)),
+    ({ text, day }) => /week/i.test(day) || (/\d/.test(day) && (WEEK_HEADING.test(text) || /-|\bto\b/.test(day))),
   );
-  const rule = mentionFinder(locale)(heading?.day ?? headings.findLast(({ day }) => /week/i.test(day))?.day ?? '')[0]
-    ?.when.day;
-  const day = rule?.on(dayOf(now, zone));
-  if (!day || !heading) return day && mondayOf(day);
+  const [day] = daysNamed(heading?.day ?? '', context);
+  if (!day || !heading) return undefined;
+  if (!/\d/.test(heading.day)) return mondayOf(day);
   return /\bending\b|\bw\/e\b/i.test(heading.text) ? shiftDay(day, -6) : day;
 }
 

@@ -14,7 +14,7 @@ import {
   without,
 } from '../layout/box';
 import { headlineOf } from '../layout/headline';
-import { finishedRows, isOnlyDay, isOnlyTime, isSentence, joined, type Phrase } from '../layout/phrase';
+import { finishedRows, isOnlyDay, isOnlyTime, isSentence, joined, type Phrase, phraseOf } from '../layout/phrase';
 import { best, usualStep } from '../numbers';
 import { columnFinder, entriesIn, entryRow } from './cells';
 import { completeDay } from './headed-days';
@@ -45,7 +45,8 @@ function rowsIn({ headings, labels, cells, above }: Grid, context: ReadingContex
     return spaces.flatMap(entriesIn).flatMap((entry) => {
       const label = labelOf(entry);
       const name = hasWords(entry.rest) ? entry.rest : `${label?.rest ?? ''} ${headlineOf(above)?.rest ?? ''}`;
-      return entryRow(name, completeDay(heading.day, above, context), entry.time || (label?.time ?? ''));
+      const week = label?.day ? [phraseOf([label], `week of ${label.day}`)] : above;
+      return entryRow(name, completeDay(heading.day, week, context), entry.time || (label?.time ?? ''));
     });
   });
 }

@@ -1,3 +1,4 @@
+import type { ReadingContext } from '@/core/model/reading';
 import { anyOf, pattern } from '@/core/reading/patterns';
 import { namesEvent } from '@/core/reading/words/events';
 import { DATED_STAMP, STAMP_CLOCK } from '@/core/reading/wrapping/stamps';
@@ -17,7 +18,8 @@ import {
   widthOf,
   without,
 } from '../layout/box';
-import { hasWhen, isOnlyWhen, isSentence, type Phrase, wordCount } from '../layout/phrase';
+import { fieldOf } from '../layout/fields';
+import { hasWhen, isOnlyWhen, isSentence, isStillToCome, type Phrase, wordCount } from '../layout/phrase';
 import { COMPOSER, PRESENCE_WORDS } from '../layout/screen';
 import { UNFINISHED } from '../layout/words';
 
@@ -28,6 +30,8 @@ const MAIL = pattern`^(?:to me\b|to:|subject:|\W*inbox)`;
 const TALK = pattern`[?!]|\b(?:i|you|we|thanks|ok)\b`;
 const NAME = /^[~#]? ?\p{Lu}[\p{L}.'-]*(?: \(?\p{Lu}[\p{L}.')-]*){0,2}(?: \(.*\))?$/u;
 
+const SENDER = new RegExp(`${NAME.source}|^[\\w.]+$`, 'u');
+
 // Delivery ticks are read as a stray mark or two.
 const LONE_STAMP = pattern`^(?:\S )?${STAMP_CLOCK}(?: ?[^\s?!]{1,2})?$`;
 const CLOSING_STAMP = pattern` \d\d?:\d\d(?: ?[ap]m)?(?: ?[/vy]{1,2})?$`;
@@ -36,6 +40,8 @@ const AWAITS_A_TIME = pattern`(?:[@-]|\b${anyOf`at, to, by, from, until, till, f
 
 const senderIn = (text: string): string => unstamped(text.replace(DATED_SIGNATURE, ''));
 const unstamped = (text: string): string => text.replace(CLOSING_STAMP, '');
+
+const endsInStamp = (text: string): boolean => CLOSING_STAMP.test(text) && !AWAITS_A_TIME.test(unstamped(text));
 
 /** "Yesterday", across the middle of the page. */
 function isDivider(line: Phrase, page: TextBox): boolean {
@@ -58,36 +64,39 @@ function endsAMessage(line: Phrase, above?: Phrase): boolean {
   );
 }
 
-export function isChat(phrases: Phrase[], page: TextBox, onPhone: boolean): boolean {
+/** No one sign tells a chat from another screen, so several must agree. */
+export function isChat(phrases: Phrase[], page: TextBox, onPhone: boolean, context: ReadingContext): boolean {
   const talk = phrases.filter(({ rest }) => wordCount(rest) >= 3);
   if (talk.length === 0 || phrases.some(({ text }) => MAIL.test(text))) return false;
   if (phrases.some(({ text }, index) => COMPOSER.test(text) || (index < 4 && PRESENCE.test(text)))) return true;
 
   // A booking or a ticket has lone times too, but also a date on a line of its own.
-  const loneDates = phrases.filter((line) => isOnlyWhen(line) && /\d/.test(line.day) && !isDivider(line, page));
+  const loneDates = phrases.filter(
+    (line) => isOnlyWhen(line) && /\d/.test(line.day) && (!isDivider(line, page) || isStillToCome(line, context)),
+  );
   if (loneDates.some((date) => !endsAMessage(date, nextAbove(date, phrases)))) return false;
-  const stamps = phrases.filter((phrase) => isStamp(phrase));
-  const signatures = phrases.filter(
-    ({ text, day }) => CLOSING_STAMP.test(text) && NAME.test(unstamped(text)) && !namesEvent(text) && !day,
+  const stamps = phrases.filter(
+    (line) => isStamp(line) || (endsInStamp(line.text) && !line.day && !isOnlyWhen(line) && !fieldOf(line).label),
   );
-  const hasDivider = phrases.some(
-    (line) => isDivider(line, page) && DIVIDER.test(line.text) && line.size <= usualSize(talk),
-  );
-  const areStampsStaggered = columnsOf(stamps).length > 1 && (hasDivider || usualSize(stamps) < 0.9 * usualSize(talk));
-  const isTalk =
-    areStampsStaggered || talk.some(({ text }) => TALK.test(text)) || isSentence(merge(rowsOf(phrases).flat()));
-  const hasReplies = talk.some(
-    (line) => TALK.test(line.text) && line.left > page.left + widthOf(page) / 4 && line.right > page.right - line.size,
-  );
+  const signatures = phrases.filter(({ text, time }) => time && SENDER.test(senderIn(text)) && !namesEvent(text));
+  const isConversation = talk.filter(({ text }) => TALK.test(text)).length >= Math.max(2, talk.length / 2);
+  const isReply = ({ text, left, right, size }: Phrase): boolean =>
+    TALK.test(text) && left > page.left + widthOf(page) / 4 && right > page.right - size;
   const signs = [
     onPhone,
-    hasDivider,
-    hasReplies,
-    stamps.length + signatures.length >= 2,
-    signatures.length >= 3,
+    stamps.length >= 2,
+    signatures.length >= 2,
+    isConversation && stamps.length > 0,
+    talk.some(isReply),
     stamps.some(({ text }) => RECEIPT.test(text)),
+    phrases.some((line) => isDivider(line, page) && DIVIDER.test(line.text)),
+    columnsOf(stamps).length > 1 && usualSize(stamps) < 0.9 * usualSize(talk),
   ];
-  return isTalk && signs.filter(Boolean).length >= 2;
+  const hasProse = talk.some(({ text }) => TALK.test(text)) || isSentence(merge(rowsOf(phrases).flat()));
+  return (
+    signs.filter(Boolean).length >= (onPhone && hasProse ? 2 : 3) ||
+    signatures.filter(({ day }) => DIVIDER.test(day)).length >= 2
+  );
 }
 
 interface Bubble {
@@ -109,7 +118,7 @@ function bubblesOf(phrases: Phrase[], page: TextBox): Bubble[] {
   const isName = (line: Phrase): boolean => {
     const below = lines[lines.indexOf(line) + 1];
     return (
-      NAME.test(senderIn(line.text)) &&
+      (line.day ? SENDER : NAME).test(senderIn(line.text)) &&
       !namesEvent(line.text) &&
       !isOnlyWhen(line) &&
       below !== undefined &&
@@ -164,8 +173,8 @@ export function chatLines(phrases: Phrase[], page: TextBox): string[] {
     }
     speaker = sender ?? speaker;
     const isMine = !sender && left > margin + 2 * size && right > page.right - widthOf(page) / 4;
-    const endsInStamp = stampsEveryMessage && !isStamped && !AWAITS_A_TIME.test(unstamped(text));
-    const message = `${isMine ? 'Me' : speaker}: ${endsInStamp ? unstamped(text) : text}`;
+    const words = stampsEveryMessage && !isStamped && endsInStamp(text) ? unstamped(text) : text;
+    const message = `${isMine ? 'Me' : speaker}: ${words}`;
     return sender && datesItsSenders ? [`Sent: ${sent ?? 'Today'}`, message] : message;
   });
 }

@@ -127,6 +127,20 @@ describe('a letter', () => {
     expect(result.reading.items[0].prep).toEqual(['Bring a packed lunch', 'Bring a raincoat']);
   });
 
+  test('gives each line of a timetable the day that introduces it', () => {
+    expect(
+      read(`
+      Hi all,
+
+      Here is the plan for Friday 15 January:
+
+      9:00 AM Strategy review
+      2:00 PM Bowling
+
+      Thanks,`),
+    ).toEqual(['2027-01-15 09:00 Strategy review', '2027-01-15 14:00 Bowling']);
+  });
+
   test('takes no plan from the older mail that it quotes', () => {
     expect(
       read(`

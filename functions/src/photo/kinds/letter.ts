@@ -1,10 +1,11 @@
+import type { ReadingContext } from '@/core/model/reading';
 import { pattern } from '@/core/reading/patterns';
 import { namesEvent } from '@/core/reading/words/events';
 import { BULLET } from '../layout/blocks';
 import { centreY, rowsOf, runsOf, topDown } from '../layout/box';
 import { headlineOf } from '../layout/headline';
-import { hasWhen, isOnlyWhen, isSentence, type Phrase, wordCount } from '../layout/phrase';
-import { SALUTATION, SIGNS_OFF } from '../layout/words';
+import { hasWhen, isStillToCome, isOnlyTime, isOnlyWhen, isSentence, type Phrase, wordCount } from '../layout/phrase';
+import { DEADLINE, SALUTATION, SIGNS_OFF } from '../layout/words';
 import { asTheyStand, datesAPlan, isPrep, type Page, type Selection, textsOf } from './page';
 
 const MAIL_HEADER = pattern`^(?:to me\b|(?:cc|subject|sent):)|\w@\w`;
@@ -12,6 +13,9 @@ const ADDRESSED = /^(?:to|from):/i;
 const SENT_LABEL = pattern`^(?:sent|dated?|received):? *`;
 
 const SUBJECT_LABEL = /^(?:subject|sub|re): */i;
+
+/** A newsletter is often dated the end of its week. */
+const POSTDATING_DAYS = 7;
 
 const isStamp = (line: Phrase): boolean => isOnlyWhen({ ...line, rest: line.rest.replace(SENT_LABEL, '') });
 const isRunningText = (line: Phrase): boolean =>
@@ -32,16 +36,25 @@ function mailStampIn(head: Phrase[], onScreen: boolean): Phrase | undefined {
 }
 
 /** The date on which a letter, newsletter or mail was written. */
-export function datelineOf(phrases: Phrase[], onScreen: boolean): Phrase | undefined {
+export function datelineOf(phrases: Phrase[], onScreen: boolean, context: ReadingContext): Phrase | undefined {
   const lines = topDown(phrases);
   const bodyStart = lines.findIndex((line) => SALUTATION.test(line.text) || isRunningText(line));
   const head = lines.slice(0, bodyStart < 0 ? -3 : bodyStart);
   const isLetter = lines.some(({ text }) => SALUTATION.test(text) || SIGNS_OFF.test(text));
-  const isNewsletter = lines.some((line) => line.day && isRunningText(line)) && !head.some(({ time }) => time);
+  const datesBelow = lines.slice(head.length).filter(datesAPlan);
+  const isNewsletter =
+    (datesBelow.length > 1 || datesBelow.some(isRunningText)) &&
+    !head.some(({ time }) => time) &&
+    !lines.some(isOnlyTime);
   const isPrintedDate = (line: Phrase): boolean =>
-    (isLetter && isStamp(line)) ||
-    ((isLetter || isNewsletter) && /\d{4}/.test(line.day) && !line.time && !namesEvent(line.rest));
-  const dateline = mailStampIn(head, onScreen) ?? (bodyStart < 0 ? undefined : head.find(isPrintedDate));
+    isStamp(line)
+      ? isLetter || (isNewsletter && !datesBelow.every(({ rest }) => DEADLINE.test(rest)))
+      : (isLetter || isNewsletter) && /\d{4}/.test(line.day) && !line.time && !namesEvent(line.rest);
+  const dateline =
+    mailStampIn(head, onScreen) ??
+    (bodyStart < 0
+      ? undefined
+      : head.find((line) => isPrintedDate(line) && !isStillToCome(line, context, POSTDATING_DAYS)));
   // The only date on a page is what the page is about.
   const hasOtherDates = lines.some(
     (line) => line !== dateline && (line.day || line.finished || (hasWhen(line) && !head.includes(line) && isLetter)),
@@ -88,8 +101,13 @@ export function asLetter({ lines }: Page): Selection {
     lines.slice(0, start + 2).find((line) => SUBJECT_LABEL.test(line.text) && !hasWhen(line)) ??
     heading ??
     headlineOf(head);
+  const isStrayTime = (line: Phrase, index: number): boolean => isOnlyTime(line) && lines[index - 1]?.time !== '';
   const body = lines.filter(
-    (line, index) => line !== subject && !head.includes(line) && (saysSomething(line) || lines[index + 1]?.day),
+    (line, index) =>
+      line !== subject &&
+      !isStrayTime(line, index) &&
+      !head.includes(line) &&
+      (saysSomething(line) || lines[index + 1]?.day),
   );
   // A blank line keeps the reader from joining two lines, but would part a list from its heading.
   const paragraphs = runsOf(textsOf(body), (upper, lower) => upper.endsWith(':') || lower.startsWith('- ')).map((run) =>

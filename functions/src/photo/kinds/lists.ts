@@ -1,7 +1,7 @@
 import { pattern } from '@/core/reading/patterns';
 import { startsWithTaskVerb } from '@/core/reading/words/verbs';
 import { type Block, BULLET } from '../layout/blocks';
-import { inOneColumn, runsOf, textOf, usualSize } from '../layout/box';
+import { gapBelow, inOneColumn, nextAbove, nextBelow, runsOf, textOf, usualSize } from '../layout/box';
 import { fieldOf } from '../layout/fields';
 import { headlineOf } from '../layout/headline';
 import { hasWhen, isOnlyDay, isOnlyWhen, isSentence, joined, type Phrase, phraseOf, wordCount } from '../layout/phrase';
@@ -22,20 +22,40 @@ export const asSchedule: PageKind = (page) => {
   return asTheyStand(page.lines.filter((line) => line.finished || isPrep(line) || isPlan(line)));
 };
 
+/** A line stands closer to the name under it than to the line over it. */
+function leadsTheNext(line: Phrase, lines: Phrase[]): boolean {
+  const [above, below] = [nextAbove(line, lines), nextBelow(line, lines)];
+  return below !== undefined && !isOnlyWhen(below) && (!above || gapBelow(line, below) + 0.2 < gapBelow(above, line));
+}
+
 /** Days as headings, with things at their own times under them. */
 export const asAgenda: PageKind = ({ lines }) => {
   const things = lines.filter(
-    (line) => line.time && !line.day && !isOnlyWhen(line) && !fieldOf(line).label && !STAGE_OF_EVENT.test(line.rest),
+    (line) =>
+      line.time &&
+      !line.day &&
+      !isOnlyWhen(line) &&
+      !isSentence(line) &&
+      !fieldOf(line).label &&
+      !STAGE_OF_EVENT.test(line.rest),
   );
-  const isHeaded = lines.some((line, index) => isOnlyDay(line) && things.some((thing) => thing === lines[index + 1]));
-  if (things.length < 2 || !isHeaded) return undefined;
-  const spent = lines.filter(
-    (line, index) =>
-      hasWhen(line) ||
-      (isTask(line) && index > lines.findIndex(isOnlyDay)) ||
-      isPrep(line) ||
-      lines.slice(index - 1, index).some(isOnlyDay),
+  const headings = lines.filter((line) => isOnlyDay(line) || (line.day && !line.time && line.text.endsWith(':')));
+  const start = lines.findIndex(
+    (line, index) => headings.includes(line) && lines.slice(index + 1, index + 3).some((next) => things.includes(next)),
   );
+  // In a programme, each date stands under its own name.
+  const opening = headings.filter((heading) => leadsTheNext(heading, lines));
+  const isProgramme = headings.length > 1 && opening.length === 0 && things.length <= headings.length;
+  if (start < 0 || isProgramme || (things.length < 2 && opening.length < Math.max(2, headings.length)))
+    return undefined;
+
+  const end = lines.findLastIndex((line) => things.includes(line));
+  const isListed = (line: Phrase, index: number): boolean =>
+    index > start &&
+    (isTask(line) ||
+      (index < end && /^\d/.test(line.text)) ||
+      headings.some((heading) => heading === lines[index - 1]));
+  const spent = lines.filter((line, index) => hasWhen(line) || isPrep(line) || isListed(line, index));
   return { plans: [textsOf(spent).join('\n')], spent };
 };
 
@@ -84,7 +104,8 @@ export const asJottings: PageKind = ({ all, lines, blocks, hasDateline }) => {
     meansOf(lines) ||
     lines.length < all.length ||
     lines.some(isPrinted) ||
-    lines.filter(isSentence).length > 1
+    lines.filter(isSentence).length > 1 ||
+    lines.some(({ text }) => wordCount(text) > 12)
   )
     return undefined;
 

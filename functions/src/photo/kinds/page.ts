@@ -1,5 +1,4 @@
 import type { ReadingContext } from '@/core/model/reading';
-import { mentionFinder } from '@/core/reading/mentions/find-mentions';
 import { pattern } from '@/core/reading/patterns';
 import { MONTH, WEEKDAY } from '@/core/reading/words/calendar';
 import { CLOSURE, namesEvent } from '@/core/reading/words/events';
@@ -8,7 +7,16 @@ import { toWallTime } from '@/core/time/zone';
 import { type Block, blocksOf, BULLET, unwrapped } from '../layout/blocks';
 import { inOneColumn, gapBelow, type Run, runsOf } from '../layout/box';
 import { splitFields } from '../layout/fields';
-import { hasWhen, isOnlyWhen, isSentence, type Phrase, phraseOf, splitWhen, wordCount } from '../layout/phrase';
+import {
+  daysNamed,
+  hasWhen,
+  isOnlyWhen,
+  isSentence,
+  type Phrase,
+  phraseOf,
+  splitWhen,
+  wordCount,
+} from '../layout/phrase';
 import { DEADLINE, PAPERWORK, PREP, PRICE, SIGNS_OFF } from '../layout/words';
 
 export interface Page {
@@ -73,12 +81,10 @@ function isAllPaperwork(line: Phrase): boolean {
 }
 
 /** A line's one date is over, by the year that it gives, or it is a till's stamp from earlier today. */
-function isHistory({ day, time, rest }: Phrase, { now, zone, locale }: ReadingContext): boolean {
-  if (DEADLINE.test(rest)) return false;
-  const [date, another] = /\d{4}/.test(day) ? mentionFinder(locale)(day) : [];
-  const { day: today, clock } = toWallTime(now, zone);
-  const last = (date?.when.lastDay ?? date?.when.day)?.on(today);
-  if (!last || another) return false;
+function isHistory({ day, time, rest }: Phrase, context: ReadingContext): boolean {
+  const last = /\d{4}/.test(day) && daysNamed(day, context).sort().at(-1);
+  if (!last || DEADLINE.test(rest)) return false;
+  const { day: today, clock } = toWallTime(context.now, context.zone);
   return last < today || (last === today && !/[a-z]/i.test(day) && /^\d\d:\d\d$/.test(time) && time <= clock);
 }
 

@@ -13,7 +13,7 @@ import {
 } from './box';
 import { fieldOf } from './fields';
 import { isOnlyWhen, joined, type Phrase, wordCount } from './phrase';
-import { SALUTATION, UNFINISHED } from './words';
+import { SALUTATION, SIGNS_OFF, UNFINISHED } from './words';
 
 /** Lines that stand close under one another: a paragraph, a bubble, a sticky note. */
 export type Block = Phrase[];
@@ -58,7 +58,8 @@ export function blocksOf(phrases: Phrase[]): Block[] {
   return inReadingOrder(stacks.map((lines) => ({ ...merge(lines), lines }))).map(({ lines }) => lines);
 }
 
-const opensWithDay = ({ text, day }: Phrase): boolean => day !== '' && text.replace(BULLET, '').startsWith(day);
+const opensWith = (part: 'day' | 'time', line: Phrase): boolean =>
+  line[part] !== '' && line.text.replace(BULLET, '').startsWith(line[part]);
 
 /** The next line's first word would not have fitted on this one. */
 function isFull(line: Phrase, next: Phrase, block: Block): boolean {
@@ -75,8 +76,10 @@ function isPlainBreak(upper: Phrase, lower: Phrase, opening: Phrase): boolean {
   const isGreeting = SALUTATION.test(upper.text) && wordCount(upper.text) < 5;
   const endsSentence = upper.text.endsWith(':') || (SENTENCE_END.test(upper.text) && !/^[a-z\d]/.test(lower.text));
   const opensMessage = SALUTATION.test(lower.text) || /^to me\b/.test(lower.text);
-  const areListedDates = opensWithDay(opening) && opensWithDay(lower);
-  return isGreeting || endsSentence || opensMessage || areListedDates || wordCount(opening.text) < 3;
+  const areListed = (['day', 'time'] as const).some((part) => opensWith(part, opening) && opensWith(part, lower));
+  return (
+    isGreeting || endsSentence || opensMessage || SIGNS_OFF.test(lower.text) || areListed || wordCount(opening.text) < 3
+  );
 }
 
 function wrapsOnto(upper: Phrase, lower: Phrase, opening: Phrase, block: Block): boolean {

@@ -1,8 +1,11 @@
+import type { ReadingContext } from '@/core/model/reading';
 import { isNamed } from '@/core/reading/clauses/wording';
 import { mentionFinder } from '@/core/reading/mentions/find-mentions';
 import { hasClock, hasDay, type Mention } from '@/core/reading/mentions/when';
 import { pattern, wordsOf } from '@/core/reading/patterns';
 import { MONTH, WEEKDAY } from '@/core/reading/words/calendar';
+import { type Day, daysBetween } from '@/core/time/day';
+import { dayOf } from '@/core/time/zone';
 import { merge, type TextBox, textOf } from './box';
 
 export interface WhenWords {
@@ -52,6 +55,19 @@ export function splitWhen(text: string): WhenWords {
     text.slice(taken[index - 1]?.end ?? 0, start),
   );
   return { day: wordsIn(text, days), time: wordsIn(text, times), rest: rest.join(' ').replace(/\s+/g, ' ').trim() };
+}
+
+/** The days that some words name, first to last, as the core reader would take them. */
+export function daysNamed(words: string, { now, zone, locale }: ReadingContext): Day[] {
+  const rules = mentionFinder(locale)(words).flatMap(({ when }) => [when.day, when.lastDay]);
+  return rules.flatMap((rule) => rule?.on(dayOf(now, zone)) ?? []);
+}
+
+/** A date that can't be when something was sent. One with no year that seems many months off may be last year's. */
+export function isStillToCome({ day }: WhenWords, context: ReadingContext, graceDays = 0): boolean {
+  const today = dayOf(context.now, context.zone);
+  const daysAhead = daysBetween(today, daysNamed(day, context)[0] ?? today);
+  return /\d/.test(day) && daysAhead > graceDays && (daysAhead < 240 || /\d{4}/.test(day));
 }
 
 /** Two lines may speak of one day: a date and its weekday, or one date written twice, in either order of its numbers. */

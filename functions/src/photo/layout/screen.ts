@@ -1,8 +1,8 @@
 import { anyOf, pattern } from '@/core/reading/patterns';
 import { STAMP_CLOCK } from '@/core/reading/wrapping/stamps';
 import { best } from '../numbers';
-import { merge, rowsOf, textOf, widthOf } from './box';
-import { type Phrase, wordCount } from './phrase';
+import { merge, rowsOf, textOf, usualSize, widthOf } from './box';
+import { isOnlyWhen, type Phrase, wordCount } from './phrase';
 import { SALUTATION } from './words';
 
 const SIGNAL = anyOf`[345]g\+?, lte, wi-?fi, \d{1,3} ?%`;
@@ -17,8 +17,12 @@ const BUTTONS = pattern`^\W*(?:${BUTTON}(?: \(?\d+\)?)?\W*)+$`;
 
 /** A phone's clock, signal and battery along the top of a screenshot. */
 export function statusBarOf(phrases: Phrase[]): Phrase[] {
-  const [row] = rowsOf(phrases);
+  const [row, second = []] = rowsOf(phrases);
   if (!row) return [];
+  const lockScreen = [...row, ...second];
+  const hasGiantClock = lockScreen.some(({ text, size }) => LONE_CLOCK.test(text) && size > 2.5 * usualSize(phrases));
+  if (hasGiantClock && lockScreen.every(isOnlyWhen)) return lockScreen;
+
   const page = merge(phrases);
   const isInCorner =
     row[0].left < page.left + widthOf(page) / 6 &&

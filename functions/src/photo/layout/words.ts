@@ -57,7 +57,7 @@ export const CONTACT = pattern`${WEB_ADDRESS}|${PHONE_NUMBER}|${STREET_ADDRESS}`
 export const PRICE = pattern`(?<!(?:\b(?:at|to|from|by|${WEEKDAY}|${MONTH})|-) ?)(?<![\d.])\d+\.\d\d$`;
 
 /** These label the times within one event or journey. */
-export const STAGE_OF_EVENT = pattern`\b(?:doors?|gates?|starts?|show|ends?|return\w*|finish\w*|depart\w*|arriv\w+|board\w+)\b`;
+export const STAGE_OF_EVENT = pattern`\b(?:doors?|gates?|check[ -]?in|starts?|show|ends?|return\w*|finish\w*|depart\w*|arriv\w+|board\w+)\b`;
 
 export const PREP = pattern`(?:^|[.!:] |\b(?:please|should|must|to|child|children|kindly) )(?:${PREP_VERB}|${REMEMBER})\b|^${PREP_LABEL}(?::|$)`;
 
