@@ -104,6 +104,26 @@ describe('mail', () => {
     reads(['Hi Kim,', 'The audit is on Monday at 2.', 'April'], 'Audit: Mon 11 Jan 14:00');
   });
 
+  test('what is typed or pasted below a signed letter is read too', () => {
+    const letter = [
+      'Dear all,',
+      'Room 9 is going on a field trip on Monday.',
+      '',
+      'Kind regards,',
+      'Lee',
+      '',
+      'Design Lead',
+      '',
+    ];
+    reads(
+      [...letter, 'Buy stamps', 'vet Tue 3pm'],
+      'Field trip: Mon 11 Jan',
+      'Buy stamps: Thu 7 Jan',
+      'Vet: Tue 12 Jan 15:00',
+    );
+    reads([...letter, 'Hi Jo,', 'The AGM is on Friday at 6.'], 'Field trip: Mon 11 Jan', 'AGM: Fri 8 Jan 18:00');
+  });
+
   test("a letter's date is no item", () => {
     reads(
       ['5 January 2027', 'Dear Parents,', 'Reply slips must be returned by Monday.'],

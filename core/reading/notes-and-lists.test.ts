@@ -114,6 +114,7 @@ describe('lists', () => {
     const text = `Fete | Sat 9 Jan 2pm\n${OTHER_TEXT_HEADING}\nRaffle drawn at 4pm`;
     reads(text, 'Fete: Sat 9 Jan 14:00');
     expect(leftoversIn(text)).toEqual(['Raffle drawn at 4pm']);
+    reads(`${text}\n\nEye test Mon 3pm`, 'Fete: Sat 9 Jan 14:00', 'Eye test: Mon 11 Jan 15:00');
   });
 });
 
@@ -136,6 +137,10 @@ describe('tables', () => {
     reads('Sat\t6/2\tOpen studio\t11:00\t13:00', 'Open studio: Sat 6 Feb 11:00, 120 min');
   });
 
+  test('a gala at 10:00 is in the morning', () => {
+    reads('Date | Event | Time\n16 Jan | Swim gala | 10:00', 'Swim gala: Sat 16 Jan 10:00');
+  });
+
   test('a heading gives its column a zone or a unit', () => {
     reads('Job\tDay\tStart (ET)\tHours\nDeploy\tMon\t9:00 AM\t1.5', 'Deploy: Mon 11 Jan 14:00, 90 min');
   });
@@ -153,6 +158,7 @@ describe('tables', () => {
   test('beside a date cell, a name is only a name', () => {
     reads('Month of Sundays | Wed 10 March 7pm', 'Month of Sundays: Wed 10 Mar 19:00');
     reads('Date | Assignment\nJan 22 | Lab report 1', 'Lab report 1: Fri 22 Jan');
+    reads('Date | Name | Due\nJan 25 | Lab report 1 | 11:59pm', 'Lab report 1: Mon 25 Jan 23:59');
     reads('Walk | Tue 19/1 9am\nMovie | Tue 19/1 1pm', 'Walk: Tue 19 Jan 09:00', 'Movie: Tue 19 Jan 13:00');
     reads('Friday Film Club | Mon 18 Jan 19:00', 'Friday Film Club: Mon 18 Jan 19:00');
   });

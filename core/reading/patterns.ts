@@ -66,3 +66,11 @@ export function wordsOf(text: string): string[] {
 export function hasWords(text: string): boolean {
   return WORD_CHARACTER.test(text);
 }
+
+/** The named groups of each match of a global pattern. Hermes's `matchAll` loses them, so this uses `exec`. */
+export function groupsOfEach(text: string, everyOne: RegExp): Partial<Record<string, string>>[] {
+  const groups = [];
+  everyOne.lastIndex = 0;
+  for (let match = everyOne.exec(text); match?.[0]; match = everyOne.exec(text)) groups.push(match.groups ?? {});
+  return groups;
+}

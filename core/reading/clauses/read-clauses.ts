@@ -63,7 +63,7 @@ const REFERS_BACK = pattern`
 const ACCEPTS_A_TIME = pattern`^§ (?:works|suits|it is|(?:is|sounds|would be) (?:fine|good|great|perfect|ok|better|best))\b(?! for (?:the|an?|our) )|^(?:i|we)(?:'ll| will) (?:take|go with)(?: the)? §`;
 const NAMES_AFRESH = pattern`^(?:§ )?\w+(?:'s| is) (?!§|(?:now|on|at|in|been|going|still|due|from|moved|scheduled|booked|only|actually)\b)`;
 const LONE_HOUR = /^(?:1[0-2]|[1-9])(?= (?:- )?(?![a-z]+[^s ]s\b)[a-z])|(?<=^|[a-z] (?:- )?)(?:1[0-2]|[1-9])$/i;
-const MAX_VERBATIM_WORDS = 8;
+const MAX_VERBATIM_WORDS = 12;
 const FIRST_LINK = pattern`${LINK}`;
 
 function linkIn(text: string): string | undefined {

@@ -10,6 +10,7 @@ import { compare, isScheduled, sharedWords, type Thing } from './thing';
 const CLEAR_MARGIN = 3;
 
 const isOccasion = ({ first, whens }: Thing): boolean =>
+  !first.own &&
   first.clause.intent !== 'task' &&
   !/\b(?:due|deadline)\b/i.test(first.clause.body) &&
   whens.some((when) => hasDay(when) || hasClock(when));
@@ -22,7 +23,7 @@ const rankOf = (thing: Thing): number =>
 
 function isPassingMention(thing: Thing, main: Thing): boolean {
   const { role } = thing.first.segment;
-  if (thing === main || role === 'entry' || role === 'row') return false;
+  if (thing === main || thing.first.own || role === 'entry' || role === 'row') return false;
   if (!isOccasion(thing))
     return (
       !isScheduled(thing) &&

@@ -147,7 +147,8 @@ export function titleOf({ body, form }: Wording): string {
   // The opening words may miss the point or run on, and then the name is looked for further in.
   const isTooLong = wordsOf(title).length > WORD_BUDGET.statement + 1 && (form === 'statement' || title.includes(': '));
   const missesThePoint =
-    POINTS_AT.test(body) || (form === 'statement' && PRONOUN_SUBJECT.test(body) && !namesEvent(title));
+    POINTS_AT.test(body) ||
+    (form === 'statement' && (PRONOUN_SUBJECT.test(body) || title.endsWith('ing')) && !namesEvent(title));
   const further = isTooLong || missesThePoint ? fromOccasion(body.replace(SENDER_LABEL, '')) : '';
   if (further) return asTitle(brief(FINITE_VERB.test(further) ? topicOf(further) : further, budget));
   return asTitle(isNamed(title) ? title : brief(fromFullestName(body), budget));

@@ -2,7 +2,7 @@ import { LIMITS } from '../../model/limits';
 import { DAY_MINUTES } from '../../time/clock';
 import type { ClockTime, HalfDay, When } from '../mentions/when';
 import { pattern } from '../patterns';
-import { DAYTIME_WORD, EARLY_START_WORD, EVENING_WORD, MORNING_WORD } from '../words/events';
+import { DAYTIME_WORD, EARLY_START_WORD, EVENING_WORD, LATE_NIGHT_WORD, MORNING_WORD } from '../words/events';
 
 export const HALF_DAY = DAY_MINUTES / 2;
 const HOUR = 60;
@@ -15,6 +15,8 @@ const [SAYS_EVENING, SAYS_MORNING, SAYS_EARLY_START, SAYS_DAYTIME] = [
   says(EARLY_START_WORD),
   says(DAYTIME_WORD),
 ];
+
+const SAYS_LATE = says(LATE_NIGHT_WORD);
 
 export interface Start {
   /** From the start of the thing's day. The small hours of "Friday night" run past 1440. */
@@ -33,7 +35,8 @@ function nextShowing({ minutes, exact }: ClockTime, from: number): number {
 
 function halfSaidBy(words: string, onDial: number): HalfDay | undefined {
   if (SAYS_MORNING.test(words)) return onDial >= 4 * HOUR ? 'am' : undefined;
-  const isDaytimeToo = onDial >= 10 * HOUR && /\b(?:party|show|bbq|bowling)\b/i.test(words);
+  // A party or a show at 10 or 11 is a morning one.
+  const isDaytimeToo = onDial >= 10 * HOUR && !SAYS_LATE.test(words);
   return SAYS_EVENING.test(words) && !isDaytimeToo ? 'pm' : undefined;
 }
 

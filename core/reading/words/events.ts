@@ -56,9 +56,11 @@ export function endsWithEvent(text: string): boolean {
 /** A number after these counts them: "lesson 4". */
 const NUMBERED_EVENTS = wordSet`class lesson session lecture exam test quiz game match race order item table clinic tutorial payment event`;
 
+export const LATE_NIGHT_WORD = anyOf`dinner, supper, drinks?, tonight, evening, nights?, pub, bar, beers?, pints?, cocktails?, bed, bedtime`;
+
 export const EVENING_WORD = anyOf`
-  dinner, supper, drinks?, tonight, evening, nights?, pub, bar, beers?, pints?, wine, cocktails?, movies?, film, cinema, concert, gig,
-  theat(re|er), show, party, disco, trivia, karaoke, poker, bed, bedtime, date with, curry, pizza, sushi, tacos, ramen, tapas, takeaway, restaurant,
+  ${LATE_NIGHT_WORD}, wine, movies?, film, cinema, concert, gig,
+  theat(re|er), show, party, disco, trivia, karaoke, poker, date with, curry, pizza, sushi, tacos, ramen, tapas, takeaway, restaurant,
   happy hour, pta, hoa, book club, babysitter, sitter, bbq, barbecue, fireworks, gala, prom, sleepover, bowling, table for, comedy, (people|friends) (over|round)`;
 
 export const MORNING_WORD = anyOf`breakfast, brekkie, brekky, brunch, morning, wake, get up, alarm, sunrise, school run, school drop, stand-?up, parkrun`;

@@ -1,16 +1,14 @@
 import type { Excerpt } from '../excerpt';
 import { pattern, wordsOf } from '../patterns';
-import { SIGN_OFF } from '../words/messages';
 import { chatMessages } from './chat';
 import { cleanLines } from './clean-lines';
 import { mailMessages } from './mail';
 import { emptyMessage, hasBody, type Message } from './message';
+import { partsOf, SIGN_OFF_LINE } from './parts';
 import { STAMP_DAY } from './stamps';
 
-/** The lines under this one are kept in sight but not read. Text from a photo has its small print there. */
-export const OTHER_TEXT_HEADING = 'Other text:';
+export { OTHER_TEXT_HEADING } from './parts';
 
-const SIGN_OFF_LINE = pattern`^\s*(?:--\s*$|(?:[^/]{3,30} / )?${SIGN_OFF}(?:[,.!]*|, [a-z.]+(?: [a-z]+)?)\s*$)`;
 const POSTSCRIPT = pattern`^\s*(?:p\.? ?s|n\.?b)\b`;
 const DATELINE = pattern`^\s*(?:dated?: ?)?${STAMP_DAY}\s*$`;
 const MAX_NAME_WORDS = 6;
@@ -68,8 +66,7 @@ function messagesIn(lines: Excerpt[]): Message[] {
 
 /** Stage 1. Splits a paste into its messages, oldest first, without stamps, headers, quote marks and signatures. */
 export function unwrap(text: string): Message[] {
-  const lines = cleanLines(text);
-  const end = lines.findIndex((line) => line.text.trim() === OTHER_TEXT_HEADING);
-  if (end < 0) return messagesIn(lines);
-  return [...messagesIn(lines.slice(0, end)), emptyMessage('note', { wrapping: lines.slice(end + 1) })];
+  return partsOf(cleanLines(text)).flatMap(({ lines, isSmallPrint }) =>
+    isSmallPrint ? emptyMessage('note', { wrapping: lines }) : messagesIn(lines),
+  );
 }

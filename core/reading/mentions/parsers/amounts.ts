@@ -1,7 +1,7 @@
 import type { Parser } from 'chrono-node/en';
 import { DAY_MINUTES } from '../../../time/clock';
 import { type Day, shiftDay } from '../../../time/day';
-import { everyMatch, glossary, pattern, piece } from '../../patterns';
+import { everyMatch, glossary, groupsOfEach, pattern, piece } from '../../patterns';
 import { ROUGHLY, type Unit, UNITS } from '../../words/calendar';
 import { NUMBER, numberOf } from '../../words/numbers';
 import { daysAhead, shiftMonths } from '../day-rules';
@@ -35,7 +35,7 @@ const HAS_UNIT = pattern`[\d -]${UNITS.piece}(?![a-z])`;
 
 export function amountOf(text: string): Amount {
   const amount = { minute: 0, day: 0, month: 0 };
-  for (const { groups: { quantity = '', half, halfMore, unit: name = 'min' } = {} } of text.matchAll(TERMS)) {
+  for (const { quantity = '', half, halfMore, unit: name = 'min' } of groupsOfEach(text, TERMS)) {
     const [size, unit] = UNITS.lookUp(name) ?? [1, 'minute'];
     amount[unit] += size * ((QUANTITIES.lookUp(quantity) ?? numberOf(quantity)) + (half || halfMore ? 0.5 : 0));
   }

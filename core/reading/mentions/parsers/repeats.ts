@@ -1,5 +1,5 @@
 import type { Parser } from 'chrono-node/en';
-import { everyMatch, glossary, pattern, piece } from '../../patterns';
+import { everyMatch, glossary, groupsOfEach, pattern, piece } from '../../patterns';
 import { WEEKDAY, WEEKDAYS } from '../../words/calendar';
 import { FOLLOWS_A_TIME } from '../../words/grammar';
 import { NUMBER, numberOf } from '../../words/numbers';
@@ -39,9 +39,9 @@ const ADVERBS = glossary<Repeat>({
 
 function weekdaysIn(list: string): number[] {
   const weekdays: number[] = [];
-  for (const { groups } of list.matchAll(LISTED_WEEKDAY)) {
-    const weekday = WEEKDAYS.lookUp(groups?.name ?? '') ?? 1;
-    const from = groups?.through ? weekdays.at(-1) : undefined;
+  for (const { name = '', through } of groupsOfEach(list, LISTED_WEEKDAY)) {
+    const weekday = WEEKDAYS.lookUp(name) ?? 1;
+    const from = through ? weekdays.at(-1) : undefined;
     if (from) for (let day = (from % 7) + 1; day !== weekday; day = (day % 7) + 1) weekdays.push(day);
     weekdays.push(weekday);
   }
