@@ -67,6 +67,13 @@ describe('mail', () => {
     );
   });
 
+  test('a subject that ends in the same noun gives the fuller name', () => {
+    reads(
+      ['Subject: Your citizenship ceremony', '', 'Your ceremony is at 11am on 18 March.'],
+      'Citizenship ceremony: Thu 18 Mar 11:00',
+    );
+  });
+
   test('a cancelled invitation gives nothing', () => {
     reads(['Subject: Canceled: Pricing sync', 'When: 12 July 2027 09:00-09:30']);
   });

@@ -31,6 +31,10 @@ describe('one line', () => {
     );
   });
 
+  test('a weekday and its week may stand apart', () => {
+    reads('Sunday lunch is at 1 next week', 'Lunch: Sun 17 Jan 13:00');
+  });
+
   test('a spoken correction stands', () => {
     reads('tiler Monday at two no wait make that Tuesday', 'Tiler: Tue 12 Jan 14:00');
   });

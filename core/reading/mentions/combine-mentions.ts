@@ -149,8 +149,9 @@ function combine(mentions: Mention[], sentence: string): When[] {
     .map(({ phrase }) => readPhrase(phrase, sentence));
   return others.reduce((whens, parts) => {
     const [when = {}, part = {}] = [whens[0], parts[0]];
-    const day = when.day?.form === 'weekday' && part.day?.form === 'week' ? sameDay(when.day, part.day) : undefined;
-    if (day && whens.length === 1) return [{ ...when, day }];
+    const namesAWeek = when.day?.form === 'week' || part.day?.form === 'week';
+    const day = namesAWeek && when.day && part.day && sameDay(when.day, part.day);
+    if (day && whens.length === 1) return [{ ...part, ...when, day }];
     if (overlaps(when, part))
       return whens.map((each) => (hasClock(part) && !isDeadline ? { alternative: part, ...each } : each));
     return whens.length === 1 ? parts.map((each) => merged(when, each)) : whens.map((each) => merged(each, part));

@@ -103,6 +103,9 @@ export function nameFor(note: Note, gathering: Gathering): Name {
   const about = sender ?? subject?.clause.title ?? '';
   if (isGeneral(title) && !isGeneral(about))
     return { title: namesEvent(about) && !sender ? about : asTitle(`${about} ${title.toLowerCase()}`) };
+  // "Ceremony", under the subject "Your citizenship ceremony".
+  if (!sender && wordsOf(about).length <= 4 && about.toLowerCase().endsWith(` ${title.toLowerCase()}`))
+    return { title: about };
   const topic = topics.findLast(
     ({ clause }) =>
       clause.occasion && !isGeneral(clause.occasion) && clause.intent !== 'past' && clause.intent !== 'smallTalk',
