@@ -19,7 +19,7 @@ function stylesFrom<Name extends string, Token>(tokens: Record<Name, Token>, sty
   return Object.fromEntries(named) as Record<Name, TextStyle>;
 }
 
-export const useTypeStyles = themedStyles(({ textScale }) =>
+const useTypeStyles = themedStyles(({ textScale }) =>
   stylesFrom(TYPE, (type) => ({
     ...type,
     fontSize: type.fontSize * textScale,

@@ -18,6 +18,20 @@ const sourceSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal(['photo', 'pdf']), base64: z.string() }),
 ]);
 
+/** Failures that lie in what was sent, so that another try cannot help. */
+export const SOURCE_FAILURES = [
+  'nothing-found',
+  'text-too-long',
+  'too-many-items',
+  'file-too-large',
+  'not-an-image',
+  'unreadable',
+  'pdf-locked',
+  'pdf-damaged',
+  'pdf-too-long',
+  'scan-too-long',
+] as const;
+
 export const parseTextEndpoint = defineEndpoint({
   name: 'parseText',
   access: 'guest',
@@ -39,22 +53,7 @@ export const parseTextEndpoint = defineEndpoint({
     /** Null where no run was needed: a PDF's own text. */
     entitlement: z.nullable(entitlementSchema),
   }),
-  failures: [
-    'no-consent',
-    'cancelled',
-    'quota-spent',
-    'runs-in-use',
-    'nothing-found',
-    'text-too-long',
-    'too-many-items',
-    'file-too-large',
-    'not-an-image',
-    'unreadable',
-    'pdf-locked',
-    'pdf-damaged',
-    'pdf-too-long',
-    'scan-too-long',
-  ],
+  failures: ['no-consent', 'cancelled', 'quota-spent', 'runs-in-use', ...SOURCE_FAILURES],
 });
 
 /** The callable protocol cannot abort a call, so the app says when it has stopped waiting for one. */

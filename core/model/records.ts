@@ -57,7 +57,7 @@ export const weeklyPlanSchema = z.object({
   createdAt: instantSchema,
 });
 
-export const sessionSchema = z.object({
+const sessionSchema = z.object({
   ...live,
   planId: idSchema,
   date: daySchema,
@@ -65,7 +65,7 @@ export const sessionSchema = z.object({
   itemId: z.nullable(idSchema),
 });
 
-export const settingsSchema = z.object({
+const settingsSchema = z.object({
   ...live,
   wakeStart: clockSchema,
   /** At or before `wakeStart`, it falls on the next day. */

@@ -9,7 +9,7 @@ export interface BusyPeriod extends Period {
 }
 
 /** What takes time on a day, by start. Proposals, all-day things and free events take none. */
-export function busyOn(diary: Diary, day: Day): BusyPeriod[] {
+function busyOn(diary: Diary, day: Day): BusyPeriod[] {
   const items = diary.itemsOn(day).flatMap((item) => {
     const period = item.status !== 'proposal' && periodOf(item);
     return period ? [{ ...period, id: item.id, title: item.title }] : [];

@@ -4,7 +4,7 @@ import { conflictsWith } from './busy';
 import type { Diary } from './diary';
 import { minutesIn, type Period } from './period';
 
-export const MIN_GAP_MINUTES = 15;
+const MIN_GAP_MINUTES = 15;
 
 export function wakingPeriod({ waking, zone }: Diary, day: Day): Period {
   const lastDay = waking.wakeEnd > waking.wakeStart ? day : shiftDay(day, 1);

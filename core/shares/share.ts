@@ -1,22 +1,10 @@
 import * as z from 'zod/mini';
+import { SOURCE_FAILURES } from '../cloud/parse';
 import { wasEditedSinceCreation } from '../model/change';
 import { idSchema, instantSchema } from '../model/fields';
 import { type Item, itemSchema } from '../model/records';
 
-/** Failures that lie in the share itself, so that another try cannot help. */
-export const refusalSchema = z.enum([
-  'nothing-found',
-  'text-too-long',
-  'too-many-items',
-  'file-too-large',
-  'not-an-image',
-  'unreadable',
-  'pdf-locked',
-  'pdf-damaged',
-  'pdf-too-long',
-  'scan-too-long',
-  'file-missing',
-]);
+export const refusalSchema = z.enum([...SOURCE_FAILURES, 'file-missing']);
 
 /** Something that another app handed over. It stays on this device. */
 export const shareSchema = z.object({

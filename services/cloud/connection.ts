@@ -12,7 +12,7 @@ export function setAccountKeeper(accountKeeper: AccountKeeper): void {
 }
 
 /** Loads Firebase at first need. Rejects where the cloud isn't set up, or the web build can't fetch the code. */
-export async function loadCloud(): Promise<Cloud> {
+async function loadCloud(): Promise<Cloud> {
   const settings = cloudSettings();
   if (!settings) throw new Error('This build has no Firebase settings.');
   loading ??= import('./firebase').then(

@@ -14,13 +14,13 @@ const WARM_UP_TEXT =
   'Hi Sam,\n\nThe school play is on Friday 3 May at 6pm. Please bring a cake, and pay by Tuesday.\n\nThanks';
 
 export async function loadReader(): Promise<Reader> {
-  const { createReader } = await import('@/core/reading/read-text');
+  const { createReader, readText } = await import('@/core/reading/read-text');
   const loaded = useReaderStore.getState().reader;
   if (loaded) return loaded;
   const reader = createReader();
   useReaderStore.setState({ reader });
-  // Its patterns compile on first use, which should not be the user's first paste.
-  setTimeout(() => reader(WARM_UP_TEXT, readingContext()), 0);
+  // Its patterns compile over their first two uses, which should not be the user's first paste.
+  for (const delayMs of [0, 100]) setTimeout(() => readText(WARM_UP_TEXT, readingContext()), delayMs);
   return reader;
 }
 

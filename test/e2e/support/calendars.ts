@@ -8,7 +8,7 @@ export async function openCalendars(page) {
 }
 
 /** On the Calendars screen: flips the switch and answers Google's page. */
-export async function answerConsent(page, google) {
+async function answerConsent(page, google) {
   const opening = page.waitForEvent('popup', { timeout: 60_000 });
   await googleSwitch(page).click();
   const consent = await opening;
