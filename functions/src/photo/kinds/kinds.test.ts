@@ -233,6 +233,14 @@ describe('jottings', () => {
     ).toEqual(['2027-01-08 10:00 Call bank', '2027-01-19 16:15 Oil change']);
   });
 
+  test('are not taken for a price list', () => {
+    expect(read('dentist 3.30\npiano lesson 4.45\nyoga 6.15')).toEqual([
+      '2027-01-07 15:30 Dentist',
+      '2027-01-07 16:45 Piano lesson',
+      '2027-01-07 18:15 Yoga',
+    ]);
+  });
+
   test('keep the lists under two days apart, undated lines included', () => {
     expect(
       read(`

@@ -7,7 +7,7 @@ import { headlineOf } from '../layout/headline';
 import { hasWhen, isOnlyDay, isOnlyWhen, isSentence, joined, type Phrase, phraseOf, wordCount } from '../layout/phrase';
 import { CARRIES_ON, CONTACT, DEADLINE, SALUTATION, STAGE_OF_EVENT } from '../layout/words';
 import { meansOf } from './journey';
-import { asTheyStand, datesAPlan, isPrep, type PageKind, textsOf } from './page';
+import { asTheyStand, datesAPlan, isPrep, type Page, type PageKind, textsOf } from './page';
 
 const LIST_HEADING = pattern`^(?:\w+ ){0,2}(?:to[ -]?do'?s?|list|shopping|groceries|jobs|chores|errands|tasks|reminders|this week|don'?t forget|remember)\W*$`;
 
@@ -28,17 +28,14 @@ function leadsTheNext(line: Phrase, lines: Phrase[]): boolean {
   return below !== undefined && !isOnlyWhen(below) && (!above || gapBelow(line, below) + 0.2 < gapBelow(above, line));
 }
 
+function isTimedThing(line: Phrase): boolean {
+  if (!line.time || line.day || isOnlyWhen(line)) return false;
+  return !isSentence(line) && !fieldOf(line).label && !STAGE_OF_EVENT.test(line.rest);
+}
+
 /** Days as headings, with things at their own times under them. */
 export const asAgenda: PageKind = ({ lines }) => {
-  const things = lines.filter(
-    (line) =>
-      line.time &&
-      !line.day &&
-      !isOnlyWhen(line) &&
-      !isSentence(line) &&
-      !fieldOf(line).label &&
-      !STAGE_OF_EVENT.test(line.rest),
-  );
+  const things = lines.filter(isTimedThing);
   const headings = lines.filter((line) => isOnlyDay(line) || (line.day && !line.time && line.text.endsWith(':')));
   const start = lines.findIndex(
     (line, index) => headings.includes(line) && lines.slice(index + 1, index + 3).some((next) => things.includes(next)),
@@ -46,8 +43,8 @@ export const asAgenda: PageKind = ({ lines }) => {
   // In a programme, each date stands under its own name.
   const opening = headings.filter((heading) => leadsTheNext(heading, lines));
   const isProgramme = headings.length > 1 && opening.length === 0 && things.length <= headings.length;
-  if (start < 0 || isProgramme || (things.length < 2 && opening.length < Math.max(2, headings.length)))
-    return undefined;
+  const hasSeveral = things.length >= 2 || opening.length >= Math.max(2, headings.length);
+  if (start < 0 || isProgramme || !hasSeveral) return undefined;
 
   const end = lines.findLastIndex((line) => things.includes(line));
   const isListed = (line: Phrase, index: number): boolean =>
@@ -88,29 +85,22 @@ function jottedThings(blocks: Block[]): Phrase[] {
   return joined(runsOf(lines, finishes));
 }
 
-/** Someone's own notes: short lines of one size, with none of the marks of print. Every line is a plan. */
-export const asJottings: PageKind = ({ all, lines, blocks, hasDateline }) => {
-  const things = jottedThings(blocks);
-  const selection = { plans: [textsOf(things).join('\n')], spent: all };
-  if (all.slice(0, 2).some(({ text }) => LIST_HEADING.test(text))) return selection;
-
+function looksPrinted({ all, lines }: Page): boolean {
   const headline = headlineOf(lines);
   const standsOut = headline !== undefined && !hasWhen(headline) && headline.size > 1.4 * usualSize(lines);
-  const isPrinted = (line: Phrase): boolean =>
-    fieldOf(line).label !== '' || SALUTATION.test(line.text) || (CONTACT.test(line.text) && !isTask(line));
-  if (
-    standsOut ||
-    hasDateline ||
-    meansOf(lines) ||
-    lines.length < all.length ||
-    lines.some(isPrinted) ||
-    lines.filter(isSentence).length > 1 ||
-    lines.some(({ text }) => wordCount(text) > 12)
-  )
-    return undefined;
+  const hasSmallPrint = lines.length < all.length || lines.some((line) => CONTACT.test(line.text) && !isTask(line));
+  const isFormOrLetter = lines.some((line) => fieldOf(line).label !== '' || SALUTATION.test(line.text));
+  const hasProse = lines.filter(isSentence).length > 1 || lines.some(({ text }) => wordCount(text) > 12);
+  return standsOut || hasSmallPrint || isFormOrLetter || hasProse || meansOf(lines) !== undefined;
+}
 
-  const isOneEvent = things.filter(datesAPlan).length <= 1 && lines.some(isOnlyWhen);
+/** Someone's own notes: short lines of one size, with none of the marks of print. Every line is a plan. */
+export const asJottings: PageKind = (page) => {
+  const things = jottedThings(page.blocks);
+  const isOneEvent = things.filter(datesAPlan).length <= 1 && page.lines.some(isOnlyWhen);
   const unexplained = things.filter((thing) => !hasWhen(thing) && !isTask(thing));
-  const isOwn = isOneEvent ? unexplained.length === 0 : unexplained.length <= (2 / 3) * things.length;
-  return isOwn ? selection : undefined;
+  const readsAsList = unexplained.length <= (isOneEvent ? 0 : (2 / 3) * things.length);
+  const isTitledList = page.all.slice(0, 2).some(({ text }) => LIST_HEADING.test(text));
+  const isOwn = !page.hasDateline && (isTitledList || (readsAsList && !looksPrinted(page)));
+  return isOwn ? { plans: [textsOf(things).join('\n')], spent: page.all } : undefined;
 };

@@ -71,6 +71,13 @@ function withPrepListsFolded(blocks: Block[]): Block[] {
   );
 }
 
+/** The lines that end in a price. There are none where most such lines are like "dentist 3.30". */
+export function pricesIn(lines: Phrase[]): Phrase[] {
+  const priced = lines.filter(({ text }) => PRICE.test(text));
+  const timed = priced.filter(({ day, rest }) => day || namesEvent(rest) || startsWithTaskVerb(rest));
+  return timed.length > (2 / 3) * priced.length ? [] : priced;
+}
+
 const sentencesOf = ({ text }: Phrase): string[] => text.split(/(?<=[.!?]) (?=[A-Z])/);
 
 function isAllPaperwork(line: Phrase): boolean {
@@ -99,7 +106,7 @@ export function pageOf(phrases: Phrase[], hasDateline: boolean, context: Reading
     hasWhen(line) &&
     wordCount(line.rest) <= MAX_PAPERWORK_WORDS &&
     (isAllPaperwork(line) || areHours(line) || isHistory(line, context));
-  const prices = all.filter(({ text }) => PRICE.test(text));
+  const prices = pricesIn(all);
   const isPrice = (line: Phrase): boolean => prices.length >= 3 && prices.includes(line);
   return { blocks, all, hasDateline, lines: all.filter((line) => !line.aside && !isPaperwork(line) && !isPrice(line)) };
 }

@@ -4,16 +4,14 @@ import { startsWithTaskVerb } from '@/core/reading/words/verbs';
 import { textOf } from '../layout/box';
 import { headlineOf } from '../layout/headline';
 import { finishedRows, isSentence, type Phrase, wordCount } from '../layout/phrase';
-import { HOURS_CAPTION, PRICE } from '../layout/words';
+import { HOURS_CAPTION } from '../layout/words';
 import { withoutShouting } from './event-title';
-import { asTheyStand, type PageKind } from './page';
+import { asTheyStand, type PageKind, pricesIn } from './page';
 
 const TOTAL = pattern`^(?:sub ?total|total|amount paid|change|cash)\b`;
 const AMOUNT_OWED = pattern`^(?:total )?(?:amount|balance|total|minimum payment) (?:due|owing|payable|to pay)\b`;
 const ADMITS = pattern`\b(?:seats?|admi(?:t|ssion)|screen|booking|reservation)\b`;
 const STILL_TO_COME = pattern`\b(?:ready|collect\w*|pick ?up|due|pay|deliver\w*|next)\b`;
-
-const countPrices = (lines: Phrase[]): number => lines.filter(({ text }) => PRICE.test(text)).length;
 
 export function isBill(lines: Phrase[]): boolean {
   const hasPlans = lines.some((line) => line.day && isSentence(line)) || lines.filter(({ day }) => day).length > 5;
@@ -27,7 +25,7 @@ export function isBill(lines: Phrase[]): boolean {
 /** A receipt or a bill tells of the past, but for the line that says when something is ready or due. */
 export const asReceipt: PageKind = ({ all, lines }) => {
   const isFromTill = all.some((line) => TOTAL.test(line.text) || (line.day && line.time && !lines.includes(line)));
-  const isReceipt = countPrices(all) >= 2 && isFromTill && !ADMITS.test(textOf(all));
+  const isReceipt = pricesIn(all).length >= 2 && isFromTill && !ADMITS.test(textOf(all));
 
   if (!isReceipt && !isBill(all)) return undefined;
   const issuer = headlineOf(lines.slice(0, 3))?.text ?? '';
@@ -45,7 +43,7 @@ export const asReceipt: PageKind = ({ all, lines }) => {
 
 /** A menu or a sign has weekdays and hours on it, and no date. */
 export const asSign: PageKind = ({ all }) => {
-  const isSign = countPrices(all) >= 3 || all.some(({ text }) => HOURS_CAPTION.test(text));
+  const isSign = pricesIn(all).length >= 3 || all.some(({ text }) => HOURS_CAPTION.test(text));
   const hasPlans = all.some((line) => /\d|tomorrow/i.test(line.day) || (line.finished && !line.aside));
   return isSign && !hasPlans ? asTheyStand([]) : undefined;
 };

@@ -13,8 +13,8 @@ const SHARP_CONFIDENCE = 0.9;
 /** With less of a page legible than this, the part that was read would mislead. */
 const LEGIBLE_SHARE = 0.6;
 
-/** About 1,500 characters. */
-const DENSE_EXTENT = 500;
+/** About 2,700 characters. */
+const DENSE_EXTENT = 900;
 
 /** The length of all the lines, in line heights. */
 const extent = (strips: Strip[]): number => sum(strips.map(({ length, height }) => length / height));
