@@ -17,6 +17,12 @@ export class Memo<Value> {
   }
 }
 
+/** A costly value that is made when it is first asked for. */
+export function lazily<Value>(create: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= create());
+}
+
 const MAX_REMEMBERED = 2000;
 
 /** A pure function of a short text, made to keep its recent results. */

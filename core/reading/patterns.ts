@@ -1,3 +1,5 @@
+import { lazily, remembering } from './memo';
+
 type Template<Result> = (strings: TemplateStringsArray, ...parts: (string | number)[]) => Result;
 
 /** Stands where a date or time was taken out of a clause. Patterns write it as `§`. */
@@ -43,14 +45,10 @@ export interface Glossary<Value> {
 
 /** Values by their spellings, each key a piece of a pattern. */
 export function glossary<Value>(entries: Record<string, Value>): Glossary<Value> {
-  let spellings: { whole: RegExp; value: Value }[] | undefined;
-  return {
-    piece: anyOf`${Object.keys(entries).join(', ')}`,
-    lookUp(text) {
-      spellings ??= Object.entries(entries).map(([key, value]) => ({ whole: pattern`^${anyOf`${key}`}$`, value }));
-      return spellings.find(({ whole }) => whole.test(text))?.value;
-    },
-  };
+  const spellings = lazily(() => Object.keys(entries).map((key) => pattern`^${anyOf`${key}`}$`));
+  const indexOf = remembering((text) => spellings().findIndex((spelling) => spelling.test(text)));
+  const values = Object.values(entries);
+  return { piece: anyOf`${Object.keys(entries).join(', ')}`, lookUp: (text) => values[indexOf(text)] };
 }
 
 /** Letters of any script, as ranges: a Unicode property class would be compiled into a large table. */
@@ -61,6 +59,14 @@ const WORD_CHARACTER = casedPattern`[${LETTERS}\d]`;
 
 export function wordsOf(text: string): string[] {
   return text.toLowerCase().match(WORD) ?? [];
+}
+
+/** Stops at the first such word, where `wordsOf` would list them all. */
+export function hasWordOutside(known: ReadonlySet<string>, text: string): boolean {
+  const lowerCase = text.toLowerCase();
+  WORD.lastIndex = 0;
+  for (let word = WORD.exec(lowerCase); word; word = WORD.exec(lowerCase)) if (!known.has(word[0])) return true;
+  return false;
 }
 
 export function hasWords(text: string): boolean {

@@ -72,7 +72,8 @@ function isPast({ body, form, leads, isDeadline }: Wording, whens: When[]): bool
   if (form === 'command' || isAhead || isDeadline || leads.has('noting')) return false;
   const whole = mainPartOf(body.replace(/\(.*?\)/g, ''));
   // Of two joined statements, the one with the time in it decides.
-  const main = whole.split(' and ').find((part) => part.includes(TIME_MARK) && part.search(IS_PAST) > 0) ?? whole;
+  const parts = whole.includes(' and ') ? whole.split(' and ') : [];
+  const main = parts.find((part) => part.includes(TIME_MARK) && part.search(IS_PAST) > 0) ?? whole;
   const verb = IS_PAST.exec(main);
   // In a bare name, a past form after the first word describes a noun: "MRI left knee".
   return (
@@ -82,17 +83,26 @@ function isPast({ body, form, leads, isDeadline }: Wording, whens: When[]): bool
   );
 }
 
-function isCalledOff({ whole, body, form }: Wording): boolean {
-  if (/^(?:(?:cancel|postpone)\W*$|(?:cancel|postpone|reschedule|rearrange|move) our\b)/i.test(body))
-    return IS_CALLED_OFF.test(whole);
-  if (IS_CONDITIONAL.test(body) || GIVES_NEW_TIME.test(body.replace(/postponed(?! (?:to|until|till|from))/i, '')))
-    return false;
-  if (/^(?:\W*there (?:is|will be) |\W*there's |\W*)no /i.test(body) && !IS_CLOSURE.test(body))
+const ASKS_TO_CALL_OFF = pattern`^(?:(?:cancel|postpone)\W*$|(?:cancel|postpone|reschedule|rearrange|move) our\b)`;
+const THERE_IS_NONE = pattern`^(?:\W*there (?:is|will be) |\W*there's |\W*)no `;
+const IS_NOT_CANCELLED = pattern`\bnot (?:been )?cancel`;
+/** "Scrap that" and "Practice cancelled" call something off, where "cancel the milk" is a thing to do. */
+const ORDER_THAT_CALLS_OFF = pattern`^\w+ (?:that|it)$|(?:cancell?ed|postponed)\W*$`;
+const POSTPONED_WITHOUT_DATE = pattern`postponed(?! (?:to|until|till|from))`;
+
+function saysItIsOff({ body, form }: Wording): boolean {
+  if (THERE_IS_NONE.test(body) && !IS_CLOSURE.test(body))
     return namesEvent(body.split(/\bno /i)[1]?.split(' ', 3).join(' ') ?? '') || IS_CALLED_OFF.test(body);
   return (
-    IS_CALLED_OFF.test(body) &&
-    !/\bnot (?:been )?cancel/i.test(body) &&
-    (form !== 'command' || /^\w+ (?:that|it)$|(?:cancell?ed|postponed)\W*$/i.test(body))
+    IS_CALLED_OFF.test(body) && !IS_NOT_CANCELLED.test(body) && (form !== 'command' || ORDER_THAT_CALLS_OFF.test(body))
+  );
+}
+
+function isCalledOff(wording: Wording): boolean {
+  const { whole, body } = wording;
+  if (ASKS_TO_CALL_OFF.test(body)) return IS_CALLED_OFF.test(whole);
+  return (
+    saysItIsOff(wording) && !IS_CONDITIONAL.test(body) && !GIVES_NEW_TIME.test(body.replace(POSTPONED_WITHOUT_DATE, ''))
   );
 }
 

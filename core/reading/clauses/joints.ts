@@ -39,6 +39,7 @@ function matching(joint: RegExp): (stretch: Stretch) => Gap[] {
 
 /** Dictation has no punctuation: between two times, one thing may end and the next begin. */
 function runOnGaps({ text, mentions }: Stretch): Gap[] {
+  if (mentions.length < 2) return [];
   const phrases = phrasesOf(mentions, text).filter((phrase) =>
     phrase.mentions.some(({ when, inTitle }) => isDated(when) && !inTitle),
   );

@@ -8,10 +8,11 @@ const OTHER_SCRIPT = /[\u0370-\u1dff\u3040-\ud7ff]/;
 
 /** Whether a sentence is in another language, whose dates and times would be misread as English. */
 export function isForeign(sentence: string): boolean {
-  const words = wordsOf(sentence).filter((word) => !/^\d+$/.test(word));
-  const count = (test: (word: string) => boolean): number => words.filter(test).length;
-  const smallWords = count((word) => FOREIGN_WORDS.has(word));
-  if (smallWords < 2 && count((word) => OTHER_SCRIPT.test(word)) * 2 <= words.length) return false;
+  const wordsAndNumbers = wordsOf(sentence);
+  const smallWords = wordsAndNumbers.filter((word) => FOREIGN_WORDS.has(word)).length;
+  if (smallWords < 2 && !OTHER_SCRIPT.test(sentence.toLowerCase())) return false;
+  const words = wordsAndNumbers.filter((word) => !/^\d+$/.test(word));
+  if (smallWords < 2 && words.filter((word) => OTHER_SCRIPT.test(word)).length * 2 <= words.length) return false;
   // Several languages spell some months as English does.
   return !words.some((word) => ENGLISH_WORD.test(word) || (smallWords < 3 && ENGLISH_MONTH.test(word)));
 }

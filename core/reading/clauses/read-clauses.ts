@@ -47,6 +47,7 @@ export interface Clause extends Timing {
 }
 
 const labelled = (label: string): RegExp => pattern`^${label} ?(?::|- )\s*`;
+const MAY_HAVE_A_LABEL = /:|- |^@/;
 const FIELDS: [Field, RegExp][] = [
   ['detail', pattern`${labelled(DETAIL_LABEL).source}|^@ +(?!\d)`],
   ['when', labelled(WHEN_LABEL)],
@@ -194,7 +195,7 @@ export function readClauses(text: string, findMentions: MentionFinder): Clause[]
   if (isForeign(text)) return [takenWhole(text, 'task')];
   const sentence = { offset: 0, text, mentions: findMentions(text) };
   if (text.includes('\t')) return readRow(sentence);
-  for (const [field, label] of FIELDS) {
+  for (const [field, label] of MAY_HAVE_A_LABEL.test(text) ? FIELDS : []) {
     const length = label.exec(text)?.[0].length;
     // "Stylist: Thursday 10am" is an appointment, where "Stylist: Jo" and "Issued: 3 May" are details.
     const isThing =

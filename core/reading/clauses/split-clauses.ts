@@ -162,11 +162,18 @@ function splitAt(stretch: Stretch, [joint, findGaps]: (typeof JOINTS)[number]): 
     sides[index + 1] = { ...(isCut ? right : joined(left, right)), inDayList: left.inDayList };
     return isCut;
   });
-  return cutAt(stretch, cuts);
+  return cuts.length === 0 ? [stretch] : cutAt(stretch, cuts);
 }
 
 /** Cuts a sentence wherever both sides are things of their own. */
 export function splitClauses(sentence: Stretch): Stretch[] {
   if (sentence.mentions.length === 0 && isNarrative(sentence.text)) return [sentence];
-  return JOINTS.reduce((stretches, joint) => stretches.flatMap((stretch) => splitAt(stretch, joint)), [sentence]);
+  const clauses: Stretch[] = [];
+  const splitFrom = (rank: number, stretch: Stretch): void => {
+    const joint = JOINTS[rank];
+    if (joint) for (const part of splitAt(stretch, joint)) splitFrom(rank + 1, part);
+    else clauses.push(stretch);
+  };
+  splitFrom(0, sentence);
+  return clauses;
 }

@@ -1,7 +1,7 @@
 import { phrasesOf } from '../mentions/combine-mentions';
 import { LINK } from '../mentions/look-alikes';
 import type { Mention } from '../mentions/when';
-import { anyOf, everyMatch, pattern, piece, TIME_MARK, wordsOf } from '../patterns';
+import { anyOf, everyMatch, hasWordOutside, pattern, piece, TIME_MARK } from '../patterns';
 import { ROUGHLY } from '../words/calendar';
 import { namesEvent } from '../words/events';
 import {
@@ -127,6 +127,16 @@ function formOf(words: string, leads: Set<Lead>): Wording['form'] {
   return FINITE_VERB.test(head) || PRONOUN_SUBJECT.test(head) ? 'statement' : 'phrase';
 }
 
+/** Takes out the small words around each time mark, but not the "on" of "put the heating on at 6". */
+function withoutTimeWords(marked: string): string {
+  if (!marked.includes(TIME_MARK)) return marked;
+  return marked.replace(TIME_WITH_ITS_WORDS, (found: string, index: number) =>
+    /^(?:on|by) (?:at|on|by) /i.test(found) && PHRASAL_VERB.test(marked.slice(0, index))
+      ? `${found.slice(0, 3)}${TIME_MARK}`
+      : TIME_MARK,
+  );
+}
+
 function markTimes(text: string, mentions: Mention[]): string {
   let [marked, from] = ['', 0];
   for (const { start, end } of phrasesOf(
@@ -144,13 +154,7 @@ function markTimes(text: string, mentions: Mention[]): string {
     const isLeftOpen = text.lastIndexOf('(', end) > start && text[end] === ')';
     from = end + Number(isLeftOpen);
   }
-  return (marked + text.slice(from))
-    .replace(LINKS, '')
-    .replace(TIME_WITH_ITS_WORDS, (found: string, index: number, whole: string) =>
-      /^(?:on|by) (?:at|on|by) /i.test(found) && PHRASAL_VERB.test(whole.slice(0, index))
-        ? `${found.slice(0, 3)}${TIME_MARK}`
-        : TIME_MARK,
-    )
+  return withoutTimeWords((marked + text.slice(from)).replace(LINKS, ''))
     .replace(/\s+/g, ' ')
     .trim();
 }
@@ -158,7 +162,12 @@ function markTimes(text: string, mentions: Mention[]): string {
 const IS_PLAIN_NAME = pattern`^\W*${PLAIN_NAME}\W*$`;
 
 export function isNamed(words: string): boolean {
-  return wordsOf(words).some((word) => !EMPTY_WORDS.has(word)) || IS_PLAIN_NAME.test(words);
+  return hasWordOutside(EMPTY_WORDS, words) || IS_PLAIN_NAME.test(words);
+}
+
+function withoutAddressee(words: string): string {
+  const rest = words.replace(ADDRESSEE, '');
+  return rest === words || startsWithTaskVerb(words) || namesEvent(words.slice(0, words.indexOf(' '))) ? words : rest;
 }
 
 function withoutLeadIns(words: string, leads: Set<Lead>): string {
@@ -170,9 +179,7 @@ function withoutLeadIns(words: string, leads: Set<Lead>): string {
     startsWithTime ||= time.includes(TIME_MARK);
     const start = rest.slice(time.length);
     const [lead, leadIn] = LEADS.find(([, candidate]) => candidate.test(start)) ?? [];
-    const addressee =
-      startsWithTaskVerb(start) || namesEvent(start.slice(0, start.indexOf(' '))) ? undefined : ADDRESSEE;
-    rest = start.replace(leadIn ?? (linksLeft > 0 ? LINK_AFTER_NOTING : (addressee ?? /^/)), '');
+    rest = leadIn || linksLeft > 0 ? start.replace(leadIn ?? LINK_AFTER_NOTING, '') : withoutAddressee(start);
     if (rest === start) return startsWithTime ? `${TIME_MARK} ${rest}` : rest;
     if (lead) leads.add(lead);
     linksLeft = lead === 'noting' ? 2 : linksLeft - 1;

@@ -32,7 +32,7 @@ export function gatherThings(notes: Note[]): Thing[] {
     outline: outlineOf(notes),
     statedZone: notes.find(({ clause }) => clause.whens[0]?.zone !== undefined && /\btimes\b/i.test(clause.text))
       ?.clause.whens[0]?.zone,
-    speakers: new Set(notes.flatMap(({ segment }) => segment.message.sender ?? [])).size,
+    speakers: new Set(notes.map(({ segment }) => segment.message.sender).filter((sender) => sender !== undefined)).size,
   };
   for (const note of notes) {
     if (note.segment.role === 'subject' && note.clause.title) gathering.subject = note;

@@ -92,10 +92,11 @@ export function notesOf(segments: Segment[], read: ClauseReader, context: Readin
   if (!message) return [];
   const now = momentAt(message.stamp ? sentAt(message.stamp, read, context) : context.now, context.zone);
   const messageChars = message.lines.reduce((sum, { text }) => sum + text.length, 0);
-  const notes: Note[] = segments
-    .filter(({ role }) => role !== 'aside')
-    .flatMap((segment) =>
-      read(segment.excerpt.text).map((clause) => ({
+  const notes: Note[] = [];
+  for (const segment of segments) {
+    if (segment.role === 'aside') continue;
+    for (const clause of read(segment.excerpt.text)) {
+      notes.push({
         clause,
         span: spanOf(segment.excerpt, clause.offset, clause.offset + clause.text.length),
         segment,
@@ -107,13 +108,18 @@ export function notesOf(segments: Segment[], read: ClauseReader, context: Readin
         messageChars,
         own: false,
         fromUser: false,
-      })),
-    );
+        previous: notes.at(-1),
+      });
+    }
+  }
   const own = isOwnWriting(message, notes);
   const fromUser =
     message.medium === 'note'
       ? own || !notes.some(({ clause }) => isAddressedToReader(clause) || clause.agrees || /[!?]$/.test(clause.text))
       : /^(?:me|you)$/i.test(message.sender ?? '');
-  notes.forEach((note, index) => Object.assign(note, { own, fromUser, previous: notes[index - 1] }));
+  for (const note of notes) {
+    note.own = own;
+    note.fromUser = fromUser;
+  }
   return message.medium === 'chat' ? notes : withTimeLinesJoined(notes);
 }

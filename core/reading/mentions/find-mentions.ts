@@ -1,4 +1,5 @@
 import { Chrono, type Parser, type ParsingResult, type Refiner } from 'chrono-node/en';
+import { lazily } from '../memo';
 import { hideLookAlikes } from './look-alikes';
 import { AMOUNT_PARSERS } from './parsers/amounts';
 import { CLOCK_PARSERS } from './parsers/clock-times';
@@ -22,7 +23,7 @@ import { hasDay, type Mention } from './when';
 export type MentionFinder = (sentence: string) => Mention[];
 
 interface Pass {
-  parsers: Parser[];
+  parsers: () => Parser[];
   /** Text that these parsers must not see. */
   hide?: RegExp;
   /** The pass is skipped for text that lacks this. */
@@ -62,17 +63,19 @@ function writesDayFirst(locale: string): boolean {
 function passesFor(locale: string): Pass[] {
   const country = /-([A-Z]{2})\b/.exec(locale)?.[1] ?? '';
   return [
-    { parsers: [...timestampParsers(), holidayParser(country), ...DAY_OF_MONTH_PARSERS, ...REPEAT_PARSERS] },
-    { parsers: writtenDateParsers(writesDayFirst(locale)), hide: TIMES_BESIDE_DATES, needs: HAS_DATE_PART },
-    { parsers: NAMED_DAY_PARSERS },
-    { parsers: [...DAY_NUMBER_PARSERS, ...AMOUNT_PARSERS, ...LOOSE_TIME_PARSERS, occurrencesParser] },
-    { parsers: [...CLOCK_PARSERS, zoneNoteParser] },
+    { parsers: () => [...timestampParsers(), holidayParser(country), ...DAY_OF_MONTH_PARSERS, ...REPEAT_PARSERS] },
+    { parsers: () => writtenDateParsers(writesDayFirst(locale)), hide: TIMES_BESIDE_DATES, needs: HAS_DATE_PART },
+    { parsers: () => NAMED_DAY_PARSERS },
+    { parsers: () => [...DAY_NUMBER_PARSERS, ...AMOUNT_PARSERS, ...LOOSE_TIME_PARSERS, occurrencesParser] },
+    { parsers: () => [...CLOCK_PARSERS, zoneNoteParser] },
   ];
 }
 
 function createMentionFinder(locale: string): MentionFinder {
   const passes = passesFor(locale).map(({ parsers, ...pass }) => ({
-    chrono: new Chrono({ parsers, refiners: [statedPartsRefiner, zoneRefiner, overlapRefiner] }),
+    chrono: lazily(
+      () => new Chrono({ parsers: parsers(), refiners: [statedPartsRefiner, zoneRefiner, overlapRefiner] }),
+    ),
     ...pass,
   }));
 
@@ -82,7 +85,7 @@ function createMentionFinder(locale: string): MentionFinder {
     for (const { chrono, hide, needs } of passes) {
       if (needs?.test(text) === false) continue;
       const visible = hide ? text.replace(hide, (found) => '#'.repeat(found.length)) : text;
-      for (const result of chrono.parse(visible, ANY_DATE)) {
+      for (const result of chrono().parse(visible, ANY_DATE)) {
         if (!(result instanceof PhraseResult)) continue;
         const { inTitle, ...when } = result.meaning;
         const [start, end] = [result.index, result.index + result.text.length];
@@ -96,11 +99,15 @@ function createMentionFinder(locale: string): MentionFinder {
     return mentions.sort((left, right) => left.start - right.start);
   }
 
-  return (sentence) =>
-    refineMentions(
-      [...sentence.matchAll(WINDOW)].flatMap((window) => findInWindow(window[0], window.index)),
-      sentence,
-    );
+  return (sentence) => {
+    const mentions: Mention[] = [];
+    let offset = 0;
+    for (const window of sentence.match(WINDOW) ?? []) {
+      mentions.push(...findInWindow(window, offset));
+      offset += window.length;
+    }
+    return refineMentions(mentions, sentence);
+  };
 }
 
 const finders = new Map<string, MentionFinder>();

@@ -2,12 +2,12 @@ import { DAY_MINUTES } from '../../time/clock';
 import { mondayOf, shiftDay } from '../../time/day';
 import { pattern } from '../patterns';
 import { checkedAgainst, comingWeekday, nextDayOfMonth, weekdayInWeek } from './day-rules';
-import { AMOUNT, amountOf, shiftBy } from './parsers/amounts';
+import { AMOUNT, AMOUNT_ENDING, amountOf, shiftBy } from './parsers/amounts';
 import { type ClockTime, type DayRule, hasClock, isDated, type Mention } from './when';
 
 const NEARBY_CHARS = 40;
 const SAME_DAY_GAP = pattern`^[\s,.(|-]*(?:of |on |in )?(?:the )?$`;
-const ANCHOR_WORD = pattern` (?:from|after|before|on|prior to) (?:the )?$|\bweek $`;
+const MAY_COUNT_FROM = pattern`(?:${AMOUNT_ENDING}|night) (?:from|after|before|on|prior to) (?:the )?$|\bweek $`;
 const COUNTED_FROM = pattern`(?<!\bfor )\b(?:in )?(?:(?<amount>${AMOUNT})|the (?:day|night)) (?:(?<way>from|after|before|on|prior to) (?:the )?)?$`;
 const WEEK_OF = pattern`\b(?:(?:the )?week (?:of|commencing|beginning|starting|ending)|w/[cbe]):? (?:the )?$`;
 
@@ -71,7 +71,7 @@ function withLeadingOffset(mention: Mention, before: string): Mention {
       form: 'week',
       on: (today) => (/ending|\/e/i.test(week[0]) ? mondayOf(day.on(today)) : day.on(today)),
     });
-  const counted = ANCHOR_WORD.test(before) && COUNTED_FROM.exec(before);
+  const counted = MAY_COUNT_FROM.test(before) && COUNTED_FROM.exec(before);
   if (!counted) return mention;
   const { amount: words = 'a day', way = 'on' } = counted.groups ?? {};
   const amount = amountOf(words);
@@ -124,6 +124,7 @@ function withHindsight(mentions: Mention[], sentence: string): Mention[] {
 
 /** Joins the mentions, found in separate passes, that together name one day. */
 export function refineMentions(mentions: Mention[], sentence: string): Mention[] {
+  if (mentions.length === 0) return mentions;
   const refined: Mention[] = [];
   for (const found of withHindsight(withoutStrays(mentions), sentence)) {
     const previous = refined.at(-1);

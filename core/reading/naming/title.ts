@@ -46,8 +46,7 @@ export function asTitle(words: string): string {
 
 /** Takes out the time marks, and the punctuation and small words that are left hanging. */
 export function tidy(words: string): string {
-  let text = words
-    .replace(TIME_AND_ITS_PUNCTUATION, ' ')
+  let text = (words.includes(TIME_MARK) ? words.replace(TIME_AND_ITS_PUNCTUATION, ' ') : words)
     .replace(/\s+/g, ' ')
     .replace(/ (?=[,:.] )|\( ?\)/g, '')
     .replace(/([,:]| -)(?: ?[,:]| -)+/g, '$1')
@@ -64,13 +63,13 @@ function brief(words: string, budget: number): string {
   const main = mainPartOf(words);
   const isEnough =
     wordsOf(main).length >= 3 || namesEvent(main) || (isNamed(main) && main.trimEnd().endsWith(TIME_MARK));
-  let title = '';
+  let [title, length] = ['', 0];
   for (const phrase of (isEnough ? main : words).replace(LOOSE_START, '').split(PHRASE_START)) {
-    const { length } = wordsOf(title);
     const standsAlone = length > 2 || namesEvent(title);
     const isAside = /^(?:,| -)/.test(phrase) && title.includes(TIME_MARK) && isNamed(title) && standsAlone;
     const room = isAside ? budget - ASIDE_PENALTY : budget;
-    if (standsAlone && length + wordsOf(phrase).length > room) break;
+    length += wordsOf(phrase).length;
+    if (standsAlone && length > room) break;
     title += phrase;
   }
   return tidy(title);

@@ -26,11 +26,14 @@ function segmentsOf(line: Line, message: Message): Segment[] {
 export function findStructure(message: Message, findMentions: MentionFinder): Segment[] {
   const outsideBody = (excerpts: Excerpt[], role: Role): Line[] =>
     excerpts.map((excerpt) => ({ excerpt: trim(excerpt), role, indent: 0, paragraph: -1 }));
-  return [
+  const lines = [
     ...outsideBody(message.wrapping, 'aside'),
     ...outsideBody(message.subject ? [message.subject] : [], 'subject'),
     ...joinHardWraps(withTablesRead(markedLines(message.lines), findMentions)),
-  ]
-    .filter(({ excerpt }) => hasWords(excerpt.text))
-    .flatMap((line) => segmentsOf(line, message));
+  ];
+  const segments: Segment[] = [];
+  for (const line of lines) {
+    if (hasWords(line.excerpt.text)) for (const segment of segmentsOf(line, message)) segments.push(segment);
+  }
+  return segments;
 }

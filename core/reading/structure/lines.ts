@@ -11,6 +11,7 @@ const NOT_A_CHECKLIST = pattern`\b(?:confirmed|booked|scheduled|your|please)\b|[
 const TICKS = /✓/g;
 const TITLE_MARK = /^#{1,6} /;
 
+const FINISHED = /[!?:]$|(?<!\b[ap]\.m|\b[DM]rs?)\.$/;
 const UNFINISHED = pattern`\b${anyOf`a, an, the, of, to, at, and, or, with, for, from, your, our, their, is, are, be, will, that, between, until, please`}$`;
 const OWN_LINE = pattern`^[a-z][a-z &/-]{1,24}:\s|\t|\|| {3}\S`;
 const DIARY_LINE = pattern`^[^-]{1,30} - .*\d(?: ?[ap]m)?$`;
@@ -50,12 +51,7 @@ function continues(above: Line, line: Line, isProse: boolean): boolean {
     return false;
   const [first, second] = [above.excerpt.text, line.excerpt.text];
   const ending = first.slice(-12);
-  if (
-    /[!?:]$|(?<!\b[ap]\.m|\b[DM]rs?)\.$/.test(ending) ||
-    OWN_LINE.test(second.replace(/[.!?] +/g, '. ')) ||
-    /\t|\|/.test(first)
-  )
-    return false;
+  if (FINISHED.test(ending)) return false;
   if (UNFINISHED.test(ending) && first.length > 20 && !/\bA$/.test(ending)) return true;
   if (above.role === 'entry') return line.indent > above.indent && first.length >= MIN_WRAP_WIDTH;
   if (!isProse || SALUTATION.test(first)) return false;
@@ -63,6 +59,11 @@ function continues(above: Line, line: Line, isProse: boolean): boolean {
     /^[a-z]/.test(second) ||
     (first.length >= MIN_WRAP_WIDTH && !OWN_LINE.test(first.slice(0, 28)) && !DIARY_LINE.test(first))
   );
+}
+
+/** Labelled lines and table rows stay apart, however they end. */
+function areLaidOut(above: Line, line: Line): boolean {
+  return OWN_LINE.test(line.excerpt.text.replace(/[.!?] +/g, '. ')) || /\t|\|/.test(above.excerpt.text);
 }
 
 /** Rejoins sentences that a mail program or a printed page broke into lines. */
@@ -85,7 +86,7 @@ export function joinHardWraps(lines: Line[]): Line[] {
     const isProse = Boolean(
       run && isProseAhead[index] && (/^[^a-z]/.test(run.first.excerpt.text) || run.first.excerpt.text.length > 60),
     );
-    if (run && above && continues(above, line, isProse)) run.parts.push(line.excerpt);
+    if (run && above && continues(above, line, isProse) && !areLaidOut(above, line)) run.parts.push(line.excerpt);
     else runs.push({ first: line, parts: [line.excerpt] });
   });
   return runs.map(({ first, parts }) => (parts.length === 1 ? first : { ...first, excerpt: joinWithSpaces(parts) }));

@@ -33,15 +33,20 @@ const TWO_WORD_EVENTS = new Set([
   'play date',
   'swim meet',
 ]);
+const SECOND_WORDS = new Set([...TWO_WORD_EVENTS].map((name) => name.split(' ')[1]));
 const NOT_A_NAME = wordSet`a the good great nice lovely this that one each every all same next last other long per of what any your my to and please will can i we you`;
 
+function singularOf(word: string): string {
+  if (!word.endsWith('s') || word.endsWith('ss')) return word;
+  return word.slice(0, /(?:'|sse|che)s$/.test(word) ? -2 : -1);
+}
+
 export function isEventWord(word: string, previous?: string): boolean {
-  const singular = word.endsWith('s') ? word.replace(/(?:'s|(?<=ss|ch)es|(?<!s)s)$/, '') : word;
+  const singular = singularOf(word);
   if (EVENTS.has(word) || EVENTS.has(singular) || GENERAL_EVENTS.has(singular)) return true;
-  return (
-    previous !== undefined &&
-    (TWO_WORD_EVENTS.has(`${previous} ${word}`) || (NAME_ENDINGS.has(word) && !NOT_A_NAME.has(previous)))
-  );
+  if (previous === undefined) return false;
+  if (SECOND_WORDS.has(word) && TWO_WORD_EVENTS.has(`${previous} ${word}`)) return true;
+  return NAME_ENDINGS.has(word) && !NOT_A_NAME.has(previous);
 }
 
 export function namesEvent(text: string): boolean {

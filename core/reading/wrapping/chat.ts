@@ -11,6 +11,8 @@ const SPEAKER = piece`(?<sender>[^:\t]{1,40}):(?: |$)`;
 const NAME = piece`(?<sender>[^\s\d:([•*-][^:\t[]{0,38}?)`;
 
 interface ChatFormat {
+  /** Something small that every such line holds. Without it, `opening` is neither compiled nor run. */
+  hint: RegExp;
   opening: RegExp;
   /** A list or schedule can look the same, so the lines must also read as a conversation. */
   lookAlike?: 'stampLine' | 'nameAndClock' | 'speaker';
@@ -18,30 +20,56 @@ interface ChatFormat {
 
 const FORMATS: Record<string, ChatFormat> = {
   whatsApp: {
+    hint: /^\[/,
     opening: pattern`^\[(?<stamp>${DATED_STAMP})\] (?:${SPEAKER}|[^:]* (?:left|joined|added|removed|changed)\b[^:]*$)`,
   },
   whatsAppAndroid: {
+    hint: /^\d/,
     opening: pattern`^(?<stamp>\d{1,4}[-/.]\d\d?[-/.]\d{2,4},? ${STAMP_CLOCK}) - (?:${SPEAKER}|(?=messages and calls))`,
   },
-  chatRoom: { opening: pattern`^\[(?<stamp>${STAMP_CLOCK})\] <?(?<sender>[^:>\t]{1,40})[:>] ` },
-  meetingChat: { opening: pattern`^(?<stamp>${STAMP})\s+from (?<sender>[^:]{1,40}?)(?: to [^:]{1,40})? ?:` },
-  telegram: { opening: pattern`^${NAME},? {1,3}\[(?<stamp>${STAMP})\](?::|$| )` },
-  sentLine: { opening: pattern`^sent: (?<stamp>${STAMP}.{0,12}|${STAMP_DAY})\s*$` },
-  transcript: { opening: pattern`^${NAME} \((?<stamp>${STAMP})\): `, lookAlike: 'speaker' },
-  teams: { opening: pattern`^\[(?<stamp>${STAMP})\](?: ${NAME})?\s*$`, lookAlike: 'stampLine' },
+  chatRoom: {
+    hint: /^\[/,
+    opening: pattern`^\[(?<stamp>${STAMP_CLOCK})\] <?(?<sender>[^:>\t]{1,40})[:>] `,
+  },
+  meetingChat: {
+    hint: /\sfrom /i,
+    opening: pattern`^(?<stamp>${STAMP})\s+from (?<sender>[^:]{1,40}?)(?: to [^:]{1,40})? ?:`,
+  },
+  telegram: {
+    hint: / \[/,
+    opening: pattern`^${NAME},? {1,3}\[(?<stamp>${STAMP})\](?::|$| )`,
+  },
+  sentLine: {
+    hint: /^sent: /i,
+    opening: pattern`^sent: (?<stamp>${STAMP}.{0,12}|${STAMP_DAY})\s*$`,
+  },
+  transcript: {
+    hint: /\): /,
+    opening: pattern`^${NAME} \((?<stamp>${STAMP})\): `,
+    lookAlike: 'speaker',
+  },
+  teams: {
+    hint: /^\[/,
+    opening: pattern`^\[(?<stamp>${STAMP})\](?: ${NAME})?\s*$`,
+    lookAlike: 'stampLine',
+  },
   slack: {
+    hint: /\s\s|\t| - |yesterday/i,
     opening: pattern`^${NAME}(?:\s{2,8}|\t| {1,2}- {1,2}(?=(?:today|yesterday) at|\d+/\d+/\d)|,? (?=yesterday))(?<stamp>${STAMP})\s*$`,
     lookAlike: 'stampLine',
   },
   messages: {
+    hint: /today|yesterday/i,
     opening: pattern`^ {0,8}(?:(?:imessage|text message|sms)\W{1,3})?(?<stamp>(?:today|yesterday)(?: at| •|,)? \d\d?:\d\d(?: [ap]m)?)\s*$`,
     lookAlike: 'stampLine',
   },
   googleChat: {
+    hint: /\d[:.]\d\d/,
     opening: pattern`^ {0,8}(?:(?<sender>[a-z][a-z.'-]+(?: [a-z][a-z.'-]*){0,2}),? )?(?<stamp>${STAMP})\s*$`,
     lookAlike: 'nameAndClock',
   },
   speakers: {
+    hint: /: /,
     opening: pattern`^(?<sender>[a-z][a-z.'-]{0,15}(?: [a-z][a-z.'-]{0,15})?): (?=\S)`,
     lookAlike: 'speaker',
   },
@@ -62,7 +90,7 @@ interface Opening extends ChatFormat {
 function openingOf({ text }: Excerpt): Opening | undefined {
   if (!COULD_OPEN.test(text.slice(0, 100))) return undefined;
   for (const format of Object.values(FORMATS)) {
-    const match = format.opening.exec(text);
+    const match = format.hint.test(text) && format.opening.exec(text);
     if (!match) continue;
     const { stamp, sender = '' } = match.groups ?? {};
     const isName = !NOT_A_NAME.test(sender) && !namesEvent(sender) && !startsWithTaskVerb(sender);

@@ -53,6 +53,17 @@ function standsAlone(note: Note, owner: Thing): boolean {
   );
 }
 
+function mayBePrep(note: Note, { outline }: Gathering): boolean {
+  const { intent, title } = note.clause;
+  return (
+    intent === 'prep' ||
+    intent === 'instruction' ||
+    note.segment.role === 'entry' ||
+    outline.over.get(note)?.section?.kind === 'prep' ||
+    TAKES_ALONG.test(title)
+  );
+}
+
 function tasksIn(note: Note, owner: Thing, { outline }: Gathering): string[] {
   const { intent, prep, title, text } = note.clause;
   const section = outline.over.get(note)?.section;
@@ -76,7 +87,7 @@ export const addPrep: Rule = (note, gathering) => {
   if (note.dated && intent !== 'prep' && intent !== 'instruction') return false;
   // What the sender will bring is nothing for the reader to do.
   if (/^i(?:'?ll| will| can)\b/i.test(note.clause.text) && !note.fromUser) return intent === 'prep';
-  const owner = ownerOf(note, gathering);
+  const owner = mayBePrep(note, gathering) ? ownerOf(note, gathering) : undefined;
   const tasks = owner ? tasksIn(note, owner, gathering) : [];
   if (!owner || tasks.length === 0) return false;
   owner.prep.push(...tasks);

@@ -30,6 +30,9 @@ const TERMS = everyMatch`(?<quantity>${QUANTITY})(?<half>${AND_A_HALF})?[ -]?(?:
 /** "2 hours", "an hour and a half", "1h30", "2 weeks and 3 days". */
 export const AMOUNT = piece`(?=\w)(?!and )(?:(?:,? and |, | )?${TERM})+(?:(?<=h|hr)[0-5]\d)?`;
 
+/** How any `AMOUNT` ends, which is far cheaper to look for. */
+export const AMOUNT_ENDING = piece`(?:(?:(?<![a-z])|half)${UNITS.piece}|half|[½\d])`;
+
 const SHIFTS = pattern`\b(?:push|mov|bump|delay|bring it|brought|make it|can we)`;
 const HAS_UNIT = pattern`[\d -]${UNITS.piece}(?![a-z])`;
 
