@@ -1,5 +1,5 @@
 import type { When } from '../mentions/when';
-import { anyOf, pattern, TIME_MARK } from '../patterns';
+import { anyOf, pattern, piece, TIME_MARK } from '../patterns';
 import { CLOSURE, namesEvent } from '../words/events';
 import {
   AGREEMENT,
@@ -40,30 +40,56 @@ const has = (words: string): RegExp => pattern`(?:^|\b)${words}(?!\w)`;
 const IS_BOILERPLATE = has(`(?:${BOILERPLATE}|${OPENING_HOURS})`);
 const IS_FREE_DAY = pattern`^(?:§\W+${NOTHING_ON}|§: ?-{1,3}|nothing)$`;
 const IS_BOOKING_DETAIL = pattern`^${BOOKING_DETAIL}`;
-const REFERS_TO_EARLIER_TALK = pattern`^(?:(?:as )?per|further to|following|as a)\b[^,§]{0,50}\b(?:conversation|discussion|talk|chat|call|meeting|e-?mail|letter|message)s? §[^§]*$|^as (?:we |i )?(?:discussed|mentioned|agreed|promised|announced)(?: (?:in|at|during)(?: \w+){0,2})? §(?: \w+)?$`;
+const EARLIER_TALK = piece`(?:conversation|discussion|talk|chat|call|meeting|e-?mail|letter|message)s?`;
+/** "Further to our call on Monday". */
+const FURTHER_TO_A_TALK = piece`^(?:(?:as )?per|further to|following|as a)\b[^,§]{0,50}\b${EARLIER_TALK} §[^§]*$`;
+const AS_DISCUSSED = piece`^as (?:we |i )?(?:discussed|mentioned|agreed|promised|announced)`;
+const AT_AN_OCCASION = piece`(?: (?:in|at|during)(?: \w+){0,2})?`;
+const REFERS_TO_EARLIER_TALK = pattern`${FURTHER_TO_A_TALK}|${AS_DISCUSSED}${AT_AN_OCCASION} §(?: \w+)?$`;
 const GIVES_A_REASON = pattern`^(?:due to|owing to|because of) [^,]*§$`;
 const IS_SMALL_TALK = pattern`^(?:§ )?(?:${SMALL_TALK}\b|${SIGN_OFF}(?:,(?: \w+){0,2})?$)`;
 const IS_AGREEMENT = pattern`(?:^|[,!-] )(?:${AGREEMENT})(?!\w)`;
 const IS_CALLED_OFF = has(CALLED_OFF);
 const IS_DECLINED = has(DECLINING);
-const IS_AN_EXCUSE = pattern`^(?:(?:so |ah |oh )?(?:sorry|afraid|sadly|unfortunately)\b.{0,12}\b(?:i|we)(?:'?m|'re| am| are) (?!running|late)|§ (?:i|we)(?:'?m|'re| am| are) (?:in|at|away|out|working)\b)`;
+const APOLOGY = piece`(?:so |ah |oh )?(?:sorry|afraid|sadly|unfortunately)\b`;
+const WE_ARE = piece`(?:i|we)(?:'?m|'re| am| are)`;
+const IS_AN_EXCUSE = pattern`^(?:${APOLOGY}.{0,12}\b${WE_ARE} (?!running|late)|§ ${WE_ARE} (?:in|at|away|out|working)\b)`;
 const IS_MOVED = has(MOVED);
 const IS_CORRECTED = pattern`(?:^|\b)${CORRECTING}(?!\w)|^\* ?§|^(?:sorry|oops|no),? (?:(?:\w+ ){0,2}it'?s )?§`;
 const IS_CLOSURE = has(CLOSURE);
 const GIVES_NEW_TIME = pattern`\b(?:${MOVED}|now)(?: \w+){0,3} ?§`;
 const IS_CONDITIONAL = pattern`^(?:if|should you|in case|in the event)\b|\b(?:may|might|could) be (?:cancel|postpone)`;
-const IS_PAST = pattern`\b${PAST_VERB}\b(?! (?:to|wondering|thinking|hoping|going|property|and found|(?<!went )off)\b)|\b(?:has|have|'ve) (?:now |already |just )?(?:been )?(?:successfully )?${DONE}\b|\balready\b|\b(?:placed|posted|issued|ordered|purchased|printed) §|(?<=\w \w+ |ly )(?<!\b(?:be|get|been|and) )\w{3,}[^e]ed (?:the|an?|his|her|their|that)\b|\b(?:i|we|you|he|she|they) (?:just |also )?(?!(?:ne|want|wonder|ask|agre|decid|promis|plann|reserv|offer|suggest)ed)\w{2,}[^e]ed\b|^got (?:the|\d+)\b|\bgot (?:in|home|back|up)\b`;
+/** "Went", but not "was hoping" or "lost property". */
+const LISTED_PAST_VERB = piece`\b${PAST_VERB}\b(?! (?:to|wondering|thinking|hoping|going|property|and found|(?<!went )off)\b)`;
+const HAS_BEEN_DONE = piece`\b(?:has|have|'ve) (?:now |already |just )?(?:been )?(?:successfully )?${DONE}\b`;
+const ISSUED_ON = piece`\b(?:placed|posted|issued|ordered|purchased|printed) §`;
+/** "The class painted the fence". */
+const PAST_VERB_WITH_OBJECT = piece`(?<=\w \w+ |ly )(?<!\b(?:be|get|been|and) )\w{3,}[^e]ed (?:the|an?|his|her|their|that)\b`;
+/** Past in form, but about what is to come: "we agreed on Friday". */
+const PLANNING_VERB = piece`(?:ne|want|wonder|ask|agre|decid|promis|plann|reserv|offer|suggest)ed`;
+/** "We walked". */
+const PRONOUN_WITH_PAST_VERB = piece`\b(?:i|we|you|he|she|they) (?:just |also )?(?!${PLANNING_VERB})\w{2,}[^e]ed\b`;
+const GOT = piece`^got (?:the|\d+)\b|\bgot (?:in|home|back|up)\b`;
+const IS_PAST = pattern`
+  ${LISTED_PAST_VERB}|${HAS_BEEN_DONE}|\balready\b|${ISSUED_ON}|${PAST_VERB_WITH_OBJECT}|${PRONOUN_WITH_PAST_VERB}|${GOT}`;
 const ALSO_AN_ADJECTIVE = pattern`^${anyOf`left, lost, paid, signed, missed, completed, finished, called, sent, saw, met`}(?! §)`;
-const LOOKS_AHEAD = pattern`\b${anyOf`will, is, are, am, be, need, needs, (?<!was )due, ${MOVED}(?! (house|in|out|here)), booked, scheduled, invited, arranged, confirmed`}\b|'(?:ll|re|m)\b|\bit's\b`;
-const IS_PREP = pattern`^(?:§ )?(?:(?:\S+ ){1,4}(?:should|must|needs? to|ha(?:ve|s) to|are to|can|may|(?:asked|welcome|free|invited|encouraged) to) (?:also |all )?)?${PREP_VERB}\b(?! (?:it )?(?:forward|up)\b)`;
-const NEEDS_THINGS = pattern`^(?:you|they|he|she|(?:all |your |each )?(?:child|children|kids|students?|pupils?|players?))(?:'ll| will)? (?:also )?needs? (?!to\b)`;
+const LOOKS_AHEAD = pattern`\b${anyOf`
+  will, is, are, am, be, need, needs, (?<!was )due, ${MOVED}(?! (house|in|out|here)), booked, scheduled, invited,
+  arranged, confirmed`}\b|'(?:ll|re|m)\b|\bit's\b`;
+/** "All pupils are asked to". */
+const SOMEONE_SHOULD = piece`
+  (?:\S+ ){1,4}(?:should|must|needs? to|ha(?:ve|s) to|are to|can|may|(?:asked|welcome|free|invited|encouraged) to)`;
+const IS_PREP = pattern`^(?:§ )?(?:${SOMEONE_SHOULD} (?:also |all )?)?${PREP_VERB}\b(?! (?:it )?(?:forward|up)\b)`;
+const ATTENDEE = piece`(?:you|they|he|she|(?:all |your |each )?(?:child|children|kids|students?|pupils?|players?))`;
+const NEEDS_THINGS = pattern`^${ATTENDEE}(?:'ll| will)? (?:also )?needs? (?!to\b)`;
 const IS_REQUIRED = pattern`^(?!no |action|volunteers|help|booking|registration|rsvp)(?:[\w']+,? ){1,5}(?:needed|required)\)?$`;
 const IS_REMEMBERED = pattern`\b${REMEMBER} (?!to\b|that\b|about\b)`;
 const IS_INSTRUCTION = pattern`^${INSTRUCTION_VERB}\b`;
 const ANNOUNCES = pattern`
   \b${anyOf`
-    ${HAPPENS}, due, deadline, held, start, begin, open, close, resume, reopen, expire, renew, pencill?ed, coming, come, arriv\w+, lands?,
-    deliver\w*, collect\w*, visit\w*, meet, needs?, must, required, shut, off, unavailable, interrupted, suspended, ready, invited?, going (to|on|ahead), attend, should be, play(ing)?`}\b
+    ${HAPPENS}, due, deadline, held, start, begin, open, close, resume, reopen, expire, renew, pencill?ed, coming, come,
+    arriv\w+, lands?, deliver\w*, collect\w*, visit\w*, meet, needs?, must, required, shut, off, unavailable, interrupted,
+    suspended, ready, invited?, going (to|on|ahead), attend, should be, play(ing)?`}\b
   |^(?!(?:i|we|he|she|they)\b).*(?:\b(?:is|are|be)|'s)(?: still| now| on)* §|^§ (?:is|will be) `;
 
 function isPast({ body, form, leads, isDeadline }: Wording, whens: When[]): boolean {
@@ -117,6 +143,9 @@ export function changesPlan({ whole }: Wording): boolean {
 
 type Test = (wording: Wording, whens: When[]) => boolean;
 
+const SETS_EXPIRY = /\bexpires?\b/i;
+const CONGRATULATES = /^congrat|^well done/i;
+
 /** The first that holds is the clause's intent. */
 const INTENTS: [Intent, Test][] = [
   [
@@ -127,7 +156,7 @@ const INTENTS: [Intent, Test][] = [
   ],
   ['detail', ({ whole }, whens) => IS_FREE_DAY.test(whole) || (whens.length === 0 && IS_BOOKING_DETAIL.test(whole))],
   // A sign-in code's few minutes are no deadline.
-  ['detail', ({ whole }, [when]) => /\bexpires?\b/i.test(whole) && (when?.minutesFromNow ?? Infinity) <= 30],
+  ['detail', ({ whole }, [when]) => SETS_EXPIRY.test(whole) && (when?.minutesFromNow ?? Infinity) <= 30],
   ['detail', ({ whole, form }) => form === 'phrase' && GIVES_A_REASON.test(whole)],
   ['cancellation', isCalledOff],
   ['refusal', ({ whole, form }) => form !== 'command' && IS_DECLINED.test(whole.split(/\bif\b/i, 1)[0] ?? '')],
@@ -136,7 +165,7 @@ const INTENTS: [Intent, Test][] = [
     ({ body, leads }, whens) =>
       IS_SMALL_TALK.test(body) &&
       !leads.has('noting') &&
-      !whens.some(({ start }) => start && !/^congrat|^well done/i.test(body)),
+      !whens.some(({ start }) => start && !CONGRATULATES.test(body)),
   ],
   ['past', isPast],
   ['refusal', ({ whole }, whens) => IS_AN_EXCUSE.test(whole) && !whens.some(({ start }) => start)],

@@ -12,11 +12,16 @@ import { isNamed, wordingOf } from './wording';
 export type JointKind = 'semicolon' | 'then' | 'comma' | 'and' | 'leadIn' | 'runOn';
 
 const FRESH_START = anyOf`
-  ${REMEMBER}, remind me, (i|we) (also )?(need to|have to|gotta|must), i'?ve got( to)?, i said i'?d, i'll bring, no wait, (no )?hang on, wait no, no sorry, sorry, actually, scratch that, i mean,
-  make (it|that), (can|could) (you|we), how about, please, pls, kindly, (?<=(\d|[ap]m|day|noon|clock|thirty|row) )${PREP_VERB}`;
-const ENCLOSED = everyMatch`\((?!(?:${PREP_VERB}|${REMEMBER}|please|take|needs?)\b|[\w ]{1,30} (?:needed|required)\))[^()]{0,120}\)|(?<=\w )"[^"]{0,80}"`;
-const CARRIES_ON = pattern`^(?:[^\w\s]| (?:${PREPOSITION}|${CONJUNCTION}|${AUXILIARY}|${HAPPENS}|not|instead|that|before|after)\b| [^\w@])`;
-const TIES_TIMES = pattern`[(),]|\b(?:${MOVED}|that|which|if|so|because|will|was|not|instead)\b|\b(?:for|of|to|until|the|before|after|about) $`;
+  ${REMEMBER}, remind me, (i|we) (also )?(need to|have to|gotta|must), i'?ve got( to)?, i said i'?d, i'll bring,
+  no wait, (no )?hang on, wait no, no sorry, sorry, actually, scratch that, i mean, make (it|that),
+  (can|could) (you|we), how about, please, pls, kindly, (?<=(\d|[ap]m|day|noon|clock|thirty|row) )${PREP_VERB}`;
+/** "(bring boots)" and "(ID required)" are clauses of their own. */
+const PREP_IN_BRACKETS = piece`(?:${PREP_VERB}|${REMEMBER}|please|take|needs?)\b|[\w ]{1,30} (?:needed|required)\)`;
+const ENCLOSED = everyMatch`\((?!${PREP_IN_BRACKETS})[^()]{0,120}\)|(?<=\w )"[^"]{0,80}"`;
+const LINKING_WORD = piece`(?:${PREPOSITION}|${CONJUNCTION}|${AUXILIARY}|${HAPPENS}|not|instead|that|before|after)`;
+const CARRIES_ON = pattern`^(?:[^\w\s]| ${LINKING_WORD}\b| [^\w@])`;
+const RELATING_WORD = piece`(?:${MOVED}|that|which|if|so|because|will|was|not|instead)`;
+const TIES_TIMES = pattern`[(),]|\b${RELATING_WORD}\b|\b(?:for|of|to|until|the|before|after|about) $`;
 const ONLY_DESCRIBES = pattern`\b(?:(?:for|about|of)(?: the)?|my|our|your|a) $`;
 const AFTER_FULL_WORD = piece`(?<!\b(?:${PREPOSITION}|${DETERMINER}|${AUXILIARY}|${SUBJECT}|and|or|go|come))`;
 const WORD_AFTER_FULL_WORD = everyMatch`${AFTER_FULL_WORD} ([a-z]+)(?= \w)`;
@@ -64,12 +69,15 @@ function runOnGaps({ text, mentions }: Stretch): Gap[] {
   });
 }
 
+const CLOCK_PUNCTUATION = /\d[:.]\d/g;
+const VERB_AND_NEXT_WORD = /^(\w+) (?:up )?(\w+)/;
+
 /** In a string of orders, each verb after a time or before "the" starts one: "call Mum tomorrow buy stamps". */
 function verbGaps({ text, mentions }: Stretch): Gap[] {
-  if (/[,.!?:]/.test(text.replace(/\d[:.]\d/g, '')) || TAKES_A_VERB.test(text)) return [];
+  if (/[,.!?:]/.test(text.replace(CLOCK_PUNCTUATION, '')) || TAKES_A_VERB.test(text)) return [];
   const timeEnds = new Set(mentions.filter(({ when }) => isDated(when) || when.loose).map(({ end }) => end));
   return matching(VERB_WITH_OBJECT)({ offset: 0, text, mentions }).filter(({ start, end }) => {
-    const [, verb = '', object = ''] = /^(\w+) (?:up )?(\w+)/.exec(text.slice(end, end + 40).toLowerCase()) ?? [];
+    const [, verb = '', object = ''] = VERB_AND_NEXT_WORD.exec(text.slice(end, end + 40).toLowerCase()) ?? [];
     const hasArticle = /^(?:the|my|some)$/.test(object);
     return (
       TASK_VERBS.has(verb) &&
@@ -78,15 +86,12 @@ function verbGaps({ text, mentions }: Stretch): Gap[] {
   });
 }
 
+const THEN = piece`(?:then|(?<!\b(?:i|we|will|is|are|can|should) )also|after that|followed by)`;
+
 /** The places where a sentence may come apart, strongest first. */
 export const JOINTS: [JointKind, (stretch: Stretch) => Gap[]][] = [
   ['semicolon', matching(/ ?; ?| • |,? [2-9]\) /g)],
-  [
-    'then',
-    matching(
-      everyMatch`,? (?:(?:oh )?and )?(?:then|(?<!\b(?:i|we|will|is|are|can|should) )also|after that|followed by)\b,? |,? (?:oh and|plus|but) `,
-    ),
-  ],
+  ['then', matching(everyMatch`,? (?:(?:oh )?and )?${THEN}\b,? |,? (?:oh and|plus|but) `)],
   ['and', matching(everyMatch`(?<!,) (?:and|&) (?=(?:${[...TASK_VERBS].join('|')}) )`)],
   [
     'comma',

@@ -5,7 +5,7 @@ import { LINK } from '../mentions/look-alikes';
 import { hasClock, hasDay } from '../mentions/when';
 import { prepTasksOf } from '../naming/prep';
 import { asTitle, occasionIn, titleOf } from '../naming/title';
-import { hasWords, pattern, TIME_MARK, wordsOf } from '../patterns';
+import { hasWords, pattern, piece, TIME_MARK, wordsOf } from '../patterns';
 import { namesEvent } from '../words/events';
 import { DETAIL_LABEL, NAME_LABEL, PREP_LABEL, WHEN_LABEL } from '../words/messages';
 import { agrees, changesPlan, type Intent, intentOf } from './intent';
@@ -56,13 +56,19 @@ const FIELDS: [Field, RegExp][] = [
 ];
 const FIELD_INTENTS: Record<Field, Intent> = { detail: 'detail', prep: 'prep', when: 'label', name: 'label' };
 const LABELS_A_DATE = /date|time|ed\b|was|previous|d\.?o\.?b|from|to\b|@/i;
+const WE_WILL = piece`(?:(?:i|we)(?:'ll| will| can| could|'?m planning to)? )`;
+const IT_IS = piece`(?:it|this|that)(?:'s|'ll| is| was| will| has| now| starts| runs)`;
+/** "Meet me outside", but not "meet Ana". */
+const MEET_THERE = piece`meet(?: you| u| me| us| up)?(?: §)?(?:$| (?:at|in|outside|by|for a(?= §)|there|downstairs))`;
+const GET_THERE = piece`(?:be|get) (?:there|here)|come (?:over|round|by)|arriv\w+|see (?:you|u|ya)`;
+const STAGE_OF_IT = piece`doors|gates|starts?|kick[ -]?off(?= §| is)|ends|finish(?:es)?(?= §)`;
 const REFERS_BACK = pattern`
-  ^(?:§ )?(?:(?:i|we)(?:'ll| will| can| could|'?m planning to)? )?(?:
-    (?:it|this|that)(?:'s|'ll| is| was| will| has| now| starts| runs)|meet(?: you| u| me| us| up)?(?: §)?(?:$| (?:at|in|outside|by|for a(?= §)|there|downstairs))
-    |at|in|outside|from|(?:be|get) (?:there|here)|come (?:over|round|by)|arriv\w+|see (?:you|u|ya)|doors|gates|starts?|kick[ -]?off(?= §| is)|ends|finish(?:es)?(?= §)
-  )\b`;
-const ACCEPTS_A_TIME = pattern`^§ (?:works|suits|it is|(?:is|sounds|would be) (?:fine|good|great|perfect|ok|better|best))\b(?! for (?:the|an?|our) )|^(?:i|we)(?:'ll| will) (?:take|go with)(?: the)? §`;
-const NAMES_AFRESH = pattern`^(?:§ )?\w+(?:'s| is) (?!§|(?:now|on|at|in|been|going|still|due|from|moved|scheduled|booked|only|actually)\b)`;
+  ^(?:§ )?${WE_WILL}?(?:${IT_IS}|${MEET_THERE}|at|in|outside|from|${GET_THERE}|${STAGE_OF_IT})\b`;
+const SUITS = piece`(?:works|suits|it is|(?:is|sounds|would be) (?:fine|good|great|perfect|ok|better|best))`;
+const WE_TAKE = piece`(?:i|we)(?:'ll| will) (?:take|go with)(?: the)?`;
+const ACCEPTS_A_TIME = pattern`^§ ${SUITS}\b(?! for (?:the|an?|our) )|^${WE_TAKE} §`;
+const ONLY_SCHEDULES = piece`(?:now|on|at|in|been|going|still|due|from|moved|scheduled|booked|only|actually)`;
+const NAMES_AFRESH = pattern`^(?:§ )?\w+(?:'s| is) (?!§|${ONLY_SCHEDULES}\b)`;
 const LONE_HOUR = /^(?:1[0-2]|[1-9])(?= (?:- )?(?![a-z]+[^s ]s\b)[a-z])|(?<=^|[a-z] (?:- )?)(?:1[0-2]|[1-9])$/i;
 const MAX_VERBATIM_WORDS = 12;
 const FIRST_LINK = pattern`${LINK}`;
@@ -131,6 +137,9 @@ function takenWhole(text: string, intent: 'task' | 'remark'): Clause {
   };
 }
 
+const MORE_THAN_A_FIGURE = /[^\d\s.,$£€]{2}/;
+const ROW_NUMBER = /^(?:day|week|round|section|item|slot) \d+$/i;
+
 /** A row is one thing, named by its first cell that names anything, unless every cell holds a dated thing. */
 function readRow(row: Stretch): Clause[] {
   const tabs = [...row.text.matchAll(/\t/g)].map(({ index }) => ({ start: index, end: index + 1 }));
@@ -152,10 +161,7 @@ function readRow(row: Stretch): Clause[] {
 
   const named = cells.filter(
     ({ title, text, intent }, index) =>
-      title &&
-      /[^\d\s.,$£€]{2}/.test(text) &&
-      !/^(?:day|week|round|section|item|slot) \d+$/i.test(title) &&
-      (intent !== 'prep' || index === 0),
+      title && MORE_THAN_A_FIGURE.test(text) && !ROW_NUMBER.test(title) && (intent !== 'prep' || index === 0),
   );
   const [first, second] = named.map((cell) => (isVerbatim(cell) ? cell.text : cell.title));
   const needsSecond =
@@ -173,6 +179,8 @@ function readRow(row: Stretch): Clause[] {
   ];
 }
 
+const HOLDS_MORE_THAN_A_NAME = /;|\b(?:bring|wear|pack)\b/i;
+
 /** A diary line, "Sat 16 Jan 10:00: Juniors v Colts, pitch 2", is one thing whatever its name holds. */
 function isDiaryLine({ text, mentions }: Stretch): boolean {
   const [phrase, another] = phrasesOf(
@@ -185,7 +193,7 @@ function isDiaryLine({ text, mentions }: Stretch): boolean {
     !another &&
     isExact &&
     text.startsWith(': ', phrase.end) &&
-    !/;|\b(?:bring|wear|pack)\b/i.test(text)
+    !HOLDS_MORE_THAN_A_NAME.test(text)
   );
 }
 

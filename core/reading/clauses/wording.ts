@@ -47,25 +47,33 @@ export interface Wording {
 }
 
 const TIME_PREPOSITION = anyOf`
-  at, on, by, from, for, between, btwn?, b4, before, after, un?till?, till?, of, this, on or before, (no|not) later than, latest by, starting( from)?, beginning, commencing,
-  effective, as of, w\.?e\.?f\.?, dated, sometime, any ?time, ${ROUGHLY}`;
-const TIME_WITH_ITS_WORDS = everyMatch`(?:(?:\b${TIME_PREPOSITION} |[@~] ?){1,3}(?:the )?|\bthe (?=§(?! [a-z]{4})))?§(?: (?:sharp|onwards?|at the latest|latest|local time|(?:my|your|our) time|hrs)\b)?`;
+  at, on, by, from, for, between, btwn?, b4, before, after, un?till?, till?, of, this, on or before,
+  (no|not) later than, latest by, starting( from)?, beginning, commencing, effective, as of, w\.?e\.?f\.?, dated,
+  sometime, any ?time, ${ROUGHLY}`;
+const BEFORE_A_TIME = piece`(?:(?:\b${TIME_PREPOSITION} |[@~] ?){1,3}(?:the )?|\bthe (?=§(?! [a-z]{4})))`;
+const AFTER_A_TIME = piece`(?: (?:sharp|onwards?|at the latest|latest|local time|(?:my|your|our) time|hrs)\b)`;
+const TIME_WITH_ITS_WORDS = everyMatch`${BEFORE_A_TIME}?§${AFTER_A_TIME}?`;
 const LINKS = everyMatch`(?:(?:\b(?:at|via|on|here|link)|:) ){0,2}<?${LINK}>?`;
-const IN_PLANNER = everyMatch` ?\b(?:to|on|in|into|onto) (?:(?:my|our) (?:\w+ )?${PLANNER}|(?:the |your )?(?:cal[ae]nd[ae]rs?|diary|diaries))\b`;
+const A_CALENDAR = piece`(?:the |your )?(?:cal[ae]nd[ae]rs?|diary|diaries)`;
+const IN_PLANNER = everyMatch` ?\b(?:to|on|in|into|onto) (?:(?:my|our) (?:\w+ )?${PLANNER}|${A_CALENDAR})\b`;
 const NOUN_FOLLOWS = pattern`^ (?!${FOLLOWS_A_TIME}\b)[a-z]`;
 const PHRASAL_VERB = pattern`\b(?:put|turn|switch|try|is|are|still|stop|drop|come|swing)\b(?: (?:the |my )?\w+)? $`;
 
 const opening = (words: string): RegExp => pattern`^${words}(?![\w'&/]|-\w)`;
 const NAME = piece`(?:(?:mr|mrs|ms|miss|dr)\.? )?[^\s,.!:§]+`;
 const CLAUSE_START = piece`${FIRST_WORD}\b`;
+/** "Sam and Jo," and "Mrs Ada Okafor:". */
+const NAMES_BEFORE_A_PAUSE = piece`${NAME}(?: (?:and|&) \w+| ${NAME})?(?= ?[,!:-]|\.?$)`;
+const PERSON_GREETED = piece`(?!${CLAUSE_START})(?:${NAMES_BEFORE_A_PAUSE}|${AUDIENCE}\b|${NAME}(?= ${CLAUSE_START}))`;
+const MOVING_VERB = piece`(?:move|push|reschedule|change|shift|bump|switch)`;
+const THE_DATE_OF = piece`the (?:date|time|day) (?:of|for)`;
+const OPENS_A_REASON = piece`
+  (?:due to|owing to|as|per|following|further to|because|since|given|in (?:view|light|order|preparation)|before i|although)`;
 
 /** Tried in order, again and again, until none matches. */
 const LEADS: [Lead, RegExp][] = [
   ['noting', opening(NOTING)],
-  [
-    'greeting',
-    pattern`^(?:${GREETING}|morning(?= \w+[,!]))\b(?: (?!${CLAUSE_START})(?:${NAME}(?: (?:and|&) \w+| ${NAME})?(?= ?[,!:-]|\.?$)|${AUDIENCE}\b|${NAME}(?= ${CLAUSE_START})))?`,
-  ],
+  ['greeting', pattern`^(?:${GREETING}|morning(?= \w+[,!]))\b(?: ${PERSON_GREETED})?`],
   ['greeting', pattern`^(?:${AUDIENCE}(?:[,:]| -)|[a-z]+,$)`],
   ['announcing', opening(ANNOUNCEMENT)],
   ['asking', opening(ASKING)],
@@ -75,12 +83,9 @@ const LEADS: [Lead, RegExp][] = [
   ['opener', opening(OPENER)],
   [
     'opener',
-    pattern`^(?:move|push|reschedule|change|shift|bump|switch)(?: the (?:date|time|day) (?:of|for))?(?= .{0,60}(?:\bto §|§ to\b))|^change the (?:date|time|day) (?:of|for)(?= .{0,60}§)`,
+    pattern`^${MOVING_VERB}(?: ${THE_DATE_OF})?(?= .{0,60}(?:\bto §|§ to\b))|^change ${THE_DATE_OF}(?= .{0,60}§)`,
   ],
-  [
-    'opener',
-    pattern`^(?:due to|owing to|as|per|following|further to|because|since|given|in (?:view|light|order|preparation)|before i|although)\b[^,§]{3,80}(?:,| -) `,
-  ],
+  ['opener', pattern`^${OPENS_A_REASON}\b[^,§]{3,80}(?:,| -) `],
 ];
 
 const ADDRESSEE = pattern`^@?[a-z]+(?: [\w-]+)?(?:,| -|:)? (?=(?:can|could|would|will) (?:you|u)\b|please \w|pls \w|need you|remind me)`;
@@ -92,14 +97,28 @@ const PLACES = pattern`^${PLACING} (?!(?:of|for|is|up)\b)`;
 const PLACES_ANYTHING = pattern`^(?:(?:add|schedule|set(?: up)?|create)\b|(?:make|put|fix) an? (?:meeting|appointment))`;
 const AFTERTHOUGHTS = pattern`(?:[\s,.!?-]{1,4}${AFTERTHOUGHT})+$`;
 
-const SUBORDINATE = pattern`,? \b(?:so(?= that| ${SUBJECT}\b| the\b| no)|because|cos|coz|cuz|if|unless|which|who(?=m| )|where|when|while|whether|since|otherwise|as(?= § is)|due to|owing to|but|(?:as|that|before|after|once|until|and|what|how)(?= (?:${SUBJECT}|is|are|will)\b ))\b(?!$)`;
-export const FINITE_VERB = pattern`(?:^| )(?<!\b(?:to|a|the|trash|of) )(?:${AUXILIARY}|(?<=\S )(?:${HAPPENS}|needs? to be))\b(?!['-])|'(?:ll|re|ve|m)\b|(?<=\b(?:it|that|there|he|she))'s\b`;
+const SO_THAT = piece`so(?= that| ${SUBJECT}\b| the\b| no)`;
+const REASON_OR_CONDITION = piece`because|cos|coz|cuz|if|unless`;
+const RELATIVE_WORD = piece`which|who(?=m| )|where|when|while|whether`;
+/** "Before we leave", but not "before lunch". */
+const WORD_BEFORE_A_CLAUSE = piece`(?:as|that|before|after|once|until|and|what|how)(?= (?:${SUBJECT}|is|are|will)\b )`;
+const SUBORDINATE = pattern`
+  ,? \b(?:${SO_THAT}|${REASON_OR_CONDITION}|${RELATIVE_WORD}|since|otherwise|as(?= § is)|due to|owing to|but|${WORD_BEFORE_A_CLAUSE})\b(?!$)`;
+const SHORTENED_VERB = piece`'(?:ll|re|ve|m)\b|(?<=\b(?:it|that|there|he|she))'s\b`;
+export const FINITE_VERB = pattern`
+  (?:^| )(?<!\b(?:to|a|the|trash|of) )(?:${AUXILIARY}|(?<=\S )(?:${HAPPENS}|needs? to be))\b(?!['-])|${SHORTENED_VERB}`;
 export const PRONOUN_SUBJECT = pattern`^(?:§ )?${SUBJECT}(?= (?!§)|$)(?<!^IT)`;
-const NOUN_THEN_VERB = pattern`^(?:§ )?(?:(?!(?:${DETERMINER}|${SUBJECT}|me|us|him|them|sure)\b)[^\s§]+ ){1,3}(?:§ )?(?:is|are|was|will|has|must|should|starts|moved)\b`;
+const NOUN_OR_ADJECTIVE = piece`(?!(?:${DETERMINER}|${SUBJECT}|me|us|him|them|sure)\b)[^\s§]+`;
+const NOUN_THEN_VERB = pattern`^(?:§ )?(?:${NOUN_OR_ADJECTIVE} ){1,3}(?:§ )?(?:is|are|was|will|has|must|should|starts|moved)\b`;
 
+const NOT_A_VERB = piece`(?!${PAST_VERB} |got |${CONJUNCTION} |${PREPOSITION} |half |under |behind )`;
 /** A verb that the lists lack still shows by its object: "oil the gate". */
-const WORD_WITH_OBJECT = pattern`^(?:§ )?(?!${PAST_VERB} |got |${CONJUNCTION} |${PREPOSITION} |half |under |behind )([a-z]{3,})(?<!ing|ed|ly|s) (?:the|my) [a-z]+(?: [a-z]+)?(?: §)?$`;
-const NOT_AN_ORDER = pattern`^\W*(?:\w+ (?:of\b|#|[\d-]{6,20}$)|back (?!up)|do (?:you|u|we|i|they)\b|\w+(?: \w+)? (?:id|date|number|type|name) ?:)`;
+const WORD_WITH_OBJECT = pattern`^(?:§ )?${NOT_A_VERB}([a-z]{3,})(?<!ing|ed|ly|s) (?:the|my) [a-z]+(?: [a-z]+)?(?: §)?$`;
+/** "Order of service", "Order #123". */
+const NOUN_WITH_DETAIL = piece`\w+ (?:of\b|#|[\d-]{6,20}$)`;
+/** "Order date:". */
+const FIELD_LABEL = piece`\w+(?: \w+)? (?:id|date|number|type|name) ?:`;
+const NOT_AN_ORDER = pattern`^\W*(?:${NOUN_WITH_DETAIL}|back (?!up)|do (?:you|u|we|i|they)\b|${FIELD_LABEL})`;
 
 const END_OF_HEAD = pattern`[,(](?<=§.)| [-(]|,(?= ${AUXILIARY} )(?<=^[^,]{0,80},)`;
 
@@ -113,29 +132,38 @@ export function mainPartOf(words: string): string {
   return upTo(SUBORDINATE, words);
 }
 
+const PASSES_SOMETHING_ON = /^(?:tell|ask|remind|check|confirm|text)\b/i;
+const FORBIDS = /^(?:don'?t|do not) /i;
+
 function formOf(words: string, leads: Set<Lead>): Wording['form'] {
   const main = mainPartOf(words);
-  const isTold = /^(?:tell|ask|remind|check|confirm|text)\b/i.test(main);
+  const isTold = PASSES_SOMETHING_ON.test(main);
   if (
     (startsWithTaskVerb(main) || isNamed(WORD_WITH_OBJECT.exec(main)?.[1] ?? '')) &&
     !NOT_AN_ORDER.test(main) &&
     (isTold || leads.has('asking') || !NOUN_THEN_VERB.test(main))
   )
     return 'command';
-  if (/^(?:don'?t|do not) /i.test(main)) return 'command';
+  if (FORBIDS.test(main)) return 'command';
   const head = upTo(END_OF_HEAD, main);
   return FINITE_VERB.test(head) || PRONOUN_SUBJECT.test(head) ? 'statement' : 'phrase';
 }
+
+const TWO_PREPOSITIONS = /^(?:on|by) (?:at|on|by) /i;
 
 /** Takes out the small words around each time mark, but not the "on" of "put the heating on at 6". */
 function withoutTimeWords(marked: string): string {
   if (!marked.includes(TIME_MARK)) return marked;
   return marked.replace(TIME_WITH_ITS_WORDS, (found: string, index: number) =>
-    /^(?:on|by) (?:at|on|by) /i.test(found) && PHRASAL_VERB.test(marked.slice(0, index))
+    TWO_PREPOSITIONS.test(found) && PHRASAL_VERB.test(marked.slice(0, index))
       ? `${found.slice(0, 3)}${TIME_MARK}`
       : TIME_MARK,
   );
 }
+
+const POSSESSIVE_TIME = /(?:'s|days|ows)$/i;
+const ENDS_WITH_FOR = /\b(?:for|of|about|to) $/i;
+const ENDS_WITH_FOR_THE = /\b(?:for|of|about|to) (?:the|my|our|your) $/i;
 
 function markTimes(text: string, mentions: Mention[]): string {
   let [marked, from] = ['', 0];
@@ -146,10 +174,8 @@ function markTimes(text: string, mentions: Mention[]): string {
     const before = text.slice(from, start);
     // "Slides for Monday's meeting" keeps its "for".
     const describesNoun =
-      (/(?:'s|days|ows)$/i.test(text.slice(start, end))
-        ? /\b(?:for|of|about|to) $/i
-        : /\b(?:for|of|about|to) (?:the|my|our|your) $/i
-      ).test(before) && NOUN_FOLLOWS.test(text.slice(end, end + 20));
+      (POSSESSIVE_TIME.test(text.slice(start, end)) ? ENDS_WITH_FOR : ENDS_WITH_FOR_THE).test(before) &&
+      NOUN_FOLLOWS.test(text.slice(end, end + 20));
     marked += before + (describesNoun ? '' : TIME_MARK);
     const isLeftOpen = text.lastIndexOf('(', end) > start && text[end] === ')';
     from = end + Number(isLeftOpen);
@@ -186,6 +212,9 @@ function withoutLeadIns(words: string, leads: Set<Lead>): string {
   }
 }
 
+const READS_AS_AN_ORDER = /^\w+ (?:the|an?|my)\b|^(?:ask|tell|call|text|e-?mail|remind)\b/i;
+const SPEAKS_TO_A_CUSTOMER = /\byour\b|^thank/i;
+
 /** `mentions` have offsets into `text`. */
 export function wordingOf(text: string, mentions: Mention[]): Wording {
   const whole = markTimes(text, mentions).replace(/[\s.!]+$/, '');
@@ -195,16 +224,12 @@ export function wordingOf(text: string, mentions: Mention[]): Wording {
 
   const label = SENDER.exec(body);
   let sender: string | undefined;
-  if (
-    label &&
-    !/^\w+ (?:the|an?|my)\b|^(?:ask|tell|call|text|e-?mail|remind)\b/i.test(label[0]) &&
-    formOf(label[0], leads) !== 'statement'
-  ) {
+  if (label && !READS_AS_AN_ORDER.test(label[0]) && formOf(label[0], leads) !== 'statement') {
     const innerLeads = new Set<Lead>();
     const notice = withoutLeadIns(body.slice(label[0].length), innerLeads);
     if (
       isNamed(notice) &&
-      (innerLeads.size > 0 || /\byour\b|^thank/i.test(notice) || formOf(notice, innerLeads) === 'statement')
+      (innerLeads.size > 0 || SPEAKS_TO_A_CUSTOMER.test(notice) || formOf(notice, innerLeads) === 'statement')
     ) {
       [sender, body] = [label[1] ?? label[2], notice];
       innerLeads.forEach((lead) => leads.add(lead));

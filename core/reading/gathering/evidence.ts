@@ -16,7 +16,8 @@ const BEYOND_DOUBT = 5;
 /** A subject line is terse and names an occasion by its nature, so those signs count for nothing there. */
 const SUBJECTS_HEAD_START = 4;
 
-const RUNS_FOR_A_WEEK = pattern`\b(?:camp|club|course|class|lesson|training|conference|fair|exam|shift|rehearsal|tryout|work|closed|closure)`;
+const RUNS_FOR_A_WEEK = pattern`
+  \b(?:camp|club|course|class|lesson|training|conference|fair|exam|shift|rehearsal|tryout|work|closed|closure)`;
 const LEAD_IN_FOLLOWS = pattern`^,? (?:i|we|remind|don'?t|can|could|please)\b`;
 const OPENS_WITH_PRONOUN = pattern`^${SUBJECT}\b`;
 

@@ -1,4 +1,4 @@
-import { anyOf, pattern } from '../patterns';
+import { anyOf, pattern, piece } from '../patterns';
 import { ROUGHLY } from '../words/calendar';
 import { MOVED } from '../words/messages';
 import { checkedAgainst, inMonthOf, weekdayInWeek } from './day-rules';
@@ -13,14 +13,23 @@ export interface Phrase {
 }
 
 const UNTIL_WORD = anyOf`to, un?till?, till?, through( to)?, thru, up ?to, ending`;
-const GLUE = pattern`^(?:[\s,.:()@&/|>~+•-]|\b(?:at|on|in|of|the|from|for|by|before|and|or|between|starting|beginning|again|${UNTIL_WORD}|${ROUGHLY})\b){0,16}$`;
+const GLUE_WORD = piece`(?:at|on|in|of|the|from|for|by|before|and|or|between|starting|beginning|again|${UNTIL_WORD}|${ROUGHLY})`;
+const GLUE = pattern`^(?:[\s,.:()@&/|>~+•-]|\b${GLUE_WORD}\b){0,16}$`;
 const RANGE_GAP = pattern`^[.,)]? ?(?:--?>?|${UNTIL_WORD}) ?(?:on )?(?:the )?$`;
 const LIST_GAP = pattern`[,&/+]|\band\b|^\s$`;
 const ENDING = pattern`\b${anyOf`
-  un?till?, till?, through, ends?, ending, end (time|date), finish(es|ing)?, (done|over|back|home) by, back, (?<!^)return(s|ing)?( to \w+)?, arrives, arriving, arr`}:?(?: at| by| on)?(?: ${ROUGHLY})?(?: the)?\s$`;
-const SUPERSEDED = pattern`\b${anyOf`was, instead of, rather than, not, originally( \w+)?, previously( \w+)?, formerly`}:?(?: at| on| for)?(?: the)? $`;
-const MOVE = anyOf`move, push, swap, reschedule, rearrange, (pre|post)pone, bring forward, (change|shift|switch)(?= (the|our|my|your|it|of)\b)`;
-const MOVED_FROM = pattern`\b(?:${MOVED}|${MOVE})\b(?:(?! to ).){0,80} from (?:the )?$|\b${MOVE}(?:d|ed)? (?:our|the|my|your)(?: \w+){0,3}?(?<! to| for| back| forward) $|\b(?:pushing|moving|${MOVE}) $`;
+  un?till?, till?, through, ends?, ending, end (time|date), finish(es|ing)?, (done|over|back|home) by, back,
+  (?<!^)return(s|ing)?( to \w+)?, arrives, arriving, arr`}:?(?: at| by| on)?(?: ${ROUGHLY})?(?: the)?\s$`;
+const SUPERSEDED = pattern`\b${anyOf`
+  was, instead of, rather than, not, originally( \w+)?, previously( \w+)?, formerly`}:?(?: at| on| for)?(?: the)? $`;
+const MOVE = anyOf`
+  move, push, swap, reschedule, rearrange, (pre|post)pone, bring forward,
+  (change|shift|switch)(?= (the|our|my|your|it|of)\b)`;
+/** "Moved the match from Tuesday". */
+const MOVED_IT_FROM = piece`\b(?:${MOVED}|${MOVE})\b(?:(?! to ).){0,80} from (?:the )?$`;
+/** "Move our Tuesday lunch". */
+const MOVE_OUR = piece`\b${MOVE}(?:d|ed)? (?:our|the|my|your)(?: \w+){0,3}?(?<! to| for| back| forward) $`;
+const MOVED_FROM = pattern`${MOVED_IT_FROM}|${MOVE_OUR}|\b(?:pushing|moving|${MOVE}) $`;
 const DEADLINE = pattern`\b(?:by|due|before|than|deadline)(?: is)?(?: on)?(?: the)?:? $`;
 
 export function phrasesOf(mentions: Mention[], sentence: string): Phrase[] {
@@ -127,6 +136,8 @@ function readPhrase({ mentions }: Phrase, sentence: string): When[] {
   return whens.length > 0 || current.lastDay ? shareParts([...whens, current]) : [current];
 }
 
+const ONLY_SAYS_WHICH = /\b(?:(?<!come |there )for|about|of|the|my|our|your) $/i;
+
 /** Of two times in one clause, a deadline or a clock time says when; "Monday's meeting" only says which. */
 function weight({ start, end, mentions }: Phrase, sentence: string): number {
   const before = textBefore({ start }, sentence);
@@ -135,7 +146,7 @@ function weight({ start, end, mentions }: Phrase, sentence: string): number {
     (mentions.some(({ when }) => hasClock(when)) ? 2 : 0) +
     (mentions.some(({ when }) => when.day && when.day.form !== 'week') ? 1 : 0) +
     (/\bon (?:the )?$/i.test(before) ? 1 : 0) -
-    (/\b(?:(?<!come |there )for|about|of|the|my|our|your) $/i.test(before) ? 1 : 0) -
+    (ONLY_SAYS_WHICH.test(before) ? 1 : 0) -
     (sentence.slice(start, end).endsWith("'s") ? 2 : 0)
   );
 }
@@ -165,6 +176,9 @@ export interface Timing {
   former?: When;
 }
 
+const JOINS_DAY_AND_TIME = /^[ ,]*(?:at |on )?$/i;
+const LEADS_TO_NEW_TIME = /\b(?:to|now|for|until|it|that)\b/i;
+
 /** Puts a clause's mentions together. In a clause that `changes` a plan, the last word stands. */
 export function combineMentions(mentions: Mention[], sentence: string, changes: boolean): Timing {
   let current: Mention[] = [];
@@ -177,10 +191,7 @@ export function combineMentions(mentions: Mention[], sentence: string, changes: 
       MOVED_FROM.test(sentence.slice(previous?.end, mention.start)) ||
       (changes && / from $/i.test(gap) && current.some(({ when }) => overlaps(when, mention.when)));
     const followsFormer =
-      previous &&
-      previous === former.at(-1) &&
-      /^[ ,]*(?:at |on )?$/i.test(gap) &&
-      !overlaps(previous.when, mention.when);
+      previous && previous === former.at(-1) && JOINS_DAY_AND_TIME.test(gap) && !overlaps(previous.when, mention.when);
     previous = mention;
     if (isMovedFrom && (end ?? lastDay) && / to /i.test(sentence.slice(mention.start, mention.end))) {
       former.push({ ...mention, when: stated({ start, day }) });
@@ -194,7 +205,7 @@ export function combineMentions(mentions: Mention[], sentence: string, changes: 
       (SUPERSEDED.test(gap) && mentions.length > 1)
     )
       former.push(mention);
-    else if (changes && /\b(?:to|now|for|until|it|that)\b/i.test(gap) && !RANGE_GAP.test(gap)) {
+    else if (changes && LEADS_TO_NEW_TIME.test(gap) && !RANGE_GAP.test(gap)) {
       former.push(...current);
       current = [mention];
     } else current.push(mention);

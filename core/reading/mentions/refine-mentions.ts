@@ -1,6 +1,6 @@
 import { DAY_MINUTES } from '../../time/clock';
 import { mondayOf, shiftDay } from '../../time/day';
-import { pattern } from '../patterns';
+import { pattern, piece } from '../patterns';
 import { checkedAgainst, comingWeekday, nextDayOfMonth, weekdayInWeek } from './day-rules';
 import { AMOUNT, AMOUNT_ENDING, amountOf, shiftBy } from './parsers/amounts';
 import { type ClockTime, type DayRule, hasClock, isDated, type Mention } from './when';
@@ -8,7 +8,8 @@ import { type ClockTime, type DayRule, hasClock, isDated, type Mention } from '.
 const NEARBY_CHARS = 40;
 const SAME_DAY_GAP = pattern`^[\s,.(|-]*(?:of |on |in )?(?:the )?$`;
 const MAY_COUNT_FROM = pattern`(?:${AMOUNT_ENDING}|night) (?:from|after|before|on|prior to) (?:the )?$|\bweek $`;
-const COUNTED_FROM = pattern`(?<!\bfor )\b(?:in )?(?:(?<amount>${AMOUNT})|the (?:day|night)) (?:(?<way>from|after|before|on|prior to) (?:the )?)?$`;
+const DIRECTION = piece`(?<way>from|after|before|on|prior to)`;
+const COUNTED_FROM = pattern`(?<!\bfor )\b(?:in )?(?:(?<amount>${AMOUNT})|the (?:day|night)) (?:${DIRECTION} (?:the )?)?$`;
 const WEEK_OF = pattern`\b(?:(?:the )?week (?:of|commencing|beginning|starting|ending)|w/[cbe]):? (?:the )?$`;
 
 export function textBefore({ start }: Pick<Mention, 'start'>, sentence: string, from = 0): string {

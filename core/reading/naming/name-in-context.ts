@@ -10,7 +10,8 @@ export interface Name {
   namer?: Note;
 }
 
-const SAYS_LITTLE = pattern`^(?:confirm(?:ed|ation)?|details?|reminder|invit(?:e|ed|ation)|upcoming|e?-?tickets?|next|summary|info(?:rmation)?)$`;
+const SAYS_LITTLE = pattern`
+  ^(?:confirm(?:ed|ation)?|details?|reminder|invit(?:e|ed|ation)|upcoming|e?-?tickets?|next|summary|info(?:rmation)?)$`;
 const LACKS_OBJECT = pattern`^(\S+)(?: (?:it|them|this|these|that)\b(?! [a-z]{5})(.*))?$`;
 const LONG_SENTENCE_WORDS = 16;
 

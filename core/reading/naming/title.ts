@@ -1,7 +1,7 @@
 import { LIMITS } from '../../model/limits';
 import { shorten } from '../../model/text';
 import { FINITE_VERB, isNamed, PRONOUN_SUBJECT, mainPartOf, type Wording } from '../clauses/wording';
-import { anyOf, everyMatch, pattern, TIME_MARK, wordsOf } from '../patterns';
+import { anyOf, everyMatch, pattern, piece, TIME_MARK, wordsOf } from '../patterns';
 import { CLOSURE, isEventWord, namesEvent } from '../words/events';
 import { AUXILIARY, CONJUNCTION, DETERMINER, PREPOSITION, SUBJECT } from '../words/grammar';
 import { CALLED_OFF, MOVED } from '../words/messages';
@@ -12,24 +12,42 @@ const WORD_BUDGET = { command: 9, phrase: 8, statement: 6 };
 /** Less room is given to what follows the time and a comma: "Dinner Friday, Nobu, all welcome". */
 const ASIDE_PENALTY = 3;
 
-const TIME_AND_ITS_PUNCTUATION = everyMatch`\([^()]{0,24}§[^()]{0,12}\)|\[§\]|(?:(?!^)\b(?:ko|originally(?: scheduled)?|kick[ -]?off|not|instead of|date|time|slot|was|now|to|starts?|doors(?: open)?):? )?§(?: (?:ko|kick[ -]?off|start)\b)?`;
-const LOOSE_START = pattern`^(?:[\s,.:;!?&|/*•>=)\]-]|(?:the|an?(?! [&-])|your|our|my|his|her|their|this|and|is|for|see (?:you|u|ya)(?: at| in)?(?= \S* ?(?:the|for) ))\s)+`;
-const LOOSE_END = pattern`(?:[\s,.:;!?&@|/*•>=([~-]|\s${anyOf`at, by, from, for, is, are, the, an?, and, or, to, this, next, of, with, between, until, about, in(?<!(hand|turn|fill|send|let|check|sign|log|gets?|put|take|drop|bring|pop|move|stay|lie|sleep|night|bins?)\b.{0,30}), on(?<!(put|turn|switch|try) .{0,30})`}(?<! A))$`;
+const TIME_IN_BRACKETS = piece`\([^()]{0,24}§[^()]{0,12}\)|\[§\]`;
+const TIME_LABEL = piece`(?:ko|originally(?: scheduled)?|kick[ -]?off|not|instead of|date|time|slot|was|now|to|starts?|doors(?: open)?)`;
+const TIME_AND_ITS_PUNCTUATION = everyMatch`${TIME_IN_BRACKETS}|(?:(?!^)\b${TIME_LABEL}:? )?§(?: (?:ko|kick[ -]?off|start)\b)?`;
+const SEE_YOU_AT = piece`see (?:you|u|ya)(?: at| in)?(?= \S* ?(?:the|for) )`;
+const LOOSE_START = pattern`^(?:[\s,.:;!?&|/*•>=)\]-]|(?:the|an?(?! [&-])|your|our|my|his|her|their|this|and|is|for|${SEE_YOU_AT})\s)+`;
+/** Not the "in" of "hand the form in". */
+const HANGING_IN = piece`
+  in(?<!(hand|turn|fill|send|let|check|sign|log|gets?|put|take|drop|bring|pop|move|stay|lie|sleep|night|bins?)\b.{0,30})`;
+const HANGING_ON = piece`on(?<!(put|turn|switch|try) .{0,30})`;
+const HANGING_WORD = anyOf`
+  at, by, from, for, is, are, the, an?, and, or, to, this, next, of, with, between, until, about, ${HANGING_IN},
+  ${HANGING_ON}`;
+const LOOSE_END = pattern`(?:[\s,.:;!?&@|/*•>=([~-]|\s${HANGING_WORD}(?<! A))$`;
 const PHRASE_START = pattern`(?= (?!of )(?:${PREPOSITION}|and) |, | - | ?\(|: | ?§)`;
 const SCHEDULING_WORDS = pattern`
   ^(?:\s|§|'\w+|\b${anyOf`
-    ${AUXILIARY}, ${HAPPENS}, ${MOVED}, ${CALLED_OFF}, be, been, being, not, all, also, still, just, attend(?= to| §), (to )?carry out, back on, pencill?ed in, stands, follow, (us|you|me) down( §)? for, held, conducted, organi[sz]ed, observed, celebrated, remains?, set, planned, arranged, happening, taking place, go(ing)? ahead,
-    going to be, got, having, doing, expected, (to|for|on)(?= ?§| be\b| take place|$), start, begin, (and )?(run|finish|end)(?= §), stays, itself, like to, thinking, fixed, (with you|round|over|out|there|by)(?= §), com(e|ing), arriv(e|es|ing), (and will )?arrive, delivered, shipped, carried out, (?<=§ )to, go to(?= an? )`}\b)+`;
+    ${AUXILIARY}, ${HAPPENS}, ${MOVED}, ${CALLED_OFF}, be, been, being, not, all, also, still, just, attend(?= to| §),
+    (to )?carry out, back on, pencill?ed in, stands, follow, (us|you|me) down( §)? for, held, conducted, organi[sz]ed,
+    observed, celebrated, remains?, set, planned, arranged, happening, taking place, go(ing)? ahead, going to be, got,
+    having, doing, expected, (to|for|on)(?= ?§| be\b| take place|$), start, begin, (and )?(run|finish|end)(?= §), stays,
+    itself, like to, thinking, fixed, (with you|round|over|out|there|by)(?= §), com(e|ing), arriv(e|es|ing),
+    (and will )?arrive, delivered, shipped, carried out, (?<=§ )to, go to(?= an? )`}\b)+`;
 const TELLING_VERB = pattern`^ (?:opens|closes|ends|finishes|resumes|reopens|restarts|returns|expires|renews|runs out)\b`;
 const TO_BE_DONE = pattern`^ (?:must|should|needs? to|ha(?:ve|s) to|(?:is|are) to) be (\w+)( (?:in|back|out|off)(?= §| to|$))?`;
 const IS_CLOSED = pattern`^${CLOSURE}\b`;
-const OPENING_REASON = pattern`^(?:due to|owing to|because of|in view of) (?:.* (?=(?:the|our|your|all) )|.* (?=\w+$))|^(?:${PREPOSITION}|the \w+ (?:after|before))\b[^,]*, (?=\w)`;
+/** The "due to rain" of "due to rain the match". */
+const DUE_TO_SOMETHING = piece`^(?:due to|owing to|because of|in view of) (?:.* (?=(?:the|our|your|all) )|.* (?=\w+$))`;
+const OPENING_REASON = pattern`${DUE_TO_SOMETHING}|^(?:${PREPOSITION}|the \w+ (?:after|before))\b[^,]*, (?=\w)`;
 const SIGNED_UP_FOR = pattern`\b(?:register(?:ed|ing)|sign(?:ed|ing) up|enroll?(?:ed|ing)|tickets?) (?:for|in|to) (?!§)(.+)`;
 const REPORTING = pattern`^(?:we|i|it|this)\b[^§]{0,50} that (?=(?:the|our|your|an?|all|there) )`;
 const POINTS_AT = pattern`^(?:let (?:me|us) know your availability|(?:find|see) attached|attached is)\b`;
 const SENDER_LABEL = /^[^:]{2,40}: /;
 const NEEDS = pattern` (?=needs? )`;
-const ENDS_A_NAME = pattern`^(?:${PREPOSITION}|${CONJUNCTION}|${DETERMINER}|${SUBJECT}|${AUXILIARY}|be|got|having|hosting|holding|next|me|us|§|-)$|[,:;!§]$`;
+const SMALL_WORD = piece`
+  (?:${PREPOSITION}|${CONJUNCTION}|${DETERMINER}|${SUBJECT}|${AUXILIARY}|be|got|having|hosting|holding|next|me|us|§|-)`;
+const ENDS_A_NAME = pattern`^${SMALL_WORD}$|[,:;!§]$`;
 const MAKES_A_VERB = pattern`^(?:to|will|can|i|we|you|they|please|\w+'ll)$`;
 const IRREGULAR_VERBS: Record<string, string> = {
   paid: 'pay',
@@ -44,18 +62,23 @@ export function asTitle(words: string): string {
   return shorten(title.replace(/\t/g, ' '), LIMITS.titleChars);
 }
 
+const STRAY_SPACE_OR_BRACKETS = / (?=[,:.] )|\( ?\)/g;
+const REPEATED_PUNCTUATION = /([,:]| -)(?: ?[,:]| -)+/g;
+const COLON_BEFORE_DETAIL = /:(?= (?:(?:at|with|w\/|in) |\())/i;
+const QUOTED = /^(["'])(.*)\1(?= |$)/;
+
 /** Takes out the time marks, and the punctuation and small words that are left hanging. */
 export function tidy(words: string): string {
   let text = (words.includes(TIME_MARK) ? words.replace(TIME_AND_ITS_PUNCTUATION, ' ') : words)
     .replace(/\s+/g, ' ')
-    .replace(/ (?=[,:.] )|\( ?\)/g, '')
-    .replace(/([,:]| -)(?: ?[,:]| -)+/g, '$1')
-    .replace(/:(?= (?:(?:at|with|w\/|in) |\())/i, '')
+    .replace(STRAY_SPACE_OR_BRACKETS, '')
+    .replace(REPEATED_PUNCTUATION, '$1')
+    .replace(COLON_BEFORE_DETAIL, '')
     .replace(LOOSE_START, '');
   while (LOOSE_END.test(text.slice(-40))) text = text.replace(LOOSE_END, '');
   if (text.includes('(') !== text.includes(')')) text = text.replace(/[()]/g, '');
   if (text.split('"').length === 2) text = text.replace('"', '');
-  return text.replace(/^(["'])(.*)\1(?= |$)/, '$2');
+  return text.replace(QUOTED, '$2');
 }
 
 /** The opening phrases of a clause, as many as fit the budget. */
@@ -101,6 +124,9 @@ function verbOf(participle: string): string | undefined {
   );
 }
 
+const MUST_BE_IN = /^ (?:must|needs? to|ha(?:ve|s) to) be (?:in|back)\b/i;
+const STARTS = /^ (?:starts|begins|leaves)\b/i;
+
 /** What a sentence is about: its subject, or else the occasion that it tells of. */
 function topicOf(sentence: string): string {
   const verbAt =
@@ -117,9 +143,8 @@ function topicOf(sentence: string): string {
   const verb = verbOf(participle);
   if (verb)
     return `${verb}${particle} ${subject.replace(/^[A-Z](?=[a-z]+(?: [a-z]|$))/, (first) => first.toLowerCase())}`;
-  if (/^ (?:must|needs? to|ha(?:ve|s) to) be (?:in|back)\b/i.test(predicate)) return `${subject} due`;
-  if (TELLING_VERB.test(predicate) || (!namesEvent(subject) && /^ (?:starts|begins|leaves)\b/i.test(predicate)))
-    return sentence;
+  if (MUST_BE_IN.test(predicate)) return `${subject} due`;
+  if (TELLING_VERB.test(predicate) || (!namesEvent(subject) && STARTS.test(predicate))) return sentence;
   if (namesEvent(subject) || IS_CLOSED.test(rest)) return `${subject} ${TIME_MARK} ${rest}`;
   const occasion = fromOccasion(rest);
   const isLong = wordsOf(subject + rest.slice(0, -occasion.length)).length > 4;

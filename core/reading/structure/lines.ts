@@ -1,10 +1,15 @@
 import { type Excerpt, joinWithSpaces, rewrite, slice, trim } from '../excerpt';
-import { anyOf, hasWords, pattern } from '../patterns';
+import { anyOf, hasWords, pattern, piece } from '../patterns';
 import { MONTH } from '../words/calendar';
 import { GREETING } from '../words/lead-ins';
 import type { Line, Role } from './segment';
 
-const MARKER = pattern`^(?:(?:-?>|[-+*o](?=\s)|-(?=[a-z[])|•|\(?\d\d?[.)](?=\s(?!${MONTH}\b)|[a-z]{2})|\(?(?:[a-h]|[ivx]{1,4})(?:\)|\.(?= [a-z]{2}))|\[ ?\]|\( \))\s*){1,3}`;
+const BULLET = piece`-?>|[-+*o](?=\s)|-(?=[a-z[])|•`;
+/** "2." and "(2)", but not the date "2. May". */
+const LIST_NUMBER = piece`\(?\d\d?[.)](?=\s(?!${MONTH}\b)|[a-z]{2})`;
+const LIST_LETTER = piece`\(?(?:[a-h]|[ivx]{1,4})(?:\)|\.(?= [a-z]{2}))`;
+const EMPTY_BOX = piece`\[ ?\]|\( \)`;
+const MARKER = pattern`^(?:(?:${BULLET}|${LIST_NUMBER}|${LIST_LETTER}|${EMPTY_BOX})\s*){1,3}`;
 const TICKED = pattern`^(?:\[[x✓]\]|\(x\)|✓|x (?=[a-z])|~.*~$|done ?[:-])|(?:✓|[([]done[)\]]|[-:] done!?)$`;
 /** On a confirmation or a full sentence, a tick is decoration. */
 const NOT_A_CHECKLIST = pattern`\b(?:confirmed|booked|scheduled|your|please)\b|[a-z]{2}[.!?] [a-z]`;
@@ -12,7 +17,8 @@ const TICKS = /✓/g;
 const TITLE_MARK = /^#{1,6} /;
 
 const FINISHED = /[!?:]$|(?<!\b[ap]\.m|\b[DM]rs?)\.$/;
-const UNFINISHED = pattern`\b${anyOf`a, an, the, of, to, at, and, or, with, for, from, your, our, their, is, are, be, will, that, between, until, please`}$`;
+const UNFINISHED = pattern`\b${anyOf`
+  a, an, the, of, to, at, and, or, with, for, from, your, our, their, is, are, be, will, that, between, until, please`}$`;
 const OWN_LINE = pattern`^[a-z][a-z &/-]{1,24}:\s|\t|\|| {3}\S`;
 const DIARY_LINE = pattern`^[^-]{1,30} - .*\d(?: ?[ap]m)?$`;
 const SALUTATION = pattern`^${GREETING}\b[^.!?]{0,40}$`;
@@ -66,10 +72,12 @@ function areLaidOut(above: Line, line: Line): boolean {
   return OWN_LINE.test(line.excerpt.text.replace(/[.!?] +/g, '. ')) || /\t|\|/.test(above.excerpt.text);
 }
 
+const FULL_STOP = /[\w)]{2}[.!?](?:$| +[A-Z])|[ap]\.m\.$/;
+
 /** Rejoins sentences that a mail program or a printed page broke into lines. */
 export function joinHardWraps(lines: Line[]): Line[] {
   // A typed list has no full stops and often no capitals, so its long lines stay apart.
-  const endsSentence = ({ excerpt }: Line): boolean => /[\w)]{2}[.!?](?:$| +[A-Z])|[ap]\.m\.$/.test(excerpt.text);
+  const endsSentence = ({ excerpt }: Line): boolean => FULL_STOP.test(excerpt.text);
   const isProseAhead: boolean[] = [];
   for (let index = lines.length - 1; index >= 0; index--) {
     const [line, next] = [lines[index], lines[index + 1]];

@@ -1,23 +1,30 @@
 import { type Excerpt, slice, trim } from '../excerpt';
-import { anyOf, hasWords, pattern } from '../patterns';
+import { anyOf, hasWords, pattern, piece } from '../patterns';
 import { MONTH, TOMORROW, WEEKDAY } from '../words/calendar';
 import { ZONE_NAMES } from '../words/zones';
 
+const CLOSING_MARKS = piece`[.!?](?<![.!?].)[.!?]*["')]?(?: |$)`;
+const OPENING_WORD = piece`(?:We|Can|Could|Are|Do|Please|Don't|See|Hope|Let|Also|Thanks|It's|Just|Sorry)`;
 /** In chat, an emoji often stands for the full stop, and only the capital after it is left to tell. */
-const SENTENCE_END =
-  /[.!?](?<![.!?].)[.!?]*["')]?(?: |$)| (?=(?:We|Can|Could|Are|Do|Please|Don't|See|Hope|Let|Also|Thanks|It's|Just|Sorry)\b(?! [A-Z]))(?<= [a-z\d]{3,12} )/g;
-const SHORT_FORM = pattern`\b${anyOf`mrs?, ms, dr, prof, rev, fr, st, mt, vs?, e\.g, i\.e, approx, dept, conf, ext, ref, rs, rm, incl, p\.s, n\.b, sr, jr, pvt, attn, atty, capt, sgt, gov, sen, asst`}$`;
-const SHORT_FORM_OR_END = pattern`(?:\b${anyOf`appts?, ch, pp?, pg, vol, fig, acct, mtg, etc, inc, ltd, co, ave, rd, no, mins?, hrs?, tel, wk, tmrw, apt, [a-z]\.[a-z]`}|\d ?[ap]\.?m|\.\.)$`;
+const SENTENCE_END = new RegExp(piece`${CLOSING_MARKS}| (?=${OPENING_WORD}\b(?! [A-Z]))(?<= [a-z\d]{3,12} )`, 'g');
+const SHORT_FORM = pattern`\b${anyOf`
+  mrs?, ms, dr, prof, rev, fr, st, mt, vs?, e\.g, i\.e, approx, dept, conf, ext, ref, rs, rm, incl, p\.s, n\.b, sr, jr,
+  pvt, attn, atty, capt, sgt, gov, sen, asst`}$`;
+const SHORT_FORM_OR_END = pattern`(?:\b${anyOf`
+  appts?, ch, pp?, pg, vol, fig, acct, mtg, etc, inc, ltd, co, ave, rd, no, mins?, hrs?, tel, wk, tmrw, apt,
+  [a-z]\.[a-z]`}|\d ?[ap]\.?m|\.\.)$`;
 const SHORT_DATE = pattern`\b(?=[a-z]{3,5}$)(?:${MONTH}|${WEEKDAY})$`;
 const DATE_CONTINUES = pattern`^(?:[\d(@&-]|(?:${MONTH}|at|the \d\w*|from|and|to|morning|afternoon|evening|night)\b)`;
 const TIME_CONTINUES = pattern`^(?:${WEEKDAY}|${TOMORROW}|${MONTH}|${ZONE_NAMES.piece})\b(?!'s|:| is\b)`;
+const SAINT_OR_INITIAL = /(?:^|\b(?:at|to|in|of) )St$|(?:^|[a-z.] )(?<!(?:oom|lock|all|ate|oach) )[A-HJ-Z]$/;
+const ORDINAL_OR_STREET = /\d ?st$|[a-z] St$/;
 
 function endsSentence(before: string, mark: string, after: string): boolean {
   if (mark.startsWith('..')) return /^[A-Z]/.test(after) && !TIME_CONTINUES.test(after);
   if (mark.trim() !== '.') return true;
   if (/ \d\d?\.\d\d?$/.test(before) && /^\d\d?:/.test(after)) return false;
-  if (SHORT_FORM.test(before) && !/\d ?st$|[a-z] St$/.test(before)) return false;
-  if (/(?:^|\b(?:at|to|in|of) )St$|(?:^|[a-z.] )(?<!(?:oom|lock|all|ate|oach) )[A-HJ-Z]$/.test(before)) return false;
+  if (SHORT_FORM.test(before) && !ORDINAL_OR_STREET.test(before)) return false;
+  if (SAINT_OR_INITIAL.test(before)) return false;
   if (SHORT_DATE.test(before)) return !DATE_CONTINUES.test(after);
   if (/[ap]\.m$/i.test(before) && TIME_CONTINUES.test(after)) return false;
   if (/\d ?[ap]m$/i.test(before)) return !/^(?:on|at|in|to) /.test(after);

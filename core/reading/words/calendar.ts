@@ -31,7 +31,8 @@ export const MONTH = MONTHS.piece;
 
 export const TODAY = anyOf`today, 2day, tdy, todya`;
 export const TONIGHT = anyOf`tonight, tonite, 2nite, 2night, tonght`;
-export const TOMORROW = anyOf`tomm?orr?ow, tomm?arr?ow, tomm?orr?o, tomrr?ow, tmrw?, tmw, tmro, (?<!at )tomo, tomoz, tomm, 2morr?ow?, 2mrw, 2moz`;
+export const TOMORROW = anyOf`
+  tomm?orr?ow, tomm?arr?ow, tomm?orr?o, tomrr?ow, tmrw?, tmw, tmro, (?<!at )tomo, tomoz, tomm, 2morr?ow?, 2mrw, 2moz`;
 export const NEXT = anyOf`next, nxt`;
 export const WEEK = anyOf`week, wk`;
 

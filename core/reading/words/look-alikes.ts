@@ -2,15 +2,16 @@ import { anyOf } from '../patterns';
 
 /** A number after one of these labels something: "Room 12", "Years 3-6". */
 export const NUMBER_LABEL = anyOf`
-  rooms?, rm, suite, ste, apt, apartment, flat, units?, floors?, levels?, building, bldg, block, gate, terminal, platform,
-  seats?, row, bay, ward, court, pitch, field, lane, studio, screen, route, highway, junction, exit, zone, years?, yrs?,
-  grades?, std, term, stage, phase, sprint, season, episode, series, chapters?, ch, pages?, pp?, pg, sections?,
-  questions?, problems, exercises, paper, part, step, module, volume, vol, version, ver, ios, windows, python, ages?, aged,
-  size, number, ref, reference, id, code, pin, passcode, ext, extn, extension, box, channel, district, troop, teams, groups, under,
-  table( for)?, party of, top, locker, lot, rink, diamond`;
+  rooms?, rm, suite, ste, apt, apartment, flat, units?, floors?, levels?, building, bldg, block, gate, terminal,
+  platform, seats?, row, bay, ward, court, pitch, field, lane, studio, screen, route, highway, junction, exit, zone,
+  years?, yrs?, grades?, std, term, stage, phase, sprint, season, episode, series, chapters?, ch, pages?, pp?, pg,
+  sections?, questions?, problems, exercises, paper, part, step, module, volume, vol, version, ver, ios, windows,
+  python, ages?, aged, size, number, ref, reference, id, code, pin, passcode, ext, extn, extension, box, channel,
+  district, troop, teams, groups, under, table( for)?, party of, top, locker, lot, rink, diamond`;
 
 /** These label a long number, but may be followed by an hour: "flight 1245", "flight 6:15". */
-export const SERIAL_LABEL = anyOf`flight, order, invoice, ticket, form, account, acct, ending( in)?, train, policy, case, claim, po, pr, bus, issue, bug`;
+export const SERIAL_LABEL = anyOf`
+  flight, order, invoice, ticket, form, account, acct, ending( in)?, train, policy, case, claim, po, pr, bus, issue, bug`;
 
 /** A number before one of these measures or counts it. */
 export const MEASURE = anyOf`
@@ -25,13 +26,19 @@ export const STREET = anyOf`
   Square, Gardens, Parade, Highway, Hwy, Parkway`;
 
 /** Things named after the sun or sitting, which are not Sunday and Saturday. */
-export const AFTER_SUN = anyOf`cream, screen, block, hats?, lotion, glasses, tan, beds?, loungers?, shades?, room, dried, protection, safe, visor, valley, salutations?, is (out|shining)`;
-export const AFTER_SAT = anyOf`nav, navs, down, prep, tests?, exams?, scores?, tutor(ing)?, registration, phone, is (on )?\w+day`;
+export const AFTER_SUN = anyOf`
+  cream, screen, block, hats?, lotion, glasses, tan, beds?, loungers?, shades?, room, dried, protection, safe, visor,
+  valley, salutations?, is (out|shining)`;
+export const AFTER_SAT = anyOf`
+  nav, navs, down, prep, tests?, exams?, scores?, tutor(ing)?, registration, phone, is (on )?\w+day`;
 
 /** "May" and "march" before one of these are verbs. */
-export const AFTER_MODAL = anyOf`be, have, not, need, want, also, still, apply, take, come, bring, wear, arrive, attend, get, go`;
+export const AFTER_MODAL = anyOf`
+  be, have, not, need, want, also, still, apply, take, come, bring, wear, arrive, attend, get, go`;
 
-export const MONEY_WORD = anyOf`pay, paid, owes?, costs?, price, total, transfer, venmo, refund, fee, balance, amount, only`;
+export const MONEY_WORD = anyOf`
+  pay, paid, owes?, costs?, price, total, transfer, venmo, refund, fee, balance, amount, only`;
 
 /** An ordinal before one of these ranks it. */
-export const RANKED = anyOf`grade(rs?)?, floor, year, form, place, period, quarter, annual, edition, century, draft, dose, attempt, xi`;
+export const RANKED = anyOf`
+  grade(rs?)?, floor, year, form, place, period, quarter, annual, edition, century, draft, dose, attempt, xi`;

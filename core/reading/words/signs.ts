@@ -17,5 +17,6 @@ export const SENDERS_VERB = anyOf`
 
 /** Requests that close almost any message, and so are rarely a thing to plan. */
 export const ASKS_FOR_CONTACT = anyOf`
-  (let|call|contact|ring|phone|text|e-?mail|tell|inform|advise|notify|give) (me|us), (call|contact|ring|phone|dial)\b.*\d{4},
+  (let|call|contact|ring|phone|text|e-?mail|tell|inform|advise|notify|give) (me|us),
+  (call|contact|ring|phone|dial)\b.*\d{4},
   (reply|respond|visit|see|read|forward|share|note|accept|excuse|download|log ?in|find)\b(?! (me|the \w+ (to|with) me))`;

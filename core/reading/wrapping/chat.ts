@@ -75,9 +75,13 @@ const FORMATS: Record<string, ChatFormat> = {
   },
 };
 
-const NOT_A_NAME = pattern`\b(?:${WEEKDAY}|${TODAY}|${TOMORROW}|tonight|week|weekend|morning|afternoon|evening)\b|^(?:${MONTH} \d|(?:${WHEN_LABEL}|${NAME_LABEL}|${DETAIL_LABEL}|${LIST_TITLE}|sent|cc|note|ps|nb|reminder|am|pm)$)`;
+const TIME_WORD = piece`(?:${WEEKDAY}|${TODAY}|${TOMORROW}|tonight|week|weekend|morning|afternoon|evening)`;
+const LABEL = piece`(?:${WHEN_LABEL}|${NAME_LABEL}|${DETAIL_LABEL}|${LIST_TITLE}|sent|cc|note|ps|nb|reminder|am|pm)`;
+const NOT_A_NAME = pattern`\b${TIME_WORD}\b|^(?:${MONTH} \d|${LABEL}$)`;
 const COULD_OPEN = /:(?: |$)|[:.]\d\d(?: ?[ap]\.? ?m\.?)?(?:\]| - |\s*$)/i;
-const RECEIPT = pattern`^(?:(?:delivered|read|seen|sent|edited)(?: ${STAMP}| yesterday)?|imessage|text message|\d+ repl(?:y|ies).*|last reply .*|(?:liked|loved) ".*")\s*$`;
+const DELIVERY_STATE = piece`(?:delivered|read|seen|sent|edited)(?: ${STAMP}| yesterday)?`;
+const REPLY_COUNT = piece`\d+ repl(?:y|ies).*|last reply .*`;
+const RECEIPT = pattern`^(?:${DELIVERY_STATE}|imessage|text message|${REPLY_COUNT}|(?:liked|loved) ".*")\s*$`;
 const CONVERSATIONAL = pattern`\?|\b(?:i|i'm|i'll|you|u|we|yes|yeah|yep|ok|okay|sure|thanks|sorry|lol|sounds|perfect|pls|hey)\b`;
 const TRAVEL = pattern`\b(?:depart\w*|arriv(?:es|al)|platform|gate|seat|tee|confirm(?:ed|ation))\b`;
 

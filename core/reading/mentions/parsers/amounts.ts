@@ -24,8 +24,9 @@ const QUANTITIES = glossary({
 
 const AND_A_HALF = piece`(?: and an? half| 1/2| ?½)`;
 const QUANTITY = piece`(?:${QUANTITIES.piece}(?![a-z])|\d/\d|\d{1,3}\.\d\d?|\d{1,3}|${NUMBER}\b)`;
-const TERM = piece`${QUANTITY}${AND_A_HALF}?[ -]?(?:more |business |working )?${UNITS.piece}(?<![a-z][ -][mhdw])(?![a-z/'])${AND_A_HALF}?`;
-const TERMS = everyMatch`(?<quantity>${QUANTITY})(?<half>${AND_A_HALF})?[ -]?(?:more |business |working )?(?<unit>${UNITS.piece})?(?<halfMore>${AND_A_HALF})?`;
+const BEFORE_UNIT = piece`[ -]?(?:more |business |working )?`;
+const TERM = piece`${QUANTITY}${AND_A_HALF}?${BEFORE_UNIT}${UNITS.piece}(?<![a-z][ -][mhdw])(?![a-z/'])${AND_A_HALF}?`;
+const TERMS = everyMatch`(?<quantity>${QUANTITY})(?<half>${AND_A_HALF})?${BEFORE_UNIT}(?<unit>${UNITS.piece})?(?<halfMore>${AND_A_HALF})?`;
 
 /** "2 hours", "an hour and a half", "1h30", "2 weeks and 3 days". */
 export const AMOUNT = piece`(?=\w)(?!and )(?:(?:,? and |, | )?${TERM})+(?:(?<=h|hr)[0-5]\d)?`;
@@ -78,13 +79,17 @@ const bareDelay = phraseParser(
   }),
 );
 
-const NOT_A_LENGTH_AFTER = pattern`^'? ?(?:early|earlier|late|before|beforehand|prior|after|ahead|in advance|notice|away|past|old|of\b|a day|a week|from (?:the )?${FOUND_DAY}$|to (?:\d|noon|midnight))`;
+/** "10 minutes early", "2 days' notice". */
+const COUNTS_FROM_A_TIME = piece`early|earlier|late|before|beforehand|prior|after|ahead|in advance|notice`;
+const NOT_A_LENGTH_AFTER = pattern`
+  ^'? ?(?:${COUNTS_FROM_A_TIME}|away|past|old|of\b|a day|a week|from (?:the )?${FOUND_DAY}$|to (?:\d|noon|midnight))`;
 const NOT_A_LENGTH_BEFORE = pattern`(?:\b(?:at|every|by|than|least|within|in|from|back|forward|fast for|fasting for) |[-:/.@]|\d ?- )$`;
 const COULD_BE_A_CLOCK = pattern`^(?:[7-9]|[012]\d)h(?:\d\d)?$|^\d{3} ?h`;
 
+const LASTING = piece`(?:for|lasts?|lasting|takes?|allow|duration:?) (?:the next |up to |(?:no )?(?:more|longer) than )?`;
 /** "For 45 min", "(1 hr)", "for six weeks". */
 const length = phraseParser(
-  piece`(?<lead>(?:for|lasts?|lasting|takes?|allow|duration:?) (?:the next |up to |(?:no )?(?:more|longer) than )?)?(?:${ROUGHLY} )?(?<amount>${AMOUNT})(?:[ -]long)?`,
+  piece`(?<lead>${LASTING})?(?:${ROUGHLY} )?(?<amount>${AMOUNT})(?:[ -]long)?`,
   ({ text, groups: { lead, amount = '' }, before, after }) => {
     if (NOT_A_LENGTH_BEFORE.test(before) || /fast(?:ing)? $/i.test(before) || COULD_BE_A_CLOCK.test(text))
       return undefined;

@@ -1,5 +1,5 @@
 import { type Case, firstAnswer } from '../../first-answer';
-import { anyOf, pattern } from '../../patterns';
+import { anyOf, pattern, piece } from '../../patterns';
 import { ROUGHLY } from '../../words/calendar';
 import { endsWithEvent, isEventWord } from '../../words/events';
 import { FOLLOWS_A_TIME } from '../../words/grammar';
@@ -23,7 +23,8 @@ const AFTER_CUE = pattern`(?:\b${TIME_CUE} |~|\(was )$`;
 const AFTER_FOR = pattern`\b(?:alarm|reminder|it|set|scheduled|there|here|come|over|round|ready|taxi|aim|mine|ours) for $`;
 const AFTER_DAY = pattern`${FOUND_DAY}(?:,|:| -)? (?:${ROUGHLY} )?$`;
 const BEFORE_DAY = pattern`^ (?:on |o[nf] the )?${FOUND_DAY}`;
-const COUNTS_SOMETHING = pattern`^(?:[-/']\w|\.\d| (?:${MEASURE}|of|more|different|other|days|weeks|months|years|times|places|locations|point|stage)\b)`;
+const COUNTED_WORD = piece`(?:${MEASURE}|of|more|different|other|days|weeks|months|years|times|places|locations|point|stage)`;
+const COUNTS_SOMETHING = pattern`^(?:[-/']\w|\.\d| ${COUNTED_WORD}\b)`;
 const INSIDE_A_NUMBER = pattern`(?:\d[:.,/]|\w-|\b(?:code|pin|number|password|ref|id) is )$`;
 const AFTER_MONEY_OR_SCORE = pattern`\b${MONEY_WORD}:? (?:[a-z']+ ){0,2}$|\b(?:won|lost|drew|beat \w+|scored?|win) $`;
 const AFTER_OVEN = pattern`\b(?:bake|roast|oven|preheat|cook)\b`;

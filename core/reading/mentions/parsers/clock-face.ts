@@ -15,10 +15,13 @@ const MIDNIGHT = anyOf`(12(:00|\.00)? ?|twelve )?mid[ -]?ni(ght|te)`;
 const MINUTES = piece`${NUMBER} min(?:ute)?s?`;
 const QUARTER = piece`(?:a )?quarter`;
 
+/** The "ten to" of "ten to four", but not of "from ten to four". */
+const BARE_MINUTES_TO = piece`
+  (?<!from )(?:five|ten|twenty(?:[ -]five)?|15|2[05]|(?<!from )(?:5|10)(?= to (?!noon|mid)[a-z])) to(?! 1[3-9]| 2\d)`;
 export const CLOCK = piece`
     (?:
       (?<past>(?:${QUARTER}|half|${MINUTES}|${NUMBER})[ -](?:past|after)|half)[ -]
-      |(?<to>(?:${QUARTER}|${MINUTES})[ -](?:to|till?|before|of)|(?<!from )(?:five|ten|twenty(?:[ -]five)?|15|2[05]|(?<!from )(?:5|10)(?= to (?!noon|mid)[a-z])) to(?! 1[3-9]| 2\d))[ -]
+      |(?<to>(?:${QUARTER}|${MINUTES})[ -](?:to|till?|before|of)|${BARE_MINUTES_TO})[ -]
     )?
     (?:
       (?<noon>${NOON})|(?<midnight>${MIDNIGHT})
@@ -30,9 +33,12 @@ export const CLOCK = piece`
     (?<suffix>(?:[ -]?ish\b)?(?:[ ']?o ?'? ?clock| ?(?:hrs?|hours)\b(?<=\d[:.]?\d\d ?[a-z]+)|h\b)?)
     (?:(?<half> ?[ap](?:\. ?m\b\.?| ?m\b)|[ap]\b)(?:[ -]?ish\b)?)?`;
 
+const SIMPLE_NOON = piece`(?:12 ?)?(?:noon|midday|midnight)|12 ?nn`;
+const SIMPLE_DIGITS = piece`\d{1,4}(?:[:.h][0-5]\d(?::\d\d)?)?`;
+const SIMPLE_WORDS = piece`${HOUR_WORD}(?:[ -](?:fifteen|thirty|forty[ -]five))?`;
 /** The shorter forms, which are all that people write at the ends of a range. */
 export const SIMPLE_CLOCK = piece`
-  (?:half (?:past )?|quarter (?:past|to) )?(?:(?:12 ?)?(?:noon|midday|midnight)|12 ?nn|\d{1,4}(?:[:.h][0-5]\d(?::\d\d)?)?|${HOUR_WORD}(?:[ -](?:fifteen|thirty|forty[ -]five))?)
+  (?:half (?:past )?|quarter (?:past|to) )?(?:${SIMPLE_NOON}|${SIMPLE_DIGITS}|${SIMPLE_WORDS})
   (?:-?ish| o'?clock| ?hrs|h\b)?(?: ?[ap](?:\. ?m\b\.?|m\b)|[ap]\b)?`;
 export const HAS_CLOCK_WORD = pattern`\d|\b(?:${HOUR_WORD}\b|noon|mid|hundred|thirty)`;
 const CLOCK_PARTS = pattern`^${CLOCK}$`;

@@ -25,9 +25,10 @@ function inNamedMonth(inMonth: (year: number, month: number) => Day, groups: Fou
   return { day: monthly(inMonth) };
 }
 
+const NTH = piece`(?<nth>${ORDINAL}|\d\d?|last|final)`;
 /** "The last Friday of October", "the first day of next month", "the 20th of every month". */
 const countedDay = phraseParser(
-  piece`(?<each>every )?(?<nth>${ORDINAL}|\d\d?|last|final)(?: (?<unit>day|week|weekend|${WEEKDAY}))? (?:(?:of|in) |(?=this|next))${WHICH_MONTH}`,
+  piece`(?<each>every )?${NTH}(?: (?<unit>day|week|weekend|${WEEKDAY}))? (?:(?:of|in) |(?=this|next))${WHICH_MONTH}`,
   ({ groups, before }) => {
     if (/(?:\bat |[:.])$/i.test(before)) return undefined;
     const { nth = '', unit, month, each } = groups;

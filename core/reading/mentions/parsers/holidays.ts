@@ -27,9 +27,11 @@ function holidayIn(year: number, date: HolidayDate): Day {
   return shiftDay(nthWeekday(year, date.month, date.weekday, date.nth), date.daysAfter ?? 0);
 }
 
+const WHICH_YEAR = piece`(?: (?<year>${YEAR})|(?: of)? this year|(?<nextYear>(?: of)? next year| in a year))`;
+
 /** A holiday's name as its date: "on Halloween" and "Boxing Day walk", but not "buy Christmas cards". */
 export function holidayParser(country: string): Parser {
-  const source = piece`(?<which>this |next )?(?<name>${HOLIDAYS.piece})(?: (?<year>${YEAR})|(?: of)? this year|(?<nextYear>(?: of)? next year| in a year))?`;
+  const source = piece`(?<which>this |next )?(?<name>${HOLIDAYS.piece})${WHICH_YEAR}?`;
   return phraseParser(source, ({ groups: { which, name = '', year, nextYear }, before, after }) => {
     const holiday = HOLIDAYS.lookUp(name);
     const namesSomething = NOUN_FOLLOWS.test(after);
