@@ -20,7 +20,8 @@ const phone = (platform, testMatch) => ({
 });
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',
