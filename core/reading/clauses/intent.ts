@@ -40,25 +40,30 @@ const has = (words: string): RegExp => pattern`(?:^|\b)${words}(?!\w)`;
 const IS_BOILERPLATE = has(`(?:${BOILERPLATE}|${OPENING_HOURS})`);
 const IS_FREE_DAY = pattern`^(?:§\W+${NOTHING_ON}|§: ?-{1,3}|nothing)$`;
 const IS_BOOKING_DETAIL = pattern`^${BOOKING_DETAIL}`;
+
 const EARLIER_TALK = piece`(?:conversation|discussion|talk|chat|call|meeting|e-?mail|letter|message)s?`;
 /** "Further to our call on Monday". */
 const FURTHER_TO_A_TALK = piece`^(?:(?:as )?per|further to|following|as a)\b[^,§]{0,50}\b${EARLIER_TALK} §[^§]*$`;
 const AS_DISCUSSED = piece`^as (?:we |i )?(?:discussed|mentioned|agreed|promised|announced)`;
 const AT_AN_OCCASION = piece`(?: (?:in|at|during)(?: \w+){0,2})?`;
 const REFERS_TO_EARLIER_TALK = pattern`${FURTHER_TO_A_TALK}|${AS_DISCUSSED}${AT_AN_OCCASION} §(?: \w+)?$`;
+
 const GIVES_A_REASON = pattern`^(?:due to|owing to|because of) [^,]*§$`;
 const IS_SMALL_TALK = pattern`^(?:§ )?(?:${SMALL_TALK}\b|${SIGN_OFF}(?:,(?: \w+){0,2})?$)`;
 const IS_AGREEMENT = pattern`(?:^|[,!-] )(?:${AGREEMENT})(?!\w)`;
 const IS_CALLED_OFF = has(CALLED_OFF);
 const IS_DECLINED = has(DECLINING);
+
 const APOLOGY = piece`(?:so |ah |oh )?(?:sorry|afraid|sadly|unfortunately)\b`;
 const WE_ARE = piece`(?:i|we)(?:'?m|'re| am| are)`;
 const IS_AN_EXCUSE = pattern`^(?:${APOLOGY}.{0,12}\b${WE_ARE} (?!running|late)|§ ${WE_ARE} (?:in|at|away|out|working)\b)`;
+
 const IS_MOVED = has(MOVED);
 const IS_CORRECTED = pattern`(?:^|\b)${CORRECTING}(?!\w)|^\* ?§|^(?:sorry|oops|no),? (?:(?:\w+ ){0,2}it'?s )?§`;
 const IS_CLOSURE = has(CLOSURE);
 const GIVES_NEW_TIME = pattern`\b(?:${MOVED}|now)(?: \w+){0,3} ?§`;
 const IS_CONDITIONAL = pattern`^(?:if|should you|in case|in the event)\b|\b(?:may|might|could) be (?:cancel|postpone)`;
+
 /** "Went", but not "was hoping" or "lost property". */
 const LISTED_PAST_VERB = piece`\b${PAST_VERB}\b(?! (?:to|wondering|thinking|hoping|going|property|and found|(?<!went )off)\b)`;
 const HAS_BEEN_DONE = piece`\b(?:has|have|'ve) (?:now |already |just )?(?:been )?(?:successfully )?${DONE}\b`;
@@ -72,16 +77,20 @@ const PRONOUN_WITH_PAST_VERB = piece`\b(?:i|we|you|he|she|they) (?:just |also )?
 const GOT = piece`^got (?:the|\d+)\b|\bgot (?:in|home|back|up)\b`;
 const IS_PAST = pattern`
   ${LISTED_PAST_VERB}|${HAS_BEEN_DONE}|\balready\b|${ISSUED_ON}|${PAST_VERB_WITH_OBJECT}|${PRONOUN_WITH_PAST_VERB}|${GOT}`;
+
 const ALSO_AN_ADJECTIVE = pattern`^${anyOf`left, lost, paid, signed, missed, completed, finished, called, sent, saw, met`}(?! §)`;
 const LOOKS_AHEAD = pattern`\b${anyOf`
   will, is, are, am, be, need, needs, (?<!was )due, ${MOVED}(?! (house|in|out|here)), booked, scheduled, invited,
   arranged, confirmed`}\b|'(?:ll|re|m)\b|\bit's\b`;
+
 /** "All pupils are asked to". */
 const SOMEONE_SHOULD = piece`
   (?:\S+ ){1,4}(?:should|must|needs? to|ha(?:ve|s) to|are to|can|may|(?:asked|welcome|free|invited|encouraged) to)`;
 const IS_PREP = pattern`^(?:§ )?(?:${SOMEONE_SHOULD} (?:also |all )?)?${PREP_VERB}\b(?! (?:it )?(?:forward|up)\b)`;
+
 const ATTENDEE = piece`(?:you|they|he|she|(?:all |your |each )?(?:child|children|kids|students?|pupils?|players?))`;
 const NEEDS_THINGS = pattern`^${ATTENDEE}(?:'ll| will)? (?:also )?needs? (?!to\b)`;
+
 const IS_REQUIRED = pattern`^(?!no |action|volunteers|help|booking|registration|rsvp)(?:[\w']+,? ){1,5}(?:needed|required)\)?$`;
 const IS_REMEMBERED = pattern`\b${REMEMBER} (?!to\b|that\b|about\b)`;
 const IS_INSTRUCTION = pattern`^${INSTRUCTION_VERB}\b`;

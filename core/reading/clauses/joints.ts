@@ -15,13 +15,17 @@ const FRESH_START = anyOf`
   ${REMEMBER}, remind me, (i|we) (also )?(need to|have to|gotta|must), i'?ve got( to)?, i said i'?d, i'll bring,
   no wait, (no )?hang on, wait no, no sorry, sorry, actually, scratch that, i mean, make (it|that),
   (can|could) (you|we), how about, please, pls, kindly, (?<=(\d|[ap]m|day|noon|clock|thirty|row) )${PREP_VERB}`;
+
 /** "(bring boots)" and "(ID required)" are clauses of their own. */
 const PREP_IN_BRACKETS = piece`(?:${PREP_VERB}|${REMEMBER}|please|take|needs?)\b|[\w ]{1,30} (?:needed|required)\)`;
 const ENCLOSED = everyMatch`\((?!${PREP_IN_BRACKETS})[^()]{0,120}\)|(?<=\w )"[^"]{0,80}"`;
+
 const LINKING_WORD = piece`(?:${PREPOSITION}|${CONJUNCTION}|${AUXILIARY}|${HAPPENS}|not|instead|that|before|after)`;
 const CARRIES_ON = pattern`^(?:[^\w\s]| ${LINKING_WORD}\b| [^\w@])`;
+
 const RELATING_WORD = piece`(?:${MOVED}|that|which|if|so|because|will|was|not|instead)`;
 const TIES_TIMES = pattern`[(),]|\b${RELATING_WORD}\b|\b(?:for|of|to|until|the|before|after|about) $`;
+
 const ONLY_DESCRIBES = pattern`\b(?:(?:for|about|of)(?: the)?|my|our|your|a) $`;
 const AFTER_FULL_WORD = piece`(?<!\b(?:${PREPOSITION}|${DETERMINER}|${AUXILIARY}|${SUBJECT}|and|or|go|come))`;
 const WORD_AFTER_FULL_WORD = everyMatch`${AFTER_FULL_WORD} ([a-z]+)(?= \w)`;

@@ -56,6 +56,7 @@ const FIELDS: [Field, RegExp][] = [
 ];
 const FIELD_INTENTS: Record<Field, Intent> = { detail: 'detail', prep: 'prep', when: 'label', name: 'label' };
 const LABELS_A_DATE = /date|time|ed\b|was|previous|d\.?o\.?b|from|to\b|@/i;
+
 const WE_WILL = piece`(?:(?:i|we)(?:'ll| will| can| could|'?m planning to)? )`;
 const IT_IS = piece`(?:it|this|that)(?:'s|'ll| is| was| will| has| now| starts| runs)`;
 /** "Meet me outside", but not "meet Ana". */
@@ -64,11 +65,14 @@ const GET_THERE = piece`(?:be|get) (?:there|here)|come (?:over|round|by)|arriv\w
 const STAGE_OF_IT = piece`doors|gates|starts?|kick[ -]?off(?= §| is)|ends|finish(?:es)?(?= §)`;
 const REFERS_BACK = pattern`
   ^(?:§ )?${WE_WILL}?(?:${IT_IS}|${MEET_THERE}|at|in|outside|from|${GET_THERE}|${STAGE_OF_IT})\b`;
+
 const SUITS = piece`(?:works|suits|it is|(?:is|sounds|would be) (?:fine|good|great|perfect|ok|better|best))`;
 const WE_TAKE = piece`(?:i|we)(?:'ll| will) (?:take|go with)(?: the)?`;
 const ACCEPTS_A_TIME = pattern`^§ ${SUITS}\b(?! for (?:the|an?|our) )|^${WE_TAKE} §`;
+
 const ONLY_SCHEDULES = piece`(?:now|on|at|in|been|going|still|due|from|moved|scheduled|booked|only|actually)`;
 const NAMES_AFRESH = pattern`^(?:§ )?\w+(?:'s| is) (?!§|${ONLY_SCHEDULES}\b)`;
+
 const LONE_HOUR = /^(?:1[0-2]|[1-9])(?= (?:- )?(?![a-z]+[^s ]s\b)[a-z])|(?<=^|[a-z] (?:- )?)(?:1[0-2]|[1-9])$/i;
 const MAX_VERBATIM_WORDS = 12;
 const FIRST_LINK = pattern`${LINK}`;

@@ -38,10 +38,12 @@ export interface Side {
 
 const DETAIL_FIELD = piece`(?:location|venue|where|room|ref|time|date):`;
 const ADDS_DETAIL = pattern`^[§\s]*(?:${PREPOSITION}(?![\w-])|@|(?:which|who|where|or|if|as|including|vs?)\b|${DETAIL_FIELD})`;
+
 const ENDING_VERB = piece`(?:return|finish|end|run|last|continue|arriv(?:es|ing)|be|get)\w*`;
 /** "Returning to school at 3". */
 const COMES_BACK_AT = piece`(?:(?:will )?${ENDING_VERB} )(?:back |home |to \w+ |at school )*§`;
 const LACKS_SUBJECT = pattern`^(?:${AUXILIARY} (?:be|also|now|arrive|\w+ed|§|in|at|on|due)\b|${COMES_BACK_AT})`;
+
 const IS_A_STEP = pattern`^${STEP_OF_OCCASION}\b`;
 const LEANS_BACK = pattern`^\W*\w+ (?:it|them|him|her(?! \w)|one(?! \w)|back|there|up with|at|outside|by)\b|^\W*meet in\b`;
 const VERB_ALONE = pattern`^\W*[\w-]+(?: up| out| in| off)?(?:\W*$| §,)`;

@@ -50,18 +50,23 @@ const TIME_PREPOSITION = anyOf`
   at, on, by, from, for, between, btwn?, b4, before, after, un?till?, till?, of, this, on or before,
   (no|not) later than, latest by, starting( from)?, beginning, commencing, effective, as of, w\.?e\.?f\.?, dated,
   sometime, any ?time, ${ROUGHLY}`;
+
 const BEFORE_A_TIME = piece`(?:(?:\b${TIME_PREPOSITION} |[@~] ?){1,3}(?:the )?|\bthe (?=§(?! [a-z]{4})))`;
 const AFTER_A_TIME = piece`(?: (?:sharp|onwards?|at the latest|latest|local time|(?:my|your|our) time|hrs)\b)`;
 const TIME_WITH_ITS_WORDS = everyMatch`${BEFORE_A_TIME}?§${AFTER_A_TIME}?`;
+
 const LINKS = everyMatch`(?:(?:\b(?:at|via|on|here|link)|:) ){0,2}<?${LINK}>?`;
+
 const A_CALENDAR = piece`(?:the |your )?(?:cal[ae]nd[ae]rs?|diary|diaries)`;
 const IN_PLANNER = everyMatch` ?\b(?:to|on|in|into|onto) (?:(?:my|our) (?:\w+ )?${PLANNER}|${A_CALENDAR})\b`;
+
 const NOUN_FOLLOWS = pattern`^ (?!${FOLLOWS_A_TIME}\b)[a-z]`;
 const PHRASAL_VERB = pattern`\b(?:put|turn|switch|try|is|are|still|stop|drop|come|swing)\b(?: (?:the |my )?\w+)? $`;
 
 const opening = (words: string): RegExp => pattern`^${words}(?![\w'&/]|-\w)`;
 const NAME = piece`(?:(?:mr|mrs|ms|miss|dr)\.? )?[^\s,.!:§]+`;
 const CLAUSE_START = piece`${FIRST_WORD}\b`;
+
 /** "Sam and Jo," and "Mrs Ada Okafor:". */
 const NAMES_BEFORE_A_PAUSE = piece`${NAME}(?: (?:and|&) \w+| ${NAME})?(?= ?[,!:-]|\.?$)`;
 const PERSON_GREETED = piece`(?!${CLAUSE_START})(?:${NAMES_BEFORE_A_PAUSE}|${AUDIENCE}\b|${NAME}(?= ${CLAUSE_START}))`;
@@ -89,6 +94,7 @@ const LEADS: [Lead, RegExp][] = [
 ];
 
 const ADDRESSEE = pattern`^@?[a-z]+(?: [\w-]+)?(?:,| -|:)? (?=(?:can|could|would|will) (?:you|u)\b|please \w|pls \w|need you|remind me)`;
+
 const HAILS_A_GROUP = /^[a-z]+[^s]s!$/i;
 const SENDER = pattern`^(?:\[([^\]§]{2,40})\]:?|([^:§]{2,44}):) (?=.)`;
 const LEADING_TIME = pattern`^(?:[\s,:;!.*>•|)\]-]|§)+`;
@@ -98,22 +104,26 @@ const PLACES_ANYTHING = pattern`^(?:(?:add|schedule|set(?: up)?|create)\b|(?:mak
 const AFTERTHOUGHTS = pattern`(?:[\s,.!?-]{1,4}${AFTERTHOUGHT})+$`;
 
 const SO_THAT = piece`so(?= that| ${SUBJECT}\b| the\b| no)`;
-const REASON_OR_CONDITION = piece`because|cos|coz|cuz|if|unless`;
-const RELATIVE_WORD = piece`which|who(?=m| )|where|when|while|whether`;
+const REASON_OR_CONDITION = anyOf`because, cos, coz, cuz, if, unless, since, otherwise, as(?= § is), due to, owing to`;
+const RELATIVE_WORD = anyOf`which, who(?=m| ), where, when, while, whether`;
 /** "Before we leave", but not "before lunch". */
 const WORD_BEFORE_A_CLAUSE = piece`(?:as|that|before|after|once|until|and|what|how)(?= (?:${SUBJECT}|is|are|will)\b )`;
 const SUBORDINATE = pattern`
-  ,? \b(?:${SO_THAT}|${REASON_OR_CONDITION}|${RELATIVE_WORD}|since|otherwise|as(?= § is)|due to|owing to|but|${WORD_BEFORE_A_CLAUSE})\b(?!$)`;
+  ,? \b(?:${SO_THAT}|${REASON_OR_CONDITION}|${RELATIVE_WORD}|but|${WORD_BEFORE_A_CLAUSE})\b(?!$)`;
+
 const SHORTENED_VERB = piece`'(?:ll|re|ve|m)\b|(?<=\b(?:it|that|there|he|she))'s\b`;
 export const FINITE_VERB = pattern`
   (?:^| )(?<!\b(?:to|a|the|trash|of) )(?:${AUXILIARY}|(?<=\S )(?:${HAPPENS}|needs? to be))\b(?!['-])|${SHORTENED_VERB}`;
+
 export const PRONOUN_SUBJECT = pattern`^(?:§ )?${SUBJECT}(?= (?!§)|$)(?<!^IT)`;
+
 const NOUN_OR_ADJECTIVE = piece`(?!(?:${DETERMINER}|${SUBJECT}|me|us|him|them|sure)\b)[^\s§]+`;
 const NOUN_THEN_VERB = pattern`^(?:§ )?(?:${NOUN_OR_ADJECTIVE} ){1,3}(?:§ )?(?:is|are|was|will|has|must|should|starts|moved)\b`;
 
 const NOT_A_VERB = piece`(?!${PAST_VERB} |got |${CONJUNCTION} |${PREPOSITION} |half |under |behind )`;
 /** A verb that the lists lack still shows by its object: "oil the gate". */
 const WORD_WITH_OBJECT = pattern`^(?:§ )?${NOT_A_VERB}([a-z]{3,})(?<!ing|ed|ly|s) (?:the|my) [a-z]+(?: [a-z]+)?(?: §)?$`;
+
 /** "Order of service", "Order #123". */
 const NOUN_WITH_DETAIL = piece`\w+ (?:of\b|#|[\d-]{6,20}$)`;
 /** "Order date:". */

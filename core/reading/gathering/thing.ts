@@ -84,9 +84,11 @@ export function bestNamed(words: string, things: Thing[]): Thing | undefined {
 
 type Match = 'same' | 'different' | 'unknown';
 
+const knownWeekdayOf = remembering(weekdayOf);
+
 function isSameDay(own: DayRule, thing: Thing, other: DayRule, now: Moment): boolean {
   const day = own.on(thing.now.day);
-  return other.form === 'weekday' ? other.weekday === weekdayOf(day) : other.on(now.day) === day;
+  return other.form === 'weekday' ? other.weekday === knownWeekdayOf(day) : other.on(now.day) === day;
 }
 
 /** How the time that a note gives compares with a thing's. A match with any one of its times is a match. */

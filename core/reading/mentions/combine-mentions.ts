@@ -13,8 +13,10 @@ export interface Phrase {
 }
 
 const UNTIL_WORD = anyOf`to, un?till?, till?, through( to)?, thru, up ?to, ending`;
+
 const GLUE_WORD = piece`(?:at|on|in|of|the|from|for|by|before|and|or|between|starting|beginning|again|${UNTIL_WORD}|${ROUGHLY})`;
 const GLUE = pattern`^(?:[\s,.:()@&/|>~+•-]|\b${GLUE_WORD}\b){0,16}$`;
+
 const RANGE_GAP = pattern`^[.,)]? ?(?:--?>?|${UNTIL_WORD}) ?(?:on )?(?:the )?$`;
 const LIST_GAP = pattern`[,&/+]|\band\b|^\s$`;
 const ENDING = pattern`\b${anyOf`
@@ -25,11 +27,13 @@ const SUPERSEDED = pattern`\b${anyOf`
 const MOVE = anyOf`
   move, push, swap, reschedule, rearrange, (pre|post)pone, bring forward,
   (change|shift|switch)(?= (the|our|my|your|it|of)\b)`;
+
 /** "Moved the match from Tuesday". */
 const MOVED_IT_FROM = piece`\b(?:${MOVED}|${MOVE})\b(?:(?! to ).){0,80} from (?:the )?$`;
 /** "Move our Tuesday lunch". */
 const MOVE_OUR = piece`\b${MOVE}(?:d|ed)? (?:our|the|my|your)(?: \w+){0,3}?(?<! to| for| back| forward) $`;
 const MOVED_FROM = pattern`${MOVED_IT_FROM}|${MOVE_OUR}|\b(?:pushing|moving|${MOVE}) $`;
+
 const DEADLINE = pattern`\b(?:by|due|before|than|deadline)(?: is)?(?: on)?(?: the)?:? $`;
 
 export function phrasesOf(mentions: Mention[], sentence: string): Phrase[] {

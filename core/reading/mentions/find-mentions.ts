@@ -24,6 +24,7 @@ export type MentionFinder = (sentence: string) => Mention[];
 
 interface Pass {
   parsers: () => Parser[];
+  refiners?: Refiner[];
   /** Text that these parsers must not see. */
   hide?: RegExp;
   /** The pass is skipped for text that lacks this. */
@@ -63,8 +64,16 @@ function writesDayFirst(locale: string): boolean {
 function passesFor(locale: string): Pass[] {
   const country = /-([A-Z]{2})\b/.exec(locale)?.[1] ?? '';
   return [
-    { parsers: () => [...timestampParsers(), holidayParser(country), ...DAY_OF_MONTH_PARSERS, ...REPEAT_PARSERS] },
-    { parsers: () => writtenDateParsers(writesDayFirst(locale)), hide: TIMES_BESIDE_DATES, needs: HAS_DATE_PART },
+    {
+      parsers: () => [...timestampParsers(), holidayParser(country), ...DAY_OF_MONTH_PARSERS, ...REPEAT_PARSERS],
+      refiners: [statedPartsRefiner],
+    },
+    {
+      parsers: () => writtenDateParsers(writesDayFirst(locale)),
+      refiners: [statedPartsRefiner],
+      hide: TIMES_BESIDE_DATES,
+      needs: HAS_DATE_PART,
+    },
     { parsers: () => NAMED_DAY_PARSERS },
     { parsers: () => [...DAY_NUMBER_PARSERS, ...AMOUNT_PARSERS, ...LOOSE_TIME_PARSERS, occurrencesParser] },
     { parsers: () => [...CLOCK_PARSERS, zoneNoteParser] },
@@ -72,10 +81,8 @@ function passesFor(locale: string): Pass[] {
 }
 
 function createMentionFinder(locale: string): MentionFinder {
-  const passes = passesFor(locale).map(({ parsers, ...pass }) => ({
-    chrono: lazily(
-      () => new Chrono({ parsers: parsers(), refiners: [statedPartsRefiner, zoneRefiner, overlapRefiner] }),
-    ),
+  const passes = passesFor(locale).map(({ parsers, refiners = [], ...pass }) => ({
+    chrono: lazily(() => new Chrono({ parsers: parsers(), refiners: [...refiners, zoneRefiner, overlapRefiner] })),
     ...pass,
   }));
 

@@ -8,8 +8,10 @@ import { type ClockTime, type DayRule, hasClock, isDated, type Mention } from '.
 const NEARBY_CHARS = 40;
 const SAME_DAY_GAP = pattern`^[\s,.(|-]*(?:of |on |in )?(?:the )?$`;
 const MAY_COUNT_FROM = pattern`(?:${AMOUNT_ENDING}|night) (?:from|after|before|on|prior to) (?:the )?$|\bweek $`;
+
 const DIRECTION = piece`(?<way>from|after|before|on|prior to)`;
 const COUNTED_FROM = pattern`(?<!\bfor )\b(?:in )?(?:(?<amount>${AMOUNT})|the (?:day|night)) (?:${DIRECTION} (?:the )?)?$`;
+
 const WEEK_OF = pattern`\b(?:(?:the )?week (?:of|commencing|beginning|starting|ending)|w/[cbe]):? (?:the )?$`;
 
 export function textBefore({ start }: Pick<Mention, 'start'>, sentence: string, from = 0): string {

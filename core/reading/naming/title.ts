@@ -15,8 +15,10 @@ const ASIDE_PENALTY = 3;
 const TIME_IN_BRACKETS = piece`\([^()]{0,24}§[^()]{0,12}\)|\[§\]`;
 const TIME_LABEL = piece`(?:ko|originally(?: scheduled)?|kick[ -]?off|not|instead of|date|time|slot|was|now|to|starts?|doors(?: open)?)`;
 const TIME_AND_ITS_PUNCTUATION = everyMatch`${TIME_IN_BRACKETS}|(?:(?!^)\b${TIME_LABEL}:? )?§(?: (?:ko|kick[ -]?off|start)\b)?`;
+
 const SEE_YOU_AT = piece`see (?:you|u|ya)(?: at| in)?(?= \S* ?(?:the|for) )`;
 const LOOSE_START = pattern`^(?:[\s,.:;!?&|/*•>=)\]-]|(?:the|an?(?! [&-])|your|our|my|his|her|their|this|and|is|for|${SEE_YOU_AT})\s)+`;
+
 /** Not the "in" of "hand the form in". */
 const HANGING_IN = piece`
   in(?<!(hand|turn|fill|send|let|check|sign|log|gets?|put|take|drop|bring|pop|move|stay|lie|sleep|night|bins?)\b.{0,30})`;
@@ -25,6 +27,7 @@ const HANGING_WORD = anyOf`
   at, by, from, for, is, are, the, an?, and, or, to, this, next, of, with, between, until, about, ${HANGING_IN},
   ${HANGING_ON}`;
 const LOOSE_END = pattern`(?:[\s,.:;!?&@|/*•>=([~-]|\s${HANGING_WORD}(?<! A))$`;
+
 const PHRASE_START = pattern`(?= (?!of )(?:${PREPOSITION}|and) |, | - | ?\(|: | ?§)`;
 const SCHEDULING_WORDS = pattern`
   ^(?:\s|§|'\w+|\b${anyOf`
@@ -33,21 +36,25 @@ const SCHEDULING_WORDS = pattern`
     observed, celebrated, remains?, set, planned, arranged, happening, taking place, go(ing)? ahead, going to be, got,
     having, doing, expected, (to|for|on)(?= ?§| be\b| take place|$), start, begin, (and )?(run|finish|end)(?= §), stays,
     itself, like to, thinking, fixed, (with you|round|over|out|there|by)(?= §), com(e|ing), arriv(e|es|ing),
-    (and will )?arrive, delivered, shipped, carried out, (?<=§ )to, go to(?= an? )`}\b)+`;
+    (and will )?arrive, delivered, shipped, carried out, (?<=§ )to, go to(?= an? )`}\b)*`;
 const TELLING_VERB = pattern`^ (?:opens|closes|ends|finishes|resumes|reopens|restarts|returns|expires|renews|runs out)\b`;
 const TO_BE_DONE = pattern`^ (?:must|should|needs? to|ha(?:ve|s) to|(?:is|are) to) be (\w+)( (?:in|back|out|off)(?= §| to|$))?`;
 const IS_CLOSED = pattern`^${CLOSURE}\b`;
+
 /** The "due to rain" of "due to rain the match". */
 const DUE_TO_SOMETHING = piece`^(?:due to|owing to|because of|in view of) (?:.* (?=(?:the|our|your|all) )|.* (?=\w+$))`;
 const OPENING_REASON = pattern`${DUE_TO_SOMETHING}|^(?:${PREPOSITION}|the \w+ (?:after|before))\b[^,]*, (?=\w)`;
+
 const SIGNED_UP_FOR = pattern`\b(?:register(?:ed|ing)|sign(?:ed|ing) up|enroll?(?:ed|ing)|tickets?) (?:for|in|to) (?!§)(.+)`;
 const REPORTING = pattern`^(?:we|i|it|this)\b[^§]{0,50} that (?=(?:the|our|your|an?|all|there) )`;
 const POINTS_AT = pattern`^(?:let (?:me|us) know your availability|(?:find|see) attached|attached is)\b`;
 const SENDER_LABEL = /^[^:]{2,40}: /;
 const NEEDS = pattern` (?=needs? )`;
+
 const SMALL_WORD = piece`
   (?:${PREPOSITION}|${CONJUNCTION}|${DETERMINER}|${SUBJECT}|${AUXILIARY}|be|got|having|hosting|holding|next|me|us|§|-)`;
 const ENDS_A_NAME = pattern`^${SMALL_WORD}$|[,:;!§]$`;
+
 const MAKES_A_VERB = pattern`^(?:to|will|can|i|we|you|they|please|\w+'ll)$`;
 const IRREGULAR_VERBS: Record<string, string> = {
   paid: 'pay',

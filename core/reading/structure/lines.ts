@@ -10,6 +10,7 @@ const LIST_NUMBER = piece`\(?\d\d?[.)](?=\s(?!${MONTH}\b)|[a-z]{2})`;
 const LIST_LETTER = piece`\(?(?:[a-h]|[ivx]{1,4})(?:\)|\.(?= [a-z]{2}))`;
 const EMPTY_BOX = piece`\[ ?\]|\( \)`;
 const MARKER = pattern`^(?:(?:${BULLET}|${LIST_NUMBER}|${LIST_LETTER}|${EMPTY_BOX})\s*){1,3}`;
+
 const TICKED = pattern`^(?:\[[x✓]\]|\(x\)|✓|x (?=[a-z])|~.*~$|done ?[:-])|(?:✓|[([]done[)\]]|[-:] done!?)$`;
 /** On a confirmation or a full sentence, a tick is decoration. */
 const NOT_A_CHECKLIST = pattern`\b(?:confirmed|booked|scheduled|your|please)\b|[a-z]{2}[.!?] [a-z]`;
@@ -36,20 +37,23 @@ function roleOf(text: string, isMarked: boolean): Role {
 /** The lines that have words, without their bullets, numbers and boxes. */
 export function markedLines(rawLines: Excerpt[]): Line[] {
   let paragraph = 0;
-  return rawLines.flatMap((raw) => {
+  const lines: Line[] = [];
+  for (const raw of rawLines) {
     if (!hasWords(raw.text)) {
       if (!raw.text.includes('|')) paragraph++;
-      return [];
+      continue;
     }
     const line = trim(raw);
     const indent = raw.text.search(/\S/);
     const title = TITLE_MARK.exec(line.text);
     const marker = title ?? MARKER.exec(line.text);
     const excerpt = marker ? trim(slice(line, marker[0].length)) : line;
-    if (!hasWords(excerpt.text)) return [];
+    if (!hasWords(excerpt.text)) continue;
     const role = title ? 'title' : roleOf(excerpt.text, marker !== null);
-    return { excerpt: role === 'aside' ? excerpt : trim(rewrite(excerpt, TICKS, () => '')), indent, paragraph, role };
-  });
+    const hasStrayTick = role !== 'aside' && excerpt.text.includes('✓');
+    lines.push({ excerpt: hasStrayTick ? trim(rewrite(excerpt, TICKS, () => '')) : excerpt, indent, paragraph, role });
+  }
+  return lines;
 }
 
 function continues(above: Line, line: Line, isProse: boolean): boolean {

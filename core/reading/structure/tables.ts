@@ -13,6 +13,7 @@ const SPACES = /(?<![.!?:, ]) {2,}/g;
 const EVERY_SPACE_DOUBLED = /^(?:\S+ {2}){3,}\S+$/;
 const COMMA = /,(?=(?:[^"]*"[^"]*")*[^"]*$)/g;
 const SEMICOLON = /;/g;
+const ANY_SEPARATOR = /[\t|,;]| {2}/;
 
 const SPREADSHEET_HEADING = pattern`(?:^|[,;])[" ]*(?:(?:start |due )?date|day|time|when|due|deadline|start)[" ]*(?:[,;]|$)`;
 const IS_FREE = pattern`^(?:day )?${NOTHING_ON}$`;
@@ -126,6 +127,7 @@ export function withTablesRead(lines: Line[], findMentions: MentionFinder): Line
   let end = 0;
   return lines.flatMap((line, index) => {
     if (index < end) return [];
+    if (!ANY_SEPARATOR.test(line.excerpt.text)) return line;
     const separators = [TAB, PIPE, SPACES, ...(SPREADSHEET_HEADING.test(line.excerpt.text) ? [SEMICOLON, COMMA] : [])];
     const separator = separators.find((candidate) => splits(line, candidate));
     if (!separator) return line;

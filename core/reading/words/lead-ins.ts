@@ -1,4 +1,4 @@
-import { anyOf } from '../patterns';
+import { anyOf, piece } from '../patterns';
 
 export const GREETING = anyOf`
   hi+, hiya, hey+, hello, dear(est)?, good (morning|afternoon|evening|day), g'?day, greetings, namaste, howdy, kia ora,
@@ -27,10 +27,16 @@ export const OPENER = anyOf`
   scratch that, i (mean|think|guess|believe), looks like, (do|grab)(?= (lunch|dinner|coffee|drinks|brunch|breakfast)\b),
   pda, olly, alexa, siri`;
 
+const A_REMINDER = piece`(this is |as )?(just )?(an? )?((quick|friendly|gentle|final|polite|courtesy|little|kind) )?reminders?`;
+const TO_EVERYONE = piece`( to (all )?(parents|everyone|families|staff))`;
+const FROM_SENDER = piece`( from [\w' ]{3,30}?(?= (that|of|about|for)\b))`;
+const WE_WANTED = piece`(i |we )?(just )?(wanted|want|would like|wish)`;
+/** What stands before "to let you know". */
+const WRITING = piece`(this is |(just )?a (quick )?(note|word|message|line) |i am writing |i'm writing |we are writing |${WE_WANTED} )`;
 /** Words that announce a notice. */
 export const ANNOUNCEMENT = anyOf`
-  (this is |as )?(just )?(an? )?((quick|friendly|gentle|final|polite|courtesy|little|kind) )?reminders?( to (all )?(parents|everyone|families|staff))?( from [\w' ]{3,30}?(?= (that|of|about|for)\b))?( that| of| about| for| re)?(?! to\b),
-  (this is |(just )?a (quick )?(note|word|message|line) |i am writing |i'm writing |we are writing |(i |we )?(just )?(wanted|want|would like|wish) )?to (remind|inform|let|tell|notify|advise) you( all)?( know)?( that| of| about)?,
+  ${A_REMINDER}${TO_EVERYONE}?${FROM_SENDER}?( that| of| about| for| re)?(?! to\b),
+  ${WRITING}?to (remind|inform|let|tell|notify|advise) you( all)?( know)?( that| of| about)?,
   (this is |i write |(i|we) (am|are) (pleased|writing|happy|delighted|excited) )?to (confirm|announce)( that)?,
   (this (email |message )?confirms|confirming|(i|we) (can )?confirm)( that)?,
   (please |pls |kindly )(note|be (advised|aware|informed|reminded))( that)?, note that,
@@ -40,32 +46,41 @@ export const ANNOUNCEMENT = anyOf`
   ((updated|new) )?(invitation|invite|event)(?=:), (accepted|tentative|updated|moved|rescheduled)(?=:), (re|fwd?)(?=:),
   checking( that)?`;
 
+/** "It would be great if". */
+const GLAD_IF = piece`([\w']+ ){0,4}(great|delighted|pleased|glad|honou?red|love it|grateful|helpful|good|lovely|appreciated?( it)?) if`;
+const GROUP_ADDRESSED = piece`
+  (parents|staff|employees|residents|families|members|students|pupils|children|kids|players|participants|attendees)`;
+const PEOPLE_ADDRESSED = piece`(you|u|everyone|all( \w+s)?|(all )?${GROUP_ADDRESSED})`;
+const ARE_ASKED_TO = piece`
+  (is|are) (kindly |hereby )?(informed|directed|instructed|requested|asked|required|reminded|advised|expected|encouraged) to`;
 /** Words that ask the reader to do what follows. */
 export const ASKING = anyOf`
   please( do)?, pls, plz, kindly,
   (can|could|would|will) (you|u|ya|someone|everyone|all parents|parents)( all| both| guys)?( mind| be able to| possibly)?,
-  (any chance|(i was |was )?wondering if|do you think|([\w']+ ){0,4}(great|delighted|pleased|glad|honou?red|love it|grateful|helpful|good|lovely|appreciated?( it)?) if) (you|u) (can|could|would),
+  (any chance|(i was |was )?wondering if|do you think|${GLAD_IF}) (you|u) (can|could|would),
   are you able to, do you mind, if you could, if you can(?= (please|just)),
   (when|if) you (get|have) a (chance|sec(ond)?|min(ute)?|mo(ment)?),
   (i |we )?(need|want|would like|'d like|ask|request|encourage) (you|u|everyone|all parents|parents) to,
   (i|we)'d like you to, we (kindly )?(ask|request) that( you| parents| all \w+)?,
-  (you|u|everyone|all( \w+s)?|(all )?(parents|staff|employees|residents|families|members|students|pupils|children|kids|players|participants|attendees))('ll| will)? (also |still )?(needs? to|ha(ve|s) to|must|should|(is|are) (kindly |hereby )?(informed|directed|instructed|requested|asked|required|reminded|advised|expected|encouraged) to),
+  ${PEOPLE_ADDRESSED}('ll| will)? (also |still )?(needs? to|ha(ve|s) to|must|should|${ARE_ASKED_TO}),
   (make|be) sure (to|(that )?you)( have)?, ensure (that )?you, (i|we)('d| would) appreciate( receiving)?(?! it| if),
   it is (very )?(important|essential|imperative|vital) that you, (don'?t|do not) forget( to| about| that)?,
   remember( to| that)?`;
 
+const HAVE_TO = piece`(need to|needs to|have to|ought to|must|should|gotta|got to|want to|wanna)`;
 /** Words by which writers set themselves a task. */
 export const RESOLVING = anyOf`
-  ((i|we) )?((really|also|still|just|do) )?(need to|needs to|have to|ought to|must|should|gotta|got to|want to|wanna)( really| probably| also)?,
+  ((i|we) )?((really|also|still|just|do) )?${HAVE_TO}( really| probably| also)?,
   (i|we)('ve| have) (got to|gotta), (i|we)('ll| will) (need|have) to, (i|we)('d| would) like to, (i|we)('d| had) better,
   i (said|(told|promised)( \w+)?) (i'?d|i would|to), i'?ll(?= bring), (i'?m|i am|we'?re|we are) (supposed|meant) to,
   to[ -]?do(?=:), task(?=:), action(?=:)`;
 
+const AVAILABLE = piece`(free|around|available|up|ok|okay|alright|good|on|in|keen|down|coming)`;
 /** Words that put an idea to the other person. */
 export const PROPOSING = anyOf`
   let'?s( do| have| go for| say)?, (shall|can|could|should) we( do| have| say)?, (how|what) about,
   (do |would )?(you |u |anyone )?(fancy(?! dress)|wanna|up for), (do|would) (you|u)( guys| two)? (want|like) to,
-  (are |r )?(you|u|we|anyone|who'?s|you'?re|we're)( guys| all| both)? (still )?(free|around|available|up|ok|okay|alright|good|on|in|keen|down|coming)( §)? (for|to),
+  (are |r )?(you|u|we|anyone|who'?s|you'?re|we're)( guys| all| both)? (still )?${AVAILABLE}( §)? (for|to),
   still (on|ok|good|up) for`;
 
 const NOTE = anyOf`
@@ -81,6 +96,7 @@ export const PLANNER = anyOf`
   cal[ae]nd[ae]rs?, diary, planner, schedule, agenda, (to[ -]?do |task |reminders? )list,
   list of (reminders|things to do), reminders, to-?dos`;
 
+const WHICH_NOTE = piece`((an?|the|my|your|this|another|one|some) )?(${NOTE_KIND} ){0,2}`;
 /** Words that ask the app to note what follows. */
 export const NOTING = anyOf`
   (remind|remaind|remin|alert|notify|ping|warn|nudge|reminder) me( again)?, remind us,
@@ -88,7 +104,7 @@ export const NOTING = anyOf`
   (don'?t|do not) let me forget, be (reminded|notified|alerted|told),
   (i )?(don'?t want to|can'?t|must not|mustn'?t) forget, note to self, (write|note|jot|put|mark) down, put in(?= that),
   reminders?(?= (to|§)),
-  ${MAKE} (me |myself )?((an?|the|my|your|this|another|one|some) )?(${NOTE_KIND} ){0,2}${NOTE}( ${NOTE})?( set( up)?| made)?( for (me|myself))?,
+  ${MAKE} (me |myself )?${WHICH_NOTE}${NOTE}( ${NOTE})?( set( up)?| made)?( for (me|myself))?,
   (${NOTE_KIND} ){1,2}${NOTE}, (open|update|mark|set|check|block) (up )?(my |the )?${PLANNER}( and| with)?,
   pencil( me)? in, block (out|off)( time)?, block(?= §), (put|book|pop|stick)( me)?(?= .{3,40} (in|down) §)`;
 

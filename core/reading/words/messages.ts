@@ -1,4 +1,4 @@
-import { anyOf } from '../patterns';
+import { anyOf, piece } from '../patterns';
 
 export const SIGN_OFF = anyOf`
   ((with )?(kind|kindest|best|warm|warmest|many) )?(regards|wishes|thanks), thanks? (&|and) (best )?regards,
@@ -22,6 +22,9 @@ export const SMALL_TALK = anyOf`
   drive safe(ly)?, check (this|it) out, go for it, keep me posted, omg, did (you|u) (see|hear|watch|enjoy),
   (welcom|congratulat|thank)ing`;
 
+/** The "to" of "to cancel, call us", but not of "we have to cancel". */
+const IN_ORDER_TO = piece`((?<!\b(ha(ve|s|d|ving)|need|going|decided|got) )to|if you (need|wish|want|have|would like) to)`;
+const CHANGE_A_BOOKING = piece`(cancel|reschedule|rebook|rearrange|amend|track)`;
 /** Stock phrases of notices and mail, which ask nothing of the reader. */
 export const BOILERPLATE = anyOf`
   unsubscribe(?! from (?!th|our|all|future)), opt[ -]?out,
@@ -34,7 +37,7 @@ export const BOILERPLATE = anyOf`
   cancellation (policy|fee|charge)s?, (late )?cancellations, no-shows?, hours'? notice,
   (any|have|with|for|further) (further |other )?(questions|queries|concerns|enquiries|inquiries),
   (for )?(more|further) (info|information|details), feel free, click (here|the|on|below), tap (here|the),
-  ((?<!\b(ha(ve|s|d|ving)|need|going|decided|got) )to|if you (need|wish|want|have|would like) to) (cancel|reschedule|rebook|rearrange|amend|track)(?=(,| or| please| call| visit| go| ring| reply|:| your| this)),
+  ${IN_ORDER_TO} ${CHANGE_A_BOOKING}(?=(,| or| please| call| visit| go| ring| reply|:| your| this)),
   (if you (are unable|can'?t|cannot|can no longer|need to))\b, need to (cancel|reschedule|change)[\w ]{0,20}(?=\?),
   track (it|your \w+|here), no (further )?action, for your records, (follow|like|find) us on,
   nothing (more |else |further )?(is )?(needed|required|to do), let (me|us) know (if|what you think|your thoughts),
@@ -46,10 +49,14 @@ export const BOILERPLATE = anyOf`
   free cancellation, one tap mobile, dial by your, limited time, offer (ends|valid|expires), free (shipping|delivery),
   while (stocks|supplies) last`;
 
+const KIND_OF_HOURS = piece`
+  (opening|operating|office|business|store|shop|clinic|surgery|reception|working|trading|our|regular|normal|holiday|pharmacy|visiting)`;
+const PLACE_THAT_OPENS = piece`
+  (we|lines|phones?|office|reception|shop|store|desk|pharmacy|library|branch|clinic|surgery|canteen|centre|center)`;
 export const OPENING_HOURS = anyOf`
-  (opening|operating|office|business|store|shop|clinic|surgery|reception|working|trading|our|regular|normal|holiday|pharmacy|visiting) (hours|times)(?=( are| remain|:| ?§$)),
+  ${KIND_OF_HOURS} (hours|times)(?=( are| remain|:| ?§$)),
   ^hours, ^open(?=:? (§|m-f|24|7 days)),
-  (we|lines|phones?|office|reception|shop|store|desk|pharmacy|library|branch|clinic|surgery|canteen|centre|center)( is| are|'re| will be| remains?)? open(?! for (booking|regist)),
+  ${PLACE_THAT_OPENS}( is| are|'re| will be| remains?)? open(?! for (booking|regist)),
   (pharmacy|store|shop|branch|lines) closes?(?= §), i (only )?work(?= §), my working (days|hours)`;
 
 export const AGREEMENT = anyOf`

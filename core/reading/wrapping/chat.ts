@@ -64,7 +64,7 @@ const FORMATS: Record<string, ChatFormat> = {
     lookAlike: 'stampLine',
   },
   googleChat: {
-    hint: /\d[:.]\d\d/,
+    hint: pattern`${STAMP_CLOCK}(?:,? [\d/.-]+)?\s*$`,
     opening: pattern`^ {0,8}(?:(?<sender>[a-z][a-z.'-]+(?: [a-z][a-z.'-]*){0,2}),? )?(?<stamp>${STAMP})\s*$`,
     lookAlike: 'nameAndClock',
   },
@@ -78,10 +78,13 @@ const FORMATS: Record<string, ChatFormat> = {
 const TIME_WORD = piece`(?:${WEEKDAY}|${TODAY}|${TOMORROW}|tonight|week|weekend|morning|afternoon|evening)`;
 const LABEL = piece`(?:${WHEN_LABEL}|${NAME_LABEL}|${DETAIL_LABEL}|${LIST_TITLE}|sent|cc|note|ps|nb|reminder|am|pm)`;
 const NOT_A_NAME = pattern`\b${TIME_WORD}\b|^(?:${MONTH} \d|${LABEL}$)`;
+
 const COULD_OPEN = /:(?: |$)|[:.]\d\d(?: ?[ap]\.? ?m\.?)?(?:\]| - |\s*$)/i;
+
 const DELIVERY_STATE = piece`(?:delivered|read|seen|sent|edited)(?: ${STAMP}| yesterday)?`;
 const REPLY_COUNT = piece`\d+ repl(?:y|ies).*|last reply .*`;
 const RECEIPT = pattern`^(?:${DELIVERY_STATE}|imessage|text message|${REPLY_COUNT}|(?:liked|loved) ".*")\s*$`;
+
 const CONVERSATIONAL = pattern`\?|\b(?:i|i'm|i'll|you|u|we|yes|yeah|yep|ok|okay|sure|thanks|sorry|lol|sounds|perfect|pls|hey)\b`;
 const TRAVEL = pattern`\b(?:depart\w*|arriv(?:es|al)|platform|gate|seat|tee|confirm(?:ed|ation))\b`;
 

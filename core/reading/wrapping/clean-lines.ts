@@ -3,9 +3,11 @@ import { everyMatch, piece } from '../patterns';
 
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/g;
 const UNUSUAL_CHARACTER = /\x1b\[[\d;]{0,12}m|[\ud800-\udbff][\udc00-\udfff]|\d\ufe0f?\u20e3|&(?:nbsp|amp);|[^\t -~]/g;
+
 const OPENING_STAR = piece`(?<![\w*])\*(?=[^\s*][^*]{0,200}\*)`;
 const CLOSING_STAR = piece`(?<=[^\s*])\*(?![\w*])`;
 const EMPHASIS = everyMatch`</?(?:b|i|u|em|strong)>|\*\*|${OPENING_STAR}|${CLOSING_STAR}|\b_(?=[a-z\d])|(?<=[a-z\d.!])_\b`;
+
 const OPENING_EMOJI = /^(?:[\ud83c-\ud83e][\udc00-\udfff]|[➡⭐✨])/g;
 const NEEDS_CLEANING = /[^\t -~]|[*_&<]/;
 

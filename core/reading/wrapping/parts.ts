@@ -11,11 +11,14 @@ export const OTHER_TEXT_HEADING = 'Other text:';
 export const SIGN_OFF_LINE = pattern`^\s*(?:--\s*$|(?:[^/]{3,30} / )?${SIGN_OFF}(?:[,.!]*|, [a-z.]+(?: [a-z]+)?)\s*$)`;
 
 const QUOTES_OLDER_MAIL = pattern`^\s*(?:>|-{2,} ?(?:original|forwarded)|(?:from|to|sent):)|wrote:\s*$`;
+
 const DAY_OR_TIME = piece`(?:${WEEKDAY}|${TODAY}|${TOMORROW}|${TONIGHT}|\d\w* ${MONTH}|${MONTH} \d\w*|\d\d?(?:[:.]\d\d)? ?[ap]m)`;
 const STARTS_AFRESH = pattern`^(?:${GREETING}\b|remind me|[-•] )|\b${DAY_OR_TIME}\b`;
+
 const CONTACT_DETAIL = piece`[@|]\S|\||www\.|http|\d{4}`;
 const SPAN_OF_WEEKDAYS = piece`${WEEKDAY} ?(?:-|to) ?${WEEKDAY}`;
 const BELONGS_TO_SIGNATURE = pattern`${CONTACT_DETAIL}|\b(?:hours|open|work(?:ing|s)?|leave|our|us|${BOILERPLATE}|${SPAN_OF_WEEKDAYS})\b`;
+
 /** "Design Lead" is a job, where "Design the poster" is a thing to do. */
 const JOB_TITLE = /^[A-Z]\S* [A-Z]\S*(?:$|,| [^a-z])/;
 

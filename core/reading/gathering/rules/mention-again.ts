@@ -65,11 +65,12 @@ function completes({ title, whens, first }: Thing, note: Note): boolean {
 function isSameThing(thing: Thing, note: Note, gathering: Gathering): boolean {
   const { title, whens, body, intent } = note.clause;
   const { day, clock } = compare(thing, whens[0] ?? {}, note.now);
+  const isAtAnotherTime = day === 'different' || clock === 'different';
+  if (isAtAnotherTime && lastNoteOf(thing).segment.message === note.segment.message) return false;
+
   const shared = sharedWords(thing.title, title);
   const isSameName = shared > 0 && shared >= Math.min(keyWordsOf(title).length, keyWordsOf(thing.title).length);
-  const isLaterMessage = lastNoteOf(thing).segment.message !== note.segment.message;
-
-  if (day === 'different' || clock === 'different') return isSameName && isSameKind(thing, note) && isLaterMessage;
+  if (isAtAnotherTime) return isSameName && isSameKind(thing, note);
   if (thing.status === 'dropped') return false;
   if (clock === 'same' && (day === 'same' || shared > 0 || thing === gathering.things.at(-1))) return true;
   if (

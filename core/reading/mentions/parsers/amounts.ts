@@ -24,8 +24,10 @@ const QUANTITIES = glossary({
 
 const AND_A_HALF = piece`(?: and an? half| 1/2| ?½)`;
 const QUANTITY = piece`(?:${QUANTITIES.piece}(?![a-z])|\d/\d|\d{1,3}\.\d\d?|\d{1,3}|${NUMBER}\b)`;
+
 const BEFORE_UNIT = piece`[ -]?(?:more |business |working )?`;
 const TERM = piece`${QUANTITY}${AND_A_HALF}?${BEFORE_UNIT}${UNITS.piece}(?<![a-z][ -][mhdw])(?![a-z/'])${AND_A_HALF}?`;
+
 const TERMS = everyMatch`(?<quantity>${QUANTITY})(?<half>${AND_A_HALF})?${BEFORE_UNIT}(?<unit>${UNITS.piece})?(?<halfMore>${AND_A_HALF})?`;
 
 /** "2 hours", "an hour and a half", "1h30", "2 weeks and 3 days". */
@@ -35,6 +37,7 @@ export const AMOUNT = piece`(?=\w)(?!and )(?:(?:,? and |, | )?${TERM})+(?:(?<=h|
 export const AMOUNT_ENDING = piece`(?:(?:(?<![a-z])|half)${UNITS.piece}|half|[½\d])`;
 
 const SHIFTS = pattern`\b(?:push|mov|bump|delay|bring it|brought|make it|can we)`;
+
 const HAS_UNIT = pattern`[\d -]${UNITS.piece}(?![a-z])`;
 
 export function amountOf(text: string): Amount {
@@ -83,6 +86,7 @@ const bareDelay = phraseParser(
 const COUNTS_FROM_A_TIME = piece`early|earlier|late|before|beforehand|prior|after|ahead|in advance|notice`;
 const NOT_A_LENGTH_AFTER = pattern`
   ^'? ?(?:${COUNTS_FROM_A_TIME}|away|past|old|of\b|a day|a week|from (?:the )?${FOUND_DAY}$|to (?:\d|noon|midnight))`;
+
 const NOT_A_LENGTH_BEFORE = pattern`(?:\b(?:at|every|by|than|least|within|in|from|back|forward|fast for|fasting for) |[-:/.@]|\d ?- )$`;
 const COULD_BE_A_CLOCK = pattern`^(?:[7-9]|[012]\d)h(?:\d\d)?$|^\d{3} ?h`;
 

@@ -23,8 +23,10 @@ const AFTER_CUE = pattern`(?:\b${TIME_CUE} |~|\(was )$`;
 const AFTER_FOR = pattern`\b(?:alarm|reminder|it|set|scheduled|there|here|come|over|round|ready|taxi|aim|mine|ours) for $`;
 const AFTER_DAY = pattern`${FOUND_DAY}(?:,|:| -)? (?:${ROUGHLY} )?$`;
 const BEFORE_DAY = pattern`^ (?:on |o[nf] the )?${FOUND_DAY}`;
+
 const COUNTED_WORD = piece`(?:${MEASURE}|of|more|different|other|days|weeks|months|years|times|places|locations|point|stage)`;
 const COUNTS_SOMETHING = pattern`^(?:[-/']\w|\.\d| ${COUNTED_WORD}\b)`;
+
 const INSIDE_A_NUMBER = pattern`(?:\d[:.,/]|\w-|\b(?:code|pin|number|password|ref|id) is )$`;
 const AFTER_MONEY_OR_SCORE = pattern`\b${MONEY_WORD}:? (?:[a-z']+ ){0,2}$|\b(?:won|lost|drew|beat \w+|scored?|win) $`;
 const AFTER_OVEN = pattern`\b(?:bake|roast|oven|preheat|cook)\b`;

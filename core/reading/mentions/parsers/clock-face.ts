@@ -40,6 +40,7 @@ const SIMPLE_WORDS = piece`${HOUR_WORD}(?:[ -](?:fifteen|thirty|forty[ -]five))?
 export const SIMPLE_CLOCK = piece`
   (?:half (?:past )?|quarter (?:past|to) )?(?:${SIMPLE_NOON}|${SIMPLE_DIGITS}|${SIMPLE_WORDS})
   (?:-?ish| o'?clock| ?hrs|h\b)?(?: ?[ap](?:\. ?m\b\.?|m\b)|[ap]\b)?`;
+
 export const HAS_CLOCK_WORD = pattern`\d|\b(?:${HOUR_WORD}\b|noon|mid|hundred|thirty)`;
 const CLOCK_PARTS = pattern`^${CLOCK}$`;
 

@@ -30,9 +30,10 @@ const partOfToday = phraseParser(piece`${DEGREE}(?:${TONIGHT}|this ${PART_OF_DAY
   loose: looseTime(text.replace(/'?s$/, '')),
 }));
 
+const IN_THE = piece`(?:in the|in(?= morning| afternoon| evening)|that|the same) (?:early hours of the )?`;
 /** "Friday morning" and "in the evening", but not "parents evening" or "quiz night". */
 const partOfDay = phraseParser(
-  piece`(?<lead>${DEGREE}(?:(?:in the|in(?= morning| afternoon| evening)|that|the same) (?:early hours of the )?${DEGREE})?)(?<part>${PART_OF_DAY})(?:-?ish)?`,
+  piece`(?<lead>${DEGREE}(?:${IN_THE}${DEGREE})?)(?<part>${PART_OF_DAY})(?:-?ish)?`,
   ({ text, groups: { lead = '', part = '' }, before, after }) => {
     if (/^mid.night/i.test(text)) return undefined;
     const isSpelledOut = !/^[ap]\.?m/i.test(part);

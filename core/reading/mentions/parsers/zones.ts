@@ -5,12 +5,14 @@ import { phraseParser, PhraseResult } from '../phrase-parser';
 import type { When } from '../when';
 
 const UTC_OFFSET = piece`(?:utc|gmt) ?[+-]\d\d?(?::?\d\d)?`;
+
 const NO_OFFSET_FOLLOWS = piece`(?! ?[+-]\d\d?(?::?\d\d)?(?![\d:]| ?[ap]m| gmt| utc))`;
 /** "(US and Canada)", "- New York". */
 const REGION = piece`(?: \(US (?:&|and) Canada\)| - [a-z ]{4,14}$)`;
 /** What follows the offset in "(UTC+01:00) Amsterdam, Berlin". */
 const CITIES = piece`(?:\) [a-z, ]{4,60}(?=\.?$))`;
 const ZONE = piece`(?:(?:${UTC_OFFSET}\) )?${ZONE_NAMES.piece}${NO_OFFSET_FOLLOWS}${REGION}?|${UTC_OFFSET}${CITIES}?)`;
+
 const LEADING_ZONE = pattern`^,? ?\(?(${ZONE})(?!\w)\)?`;
 const COULD_BE_A_ZONE =
   /^,? ?\(?(?:[a-z]{1,3}t\b(?<!\bat)|utc|msk|zulu|us |eastern|central|mountain|pacific|[a-z ]{2,30} time)/i;
