@@ -1,5 +1,6 @@
 import { LIMITS } from '../model/limits';
 import type { Reading, ReadingContext, ReadingResult } from '../model/reading';
+import { checkReading } from './checking/check-reading';
 import { type Clause, readClauses } from './clauses/read-clauses';
 import { gatherThings } from './gathering/gather-things';
 import { type ClauseReader, notesOf } from './gathering/notes';
@@ -7,7 +8,7 @@ import { findLeftovers } from './leftovers';
 import { Memo } from './memo';
 import { type MentionFinder, mentionFinder } from './mentions/find-mentions';
 import type { Mention } from './mentions/when';
-import { resolveItems } from './resolving/items';
+import { placeThings } from './resolving/items';
 import { findStructure } from './structure/find-structure';
 import { unwrap } from './wrapping/unwrap';
 
@@ -27,7 +28,7 @@ function runStages(text: string, context: ReadingContext, { findMentions, readSe
   const segments = messages.map((message) => findStructure(message, findMentions));
   const notes = segments.flatMap((ofMessage) => notesOf(ofMessage, readSentence, context));
   const things = gatherThings(notes);
-  const items = resolveItems(things, context);
+  const items = checkReading(placeThings(things, context), notes, findMentions);
   const leftovers = findLeftovers(segments.flat(), notes, things);
   return { items, leftovers };
 }

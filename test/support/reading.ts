@@ -31,3 +31,10 @@ export function itemsIn(text, options?) {
 export function leftoversIn(text, options?) {
   return readingOf(text, options).leftovers.map(({ start, end }) => text.slice(start, end));
 }
+
+/** Each doubt as its kind and the other reading: "half-day Mon 11 Jan 06:15". */
+export function doubtsIn(text, options?) {
+  return readingOf(text, options).items.flatMap(({ doubts }) =>
+    doubts.map(({ kind, other }) => (other ? `${kind} ${slotInWords(other)}` : kind)),
+  );
+}

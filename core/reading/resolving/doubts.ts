@@ -14,6 +14,18 @@ const REASONS = {
   'no-day': 'The text doesn’t say which day this time is on.',
   unsure: 'This may not be something for you to do.',
   choice: 'The text gives more than one time.',
+  'past-time': 'This time has already passed.',
+  'maybe-past': 'This may tell of something that has already happened.',
+  unnamed: 'The text doesn’t say what this time is for.',
+  'other-day': 'The text also names another day.',
+  'day-assumed': 'The text gives this no day of its own.',
+  'time-in-title': 'Part of this title may be its day or time.',
+  'stray-number': 'A number nearby may be its time.',
+  twice: 'This is in the text twice, at different times.',
+  'maybe-changed': 'The text may change this or call it off.',
+  'maybe-two': 'The day and the time may belong to different things.',
+  'maybe-part': 'This may be part of the item beside it.',
+  'timed-span': 'This may not be on every one of these days.',
 };
 
 export type DoubtKind = keyof typeof REASONS;

@@ -1,0 +1,58 @@
+import type { ReadItem } from '../../model/reading';
+import { firstAnswer } from '../first-answer';
+import type { Note } from '../gathering/notes';
+import type { MentionFinder } from '../mentions/find-mentions';
+import type { Placed } from '../resolving/items';
+import { restsOnAssumption } from './assumed';
+import { mayBeInvented } from './invented';
+import { overlooksWords } from './overlooked';
+import type { Suspect } from './suspect';
+import { unusedTimes } from './unused-times';
+
+/** Only so much around a thing is looked at, which keeps a long paste linear. */
+const NEARBY_NOTES = 6;
+const NEARBY_THINGS = 2;
+
+const CHECKS = [mayBeInvented, overlooksWords, restsOnAssumption];
+
+function checked(suspect: Suspect): ReadItem[] {
+  const doubt = firstAnswer(CHECKS, suspect);
+  if (!doubt) return suspect.items;
+  // Another slot is offered in place of the first day only. Any other doubt holds for each day of the thing.
+  return suspect.items.map((item, index) =>
+    (doubt.other && index > 0) || (item.doubts.length > 0 && doubt.kind !== 'unsure')
+      ? item
+      : { ...item, doubts: [...item.doubts, doubt] },
+  );
+}
+
+/** Stage 7. Holds the finished reading against the text, and doubts each item that may be misplaced or invented. */
+export function checkReading(placed: Placed[], notes: Note[], findMentions: MentionFinder): ReadItem[] {
+  const positions = new Map(notes.map((note, index) => [note, index]));
+  const owners = new Map(placed.flatMap((one) => one.thing.notes.map((note) => [note, one] as const)));
+  const ownerOf = (note: Note): Placed | undefined => owners.get(note);
+
+  return placed.flatMap((one, index) => {
+    const {
+      thing,
+      items: [item],
+    } = one;
+    if (!item) return [];
+    const position = positions.get(thing.first) ?? 0;
+    const isOthers = (note: Note): boolean => ownerOf(note) !== one;
+    const nearby = placed.slice(Math.max(0, index - NEARBY_THINGS), index + NEARBY_THINGS + 1);
+    return checked({
+      ...one,
+      item,
+      when: thing.whens[0] ?? {},
+      above: notes
+        .slice(Math.max(0, position - NEARBY_NOTES), position)
+        .filter(isOthers)
+        .reverse(),
+      below: notes.slice(position + 1, position + 1 + NEARBY_NOTES).filter(isOthers),
+      neighbours: nearby.filter((other) => other !== one),
+      ownerOf,
+      unusedIn: (note) => unusedTimes(note, nearby, findMentions),
+    });
+  });
+}
