@@ -1,9 +1,10 @@
 import type { ReadingContext } from '@/core/model/reading';
+import { withLayoutDoubts } from './doubts/guessed-layout';
+import { rivalPages, withDigitDoubts } from './doubts/shaky-digits';
 import type { TextBox } from './layout/box';
 import { rebuildText } from './rebuild-text';
 import { repairAndRead } from './repair-and-read';
 import type { ReadResult } from './result';
-import { rivalPages, withDigitDoubts } from './shaky-digits';
 
 /** Reads pages of placed text, whether the OCR or a PDF placed it. `remarks` are shown with the text that gave no item. */
 export function readPages(pages: TextBox[][], context: ReadingContext, remarks: string[] = []): ReadResult {
@@ -13,5 +14,6 @@ export function readPages(pages: TextBox[][], context: ReadingContext, remarks: 
   const rivals = rivalPages(pages)
     .map(read)
     .map((rival) => (rival.ok ? rival.reading.items : []));
-  return { ...result, reading: { ...result.reading, items: withDigitDoubts(result.reading.items, rivals) } };
+  const items = withLayoutDoubts(withDigitDoubts(result.reading.items, rivals), result.text, pages, context);
+  return { ...result, reading: { ...result.reading, items } };
 }

@@ -27,7 +27,7 @@ interface PageText {
 const PAGE_KINDS: PageKind[] = [asReceipt, asSign, asSchedule, asJottings, asAgenda, asNotice];
 
 /** Finding a layout compares every box with every other, so a page of more is taken row by row. */
-const MAX_LAYOUT_BOXES = 500;
+export const MAX_LAYOUT_BOXES = 500;
 
 /** A ticket's stops and a bill's entries are set out like tables, but are not things to do. */
 function withTablesOfPlansRead(phrases: Phrase[], context: ReadingContext): Phrase[] {

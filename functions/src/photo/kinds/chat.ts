@@ -41,7 +41,7 @@ const AWAITS_A_TIME = pattern`(?:[@-]|\b${anyOf`at, to, by, from, until, till, f
 const senderIn = (text: string): string => unstamped(text.replace(DATED_SIGNATURE, ''));
 const unstamped = (text: string): string => text.replace(CLOSING_STAMP, '');
 
-const endsInStamp = (text: string): boolean => CLOSING_STAMP.test(text) && !AWAITS_A_TIME.test(unstamped(text));
+export const endsInStamp = (text: string): boolean => CLOSING_STAMP.test(text) && !AWAITS_A_TIME.test(unstamped(text));
 
 /** "Yesterday", across the middle of the page. */
 function isDivider(line: Phrase, page: TextBox): boolean {

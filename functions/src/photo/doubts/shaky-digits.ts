@@ -1,7 +1,7 @@
 import type { ReadItem } from '@/core/model/reading';
-import type { TextBox } from './layout/box';
-import { splitWhen } from './layout/phrase';
-import { repairDates } from './repair';
+import type { TextBox } from '../layout/box';
+import { splitWhen } from '../layout/phrase';
+import { repairDates } from '../repair';
 
 /** Each costs a second reading of the whole document. */
 const MAX_RIVALS = 6;
