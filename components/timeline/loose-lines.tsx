@@ -4,7 +4,7 @@ import { SIZE, SPACE } from '@/constants/theme';
 import type { Item } from '@/core/model/records';
 import type { DiaryEvent } from '@/core/schedule/diary';
 import { themedStyles } from '@/hooks/use-theme';
-import { scheduleItem } from '@/stores/move-item';
+import { scheduleItem } from '@/stores/plan/move-item';
 import { EventLine } from '../item/event-line';
 import { ItemLine } from '../item/item-line';
 import { Button } from '../ui/button';

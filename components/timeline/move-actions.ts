@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@/core/time/clock';
 import { shiftDay } from '@/core/time/day';
 import { type Instant, toInstant, toWallTime } from '@/core/time/zone';
 import { useClockStore } from '@/stores/clock-store';
-import { moveItem } from '@/stores/move-item';
+import { moveItem } from '@/stores/plan/move-item';
 
 type Move = (start: Instant) => Instant;
 

@@ -10,7 +10,7 @@ import { useWording } from '@/hooks/use-clock';
 import { useDiary, usePlan } from '@/hooks/use-plan';
 import { themedStyles } from '@/hooks/use-theme';
 import { openScreen } from '@/services/navigation';
-import { addProposal, dismissProposal, moveProposal } from '@/stores/proposals';
+import { addProposal, dismissProposal, moveProposal } from '@/stores/plan/proposals';
 import { swallowSecondTap } from '@/stores/second-tap';
 import { ProposalDoubts } from '../inbox/proposal-doubts';
 import { FitBadge } from '../item/fit-badge';

@@ -14,7 +14,7 @@ import { instantAt } from '@/core/timeline/day-layout';
 import { dropSpot, edgePull, type Handle, handleAt, type Point, type Spot } from '@/core/timeline/drag';
 import type { Grid } from '@/core/timeline/grid';
 import { useZone } from '@/hooks/use-clock';
-import { moveItem } from '@/stores/move-item';
+import { moveItem } from '@/stores/plan/move-item';
 import type { Scroller } from './use-scroller';
 
 const HOLD_MS = 300;

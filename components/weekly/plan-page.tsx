@@ -9,7 +9,7 @@ import { useToday, useZone } from '@/hooks/use-clock';
 import { usePlan } from '@/hooks/use-plan';
 import { themedStyles } from '@/hooks/use-theme';
 import { swallowSecondTap } from '@/stores/second-tap';
-import { logSession, suggestSlots } from '@/stores/weekly-plans';
+import { logSession, suggestSlots } from '@/stores/plan/weekly-plans';
 import { ProposalCard } from '../timeline/proposal-card';
 import { Banner } from '../ui/banner';
 import { Button, IconButton } from '../ui/button';

@@ -8,7 +8,7 @@ import type { PlanWeek } from '@/core/weekly/plan-week';
 import { useWording, useZone } from '@/hooks/use-clock';
 import { openTab } from '@/services/navigation';
 import { tickItem } from '@/stores/plan/ticks';
-import { removeSession } from '@/stores/weekly-plans';
+import { removeSession } from '@/stores/plan/weekly-plans';
 import { IconButton } from '../ui/button';
 import { Checkbox } from '../ui/checkbox';
 import { layout } from '../ui/layout';

@@ -26,6 +26,12 @@ test('check 2: three tasks in a line become three items on the timeline', async 
   await expect(group(page, 'Tomorrow')).toContainText(/Book train\s*Not yet scheduled/);
   await expect(group(page, 'Tuesday 12 January')).toContainText(/15:00\s*Call vendor/);
   await expect(group(page, 'Friday 12 March')).toContainText(/09:30\s*Dentist/);
+
+  await openTab(page, 'Timeline');
+  await button(page, 'Next day').click();
+  await expect(group(page, 'Not yet scheduled')).toContainText('Book train');
+  for (let turn = 0; turn < 4; turn += 1) await button(page, 'Next day').click();
+  await expect(screen(page).getByRole('button', { name: /^Call vendor/ })).toContainText('15:00–16:00');
 });
 
 test('check 3: Undo removes the items and puts the text back', async ({ page }) => {
@@ -58,6 +64,7 @@ test('changes to the preview survive more typing and a restart', async ({ page }
 test('a doubt’s other reading and a leftover each take one tap', async ({ page }) => {
   await openApp(page);
   await captureBox(page).fill('Hi Jo,\n\nThe book fair is next Friday at 2pm. Thanks for the lovely flowers.');
+  await expect(screen(page)).toContainText('Found 1 item · 1 to check');
   await button(page, 'Make it Fri 8 Jan').click();
   await expect(group(page, 'Tomorrow')).toContainText(/book fair/i);
   await page.getByRole('button', { name: /^Make an item of: Thanks/ }).click();

@@ -8,11 +8,11 @@ import type { PlanFields } from '@/core/weekly/plan-form';
 import { planWeekOf } from '@/core/weekly/plan-week';
 import { suggestSessions } from '@/core/weekly/suggest';
 import { newId } from '@/services/ids';
-import { useClockStore } from './clock-store';
-import { currentDiary } from './plan/diary';
-import { allEntries, currentPlan, openWholePlan } from './plan/plan-store';
-import { save, saveWithUndo } from './plan/save';
-import { tickChanges } from './plan/ticks';
+import { useClockStore } from '../clock-store';
+import { currentDiary } from './diary';
+import { allEntries, currentPlan, openWholePlan } from './plan-store';
+import { save, saveWithUndo } from './save';
+import { tickChanges } from './ticks';
 
 const unsaved = (): { id: string; updatedAt: 0; deletedAt: null } => ({ id: newId(), updatedAt: 0, deletedAt: null });
 

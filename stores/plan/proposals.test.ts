@@ -4,17 +4,17 @@ import { storedRows } from '@/dev/sample-plan';
 import { SEEDED } from '@/test/support/arbitraries';
 import { installFaultyStorage } from '@/test/support/faulty-storage';
 import { anItem, aPrep, aRecord, entriesOf, NOW, TODAY, ZONE } from '@/test/support/records';
-import { useClockStore } from './clock-store';
+import { useClockStore } from '../clock-store';
 import { scheduleItem } from './move-item';
-import { deleteItem } from './plan/editing';
-import { commit, currentPlan, openPlan, wipePlan } from './plan/plan-store';
-import { tickItem } from './plan/ticks';
+import { deleteItem } from './editing';
+import { commit, currentPlan, openPlan, wipePlan } from './plan-store';
+import { tickItem } from './ticks';
 import { addProposal, dismissProposal, moveProposal } from './proposals';
-import { useQuestionStore } from './question-store';
-import { takeUndo } from './undo-store';
+import { useQuestionStore } from '../question-store';
+import { takeUndo } from '../undo-store';
 import { deleteWeeklyPlan, logSession, saveWeeklyPlan, suggestSlots } from './weekly-plans';
 
-jest.mock('./calendars/default-target', () => ({ defaultTargetCalendarId: () => 'work' }));
+jest.mock('../calendars/default-target', () => ({ defaultTargetCalendarId: () => 'work' }));
 jest.useFakeTimers({ now: NOW, advanceTimers: 1 });
 useQuestionStore.subscribe(({ questions: [question] }) => question?.settle(question.answers[0]));
 

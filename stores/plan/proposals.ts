@@ -3,11 +3,11 @@ import type { Plan } from '@/core/model/plan';
 import type { Item } from '@/core/model/records';
 import { startingAt } from '@/core/timeline/move';
 import type { Instant } from '@/core/time/zone';
-import { defaultTargetCalendarId } from './calendars/default-target';
-import { useClockStore } from './clock-store';
-import { acceptOverlapsOf } from './plan/overlap-warning';
-import { currentPlan } from './plan/plan-store';
-import { save, saveWithUndo } from './plan/save';
+import { defaultTargetCalendarId } from '../calendars/default-target';
+import { useClockStore } from '../clock-store';
+import { acceptOverlapsOf } from './overlap-warning';
+import { currentPlan } from './plan-store';
+import { save, saveWithUndo } from './save';
 
 /** Empty once it has been added or dismissed, so a double tap acts once. */
 function stillProposed(plan: Plan, itemId: string): Item[] {

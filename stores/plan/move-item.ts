@@ -4,12 +4,12 @@ import type { Item } from '@/core/model/records';
 import { startingAt } from '@/core/timeline/move';
 import { describeTimeOf } from '@/core/timeline/wording';
 import type { Instant } from '@/core/time/zone';
-import { useClockStore } from './clock-store';
-import { acceptOverlapsOf } from './plan/overlap-warning';
-import { currentPlan } from './plan/plan-store';
-import { saveWithUndo } from './plan/save';
+import { useClockStore } from '../clock-store';
+import { acceptOverlapsOf } from './overlap-warning';
+import { currentPlan } from './plan-store';
+import { saveWithUndo } from './save';
 import { moveProposal } from './proposals';
-import { ask } from './question-store';
+import { ask } from '../question-store';
 
 function describeWhen(item: Item): string {
   const { wording, zone } = useClockStore.getState();
