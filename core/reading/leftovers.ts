@@ -5,7 +5,7 @@ import type { Thing } from './gathering/thing';
 import { hasWords } from './patterns';
 import type { Segment } from './structure/segment';
 
-/** Stage 7. The text that gave no item, a sentence or line each. */
+/** Stage 8. The text that gave no item, a sentence or line each. */
 export function findLeftovers(segments: Segment[], notes: Note[], things: Thing[]): TextSpan[] {
   const used = new Set<number>();
   for (const thing of things) for (const note of thing.notes) used.add(note.span.start);

@@ -1,12 +1,17 @@
 import { firstAnswer } from '../first-answer';
-import { isListed, type Note } from '../gathering/notes';
+import { isJoinedBy, isListed, type Note } from '../gathering/notes';
 import { keyWordsOf, sharedWords, type Thing } from '../gathering/thing';
+import { textBefore } from '../mentions/refine-mentions';
 import { type DayRule, hasClock, hasDay } from '../mentions/when';
+import { isGeneral } from '../naming/name-in-context';
 import { pattern } from '../patterns';
 import { doubtOf } from '../resolving/doubts';
+import { NOUN_FOLLOWS } from '../words/grammar';
 import { type Check, offer, offerSlotOf } from './suspect';
 
 const LONG_SPAN_DAYS = 4;
+const OPENS_A_TOPIC = pattern`\b(?:for|re|about)(?: the| my| our)? $`;
+const SAYS_HOW_IT_BEGINS = pattern`\b(?:start|begin|leav|depart|arriv|meet|drop)`;
 const TWO_NAMES_WITH_TIMES = pattern`[a-z] §(?:,| and| then) (?:(?:[\w']+ ){2,}§|§ is [a-z])`;
 
 function firstDayIn(notes: Note[]): DayRule | undefined {
@@ -21,8 +26,9 @@ function mayLendItsDay({ clause }: Note): boolean {
 function areNamesakes(one: Thing, other: Thing): boolean {
   const isTimed = ({ whens }: Thing): boolean => whens.some(hasClock);
   const isTask = ({ first }: Thing): boolean => first.clause.intent === 'task';
-  // A list may well hold one name twice.
-  if (one.first.own || isListed(one.first)) return one.title === other.title && isTimed(one) !== isTimed(other);
+  // A list or a sentence may well hold one name twice.
+  if (one.first.own || isListed(one.first) || one.first.segment === other.first.segment)
+    return one.title === other.title && isTimed(one) !== isTimed(other);
   const shorterName = Math.min(keyWordsOf(one.title).length, keyWordsOf(other.title).length);
   return isTask(one) === isTask(other) && sharedWords(one.title, other.title) >= Math.max(1, shorterName);
 }
@@ -35,8 +41,19 @@ const SIGNS: Check[] = [
     const lenders = own ? above.filter((note) => !isListed(note) && mayLendItsDay(note)) : [...above, ...below];
     const day = firstDayIn(lenders);
     if (day) return offer('no-day', { day }, suspect);
-    // People who write at any length about a time say which day they mean, so it was probably missed.
-    if (segment.message.medium === 'mail' || (!own && above.length + below.length > 0)) return doubtOf('no-day', null);
+    // People who write a letter about a time say which day they mean, so it was probably missed.
+    if (segment.message.medium === 'mail') return doubtOf('no-day', null);
+  },
+  // "Ava at 3 and Ben at 4 on Tuesday"
+  function dayAtTheEndOfItsSentence(suspect) {
+    const { when, thing, below, mentionsIn } = suspect;
+    if (hasDay(when) || !when.start) return undefined;
+    const times = below
+      .filter(({ segment }) => segment === thing.first.segment)
+      .flatMap(mentionsIn)
+      .map((mention) => mention.when);
+    const { day } = times.at(-1) ?? {};
+    if (day && times.length > 1 && times.slice(0, -1).every(hasClock)) return offer('no-day', { day }, suspect);
   },
   // "Her train gets in on Sunday, you have to go to the station."
   function dayOfItsSentence(suspect) {
@@ -49,6 +66,23 @@ const SIGNS: Check[] = [
     if (!when.inheritsDay || !when.start || first.own || isListed(first)) return undefined;
     const ownWords = [...notes, ...above.filter(({ segment }) => segment === first.segment)];
     if (!firstDayIn(ownWords)) return doubtOf('day-assumed', null);
+  },
+  // "Cake sale on Friday. Donations to the office by 9."
+  function timeOfAnotherSentence({ thing: { first, notes }, item }) {
+    const giver = notes.find(({ clause }) => clause.whens.some(hasClock));
+    if (!item.start || !giver || giver === first || !first.dated || !first.clause.title) return undefined;
+    const { title, refersBack, changes } = giver.clause;
+    if (refersBack || changes || SAYS_HOW_IT_BEGINS.test(giver.clause.text)) return undefined;
+    if (title && !isGeneral(title) && sharedWords(title, first.clause.title) === 0)
+      return doubtOf('maybe-two', { date: item.date, start: null });
+  },
+  // "Buy tickets for the 14 March gig" need not wait until then.
+  function timeOfSomethingElse({ thing: { first }, item, mentionsIn, setting }) {
+    const [mention, another] = first.clause.intent === 'task' ? mentionsIn(first) : [];
+    if (!mention || another || (item.date === setting.readOn && !item.start)) return undefined;
+    const { text } = first.segment.excerpt;
+    if (OPENS_A_TOPIC.test(textBefore(mention, text)) && NOUN_FOLLOWS.test(text.slice(mention.end)))
+      return doubtOf('topic-time', { date: setting.readOn, start: null });
   },
   function namedTwice(suspect) {
     const twin = suspect.neighbours.find(({ thing }) => areNamesakes(suspect.thing, thing));
@@ -64,7 +98,7 @@ const SIGNS: Check[] = [
   function cutFromATimedThing(suspect) {
     const { clause, segment, dated, span } = suspect.thing.first;
     if (suspect.item.start || suspect.when.loose || clause.intent === 'task') return undefined;
-    if (segment.excerpt.text.endsWith('then ', clause.offset)) return undefined;
+    if (isJoinedBy('then', suspect.thing.first)) return undefined;
     const takesItsDay = (note: Note): boolean => note.span.start > span.start && !note.clause.whens.some(hasDay);
     const whole = suspect.neighbours.find(
       ({ thing: { first }, items }) => first.segment === segment && items[0]?.start && (!dated || takesItsDay(first)),

@@ -7,6 +7,7 @@ describe('an item that may be invented', () => {
     ['Stand-up today at 9am', 'past-time'],
     ['Parcel dispatched Friday 3pm', 'maybe-past'],
     ['Hi all! The fair was fun on Saturday. Lunch at 1.', 'maybe-past'],
+    ['If it rains the fete is on Sunday', 'hedged'],
     ['Hi! Friday at 4?', 'unnamed'],
   ])('%j', (text, expected) => {
     expect(doubtsIn(text)).toEqual([expected]);
@@ -15,9 +16,11 @@ describe('an item that may be invented', () => {
 
 describe('words that the reading passed over', () => {
   test.each([
-    ['Slides for the Tuesday pitch by Monday', 'other-day Tue 12 Jan'],
+    ['RSVP for the wedding (12 June) by 1 March', 'other-day Sat 12 Jun'],
     ['Dear all, the concert is on Friday at 7pm. The hall is warm by 6pm.', 'choice Fri 8 Jan 18:00'],
     ['Ana: Yoga Monday at 6?\nMe: Tuesday would be less of a scramble', 'other-day Tue 12 Jan 18:00'],
+    ['Sessions are listed in EST.\nKeynote Monday 9am', 'zone'],
+    ['Ana: dinner Fri 7?\nMe: bit early for me, half past?\nAna: sure', 'maybe-changed'],
     ['Skis waxed 9', 'time-in-title'],
     ['Vet Monday, same time', 'time-in-title'],
     ['Can you help me move the fridge on Saturday?\nwhat time\nI reckon 10', 'stray-number'],
@@ -38,6 +41,9 @@ describe('a day or time that was assumed', () => {
       ['twice Tue 12 Jan 19:00', 'twice Mon 11 Jan 18:00'],
     ],
     ['Party on Saturday, everyone in costume by 3', ['maybe-two']],
+    ['Hi all! Cake sale on Friday! Donations to the office by 9am.', ['maybe-two Fri 8 Jan']],
+    ['buy tickets for the 14 March gig', ['topic-time Thu 7 Jan']],
+    ['gym 6pm and run 7am tomorrow', ['no-day Fri 8 Jan 18:00']],
     ['Friday: Theo half day, pickup 11:45', ['maybe-part Fri 8 Jan 11:45']],
   ])('%j', (text, expected) => {
     expect(doubtsIn(text)).toEqual(expected);

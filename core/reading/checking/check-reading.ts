@@ -2,12 +2,13 @@ import type { ReadItem } from '../../model/reading';
 import { firstAnswer } from '../first-answer';
 import type { Note } from '../gathering/notes';
 import type { MentionFinder } from '../mentions/find-mentions';
+import type { Mention } from '../mentions/when';
 import type { Placed } from '../resolving/items';
 import { restsOnAssumption } from './assumed';
 import { mayBeInvented } from './invented';
 import { overlooksWords } from './overlooked';
 import type { Suspect } from './suspect';
-import { unusedTimes } from './unused-times';
+import { mentionsOf, unusedTimes } from './unused-times';
 
 /** Only so much around a thing is looked at, which keeps a long paste linear. */
 const NEARBY_NOTES = 6;
@@ -31,6 +32,7 @@ export function checkReading(placed: Placed[], notes: Note[], findMentions: Ment
   const positions = new Map(notes.map((note, index) => [note, index]));
   const owners = new Map(placed.flatMap((one) => one.thing.notes.map((note) => [note, one] as const)));
   const ownerOf = (note: Note): Placed | undefined => owners.get(note);
+  const mentionsIn = (note: Note): Mention[] => mentionsOf(note, findMentions);
 
   return placed.flatMap((one, index) => {
     const {
@@ -52,7 +54,8 @@ export function checkReading(placed: Placed[], notes: Note[], findMentions: Ment
       below: notes.slice(position + 1, position + 1 + NEARBY_NOTES).filter(isOthers),
       neighbours: nearby.filter((other) => other !== one),
       ownerOf,
-      unusedIn: (note) => unusedTimes(note, nearby, findMentions),
+      mentionsIn,
+      unusedIn: (note) => unusedTimes(mentionsIn(note), note, nearby),
     });
   });
 }

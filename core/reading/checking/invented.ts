@@ -10,6 +10,7 @@ import { startsWithTaskVerb } from '../words/verbs';
 import type { Check } from './suspect';
 
 const READS_AS_A_RECORD = pattern`\b${RECORD_CUE}\b`;
+const IS_SUPPOSED = pattern`^if (?:it|the|we|they)\b|\b(?:was|were) (?:going|supposed|meant) to\b`;
 const HOLDS_A_FIGURE = /\d[\d ,.-]{3}\d/;
 
 const SIGNS: Check[] = [
@@ -19,11 +20,14 @@ const SIGNS: Check[] = [
   function timeHasPassed({ item: { date, start }, setting: { written } }) {
     if (start && date === written.day && start < written.clock) return doubtOf('past-time', null);
   },
-  function toldAsHistory({ thing: { first }, when, item, above, setting }) {
+  function toldAsHistory({ thing: { first }, when, item, above }) {
     if (!item.start || first.clause.intent === 'task') return undefined;
-    const looksAhead = hasDay(when) && item.date > setting.written.day;
-    const followsThePast = !looksAhead && above.some(({ clause }) => clause.intent === 'past');
+    const followsThePast = !hasDay(when) && above.some(({ clause }) => clause.intent === 'past');
     if (followsThePast || READS_AS_A_RECORD.test(first.clause.text)) return doubtOf('maybe-past', null);
+  },
+  function onlySupposed({ thing: { first, notes } }) {
+    if (first.dated && IS_SUPPOSED.test(first.clause.text) && !notes.slice(1).some(({ clause }) => clause.changes))
+      return doubtOf('hedged', null);
   },
   function neverNamed({ thing: { notes, first } }) {
     const isNamed = notes.some(({ clause }) => clause.title || clause.occasion || clause.leads.has('noting'));

@@ -18,6 +18,8 @@ const HAS_CLOCK_WORDS = pattern`\b(?:at|by|half|till?|around) (?:${HOUR_WORD}|\d
 const HAS_DAY_WORDS = pattern`
   \b(?:(?:in|of|by|end|mid) ${MONTH}|(?:on|by|the) ${ORDINAL}$|\d\d?[./]\d\d?$|fortnight|(?:next|in \w+) (?:week|month|day)s?|(?:day|night|week) (?:after|before))\b`;
 const NAMES_HOLIDAY = pattern`\b${HOLIDAYS.piece}\b`;
+const NAMES_A_ZONE = /\b(?:UTC|GMT|BST|IST|CES?T|AE[SD]T|[ECMP][SD]T)\b/;
+const DEMURS = pattern`\?$|\b(?:not|no(?! prob| worries)|but|too|busy|away)\b|n't\b`;
 const HINTS_AT_CHANGE = pattern`\b${CHANGE_CUE}\b`;
 
 const isLive = ({ clause: { intent }, segment }: Note): boolean =>
@@ -39,7 +41,11 @@ function unclaimed(notes: Note[], { ownerOf }: Suspect): Note[] {
 const SIGNS: Check[] = [
   function unusedInItsOwnWords(suspect) {
     const last = suspect.thing.notes.findLast(({ dated }) => dated);
-    if (!last || suspect.thing.notes.some(({ clause }) => clause.former ?? clause.changes)) return undefined;
+    if (
+      !last ||
+      suspect.thing.notes.some(({ clause }) => clause.former ?? clause.whens[0]?.laterByMin ?? clause.changes)
+    )
+      return undefined;
     const [unused] = suspect.unusedIn(last);
     return unused && offer(unused.day ? 'other-day' : 'choice', unused, suspect);
   },
@@ -57,6 +63,13 @@ const SIGNS: Check[] = [
         return offer(clock ? 'choice' : 'other-day', { ...day, ...clock }, suspect);
     }
   },
+  // "Sessions are listed in BST."
+  function zoneNearby({ when, item, above, below }) {
+    const namesOnlyAZone = ({ clause }: Note): boolean =>
+      !clause.whens.some(hasClock) && NAMES_A_ZONE.test(clause.text);
+    if (item.start && when.zone === undefined && [...above, ...below].some(namesOnlyAZone))
+      return doubtOf('zone', null);
+  },
   function timeLeftInTitle({ item: { title, start }, when, thing }) {
     if (thing.first.segment.role === 'row') return undefined;
     const hidesClock = !start && [HAS_LONE_NUMBER, OPENS_WITH_HOUR, HAS_CLOCK_WORDS].some((look) => look.test(title));
@@ -73,10 +86,20 @@ const SIGNS: Check[] = [
     const { thing, below, ownerOf } = suspect;
     const { message } = thing.first.segment;
     const answer = below.find((note) => note.dated && ownerOf(note)?.thing.first === note);
-    if (!answer || !mayConcern(answer, suspect)) return undefined;
-    const other = ownerOf(answer);
+    const other = answer && ownerOf(answer);
+    if (!other || !(mayConcern(answer, suspect) || other.thing.whens[0]?.inheritsDay)) return undefined;
     const isReply = answer.segment.message.sender !== message.sender || thing.first.clause.text.endsWith('?');
-    if (other && isReply) return offerSlotOf('maybe-changed', other, suspect);
+    if (isReply) return offerSlotOf('maybe-changed', other, suspect);
+  },
+  // "Dinner at 7?" "Bit early for me, half past?"
+  function proposalNotTakenUp(suspect) {
+    const { clause, segment, span, own } = lastNoteOf(suspect.thing);
+    if (own || segment.message.medium === 'mail' || !clause.text.endsWith('?')) return undefined;
+    const later = unclaimed(suspect.below, suspect).filter((note) => note.span.start > span.start);
+    const { line } = later.find((note) => note.segment.line !== segment.line)?.segment ?? {};
+    const reply = later.filter((note) => note.segment.line === line).map((note) => note.clause);
+    if (!reply.some(({ agrees }) => agrees) && reply.some(({ text }) => DEMURS.test(text)))
+      return doubtOf('maybe-changed', null);
   },
   function changeThatChangedNothing(suspect) {
     const { thing, above, below } = suspect;

@@ -1,6 +1,6 @@
 import type { Doubt, ReadItem } from '../../model/reading';
 import type { Note } from '../gathering/notes';
-import type { When } from '../mentions/when';
+import type { Mention, When } from '../mentions/when';
 import { type DoubtKind, doubtOf } from '../resolving/doubts';
 import type { Placed } from '../resolving/items';
 import { placeWith } from '../resolving/slots';
@@ -16,7 +16,8 @@ export interface Suspect extends Placed {
   /** The things next to it. */
   neighbours: Placed[];
   ownerOf(note: Note): Placed | undefined;
-  /** The days and times in a note that no thing near it took. */
+  /** The days and times that a note states, and those of them that no thing nearby took. */
+  mentionsIn(note: Note): Mention[];
   unusedIn(note: Note): When[];
 }
 

@@ -1,7 +1,7 @@
 import { daysBetween, weekdayOf } from '../../time/day';
 import type { Note } from '../gathering/notes';
 import type { MentionFinder } from '../mentions/find-mentions';
-import { type ClockTime, type DayRule, isPeriod, type When } from '../mentions/when';
+import { type ClockTime, type DayRule, isPeriod, type Mention, type When } from '../mentions/when';
 import { HALF_DAY } from '../resolving/clock';
 import type { Placed } from '../resolving/items';
 
@@ -31,15 +31,20 @@ function takesClock({ thing }: Placed, { minutes }: ClockTime): boolean {
   );
 }
 
-/** The days and times that a note's words state and none of the things has. */
-export function unusedTimes(note: Note, things: Placed[], findMentions: MentionFinder): When[] {
-  const { clause, segment } = note;
-  if (!note.dated || segment.excerpt.text.length > MAX_SENTENCE_CHARS) return [];
-  return findMentions(segment.excerpt.text).flatMap(({ start: offset, when: { day, start, zone }, inTitle }) => {
-    if (inTitle || offset < clause.offset || offset >= clause.offset + clause.text.length) return [];
+/** Each day and time in a note's words, as first found and before any rule weighed them. */
+export function mentionsOf({ clause, segment, dated }: Note, findMentions: MentionFinder): Mention[] {
+  const { text } = segment.excerpt;
+  if (!dated || text.length > MAX_SENTENCE_CHARS) return [];
+  return findMentions(text).filter(
+    ({ start, inTitle }) => !inTitle && start >= clause.offset && start < clause.offset + clause.text.length,
+  );
+}
+
+/** Those of a note's days and times that none of the things has. */
+export function unusedTimes(mentions: Mention[], note: Note, things: Placed[]): When[] {
+  return mentions.flatMap(({ when: { day, start, end, zone } }) => {
     if (day && isComing(day, note) && !things.some((one) => takesDay(one, day, note))) return { day };
-    return start && zone === undefined && !things.some((one) => takesClock(one, start))
-      ? { start, end: undefined }
-      : [];
+    // A time in a named zone is often the same moment over again.
+    return start && zone === undefined && !things.some((one) => takesClock(one, start)) ? { start, end } : [];
   });
 }

@@ -1,6 +1,7 @@
 import type { When } from '../mentions/when';
 import { anyOf, pattern, piece, TIME_MARK } from '../patterns';
 import { CLOSURE, namesEvent } from '../words/events';
+import { PREPOSITION } from '../words/grammar';
 import {
   AGREEMENT,
   BOILERPLATE,
@@ -14,7 +15,7 @@ import {
   SIGN_OFF,
   SMALL_TALK,
 } from '../words/messages';
-import { DONE, HAPPENS, INSTRUCTION_VERB, PAST_VERB, PREP_VERB, REMEMBER } from '../words/verbs';
+import { DONE, HAPPENS, INSTRUCTION_VERB, PAST_VERB, PREP_VERB, REMEMBER, REQUIRED } from '../words/verbs';
 import { isNamed, mainPartOf, type Wording } from './wording';
 
 /**
@@ -91,7 +92,10 @@ const IS_PREP = pattern`^(?:§ )?(?:${SOMEONE_SHOULD} (?:also |all )?)?${PREP_VE
 const ATTENDEE = piece`(?:you|they|he|she|(?:all |your |each )?(?:child|children|kids|students?|pupils?|players?))`;
 const NEEDS_THINGS = pattern`^${ATTENDEE}(?:'ll| will)? (?:also )?needs? (?!to\b)`;
 
-const IS_REQUIRED = pattern`^(?!no |action|volunteers|help|booking|registration|rsvp)(?:[\w']+,? ){1,5}(?:needed|required)\)?$`;
+const A_FEW_THINGS = piece`^(?!no |action|volunteers|help|booking|registration|rsvp|attendance)(?:[\w'&]+,? ){1,5}`;
+const IS_REQUIRED = pattern`${A_FEW_THINGS}${REQUIRED}\)?$`;
+/** "Shin pads please". */
+const IS_ASKED_FOR = pattern`^(?!${PREPOSITION} )${A_FEW_THINGS}(?:please|pls)\)?$`;
 const IS_REMEMBERED = pattern`\b${REMEMBER} (?!to\b|that\b|about\b)`;
 const IS_INSTRUCTION = pattern`^${INSTRUCTION_VERB}\b`;
 const ANNOUNCES = pattern`
@@ -122,7 +126,7 @@ const ASKS_TO_CALL_OFF = pattern`^(?:(?:cancel|postpone)\W*$|(?:cancel|postpone|
 const THERE_IS_NONE = pattern`^(?:\W*there (?:is|will be) |\W*there's |\W*)no `;
 const IS_NOT_CANCELLED = pattern`\bnot (?:been )?cancel`;
 /** "Scrap that" and "Practice cancelled" call something off, where "cancel the milk" is a thing to do. */
-const ORDER_THAT_CALLS_OFF = pattern`^\w+ (?:that|it)$|(?:cancell?ed|postponed)\W*$`;
+const ORDER_THAT_CALLS_OFF = pattern`^\w+ (?:that|it)(?: off)?(?: §| then| for now)?$|(?:cancell?ed|postponed)\W*$`;
 const POSTPONED_WITHOUT_DATE = pattern`postponed(?! (?:to|until|till|from))`;
 
 function saysItIsOff({ body, form }: Wording): boolean {
@@ -153,7 +157,8 @@ export function changesPlan({ whole }: Wording): boolean {
 type Test = (wording: Wording, whens: When[]) => boolean;
 
 const SETS_EXPIRY = /\bexpires?\b/i;
-const CONGRATULATES = /^congrat|^well done/i;
+/** Unlike "thanks for booking", these look back, whatever time they give. */
+const LOOKS_BACK = pattern`^(?:congrat|well done|thank(?:s| you) for (?!book|schedul|regist|confirm|sign|choos|agree|reserv|order)\w+ing)`;
 
 /** The first that holds is the clause's intent. */
 const INTENTS: [Intent, Test][] = [
@@ -172,9 +177,7 @@ const INTENTS: [Intent, Test][] = [
   [
     'smallTalk',
     ({ body, leads }, whens) =>
-      IS_SMALL_TALK.test(body) &&
-      !leads.has('noting') &&
-      !whens.some(({ start }) => start && !CONGRATULATES.test(body)),
+      IS_SMALL_TALK.test(body) && !leads.has('noting') && !whens.some(({ start }) => start && !LOOKS_BACK.test(body)),
   ],
   ['past', isPast],
   ['refusal', ({ whole }, whens) => IS_AN_EXCUSE.test(whole) && !whens.some(({ start }) => start)],
@@ -183,7 +186,10 @@ const INTENTS: [Intent, Test][] = [
   [
     'prep',
     ({ whole, body, form }, whens) =>
-      IS_REMEMBERED.test(whole) && form === 'phrase' && whens.length === 0 && isNamed(body),
+      (IS_REMEMBERED.test(whole) || IS_ASKED_FOR.test(whole)) &&
+      form === 'phrase' &&
+      whens.length === 0 &&
+      isNamed(body),
   ],
   ['instruction', ({ body, leads }) => IS_INSTRUCTION.test(body) && !leads.has('resolving') && !leads.has('proposing')],
   [

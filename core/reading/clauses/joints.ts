@@ -5,7 +5,7 @@ import { anyOf, everyMatch, pattern, piece } from '../patterns';
 import { isEventWord } from '../words/events';
 import { AUXILIARY, CONJUNCTION, DETERMINER, PREPOSITION, SUBJECT } from '../words/grammar';
 import { MOVED } from '../words/messages';
-import { HAPPENS, PREP_VERB, REMEMBER, TASK_VERBS } from '../words/verbs';
+import { HAPPENS, PREP_VERB, REMEMBER, REQUIRED, TASK_VERBS } from '../words/verbs';
 import type { Gap, Stretch } from './stretch';
 import { isNamed, wordingOf } from './wording';
 
@@ -14,17 +14,17 @@ export type JointKind = 'semicolon' | 'then' | 'comma' | 'and' | 'leadIn' | 'run
 const FRESH_START = anyOf`
   ${REMEMBER}, remind me, (i|we) (also )?(need to|have to|gotta|must), i'?ve got( to)?, i said i'?d, i'll bring,
   no wait, (no )?hang on, wait no, no sorry, sorry, actually, scratch that, i mean, make (it|that),
-  (can|could) (you|we), how about, please, pls, kindly, (?<=(\d|[ap]m|day|noon|clock|thirty|row) )${PREP_VERB}`;
+  (can|could) (you|we), how about, (please|pls)(?= \w), kindly, (?<=(\d|[ap]m|day|noon|clock|thirty|row) )${PREP_VERB}`;
 
 /** "(bring boots)" and "(ID required)" are clauses of their own. */
-const PREP_IN_BRACKETS = piece`(?:${PREP_VERB}|${REMEMBER}|please|take|needs?)\b|[\w ]{1,30} (?:needed|required)\)`;
+const PREP_IN_BRACKETS = piece`(?:${PREP_VERB}|${REMEMBER}|please|take|needs?)\b|[\w ]{1,30} ${REQUIRED}\)`;
 const ENCLOSED = everyMatch`\((?!${PREP_IN_BRACKETS})[^()]{0,120}\)|(?<=\w )"[^"]{0,80}"`;
 
 const LINKING_WORD = piece`(?:${PREPOSITION}|${CONJUNCTION}|${AUXILIARY}|${HAPPENS}|not|instead|that|before|after)`;
 const CARRIES_ON = pattern`^(?:[^\w\s]| ${LINKING_WORD}\b| [^\w@])`;
 
 const RELATING_WORD = piece`(?:${MOVED}|that|which|if|so|because|will|was|not|instead)`;
-const TIES_TIMES = pattern`[(),]|\b${RELATING_WORD}\b|\b(?:for|of|to|until|the|before|after|about) $`;
+const TIES_TIMES = pattern`[(),]|\b${RELATING_WORD}\b|\b(?:for|of|to|until|the|before|after|about|arr) $`;
 
 const ONLY_DESCRIBES = pattern`\b(?:(?:for|about|of)(?: the)?|my|our|your|a) $`;
 const AFTER_FULL_WORD = piece`(?<!\b(?:${PREPOSITION}|${DETERMINER}|${AUXILIARY}|${SUBJECT}|and|or|go|come))`;
@@ -61,6 +61,7 @@ function runOnGaps({ text, mentions }: Stretch): Gap[] {
       !next ||
       TIES_TIMES.test(between) ||
       ONLY_DESCRIBES.test(textBefore(phrase, text)) ||
+      (/\bthe $/i.test(textBefore(phrase, text)) && !phrase.mentions[0]?.when.day) ||
       text.endsWith("'s", phrase.end)
     )
       return [];

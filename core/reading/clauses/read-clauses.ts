@@ -5,12 +5,13 @@ import { LINK } from '../mentions/look-alikes';
 import { hasClock, hasDay } from '../mentions/when';
 import { prepTasksOf } from '../naming/prep';
 import { asTitle, occasionIn, titleOf } from '../naming/title';
-import { hasWords, pattern, piece, TIME_MARK, wordsOf } from '../patterns';
+import { hasWords, pattern, TIME_MARK, wordsOf } from '../patterns';
 import { namesEvent } from '../words/events';
 import { DETAIL_LABEL, NAME_LABEL, PREP_LABEL, WHEN_LABEL } from '../words/messages';
 import { agrees, changesPlan, type Intent, intentOf } from './intent';
 import { isForeign } from './language';
 import { canBeSkimmed } from './narrative';
+import { refersBack } from './refers-back';
 import { splitClauses } from './split-clauses';
 import { cutAt, headOf, type Stretch } from './stretch';
 import { isNamed, type Lead, mainPartOf, wordingOf } from './wording';
@@ -55,23 +56,7 @@ const FIELDS: [Field, RegExp][] = [
   ['prep', labelled(PREP_LABEL)],
 ];
 const FIELD_INTENTS: Record<Field, Intent> = { detail: 'detail', prep: 'prep', when: 'label', name: 'label' };
-const LABELS_A_DATE = /date|time|ed\b|was|previous|d\.?o\.?b|from|to\b|@/i;
-
-const WE_WILL = piece`(?:(?:i|we)(?:'ll| will| can| could|'?m planning to)? )`;
-const IT_IS = piece`(?:it|this|that)(?:'s|'ll| is| was| will| has| now| starts| runs)`;
-/** "Meet me outside", but not "meet Ana". */
-const MEET_THERE = piece`meet(?: you| u| me| us| up)?(?: §)?(?:$| (?:at|in|outside|by|for a(?= §)|there|downstairs))`;
-const GET_THERE = piece`(?:be|get) (?:there|here)|come (?:over|round|by)|arriv\w+|see (?:you|u|ya)`;
-const STAGE_OF_IT = piece`doors|gates|starts?|kick[ -]?off(?= §| is)|ends|finish(?:es)?(?= §)`;
-const REFERS_BACK = pattern`
-  ^(?:§ )?${WE_WILL}?(?:${IT_IS}|${MEET_THERE}|at|in|outside|from|${GET_THERE}|${STAGE_OF_IT})\b`;
-
-const SUITS = piece`(?:works|suits|it is|(?:is|sounds|would be) (?:fine|good|great|perfect|ok|better|best))`;
-const WE_TAKE = piece`(?:i|we)(?:'ll| will) (?:take|go with)(?: the)?`;
-const ACCEPTS_A_TIME = pattern`^§ ${SUITS}\b(?! for (?:the|an?|our) )|^${WE_TAKE} §`;
-
-const ONLY_SCHEDULES = piece`(?:now|on|at|in|been|going|still|due|from|moved|scheduled|booked|only|actually)`;
-const NAMES_AFRESH = pattern`^(?:§ )?\w+(?:'s| is) (?!§|${ONLY_SCHEDULES}\b)`;
+const LABELS_A_DATE = /date|time|ed\b|was|previous|old|original|d\.?o\.?b|from|to\b|@/i;
 
 const LONE_HOUR = /^(?:1[0-2]|[1-9])(?= (?:- )?(?![a-z]+[^s ]s\b)[a-z])|(?<=^|[a-z] (?:- )?)(?:1[0-2]|[1-9])$/i;
 const MAX_VERBATIM_WORDS = 12;
@@ -117,8 +102,7 @@ function readClause(stretch: Stretch, label?: { field: Field; length: number }):
     isStatement: form === 'statement',
     opensWithDay: body.startsWith(TIME_MARK) && timing.whens.some(hasDay),
     timeIsAnAside: body.includes(TIME_MARK) && !main.includes(TIME_MARK) && isNamed(main),
-    refersBack:
-      (REFERS_BACK.test(body) && (form !== 'statement' || !NAMES_AFRESH.test(body))) || ACCEPTS_A_TIME.test(body),
+    refersBack: refersBack(wording, timing.whens),
     changes,
     agrees: agrees(wording),
   };

@@ -39,7 +39,7 @@ export interface Side {
 const DETAIL_FIELD = piece`(?:location|venue|where|room|ref|time|date):`;
 const ADDS_DETAIL = pattern`^[§\s]*(?:${PREPOSITION}(?![\w-])|@|(?:which|who|where|or|if|as|including|vs?)\b|${DETAIL_FIELD})`;
 
-const ENDING_VERB = piece`(?:return|finish|end|run|last|continue|arriv(?:es|ing)|be|get)\w*`;
+const ENDING_VERB = piece`(?:(?:return|finish|end|last|extend|continue?)(?:e?s|ing)?|runs|(?<=will )run|arriv(?:es|ing)|be|get(?:s|ting)?)`;
 /** "Returning to school at 3". */
 const COMES_BACK_AT = piece`(?:(?:will )?${ENDING_VERB} )(?:back |home |to \w+ |at school )*§`;
 const LACKS_SUBJECT = pattern`^(?:${AUXILIARY} (?:be|also|now|arrive|\w+ed|§|in|at|on|due)\b|${COMES_BACK_AT})`;

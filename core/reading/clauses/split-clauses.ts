@@ -10,6 +10,7 @@ const plansNothing = ({ intent }: Side): boolean => isIdle(intent) || intent ===
 const saysSomething = ({ named, dated }: Side): boolean => named || dated;
 const startsAfresh = (side: Side): boolean => side.statement || side.surelyCommand || side.proposes || side.changes;
 const clash = (left: Side, right: Side): boolean => (left.day && right.day) || (left.clock && right.clock);
+const isBareName = ({ intent, dated, event }: Side): boolean => intent === 'label' && !dated && !event;
 const always: Test = () => true;
 const never: Test = () => false;
 
@@ -34,6 +35,12 @@ const CASES: { applies: Test; apart: Test }[] = [
       (joint !== 'and' || left.dated) &&
       !(right.intent === 'past' && (!right.named || right.dependent)),
   },
+  // "Boots and water bottles please"
+  {
+    applies: (left, right, joint) =>
+      joint === 'and' && right.intent === 'prep' && isBareName(left) && !startsAfresh(right) && !right.fullCommand,
+    apart: never,
+  },
   {
     // "Swim at 4, bring goggles"
     applies: (_, right) => right.intent === 'prep' && !right.bareVerb,
@@ -55,6 +62,8 @@ const CASES: { applies: Test; apart: Test }[] = [
       !left.fullCommand,
     apart: always,
   },
+  // "Stand-up at 9, lunch and learn at 12"
+  { applies: (left, right, joint) => joint === 'and' && right.bareVerb && !left.endsWithTime, apart: never },
   {
     // "On Friday, dentist at 3"
     applies: (left) => !left.named,

@@ -3,7 +3,7 @@ import { LINK } from '../mentions/look-alikes';
 import type { Mention } from '../mentions/when';
 import { anyOf, everyMatch, pattern, piece, TIME_MARK } from '../patterns';
 import { ROUGHLY } from '../words/calendar';
-import { FOLLOWS_A_TIME } from '../words/grammar';
+import { NOUN_FOLLOWS } from '../words/grammar';
 
 const TIME_PREPOSITION = anyOf`
   at, on, by, from, for, between, btwn?, b4, before, after, un?till?, till?, of, this, on or before,
@@ -11,12 +11,11 @@ const TIME_PREPOSITION = anyOf`
   sometime, any ?time, ${ROUGHLY}`;
 
 const BEFORE_A_TIME = piece`(?:(?:\b${TIME_PREPOSITION} |[@~] ?){1,3}(?:the )?|\bthe (?=§(?! [a-z]{4})))`;
-const AFTER_A_TIME = piece`(?: (?:sharp|onwards?|at the latest|latest|local time|(?:my|your|our) time|hrs)\b)`;
+const AFTER_A_TIME = piece`(?: (?:sharp|onwards?|(?:un)?till? late|at the latest|latest|local time|(?:my|your|our) time|hrs)\b)`;
 const TIME_WITH_ITS_WORDS = everyMatch`${BEFORE_A_TIME}?§${AFTER_A_TIME}?`;
 
 const LINKS = everyMatch`(?:(?:\b(?:at|via|on|here|link)|:) ){0,2}<?${LINK}>?`;
 
-const NOUN_FOLLOWS = pattern`^ (?!${FOLLOWS_A_TIME}\b)[a-z]`;
 const PHRASAL_VERB = pattern`\b(?:put|turn|switch|try|is|are|still|stop|drop|come|swing)\b(?: (?:the |my )?\w+)? $`;
 
 const TWO_PREPOSITIONS = /^(?:on|by) (?:at|on|by) /i;

@@ -17,7 +17,7 @@ import {
   PROPOSING,
   RESOLVING,
 } from '../words/lead-ins';
-import { ATTEND_VERB, HAPPENS, PAST_VERB, startsWithTaskVerb } from '../words/verbs';
+import { ATTEND_VERB, HAPPENS, NAME_LIKE_AN_ORDER, PAST_VERB, startsWithTaskVerb } from '../words/verbs';
 import { markTimes } from './time-marks';
 
 export type Lead = 'greeting' | 'announcing' | 'asking' | 'resolving' | 'noting' | 'proposing' | 'inviting' | 'opener';
@@ -53,7 +53,10 @@ const OPENS_A_REASON = piece`
 /** Tried in order, again and again, until none matches. */
 const LEADS: [Lead, RegExp][] = [
   ['noting', opening(NOTING)],
-  ['greeting', pattern`^(?:${GREETING}|morning(?= \w+[,!]))\b(?: ${PERSON_GREETED})?`],
+  [
+    'greeting',
+    pattern`^(?:${GREETING}|(?:morning|afternoon|evening)(?=,| ${AUDIENCE}[,!])|morning(?= \w+[,!]))\b(?: ${PERSON_GREETED})?`,
+  ],
   ['greeting', pattern`^(?:${AUDIENCE}(?:[,:]| -)|[a-z]+,$)`],
   ['announcing', opening(ANNOUNCEMENT)],
   ['asking', opening(ASKING)],
@@ -103,7 +106,7 @@ const WORD_WITH_OBJECT = pattern`^(?:§ )?${NOT_A_VERB}([a-z]{3,})(?<!ing|ed|ly|
 const NOUN_WITH_DETAIL = piece`\w+ (?:of\b|#|[\d-]{6,20}$)`;
 /** "Order date:". */
 const FIELD_LABEL = piece`\w+(?: \w+)? (?:id|date|number|type|name) ?:`;
-const NOT_AN_ORDER = pattern`^\W*(?:${NOUN_WITH_DETAIL}|back (?!up)|do (?:you|u|we|i|they)\b|${FIELD_LABEL})`;
+const NOT_AN_ORDER = pattern`^\W*(?:${NOUN_WITH_DETAIL}|${NAME_LIKE_AN_ORDER}\b|back (?!up)|do (?:you|u|we|i|they)\b|${FIELD_LABEL})`;
 
 const END_OF_HEAD = pattern`[,(](?<=§.)| [-(]|,(?= ${AUXILIARY} )(?<=^[^,]{0,80},)`;
 

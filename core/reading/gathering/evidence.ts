@@ -58,12 +58,11 @@ function isPassingRemark(note: Note): boolean {
 }
 
 /** "Ran the 10k this morning, 5:15 splits": with no verb or day of its own, a phrase shares its sentence's tense. */
-function continuesThePast({ previous, segment, clause, messageChars }: Note): boolean {
-  const isBarePhrase =
-    clause.intent === 'label' && !clause.occasion && (!clause.whens.some(hasDay) || messageChars > SHORT_MESSAGE_CHARS);
+function continuesThePast(note: Note): boolean {
+  const { previous, segment, clause, messageChars } = note;
+  if (previous?.segment !== segment || clause.intent !== 'label' || clause.occasion) return false;
   return (
-    isBarePhrase &&
-    previous?.segment === segment &&
+    (!clause.whens.some(hasDay) || messageChars > SHORT_MESSAGE_CHARS || isOver(note)) &&
     (previous.clause.intent === 'past' || (previous.clause.intent === 'refusal' && !clause.whens.length))
   );
 }
@@ -96,8 +95,12 @@ export function isWorthAGuess(thing: Thing): boolean {
 
 /** Whether a thing should be marked as a guess. */
 export function isAGuess(thing: Thing): boolean {
-  const { first, evidence } = thing;
+  const { first, evidence, whens } = thing;
+  // A day and a time set out on lines of their own, as on an invitation.
+  const isSetOut =
+    first.clause.intent === 'label' && !first.clause.title && whens.some(({ day, start }) => day && start);
   return (
-    first.dated && evidence < (isAmongMuchElse(thing) && !first.clause.leads.has('noting') ? BEYOND_DOUBT : CONVINCING)
+    first.dated &&
+    evidence < (isAmongMuchElse(thing) && !isSetOut && !first.clause.leads.has('noting') ? BEYOND_DOUBT : CONVINCING)
   );
 }

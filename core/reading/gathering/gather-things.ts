@@ -1,11 +1,11 @@
 import { asTitle } from '../naming/title';
 import { CONVINCING, isWorthAGuess } from './evidence';
 import { outlineOf } from './headings';
-import { focusOnSubject, isCalledOffBy } from './main-occasion';
+import { focusOnSubject, isCalledOffBy, withoutSideRemarks } from './main-occasion';
 import type { Note } from './notes';
-import { findRivals } from './rivals';
 import { addPrep } from './rules/add-prep';
 import { addTime } from './rules/add-time';
+import { answerProposal } from './rules/answer-proposal';
 import { addLink, agree, passOver, rememberTopic } from './rules/asides';
 import { callOff } from './rules/call-off';
 import { mentionAgain } from './rules/mention-again';
@@ -13,7 +13,18 @@ import { startThing } from './rules/start-thing';
 import type { Gathering, Rule, Thing } from './thing';
 
 /** The first rule that can deal with a note does. */
-const RULES: Rule[] = [callOff, agree, addLink, passOver, addPrep, addTime, mentionAgain, startThing, rememberTopic];
+const RULES: Rule[] = [
+  callOff,
+  agree,
+  addLink,
+  passOver,
+  addPrep,
+  addTime,
+  mentionAgain,
+  answerProposal,
+  startThing,
+  rememberTopic,
+];
 
 /** For a time that was agreed without a word on what it is for. */
 function standInTitle({ first, whens }: Thing, otherPerson?: string): string {
@@ -30,8 +41,9 @@ export function gatherThings(notes: Note[]): Thing[] {
     things: [],
     topics: [],
     outline: outlineOf(notes),
-    statedZone: notes.find(({ clause }) => clause.whens[0]?.zone !== undefined && /\btimes\b/i.test(clause.text))
-      ?.clause.whens[0]?.zone,
+    statedZone: notes.find(
+      ({ clause }) => clause.whens[0]?.zone !== undefined && /\btim(?:es|ings)\b/i.test(clause.text),
+    )?.clause.whens[0]?.zone,
     speakers: new Set(notes.map(({ segment }) => segment.message.sender).filter((sender) => sender !== undefined)).size,
   };
   for (const note of notes) {
@@ -47,13 +59,9 @@ export function gatherThings(notes: Note[]): Thing[] {
     (thing) => thing.status === 'open' && thing.title && !isCalledOffBy(gathering.subject, thing),
   );
   const convincing = standing.filter(({ evidence }) => evidence >= CONVINCING);
-  const things =
-    convincing.length > 0
-      ? focusOnSubject(convincing, gathering.subject)
-      : standing
-          .filter(isWorthAGuess)
-          .sort((left, right) => right.evidence - left.evidence)
-          .slice(0, 1);
-  findRivals(things, notes);
-  return things;
+  if (convincing.length > 0) return focusOnSubject(withoutSideRemarks(convincing), gathering.subject);
+  return standing
+    .filter(isWorthAGuess)
+    .sort((left, right) => right.evidence - left.evidence)
+    .slice(0, 1);
 }

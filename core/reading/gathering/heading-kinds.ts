@@ -35,7 +35,7 @@ interface Candidate {
 const IS_LIST_TITLE = pattern`(?:^|\s)${LIST_TITLE}(?: (?:for|of|from|in|to do|this|-) .*| to do)?$`;
 const IS_PREP_TITLE = pattern`\b${PREP_LABEL}\b`;
 const IS_BACKGROUND = pattern`(?:^|\s)${BACKGROUND_HEADING}\W*$`;
-const LISTS_TOPICS = pattern`\b(?:agenda|objectives|topics|will (?:cover|discuss|include))\b`;
+const LISTS_TOPICS = pattern`\b(?:agenda|objectives|topics|to discuss|will (?:cover|discuss|include))\b`;
 const LOOKS_BACK = pattern`\b(?:from|notes|minutes)\b`;
 const OPENS_WITH_A_DATE = /^(?:\d|\w+\.? \d)/;
 const MAX_TITLE_WORDS = 8;

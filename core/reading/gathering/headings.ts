@@ -1,5 +1,7 @@
-import { hasClock, hasDay, isPeriod, type When } from '../mentions/when';
+import { wholeMonth } from '../mentions/day-rules';
+import { type DayRule, hasClock, hasDay, isPeriod, type When } from '../mentions/when';
 import { pattern } from '../patterns';
+import { MONTH, MONTHS } from '../words/calendar';
 import { HOLIDAYS } from '../words/holidays';
 import { type HeadingKind, headingKindOf, type NotedLine } from './heading-kinds';
 import { isListed, type Note } from './notes';
@@ -9,6 +11,8 @@ export interface Heading {
   kind: HeadingKind;
   note: Note;
   when: When;
+  /** The month in a title such as "Church rota, May". */
+  month?: DayRule;
 }
 
 /** The headings over a note: a day, and above it perhaps the list's title. */
@@ -18,6 +22,12 @@ export interface Headings {
 }
 
 const IS_HOLIDAY = pattern`^${HOLIDAYS.piece}$`;
+const NAMES_A_MONTH = pattern`^${MONTH}(?= )|\b${MONTH}(?=(?: \d{4})?:?$)`;
+
+function monthIn({ clause }: Note): DayRule | undefined {
+  const month = MONTHS.lookUp(NAMES_A_MONTH.exec(clause.text)?.[0] ?? '');
+  return month ? wholeMonth(month) : undefined;
+}
 
 function linesOf(notes: Note[]): NotedLine[] {
   const lines: NotedLine[] = [];
@@ -73,6 +83,7 @@ export function outlineOf(notes: Note[]): Outline {
     const heading = {
       kind,
       note: noted.last,
+      month: monthIn(noted.last),
       when: noted.last.clause.whens.find(({ day }) => !day || (kind === 'day' && day.form !== 'past')) ?? {},
     };
     outline.isHeading.add(noted.last);

@@ -1,8 +1,8 @@
 import { hasClock, hasDay } from '../mentions/when';
 import { isGeneral } from '../naming/name-in-context';
 import { namesEvent } from '../words/events';
-import { CONVINCING } from './evidence';
-import type { Note } from './notes';
+import { CONVINCING, isAGuess } from './evidence';
+import { isListed, type Note } from './notes';
 import { SHORT_MESSAGE_CHARS } from './signs';
 import { compare, isScheduled, sharedWords, type Thing } from './thing';
 
@@ -22,8 +22,7 @@ const rankOf = (thing: Thing): number =>
   (thing.first.segment.role === 'subject' || thing.first.clause.field ? 2 * CONVINCING : 0);
 
 function isPassingMention(thing: Thing, main: Thing): boolean {
-  const { role } = thing.first.segment;
-  if (thing === main || thing.first.own || role === 'entry' || role === 'row') return false;
+  if (thing === main || thing.first.own || isListed(thing.first)) return false;
   if (!isOccasion(thing))
     return (
       !isScheduled(thing) &&
@@ -60,6 +59,14 @@ export function focusOnSubject(things: Thing[], subject: Note | undefined): Thin
   }
   return occasion || subject.dated || main.first.clause.field || main.title === name
     ? things.filter((thing) => !isPassingMention(thing, main))
+    : things;
+}
+
+/** Beside a thing that is beyond doubt, a guess that names no occasion or deadline is only a remark. */
+export function withoutSideRemarks(things: Thing[]): Thing[] {
+  const isRemark = (thing: Thing): boolean => isAGuess(thing) && isOccasion(thing) && !thing.first.clause.occasion;
+  return things.some((thing) => thing.first.dated && !isAGuess(thing))
+    ? things.filter((thing) => !isRemark(thing))
     : things;
 }
 

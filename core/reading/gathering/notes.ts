@@ -31,6 +31,10 @@ export type ClauseReader = (text: string) => Clause[];
 
 export const isListed = ({ segment }: Note): boolean => segment.role === 'entry' || segment.role === 'row';
 
+/** Whether a word such as "then" joins the note to what comes before it in its sentence. */
+export const isJoinedBy = (word: string, { segment, clause }: Note): boolean =>
+  segment.excerpt.text.endsWith(` ${word} `, clause.offset);
+
 export const DAY_BEFORE = pattern`\bthe (?:day|night|evening) before\W*(?:$| to )`;
 export const DAY_AFTER = pattern`\bthe (?:(?:next|following) (?:day|morning|evening)|(?:day|morning) after(?! \w{3}))\b`;
 export const THAT_DAY = pattern`\b(?:(?:same|that|on the) (?:day|evening|night|afternoon|morning)|(?:by|before) then|beforehand)\b`;

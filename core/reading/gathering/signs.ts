@@ -1,6 +1,6 @@
 import { daysBetween } from '../../time/day';
 import { hasClock, hasDay } from '../mentions/when';
-import { pattern, wordsOf } from '../patterns';
+import { pattern, piece, wordsOf } from '../patterns';
 import { CLOSURE } from '../words/events';
 import { SUBJECT } from '../words/grammar';
 import { ASKS_FOR_CONTACT, DEADLINE, POLITE_CONDITION, SENDERS_VERB } from '../words/signs';
@@ -16,6 +16,7 @@ const ESSAY_CHARS = 2500;
 const LONG_SENTENCE_CHARS = 110;
 const MAX_TERSE_WORDS = 9;
 const FAR_AHEAD_DAYS = 240;
+const LONGEST_OCCASION_DAYS = 25;
 
 export const SETS_A_DEADLINE = pattern`\b${DEADLINE}`;
 const IS_CLOSURE = pattern`\b${CLOSURE}\b`;
@@ -28,7 +29,10 @@ const WRITER_ACTS = pattern`
     |we (?:should|hope|expect|aim|may)\b
     |(?:\w+ ){0,3}\w+(?:'ll| will| should) (?:be )?${SENDERS_VERB}
   )`;
-const OTHERS_ACT = pattern`^(?:§ )?(?:he|she|they|his|her|their|my)\b|\b(?:is|are|be|'re) (?:out|away|travell?ing) §`;
+const IS_ELSEWHERE = piece`(?:\b(?:is|are|be)|'re|'s) (?:(?:out|away) §|travell?ing|flying)`;
+const PERSON_IS_OFF = piece`^(?:dr|mrs?|ms|miss)\b.{0,30} (?:unavailable|off|on leave)\b`;
+const OTHERS_ACT = pattern`^(?:§ )?(?:he|she|they|his|her|their|my)\b`;
+const IS_AN_ABSENCE = pattern`${IS_ELSEWHERE}|${PERSON_IS_OFF}`;
 const INVOLVES_READER = pattern`^(?!.*\b${SENDERS_VERB}).*\b(?:your?|us|can)\b`;
 const SPECULATES = pattern`\b(?:may|might|would|could) (?!like|love|you|we)[a-z]`;
 const IS_AN_ERRAND = pattern`^(?:(?:oh )?and|also|\w+(?: up| off)? (?:the|some))\b`;
@@ -69,6 +73,16 @@ function isLikelyLastYears({ clause: { intent, whens }, now }: Note): boolean {
   );
 }
 
+/** A billing period or a season is nothing to attend. */
+function lastsForWeeks({ clause: { whens, title }, now }: Note): boolean {
+  return (
+    whens.some(
+      ({ day, lastDay, repeat }) =>
+        day && lastDay && !repeat && daysBetween(day.on(now.day), lastDay.on(day.on(now.day))) > LONGEST_OCCASION_DAYS,
+    ) && !IS_CLOSURE.test(title)
+  );
+}
+
 /** "The meeting is on Friday at 9. Lunch is at noon." */
 function isPartOfProgramme({ clause, segment }: Note, { things }: Gathering): boolean {
   const previous = things.at(-1);
@@ -103,6 +117,7 @@ const SIGNS_WHEN_DATED: Record<string, Sign> = {
   datesSubject: [1, (note, { subject, things }) => subject?.clause.occasion && subject !== note && things.length === 0],
 
   isLikelyLastYears: [-3, isLikelyLastYears],
+  lastsForWeeks: [-3, lastsForWeeks],
   isOnlyAWeek: [
     -2,
     (note) => !isTask(note) && !givesClock(note) && note.clause.whens.every(({ day }) => day?.form === 'week'),
@@ -124,6 +139,7 @@ const SIGNS_WHEN_DATED: Record<string, Sign> = {
   ],
   writerIsAway: [-3, (note) => isAboutWriter(note) && IS_CLOSURE.test(note.clause.body)],
   othersAct: [-2, ({ clause }) => OTHERS_ACT.test(clause.body)],
+  othersAreAway: [-5, (note) => !note.fromUser && !givesClock(note) && IS_AN_ABSENCE.test(note.clause.body)],
   isOnlyAllowed: [-5, ({ clause }) => /^you (?:can|may)\b|\bopen as (?:usual|normal)\b/i.test(clause.body)],
   isHedged: [-2, isHedged],
   timeIsAnAside: [-3, ({ clause }) => clause.timeIsAnAside && !clause.whens.some(({ day, start }) => day && start)],

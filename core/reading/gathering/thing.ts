@@ -1,8 +1,8 @@
 import { DAY_MINUTES } from '../../time/clock';
-import { weekdayOf } from '../../time/day';
+import { mondayOf, weekdayOf } from '../../time/day';
 import { remembering } from '../memo';
 import { stated } from '../mentions/combine-mentions';
-import { type DayRule, hasClock, hasDay, isDated, type When } from '../mentions/when';
+import { type DayRule, hasClock, hasDay, isDated, isPeriod, type When } from '../mentions/when';
 import { wordsOf } from '../patterns';
 import { HALF_DAY, lengthOf, startOf } from '../resolving/clock';
 import type { Moment } from '../resolving/sent-at';
@@ -24,8 +24,6 @@ export interface Thing {
   status: 'open' | 'quoted' | 'dropped';
   /** How sure it is that this is the reader's to do; see evidence.ts. */
   evidence: number;
-  /** A day or time nearby that was not used, and may be the one meant. */
-  rival?: When;
 }
 
 export interface Gathering {
@@ -88,6 +86,7 @@ const knownWeekdayOf = remembering(weekdayOf);
 
 function isSameDay(own: DayRule, thing: Thing, other: DayRule, now: Moment): boolean {
   const day = own.on(thing.now.day);
+  if (own.form === 'week' || other.form === 'week') return mondayOf(other.on(now.day)) === mondayOf(day);
   return other.form === 'weekday' ? other.weekday === knownWeekdayOf(day) : other.on(now.day) === day;
 }
 
@@ -132,7 +131,7 @@ export function fillIn(thing: Thing, note: Note): void {
   thing.whens =
     thing.whens.length > 1 || whens.length === 0
       ? thing.whens.map((when) => ({ ...whens[0], ...when }))
-      : whens.map((when) => ({ ...when, ...own }));
+      : whens.map((when) => ({ ...when, ...own, ...(isPeriod(own.day) && when.day && { day: when.day }) }));
   attach(thing, note);
 }
 

@@ -19,14 +19,14 @@ const GLUE = pattern`^(?:[\s,.:()@&/|>~+•-]|\b${GLUE_WORD}\b){0,16}$`;
 
 const RANGE_GAP = pattern`^[.,)]? ?(?:--?>?|${UNTIL_WORD}) ?(?:on )?(?:the )?$`;
 const LIST_GAP = pattern`[,&/+]|\band\b|^\s$`;
-const ENDING = pattern`\b${anyOf`
+const ENDING = pattern`\b(?<!(?:postponed|delayed|put off|moved|extended) )${anyOf`
   un?till?, till?, through, ends?, ending, end (time|date), finish(es|ing)?, (done|over|back|home) by, back,
   (?<!^)return(s|ing)?( to \w+)?, arrives, arriving, arr`}:?(?: at| by| on)?(?: ${ROUGHLY})?(?: the)?\s$`;
 const SUPERSEDED = pattern`\b${anyOf`
   was, instead of, rather than, not, originally( \w+)?, previously( \w+)?, formerly`}:?(?: at| on| for)?(?: the)? $`;
 const MOVE = anyOf`
   move, push, swap, reschedule, rearrange, (pre|post)pone, bring forward,
-  (change|shift|switch)(?= (the|our|my|your|it|of)\b)`;
+  (chang(e|ing)|shift|switch)(?= (the|our|my|your|it|of)\b)`;
 
 /** "Moved the match from Tuesday". */
 const MOVED_IT_FROM = piece`\b(?:${MOVED}|${MOVE})\b(?:(?! to ).){0,80} from (?:the )?$`;
@@ -132,6 +132,7 @@ function readPhrase({ mentions }: Phrase, sentence: string): When[] {
     else if (!clashes && !(current.alternative && hasClock(current))) current = merged(current, when);
     else if (refinedDay) current.day = refinedDay;
     else if (/\bor\b/i.test(gap) || current.alternative) current.alternative = merged(current.alternative ?? {}, when);
+    else if (when.day && DEADLINE.test(gap) && !LIST_GAP.test(gap)) current = { ...when };
     else if (LIST_GAP.test(gap)) {
       whens.push(current);
       current = { ...when };

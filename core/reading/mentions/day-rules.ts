@@ -68,6 +68,12 @@ export function yearly(inYear: (year: number) => Day, year?: number): DayRule {
   return { form: 'date', on };
 }
 
+/** The next such month, this one included, as its first day. */
+export function wholeMonth(month: number): DayRule {
+  const first = yearly((year) => calendarDay(year, month, 1));
+  return { form: 'month', on: (today) => first.on(calendarDay(yearOf(today), monthOf(today), 1)) };
+}
+
 /** The next day that a monthly rule gives, today included. */
 export function monthly(inMonth: (year: number, month: number) => Day): DayRule {
   const on = (today: Day): Day => {

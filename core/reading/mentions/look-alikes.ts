@@ -8,6 +8,7 @@ import {
   MEASURE,
   NUMBER_LABEL,
   RANKED,
+  SCRIPTURE,
   SERIAL_LABEL,
   STREET,
 } from '../words/look-alikes';
@@ -36,11 +37,12 @@ const INTERNATIONAL_PHONE = piece`(?<![\w:.])\+\d[\d ()-]{7,16}\d`;
 const PHONE_WITH_BRACKETS = piece`\(\d{2,5}\) ?\d{3,4}[ -]?\d{3,4}\b`;
 const AMERICAN_PHONE = piece`\b(?:1-)?\d{3}[-./ ]\d{3}[-. ]\d{4}\b`;
 const PHONE_WITH_ZERO = piece`\b0\d{2,4}[ -]\d{3,4} ?\d{3,4}\b`;
-const SPACED_PHONE = piece`\b\d{3} \d{3,4} \d{3,4}\b`;
+const SPACED_PHONE = piece`\b(?:\d{3} \d{3,4}|\d{2,5} \d{3}) \d{3,4}\b`;
 /** "555-0142", but not the hours "930-1130". */
 const LOCAL_PHONE = piece`\b(?!\d[0-5][05]-1\d[0-5][05])\d{3}-\d{4}\b`;
+const EXTENSION = piece`\b[1-9]-\d{4}\b(?<![03]0|[14]5)`;
 const REFERENCE_CODE = piece`\b[a-z]{1,2}\.?\d+(?:-\d\d)?-\d{3,}\b`;
-const DASHED_NUMBERS = piece`\b\d{1,5}(?:-\d{1,5}){3,8}\b`;
+const DASHED_NUMBERS = piece`\b\d{1,5}(?:-\d{1,5}){3,8}\b|\b(?:policy|account|code|ref|case|claim):? \d{1,5}-\d{1,5}-\d+`;
 const DOTTED_NUMBERS = piece`\b\d{1,3}(?:\.\d{1,3}){3}\b`;
 /** The "Week 3" that opens a row. */
 const NUMBERED_ROW = piece`^(?:day|week|wk|round|rd|game|session|lesson) \d\d?(?=[:,]? (?![ap]m))`;
@@ -53,7 +55,7 @@ const ONE_TO_ONE = piece`1[-:/]1|1-2-1|(?:1|one)[ -](?:on|to)[ -](?:1|one)`;
 const NUMERIC_LOOK_ALIKES = {
   phone: everyMatch`
     ${INTERNATIONAL_PHONE}|${PHONE_WITH_BRACKETS}|${AMERICAN_PHONE}
-    |${PHONE_WITH_ZERO}|${SPACED_PHONE}|${LOCAL_PHONE}|${REFERENCE_CODE}|${DASHED_NUMBERS}|${DOTTED_NUMBERS}`,
+    |${PHONE_WITH_ZERO}|${SPACED_PHONE}|${LOCAL_PHONE}|${EXTENSION}|${REFERENCE_CODE}|${DASHED_NUMBERS}|${DOTTED_NUMBERS}`,
   price: everyMatch`(?:[$£€₹¥#]|\b(?:rs|inr|usd|no)\.? ?)\d(?:[\d,.]{0,12}\d)?(?:-\d+)?${NO_CLOCK_FOLLOWS}|\b\d[\d.]{0,6} ?[%°€]`,
   labelled: everyMatch`
     \b(?<!(?:next|this|every|last|half) )${NUMBER_LABEL}[.:]? ?\d{1,6}(?:\.\d{1,2}){0,2}(?:(?:-|/| & | and )\d{1,3})?\b
@@ -63,6 +65,7 @@ const NUMERIC_LOOK_ALIKES = {
     |\b${SERIAL_LABEL}:? (?:(?!at|by|on)[a-z]{2} ?)?\d{3,}\b${NO_CLOCK_FOLLOWS}`,
   measured: everyMatch`(?<![\w:./]|\b(?:at|${MONTH}) )\d{1,4}(?:[-/.]\d{1,3})?(?:[ -]?${MEASURE}(?![\w'/])(?<![/.]\d+ off)|"(?= \w))`,
   fraction: everyMatch`${AFTER_A_QUANTITY_WORD}${COMMON_FRACTION}(?= (?!${FOLLOWS_A_TIME}\b|h\b|hour|hr)[a-z])`,
+  verse: everyMatch`\b${SCRIPTURE} \d\d?:\d[1-46-9]\b(?! ?[ap]\.?m)`,
   listNumber: everyMatch`(?<= )[2-9](?=\) )(?<!\([^)]{0,80})`,
   ranked: everyMatch`\b\d\d?(?:st|nd|rd|th)(?=[ -]${RANKED}\b)`,
   idiom: everyMatch`\b(?:24/7|7-eleven|${ONE_TO_ONE}|1/2 (?:day|term|a|of))(?![\w/:]|[.-]\d)(?<!(?:on|by|due) 1/1)`,

@@ -2,6 +2,7 @@ import { DAY_MINUTES } from '../../time/clock';
 import { mondayOf, shiftDay } from '../../time/day';
 import { pattern, piece } from '../patterns';
 import { checkedAgainst, comingWeekday, nextDayOfMonth, weekdayInWeek } from './day-rules';
+import { withoutDaysInNames } from './days-in-names';
 import { AMOUNT, AMOUNT_ENDING, amountOf, shiftBy } from './parsers/amounts';
 import { type ClockTime, type DayRule, hasClock, isDated, type Mention } from './when';
 
@@ -10,7 +11,7 @@ const SAME_DAY_GAP = pattern`^[\s,.(|-]*(?:of |on |in )?(?:the )?$`;
 const MAY_COUNT_FROM = pattern`(?:${AMOUNT_ENDING}|night) (?:from|after|before|on|prior to) (?:the )?$|\bweek $`;
 
 const DIRECTION = piece`(?<way>from|after|before|on|prior to)`;
-const COUNTED_FROM = pattern`(?<!\bfor )\b(?:in )?(?:(?<amount>${AMOUNT})|the (?:day|night)) (?:${DIRECTION} (?:the )?)?$`;
+const COUNTED_FROM = pattern`\b(?:in )?(?:(?<amount>${AMOUNT})|the (?:day|night)) (?:${DIRECTION} (?:the )?)?$`;
 
 const WEEK_OF = pattern`\b(?:(?:the )?week (?:of|commencing|beginning|starting|ending)|w/[cbe]):? (?:the )?$`;
 
@@ -86,18 +87,21 @@ function withLeadingOffset(mention: Mention, before: string): Mention {
 }
 
 /** Words that speak of time only in the right company: "6 sessions" beside a repeat, "Halloween" with no other day. */
-function withoutStrays(mentions: Mention[]): Mention[] {
+function withoutStrays(mentions: Mention[], sentence: string): Mention[] {
   const has = (test: (mention: Mention) => unknown): boolean => mentions.some(test);
   const [repeats, timed, dated] = [
     has(({ when }) => when.repeat),
     has(({ when }) => hasClock(when)),
     has(({ when }) => isDated(when)),
   ];
+  const isOneOff =
+    !repeats && has(({ when }) => when.start && !when.end) && !has(({ when }) => when.day?.form === 'date');
   const hasPlainDay = has(({ when, inTitle }) => when.day && !inTitle);
   return mentions.flatMap((mention) => {
     const { when, inTitle } = mention;
     if (when.occurrences !== undefined && !repeats) return [];
-    if (when.dayCount !== undefined && !dated) return [];
+    // "Book lunch for a week from Friday at noon" is one lunch.
+    if (when.dayCount !== undefined && (!dated || (isOneOff && sentence.startsWith(' from ', mention.end)))) return [];
     if (when.day && inTitle && hasPlainDay) return [];
     return when.lengthMin && timed ? { ...mention, inTitle: false } : mention;
   });
@@ -129,7 +133,8 @@ function withHindsight(mentions: Mention[], sentence: string): Mention[] {
 export function refineMentions(mentions: Mention[], sentence: string): Mention[] {
   if (mentions.length === 0) return mentions;
   const refined: Mention[] = [];
-  for (const found of withHindsight(withoutStrays(mentions), sentence)) {
+  const genuine = withoutStrays(withoutDaysInNames(mentions, sentence), sentence);
+  for (const found of withHindsight(genuine, sentence)) {
     const previous = refined.at(-1);
     const mention = withLeadingOffset(found, textBefore(found, sentence, previous?.end));
     const joined = previous && joinDays(previous, mention, sentence.slice(previous.end, mention.start));

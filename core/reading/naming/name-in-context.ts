@@ -1,8 +1,10 @@
+import { isIdle } from '../clauses/intent';
 import type { Note } from '../gathering/notes';
 import { type Gathering, isScheduled, keyWordsOf, sharedWords } from '../gathering/thing';
 import { pattern, wordsOf } from '../patterns';
 import { GENERAL_EVENTS, NAMED_VENUE, namesEvent } from '../words/events';
-import { asTitle } from './title';
+import { HAPPENS } from '../words/verbs';
+import { asTitle, lowerFirst } from './title';
 
 export interface Name {
   title: string;
@@ -13,6 +15,8 @@ export interface Name {
 const SAYS_LITTLE = pattern`
   ^(?:confirm(?:ed|ation)?|details?|reminder|invit(?:e|ed|ation)|upcoming|e?-?tickets?|next|summary|info(?:rmation)?)$`;
 const LACKS_OBJECT = pattern`^(\S+)(?: (?:it|them|this|these|that)\b(?! [a-z]{5})(.*))?$`;
+const IS_A_LONE_VERB = pattern`^${HAPPENS}$`;
+const FROM_THE_VERB = pattern` ${HAPPENS}\b.*`;
 const LONG_SENTENCE_WORDS = 16;
 
 export const isGeneral = (title: string): boolean =>
@@ -22,8 +26,6 @@ export const isGeneral = (title: string): boolean =>
 const isBareName = ({ clause }: Note): boolean => clause.title !== '' && clause.intent === 'label' && !clause.agrees;
 const nameIn = (note: Note): string =>
   isBareName(note) ? note.clause.title : note.clause.occasion || note.clause.title;
-const lowerFirst = (title: string): string =>
-  title.replace(/^[A-Z](?=[a-z]+(?: [a-z]|$))/, (first) => first.toLowerCase());
 
 /** The note that best names a thing whose own clause gives only its time. */
 function namerOf(note: Note, { topics, subject, outline }: Gathering): Note | undefined {
@@ -69,7 +71,7 @@ function withObject(title: string, { topics, subject }: Gathering): string {
   const [, verb, rest = ''] = LACKS_OBJECT.exec(title) ?? [];
   const object =
     topics.findLast((topic) => topic.clause.occasion && isBareName(topic)) ??
-    topics.findLast(({ clause }) => clause.title && clause.intent !== 'task' && clause.intent !== 'smallTalk') ??
+    topics.findLast(({ clause }) => clause.title && clause.intent !== 'task' && !isIdle(clause.intent)) ??
     subject;
   return verb && object && wordsOf(object.clause.title).length <= 5
     ? asTitle(`${verb} ${lowerFirst(object.clause.title.replace(/ (?:due|ready)$/i, ''))}${rest}`)
@@ -80,8 +82,9 @@ function withObject(title: string, { topics, subject }: Gathering): string {
 export function nameFor(note: Note, gathering: Gathering): Name {
   const { title, intent, sender, isStatement, body } = note.clause;
   const { subject, topics, things } = gathering;
+  const previous = things.at(-1);
   if (!title) {
-    const [namer, previous] = [namerOf(note, gathering), things.at(-1)];
+    const namer = namerOf(note, gathering);
     const continuesList =
       intent === 'label' &&
       !note.clause.leads.has('opener') &&
@@ -99,6 +102,9 @@ export function nameFor(note: Note, gathering: Gathering): Name {
       namer: subjectOfPlace,
     };
   if (intent === 'task') return { title: note.own && !/ /.test(title) ? title : withObject(title, gathering) };
+  // "School closes on Friday and reopens on the 22nd."
+  if (IS_A_LONE_VERB.test(title) && previous?.first.segment === note.segment)
+    return { title: asTitle(`${previous.title.replace(FROM_THE_VERB, '')} ${title.toLowerCase()}`) };
   if (note.own) return { title };
 
   const about = sender ?? subject?.clause.title ?? '';

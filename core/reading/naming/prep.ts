@@ -2,13 +2,13 @@ import { LIMITS } from '../../model/limits';
 import { shorten } from '../../model/text';
 import { isNamed, mainPartOf } from '../clauses/wording';
 import { pattern } from '../patterns';
-import { PREP_VERB } from '../words/verbs';
-import { asTitle, tidy } from './title';
+import { PREP_VERB, REQUIRED } from '../words/verbs';
+import { asTitle, lowerFirst, tidy } from './title';
 
 const UP_TO_THE_THINGS = pattern`^.*?(?=\b${PREP_VERB}\b)|^.*?\bneeds? `;
 const OPENING_VERB = pattern`^(?:${PREP_VERB}|take)\b:?`;
 const BETWEEN_THINGS = /(?:,? (?:and|&|\+|plus|as well as) |[,;] )(?![^(]*\))/i;
-const PADDING = / (?:along )?with (?:you|them|me)\b|(?: is| are)? (?:needed|required)/i;
+const PADDING = pattern` (?:along )?with (?:you|them|me)\b|(?: is| are)? ${REQUIRED}`;
 
 export function prepTask(words: string): string {
   return shorten(asTitle(words), LIMITS.prepChars);
@@ -16,7 +16,7 @@ export function prepTask(words: string): string {
 
 /** One task for each thing named: "bring goggles and a towel" gives "Bring goggles" and "Bring a towel". */
 export function prepTasksOf(body: string): string[] {
-  const main = mainPartOf(body.replace(UP_TO_THE_THINGS, ''));
+  const main = mainPartOf(lowerFirst(body).replace(UP_TO_THE_THINGS, ''));
   let verb = 'Bring';
   return main
     .replace(PADDING, '')

@@ -2,7 +2,7 @@ import { LIMITS } from '../../model/limits';
 import { shorten } from '../../model/text';
 import { FINITE_VERB, isNamed, PRONOUN_SUBJECT, mainPartOf, type Wording } from '../clauses/wording';
 import { anyOf, everyMatch, pattern, piece, TIME_MARK, wordsOf } from '../patterns';
-import { CLOSURE, isEventWord, namesEvent } from '../words/events';
+import { CLOSURE, endsWithEvent, isEventWord, namesEvent } from '../words/events';
 import { AUXILIARY, CONJUNCTION, DETERMINER, PREPOSITION, SUBJECT } from '../words/grammar';
 import { CALLED_OFF, MOVED } from '../words/messages';
 import { HAPPENS, TASK_VERBS } from '../words/verbs';
@@ -13,7 +13,7 @@ const WORD_BUDGET = { command: 9, phrase: 8, statement: 6 };
 const ASIDE_PENALTY = 3;
 
 const TIME_IN_BRACKETS = piece`\([^()]{0,24}§[^()]{0,12}\)|\[§\]`;
-const TIME_LABEL = piece`(?:ko|originally(?: scheduled)?|kick[ -]?off|not|instead of|date|time|slot|was|now|to|starts?|doors(?: open)?)`;
+const TIME_LABEL = piece`(?:ko|dep|departs|arr|originally(?: scheduled)?|kick[ -]?off|not|instead of|date|time|slot|was|now|to|starts?|doors(?: open)?)`;
 const TIME_AND_ITS_PUNCTUATION = everyMatch`${TIME_IN_BRACKETS}|(?:(?!^)\b${TIME_LABEL}:? )?§(?: (?:ko|kick[ -]?off|start)\b)?`;
 
 const SEE_YOU_AT = piece`see (?:you|u|ya)(?: at| in)?(?= \S* ?(?:the|for) )`;
@@ -32,11 +32,11 @@ const PHRASE_START = pattern`(?= (?!of )(?:${PREPOSITION}|and) |, | - | ?\(|: | 
 const SCHEDULING_WORDS = pattern`
   ^(?:\s|§|'\w+|\b${anyOf`
     ${AUXILIARY}, ${HAPPENS}, ${MOVED}, ${CALLED_OFF}, be, been, being, not, all, also, still, just, attend(?= to| §),
-    (to )?carry out, back on, pencill?ed in, stands, follow, (us|you|me) down( §)? for, held, conducted, organi[sz]ed,
+    (to )?carry out, back on, pencill?ed in, stands, follow, (us|you|me) down(( §)? for)?, held, conducted, organi[sz]ed,
     observed, celebrated, remains?, set, planned, arranged, happening, taking place, go(ing)? ahead, going to be, got,
     having, doing, expected, (to|for|on)(?= ?§| be\b| take place|$), start, begin, (and )?(run|finish|end)(?= §), stays,
     itself, like to, thinking, fixed, (with you|round|over|out|there|by)(?= §), com(e|ing), arriv(e|es|ing),
-    (and will )?arrive, delivered, shipped, carried out, (?<=§ )to, go to(?= an? )`}\b)*`;
+    and(?= ${AUXILIARY} ), arrive, delivered, shipped, carried out, (?<=§ )to, go to(?= an? )`}\b)*`;
 const TELLING_VERB = pattern`^ (?:opens|closes|ends|finishes|resumes|reopens|restarts|returns|expires|renews|runs out)\b`;
 const TO_BE_DONE = pattern`^ (?:must|should|needs? to|ha(?:ve|s) to|(?:is|are) to) be (\w+)( (?:in|back|out|off)(?= §| to|$))?`;
 const IS_CLOSED = pattern`^${CLOSURE}\b`;
@@ -69,7 +69,13 @@ export function asTitle(words: string): string {
   return shorten(title.replace(/\t/g, ' '), LIMITS.titleChars);
 }
 
-const STRAY_SPACE_OR_BRACKETS = / (?=[,:.] )|\( ?\)/g;
+/** Undoes the capital of a sentence's first word, but not that of a name such as "Science Museum". */
+export function lowerFirst(words: string): string {
+  return words.replace(/^[A-Z](?=[a-z]+(?:,? [a-z]|$))/, (first) => first.toLowerCase());
+}
+
+const STAMMER = /\b(?:(the|an?|to|my) (?=\1 )|u[hm]+ )/g;
+const STRAY_SPACE_OR_BRACKETS = / (?=[,:.] )|\( ?\)| \([\w.+-]+@[\w.-]+\)/g;
 const REPEATED_PUNCTUATION = /([,:]| -)(?: ?[,:]| -)+/g;
 const COLON_BEFORE_DETAIL = /:(?= (?:(?:at|with|w\/|in) |\())/i;
 const QUOTED = /^(["'])(.*)\1(?= |$)/;
@@ -78,6 +84,7 @@ const QUOTED = /^(["'])(.*)\1(?= |$)/;
 export function tidy(words: string): string {
   let text = (words.includes(TIME_MARK) ? words.replace(TIME_AND_ITS_PUNCTUATION, ' ') : words)
     .replace(/\s+/g, ' ')
+    .replace(STAMMER, '')
     .replace(STRAY_SPACE_OR_BRACKETS, '')
     .replace(REPEATED_PUNCTUATION, '$1')
     .replace(COLON_BEFORE_DETAIL, '')
@@ -148,8 +155,7 @@ function topicOf(sentence: string): string {
 
   const [, participle = '', particle = ''] = TO_BE_DONE.exec(predicate) ?? [];
   const verb = verbOf(participle);
-  if (verb)
-    return `${verb}${particle} ${subject.replace(/^[A-Z](?=[a-z]+(?: [a-z]|$))/, (first) => first.toLowerCase())}`;
+  if (verb) return `${verb}${particle} ${lowerFirst(subject)}`;
   if (MUST_BE_IN.test(predicate)) return `${subject} due`;
   if (TELLING_VERB.test(predicate) || (!namesEvent(subject) && STARTS.test(predicate))) return sentence;
   if (namesEvent(subject) || IS_CLOSED.test(rest)) return `${subject} ${TIME_MARK} ${rest}`;
@@ -182,5 +188,7 @@ export function titleOf({ body, form }: Wording): string {
     (form === 'statement' && (PRONOUN_SUBJECT.test(body) || title.endsWith('ing')) && !namesEvent(title));
   const further = isTooLong || missesThePoint ? fromOccasion(body.replace(SENDER_LABEL, '')) : '';
   if (further) return asTitle(brief(FINITE_VERB.test(further) ? topicOf(further) : further, budget));
+  // The "'s" of "flight's at 9" is its verb.
+  if (title.endsWith("'s") && endsWithEvent(`${title.slice(0, -2)} `)) return asTitle(title.slice(0, -2));
   return asTitle(isNamed(title) ? title : brief(fromFullestName(body), budget));
 }

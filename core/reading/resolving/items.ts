@@ -4,7 +4,7 @@ import { shorten } from '../../model/text';
 import { clockToMinutes } from '../../time/clock';
 import { dayOf } from '../../time/zone';
 import type { Thing } from '../gathering/thing';
-import { hasDay } from '../mentions/when';
+import { hasClock, hasDay } from '../mentions/when';
 import { pattern } from '../patterns';
 import { CLOSURE, WHOLE_DAY_OCCASION } from '../words/events';
 import { PREPOSITION } from '../words/grammar';
@@ -47,9 +47,10 @@ function itemsOf(thing: Thing, setting: Setting): ReadItem[] {
 }
 
 /** The words that may say whether a thing's hour is am or pm. */
-function wordsAbout({ title, first: { clause, segment } }: Thing): string {
-  if (segment.role === 'row') return title;
-  return title === clause.title ? clause.body : `${title} ${clause.body}`;
+function wordsAbout({ title, first, notes }: Thing): string {
+  if (first.segment.role === 'row') return title;
+  const timed = notes.findLast((note) => note !== first && note.clause.whens.some(hasClock));
+  return `${title} ${first.clause.body} ${timed?.clause.occasion ?? ''}`;
 }
 
 /** Stage 6. Gives each thing its days and times. Stops as soon as there are more items than a capture may hold. */

@@ -64,7 +64,8 @@ function continues(above: Line, line: Line, isProse: boolean): boolean {
   if (FINISHED.test(ending)) return false;
   if (UNFINISHED.test(ending) && first.length > 20 && !/\bA$/.test(ending)) return true;
   if (above.role === 'entry') return line.indent > above.indent && first.length >= MIN_WRAP_WIDTH;
-  if (!isProse || SALUTATION.test(first)) return false;
+  if (SALUTATION.test(first)) return false;
+  if (!isProse) return first.length >= MIN_WRAP_WIDTH && first.endsWith(',') && /^[a-z]/.test(second);
   return (
     /^[a-z]/.test(second) ||
     (first.length >= MIN_WRAP_WIDTH && !OWN_LINE.test(first.slice(0, 28)) && !DIARY_LINE.test(first))

@@ -1,4 +1,4 @@
-import { type Excerpt, spanOf, split, standingFor, trim } from '../excerpt';
+import { type Excerpt, joinWithSpaces, spanOf, split, standingFor, trim } from '../excerpt';
 import type { MentionFinder } from '../mentions/find-mentions';
 import { hasDay, isDated } from '../mentions/when';
 import { hasWords, pattern } from '../patterns';
@@ -19,6 +19,8 @@ const SPREADSHEET_HEADING = pattern`(?:^|[,;])[" ]*(?:(?:start |due )?date|day|t
 const IS_FREE = pattern`^(?:day )?${NOTHING_ON}$`;
 const LABEL = pattern`^(?:${WHEN_LABEL}|${NAME_LABEL}|${DETAIL_LABEL}):?$`;
 const WEEKDAY_AND_NUMBER = pattern`^${WEEKDAY} \d\d?$`;
+const OPENS_QUOTED_CELL = /(?:^|[,;\t])"[^"]*$/;
+const MAX_CELL_LINES = 8;
 const MAX_ROW_CHARS = 600;
 const MAX_HEADING_CHARS = 30;
 
@@ -110,8 +112,23 @@ function withoutHeadings({ top, body, separator, isDated }: Table): Line[] | und
   });
 }
 
+const hasOpenQuote = ({ excerpt }: Line): boolean => excerpt.text.split('"').length % 2 === 0;
+
+/** A spreadsheet puts quotes around a cell that holds line breaks. This makes one line of each such row. */
+function withQuotedCellsJoined(lines: Line[]): Line[] {
+  if (!lines.some(({ excerpt: { text } }) => OPENS_QUOTED_CELL.test(text))) return lines;
+  let end = 0;
+  return lines.flatMap((line, index) => {
+    if (index < end) return [];
+    if (!OPENS_QUOTED_CELL.test(line.excerpt.text) || !hasOpenQuote(line)) return line;
+    end = index + 2 + lines.slice(index + 1, index + MAX_CELL_LINES).findIndex(hasOpenQuote);
+    return { ...line, excerpt: joinWithSpaces(lines.slice(index, end).map(({ excerpt }) => excerpt)) };
+  });
+}
+
 /** Rewrites each run of lines that is a table as rows that can be read alone. */
-export function withTablesRead(lines: Line[], findMentions: MentionFinder): Line[] {
+export function withTablesRead(rawLines: Line[], findMentions: MentionFinder): Line[] {
+  const lines = withQuotedCellsJoined(rawLines);
   const splits = (line: Line | undefined, separator: RegExp): boolean =>
     line !== undefined &&
     line.role !== 'aside' &&

@@ -20,10 +20,10 @@ export const OPENER = anyOf`
   shoot(?! (a|an|the|him|her|them|me)\b), crap, damn, gosh, god, righto?, alright, all right, cool, great(?=,),
   listen(?! to), look(?=,), like, now(?=,), let me see, what was it, let'?s see(?=,| i\b), oh yeah, you know,
   well(?! (done|check|child|visit)), yeah, nah, separately, additionally, meanwhile, in addition, yes, yep, yup, and,
-  but, also, then, plus, anyway, actually, just, btw, fyi, p\.?s\.?, n\.?b\.?, lol, haha+, sorry(?! (for|to|about)),
+  but, also, then, plus, anyway, actually, just, btw, fyi, p\.?s\.?, n\.?b\.?, lol, haha+, sorry( no(?=,? §))?(?! (for|to|about)), no{2,},
   apologies(?! for), maybe, perhaps, finally, lastly, first(ly)?(?=,), next(?=,), after that, afterwards, by the way,
   as (discussed|agreed|promised|usual|always), however, therefore, unfortunately, (good|great) news, one more thing,
-  (two|three|four|a few|a couple of|couple) things, before i forget, quick one, basically, no wait, wait(?! (for|in)),
+  (two|three|four|a few|(a )?couple( of)?) things, before i forget, quick one, basically, no wait, wait(?! (for|in)),
   scratch that, i (mean|think|guess|believe), looks like, (do|grab)(?= (lunch|dinner|coffee|drinks|brunch|breakfast)\b),
   pda, olly, alexa, siri`;
 
@@ -44,7 +44,7 @@ export const ANNOUNCEMENT = anyOf`
   (please )?mark your (calendars?|diary|diaries)( for| to reflect)?,
   (important|urgent|update|notice|note|alert|attention|action required|tip)(?= ?[:!-]),
   ((updated|new) )?(invitation|invite|event)(?=:), (accepted|tentative|updated|moved|rescheduled)(?=:), (re|fwd?)(?=:),
-  checking( that)?`;
+  (event|booking) (scheduled|confirmed)(?=: \w), checking( that)?`;
 
 /** "It would be great if". */
 const GLAD_IF = piece`([\w']+ ){0,4}(great|delighted|pleased|glad|honou?red|love it|grateful|helpful|good|lovely|appreciated?( it)?) if`;
@@ -55,7 +55,7 @@ const ARE_ASKED_TO = piece`
   (is|are) (kindly |hereby )?(informed|directed|instructed|requested|asked|required|reminded|advised|expected|encouraged) to`;
 /** Words that ask the reader to do what follows. */
 export const ASKING = anyOf`
-  please( do)?, pls, plz, kindly,
+  please( do)?, do(?= (bring|wear) ), pls, plz, kindly,
   (can|could|would|will) (you|u|ya|someone|everyone|all parents|parents)( all| both| guys)?( mind| be able to| possibly)?,
   (any chance|(i was |was )?wondering if|do you think|${GLAD_IF}) (you|u) (can|could|would),
   are you able to, do you mind, if you could, if you can(?= (please|just)),
@@ -81,7 +81,7 @@ export const PROPOSING = anyOf`
   let'?s( do| have| go for| say)?, (shall|can|could|should) we( do| have| say)?, (how|what) about,
   (do |would )?(you |u |anyone )?(fancy(?! dress)|wanna|up for), (do|would) (you|u)( guys| two)? (want|like) to,
   (are |r )?(you|u|we|anyone|who'?s|you'?re|we're)( guys| all| both)? (still )?${AVAILABLE}( §)? (for|to),
-  still (on|ok|good|up) for`;
+  still (on|ok|good|up) for, (are|r) (you|u) § for, any chance( of|(?= §)), are we (still )?doing`;
 
 const NOTE = anyOf`
   remind(er|ar)s?, remainder, alarm, alert, notification, notice, event, entry, task, to-?do, note, memo`;
@@ -100,7 +100,7 @@ const WHICH_NOTE = piece`((an?|the|my|your|this|another|one|some) )?(${NOTE_KIND
 /** Words that ask the app to note what follows. */
 export const NOTING = anyOf`
   (remind|remaind|remin|alert|notify|ping|warn|nudge|reminder) me( again)?, remind us,
-  (tell|inform) me(?= (to|about|of|§)), remind(?= (the|about|to|of|for|my|that|§)), help me( to)?( remember)?,
+  (tell|inform) me(?= (to|about|of|§)), remind(?= (the|about|to|of|for|my|that|§)), help me( to)?( remember|(?= (set|add|create|schedule) )),
   (don'?t|do not) let me forget, be (reminded|notified|alerted|told),
   (i )?(don'?t want to|can'?t|must not|mustn'?t) forget, note to self, (write|note|jot|put|mark) down, put in(?= that),
   reminders?(?= (to|§)),
@@ -123,6 +123,6 @@ export const AFTERTHOUGHT = anyOf`
   anyone, um+, uh+, or something, or so, for me, btw, no wait, wait no, scratch that, actually, sharp, sorry,
   (don'?t|do not) (be late|forget), who'?s in,
   (and )?((can|could|will) you )?(please )?(remind|notify|alert) me( (of|about) (it|this|that))?,
-  (and )?(set|add|save|mark|put|place|schedule) (it|this|that|an? (reminder|alarm|alert))( for (it|this|that))?,
+  (and )?(set|add|save|mark|put|place|schedule) (it|this|that|an? (reminder|alarm|alert))( in| down| for (it|this|that))?,
   i need to be reminded( of| about)?, as an? (new |repeating |recurring )?(event|reminder),
   (and )?(set (it )?to )?repeat(ing|s)?, recurring, yeah, right, maybe, i think, sometime, as (usual|normal|planned)`;

@@ -23,7 +23,10 @@ export const MEASURE = anyOf`
 
 export const STREET = anyOf`
   Street, St, Road, Rd, Avenue, Ave, Lane, Ln, Drive, Boulevard, Blvd, Way, Close, Court, Place, Terrace, Crescent,
-  Square, Gardens, Parade, Highway, Hwy, Parkway`;
+  Square, Gardens, Parade, Highway, Hwy, Parkway, Pde, Tce, Cres, Ct, Pl, Grove, Mews`;
+
+/** A number after one of these is a chapter and verse, where its minutes are no round time. */
+export const SCRIPTURE = anyOf`genesis, exodus, psalms?, proverbs, isaiah, matthew, mark, luke, john, acts, romans, surah, verses?`;
 
 /** Things named after the sun or sitting, which are not Sunday and Saturday. */
 export const AFTER_SUN = anyOf`

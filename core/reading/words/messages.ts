@@ -1,4 +1,5 @@
 import { anyOf, piece } from '../patterns';
+import { AUDIENCE } from './lead-ins';
 
 export const SIGN_OFF = anyOf`
   ((with )?(kind|kindest|best|warm|warmest|many) )?(regards|wishes|thanks), thanks? (&|and) (best )?regards,
@@ -14,7 +15,7 @@ export const SMALL_TALK = anyOf`
   well done, good (luck|job|work|to), best of luck, welcome (back|to),
   (so |it was )?(good|great|nice|lovely) (to|seeing|meeting|talking|chatting|catching|speaking|game|job|work|effort),
   how (are|r|was|were|is|have|did|do)(?! §), how'?s(?! §), what an?,
-  (wonderful|fantastic|brilliant|amazing|awesome|lovely|fab|great|good|nice|excellent) \w+( \w+)?(?= §( everyone| all| guys| team)?$),
+  (wonderful|fantastic|brilliant|amazing|awesome|lovely|fab|great|good|nice|excellent|cracking|terrific|superb) \w+( \w+)?(?= §( everyone| all| guys| team)?$),
   sorry (for|to|about), apologies for, ((i|we) )?apologi[sz]e, (i |we )?(really )?appreciate, (love|miss) (you|u|ya),
   can'?t (wait|believe), (so )?(glad|proud), ((i|we)('m|'re| am| are)? )?(really )?look(ing)? forward, wishing,
   (we |i )?wish you, get well, feel better, safe travels, no (worries|problem|rush|pressure), take care,
@@ -47,7 +48,7 @@ export const BOILERPLATE = anyOf`
   missed (voice|video) call, \d+ ?% off, (promo|discount|use|verification|security) code, otp,
   one-time (pass)?(code|password), (shop|register|book|buy|order|sign up) (now|here), (learn|read|find out) more,
   free cancellation, one tap mobile, dial by your, limited time, offer (ends|valid|expires), free (shipping|delivery),
-  while (stocks|supplies) last`;
+  while (stocks|supplies) last, ^(help ?(line|desk)|hotline|customer (care|services?)|enquiries):? [\d+(][\d ()-]{5,16}\d`;
 
 const KIND_OF_HOURS = piece`
   (opening|operating|office|business|store|shop|clinic|surgery|reception|working|trading|our|regular|normal|holiday|pharmacy|visiting)`;
@@ -60,24 +61,25 @@ export const OPENING_HOURS = anyOf`
   (pharmacy|store|shop|branch|lines) closes?(?= §), i (only )?work(?= §), my working (days|hours)`;
 
 export const AGREEMENT = anyOf`
-  yes+, yeah, yep, yup, sure, ok(ay)?, fine, perfect, great, deal, agreed, confirmed, absolutely, definitely, will do,
+  yes+, yeah, yep, yup, sure, ok(ay)?, fine, perfect, great, deal, agreed, confirmed, absolutely, definitely, of course, will do,
   on it, works?( fine| well)? for (me|us), (that|this|it|§) (works|suits|is (fine|good|great|perfect|ok)),
   sounds (good|great|fine|perfect|like a plan), (i|we)('ll| will| can| plan to) (be there|attend|come|make it),
   count (me|us) in, i'?m in, see (you|u|ya), (i'?d |would )love to, that'?s fine, no problem`;
 
 export const CALLED_OFF = anyOf`
-  cancell?ed, called off, rained (off|out), scrapped, postponed,
-  (is|are|'s) off(?=$|[,.!]| §| (as|because|due|now|sorry)),
+  cancell?ed, called off, rained (off|out), scrapped, postponed, conceded, forfeited,
+  (is|are|'s) off(?=$|[,.!]| §| (as|because|due|now|sorry|${AUDIENCE})),
   (not|n'?t|no longer) (be )?(go(ing)? ahead|happening|running|taking place|take place|meeting|needed|required|on(?=$|[,.!]| §)),
   (have|has|had|having|need|going|decided) to (cancel|postpone)(?=$|[,.!]| §| (our|on|it|as|sorry|lunch|dinner|coffee)),
   (i'?m |we'?re |i am |we are |^)(cancell?ing|skipping(?! rope)), (is|are|'s)(n'?t| not| no longer) §,
   (need|have) to (reschedule|rearrange|move) our(?!.* to §), (let'?s|can we) (cancel|skip),
+  (let'?s|have to|better) (leave|skip|call) it( off)?(?=$|[,.!]| §| then| for now), ^declined(?=:), have declined,
   ^(cancel|scrap|forget) (that|it), never ?mind, no need( to| for)?, don'?t (come|bother|worry about|need to),
   ^bye(?= week| §|$)`;
 
 export const DECLINING = anyOf`
-  (can'?t|cannot|can not|won'?t|(un|not |n'?t be |not be )able to|not going to|not gonna) (make|do|come|attend|go|join|be there),
-  ^(i |we )?can'?t(?=$|[,.!]| §| sorry), (doesn'?t|does not|won'?t|don'?t) (work|suit), ^(sorry |no )?not §(?=$|,| as),
+  (can'?t|cannot|can not|can no longer|won'?t|(un|not |n'?t be |not be )able to|not going to|not gonna) (make|do|come|attend|go|join|be there),
+  ^(i |we )?can'?t(?=$|[,.!]| §| sorry| any ?more| now| after all), (doesn'?t|does not|won'?t|don'?t) (work|suit), ^(sorry |no )?not §(?=$|,| as| \w+$),
   no good, not possible, (i'?ll|have to|gonna|need to) (pass|skip|bail|pull out|drop out|miss|give it a miss),
   count (me|us) out, rain ?check, another time, not (free|available|around), ^no,? (thanks|sorry)$,
   (i'?m|i am|we'?re) (busy|out(?=$|[,.!]))`;
@@ -89,9 +91,9 @@ export const MOVED = anyOf`
   (brought|bring it) forward, put back, extended, revised`;
 
 export const CORRECTING = anyOf`
-  actually, make (it|that)(?= §), instead, no wait, wait no, no sorry, scratch that, i meant?, correction,
+  actually, make (it|that)(?= §), instead, no wait, wait no, no sorry, sorry no(?=,? §), scratch that, i meant?, correction,
   change of (plan|time|date)s?, (time|date) change, new (time|date|slot|appointment|delivery|departure|deadline),
-  (is|are|it'?s|will|it) now, now(?= (§|starts|departs|at|on|be)), better, rather`;
+  (is|are|it'?s|will|it) now, now(?= (§|starts|departs|at|on|be)), better, rather, back as (normal|usual)`;
 
 /** What a rota or fixture list says of a day with nothing on. */
 export const NOTHING_ON = anyOf`
@@ -104,8 +106,10 @@ export const LIST_TITLE = anyOf`
   roster, fixtures, dates, diary, calendar, newsletter, bulletin, e-?blast, updates, news, what'?s on, coming up,
   upcoming( events)?, things, stuff, misc, other, someday, admin, follow[ -]ups`;
 
+const SLOT = anyOf`date, time, date (and|&) time, slot, appointment, booking, departure`;
+
 export const WHEN_LABEL = anyOf`
-  when,
+  when, (new|revised)( ${SLOT})?,
   ((event|appointment|appt|start|new|delivery|due|travel|journey|exam|visit|meeting|departure|show) )?(dates?|day|times?|timings?),
   (date|day) ?(and|&|/) ?time, date of \w+, starts?, ends?, end (time|date), finish, duration, length, (time )?slot,
   (arrival |delivery )?window, departs?, departure, arrives?, arrival, dep, arr, boarding( time)?, doors( open)?,
@@ -121,7 +125,8 @@ export const DETAIL_LABEL = anyOf`
   ((booking|order|confirmation|meeting|tracking|your) )?(ref(erence)?|id|number|no|code), confirmation, pnr(?=:? ?\w+$),
   passcode, password, pin, dial[ -]in, phone, tel, mobile, fax, e-?mail(?=: ?\S+@), web(site)?, link, contact, cost,
   price, total, fee, amount, admission, entry, tickets?, seats?, gate, terminal, platform, status, party size,
-  time ?zone, (order|issue|invoice|statement|booking|purchase|original|previous|old) (date|time),
+  time ?zone, (order|issue|invoice|statement|booking|purchase) (date|time),
+  (original|previous|old)( ${SLOT})?,
   (issued|ordered|booked|printed|posted|last updated|created)( on)?, was, previously, d\.?o\.?b\.?, date of birth`;
 
 /** The same, with no colon. */
@@ -131,7 +136,7 @@ export const BOOKING_DETAIL = anyOf`
   party of \d+$, \d+ (adults?|guests?|nights?|people)\b`;
 
 export const PREP_LABEL = anyOf`
-  ((what|things|items) )?to (bring|pack|wear), (you|they|child|children|students)('ll| will)? needs?,
+  ((what|things|items) )?to (bring|pack|wear), (you|they|child|children|students)('ll| will)? needs?(?! to (do|know)),
   (kit|packing) list, dress code, kit, prep, equipment`;
 
 /** Headings whose lines are background, not things to do. */

@@ -2,7 +2,7 @@ import { anyOf } from '../patterns';
 import { MONTH, WEEKDAY } from './calendar';
 
 export const DEADLINE = anyOf`
-  due, deadline, later than, expire, close, rsvp,
+  due, deadline, later than, expire, closes?\b, rsvp,
   (by|before|until) (the |this |next )?(\d|end|eod|cob|noon|today|tonight|tom|${WEEKDAY}|${MONTH})`;
 
 /** After "if", these are politeness and no real condition. */

@@ -20,6 +20,11 @@ export const TASK_VERBS = wordSet`
   tighten top transfer trim turn unblock unload unpack unsubscribe update upgrade upload use vacate vacuum validate
   venmo verify visit vote wake walk wash watch water weed weigh wipe wire wish withdraw wrap write`;
 
+/** Names whose first word is also one of those verbs: "plant sale", "water bottle". */
+export const NAME_LIKE_AN_ORDER = anyOf`
+  (?!join|call|ring|e-?mail|text|plan |cancel)\w+ (sales?|club|fair|fayre|night|week|group), water (bottles?|bill|meter),
+  book (bags?|day|launch), test results, pay day, report cards?, phone bill`;
+
 export function startsWithTaskVerb(text: string): boolean {
   return TASK_VERBS.has(/^\W*([a-z-]+)(?![\w'])/i.exec(text)?.[1]?.toLowerCase() ?? '');
 }
@@ -28,6 +33,7 @@ export const PREP_VERB = anyOf`
   bring( along| in)?(?! (and|&) (buy|share)| your \w+ to \w+ day), pack(?! meeting), wear, carry,
   dress( up)?( in| as)?(?! (rehearsal|fitting|shop|down day|up day|code)),
   come (dressed (in|as)|in|wearing)(?! (at|on|for|to|by)\b), byo`;
+export const REQUIRED = anyOf`needed, required, essential, recommended, compulsory`;
 export const REMEMBER = anyOf`(don'?t|do not) forget, remember`;
 
 /** Verbs by which a sentence says when something is. */

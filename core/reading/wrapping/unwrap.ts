@@ -11,6 +11,7 @@ export { OTHER_TEXT_HEADING } from './parts';
 
 const POSTSCRIPT = pattern`^\s*(?:p\.? ?s|n\.?b)\b`;
 const DATELINE = pattern`^\s*(?:dated?: ?)?${STAMP_DAY}\s*$`;
+const POINTS_BELOW = pattern`^\W*(?:(?:just|as) a reminder|reminder|fyi|(?:please )?see below)\W*$`;
 const MAX_NAME_WORDS = 6;
 const MAX_LETTERHEAD_LINES = 16;
 
@@ -58,7 +59,7 @@ function messagesIn(lines: Excerpt[]): Message[] {
   const isPassedOn =
     newest &&
     (!hasBody(newest) ||
-      (/^fwd?:/i.test(newest.subject?.text ?? '') &&
+      ((/^fwd?:/i.test(newest.subject?.text ?? '') || newest.lines.some(({ text }) => POINTS_BELOW.test(text))) &&
         !newest.lines.some(({ text }) => /\d(?::\d\d| ?[ap]m)/i.test(text))));
   if (older && isPassedOn) older.quoted = false;
   return (mails ?? [emptyMessage('note', { lines })]).map(withoutSignature).map(withoutDateline).reverse();

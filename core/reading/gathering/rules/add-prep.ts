@@ -1,7 +1,7 @@
 import { hasClock, hasDay } from '../../mentions/when';
 import { prepTask } from '../../naming/prep';
 import { pattern } from '../../patterns';
-import { PREP_VERB } from '../../words/verbs';
+import { PREP_VERB, REMEMBER } from '../../words/verbs';
 import { CONVINCING } from '../evidence';
 import { isListed, type Note } from '../notes';
 import {
@@ -17,6 +17,7 @@ import {
 } from '../thing';
 
 const HEADING_VERB = pattern`\b${PREP_VERB}\b`;
+const ONLY_SAYS_PLEASE = pattern`^(?!.*\b(?:${PREP_VERB}|${REMEMBER})\b).*\b(?:please|pls)\W*$`;
 const TAKES_ALONG = pattern`^(?:take|need) (?!.*\b(?:out|off|to|back|down)\b)`;
 
 function ownerOf(note: Note, gathering: Gathering): Thing | undefined {
@@ -37,6 +38,9 @@ function ownerOf(note: Note, gathering: Gathering): Thing | undefined {
 /** In the user's own list, "pack for the trip" is a line like any other; and a dated "bring…" is a thing in itself. */
 function standsAlone(note: Note, owner: Thing): boolean {
   const { whens, title, intent } = note.clause;
+  // "Shin pads please" is prep only from whoever announced the thing.
+  if (ONLY_SAYS_PLEASE.test(note.clause.text) && !isOnSameLine(owner, note))
+    return note.own || note.segment.message.sender !== owner.first.segment.message.sender;
   if (note.dated)
     return (
       note.own ||

@@ -94,7 +94,7 @@ const CASES: Case<Pairing, Outcome>[] = [
       return 'ignore';
   },
   function statedChange({ note }) {
-    if (note.clause.changes) return reschedule;
+    if (note.clause.changes || note.clause.whens[0]?.laterByMin) return reschedule;
   },
   function newTopic({ thing, note, gathering, differs, clock }) {
     const isTimeLine = note.clause.intent === 'label';

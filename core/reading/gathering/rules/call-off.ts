@@ -2,7 +2,7 @@ import { asTitle, tidy } from '../../naming/title';
 import { bestNamed, differs, keyWordsOf, recentThings, type Rule } from '../thing';
 
 const CALLING_OFF =
-  /\b(?:cancell?(?:ed|ing)?|postponed?|never ?mind|no need|scrap|forget|reschedule|rearrange|move|our)\b/gi;
+  /\b(?:cancell?(?:ed|ing)?|postponed?|never ?mind|no need|^no|scrap|forget|reschedule|rearrange|move|our)\b/gi;
 
 /** "Practice is cancelled", "sorry, can't make it". */
 export const callOff: Rule = (note, gathering) => {
@@ -16,6 +16,10 @@ export const callOff: Rule = (note, gathering) => {
   // In a group, one guest's regrets leave the plan standing.
   const isHost = note.segment.message.sender === target?.first.segment.message.sender;
   if (intent === 'refusal' && gathering.speakers > 2 && !note.fromUser && !isHost) return true;
+  // Nor does a mail decline what it has itself asked for.
+  const { message } = note.segment;
+  if (intent === 'refusal' && !note.dated && message.medium === 'mail' && target?.first.segment.message === message)
+    return true;
   if (target) target.status = 'dropped';
   // Kept by name, since the next sentence may give it a new time.
   else if (isNamed)

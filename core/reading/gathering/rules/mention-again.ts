@@ -5,6 +5,7 @@ import { pattern, wordsOf } from '../../patterns';
 import { namesEvent } from '../../words/events';
 import { CONVINCING, evidenceFor } from '../evidence';
 import { isListed, type Note } from '../notes';
+import { SETS_A_DEADLINE } from '../signs';
 import {
   bestNamed,
   compare,
@@ -51,7 +52,7 @@ function completes({ title, whens, first }: Thing, note: Note): boolean {
   if (!title) return note.dated || clause.leads.has('asking') || clause.leads.has('proposing');
   const areOccasions =
     first.clause.intent !== 'task' &&
-    !/\bdue\b/i.test(first.clause.body) &&
+    !SETS_A_DEADLINE.test(first.clause.text) &&
     (clause.intent !== 'task' || /^(?:meet|drop|pick you)/i.test(clause.title));
   return (
     areOccasions &&

@@ -4,8 +4,9 @@ import { hasClock, hasDay, isPeriod, type When } from '../../mentions/when';
 import { nameFor } from '../../naming/name-in-context';
 import { pattern } from '../../patterns';
 import { evidenceFor, POSSIBLE } from '../evidence';
-import { DAY_AFTER, DAY_BEFORE, type Note, THAT_DAY } from '../notes';
-import { type Gathering, lastNoteOf, recentThings, type Rule, sharedWords } from '../thing';
+import { DAY_AFTER, DAY_BEFORE, isJoinedBy, type Note, THAT_DAY } from '../notes';
+import { SETS_A_DEADLINE } from '../signs';
+import { type Gathering, isScheduled, lastNoteOf, recentThings, type Rule, sharedWords } from '../thing';
 import { PARTING } from './add-time';
 import { rememberTopic } from './asides';
 
@@ -21,7 +22,7 @@ function governingDay(when: When, note: Note, { things, outline, lastDay }: Gath
   if (!previous) return undefined;
   const before = lastNoteOf(previous).segment;
   const day = previous.whens.at(-1)?.day;
-  const followsOn = FOLLOWS_ON.test(clause.text) || segment.excerpt.text.endsWith('then ', clause.offset);
+  const followsOn = FOLLOWS_ON.test(clause.text) || ['then', 'so'].some((joint) => isJoinedBy(joint, note));
   const isTimed = Boolean(when.start ?? when.loose) || followsOn;
   if (before === segment) {
     const leadsWithDay = things.slice(-8).some(({ first }) => first.segment === segment && first.clause.opensWithDay);
@@ -60,7 +61,7 @@ function inContext(written: When, note: Note, gathering: Gathering): When {
     when = { ...when, start: gathering.lastStart };
   const date = note.own || when.day?.form !== 'weekday' ? undefined : dateEarlierInSentence(note, gathering);
   if (date && when.day) when = { ...when, day: countedFrom(date, when.day) };
-  const period = section?.when.day;
+  const period = section?.when.day ?? section?.month;
   if (isPeriod(period) && when.day) when = { ...when, day: completedBy(when.day, period) };
   const zone = heading?.when.zone ?? section?.when.zone ?? gathering.statedZone;
   return zone === undefined ? when : { zone, ...when };
@@ -74,6 +75,15 @@ function isDetailLine({ dated, clause, segment }: Note, { things }: Gathering): 
     .slice(0, 4)
     .some((note) => note.dated && !note.clause.title && note.clause.offset === 0);
   return !last.title || (hasTimeLine && !last.whens[0]?.inheritsDay);
+}
+
+/** In "please give consent and pay by Friday", the deadline is for both. */
+function shareDeadline(note: Note, { things }: Gathering): void {
+  const { clause, segment, own } = note;
+  const previous = things.at(-1);
+  if (own || previous?.first.segment !== segment || isScheduled(previous) || !isJoinedBy('and', note)) return;
+  if (previous.first.clause.intent === 'task' && clause.intent === 'task' && SETS_A_DEADLINE.test(clause.text))
+    previous.whens = clause.whens;
 }
 
 export const startThing: Rule = (note, gathering) => {
@@ -96,6 +106,7 @@ export const startThing: Rule = (note, gathering) => {
 
   const whens = (clause.whens.length > 0 ? clause.whens : [{}]).map((when) => inContext(when, note, gathering));
   const heading = whens.some(({ inheritsDay }) => inheritsDay) ? outline.over.get(note)?.day?.note : undefined;
+  if (note.dated) shareDeadline(note, gathering);
   things.push({
     title,
     whens,

@@ -36,7 +36,7 @@ export const AMOUNT = piece`(?=\w)(?!and )(?:(?:,? and |, | )?${TERM})+(?:(?<=h|
 /** How any `AMOUNT` ends, which is far cheaper to look for. */
 export const AMOUNT_ENDING = piece`(?:(?:(?<![a-z])|half)${UNITS.piece}|half|[½\d])`;
 
-const SHIFTS = pattern`\b(?:push|mov|bump|delay|bring it|brought|make it|can we)`;
+const SHIFTS = pattern`\b(?:push|mov|bump|delay|bring it|brought|make it|(?:can|could|shall) we|how about)`;
 
 const HAS_UNIT = pattern`[\d -]${UNITS.piece}(?![a-z])`;
 
@@ -65,10 +65,11 @@ const delay = phraseParser(
   piece`
     (?:(?<lead>in|within|after) (?:the next )?(?:${ROUGHLY} |~)?)?(?<amount>${AMOUNT})
     (?:'?s?'? time|(?<trail> from (?:right )?now| hence| later| out$)|(?<ago> ago| back$))?`,
-  ({ groups: { lead, amount = '', trail, ago }, after }) => {
+  ({ text, groups: { lead, amount = '', trail, ago }, after }) => {
     if (ago) return { day: daysAhead(-1) };
     const countsFromElsewhere = /^(?: of| from| before| after|-)/i.test(after);
-    const isCondition = /within/i.test(lead ?? '') && /^ (?!or\b|to\b|please)[a-z]/i.test(after);
+    const isCondition =
+      (/within/i.test(lead ?? '') || /^after .*years/i.test(text)) && /^ (?!or\b|to\b|please)[a-z]/i.test(after);
     return trail || (lead && !countsFromElsewhere && !isCondition) ? fromNow(amount) : undefined;
   },
   HAS_UNIT,
@@ -111,7 +112,7 @@ const length = phraseParser(
 
 /** "Push it back an hour", "delayed by 40 minutes", "make it half an hour earlier". */
 const shift = phraseParser(
-  piece`(?:(?<way>back|forward|delayed|up) (?:by )?)?(?<amount>${AMOUNT})(?: (?<trail>earlier|later))?`,
+  piece`(?:(?<way>back|forward|delayed|pushed|up) (?:by )?)?(?<amount>${AMOUNT})(?: (?<trail>earlier|later))?`,
   ({ groups: { way, amount = '', trail } }) => {
     const { minute } = amountOf(amount);
     if (!(way ?? trail) || minute < 1 || minute >= DAY_MINUTES) return undefined;

@@ -1,4 +1,5 @@
 import type { Parser } from 'chrono-node/en';
+import { DAY_MINUTES } from '../../../time/clock';
 import { pattern, piece } from '../../patterns';
 import { ROUGHLY } from '../../words/calendar';
 import { phraseParser } from '../phrase-parser';
@@ -50,4 +51,20 @@ const clockRange = phraseParser(
   pattern`(?:-|~|>|to|till?|through|thru|and|&) ?(?:\w+ ){0,2}(?:${HAS_CLOCK_WORD.source})`,
 );
 
-export const CLOCK_PARSERS: Parser[] = [clockTime, clockRange];
+const LONGEST_WAIT_MIN = 45;
+
+/** "7 for 7.30pm": guests arrive at the first time, and it starts at the second. */
+const arrivalAndStart = phraseParser(
+  piece`(?<arrival>${SIMPLE_CLOCK}) for (?<begin>${SIMPLE_CLOCK})`,
+  ({ groups }) => {
+    const [arrival, begin] = [readClock(groups.arrival ?? ''), readClock(groups.begin ?? '')];
+    if (!arrival || !begin) return undefined;
+    const wait = (begin.minutes - arrival.minutes + DAY_MINUTES) % (DAY_MINUTES / 2);
+    if (wait === 0 || wait > LONGEST_WAIT_MIN) return undefined;
+    const start = arrival.exact ? arrival : { ...begin, minutes: (begin.minutes - wait + DAY_MINUTES) % DAY_MINUTES };
+    return { start, alternative: { start: { ...start, minutes: start.minutes + wait } } };
+  },
+  / for \d/,
+);
+
+export const CLOCK_PARSERS: Parser[] = [clockTime, clockRange, arrivalAndStart];

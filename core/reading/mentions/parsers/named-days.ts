@@ -3,17 +3,17 @@ import { type Day, shiftDay, weekdayOf } from '../../../time/day';
 import { anyOf, glossary, pattern, piece } from '../../patterns';
 import { MONTH, MONTHS, NEXT, TODAY, TOMORROW, WEEK, WEEKDAY, WEEKDAYS } from '../../words/calendar';
 import { FOLLOWS_A_TIME } from '../../words/grammar';
+import { HOLIDAYS } from '../../words/holidays';
 import { NUMBER, numberOf, ORDINAL } from '../../words/numbers';
 import { startsWithTaskVerb } from '../../words/verbs';
 import {
   bareWeekday,
-  calendarDay,
   comingWeekday,
   daysAhead,
   nextDayOfMonth,
   weekdayInWeek,
   weeksAhead,
-  yearly,
+  wholeMonth,
 } from '../day-rules';
 import { FOUND_DAY, phraseParser } from '../phrase-parser';
 import type { DayRule } from '../when';
@@ -57,7 +57,8 @@ const namedDay = phraseParser(piece`(?<name>${NAMED_DAYS.piece})(?:'?s)?`, ({ gr
   day: NAMED_DAYS.lookUp(name),
 }));
 
-const BEFORE_A_NAME = pattern`^(?:ask|tell|call|ring|text|e-?mail|thank|invite) $|\b(?:with|the) $`;
+const BEFORE_A_NAME = pattern`^(?:ask|tell|call|ring|text|e-?mail|thank|invite|buy|renew|read|watch) $|\b(?:with|the) $`;
+const ENDS_WITH_HOLIDAY = pattern`\b${HOLIDAYS.piece}$`;
 const STARTS_A_TIME = pattern`^ (?:${FOLLOWS_A_TIME}|morning|afternoon|evening|night|noon)\b`;
 const ONLY_SPOKEN_OF = pattern`\b(?:(?:like|on|is) a|(?<!\b(?:how|what|me) )about|\w re) $`;
 
@@ -68,6 +69,8 @@ const weekday = phraseParser(
   ({ groups: { name = '', next, last, weekOn, afterNext }, before, after }) => {
     if (ONLY_SPOKEN_OF.test(before) && !/^ \w/.test(after) && !after.startsWith('?')) return undefined;
     if (BEFORE_A_NAME.test(before) && /^ [A-Z][a-z]{2}/.test(after) && !STARTS_A_TIME.test(after)) return undefined;
+    // A holiday that is still here was found to be no date: "the Black Friday flyer".
+    if (ENDS_WITH_HOLIDAY.test(before + name)) return undefined;
     const number = WEEKDAYS.lookUp(name) ?? 1;
     const weeksFromComing = (weeks: number) => (today: Day) => shiftDay(comingWeekday(today, number), 7 * weeks);
     if (last) return { day: { form: 'past', on: weeksFromComing(-1) } };
@@ -93,12 +96,7 @@ const bareWeekend = phraseParser(WEEKEND, ({ before, after }) =>
 /** A month's name alone on a line, over a list of its days. */
 const monthHeading = phraseParser(
   piece`^(?<month>${MONTH})(?: ${YEAR})?(?=:?$)`,
-  ({ groups: { month = '' }, before }) => {
-    const firstOfMonth = yearly((year) => calendarDay(year, MONTHS.lookUp(month) ?? 1, 1));
-    return before === ''
-      ? { day: { form: 'month', on: (today) => firstOfMonth.on(`${today.slice(0, 8)}01`) } }
-      : undefined;
-  },
+  ({ groups: { month = '' }, before }) => (before === '' ? { day: wholeMonth(MONTHS.lookUp(month) ?? 1) } : undefined),
 );
 
 export const NAMED_DAY_PARSERS: Parser[] = [namedDay, weekday, countedWeekdays, bareWeekend, monthHeading];

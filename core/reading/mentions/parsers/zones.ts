@@ -8,7 +8,7 @@ const UTC_OFFSET = piece`(?:utc|gmt) ?[+-]\d\d?(?::?\d\d)?`;
 
 const NO_OFFSET_FOLLOWS = piece`(?! ?[+-]\d\d?(?::?\d\d)?(?![\d:]| ?[ap]m| gmt| utc))`;
 /** "(US and Canada)", "- New York". */
-const REGION = piece`(?: \(US (?:&|and) Canada\)| - [a-z ]{4,14}$)`;
+const REGION = piece`(?: \(US (?:&|and) Canada\)| - [a-z ]{4,14}(?=\)|$))`;
 /** What follows the offset in "(UTC+01:00) Amsterdam, Berlin". */
 const CITIES = piece`(?:\) [a-z, ]{4,60}(?=\.?$))`;
 const ZONE = piece`(?:(?:${UTC_OFFSET}\) )?${ZONE_NAMES.piece}${NO_OFFSET_FOLLOWS}${REGION}?|${UTC_OFFSET}${CITIES}?)`;
@@ -51,7 +51,7 @@ export const zoneRefiner: Refiner = {
 
 /** "All times ET", and a column heading's "(UTC)". */
 export const zoneNoteParser = phraseParser(
-  piece`(?:(?:all )?times (?:are |shown |listed |given )*(?:in )?|(?<=\()(?=[a-z ]+\)))(?<zone>${ZONE})`,
+  piece`(?:(?:all )?tim(?:es|ings) (?:are |shown |listed |given )*(?:in )?|(?<=\()(?=[a-z ]+\)))(?<zone>${ZONE})`,
   ({ groups: { zone = '' } }) => ({ zone: zoneOf(zone) }),
-  /times |\([a-z ]+\)/i,
+  /times |timings |\([a-z ]+\)/i,
 );
