@@ -19,6 +19,8 @@ describe('a change of plan', () => {
     ['Ana: dinner Fri 7?\nMe: could we do an hour later\nAna: sure', 'Dinner: Fri 8 Jan 20:00'],
     ['Ana: pub Friday 8?\nMe: not this week mate'],
     ["Ana: brunch Saturday at 10?\nMe: can't anymore, sorry"],
+    ['Ana: Picnic Sunday at 12.30?\nJo: Could we do 1.30, swimming runs over', 'Picnic: Sun 10 Jan 13:30'],
+    ['Date | Time | Activity\n16 Feb | 3pm | Auditions\n- | - | Cancelled', 'Auditions: Tue 16 Feb 15:00'],
     ['Declined: Vendor lunch @ Fri 15 Jan, 12pm - 1pm'],
     ['piano tuner Friday at ten sorry no at eleven thirty', 'Piano tuner: Fri 8 Jan 11:30'],
     ["Today's tournament is postponed until 21 January, 10am.", 'Tournament: Thu 21 Jan 10:00'],
@@ -35,6 +37,8 @@ describe('a detail given apart from its thing', () => {
     ],
     ['Ana: pub Friday 8?\nMe: ooh yes please', 'Pub: Fri 8 Jan 20:00'],
     ['Can we do the review on Monday at 2? Half an hour should do it.', 'Review: Mon 11 Jan 14:00, 30 min'],
+    ['Monday. Blood test at 9.', 'Blood test: Mon 11 Jan 09:00'],
+    ['Stop\tDate\tAppt\nDepot\t12 Jan\t0600', 'Depot: Tue 12 Jan 06:00'],
     ['Chess club starts next week! It is on 12 January at 4.', 'Chess club: Tue 12 Jan 16:00'],
     ['Dear all, please give consent and pay £12 by Friday.', 'Give consent: Fri 8 Jan', 'Pay £12: Fri 8 Jan'],
     ['Booking opens on Monday and closes on the 18th.', 'Booking opens: Mon 11 Jan', 'Booking closes: Mon 18 Jan'],
@@ -50,6 +54,7 @@ describe('a detail given apart from its thing', () => {
 describe('words that only look like another thing or time', () => {
   test.each([
     ['standup 11:15, lunch and learn 12-1', 'Standup: Thu 7 Jan 11:15', 'Lunch and learn: Thu 7 Jan 12:00, 60 min'],
+    ['email Ines and Paolo the slides by 5', 'Email Ines and Paolo the slides: Thu 7 Jan 17:00'],
     ['Ava 3:20, Ben 3:40', 'Ava: Thu 7 Jan 15:20', 'Ben: Thu 7 Jan 15:40'],
     ['set up lunch with Marco for a week from tomorrow at noon', 'Lunch with Marco: Fri 15 Jan 12:00'],
     ['Quiz night 22 January, 7 for 7.30pm', 'Quiz night: Fri 22 Jan 19:00'],

@@ -81,7 +81,9 @@ const SIGNS: Check[] = [
     const [mention, another] = first.clause.intent === 'task' ? mentionsIn(first) : [];
     if (!mention || another || (item.date === setting.readOn && !item.start)) return undefined;
     const { text } = first.segment.excerpt;
-    if (OPENS_A_TOPIC.test(textBefore(mention, text)) && NOUN_FOLLOWS.test(text.slice(mention.end)))
+    const [before, after] = [textBefore(mention, text), text.slice(mention.end)];
+    const mayOpenAName = mention.when.day?.form === 'weekday' && /^\w+ $/.test(before) && /^ [A-Z]/.test(after);
+    if ((OPENS_A_TOPIC.test(before) || mayOpenAName) && NOUN_FOLLOWS.test(after))
       return doubtOf('topic-time', { date: setting.readOn, start: null });
   },
   function namedTwice(suspect) {
@@ -98,7 +100,8 @@ const SIGNS: Check[] = [
   function cutFromATimedThing(suspect) {
     const { clause, segment, dated, span } = suspect.thing.first;
     if (suspect.item.start || suspect.when.loose || clause.intent === 'task') return undefined;
-    if (isJoinedBy('then', suspect.thing.first)) return undefined;
+    if (isJoinedBy('then', suspect.thing.first) || segment.excerpt.text[clause.offset + clause.text.length] === ';')
+      return undefined;
     const takesItsDay = (note: Note): boolean => note.span.start > span.start && !note.clause.whens.some(hasDay);
     const whole = suspect.neighbours.find(
       ({ thing: { first }, items }) => first.segment === segment && items[0]?.start && (!dated || takesItsDay(first)),

@@ -5,7 +5,7 @@ describe('an item that may be invented', () => {
     ["Hi! I'll be in town on Friday at 4.", 'unsure'],
     ['Hi Jo! Your check-up is on Monday at 9. Acme 55123 at 4pm.', 'unsure'],
     ['Stand-up today at 9am', 'past-time'],
-    ['Parcel dispatched Friday 3pm', 'maybe-past'],
+    ['Parcel dispatched 8 Jan 3pm', 'maybe-past'],
     ['Hi all! The fair was fun on Saturday. Lunch at 1.', 'maybe-past'],
     ['If it rains the fete is on Sunday', 'hedged'],
     ['Hi! Friday at 4?', 'unnamed'],
@@ -60,6 +60,11 @@ test.each([
   'Dear parents, the museum trip is on 22 January at 9am. Children need a packed lunch. Please pay £8 by Monday.',
   'Review moved from 3 to 4',
   'Ana: Climbing tomorrow at 6?\nMe: Can we make it 6.30?\nAna: Perfect',
+  "Al: Karate Monday at 5pm?\nMe: Yep\nAl: Bowling on Wednesday at 7?\nMe: Sorry, I can't make that",
+  'Dear parents, the concert is on Friday at 6pm. Unfortunately we cannot admit pushchairs.',
+  "Al: Lunch Friday 1?\nMe: where?\nAl: Nando's",
+  'Pay invoice 1030',
+  'Sofa delivered Friday 2pm',
   'Football camp 15-19 February, 9am-3pm',
 ])('%j is plain, and stays unmarked', (text) => {
   expect(readingOf(text).items).not.toEqual([]);

@@ -8,7 +8,7 @@ import { restsOnAssumption } from './assumed';
 import { mayBeInvented } from './invented';
 import { overlooksWords } from './overlooked';
 import type { Suspect } from './suspect';
-import { mentionsOf, unusedTimes } from './unused-times';
+import { mentionsOf } from './unused-times';
 
 /** Only so much around a thing is looked at, which keeps a long paste linear. */
 const NEARBY_NOTES = 6;
@@ -29,22 +29,24 @@ function checked(suspect: Suspect): ReadItem[] {
 
 /** Stage 7. Holds the finished reading against the text, and doubts each item that may be misplaced or invented. */
 export function checkReading(placed: Placed[], notes: Note[], findMentions: MentionFinder): ReadItem[] {
-  const positions = new Map(notes.map((note, index) => [note, index]));
-  const owners = new Map(placed.flatMap((one) => one.thing.notes.map((note) => [note, one] as const)));
+  const positions = new Map<Note, number>();
+  const owners = new Map<Note, Placed>();
+  notes.forEach((note, index) => positions.set(note, index));
+  for (const one of placed) for (const note of one.thing.notes) owners.set(note, one);
   const ownerOf = (note: Note): Placed | undefined => owners.get(note);
   const mentionsIn = (note: Note): Mention[] => mentionsOf(note, findMentions);
 
   return placed.flatMap((one, index) => {
-    const {
-      thing,
-      items: [item],
-    } = one;
+    const { thing, setting, items } = one;
+    const [item] = items;
     if (!item) return [];
     const position = positions.get(thing.first) ?? 0;
     const isOthers = (note: Note): boolean => ownerOf(note) !== one;
     const nearby = placed.slice(Math.max(0, index - NEARBY_THINGS), index + NEARBY_THINGS + 1);
     return checked({
-      ...one,
+      thing,
+      setting,
+      items,
       item,
       when: thing.whens[0] ?? {},
       above: notes
@@ -55,7 +57,6 @@ export function checkReading(placed: Placed[], notes: Note[], findMentions: Ment
       neighbours: nearby.filter((other) => other !== one),
       ownerOf,
       mentionsIn,
-      unusedIn: (note) => unusedTimes(mentionsIn(note), note, nearby),
     });
   });
 }

@@ -23,7 +23,9 @@ const SIGNS: Check[] = [
   function toldAsHistory({ thing: { first }, when, item, above }) {
     if (!item.start || first.clause.intent === 'task') return undefined;
     const followsThePast = !hasDay(when) && above.some(({ clause }) => clause.intent === 'past');
-    if (followsThePast || READS_AS_A_RECORD.test(first.clause.text)) return doubtOf('maybe-past', null);
+    // In the user's own diary, "sofa delivered Friday" is still to come.
+    const isRecord = !(first.own && when.day?.form !== 'date') && READS_AS_A_RECORD.test(first.clause.text);
+    if (followsThePast || isRecord) return doubtOf('maybe-past', null);
   },
   function onlySupposed({ thing: { first, notes } }) {
     if (first.dated && IS_SUPPOSED.test(first.clause.text) && !notes.slice(1).some(({ clause }) => clause.changes))

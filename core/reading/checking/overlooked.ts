@@ -5,25 +5,26 @@ import { lastNoteOf, sharedWords } from '../gathering/thing';
 import { hasClock, hasDay } from '../mentions/when';
 import { pattern } from '../patterns';
 import { doubtOf } from '../resolving/doubts';
-import { MONTH } from '../words/calendar';
-import { CHANGE_CUE } from '../words/cues';
-import { HOLIDAYS } from '../words/holidays';
-import { NUMBER_LABEL } from '../words/look-alikes';
-import { HOUR_WORD, ORDINAL } from '../words/numbers';
+import { CHANGE_CUE, REGRET_CUE } from '../words/cues';
 import { type Check, offer, offerSlotOf, type Suspect } from './suspect';
+import {
+  HAS_CUED_HOUR,
+  HAS_LONE_NUMBER,
+  MAY_HOLD_A_CLOCK,
+  MAY_HOLD_A_DAY,
+  NAMES_A_HOLIDAY,
+  NAMES_A_ZONE,
+} from './time-like';
+import { unusedIn } from './unused-times';
 
-const HAS_LONE_NUMBER = pattern`(?:^|[ @~])(?<!\b(?:${NUMBER_LABEL}|a|for|of|x|\d+) )(?:1[0-2]|[1-9]|[012]?\d[:.h ]?(?:[03]0|[14]5))(?:ish)?(?:\W*$|[,?])`;
-const OPENS_WITH_HOUR = pattern`^(?:1[0-2]|[1-9]) (?!\w+s\b)`;
-const HAS_CLOCK_WORDS = pattern`\b(?:at|by|half|till?|around) (?:${HOUR_WORD}|\d\d?$)\b|\b(?:same|usual) time\b|\d ?[ap]m\b|o'?clock`;
-const HAS_DAY_WORDS = pattern`
-  \b(?:(?:in|of|by|end|mid) ${MONTH}|(?:on|by|the) ${ORDINAL}$|\d\d?[./]\d\d?$|fortnight|(?:next|in \w+) (?:week|month|day)s?|(?:day|night|week) (?:after|before))\b`;
-const NAMES_HOLIDAY = pattern`\b${HOLIDAYS.piece}\b`;
-const NAMES_A_ZONE = /\b(?:UTC|GMT|BST|IST|CES?T|AE[SD]T|[ECMP][SD]T)\b/;
-const DEMURS = pattern`\?$|\b(?:not|no(?! prob| worries)|but|too|busy|away)\b|n't\b`;
+const DEMURS = pattern`^(?!wh|how).*\?$|\b(?:(?<!why )not|no(?! prob| worries)|but|busy|away)\b|n't\b(?! wait)`;
+const REGRETS = pattern`\b${REGRET_CUE}\b`;
 const HINTS_AT_CHANGE = pattern`\b${CHANGE_CUE}\b`;
 
-const isLive = ({ clause: { intent }, segment }: Note): boolean =>
-  !isIdle(intent) && intent !== 'cancellation' && intent !== 'refusal' && segment.role !== 'subject';
+const callsOff = ({ clause: { intent } }: Note): boolean => intent === 'cancellation' || intent === 'refusal';
+const isLive = (note: Note): boolean =>
+  !isIdle(note.clause.intent) && !callsOff(note) && note.segment.role !== 'subject';
+const namesOnlyAZone = ({ clause, dated }: Note): boolean => !dated && NAMES_A_ZONE.test(clause.text);
 
 /** It names no other occasion and asks for nothing, so it may well speak of this thing. */
 function mayConcern(note: Note, { thing }: Suspect): boolean {
@@ -32,10 +33,24 @@ function mayConcern(note: Note, { thing }: Suspect): boolean {
   return (!occasion && intent !== 'task' && intent !== 'boilerplate') || sharedWords(title, thing.title) > 0;
 }
 
+function hintsAtChange({ clause, segment }: Note, plan: Note): boolean {
+  const { message, line } = plan.segment;
+  // A chat pasted without names is one message, with a line for each turn.
+  const isReply = segment.message !== message || (message.medium === 'note' && segment.line !== line);
+  return HINTS_AT_CHANGE.test(clause.text) || (isReply && REGRETS.test(clause.text));
+}
+
 /** The notes between a thing and the next in one direction. */
 function unclaimed(notes: Note[], { ownerOf }: Suspect): Note[] {
   const end = notes.findIndex(ownerOf);
   return end < 0 ? notes : notes.slice(0, end);
+}
+
+/** The same, unless one of them declines or calls off, which accounts for the times in the rest. */
+function unanswered(notes: Note[], suspect: Suspect): Note[] {
+  const between = unclaimed(notes, suspect);
+  const refusal = between.find(callsOff);
+  return refusal ? between.filter(({ span }) => span.start > refusal.span.start) : between;
 }
 
 const SIGNS: Check[] = [
@@ -46,17 +61,17 @@ const SIGNS: Check[] = [
       suspect.thing.notes.some(({ clause }) => clause.former ?? clause.whens[0]?.laterByMin ?? clause.changes)
     )
       return undefined;
-    const [unused] = suspect.unusedIn(last);
+    const [unused] = unusedIn(last, suspect);
     return unused && offer(unused.day ? 'other-day' : 'choice', unused, suspect);
   },
   // A day alone is often background. A clock time rarely is, nor is a day in a reply or beside the thing's name.
   function unusedNearby(suspect) {
-    const { thing, above, below, item, unusedIn } = suspect;
-    for (const note of [...unclaimed(below, suspect), ...unclaimed(above, suspect)]) {
+    const { thing, above, below, item } = suspect;
+    for (const note of [...unanswered(below, suspect), ...unanswered(above, suspect)]) {
       const { title, intent, whens } = note.clause;
-      const isRoutine = whens.some(({ repeat, lastDay }) => repeat ?? lastDay);
-      const couldTell = !isRoutine && (isLive(note) || (intent === 'detail' && !item.start && whens.some(hasClock)));
-      const unused = couldTell ? unusedIn(note) : [];
+      const isAStretch = whens.some(({ repeat, lastDay, start, end }) => repeat ?? lastDay ?? (end && !start));
+      const couldTell = !isAStretch && (isLive(note) || (intent === 'detail' && !item.start && whens.some(hasClock)));
+      const unused = couldTell ? unusedIn(note, suspect) : [];
       const [day, clock] = [unused.find(hasDay), unused.find(hasClock)];
       const isReply = note.segment.message.medium === 'chat' && note.span.start > lastNoteOf(thing).span.start;
       if (clock ?? (day && (!title || isReply || sharedWords(title, thing.title) > 0)))
@@ -65,16 +80,17 @@ const SIGNS: Check[] = [
   },
   // "Sessions are listed in BST."
   function zoneNearby({ when, item, above, below }) {
-    const namesOnlyAZone = ({ clause }: Note): boolean =>
-      !clause.whens.some(hasClock) && NAMES_A_ZONE.test(clause.text);
     if (item.start && when.zone === undefined && [...above, ...below].some(namesOnlyAZone))
       return doubtOf('zone', null);
   },
   function timeLeftInTitle({ item: { title, start }, when, thing }) {
     if (thing.first.segment.role === 'row') return undefined;
-    const hidesClock = !start && [HAS_LONE_NUMBER, OPENS_WITH_HOUR, HAS_CLOCK_WORDS].some((look) => look.test(title));
-    const hidesDay = !hasDay(when) && (HAS_DAY_WORDS.test(title) || (start && NAMES_HOLIDAY.test(title)));
+    const hidesClock = !start && MAY_HOLD_A_CLOCK.test(title);
+    const hidesDay = !hasDay(when) && (MAY_HOLD_A_DAY.test(title) || (start && NAMES_A_HOLIDAY.test(title)));
     if (hidesClock || hidesDay) return doubtOf('time-in-title', null);
+  },
+  function numberInItsOwnWords({ item, thing: { first } }) {
+    if (!item.start && first.dated && HAS_CUED_HOUR.test(first.clause.body)) return doubtOf('stray-number', null);
   },
   // "What time?" "Like 10."
   function numberBelow(suspect) {
@@ -104,11 +120,13 @@ const SIGNS: Check[] = [
   function changeThatChangedNothing(suspect) {
     const { thing, above, below } = suspect;
     const settledAt = (thing.notes.findLast(({ dated }) => dated) ?? thing.first).span.start;
+    const later = below.filter(({ span }) => span.start > settledAt);
+    const nextTopic = later.findIndex((note) => note.dated && note.clause.occasion && !mayConcern(note, suspect));
     const unheeded = [
       ...above.filter(({ segment }) => segment.role === 'subject' && /cancel|postpon/i.test(segment.excerpt.text)),
-      ...below.filter(({ span }) => span.start > settledAt),
+      ...(nextTopic < 0 ? later : later.slice(0, nextTopic)),
     ];
-    if (unheeded.some((note) => mayConcern(note, suspect) && HINTS_AT_CHANGE.test(note.clause.text)))
+    if (unheeded.some((note) => mayConcern(note, suspect) && hintsAtChange(note, thing.first)))
       return doubtOf('maybe-changed', null);
   },
 ];

@@ -16,9 +16,8 @@ export interface Suspect extends Placed {
   /** The things next to it. */
   neighbours: Placed[];
   ownerOf(note: Note): Placed | undefined;
-  /** The days and times that a note states, and those of them that no thing nearby took. */
+  /** The days and times that a note states. */
   mentionsIn(note: Note): Mention[];
-  unusedIn(note: Note): When[];
 }
 
 export type Check = (suspect: Suspect) => Doubt | undefined;

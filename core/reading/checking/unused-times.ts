@@ -4,6 +4,7 @@ import type { MentionFinder } from '../mentions/find-mentions';
 import { type ClockTime, type DayRule, isPeriod, type Mention, type When } from '../mentions/when';
 import { HALF_DAY } from '../resolving/clock';
 import type { Placed } from '../resolving/items';
+import type { Suspect } from './suspect';
 
 const MAX_SENTENCE_CHARS = 600;
 const COMING_DAYS = 180;
@@ -40,11 +41,16 @@ export function mentionsOf({ clause, segment, dated }: Note, findMentions: Menti
   );
 }
 
-/** Those of a note's days and times that none of the things has. */
-export function unusedTimes(mentions: Mention[], note: Note, things: Placed[]): When[] {
-  return mentions.flatMap(({ when: { day, start, end, zone } }) => {
-    if (day && isComing(day, note) && !things.some((one) => takesDay(one, day, note))) return { day };
+/** Those of a note's days and times that neither the suspect nor its neighbours have. */
+export function unusedIn(note: Note, suspect: Suspect): When[] {
+  const isUnused = (takes: (one: Placed) => boolean): boolean => !takes(suspect) && !suspect.neighbours.some(takes);
+  const unused: When[] = [];
+  for (const { when } of suspect.mentionsIn(note)) {
+    const { day, start, end, zone } = when;
+    if (day && day !== suspect.when.day && isUnused((one) => takesDay(one, day, note)) && isComing(day, note))
+      unused.push({ day });
     // A time in a named zone is often the same moment over again.
-    return start && zone === undefined && !things.some((one) => takesClock(one, start)) ? { start, end } : [];
-  });
+    if (start && zone === undefined && isUnused((one) => takesClock(one, start))) unused.push({ start, end });
+  }
+  return unused;
 }

@@ -157,8 +157,9 @@ export function changesPlan({ whole }: Wording): boolean {
 type Test = (wording: Wording, whens: When[]) => boolean;
 
 const SETS_EXPIRY = /\bexpires?\b/i;
+const HAVING_BEEN = anyOf`visiting, coming, attending, shopping, dining, staying, calling, donating`;
 /** Unlike "thanks for booking", these look back, whatever time they give. */
-const LOOKS_BACK = pattern`^(?:congrat|well done|thank(?:s| you) for (?!book|schedul|regist|confirm|sign|choos|agree|reserv|order)\w+ing)`;
+const LOOKS_BACK = pattern`^(?:congrat|well done|thank(?:s| you) for ${HAVING_BEEN})`;
 
 /** The first that holds is the clause's intent. */
 const INTENTS: [Intent, Test][] = [

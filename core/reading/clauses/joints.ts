@@ -13,7 +13,7 @@ export type JointKind = 'semicolon' | 'then' | 'comma' | 'and' | 'leadIn' | 'run
 
 const FRESH_START = anyOf`
   ${REMEMBER}, remind me, (i|we) (also )?(need to|have to|gotta|must), i'?ve got( to)?, i said i'?d, i'll bring,
-  no wait, (no )?hang on, wait no, no sorry, sorry, actually, scratch that, i mean, make (it|that),
+  no wait, (no )?hang on, wait no, no sorry, or no(?= (at )?\w+$), sorry, actually, scratch that, i mean, make (it|that),
   (can|could) (you|we), how about, (please|pls)(?= \w), kindly, (?<=(\d|[ap]m|day|noon|clock|thirty|row) )${PREP_VERB}`;
 
 /** "(bring boots)" and "(ID required)" are clauses of their own. */

@@ -2,6 +2,7 @@ import { hasClock, hasDay } from '../mentions/when';
 import { pattern, piece, TIME_MARK } from '../patterns';
 import { NAMED_VENUE, namesEvent, STEP_OF_OCCASION } from '../words/events';
 import { AUXILIARY, DETERMINER, PREPOSITION } from '../words/grammar';
+import { startsWithTaskVerb } from '../words/verbs';
 import { changesPlan, type Intent, intentOf, isIdle } from './intent';
 import { headOf, type Stretch } from './stretch';
 import { isNamed, wordingOf } from './wording';
@@ -52,7 +53,10 @@ const VERB_THEN_DETERMINER = pattern`^\w+ (?:\w+ )?${DETERMINER}\b`;
 export function sideOf(stretch: Stretch): Side {
   const { text, mentions } = headOf(stretch);
   const wording = wordingOf(text, mentions);
-  const { whole, body, form, leads } = wording;
+  const { whole, body, leads } = wording;
+  // "Email Ines and Paolo the slides": a capital within a sentence marks a name, not a verb that the lists lack.
+  const opensWithName = stretch.offset > 0 && /^[A-Z][a-z]+ (?:the|my) /.test(text) && !startsWithTaskVerb(text);
+  const form = opensWithName && wording.form === 'command' ? 'phrase' : wording.form;
   const whens = mentions.map(({ when }) => when);
   const day = whens.some(hasDay);
   const clock = whens.some((when) => hasClock(when) || (when.loose?.half && !day));

@@ -62,6 +62,8 @@ const CASES: { applies: Test; apart: Test }[] = [
       !left.fullCommand,
     apart: always,
   },
+  // "Could we do 1.30, swimming runs over"
+  { applies: (left, right) => left.suggests && left.dated && !left.named && right.statement, apart: always },
   // "Stand-up at 9, lunch and learn at 12"
   { applies: (left, right, joint) => joint === 'and' && right.bareVerb && !left.endsWithTime, apart: never },
   {

@@ -18,6 +18,7 @@ const SUBJECTS_HEAD_START = 4;
 
 const RUNS_FOR_A_WEEK = pattern`
   \b(?:camp|club|course|class|lesson|training|conference|fair|exam|shift|rehearsal|tryout|work|closed|closure)`;
+const SAYS_IT_IS_OPEN = pattern`\bopen$`;
 const LEAD_IN_FOLLOWS = pattern`^,? (?:i|we|remind|don'?t|can|could|please)\b`;
 const OPENS_WITH_PRONOUN = pattern`^${SUBJECT}\b`;
 
@@ -26,7 +27,11 @@ function isRoutine({ clause: { whens, title, isStatement } }: Note): boolean {
   return whens.some(({ day, lastDay, dayCount, repeat, end }) => {
     const isDaily = repeat?.unit === 'day' || (repeat?.weekdays?.length ?? 0) >= 5;
     if (isStatement && isDaily && !day && !lastDay && !dayCount) return true;
-    return end && (isDaily || (day?.form === 'weekday' && lastDay)) && !RUNS_FOR_A_WEEK.test(title);
+    return (
+      (end ?? SAYS_IT_IS_OPEN.test(title)) &&
+      (isDaily || (day?.form === 'weekday' && lastDay)) &&
+      !RUNS_FOR_A_WEEK.test(title)
+    );
   });
 }
 

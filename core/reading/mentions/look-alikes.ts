@@ -66,6 +66,7 @@ const NUMERIC_LOOK_ALIKES = {
   measured: everyMatch`(?<![\w:./]|\b(?:at|${MONTH}) )\d{1,4}(?:[-/.]\d{1,3})?(?:[ -]?${MEASURE}(?![\w'/])(?<![/.]\d+ off)|"(?= \w))`,
   fraction: everyMatch`${AFTER_A_QUANTITY_WORD}${COMMON_FRACTION}(?= (?!${FOLLOWS_A_TIME}\b|h\b|hour|hr)[a-z])`,
   verse: everyMatch`\b${SCRIPTURE} \d\d?:\d[1-46-9]\b(?! ?[ap]\.?m)`,
+  nameBeforeADate: everyMatch`(?<=\b(?:with|call|see|meet) )${MONTH}(?= \d\d?/\d)`,
   listNumber: everyMatch`(?<= )[2-9](?=\) )(?<!\([^)]{0,80})`,
   ranked: everyMatch`\b\d\d?(?:st|nd|rd|th)(?=[ -]${RANKED}\b)`,
   idiom: everyMatch`\b(?:24/7|7-eleven|${ONE_TO_ONE}|1/2 (?:day|term|a|of))(?![\w/:]|[.-]\d)(?<!(?:on|by|due) 1/1)`,

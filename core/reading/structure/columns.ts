@@ -10,7 +10,7 @@ type Column =
 /** The first that matches a column's heading says what it holds. */
 const COLUMNS: [Column, RegExp][] = [
   ['detail', pattern`^${anyOf`usual, old, original, previous, was, issued?, (date )?(set|assigned|added|created)`}\b`],
-  ['length', pattern`^${anyOf`duration, length, mins?, minutes, (total )?h(ou)?rs`}\b`],
+  ['length', pattern`^${anyOf`duration, length, run(ning)? ?time, mins?, minutes, (total )?h(ou)?rs`}\b`],
   ['end', pattern`^${anyOf`ends?, finish, until, to, out, arr, arrives?, check-?out`}\b`],
   ['day', pattern`\b${anyOf`dates?, days?, when, due, deadline`}\b`],
   [
@@ -54,6 +54,9 @@ const columnOf = (heading: string): Column => COLUMNS.find(([, words]) => words.
 
 export const headsTimes = (heading: string): boolean => ['day', 'start'].includes(columnOf(heading));
 
+/** "Appt" heads names as often as times, so the cell must tell. */
+const isATimeInFigures = ({ text, heading }: Cell): boolean => /^(?:appt|eta)$/i.test(heading) && /^\d{4}$/.test(text);
+
 /** The heading completes a bare name: "Early" under "Shift", "Rovers" under "Opponent". */
 function nameOf({ text, heading }: Cell): string {
   if (/^(?:opp|vs)/i.test(heading)) return /^(?:vs?|at|@)\W/i.test(text) ? text : `Vs ${text}`;
@@ -92,7 +95,7 @@ export function rowReader(
     ).filter(({ text }) => !IS_A_FIGURE.test(text));
     const others = moreNames.map(({ text }) => text);
     const isBrief = wordsOf(`${name?.text} ${others[0]}`).length <= MAX_NAME_WORDS && !/\d/.test(others[0] ?? '');
-    const [start] = under('start');
+    const [start = under('unknown').find(isATimeInFigures)] = under('start');
     const days = under('day').map(dayOf);
     // A time whose date cannot be read would otherwise land on today.
     if (start && days.length > 0 && !days.some(isDated) && headings.some((heading) => /date/i.test(heading)))

@@ -20,12 +20,13 @@ export const OPENER = anyOf`
   shoot(?! (a|an|the|him|her|them|me)\b), crap, damn, gosh, god, righto?, alright, all right, cool, great(?=,),
   listen(?! to), look(?=,), like, now(?=,), let me see, what was it, let'?s see(?=,| i\b), oh yeah, you know,
   well(?! (done|check|child|visit)), yeah, nah, separately, additionally, meanwhile, in addition, yes, yep, yup, and,
-  but, also, then, plus, anyway, actually, just, btw, fyi, p\.?s\.?, n\.?b\.?, lol, haha+, sorry( no(?=,? §))?(?! (for|to|about)), no{2,},
-  apologies(?! for), maybe, perhaps, finally, lastly, first(ly)?(?=,), next(?=,), after that, afterwards, by the way,
-  as (discussed|agreed|promised|usual|always), however, therefore, unfortunately, (good|great) news, one more thing,
+  but, also, then, plus, anyway, actually, just, btw, fyi, p\.?s\.?, n\.?b\.?, lol, haha+,
+  sorry( no(?=,? §))?(?! (for|to|about)), no{2,}, or no(?=,? §), apologies(?! for), maybe, perhaps, finally, lastly,
+  first(ly)?(?=,), next(?=,), after that, afterwards, by the way, as (discussed|agreed|promised|usual|always),
+  however, therefore, unfortunately, (good|great) news, one more thing,
   (two|three|four|a few|(a )?couple( of)?) things, before i forget, quick one, basically, no wait, wait(?! (for|in)),
-  scratch that, i (mean|think|guess|believe), looks like, (do|grab)(?= (lunch|dinner|coffee|drinks|brunch|breakfast)\b),
-  pda, olly, alexa, siri`;
+  scratch that, i (mean|think|guess|believe), looks like,
+  (do|grab)(?= (lunch|dinner|coffee|drinks|brunch|breakfast)\b), pda, olly, alexa, siri`;
 
 const A_REMINDER = piece`(this is |as )?(just )?(an? )?((quick|friendly|gentle|final|polite|courtesy|little|kind) )?reminders?`;
 const TO_EVERYONE = piece`( to (all )?(parents|everyone|families|staff))`;
@@ -57,8 +58,8 @@ const ARE_ASKED_TO = piece`
 export const ASKING = anyOf`
   please( do)?, do(?= (bring|wear) ), pls, plz, kindly,
   (can|could|would|will) (you|u|ya|someone|everyone|all parents|parents)( all| both| guys)?( mind| be able to| possibly)?,
-  (any chance|(i was |was )?wondering if|do you think|${GLAD_IF}) (you|u) (can|could|would),
-  are you able to, do you mind, if you could, if you can(?= (please|just)),
+  (any chance|(i was |was )?wondering if|do you think|${GLAD_IF}) (you|u) (can|could|would), are you able to,
+  do you mind, if you could, if you can(?= (please|just)),
   (when|if) you (get|have) a (chance|sec(ond)?|min(ute)?|mo(ment)?),
   (i |we )?(need|want|would like|'d like|ask|request|encourage) (you|u|everyone|all parents|parents) to,
   (i|we)'d like you to, we (kindly )?(ask|request) that( you| parents| all \w+)?,
@@ -100,10 +101,10 @@ const WHICH_NOTE = piece`((an?|the|my|your|this|another|one|some) )?(${NOTE_KIND
 /** Words that ask the app to note what follows. */
 export const NOTING = anyOf`
   (remind|remaind|remin|alert|notify|ping|warn|nudge|reminder) me( again)?, remind us,
-  (tell|inform) me(?= (to|about|of|§)), remind(?= (the|about|to|of|for|my|that|§)), help me( to)?( remember|(?= (set|add|create|schedule) )),
-  (don'?t|do not) let me forget, be (reminded|notified|alerted|told),
-  (i )?(don'?t want to|can'?t|must not|mustn'?t) forget, note to self, (write|note|jot|put|mark) down, put in(?= that),
-  reminders?(?= (to|§)),
+  (tell|inform) me(?= (to|about|of|§)), remind(?= (the|about|to|of|for|my|that|§)),
+  help me( to)?( remember|(?= (set|add|create|schedule) )), (don'?t|do not) let me forget,
+  be (reminded|notified|alerted|told), (i )?(don'?t want to|can'?t|must not|mustn'?t) forget, note to self,
+  (write|note|jot|put|mark) down, put in(?= that), reminders?(?= (to|§)),
   ${MAKE} (me |myself )?${WHICH_NOTE}${NOTE}( ${NOTE})?( set( up)?| made)?( for (me|myself))?,
   (${NOTE_KIND} ){1,2}${NOTE}, (open|update|mark|set|check|block) (up )?(my |the )?${PLANNER}( and| with)?,
   pencil( me)? in, block (out|off)( time)?, block(?= §), (put|book|pop|stick)( me)?(?= .{3,40} (in|down) §)`;

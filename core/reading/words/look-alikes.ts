@@ -26,7 +26,8 @@ export const STREET = anyOf`
   Square, Gardens, Parade, Highway, Hwy, Parkway, Pde, Tce, Cres, Ct, Pl, Grove, Mews`;
 
 /** A number after one of these is a chapter and verse, where its minutes are no round time. */
-export const SCRIPTURE = anyOf`genesis, exodus, psalms?, proverbs, isaiah, matthew, mark, luke, john, acts, romans, surah, verses?`;
+export const SCRIPTURE = anyOf`
+  genesis, exodus, psalms?, proverbs, isaiah, matthew, mark, luke, john, acts, romans, surah, verses?`;
 
 /** Things named after the sun or sitting, which are not Sunday and Saturday. */
 export const AFTER_SUN = anyOf`

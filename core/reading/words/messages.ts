@@ -1,4 +1,5 @@
 import { anyOf, piece } from '../patterns';
+import { MONTH, WEEKDAY } from './calendar';
 import { AUDIENCE } from './lead-ins';
 
 export const SIGN_OFF = anyOf`
@@ -48,7 +49,8 @@ export const BOILERPLATE = anyOf`
   missed (voice|video) call, \d+ ?% off, (promo|discount|use|verification|security) code, otp,
   one-time (pass)?(code|password), (shop|register|book|buy|order|sign up) (now|here), (learn|read|find out) more,
   free cancellation, one tap mobile, dial by your, limited time, offer (ends|valid|expires), free (shipping|delivery),
-  while (stocks|supplies) last, ^(help ?(line|desk)|hotline|customer (care|services?)|enquiries):? [\d+(][\d ()-]{5,16}\d`;
+  while (stocks|supplies) last,
+  ^(help ?(line|desk)|hotline|customer (care|services?)|enquiries):? [\d+(][\d ()-]{5,16}\d`;
 
 const KIND_OF_HOURS = piece`
   (opening|operating|office|business|store|shop|clinic|surgery|reception|working|trading|our|regular|normal|holiday|pharmacy|visiting)`;
@@ -61,13 +63,14 @@ export const OPENING_HOURS = anyOf`
   (pharmacy|store|shop|branch|lines) closes?(?= §), i (only )?work(?= §), my working (days|hours)`;
 
 export const AGREEMENT = anyOf`
-  yes+, yeah, yep, yup, sure, ok(ay)?, fine, perfect, great, deal, agreed, confirmed, absolutely, definitely, of course, will do,
-  on it, works?( fine| well)? for (me|us), (that|this|it|§) (works|suits|is (fine|good|great|perfect|ok)),
-  sounds (good|great|fine|perfect|like a plan), (i|we)('ll| will| can| plan to) (be there|attend|come|make it),
-  count (me|us) in, i'?m in, see (you|u|ya), (i'?d |would )love to, that'?s fine, no problem`;
+  yes+, yeah, yep, yup, sure, ok(ay)?, fine, perfect, great, deal, agreed, confirmed, absolutely, definitely,
+  of course, will do, on it, works?( fine| well)? for (me|us),
+  (that|this|it|§) (works|suits|is (fine|good|great|perfect|ok)), sounds (good|great|fine|perfect|like a plan),
+  (i|we)('ll| will| can| plan to) (be there|attend|come|make it), count (me|us) in, i'?m in, see (you|u|ya),
+  (i'?d |would )love to, that'?s fine, no problem`;
 
 export const CALLED_OFF = anyOf`
-  cancell?ed, called off, rained (off|out), scrapped, postponed, conceded, forfeited,
+  cancell?ed, called off, rained (off|out), scrapped, postponed, conceded, forfeited, (fell|fallen) through,
   (is|are|'s) off(?=$|[,.!]| §| (as|because|due|now|sorry|${AUDIENCE})),
   (not|n'?t|no longer) (be )?(go(ing)? ahead|happening|running|taking place|take place|meeting|needed|required|on(?=$|[,.!]| §)),
   (have|has|had|having|need|going|decided) to (cancel|postpone)(?=$|[,.!]| §| (our|on|it|as|sorry|lunch|dinner|coffee)),
@@ -79,21 +82,23 @@ export const CALLED_OFF = anyOf`
 
 export const DECLINING = anyOf`
   (can'?t|cannot|can not|can no longer|won'?t|(un|not |n'?t be |not be )able to|not going to|not gonna) (make|do|come|attend|go|join|be there),
-  ^(i |we )?can'?t(?=$|[,.!]| §| sorry| any ?more| now| after all), (doesn'?t|does not|won'?t|don'?t) (work|suit), ^(sorry |no )?not §(?=$|,| as| \w+$),
-  no good, not possible, (i'?ll|have to|gonna|need to) (pass|skip|bail|pull out|drop out|miss|give it a miss),
-  count (me|us) out, rain ?check, another time, not (free|available|around), ^no,? (thanks|sorry)$,
+  ^(i |we )?can'?t(?=$|[,.!]| §| sorry| any ?more| now| after all), (doesn'?t|does not|won'?t|don'?t) (work|suit),
+  ^(sorry |no )?not §(?=$|,| as| \w+$), no good, not possible,
+  (i'?ll|have to|gonna|need to) (pass|skip|bail|pull out|drop out|miss|give it a miss), count (me|us) out,
+  rain ?check, another time, not (free|available|around), ^no,? (thanks|sorry)$,
   (i'?m|i am|we'?re) (busy|out(?=$|[,.!]))`;
 
 export const MOVED = anyOf`
-  moved, moving(?= (it|to|from|our|the|§)), moves to,
+  moved, moving(?= (it|to|from|our|the|§)), changing(?= (it )?to §), moves to,
   (move|push|shift|switch|change|bump) (it|that|this|to|our \w+|back), pushed, pushing, shifted, switched, bumped,
   changed, rescheduled, reschedul(e|ing) (it |that )?(to|for), rearranged, rebooked, postponed, preponed, delayed,
   (brought|bring it) forward, put back, extended, revised`;
 
 export const CORRECTING = anyOf`
-  actually, make (it|that)(?= §), instead, no wait, wait no, no sorry, sorry no(?=,? §), scratch that, i meant?, correction,
-  change of (plan|time|date)s?, (time|date) change, new (time|date|slot|appointment|delivery|departure|deadline),
-  (is|are|it'?s|will|it) now, now(?= (§|starts|departs|at|on|be)), better, rather, back as (normal|usual)`;
+  actually, make (it|that)(?= §), instead, no wait, wait no, no sorry, (sorry|or) no(?=,? §), scratch that, i meant?,
+  correction, change of (plan|time|date)s?, (time|date) change,
+  new (time|date|slot|appointment|delivery|departure|deadline), (is|are|it'?s|will|it) now,
+  now(?= (§|starts|departs|at|on|be)), better, rather, back as (normal|usual)`;
 
 /** What a rota or fixture list says of a day with nothing on. */
 export const NOTHING_ON = anyOf`
@@ -109,8 +114,8 @@ export const LIST_TITLE = anyOf`
 const SLOT = anyOf`date, time, date (and|&) time, slot, appointment, booking, departure`;
 
 export const WHEN_LABEL = anyOf`
-  when, (new|revised)( ${SLOT})?,
-  ((event|appointment|appt|start|new|delivery|due|travel|journey|exam|visit|meeting|departure|show) )?(dates?|day|times?|timings?),
+  when, (new|revised)( ${SLOT}|(?=: ?(\d|${WEEKDAY}|${MONTH}))),
+  ((event|appointment|appt|start|new|delivery|due|travel|journey|exam|visit|meeting|departure|show|entry) )?(dates?|day|times?|timings?),
   (date|day) ?(and|&|/) ?time, date of \w+, starts?, ends?, end (time|date), finish, duration, length, (time )?slot,
   (arrival |delivery )?window, departs?, departure, arrives?, arrival, dep, arr, boarding( time)?, doors( open)?,
   kick[ -]?off, due, repeats?`;

@@ -10,6 +10,8 @@ export const callOff: Rule = (note, gathering) => {
   if (intent !== 'cancellation' && intent !== 'refusal') return false;
   const name = intent === 'refusal' || refersBack ? occasion : title.replace(CALLING_OFF, '').trim();
   const isNamed = keyWordsOf(name).length > 0;
+  // A table's row speaks only for itself.
+  if (!isNamed && note.segment.role === 'row') return true;
   const candidates = recentThings(gathering).filter((thing) => !differs(thing, note));
   const target = isNamed ? bestNamed(name, candidates) : candidates[0];
 

@@ -24,6 +24,7 @@ import {
 
 const THAT_OCCASION = pattern`^(?:§ )?(?:the|this|our|your) (?:meeting|call|event|session|appointment|booking|table)\b(?! with)`;
 
+const HOLDS_FOR_A_WHILE = pattern`(?<!\b(?:runs?|lasts?) )\bfor (?:up to )?\d`;
 const MAX_JOINED_WORDS = 7;
 
 const isFromSubject = ({ first }: Thing): boolean => first.segment.role === 'subject';
@@ -104,7 +105,7 @@ export const mentionAgain: Rule = (note, gathering) => {
   if (!title || (note.own && !changes) || note.segment.role === 'row' || (whens.length === 0 && intent !== 'task'))
     return false;
   // "We hold tables for 15 minutes" gives no length for the booking.
-  if (!note.dated && /\bfor (?:up to )?\d/i.test(note.clause.text)) return false;
+  if (!note.dated && HOLDS_FOR_A_WHILE.test(note.clause.text)) return false;
   const things = recentThings(gathering).filter(({ first }) => !(isListed(note) && isListed(first)));
   const changed = changes && note.dated ? thingChangedBy(note, things) : undefined;
   const thing = changed ?? things.find((one) => isSameThing(one, note, gathering));

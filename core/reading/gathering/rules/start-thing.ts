@@ -29,7 +29,9 @@ function governingDay(when: When, note: Note, { things, outline, lastDay }: Gath
     return isTimed || leadsWithDay ? day : undefined;
   }
   const isSameTalk = before.message === segment.message || before.message.medium === 'chat';
-  const carriesOver = isSameTalk && previous.status !== 'dropped' && (!own || segment.role === 'row' || followsOn);
+  const wasOnlyADay = !previous.title && before.line === segment.line;
+  const carriesOver =
+    isSameTalk && previous.status !== 'dropped' && (!own || segment.role === 'row' || followsOn || wasOnlyADay);
   return isTimed && carriesOver && !outline.over.get(note)?.day ? day : undefined;
 }
 

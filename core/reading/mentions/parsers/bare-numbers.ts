@@ -11,8 +11,9 @@ import type { ClockFace } from './clock-face';
 export type BareNumber = Found & ClockFace & { isRange: boolean };
 
 const TIME_CUE = anyOf`
-  by, from, b4, before, after, around, ard, approx(imately)?, un?till?, till?, arrive, ko, kick[ -]?off, starts?, starting, time:?, say,
-  make (it|that), (how|what) about, (can|could)( we| you| i)?( only)? do, let'?s do, actually( no)?, sorry( no)?, no wait, i meant?, rather than, instead of, not,
+  by, from, b4, before, after, around, ard, approx(imately)?, un?till?, till?, arrive, ko, kick[ -]?off, starts?,
+  starting, time:?, say, make (it|that), (how|what) about, (can|could)( we| you| i)?( only)? do, let'?s do,
+  actually( no)?, sorry( no)?, no wait, or no, i meant?, rather than, instead of, not,
   (moved?|pushed|push|changed?|switched|bumped|rescheduled|shifted)( \w+){0,3} to`;
 
 export const ENDS_THERE = pattern`^(?:$|[,.;!?)\t]|: | [^a-z\d_]| _\)| (?!of\b)${FOLLOWS_A_TIME}\b)`;
@@ -20,7 +21,9 @@ export const LOOKS_LIKE_A_YEAR = /^(?:19|20)\d\d$/;
 
 const AFTER_AT = pattern`(?:\bat|@) ?(?:${ROUGHLY} |~)?$`;
 const AFTER_CUE = pattern`(?:\b${TIME_CUE} |~|\(was )$`;
-const AFTER_FOR = pattern`\b(?:alarm|reminder|it|set|scheduled|there|here|come|over|round|ready|taxi|aim|mine|ours|be (?:at|in) (?:the )?\w+) for $`;
+const AFTER_FOR = pattern`\b${anyOf`
+  alarm, reminder, it, set, scheduled, there, here, come, over, round, ready, taxi, aim, mine, ours,
+  be (at|in) (the )?\w+`} for $`;
 const AFTER_DAY = pattern`${FOUND_DAY}(?:,|:| -)? (?:${ROUGHLY} )?$`;
 const BEFORE_DAY = pattern`^ (?:on |o[nf] the )?${FOUND_DAY}`;
 
