@@ -2,7 +2,8 @@ import type { ReadItem } from '../../model/reading';
 import { firstAnswer } from '../first-answer';
 import type { Note } from '../gathering/notes';
 import type { MentionFinder } from '../mentions/find-mentions';
-import type { Mention } from '../mentions/when';
+import { hasDay, type Mention } from '../mentions/when';
+import { pattern } from '../patterns';
 import type { Placed } from '../resolving/items';
 import { restsOnAssumption } from './assumed';
 import { mayBeInvented } from './invented';
@@ -15,6 +16,22 @@ const NEARBY_NOTES = 6;
 const NEARBY_THINGS = 2;
 
 const CHECKS = [mayBeInvented, overlooksWords, restsOnAssumption];
+const NAME_THEN_TIME = pattern`^[^§\d(]+§$`;
+
+/** "Dentist Tue 3pm", alone in its sentence and still ahead, leaves nothing to check. Most of a long list is so. */
+function isPlainEntry({ thing: { first, whens }, items, setting }: Placed, neighbours: Placed[]): boolean {
+  const [item, another] = items;
+  return (
+    first.own &&
+    !first.clause.isStatement &&
+    NAME_THEN_TIME.test(first.clause.body) &&
+    whens.every(({ day, inheritsDay }) => day && !inheritsDay) &&
+    item !== undefined &&
+    item.date > setting.written.day &&
+    !another &&
+    !neighbours.some(({ thing }) => thing.first.segment === first.segment && !thing.first.clause.whens.some(hasDay))
+  );
+}
 
 function checked(suspect: Suspect): ReadItem[] {
   const doubt = firstAnswer(CHECKS, suspect);
@@ -35,6 +52,7 @@ export function checkReading(placed: Placed[], notes: Note[], findMentions: Ment
   for (const one of placed) for (const note of one.thing.notes) owners.set(note, one);
   const ownerOf = (note: Note): Placed | undefined => owners.get(note);
   const mentionsIn = (note: Note): Mention[] => mentionsOf(note, findMentions);
+  const isCleanList = placed.length > 1 && owners.size === notes.length;
 
   return placed.flatMap((one, index) => {
     const { thing, setting, items } = one;
@@ -43,6 +61,8 @@ export function checkReading(placed: Placed[], notes: Note[], findMentions: Ment
     const position = positions.get(thing.first) ?? 0;
     const isOthers = (note: Note): boolean => ownerOf(note) !== one;
     const nearby = placed.slice(Math.max(0, index - NEARBY_THINGS), index + NEARBY_THINGS + 1);
+    const neighbours = nearby.filter((other) => other !== one);
+    if (isCleanList && isPlainEntry(one, neighbours)) return items;
     return checked({
       thing,
       setting,
@@ -54,7 +74,7 @@ export function checkReading(placed: Placed[], notes: Note[], findMentions: Ment
         .filter(isOthers)
         .reverse(),
       below: notes.slice(position + 1, position + 1 + NEARBY_NOTES).filter(isOthers),
-      neighbours: nearby.filter((other) => other !== one),
+      neighbours,
       ownerOf,
       mentionsIn,
     });
