@@ -21,6 +21,7 @@ export type Block = Phrase[];
 type PlacedBlock = TextBox & { lines: Run<Phrase> };
 
 export const BULLET = /^(?:[-*·•▪●>]|\d\d?[.)](?= \D))\s*/;
+const SENTENCE_START = /^(?:It|We|You|There|This|Please|If|Thank)\b/;
 const SENTENCE_END = /[.!?]["')]?$/;
 
 function linesUp(upper: Phrase, lower: Phrase): boolean {
@@ -71,12 +72,18 @@ function isFull(line: Phrase, next: Phrase, block: Block): boolean {
   return widthOf(line) + nextWord > 0.95 * measure;
 }
 
+/** "Art show on 16 March": a whole entry of a list whose bullets were too small to see. */
+const isDatedEntry = (line: Phrase): boolean =>
+  /\d/.test(line.day) && !opensWith('day', line) && /^[A-Z]/.test(line.text) && !/[.!?](?: |$)|,$/.test(line.text);
+
 /** The words alone show that a new line starts here. */
 function isPlainBreak(upper: Phrase, lower: Phrase, opening: Phrase): boolean {
   const isGreeting = SALUTATION.test(upper.text) && wordCount(upper.text) < 5;
   const endsSentence = upper.text.endsWith(':') || (SENTENCE_END.test(upper.text) && !/^[a-z\d]/.test(lower.text));
-  const opensMessage = SALUTATION.test(lower.text) || /^to me\b/.test(lower.text);
-  const areListed = (['day', 'time'] as const).some((part) => opensWith(part, opening) && opensWith(part, lower));
+  const opensMessage = SALUTATION.test(lower.text) || SENTENCE_START.test(lower.text) || /^to me\b/.test(lower.text);
+  const areListed =
+    (isDatedEntry(opening) && isDatedEntry(lower)) ||
+    (['day', 'time'] as const).some((part) => opensWith(part, opening) && opensWith(part, lower));
   return (
     isGreeting || endsSentence || opensMessage || SIGNS_OFF.test(lower.text) || areListed || wordCount(opening.text) < 3
   );

@@ -41,7 +41,8 @@ function labelsAmong(phrases: Phrase[]): Phrase[] {
   const isInLine = (phrase: Phrase): boolean => known.some(({ left, size }) => Math.abs(left - phrase.left) < size / 2);
   return phrases.filter((phrase) => {
     if (known.includes(phrase)) return true;
-    const value = !hasWhen(phrase) && wordCount(phrase.text) <= 3 && isInLine(phrase) && nextRight(phrase, phrases);
+    const isCaption = !hasWhen(phrase) && /\p{L}{2}/u.test(phrase.text) && wordCount(phrase.text) <= 3;
+    const value = isCaption && isInLine(phrase) && nextRight(phrase, phrases);
     return (
       value &&
       isOnlyWhen(value) &&

@@ -1,7 +1,7 @@
 import { everyMatch, pattern, piece } from '@/core/reading/patterns';
 import { MONTH, WEEKDAY } from '@/core/reading/words/calendar';
 import { repairDates } from '../repair';
-import { gapBelow, gapBeside, ofOneSize, rowsOf, runsOf, stacksOf, type TextBox, textOf, without } from './box';
+import { gapBelow, gapBeside, merge, ofOneSize, rowsOf, runsOf, stacksOf, type TextBox, textOf, without } from './box';
 import { isOnlyTime, isOnlyWhen, joined, type Phrase, phraseOf, wordCount } from './phrase';
 
 const DATE_PARTS = [WEEKDAY, MONTH, piece`\d\d?(?:st|nd|rd|th)?`, piece`20\d\d`];
@@ -9,6 +9,7 @@ const HAS_DATE_PART = DATE_PARTS.map((part) => pattern`(?:^| )${part}[.,]?(?= |$
 const DATE_FRAGMENT = pattern`^(?:(?:${DATE_PARTS.join('|')})[.,]?(?: |$)){1,2}$`;
 const MAX_DATE_GAP = 1.6;
 const CLOCK_ALONE = /^\d\d?:\d\d(?: ?[ap]m)?\W*$/i;
+const UP_TO = /^(?:-|to\b|until\b|till\b) */i;
 const BLANKS = / ?_+ ?/g;
 
 /** The printed words between the blanks of a card: "Day Wed Date 27/1 Time 11.40". */
@@ -31,6 +32,19 @@ function withoutEchoes(box: TextBox, index: number, row: TextBox[]): TextBox {
   return { ...box, text };
 }
 
+/** How many characters end one text and start the next, where their outlines overlap by more than one. */
+function sharedLength(first: TextBox, second: TextBox): number {
+  if (gapBeside(first, second) > -0.5) return 0;
+  return 1 + [...second.text].findLastIndex((_, at) => at > 0 && first.text.endsWith(second.text.slice(0, at + 1)));
+}
+
+/** "Tue 2" and "e 2/23" are one line that was outlined twice. */
+function withOverlapsSpliced(row: TextBox[]): TextBox[] {
+  return runsOf(row, (last, next) => sharedLength(last, next) > 0).map((run) =>
+    run.reduce((whole, next) => merge([whole, next], whole.text + next.text.slice(sharedLength(whole, next)))),
+  );
+}
+
 /** Puts together what was found in pieces along a line. */
 export function phrasesOf(boxes: TextBox[]): Phrase[] {
   const isSpace = (last: TextBox, next: TextBox): boolean => {
@@ -40,7 +54,7 @@ export function phrasesOf(boxes: TextBox[]): Phrase[] {
     return gap < 0.4 || !startsColumn(next, boxes);
   };
   return rowsOf(boxes)
-    .flatMap((row) => runsOf(row.map(withoutEchoes), isSpace))
+    .flatMap((row) => runsOf(withOverlapsSpliced(row).map(withoutEchoes), isSpace))
     .map((run) => phraseOf(run, repairDates(textOf(run).replace(BLANKS, ' ').replace(FORM_CAPTION, '').trim())))
     .filter(({ text }) => /[\p{L}\d&]/u.test(text));
 }
@@ -87,14 +101,15 @@ export function withDatesJoined(phrases: Phrase[]): Phrase[] {
   );
 }
 
-/** Calendars and timetables set an end time close under its start. */
+/** Calendars, timetables and posters set an end time close under its start. */
 export function withRangesJoined(phrases: Phrase[]): Phrase[] {
-  const isClock = (phrase: Phrase): boolean => isOnlyTime(phrase) && !/\d.*(?:-|to).*\d|[a-z]{3}/i.test(phrase.text);
+  const isClock = (phrase: Phrase): boolean =>
+    isOnlyTime(phrase) && !/\d.*(?:-|to).*\d|[a-z]{3}/i.test(phrase.text.replace(UP_TO, ''));
   const stacks = stacksOf(phrases, (upper, lower) => isClock(upper) && isClock(lower) && gapBelow(upper, lower) < 0.5);
   const pairs = stacks.filter(({ length }) => length === 2);
-  if (pairs.length < 2) return phrases;
+  if (pairs.length < 2 && !pairs.some(([, end]) => UP_TO.test(end?.text ?? ''))) return phrases;
   return [
     ...without(phrases, pairs.flat()),
-    ...pairs.map((pair) => phraseOf(pair, pair.map(({ time }) => time).join(' - '))),
+    ...pairs.map((pair) => phraseOf(pair, pair.map(({ time }) => time.replace(UP_TO, '')).join(' - '))),
   ];
 }

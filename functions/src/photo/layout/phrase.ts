@@ -7,6 +7,7 @@ import { MONTH, WEEKDAY } from '@/core/reading/words/calendar';
 import { type Day, daysBetween } from '@/core/time/day';
 import { dayOf } from '@/core/time/zone';
 import { merge, type TextBox, textOf } from './box';
+import { NAMES_AN_AMOUNT } from './words';
 
 export interface WhenWords {
   /** The words that name a day, or ''. */
@@ -44,8 +45,10 @@ function wordsIn(text: string, mentions: Mention[]): string {
 
 export function splitWhen(text: string): WhenWords {
   if (COLUMN_HEADING.test(text)) return { day: text, time: '', rest: '' };
+  const isAmount = (start: number, end: number): boolean =>
+    /^\d+\.\d\d$/.test(text.slice(start, end)) && NAMES_AN_AMOUNT.test(text.slice(0, start));
   const mentions = findMentions(text).filter(
-    ({ start, end, inTitle }) => !inTitle && !NO_ONE_DAY.test(text.slice(start, end)),
+    ({ start, end, inTitle }) => !inTitle && !NO_ONE_DAY.test(text.slice(start, end)) && !isAmount(start, end),
   );
   const days = mentions.filter(({ when }) => hasDay(when));
   const others = mentions.filter(({ when }) => !hasDay(when));

@@ -11,7 +11,7 @@ const LONE_CLOCK = /^\d\d?:\d\d(?: (?![a-z]{2})\S{1,4}){0,3}$/i;
 export const PRESENCE_WORDS = anyOf`online, typing, active now, last seen .*`;
 export const COMPOSER = pattern`^\W*(?:(?:type|write|send) (?:a |your )?(?:new )?|text |i|rcs |sms )?message(?: [#@]?[\w-]+|\W*(?:sms|rcs)?)$`;
 const BUTTON = anyOf`
-  (all )?inbox(es)?, mail, compose, starred, snoozed, sent( items)?, drafts, junk( email)?, spam, trash, archive, delete, reply( all)?, forward, search( mail)?,
+  (all )?inbox(es)?, (all )?mail, compose, starred, snoozed, sent( items)?, drafts, junk( email)?, spam, trash, archive, delete, reply( all)?, forward, search( mail)?,
   back, done, edit, share, more, send, view (details|booking|order), add to (calendar|wallet), track (order|package|parcel), ${PRESENCE_WORDS}`;
 const BUTTONS = pattern`^\W*(?:${BUTTON}(?: \(?\d+\)?)?\W*)+$`;
 

@@ -16,7 +16,7 @@ import { PREP_VERB, REMEMBER } from '@/core/reading/words/verbs';
 
 export const LABEL = anyOf`
   ${WHEN_LABEL}, ${NAME_LABEL}, ${DETAIL_LABEL}, ${PREP_LABEL}, flight( no\.?| number)?, train, coach, destination, origin, boards, gate closes,
-  section, row, screen, class, group, zone, pet, re, for, doctor, dentist, clinic, department, appointment, (entry|start|show|arrival) ?time, valid( on)?,
+  fare, section, row, screen, class, group, zone, pet, re, for, doctor, dentist, clinic, department, appointment, (entry|start|show|arrival) ?time, valid( on)?,
   check[ -]?(in|out), rsvp( by| to)?, bring, wear`;
 
 export const SALUTATION = pattern`^(?:${GREETING}\b|to (?:all|the) (?:residents|parents|families|staff|members))(?: (?:mrs?|ms|dr|prof)\.)?[^.?\d]{0,40}(?:\d [^.?\d]{0,20})?\.?$`;
@@ -55,6 +55,9 @@ export const CONTACT = pattern`${WEB_ADDRESS}|${PHONE_NUMBER}|${STREET_ADDRESS}`
 
 /** A line that ends in a price, or in a time that looks like one. */
 export const PRICE = pattern`(?<!(?:\b(?:at|to|from|by|${WEEKDAY}|${MONTH})|-) ?)(?<![\d.])\d+\.\d\d$`;
+
+/** The OCR has no pound sign, so only the word before it tells such an amount from a time. */
+export const NAMES_AN_AMOUNT = pattern`\b${anyOf`fares?, prices?, costs?, fees?, total, deposit, adults?, child, concessions?`}:? $`;
 
 /** These label the times within one event or journey. */
 export const STAGE_OF_EVENT = pattern`\b(?:doors?|gates?|check[ -]?in|starts?|show|ends?|return\w*|finish\w*|depart\w*|arriv\w+|board\w+)\b`;
