@@ -27,6 +27,41 @@ test.each([
   expect(readWithRival(text, rival)).toEqual([[], []]);
 });
 
+test('a line that could not be made out raises a doubt on its own item', () => {
+  const [unsure, sure] = drawnPage('Ring school Monday Saw\nYoga Friday 6pm');
+  const { items } = readPages([[{ ...unsure, unclear: true }, sure]], CONTEXT).reading;
+  expect(items.map(({ doubts }) => doubts.map(({ kind }) => kind))).toEqual([['unclear-words'], []]);
+});
+
+test('a line that was outlined twice is read once', () => {
+  const line = { size: 20, top: 0, bottom: 20 };
+  const boxes = [
+    { ...line, text: 'Audition Tue 2', left: 0, right: 140 },
+    { ...line, text: 'e 23 Feb 4pm', left: 110, right: 230 },
+  ];
+  expect(slotsOf(readPages([boxes], CONTEXT))).toEqual(['2027-02-23 16:00 Audition']);
+});
+
+test.each([
+  [
+    'a list without bullets keeps its entries apart',
+    'Dear parents,\nPlease save these dates:\nArt show on Tuesday 16 March, 5.30-7pm\nBook fair on Friday 19 March at 9.15am\nIt is a joy to teach your children.',
+    ['2027-03-16 17:30 +90 Art show', '2027-03-19 09:15 Book fair'],
+  ],
+  [
+    'an end time under its start makes a range',
+    '###Beach clean\n\nSunday          10am\n14 March        to 12.30pm',
+    ['2027-03-14 10:00 +150 Beach clean'],
+  ],
+  [
+    'a fare is no time',
+    '#Wolden Rail\nFrom: Leeds\nTo: Durham\nDate: 23 Jan 2027\nDeparts: 08:47\nCoach: C\nFare: 21.30',
+    ['2027-01-23 08:47 Train to Durham'],
+  ],
+])('%s', (_, drawing, slots) => {
+  expect(slotsOf(readPages([drawnPage(drawing)], CONTEXT))).toEqual(slots);
+});
+
 test('lines that gave no item stay in view as leftovers', () => {
   const { text, reading } = readPages([drawnPage('##Barn Dance\nAll ages welcome!\nFri 5 March, 7pm')], CONTEXT);
   expect(reading.leftovers.map(({ start, end }) => text.slice(start, end))).toEqual(['All ages welcome!']);

@@ -1,6 +1,7 @@
 import type { ReadingContext } from '@/core/model/reading';
 import { withLayoutDoubts } from './doubts/guessed-layout';
 import { rivalPages, withDigitDoubts } from './doubts/shaky-digits';
+import { withWordDoubts } from './doubts/unclear-words';
 import type { TextBox } from './layout/box';
 import { rebuildText } from './rebuild-text';
 import { repairAndRead } from './repair-and-read';
@@ -14,6 +15,7 @@ export function readPages(pages: TextBox[][], context: ReadingContext, remarks: 
   const rivals = rivalPages(pages)
     .map(read)
     .map((rival) => (rival.ok ? rival.reading.items : []));
-  const items = withLayoutDoubts(withDigitDoubts(result.reading.items, rivals), result.text, pages, context);
-  return { ...result, reading: { ...result.reading, items } };
+  const { text, reading } = result;
+  const placed = withLayoutDoubts(withDigitDoubts(reading.items, rivals), text, pages, context);
+  return { ...result, reading: { ...reading, items: withWordDoubts(placed, text, pages) } };
 }

@@ -5,7 +5,9 @@ import { OTHER_TEXT_HEADING } from '@/core/reading/wrapping/unwrap';
 import { type Day, daysBetween } from '@/core/time/day';
 import { toWallTime } from '@/core/time/zone';
 import { endsInStamp } from '../kinds/chat';
+import { datesAPlan } from '../kinds/page';
 import { type TextBox, without } from '../layout/box';
+import { fieldOf } from '../layout/fields';
 import { phrasesOf, withDatesJoined } from '../layout/fragments';
 import { statusBarOf } from '../layout/screen';
 import { CONTACT, PAPERWORK, PRICE, STAGE_OF_EVENT } from '../layout/words';
@@ -13,7 +15,7 @@ import { MAX_LAYOUT_BOXES } from '../rebuild-text';
 import { mayBeInvented } from './invented';
 import { mayBeMisplaced } from './misplaced';
 import { givesEnd, givesStart, isCalendarDate, type Printed, printedOn, type Stated, statedIn } from './print';
-import type { Suspect } from './suspect';
+import { type Suspect, wordsBehind } from './suspect';
 
 const SIGNS = [mayBeInvented, mayBeMisplaced];
 const COMING_DAYS = 180;
@@ -30,7 +32,9 @@ function datingOf({ date }: ReadItem, own: Stated[], inPlans: Stated[]): Suspect
   return days.length > 0 ? 'name' : 'nothing';
 }
 
-function isUnusedDay({ when, day }: Printed, items: ReadItem[], today: Day): boolean {
+function isUnusedDay({ when, day, line }: Printed, items: ReadItem[], today: Day): boolean {
+  // Among other words, 1/2 is as often a fraction or a flat's number.
+  if (!/[a-z]/i.test(line.day) && !datesAPlan(line) && !fieldOf(line).label) return false;
   const daysAway = daysBetween(today, day ?? today);
   return (
     when.day?.form === 'date' && daysAway > 0 && daysAway <= COMING_DAYS && !items.some(({ date }) => date === day)
@@ -60,7 +64,7 @@ function suspectsOf(items: ReadItem[], text: string, pages: TextBox[][], context
   const unusedTimes = open.filter((time) => isUnusedTime(time, items));
 
   return items.map((item) => {
-    const words = item.source.map(({ start, end }) => text.slice(start, end)).join('\n');
+    const words = wordsBehind(item, text);
     const datedBy = datingOf(item, statedIn(words, context), inPlans);
     const others = items.filter(({ source }) => source[0]?.start !== item.source[0]?.start);
     const isPieced = words.includes(' | ');

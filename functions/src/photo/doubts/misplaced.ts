@@ -13,18 +13,18 @@ const STRAY_FIGURE = /^\d\d?(?: |$)| \d\d?[.:/]\d\d\b/;
 const CALENDAR_NUMBERS = 7;
 const NEARBY_LINES = 4;
 
-/** How far some print is from the nearest line that names the item or its day. */
-function linesAway({ line }: Printed, { item, lines, printed }: Suspect): number {
-  const dayLines = printed.filter(({ day }) => day === item.date).map((day) => day.line);
-  const position = lines.indexOf(line);
-  const distances = lines.flatMap((own, index) =>
-    dayLines.includes(own) || sharedWords(own.text, item.title) > 0 ? Math.abs(index - position) : [],
-  );
-  return Math.min(lines.length, ...distances);
+/** The print closest to a line that names the item or its day, and how many lines away it is. */
+function nearest(choices: Printed[], { item, lines, printed }: Suspect): (Printed & { linesAway: number }) | undefined {
+  if (choices.length === 0) return undefined;
+  const dayLine = printed.find(({ day }) => day === item.date)?.line;
+  const titleLine = best(lines, ({ text }) => sharedWords(text, item.title));
+  const own = [titleLine, dayLine].flatMap((line) => (line ? lines.indexOf(line) : []));
+  const measured = choices.map((choice) => {
+    const position = lines.indexOf(choice.line);
+    return { ...choice, linesAway: Math.min(...own.map((index) => Math.abs(index - position))) };
+  });
+  return best(measured, ({ linesAway }) => -linesAway);
 }
-
-const nearest = (choices: Printed[], suspect: Suspect): Printed | undefined =>
-  best(choices, (choice) => -linesAway(choice, suspect));
 
 /** The layout chose one day and time for the whole page, and could have chosen others. */
 const isTheOneEvent = ({ isPieced, others }: Suspect): boolean =>
@@ -41,10 +41,10 @@ const SIGNS: Sign[] = [
     const { item, others, lines, printed, unusedTimes } = suspect;
     // A ticket has more times than its journey needs.
     if (item.start && (!isTheOneEvent(suspect) || meansOf(lines))) return undefined;
-    const mayBeOnItsDay = ({ line }: Printed): boolean =>
-      !line.day || printed.some((date) => date.line === line && date.day === item.date);
+    const dayLines = new Set(printed.filter(({ day }) => day === item.date).map(({ line }) => line));
+    const mayBeOnItsDay = ({ line }: Printed): boolean => !line.day || dayLines.has(line);
     const time = nearest(unusedTimes.filter(mayBeOnItsDay), suspect);
-    if (time?.start && (others.length === 0 || linesAway(time, suspect) <= NEARBY_LINES))
+    if (time?.start && (others.length === 0 || time.linesAway <= NEARBY_LINES))
       return layoutDoubt('unused-time', { date: item.date, start: time.start });
   },
   function timeWithNoDay({ item, datedBy }) {

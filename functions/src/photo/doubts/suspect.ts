@@ -24,6 +24,9 @@ export interface Suspect {
   now: Clock;
 }
 
+export const wordsBehind = ({ source }: ReadItem, text: string): string =>
+  source.map(({ start, end }) => text.slice(start, end)).join('\n');
+
 export type Sign = Case<Suspect, Doubt>;
 
 const REASONS = {

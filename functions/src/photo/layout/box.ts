@@ -5,6 +5,8 @@ export interface TextBox {
   text: string;
   /** A second reading with other digits, where the OCR found one plausible. */
   rival?: string;
+  /** The OCR could settle on no one reading. */
+  unclear?: boolean;
   /** The height of one of its lines. */
   size: number;
   left: number;

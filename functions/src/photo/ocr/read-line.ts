@@ -9,6 +9,7 @@ import { isStrange } from './word-cost';
 export interface ReadLine extends Strip {
   text: string;
   rival?: string;
+  unclear?: boolean;
   confidence: number;
 }
 
@@ -34,6 +35,11 @@ const SURE_OF_WORDS = 0.9;
 const SURE_OF_DIGITS = 0.96;
 const SURE_SHARE = 0.9;
 const RIVAL_ODDS = 0.08;
+const UNCLEAR_SHARE = 0.5;
+const UNCLEAR_CONFIDENCE = 0.75;
+
+/** A look that skips a hard word has less to be unsure of, so each character seen counts in its favour. */
+const ODDS_PER_CHARACTER = 2;
 
 /** The first and last inked step of each stretch between wide gaps, such as those between table cells. */
 function stretchesOf(steps: Step[], { length, height }: Strip): [first: number, last: number][] {
@@ -58,6 +64,12 @@ const ONE_AS_A_LETTER = /\bl(?=o?am\b)/;
 const digitsOf = (text: string): string => text.replace(/\D/g, '');
 const lettersOf = (text: string): string => text.replace(/\W/g, '').toLowerCase();
 
+/** The share of the weight that has the same letters as `text`. */
+function agreementWith(text: string, spellings: Spelling[]): number {
+  const agreeing = spellings.filter((other) => lettersOf(other.text) === lettersOf(text));
+  return sum(agreeing.map(({ weight }) => weight)) / sum(spellings.map(({ weight }) => weight));
+}
+
 function isGoodEnough(steps: Step[], isDense: boolean): boolean {
   const spellings = spell(steps);
   const likeliest = spellings[0]?.text ?? '';
@@ -65,19 +77,26 @@ function isGoodEnough(steps: Step[], isDense: boolean): boolean {
   if (isDense && !hasNumbers) return true;
   const needed = hasNumbers ? SURE_OF_DIGITS : SURE_OF_WORDS;
   if (confidenceOf(steps) < needed || likeliest.split(' ').some(isStrange)) return false;
-  const agreeing = spellings.filter(({ text }) => lettersOf(text) === lettersOf(likeliest));
-  return sum(agreeing.map(({ weight }) => weight)) > SURE_SHARE * sum(spellings.map(({ weight }) => weight));
+  return agreementWith(likeliest, spellings) > SURE_SHARE;
 }
 
-function choose(looks: Step[][]): Pick<ReadLine, 'text' | 'rival' | 'confidence'> {
-  const spellings = looks.flatMap(spell).map((one) => ({ ...one, text: one.text.replace(ONE_AS_A_LETTER, '1') }));
+function votesOf(look: Step[]): Spelling[] {
+  const spellings = spell(look);
+  const odds = ODDS_PER_CHARACTER ** lettersOf(spellings[0]?.text ?? '').length;
+  return spellings.map(({ text, weight }) => ({ text: text.replace(ONE_AS_A_LETTER, '1'), weight: odds * weight }));
+}
+
+function choose(looks: Step[][]): Omit<ReadLine, keyof Strip> {
+  const spellings = looks.flatMap(votesOf);
   const [{ text, weight } = { text: '', weight: 0 }, ...others] = pooled(spellings);
   const rival = others.find((other) => other.weight > RIVAL_ODDS * weight && digitsOf(other.text) !== digitsOf(text));
   const withEleven = text.replace(ONE_IN_THE_MORNING, '11');
+  const confidence = Math.max(...looks.map(confidenceOf));
   return {
     text,
     rival: withEleven === text ? rival?.text : withEleven,
-    confidence: Math.max(...looks.map(confidenceOf)),
+    unclear: confidence < UNCLEAR_CONFIDENCE || agreementWith(text, spellings) < UNCLEAR_SHARE,
+    confidence,
   };
 }
 

@@ -70,9 +70,9 @@ function plumbColumns(lines: ReadLine[], reach: number, size: number): ReadLine[
   return lines.map((line) => ({ ...line, x: edgeOf(line, 0, lean), length: line.length / (1 + lean.fan * line.y) }));
 }
 
-function toBox({ text, rival, x, y, length, height }: ReadLine): TextBox {
+function toBox({ text, rival, unclear, x, y, length, height }: ReadLine): TextBox {
   const [left, top] = [x - length / 2, y - height / 2];
-  return { text, rival, size: height, left, top, right: left + length, bottom: top + height };
+  return { text, rival, unclear, size: height, left, top, right: left + length, bottom: top + height };
 }
 
 /** Takes the perspective out of a nearly level page, by the lean under which its rows and columns line up best. */
