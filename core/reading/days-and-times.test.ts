@@ -112,6 +112,8 @@ test.each([
   'Read section 4.15 and pages 10-12',
   'Find a 24h garage',
   'Deliver the box to 12 March Street',
+  'Collect the keys at 1130 NE 4th Avenue',
+  'Leave the parcel at 945 W. Lake Street',
   'Watch "Saturday Night Fever" with Lu',
   'Write the weekly report',
   'Buy Christmas cards',

@@ -6,7 +6,7 @@ import { DAY_MS } from '@/core/time/clock';
 import { type Day, daysFrom, shiftDay } from '@/core/time/day';
 import { dayOf, type Zone } from '@/core/time/zone';
 import type { RecordIndex } from './record-index';
-import { mondaysShelved, SHELF } from './shelves';
+import { SHELF } from './shelves';
 
 /** Make a new view after each change: it remembers its answers. */
 export function viewOf(index: RecordIndex): Plan {
@@ -44,7 +44,7 @@ export function viewOf(index: RecordIndex): Plan {
       // A UTC week reaches from the local Sunday before it to the Tuesday after.
       const earliestMonday = shiftDay(first, -8);
       let last = shiftDay(first, -1);
-      for (const monday of mondaysShelved(index.shelfNames(), ['week', 'unscheduled'])) {
+      for (const monday of index.mondaysWithItems()) {
         if (monday < earliestMonday) continue;
         for (const day of daysFrom(shiftDay(monday, -1), 10)) {
           if (day <= last) continue;
@@ -54,7 +54,7 @@ export function viewOf(index: RecordIndex): Plan {
       }
     },
     *unscheduledBefore(day) {
-      for (const monday of mondaysShelved(index.shelfNames(), ['unscheduled']).reverse()) {
+      for (const monday of [...index.mondaysWithItems()].reverse()) {
         if (monday >= day) continue;
         yield* shelved<'items'>(SHELF.unscheduled(monday))
           .filter((item) => item.date < day)

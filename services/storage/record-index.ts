@@ -1,7 +1,8 @@
 import { type Entry, entryKey, outranks } from '@/core/model/entry';
 import type { Collection } from '@/core/model/records';
+import type { Day } from '@/core/time/day';
 import { looksWhole, unpackPiece } from './piece';
-import { SHELF, shelfOf } from './shelves';
+import { mondayOfShelf, SHELF, shelfOf } from './shelves';
 import { reportTrouble } from './trouble';
 
 /** Past this many look-ups, opening everything is cheaper than searching for each. */
@@ -20,6 +21,7 @@ export class RecordIndex {
   readonly unsettled = new Set<string>();
   private readonly shelves = new Map<string, Shelf>();
   private readonly newest = new Map<string, { entry: Entry; shelf: string }>();
+  private mondays: Day[] | undefined;
 
   addPiece(shelf: string, piece: string): void {
     if (looksWhole(piece)) this.shelf(shelf).unopened.push(piece);
@@ -28,6 +30,12 @@ export class RecordIndex {
 
   shelfNames(): Iterable<string> {
     return this.shelves.keys();
+  }
+
+  /** The weeks that have shelves of items, in order. */
+  mondaysWithItems(): readonly Day[] {
+    this.mondays ??= [...new Set([...this.shelves.keys()].flatMap((shelf) => mondayOfShelf(shelf) ?? []))].sort();
+    return this.mondays;
   }
 
   on(shelf: string): Entry[] {
@@ -92,7 +100,11 @@ export class RecordIndex {
 
   private shelf(name: string): Shelf {
     let shelf = this.shelves.get(name);
-    if (!shelf) this.shelves.set(name, (shelf = { unopened: [], entries: new Map() }));
+    if (!shelf) {
+      shelf = { unopened: [], entries: new Map() };
+      this.shelves.set(name, shelf);
+      if (this.mondays && mondayOfShelf(name)) this.mondays = undefined;
+    }
     return shelf;
   }
 

@@ -28,8 +28,7 @@ export function shelfOf(entry: Entry): string {
   return entry.record.deletedAt === null ? entry.collection : SHELF.deleted(entry.record.id);
 }
 
-/** The Mondays of the weeks that have shelves of these kinds, in order. */
-export function mondaysShelved(shelves: Iterable<string>, kinds: readonly (keyof typeof SHELF)[]): Day[] {
-  const matching = [...shelves].filter((shelf) => kinds.some((kind) => shelf.startsWith(kind)));
-  return [...new Set(matching.map((shelf) => shelf.slice(-'YYYY-MM-DD'.length)))].sort();
+/** The Monday of a shelf that holds a week's items. */
+export function mondayOfShelf(shelf: string): Day | undefined {
+  return /^(?:week|unscheduled)\/(.+)/.exec(shelf)?.[1];
 }

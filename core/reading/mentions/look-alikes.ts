@@ -51,6 +51,8 @@ const LABELLED_PAIR = piece`\b(?:years?|grades?|size|flat|unit|apartment|no\.|sc
 const COMMON_FRACTION = piece`(?:1/[2348]|2/3|3/[48]|[57]/8|\d\d?/16)`;
 const AFTER_A_QUANTITY_WORD = piece`(?<=\b(?:an?|and|buy|get|add|of|need|about|only|x|\d) )`;
 const ONE_TO_ONE = piece`1[-:/]1|1-2-1|(?:1|one)[ -](?:on|to)[ -](?:1|one)`;
+/** "Mill", "N. Main" or "SW 28th", with the space after it. */
+const STREET_NAME = piece`(?:(?:[NS][EW]?|[EW])\.? )?(?:(?:[A-Z][a-z]+|\d{1,3}(?:st|nd|rd|th)) ){1,2}`;
 
 const NUMERIC_LOOK_ALIKES = {
   phone: everyMatch`
@@ -71,7 +73,7 @@ const NUMERIC_LOOK_ALIKES = {
   ranked: everyMatch`\b\d\d?(?:st|nd|rd|th)(?=[ -]${RANKED}\b)`,
   idiom: everyMatch`\b(?:24/7|7-eleven|${ONE_TO_ONE}|1/2 (?:day|term|a|of))(?![\w/:]|[.-]\d)(?<!(?:on|by|due) 1/1)`,
   address: new RegExp(
-    piece`(?<![\w:./-])\d{1,5}(?:/\d+)?(?= (?:[A-Z][a-z]+ ){1,2}${STREET}\b)|\b\d+(?:st|nd|rd|th)(?= ${STREET}\b(?!\.? [A-Z]))`,
+    piece`(?<![\w:./-])\d{1,5}(?:/\d+)?(?= ${STREET_NAME}${STREET}\b)|\b\d+(?:st|nd|rd|th)(?= ${STREET}\b(?!\.? [A-Z]))`,
     'g',
   ),
 };
