@@ -16,7 +16,7 @@ const SHORT_FORM_OR_END = pattern`(?:\b${anyOf`
 const SHORT_DATE = pattern`\b(?=[a-z]{3,5}$)(?:${MONTH}|${WEEKDAY})$`;
 const DATE_CONTINUES = pattern`^(?:[\d(@&-]|(?:${MONTH}|at|the \d\w*|from|and|to|morning|afternoon|evening|night)\b)`;
 const TIME_CONTINUES = pattern`^(?:${WEEKDAY}|${TOMORROW}|${MONTH}|${ZONE_NAMES.piece})\b(?!'s|:| is\b)`;
-const SAINT_OR_INITIAL = /(?:^|\b(?:at|to|in|of) )St$|(?:^|[a-z.] )(?<!(?:oom|lock|all|ate|oach) )[A-HJ-Z]$/;
+const SAINT_OR_INITIAL = /(?:^|\b(?:at|to|in|of) )St$|(?:^|[a-z.] )(?<!(?:oom|lock|all|ate|oach) )[A-HJ-Z]$|\d{3} [NSEW]$/;
 const ORDINAL_OR_STREET = /\d ?st$|[a-z] St$/;
 
 function endsSentence(before: string, mark: string, after: string): boolean {
