@@ -68,29 +68,72 @@ service cloud.firestore {
         && count == 8))))))));
     }
 
+    function isTextOrNull(value, max) {
+      return value == null || isText(value, 1, max);
+    }
+
+    function isSpan(span) {
+      return span.size() == 3 && isDay(span.lastDay)
+        && (span.arrival == null || isClock(span.arrival))
+        && (span.leaving == null || isClock(span.leaving));
+    }
+
+    function isRepeat(repeat) {
+      return repeat.size() == 3 && repeat.rule.matches('FREQ=[A-Z0-9=;,-]{1,295}')
+        && (repeat.clock == null || isClock(repeat.clock))
+        && isText(repeat.zone, 1, 64);
+    }
+
+    // What an item has, and one of its occurrences may have of its own.
+    function ownFields() {
+      return ['title', 'kind', 'date', 'start', 'durationMin', 'allDay', 'span', 'place', 'notes', 'link', 'timeWords',
+        'reminderOffsetMin'];
+    }
+
+    function areOwnFields(fields) {
+      return isText(fields.get('title', '-'), 1, 200)
+        && fields.get('kind', 'task') in ['task', 'event']
+        && isDay(fields.get('date', '2000-01-01'))
+        && (fields.get('start', null) == null || isInstant(fields.start))
+        && (fields.get('durationMin', null) == null || isInt(fields.durationMin, 5, 1440))
+        && fields.get('allDay', false) is bool
+        && (fields.get('span', null) == null || isSpan(fields.span))
+        && isTextOrNull(fields.get('place', null), 300)
+        && isTextOrNull(fields.get('notes', null), 4000)
+        && (fields.get('link', null) == null || fields.link.size() <= 2000 && fields.link.matches('(?is)https?://.*'))
+        && isTextOrNull(fields.get('timeWords', null), 60)
+        && (fields.get('reminderOffsetMin', null) == null || isInt(fields.reminderOffsetMin, 0, 40320));
+    }
+
     function isItem(item) {
-      return hasOnly(item, ['title', 'date', 'start', 'durationMin', 'allDay', 'reminderOffsetMin', 'status', 'source',
-          'sourceText', 'timeWords', 'link', 'captureId', 'planId', 'targetCalendarId', 'externalRefs', 'createdAt'])
-        && isText(item.title, 1, 200)
-        && isDay(item.date)
-        && (item.start == null || isInstant(item.start))
-        && (item.durationMin == null || isInt(item.durationMin, 5, 1440))
-        && item.allDay is bool
-        && (item.reminderOffsetMin == null || isInt(item.reminderOffsetMin, 0, 40320))
+      return hasOnly(item, ownFields().concat(['repeat', 'status', 'source', 'sourceText', 'sourceSpans', 'uid',
+          'captureId', 'planId', 'targetCalendarId', 'externalRefs', 'createdAt']))
+        && item.keys().hasAll(['title', 'date', 'start', 'durationMin', 'allDay', 'link', 'timeWords', 'reminderOffsetMin'])
+        && areOwnFields(item)
+        && (item.get('repeat', null) == null || isRepeat(item.repeat))
         && item.status in ['proposal', 'planned', 'done']
         && item.source in ['typed', 'voice', 'share', 'photo', 'commitment']
         && (item.sourceText == null || isText(item.sourceText, 0, 2000))
-        && (item.timeWords == null || isText(item.timeWords, 1, 60))
-        && (item.link == null || item.link.size() <= 2000 && item.link.matches('(?is)https?://.*'))
+        && item.get('sourceSpans', '').matches('[0-9 -]{0,200}')
+        && isTextOrNull(item.get('uid', null), 500)
         && (item.captureId == null || isId(item.captureId))
         && (item.planId == null || isId(item.planId))
-        && (item.targetCalendarId == null || isText(item.targetCalendarId, 1, 1100))
+        && isTextOrNull(item.targetCalendarId, 1100)
         && areRefs(item.externalRefs)
         && isInstant(item.createdAt);
     }
 
+    function isOccurrence(occurrence) {
+      return hasOnly(occurrence, ['status', 'changes'])
+        && occurrence.id.matches('.+_[0-9-]{10}')
+        && occurrence.status in ['planned', 'done', 'removed']
+        && occurrence.changes.keys().hasOnly(ownFields())
+        && areOwnFields(occurrence.changes);
+    }
+
     function isPrep(prep) {
-      return hasOnly(prep, ['itemId', 'text', 'done', 'order'])
+      return hasOnly(prep, ['itemId', 'text', 'done', 'order', 'isLeftOut'])
+        && prep.get('isLeftOut', true) == true
         && isId(prep.itemId)
         && isText(prep.text, 1, 120)
         && prep.done is bool
@@ -139,6 +182,7 @@ service cloud.firestore {
 
     function isLiveRecord(collection, record) {
       return collection == 'items' ? isItem(record)
+        : collection == 'occurrences' ? isOccurrence(record)
         : collection == 'preps' ? isPrep(record)
         : collection == 'captures' ? isCapture(record)
         : collection == 'plans' ? isPlan(record)
@@ -155,7 +199,8 @@ service cloud.firestore {
 
       match /{collection}/{id} {
         function isOwnPlan() {
-          return collection in ['items', 'preps', 'captures', 'plans', 'sessions', 'settings'] && isLiveAccount(uid);
+          return collection in ['items', 'occurrences', 'preps', 'captures', 'plans', 'sessions', 'settings']
+            && isLiveAccount(uid);
         }
 
         function isWellFormed(record) {

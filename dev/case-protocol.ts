@@ -2,6 +2,7 @@ import { createInterface } from 'node:readline';
 import * as z from 'zod/mini';
 import type { ReadingContext, ReadItem } from '../core/model/reading';
 import { toInstant } from '../core/time/zone';
+import { listItems } from './listed-items';
 
 const caseSchema = z.object({
   id: z.union([z.string(), z.number()]),
@@ -30,6 +31,7 @@ export async function answerCases(read: CaseReader): Promise<void> {
   for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
     if (!line.trim()) continue;
     const { id, now, tz, locale, ...input } = caseSchema.parse(JSON.parse(line));
-    console.log(JSON.stringify({ id, items: await read(input, contextAt(now, tz, locale)) }));
+    const context = contextAt(now, tz, locale);
+    console.log(JSON.stringify({ id, items: listItems(await read(input, context), context) }));
   }
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
-import { put, remove, removeItem } from '@/core/model/change';
+import { put, remove } from '@/core/model/change';
 import { DEFAULT_SETTINGS } from '@/core/model/records';
+import { removeItem } from '@/core/series/edit-item';
 import { storedRows } from '@/dev/sample-plan';
 import { exportFile, pickFile } from '@/services/backup-files';
 import { SEEDED } from '@/test/support/arbitraries';
@@ -148,7 +149,7 @@ test.each([
   ['other JSON', () => '[null]', /isn’t a Dayleaf backup/],
   ['one bad record', (file) => file.replace('"sessionsPerWeek":3', '"sessionsPerWeek":99'), /damaged/],
   ['a deletion', (file) => file.replace('"deletedAt":null', `"deletedAt":${NOW}`), /damaged/],
-  ['a newer version', (file) => file.replace('"version":1', '"version":2'), /newer version/],
+  ['a newer version', (file) => file.replace('"version":2', '"version":3'), /newer version/],
 ])('%s changes nothing, and its fault is named', async (_, spoil, fault) => {
   const file = await backupOf(records);
   await phoneWith();

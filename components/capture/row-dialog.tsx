@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import type { RowEdit } from '@/core/capture/row-edit';
 import type { PreviewRow } from '@/core/capture/preview';
-import { changedFields, errorsIn, formOf, type ItemForm, prepLinesOf, timingOf } from '@/core/editor/item-form';
+import { errorsIn, formOf, type ItemForm, prepLinesOf, timingOf } from '@/core/editor/item-form';
+import { changedFields } from '@/core/model/changed-fields';
 import { oneLine } from '@/core/model/text';
 import { newId } from '@/services/ids';
 import { editRow } from '@/stores/capture/draft-store';

@@ -79,7 +79,7 @@ function PrepLine({ prep }: { prep: Prep }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.prep}>
-      <Checkbox label={prep.text} isChecked={prep.done} onChange={(done) => tickPrep(prep.id, done)} />
+      <Checkbox label={prep.text} isChecked={prep.done} onChange={(done) => tickPrep(prep, done)} />
       <Text variant="small" color="muted" style={[layout.fill, prep.done && styles.struck]}>
         {prep.text}
       </Text>

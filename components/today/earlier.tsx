@@ -21,7 +21,7 @@ export function Earlier({ fresh }: { fresh: Item[] }): ReactNode {
   const zone = useZone();
   const wording = useWording();
   const [count, setCount] = useState(FIRST_COUNT);
-  const unfinished = take(usePlan().unscheduledBefore(today), count + 1);
+  const unfinished = take(usePlan().openTasksBefore(today, zone), count + 1);
   const shown = unfinished.slice(0, count).filter((item) => !fresh.includes(item));
   const freshDays = byDay(
     fresh.filter((item) => dayOfItem(item, zone) < today),

@@ -5,7 +5,7 @@ import type { Collection, LiveRecord } from '../model/records';
 import type { Instant } from '../time/zone';
 
 const FORMAT = 'dayleaf-backup';
-const VERSION = 1;
+const VERSION = 2;
 /** Enough of a file's start to hold its format, however it was indented. */
 const HEAD_CHARS = 100;
 

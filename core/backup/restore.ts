@@ -1,6 +1,7 @@
 import { put, stamp } from '../model/change';
 import { type Entry, entryKey } from '../model/entry';
 import type { Settings } from '../model/records';
+import { seriesIdOf } from '../series/ids';
 import type { Instant } from '../time/zone';
 import type { BackupEntry } from './backup-file';
 
@@ -18,7 +19,8 @@ export interface Restoration {
 
 /** The record that this one is deleted with: a prep's item, a session's weekly plan, or else itself. */
 function ownerKey(entry: BackupEntry): string {
-  if (entry.collection === 'preps') return entryKey('items', entry.record.itemId);
+  if (entry.collection === 'preps') return entryKey('items', seriesIdOf(entry.record.itemId));
+  if (entry.collection === 'occurrences') return entryKey('items', seriesIdOf(entry.record.id));
   if (entry.collection === 'sessions') return entryKey('plans', entry.record.planId);
   return entryKey(entry.collection, entry.record.id);
 }

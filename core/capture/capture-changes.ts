@@ -1,8 +1,9 @@
-import { type Change, put, remove, removeItem, wasEditedSinceCreation } from '../model/change';
+import { type Change, put, remove, wasEditedSinceCreation } from '../model/change';
 import { groupBy } from '../model/collections';
 import { LIMITS } from '../model/limits';
 import type { Plan } from '../model/plan';
 import type { Capture, Item } from '../model/records';
+import { removeItem } from '../series/edit-item';
 import type { Instant, Zone } from '../time/zone';
 import { itemChanges } from './item-records';
 import type { Preview } from './preview';

@@ -31,8 +31,13 @@ export function joinParagraphs(first: string, second: string): string {
 /** `offset` is where the second reading's text starts within the first's. */
 export function joinReadings(first: Reading, second: Reading, offset: number): Reading {
   const shift = ({ start, end }: TextSpan): TextSpan => ({ start: start + offset, end: end + offset });
+  const shifted = <T extends { source: TextSpan[] }>(entry: T): T => ({ ...entry, source: entry.source.map(shift) });
   return {
-    items: [...first.items, ...second.items.map((item) => ({ ...item, source: item.source.map(shift) }))],
+    items: [...first.items, ...second.items.map(shifted)],
+    maybes: [...first.maybes, ...second.maybes.map(shifted)],
+    changes: [...first.changes, ...second.changes.map(shifted)],
+    questions: [...first.questions, ...second.questions.map(shifted)],
+    times: [...first.times, ...second.times.map((time) => ({ ...time, words: shift(time.words) }))],
     leftovers: [...first.leftovers, ...second.leftovers.map(shift)],
   };
 }

@@ -1,4 +1,4 @@
-import { changedFields } from '../editor/item-form';
+import { changedFields } from '../model/changed-fields';
 import type { Doubt, ReadItem } from '../model/reading';
 import type { RowEdit } from './row-edit';
 

@@ -1,7 +1,7 @@
 import { groupBy } from '../model/collections';
 import { dayOfItem, resolveTiming } from '../model/item';
 import { LIMITS } from '../model/limits';
-import type { Reading, ReadItem, TextSpan } from '../model/reading';
+import { newReadItem, type Reading, type ReadItem, type TextSpan } from '../model/reading';
 import type { Capture } from '../model/records';
 import { oneLine, shorten } from '../model/text';
 import { type BusyPeriod, conflictsWith } from '../schedule/busy';
@@ -75,17 +75,7 @@ function promote({ anchor, words }: Leftover, read: Read, today: Day): Candidate
   const line = oneLine(words);
   const asListLine = read(`- ${line}`);
   const title = shorten(line.charAt(0).toUpperCase() + line.slice(1), LIMITS.titleChars);
-  const plain = {
-    title,
-    date: today,
-    start: null,
-    durationMin: null,
-    allDay: false,
-    timeWords: null,
-    link: null,
-    prep: [],
-    doubts: [],
-  };
+  const plain = newReadItem({ title, date: today, source: [anchor.span] });
   const [only, second] = asListLine.ok ? asListLine.reading.items : [];
   return { anchor, words, item: { ...(only && !second ? only : plain), source: [anchor.span] } };
 }

@@ -1,17 +1,9 @@
 import * as z from 'zod/mini';
-import { idSchema, instantSchema, textOf } from '../model/fields';
+import { idSchema, instantSchema, textOf, zoneSchema } from '../model/fields';
 import { LIMITS } from '../model/limits';
 import { readingSchema } from '../model/reading';
 import { defineEndpoint } from './endpoint';
 import { entitlementSchema, trialSchema } from './quota';
-
-function isZone(timeZone: string): boolean {
-  try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
-  } catch {
-    return false;
-  }
-}
 
 const sourceSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('text'), text: z.string() }),
@@ -42,7 +34,7 @@ export const parseTextEndpoint = defineEndpoint({
     attemptId: idSchema,
     consent: z.boolean(),
     source: sourceSchema,
-    context: z.object({ now: instantSchema, zone: textOf(1, 64).check(z.refine(isZone)), locale: textOf(1, 100) }),
+    context: z.object({ now: instantSchema, zone: zoneSchema, locale: textOf(1, 100) }),
     /** The trial as this device knows it. It can only shorten the caller's own. */
     deviceTrial: trialSchema,
   }),

@@ -1,10 +1,12 @@
-import { type Change, put, remove } from '../model/change';
+import { type Change, put } from '../model/change';
+import { changedFields } from '../model/changed-fields';
 import { dayOfItem, resolveTiming } from '../model/item';
 import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
 import { oneLine } from '../model/text';
+import { putItem, removePrep } from '../series/edit-item';
 import { toWallTime, type Zone } from '../time/zone';
-import { changedFields, formOf, type ItemForm, prepLinesOf, timingOf } from './item-form';
+import { formOf, type ItemForm, prepLinesOf, timingOf } from './item-form';
 
 export type EditorForm = ItemForm & Pick<Item, 'reminderOffsetMin' | 'targetCalendarId'>;
 
@@ -68,6 +70,8 @@ export function editingChanges(editing: Editing, plan: Plan, zone: Zone, newId: 
       ? []
       : [put('preps', { ...line, itemId: item.id, order, updatedAt: 0, deletedAt: null })];
   });
-  const removed = opened.preps.filter(({ id }) => !lines.some((line) => line.id === id));
-  return [put('items', editedItem(editing, plan, zone)), ...written, ...removed.map(({ id }) => remove('preps', id))];
+  const removed = plan
+    .prepsOf(item.id)
+    .filter(({ id }) => opened.preps.some((line) => line.id === id) && !lines.some((line) => line.id === id));
+  return [putItem(plan, editedItem(editing, plan, zone)), ...written, ...removed.map(removePrep)];
 }

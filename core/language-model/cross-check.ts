@@ -34,5 +34,5 @@ export function crossCheck(byModel: ReadItem[], byRules: Reading): Reading {
     ...[...unclaimed].flatMap(({ source }) => source),
   ];
   const leftovers = [...new Map(skipped.map((span) => [span.start, span])).values()];
-  return { items, leftovers: leftovers.sort((left, right) => left.start - right.start) };
+  return { ...byRules, items, leftovers: leftovers.sort((left, right) => left.start - right.start) };
 }

@@ -1,5 +1,6 @@
 import type { Instant } from '../time/zone';
-import type { Entry } from './entry';
+import { changedFields } from './changed-fields';
+import { type Entry, entryKey } from './entry';
 import type { Plan } from './plan';
 import type { Collection, LiveRecord } from './records';
 
@@ -23,8 +24,13 @@ export function remove(collection: Collection, id: string): Change {
   return { collection, id, record: null };
 }
 
-export function removeItem(plan: Plan, itemId: string): Change[] {
-  return [remove('items', itemId), ...plan.prepsOf(itemId).map((prep) => remove('preps', prep.id))];
+/** The last change to each record, unless the record is so already. */
+export function netChanges(changes: readonly Change[], plan: Plan): Change[] {
+  const last = new Map(changes.map((change) => [entryKey(change.collection, change.id), change]));
+  return [...last.values()].filter(({ collection, id, record }) => {
+    const held = record?.updatedAt ? plan.find(collection, id) : undefined;
+    return !record || !held || Object.keys(changedFields(held, { ...record, updatedAt: held.updatedAt })).length > 0;
+  });
 }
 
 /** The changes that put back what `changes` are about to replace. */

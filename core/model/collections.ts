@@ -15,3 +15,11 @@ export function take<T>(values: Iterable<T>, count: number): T[] {
   for (const value of values) if (taken.push(value) >= count) break;
   return taken;
 }
+
+export function memoise<K, V>(workOut: (key: K) => V): (key: K) => V {
+  const known = new Map<K, V>();
+  return (key) => {
+    if (!known.has(key)) known.set(key, workOut(key));
+    return known.get(key) as V;
+  };
+}

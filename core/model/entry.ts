@@ -7,19 +7,24 @@ import {
   type Tombstone,
   tombstoneSchema,
 } from './records';
+import { upgradeRecord } from './upgrade';
 
 /** A record, live or deleted, with its collection: the unit that is stored, synced and backed up. */
 export type Entry = { [C in Collection]: { collection: C; record: LiveRecord<C> | Tombstone } }[Collection];
 
-const envelopeSchema = z.object({ collection: z.enum(COLLECTIONS), record: z.unknown() });
+const envelopeSchema = z.object({ collection: z.enum(COLLECTIONS), record: z.looseObject({}) });
 
+/** Upgrades and validates. Fields that only a later version knows are kept. */
 export function parseEntry(value: unknown): Entry | null {
   const envelope = envelopeSchema.safeParse(value).data;
   if (!envelope) return null;
   const { collection } = envelope;
-  const record =
-    RECORD_SCHEMAS[collection].safeParse(envelope.record).data ?? tombstoneSchema.safeParse(envelope.record).data;
-  return record ? ({ collection, record } as Entry) : null;
+  if (envelope.record.deletedAt !== null) {
+    const record = tombstoneSchema.safeParse(envelope.record).data;
+    return record ? { collection, record } : null;
+  }
+  const record = upgradeRecord(collection, envelope.record);
+  return RECORD_SCHEMAS[collection].safeParse(record).success ? ({ collection, record } as Entry) : null;
 }
 
 export function entryKey(collection: Collection, id: string): string {

@@ -19,13 +19,20 @@ export function newItem(seed: ItemSeed): Item {
   return {
     updatedAt: 0,
     deletedAt: null,
+    kind: typeof seed.start === 'number' || seed.allDay ? 'event' : 'task',
     start: null,
     durationMin: null,
     allDay: false,
+    span: null,
+    repeat: null,
+    place: null,
+    notes: null,
     reminderOffsetMin: null,
     status: 'planned',
     source: 'typed',
     sourceText: null,
+    sourceSpans: '',
+    uid: null,
     timeWords: null,
     link: null,
     captureId: null,
@@ -45,6 +52,10 @@ export function resolveTiming(timing: Timing, zone: Zone): Pick<Item, keyof Timi
 /** The local day that an item starts on. */
 export function dayOfItem(item: Pick<Item, 'date' | 'start'>, zone: Zone): Day {
   return item.start === null ? item.date : dayOf(item.start, zone);
+}
+
+export function lastDayOfItem(item: Pick<Item, 'date' | 'start' | 'span'>, zone: Zone): Day {
+  return item.span?.lastDay ?? dayOfItem(item, zone);
 }
 
 /** All-day first, then by start, then untimed in the order written. */

@@ -5,6 +5,8 @@ export const LIMITS = {
   titleChars: 200,
   prepChars: 120,
   sourceTextChars: 2000,
+  placeChars: 300,
+  notesChars: 4000,
   timeWordsChars: 60,
   linkChars: 2000,
   planNameChars: 60,

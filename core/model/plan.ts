@@ -1,17 +1,27 @@
+import type { Series } from '../series/occurrences';
 import type { Day } from '../time/day';
 import type { Zone } from '../time/zone';
-import type { Capture, Collection, Item, LiveRecord, Prep, Session, Settings, WeeklyPlan } from './records';
+import type { Capture, Collection, Item, LiveRecord, Occurrence, Prep, Session, Settings, WeeklyPlan } from './records';
 
 /** Everything that the user keeps, read-only. A query costs what it returns, however many years are stored. */
 export interface Plan {
   settings: Settings;
+  /** An occurrence is found among the items by its own id, and so is its series. */
   find<C extends Collection>(collection: C, id: string): LiveRecord<C> | undefined;
-  /** Proposals too, and what runs over from the night before. All-day first, then by start, then untimed. */
+  /**
+   * Proposals too, spans on each of their days, and what runs over from the night before. A series shows as its
+   * occurrences. All-day first, then by start, then untimed.
+   */
   itemsOn(day: Day, zone: Zone): Item[];
-  /** The days from `first` on that have items, in order. */
+  /** The days from `first` on that have items, in order. Series count for a little over a year ahead. */
   daysWithItems(first: Day, zone: Zone): Iterable<Day>;
-  /** Unfinished untimed items of the days before, latest first. */
-  unscheduledBefore(day: Day): Iterable<Item>;
+  /** Unticked tasks of the days before, latest first. Of a series, only its latest occurrence counts. */
+  openTasksBefore(day: Day, zone: Zone): Iterable<Item>;
+  /** The series, proposed ones too, that have not ended before a day. */
+  seriesFrom(day: Day): Series[];
+  /** The records of a series' single occurrences, and of their prep. */
+  recordsUnder(seriesId: string): { occurrences: Occurrence[]; preps: Prep[] };
+  /** As stored: a proposed series is one. */
   proposals(): readonly Item[];
   prepsOf(itemId: string): Prep[];
   /** Newest first. */

@@ -1,18 +1,17 @@
 import * as z from 'zod/mini';
 import type { Instant, Zone } from '../time/zone';
-import { clockSchema, daySchema, intOf, textOf } from './fields';
+import { clockSchema, daySchema, ruleSchema, textOf, textSpanSchema, zoneSchema } from './fields';
 import { LIMITS } from './limits';
 import { itemSchema, prepSchema } from './records';
 
 export interface ReadingContext {
   now: Instant;
   zone: Zone;
-  /** A BCP 47 tag; it decides the order of 3/4. */
+  /** A BCP 47 tag; its region decides the order of 3/4. */
   locale: string;
 }
 
-/** Offsets into the text that was read; `end` is exclusive. */
-const spanSchema = z.object({ start: intOf(0, LIMITS.captureChars), end: intOf(0, LIMITS.captureChars) });
+const { title, kind, durationMin, span, timeWords, place, notes, link, uid } = itemSchema.shape;
 
 /** A day and a wall-clock start in the reader's zone. */
 const slotSchema = z.object({ date: daySchema, start: z.nullable(clockSchema) });
@@ -25,29 +24,113 @@ const doubtSchema = z.object({
   other: z.nullable(slotSchema),
 });
 
+const readRepeatSchema = z.object({
+  rule: ruleSchema,
+  /** The zone whose days and clock it keeps. Null for the reader's own. */
+  zone: z.nullable(zoneSchema),
+  skipped: z.array(daySchema),
+});
+
+/** One thing, a span or a series. Its slot is its first day. */
 export const readItemSchema = z.object({
   ...slotSchema.shape,
-  title: itemSchema.shape.title,
-  durationMin: itemSchema.shape.durationMin,
+  title,
+  /** The runners-up, likeliest first. */
+  otherTitles: z.array(title).check(z.maxLength(3)),
+  kind,
+  durationMin,
   allDay: z.boolean(),
-  timeWords: itemSchema.shape.timeWords,
-  link: itemSchema.shape.link,
+  span,
+  repeat: z.nullable(readRepeatSchema),
+  timeWords,
+  place,
+  link,
+  /** Details worth keeping, such as a reference, passcode or phone number, a line each. */
+  notes,
   prep: z.array(prepSchema.shape.text),
+  /** Whose action it is, where minutes name someone. */
+  owner: z.nullable(textOf(1, 60)),
+  uid,
   doubts: z.array(doubtSchema),
-  /** The words that it came from, in text order. Occurrences of a repeat share them. */
-  source: z.array(spanSchema).check(z.minLength(1)),
+  /** The sentences or lines that it came from, in text order. */
+  source: z.array(textSpanSchema).check(z.minLength(1)),
+});
+
+/** What the text says has become of something that may be in the plan. */
+const readChangeSchema = z.object({
+  kind: z.enum(['moved', 'cancelled', 'amended']),
+  /** The text's own name for it, which need not be the plan's. */
+  title: z.nullable(title),
+  uid,
+  /** When it was to be, as far as the text says. */
+  was: z.partial(z.object({ date: daySchema, lastDay: daySchema, start: clockSchema })),
+  /** How much of a series is meant, where the text says. */
+  reach: z.nullable(z.enum(['one', 'following', 'all'])),
+  /** Only what the text states. */
+  becomes: z.partial(readItemSchema),
+  source: readItemSchema.shape.source,
+});
+
+/** A day, a time or both, wherever the text gives one. */
+const readTimeSchema = z.object({
+  words: textSpanSchema,
+  date: z.nullable(daySchema),
+  start: z.nullable(clockSchema),
+  durationMin,
+});
+
+/** The text asks when the user is free. */
+const readQuestionSchema = z.object({
+  title,
+  durationMin,
+  /** Each is an offered start, or with `until`, a stretch of the day to find a gap in. */
+  choices: z.array(z.object({ date: daySchema, start: clockSchema, until: z.nullable(clockSchema) })),
+  source: readItemSchema.shape.source,
 });
 
 export const readingSchema = z.object({
+  /** What the text adds to an empty plan. Something moved is here too, at its new time. */
   items: z.array(readItemSchema).check(z.maxLength(LIMITS.captureItems)),
-  /** Text that gave no item, a sentence or line each. */
-  leftovers: z.array(spanSchema),
+  /** Plausible but left out, likeliest first. */
+  maybes: z.array(readItemSchema),
+  changes: z.array(readChangeSchema),
+  questions: z.array(readQuestionSchema),
+  /** In text order. */
+  times: z.array(readTimeSchema),
+  /** Text that gave nothing, a sentence or line each. */
+  leftovers: z.array(textSpanSchema),
 });
 
-export type TextSpan = z.infer<typeof spanSchema>;
+export type TextSpan = z.infer<typeof textSpanSchema>;
 export type Doubt = z.infer<typeof doubtSchema>;
 export type ReadItem = z.infer<typeof readItemSchema>;
+export type ReadChange = z.infer<typeof readChangeSchema>;
+export type ReadTime = z.infer<typeof readTimeSchema>;
+export type ReadQuestion = z.infer<typeof readQuestionSchema>;
 export type Reading = z.infer<typeof readingSchema>;
 
 /** Past a limit nothing is read, and the limit is named. */
 export type ReadingResult = { ok: true; reading: Reading } | { ok: false; limit: 'captureChars' | 'captureItems' };
+
+export const EMPTY_READING: Reading = { items: [], maybes: [], changes: [], questions: [], times: [], leftovers: [] };
+
+export function newReadItem(seed: Pick<ReadItem, 'title' | 'date' | 'source'> & Partial<ReadItem>): ReadItem {
+  return {
+    otherTitles: [],
+    kind: seed.start || seed.allDay ? 'event' : 'task',
+    start: null,
+    durationMin: null,
+    allDay: false,
+    span: null,
+    repeat: null,
+    timeWords: null,
+    place: null,
+    link: null,
+    notes: null,
+    prep: [],
+    owner: null,
+    uid: null,
+    doubts: [],
+    ...seed,
+  };
+}

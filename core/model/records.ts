@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
-import { clockSchema, daySchema, idSchema, instantSchema, intOf, textOf } from './fields';
+import { originalDayOf } from '../series/ids';
+import { clockSchema, daySchema, idSchema, instantSchema, intOf, ruleSchema, textOf, zoneSchema } from './fields';
 import { LIMITS } from './limits';
 
 const live = { id: idSchema, updatedAt: instantSchema, deletedAt: z.null() };
@@ -9,16 +10,31 @@ export const tombstoneSchema = z.object({ id: idSchema, updatedAt: instantSchema
 
 export const itemSchema = z.object({
   ...live,
+  id: idSchema.check(z.refine((id) => originalDayOf(id) === null)),
   title: textOf(1, LIMITS.titleChars),
-  /** For a timed item, its day where it was saved; `start` decides where it shows. */
+  /** A task stays in sight until it is ticked. An event just passes. */
+  kind: z.enum(['task', 'event']),
+  /** For a timed item, its day where it was saved; `start` decides where it shows. For a series, its first day. */
   date: daySchema,
   start: z.nullable(instantSchema),
   durationMin: z.nullable(intOf(LIMITS.minDurationMin, LIMITS.maxDurationMin)),
   allDay: z.boolean(),
+  /** Carries an all-day item on to a last day, with the clock times that it begins and ends at. */
+  span: z.nullable(
+    z.object({ lastDay: daySchema, arrival: z.nullable(clockSchema), leaving: z.nullable(clockSchema) }),
+  ),
+  /** Makes it a series. The rule's days, `date` and `clock` are all in `zone`. */
+  repeat: z.nullable(z.object({ rule: ruleSchema, clock: z.nullable(clockSchema), zone: zoneSchema })),
+  place: z.nullable(textOf(1, LIMITS.placeChars)),
+  notes: z.nullable(textOf(1, LIMITS.notesChars)),
   reminderOffsetMin: z.nullable(intOf(0, LIMITS.maxReminderMin)),
   status: z.enum(['proposal', 'planned', 'done']),
   source: z.enum(['typed', 'voice', 'share', 'photo', 'commitment']),
   sourceText: z.nullable(textOf(0, LIMITS.sourceTextChars)),
+  /** Where its words are in its capture's text, as "0-25 61-80": text, so that the rules can bound it. */
+  sourceSpans: z.string().check(z.regex(/^[\d -]{0,200}$/)),
+  /** Its UID in the calendar file that it came from. */
+  uid: z.nullable(textOf(1, 500)),
   /** Loose time words, such as "tonight". */
   timeWords: z.nullable(textOf(1, LIMITS.timeWordsChars)),
   link: z.nullable(textOf(1, LIMITS.linkChars).check(z.regex(/^https?:\/\//i))),
@@ -30,12 +46,40 @@ export const itemSchema = z.object({
   createdAt: instantSchema,
 });
 
+/** What one occurrence can have of its own. */
+export const ownFieldsSchema = z.partial(
+  z.pick(itemSchema, {
+    title: true,
+    kind: true,
+    date: true,
+    start: true,
+    durationMin: true,
+    allDay: true,
+    span: true,
+    place: true,
+    notes: true,
+    link: true,
+    timeWords: true,
+    reminderOffsetMin: true,
+  }),
+);
+
+/** An occurrence that was ticked, changed or removed. Its id names its series and its original day. */
+const occurrenceSchema = z.object({
+  ...live,
+  id: idSchema.check(z.refine((id) => daySchema.safeParse(originalDayOf(id)).success)),
+  status: z.enum(['planned', 'done', 'removed']),
+  changes: ownFieldsSchema,
+});
+
 export const prepSchema = z.object({
   ...live,
   itemId: idSchema,
   text: textOf(1, LIMITS.prepChars),
   done: z.boolean(),
   order: intOf(0, 100_000),
+  /** On an occurrence's copy of its series' task: it is not wanted that day. */
+  isLeftOut: z.optional(z.literal(true)),
 });
 
 export const captureSchema = z.object({
@@ -80,6 +124,7 @@ const settingsSchema = z.object({
 
 export const RECORD_SCHEMAS = {
   items: itemSchema,
+  occurrences: occurrenceSchema,
   preps: prepSchema,
   captures: captureSchema,
   plans: weeklyPlanSchema,
@@ -93,6 +138,7 @@ export const COLLECTIONS = Object.keys(RECORD_SCHEMAS) as Collection[];
 export type LiveRecord<C extends Collection = Collection> = z.infer<(typeof RECORD_SCHEMAS)[C]>;
 export type Tombstone = z.infer<typeof tombstoneSchema>;
 export type Item = LiveRecord<'items'>;
+export type Occurrence = LiveRecord<'occurrences'>;
 export type Prep = LiveRecord<'preps'>;
 export type Capture = LiveRecord<'captures'>;
 export type WeeklyPlan = LiveRecord<'plans'>;

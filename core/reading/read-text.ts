@@ -1,5 +1,6 @@
 import { LIMITS } from '../model/limits';
-import type { Reading, ReadingContext, ReadingResult } from '../model/reading';
+import type { Page } from '../model/page';
+import { EMPTY_READING, type Reading, type ReadingContext, type ReadingResult } from '../model/reading';
 import { checkReading } from './checking/check-reading';
 import { type Clause, readClauses } from './clauses/read-clauses';
 import { gatherThings } from './gathering/gather-things';
@@ -30,7 +31,7 @@ function runStages(text: string, context: ReadingContext, { findMentions, readSe
   const things = gatherThings(notes);
   const items = checkReading(placeThings(things, context), notes, findMentions);
   const leftovers = findLeftovers(segments.flat(), notes, things);
-  return { items, leftovers };
+  return { ...EMPTY_READING, items, leftovers };
 }
 
 /** A reader for text that is being typed: it remembers the sentences of its last reading and reads only new ones. */
@@ -53,4 +54,8 @@ export function createReader(): Reader {
 
 export function readText(text: string, context: ReadingContext): ReadingResult {
   return createReader()(text, context);
+}
+
+export function readPage({ text }: Page, context: ReadingContext): ReadingResult {
+  return readText(text, context);
 }

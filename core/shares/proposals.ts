@@ -4,7 +4,7 @@ import { previewOf } from '../capture/preview';
 import type { Change } from '../model/change';
 import { resolveTiming } from '../model/item';
 import { LIMITS } from '../model/limits';
-import type { Reading, ReadItem } from '../model/reading';
+import { EMPTY_READING, newReadItem, type Reading, type ReadItem } from '../model/reading';
 import type { Item } from '../model/records';
 import { shorten } from '../model/text';
 import type { Diary } from '../schedule/diary';
@@ -21,8 +21,7 @@ interface Circumstances {
 
 function lookAt(link: string, date: Day): ReadItem {
   const title = shorten(`Look at ${siteOf(link)}`, LIMITS.titleChars);
-  const untimed = { start: null, durationMin: null, allDay: false, timeWords: null };
-  return { ...untimed, title, date, link, prep: [], doubts: [], source: [{ start: 0, end: link.length }] };
+  return newReadItem({ title, date, link, source: [{ start: 0, end: link.length }] });
 }
 
 function sameProposal(read: ReadItem, diary: Diary): Item | undefined {
@@ -43,7 +42,7 @@ export function propose(
   const items = text === link ? [lookAt(link, today)] : reading.items;
   const { rows } = previewOf(
     { ...EMPTY_DRAFT, text },
-    () => ({ ok: true, reading: { items, leftovers: [] } }),
+    () => ({ ok: true, reading: { ...EMPTY_READING, items } }),
     diary,
     today,
   );

@@ -38,6 +38,14 @@ function rulesOf(zone: Zone): ZoneRules {
   return rules;
 }
 
+export function isZone(name: string): boolean {
+  try {
+    return Boolean(rulesOf(name));
+  } catch {
+    return false;
+  }
+}
+
 function measureOffset(instant: Instant, { format }: ZoneRules): number {
   const [month = 1, day = 1, year = 1970, hour = 0, minute = 0] = format.format(instant).split(/\D+/).map(Number);
   return Date.UTC(year, month - 1, day, hour % 24, minute) - Math.floor(instant / MINUTE_MS) * MINUTE_MS;

@@ -4,7 +4,8 @@ import { DAY_MS } from '@/core/time/clock';
 import { newId } from '../ids';
 import { KEY_PREFIX } from './keys';
 import { packPieces, unpackPiece } from './piece';
-import { reportTrouble, setAside } from './trouble';
+import { setAside } from './set-aside';
+import { reportTrouble } from './trouble';
 
 /** At three bytes a character, still well under Android's 2 MB row. */
 const PART_CHARS = 300_000;

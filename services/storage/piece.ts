@@ -33,7 +33,7 @@ export function packPieces(entries: Iterable<Entry>, maxChars: number): string[]
 
 /** A check that costs nothing, for pieces that are not needed yet. */
 export function looksWhole(piece: string): boolean {
-  return piece.startsWith(HEAD) && piece.endsWith(TAIL);
+  return /^\{"version":\d+,"entries":\[\n/.test(piece) && !isFromNewerVersion(piece) && piece.endsWith(TAIL);
 }
 
 export function isFromNewerVersion(stored: string): boolean {

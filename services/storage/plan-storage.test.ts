@@ -125,7 +125,7 @@ test('a failed write changes nothing, and the next one works', async () => {
 test('data from a newer version is reported and left untouched', async () => {
   const newer = ['plan/unscheduled/2027-01-04/a', 'journal/1-a/1/1', 'value/draft'].map((key) => [
     `dayleaf/${key}`,
-    '{"version":2,"things":[]}',
+    '{"version":3,"things":[]}',
   ]);
   disk = installFaultyStorage(newer);
   const draft = savedValue('draft', z.string());
@@ -141,7 +141,7 @@ test('a damaged value is set aside before anything replaces it', async () => {
   const draft = savedValue('draft', z.string());
   expect(await draft.read()).toBeUndefined();
   await draft.write('text');
-  expect([...disk.rows.values()].sort()).toEqual(['{"version":1,"val', '{"version":1,"value":"text"}']);
+  expect([...disk.rows.values()].sort()).toEqual(['{"version":1,"val', '{"version":2,"value":"text"}']);
   expect([...troubles]).toEqual(['damaged']);
 });
 

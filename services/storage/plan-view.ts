@@ -1,75 +1,105 @@
-import { compareWithinDay } from '@/core/model/item';
+import { memoise } from '@/core/model/collections';
+import { compareWithinDay, lastDayOfItem } from '@/core/model/item';
 import type { Plan } from '@/core/model/plan';
-import { type Collection, DEFAULT_SETTINGS, type Item, type LiveRecord } from '@/core/model/records';
+import { type Collection, DEFAULT_SETTINGS, type Item, type LiveRecord, type Prep } from '@/core/model/records';
 import { overlaps, periodOf, periodOfDay } from '@/core/schedule/period';
+import { originalDayOf, seriesIdOf } from '@/core/series/ids';
+import { prepsOfOccurrence } from '@/core/series/occurrences';
 import { DAY_MS } from '@/core/time/clock';
 import { type Day, daysFrom, shiftDay } from '@/core/time/day';
 import { dayOf, type Zone } from '@/core/time/zone';
+import { LastingItems } from './lasting-items';
 import type { RecordIndex } from './record-index';
 import { SHELF } from './shelves';
 
+/** Far enough to reach a yearly series' next day, and an end to any search through an endless one. */
+const SERIES_HORIZON_DAYS = 400;
+
 /** Make a new view after each change: it remembers its answers. */
 export function viewOf(index: RecordIndex): Plan {
-  const shelved = <C extends Collection>(shelf: string): LiveRecord<C>[] =>
-    index.on(shelf).map(({ record }) => record as LiveRecord<C>);
-  const itemsByDay = new Map<string, Item[]>();
+  const lasting = new LastingItems(index);
 
   function findItemsOn(day: Day, zone: Zone): Item[] {
     const whole = periodOfDay(day, zone);
     const utcDays = [dayOf(whole.start - DAY_MS, 'UTC'), dayOf(whole.end, 'UTC')];
-    const shelves = new Set([...utcDays.map(SHELF.week), SHELF.unscheduled(day), SHELF.proposals]);
-    return [...shelves]
-      .flatMap((shelf) => shelved<'items'>(shelf))
+    const shelves = new Set([...utcDays.map(SHELF.week), ...utcDays.map(SHELF.openTasks), SHELF.proposals]);
+    const single = [...shelves]
+      .flatMap((shelf) => index.recordsOn('items', shelf))
+      .filter(({ span, repeat }) => !span && !repeat);
+    return [...single, ...lasting.near(day, zone)]
       .filter((item) => {
         const period = periodOf(item);
-        return period ? overlaps(period, whole) : item.date === day;
+        return period ? overlaps(period, whole) : item.date <= day && day <= lastDayOfItem(item, zone);
       })
       .sort(compareWithinDay);
   }
 
-  function itemsOn(day: Day, zone: Zone): Item[] {
-    const items = itemsByDay.get(day + zone) ?? findItemsOn(day, zone);
-    itemsByDay.set(day + zone, items);
-    return items;
+  const itemsInZone = memoise((zone: Zone) => memoise((day: Day) => findItemsOn(day, zone)));
+
+  function* daysThatMayHaveItems(first: Day): Iterable<Day> {
+    const lastingEnd = lasting.endFrom(first);
+    let next = first;
+    for (let count = 0; count < SERIES_HORIZON_DAYS && next <= (lastingEnd ?? next); count++) {
+      yield next;
+      next = shiftDay(next, 1);
+    }
+    // A UTC week reaches from the local Sunday before it to the Tuesday after.
+    const earliestMonday = shiftDay(next, -8);
+    for (const monday of index.mondaysWithItems()) {
+      if (monday < earliestMonday) continue;
+      yield* daysFrom(shiftDay(monday, -1), 10).filter((day) => day >= next);
+      next = shiftDay(monday, 9);
+    }
+  }
+
+  function* openTasksBefore(day: Day, zone: Zone): Iterable<Item> {
+    const dueDay = (item: Item): Day => lastDayOfItem(item, zone);
+    const latestFirst = (items: Item[]): Item[] =>
+      items
+        .filter((item) => item.status === 'planned' && dueDay(item) < day)
+        .sort((left, right) => dueDay(right).localeCompare(dueDay(left)) || compareWithinDay(left, right));
+    let waiting = latestFirst(lasting.tasksBefore(day));
+    for (const monday of [...index.mondaysWithItems()].reverse()) {
+      const shelved = monday <= day ? index.recordsOn('items', SHELF.openTasks(monday)) : [];
+      if (shelved.length === 0) continue;
+      const sorted = latestFirst([...waiting, ...shelved]);
+      yield* sorted.filter((item) => dueDay(item) >= monday);
+      waiting = sorted.filter((item) => dueDay(item) < monday);
+    }
+    yield* waiting;
+  }
+
+  function prepsOf(itemId: string): Prep[] {
+    const own = index.recordsOn('preps', SHELF.preps(itemId)).filter((prep) => prep.itemId === itemId);
+    const day = originalDayOf(itemId);
+    const preps = day ? prepsOfOccurrence(prepsOf(seriesIdOf(itemId)), day, own) : own;
+    return preps.sort((left, right) => left.order - right.order);
   }
 
   return {
-    settings: shelved<'settings'>('settings').find(({ id }) => id === DEFAULT_SETTINGS.id) ?? DEFAULT_SETTINGS,
+    settings: index.recordsOn('settings', 'settings').find(({ id }) => id === DEFAULT_SETTINGS.id) ?? DEFAULT_SETTINGS,
     find<C extends Collection>(collection: C, id: string) {
-      const record = index.find(collection, id)?.record;
+      const isOccurrence = collection === 'items' && originalDayOf(id) !== null;
+      const record = isOccurrence ? lasting.occurrence(id) : index.find(collection, id)?.record;
       return record?.deletedAt === null ? (record as LiveRecord<C>) : undefined;
     },
-    itemsOn,
+    itemsOn: (day, zone) => itemsInZone(zone)(day),
     *daysWithItems(first, zone) {
-      // A UTC week reaches from the local Sunday before it to the Tuesday after.
-      const earliestMonday = shiftDay(first, -8);
-      let last = shiftDay(first, -1);
-      for (const monday of index.mondaysWithItems()) {
-        if (monday < earliestMonday) continue;
-        for (const day of daysFrom(shiftDay(monday, -1), 10)) {
-          if (day <= last) continue;
-          last = day;
-          if (itemsOn(day, zone).length > 0) yield day;
-        }
-      }
+      for (const day of daysThatMayHaveItems(first)) if (itemsInZone(zone)(day).length > 0) yield day;
     },
-    *unscheduledBefore(day) {
-      for (const monday of [...index.mondaysWithItems()].reverse()) {
-        if (monday >= day) continue;
-        yield* shelved<'items'>(SHELF.unscheduled(monday))
-          .filter((item) => item.date < day)
-          .sort((left, right) =>
-            left.date === right.date ? compareWithinDay(left, right) : left.date < right.date ? 1 : -1,
-          );
-      }
+    openTasksBefore,
+    seriesFrom: (day) => lasting.seriesFrom(day),
+    recordsUnder(seriesId) {
+      const isUnder = (id: string): boolean => id !== seriesId && seriesIdOf(id) === seriesId;
+      return {
+        occurrences: index.recordsNaming('occurrences', seriesId).filter(({ id }) => isUnder(id)),
+        preps: index.recordsNaming('preps', seriesId).filter(({ itemId }) => isUnder(itemId)),
+      };
     },
-    proposals: () => shelved<'items'>(SHELF.proposals),
-    prepsOf: (itemId) =>
-      shelved<'preps'>(SHELF.preps(itemId))
-        .filter((prep) => prep.itemId === itemId)
-        .sort((left, right) => left.order - right.order),
-    captures: () => shelved<'captures'>('captures').sort((left, right) => right.createdAt - left.createdAt),
-    weeklyPlans: () => shelved<'plans'>('plans').sort((left, right) => left.createdAt - right.createdAt),
-    sessionsInWeekOf: (day) => shelved<'sessions'>(SHELF.sessions(day)),
+    proposals: () => index.recordsOn('items', SHELF.proposals),
+    prepsOf,
+    captures: () => index.recordsOn('captures', 'captures').sort((left, right) => right.createdAt - left.createdAt),
+    weeklyPlans: () => index.recordsOn('plans', 'plans').sort((left, right) => left.createdAt - right.createdAt),
+    sessionsInWeekOf: (day) => index.recordsOn('sessions', SHELF.sessions(day)),
   };
 }

@@ -1,5 +1,5 @@
 import { type Entry, entryKey, outranks } from '@/core/model/entry';
-import type { Collection } from '@/core/model/records';
+import type { Collection, LiveRecord } from '@/core/model/records';
 import type { Day } from '@/core/time/day';
 import { looksWhole, unpackPiece } from './piece';
 import { mondayOfShelf, SHELF, shelfOf } from './shelves';
@@ -14,6 +14,12 @@ interface Shelf {
 }
 
 export const keyOf = (entry: Entry): string => entryKey(entry.collection, entry.record.id);
+
+function liveRecords<C extends Collection>(wanted: C, entries: Entry[]): LiveRecord<C>[] {
+  return entries
+    .filter(({ collection, record }) => collection === wanted && record.deletedAt === null)
+    .map(({ record }) => record as LiveRecord<C>);
+}
 
 /** The newest version of each stored record. A piece is parsed and validated when first needed. */
 export class RecordIndex {
@@ -41,6 +47,19 @@ export class RecordIndex {
   on(shelf: string): Entry[] {
     this.open(shelf);
     return [...(this.shelves.get(shelf)?.entries.values() ?? [])];
+  }
+
+  recordsOn<C extends Collection>(collection: C, shelf: string): LiveRecord<C>[] {
+    return liveRecords(collection, this.on(shelf));
+  }
+
+  /** All the records that hold an id anywhere in them, among others. */
+  recordsNaming<C extends Collection>(collection: C, id: string): LiveRecord<C>[] {
+    for (const shelf of this.shelves.keys()) this.open(shelf, id);
+    return liveRecords(
+      collection,
+      Array.from(this.newest.values(), ({ entry }) => entry),
+    );
   }
 
   all(): Entry[] {

@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as z from 'zod/mini';
+import { intOf } from '@/core/model/fields';
 import { FORMAT_VERSION, KEY_PREFIX } from './keys';
 import { onWriteByOtherTab } from './other-tabs';
 import { isFromNewerVersion, parseJson } from './piece';
-import { reportTrouble, setAside } from './trouble';
+import { setAside } from './set-aside';
+import { reportTrouble } from './trouble';
 
 /** One small value that stays on this device, versioned and validated. Keep it under a megabyte. */
 export interface SavedValue<T> {
@@ -15,7 +17,7 @@ export interface SavedValue<T> {
 
 export function savedValue<T>(name: string, schema: z.ZodMiniType<T>): SavedValue<T> {
   const key = KEY_PREFIX.value + name;
-  const storedSchema = z.object({ version: z.literal(FORMAT_VERSION), value: z.unknown() });
+  const storedSchema = z.object({ version: intOf(1, FORMAT_VERSION), value: z.unknown() });
   const parse = (stored: string): T | undefined =>
     schema.safeParse(storedSchema.safeParse(parseJson(stored)).data?.value).data;
   let unreadable: string | undefined;

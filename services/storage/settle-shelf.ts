@@ -3,7 +3,7 @@ import { newId } from '../ids';
 import { KEY_PREFIX } from './keys';
 import { packPieces, SHELF_PIECE_CHARS, unpackPiece } from './piece';
 import { keyOf, type RecordIndex } from './record-index';
-import { setAside } from './trouble';
+import { setAside } from './set-aside';
 
 /**
  * Makes a shelf's stored pieces match the index. A piece is never rewritten in place: its successor gets a new key

@@ -1,31 +1,48 @@
 import type { Entry } from '@/core/model/entry';
 import { dayOfItem } from '@/core/model/item';
-import type { Item } from '@/core/model/records';
-import { type Day, mondayOf } from '@/core/time/day';
+import type { Item, Occurrence } from '@/core/model/records';
+import { originalDayOf } from '@/core/series/ids';
+import { daysOfSeries, isSeries } from '@/core/series/occurrences';
+import { type Day, daysBetween, mondayOf, shiftDay } from '@/core/time/day';
 
 /** Records that are read together are stored together, on a named shelf. */
 export const SHELF = {
-  /** Timed items by their UTC day, with all-day and finished ones. */
+  /** Events by their UTC day, with finished tasks. */
   week: (day: Day): string => `week/${mondayOf(day)}`,
-  /** Apart, so that "Earlier" need not open every past week. */
-  unscheduled: (day: Day): string => `unscheduled/${mondayOf(day)}`,
+  /** Apart, so that finding what is overdue need not open every past week. */
+  openTasks: (day: Day): string => `unscheduled/${mondayOf(day)}`,
+  /** Series, spans and moved occurrences, by the year they end in. Names sort by that year. */
+  lasting: (lastDay: Day | null): string => `lasting/${lastDay?.slice(0, 4) ?? 'endless'}`,
+  occurrences: (originalDay: Day): string => `occurrences/${originalDay.slice(0, 7)}`,
   proposals: 'proposals',
-  preps: (itemId: string): string => `preps/${itemId.slice(-2)}`,
+  preps: (itemId: string): string => `preps/${originalDayOf(itemId)?.slice(0, 7) ?? itemId.slice(-2)}`,
   sessions: (day: Day): string => `sessions/${mondayOf(day)}`,
   deleted: (id: string): string => `deleted/${id.slice(-2)}`,
 };
 
 function shelfOfItem(item: Item): string {
   if (item.status === 'proposal') return SHELF.proposals;
-  if (item.status === 'planned' && item.start === null && !item.allDay) return SHELF.unscheduled(item.date);
-  return SHELF.week(dayOfItem(item, 'UTC'));
+  if (isSeries(item)) {
+    const { end } = daysOfSeries(item);
+    return SHELF.lasting(end && shiftDay(end, daysBetween(item.date, item.span?.lastDay ?? item.date)));
+  }
+  const isOpenTask = item.kind === 'task' && item.status === 'planned';
+  if (item.span) return SHELF.lasting(isOpenTask ? null : item.span.lastDay);
+  return (isOpenTask ? SHELF.openTasks : SHELF.week)(dayOfItem(item, 'UTC'));
 }
 
-export function shelfOf(entry: Entry): string {
-  if (entry.collection === 'items' && entry.record.deletedAt === null) return shelfOfItem(entry.record);
-  if (entry.collection === 'preps' && entry.record.deletedAt === null) return SHELF.preps(entry.record.itemId);
-  if (entry.collection === 'sessions' && entry.record.deletedAt === null) return SHELF.sessions(entry.record.date);
-  return entry.record.deletedAt === null ? entry.collection : SHELF.deleted(entry.record.id);
+function shelfOfOccurrence({ id, changes }: Occurrence): string {
+  const originalDay = originalDayOf(id) ?? '';
+  const lastDay = changes.span?.lastDay ?? changes.date;
+  return lastDay ? SHELF.lasting(lastDay > originalDay ? lastDay : originalDay) : SHELF.occurrences(originalDay);
+}
+
+export function shelfOf({ collection, record }: Entry): string {
+  if (record.deletedAt !== null) return SHELF.deleted(record.id);
+  if (collection === 'items') return shelfOfItem(record);
+  if (collection === 'occurrences') return shelfOfOccurrence(record);
+  if (collection === 'preps') return SHELF.preps(record.itemId);
+  return collection === 'sessions' ? SHELF.sessions(record.date) : collection;
 }
 
 /** The Monday of a shelf that holds a week's items. */

@@ -1,7 +1,7 @@
 import { editedItem, type Editing, editingChanges, isChanged, startEditing } from '@/core/editor/editor-form';
-import { put, removeItem } from '@/core/model/change';
 import { newItem, resolveTiming } from '@/core/model/item';
 import type { Item } from '@/core/model/records';
+import { putItem, removeItem } from '@/core/series/edit-item';
 import { newId } from '@/services/ids';
 import type { StackRoutes } from '@/services/navigation';
 import { defaultTargetCalendarId } from '../calendars/default-target';
@@ -49,6 +49,6 @@ export function moveToToday({ id, title }: Item): Promise<boolean> {
   const { today } = useClockStore.getState();
   return saveWithUndo(`Moved “${title}” to today`, (plan) => {
     const item = plan.find('items', id);
-    return item ? [put('items', { ...item, date: today, timeWords: null })] : [];
+    return item ? [putItem(plan, { ...item, date: today, start: null, span: null, timeWords: null })] : [];
   });
 }

@@ -1,4 +1,3 @@
-import { put } from '@/core/model/change';
 import { dayOfItem } from '@/core/model/item';
 import type { Item } from '@/core/model/records';
 import { startingAt } from '@/core/timeline/move';
@@ -10,6 +9,7 @@ import { currentPlan } from './plan-store';
 import { saveWithUndo } from './save';
 import { moveProposal } from './proposals';
 import { ask } from '../question-store';
+import { putItem } from '@/core/series/edit-item';
 
 function describeWhen(item: Item): string {
   const { wording, zone } = useClockStore.getState();
@@ -28,7 +28,7 @@ export async function scheduleItem(item: Item, start: Instant): Promise<boolean>
       if (!latest) return [];
       const reminderOffsetMin =
         latest.reminderOffsetMin ?? (latest.start === null ? plan.settings.defaultReminderMin : null);
-      return [put('items', { ...startingAt(latest, start, zone), reminderOffsetMin })];
+      return [putItem(plan, { ...startingAt(latest, start, zone), reminderOffsetMin })];
     },
     item.start === null ? new Set([item.id]) : undefined,
   );

@@ -1,6 +1,8 @@
-import { put, removeItem } from '@/core/model/change';
+import { put } from '@/core/model/change';
 import type { Plan } from '@/core/model/plan';
 import type { Item } from '@/core/model/records';
+import { removeItem } from '@/core/series/edit-item';
+import { seriesIdOf } from '@/core/series/ids';
 import { startingAt } from '@/core/timeline/move';
 import type { Instant } from '@/core/time/zone';
 import { defaultTargetCalendarId } from '../calendars/default-target';
@@ -11,7 +13,7 @@ import { save, saveWithUndo } from './save';
 
 /** Empty once it has been added or dismissed, so a double tap acts once. */
 function stillProposed(plan: Plan, itemId: string): Item[] {
-  return plan.proposals().filter(({ id }) => id === itemId);
+  return plan.proposals().filter(({ id }) => id === seriesIdOf(itemId));
 }
 
 /** Inks a proposal into the plan, after warning of any overlap. Returns whether it was added. */

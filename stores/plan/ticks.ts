@@ -1,6 +1,7 @@
 import { type Change, put, remove } from '@/core/model/change';
 import type { Plan } from '@/core/model/plan';
-import type { Item } from '@/core/model/records';
+import type { Item, Prep } from '@/core/model/records';
+import { putItem } from '@/core/series/edit-item';
 import { sessionOf } from '@/core/weekly/sessions';
 import { useClockStore } from '../clock-store';
 import { save } from './save';
@@ -13,7 +14,7 @@ function sessionChanges(plan: Plan, item: Item, isDone: boolean): Change[] {
 }
 
 export function tickChanges(plan: Plan, item: Item, isDone: boolean): Change[] {
-  return [put('items', { ...item, status: isDone ? 'done' : 'planned' }), ...sessionChanges(plan, item, isDone)];
+  return [putItem(plan, { ...item, status: isDone ? 'done' : 'planned' }), ...sessionChanges(plan, item, isDone)];
 }
 
 export function tickItem(itemId: string, isDone: boolean): Promise<boolean> {
@@ -23,9 +24,9 @@ export function tickItem(itemId: string, isDone: boolean): Promise<boolean> {
   });
 }
 
-export function tickPrep(prepId: string, done: boolean): Promise<boolean> {
+export function tickPrep({ id, itemId }: Prep, done: boolean): Promise<boolean> {
   return save((plan) => {
-    const prep = plan.find('preps', prepId);
+    const prep = plan.prepsOf(itemId).find((other) => other.id === id);
     return prep ? [put('preps', { ...prep, done })] : [];
   });
 }

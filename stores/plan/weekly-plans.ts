@@ -1,8 +1,9 @@
-import { type Change, put, remove, removeItem } from '@/core/model/change';
+import { type Change, put, remove } from '@/core/model/change';
 import { dayOfItem, newItem } from '@/core/model/item';
 import type { Plan } from '@/core/model/plan';
 import type { WeeklyPlan } from '@/core/model/records';
 import { countOf } from '@/core/model/text';
+import { removeItem } from '@/core/series/edit-item';
 import { dayOf } from '@/core/time/zone';
 import type { PlanFields } from '@/core/weekly/plan-form';
 import { planWeekOf } from '@/core/weekly/plan-week';

@@ -1,10 +1,11 @@
 import { Platform } from 'react-native';
-import { removeItem, wasEditedSinceCreation } from '@/core/model/change';
+import { wasEditedSinceCreation } from '@/core/model/change';
 import { siteOf } from '@/core/shares/links';
 import { newShare, type Share } from '@/core/shares/share';
 import { newId } from '@/services/ids';
 import { fetchPage, MAX_PAGE_BYTES, type PageProblem } from '@/services/shares/fetch-page';
 import { save } from '../plan/save';
+import { removeItem } from '@/core/series/edit-item';
 import { keepShare, useInboxStore } from './inbox-store';
 import { attempt, setProgress } from './progress-store';
 import { readShare } from './read-share';

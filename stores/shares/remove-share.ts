@@ -1,5 +1,4 @@
 import { EMPTY_DRAFT } from '@/core/capture/draft';
-import { removeItem } from '@/core/model/change';
 import type { Item } from '@/core/model/records';
 import { countOf } from '@/core/model/text';
 import type { WaitingShare } from '@/core/shares/share';
@@ -10,6 +9,7 @@ import { restoreDraft } from '../capture/draft-store';
 import type { Edit } from '../plan/plan-store';
 import { save, saveWithUndo } from '../plan/save';
 import { ignoringRepeats, swallowSecondTap } from '../second-tap';
+import { removeItem } from '@/core/series/edit-item';
 import { offerUndo } from '../undo-store';
 import { forgetShare, keepShare } from './inbox-store';
 

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
-import { put, removeItem } from '@/core/model/change';
+import { put } from '@/core/model/change';
+import { removeItem } from '@/core/series/edit-item';
 import { shiftDay } from '@/core/time/day';
 import { at } from '@/test/support/alerts';
 import { anItem, aPrep, TODAY } from '@/test/support/records';

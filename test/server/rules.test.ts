@@ -4,12 +4,14 @@ import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { serverTimestamp, setLogLevel } from 'firebase/firestore';
 import { parseEntry } from '@/core/model/entry';
 import { COLLECTIONS, DEFAULT_SETTINGS } from '@/core/model/records';
+import { idOnDay } from '@/core/series/ids';
 import { adminDbOf } from '../support/cloud';
 import { anItem, aPrep, aRecord, NOW, TODAY } from '../support/records';
 
 const item = anItem('Dentist', `${TODAY} 15:00`);
 const RECORDS = {
   items: item,
+  occurrences: aRecord({ status: 'done', changes: {} }),
   preps: aPrep(item, 'Bring card'),
   captures: aRecord({
     rawText: 'Dentist 3pm',
@@ -24,6 +26,11 @@ const RECORDS = {
   settings: { ...DEFAULT_SETTINGS, updatedAt: NOW },
 };
 
+const SPAN = { lastDay: '2027-01-10', arrival: '17:00', leaving: null };
+const REPEAT = { rule: 'FREQ=MONTHLY;BYDAY=1WE,-1WE', clock: '15:00', zone: 'Europe/London' };
+/** A 1.0 client writes items without these. */
+const SINCE_FORMAT_2 = ['kind', 'span', 'repeat', 'place', 'notes', 'sourceSpans', 'uid'];
+
 const BY_CODE = { emailCode: true, firebase: { sign_in_provider: 'custom' } };
 const text = (length) => 'é'.repeat(length);
 const refs = (count, length = 5) => Array(count).fill({ calendarId: text(length), eventId: text(length) });
@@ -35,7 +42,8 @@ let environment;
 let owner;
 
 const synced = (record) => ({ syncedAt: serverTimestamp(), ...record });
-const fresh = (collection, fields = {}) => ({ ...RECORDS[collection], id: randomUUID(), ...fields });
+const idFor = (collection) => (collection === 'occurrences' ? idOnDay(randomUUID(), TODAY) : randomUUID());
+const fresh = (collection, fields = {}) => ({ ...RECORDS[collection], id: idFor(collection), ...fields });
 const upload = (collection, record, db = owner, uid = 'owner') =>
   db.doc(`users/${uid}/${collection}/${record.id}`).set(synced(record));
 const isAllowed = (request) =>
@@ -134,6 +142,18 @@ describe("the owner's writes", () => {
       targetCalendarId: [text(1100), text(1101)],
       externalRefs: [refs(8, 1100), refs(9), [...refs(7), ...refs(1, 1101)], [{ calendarId: 'a' }], ''],
       updatedAt: [0, 'now', 9e15],
+      kind: ['task', 'chore', null],
+      place: ['', text(300), text(301)],
+      notes: [text(4000), text(4001), 7],
+      span: [SPAN, { ...SPAN, lastDay: 'Sunday' }, { ...SPAN, leaving: '2pm' }, { lastDay: TODAY }],
+      repeat: [REPEAT, { ...REPEAT, rule: 'weekly' }, { ...REPEAT, clock: 15 }, { ...REPEAT, zone: text(65) }],
+      sourceSpans: ['0-25 61-80', 'words', '1'.repeat(201)],
+      uid: [text(500), text(501)],
+    },
+    occurrences: {
+      id: ['no-day'],
+      status: ['planned', 'removed', 'proposal'],
+      changes: [{ title: 'Exam', date: TODAY, start: null, span: SPAN }, { title: '' }, { link: 'tel:1' }, null],
     },
     preps: { text: ['', text(120), text(121)], done: [1], order: [-1, 100_000, 100_001], itemId: [null] },
     captures: {
@@ -169,7 +189,8 @@ describe("the owner's writes", () => {
   });
 
   test.each(COLLECTIONS)('to %s need every known field and no other', async (collection) => {
-    const partial = Object.keys(RECORDS[collection]).map((missing) => {
+    const needed = Object.keys(RECORDS[collection]).filter((field) => !SINCE_FORMAT_2.includes(field));
+    const partial = needed.map((missing) => {
       const { [missing]: _, ...rest } = fresh(collection);
       return rest;
     });

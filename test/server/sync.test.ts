@@ -21,13 +21,14 @@ async function twoDevices() {
 beforeAll(() => firestore.setLogLevel('silent'));
 afterAll(() => Promise.all(getApps().map(deleteApp)));
 
-test('all six collections and their tombstones pass the rules and arrive unchanged', async () => {
+test('every collection and its tombstones pass the rules and arrive unchanged', async () => {
   const { phone, tablet } = await twoDevices();
   const item = anItem('Zoë’s party 🎈', '2027-01-12 15:00', { externalRefs: [{ calendarId: 'web:a', eventId: 'b' }] });
   const plan = aRecord({ name: 'Swim', sessionsPerWeek: 3, minutesPerSession: 30, createdAt: 1 });
   const rawText = '語'.repeat(LIMITS.captureChars);
   const entries = entriesOf({
     items: [item],
+    occurrences: [aRecord({ id: `${item.id}_2027-01-19`, status: 'done', changes: { place: 'Hall' } })],
     preps: [aPrep(item, 'Wrap the present')],
     captures: [
       aRecord({ rawText, fromFile: false, parser: 'cloud', status: 'succeeded', itemIds: [item.id], createdAt: 1 }),

@@ -1,12 +1,6 @@
-import { viewOf } from '@/services/storage/plan-view';
-import { RecordIndex } from '@/services/storage/record-index';
-import { entriesOf } from './records';
+import { MemoryPlan } from '@/dev/memory-plan';
+import { entriesOf, NOW } from './records';
 
-jest.mock('@/services/storage/trouble', () => ({}));
+export const editablePlan = (records) => new MemoryPlan(entriesOf(records), NOW);
 
-/** The app's own `Plan` over these records, with no storage behind it. */
-export function planWith(records) {
-  const index = new RecordIndex();
-  for (const entry of entriesOf(records)) index.admit(entry);
-  return viewOf(index);
-}
+export const planWith = (records) => editablePlan(records).plan;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { newItem, resolveTiming } from '@/core/model/item';
+import { asSeries } from '@/core/series/edit-item';
 import { toInstant } from '@/core/time/zone';
 
 export const ZONE = 'Europe/London';
@@ -15,6 +16,8 @@ export function anItem(title, when, fields = {}) {
   const timing = resolveTiming({ date, start, durationMin: null, allDay: false }, ZONE);
   return newItem({ id: randomUUID(), title, ...timing, createdAt: SAVED_AT, updatedAt: SAVED_AT, ...fields });
 }
+
+export const aSeries = (title, when, rule, fields = {}) => asSeries(anItem(title, when, fields), rule, ZONE);
 
 /** Any other record, with an id and dates filled in. */
 export const aRecord = (fields) => ({ id: randomUUID(), updatedAt: SAVED_AT, deletedAt: null, ...fields });

@@ -1,5 +1,5 @@
 import { LIMITS } from '../../model/limits';
-import type { ReadingContext, ReadItem, TextSpan } from '../../model/reading';
+import { newReadItem, type ReadingContext, type ReadItem, type TextSpan } from '../../model/reading';
 import { shorten } from '../../model/text';
 import { clockToMinutes } from '../../time/clock';
 import { dayOf } from '../../time/zone';
@@ -40,7 +40,7 @@ function itemsOf(thing: Thing, setting: Setting): ReadItem[] {
       const { date, start, durationMin, doubts } = slot;
       const allDay = slot.allDay || (!start && !when.loose && TAKES_THE_DAY.test(title) && !startsWithTaskVerb(title));
       const timeWords = !start && when.loose?.words ? shorten(when.loose.words, LIMITS.timeWordsChars) : null;
-      items.push({ title, date, start, durationMin, allDay, timeWords, link, prep, doubts, source });
+      items.push(newReadItem({ title, date, start, durationMin, allDay, timeWords, link, prep, doubts, source }));
     }
   }
   return items;

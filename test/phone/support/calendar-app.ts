@@ -1,4 +1,5 @@
-import { put, removeItem } from '@/core/model/change';
+import { put } from '@/core/model/change';
+import { removeItem } from '@/core/series/edit-item';
 import { phone } from './phone-calendar';
 
 export const settle = (ms = 100) => jest.advanceTimersByTimeAsync(ms);

@@ -1,0 +1,32 @@
+import type { Collection } from './records';
+
+type Fields = Record<string, unknown>;
+
+const ITEM_NULLS = {
+  start: null,
+  durationMin: null,
+  reminderOffsetMin: null,
+  sourceText: null,
+  timeWords: null,
+  link: null,
+  captureId: null,
+  planId: null,
+  targetCalendarId: null,
+  place: null,
+  notes: null,
+  span: null,
+  repeat: null,
+  uid: null,
+};
+
+/** What each field is taken to be in a record that was stored without it. */
+const MISSING_FIELDS: Partial<Record<Collection, (record: Fields) => Fields>> = {
+  // Format 1 kept only untimed items in sight once their day had passed.
+  items: ({ start, allDay }) => ({ ...ITEM_NULLS, kind: start || allDay ? 'event' : 'task', sourceSpans: '' }),
+};
+
+/** Brings a live record of any earlier format, from a device, a backup or the server, up to this one. */
+export function upgradeRecord(collection: Collection, record: Fields): Fields {
+  const missing = MISSING_FIELDS[collection];
+  return missing ? { ...missing(record), ...record } : record;
+}

@@ -1,0 +1,96 @@
+import { type Change, put, remove } from '../model/change';
+import { changedFields } from '../model/changed-fields';
+import type { Plan } from '../model/plan';
+import { type Item, type Occurrence, ownFieldsSchema, type Prep } from '../model/records';
+import { type Day, daysBetween, shiftDay } from '../time/day';
+import { toInstant, toWallTime, type Zone } from '../time/zone';
+import { idOnDay, originalDayOf, seriesIdOf } from './ids';
+import { daysOfSeries, isSeries, occurrenceOn, type Series } from './occurrences';
+import { endingOn, firstDayOf, type Rule } from './rule';
+
+/** How much of a series a change to one of its occurrences is meant for. */
+export type Reach = 'one' | 'following' | 'all';
+
+/** The fields that say when an item is make sense only together, so one brings the others. */
+export function withWholeTiming(
+  changed: Partial<Item>,
+  { date, start, durationMin, allDay, span }: Item,
+): Partial<Item> {
+  const timing = { date, start, durationMin, allDay, span };
+  return Object.keys(timing).some((field) => field in changed) ? { ...changed, ...timing } : changed;
+}
+
+export function placeInSeries(plan: Plan, itemId: string): { series: Series; day: Day } | null {
+  const day = originalDayOf(itemId);
+  const series = day ? plan.find('items', seriesIdOf(itemId)) : undefined;
+  return day && series && isSeries(series) ? { series, day } : null;
+}
+
+function ownRecord(plan: Plan, id: string, fields: Pick<Occurrence, 'status' | 'changes'>): Change {
+  return put('occurrences', { ...(plan.find('occurrences', id) ?? { id, updatedAt: 0, deletedAt: null }), ...fields });
+}
+
+/** Leaves a day out of a series that is saved in the same commit. */
+export function skipDay(seriesId: string, day: Day): Change {
+  const id = idOnDay(seriesId, day);
+  return put('occurrences', { id, updatedAt: 0, deletedAt: null, status: 'removed', changes: {} });
+}
+
+/** The item as a series that keeps its clock in `zone`. It begins on the rule's first day from `from`, or from its own. */
+export function asSeries(item: Item, rule: Rule, zone: Zone, from?: Day): Series {
+  const wall = item.start === null ? null : toWallTime(item.start, zone);
+  const earliest = from ?? wall?.day ?? item.date;
+  const date = firstDayOf(rule, earliest);
+  if (!date) throw new TypeError('The rule gives no day');
+  return {
+    ...item,
+    date,
+    start: wall && toInstant(date, wall.clock, zone),
+    span: item.span && { ...item.span, lastDay: shiftDay(item.span.lastDay, daysBetween(item.date, date)) },
+    repeat: { rule, clock: wall?.clock ?? null, zone },
+    status: item.status === 'proposal' ? 'proposal' : 'planned',
+  };
+}
+
+/** Stores an item as it now is. Of an occurrence, it stores only what differs from its series. */
+export function putItem(plan: Plan, item: Item): Change {
+  const within = placeInSeries(plan, item.id);
+  if (!within) return put('items', item);
+  const differing = withWholeTiming(changedFields(occurrenceOn(within.series, within.day), item), item);
+  const own = Object.entries(differing).filter(([field]) => field in ownFieldsSchema.shape);
+  return ownRecord(plan, item.id, {
+    status: item.status === 'done' ? 'done' : 'planned',
+    changes: Object.fromEntries(own),
+  });
+}
+
+/** Takes a prep task off its item. An occurrence's copy is marked instead, or the series would supply it again. */
+export function removePrep(prep: Prep): Change {
+  return originalDayOf(prep.id) ? put('preps', { ...prep, isLeftOut: true }) : remove('preps', prep.id);
+}
+
+export function removeRecordsFrom(plan: Plan, seriesId: string, first: Day): Change[] {
+  const { occurrences, preps } = plan.recordsUnder(seriesId);
+  const isReached = (id: string): boolean => (originalDayOf(id) ?? '') >= first;
+  return [
+    ...occurrences.filter(({ id }) => isReached(id)).map(({ id }) => remove('occurrences', id)),
+    ...preps.filter(({ itemId }) => isReached(itemId)).map(({ id }) => remove('preps', id)),
+  ];
+}
+
+export function endBefore(plan: Plan, series: Series, day: Day): Change[] {
+  const rule = endingOn(series.repeat.rule, daysOfSeries(series).latestBefore(day) ?? series.date);
+  return [put('items', { ...series, repeat: { ...series.repeat, rule } }), ...removeRecordsFrom(plan, series.id, day)];
+}
+
+/** Deletes an item with its prep. For an occurrence, `reach` says how much of its series goes. */
+export function removeItem(plan: Plan, itemId: string, reach: Reach = 'one'): Change[] {
+  const within = placeInSeries(plan, itemId);
+  if (within && reach === 'one') return [ownRecord(plan, itemId, { status: 'removed', changes: {} })];
+  if (within && reach === 'following' && within.day > within.series.date)
+    return endBefore(plan, within.series, within.day);
+  if (!within && originalDayOf(itemId)) return [];
+  const id = seriesIdOf(itemId);
+  const under = plan.find('items', id)?.repeat ? removeRecordsFrom(plan, id, '') : [];
+  return [remove('items', id), ...plan.prepsOf(id).map((prep) => remove('preps', prep.id)), ...under];
+}

@@ -1,0 +1,76 @@
+import type { Item, Occurrence, Prep } from '../model/records';
+import { type Day, daysBetween, shiftDay } from '../time/day';
+import { toInstant } from '../time/zone';
+import { idOnDay, originalDayOf } from './ids';
+import { daysOfRule, type RuleDays } from './rule-days';
+
+export type Series = Item & { repeat: NonNullable<Item['repeat']> };
+
+/** True of the stored series, and not of its occurrences, though they carry its `repeat`. */
+export function isSeries(item: Item): item is Series {
+  return item.repeat !== null && originalDayOf(item.id) === null;
+}
+
+const knownDays = new WeakMap<Series, RuleDays>();
+
+export function daysOfSeries(series: Series): RuleDays {
+  const days = knownDays.get(series) ?? daysOfRule(series.repeat.rule, series.date);
+  knownDays.set(series, days);
+  return days;
+}
+
+/** The series on one of its days, as an item like any other. `own` is what was ticked or changed for that day alone. */
+export function occurrenceOn(series: Series, day: Day, own?: Occurrence): Item {
+  const { repeat, span, date, status } = series;
+  return {
+    ...series,
+    id: idOnDay(series.id, day),
+    date: day,
+    start: repeat.clock === null ? null : toInstant(day, repeat.clock, repeat.zone),
+    span: span && { ...span, lastDay: shiftDay(span.lastDay, daysBetween(date, day)) },
+    ...own?.changes,
+    status: own?.status === 'done' ? 'done' : status,
+    updatedAt: Math.max(series.updatedAt, own?.updatedAt ?? 0),
+  };
+}
+
+/** While nothing in it changes, an occurrence stays the same object, so that screens need not draw it again. */
+const knownOccurrences = new WeakMap<Series, Map<Day, { own?: Occurrence; item: Item }>>();
+
+/** The occurrences whose original day is in a range, ends included, less those that were removed. */
+export function occurrencesBetween(
+  series: Series,
+  from: Day,
+  to: Day,
+  ownRecordOf: (id: string, day: Day) => Occurrence | undefined,
+): Item[] {
+  const known = knownOccurrences.get(series) ?? new Map<Day, { own?: Occurrence; item: Item }>();
+  knownOccurrences.set(series, known);
+  return daysOfSeries(series)
+    .between(from, to)
+    .flatMap((day) => {
+      const own = ownRecordOf(idOnDay(series.id, day), day);
+      if (own?.status === 'removed') return [];
+      const last = known.get(day);
+      const item = last && last.own === own ? last.item : occurrenceOn(series, day, own);
+      known.set(day, { own, item });
+      return item;
+    });
+}
+
+/** An occurrence has a copy of each of its series' prep tasks, stored once it is ticked or changed, and any of its own. */
+export function prepsOfOccurrence(ofSeries: readonly Prep[], day: Day, stored: readonly Prep[]): Prep[] {
+  const copies = ofSeries.map((prep) => {
+    const id = idOnDay(prep.id, day);
+    return (
+      stored.find((own) => own.id === id) ?? {
+        ...prep,
+        id,
+        itemId: idOnDay(prep.itemId, day),
+        updatedAt: 0,
+        done: false,
+      }
+    );
+  });
+  return [...copies.filter(({ isLeftOut }) => !isLeftOut), ...stored.filter(({ id }) => originalDayOf(id) === null)];
+}

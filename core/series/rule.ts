@@ -1,0 +1,100 @@
+import { RRule } from 'rrule';
+import { ruleSchema } from '../model/fields';
+import { type Day, daysBetween, shiftDay, weekdayOf } from '../time/day';
+
+/** The value of an RFC 5545 RRULE that picks days. Its UNTIL is a date, and the series' first day is one of its days. */
+export type Rule = string;
+
+const PART_NAMES = [
+  'FREQ',
+  'INTERVAL',
+  'BYMONTH',
+  'BYWEEKNO',
+  'BYYEARDAY',
+  'BYMONTHDAY',
+  'BYDAY',
+  'BYSETPOS',
+  'WKST',
+  'COUNT',
+  'UNTIL',
+] as const;
+
+export type RuleParts = Partial<Record<(typeof PART_NAMES)[number], string>>;
+
+/** From Monday. */
+export const WEEKDAY_CODES = ['MO', 'TU', 'WE', 'TH', 'FR', 'SA', 'SU'] as const;
+
+/** The library searches until this year for a day that fits. */
+const LAST_YEAR = 9999;
+/** Weekdays and leap days come round again in this many years. */
+const CYCLE_YEARS = 28;
+
+export const compactDay = (day: Day): string => day.replaceAll('-', '');
+export const dayOfCompact = (digits: string): Day =>
+  `${digits.slice(0, 4)}-${digits.slice(4, 6)}-${digits.slice(6, 8)}`;
+export const weekdayCodeOf = (day: Day): string => WEEKDAY_CODES[weekdayOf(day) - 1] ?? '';
+
+export function partsOf(rule: Rule): RuleParts {
+  return Object.fromEntries(rule.split(';').map((part) => part.split('='))) as RuleParts;
+}
+
+export function ruleOf(parts: RuleParts): Rule {
+  return PART_NAMES.flatMap((name) => (parts[name] ? `${name}=${parts[name]}` : [])).join(';');
+}
+
+/** The rule's days from `first` on, for as long as `isWanted` holds. */
+export function expand(rule: Rule, first: Day, isWanted: (day: Day, index: number) => boolean): Day[] {
+  const days: Day[] = [];
+  new RRule({ ...RRule.parseString(rule), dtstart: new Date(first) }, true).all((date, index) => {
+    const day = date.toISOString().slice(0, 10);
+    return isWanted(day, index) && days.push(day) > 0;
+  });
+  return days;
+}
+
+/** A year near the library's last whose dates fall on the same weekdays as this one's. */
+function lateTwinOf(year: number): number {
+  const shape = (of: number): string => `${weekdayOf(`${of}-01-01`)} ${weekdayOf(`${of}-03-01`)}`;
+  let twin = LAST_YEAR - CYCLE_YEARS;
+  while (shape(twin) !== shape(year)) twin -= 1;
+  return twin;
+}
+
+/** The rule's first day from `from` on. Null for a rule that is malformed, has ended, or names no day, like 30 February. */
+export function firstDayOf(rule: Rule, from: Day): Day | null {
+  if (!ruleSchema.safeParse(rule).success) return null;
+  const isFirst = (_: Day, index: number): boolean => index === 0;
+  // Tried near the library's last year, where a search for a day that never comes is soon over.
+  const lateFrom = lateTwinOf(Number(from.slice(0, 4))) + from.slice(4);
+  if (expand(ruleOf({ ...partsOf(rule), COUNT: '1', UNTIL: undefined }), lateFrom, isFirst).length === 0) return null;
+  return expand(rule, from, isFirst)[0] ?? null;
+}
+
+export function endingOn(rule: Rule, lastDay: Day): Rule {
+  return ruleOf({ ...partsOf(rule), COUNT: undefined, UNTIL: compactDay(lastDay) });
+}
+
+/** The rule after the occurrence on `from`, and each one like it, has moved to `to`. */
+export function movedRule(rule: Rule, from: Day, to: Day): Rule {
+  if (from === to) return rule;
+  const { FREQ, INTERVAL, BYDAY, WKST, COUNT, UNTIL } = partsOf(rule);
+  const otherWeekdays = BYDAY?.split(',').filter((code) => code !== weekdayCodeOf(from)) ?? [];
+  const isWeekly = FREQ === 'WEEKLY' || FREQ === 'DAILY';
+  // The end moves too, or the last occurrence would be lost. With other weekdays, that would add some.
+  const shift = isWeekly && otherWeekdays.length > 0 ? 0 : daysBetween(from, to);
+  const kept = { FREQ, INTERVAL, WKST, COUNT, UNTIL: UNTIL && compactDay(shiftDay(dayOfCompact(UNTIL), shift)) };
+  if (!BYDAY) return ruleOf(kept);
+  if (isWeekly) {
+    const weekdays = WEEKDAY_CODES.filter((code) => code === weekdayCodeOf(to) || otherWeekdays.includes(code));
+    return ruleOf({ ...kept, BYDAY: weekdays.join() });
+  }
+  const sameWeeks = ruleOf({
+    ...partsOf(rule),
+    ...kept,
+    BYDAY: BYDAY.replaceAll(weekdayCodeOf(from), weekdayCodeOf(to)),
+  });
+  if (firstDayOf(sameWeeks, to) === to) return sameWeeks;
+  const week = Math.ceil(Number(to.slice(8)) / 7);
+  const BYMONTH = FREQ === 'YEARLY' ? String(Number(to.slice(5, 7))) : undefined;
+  return ruleOf({ ...kept, BYMONTH, BYDAY: `${week > 4 ? -1 : week}${weekdayCodeOf(to)}` });
+}

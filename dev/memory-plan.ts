@@ -1,0 +1,29 @@
+import { type Change, stamp } from '@/core/model/change';
+import { type Entry, parseEntry } from '@/core/model/entry';
+import type { Plan } from '@/core/model/plan';
+import type { Instant } from '@/core/time/zone';
+import { viewOf } from '@/services/storage/plan-view';
+import { RecordIndex } from '@/services/storage/record-index';
+
+/** The app's own `Plan`, with no storage behind it. */
+export class MemoryPlan {
+  plan: Plan;
+  private readonly index = new RecordIndex();
+
+  constructor(
+    entries: readonly Entry[],
+    private readonly now: Instant,
+  ) {
+    for (const entry of entries) this.index.admit(entry);
+    this.plan = viewOf(this.index);
+  }
+
+  apply(changes: readonly Change[]): Plan {
+    for (const change of changes) {
+      const entry = parseEntry(stamp(change, this.index.known(change.collection, change.id)?.record, this.now));
+      if (!entry) throw new TypeError(`Not a valid record for ${change.collection}`);
+      this.index.admit(entry);
+    }
+    return (this.plan = viewOf(this.index));
+  }
+}
