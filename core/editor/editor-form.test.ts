@@ -34,11 +34,18 @@ test('a prep task that was typed but not yet added is saved, and a removed one i
   const [card, form] = [aPrep(dentist, 'Card', 0), aPrep(dentist, 'Form', 1)];
   const plan = planWith(dentist, [card, form]);
   const changed = typed(startEditing(dentist, plan, ZONE), { preps: [card], nextPrep: ' X-ray ' });
-  const [, ...preps] = editingChanges(changed, plan, ZONE, () => 'new');
+  const preps = editingChanges(changed, plan, ZONE, () => 'new');
   expect(preps.map(({ id, record }) => [id, record?.text])).toEqual([
     ['new', 'X-ray'],
     [form.id, undefined],
   ]);
+});
+
+test('deleting one prep task writes neither the next nor the item', () => {
+  const [card, form] = [aPrep(dentist, 'Card', 0), aPrep(dentist, 'Form', 1)];
+  const plan = planWith(dentist, [card, form]);
+  const changed = typed(startEditing(dentist, plan, ZONE), { preps: [form] });
+  expect(editingChanges(changed, plan, ZONE, () => 'new')).toMatchObject([{ id: card.id, record: null }]);
 });
 
 test('the default reminder comes and goes with the start, and a chosen one stays', () => {

@@ -1,4 +1,4 @@
-import { type Change, put } from '../model/change';
+import { type Change, netChanges, put } from '../model/change';
 import { changedFields } from '../model/changed-fields';
 import { dayOfItem, resolveTiming } from '../model/item';
 import type { Plan } from '../model/plan';
@@ -59,19 +59,26 @@ export function editedItem({ item, opened, form }: Editing, plan: Plan, zone: Zo
   return { ...latest, ...others, ...timing, timeWords: isMoved ? null : latest.timeWords };
 }
 
+/** Only the records that the user changed, so that a save undoes nothing that was done elsewhere. */
 export function editingChanges(editing: Editing, plan: Plan, zone: Zone, newId: () => string): Change[] {
   const { item, opened, form } = editing;
   const lines = prepLinesOf(form, newId);
-  const storedIds = new Set(plan.prepsOf(item.id).map(({ id }) => id));
-  const written = lines.flatMap((line, order) => {
-    const before = opened.preps[order];
-    const isUntouched = before?.id === line.id && before.text === line.text && before.done === line.done;
-    return isUntouched && storedIds.has(line.id)
-      ? []
-      : [put('preps', { ...line, itemId: item.id, order, updatedAt: 0, deletedAt: null })];
+  const stored = plan.prepsOf(item.id);
+  // An item that was deleted elsewhere comes back with all its prep.
+  const shown = item.updatedAt > 0 && plan.find('items', item.id) ? opened.preps : [];
+  let lastOrder = stored.at(-1)?.order ?? -1;
+  const written = lines.flatMap((line) => {
+    const before = shown.find(({ id }) => id === line.id);
+    const changed = before ? changedFields(before, line) : line;
+    if (Object.keys(changed).length === 0) return [];
+    const held = stored.find(({ id }) => id === line.id);
+    return put(
+      'preps',
+      held ? { ...held, ...changed } : { ...line, itemId: item.id, order: ++lastOrder, updatedAt: 0, deletedAt: null },
+    );
   });
-  const removed = plan
-    .prepsOf(item.id)
-    .filter(({ id }) => opened.preps.some((line) => line.id === id) && !lines.some((line) => line.id === id));
-  return [putItem(plan, editedItem(editing, plan, zone)), ...written, ...removed.map(removePrep)];
+  const removed = stored.filter(
+    ({ id }) => shown.some((line) => line.id === id) && !lines.some((line) => line.id === id),
+  );
+  return netChanges([putItem(plan, editedItem(editing, plan, zone)), ...written, ...removed.map(removePrep)], plan);
 }

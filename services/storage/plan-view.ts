@@ -73,7 +73,7 @@ export function viewOf(index: RecordIndex): Plan {
     const own = index.recordsOn('preps', SHELF.preps(itemId)).filter((prep) => prep.itemId === itemId);
     const day = originalDayOf(itemId);
     const preps = day ? prepsOfOccurrence(prepsOf(seriesIdOf(itemId)), day, own) : own;
-    return preps.sort((left, right) => left.order - right.order);
+    return preps.sort((left, right) => left.order - right.order || (left.id < right.id ? -1 : 1));
   }
 
   return {
