@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import { groupBy } from '@/core/model/collections';
 import type { Entry } from '@/core/model/entry';
-import { newItem } from '@/core/model/item';
+import { newItem, resolveTiming } from '@/core/model/item';
+import { asSeries } from '@/core/series/edit-item';
 import { minutesToClock } from '@/core/time/clock';
 import { type Day, shiftDay } from '@/core/time/day';
 import { toInstant, type Zone } from '@/core/time/zone';
@@ -67,6 +68,35 @@ export function sampleEntries(count: number, today: Day, zone: Zone): Entry[] {
       ...(index % 4 === 0 ? [{ collection: 'preps' as const, record: prep }] : []),
     ];
   }).flat();
+}
+
+/** Of every twenty series: a weekday habit, four weekly clubs, a fortnightly one, four monthly and ten yearly. */
+const SERIES = [
+  { title: 'Walk the dog', rule: 'FREQ=WEEKLY;BYDAY=MO,TU,WE,TH,FR', isTimed: true, share: 1 },
+  { title: 'Piano', rule: 'FREQ=WEEKLY', isTimed: true, share: 4 },
+  { title: 'Put the bins out', rule: 'FREQ=WEEKLY;INTERVAL=2', isTimed: false, share: 1 },
+  { title: 'Book club', rule: 'FREQ=MONTHLY;BYDAY=1WE,3WE', isTimed: true, share: 1 },
+  { title: 'Pay the card', rule: 'FREQ=MONTHLY', isTimed: false, share: 3 },
+  { title: 'Birthday', rule: 'FREQ=YEARLY', isTimed: false, share: 10 },
+].flatMap((kind) => Array.from({ length: kind.share }, () => kind));
+
+/** Endless series that began over the last two years. Add them to `sampleEntries`. */
+export function sampleSeries(count: number, today: Day, zone: Zone): Entry[] {
+  const savedAt = toInstant(shiftDay(today, -1), '12:00', zone);
+  const kinds = Array.from({ length: count }, (_, index) => SERIES[index % SERIES.length] ?? []).flat();
+  return kinds.map(({ title, rule, isTimed }, index) => {
+    const date = shiftDay(today, -30 - ((index * 37) % 700));
+    const start = isTimed ? minutesToClock(420 + ((index * 11) % 28) * 30) : null;
+    const item = newItem({
+      id: idFor(`series ${index}`),
+      title,
+      ...resolveTiming({ date, start, durationMin: isTimed ? 30 : null, allDay: rule === 'FREQ=YEARLY' }, zone),
+      reminderOffsetMin: isTimed ? 15 : 0,
+      createdAt: savedAt,
+      updatedAt: savedAt,
+    });
+    return { collection: 'items', record: asSeries(item, rule, zone) };
+  });
 }
 
 /** The storage rows of a device that holds these entries and is past its first open. */

@@ -3,6 +3,8 @@ import type { Day } from '../time/day';
 import { dayOfCompact, expand, partsOf, type Rule, ruleOf, type RuleParts } from './rule';
 
 const MAX_REMEMBERED = 5000;
+/** From one 29 February to the next, at worst. */
+const LONGEST_WAIT_MONTHS = 8 * 12;
 
 function remembered<T>(known: Map<string, T>, key: string, workOut: () => T): T {
   if (!known.has(key)) {
@@ -56,6 +58,16 @@ class RuleDays {
     for (let month = monthNumberOf(earliest); month <= monthNumberOf(latest); month++)
       days.push(...this.inMonth(month));
     return days.filter((day) => earliest <= day && day <= latest);
+  }
+
+  firstFrom(day: Day): Day | undefined {
+    const from = monthNumberOf(day > this.first ? day : this.first);
+    const last = this.end === null ? from + LONGEST_WAIT_MONTHS : monthNumberOf(this.end);
+    for (let month = from; month <= last; month++) {
+      const first = [...this.inMonth(month)].find((other) => other >= day && this.has(other));
+      if (first) return first;
+    }
+    return undefined;
   }
 
   latestBefore(day: Day): Day | undefined {
