@@ -24,7 +24,13 @@ function occurrencesOf(read: ReadItem, { now, zone }: ReadingContext): ReadItem[
     .map((day) => occurrenceOn(series, day))
     .map((item) => {
       const wall = item.start === null ? null : toWallTime(item.start, zone);
-      return { ...read, date: wall?.day ?? item.date, start: wall?.clock ?? null, span: item.span };
+      return {
+        ...read,
+        date: wall?.day ?? item.date,
+        start: wall?.clock ?? null,
+        span: item.span,
+        ...repeat.changed?.find(({ day }) => day === item.date),
+      };
     });
 }
 

@@ -1,5 +1,6 @@
 import { text as readAll } from 'node:stream/consumers';
 import { parseArgs } from 'node:util';
+import { CALENDAR_FAULT_WORDS, isCalendarFault } from '../core/ics/calendar-text';
 import { LIMITS } from '../core/model/limits';
 import type { Reading, ReadingContext, ReadItem } from '../core/model/reading';
 import { countOf } from '../core/model/text';
@@ -20,6 +21,7 @@ const LIMIT_NOUNS = { captureChars: 'character', captureItems: 'item' };
 function read(text: string, context: ReadingContext): Reading {
   const result = readText(text, context);
   if (result.ok) return result.reading;
+  if (isCalendarFault(result.limit)) throw new Error(CALENDAR_FAULT_WORDS[result.limit]);
   throw new Error(`The text has more than ${countOf(LIMITS[result.limit], LIMIT_NOUNS[result.limit])}.`);
 }
 

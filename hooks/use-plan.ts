@@ -20,7 +20,7 @@ export function useSettings(): Settings {
 
 export function useDiary(): Diary {
   const plan = usePlan();
-  const eventsOn = useEventsStore((state) => state.eventsOn);
+  const events = useEventsStore();
   const zone = useZone();
-  return diaryOf(plan, eventsOn, zone);
+  return diaryOf(plan, events, zone);
 }

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import type { Preview, PreviewRow } from '@/core/capture/preview';
+import { CALENDAR_FAULT_WORDS, isCalendarFault } from '@/core/ics/calendar-text';
 import { groupBy } from '@/core/model/collections';
 import { LIMITS } from '@/core/model/limits';
 import { countOf } from '@/core/model/text';
@@ -24,6 +25,7 @@ export function PreviewList({ preview: { rows, pastLimit, parser } }: { preview:
   const wording = useWording();
   const [count, setCount] = useState(ROWS_AT_A_TIME);
   const [changing, setChanging] = useState<PreviewRow | null>(null);
+  if (pastLimit && isCalendarFault(pastLimit)) return <Banner tone="warning" text={CALENDAR_FAULT_WORDS[pastLimit]} />;
   if (pastLimit) {
     return (
       <Banner

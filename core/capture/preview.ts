@@ -1,7 +1,14 @@
 import { groupBy } from '../model/collections';
 import { dayOfItem, resolveTiming } from '../model/item';
 import { LIMITS } from '../model/limits';
-import { newReadItem, type Reading, type ReadItem, type TextSpan } from '../model/reading';
+import {
+  type CalendarFault,
+  newReadItem,
+  type Reading,
+  type ReadingLimit,
+  type ReadItem,
+  type TextSpan,
+} from '../model/reading';
 import type { Capture } from '../model/records';
 import { oneLine, shorten } from '../model/text';
 import { type BusyPeriod, conflictsWith } from '../schedule/busy';
@@ -34,7 +41,7 @@ export interface Leftover {
 export interface Preview {
   draft: Draft;
   parser: Capture['parser'];
-  pastLimit: 'captureChars' | 'captureItems' | null;
+  pastLimit: ReadingLimit | CalendarFault | null;
   /** By day, then all-day, timed and untimed. */
   rows: PreviewRow[];
   leftovers: Leftover[];

@@ -1,9 +1,9 @@
 import { LIMITS } from '../model/limits';
-import type { ReadingResult, ReadItem } from '../model/reading';
+import type { ReadItem, TextResult } from '../model/reading';
 import type { Capture } from '../model/records';
 import { type Draft, joinReadings, type SuppliedReading } from './draft';
 
-export type Read = (text: string) => ReadingResult;
+export type Read = (text: string) => TextResult;
 
 /** Where `part` stands on lines of its own, or -1. Words typed onto its lines could change its meaning. */
 function offsetOfLines(text: string, part: string): number {
@@ -15,7 +15,7 @@ function offsetOfLines(text: string, part: string): number {
 }
 
 /** Some doubts, such as a photo's unclear digit, can't be told from the text. They stay until their own words change. */
-function keepingDoubts(result: ReadingResult, text: string, supplied: SuppliedReading | null): ReadingResult {
+function keepingDoubts(result: TextResult, text: string, supplied: SuppliedReading | null): TextResult {
   if (!supplied || !result.ok) return result;
   const identify = ({ date, start, source }: ReadItem, within: string): string =>
     [date, start, ...source.map((span) => within.slice(span.start, span.end))].join('\n');
@@ -29,7 +29,7 @@ function keepingDoubts(result: ReadingResult, text: string, supplied: SuppliedRe
 }
 
 /** Reads the draft on the device, except for a part whose reading was supplied. */
-export function readDraft({ text, supplied }: Draft, read: Read): ReadingResult & { parser: Capture['parser'] } {
+export function readDraft({ text, supplied }: Draft, read: Read): TextResult & { parser: Capture['parser'] } {
   const offset = supplied ? offsetOfLines(text, supplied.text) : -1;
   if (!supplied || offset < 0) return { ...keepingDoubts(read(text), text, supplied), parser: 'on_device_local' };
 

@@ -24,11 +24,25 @@ const doubtSchema = z.object({
   other: z.nullable(slotSchema),
 });
 
+/** How one occurrence differs from its series. `day` is the one that the rule gave it. */
+const readOccurrenceSchema = z.object({
+  day: daySchema,
+  ...slotSchema.shape,
+  title,
+  durationMin,
+  allDay: z.boolean(),
+  span,
+  place,
+  link,
+  notes,
+});
+
 const readRepeatSchema = z.object({
   rule: ruleSchema,
   /** The zone whose days and clock it keeps. Null for the reader's own. */
   zone: z.nullable(zoneSchema),
   skipped: z.array(daySchema),
+  changed: z.optional(z.array(readOccurrenceSchema)),
 });
 
 /** One thing, a span or a series. Its slot is its first day. */
@@ -104,13 +118,22 @@ export const readingSchema = z.object({
 export type TextSpan = z.infer<typeof textSpanSchema>;
 export type Doubt = z.infer<typeof doubtSchema>;
 export type ReadItem = z.infer<typeof readItemSchema>;
+export type ReadOccurrence = z.infer<typeof readOccurrenceSchema>;
 export type ReadChange = z.infer<typeof readChangeSchema>;
 export type ReadTime = z.infer<typeof readTimeSchema>;
 export type ReadQuestion = z.infer<typeof readQuestionSchema>;
 export type Reading = z.infer<typeof readingSchema>;
 
+export type ReadingLimit = 'captureChars' | 'captureItems';
+
+export const CALENDAR_FAULTS = ['calendar-damaged', 'calendar-rule', 'calendar-empty'] as const;
+export type CalendarFault = (typeof CALENDAR_FAULTS)[number];
+
 /** Past a limit nothing is read, and the limit is named. */
-export type ReadingResult = { ok: true; reading: Reading } | { ok: false; limit: 'captureChars' | 'captureItems' };
+export type ReadingResult = { ok: true; reading: Reading } | { ok: false; limit: ReadingLimit };
+
+/** A text may be a calendar file, and so be refused for a fault in that. */
+export type TextResult = ReadingResult | { ok: false; limit: CalendarFault };
 
 export const EMPTY_READING: Reading = { items: [], maybes: [], changes: [], questions: [], times: [], leftovers: [] };
 

@@ -1,6 +1,12 @@
 import { LIMITS } from '../model/limits';
 import type { Page } from '../model/page';
-import { EMPTY_READING, type Reading, type ReadingContext, type ReadingResult } from '../model/reading';
+import {
+  EMPTY_READING,
+  type Reading,
+  type ReadingContext,
+  type ReadingResult,
+  type TextResult,
+} from '../model/reading';
 import { checkReading } from './checking/check-reading';
 import { type Clause, readClauses } from './clauses/read-clauses';
 import { gatherThings } from './gathering/gather-things';
@@ -13,7 +19,7 @@ import { placeThings } from './resolving/items';
 import { findStructure } from './structure/find-structure';
 import { unwrap } from './wrapping/unwrap';
 
-export type Reader = (text: string, context: ReadingContext) => ReadingResult;
+export type Reader = (text: string, context: ReadingContext) => TextResult;
 
 /** The two stages that look at one sentence alone, and so can be remembered by its text. */
 interface SentenceStages {
@@ -35,7 +41,7 @@ function runStages(text: string, context: ReadingContext, { findMentions, readSe
 }
 
 /** A reader for text that is being typed: it remembers the sentences of its last reading and reads only new ones. */
-export function createReader(): Reader {
+export function createReader(): (text: string, context: ReadingContext) => ReadingResult {
   const knownMentions = new Memo<Mention[]>();
   const knownClauses = new Memo<Clause[]>();
 
@@ -52,10 +58,10 @@ export function createReader(): Reader {
   };
 }
 
-export function readText(text: string, context: ReadingContext): ReadingResult {
+export function readText(text: string, context: ReadingContext): TextResult {
   return createReader()(text, context);
 }
 
 export function readPage({ text }: Page, context: ReadingContext): ReadingResult {
-  return readText(text, context);
+  return createReader()(text, context);
 }

@@ -11,7 +11,16 @@ export interface DiaryEvent extends Period {
   /** False for free and declined events, which take no time. */
   busy: boolean;
   color: string;
+  calendarName?: string;
+  place?: string;
+  /** A web address: its meeting, or else its own page. */
+  link?: string;
+  /** Set on the copy of an item that was moved or changed in its calendar. */
+  copyOf?: string;
 }
+
+/** Unless it is `known`, a day may have more events than the diary shows, so its time can't be called free. */
+export type CalendarsState = 'known' | 'loading' | 'unreadable';
 
 /** The plan and the linked calendars, day by day in one zone. */
 export interface Diary {
@@ -19,4 +28,6 @@ export interface Diary {
   waking: Pick<Settings, 'wakeStart' | 'wakeEnd'>;
   itemsOn(day: Day): readonly Item[];
   eventsOn(day: Day): readonly DiaryEvent[];
+  /** `known` with nothing linked, too. Asking about a day that has not been read has it fetched. */
+  calendarsOn(day: Day): CalendarsState;
 }

@@ -2,9 +2,10 @@ import * as z from 'zod/mini';
 import { SOURCE_FAILURES } from '../cloud/parse';
 import { wasEditedSinceCreation } from '../model/change';
 import { idSchema, instantSchema } from '../model/fields';
+import { CALENDAR_FAULTS } from '../model/reading';
 import { type Item, itemSchema } from '../model/records';
 
-export const refusalSchema = z.enum([...SOURCE_FAILURES, 'file-missing']);
+export const refusalSchema = z.enum([...SOURCE_FAILURES, ...CALENDAR_FAULTS, 'file-missing']);
 
 /** Something that another app handed over. It stays on this device. */
 export const shareSchema = z.object({

@@ -1,6 +1,7 @@
 import type { CloudFailure } from '../cloud/endpoint';
 import type { ParseFailure } from '../cloud/parse';
 import { describeParseFailure } from '../cloud/wording';
+import { CALENDAR_FAULT_WORDS, isCalendarFault } from '../ics/calendar-text';
 import type { Share, ShareRefusal } from './share';
 
 const NOUNS: Record<Share['kind'], string> = { text: 'text', page: 'page', photo: 'picture', pdf: 'PDF' };
@@ -15,7 +16,7 @@ export function titleOf(share: Share): string {
 
 export function describeRefusal(reason: ShareRefusal): string {
   if (reason === 'file-missing') return 'That file couldn’t be copied to Dayleaf. Share it again.';
-  return describeParseFailure({ reason });
+  return isCalendarFault(reason) ? CALENDAR_FAULT_WORDS[reason] : describeParseFailure({ reason });
 }
 
 /** Why a file is still waiting. Null where that was the user's own choice. */

@@ -1,10 +1,13 @@
 import { create } from 'zustand';
 import type { Plan } from '@/core/model/plan';
-import type { DiaryEvent } from '@/core/schedule/diary';
+import type { CalendarsState, DiaryEvent } from '@/core/schedule/diary';
 import type { Day } from '@/core/time/day';
 import type { Zone } from '@/core/time/zone';
 
-export type EventsOn = (day: Day, zone: Zone, plan: Plan) => readonly DiaryEvent[];
+export interface LinkedEvents {
+  eventsOn(day: Day, zone: Zone, plan: Plan): readonly DiaryEvent[];
+  calendarsOn(day: Day): CalendarsState;
+}
 
-/** `eventsOn` is a new function after every change. */
-export const useEventsStore = create<{ eventsOn: EventsOn }>(() => ({ eventsOn: () => [] }));
+/** Its state is a new object after every change. */
+export const useEventsStore = create<LinkedEvents>(() => ({ eventsOn: () => [], calendarsOn: () => 'known' }));

@@ -1,3 +1,4 @@
+import { isCalendarFault } from '@/core/ics/calendar-text';
 import type { Reading } from '@/core/model/reading';
 import { propose } from '@/core/shares/proposals';
 import { refusalSchema, type Share } from '@/core/shares/share';
@@ -34,7 +35,8 @@ async function saveProposals(unread: Share, reading: Reading): Promise<boolean> 
 async function readOnDevice(share: Share): Promise<void> {
   const result = (await loadReader())(share.text, readingContext());
   if (result.ok) await saveProposals(share, result.reading);
-  else await keepShare({ ...share, refusal: LIMIT_REFUSALS[result.limit] });
+  else
+    await keepShare({ ...share, refusal: isCalendarFault(result.limit) ? result.limit : LIMIT_REFUSALS[result.limit] });
 }
 
 async function readFile(share: Share, kind: 'photo' | 'pdf', signal: AbortSignal): Promise<Progress | void> {

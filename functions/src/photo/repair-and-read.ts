@@ -1,6 +1,6 @@
 import { LIMITS } from '@/core/model/limits';
 import type { ReadingContext } from '@/core/model/reading';
-import { readText } from '@/core/reading/read-text';
+import { readPage } from '@/core/reading/read-text';
 import { repairDates } from './repair';
 import type { ReadResult } from './result';
 
@@ -8,6 +8,6 @@ import type { ReadResult } from './result';
 export function repairAndRead(garbled: string, context: ReadingContext): ReadResult {
   if (garbled.length > LIMITS.captureChars) return { ok: false, problem: 'captureChars' };
   const text = repairDates(garbled);
-  const result = readText(text, context);
+  const result = readPage({ text, lines: [] }, context);
   return result.ok ? { ok: true, text, reading: result.reading } : { ok: false, problem: result.limit };
 }
