@@ -142,12 +142,13 @@ service cloud.firestore {
 
     // The text of a photo or a shared file stays on the device.
     function isCapture(capture) {
-      return hasOnly(capture, ['rawText', 'fromFile', 'parser', 'status', 'itemIds', 'createdAt'])
+      return hasOnly(capture, ['rawText', 'fromFile', 'parser', 'status', 'itemIds', 'receipt', 'createdAt'])
         && capture.fromFile is bool
         && isText(capture.rawText, 0, capture.fromFile ? 0 : 100000)
         && capture.parser in ['on_device_local', 'on_device_model', 'cloud']
         && capture.status in ['pending', 'succeeded', 'failed', 'undone']
         && capture.itemIds is list && capture.itemIds.size() <= 500 && capture.itemIds.join('').size() <= 500 * 64
+        && isText(capture.get('receipt', ''), 0, capture.fromFile ? 0 : 200000)
         && isInstant(capture.createdAt);
     }
 

@@ -48,6 +48,7 @@ export function addingChanges({ draft, parser, rows }: Preview, plan: Plan, circ
       parser,
       status: 'succeeded',
       itemIds,
+      receipt: '',
       createdAt: now,
     }),
     ...agedOut.map(({ id }) => remove('captures', id)),

@@ -2,6 +2,7 @@ export const LIMITS = {
   captureChars: 100_000,
   captureItems: 500,
   captureHistory: 50,
+  receiptChars: 200_000,
   titleChars: 200,
   prepChars: 120,
   sourceTextChars: 2000,

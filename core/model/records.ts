@@ -85,11 +85,14 @@ export const prepSchema = z.object({
 export const captureSchema = z.object({
   ...live,
   rawText: textOf(0, LIMITS.captureChars),
-  /** Read from a photo or a shared file, so it stays on this device. */
+  /** Read from a photo or a share, so it stays on this device. */
   fromFile: z.boolean(),
   parser: z.enum(['on_device_local', 'on_device_model', 'cloud']),
   status: z.enum(['pending', 'succeeded', 'failed', 'undone']),
+  /** The items that it added. */
   itemIds: z.array(idSchema).check(z.maxLength(LIMITS.captureItems)),
+  /** What it did, with its reverse (`core/capture/receipt.ts`): text, so that the rules can bound it. */
+  receipt: textOf(0, LIMITS.receiptChars),
   createdAt: instantSchema,
 });
 

@@ -23,6 +23,7 @@ const ITEM_NULLS = {
 const MISSING_FIELDS: Partial<Record<Collection, (record: Fields) => Fields>> = {
   // Format 1 kept only untimed items in sight once their day had passed.
   items: ({ start, allDay }) => ({ ...ITEM_NULLS, kind: start || allDay ? 'event' : 'task', sourceSpans: '' }),
+  captures: () => ({ receipt: '' }),
 };
 
 /** Brings a live record of any earlier format, from a device, a backup or the server, up to this one. */

@@ -19,6 +19,7 @@ const RECORDS = {
     parser: 'cloud',
     status: 'succeeded',
     itemIds: [item.id],
+    receipt: '{"lines":[]}',
     createdAt: NOW,
   }),
   plans: aRecord({ name: 'Run', sessionsPerWeek: 3, minutesPerSession: 30, createdAt: NOW }),
@@ -28,8 +29,8 @@ const RECORDS = {
 
 const SPAN = { lastDay: '2027-01-10', arrival: '17:00', leaving: null };
 const REPEAT = { rule: 'FREQ=MONTHLY;BYDAY=1WE,-1WE', clock: '15:00', zone: 'Europe/London' };
-/** A 1.0 client writes items without these. */
-const SINCE_FORMAT_2 = ['kind', 'span', 'repeat', 'place', 'notes', 'sourceSpans', 'uid'];
+/** A 1.0 client writes records without these. */
+const SINCE_FORMAT_2 = ['kind', 'span', 'repeat', 'place', 'notes', 'sourceSpans', 'uid', 'receipt'];
 
 const BY_CODE = { emailCode: true, firebase: { sign_in_provider: 'custom' } };
 const text = (length) => 'é'.repeat(length);
@@ -158,6 +159,7 @@ describe("the owner's writes", () => {
     preps: { text: ['', text(120), text(121)], done: [1], order: [-1, 100_000, 100_001], itemId: [null] },
     captures: {
       rawText: [text(100_000), text(100_001)],
+      receipt: ['', text(200_000), text(200_001), null],
       parser: ['on_device_local', 'on_device_model', 'other'],
       status: ['pending', 'failed', 'undone', 'other'],
       itemIds: [[], Array(500).fill(item.id), Array(501).fill(item.id), [text(40_000)]],
@@ -210,7 +212,8 @@ describe("the owner's writes", () => {
   test.each([
     ['a tombstone with content', 'items', { deletedAt: NOW }],
     ["a sync time of the client's choosing", 'items', { syncedAt: new Date(NOW) }],
-    ['the text of a photo or file', 'captures', { fromFile: true }],
+    ['the text of a photo or file', 'captures', { fromFile: true, receipt: '' }],
+    ['what was read from a photo or file', 'captures', { fromFile: true, rawText: '' }],
   ])('cannot hold %s', async (_, collection, fields) => {
     expect(await isAllowed(upload(collection, fresh(collection, fields)))).toBe(false);
   });

@@ -26,12 +26,21 @@ test('every collection and its tombstones pass the rules and arrive unchanged', 
   const item = anItem('Zoë’s party 🎈', '2027-01-12 15:00', { externalRefs: [{ calendarId: 'web:a', eventId: 'b' }] });
   const plan = aRecord({ name: 'Swim', sessionsPerWeek: 3, minutesPerSession: 30, createdAt: 1 });
   const rawText = '語'.repeat(LIMITS.captureChars);
+  const receipt = '語'.repeat(LIMITS.receiptChars);
   const entries = entriesOf({
     items: [item],
     occurrences: [aRecord({ id: `${item.id}_2027-01-19`, status: 'done', changes: { place: 'Hall' } })],
     preps: [aPrep(item, 'Wrap the present')],
     captures: [
-      aRecord({ rawText, fromFile: false, parser: 'cloud', status: 'succeeded', itemIds: [item.id], createdAt: 1 }),
+      aRecord({
+        rawText,
+        fromFile: false,
+        parser: 'cloud',
+        status: 'succeeded',
+        itemIds: [item.id],
+        receipt,
+        createdAt: 1,
+      }),
     ],
     plans: [plan],
     sessions: [aRecord({ planId: plan.id, date: '2027-01-12', minutes: 30, itemId: null })],
