@@ -7,7 +7,7 @@ import { closeScreen } from '@/services/navigation';
 import { askBeforeUnload } from '@/services/page-unload';
 import { deleteItem, saveEditing } from '@/stores/plan/editing';
 import { ask } from '@/stores/question-store';
-import { ignoringRepeats, swallowSecondTap } from '@/stores/second-tap';
+import { ignoringRepeats } from '@/stores/second-tap';
 import { ReminderField } from '../alerts/reminder-field';
 import { TargetCalendarField } from '../calendars/target-calendar-field';
 import { ItemLink } from '../item/item-link';
@@ -21,7 +21,6 @@ import { ItemFields } from './item-fields';
 
 const finishWith = ignoringRepeats(async (action: () => Promise<boolean>, onDone: () => void) => {
   if (!(await action())) return;
-  swallowSecondTap();
   onDone();
 });
 

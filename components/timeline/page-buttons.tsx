@@ -17,9 +17,9 @@ export function PageButtons({ view, pageCount, onTurn }: Props): ReactNode {
   const unit = (pageCount > 1 ? UNITS_OF_SPREAD : UNITS)[view];
   return (
     <Row>
-      <IconButton kind="secondary" icon="chevron-left" label={`Previous ${unit}`} onPress={() => onTurn(-1)} />
+      <IconButton repeats kind="secondary" icon="chevron-left" label={`Previous ${unit}`} onPress={() => onTurn(-1)} />
       <Button kind="secondary" label="Today" onPress={showToday} />
-      <IconButton kind="secondary" icon="chevron-right" label={`Next ${unit}`} onPress={() => onTurn(1)} />
+      <IconButton repeats kind="secondary" icon="chevron-right" label={`Next ${unit}`} onPress={() => onTurn(1)} />
     </Row>
   );
 }

@@ -11,7 +11,6 @@ import { useDiary, usePlan } from '@/hooks/use-plan';
 import { themedStyles } from '@/hooks/use-theme';
 import { openScreen } from '@/services/navigation';
 import { addProposal, dismissProposal, moveProposal } from '@/stores/plan/proposals';
-import { swallowSecondTap } from '@/stores/second-tap';
 import { ProposalDoubts } from '../inbox/proposal-doubts';
 import { FitBadge } from '../item/fit-badge';
 import { Button } from '../ui/button';
@@ -36,11 +35,6 @@ export function ProposalCard({ item, isBrief }: Props): ReactNode {
   const plan = usePlan();
   const fit = fitOf(diary, periodOf(item), item.id);
   const [isOpen, setIsOpen] = useState(!isBrief);
-  // The next card slides into this one's place.
-  const settle = (action: typeof addProposal): void => {
-    swallowSecondTap();
-    void action(item.id);
-  };
   return (
     <Row wrap gap="xs" role="group" aria-label={`Proposal: ${item.title}`} style={styles.card}>
       <Row style={styles.half}>
@@ -71,8 +65,8 @@ export function ProposalCard({ item, isBrief }: Props): ReactNode {
           <FitBadge fit={fit} />
         </View>
         <Row gap="xs">
-          <Button kind="quiet" label="Dismiss" onPress={() => settle(dismissProposal)} />
-          <Button kind="secondary" label="Add" onPress={() => settle(addProposal)} />
+          <Button kind="quiet" label="Dismiss" onPress={() => dismissProposal(item.id)} />
+          <Button kind="secondary" label="Add" onPress={() => addProposal(item.id)} />
         </Row>
       </Row>
     </Row>

@@ -3,7 +3,7 @@ import BouncyCheckbox from 'react-native-bouncy-checkbox';
 import { RADIUS, SIZE } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import { Icon } from './icon';
-import { PRESS_ON_SPACE } from './press-on-space';
+import { Tappable } from './tappable';
 
 interface Props {
   label: string;
@@ -16,7 +16,7 @@ export function Checkbox({ label, isChecked, onChange }: Props): ReactNode {
   const { colors } = useTheme();
   return (
     <BouncyCheckbox
-      {...PRESS_ON_SPACE}
+      TouchableComponent={Tappable}
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}

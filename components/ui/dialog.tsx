@@ -4,6 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { RADIUS, SHADOW, SIZE, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 import { layout } from './layout';
+import { SecondTapShield } from './second-tap-shield';
 import { Text } from './text';
 
 interface Props {
@@ -40,6 +41,7 @@ export function Dialog({ title, onClose, children, actions }: Props): ReactNode 
           </View>
         </SafeAreaView>
       </KeyboardAvoidingView>
+      <SecondTapShield />
     </Modal>
   );
 }

@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 import type { WeeklyPlan } from '@/core/model/records';
 import { BLANK_PLAN, type PlanForm, planFormOf, readPlanForm } from '@/core/weekly/plan-form';
 import { ask } from '@/stores/question-store';
-import { swallowSecondTap } from '@/stores/second-tap';
 import { deleteWeeklyPlan, saveWeeklyPlan } from '@/stores/plan/weekly-plans';
 import { Button } from '../ui/button';
 import { TextField } from '../ui/field';
@@ -24,7 +23,6 @@ export function PlanEditor({ weeklyPlan, onClose }: Props): ReactNode {
   const closeAfter = async (change: () => Promise<boolean>): Promise<void> => {
     if (stage === 'saving') return;
     setStage('saving');
-    swallowSecondTap();
     if (await change()) onClose();
     else setStage('tried');
   };

@@ -8,7 +8,6 @@ import { type PlanWeek, planWeekOf } from '@/core/weekly/plan-week';
 import { useToday, useZone } from '@/hooks/use-clock';
 import { usePlan } from '@/hooks/use-plan';
 import { themedStyles } from '@/hooks/use-theme';
-import { swallowSecondTap } from '@/stores/second-tap';
 import { logSession, suggestSlots } from '@/stores/plan/weekly-plans';
 import { ProposalCard } from '../timeline/proposal-card';
 import { Banner } from '../ui/banner';
@@ -79,7 +78,6 @@ function NextSteps({ week }: { week: PlanWeek }): ReactNode {
   const [shortfall, setShortfall] = useState<string | null>(null);
   const isMet = week.sessions.length >= week.weeklyPlan.sessionsPerWeek;
   const log = (): void => {
-    swallowSecondTap();
     setShortfall(null);
     void logSession(week.weeklyPlan);
   };

@@ -10,7 +10,7 @@ import { currentDiary } from '../plan/diary';
 import { acceptClashes } from '../plan/overlap-warning';
 import { currentPlan } from '../plan/plan-store';
 import { save } from '../plan/save';
-import { ignoringRepeats, swallowSecondTap } from '../second-tap';
+import { ignoringRepeats } from '../second-tap';
 import { offerUndo } from '../undo-store';
 import { changeDraft, useDraftStore } from './draft-store';
 import { loadReader, previewDraft } from './reader-store';
@@ -37,6 +37,5 @@ export const addCapture = ignoringRepeats(async (shown: Preview): Promise<void> 
     undo: () => undoCapture(captureId, preview.draft),
     freshItemIds: new Set(currentPlan().find('captures', captureId)?.itemIds),
   });
-  swallowSecondTap();
   openTab('Today');
 });

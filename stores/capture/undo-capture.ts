@@ -5,7 +5,7 @@ import { openTab } from '@/services/navigation';
 import { currentPlan } from '../plan/plan-store';
 import { save } from '../plan/save';
 import { ask } from '../question-store';
-import { ignoringRepeats, swallowSecondTap } from '../second-tap';
+import { ignoringRepeats } from '../second-tap';
 import { withdrawUndo } from '../undo-store';
 import { restoreDraft } from './draft-store';
 
@@ -36,6 +36,5 @@ export const undoCapture = ignoringRepeats(async (captureId: string, asAdded?: D
   if (asAdded) restoreDraft(asAdded);
   else restoreText(capture);
   withdrawUndo();
-  swallowSecondTap();
   openTab('Capture');
 });

@@ -8,7 +8,7 @@ import { keepFile, keptFile } from '@/services/shares/kept-files';
 import { restoreDraft } from '../capture/draft-store';
 import type { Edit } from '../plan/plan-store';
 import { save, saveWithUndo } from '../plan/save';
-import { ignoringRepeats, swallowSecondTap } from '../second-tap';
+import { ignoringRepeats } from '../second-tap';
 import { removeItem } from '@/core/series/edit-item';
 import { offerUndo } from '../undo-store';
 import { forgetShare, keepShare } from './inbox-store';
@@ -20,7 +20,6 @@ function dismissing(proposals: Item[]): Edit {
 
 /** Takes a share out of the inbox, with undo. What was already added from it stays in the plan. */
 export const removeShare = ignoringRepeats(async ({ share, proposals }: WaitingShare): Promise<void> => {
-  swallowSecondTap();
   if (proposals.length > 0) {
     await saveWithUndo(`Dismissed ${countOf(proposals.length, 'proposal')}`, dismissing(proposals));
     return;
@@ -42,7 +41,6 @@ export const moveToCapture = ignoringRepeats(async ({ share, proposals }: Waitin
   if (!(await save(dismissing(proposals)))) return;
   // As a photo's, the text of a file or page stays on this device.
   restoreDraft({ ...EMPTY_DRAFT, text: share.text, source: share.kind === 'text' ? 'typed' : 'photo' });
-  swallowSecondTap();
   openTab('Capture');
   await forgetShare(share);
 });
