@@ -1,22 +1,26 @@
 import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
-import type { ReadingContext } from '../core/model/reading';
+import type { Page } from '../core/model/page';
+import { readPage } from '../core/reading/read-text';
 import { readPdfText, readScannedPdf } from '../functions/src/pdf/read-pdf';
 import { readPhoto } from '../functions/src/photo/read-photo';
-import type { ReadResult } from '../functions/src/photo/result';
+import { Unreadable } from '../functions/src/photo/unreadable';
 import { answerCases } from './case-protocol';
 
-const USAGE = `Prints the text that the server rebuilds from a photo or a PDF.
+const USAGE = `Prints the text that the server reads from a photo or a PDF.
 
   npm run -s parse:photo -- letter.jpg
   npm run -s parse:photo -- letter.jpg | npm run -s parse    the items in it
   npm run -s parse:photo -- --jsonl                          answer one {id, file, now, tz, locale} case a line`;
 
-async function read(path: string, context: ReadingContext): Promise<ReadResult<string>> {
+async function pageAt(path: string): Promise<Page> {
   const bytes = await readFile(path);
-  if (!/\.pdf$/i.test(path)) return readPhoto(bytes, context);
-  const result = await readPdfText(bytes, context);
-  return !result.ok && result.problem === 'scanned' ? readScannedPdf(bytes, context) : result;
+  return /\.pdf$/i.test(path) ? ((await readPdfText(bytes)) ?? readScannedPdf(bytes)) : readPhoto(bytes);
+}
+
+function blankIfUnreadable(error: unknown): Page {
+  if (error instanceof Unreadable) return { text: '', lines: [] };
+  throw error;
 }
 
 async function main(): Promise<void> {
@@ -26,17 +30,14 @@ async function main(): Promise<void> {
   });
   if (values.jsonl) {
     return answerCases(async ({ file = '' }, context) => {
-      const result = await read(file, context);
+      const result = readPage(await pageAt(file).catch(blankIfUnreadable), context);
       return result.ok ? result.reading.items : [];
     });
   }
 
   const [path] = positionals;
   if (!path || values.help) return console.log(USAGE);
-  const { timeZone, locale } = Intl.DateTimeFormat().resolvedOptions();
-  const result = await read(path, { now: Date.now(), zone: timeZone, locale });
-  if (!result.ok) throw new Error(`${path} was not read: ${result.problem}.`);
-  console.log(result.text);
+  console.log((await pageAt(path)).text);
 }
 
 main().catch((error: Error) => {

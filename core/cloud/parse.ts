@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { idSchema, instantSchema, textOf, zoneSchema } from '../model/fields';
 import { LIMITS } from '../model/limits';
+import { pageSchema } from '../model/page';
 import { readingSchema } from '../model/reading';
 import { defineEndpoint } from './endpoint';
 import { entitlementSchema, trialSchema } from './quota';
@@ -39,8 +40,8 @@ export const parseTextEndpoint = defineEndpoint({
     deviceTrial: trialSchema,
   }),
   response: z.object({
-    /** The text that was read, which the reading's offsets point into. */
-    text: textOf(0, LIMITS.captureChars),
+    /** The page that was read, whose text the reading's offsets point into. Typed text has no lines. */
+    ...pageSchema.shape,
     reading: readingSchema,
     /** Null where no run was needed: a PDF's own text. */
     entitlement: z.nullable(entitlementSchema),
@@ -60,7 +61,8 @@ export const cancelParseEndpoint = defineEndpoint({
 export type CloudSource = z.infer<typeof sourceSchema>;
 export type ParseRequest = z.infer<typeof parseTextEndpoint.request>;
 export type ParseResponse = z.infer<typeof parseTextEndpoint.response>;
-export type CloudReading = Pick<ParseResponse, 'text' | 'reading'>;
+export type CloudReading = Omit<ParseResponse, 'entitlement'>;
+export type SourceFailure = (typeof SOURCE_FAILURES)[number];
 export type ParseFailure = (typeof parseTextEndpoint.failures)[number];
 
 /** Checked by the app before it uploads, and by the server before it works. */

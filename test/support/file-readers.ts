@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { promisify } from 'node:util';
+import { readPage } from '../../core/reading/read-text';
 
 // The OCR runtime and pdfjs cannot load inside Jest's sandbox, so this file runs itself as a process to call them.
 
@@ -35,8 +36,10 @@ async function answerJobs() {
   const results = {};
   for (const { name, reader, bytes, abortAfterMs } of await json(process.stdin)) {
     const signal = abortAfterMs === undefined ? undefined : AbortSignal.timeout(abortAfterMs);
-    const reading = readers[reader](Buffer.from(bytes, 'base64'), CONTEXT, signal);
-    results[name] = await reading.catch((error) => ({ threw: error.name }));
+    results[name] = await readers[reader](Buffer.from(bytes, 'base64'), signal).then(
+      (page) => page && { ...page, ...readPage(page, CONTEXT) },
+      (error) => error.reason ?? error.name,
+    );
   }
   console.log(JSON.stringify(results));
 }

@@ -46,10 +46,10 @@ export const parseText = serve(
     if (source.kind !== 'text' && call.caller.kind !== 'account') throw new Refusal('sign-in-needed');
 
     return spendRun(call.caller.uid, request, async () => {
-      const { text, reading } = await before(deadline, readSource(source, context, deadline));
+      const { reading, ...page } = await before(deadline, readSource(source, context, deadline));
       if (!readingSchema.safeParse(reading).success) throw new Error('A reader gave items outside the schema.');
       if (reading.items.length === 0) throw new Refusal<ParseFailure>('nothing-found');
-      return { text, reading };
+      return { ...page, reading };
     });
   },
 );

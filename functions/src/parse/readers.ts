@@ -1,37 +1,30 @@
 import type { CloudReading, CloudSource, ParseFailure } from '@/core/cloud/parse';
 import { MODEL_TEXT_CHARS, readWithModel } from '@/core/language-model/read-with-model';
+import type { Page } from '@/core/model/page';
 import type { ReadingContext } from '@/core/model/reading';
-import type { PdfProblem, PhotoProblem, ReadResult } from '../photo/result';
-import { repairAndRead } from '../photo/repair-and-read';
+import { readPage } from '@/core/reading/read-text';
+import { repairDates } from '../photo/ocr/repair';
+import { Unreadable } from '../photo/unreadable';
 import { Refusal } from '../shared/refusal';
 import { operatorsModel } from './language-model';
 
-type AnyResult = ReadResult<PhotoProblem | PdfProblem>;
+function withReading(page: Page, context: ReadingContext): CloudReading {
+  const result = readPage(page, context);
+  if (!result.ok) throw new Refusal<ParseFailure>(result.limit === 'captureChars' ? 'text-too-long' : 'too-many-items');
+  return { ...page, reading: result.reading };
+}
 
-const FAILURES: Record<Extract<AnyResult, { ok: false }>['problem'], ParseFailure> = {
-  captureChars: 'text-too-long',
-  captureItems: 'too-many-items',
-  tooLarge: 'file-too-large',
-  notImage: 'not-an-image',
-  unreadable: 'unreadable',
-  locked: 'pdf-locked',
-  damaged: 'pdf-damaged',
-  tooManyPages: 'pdf-too-long',
-  tooManyScannedPages: 'scan-too-long',
-};
-
-function unwrap(result: AnyResult): CloudReading {
-  if (!result.ok) throw new Refusal<ParseFailure>(FAILURES[result.problem]);
-  return { text: result.text, reading: result.reading };
+function refuse(error: unknown): never {
+  throw error instanceof Unreadable ? new Refusal<ParseFailure>(error.reason) : error;
 }
 
 async function readTypedText(typed: string, context: ReadingContext, signal: AbortSignal): Promise<CloudReading> {
-  const byRules = unwrap(repairAndRead(typed, context));
+  const byRules = withReading({ text: repairDates(typed), lines: [] }, context);
   const model = operatorsModel(signal);
   if (!model || byRules.text.length > MODEL_TEXT_CHARS) return byRules;
   const reading = await readWithModel(model, byRules.text, context);
   if (!reading) throw new Refusal('server-error');
-  return { text: byRules.text, reading };
+  return { ...byRules, reading };
 }
 
 // Each file reader loads its native libraries on first use, so plain text never waits for them.
@@ -43,9 +36,8 @@ export async function readTextLayer(
   signal: AbortSignal,
 ): Promise<CloudReading | null> {
   const { readPdfText } = await import('../pdf/read-pdf');
-  const result = await readPdfText(Buffer.from(base64, 'base64'), context, signal);
-  if (result.ok) return unwrap(result);
-  return result.problem === 'scanned' ? null : unwrap({ ok: false, problem: result.problem });
+  const page = await readPdfText(Buffer.from(base64, 'base64'), signal).catch(refuse);
+  return page && withReading(page, context);
 }
 
 /** The reading that uses a run. */
@@ -59,5 +51,5 @@ export async function readSource(
     source.kind === 'photo'
       ? (await import('../photo/read-photo')).readPhoto
       : (await import('../pdf/read-pdf')).readScannedPdf;
-  return unwrap(await readFile(Buffer.from(source.base64, 'base64'), context, signal));
+  return withReading(await readFile(Buffer.from(source.base64, 'base64'), signal).catch(refuse), context);
 }

@@ -1,15 +1,16 @@
 import { dirname, join } from 'node:path';
 import type { PDFPageProxy } from 'pdfjs-dist';
+import type { SourceFailure } from '@/core/cloud/parse';
 import { LIMITS } from '@/core/model/limits';
-import type { PdfProblem, Refusal } from '../photo/result';
+import { Unreadable } from '../photo/unreadable';
 
 /** pdfjs takes its fonts, character maps and image decoders as folder paths. */
 const assets = (folder: string): string => join(dirname(require.resolve('pdfjs-dist/package.json')), folder, '/');
 
-const PROBLEMS: Record<string, PdfProblem> = {
-  PasswordException: 'locked',
-  InvalidPDFException: 'damaged',
-  UnknownErrorException: 'damaged',
+const PROBLEMS: Record<string, SourceFailure> = {
+  PasswordException: 'pdf-locked',
+  InvalidPDFException: 'pdf-damaged',
+  UnknownErrorException: 'pdf-damaged',
 };
 
 /** It is an ES module, which the bundle can load only this way. */
@@ -32,8 +33,7 @@ export async function hasPicture(page: PDFPageProxy): Promise<boolean> {
 export async function withPdfPages<Result>(
   bytes: Uint8Array,
   work: (pages: PDFPageProxy[]) => Promise<Result>,
-): Promise<Result | Refusal<PdfProblem>> {
-  if (bytes.length > LIMITS.uploadBytes) return { ok: false, problem: 'tooLarge' };
+): Promise<Result> {
   const { getDocument, VerbosityLevel } = await loadPdfjs();
   const task = getDocument({
     // A copy, because pdfjs empties the buffer that it is given.
@@ -48,12 +48,11 @@ export async function withPdfPages<Result>(
   });
   try {
     const pdf = await task.promise;
-    if (pdf.numPages > LIMITS.pdfTextPages) return { ok: false, problem: 'tooManyPages' };
+    if (pdf.numPages > LIMITS.pdfTextPages) throw new Unreadable('pdf-too-long');
     return await work(await Promise.all(Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1))));
   } catch (error) {
     const problem = error instanceof Error && PROBLEMS[error.name];
-    if (problem) return { ok: false, problem };
-    throw error;
+    throw problem ? new Unreadable(problem, error) : error;
   } finally {
     await task.destroy();
   }

@@ -1,9 +1,9 @@
 import type { PDFPageProxy } from 'pdfjs-dist';
 import { LIMITS } from '@/core/model/limits';
-import type { ReadingContext } from '@/core/model/reading';
+import type { Page } from '@/core/model/page';
 import { type TextBox, textOf } from '../photo/layout/box';
-import { readPages } from '../photo/read-pages';
-import type { PdfProblem, ReadResult, Refusal } from '../photo/result';
+import { pageOf } from '../photo/layout/page-of';
+import { Unreadable } from '../photo/unreadable';
 import { hasPicture, withPdfPages } from './open-pdf';
 import { textLayerOf } from './text-layer';
 
@@ -11,22 +11,18 @@ import { textLayerOf } from './text-layer';
 const MAX_STAMP_CHARS = 60;
 
 interface Survey {
-  ok: true;
   /** Each page's text layer, or nothing for a scanned page. */
   layers: (TextBox[] | undefined)[];
   /** Half or more of what it says is in pictures. */
   isScanned: boolean;
 }
 
-async function survey(
-  pages: PDFPageProxy[],
-  signal?: AbortSignal,
-): Promise<Survey | Refusal<'captureChars' | 'tooManyScannedPages'>> {
+async function survey(pages: PDFPageProxy[], signal?: AbortSignal): Promise<Survey> {
   const layers: Survey['layers'] = [];
   let charsLeft: number = LIMITS.captureChars;
   for (const page of pages) {
     const layer = await textLayerOf(page, charsLeft, signal);
-    if (!layer) return { ok: false, problem: 'captureChars' };
+    if (!layer) throw new Unreadable('text-too-long');
     charsLeft -= textOf(layer).length;
     layers.push(layer);
   }
@@ -39,49 +35,32 @@ async function survey(
     if (isTyped[index] || !(await hasPicture(page))) continue;
     layers[index] = undefined;
     scans++;
-    if (scans >= enoughScans && scans > LIMITS.pdfScannedPages) return { ok: false, problem: 'tooManyScannedPages' };
+    if (scans >= enoughScans && scans > LIMITS.pdfScannedPages) throw new Unreadable('scan-too-long');
   }
-  return { ok: true, layers, isScanned: scans >= enoughScans };
+  return { layers, isScanned: scans >= enoughScans };
 }
 
-/** Reads a PDF's text layer. It never runs the OCR: a PDF that needs it is refused as `scanned`. */
-export function readPdfText(
-  bytes: Uint8Array,
-  context: ReadingContext,
-  signal?: AbortSignal,
-): Promise<ReadResult<PdfProblem | 'scanned'>> {
-  return withPdfPages(bytes, async (pages): Promise<ReadResult<PdfProblem | 'scanned'>> => {
-    const found = await survey(pages, signal);
-    if (!found.ok) return found;
-    if (found.isScanned) return { ok: false, problem: 'scanned' };
-    const remarks = found.layers.flatMap((layer, index) =>
+/** Reads a PDF's text layer. Null for a PDF that needs the OCR. */
+export function readPdfText(bytes: Uint8Array, signal?: AbortSignal): Promise<Page | null> {
+  return withPdfPages(bytes, async (pages) => {
+    const { layers, isScanned } = await survey(pages, signal);
+    if (isScanned) return null;
+    const { text, lines } = pageOf(layers.map((layer = []) => layer));
+    const remarks = layers.flatMap((layer, index) =>
       layer ? [] : `Page ${index + 1} is a picture, and was not read.`,
     );
-    return readPages(
-      found.layers.map((layer = []) => layer),
-      context,
-      remarks,
-    );
+    return { text: [text, ...remarks].join('\n\n'), lines };
   });
 }
 
 /** Reads a PDF's scanned pages with the OCR, and any others from their text layer. */
-export function readScannedPdf(
-  bytes: Uint8Array,
-  context: ReadingContext,
-  signal?: AbortSignal,
-): Promise<ReadResult<PdfProblem | 'unreadable'>> {
-  return withPdfPages(bytes, async (pages): Promise<ReadResult<PdfProblem | 'unreadable'>> => {
-    const found = await survey(pages, signal);
-    if (!found.ok) return found;
-    if (found.layers.filter((layer) => !layer).length > LIMITS.pdfScannedPages)
-      return { ok: false, problem: 'tooManyScannedPages' };
+export function readScannedPdf(bytes: Uint8Array, signal?: AbortSignal): Promise<Page> {
+  return withPdfPages(bytes, async (pages) => {
+    const { layers } = await survey(pages, signal);
+    if (layers.filter((layer) => !layer).length > LIMITS.pdfScannedPages) throw new Unreadable('scan-too-long');
     const { recognisePage } = await import('./scanned-page');
-    const layers = await Promise.all(pages.map((page, index) => found.layers[index] ?? recognisePage(page, signal)));
-    if (layers.flat().length === 0) return { ok: false, problem: 'unreadable' };
-    const remarks = layers.flatMap((layer, index) =>
-      layer.length > 0 ? [] : `Nothing could be read on page ${index + 1}.`,
-    );
-    return readPages(layers, context, remarks);
+    const sheets = await Promise.all(pages.map((page, index) => layers[index] ?? recognisePage(page, signal)));
+    if (sheets.flat().length === 0) throw new Unreadable('unreadable');
+    return pageOf(sheets);
   });
 }

@@ -1,5 +1,5 @@
-import type { PDFPageProxy } from 'pdfjs-dist';
-import { cleanLines } from '@/core/reading/wrapping/clean-lines';
+import type { PageViewport, PDFPageProxy } from 'pdfjs-dist';
+import { type Frame, frameAround } from '@/core/model/page';
 import { gapBeside, inOneRow, merge, runsOf, type TextBox } from '../photo/layout/box';
 import { best, sum } from '../photo/numbers';
 
@@ -13,17 +13,36 @@ function quarterTurnsOf({ transform: [a, b] }: TextItem): number {
   return (((2 * Math.atan2(b, a)) / Math.PI + 4.5) % 4) - 0.5;
 }
 
-function toBox({ str, width, transform: [, , c, d, x, y] }: TextItem, quarterTurns: number): TextBox {
+function frameOf({ width, transform: [a, b, c, d, x, y] }: TextItem, view: PageViewport): Frame {
+  const corners = [0, width / Math.hypot(a, b)].flatMap((along) =>
+    [1 - OUTLINE_HEIGHT, 1].map((up) => view.convertToViewportPoint(x + along * a + up * c, y + along * b + up * d)),
+  );
+  return frameAround(
+    corners.map(([left, top]) => ({ left: left / view.width, top: top / view.height, width: 0, height: 0 })),
+  );
+}
+
+function toBox(item: TextItem, quarterTurns: number, view: PageViewport): TextBox {
+  const [, , c, d, x, y] = item.transform;
   const [cos, sin] = [Math.cos((quarterTurns * Math.PI) / 2), Math.sin((quarterTurns * Math.PI) / 2)];
   const em = Math.hypot(c, d);
   const [left, top, size] = [x * cos + y * sin, x * sin - y * cos - em, OUTLINE_HEIGHT * em];
-  return { text: str, size, left, top, right: left + width, bottom: top + size };
+  return {
+    text: item.str,
+    unclear: [],
+    frame: frameOf(item, view),
+    size,
+    left,
+    top,
+    right: left + item.width,
+    bottom: top + size,
+  };
 }
 
 /** The page is turned the way that most of its text runs. The rest is watermarks and marginal codes. */
-function uprightBoxes(items: TextItem[]): TextBox[] {
+function uprightBoxes(items: TextItem[], view: PageViewport): TextBox[] {
   const ways = [0, 1, 2, 3].map((turns) =>
-    items.filter((item) => Math.abs(quarterTurnsOf(item) - turns) < 0.25).map((item) => toBox(item, turns)),
+    items.filter((item) => Math.abs(quarterTurnsOf(item) - turns) < 0.25).map((item) => toBox(item, turns, view)),
   );
   return best(ways, (boxes) => sum(boxes.map(({ text }) => text.length))) ?? [];
 }
@@ -34,9 +53,10 @@ function wholeWords(pieces: TextBox[]): TextBox[] {
   return words.map((word) =>
     merge(
       word,
-      cleanLines(word.map(({ text }) => text).join(''))
+      word
         .map(({ text }) => text)
-        .join(' ')
+        .join('')
+        .replace(/[\s\p{C}]+/gu, ' ')
         .trim(),
     ),
   );
@@ -58,5 +78,5 @@ export async function textLayerOf(
     if (chars > maxChars) return undefined;
     items.push(...words);
   }
-  return wholeWords(uprightBoxes(items).filter(({ size }) => size > 0));
+  return wholeWords(uprightBoxes(items, page.getViewport({ scale: 1 })).filter(({ size }) => size > 0));
 }

@@ -1,17 +1,12 @@
-import type { ReadingContext } from '@/core/model/reading';
+import type { Page } from '@/core/model/page';
+import { pageOf } from './layout/page-of';
 import { decodePhoto } from './ocr/bitmap';
 import { recognise } from './ocr/recognise';
-import { readPages } from './read-pages';
-import type { PhotoProblem, ReadResult } from './result';
+import { Unreadable } from './unreadable';
 
-/** Reads a JPEG, PNG or WebP in memory. Rejects with the signal's reason once that is aborted. */
-export async function readPhoto(
-  bytes: Uint8Array,
-  context: ReadingContext,
-  signal?: AbortSignal,
-): Promise<ReadResult<PhotoProblem>> {
-  const photo = await decodePhoto(bytes);
-  if (!photo.ok) return photo;
-  const boxes = await recognise(photo.bitmap, signal);
-  return boxes.length > 0 ? readPages([boxes], context) : { ok: false, problem: 'unreadable' };
+/** Reads a JPEG, PNG or WebP in memory. */
+export async function readPhoto(bytes: Uint8Array, signal?: AbortSignal): Promise<Page> {
+  const boxes = await recognise(await decodePhoto(bytes), signal);
+  if (boxes.length === 0) throw new Unreadable('unreadable');
+  return pageOf([boxes]);
 }

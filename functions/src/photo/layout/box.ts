@@ -1,12 +1,18 @@
+import { type Frame, frameAround } from '@/core/model/page';
 import { best, median } from '../numbers';
+
+/** Words that the OCR was unsure of, and what else they could say. */
+export interface UnclearWords {
+  words: string;
+  other: string | null;
+}
 
 /** A run of text on a level page. Units are arbitrary, and y grows downwards. */
 export interface TextBox {
   text: string;
-  /** A second reading with other digits, where the OCR found one plausible. */
-  rival?: string;
-  /** The OCR could settle on no one reading. */
-  unclear?: boolean;
+  unclear: UnclearWords[];
+  /** Where it is in the picture, which may be askew. */
+  frame: Frame;
   /** The height of one of its lines. */
   size: number;
   left: number;
@@ -52,6 +58,8 @@ export function gapBeside(first: TextBox, second: TextBox): number {
 export function merge(boxes: TextBox[], text = textOf(boxes)): TextBox {
   return {
     text,
+    unclear: boxes.flatMap(({ unclear }) => unclear),
+    frame: frameAround(boxes.map(({ frame }) => frame)),
     size: best(boxes, (box) => box.text.length)?.size ?? 0,
     left: Math.min(...boxes.map(({ left }) => left)),
     top: Math.min(...boxes.map(({ top }) => top)),

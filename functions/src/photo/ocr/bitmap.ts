@@ -1,6 +1,6 @@
 import sharp, { type Sharp } from 'sharp';
 import { LIMITS } from '@/core/model/limits';
-import type { Refusal } from '../result';
+import { Unreadable } from '../unreadable';
 
 /** Three bytes a pixel: red, green, blue. */
 export interface Bitmap {
@@ -34,20 +34,14 @@ export function fromBitmap({ data, width, height }: Bitmap): Sharp {
 }
 
 /** The photo, upright by its camera's orientation tag. Its size is judged from the header alone. */
-export async function decodePhoto(
-  bytes: Uint8Array,
-): Promise<{ ok: true; bitmap: Bitmap } | Refusal<'notImage' | 'tooLarge'>> {
-  if (bytes.length > LIMITS.uploadBytes) return { ok: false, problem: 'tooLarge' };
+export async function decodePhoto(bytes: Uint8Array): Promise<Bitmap> {
   try {
     const image = sharp(bytes, { autoOrient: true, limitInputPixels: false, failOn: 'error' });
     const { width, height } = (await image.metadata()).autoOrient;
-    if (width * height > LIMITS.uploadPixels) return { ok: false, problem: 'tooLarge' };
+    if (width * height > LIMITS.uploadPixels) throw new Unreadable('file-too-large');
     const scale = Math.min(1, Math.sqrt(MAX_BITMAP_PIXELS / (width * height)), MAX_SIDE / Math.max(width, height));
-    return {
-      ok: true,
-      bitmap: await toBitmap(image.resize(Math.ceil(width * scale), Math.ceil(height * scale), { fit: 'fill' })),
-    };
-  } catch {
-    return { ok: false, problem: 'notImage' };
+    return await toBitmap(image.resize(Math.ceil(width * scale), Math.ceil(height * scale), { fit: 'fill' }));
+  } catch (error) {
+    throw error instanceof Unreadable ? error : new Unreadable('not-an-image', error);
   }
 }

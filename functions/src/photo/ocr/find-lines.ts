@@ -1,8 +1,9 @@
+import { type Frame, frameAround } from '@/core/model/page';
 import { quantile, sum } from '../numbers';
 import { type Bitmap, fromBitmap, toBitmap } from './bitmap';
 import type { Corners, Models } from './models';
 import { confidenceOf, isInked } from './spell';
-import { cutOut, type Strip, toStrip } from './strip';
+import { cornersOf, cutOut, type Point, type Strip, toStrip } from './strip';
 
 const FIRST_LOOK_PIXELS = 600_000;
 const CLOSE_LOOK_PIXELS = { least: 150_000, most: 1_500_000 };
@@ -42,8 +43,14 @@ async function readingAngle(models: Models, image: Bitmap, strips: Strip[]): Pro
   return lead >= 0 ? slant : slant + Math.PI;
 }
 
+interface LevelPage {
+  page: Bitmap;
+  /** Where a strip of the level page is in the picture. */
+  frameOf(strip: Strip): Frame;
+}
+
 /** Turns the image level and trims it to its text, with a margin for what the first look missed. */
-async function levelAndTrim(image: Bitmap, strips: Strip[], angle: number): Promise<Bitmap> {
+async function levelAndTrim(image: Bitmap, strips: Strip[], angle: number): Promise<LevelPage> {
   const degrees = Math.round((angle * 180) / Math.PI);
   const level = await toBitmap(fromBitmap(image).rotate(-degrees, { background: 'grey' }));
   const span = (side: number, direction: number, reach: 'length' | 'height'): [number, number] => {
@@ -57,14 +64,27 @@ async function levelAndTrim(image: Bitmap, strips: Strip[], angle: number): Prom
   };
   const [left, width] = span(level.width, angle, 'length');
   const [top, height] = span(level.height, angle + Math.PI / 2, 'height');
-  return toBitmap(fromBitmap(level).extract({ left, top, width, height }));
+  const [cos, sin] = [Math.cos((degrees * Math.PI) / 180), Math.sin((degrees * Math.PI) / 180)];
+  const inPicture = (point: Point): Frame => {
+    const [x, y] = [left + point.x - level.width / 2, top + point.y - level.height / 2];
+    return {
+      left: 0.5 + (x * cos - y * sin) / image.width,
+      top: 0.5 + (x * sin + y * cos) / image.height,
+      width: 0,
+      height: 0,
+    };
+  };
+  return {
+    page: await toBitmap(fromBitmap(level).extract({ left, top, width, height })),
+    frameOf: (strip) => frameAround(cornersOf(strip).map(inPicture)),
+  };
 }
 
 /** Looks once to learn where the text is, which way up and how large, and again closely at that part. */
-export async function findLines(models: Models, image: Bitmap): Promise<{ page: Bitmap; strips: Strip[] }> {
+export async function findLines(models: Models, image: Bitmap): Promise<(LevelPage & { strips: Strip[] }) | null> {
   const glimpsed = (await detect(models, image, FIRST_LOOK_PIXELS)).map(lengthwise);
-  if (glimpsed.length === 0) return { page: image, strips: [] };
-  const page = await levelAndTrim(image, glimpsed, await readingAngle(models, image, glimpsed));
+  if (glimpsed.length === 0) return null;
+  const { page, frameOf } = await levelAndTrim(image, glimpsed, await readingAngle(models, image, glimpsed));
   const scale =
     SMALL_PRINT_HEIGHT /
     quantile(
@@ -74,5 +94,5 @@ export async function findLines(models: Models, image: Bitmap): Promise<{ page: 
   const { least, most } = CLOSE_LOOK_PIXELS;
   const strips = await detect(models, page, Math.min(most, Math.max(least, page.width * page.height * scale ** 2)));
   // The outline of a character or two says nothing of their slant.
-  return { page, strips: strips.map((strip) => (isLong(strip) ? strip : { ...strip, angle: 0 })) };
+  return { page, frameOf, strips: strips.map((strip) => (isLong(strip) ? strip : { ...strip, angle: 0 })) };
 }

@@ -1,15 +1,15 @@
-import { runsOf } from '../layout/box';
+import { runsOf, type UnclearWords } from '../layout/box';
 import { sum, usualStep } from '../numbers';
 import type { Bitmap } from './bitmap';
 import type { Models } from './models';
+import { repairDates } from './repair';
 import { confidenceOf, isInked, spell, type Spelling, type Step } from './spell';
 import { cutOut, type Strip, withFullContrast } from './strip';
 import { isStrange } from './word-cost';
 
 export interface ReadLine extends Strip {
   text: string;
-  rival?: string;
-  unclear?: boolean;
+  unclear: UnclearWords[];
   confidence: number;
 }
 
@@ -83,21 +83,31 @@ function isGoodEnough(steps: Step[], isDense: boolean): boolean {
 function votesOf(look: Step[]): Spelling[] {
   const spellings = spell(look);
   const odds = ODDS_PER_CHARACTER ** lettersOf(spellings[0]?.text ?? '').length;
-  return spellings.map(({ text, weight }) => ({ text: text.replace(ONE_AS_A_LETTER, '1'), weight: odds * weight }));
+  return spellings.map(({ text, weight }) => ({
+    text: repairDates(text.replace(ONE_AS_A_LETTER, '1')),
+    weight: odds * weight,
+  }));
+}
+
+/** The words in which two spellings of a line differ. */
+function difference(text: string, rival: string): UnclearWords {
+  const [words, others] = [text.split(' '), rival.split(' ')];
+  while (words.length > 1 && words[0] === others[0]) [words, others].forEach((list) => list.shift());
+  while (words.length > 1 && words.at(-1) === others.at(-1)) [words, others].forEach((list) => list.pop());
+  return { words: words.join(' '), other: others.join(' ') };
 }
 
 function choose(looks: Step[][]): Omit<ReadLine, keyof Strip> {
   const spellings = looks.flatMap(votesOf);
   const [{ text, weight } = { text: '', weight: 0 }, ...others] = pooled(spellings);
-  const rival = others.find((other) => other.weight > RIVAL_ODDS * weight && digitsOf(other.text) !== digitsOf(text));
   const withEleven = text.replace(ONE_IN_THE_MORNING, '11');
+  const rival = [{ text: withEleven, weight }, ...others].find(
+    (other) => other.weight > RIVAL_ODDS * weight && digitsOf(other.text) !== digitsOf(text),
+  );
   const confidence = Math.max(...looks.map(confidenceOf));
-  return {
-    text,
-    rival: withEleven === text ? rival?.text : withEleven,
-    unclear: confidence < UNCLEAR_CONFIDENCE || agreementWith(text, spellings) < UNCLEAR_SHARE,
-    confidence,
-  };
+  const isUnsettled = confidence < UNCLEAR_CONFIDENCE || agreementWith(text, spellings) < UNCLEAR_SHARE;
+  const unclear = rival ? [difference(text, rival.text)] : isUnsettled ? [{ words: text, other: null }] : [];
+  return { text, unclear, confidence };
 }
 
 /** The part of a strip between two shares of its length, with room for half a character at each end. */

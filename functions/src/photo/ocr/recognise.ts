@@ -28,8 +28,9 @@ function isBlurred(lines: ReadLine[]): boolean {
 async function recogniseNow(image: Bitmap, signal?: AbortSignal): Promise<TextBox[]> {
   signal?.throwIfAborted();
   const models = await loadModels();
-  const { page, strips } = await findLines(models, image);
-  if (strips.length === 0) return [];
+  const found = await findLines(models, image);
+  if (!found) return [];
+  const { page, strips, frameOf } = found;
   const sharpened = await toBitmap(fromBitmap(page).sharpen({ sigma: 1.5 }));
   const views = { plain: page, sharpened, isDense: extent(strips) > DENSE_EXTENT };
   const lines: ReadLine[] = [];
@@ -40,7 +41,7 @@ async function recogniseNow(image: Bitmap, signal?: AbortSignal): Promise<TextBo
   const legible = lines.filter(({ text, confidence }) => text !== '' && confidence >= LEGIBLE_CONFIDENCE);
 
   const isTrusted = extent(legible) >= LEGIBLE_SHARE * extent(lines) && !isBlurred(legible);
-  return isTrusted ? straighten(legible) : [];
+  return isTrusted ? straighten(legible.map((line) => ({ ...line, frame: frameOf(line) }))) : [];
 }
 
 let lastTurn: Promise<unknown> = Promise.resolve();

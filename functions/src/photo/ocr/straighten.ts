@@ -1,6 +1,8 @@
 import type { TextBox } from '../layout/box';
 import { best, mean, median, sum } from '../numbers';
-import type { ReadLine } from './read-line';
+import type { Strip } from './strip';
+
+type Line = Strip & Pick<TextBox, 'text' | 'unclear' | 'frame'>;
 
 /** Under perspective, the lines of one direction lean by `slope` at the page's middle, and fan out by `fan` a pixel. */
 interface Lean {
@@ -30,10 +32,10 @@ function alignment(positions: number[], tolerance: number): number {
   return sum(sorted.map((position, index) => near(index + 1, position) + near(index + 2, position)));
 }
 
-function levelRows(lines: ReadLine[], reach: number, size: number): ReadLine[] {
-  const rowOf = ({ x, y }: ReadLine, { slope, fan }: Lean): number => (y - slope * x) / (1 + fan * x);
+function levelRows(lines: Line[], reach: number, size: number): Line[] {
+  const rowOf = ({ x, y }: Line, { slope, fan }: Lean): number => (y - slope * x) / (1 + fan * x);
   // A long line's own slant is good evidence, and a short one's is poor.
-  const slantFit = (line: ReadLine, lean: Lean): number => {
+  const slantFit = (line: Line, lean: Lean): number => {
     const shape = Math.min(20, line.length / line.height);
     const error = Math.tan(line.angle) - lean.slope - lean.fan * rowOf(line, lean);
     return shape < 3 ? 0 : (shape / 5) * closeness(error, 0.25 / shape);
@@ -54,8 +56,8 @@ function levelRows(lines: ReadLine[], reach: number, size: number): ReadLine[] {
   });
 }
 
-function plumbColumns(lines: ReadLine[], reach: number, size: number): ReadLine[] {
-  const edgeOf = ({ x, y, length }: ReadLine, side: number, { slope, fan }: Lean): number =>
+function plumbColumns(lines: Line[], reach: number, size: number): Line[] {
+  const edgeOf = ({ x, y, length }: Line, side: number, { slope, fan }: Lean): number =>
     (x + (side * length) / 2 - slope * y) / (1 + fan * y);
   const lean = bestLean(0.2, reach, (tried) =>
     sum(
@@ -70,13 +72,13 @@ function plumbColumns(lines: ReadLine[], reach: number, size: number): ReadLine[
   return lines.map((line) => ({ ...line, x: edgeOf(line, 0, lean), length: line.length / (1 + lean.fan * line.y) }));
 }
 
-function toBox({ text, rival, unclear, x, y, length, height }: ReadLine): TextBox {
+function toBox({ text, unclear, frame, x, y, length, height }: Line): TextBox {
   const [left, top] = [x - length / 2, y - height / 2];
-  return { text, rival, unclear, size: height, left, top, right: left + length, bottom: top + height };
+  return { text, unclear, frame, size: height, left, top, right: left + length, bottom: top + height };
 }
 
 /** Takes the perspective out of a nearly level page, by the lean under which its rows and columns line up best. */
-export function straighten(lines: ReadLine[]): TextBox[] {
+export function straighten(lines: Line[]): TextBox[] {
   const long = lines.filter(({ length, height }) => length > 3 * height);
   const isScreenshot = long.filter(({ angle }) => angle === 0).length >= 0.75 * long.length;
   if (isScreenshot) return lines.map(toBox);

@@ -1,10 +1,13 @@
 import type { Bitmap } from './bitmap';
 import { type Corners, LINE_HEIGHT } from './models';
 
-/** A turned rectangle around one line of text: its centre, its size, and the direction of reading in radians. */
-export interface Strip {
+export interface Point {
   x: number;
   y: number;
+}
+
+/** A turned rectangle around one line of text: its centre, its size, and the direction of reading in radians. */
+export interface Strip extends Point {
   length: number;
   height: number;
   angle: number;
@@ -22,6 +25,13 @@ export function toStrip([a, b, c]: Corners): Strip {
     height: down,
     angle: Math.atan2(b.y - a.y, b.x - a.x),
   };
+}
+
+export function cornersOf({ x, y, length, height, angle }: Strip): Point[] {
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  return [-length / 2, length / 2].flatMap((along) =>
+    [-height / 2, height / 2].map((down) => ({ x: x + along * cos - down * sin, y: y + along * sin + down * cos })),
+  );
 }
 
 /** The strip's pixels, level and at the recogniser's height, as blue, green and red planes from -1 to 1. */

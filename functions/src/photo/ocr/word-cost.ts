@@ -1,4 +1,4 @@
-import { WORD_RARITY } from '../english';
+import { WORD_RARITY } from './english';
 
 // Costs are in natural logarithms: a spelling that costs 2 more must look e² times as likely to win.
 const WORD_COST = 1;

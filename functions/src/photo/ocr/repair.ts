@@ -1,6 +1,7 @@
-import { anyOf, everyMatch, pattern } from '@/core/reading/patterns';
-import { MONTH, WEEKDAY } from '@/core/reading/words/calendar';
-import { DATE_NAMES, SHORT_DATE_NAMES, WORD_RARITY } from './english';
+import { DATE_NAMES, MONTH, SHORT_DATE_NAMES, WEEKDAY, WORD_RARITY } from './english';
+
+const everyMatch = (strings: TemplateStringsArray, ...parts: string[]): RegExp =>
+  new RegExp(String.raw(strings, ...parts), 'gi');
 
 const DIGIT_LOOK_ALIKES: Record<string, string> = { o: '0', l: '1', i: '1', '|': '1', z: '2', s: '5', q: '9', g: '9' };
 const GARBLED_CLOCK =
@@ -8,17 +9,14 @@ const GARBLED_CLOCK =
 const CLOCK = /^(?:(?:1[0-2]|0?[1-9])(?:[:.][0-5]\d)? ?[ap]m|(?:2[0-3]|[01]?\d):[0-5]\d)$/i;
 const GARBLED_DAY_NUMBER = everyMatch`(?<=\b${MONTH} )(?:[li]\d|[1-3][ols])(?:th)?\b|\b(?:[li]\d|[1-3][ols])(?:th)?(?= ${MONTH}\b)`;
 const GARBLED_RSVP = /\br(?:5v|[s5][uy])p\b/gi;
-const IS_MONTH = pattern`^${MONTH}$`;
-const DATE_BEFORE = pattern`(?:\d(?:st|nd|rd|th)?(?: of)?|\b${WEEKDAY},?) $`;
+const IS_MONTH = new RegExp(`^${MONTH}$`, 'i');
+const DATE_BEFORE = new RegExp(String.raw`(?:\d(?:st|nd|rd|th)?(?: of)?|\b${WEEKDAY},?) $`, 'i');
 const DATE_AFTER = /^\.? \d{1,2}(?!\d|[:.]\d| ?[ap]m)/i;
 const LINK = /((?<!\S)\S*(?:@[a-z]|:\/\/|www\.)\S*)/i;
 
 /** Spaces, commas and dividing bars that are lost or misread in and around dates. */
 const SPACING: [RegExp, string][] = [
-  [
-    everyMatch`\b(${WEEKDAY}|${MONTH}|${anyOf`at, on, by, to, from, until, today, tomorrow`})(?=\d{1,2}(?:\b|[ap]m|st|nd|rd|th))`,
-    '$1 ',
-  ],
+  [everyMatch`\b(${WEEKDAY}|${MONTH}|at|on|by|to|from|until|today|tomorrow)(?=\d{1,2}(?:\b|[ap]m|st|nd|rd|th))`, '$1 '],
   [everyMatch`\b(${WEEKDAY},?)(?=${MONTH}(?![a-z])|(?<=,)\d)`, '$1 '],
   [everyMatch`\b(\d\d?(?:st|nd|rd|th)?)(${MONTH})(?![a-z])`, '$1 $2'],
   [everyMatch`\b(${MONTH}(?: \d\d?,?)?)(?=20\d\d\b|(?<=\d [a-z]{3})\d\d\b)`, '$1 '],
