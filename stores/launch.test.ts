@@ -1,10 +1,11 @@
+import { erasePlanHere } from '@/test/support/features';
 import { anItem, entriesOf, TODAY } from '@/test/support/records';
 import { useFirstOpenStore } from './first-open-store';
 import { launch } from './launch';
 import { showNotice, useNoticeStore } from './notice-store';
-import { mergeEntries, wipePlan } from './plan/plan-store';
+import { mergeEntries } from './plan/plan-store';
 
-jest.mock('./shares/start', () => ({ startShares: jest.fn() }));
+jest.mock('@/services/shares/watch');
 jest.useFakeTimers();
 beforeAll(launch);
 
@@ -16,6 +17,6 @@ test('a plan that arrives from another device ends the first open', async () => 
 
 test('erasing the plan takes the notices that name its items', async () => {
   showNotice({ id: 'copy', tone: 'info', text: '“Book train” was deleted from Work.' });
-  await wipePlan();
+  await erasePlanHere();
   expect(useNoticeStore.getState().notices).toEqual([]);
 });

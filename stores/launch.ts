@@ -1,43 +1,60 @@
-import { create } from 'zustand';
-import { onStorageTrouble, type StorageTrouble } from '@/services/storage/trouble';
-import { startAlerts } from './alerts/start';
+import { watchArrivals } from '@/services/shares/watch';
+import { startBilling } from './account/billing-store';
+import { followAlertTaps, startAlerts } from './alerts/start';
 import { startCalendars } from './calendars/start';
-import { openDraft } from './capture/draft-store';
+import { startDraft } from './capture/draft-store';
 import { startClock } from './clock-store';
-import { openCloudState } from './cloud/open-cloud-state';
-import { endFirstOpen, readFirstOpen } from './first-open-store';
-import { dismissNotices, showNotice } from './notice-store';
-import { onPlanChange, openPlan, type PlanEvent } from './plan/plan-store';
+import { startAccount } from './cloud/account-store';
+import { startCloudText } from './cloud/cloud-text-store';
+import { startEntitlement } from './cloud/entitlement-store';
+import { startUnansweredAttempts } from './cloud/unanswered-attempts';
+import { startUpgradePrompt } from './cloud/upgrade-prompt-store';
+import { type Features, runFeatures, useLaunchStore } from './features';
+import { startFirstOpen } from './first-open-store';
+import { startNotices } from './notice-store';
+import { startPhotos } from './photo/photo-store';
+import { startPlan } from './plan/plan-store';
+import { startQuestions } from './question-store';
+import { announceArrival } from './shares/inbox-store';
 import { startShares } from './shares/start';
+import { startStorageNotices } from './storage-notices';
 import { startSync } from './sync/start';
+import { startTimeline } from './timeline-store';
+import { startUndo } from './undo-store';
 
-const TROUBLE_TEXTS: Record<StorageTrouble, string> = {
-  damaged: 'Some saved data was damaged and has been set aside. The rest of your plan is here.',
-  newer: 'Some data was saved by a newer version of Dayleaf and is left untouched. Update the app to see it.',
+/** All that holds or follows one person's things. A change of account, or an erase, stops and starts them all. */
+const FEATURES: Features = {
+  beforeFirstScreen: [
+    startNotices,
+    startStorageNotices,
+    startClock,
+    startAccount,
+    startPlan,
+    startUndo,
+    startFirstOpen,
+    startDraft,
+    startEntitlement,
+  ],
+  afterFirstScreen: [
+    startTimeline,
+    startAlerts,
+    startShares,
+    startPhotos,
+    startCloudText,
+    startUnansweredAttempts,
+    startUpgradePrompt,
+    startBilling,
+    startCalendars,
+    startSync,
+    // Last, so it is stopped first: no other stop then waits behind a question.
+    startQuestions,
+  ],
 };
 
-export const useLaunchStore = create<{ stage: 'opening' | 'open' | 'failed' }>(() => ({ stage: 'opening' }));
-
-function followPlan({ origin, entries }: PlanEvent): void {
-  // A notice can name an item.
-  if (origin === 'wipe') dismissNotices(() => true);
-  // Whoever brings a plan from another device or tab is no newcomer, and needs the tabs to see it.
-  else if (origin !== 'commit' && entries.some(({ collection }) => collection === 'items')) endFirstOpen();
-}
-
-/** Opens what the first screen needs, then starts everything that follows the plan. */
 export async function launch(): Promise<void> {
-  onStorageTrouble((trouble) =>
-    showNotice({ id: `storage-${trouble}`, tone: 'warning', text: TROUBLE_TEXTS[trouble] }),
-  );
-  try {
-    await Promise.all([openPlan(), openDraft(), readFirstOpen(), openCloudState()]);
-  } catch {
-    useLaunchStore.setState({ stage: 'failed' });
-    return;
-  }
-  startClock();
-  onPlanChange(followPlan);
-  useLaunchStore.setState({ stage: 'open' });
-  await Promise.all([startAlerts(), startCalendars(), startShares(), startSync()]);
+  await runFeatures(FEATURES);
+  if (useLaunchStore.getState().stage !== 'open') return;
+  // The system hands these to the app, whoever is using it.
+  followAlertTaps();
+  watchArrivals(announceArrival);
 }

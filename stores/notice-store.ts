@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { forgetting, type Stop } from './features';
 
 /** A banner at the top of every screen, until it is dismissed. */
 export interface Notice {
@@ -12,6 +13,8 @@ export interface Notice {
 }
 
 export const useNoticeStore = create<{ notices: Notice[] }>(() => ({ notices: [] }));
+
+export const startNotices = (): Stop => forgetting(useNoticeStore);
 
 export function showNotice(notice: Notice): void {
   useNoticeStore.setState(({ notices }) => ({ notices: [...notices.filter(({ id }) => id !== notice.id), notice] }));

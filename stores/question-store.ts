@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import type { Stop } from './features';
 
 export interface Question<Answer extends string> {
   title: string;
@@ -17,6 +18,10 @@ interface OpenQuestion extends Question<string> {
 
 /** The first is on screen; the others wait their turn. */
 export const useQuestionStore = create<{ questions: OpenQuestion[] }>(() => ({ questions: [] }));
+
+export function startQuestions(): Stop {
+  return () => useQuestionStore.getState().questions.forEach(({ settle }) => settle(null));
+}
 
 /** Asks in a dialog. Null means that it was dismissed. */
 export function ask<const Answer extends string>(question: Question<Answer>): Promise<Answer | null> {

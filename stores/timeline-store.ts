@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import { dayAfterTurns, type TimelineView } from '@/core/timeline/views';
 import type { Day } from '@/core/time/day';
 import { useClockStore } from './clock-store';
+import { forgetting, inOrder, type Stop } from './features';
 
 interface TimelineState {
   view: TimelineView;
@@ -14,11 +15,14 @@ interface TimelineState {
 /** Where the diary lies open. */
 export const useTimelineStore = create<TimelineState>(() => ({ view: 'day', day: null, jumps: 0 }));
 
-// A page that today catches up with follows today from then on.
-useClockStore.subscribe(({ today }, before) => {
-  const { day } = useTimelineStore.getState();
-  if (day !== null && before.today < day && day <= today) useTimelineStore.setState({ day: null });
-});
+export function startTimeline(): Stop {
+  // A page that today catches up with follows today from then on.
+  const unsubscribe = useClockStore.subscribe(({ today }, before) => {
+    const { day } = useTimelineStore.getState();
+    if (day !== null && before.today < day && day <= today) useTimelineStore.setState({ day: null });
+  });
+  return inOrder(unsubscribe, forgetting(useTimelineStore));
+}
 
 const unlessToday = (day: Day): Day | null => (day === useClockStore.getState().today ? null : day);
 

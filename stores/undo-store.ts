@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { isRealEdit } from '@/core/model/change';
-import { onPlanChange } from './plan/plan-store';
+import { inOrder, type Stop } from './features';
+import { onPlanChange, type PlanEvent } from './plan/plan-store';
 
 const UNDO_MS = 30_000;
 
@@ -33,14 +34,16 @@ export function withdrawUndo(): void {
   restartExpiry();
 }
 
-onPlanChange(({ origin, entries, replaced }) => {
+function withdrawIfOvertaken({ entries, replaced }: PlanEvent): void {
   const { offer } = useUndoStore.getState();
   const isOvertaken = entries.some(
     ({ record }, index) =>
       offer?.recordIds?.has(record.id) && isRealEdit(replaced?.[index]?.record.updatedAt ?? 0, record.updatedAt),
   );
-  if (origin === 'wipe' || isOvertaken) withdrawUndo();
-});
+  if (isOvertaken) withdrawUndo();
+}
+
+export const startUndo = (): Stop => inOrder(onPlanChange(withdrawIfOvertaken), withdrawUndo);
 
 export async function takeUndo(): Promise<void> {
   const { offer } = useUndoStore.getState();

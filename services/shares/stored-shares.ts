@@ -24,8 +24,8 @@ export function loadShares(): Promise<Share[]> {
 }
 
 /** A share link often opens a browser tab of its own. */
-export function onSharesChangedByOtherTab(listener: (shares: Share[]) => void): void {
-  onWriteByOtherTab((key) => key.startsWith(`${KEY_PREFIX.value}share`) && void loadShares().then(listener));
+export function onSharesChangedByOtherTab(listener: (shares: Share[]) => void): () => void {
+  return onWriteByOtherTab((key) => key.startsWith(`${KEY_PREFIX.value}share`) && void loadShares().then(listener));
 }
 
 export function storeShare(share: Share): Promise<void> {

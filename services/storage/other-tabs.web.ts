@@ -1,7 +1,9 @@
 import type { WriteListener } from './other-tabs';
 
-export function onWriteByOtherTab(listener: WriteListener): void {
-  window.addEventListener('storage', ({ key, newValue }) => {
+export function onWriteByOtherTab(listener: WriteListener): () => void {
+  const tell = ({ key, newValue }: StorageEvent): void => {
     if (key !== null && newValue !== null) listener(key, newValue);
-  });
+  };
+  window.addEventListener('storage', tell);
+  return () => window.removeEventListener('storage', tell);
 }

@@ -1,10 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { groupBy } from '@/core/model/collections';
 import type { Entry } from '@/core/model/entry';
-import { newId } from '../ids';
 import { createQueue, forEachWithPauses } from '../queue';
 import { Journal } from './journal';
-import { KEY_PREFIX, shelfOfKey, WIPED_KEY } from './keys';
+import { KEY_PREFIX, shelfOfKey } from './keys';
 import { RecordIndex } from './record-index';
 import { settleShelf } from './settle-shelf';
 
@@ -63,22 +62,14 @@ export class PlanStorage {
     });
   }
 
-  /** Returns the entries that another tab's write brought, or 'wiped'. */
-  follow(key: string, value: string): Entry[] | 'wiped' {
-    if (key === WIPED_KEY) {
-      this.forget();
-      return 'wiped';
-    }
+  /** Returns the entries that another tab's write brought. */
+  follow(key: string, value: string): Entry[] {
     return key.startsWith(KEY_PREFIX.journal) ? this.admitJournalled(this.journal.readPart(key, value)) : [];
   }
 
-  wipe(): Promise<void> {
-    return this.inTurn(async () => {
-      const keys = await keysUnder(KEY_PREFIX.shelf, KEY_PREFIX.journal, KEY_PREFIX.damaged);
-      if (keys.length > 0) await AsyncStorage.multiRemove(keys);
-      this.forget();
-      await AsyncStorage.setItem(WIPED_KEY, newId());
-    });
+  /** Waits for the saves and the settling that are under way. */
+  finish(): Promise<void> {
+    return this.settleInTurn(() => this.inTurn(async () => undefined));
   }
 
   private admitJournalled(entries: Entry[]): Entry[] {

@@ -12,7 +12,8 @@ export interface SavedValue<T> {
   read(): Promise<T | undefined>;
   write(value: T): Promise<void>;
   remove(): Promise<void>;
-  onWriteByOtherTab(listener: (value: T) => void): void;
+  /** Returns a function that stops listening. */
+  onWriteByOtherTab(listener: (value: T) => void): () => void;
 }
 
 export function savedValue<T>(name: string, schema: z.ZodMiniType<T>): SavedValue<T> {

@@ -1,12 +1,14 @@
 export type StorageTrouble = 'damaged' | 'newer';
 
-let listener: ((trouble: StorageTrouble) => void) | undefined;
+const listeners = new Set<(trouble: StorageTrouble) => void>();
 
-export function onStorageTrouble(next: (trouble: StorageTrouble) => void): void {
-  listener = next;
+/** Returns a function that stops listening. */
+export function onStorageTrouble(listener: (trouble: StorageTrouble) => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
 }
 
 export function reportTrouble(trouble: StorageTrouble): void {
   // Pieces open while a screen renders, when no state may be set.
-  void Promise.resolve().then(() => listener?.(trouble));
+  void Promise.resolve().then(() => listeners.forEach((listener) => listener(trouble)));
 }

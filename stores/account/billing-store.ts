@@ -5,6 +5,7 @@ import type { Billing, BillingStatus } from '@/services/billing';
 import { currentAccount } from '../cloud/account-store';
 import { currentEntitlement, refreshEntitlement } from '../cloud/entitlement-store';
 import { signInFor } from '../cloud/sign-in-gate';
+import type { Stop } from '../features';
 
 export type BillingErrand = PaidPlan | 'restore' | 'manage';
 
@@ -21,6 +22,8 @@ const NOT_GRANTED = 'The store has your subscription, but it hasn’t reached yo
 export const useBillingStore = create<BillingState>(() => ({ prices: null, busyWith: null, problem: null }));
 
 const { getState, setState } = useBillingStore;
+
+export const startBilling = (): Stop => () => setState({ problem: null });
 
 async function isSubscribedOnServer(): Promise<boolean> {
   await refreshEntitlement();

@@ -3,14 +3,12 @@ import { describeCommonFailure } from '@/core/cloud/wording';
 import { callFunction } from '@/services/cloud/call-function';
 import { withCloud } from '@/services/cloud/connection';
 import { isAccountDeleted } from '@/services/sync/firestore-remote';
-import { endSession, useAccountStore } from '../cloud/account-store';
-import { dismissNotice, showNotice } from '../notice-store';
+import { endSession } from '../cloud/account-store';
+import { showNotice } from '../notice-store';
 import { erasePlanHere, restartSync, stopSync } from '../sync/sync';
 
 const DELETION_TIMEOUT_MS = 60_000;
 const NOTICE_ID = 'account-deleted';
-
-useAccountStore.subscribe(({ account }) => account && dismissNotice(NOTICE_ID));
 
 /** A deletion that has begun is finished by the server, even if its reply never came. */
 async function hasBegun(uid: string): Promise<boolean> {

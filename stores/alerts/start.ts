@@ -4,6 +4,7 @@ import { boundServices } from '@/services/bindings';
 import { openScreen, openTab } from '@/services/navigation';
 import { createQueue } from '@/services/queue';
 import { useClockStore } from '../clock-store';
+import { inOrder, type Stop } from '../features';
 import { currentPlan, onPlanChange } from '../plan/plan-store';
 import { useAlertsStore } from './alerts-store';
 import { mendCountdowns } from './mend-countdowns';
@@ -23,37 +24,43 @@ function openItem(itemId: string): void {
 }
 
 /** Keeps reminders and countdowns in line with the plan, however it changes. */
-export async function startAlerts(): Promise<void> {
+export function startAlerts(): Stop {
   const { notifier, countdownDisplay } = boundServices();
-  if (!notifier && !countdownDisplay) return;
+  if (!notifier && !countdownDisplay) return inOrder();
 
   const inTurn = createQueue();
-  let isWaiting = false;
+  let waiting: ReturnType<typeof setTimeout> | undefined;
   const mend = async (): Promise<void> => {
-    isWaiting = false;
+    waiting = undefined;
     if (notifier) await mendReminders(notifier).catch(reportReminderFailure);
     if (countdownDisplay) await mendCountdowns(countdownDisplay);
   };
   const mendSoon = (): void => {
-    if (!isWaiting) setTimeout(() => inTurn(mend), AFTER_PAINT_MS);
-    isWaiting = true;
+    waiting ??= setTimeout(() => inTurn(mend), AFTER_PAINT_MS);
   };
 
-  onPlanChange(({ origin, entries }) => {
-    // Reminders from a backup or another phone need permission too, but are no reason to bring up a refusal.
-    const mayAsk = origin === 'commit' || (origin === 'merge' && useAlertsStore.getState().permission === 'unasked');
-    if (notifier && mayAsk && entries.some(holdsReminder)) {
-      setTimeout(() => askPermissionAfterSave(notifier).catch(reportReminderFailure), AFTER_PAINT_MS);
-    }
-    mendSoon();
-  });
-  // The clock ticks each minute and on return to the app, when the zone or the permission may have changed.
-  useClockStore.subscribe(mendSoon);
-  useAlertsStore.subscribe(
-    ({ permission }, before) => before.permission && before.permission !== permission && mendSoon(),
-  );
   mendSoon();
+  return inOrder(
+    onPlanChange(({ origin, entries }) => {
+      // Reminders from a backup or another phone need permission too, but are no reason to bring up a refusal.
+      const mayAsk = origin === 'commit' || (origin === 'merge' && useAlertsStore.getState().permission === 'unasked');
+      if (notifier && mayAsk && entries.some(holdsReminder)) {
+        setTimeout(() => askPermissionAfterSave(notifier).catch(reportReminderFailure), AFTER_PAINT_MS);
+      }
+      mendSoon();
+    }),
+    // The clock ticks each minute and on return to the app, when the zone or the permission may have changed.
+    useClockStore.subscribe(mendSoon),
+    useAlertsStore.subscribe(
+      ({ permission }, before) => before.permission && before.permission !== permission && mendSoon(),
+    ),
+    () => clearTimeout(waiting),
+    () => inTurn(async () => undefined),
+  );
+}
 
+export function followAlertTaps(): void {
+  const { notifier, countdownDisplay } = boundServices();
   notifier?.onTap(openItem);
   countdownDisplay?.onTap(openItem);
 }

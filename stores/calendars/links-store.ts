@@ -8,6 +8,7 @@ import {
   type LinkKind,
 } from '@/core/calendars/model';
 import { savedValue } from '@/services/storage/saved-value';
+import { forgetting, inOrder, type Stop } from '../features';
 import { showNotice } from '../notice-store';
 
 const linkSchema = z.object({
@@ -44,12 +45,13 @@ export function findCalendar(calendarId: string): LinkedCalendar | undefined {
   return calendarsOf(useLinksStore.getState()).find(({ id }) => id === calendarId);
 }
 
-export async function openLinks(onChangeInOtherTab: () => void): Promise<void> {
+export async function openLinks(onChangeInOtherTab: () => void): Promise<Stop> {
   useLinksStore.setState((await savedLinks.read()) ?? NO_LINKS);
-  savedLinks.onWriteByOtherTab((links) => {
+  const unsubscribe = savedLinks.onWriteByOtherTab((links) => {
     useLinksStore.setState(links);
     onChangeInOtherTab();
   });
+  return inOrder(unsubscribe, forgetting(useLinksStore));
 }
 
 export function warnOfUnsavedCalendars(): void {

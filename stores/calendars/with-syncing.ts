@@ -1,24 +1,34 @@
+import type { Stop } from '../features';
 import { showNotice } from '../notice-store';
 
 type Syncing = typeof import('./syncing');
 
-let loading: Promise<Syncing> | undefined;
+type Loaded = { syncing: Syncing; stop: Stop };
 
-async function load(): Promise<Syncing> {
+let loading: Promise<Loaded> | undefined;
+
+async function load(): Promise<Loaded> {
   const syncing = await import('./syncing');
-  await syncing.startSyncing();
-  return syncing;
+  return { syncing, stop: await syncing.startSyncing() };
+}
+
+export async function stopSyncing(): Promise<void> {
+  await (await loading)?.stop();
+  loading = undefined;
 }
 
 /** The one way in to syncing/, which people who link no calendar never load. */
 export async function withSyncing(work: (syncing: Syncing) => unknown): Promise<void> {
   loading ??= load();
-  await loading.then(work, () => {
-    loading = undefined;
-    showNotice({
-      id: 'calendars-unopened',
-      tone: 'warning',
-      text: 'Your calendars couldn’t be opened. Check your connection and try again.',
-    });
-  });
+  await loading.then(
+    ({ syncing }) => work(syncing),
+    () => {
+      loading = undefined;
+      showNotice({
+        id: 'calendars-unopened',
+        tone: 'warning',
+        text: 'Your calendars couldn’t be opened. Check your connection and try again.',
+      });
+    },
+  );
 }

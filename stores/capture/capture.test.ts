@@ -5,17 +5,18 @@ import { sampleEntries, storedRows } from '@/dev/sample-plan';
 import { toInstant } from '@/core/time/zone';
 import { clocks, SEEDED, zonedDays } from '@/test/support/arbitraries';
 import { installFaultyStorage } from '@/test/support/faulty-storage';
+import { erasePlanHere, runOnly } from '@/test/support/features';
 import { NOW, TODAY, ZONE } from '@/test/support/records';
 import { readingContext, useClockStore } from '../clock-store';
 import { useNoticeStore } from '../notice-store';
 import { currentDiary } from '../plan/diary';
 import { deleteItem, moveToToday } from '../plan/editing';
-import { allEntries, commit, currentPlan, openPlan, wipePlan } from '../plan/plan-store';
+import { allEntries, commit, currentPlan, startPlan } from '../plan/plan-store';
 import { tickItem } from '../plan/ticks';
 import { useQuestionStore } from '../question-store';
-import { pauseUndoDuring, takeUndo, useUndoStore } from '../undo-store';
+import { pauseUndoDuring, startUndo, takeUndo, useUndoStore } from '../undo-store';
 import { addCapture } from './add-capture';
-import { changeDraft, editRow, openDraft, setDraftText, useDraftStore } from './draft-store';
+import { changeDraft, editRow, startDraft, setDraftText, useDraftStore } from './draft-store';
 import { previewDraft } from './reader-store';
 
 jest.useFakeTimers();
@@ -35,7 +36,7 @@ async function start({ zone = ZONE, day = TODAY, now = NOW, stored = [] } = {}) 
   useClockStore.setState({ zone, now, today: day, locale: 'en-GB' });
   disk = installFaultyStorage(storedRows(stored));
   [asked, reply] = [[], undefined];
-  await Promise.all([openPlan(), openDraft()]);
+  await runOnly(startPlan, startUndo, startDraft);
 }
 
 const shown = () => previewDraft(useDraftStore.getState(), readText, currentDiary(), readingContext());
@@ -78,7 +79,7 @@ test('adding then undoing leaves the plan as it was and the text exactly as type
           promised.map(({ item, period }) => [item.title, period?.start ?? null]),
         );
         await takeUndo();
-        await Promise.all([openPlan(), openDraft()]);
+        await runOnly(startPlan, startUndo, startDraft);
         expect(new Set(live('items', 'preps'))).toEqual(new Set(before));
         expect(boxText()).toBe(typed.join(separator));
       },
@@ -139,7 +140,7 @@ test('an undo that would overwrite a later edit, or refill an erased device, is 
   await tickItem(live('items')[0].id, true);
   expect(useUndoStore.getState().offer).toBeNull();
   await deleteItem(live('items')[0]);
-  await wipePlan();
+  await erasePlanHere();
   expect(useUndoStore.getState().offer).toBeNull();
 });
 

@@ -11,8 +11,8 @@ import {
 } from '@/core/capture/draft';
 import type { RowAnchor, RowChange } from '@/core/capture/row-edit';
 import { savedValue } from '@/services/storage/saved-value';
+import { forgetting, type Stop } from '../features';
 import { dismissNotice, showNotice } from '../notice-store';
-import { onPlanChange } from '../plan/plan-store';
 import { offerUndo } from '../undo-store';
 
 const NOTICE_ID = 'draft-unsaved';
@@ -24,9 +24,9 @@ const savedDraft = savedValue('draft', draftSchema);
 /** What is in the capture box, with the user's changes to its preview. */
 export const useDraftStore = create<Draft>(() => EMPTY_DRAFT);
 
-export async function openDraft(): Promise<void> {
+export async function startDraft(): Promise<Stop> {
   useDraftStore.setState((await savedDraft.read()) ?? EMPTY_DRAFT);
-  onPlanChange(({ origin }) => origin === 'wipe' && changeDraft(() => EMPTY_DRAFT));
+  return forgetting(useDraftStore);
 }
 
 export function changeDraft(change: (draft: Draft) => Draft): void {

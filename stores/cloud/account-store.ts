@@ -4,32 +4,47 @@ import type { CloudFailure } from '@/core/cloud/endpoint';
 import { type Account, accountSchema } from '@/core/cloud/sign-in';
 import { knownFailure } from '@/services/cloud/call-function';
 import { setAccountKeeper, withCloud } from '@/services/cloud/connection';
+import { logged } from '@/services/log';
+import { WIPED_KEY } from '@/services/storage/keys';
+import { onWriteByOtherTab } from '@/services/storage/other-tabs';
 import { savedValue } from '@/services/storage/saved-value';
-import { dismissNotice, showNotice } from '../notice-store';
+import { inOrder, restartFeatures, type Stop } from '../features';
+import { showNotice } from '../notice-store';
 
 const NOTICE_ID = 'account-lost';
 
 /** A copy of who Firebase holds, so that the app knows at start without loading it. */
 const savedAccount = savedValue('account', z.nullable(accountSchema));
 
-/** Who is signed in by code. A guest is never an account. */
-export const useAccountStore = create<{ account: Account | null }>(() => ({ account: null }));
+interface AccountState {
+  /** Who is signed in by code. A guest is never an account. */
+  account: Account | null;
+  /** Whether the features were last started by a sign-in. */
+  hasJustSignedIn: boolean;
+}
+
+export const useAccountStore = create<AccountState>(() => ({ account: null, hasJustSignedIn: false }));
 
 export function currentAccount(): Account | null {
   return useAccountStore.getState().account;
 }
 
-function setAccount(account: Account | null): void {
-  useAccountStore.setState({ account });
-  dismissNotice(NOTICE_ID);
-  // If this is lost, Firebase corrects it when it next loads, or the user signs in again.
-  savedAccount.write(account).catch(() => undefined);
+function setAccount(account: Account | null): Promise<void> {
+  return restartFeatures(async () => {
+    useAccountStore.setState({ hasJustSignedIn: account !== null });
+    await savedAccount.write(account).catch(logged('saving the sign-in'));
+  });
 }
 
-export async function openAccount(): Promise<void> {
+export async function startAccount(): Promise<Stop> {
   useAccountStore.setState({ account: (await savedAccount.read()) ?? null });
-  savedAccount.onWriteByOtherTab((account) => useAccountStore.setState({ account }));
   setAccountKeeper({ hasAccount: () => currentAccount() !== null, onAccountLost: loseAccount });
+  const follow = (): Promise<void> => restartFeatures(() => undefined);
+  return inOrder(
+    savedAccount.onWriteByOtherTab(follow),
+    onWriteByOtherTab((key) => key === WIPED_KEY && void follow()),
+    () => useAccountStore.setState({ hasJustSignedIn: false }),
+  );
 }
 
 /** Takes what `verifyCode` returned. Resolves to the failure, if there is one. */
@@ -40,14 +55,14 @@ export async function startSession(account: Account, token: string): Promise<Clo
 
 /** Signs out, with or without a connection, and leaves the plan as it is. */
 export async function endSession(): Promise<void> {
-  setAccount(null);
+  await setAccount(null);
   await withCloud((cloud) => cloud.signOut());
 }
 
 /** Drops to local mode and says so, for an account that was deleted or signed out somewhere else. */
-export function loseAccount(): void {
+export async function loseAccount(): Promise<void> {
   if (!currentAccount()) return;
-  void endSession();
+  await endSession();
   showNotice({
     id: NOTICE_ID,
     tone: 'info',

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import type { CloudFailure } from '@/core/cloud/endpoint';
 import type { ParseFailure } from '@/core/cloud/parse';
 import { setDraftText, supplyReading, useDraftStore } from '../capture/draft-store';
+import { inOrder, type Stop } from '../features';
 import { noteIfOutputFailed } from './failed-capture';
 import { readInCloud } from './read-in-cloud';
 
@@ -22,9 +23,12 @@ export function cancelCloudText(): void {
   useCloudTextStore.setState(IDLE);
 }
 
-useDraftStore.subscribe(({ text }, previous) => {
-  if (attempt && text !== previous.text) cancelCloudText();
-});
+export function startCloudText(): Stop {
+  const unsubscribe = useDraftStore.subscribe(({ text }, previous) => {
+    if (attempt && text !== previous.text) cancelCloudText();
+  });
+  return inOrder(unsubscribe, cancelCloudText);
+}
 
 /** Has the cloud read what is in the box. Whatever goes wrong, the device's own preview stays. */
 export async function readDraftInCloud(): Promise<void> {

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import { absorbTrial, type Entitlement, entitlementSchema, NO_ENTITLEMENT } from '@/core/cloud/quota';
 import { fetchEntitlement } from '@/services/cloud/entitlement';
 import { savedValue } from '@/services/storage/saved-value';
+import type { Stop } from '../features';
 import { useAccountStore } from './account-store';
 
 const savedEntitlement = savedValue('entitlement', entitlementSchema);
@@ -28,15 +29,8 @@ export async function refreshEntitlement(): Promise<void> {
   if (entitlement) acceptEntitlement(entitlement);
 }
 
-export async function openEntitlement(): Promise<void> {
+export async function startEntitlement(): Promise<Stop> {
   useEntitlementStore.setState({ entitlement: (await savedEntitlement.read()) ?? NO_ENTITLEMENT });
-  savedEntitlement.onWriteByOtherTab((entitlement) => useEntitlementStore.setState({ entitlement }));
-}
-
-export function followAccount(): void {
-  useAccountStore.subscribe(({ account }, previous) => {
-    if (account?.uid === previous.account?.uid) return;
-    if (previous.account) acceptEntitlement(NO_ENTITLEMENT);
-    if (account) void refreshEntitlement();
-  });
+  if (useAccountStore.getState().hasJustSignedIn) void refreshEntitlement();
+  return savedEntitlement.onWriteByOtherTab((entitlement) => useEntitlementStore.setState({ entitlement }));
 }

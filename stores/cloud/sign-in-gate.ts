@@ -1,4 +1,5 @@
 import { openScreen } from '@/services/navigation';
+import { afterRestart } from '../features';
 import { currentAccount } from './account-store';
 
 let answerWaiter: ((isSignedIn: boolean) => void) | undefined;
@@ -8,9 +9,11 @@ export async function signInFor(reason: string): Promise<boolean> {
   if (currentAccount()) return true;
   answerWaiter?.(false);
   openScreen('SignIn', { reason });
-  return new Promise((resolve) => {
+  const isSignedIn = await new Promise<boolean>((resolve) => {
     answerWaiter = resolve;
   });
+  await afterRestart();
+  return isSignedIn;
 }
 
 export function leaveSignIn(): void {

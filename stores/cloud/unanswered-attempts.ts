@@ -6,6 +6,7 @@ import { callFunction } from '@/services/cloud/call-function';
 import { onReconnect } from '@/services/network';
 import { createQueue } from '@/services/queue';
 import { savedValue } from '@/services/storage/saved-value';
+import { inOrder, type Stop } from '../features';
 import { refreshEntitlement } from './entitlement-store';
 
 const savedAttempts = savedValue('unanswered-attempts', z.array(idSchema));
@@ -40,11 +41,12 @@ export async function giveUp(attemptId: string): Promise<void> {
 }
 
 /** A reading that the app was closed in the middle of uses no run. */
-export async function giveUpInterrupted(): Promise<void> {
+export async function startUnansweredAttempts(): Promise<Stop> {
   const atLaunch = await readAttempts();
-  if (atLaunch.length === 0) return;
+  if (atLaunch.length === 0) return inOrder();
   // Until then, another browser tab may still get its reply.
-  setTimeout(async () => {
+  const timer = setTimeout(async () => {
     for (const attemptId of await readAttempts()) if (atLaunch.includes(attemptId)) await giveUp(attemptId);
   }, CALL_TIMEOUT_MS);
+  return () => clearTimeout(timer);
 }

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { allowanceOf } from '@/core/cloud/quota';
+import { inOrder, type Stop } from '../features';
 import { useEntitlementStore } from './entitlement-store';
 
 export const useUpgradePromptStore = create<{ isOpen: boolean }>(() => ({ isOpen: false }));
@@ -12,7 +13,10 @@ export function closeUpgradePrompt(): void {
   useUpgradePromptStore.setState({ isOpen: false });
 }
 
-// A purchase, a restore, or signing in to a subscribed account answers the prompt.
-useEntitlementStore.subscribe(({ entitlement }) => {
-  if (allowanceOf(entitlement, Date.now()).runsLeft > 0) closeUpgradePrompt();
-});
+export function startUpgradePrompt(): Stop {
+  // A purchase or a restore answers the prompt.
+  const unsubscribe = useEntitlementStore.subscribe(({ entitlement }) => {
+    if (allowanceOf(entitlement, Date.now()).runsLeft > 0) closeUpgradePrompt();
+  });
+  return inOrder(unsubscribe, closeUpgradePrompt);
+}

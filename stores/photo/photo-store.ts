@@ -5,12 +5,11 @@ import { discardCopy } from '@/services/photo/discard';
 import { type PhotoOrigin, pickPhoto, type PickProblem } from '@/services/photo/pick';
 import { type Photo, photoUri, preparePhoto } from '@/services/photo/prepare';
 import { appendPhotoReading } from '../capture/draft-store';
-import { useAccountStore } from '../cloud/account-store';
 import { refreshEntitlement } from '../cloud/entitlement-store';
 import { noteIfOutputFailed } from '../cloud/failed-capture';
 import { readInCloud } from '../cloud/read-in-cloud';
 import { signInFor } from '../cloud/sign-in-gate';
-import { onPlanChange } from '../plan/plan-store';
+import type { Stop } from '../features';
 
 const SIGN_IN_REASON = 'Photos are read in the cloud, so they need you to sign in.';
 
@@ -44,8 +43,7 @@ export function closePhoto(): void {
   setState(CLOSED);
 }
 
-useAccountStore.subscribe(({ account }) => !account && getState().stage === 'choosing' && closePhoto());
-onPlanChange(({ origin }) => origin === 'wipe' && closePhoto());
+export const startPhotos = (): Stop => closePhoto;
 
 export async function startPhoto(): Promise<void> {
   if (!(await signInFor(SIGN_IN_REASON))) return;

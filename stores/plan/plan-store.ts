@@ -8,13 +8,14 @@ import { forEachWithPauses } from '@/services/queue';
 import { onWriteByOtherTab } from '@/services/storage/other-tabs';
 import { PlanStorage } from '@/services/storage/plan-storage';
 import { viewOf } from '@/services/storage/plan-view';
+import { inOrder, type Stop } from '../features';
 
 const SETTLE_DELAY_MS = 2000;
 const LARGE_MERGE = 100;
 
 export interface PlanEvent {
   /** `commit` is made on this device; `merge` comes from sync or a backup. */
-  origin: 'commit' | 'merge' | 'other-tab' | 'wipe';
+  origin: 'commit' | 'merge' | 'other-tab';
   entries: readonly Entry[];
   /** For a commit or merge: the version that each entry took the place of, in the same order. */
   replaced?: readonly (Entry | undefined)[];
@@ -55,7 +56,7 @@ function settleSoon(): void {
 }
 
 function announce(event: PlanEvent): void {
-  if (event.origin !== 'wipe' && event.entries.length === 0) return;
+  if (event.entries.length === 0) return;
   refresh();
   if (event.origin === 'commit' || event.origin === 'merge') settleSoon();
   for (const listener of listeners) listener(event);
@@ -63,12 +64,17 @@ function announce(event: PlanEvent): void {
 
 export async function openPlan(): Promise<void> {
   await storage.open();
-  onWriteByOtherTab((key, value) => {
-    const news = storage.follow(key, value);
-    announce(news === 'wiped' ? { origin: 'wipe', entries: [] } : { origin: 'other-tab', entries: news });
-  });
   refresh();
   settleSoon();
+}
+
+export async function startPlan(): Promise<Stop> {
+  await openPlan();
+  return inOrder(
+    onWriteByOtherTab((key, value) => announce({ origin: 'other-tab', entries: storage.follow(key, value) })),
+    () => storage.finish(),
+    () => clearTimeout(settleTimer),
+  );
 }
 
 async function saveAndAnnounce(origin: 'commit' | 'merge', entriesToSave: () => Entry[]): Promise<Entry[]> {
@@ -114,10 +120,4 @@ export function allEntries(): Entry[] {
 
 export function findEntry(collection: Collection, id: string): Entry | undefined {
   return storage.index.find(collection, id);
-}
-
-/** Erases this device's copy. It leaves no tombstones, so nothing is deleted anywhere else. */
-export async function wipePlan(): Promise<void> {
-  await storage.wipe();
-  announce({ origin: 'wipe', entries: [] });
 }

@@ -3,15 +3,16 @@ import { put } from '@/core/model/change';
 import { storedRows } from '@/dev/sample-plan';
 import { SEEDED } from '@/test/support/arbitraries';
 import { installFaultyStorage } from '@/test/support/faulty-storage';
+import { erasePlanHere, runOnly } from '@/test/support/features';
 import { anItem, aPrep, aRecord, entriesOf, NOW, TODAY, ZONE } from '@/test/support/records';
 import { useClockStore } from '../clock-store';
 import { scheduleItem } from './move-item';
 import { deleteItem } from './editing';
-import { commit, currentPlan, openPlan, wipePlan } from './plan-store';
+import { commit, currentPlan, startPlan } from './plan-store';
 import { tickItem } from './ticks';
 import { addProposal, dismissProposal, moveProposal } from './proposals';
 import { useQuestionStore } from '../question-store';
-import { takeUndo } from '../undo-store';
+import { startUndo, takeUndo } from '../undo-store';
 import { deleteWeeklyPlan, logSession, saveWeeklyPlan, suggestSlots } from './weekly-plans';
 
 jest.mock('../calendars/default-target', () => ({ defaultTargetCalendarId: () => 'work' }));
@@ -26,7 +27,7 @@ function start(records) {
   jest.clearAllTimers();
   useClockStore.setState({ zone: ZONE, now: NOW, today: TODAY });
   installFaultyStorage(storedRows(entriesOf(records)));
-  return openPlan();
+  return runOnly(startPlan, startUndo);
 }
 
 test('a proposal added by a double tap gets the defaults, and one undo pencils it back', async () => {
@@ -107,7 +108,7 @@ test('undo never takes a later edit with it, but outlasts a calendar’s bookkee
 test('nothing of an erased plan comes back by undo', async () => {
   await start({ items: [sync] });
   await deleteItem(sync);
-  await wipePlan();
+  await erasePlanHere();
   await takeUndo();
   expect(stored(sync)).toBeUndefined();
 });

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { forgetting, inOrder, type Stop } from '../features';
 import { useInboxStore } from './inbox-store';
 
 export interface Progress {
@@ -35,7 +36,10 @@ export function cancelAttempt(shareId: string): void {
   attempts.get(shareId)?.abort();
 }
 
-// A late result must not bring back a share that was removed.
-useInboxStore.subscribe(() => {
-  for (const shareId of attempts.keys()) if (!isInInbox(shareId)) cancelAttempt(shareId);
-});
+export function startProgress(): Stop {
+  // A late result must not bring back a share that was removed.
+  const unsubscribe = useInboxStore.subscribe(() => {
+    for (const shareId of attempts.keys()) if (!isInInbox(shareId)) cancelAttempt(shareId);
+  });
+  return inOrder(unsubscribe, forgetting(useProgressStore));
+}

@@ -1,8 +1,9 @@
 import { inboxOf } from '@/core/shares/share';
 import { loadShares, onSharesChangedByOtherTab } from '@/services/shares/stored-shares';
-import { watchArrivals } from '@/services/shares/watch';
-import { currentPlan, onPlanChange } from '../plan/plan-store';
-import { announceArrival, forgetShare, useInboxStore } from './inbox-store';
+import { inOrder, type Stop } from '../features';
+import { currentPlan } from '../plan/plan-store';
+import { forgetShare, useInboxStore } from './inbox-store';
+import { startProgress } from './progress-store';
 
 /** A share that was dealt with is kept until now, because Undo could still bring its proposals back. */
 async function openInbox(): Promise<void> {
@@ -13,13 +14,12 @@ async function openInbox(): Promise<void> {
   await Promise.all(stored.filter((share) => !shares.includes(share)).map(forgetShare));
 }
 
-async function emptyInbox(): Promise<void> {
-  useInboxStore.setState({ shares: [] });
-  await Promise.all((await loadShares()).map(forgetShare));
-}
-
-export async function startShares(): Promise<void> {
-  onPlanChange(({ origin }) => origin === 'wipe' && void emptyInbox());
-  onSharesChangedByOtherTab((shares) => useInboxStore.setState({ shares }));
-  await openInbox().finally(() => watchArrivals(announceArrival));
+export async function startShares(): Promise<Stop> {
+  await openInbox();
+  return inOrder(
+    onSharesChangedByOtherTab((shares) => useInboxStore.setState({ shares })),
+    // This also cancels every reading. Arrivals are nobody's yet, and stay.
+    () => useInboxStore.setState({ shares: [] }),
+    startProgress(),
+  );
 }

@@ -1,16 +1,21 @@
 import { savedOwner, savedSyncSwitch } from '@/services/sync/device-state';
 import { currentAccount, useAccountStore } from '../cloud/account-store';
+import { inOrder, type Stop } from '../features';
 import { askAboutForeignPlan } from './foreign-plan';
-import { restartSync, syncNow } from './sync';
+import { restartSync, stopSync, syncNow } from './sync';
 
 const AFTER_FIRST_PAINT_MS = 500;
 
-/** Follows who is signed in. For anyone who is not, it reads nothing and loads no Firebase. */
-export async function startSync(): Promise<void> {
-  useAccountStore.subscribe(({ account }, previous) => {
-    if (account?.uid !== previous.account?.uid) void restartSync().then(askAboutForeignPlan);
-  });
-  savedOwner.onWriteByOtherTab(syncNow);
-  savedSyncSwitch.onWriteByOtherTab(restartSync);
-  if (currentAccount()) setTimeout(restartSync, AFTER_FIRST_PAINT_MS);
+/** For anyone who is not signed in, it reads nothing and loads no Firebase. */
+export function startSync(): Stop {
+  if (!currentAccount()) return inOrder();
+  const timer = useAccountStore.getState().hasJustSignedIn
+    ? setTimeout(() => restartSync().then(askAboutForeignPlan))
+    : setTimeout(restartSync, AFTER_FIRST_PAINT_MS);
+  return inOrder(
+    savedOwner.onWriteByOtherTab(syncNow),
+    savedSyncSwitch.onWriteByOtherTab(restartSync),
+    () => clearTimeout(timer),
+    stopSync,
+  );
 }

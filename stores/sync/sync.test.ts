@@ -3,10 +3,12 @@ import { addNetworkStateListener } from 'expo-network';
 import { put } from '@/core/model/change';
 import { RemoteFailure } from '@/core/sync/ports';
 import { accountRemote } from '@/services/sync/account-remote';
+import { runOnly } from '@/test/support/features';
 import { anItem, entriesOf, NOW } from '@/test/support/records';
 import { MemoryServer } from '@/test/support/sync';
 import { useAccountStore } from '../cloud/account-store';
-import { allEntries, commit, mergeEntries, openPlan, wipePlan } from '../plan/plan-store';
+import { restartFeatures } from '../features';
+import { allEntries, commit, mergeEntries, startPlan } from '../plan/plan-store';
 import { useQuestionStore } from '../question-store';
 import { startSync } from './start';
 import { erasePlanHere, restartSync, stopSync, syncNow } from './sync';
@@ -27,15 +29,15 @@ async function add(title) {
 }
 
 async function signInAs(uid) {
-  useAccountStore.setState({ account: uid && { uid, email: `${uid}@dayleaf.test` } });
+  const account = uid && { uid, email: `${uid}@dayleaf.test` };
+  await restartFeatures(() => useAccountStore.setState({ account, hasJustSignedIn: true }));
   await pass(1);
 }
 
 beforeAll(async () => {
   jest.useFakeTimers({ now: NOW });
   accountRemote.mockImplementation((uid) => servers[uid]);
-  await openPlan();
-  await startSync();
+  await runOnly(startPlan, startSync);
 });
 
 beforeEach(async () => {
@@ -111,7 +113,7 @@ test('a plan wiped while signed in comes back from the account', async () => {
   await add('Dentist');
   await signInAs('ada');
   await pass(60);
-  await wipePlan();
+  await erasePlanHere();
   await pass(1);
   expect(titlesOf(allEntries())).toEqual(['Dentist']);
 });

@@ -1,12 +1,14 @@
 import { onReturnToApp } from '@/services/app-state';
 import { discardExportedFile } from '@/services/backup-files';
 import { onReconnect } from '@/services/network';
+import { eraseShare, loadShares } from '@/services/shares/stored-shares';
+import { eraseProfile } from '@/services/storage/profile';
 import { savedOwner, savedSyncSwitch } from '@/services/sync/device-state';
-import { eraseLedger } from '@/services/sync/stored-ledger';
 import { inSyncTurn } from '@/services/sync/sync-turn';
 import { currentAccount, loseAccount } from '../cloud/account-store';
+import { restartFeatures } from '../features';
 import { showNotice } from '../notice-store';
-import { onPlanChange, wipePlan } from '../plan/plan-store';
+import { onPlanChange } from '../plan/plan-store';
 import { SyncSession } from './sync-session';
 import { useSyncStore } from './sync-store';
 
@@ -29,7 +31,7 @@ export async function restartSync(): Promise<void> {
   useSyncStore.setState(useSyncStore.getInitialState());
   session = new SyncSession(account.uid, loseAccount);
   subscriptions = [
-    onPlanChange(({ origin, entries }) => (origin === 'wipe' ? session?.noteWipe() : session?.noteChanges(entries))),
+    onPlanChange(({ entries }) => session?.noteChanges(entries)),
     onReturnToApp(syncNow),
     onReconnect(syncNow),
   ];
@@ -67,12 +69,14 @@ export function givePlanTo(uid: string): Promise<boolean> {
   return betweenRounds(() => savedOwner.write(uid));
 }
 
-/** Erases this device's copy alone. In this order, a kill at any point leaves nothing to upload by mistake. */
-export function erasePlanHere(): Promise<boolean> {
-  return betweenRounds(async () => {
-    await eraseLedger();
-    await wipePlan();
-    await savedOwner.remove();
-    discardExportedFile();
-  });
+/** Erases this device's copy alone. It leaves no tombstones, so nothing is deleted anywhere else. */
+export async function erasePlanHere(): Promise<boolean> {
+  await restartFeatures(() =>
+    inSyncTurn(async () => {
+      for (const { id } of await loadShares()) await eraseShare(id);
+      await eraseProfile();
+      discardExportedFile();
+    }),
+  );
+  return true;
 }

@@ -5,7 +5,8 @@ import { EMPTY_DRAFT } from '@/core/capture/draft';
 import { readText } from '@/core/reading/read-text';
 import { editRow, supplyReading, useDraftStore } from '@/stores/capture/draft-store';
 import { readingContext, startClock } from '@/stores/clock-store';
-import { currentPlan, openPlan, wipePlan } from '@/stores/plan/plan-store';
+import { currentPlan, startPlan } from '@/stores/plan/plan-store';
+import { erasePlanHere, runOnly } from '@/test/support/features';
 import { NOW } from '@/test/support/records';
 import { pass, showAsScreen, tap } from './support/on-screen';
 
@@ -45,13 +46,12 @@ async function add() {
 
 beforeAll(async () => {
   jest.useFakeTimers({ now: NOW });
-  startClock();
-  await openPlan();
+  await runOnly(startClock, startPlan);
 });
 
 beforeEach(async () => {
   await jest.advanceTimersByTimeAsync(60_000);
-  await wipePlan();
+  await erasePlanHere();
   useDraftStore.setState(EMPTY_DRAFT);
   mockModel.isAvailable.mockReset().mockReturnValue(true);
   mockModel.generateText.mockReset();

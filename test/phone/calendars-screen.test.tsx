@@ -7,6 +7,8 @@ import { callFunction } from '@/services/cloud/call-function';
 import { changeLinks } from '@/stores/calendars/links-store';
 import { startCalendars } from '@/stores/calendars/start';
 import { useAccountStore } from '@/stores/cloud/account-store';
+import { restartFeatures } from '@/stores/features';
+import { erasePlanHere, runOnly } from '@/test/support/features';
 import { phone, resetPhone } from './support/phone-calendar';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
@@ -26,7 +28,7 @@ async function press(element) {
   await settle();
 }
 
-beforeAll(startCalendars);
+beforeAll(() => runOnly(startCalendars));
 
 beforeEach(async () => {
   jest.useFakeTimers();
@@ -78,10 +80,12 @@ test('a window that the browser blocked opens on the next tap', async () => {
 });
 
 test('an account’s link arrives with a sign-in, and leaves this device alone with a sign-out', async () => {
-  useAccountStore.setState({ account: { uid: 'sam', email: 'sam@dayleaf.test' } });
+  const account = { uid: 'sam', email: 'sam@dayleaf.test' };
+  await act(() => restartFeatures(() => useAccountStore.setState({ account, hasJustSignedIn: true })));
   await settle();
   expect(screen.getByText('Sync now')).toBeTruthy();
-  useAccountStore.setState({ account: null });
+  useAccountStore.setState({ account: null, hasJustSignedIn: false });
+  await act(erasePlanHere);
   await settle();
   expect(screen.queryByText('Sync now')).toBeNull();
   expect(callFunction.mock.calls.map(([{ name }]) => name)).not.toContain('unlinkCalendar');

@@ -8,7 +8,7 @@ import { CALL_TIMEOUT_MS } from '@/core/cloud/endpoint';
 import { callFunction } from '@/services/cloud/call-function';
 import { useDraftStore } from '@/stores/capture/draft-store';
 import { useAccountStore } from '@/stores/cloud/account-store';
-import { openCloudState } from '@/stores/cloud/open-cloud-state';
+import { startUnansweredAttempts } from '@/stores/cloud/unanswered-attempts';
 import { startPhoto } from '@/stores/photo/photo-store';
 import { allEntries } from '@/stores/plan/plan-store';
 import { saveSettings } from '@/stores/plan/save';
@@ -130,7 +130,7 @@ test('a reading that the app was closed in the middle of is given back at the ne
   const { attemptId } = callFunction.mock.calls[0][1];
 
   for (let launch = 0; launch < 2; launch += 1) {
-    await act(() => openCloudState().then(() => jest.advanceTimersByTimeAsync(2 * CALL_TIMEOUT_MS)));
+    await act(() => startUnansweredAttempts().then(() => jest.advanceTimersByTimeAsync(2 * CALL_TIMEOUT_MS)));
   }
   const calls = callFunction.mock.calls.filter(([, request]) => request.attemptId === attemptId);
   expect(calls.map(([{ name }]) => name)).toEqual(['parseText', 'cancelParse']);

@@ -129,7 +129,7 @@ describe('with permission', () => {
 
   test('wiping the device leaves nothing to ring', async () => {
     await launchRelease({ items: [dentist] });
-    await require('@/stores/plan/plan-store').wipePlan();
+    await require('@/test/support/features').erasePlanHere();
     await settle();
     expect(pending()).toEqual([]);
   });

@@ -11,8 +11,12 @@ import { useDraftStore } from '@/stores/capture/draft-store';
 import { readingContext, startClock } from '@/stores/clock-store';
 import { useAccountStore } from '@/stores/cloud/account-store';
 import { useNoticeStore } from '@/stores/notice-store';
-import { currentPlan, openPlan, wipePlan } from '@/stores/plan/plan-store';
-import { useInboxStore } from '@/stores/shares/inbox-store';
+import { currentPlan, startPlan } from '@/stores/plan/plan-store';
+import { startUndo } from '@/stores/undo-store';
+import { runFeatures } from '@/stores/features';
+import { watchArrivals } from '@/services/shares/watch';
+import { erasePlanHere } from '@/test/support/features';
+import { announceArrival, useInboxStore } from '@/stores/shares/inbox-store';
 import { startShares } from '@/stores/shares/start';
 import { NOW } from '@/test/support/records';
 import { pass, showAsScreen, tap } from './support/on-screen';
@@ -66,7 +70,8 @@ async function launch() {
   [Linking, AppState].forEach((emitter) => emitter.addEventListener.mockClear());
   useInboxStore.setState(useInboxStore.getInitialState());
   useNoticeStore.setState({ notices: [] });
-  await startShares();
+  await runFeatures({ beforeFirstScreen: [startClock, startPlan, startUndo], afterFirstScreen: [startShares] });
+  watchArrivals(announceArrival);
   await showAsScreen(InboxScreen);
 }
 
@@ -80,14 +85,12 @@ async function share(...payloads) {
   await pass();
 }
 
-beforeAll(async () => {
+beforeAll(() => {
   jest.useFakeTimers({ now: NOW });
-  startClock();
-  await openPlan();
 });
 
 beforeEach(async () => {
-  await wipePlan();
+  await erasePlanHere();
   shareSheet.payloads = [];
   useAccountStore.setState({ account: null });
   const { reading } = readText(LETTER, readingContext());
@@ -127,7 +130,7 @@ test('shares that come with no word are found on return to the app, once', async
   await pass();
   expect(proposals()).toHaveLength(2);
 
-  await act(wipePlan);
+  await act(erasePlanHere);
   act(() => tell(AppState, 'active'));
   await pass();
   expect(proposals()).toEqual([]);
@@ -239,7 +242,7 @@ test('a file’s text moves to the box in place of its proposals, still marked a
 test('wiping the device erases waiting shares and their files', async () => {
   await share(words('Thanks so much!'), pdf());
   await tap('Not now');
-  await act(wipePlan);
+  await act(erasePlanHere);
   await pass();
   expect(keptFiles()).toEqual([]);
   expect(await everythingStored()).not.toMatch(/Thanks so much|Trip letter/);

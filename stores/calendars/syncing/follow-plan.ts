@@ -1,17 +1,12 @@
 import { jobKey, jobsAfterChange, joinJobs } from '@/core/calendars/copy-jobs';
 import { kindOf } from '@/core/calendars/model';
-import { currentAccount } from '../../cloud/account-store';
 import type { PlanEvent } from '../../plan/plan-store';
 import { linkedKinds, linkOf } from '../links-store';
 import { changeOutbox } from './outbox';
-import { forgetLink, sendWaiting } from './rounds';
+import { sendWaiting } from './rounds';
 
 /** Every edit, undo, deletion and synced change reaches the calendars by this one road. */
 export async function followPlan({ origin, entries, replaced }: PlanEvent): Promise<unknown> {
-  if (origin === 'wipe') {
-    // An account's link stays for as long as the account is signed in.
-    return Promise.all(linkedKinds().map((kind) => (kind === 'web' && currentAccount() ? null : forgetLink(kind))));
-  }
   if (origin === 'other-tab') return;
   const jobs = entries
     .flatMap((entry, index) => {

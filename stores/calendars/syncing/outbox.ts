@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import { type CopyJob, copyJobSchema, jobKey } from '@/core/calendars/copy-jobs';
 import { kindOf, LINK_KINDS, type LinkKind } from '@/core/calendars/model';
 import { savedValue } from '@/services/storage/saved-value';
+import type { Stop } from '../../features';
 import { reportActivity } from '../activity-store';
 import { linkOf, warnOfUnsavedCalendars } from '../links-store';
 
@@ -28,13 +29,13 @@ function reportWaiting(): void {
   for (const kind of LINK_KINDS) reportActivity(kind, { waiting: readyJobs(kind).length });
 }
 
-export async function openOutbox(): Promise<void> {
+export async function openOutbox(): Promise<Stop> {
   const accept = (list: CopyJob[]): void => {
     jobs = new Map(list.map((job) => [jobKey(job), job]));
     reportWaiting();
   };
   accept((await savedJobs.read()) ?? []);
-  savedJobs.onWriteByOtherTab(accept);
+  return savedJobs.onWriteByOtherTab(accept);
 }
 
 export async function changeOutbox(change: (waiting: Map<string, CopyJob>) => void): Promise<void> {

@@ -1,5 +1,5 @@
 import { asCalendarError, type CalendarError, type CalendarFailure } from '@/core/calendars/failures';
-import { kindOf, type LinkKind } from '@/core/calendars/model';
+import { kindOf, LINK_KINDS, type LinkKind } from '@/core/calendars/model';
 import { MINUTE_MS } from '@/core/time/clock';
 import type { Instant } from '@/core/time/zone';
 import { onReturnToApp } from '@/services/app-state';
@@ -7,8 +7,10 @@ import { navigationRef, openScreen } from '@/services/navigation';
 import { onReconnect } from '@/services/network';
 import { createQueue, type Queue } from '@/services/queue';
 import { useClockStore } from '../../clock-store';
+import { forgetting, inOrder, type Stop } from '../../features';
 import { dismissNotice, showNotice } from '../../notice-store';
 import { reportActivity, useActivityStore } from '../activity-store';
+import { useEventsStore } from '../events-store';
 import { acceptCalendars, changeLinks, linkedKinds, linkOf, useLinksStore } from '../links-store';
 import { sendCopies } from './copies';
 import { cacheEvents, drawEvents, openEventCache } from './event-cache';
@@ -110,12 +112,24 @@ export async function syncAll(): Promise<void> {
   await Promise.all(linkedKinds().map(syncLink));
 }
 
-export async function startSyncing(): Promise<void> {
-  await Promise.all([openEventCache(), openOutbox()]);
+async function finishRounds(kind: LinkKind): Promise<void> {
+  // Linking waits for the user, who may never come back to it.
+  if (useActivityStore.getState()[kind].task !== 'linking') await inTurnOf(kind)(async () => undefined);
+  ROUNDS[kind] = newRounds();
+}
+
+export async function startSyncing(): Promise<Stop> {
+  const [, closeOutbox] = await Promise.all([openEventCache(), openOutbox()]);
   const syncWhere = (isDue: (rounds: Rounds) => boolean): void => {
     for (const kind of linkedKinds()) if (isDue(ROUNDS[kind])) void syncLink(kind);
   };
-  onReturnToApp(syncAll);
-  onReconnect(() => syncWhere(({ failures }) => failures > 0));
-  useClockStore.subscribe(({ now }) => syncWhere(({ dueAt }) => dueAt <= now));
+  return inOrder(
+    onReturnToApp(syncAll),
+    onReconnect(() => syncWhere(({ failures }) => failures > 0)),
+    useClockStore.subscribe(({ now }) => syncWhere(({ dueAt }) => dueAt <= now)),
+    () => Promise.all(LINK_KINDS.map(finishRounds)),
+    closeOutbox,
+    forgetting(useEventsStore),
+    forgetting(useActivityStore),
+  );
 }

@@ -18,7 +18,7 @@ export async function startApp(rows = []) {
   jest.doMock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
   await storage().multiSet(rows);
 
-  const { currentPlan, mergeEntries, openPlan, wipePlan } = require('@/stores/plan/plan-store');
+  const { currentPlan, mergeEntries, startPlan } = require('@/stores/plan/plan-store');
   const { saveWithUndo } = require('@/stores/plan/save');
   const { currentDiary } = require('@/stores/plan/diary');
   const { withSyncing } = require('@/stores/calendars/with-syncing');
@@ -26,9 +26,14 @@ export async function startApp(rows = []) {
   require('@/stores/question-store').useQuestionStore.subscribe(({ questions: [open] }) =>
     open?.settle(open.answers[0]),
   );
-  await openPlan();
-  require('@/stores/clock-store').startClock();
-  await require('@/stores/calendars/start').startCalendars();
+  const { erasePlanHere, runOnly } = require('@/test/support/features');
+  await runOnly(
+    startPlan,
+    require('@/stores/clock-store').startClock,
+    require('@/stores/undo-store').startUndo,
+    require('@/stores/calendars/start').startCalendars,
+  );
+  await settle(0);
 
   const item = ({ id }) => currentPlan().find('items', id);
   /** These return once the plan is saved, while the calendar is still being written. */
@@ -38,7 +43,7 @@ export async function startApp(rows = []) {
     remove: ({ id }) => saveWithUndo('', (plan) => removeItem(plan, id)),
     undo: require('@/stores/undo-store').takeUndo,
     merge: (record) => mergeEntries([{ collection: 'items', record }]),
-    wipe: wipePlan,
+    wipe: erasePlanHere,
     run: (action, ...values) => void withSyncing((syncing) => syncing[action](...values)),
   };
   const patient = Object.entries(hasty).map(([name, act]) => [
