@@ -1,5 +1,5 @@
 import { newItem, resolveTiming } from '@/core/model/item';
-import type { ReadingContext, ReadItem } from '@/core/model/reading';
+import type { Reading, ReadingContext, ReadItem } from '@/core/model/reading';
 import { asSeries } from '@/core/series/edit-item';
 import { daysOfSeries, occurrenceOn } from '@/core/series/occurrences';
 import { daysBetween, daysFrom, shiftDay } from '@/core/time/day';
@@ -9,6 +9,11 @@ const ENDLESS_DAYS = 28;
 
 /** An item as labelled cases list it. */
 export type ListedItem = ReadItem & { task: boolean };
+
+export interface Answer {
+  items: ListedItem[];
+  maybes: ListedItem[];
+}
 
 function occurrencesOf(read: ReadItem, { now, zone }: ReadingContext): ReadItem[] {
   const { title, repeat, span } = read;
@@ -42,4 +47,8 @@ export function listItems(items: readonly ReadItem[], context: ReadingContext): 
       const days = daysFrom(item.date, daysBetween(item.date, item.span?.lastDay ?? item.date) + 1);
       return days.map((date) => ({ ...item, date, task: item.kind === 'task' }));
     });
+}
+
+export function listReading({ items, maybes }: Pick<Reading, 'items' | 'maybes'>, context: ReadingContext): Answer {
+  return { items: listItems(items, context), maybes: listItems(maybes, context) };
 }

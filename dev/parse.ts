@@ -2,7 +2,7 @@ import { text as readAll } from 'node:stream/consumers';
 import { parseArgs } from 'node:util';
 import { CALENDAR_FAULT_WORDS, isCalendarFault } from '../core/ics/calendar-text';
 import { LIMITS } from '../core/model/limits';
-import type { Reading, ReadingContext, ReadItem } from '../core/model/reading';
+import { EMPTY_READING, type Reading, type ReadingContext, type ReadItem } from '../core/model/reading';
 import { countOf } from '../core/model/text';
 import { readText } from '../core/reading/read-text';
 import { answerCases, contextAt } from './case-protocol';
@@ -52,7 +52,7 @@ async function main(): Promise<void> {
   if (jsonl) {
     return answerCases(({ text = '' }, context) => {
       const result = readText(text, context);
-      return result.ok ? result.reading.items : [];
+      return result.ok ? result.reading : EMPTY_READING;
     });
   }
 
