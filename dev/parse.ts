@@ -4,8 +4,8 @@ import { CALENDAR_FAULT_WORDS, isCalendarFault } from '../core/ics/calendar-text
 import { LIMITS } from '../core/model/limits';
 import { EMPTY_READING, type Reading, type ReadingContext, type ReadItem } from '../core/model/reading';
 import { countOf } from '../core/model/text';
-import { readText } from '../core/reading/read-text';
 import { answerCases, contextAt } from './case-protocol';
+import { readPasted } from './read-pasted';
 
 const USAGE = `Reads text on standard input and prints the items in it.
 
@@ -19,7 +19,7 @@ const USAGE = `Reads text on standard input and prints the items in it.
 const LIMIT_NOUNS = { captureChars: 'character', captureItems: 'item' };
 
 function read(text: string, context: ReadingContext): Reading {
-  const result = readText(text, context);
+  const result = readPasted(text, context);
   if (result.ok) return result.reading;
   if (isCalendarFault(result.limit)) throw new Error(CALENDAR_FAULT_WORDS[result.limit]);
   throw new Error(`The text has more than ${countOf(LIMITS[result.limit], LIMIT_NOUNS[result.limit])}.`);
@@ -51,7 +51,7 @@ async function main(): Promise<void> {
   if (help) return console.log(USAGE);
   if (jsonl) {
     return answerCases(({ text = '' }, context) => {
-      const result = readText(text, context);
+      const result = readPasted(text, context);
       return result.ok ? result.reading : EMPTY_READING;
     });
   }
