@@ -6,6 +6,8 @@ export interface Question<Answer extends string> {
   message?: string;
   /** Listed under the message. */
   lines?: string[];
+  /** Further answers, as chips under the lines. */
+  offers?: { heading: string; answers: readonly Answer[] };
   /** The first is the main one, and the last the way out. */
   answers: readonly Answer[];
   /** The answer that destroys something, if one does. */

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import type { PreviewRow } from '@/core/capture/preview';
 import { oneLine } from '@/core/model/text';
-import { fitAmong } from '@/core/schedule/fit';
 import { useWording } from '@/hooks/use-clock';
 import { themedStyles } from '@/hooks/use-theme';
 import { editRow } from '@/stores/capture/draft-store';
@@ -39,7 +38,7 @@ function PencilRowContent({ row, onChange }: Props): ReactNode {
               {period ? wording.period(period) : untimed}
             </Text>
             {alreadyIn && <Badge icon="copy" tone="tint" label={ALREADY_IN[alreadyIn]} />}
-            {isIncluded && <FitBadge fit={fitAmong(row.conflicts)} />}
+            {isIncluded && row.conflicts.length > 0 && <FitBadge fit={{ kind: 'conflict', with: row.conflicts }} />}
           </Row>
           {isIncluded && item.prep.length > 0 && <Text variant="small">Prep: {item.prep.join(' · ')}</Text>}
           {isIncluded && (

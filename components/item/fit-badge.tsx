@@ -4,10 +4,14 @@ import { Badge } from '../ui/badge';
 
 const LOOKS = {
   fits: { icon: 'check', tone: 'done' },
-  'outside-waking': { icon: 'moon', tone: 'warning' },
   conflict: { icon: 'alert-triangle', tone: 'danger' },
+  past: { icon: 'clock', tone: 'warning' },
+  'outside-waking': { icon: 'moon', tone: 'warning' },
+  'no-room': { icon: 'alert-triangle', tone: 'warning' },
+  loading: { icon: 'calendar', tone: 'tint' },
+  unreadable: { icon: 'calendar', tone: 'warning' },
 } as const;
 
-export function FitBadge({ fit }: { fit: Fit }): ReactNode {
-  return <Badge {...LOOKS[fit.kind]} label={describeFit(fit)} />;
+export function FitBadge({ fit }: { fit: Fit | null }): ReactNode {
+  return fit && <Badge {...LOOKS[fit.kind]} label={describeFit(fit)} />;
 }

@@ -4,9 +4,8 @@ import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { dayOfItem } from '@/core/model/item';
 import type { Item } from '@/core/model/records';
 import { fitOf } from '@/core/schedule/fit';
-import { periodOf } from '@/core/schedule/period';
 import { describeTimeOf } from '@/core/timeline/wording';
-import { useWording } from '@/hooks/use-clock';
+import { useNow, useWording } from '@/hooks/use-clock';
 import { useDiary, usePlan } from '@/hooks/use-plan';
 import { themedStyles } from '@/hooks/use-theme';
 import { openScreen } from '@/services/navigation';
@@ -33,7 +32,8 @@ export function ProposalCard({ item, isBrief }: Props): ReactNode {
   const diary = useDiary();
   const wording = useWording();
   const plan = usePlan();
-  const fit = fitOf(diary, periodOf(item), item.id);
+  const fit = fitOf(diary, item, useNow());
+  const canMove = !item.allDay && !item.repeat;
   const [isOpen, setIsOpen] = useState(!isBrief);
   return (
     <Row wrap gap="xs" role="group" aria-label={`Proposal: ${item.title}`} style={styles.card}>
@@ -53,15 +53,15 @@ export function ProposalCard({ item, isBrief }: Props): ReactNode {
             ))}
           <ProposalDoubts item={item} />
         </Tappable>
-        {isBrief && !item.allDay && <FindTimeButton item={item} isOpen={isOpen} onToggle={setIsOpen} />}
+        {isBrief && canMove && <FindTimeButton item={item} isOpen={isOpen} onToggle={setIsOpen} />}
       </Row>
-      {isOpen && !item.allDay && (
+      {isOpen && canMove && (
         <View style={styles.slots}>
           <FreeSlots item={item} onPick={(start) => moveProposal(item.id, start)} />
         </View>
       )}
       <Row wrap gap="xs" style={[styles.half, styles.actions]}>
-        <View style={[layout.grow, fit.kind !== 'fits' && styles.longFit]}>
+        <View style={[layout.grow, fit && fit.kind !== 'fits' && styles.longFit]}>
           <FitBadge fit={fit} />
         </View>
         <Row gap="xs">

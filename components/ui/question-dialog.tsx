@@ -2,14 +2,17 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useQuestionStore } from '@/stores/question-store';
 import { Button } from './button';
+import { Chip } from './chip';
 import { Dialog } from './dialog';
+import { Field } from './field';
+import { Row } from './layout';
 import { Line } from './page';
 import { Text } from './text';
 
 export function QuestionDialog(): ReactNode {
   const question = useQuestionStore((state) => state.questions[0]);
   if (!question) return null;
-  const { title, message, lines, answers, dangerous, settle } = question;
+  const { title, message, lines, offers, answers, dangerous, settle } = question;
   return (
     <Dialog
       title={title}
@@ -32,6 +35,15 @@ export function QuestionDialog(): ReactNode {
             </Line>
           ))}
         </View>
+      )}
+      {offers?.answers[0] && (
+        <Field label={offers.heading}>
+          <Row wrap>
+            {offers.answers.map((answer) => (
+              <Chip key={answer} label={answer} onPress={() => settle(answer)} />
+            ))}
+          </Row>
+        </Field>
       )}
     </Dialog>
   );

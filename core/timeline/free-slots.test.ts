@@ -34,6 +34,20 @@ test('a full day gives way to the next one with room, and a past day to today', 
   expect(slotsFor(anItem('Book train', '2027-01-02'))[0]).toBe('2027-01-07 12:00');
 });
 
+test('an item’s own old time is free, and a proposal’s is not', () => {
+  const call = anItem('Call', '2027-01-08 09:00');
+  const others = [
+    call,
+    anItem('Dentist', '2027-01-08 10:00'),
+    anItem('Lunch', '2027-01-08 11:00', { status: 'proposal' }),
+  ];
+  expect(slotsFor({ ...anItem('Call', '2027-01-08 10:00'), id: call.id }, others)).toEqual([
+    '2027-01-08 08:00',
+    '2027-01-08 09:00',
+    '2027-01-08 12:00',
+  ]);
+});
+
 test('nothing is offered for an all-day item, or one longer than any gap', () => {
   expect(slotsFor(anItem('Birthday', '2027-01-08', { allDay: true }))).toEqual([]);
   expect(slotsFor(anItem('Flight', '2027-01-08', { durationMin: 1000 }))).toEqual([]);
@@ -43,7 +57,7 @@ test('every slot fits, has the item’s length, lies ahead, and is clear of the 
   fc.assert(
     fc.property(crowdedDays, durations, ({ diary, day, now }, durationMin) => {
       freeSlotsFor(diary, anItem('Item', day, { durationMin }), now).forEach((slot, index, slots) => {
-        expect(fitOf(diary, slot).kind).toBe('fits');
+        expect(fitOf(diary, anItem('Item', day, { durationMin, start: slot.start }), now).kind).toBe('fits');
         expect(minutesIn(slot)).toBe(durationMin);
         expect(slot.start).toBeGreaterThanOrEqual(slots[index - 1]?.end ?? now);
       });

@@ -1,9 +1,9 @@
 import { dayOfItem } from '../model/item';
 import { DEFAULT_DURATION_MIN } from '../model/limits';
-import type { Item } from '../model/records';
 import type { Diary } from '../schedule/diary';
 import { gapsOn, wakingPeriod } from '../schedule/gaps';
 import { overlaps, type Period, periodOf, periodOfDay } from '../schedule/period';
+import { isWholeSeries, type Placeable, without, withProposalsInked } from '../schedule/placing';
 import { MINUTE_MS } from '../time/clock';
 import { type Day, shiftDay } from '../time/day';
 import { dayOf, type Instant, toInstant, toWallTime } from '../time/zone';
@@ -13,8 +13,6 @@ const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 const DAYS_SEARCHED = 14;
 /** Early, midway and late in what is left of the waking day. */
 const PARTS_OF_DAY = [1 / 6, 1 / 2, 5 / 6];
-
-type Placeable = Pick<Item, 'date' | 'start' | 'durationMin' | 'allDay'>;
 
 /** Every place for a length of time in a day's gaps: against either end of a gap, and on its half hours. */
 export function openingsOn(diary: Diary, day: Day, minutes: number, now: Instant): Period[] {
@@ -60,13 +58,15 @@ function slotsOn(diary: Diary, day: Day, item: Placeable, now: Instant): Period[
 
 /**
  * Up to three free slots on an item's day: the nearest to its time, or spread over the day if it has none.
- * When that day is full or over, they come from the next one that has room.
+ * When that day is full or over, they come from the next one that has room. They keep clear of proposals too.
+ * A whole series gets none, since one day's gaps say nothing of its others.
  */
 export function freeSlotsFor(diary: Diary, item: Placeable, now: Instant): Period[] {
-  if (item.allDay) return [];
+  if (item.allDay || isWholeSeries(item)) return [];
+  const others = withProposalsInked(without(diary, [item.id]));
   const [ownDay, today] = [dayOfItem(item, diary.zone), dayOf(now, diary.zone)];
   for (let offset = 0; offset < DAYS_SEARCHED; offset += 1) {
-    const slots = slotsOn(diary, shiftDay(ownDay > today ? ownDay : today, offset), item, now);
+    const slots = slotsOn(others, shiftDay(ownDay > today ? ownDay : today, offset), item, now);
     if (slots.length > 0) return slots;
   }
   return [];

@@ -1,5 +1,9 @@
+import type { Change } from '../model/change';
 import { DEFAULT_DURATION_MIN } from '../model/limits';
+import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
+import type { Reach } from '../series/edit-item';
+import { editItem } from '../series/edit-series';
 import { dayOf, type Instant, type Zone } from '../time/zone';
 
 /** The item at another start. Loose words such as "tonight" may no longer be true, so they go. */
@@ -12,4 +16,25 @@ export function startingAt(item: Item, start: Instant, zone: Zone): Item {
     allDay: false,
     timeWords: null,
   };
+}
+
+interface Move {
+  changes: Change[];
+  /** The series as it will be, when more than one of its days moves. */
+  series?: Item;
+}
+
+/** What moving an item changes. One that had no time gets the default reminder. */
+export function moveOf(
+  plan: Plan,
+  itemId: string,
+  { start, reach, zone }: { start: Instant; reach: Reach; zone: Zone },
+  newId: () => string,
+): Move {
+  const item = plan.find('items', itemId);
+  if (!item) return { changes: [] };
+  const reminderOffsetMin = item.start === null ? plan.settings.defaultReminderMin : item.reminderOffsetMin;
+  const edit = editItem(plan, { ...startingAt(item, start, zone), reminderOffsetMin }, reach, newId);
+  const saved = edit.changes.find(({ id }) => id === edit.itemId)?.record;
+  return { changes: edit.changes, series: saved && 'repeat' in saved && saved.repeat ? saved : undefined };
 }

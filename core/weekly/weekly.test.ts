@@ -49,7 +49,8 @@ describe('suggested sessions', () => {
         const slots = suggestSessions(place.diary, week, place.now);
         expect(slots.length).toBeLessThanOrEqual(unplaced);
         slots.forEach((slot, index) => {
-          expect(fitOf(place.diary, slot).kind).toBe('fits');
+          const session = anItem('Running', place.day, { start: slot.start, durationMin: minutesPerSession });
+          expect(fitOf(place.diary, session, place.now).kind).toBe('fits');
           expect(slot.start).toBeGreaterThanOrEqual(slots[index - 1]?.end ?? place.now);
           expect(mondayOf(dayOf(slot.start, place.zone))).toBe(mondayOf(place.day));
         });

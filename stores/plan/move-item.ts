@@ -1,49 +1,54 @@
 import { dayOfItem } from '@/core/model/item';
 import type { Item } from '@/core/model/records';
-import { startingAt } from '@/core/timeline/move';
-import { describeTimeOf } from '@/core/timeline/wording';
+import type { Reach } from '@/core/series/edit-item';
+import { seriesIdOf } from '@/core/series/ids';
 import type { Instant } from '@/core/time/zone';
+import { moveOf, startingAt } from '@/core/timeline/move';
+import { describeTimeOf } from '@/core/timeline/wording';
+import { newId } from '@/services/ids';
 import { useClockStore } from '../clock-store';
-import { acceptOverlapsOf } from './overlap-warning';
-import { currentPlan } from './plan-store';
-import { saveWithUndo } from './save';
-import { moveProposal } from './proposals';
 import { ask } from '../question-store';
-import { putItem } from '@/core/series/edit-item';
+import { settleOverlaps } from './overlap-warning';
+import { currentPlan } from './plan-store';
+import { askReach } from './reach';
+import { save, saveWithUndo } from './save';
 
 function describeWhen(item: Item): string {
   const { wording, zone } = useClockStore.getState();
   return `${wording.date(dayOfItem(item, zone))}, ${describeTimeOf(item, wording)}`;
 }
 
-/** Gives a planned item a start, after warning of any overlap. One that had no time gets the default reminder. */
-export async function scheduleItem(item: Item, start: Instant): Promise<boolean> {
+/** Gives a planned item a start, after warning of any overlap. */
+export async function scheduleItem(item: Item, wanted: Instant, reach: Reach = 'one'): Promise<boolean> {
   const { zone } = useClockStore.getState();
-  const moved = startingAt(item, start, zone);
-  if (!(await acceptOverlapsOf(moved))) return false;
+  const { series } = moveOf(currentPlan(), item.id, { start: wanted, reach, zone }, newId);
+  const settled = await settleOverlaps([series ?? startingAt(item, wanted, zone)], series && [seriesIdOf(item.id)]);
+  if (!settled) return false;
+  const start = series ? wanted : (settled[0]?.start ?? wanted);
   return saveWithUndo(
-    `Moved “${item.title}” to ${describeWhen(moved)}`,
-    (plan) => {
-      const latest = plan.find('items', item.id);
-      if (!latest) return [];
-      const reminderOffsetMin =
-        latest.reminderOffsetMin ?? (latest.start === null ? plan.settings.defaultReminderMin : null);
-      return [putItem(plan, { ...startingAt(latest, start, zone), reminderOffsetMin })];
-    },
+    `Moved “${item.title}” to ${describeWhen(startingAt(item, start, zone))}`,
+    (plan) => moveOf(plan, item.id, { start, reach, zone }, newId).changes,
     item.start === null ? new Set([item.id]) : undefined,
   );
 }
 
-/** Ends a drag: the user confirms, then the overlap check runs. A proposal is only pencil, so it just moves. */
-export async function moveItem(itemId: string, start: Instant): Promise<boolean> {
-  const item = currentPlan().find('items', itemId);
-  if (!item || item.start === start) return false;
-  if (item.status === 'proposal') return moveProposal(itemId, start);
-  const moved = startingAt(item, start, useClockStore.getState().zone);
-  const answer = await ask({
+/** Null if the user cancels. For an occurrence, saying how much of its series moves is the confirmation. */
+async function confirmMove(item: Item, moved: Item): Promise<Reach | null> {
+  const question = {
     title: `Move “${item.title}”?`,
     lines: [`From ${describeWhen(item)}`, `To ${describeWhen(moved)}`],
-    answers: ['Move', 'Cancel'],
-  });
-  return answer === 'Move' && scheduleItem(item, start);
+  };
+  if (item.repeat) return askReach(item, question);
+  return (await ask({ ...question, answers: ['Move', 'Cancel'] })) === 'Move' ? 'one' : null;
+}
+
+/** Ends a drag: the user confirms, then the overlap check runs. A proposal is only pencil, so it just moves. */
+export async function moveItem(itemId: string, start: Instant): Promise<boolean> {
+  const { zone } = useClockStore.getState();
+  const item = currentPlan().find('items', itemId);
+  if (!item || item.start === start) return false;
+  if (item.status === 'proposal')
+    return save((plan) => moveOf(plan, itemId, { start, reach: 'all', zone }, newId).changes);
+  const reach = await confirmMove(item, startingAt(item, start, zone));
+  return reach !== null && scheduleItem(item, start, reach);
 }

@@ -1,38 +1,83 @@
-import type { Item } from '@/core/model/records';
-import { type BusyPeriod, conflictsWith } from '@/core/schedule/busy';
-import { periodOf } from '@/core/schedule/period';
+import type { BusyPeriod } from '@/core/schedule/busy';
+import type { Diary } from '@/core/schedule/diary';
+import type { Period } from '@/core/schedule/period';
+import { clashesOf, type Placeable, without, withPlaced } from '@/core/schedule/placing';
 import { dayOf } from '@/core/time/zone';
+import { freeSlotsFor } from '@/core/timeline/free-slots';
+import { describeSlots } from '@/core/timeline/wording';
 import { useClockStore } from '../clock-store';
 import { ask } from '../question-store';
 import { currentDiary } from './diary';
 
-const MAX_LINES = 12;
+const MAX_LINES = 8;
 
-export interface Clash {
-  title: string;
-  with: readonly BusyPeriod[];
+interface Clash<T> {
+  item: T;
+  with: BusyPeriod[];
 }
 
-/** Warns, but never blocks. True when nothing overlaps, or the user saves anyway. */
-export async function acceptClashes(candidates: readonly Clash[]): Promise<boolean> {
-  const clashes = candidates.filter((clash) => clash.with.length > 0);
-  if (!clashes[0]) return true;
+function linesOf(clashes: readonly Clash<Placeable>[]): string[] {
   const { wording, zone } = useClockStore.getState();
   const others = [...new Map(clashes.flatMap((clash) => clash.with).map((busy) => [busy.id, busy])).values()];
   const lines = others
     .sort((left, right) => left.start - right.start)
     .slice(0, MAX_LINES)
     .map((busy) => `${busy.title}, ${wording.date(dayOf(busy.start, zone))}, ${wording.period(busy)}`);
-  const answer = await ask({
-    title: 'Times overlap',
-    message: clashes.length === 1 ? `“${clashes[0].title}” overlaps:` : `${clashes.length} new items overlap these:`,
-    lines: others.length > MAX_LINES ? [...lines, `and ${others.length - MAX_LINES} more`] : lines,
-    answers: ['Save anyway', 'Back'],
-  });
-  return answer === 'Save anyway';
+  return others.length > MAX_LINES ? [...lines, `and ${others.length - MAX_LINES} more`] : lines;
 }
 
-export function acceptOverlapsOf(item: Item): Promise<boolean> {
-  const period = periodOf(item);
-  return acceptClashes([{ title: item.title, with: period ? conflictsWith(currentDiary(), period, item.id) : [] }]);
+/** A period is the free slot that the user chose for `item`. */
+async function warn(diary: Diary, clashes: Clash<Placeable>[], item: Placeable): Promise<Period | 'anyway' | null> {
+  const { wording, now } = useClockStore.getState();
+  const slots = freeSlotsFor(diary, item, now);
+  const isAlone = clashes.length === 1;
+  const heading = describeSlots(slots, item, wording, diary);
+  const answer = await ask({
+    title: 'Times overlap',
+    message: isAlone ? `“${item.title}” overlaps:` : `${clashes.length} new items overlap these:`,
+    lines: linesOf(clashes),
+    offers: { heading: isAlone ? heading : `“${item.title}”: ${heading}`, answers: slots.map(wording.period) },
+    answers: ['Save anyway', 'Back'],
+  });
+  return answer === 'Save anyway' ? 'anyway' : (slots.find((slot) => wording.period(slot) === answer) ?? null);
+}
+
+/**
+ * Warns of overlaps with the plan, the calendars and each other, but never blocks. Gives the items as they are to be
+ * saved: one that the user moved to a free slot has a new `start` and `date`. Null if the user went back.
+ */
+export async function settleOverlaps<T extends Placeable>(
+  items: readonly T[],
+  removedIds: readonly string[] = [],
+): Promise<T[] | null> {
+  const { now, zone } = useClockStore.getState();
+  const diary = withPlaced(without(currentDiary(), removedIds), items, now);
+  const clashes = items
+    .map((item) => ({ item, with: clashesOf(diary, item, now) }))
+    .filter((clash) => clash.with.length > 0);
+  const first = clashes[0]?.item;
+  const answer = first ? await warn(diary, clashes, first) : 'anyway';
+  if (!answer || answer === 'anyway') return answer && [...items];
+  const slot = { start: answer.start, date: dayOf(answer.start, zone) };
+  return settleOverlaps(
+    items.map((item) => (item === first ? { ...item, ...slot } : item)),
+    removedIds,
+  );
+}
+
+export async function settleOverlapsOf<T extends Placeable>(item: T): Promise<T | null> {
+  return (await settleOverlaps([item]))?.[0] ?? null;
+}
+
+/** The warning without free slots. */
+export async function acceptClashes(candidates: readonly { title: string; with: BusyPeriod[] }[]): Promise<boolean> {
+  const unplaced = { id: '', date: '', start: null, durationMin: null, allDay: true };
+  const clashes = candidates.flatMap((clash) =>
+    clash.with[0] ? { ...clash, item: { ...unplaced, title: clash.title } } : [],
+  );
+  return !clashes[0] || (await warn(currentDiary(), clashes, clashes[0].item)) === 'anyway';
+}
+
+export function acceptOverlapsOf(item: Placeable): Promise<boolean> {
+  return acceptClashes([{ title: item.title, with: clashesOf(currentDiary(), item, useClockStore.getState().now) }]);
 }

@@ -1,0 +1,76 @@
+import { groupBy } from '../model/collections';
+import { newItem } from '../model/item';
+import type { Item } from '../model/records';
+import { idOnDay, originalDayOf, seriesIdOf } from '../series/ids';
+import { daysOfRule } from '../series/rule-days';
+import { type Day, shiftDay } from '../time/day';
+import { dayOf, type Instant, toInstant } from '../time/zone';
+import { type BusyPeriod, conflictsWith } from './busy';
+import type { Diary } from './diary';
+import { daysTouched, type Period, periodOf } from './period';
+
+/** How far ahead a series is checked for clashes. */
+const SERIES_DAYS = 56;
+
+/** An item, or something that may become one. Of a series that is not stored yet, `skipped` has the days left out. */
+export type Placeable = Pick<Item, 'id' | 'title' | 'date' | 'start' | 'durationMin' | 'allDay'> &
+  Partial<Pick<Item, 'span' | 'repeat'>> & { skipped?: readonly Day[] };
+
+/** An occurrence carries its series' `repeat`, but stands for one day. */
+export function isWholeSeries({ id, repeat }: Placeable): boolean {
+  return Boolean(repeat) && originalDayOf(id) === null;
+}
+
+/** The time that something would take: one period, none if it has no start, or a series' next eight weeks. */
+export function periodsOf(item: Placeable, now: Instant): Period[] {
+  const period = periodOf(item);
+  const { repeat, date, skipped } = item;
+  if (!period || !repeat?.clock || !isWholeSeries(item)) return period ? [period] : [];
+  const { rule, clock, zone } = repeat;
+  const first = dayOf(Math.max(period.start, now), zone);
+  return daysOfRule(rule, date)
+    .between(first, shiftDay(first, SERIES_DAYS))
+    .filter((day) => !skipped?.includes(day))
+    .flatMap((day) => periodOf({ ...item, start: toInstant(day, clock, zone) }) ?? [])
+    .filter(({ start }) => start >= now);
+}
+
+/** The diary less some items, and less the occurrences of those that are series. */
+export function without(diary: Diary, ids: readonly string[]): Diary {
+  const gone = new Set(ids);
+  return {
+    ...diary,
+    itemsOn: (day) => diary.itemsOn(day).filter(({ id }) => !gone.has(id) && !gone.has(seriesIdOf(id))),
+  };
+}
+
+/** The diary as it would be with these saved, each in place of any item of its id. */
+export function withPlaced(diary: Diary, items: readonly Placeable[], now: Instant): Diary {
+  const placed = items.flatMap((item) =>
+    periodsOf(item, now).flatMap((period) => {
+      const { title, durationMin } = item;
+      const date = dayOf(period.start, diary.zone);
+      const id = isWholeSeries(item) ? idOnDay(item.id, date) : item.id;
+      const saved = newItem({ id, title, date, start: period.start, durationMin, createdAt: now });
+      return daysTouched(period, diary.zone).map((day) => ({ day, saved }));
+    }),
+  );
+  const byDay = groupBy(placed, ({ day }) => day);
+  const rest = without(
+    diary,
+    items.map(({ id }) => id),
+  );
+  return { ...diary, itemsOn: (day) => [...rest.itemsOn(day), ...(byDay.get(day) ?? []).map(({ saved }) => saved)] };
+}
+
+/** The diary as it would be with every proposal added. */
+export function withProposalsInked(diary: Diary): Diary {
+  const inked = (item: Item): Item => (item.status === 'proposal' ? { ...item, status: 'planned' } : item);
+  return { ...diary, itemsOn: (day) => diary.itemsOn(day).map(inked) };
+}
+
+/** Everything else that takes some of an item's time. */
+export function clashesOf(diary: Diary, item: Placeable, now: Instant): BusyPeriod[] {
+  const others = without(diary, [item.id]);
+  return periodsOf(item, now).flatMap((period) => conflictsWith(others, period));
+}
