@@ -1,8 +1,5 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
-import { getISODay } from 'date-fns/getISODay';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { DAY_MS } from './clock';
 
 /** A calendar date with no zone, as `YYYY-MM-DD`. Days compare as strings. */
 export type Day = string;
@@ -16,12 +13,17 @@ export function dateToDay(date: Date): Day {
   return formatISO(date, { representation: 'date' });
 }
 
+/** Days are counted in UTC, where each is as long as the next. */
+function utcMidnightOf(day: Day): number {
+  return Date.UTC(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, Number(day.slice(8, 10)));
+}
+
 export function shiftDay(day: Day, days: number): Day {
-  return dateToDay(addDays(dayToDate(day), days));
+  return days === 0 ? day : new Date(utcMidnightOf(day) + days * DAY_MS).toISOString().slice(0, 10);
 }
 
 export function daysBetween(from: Day, to: Day): number {
-  return differenceInCalendarDays(dayToDate(to), dayToDate(from));
+  return (utcMidnightOf(to) - utcMidnightOf(from)) / DAY_MS;
 }
 
 export function daysFrom(first: Day, count: number): Day[] {
@@ -30,9 +32,9 @@ export function daysFrom(first: Day, count: number): Day[] {
 
 /** 1 for Monday to 7 for Sunday. */
 export function weekdayOf(day: Day): number {
-  return getISODay(dayToDate(day));
+  return new Date(utcMidnightOf(day)).getUTCDay() || 7;
 }
 
 export function mondayOf(day: Day): Day {
-  return dateToDay(startOfISOWeek(dayToDate(day)));
+  return shiftDay(day, 1 - weekdayOf(day));
 }
