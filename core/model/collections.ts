@@ -16,6 +16,17 @@ export function take<T>(values: Iterable<T>, count: number): T[] {
   return taken;
 }
 
+/** Two ascending sequences as one, with each value once. It reads no further into either than it must. */
+export function* mergeSorted(left: Iterable<string>, right: Iterable<string>): Iterable<string> {
+  const others = right[Symbol.iterator]();
+  let other = others.next();
+  for (const value of left) {
+    for (; !other.done && other.value <= value; other = others.next()) if (other.value < value) yield other.value;
+    yield value;
+  }
+  for (; !other.done; other = others.next()) yield other.value;
+}
+
 export function memoise<K, V>(workOut: (key: K) => V): (key: K) => V {
   const known = new Map<K, V>();
   return (key) => {

@@ -32,7 +32,7 @@ function daysOfMonth({ BYDAY, BYSETPOS, BYMONTHDAY }: RuleParts, first: Day): st
   return `${places.length > 0 ? `the ${inWords(places.map(ordinal))}` : 'each'} ${weekdaysIn(BYDAY)}`;
 }
 
-function rhythmOf(parts: RuleParts, first: Day): string {
+function describeRhythm(parts: RuleParts, first: Day): string {
   const { FREQ = '', INTERVAL = '1', BYDAY, BYMONTH } = parts;
   const every = `Every ${INTERVAL === '1' ? UNITS[FREQ] : `${INTERVAL} ${UNITS[FREQ]}s`}`;
   if (FREQ === 'MONTHLY') return `${every} on ${daysOfMonth(parts, first)}`;
@@ -54,5 +54,5 @@ export function describeRule(rule: Rule, day: Day, wording: Pick<TimeWording, 'd
   const end = parts.UNTIL
     ? `until ${wording.date(dayOfCompact(parts.UNTIL))}`
     : parts.COUNT && countOf(Number(parts.COUNT), 'time');
-  return [rhythmOf(parts, day), end].filter(Boolean).join(', ');
+  return [describeRhythm(parts, day), end].filter(Boolean).join(', ');
 }

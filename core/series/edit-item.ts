@@ -5,6 +5,7 @@ import { type Item, type Occurrence, ownFieldsSchema, type Prep } from '../model
 import { type Day, daysBetween, shiftDay } from '../time/day';
 import { toInstant, toWallTime, type Zone } from '../time/zone';
 import { idOnDay, originalDayOf, seriesIdOf } from './ids';
+import { occurrenceBefore, occurrenceFrom } from './nearest-occurrence';
 import { daysOfSeries, isSeries, occurrenceOn, type Series } from './occurrences';
 import { endingOn, firstDayOf, type Rule } from './rule';
 
@@ -26,14 +27,13 @@ export function placeInSeries(plan: Plan, itemId: string): { series: Series; day
   return day && series && isSeries(series) ? { series, day } : null;
 }
 
-function ownRecord(plan: Plan, id: string, fields: Pick<Occurrence, 'status' | 'changes'>): Change {
-  return put('occurrences', { ...(plan.find('occurrences', id) ?? { id, updatedAt: 0, deletedAt: null }), ...fields });
+function ownRecord(plan: Plan | undefined, id: string, fields: Pick<Occurrence, 'status' | 'changes'>): Change {
+  return put('occurrences', { ...(plan?.find('occurrences', id) ?? { id, updatedAt: 0, deletedAt: null }), ...fields });
 }
 
-/** Leaves a day out of a series that is saved in the same commit. */
-export function skipDay(seriesId: string, day: Day): Change {
-  const id = idOnDay(seriesId, day);
-  return put('occurrences', { id, updatedAt: 0, deletedAt: null, status: 'removed', changes: {} });
+/** Leaves a day out of a series. One that is new in the same commit needs no plan. */
+export function skipDay(seriesId: string, day: Day, plan?: Plan): Change {
+  return ownRecord(plan, idOnDay(seriesId, day), { status: 'removed', changes: {} });
 }
 
 /** The item as a series that keeps its clock in `zone`. It begins on the rule's first day from `from`, or from its own. */
@@ -83,13 +83,17 @@ export function endBefore(plan: Plan, series: Series, day: Day): Change[] {
   return [put('items', { ...series, repeat: { ...series.repeat, rule } }), ...removeRecordsFrom(plan, series.id, day)];
 }
 
-/** Deletes an item with its prep. For an occurrence, `reach` says how much of its series goes. */
+/** Deletes an item with its prep. For an occurrence, `reach` says how much of its series goes; the last takes it all. */
 export function removeItem(plan: Plan, itemId: string, reach: Reach = 'one'): Change[] {
   const within = placeInSeries(plan, itemId);
-  if (within && reach === 'one') return [ownRecord(plan, itemId, { status: 'removed', changes: {} })];
-  if (within && reach === 'following' && within.day > within.series.date)
-    return endBefore(plan, within.series, within.day);
   if (!within && originalDayOf(itemId)) return [];
+  if (within && reach !== 'all') {
+    const { series, day } = within;
+    const hasEarlier = occurrenceBefore(plan, series, day) !== undefined;
+    if (reach === 'following' && hasEarlier) return endBefore(plan, series, day);
+    if (reach === 'one' && (hasEarlier || occurrenceFrom(plan, series, shiftDay(day, 1))))
+      return [skipDay(series.id, day, plan)];
+  }
   const id = seriesIdOf(itemId);
   const under = plan.find('items', id)?.repeat ? removeRecordsFrom(plan, id, '') : [];
   return [remove('items', id), ...plan.prepsOf(id).map((prep) => remove('preps', prep.id)), ...under];

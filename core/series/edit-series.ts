@@ -1,9 +1,10 @@
-import { type Change, netChanges, put } from '../model/change';
+import { type Change, netChanges, put, remove } from '../model/change';
 import { changedFields } from '../model/changed-fields';
 import { dayOfItem } from '../model/item';
 import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
-import { type Day, daysBetween, shiftDay } from '../time/day';
+import type { Day } from '../time/day';
+import { toInstant } from '../time/zone';
 import {
   asSeries,
   endBefore,
@@ -11,69 +12,113 @@ import {
   putItem,
   type Reach,
   removeRecordsFrom,
+  skipDay,
   withWholeTiming,
 } from './edit-item';
 import { idOnDay, originalDayOf, seriesIdOf } from './ids';
-import { daysOfSeries, isSeries, occurrenceOn, type Series } from './occurrences';
-import { firstDayOf, movedRule, partsOf, type Rule, ruleOf } from './rule';
+import { daysOfSeries, occurrenceOn, type Series } from './occurrences';
+import { reschedule, type Schedule } from './reschedule';
+import { rhythmOf } from './rule';
 
 export interface ItemEdit {
   changes: Change[];
   /** The item, occurrence or series that now holds the prep of what was edited. */
   itemId: string;
-  /** The id that one of the edited item's prep tasks has there. */
+  /** The edited item's own id now. Null if a new end has left it out of its series. */
+  editedId: string | null;
+  /** The id that one of the edited item's prep tasks has under `itemId`. */
   prepIdOf(shownId: string): string;
 }
 
-/** A count goes on from the occurrences that stay behind. */
-function restOf(rule: Rule, series: Series, from: Day): Rule {
-  const parts = partsOf(rule);
-  if (!parts.COUNT || parts.COUNT !== partsOf(series.repeat.rule).COUNT) return rule;
-  const behind = daysOfSeries(series).between(series.date, shiftDay(from, -1)).length;
-  return ruleOf({ ...parts, COUNT: String(Number(parts.COUNT) - behind) });
+/** A series, and what takes its place from one of its days on. */
+interface Succession extends Pick<ItemEdit, 'prepIdOf'> {
+  series: Series;
+  /** The original day of the edited occurrence. */
+  day: Day;
+  from: Day;
+  identity: Pick<Item, 'id' | 'updatedAt'>;
 }
 
-/** Ticks, skipped days and prep follow their occurrences to the successor, `shift` days on where those have moved. */
+type Successor = Pick<ItemEdit, 'changes' | 'editedId'>;
+
+/** The edited occurrence stays, with its tick and its prep as they were shown. */
+function asSingle(plan: Plan, edited: Item, { series, identity, prepIdOf }: Succession): Successor {
+  const itemId = identity.id;
+  const changes = [
+    ...plan.prepsOf(series.id).flatMap(({ id }) => (itemId === series.id ? remove('preps', id) : [])),
+    put('items', { ...edited, ...identity }),
+    ...plan.prepsOf(edited.id).map((prep) => {
+      const id = prepIdOf(prep.id);
+      return put('preps', { ...prep, id, itemId, updatedAt: plan.find('preps', id)?.updatedAt ?? 0 });
+    }),
+  ];
+  return { changes, editedId: itemId };
+}
+
+function scheduled({ series, day }: Succession, changed: Partial<Item>, { rule, first }: Schedule): Series {
+  const { clock, zone } = series.repeat;
+  const next = asSeries({ ...occurrenceOn(series, day), ...changed }, rule, changed.repeat?.zone ?? zone, first);
+  // On the day of a clock change, an occurrence's start may not show the series' own clock.
+  const keepsClock = clock !== null && next.repeat.zone === zone && !('start' in changed);
+  return keepsClock ? { ...next, start: toInstant(next.date, clock, zone), repeat: { rule, clock, zone } } : next;
+}
+
+/** Ticks, skipped days, changes and prep go with their occurrences. The edited one gives up what was changed again. */
 function carryRecords(
   plan: Plan,
-  series: Series,
-  successor: Series,
-  from: Day,
-  shift: number,
-  edit: Pick<ItemEdit, 'prepIdOf'> & { id: string; fields: string[] },
+  { series, day, identity, prepIdOf }: Succession,
+  newDayOf: (oldDay: Day) => Day | undefined,
+  changed: Partial<Item>,
 ): Change[] {
-  const days = daysOfSeries(successor);
-  const newDayOf = (occurrenceId: string): Day | undefined => {
-    const day = originalDayOf(occurrenceId) ?? '';
-    return day < from ? undefined : [day, shiftDay(day, shift)].find((candidate) => days.has(candidate));
-  };
   const { occurrences, preps } = plan.recordsUnder(series.id);
   return [
     ...occurrences.flatMap((own) => {
-      const day = newDayOf(own.id);
-      const kept = Object.entries(own.changes).filter(([field]) => own.id !== edit.id || !edit.fields.includes(field));
-      return day
-        ? put('occurrences', { ...own, id: idOnDay(successor.id, day), changes: Object.fromEntries(kept) })
-        : [];
+      const oldDay = originalDayOf(own.id) ?? '';
+      const newDay = newDayOf(oldDay);
+      const kept = Object.entries(own.changes).filter(([field]) => oldDay !== day || !(field in changed));
+      if (!newDay) return [];
+      return put('occurrences', { ...own, id: idOnDay(identity.id, newDay), changes: Object.fromEntries(kept) });
     }),
     ...preps.flatMap((prep) => {
-      const day = newDayOf(prep.itemId);
-      if (!day) return [];
-      const id = originalDayOf(prep.id) ? idOnDay(edit.prepIdOf(prep.id), day) : prep.id;
-      return put('preps', { ...prep, id, itemId: idOnDay(successor.id, day) });
+      const newDay = newDayOf(originalDayOf(prep.itemId) ?? '');
+      if (!newDay) return [];
+      const id = originalDayOf(prep.id) ? idOnDay(prepIdOf(prep.id), newDay) : prep.id;
+      return put('preps', { ...prep, id, itemId: idOnDay(identity.id, newDay) });
     }),
   ];
 }
 
-/** The series from `from` on, with what was changed in its occurrence of `day`. */
-function revised(series: Series, day: Day, from: Day, changed: Partial<Item>, shift: number): Item {
-  const item = { ...occurrenceOn(series, day), ...changed };
-  if (!item.repeat) return item;
-  const hasNewRule = item.repeat.rule !== series.repeat.rule;
-  const rule = hasNewRule ? item.repeat.rule : movedRule(series.repeat.rule, day, shiftDay(day, shift));
-  // With several weekdays, the first occurrence may be one that stays.
-  const first = from !== day && firstDayOf(rule, from) === from && partsOf(rule).BYDAY ? from : shiftDay(from, shift);
-  return asSeries(item, restOf(rule, series, from), series.repeat.zone, first);
+function asNextSeries(plan: Plan, before: Item, edited: Series, succession: Succession): Successor {
+  const { series, day, from, identity, prepIdOf } = succession;
+  const { rule, zone } = edited.repeat;
+  const changed = withWholeTiming(changedFields(before, edited), edited);
+  const shownDay = dayOfItem(edited, zone);
+  const keepsDay =
+    shownDay === dayOfItem(before, series.repeat.zone) && rhythmOf(rule) === rhythmOf(series.repeat.rule);
+  const schedule = reschedule(series, { from, day, to: keepsDay ? day : shownDay, rule });
+  const successor = { ...scheduled(succession, changed, schedule), ...identity };
+
+  const days = daysOfSeries(successor);
+  const isKept = (other: Day | undefined): other is Day =>
+    other !== undefined && days.has(other) && !schedule.skipped.includes(other);
+  const landing = [schedule.imageOf(day)].find(isKept);
+  const newDayOf = (oldDay: Day): Day | undefined => {
+    if (oldDay < from) return undefined;
+    if (oldDay === day) return landing;
+    if (isKept(oldDay)) return oldDay === landing ? undefined : oldDay;
+    const isFree = (other: Day): boolean => other !== landing && (other < from || !daysOfSeries(series).has(other));
+    return [schedule.imageOf(oldDay)].filter(isKept).find(isFree);
+  };
+  const prepCopies = (identity.id === series.id ? [] : plan.prepsOf(series.id)).map((prep) =>
+    put('preps', { ...prep, id: prepIdOf(prep.id), updatedAt: 0, itemId: identity.id }),
+  );
+  const changes = [
+    put('items', successor),
+    ...prepCopies,
+    ...schedule.skipped.map((skipped) => skipDay(identity.id, skipped, plan)),
+    ...carryRecords(plan, succession, newDayOf, changed),
+  ];
+  return { changes, editedId: landing ? idOnDay(identity.id, landing) : null };
 }
 
 /**
@@ -81,34 +126,24 @@ function revised(series: Series, day: Day, from: Day, changed: Partial<Item>, sh
  * `repeat` included: "following" ends the series and begins another.
  */
 export function editItem(plan: Plan, edited: Item, reach: Reach, newId: () => string): ItemEdit {
-  const within = reach === 'one' ? null : placeInSeries(plan, edited.id);
-  const before = within && plan.find('items', edited.id);
-  if (!within || !before) return { changes: [putItem(plan, edited)], itemId: edited.id, prepIdOf: (id) => id };
+  const { id, repeat } = edited;
+  const within = reach === 'one' ? null : placeInSeries(plan, id);
+  const before = within && plan.find('items', id);
+  if (!within || !before) return { changes: [putItem(plan, edited)], itemId: id, editedId: id, prepIdOf: String };
 
   const { series, day } = within;
-  const { zone } = series.repeat;
-  const changed = withWholeTiming(changedFields(before, edited), edited);
-  const shift = dayOfItem(edited, zone) === dayOfItem(before, zone) ? 0 : daysBetween(day, dayOfItem(edited, zone));
   const from = reach === 'all' ? series.date : day;
   const isSplit = from > series.date;
   const identity = isSplit
-    ? { id: newId(), updatedAt: 0, externalRefs: [] }
+    ? { id: newId(), updatedAt: 0, uid: null, externalRefs: [] }
     : { id: series.id, updatedAt: series.updatedAt };
-  const successor = { ...revised(series, day, from, changed, shift), ...identity };
+  const newPrepIds = new Map((isSplit ? plan.prepsOf(series.id) : []).map((prep) => [prep.id, newId()]));
+  const prepIdOf = (shownId: string): string => newPrepIds.get(seriesIdOf(shownId)) ?? seriesIdOf(shownId);
 
-  const prepCopies = new Map(
-    (isSplit ? plan.prepsOf(series.id) : []).map((prep) => [
-      prep.id,
-      { ...prep, id: newId(), updatedAt: 0, itemId: successor.id },
-    ]),
-  );
-  const prepIdOf = (id: string): string => prepCopies.get(seriesIdOf(id))?.id ?? seriesIdOf(id);
-  const edit = { prepIdOf, id: edited.id, fields: Object.keys(changed) };
-  const changes = [
-    ...(isSplit ? endBefore(plan, series, from) : removeRecordsFrom(plan, series.id, from)),
-    put('items', successor),
-    ...Array.from(prepCopies.values(), (prep) => put('preps', prep)),
-    ...(isSeries(successor) ? carryRecords(plan, series, successor, from, shift, edit) : []),
-  ];
-  return { changes: netChanges(changes, plan), itemId: successor.id, prepIdOf };
+  const succession = { series, day, from, identity, prepIdOf };
+  const { changes, editedId } = repeat
+    ? asNextSeries(plan, before, { ...edited, repeat }, succession)
+    : asSingle(plan, edited, succession);
+  const ending = isSplit ? endBefore(plan, series, from) : removeRecordsFrom(plan, series.id, from);
+  return { changes: netChanges([...ending, ...changes], plan), itemId: identity.id, editedId, prepIdOf };
 }

@@ -2,22 +2,23 @@ import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
 import { type Day, shiftDay } from '../time/day';
 import { idOnDay } from './ids';
-import { daysOfSeries, isSeries } from './occurrences';
+import { daysOfSeries, isSeries, type Series } from './occurrences';
+
+/** The first that was not removed, by original day. */
+export function occurrenceFrom(plan: Plan, series: Series, from: Day): Item | undefined {
+  const day = daysOfSeries(series).firstFrom(from);
+  return day
+    ? (plan.find('items', idOnDay(series.id, day)) ?? occurrenceFrom(plan, series, shiftDay(day, 1)))
+    : undefined;
+}
+
+export function occurrenceBefore(plan: Plan, series: Series, before: Day): Item | undefined {
+  const day = daysOfSeries(series).latestBefore(before);
+  return day ? (plan.find('items', idOnDay(series.id, day)) ?? occurrenceBefore(plan, series, day)) : undefined;
+}
 
 /** What stands for a stored item on a screen: itself, or of a series, its next occurrence, or else its last. */
 export function nearestOccurrence(plan: Plan, itemId: string, today: Day): Item | undefined {
   const item = plan.find('items', itemId);
-  if (!item || !isSeries(item)) return item;
-  const days = daysOfSeries(item);
-  const firstKept = (from: Day | undefined, step: (day: Day) => Day | undefined): Item | undefined => {
-    for (let day = from; day; day = step(day)) {
-      const occurrence = plan.find('items', idOnDay(item.id, day));
-      if (occurrence) return occurrence;
-    }
-    return undefined;
-  };
-  return (
-    firstKept(days.firstFrom(today), (day) => days.firstFrom(shiftDay(day, 1))) ??
-    firstKept(days.latestBefore(today), (day) => days.latestBefore(day))
-  );
+  return item && isSeries(item) ? (occurrenceFrom(plan, item, today) ?? occurrenceBefore(plan, item, today)) : item;
 }

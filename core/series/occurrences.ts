@@ -14,8 +14,8 @@ export function isSeries(item: Item): item is Series {
 const knownDays = new WeakMap<Series, RuleDays>();
 
 export function daysOfSeries(series: Series): RuleDays {
-  const days = knownDays.get(series) ?? daysOfRule(series.repeat.rule, series.date);
-  knownDays.set(series, days);
+  let days = knownDays.get(series);
+  if (!days) knownDays.set(series, (days = daysOfRule(series.repeat.rule, series.date)));
   return days;
 }
 
@@ -34,28 +34,16 @@ export function occurrenceOn(series: Series, day: Day, own?: Occurrence): Item {
   };
 }
 
-/** While nothing in it changes, an occurrence stays the same object, so that screens need not draw it again. */
 const knownOccurrences = new WeakMap<Series, Map<Day, { own?: Occurrence; item: Item }>>();
 
-/** The occurrences whose original day is in a range, ends included, less those that were removed. */
-export function occurrencesBetween(
-  series: Series,
-  from: Day,
-  to: Day,
-  ownRecordOf: (id: string, day: Day) => Occurrence | undefined,
-): Item[] {
-  const known = knownOccurrences.get(series) ?? new Map<Day, { own?: Occurrence; item: Item }>();
-  knownOccurrences.set(series, known);
-  return daysOfSeries(series)
-    .between(from, to)
-    .flatMap((day) => {
-      const own = ownRecordOf(idOnDay(series.id, day), day);
-      if (own?.status === 'removed') return [];
-      const last = known.get(day);
-      const item = last && last.own === own ? last.item : occurrenceOn(series, day, own);
-      known.set(day, { own, item });
-      return item;
-    });
+/** The same object for as long as nothing in it changes, so that screens need not draw it again. */
+export function lastingOccurrenceOn(series: Series, day: Day, own?: Occurrence): Item {
+  const known = knownOccurrences.get(series);
+  const last = known?.get(day);
+  if (last && last.own === own) return last.item;
+  const item = occurrenceOn(series, day, own);
+  knownOccurrences.set(series, (known ?? new Map()).set(day, { own, item }));
+  return item;
 }
 
 /** An occurrence has a copy of each of its series' prep tasks, stored once it is ticked or changed, and any of its own. */

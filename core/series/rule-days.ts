@@ -1,6 +1,6 @@
 import { DAY_MS } from '../time/clock';
 import type { Day } from '../time/day';
-import { dayOfCompact, expand, partsOf, type Rule, ruleOf, type RuleParts } from './rule';
+import { dayOfCompact, expand, namesADay, partsOf, type Rule, ruleOf, type RuleParts } from './rule';
 
 const MAX_REMEMBERED = 5000;
 /** From one 29 February to the next, at worst. */
@@ -27,6 +27,8 @@ function spelledOut(parts: RuleParts, first: Day): RuleParts {
   return { ...parts, BYMONTH: BYMONTH ?? ownMonth, BYMONTHDAY: String(Number(first.slice(8))) };
 }
 
+const NO_DAYS: ReadonlySet<Day> = new Set();
+
 /** Many series share a rhythm, such as every Monday, and so share these. */
 const knownMonths = new Map<string, ReadonlySet<Day>>();
 
@@ -35,6 +37,7 @@ class RuleDays {
   /** No occurrence is later. Null for an endless rule. */
   readonly end: Day | null;
   private readonly parts: RuleParts;
+  private readonly onlyMonths: number[] | undefined;
   private readonly months = new Map<number, ReadonlySet<Day>>();
 
   constructor(
@@ -43,21 +46,32 @@ class RuleDays {
   ) {
     const { COUNT, UNTIL, ...endless } = partsOf(rule);
     this.parts = spelledOut(endless, first);
+    this.onlyMonths = this.parts.BYMONTH?.split(',').map(Number);
     this.end = COUNT ? (expand(rule, first, () => true).at(-1) ?? first) : UNTIL ? dayOfCompact(UNTIL) : null;
   }
 
   has(day: Day): boolean {
-    return day >= this.first && day <= (this.end ?? day) && this.inMonth(monthNumberOf(day)).has(day);
+    return day >= this.first && day <= (this.end ?? day) && this.isInRhythm(day);
+  }
+
+  /** Whether the rule would give the day, if it had no first day and no end. */
+  isInRhythm(day: Day): boolean {
+    return this.inMonth(monthNumberOf(day)).has(day);
   }
 
   /** Both ends included. */
   between(from: Day, to: Day): Day[] {
-    const earliest = from > this.first ? from : this.first;
-    const latest = this.end !== null && this.end < to ? this.end : to;
+    return this.rhythmBetween(
+      from > this.first ? from : this.first,
+      this.end !== null && this.end < to ? this.end : to,
+    );
+  }
+
+  rhythmBetween(earliest: Day, latest: Day): Day[] {
     const days: Day[] = [];
-    for (let month = monthNumberOf(earliest); month <= monthNumberOf(latest); month++)
-      days.push(...this.inMonth(month));
-    return days.filter((day) => earliest <= day && day <= latest);
+    for (let month = monthNumberOf(earliest), last = monthNumberOf(latest); month <= last; month++)
+      for (const day of this.inMonth(month)) if (earliest <= day && day <= latest) days.push(day);
+    return days;
   }
 
   firstFrom(day: Day): Day | undefined {
@@ -80,6 +94,7 @@ class RuleDays {
   }
 
   private inMonth(month: number): ReadonlySet<Day> {
+    if (this.onlyMonths?.includes((month % 12) + 1) === false) return NO_DAYS;
     let days = this.months.get(month);
     if (!days) {
       const [rule, anchor] = [ruleOf(this.parts), this.anchorBefore(month)];
@@ -109,8 +124,10 @@ class RuleDays {
 
 const knownRules = new Map<string, RuleDays>();
 
+/** A rule that names no day, from a damaged backup say, gives only its first: a search for another would hang the app. */
 export function daysOfRule(rule: Rule, first: Day): RuleDays {
-  return remembered(knownRules, `${rule} ${first}`, () => new RuleDays(rule, first));
+  const workOut = (): RuleDays => new RuleDays(namesADay(rule, first) ? rule : 'FREQ=DAILY;COUNT=1', first);
+  return remembered(knownRules, `${rule} ${first}`, workOut);
 }
 
 export type { RuleDays };

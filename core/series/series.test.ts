@@ -182,3 +182,23 @@ test('open tasks of earlier days stay, timed or not, and of a series only the la
     'Library 2026-11-02',
   ]);
 });
+
+test('one occurrence of an event that is made a task stays open, though later ones have passed', () => {
+  const { store, on, edit } = piano();
+  edit({ ...on('01-11'), kind: 'task' }, 'one');
+  expect([...store.plan.openTasksBefore('2027-03-01', ZONE)]).toEqual([on('01-11')]);
+});
+
+test('what begins years ahead is found, beside an endless series', () => {
+  const span = { lastDay: '2030-05-02', arrival: null, leaving: null };
+  const items = [
+    anItem('Trip', '2030-05-01', { allDay: true, span }),
+    aSeries('Birthday', '2026-02-03', 'FREQ=YEARLY'),
+  ];
+  expect([...editablePlan({ items }).plan.daysWithItems('2027-01-07', ZONE)]).toEqual([
+    '2027-02-03',
+    '2028-02-03',
+    '2030-05-01',
+    '2030-05-02',
+  ]);
+});

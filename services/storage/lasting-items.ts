@@ -1,7 +1,7 @@
-import { memoise } from '@/core/model/collections';
+import { groupBy, memoise } from '@/core/model/collections';
 import type { Item, Occurrence } from '@/core/model/records';
-import { originalDayOf, seriesIdOf } from '@/core/series/ids';
-import { daysOfSeries, isSeries, occurrencesBetween, type Series } from '@/core/series/occurrences';
+import { idOnDay, originalDayOf, seriesIdOf } from '@/core/series/ids';
+import { daysOfSeries, isSeries, lastingOccurrenceOn, type Series } from '@/core/series/occurrences';
 import { clockToMinutes, DAY_MINUTES } from '@/core/time/clock';
 import { type Day, daysBetween, shiftDay } from '@/core/time/day';
 import type { Zone } from '@/core/time/zone';
@@ -11,18 +11,29 @@ import { SHELF } from './shelves';
 /** Two zones' dates differ by at most this much. */
 const ZONE_DAYS = 2;
 const CLOCK_CHANGE_MIN = 60;
+/** Far enough to reach a yearly series' next day, and an end to any search through an endless one. */
+const HORIZON_DAYS = 400;
 
 interface Lasting {
   series: Series[];
   spans: Item[];
-  moved: Map<string, Occurrence>;
+  /** Occurrences that can't be found by their original day: those that moved, or became tasks. */
+  apart: Map<string, Occurrence>;
 }
 
-/** How many days after its own an occurrence can still be running. */
-function overrunOf({ span, date, repeat, durationMin }: Series): number {
-  if (span) return daysBetween(date, span.lastDay);
-  const endMin = repeat.clock === null ? 0 : clockToMinutes(repeat.clock) + (durationMin ?? 0);
-  return Math.floor((endMin + CLOCK_CHANGE_MIN) / DAY_MINUTES);
+/** The days around its own that an occurrence may touch in a zone, as offsets. */
+function reachOf({ span, date, repeat, durationMin }: Series, zone: Zone): [number, number] {
+  if (repeat.clock === null) return [0, span ? daysBetween(date, span.lastDay) : 0];
+  const slack = repeat.zone === zone ? 0 : ZONE_DAYS;
+  return [
+    -slack,
+    slack + Math.floor((clockToMinutes(repeat.clock) + (durationMin ?? 0) + CLOCK_CHANGE_MIN) / DAY_MINUTES),
+  ];
+}
+
+/** The first and last day that a span or a moved occurrence may touch, in any zone. */
+function boundsOf({ date, span }: Pick<Item, 'date'> & Partial<Item>): [Day, Day] {
+  return span ? [date, span.lastDay] : [shiftDay(date, -ZONE_DAYS), shiftDay(date, ZONE_DAYS + 1)];
 }
 
 /** The plan's series and spans, which belong to no one week. Make a new one after each change. */
@@ -35,60 +46,46 @@ export class LastingItems {
 
   /** All that touch the day, and some that only come near it. */
   near(day: Day, zone: Zone): Item[] {
-    const shifted = memoise((days: number) => shiftDay(day, days));
-    const { series, spans, moved } = this.from(shifted(-ZONE_DAYS - 1));
-    const inPlace = series.flatMap((one) => {
-      const slack = one.repeat.zone === zone ? 0 : ZONE_DAYS;
-      return this.occurrencesOf(one, shifted(-slack - overrunOf(one)), shifted(slack));
-    });
-    const movedHere = [...moved.values()]
-      .filter(
-        ({ changes: { date = day, span } }) =>
-          date <= shifted(ZONE_DAYS) && (span?.lastDay ?? date) >= shifted(-ZONE_DAYS - 1),
-      )
-      .flatMap(({ id }) => this.occurrence(id) ?? []);
-    return [...spans, ...inPlace.filter(({ id }) => !moved.has(id)), ...movedHere];
+    return (this.monthIn(zone)(day.slice(0, 7)).get(day) ?? []).flatMap(({ find }) => find() ?? []);
   }
 
-  /** Nothing lasts beyond this day. Null if something is endless. */
-  endFrom(day: Day): Day | null {
-    const { series, spans, moved } = this.from(shiftDay(day, -ZONE_DAYS - 1));
-    const ends = [
-      ...series.map((one) => {
-        const { end } = daysOfSeries(one);
-        return end && shiftDay(end, overrunOf(one));
-      }),
-      ...[...spans, ...Array.from(moved.values(), ({ changes }) => changes)].map(
-        ({ span, date }) => span?.lastDay ?? date,
-      ),
-    ];
-    return ends.includes(null) ? null : shiftDay(ends.sort().at(-1) ?? day, ZONE_DAYS + 1);
+  /** In order, the days that something may touch. Past the horizon, only the months in which something begins count. */
+  *daysFrom(first: Day, zone: Zone): Iterable<Day> {
+    const horizon = shiftDay(first, HORIZON_DAYS);
+    const daysIn = (month: string): Day[] => [...this.monthIn(zone)(month).keys()].sort();
+    for (let month = first.slice(0, 7); month < horizon; month = shiftDay(`${month}-28`, 4).slice(0, 7))
+      yield* daysIn(month).filter((day) => first <= day && day < horizon);
+    const { series, spans, apart } = this.from(horizon);
+    const later = [...series, ...spans, ...Array.from(apart.values(), ({ changes }) => changes)];
+    for (const month of new Set(later.flatMap(({ date = '' }) => (date < horizon ? [] : date.slice(0, 7))).sort()))
+      yield* daysIn(month).filter((day) => day >= horizon);
   }
 
-  /** The spans that are tasks, and of each series that is one, its moved occurrences and its latest before the day. */
+  /** The spans and single occurrences that are tasks, and of each series that is one, its latest before the day. */
   tasksBefore(day: Day): Item[] {
-    const { series, spans, moved } = this.from(shiftDay(day, -366));
+    const { series, spans, apart } = this.from(shiftDay(day, -366));
     const latest = series
       .filter(({ kind }) => kind === 'task')
       .flatMap((one) => {
         const due = daysOfSeries(one).latestBefore(day);
-        return due ? this.occurrencesOf(one, due, due) : [];
+        return (due && this.occurrenceOn(one, due)) || [];
       });
-    const elsewhere = [...moved.keys()].flatMap((id) => this.occurrence(id) ?? []);
-    return [...new Set([...spans, ...latest, ...elsewhere])].filter(({ kind }) => kind === 'task');
+    const single = [...apart.keys()].flatMap((id) => this.occurrence(id) ?? []);
+    return [...new Set([...spans, ...latest, ...single])].filter(({ kind }) => kind === 'task');
   }
 
   occurrence(id: string): Item | undefined {
     const day = originalDayOf(id);
     const entry = this.index.find('items', seriesIdOf(id));
     if (!day || entry?.collection !== 'items' || entry.record.deletedAt !== null) return undefined;
-    return isSeries(entry.record) ? this.occurrencesOf(entry.record, day, day)[0] : undefined;
+    const series = entry.record;
+    return isSeries(series) && daysOfSeries(series).has(day) ? this.occurrenceOn(series, day) : undefined;
   }
 
-  private occurrencesOf(series: Series, from: Day, to: Day): Item[] {
-    const ownRecordOf = (id: string, day: Day): Occurrence | undefined =>
-      this.from(day).moved.get(id) ?? this.unmovedOn(SHELF.occurrences(day)).get(id);
-    return occurrencesBetween(series, from, to, ownRecordOf);
+  private occurrenceOn(series: Series, day: Day): Item | undefined {
+    const records = this.ownRecordsIn(day.slice(0, 7));
+    const own = records.size > 0 ? records.get(idOnDay(series.id, day)) : undefined;
+    return own?.status === 'removed' ? undefined : lastingOccurrenceOn(series, day, own);
   }
 
   private from(day: Day): Lasting {
@@ -96,17 +93,45 @@ export class LastingItems {
   }
 
   private readonly fromShelf = memoise((earliest: string): Lasting => {
-    const shelves = [...this.index.shelfNames()].filter((shelf) => shelf >= earliest && shelf <= SHELF.lasting(null));
+    const endless = SHELF.lasting(null);
+    const shelves = [...this.index.shelfNames()].filter((shelf) => shelf >= earliest && shelf <= endless);
     const items = [...shelves, SHELF.proposals].flatMap((shelf) => this.index.recordsOn('items', shelf));
-    const moved = shelves.flatMap((shelf) => this.index.recordsOn('occurrences', shelf));
+    const apart = shelves.flatMap((shelf) => this.index.recordsOn('occurrences', shelf));
     return {
       series: items.filter(isSeries),
       spans: items.filter(({ span, repeat }) => span && !repeat),
-      moved: new Map(moved.map((own) => [own.id, own])),
+      apart: new Map(apart.map((own) => [own.id, own])),
     };
   });
 
-  private readonly unmovedOn = memoise(
-    (shelf: string) => new Map(this.index.recordsOn('occurrences', shelf).map((own) => [own.id, own])),
+  private readonly ownRecordsIn = memoise((month: string) => {
+    const inPlace = this.index.recordsOn('occurrences', SHELF.occurrences(month));
+    return new Map([...inPlace, ...this.from(month).apart.values()].map((own) => [own.id, own]));
+  });
+
+  /** For each day of a month, how to find what may touch it. An occurrence is only made when its day is asked for. */
+  private readonly monthIn = memoise((zone: Zone) =>
+    memoise((month: string) => {
+      const first = `${month}-01`;
+      const last = shiftDay(`${shiftDay(first, 31).slice(0, 7)}-01`, -1);
+      const { series, spans, apart } = this.from(shiftDay(first, -ZONE_DAYS - 1));
+      const finders: { day: Day; find: () => Item | undefined }[] = [];
+      const file = (from: Day, to: Day, find: () => Item | undefined): void => {
+        for (let day = from > first ? from : first; day <= to && day <= last; day = shiftDay(day, 1))
+          finders.push({ day, find });
+      };
+      for (const one of series) {
+        const [before, after] = reachOf(one, zone);
+        for (const day of daysOfSeries(one).between(shiftDay(first, -after), shiftDay(last, -before))) {
+          const find = (): Item | undefined => this.occurrenceOn(one, day);
+          if (before === after) finders.push({ day, find });
+          else file(shiftDay(day, before), shiftDay(day, after), find);
+        }
+      }
+      for (const span of spans) file(...boundsOf(span), () => span);
+      for (const [id, { changes }] of apart)
+        if (changes.date) file(...boundsOf({ ...changes, date: changes.date }), () => this.occurrence(id));
+      return groupBy(finders, ({ day }) => day);
+    }),
   );
 }

@@ -1,4 +1,4 @@
-import { memoise } from '@/core/model/collections';
+import { memoise, mergeSorted } from '@/core/model/collections';
 import { compareWithinDay, lastDayOfItem } from '@/core/model/item';
 import type { Plan } from '@/core/model/plan';
 import { type Collection, DEFAULT_SETTINGS, type Item, type LiveRecord, type Prep } from '@/core/model/records';
@@ -6,45 +6,39 @@ import { overlaps, periodOf, periodOfDay } from '@/core/schedule/period';
 import { originalDayOf, seriesIdOf } from '@/core/series/ids';
 import { prepsOfOccurrence } from '@/core/series/occurrences';
 import { DAY_MS } from '@/core/time/clock';
-import { type Day, daysFrom, shiftDay } from '@/core/time/day';
+import { type Day, daysFrom, mondayOf, shiftDay } from '@/core/time/day';
 import { dayOf, type Zone } from '@/core/time/zone';
 import { LastingItems } from './lasting-items';
 import type { RecordIndex } from './record-index';
 import { SHELF } from './shelves';
 
-/** Far enough to reach a yearly series' next day, and an end to any search through an endless one. */
-const SERIES_HORIZON_DAYS = 400;
-
 /** Make a new view after each change: it remembers its answers. */
 export function viewOf(index: RecordIndex): Plan {
   const lasting = new LastingItems(index);
 
+  const singlesOn = memoise((shelf: string) =>
+    index.recordsOn('items', shelf).filter(({ span, repeat }) => !span && !repeat),
+  );
+
   function findItemsOn(day: Day, zone: Zone): Item[] {
     const whole = periodOfDay(day, zone);
-    const utcDays = [dayOf(whole.start - DAY_MS, 'UTC'), dayOf(whole.end, 'UTC')];
-    const shelves = new Set([...utcDays.map(SHELF.week), ...utcDays.map(SHELF.openTasks), SHELF.proposals]);
-    const single = [...shelves]
-      .flatMap((shelf) => index.recordsOn('items', shelf))
-      .filter(({ span, repeat }) => !span && !repeat);
-    return [...single, ...lasting.near(day, zone)]
-      .filter((item) => {
-        const period = periodOf(item);
-        return period ? overlaps(period, whole) : item.date <= day && day <= lastDayOfItem(item, zone);
-      })
-      .sort(compareWithinDay);
+    const touchesDay = (item: Item): boolean => {
+      const period = periodOf(item);
+      return period ? overlaps(period, whole) : item.date <= day && day <= lastDayOfItem(item, zone);
+    };
+    const mondays = new Set([whole.start - DAY_MS, whole.end].map((instant) => mondayOf(dayOf(instant, 'UTC'))));
+    const singles = [...mondays].map(singlesInWeek).concat([singlesOn(SHELF.proposals)]);
+    const found = [...singles, lasting.near(day, zone)].flatMap((items) => items.filter(touchesDay));
+    return [...new Set(found)].sort(compareWithinDay);
   }
 
+  const singlesInWeek = memoise((monday: Day) => [SHELF.week(monday), SHELF.openTasks(monday)].flatMap(singlesOn));
   const itemsInZone = memoise((zone: Zone) => memoise((day: Day) => findItemsOn(day, zone)));
 
-  function* daysThatMayHaveItems(first: Day): Iterable<Day> {
-    const lastingEnd = lasting.endFrom(first);
-    let next = first;
-    for (let count = 0; count < SERIES_HORIZON_DAYS && next <= (lastingEnd ?? next); count++) {
-      yield next;
-      next = shiftDay(next, 1);
-    }
+  function* daysOfShelvedWeeks(first: Day): Iterable<Day> {
     // A UTC week reaches from the local Sunday before it to the Tuesday after.
-    const earliestMonday = shiftDay(next, -8);
+    const earliestMonday = shiftDay(first, -8);
+    let next = first;
     for (const monday of index.mondaysWithItems()) {
       if (monday < earliestMonday) continue;
       yield* daysFrom(shiftDay(monday, -1), 10).filter((day) => day >= next);
@@ -85,7 +79,8 @@ export function viewOf(index: RecordIndex): Plan {
     },
     itemsOn: (day, zone) => itemsInZone(zone)(day),
     *daysWithItems(first, zone) {
-      for (const day of daysThatMayHaveItems(first)) if (itemsInZone(zone)(day).length > 0) yield day;
+      for (const day of mergeSorted(daysOfShelvedWeeks(first), lasting.daysFrom(first, zone)))
+        if (itemsInZone(zone)(day).length > 0) yield day;
     },
     openTasksBefore,
     seriesFrom: (day) => lasting.seriesFrom(day),

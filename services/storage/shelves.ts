@@ -31,7 +31,8 @@ function shelfOfItem(item: Item): string {
   return (isOpenTask ? SHELF.openTasks : SHELF.week)(dayOfItem(item, 'UTC'));
 }
 
-function shelfOfOccurrence({ id, changes }: Occurrence): string {
+function shelfOfOccurrence({ id, status, changes }: Occurrence): string {
+  if (changes.kind === 'task' && status === 'planned') return SHELF.lasting(null);
   const originalDay = originalDayOf(id) ?? '';
   const lastDay = changes.span?.lastDay ?? changes.date;
   return lastDay ? SHELF.lasting(lastDay > originalDay ? lastDay : originalDay) : SHELF.occurrences(originalDay);
