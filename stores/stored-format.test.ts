@@ -37,7 +37,7 @@ test('what a device stored under format 1 opens whole', async () => {
     },
   ]);
   expect(plan.prepsOf(plan.itemsOn(TODAY, ZONE)[0].id)).toMatchObject([{ text: 'Pack goggles', done: true }]);
-  expect(plan.captures().map(({ status }) => status)).toEqual(['succeeded', 'undone']);
+  expect([...plan.captures()].map(({ status }) => status)).toEqual(['succeeded', 'undone']);
   expect([plan.weeklyPlans()[0].name, plan.sessionsInWeekOf(TODAY).length, plan.settings.theme]).toEqual([
     'Running',
     1,

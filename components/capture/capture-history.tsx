@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
+import { historyOf } from '@/core/capture/history';
 import type { Capture } from '@/core/model/records';
 import { countOf, oneLine, shorten } from '@/core/model/text';
 import { dayOf } from '@/core/time/zone';
@@ -17,9 +18,7 @@ const EXCERPT_CHARS = 160;
 
 export function CaptureHistory(): ReactNode {
   const [showsAll, setShowsAll] = useState(false);
-  const captures = usePlan()
-    .captures()
-    .filter(({ status }) => status === 'succeeded' || status === 'undone');
+  const captures = historyOf(usePlan());
   if (captures.length === 0) return null;
   const undoable = captures.find(({ status }) => status === 'succeeded');
   return (

@@ -24,8 +24,12 @@ export interface Plan {
   /** As stored: a proposed series is one. */
   proposals(): readonly Item[];
   prepsOf(itemId: string): Prep[];
-  /** Newest first. */
-  captures(): Capture[];
+  /** Newest first. There may be years of them, so take only what is needed. */
+  captures(): Iterable<Capture>;
+  /** As stored, proposals too. A series that was split since is two. */
+  itemsOfCapture(captureId: string): Item[];
+  /** What came from calendar files, as stored. */
+  itemsWithUid(): Item[];
   weeklyPlans(): WeeklyPlan[];
   sessionsInWeekOf(day: Day): readonly Session[];
 }

@@ -93,7 +93,13 @@ export function viewOf(index: RecordIndex): Plan {
     },
     proposals: () => index.recordsOn('items', SHELF.proposals),
     prepsOf,
-    captures: () => index.recordsOn('captures', 'captures').sort((left, right) => right.createdAt - left.createdAt),
+    *captures() {
+      const shelves = [...index.shelfNames()].filter((shelf) => shelf.startsWith('captures'));
+      for (const shelf of shelves.sort().reverse())
+        yield* index.recordsOn('captures', shelf).sort((left, right) => right.createdAt - left.createdAt);
+    },
+    itemsOfCapture: (id) => index.recordsNaming('items', id).filter(({ captureId }) => captureId === id),
+    itemsWithUid: () => index.recordsNaming('items', '"uid":"').filter(({ uid }) => uid !== null),
     weeklyPlans: () => index.recordsOn('plans', 'plans').sort((left, right) => left.createdAt - right.createdAt),
     sessionsInWeekOf: (day) => index.recordsOn('sessions', SHELF.sessions(day)),
   };

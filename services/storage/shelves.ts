@@ -4,6 +4,7 @@ import type { Item, Occurrence } from '@/core/model/records';
 import { originalDayOf } from '@/core/series/ids';
 import { daysOfSeries, isSeries } from '@/core/series/occurrences';
 import { type Day, daysBetween, mondayOf, shiftDay } from '@/core/time/day';
+import { dayOf, type Instant } from '@/core/time/zone';
 
 /** Records that are read together are stored together, on a named shelf. */
 export const SHELF = {
@@ -17,6 +18,8 @@ export const SHELF = {
   proposals: 'proposals',
   preps: (itemId: string): string => `preps/${originalDayOf(itemId)?.slice(0, 7) ?? itemId.slice(-2)}`,
   sessions: (day: Day): string => `sessions/${mondayOf(day)}`,
+  /** Names sort by week, after format 1's single shelf. */
+  captures: (createdAt: Instant): string => `captures/${mondayOf(dayOf(createdAt, 'UTC'))}`,
   deleted: (id: string): string => `deleted/${id.slice(-2)}`,
 };
 
@@ -43,6 +46,7 @@ export function shelfOf({ collection, record }: Entry): string {
   if (collection === 'items') return shelfOfItem(record);
   if (collection === 'occurrences') return shelfOfOccurrence(record);
   if (collection === 'preps') return SHELF.preps(record.itemId);
+  if (collection === 'captures') return SHELF.captures(record.createdAt);
   return collection === 'sessions' ? SHELF.sessions(record.date) : collection;
 }
 

@@ -182,11 +182,6 @@ test('the history keeps the last 50 captures, and every item', async () => {
     jest.setSystemTime(NOW + count * 1000);
     await add(`Pay invoice A${count}`);
   }
-  expect(
-    currentPlan()
-      .captures()
-      .map(({ rawText }) => rawText)
-      .at(-1),
-  ).toBe('Pay invoice A3');
+  expect([...currentPlan().captures()].map(({ rawText }) => rawText).at(-1)).toBe('Pay invoice A3');
   expect(live('items')).toHaveLength(52);
 });
