@@ -22,6 +22,7 @@ function later<Props extends object>(
 export const TimelineScreen = later(() => import('./screens/timeline-screen'));
 export const WeeklyScreen = later(() => import('./screens/weekly-screen'));
 export const SettingsScreen = later(() => import('./screens/settings-screen'));
+export const SearchScreen = later(() => import('./screens/search-screen'));
 export const InboxScreen = later(() => import('./screens/inbox-screen'));
 export const SignInScreen = later(() => import('./screens/sign-in-screen'));
 export const AccountScreen = later(() => import('./screens/account-screen'));

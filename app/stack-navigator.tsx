@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import type { StackRoutes } from '@/services/navigation';
-import { AccountScreen, CalendarsScreen, InboxScreen, SignInScreen } from './later-screens';
+import { AccountScreen, CalendarsScreen, InboxScreen, SearchScreen, SignInScreen } from './later-screens';
 import { screenLayout } from './screen-layout';
 import EditorScreen from './screens/editor-screen';
 import { TabNavigator } from './tab-navigator';
@@ -23,6 +23,7 @@ export function StackNavigator(): ReactNode {
         <Stack.Screen name="Account" component={AccountScreen} />
         <Stack.Screen name="Calendars" component={CalendarsScreen} />
         <Stack.Screen name="Inbox" component={InboxScreen} />
+        <Stack.Screen name="Search" component={SearchScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -19,6 +19,7 @@ export type StackRoutes = {
   Account: undefined;
   Calendars: undefined;
   Inbox: undefined;
+  Search: undefined;
 };
 
 export const navigationRef = createNavigationContainerRef<StackRoutes>();

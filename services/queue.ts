@@ -10,12 +10,14 @@ export function createQueue(): Queue {
   };
 }
 
-const STEPS_BETWEEN_PAUSES = 16;
-
 /** Lets taps and drawing through during a long job. */
-export async function forEachWithPauses<T>(values: readonly T[], step: (value: T) => unknown): Promise<void> {
+export async function forEachWithPauses<T>(
+  values: readonly T[],
+  step: (value: T) => unknown,
+  stepsBetweenPauses = 16,
+): Promise<void> {
   for (const [index, value] of values.entries()) {
     await step(value);
-    if ((index + 1) % STEPS_BETWEEN_PAUSES === 0) await new Promise((resume) => setTimeout(resume, 0));
+    if ((index + 1) % stepsBetweenPauses === 0) await new Promise((resume) => setTimeout(resume, 0));
   }
 }

@@ -1,10 +1,9 @@
-import { dayOfItem } from '@/core/model/item';
 import type { Item } from '@/core/model/records';
 import type { Reach } from '@/core/series/edit-item';
 import { seriesIdOf } from '@/core/series/ids';
 import type { Instant } from '@/core/time/zone';
 import { moveOf, startingAt } from '@/core/timeline/move';
-import { describeTimeOf } from '@/core/timeline/wording';
+import { describeWhen } from '@/core/timeline/wording';
 import { newId } from '@/services/ids';
 import { useClockStore } from '../clock-store';
 import { ask } from '../question-store';
@@ -13,9 +12,9 @@ import { currentPlan } from './plan-store';
 import { askReach } from './reach';
 import { save, saveWithUndo } from './save';
 
-function describeWhen(item: Item): string {
+function whenOf(item: Item): string {
   const { wording, zone } = useClockStore.getState();
-  return `${wording.date(dayOfItem(item, zone))}, ${describeTimeOf(item, wording)}`;
+  return describeWhen(item, wording, zone);
 }
 
 /** Gives a planned item a start, after warning of any overlap. */
@@ -26,7 +25,7 @@ export async function scheduleItem(item: Item, wanted: Instant, reach: Reach = '
   if (!settled) return false;
   const start = series ? wanted : (settled[0]?.start ?? wanted);
   return saveWithUndo(
-    `Moved “${item.title}” to ${describeWhen(startingAt(item, start, zone))}`,
+    `Moved “${item.title}” to ${whenOf(startingAt(item, start, zone))}`,
     (plan) => moveOf(plan, item.id, { start, reach, zone }, newId).changes,
     item.start === null ? new Set([item.id]) : undefined,
   );
@@ -36,7 +35,7 @@ export async function scheduleItem(item: Item, wanted: Instant, reach: Reach = '
 async function confirmMove(item: Item, moved: Item): Promise<Reach | null> {
   const question = {
     title: `Move “${item.title}”?`,
-    lines: [`From ${describeWhen(item)}`, `To ${describeWhen(moved)}`],
+    lines: [`From ${whenOf(item)}`, `To ${whenOf(moved)}`],
   };
   if (item.repeat) return askReach(item, question);
   return (await ask({ ...question, answers: ['Move', 'Cancel'] })) === 'Move' ? 'one' : null;

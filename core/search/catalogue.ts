@@ -1,0 +1,81 @@
+import { groupBy } from '../model/collections';
+import type { Entry } from '../model/entry';
+import { compareWithinDay, dayOfItem, lastDayOfItem } from '../model/item';
+import type { Plan } from '../model/plan';
+import type { Item } from '../model/records';
+import { nearestOccurrence } from '../series/nearest-occurrence';
+import type { Day } from '../time/day';
+import type { Zone } from '../time/zone';
+import { fold } from './fold';
+
+export interface Passage {
+  label: 'Place' | 'Notes' | 'Prep' | 'Message';
+  text: string;
+}
+
+/** One item, ready to be searched. */
+export interface Card {
+  item: Item;
+  day: Day;
+  isPast: boolean;
+  passages: Passage[];
+  /** The title and the passages. */
+  folded: string;
+}
+
+export interface Message {
+  captureId: string;
+  text: string;
+  folded: string;
+}
+
+/** All that can be found. Cards run from today on, and then back into the past. */
+export interface Catalogue {
+  cards: Card[];
+  messages: (Message & { cards: Card[] })[];
+}
+
+/** The item whose words an entry holds. An occurrence needs a card only for words of its own. */
+export function searchedIdOf({ collection, record }: Entry): string | null {
+  if (record.deletedAt !== null) return null;
+  if (collection === 'preps') return record.itemId;
+  if (collection !== 'occurrences') return collection === 'items' ? record.id : null;
+  const { title, place, notes } = record.changes;
+  return title || place || notes ? record.id : null;
+}
+
+/** A series stands at its next day. */
+export function cardOf(plan: Plan, itemId: string, today: Day, zone: Zone): Card | undefined {
+  const item = nearestOccurrence(plan, itemId, today);
+  if (!item) return undefined;
+  const { title, place, notes, sourceText } = plan.find('items', itemId) ?? item;
+  const passage = (label: Passage['label'], text: string | null): Passage[] => (text ? [{ label, text }] : []);
+  const passages = [
+    ...passage('Place', place),
+    ...passage('Notes', notes),
+    ...plan.prepsOf(itemId).flatMap(({ text }) => passage('Prep', text)),
+    ...passage('Message', sourceText),
+  ];
+  const folded = fold([title, ...passages.map(({ text }) => text)].join('\n'));
+  return { item, day: dayOfItem(item, zone), isPast: lastDayOfItem(item, zone) < today, passages, folded };
+}
+
+export function messageOf({ collection, record }: Entry): Message | undefined {
+  if (collection !== 'captures' || record.deletedAt !== null) return undefined;
+  return { captureId: record.id, text: record.rawText, folded: fold(record.rawText) };
+}
+
+function comingFirst(left: Card, right: Card): number {
+  if (left.isPast !== right.isPast) return left.isPast ? 1 : -1;
+  const byTime = left.day === right.day ? compareWithinDay(left.item, right.item) : left.day < right.day ? -1 : 1;
+  return left.isPast ? -byTime : byTime;
+}
+
+export function catalogueOf(unsorted: readonly Card[], messages: readonly Message[]): Catalogue {
+  const cards = [...unsorted].sort(comingFirst);
+  const byCapture = groupBy(cards, ({ item }) => item.captureId);
+  return {
+    cards,
+    messages: messages.map((message) => ({ ...message, cards: byCapture.get(message.captureId) ?? [] })),
+  };
+}

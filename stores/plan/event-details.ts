@@ -1,0 +1,21 @@
+import { Linking } from 'react-native';
+import type { DiaryEvent } from '@/core/schedule/diary';
+import { describeEventWhen } from '@/core/timeline/wording';
+import { logged } from '@/services/log';
+import { useClockStore } from '../clock-store';
+import { ask } from '../question-store';
+
+/** Shows what is known of a linked calendar's event. */
+export async function showEventDetails(event: DiaryEvent): Promise<void> {
+  const { wording, zone } = useClockStore.getState();
+  const { title, place, link, calendarName, busy, allDay } = event;
+  const answer = await ask({
+    title,
+    message: `From ${calendarName ? `the calendar “${calendarName}”` : 'a linked calendar'}. It can be changed only there.`,
+    lines: [describeEventWhen(event, wording, zone), place, !busy && !allDay && 'Shown as free'].flatMap(
+      (line) => line || [],
+    ),
+    answers: link ? ['Open link', 'Close'] : ['Close'],
+  });
+  if (link && answer === 'Open link') await Linking.openURL(link).catch(logged('opening an event’s link'));
+}
