@@ -10,6 +10,8 @@ export interface Notice {
   /** An answer to a tap, which goes when the user leaves the screen. */
   isPassing?: boolean;
   action?: { label: string; run: () => void };
+  /** Called when it is closed by its id, as its close button does. */
+  onClose?: () => void;
 }
 
 export const useNoticeStore = create<{ notices: Notice[] }>(() => ({ notices: [] }));
@@ -27,7 +29,9 @@ export function dismissNotices(isOver: (notice: Notice) => boolean | undefined):
 }
 
 export function dismissNotice(id: string): void {
-  dismissNotices((notice) => notice.id === id);
+  const closed = useNoticeStore.getState().notices.find((notice) => notice.id === id);
+  dismissNotices((notice) => notice === closed);
+  closed?.onClose?.();
 }
 
 export function dismissPassingNotices(): void {

@@ -31,3 +31,12 @@ export function upgradeRecord(collection: Collection, record: Fields): Fields {
   const missing = MISSING_FIELDS[collection];
   return missing ? { ...missing(record), ...record } : record;
 }
+
+/** The record without the fields that `upgradeRecord` puts back, for where room is short. */
+export function compactRecord(collection: Collection, record: Fields): Fields {
+  const missing = MISSING_FIELDS[collection]?.(record);
+  if (!missing) return record;
+  const compact: Fields = {};
+  for (const name in record) if (record[name] !== missing[name]) compact[name] = record[name];
+  return compact;
+}

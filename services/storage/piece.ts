@@ -1,4 +1,5 @@
 import { type Entry, parseEntry } from '@/core/model/entry';
+import { compactRecord } from '@/core/model/upgrade';
 import { FORMAT_VERSION } from './keys';
 import type { StorageTrouble } from './trouble';
 
@@ -19,8 +20,8 @@ interface PieceContent {
 export function packPieces(entries: Iterable<Entry>, maxChars: number): string[] {
   const pieces: string[][] = [];
   let room = 0;
-  for (const entry of entries) {
-    const line = JSON.stringify(entry);
+  for (const { collection, record } of entries) {
+    const line = JSON.stringify({ collection, record: compactRecord(collection, record) });
     if (line.length > room) {
       pieces.push([]);
       room = maxChars;

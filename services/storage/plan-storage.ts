@@ -40,9 +40,9 @@ export class PlanStorage {
   }
 
   /** Saves all of the entries or none. They are worked out in turn, so they build on every earlier save. */
-  save(entriesToSave: () => Entry[]): Promise<Entry[]> {
+  save(entriesToSave: () => Entry[] | Promise<Entry[]>): Promise<Entry[]> {
     return this.inTurn(async () => {
-      const entries = entriesToSave();
+      const entries = await entriesToSave();
       if (entries.length > 0) await this.journal.write(entries);
       for (const entry of entries) this.index.admit(entry);
       return entries;

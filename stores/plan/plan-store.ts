@@ -77,10 +77,13 @@ export async function startPlan(): Promise<Stop> {
   );
 }
 
-async function saveAndAnnounce(origin: 'commit' | 'merge', entriesToSave: () => Entry[]): Promise<Entry[]> {
+async function saveAndAnnounce(
+  origin: 'commit' | 'merge',
+  entriesToSave: () => Entry[] | Promise<Entry[]>,
+): Promise<Entry[]> {
   let replaced: PlanEvent['replaced'];
-  const entries = await storage.save(() => {
-    const next = entriesToSave();
+  const entries = await storage.save(async () => {
+    const next = await entriesToSave();
     replaced = next.map(({ collection, record }) => storage.index.known(collection, record.id));
     return next;
   });
@@ -100,9 +103,14 @@ export async function commit(edit: Edit): Promise<void> {
   });
 }
 
-/** Saves those of the validated entries that beat what is here, with their own dates, and returns them. */
-export async function mergeEntries(incoming: readonly Entry[]): Promise<Entry[]> {
-  const entries = await saveAndAnnounce('merge', () => storage.index.winnersAmong(incoming));
+/**
+ * Saves those of the validated entries that beat what is here, with their own dates, and returns them. A function runs
+ * in the save's turn, so nothing is saved between its reading the plan and the write.
+ */
+export async function mergeEntries(incoming: readonly Entry[] | (() => Promise<readonly Entry[]>)): Promise<Entry[]> {
+  const entries = await saveAndAnnounce('merge', async () =>
+    storage.index.winnersAmong(typeof incoming === 'function' ? await incoming() : incoming),
+  );
   // A browser has no room to hold a whole plan in the journal and on the shelves at once.
   if (entries.length > LARGE_MERGE) await settle();
   return entries;
