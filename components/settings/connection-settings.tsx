@@ -3,6 +3,7 @@ import { LinkRow, SwitchRow } from '@/components/ui/rows';
 import { Section } from '@/components/ui/section';
 import { useSettings } from '@/hooks/use-plan';
 import { openScreen } from '@/services/navigation';
+import { sharePlanAsFile } from '@/stores/calendars/share-as-file';
 import { saveSettings } from '@/stores/plan/save';
 
 export function ConnectionSettings(): ReactNode {
@@ -24,6 +25,12 @@ export function ConnectionSettings(): ReactNode {
         label="Calendars"
         detail="See your other calendars on the timeline"
         onPress={() => openScreen('Calendars')}
+      />
+      <LinkRow
+        icon="share"
+        label="Share as a calendar file"
+        detail="Your whole plan, with its notes, for any calendar app"
+        onPress={() => sharePlanAsFile()}
       />
     </Section>
   );

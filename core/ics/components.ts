@@ -30,7 +30,8 @@ function contentLines(text: string): ContentLine[] {
     const line = whole.startsWith(indent) ? whole.slice(indent.length) : whole;
     const [last, end] = [lines.at(-1), index + whole.length];
     if (last && /^[ \t\u00A0]/.test(line)) Object.assign(last, { text: last.text + line.slice(1), end });
-    else lines.push({ name: /^[\w-]+(?=[;:])/.exec(line)?.[0].toLowerCase() ?? '', text: line, start: index, end });
+    else if (line)
+      lines.push({ name: /^[\w-]+(?=[;:])/.exec(line)?.[0].toLowerCase() ?? '', text: line, start: index, end });
   }
   return lines;
 }

@@ -1,9 +1,9 @@
+import { linkOfEvent, plainDescription } from '../calendars/event-text';
 import { LIMITS } from '../model/limits';
 import type { ReadItem } from '../model/reading';
 import { itemSchema } from '../model/records';
 import { oneLine, shorten } from '../model/text';
 import { type Component, textIn, textsOf, wordIn } from './components';
-import { linkOfEvent, plainDescription } from '../calendars/event-text';
 import { OWN } from './own-marks';
 
 export type Details = Pick<ReadItem, 'title' | 'kind' | 'place' | 'link' | 'notes' | 'timeWords' | 'prep'>;

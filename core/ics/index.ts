@@ -1,1 +1,3 @@
 export { readCalendar } from './read-calendar';
+export { splitCalendar } from './split-calendar';
+export { writeCalendar } from './write-calendar';

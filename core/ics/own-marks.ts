@@ -11,3 +11,6 @@ export const OWN = {
   prep: 'x-dayleaf-prep',
   done: 'x-dayleaf-done',
 } as const;
+
+/** What an item that came from no file is known by in one. */
+export const ownUidOf = (itemId: string): string => `${itemId}@dayleaf`;

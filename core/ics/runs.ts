@@ -16,8 +16,11 @@ export interface Run extends Stretch {
   exceptions: Map<Day, FileEvent | null>;
 }
 
-/** Apple dates a birthday of unknown year in 1604. */
-const EARLIEST = { stored: '1900-01-01', insteadFrom: '1970-01-01', insteadTo: '1999-12-31' };
+/** Apple dates a birthday of unknown year in 1604, before any day that can be stored. 1972 has a 29 February too. */
+function inStoredYears(when: Stretch): Stretch {
+  const { start } = when;
+  return start.day < '1900' ? { ...when, start: { ...start, day: `1972${start.day.slice(4)}` } } : when;
+}
 
 export function runOf(event: FileEvent, stretch: Stretch, rule: Rule | null = null): Run {
   return { ...stretch, event, rule, origin: event.replaces ?? stretch.start, exceptions: new Map() };
@@ -45,11 +48,7 @@ function dayIn(run: Run, moment: Moment): Day | undefined {
 function runsOfMaster(master: FileEvent, when: Stretch, rules: RuleReader): Run[] {
   const series = master.rules.flatMap((fileRule) => {
     const read = repeatsWithinDays(fileRule) ? null : rules.read(fileRule, when.start, master.homeZone);
-    if (!read) return [];
-    const { rule, first } = read;
-    const day =
-      first < EARLIEST.stored ? daysOfRule(rule, first).between(EARLIEST.insteadFrom, EARLIEST.insteadTo)[0] : first;
-    return day ? runOf(master, { ...when, start: { ...when.start, day } }, rule) : [];
+    return read ? runOf(master, { ...when, start: { ...when.start, day: read.first } }, read.rule) : [];
   });
   const hourly = master.rules.filter(repeatsWithinDays).flatMap((rule) => timesOf(rule, when.start));
   const times = [when, ...hourly.map((start) => ({ ...when, start })), ...master.added];
@@ -94,7 +93,7 @@ function replace(runs: Run[], moment: Moment, change: FileEvent | null): boolean
 
 /** All that an event comes to, with its rules, its added and excluded dates, and the occurrences that others replace. */
 export function runsOf(master: FileEvent, overrides: readonly FileEvent[], rules: RuleReader): Run[] {
-  let runs = master.when ? runsOfMaster(master, master.when, rules) : [];
+  let runs = master.when ? runsOfMaster(master, inStoredYears(master.when), rules) : [];
   rules.spend(runs.length * (overrides.length + master.excluded.length));
   const changes = overrides
     .flatMap((change) => (change.replaces ? { change, moment: change.replaces } : []))

@@ -26,27 +26,53 @@ export function zoneNamed(name: string): Zone | undefined {
   return [...tails, windows].find((zone) => zone && isZone(zone));
 }
 
+/** For a name that the file doesn't define: "EST", "(UTC-05:00) Eastern Time", "Amsterdam, Berlin, Rome", "GMT+2". */
+function zoneSuggestedBy(name: string): Zone | undefined {
+  const region = /(\w+) Time \(US/.exec(name)?.[1]?.toLowerCase();
+  const cities = name.split(/[,)] /).map((city) => `/${city.replaceAll(' ', '_')}`);
+  const [, sign, hours] = /^\(?(?:GMT|UTC) ?([+-])(\d\d?)(?::?00)?\)?$/.exec(name) ?? [];
+  return [
+    /^[A-Z]\w*$/.test(name) ? name : undefined,
+    WINDOWS_ZONES.get(`${region} standard time`),
+    [...WINDOWS_ZONES.values()].find((zone) => cities.some((city) => zone.endsWith(city))),
+    // These zones' signs are the other way round.
+    hours && `Etc/GMT${sign === '+' ? '-' : '+'}${Number(hours)}`,
+  ].find((zone) => zone && isZone(zone));
+}
+
 function offsetMs(offset: string): number {
   return (offset.startsWith('-') ? -1 : 1) * clockToMinutes(offset.slice(1)) * MINUTE_MS;
 }
 
-/** The days from a year before `from` to a year after on which an offset takes over, and all that it lists. */
-function onsetsOf(observance: Component, from: Day, rules: RuleReader): Day[] {
-  const listed = ['dtstart', 'rdate']
-    .flatMap((name) => propertiesOf(observance, name))
-    .flatMap(({ values }) => values.flatMap((value) => momentOf(value, 'UTC') ?? []));
-  const [start, [fileRule]] = [listed[0], rulesIn(observance)];
-  const repeat = start && fileRule && rules.read(fileRule, { ...start, clock: null }, 'UTC');
-  const repeated = repeat && daysOfRule(repeat.rule, repeat.first).between(shiftDay(from, -380), shiftDay(from, 380));
-  return [...listed.map(({ day }) => day), ...(repeated ?? [])];
+function daysListed(observance: Component, name: string): Day[] {
+  // Exchange may begin in the year 1.
+  const values = propertiesOf(observance, name).flatMap(({ values }) => values);
+  return values.flatMap((value) => momentOf(String(value).replace(/^0/, '1'), 'UTC')?.day ?? []);
+}
+
+/** The days on which an offset takes over: those that it lists, and those of its rule within a year of today. */
+function onsetsOf(observance: Component, all: Component[], today: Day, rules: RuleReader): Day[] {
+  const [[day], [fileRule]] = [daysListed(observance, 'dtstart'), rulesIn(observance)];
+  if (!day) return [];
+  const repeat = fileRule && rules.read(fileRule, { day, clock: null, zone: 'UTC' }, 'UTC');
+  const near = repeat ? daysOfRule(repeat.rule, repeat.first).between(shiftDay(today, -380), shiftDay(today, 380)) : [];
+  // Outlook gives no end to a rule that a later one replaced.
+  const alike = near.length > 0 ? all.filter(({ name }) => name === observance.name) : [];
+  rules.spend(alike.length * near.length);
+  const successors = alike.flatMap((other) => daysListed(other, 'dtstart')).filter((start) => start > day);
+  return [
+    day,
+    ...daysListed(observance, 'rdate'),
+    ...near.filter((onset) => successors.every((start) => onset < start)),
+  ];
 }
 
 /** A series needs a zone that the phone knows, so a file's own definition is matched to one that keeps the same time. */
-function zoneLike(definition: Component, today: Day, likeliest: Zone, rules: RuleReader): Zone | undefined {
-  const changes = definition.children
+function zoneLike({ children }: Component, today: Day, likeliest: Zone, rules: RuleReader): Zone | undefined {
+  const changes = children
     .flatMap((observance) => {
       const offset = offsetMs(textIn(observance, 'tzoffsetto'));
-      return onsetsOf(observance, today, rules).map((day) => ({ day, offset }));
+      return onsetsOf(observance, children, today, rules).map((day) => ({ day, offset }));
     })
     .sort((left, right) => Date.parse(left.day) - Date.parse(right.day));
   // No country changes its clocks on a Wednesday.
@@ -71,10 +97,9 @@ export function zoneFinder(
     calendar.children.filter(({ name }) => name === 'vtimezone').map((zone) => [textIn(zone, 'tzid'), zone]),
   );
   return memoise((tzid) => {
-    const definition = definitions.get(tzid.replace(/\\(?=[,;])/g, ''));
+    const definition = definitions.get(tzid.replace(/\\(?=[,;])/g, '').trim());
     const named = zoneNamed(tzid) ?? (definition && zoneNamed(textIn(definition, 'x-lic-location')));
-    // Last, because "EST" or "GMT" is often the file's name for a zone that has summer time too.
-    const abbreviated = /^[A-Z][\w+-]*$/.test(tzid) && isZone(tzid) ? tzid : undefined;
-    return named ?? (definition && zoneLike(definition, today, readersZone, rules)) ?? abbreviated;
+    // A guess comes last, because "EST" or "GMT" is often the file's name for a zone that has summer time too.
+    return named ?? (definition && zoneLike(definition, today, readersZone, rules)) ?? zoneSuggestedBy(tzid);
   });
 }
