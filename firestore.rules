@@ -45,7 +45,7 @@ service cloud.firestore {
     }
 
     function hasOnly(record, fields) {
-      return record.keys().hasOnly(fields.concat(['id', 'updatedAt', 'deletedAt', 'syncedAt']));
+      return record.keys().hasOnly(fields.concat(['id', 'updatedAt', 'deletedAt', 'edits', 'syncedAt']));
     }
 
     function isRef(ref) {
@@ -208,6 +208,7 @@ service cloud.firestore {
           return record.id == id && isId(id)
             && record.syncedAt == request.time
             && isInstant(record.updatedAt)
+            && isText(record.get('edits', '-'), 1, 4000)
             && (record.deletedAt == null ? isLiveRecord(collection, record) : isTombstone(record));
         }
 

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { canonicalJson } from './changed-fields';
 import {
   type Collection,
   COLLECTIONS,
@@ -31,6 +32,10 @@ export function entryKey(collection: Collection, id: string): string {
   return `${collection}/${id}`;
 }
 
+export const keyOf = ({ collection, record }: Entry): string => entryKey(collection, record.id);
+
+export const splitKey = (key: string): [Collection, string] => key.split('/') as [Collection, string];
+
 /**
  * The newer `updatedAt` wins. On a tie a deletion wins, then the greater content,
  * so every device picks the same record.
@@ -39,12 +44,4 @@ export function outranks(challenger: Entry['record'], holder: Entry['record']): 
   if (challenger.updatedAt !== holder.updatedAt) return challenger.updatedAt > holder.updatedAt;
   if ((challenger.deletedAt === null) !== (holder.deletedAt === null)) return challenger.deletedAt !== null;
   return canonicalJson(challenger) > canonicalJson(holder);
-}
-
-function canonicalJson(record: object): string {
-  return JSON.stringify(record, (_, value: unknown) =>
-    value && typeof value === 'object' && !Array.isArray(value)
-      ? Object.fromEntries(Object.entries(value).sort(([left], [right]) => (left < right ? -1 : 1)))
-      : value,
-  );
 }

@@ -3,10 +3,17 @@ import { originalDayOf } from '../series/ids';
 import { clockSchema, daySchema, idSchema, instantSchema, intOf, ruleSchema, textOf, zoneSchema } from './fields';
 import { LIMITS } from './limits';
 
-const live = { id: idSchema, updatedAt: instantSchema, deletedAt: z.null() };
+const dated = {
+  id: idSchema,
+  updatedAt: instantSchema,
+  /** When each field was last changed (`edits.ts`): text, so that the rules can bound it. */
+  edits: z.optional(textOf(1, 4000)),
+};
+
+const live = { ...dated, deletedAt: z.null() };
 
 /** All that is left of a deleted record. */
-export const tombstoneSchema = z.object({ id: idSchema, updatedAt: instantSchema, deletedAt: instantSchema });
+export const tombstoneSchema = z.object({ ...dated, deletedAt: instantSchema });
 
 export const itemSchema = z.object({
   ...live,

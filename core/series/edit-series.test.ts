@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import { SEEDED } from '@/test/support/arbitraries';
 import { editablePlan } from '@/test/support/plan-with';
 import { aPrep, aSeries, ZONE } from '@/test/support/records';
-import { put, reverseOf } from '../model/change';
+import { netChanges, put } from '../model/change';
+import { undoOf } from '../model/undo';
 import { dayOfItem } from '../model/item';
 import { shiftDay, weekdayOf } from '../time/day';
 import { toInstant, toWallTime } from '../time/zone';
@@ -31,8 +32,8 @@ function planOf(when, rule, fields) {
   const store = editablePlan({ items: [series], preps: [aPrep(series, 'Book')] });
   const edit = (item, reach) => {
     const { changes, editedId } = editItem(store.plan, item, reach, randomUUID);
-    const undo = reverseOf(changes, store.plan);
-    return { edited: store.apply(changes).find('items', editedId ?? ''), undo };
+    const made = netChanges(changes, store.plan);
+    return { edited: store.apply(made).find('items', editedId ?? ''), undo: undoOf(made, store.plan) };
   };
   return { series, store, edit };
 }

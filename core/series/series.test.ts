@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import { SEEDED } from '@/test/support/arbitraries';
 import { editablePlan } from '@/test/support/plan-with';
 import { anItem, aPrep, aSeries, ZONE } from '@/test/support/records';
-import { put, reverseOf } from '../model/change';
+import { put } from '../model/change';
+import { undoOf } from '../model/undo';
 import { take } from '../model/collections';
 import { daysFrom, shiftDay } from '../time/day';
 import { toInstant, toWallTime } from '../time/zone';
@@ -127,7 +128,6 @@ describe('a series', () => {
     store.apply([...removeItem(store.plan, on('02-01').id), putItem(store.plan, { ...on('02-08'), status: 'done' })]);
     const before = listed(store.plan);
     const { changes } = editItem(store.plan, movedTo(on('01-25'), '01-27', '17:30'), 'following', randomUUID);
-    const undo = reverseOf(changes, store.plan);
     store.apply(changes);
     expect(listed(store.plan)).toEqual([
       '01-11 16:00 Piano',
@@ -136,7 +136,7 @@ describe('a series', () => {
       '02-10 17:30 Piano ✓',
     ]);
     expect(store.plan.prepsOf(on('01-27').id)).toMatchObject([{ text: 'Music book' }]);
-    store.apply(undo);
+    store.apply(undoOf(changes, store.plan));
     expect(listed(store.plan)).toEqual(before);
   });
 

@@ -1,4 +1,4 @@
-import { type Entry, entryKey, outranks } from '@/core/model/entry';
+import { type Entry, entryKey, keyOf, outranks } from '@/core/model/entry';
 import type { Collection, LiveRecord } from '@/core/model/records';
 import type { Day } from '@/core/time/day';
 import { looksWhole, unpackPiece } from './piece';
@@ -12,8 +12,6 @@ interface Shelf {
   unopened: string[];
   entries: Map<string, Entry>;
 }
-
-export const keyOf = (entry: Entry): string => entryKey(entry.collection, entry.record.id);
 
 function liveRecords<C extends Collection>(wanted: C, entries: Entry[]): LiveRecord<C>[] {
   return entries

@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { keyOf } from '@/core/model/entry';
 import { newId } from '../ids';
 import { KEY_PREFIX } from './keys';
 import { packPieces, SHELF_PIECE_CHARS, unpackPiece } from './piece';
-import { keyOf, type RecordIndex } from './record-index';
+import type { RecordIndex } from './record-index';
 import { setAside } from './set-aside';
 
 /**

@@ -1,5 +1,6 @@
-import { type Change, put, reverseOf } from '@/core/model/change';
+import { type Change, netChanges, put } from '@/core/model/change';
 import type { Settings } from '@/core/model/records';
+import { undoOf } from '@/core/model/undo';
 import { withSessionsInStep } from '@/core/weekly/sessions';
 import { useClockStore } from '../clock-store';
 import { dismissNotice, showNotice } from '../notice-store';
@@ -8,10 +9,12 @@ import { commit, type Edit } from './plan-store';
 
 const NOTICE_ID = 'save-failed';
 
-/** Commits a user's edit. If that fails, it says so and returns false. */
+/** Commits the records that a user's edit changes. If that fails, it says so and returns false. */
 export async function save(edit: Edit): Promise<boolean> {
   try {
-    await commit((plan, now) => withSessionsInStep(edit(plan, now), plan, useClockStore.getState().zone));
+    await commit((plan, now) =>
+      withSessionsInStep(netChanges(edit(plan, now), plan), plan, useClockStore.getState().zone),
+    );
     dismissNotice(NOTICE_ID);
     return true;
   } catch (error) {
@@ -26,14 +29,11 @@ export async function save(edit: Edit): Promise<boolean> {
 
 /** Saves, and offers to put back what was there. */
 export async function saveWithUndo(message: string, edit: Edit, freshItemIds?: ReadonlySet<string>): Promise<boolean> {
-  let reverse: Change[] = [];
-  const isSaved = await save((plan, now) => {
-    const changes = edit(plan, now);
-    reverse = reverseOf(changes, plan);
-    return changes;
-  });
-  const recordIds = new Set(reverse.map(({ id }) => id));
-  if (isSaved && reverse.length > 0) offerUndo({ message, undo: () => save(() => reverse), freshItemIds, recordIds });
+  let changes: Change[] = [];
+  const isSaved = await save((plan, now) => (changes = netChanges(edit(plan, now), plan)));
+  const recordIds = new Set(changes.map(({ id }) => id));
+  const undo = (): Promise<boolean> => save((plan) => undoOf(changes, plan));
+  if (isSaved && changes.length > 0) offerUndo({ message, undo, freshItemIds, recordIds });
   return isSaved;
 }
 
