@@ -7,3 +7,5 @@ export function onReturnToApp(listener: () => void): () => void {
   });
   return () => subscription.remove();
 }
+
+export const isInBackground = (): boolean => AppState.currentState === 'background';

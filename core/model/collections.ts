@@ -10,6 +10,11 @@ export function groupBy<T, K>(values: Iterable<T>, keyOf: (value: T) => K): Map<
   return groups;
 }
 
+export function chunksOf<T>(values: readonly T[], size: number): T[][] {
+  const length = Math.ceil(values.length / size);
+  return Array.from({ length }, (_, chunk) => values.slice(chunk * size, (chunk + 1) * size));
+}
+
 export function take<T>(values: Iterable<T>, count: number): T[] {
   const taken: T[] = [];
   for (const value of values) if (taken.push(value) >= count) break;

@@ -21,7 +21,9 @@ export function daysOfSeries(series: Series): RuleDays {
 
 /** The series on one of its days, as an item like any other. `own` is what was ticked or changed for that day alone. */
 export function occurrenceOn(series: Series, day: Day, own?: Occurrence): Item {
-  const { repeat, span, date, status } = series;
+  const { repeat, span, date } = series;
+  // A series is ticked only by a device that took it for a single item. That tick is its first day's.
+  const status = series.status === 'done' && (own || day !== date) ? 'planned' : series.status;
   return {
     ...series,
     id: idOnDay(series.id, day),
