@@ -2,11 +2,12 @@ import fc from 'fast-check';
 import { at, HABITS } from '@/test/support/alerts';
 import { clocks, durations, SEEDED } from '@/test/support/arbitraries';
 import { planWith } from '@/test/support/plan-with';
-import { anItem, aPrep, NOW, TODAY, ZONE } from '@/test/support/records';
+import { anItem, aPrep, aRecord, aSeries, NOW, TODAY, ZONE } from '@/test/support/records';
 import { LIMITS } from '../model/limits';
 import { DEFAULT_SETTINGS } from '../model/records';
 import { MINUTE_MS } from '../time/clock';
 import { shiftDay } from '../time/day';
+import { defaultReminderOf } from './default-reminder';
 import { reminderChoices } from './reminder-choices';
 import { isAboutToRing, nearestReminders } from './reminders';
 
@@ -52,9 +53,45 @@ test('it follows the waking hours, the zone and the 12-hour clock', () => {
 });
 
 test('nothing rings for a proposal, a finished item, no reminder or a time gone by', () => {
-  const variants = [{ status: 'proposal' }, { status: 'done' }, { reminderOffsetMin: null }, { start: at('10:15') }];
+  const variants = [{ status: 'proposal' }, { status: 'done' }, { reminderOffsetMin: null }, { start: at('10:00') }];
   const items = variants.map((fields) => anItem('Thing', `${TODAY} 15:00`, { reminderOffsetMin: 15, ...fields }));
   expect(remindersOf({ items })).toEqual([]);
+});
+
+test('each occurrence rings unless it is ticked or removed, and a span rings for its arrival or its deadline', () => {
+  const piano = aSeries('Piano', '2027-01-11 16:00', 'FREQ=WEEKLY;COUNT=4', { reminderOffsetMin: 15 });
+  const spanOf = (arrival, kind) =>
+    anItem('Span', '2027-02-05', {
+      allDay: true,
+      kind,
+      reminderOffsetMin: 15,
+      span: { lastDay: '2027-02-07', arrival, leaving: null },
+    });
+  const own = (day, status) => aRecord({ id: `${piano.id}_2027-${day}`, status, changes: {} });
+  const records = {
+    items: [piano, spanOf('17:00', 'event'), spanOf(null, 'task')],
+    occurrences: [own('01-18', 'done'), own('01-25', 'removed')],
+  };
+  expect(remindersOf(records)).toMatchObject([
+    { at: at('15:45', '2027-01-11') },
+    { at: at('15:45', '2027-02-01'), id: `${piano.id}_2027-02-01` },
+    { at: at('16:45', '2027-02-05'), body: 'Today, 17:00, until Sun 7 Feb' },
+    { at: at('07:00', '2027-02-07'), body: 'Today' },
+  ]);
+});
+
+test('by default a start or a later deadline has a reminder, unless the setting is None', () => {
+  const items = [
+    anItem('Call', `${TODAY} 15:00`),
+    anItem('Form', '2027-01-12'),
+    anItem('Milk', TODAY),
+    anItem('Holiday', '2027-01-12', { allDay: true }),
+  ];
+  const usual = (defaultReminderMin) => items.map((item) => defaultReminderOf(item, { defaultReminderMin }, TODAY));
+  expect([usual(30), usual(null)]).toEqual([
+    [30, 0, null, null],
+    [null, null, null, null],
+  ]);
 });
 
 test('the 60 that ring soonest are chosen, however long their notice', () => {
@@ -66,7 +103,10 @@ test('the 60 that ring soonest are chosen, however long their notice', () => {
     );
   fc.assert(
     fc.property(fc.array(someItems, { maxLength: 250, size: 'max' }), (items) => {
-      const times = items.map((item) => item.start - item.reminderOffsetMin * MINUTE_MS).filter((time) => time > NOW);
+      const times = items.flatMap(
+        ({ start, reminderOffsetMin }) =>
+          [start - reminderOffsetMin * MINUTE_MS, start].find((time) => time > NOW) ?? [],
+      );
       const soonest = times.sort((left, right) => left - right).slice(0, 60);
       expect(remindersOf({ items }).map((reminder) => reminder.at)).toEqual(soonest);
     }),
@@ -96,5 +136,5 @@ test('the chosen offset is always one of the choices', () => {
     'The day before',
     '3 days before',
   ]);
-  expect(reminderChoices(15, false)).toHaveLength(3);
+  expect(reminderChoices(15, false)).toHaveLength(4);
 });

@@ -1,18 +1,18 @@
-import { dayOfItem } from '../model/item';
 import { LIMITS } from '../model/limits';
 import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
 import { periodOf, periodOfDay } from '../schedule/period';
-import { type Clock, DAY_MINUTES, DAY_MS, MINUTE_MS } from '../time/clock';
-import { shiftDay } from '../time/day';
-import { type TimeHabits, timeWording } from '../time/wording';
-import { dayOf, type Instant, toInstant, type Zone } from '../time/zone';
+import { DAY_MS } from '../time/clock';
+import { type Day, daysFrom } from '../time/day';
+import { type TimeHabits, type TimeWording, timeWording } from '../time/wording';
+import { dayOf, type Instant, type Zone } from '../time/zone';
+import { daysOfNotice, nextRing, type RingTimes, ringTimesOf } from './ring-time';
 
 /** iOS keeps 64 pending notifications and drops the rest. */
 const MAX_REMINDERS = 60;
 const MAX_PREP_LINES = 3;
-/** With a day to spare for clock changes. */
-const LONGEST_NOTICE_MS = LIMITS.maxReminderMin * MINUTE_MS + DAY_MS;
+/** The longest notice, with a day to spare for zones and clock changes. */
+const NOTICE_DAYS = daysOfNotice(LIMITS.maxReminderMin) + 1;
 
 export interface Reminder {
   /** The item's id. */
@@ -23,61 +23,90 @@ export interface Reminder {
   body: string;
 }
 
+interface Wanted {
+  item: Item;
+  times: RingTimes;
+}
+
 export function wantsReminder(item: Item): item is Item & { reminderOffsetMin: number } {
   return item.status === 'planned' && item.reminderOffsetMin !== null;
 }
 
-/** An item with no start has no minutes to count back from, so only whole days of its offset count. */
-export function daysOfNotice(offsetMin: number): number {
-  return Math.floor(offsetMin / DAY_MINUTES);
-}
-
-function ringTimeOf(item: Item, wakeStart: Clock, zone: Zone): Instant | null {
-  if (!wantsReminder(item)) return null;
+function timeLine(item: Item, { latest }: RingTimes, wording: TimeWording, zone: Zone): string {
+  const day = dayOf(latest, zone);
   const period = periodOf(item);
-  return period
-    ? period.start - item.reminderOffsetMin * MINUTE_MS
-    : toInstant(shiftDay(item.date, -daysOfNotice(item.reminderOffsetMin)), wakeStart, zone);
+  const { span } = item;
+  const hours = period
+    ? wording.period(period)
+    : span
+      ? span.arrival && wording.clock(span.arrival)
+      : item.allDay && 'all day';
+  const until = span && span.lastDay > day && `until ${wording.date(span.lastDay)}`;
+  return [wording.day(day), hours, until].filter(Boolean).join(', ');
 }
 
 /** Worded for the moment that it rings, when "Tomorrow" may mean another day than it does now. */
-function timeLine(item: Item, at: Instant, habits: TimeHabits): string {
+function writeReminder(plan: Plan, { item, times, at }: Wanted & { at: Instant }, habits: TimeHabits): Reminder {
   const wording = timeWording({ ...habits, today: dayOf(at, habits.zone) });
-  const day = wording.day(dayOfItem(item, habits.zone));
-  const period = periodOf(item);
-  if (period) return `${day}, ${wording.period(period)}`;
-  return item.allDay ? `${day}, all day` : day;
-}
-
-function writeReminder(plan: Plan, item: Item, at: Instant, habits: TimeHabits): Reminder {
   const prepLines = plan
     .prepsOf(item.id)
     .filter((prep) => !prep.done)
     .slice(0, MAX_PREP_LINES)
     .map((prep) => `• ${prep.text.replace(/\s+/g, ' ')}`);
-  return { id: item.id, at, title: item.title, body: [timeLine(item, at, habits), ...prepLines].join('\n') };
+  return {
+    id: item.id,
+    at,
+    title: item.title,
+    body: [timeLine(item, times, wording, habits.zone), ...prepLines].join('\n'),
+  };
+}
+
+/** The reminders of the items that start on a day. */
+function wantedOn(plan: Plan, day: Day, zone: Zone): Wanted[] {
+  const { start, end } = periodOfDay(day, zone);
+  return plan
+    .itemsOn(day, zone)
+    .filter(wantsReminder)
+    .map((item) => ({ item, times: ringTimesOf(item, plan.settings.wakeStart, zone) }))
+    .filter(({ times }) => start <= times.latest && times.latest < end);
 }
 
 /** The next reminders to ring, soonest first. */
-export function nearestReminders(plan: Plan, now: Instant, habits: TimeHabits): Reminder[] {
+export function nearestReminders(
+  plan: Plan,
+  now: Instant,
+  habits: TimeHabits,
+  rung: ReadonlySet<string> = new Set(),
+): Reminder[] {
   const { zone } = habits;
-  let nearest: { item: Item; at: Instant }[] = [];
+  let nearest: (Wanted & { at: Instant })[] = [];
   for (const day of plan.daysWithItems(dayOf(now, zone), zone)) {
     const cutOff = nearest[MAX_REMINDERS - 1]?.at ?? Infinity;
-    if (periodOfDay(day, zone).start - LONGEST_NOTICE_MS > cutOff) break;
-    for (const item of plan.itemsOn(day, zone)) {
-      const at = ringTimeOf(item, plan.settings.wakeStart, zone);
-      if (at !== null && at > now && at < cutOff && dayOfItem(item, zone) === day) nearest.push({ item, at });
-    }
-    nearest = nearest.sort((left, right) => left.at - right.at).slice(0, MAX_REMINDERS);
+    if (Date.parse(day) - NOTICE_DAYS * DAY_MS > cutOff) break;
+    const sooner = wantedOn(plan, day, zone).flatMap(({ item, times }) => {
+      const at = nextRing(item.id, times, now, rung);
+      return at !== null && at < cutOff ? { item, times, at } : [];
+    });
+    if (sooner.length > 0)
+      nearest = [...nearest, ...sooner].sort((left, right) => left.at - right.at).slice(0, MAX_REMINDERS);
   }
-  return nearest.map(({ item, at }) => writeReminder(plan, item, at, habits));
+  return nearest.map((wanted) => writeReminder(plan, wanted, habits));
+}
+
+/** The reminders whose moment has passed, though their items are still to come. */
+export function passedReminders(plan: Plan, now: Instant, zone: Zone): Pick<Reminder, 'id' | 'at'>[] {
+  return daysFrom(dayOf(now, zone), NOTICE_DAYS)
+    .flatMap((day) => wantedOn(plan, day, zone))
+    .filter(({ times }) => times.due <= now && now < times.latest)
+    .map(({ item, times }) => ({ id: item.id, at: times.due }));
 }
 
 /** Its time has come, but the system has yet to ring it. Cancelling it now would lose it. */
 export function isAboutToRing({ id, at }: Reminder, plan: Plan, now: Instant, zone: Zone): boolean {
-  const item = at <= now ? plan.find('items', id) : undefined;
-  return item !== undefined && ringTimeOf(item, plan.settings.wakeStart, zone) === at && now - at < DAY_MS;
+  const item = at <= now && now - at < DAY_MS ? plan.find('items', id) : undefined;
+  if (!item || !wantsReminder(item)) return false;
+  const { due, latest } = ringTimesOf(item, plan.settings.wakeStart, zone);
+  return at === due || at === latest;
 }
 
 export function isSameReminder(left: Reminder, right: Reminder): boolean {

@@ -1,6 +1,6 @@
 import type { Clock } from '../time/clock';
 import type { Day } from '../time/day';
-import { dayOf, toInstant, type Zone } from '../time/zone';
+import { dayOf, type Instant, toInstant, type Zone } from '../time/zone';
 import { DEFAULT_DURATION_MIN } from './limits';
 import type { Item } from './records';
 
@@ -56,6 +56,11 @@ export function dayOfItem(item: Pick<Item, 'date' | 'start'>, zone: Zone): Day {
 
 export function lastDayOfItem(item: Pick<Item, 'date' | 'start' | 'span'>, zone: Zone): Day {
   return item.span?.lastDay ?? dayOfItem(item, zone);
+}
+
+/** A span starts with its arrival, if it has one. */
+export function startOfItem({ date, start, span }: Pick<Item, 'date' | 'start' | 'span'>, zone: Zone): Instant | null {
+  return span?.arrival ? toInstant(date, span.arrival, zone) : start;
 }
 
 /** All-day first, then by start, then untimed in the order written. */

@@ -48,6 +48,11 @@ export function timeWording({ today, zone, uses24Hours, monthFirst }: TimeHabits
   };
 }
 
+/** A day's name inside a sentence: "tomorrow", or "on Tuesday 12 January". */
+export function inSentence(dayName: string): string {
+  return Object.values(NEAR_DAYS).includes(dayName) ? dayName.toLowerCase() : `on ${dayName}`;
+}
+
 /** "45 min", "2 h" or "1 h 30 min" */
 export function describeMinutes(minutes: number): string {
   const hours = Math.floor(minutes / 60);

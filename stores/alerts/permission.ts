@@ -11,9 +11,6 @@ const NOTIFICATIONS_OFF: Notice = {
   action: { label: 'Open system settings', run: openSystemSettings },
 };
 
-/** Once a launch: someone who said no is not nagged at every save. */
-let hasAskedAfterSave = false;
-
 export function openSystemSettings(): void {
   void boundServices().notifier?.openSettings();
 }
@@ -39,8 +36,9 @@ export async function askPermission(notifier: Notifier): Promise<Permission> {
 }
 
 export async function askPermissionAfterSave(notifier: Notifier): Promise<void> {
-  if (hasAskedAfterSave || useAlertsStore.getState().permission === 'granted') return;
-  hasAskedAfterSave = true;
+  const { hasAskedAfterSave, permission } = useAlertsStore.getState();
+  if (hasAskedAfterSave || permission === 'granted') return;
+  useAlertsStore.setState({ hasAskedAfterSave: true });
   if ((await askPermission(notifier)) === 'denied') showNotice(NOTIFICATIONS_OFF);
-  else hasAskedAfterSave = false;
+  else useAlertsStore.setState({ hasAskedAfterSave: false });
 }

@@ -7,15 +7,17 @@ import { useClockStore } from '../clock-store';
 import { inOrder, type Stop } from '../features';
 import { currentPlan, onPlanChange } from '../plan/plan-store';
 import { useAlertsStore } from './alerts-store';
-import { mendCountdowns } from './mend-countdowns';
-import { mendReminders, reportReminderFailure } from './mend-reminders';
+import { countdownMender } from './mend-countdowns';
+import { reminderMender, reportReminderFailure } from './mend-reminders';
 import { askPermissionAfterSave } from './permission';
 
 /** Long enough for a save to be painted first. */
 const AFTER_PAINT_MS = 100;
 
-function holdsReminder(entry: Entry): boolean {
-  return entry.collection === 'items' && entry.record.deletedAt === null && wantsReminder(entry.record);
+function holdsReminder({ collection, record }: Entry): boolean {
+  if (record.deletedAt !== null) return false;
+  if (collection === 'occurrences') return typeof record.changes.reminderOffsetMin === 'number';
+  return collection === 'items' && wantsReminder(record);
 }
 
 function openItem(itemId: string): void {
@@ -28,12 +30,14 @@ export function startAlerts(): Stop {
   const { notifier, countdownDisplay } = boundServices();
   if (!notifier && !countdownDisplay) return inOrder();
 
+  const mendReminders = notifier && reminderMender(notifier);
+  const mendCountdowns = countdownDisplay && countdownMender(countdownDisplay);
   const inTurn = createQueue();
   let waiting: ReturnType<typeof setTimeout> | undefined;
   const mend = async (): Promise<void> => {
     waiting = undefined;
-    if (notifier) await mendReminders(notifier).catch(reportReminderFailure);
-    if (countdownDisplay) await mendCountdowns(countdownDisplay);
+    await mendReminders?.().catch(reportReminderFailure);
+    await mendCountdowns?.();
   };
   const mendSoon = (): void => {
     waiting ??= setTimeout(() => inTurn(mend), AFTER_PAINT_MS);
