@@ -19,6 +19,7 @@ function later<Props extends object>(
   };
 }
 
+export const EditorScreen = later(() => import('./screens/editor-screen'));
 export const TimelineScreen = later(() => import('./screens/timeline-screen'));
 export const WeeklyScreen = later(() => import('./screens/weekly-screen'));
 export const SettingsScreen = later(() => import('./screens/settings-screen'));

@@ -1,9 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import type { StackRoutes } from '@/services/navigation';
-import { AccountScreen, CalendarsScreen, InboxScreen, SearchScreen, SignInScreen } from './later-screens';
+import { AccountScreen, CalendarsScreen, EditorScreen, InboxScreen, SearchScreen, SignInScreen } from './later-screens';
 import { screenLayout } from './screen-layout';
-import EditorScreen from './screens/editor-screen';
 import { TabNavigator } from './tab-navigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();

@@ -1,9 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import type { RowEdit } from '@/core/capture/row-edit';
 import type { PreviewRow } from '@/core/capture/preview';
-import { errorsIn, formOf, type ItemForm, prepLinesOf, timingOf } from '@/core/editor/item-form';
+import { errorsIn, fieldsOf, formOf, type ItemForm, prepLinesOf } from '@/core/editor/item-form';
 import { changedFields } from '@/core/model/changed-fields';
-import { oneLine } from '@/core/model/text';
 import { newId } from '@/services/ids';
 import { editRow } from '@/stores/capture/draft-store';
 import { ItemFields } from '../editor/item-fields';
@@ -12,13 +11,12 @@ import { Dialog } from '../ui/dialog';
 import { layout, Row } from '../ui/layout';
 
 function readFieldsOf(form: ItemForm): RowEdit['patch'] {
-  return { title: oneLine(form.title), ...timingOf(form), prep: prepLinesOf(form, newId).map(({ text }) => text) };
+  return { ...fieldsOf(form), prep: prepLinesOf(form, newId).map(({ text }) => text) };
 }
 
 export function RowDialog({ row: { item, anchor }, onClose }: { row: PreviewRow; onClose: () => void }): ReactNode {
   const [opened] = useState(() =>
     formOf(
-      item.title,
       item,
       item.prep.map((text) => ({ id: newId(), text, done: false })),
     ),

@@ -1,27 +1,34 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
-import { type Editing, type EditorForm, hasStart, isChanged, patchedForm } from '@/core/editor/editor-form';
+import { Keyboard, View } from 'react-native';
+import { type Editing, type EditorForm, isChanged, patchedForm, storedTimingOf } from '@/core/editor/editor-form';
 import { errorsIn } from '@/core/editor/item-form';
+import { useToday, useZone } from '@/hooks/use-clock';
 import { useSettings } from '@/hooks/use-plan';
+import { useScrollToLine } from '@/hooks/use-scroll-to-line';
 import { closeScreen } from '@/services/navigation';
 import { askBeforeUnload } from '@/services/page-unload';
+import { shareItemAsFile } from '@/stores/calendars/share-as-file';
 import { deleteItem, saveEditing } from '@/stores/plan/editing';
 import { ask } from '@/stores/question-store';
 import { ignoringRepeats } from '@/stores/second-tap';
-import { ReminderField } from '../alerts/reminder-field';
+import { ReminderRow } from '../alerts/reminder-row';
 import { TargetCalendarField } from '../calendars/target-calendar-field';
-import { ItemLink } from '../item/item-link';
+import { ShortcutButtons } from '../item/shortcut-buttons';
 import { Button } from '../ui/button';
-import { Field } from '../ui/field';
 import { Column, layout, Row } from '../ui/layout';
 import { Page } from '../ui/page';
+import { LinkRow } from '../ui/rows';
 import { Screen } from '../ui/screen';
-import { Text } from '../ui/text';
+import { LinkField } from './detail-fields';
 import { ItemFields } from './item-fields';
+import { KindRow } from './kind-row';
+import { LinkedNotes } from './linked-notes';
+import { MessageRow } from './message-row';
+import { RepeatRow } from './repeat-row';
 
 const finishWith = ignoringRepeats(async (action: () => Promise<boolean>, onDone: () => void) => {
-  if (!(await action())) return;
-  onDone();
+  if (await action()) onDone();
 });
 
 const offerDiscard = ignoringRepeats(async (leave: () => void) => {
@@ -35,9 +42,12 @@ const offerDiscard = ignoringRepeats(async (leave: () => void) => {
 
 export function ItemEditor({ initial }: { initial: Editing }): ReactNode {
   const navigation = useNavigation();
-  const { defaultReminderMin } = useSettings();
+  const settings = useSettings();
+  const today = useToday();
+  const zone = useZone();
   const [form, setForm] = useState(initial.form);
-  const [showsErrors, setShowsErrors] = useState(false);
+  const [refusals, setRefusals] = useState(0);
+  const { scrollRef, contentRef, lineRef } = useScrollToLine(String(refusals));
   const [isFinished, setIsFinished] = useState(false);
   const editing = { ...initial, form };
   const { item } = initial;
@@ -51,17 +61,20 @@ export function ItemEditor({ initial }: { initial: Editing }): ReactNode {
   }, [isFinished]);
 
   const change = (patch: Partial<EditorForm>): void =>
-    setForm((current) => patchedForm(current, patch, defaultReminderMin));
+    setForm((current) => patchedForm(current, patch, settings, today));
   const finish = (): void => setIsFinished(true);
   const submit = (): void => {
-    setShowsErrors(true);
-    if (Object.keys(errorsIn(form)).length === 0) void finishWith(() => saveEditing(editing), finish);
+    Keyboard.dismiss();
+    if (Object.keys(errorsIn(form)).length > 0) setRefusals(refusals + 1);
+    else void finishWith(() => saveEditing(editing), finish);
   };
+  const fields = { form, onChange: change, showsErrors: refusals > 0, attachError: lineRef };
 
   return (
     <Screen
       title={isNew ? 'New item' : 'Edit item'}
       hidesUndo
+      scrollRef={scrollRef}
       footer={
         <Row>
           {!isNew && <Button kind="danger" label="Delete" onPress={() => finishWith(() => deleteItem(item), finish)} />}
@@ -69,32 +82,47 @@ export function ItemEditor({ initial }: { initial: Editing }): ReactNode {
         </Row>
       }
     >
-      <Page>
-        <Column>
-          <ItemFields form={form} onChange={change} showsErrors={showsErrors} canTickPrep />
-          <ReminderField
-            value={form.reminderOffsetMin}
-            hasStart={hasStart(form)}
-            onChange={(reminderOffsetMin) => change({ reminderOffsetMin })}
-          />
-          <TargetCalendarField
-            value={form.targetCalendarId}
-            onChange={(targetCalendarId) => change({ targetCalendarId })}
-          />
-          {item.link !== null && (
-            <Field label="Link">
-              <ItemLink link={item.link} />
-            </Field>
-          )}
-          {item.sourceText ? (
-            <Field label="From the words">
-              <Text variant="pencil" color="muted" selectable>
-                {item.sourceText}
-              </Text>
-            </Field>
-          ) : null}
-        </Column>
-      </Page>
+      <Column ref={contentRef} gap="pageGap">
+        <Page>
+          <ItemFields {...fields} itemId={item.id}>
+            <ShortcutButtons details={item} />
+          </ItemFields>
+        </Page>
+        <Page>
+          <Column>
+            <View>
+              <ReminderRow
+                item={{
+                  ...item,
+                  ...storedTimingOf(form, zone),
+                  kind: form.kind,
+                  reminderOffsetMin: form.reminderOffsetMin,
+                }}
+                onChange={(reminderOffsetMin) => change({ reminderOffsetMin })}
+              />
+              <RepeatRow {...fields} />
+              <TargetCalendarField
+                value={form.targetCalendarId}
+                onChange={(targetCalendarId) => change({ targetCalendarId })}
+              />
+              <KindRow {...fields} />
+            </View>
+            <LinkField {...fields} />
+            <LinkedNotes {...fields} />
+            {!isNew && (
+              <View>
+                <MessageRow item={item} />
+                <LinkRow
+                  icon="share"
+                  label="Share as a calendar file"
+                  detail={isUnsaved ? 'As it was last saved' : undefined}
+                  onPress={() => shareItemAsFile(item.id)}
+                />
+              </View>
+            )}
+          </Column>
+        </Page>
+      </Column>
     </Screen>
   );
 }

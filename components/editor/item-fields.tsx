@@ -1,82 +1,54 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { SIZE } from '@/constants/theme';
-import { errorsIn, type ItemForm, timingOf } from '@/core/editor/item-form';
-import { resolveTiming } from '@/core/model/item';
-import { periodOf } from '@/core/schedule/period';
-import { useWording, useZone } from '@/hooks/use-clock';
+import { TYPE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
-import { IconButton } from '../ui/button';
-import { Field, TextField } from '../ui/field';
-import { Column, layout, Row } from '../ui/layout';
-import { Picker } from '../ui/picker';
-import { SwitchRow } from '../ui/rows';
+import { Field } from '../ui/field';
+import { GrowingInput } from '../ui/growing-input';
+import { Column } from '../ui/layout';
+import { errorProps, type FormProps } from './form-props';
 import { PrepField } from './prep-field';
+import { QuickTimes } from './quick-times';
+import { WhenFields } from './when-fields';
 
-interface Props {
-  form: ItemForm;
-  onChange: (patch: Partial<ItemForm>) => void;
-  showsErrors: boolean;
-  canTickPrep?: boolean;
+interface Props extends FormProps {
+  /** Of an item that is in the plan: its prep can be ticked, and its own time counts as free. */
+  itemId?: string;
+  /** Shown under the title. */
+  children?: ReactNode;
 }
 
-export function ItemFields({ form, onChange, showsErrors, canTickPrep = false }: Props): ReactNode {
+/** What, when, where and prep. */
+export function ItemFields({ itemId, children, ...props }: Props): ReactNode {
   const styles = useStyles();
-  const wording = useWording();
-  const zone = useZone();
-  const faults = errorsIn(form);
-  const errors = showsErrors ? faults : {};
-  const period = faults.duration ? null : periodOf(resolveTiming(timingOf(form), zone));
+  const { form, onChange } = props;
   return (
     <Column>
-      <TextField
-        label="Title"
-        value={form.title}
-        error={errors.title}
-        autoFocus={!form.title}
-        returnKeyType="done"
-        onChangeText={(title) => onChange({ title })}
-      />
-      <Field label="Date" hint={wording.day(form.date)}>
-        <Picker mode="date" label="Date" value={form.date} onChange={(date) => onChange({ date })} />
+      <Field label="Title" {...errorProps(props, 'title')}>
+        <GrowingInput
+          isOneLine
+          aria-label="Title"
+          value={form.title}
+          autoFocus={!form.title}
+          onChangeText={(title) => onChange({ title })}
+          style={styles.title}
+        />
       </Field>
-      <SwitchRow label="All day" value={form.allDay} onChange={(allDay) => onChange({ allDay })} />
-      {!form.allDay && (
-        <Row wrap style={styles.times}>
-          <Field label="Start time" hint={form.start === null ? 'Not yet scheduled' : undefined} style={styles.start}>
-            <View style={layout.row}>
-              <View style={layout.fill}>
-                <Picker mode="time" label="Start time" value={form.start} onChange={(start) => onChange({ start })} />
-              </View>
-              {form.start !== null && (
-                <IconButton
-                  icon="x"
-                  color="muted"
-                  label="Leave unscheduled"
-                  onPress={() => onChange({ start: null })}
-                />
-              )}
-            </View>
-          </Field>
-          <TextField
-            label="Duration (min)"
-            inputMode="numeric"
-            selectTextOnFocus
-            value={form.duration}
-            hint={period ? `Ends ${wording.time(period.end)}` : undefined}
-            error={errors.duration}
-            onChangeText={(duration) => onChange({ duration })}
-            style={styles.duration}
-          />
-        </Row>
-      )}
-      <PrepField form={form} error={errors.preps} canTick={canTickPrep} onChange={onChange} />
+      {children}
+      <WhenFields {...props} />
+      <QuickTimes form={form} itemId={itemId} onChange={onChange} />
+      <Field label="Place" {...errorProps(props, 'place')}>
+        <GrowingInput
+          isOneLine
+          aria-label="Place"
+          placeholder="A name or an address"
+          value={form.place}
+          onChangeText={(place) => onChange({ place })}
+        />
+      </Field>
+      <PrepField {...props} canTick={itemId !== undefined} />
     </Column>
   );
 }
 
 const useStyles = themedStyles(({ textScale }) => ({
-  times: { alignItems: 'flex-start' },
-  start: { flexGrow: 1, flexShrink: 1, flexBasis: 4 * SIZE.target * textScale },
-  duration: { flexGrow: 1, flexShrink: 1, flexBasis: 2.5 * SIZE.target * textScale },
+  title: { fontSize: TYPE.subtitle.fontSize * textScale, fontWeight: TYPE.strong.fontWeight },
 }));

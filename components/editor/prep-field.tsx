@@ -1,33 +1,29 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { type ItemForm, type PrepLine, prepLinesOf } from '@/core/editor/item-form';
+import { type PrepLine, prepLinesOf } from '@/core/editor/item-form';
 import { newId } from '@/services/ids';
 import { IconButton } from '../ui/button';
 import { Checkbox } from '../ui/checkbox';
 import { Field, Input } from '../ui/field';
-import { Row } from '../ui/layout';
+import { GrowingInput } from '../ui/growing-input';
+import { layout, Row } from '../ui/layout';
+import { errorProps, type FormProps } from './form-props';
 
-interface Props {
-  form: ItemForm;
-  error?: string;
-  canTick: boolean;
-  onChange: (patch: Partial<ItemForm>) => void;
-}
-
-export function PrepField({ form, error, canTick, onChange }: Props): ReactNode {
+export function PrepField({ canTick, ...props }: FormProps & { canTick: boolean }): ReactNode {
+  const { form, onChange } = props;
   const change = (id: string, patch: Partial<PrepLine>): void =>
     onChange({ preps: form.preps.map((prep) => (prep.id === id ? { ...prep, ...patch } : prep)) });
   const add = (): void => onChange({ preps: prepLinesOf(form, newId), nextPrep: '' });
   return (
-    <Field label="Prep" error={error}>
+    <Field label="Prep" {...errorProps(props, 'preps')}>
       {form.preps.map(({ id, text, done }, index) => (
         <Row key={id} gap="xs">
           {canTick && <Checkbox label={text} isChecked={done} onChange={(isDone) => change(id, { done: isDone })} />}
-          <Input
+          <GrowingInput
+            isOneLine
             aria-label={`Prep task ${index + 1}`}
             value={text}
             onChangeText={(typed) => change(id, { text: typed })}
-            style={styles.input}
+            style={layout.fill}
           />
           <IconButton
             icon="trash-2"
@@ -45,12 +41,10 @@ export function PrepField({ form, error, canTick, onChange }: Props): ReactNode 
           onChangeText={(nextPrep) => onChange({ nextPrep })}
           onSubmitEditing={add}
           submitBehavior="submit"
-          style={styles.input}
+          style={layout.fill}
         />
         <IconButton icon="plus" label="Add prep task" disabled={!form.nextPrep.trim()} onPress={add} />
       </Row>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({ input: { flex: 1, minWidth: 0 } });

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { ReminderField } from '@/components/alerts/reminder-field';
+import { useSilence } from '@/components/alerts/use-silence';
+import { ChoiceChips } from '@/components/ui/chip';
 import { Column } from '@/components/ui/layout';
 import { LinkRow } from '@/components/ui/rows';
 import { Section } from '@/components/ui/section';
+import { reminderChoices } from '@/core/alerts/reminder-choices';
 import { useSettings } from '@/hooks/use-plan';
 import { boundServices } from '@/services/bindings';
 import { useAlertsStore } from '@/stores/alerts/alerts-store';
@@ -11,12 +13,17 @@ import { saveSettings } from '@/stores/plan/save';
 
 export function ReminderSettings(): ReactNode {
   const settings = useSettings();
+  const silence = useSilence();
   return (
     <Section title="Reminders">
       <Column gap="sm">
-        <ReminderField
+        <ChoiceChips
           label="Default reminder"
-          hasStart
+          options={reminderChoices(settings.defaultReminderMin, true)}
+          hint={
+            silence ??
+            (settings.defaultReminderMin === null ? undefined : 'A deadline with no time rings that morning.')
+          }
           value={settings.defaultReminderMin}
           onChange={(defaultReminderMin) => saveSettings({ defaultReminderMin })}
         />

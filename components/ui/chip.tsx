@@ -28,12 +28,14 @@ interface ChoiceProps<Value> {
   value: Value;
   onChange: (value: Value) => void;
   hint?: string;
+  /** The label is for screen readers only. */
+  isBare?: boolean;
 }
 
 /** One choice among a few. */
-export function ChoiceChips<Value>({ label, options, value, onChange, hint }: ChoiceProps<Value>): ReactNode {
+export function ChoiceChips<Value>({ label, options, value, onChange, hint, isBare }: ChoiceProps<Value>): ReactNode {
   return (
-    <Field label={label} hint={hint}>
+    <Field label={isBare ? undefined : label} hint={hint}>
       <Row wrap role="radiogroup" aria-label={label}>
         {options.map((option) => (
           <Chip
@@ -43,6 +45,33 @@ export function ChoiceChips<Value>({ label, options, value, onChange, hint }: Ch
             aria-checked={option.value === value}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+interface ToggleProps<Value> extends Pick<ChoiceProps<Value>, 'label' | 'options'> {
+  values: readonly Value[];
+  onChange: (values: Value[]) => void;
+}
+
+/** Any number of a few. */
+export function ToggleChips<Value>({ label, options, values, onChange }: ToggleProps<Value>): ReactNode {
+  const toggle = (toggled: Value): void =>
+    onChange(options.map(({ value }) => value).filter((value) => values.includes(value) !== (value === toggled)));
+  return (
+    <Field label={label}>
+      <Row wrap gap="xs" role="group" aria-label={label}>
+        {options.map((option) => (
+          <Chip
+            key={option.label}
+            role="checkbox"
+            label={option.label}
+            aria-checked={values.includes(option.value)}
+            isSelected={values.includes(option.value)}
+            onPress={() => toggle(option.value)}
           />
         ))}
       </Row>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { RADIUS, SHADOW, SIZE, SPACE } from '@/constants/theme';
@@ -14,10 +14,11 @@ interface Props {
   children?: ReactNode;
   /** Buttons that stay in view while the rest scrolls. */
   actions: ReactNode;
+  scrollRef?: Ref<ScrollView>;
 }
 
 /** Open for as long as it is rendered. iOS shows one at a time, so close it before opening another. */
-export function Dialog({ title, onClose, children, actions }: Props): ReactNode {
+export function Dialog({ title, onClose, children, actions, scrollRef }: Props): ReactNode {
   const styles = useStyles();
   return (
     <Modal
@@ -31,7 +32,12 @@ export function Dialog({ title, onClose, children, actions }: Props): ReactNode 
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <SafeAreaView style={styles.centre}>
           <View style={styles.dialog}>
-            <ScrollView style={layout.shrink} contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
+            <ScrollView
+              ref={scrollRef}
+              style={layout.shrink}
+              contentContainerStyle={styles.body}
+              keyboardShouldPersistTaps="handled"
+            >
               <Text variant="subtitle" role="heading" aria-level={2}>
                 {title}
               </Text>

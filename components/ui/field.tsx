@@ -1,24 +1,35 @@
 import type { ReactNode, Ref } from 'react';
-import { type StyleProp, TextInput, type TextInputProps, type ViewStyle } from 'react-native';
+import { type StyleProp, TextInput, type TextInputProps, type View, type ViewStyle } from 'react-native';
 import { RADIUS, SIZE, SPACE, TYPE } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import { Column } from './layout';
 import { Text } from './text';
 
 interface FieldProps {
-  label: string;
+  /** Left out only where the control says what it is. */
+  label?: string;
+  frameRef?: Ref<View>;
   hint?: string;
   error?: string | null;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A label above a control, with its hint or error below. */
-export function Field({ label, hint, error, style, children }: FieldProps & { children: ReactNode }): ReactNode {
+export function Field({
+  label,
+  hint,
+  error,
+  frameRef,
+  style,
+  children,
+}: FieldProps & { children: ReactNode }): ReactNode {
   return (
-    <Column gap="xs" style={style}>
-      <Text variant="label" color="muted">
-        {label}
-      </Text>
+    <Column ref={frameRef} gap="xs" style={style}>
+      {label ? (
+        <Text variant="label" color="muted">
+          {label}
+        </Text>
+      ) : null}
       {children}
       {error || hint ? (
         <Text variant="small" color={error ? 'danger' : 'muted'} role={error ? 'alert' : undefined}>
@@ -57,6 +68,7 @@ export function TextField({ label, hint, error, style, ...props }: FieldProps & 
 export const useFieldStyles = themedStyles(({ colors, textScale }) => ({
   box: {
     minHeight: SIZE.target,
+    minWidth: SIZE.target,
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.control,

@@ -43,14 +43,16 @@ interface SwitchRowProps extends RowWords {
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
+  /** Without its ruled line. */
+  isBare?: boolean;
 }
 
-export function SwitchRow({ value, onChange, disabled, ...words }: SwitchRowProps): ReactNode {
+export function SwitchRow({ value, onChange, disabled, isBare, ...words }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
   // The web's switch has a colour of its own for the thumb when on.
   const thumb = { thumbColor: colors.thumb, activeThumbColor: colors.thumb };
   return (
-    <Line style={layout.row}>
+    <Line style={[layout.row, isBare && styles.bare]}>
       {/* The words widen the thumb's target; screen readers use the switch itself. */}
       <Tappable
         role="none"
@@ -76,5 +78,6 @@ export function SwitchRow({ value, onChange, disabled, ...words }: SwitchRowProp
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.sm },
+  bare: { borderBottomWidth: 0 },
   beforeSwitch: { flex: 1, paddingRight: SPACE.md },
 });

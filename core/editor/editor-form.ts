@@ -1,12 +1,15 @@
-import { type Change, netChanges, put } from '../model/change';
+import { defaultReminderOf } from '../alerts/default-reminder';
 import { changedFields } from '../model/changed-fields';
-import { dayOfItem, resolveTiming } from '../model/item';
+import { dayOfItem, resolveTiming, type Timing } from '../model/item';
 import type { Plan } from '../model/plan';
-import type { Item } from '../model/records';
-import { oneLine } from '../model/text';
-import { putItem, removePrep } from '../series/edit-item';
+import type { Item, Settings } from '../model/records';
+import { placeInSeries, type Reach } from '../series/edit-item';
+import { originalDayOf } from '../series/ids';
+import { rhythmOf } from '../series/rule';
+import type { Day } from '../time/day';
 import { toWallTime, type Zone } from '../time/zone';
-import { formOf, type ItemForm, prepLinesOf, timingOf } from './item-form';
+import type { FormRepeat } from './form-repeat';
+import { fieldsOf, formOf, type ItemForm, prepLinesOf } from './item-form';
 
 export type EditorForm = ItemForm & Pick<Item, 'reminderOffsetMin' | 'targetCalendarId'>;
 
@@ -17,28 +20,36 @@ export interface Editing {
   form: EditorForm;
 }
 
+function repeatOf(item: Item, plan: Plan, zone: Zone): FormRepeat | null {
+  const within = placeInSeries(plan, item.id);
+  if (!within) return null;
+  const { id, date, repeat } = within.series;
+  const removed = plan.recordsUnder(id).occurrences.filter(({ status }) => status === 'removed');
+  return {
+    rule: repeat.rule,
+    zone: repeat.zone === zone || repeat.clock === null ? null : repeat.zone,
+    skipped: removed.flatMap((own) => originalDayOf(own.id) ?? []).sort(),
+    day: within.day,
+    shownOn: dayOfItem(item, zone),
+    since: date,
+  };
+}
+
 export function startEditing(item: Item, plan: Plan, zone: Zone): Editing {
   const start = item.start === null ? null : toWallTime(item.start, zone).clock;
   const form = {
-    ...formOf(item.title, { ...item, date: dayOfItem(item, zone), start }, plan.prepsOf(item.id)),
+    ...formOf({ ...item, date: dayOfItem(item, zone), start, repeat: null }, plan.prepsOf(item.id)),
+    repeat: repeatOf(item, plan, zone),
     reminderOffsetMin: item.reminderOffsetMin,
     targetCalendarId: item.targetCalendarId,
   };
   return { item, opened: form, form };
 }
 
-export function hasStart({ allDay, start }: EditorForm): boolean {
-  return !allDay && start !== null;
-}
-
-/** The default reminder comes with a start time, and goes with it. */
-export function patchedForm(
-  form: EditorForm,
-  patch: Partial<EditorForm>,
-  defaultReminderMin: number | null,
-): EditorForm {
+/** The default reminder follows the item's time and kind, and a chosen one stays. */
+export function patchedForm(form: EditorForm, patch: Partial<EditorForm>, settings: Settings, today: Day): EditorForm {
   const patched = { ...form, ...patch };
-  const usualFor = (one: EditorForm): number | null => (hasStart(one) ? defaultReminderMin : null);
+  const usualFor = (one: EditorForm): number | null => defaultReminderOf(fieldsOf(one), settings, today);
   return patched.reminderOffsetMin === usualFor(form) ? { ...patched, reminderOffsetMin: usualFor(patched) } : patched;
 }
 
@@ -46,39 +57,37 @@ export function isChanged({ opened, form }: Editing): boolean {
   return Object.keys(changedFields(opened, form)).length > 0;
 }
 
-function fieldsOf(form: EditorForm, zone: Zone) {
-  const timing = resolveTiming(timingOf(form), zone);
-  const { reminderOffsetMin, targetCalendarId } = form;
-  return { title: oneLine(form.title), timing, reminderOffsetMin, targetCalendarId };
+export function storedTimingOf(form: ItemForm, zone: Zone): Pick<Item, keyof Timing | 'span'> {
+  const fields = fieldsOf(form);
+  return { ...resolveTiming(fields, zone), span: fields.span };
 }
 
+/** The form as an item's fields. Those that say when it is change only together. */
+function storedFieldsOf(form: EditorForm, zone: Zone) {
+  const { title, kind, place, link, notes } = fieldsOf(form);
+  const { reminderOffsetMin, targetCalendarId } = form;
+  return { title, kind, place, link, notes, reminderOffsetMin, targetCalendarId, timing: storedTimingOf(form, zone) };
+}
+
+/** The item as it is stored now, with what was changed here. Its `repeat` is still the stored one. */
 export function editedItem({ item, opened, form }: Editing, plan: Plan, zone: Zone): Item {
-  const { timing, ...others } = changedFields(fieldsOf(opened, zone), fieldsOf(form, zone));
+  const { timing, ...others } = changedFields(storedFieldsOf(opened, zone), storedFieldsOf(form, zone));
   const latest = item.updatedAt === 0 ? item : (plan.find('items', item.id) ?? item);
   const isMoved = form.date !== opened.date || form.start !== opened.start;
   return { ...latest, ...others, ...timing, timeWords: isMoved ? null : latest.timeWords };
 }
 
-/** Only the records that the user changed, so that a save undoes nothing that was done elsewhere. */
-export function editingChanges(editing: Editing, plan: Plan, zone: Zone, newId: () => string): Change[] {
-  const { item, opened, form } = editing;
-  const lines = prepLinesOf(form, newId);
-  const stored = plan.prepsOf(item.id);
-  // An item that was deleted elsewhere comes back with all its prep.
-  const shown = item.updatedAt > 0 && plan.find('items', item.id) ? opened.preps : [];
-  let lastOrder = stored.at(-1)?.order ?? -1;
-  const written = lines.flatMap((line) => {
-    const before = shown.find(({ id }) => id === line.id);
-    const changed = before ? changedFields(before, line) : line;
-    if (Object.keys(changed).length === 0) return [];
-    const held = stored.find(({ id }) => id === line.id);
-    return put(
-      'preps',
-      held ? { ...held, ...changed } : { ...line, itemId: item.id, order: ++lastOrder, updatedAt: 0, deletedAt: null },
-    );
-  });
-  const removed = stored.filter(
-    ({ id }) => shown.some((line) => line.id === id) && !lines.some((line) => line.id === id),
-  );
-  return netChanges([putItem(plan, editedItem(editing, plan, zone)), ...written, ...removed.map(removePrep)], plan);
+export function changesItem({ opened, form }: Editing, zone: Zone): boolean {
+  return Object.keys(changedFields(storedFieldsOf(opened, zone), storedFieldsOf(form, zone))).length > 0;
+}
+
+/** How much of its series the changes to an occurrence could be meant for. */
+export function reachesOf(editing: Editing, zone: Zone): Reach[] {
+  const { opened, form } = editing;
+  const textsOf = (one: EditorForm): string => JSON.stringify(prepLinesOf(one, String).map(({ text }) => text));
+  const isEdited = changesItem(editing, zone) || textsOf(opened) !== textsOf(form);
+  const [before = '', after = ''] = [opened.repeat?.rule, form.repeat?.rule];
+  if (before === after && opened.targetCalendarId === form.targetCalendarId)
+    return isEdited ? ['one', 'following', 'all'] : ['one'];
+  return isEdited || rhythmOf(before) !== rhythmOf(after) ? ['following', 'all'] : ['all'];
 }

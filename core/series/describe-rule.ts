@@ -4,7 +4,7 @@ import { type Day, dayToDate } from '../time/day';
 import type { TimeWording } from '../time/wording';
 import { dayOfCompact, partsOf, type Rule, type RuleParts, WEEKDAY_CODES, weekdayCodeOf } from './rule';
 
-const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+export const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 const WORKING_WEEK = 'MO,TU,WE,TH,FR';
 const UNITS: Record<string, string> = { DAILY: 'day', WEEKLY: 'week', MONTHLY: 'month', YEARLY: 'year' };
 

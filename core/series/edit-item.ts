@@ -36,6 +36,10 @@ export function skipDay(seriesId: string, day: Day, plan?: Plan): Change {
   return ownRecord(plan, idOnDay(seriesId, day), { status: 'removed', changes: {} });
 }
 
+export function restoreDay(seriesId: string, day: Day, plan: Plan): Change {
+  return ownRecord(plan, idOnDay(seriesId, day), { status: 'planned', changes: {} });
+}
+
 /** The item as a series that keeps its clock in `zone`. It begins on the rule's first day from `from`, or from its own. */
 export function asSeries(item: Item, rule: Rule, zone: Zone, from?: Day): Series {
   const wall = item.start === null ? null : toWallTime(item.start, zone);

@@ -90,6 +90,11 @@ export function rhythmOf(rule: Rule): Rule {
   return ruleOf({ ...partsOf(rule), COUNT: undefined, UNTIL: undefined });
 }
 
+export function withEndOf(rule: Rule, rhythm: Rule): Rule {
+  const { COUNT, UNTIL } = partsOf(rule);
+  return ruleOf({ ...partsOf(rhythm), COUNT, UNTIL });
+}
+
 export function endingOn(rule: Rule, lastDay: Day): Rule {
   return ruleOf({ ...partsOf(rule), COUNT: undefined, UNTIL: compactDay(lastDay) });
 }

@@ -1,54 +1,81 @@
-import { editedItem, type Editing, editingChanges, isChanged, startEditing } from '@/core/editor/editor-form';
+import { defaultReminderOf } from '@/core/alerts/default-reminder';
+import { editingChanges, itemEditOf } from '@/core/editor/editing-changes';
+import { changesItem, editedItem, type Editing, isChanged, reachesOf, startEditing } from '@/core/editor/editor-form';
+import { startingOn } from '@/core/editor/form-times';
 import { newItem, resolveTiming } from '@/core/model/item';
 import type { Item } from '@/core/model/records';
-import { putItem, removeItem } from '@/core/series/edit-item';
+import { putItem, type Reach, removeItem } from '@/core/series/edit-item';
+import { seriesIdOf } from '@/core/series/ids';
+import { nearestOccurrence } from '@/core/series/nearest-occurrence';
 import { newId } from '@/services/ids';
 import type { StackRoutes } from '@/services/navigation';
 import { defaultTargetCalendarId } from '../calendars/default-target';
 import { useClockStore } from '../clock-store';
-import { acceptOverlapsOf } from './overlap-warning';
+import { settleOverlaps } from './overlap-warning';
 import { currentPlan, type Edit } from './plan-store';
+import { askReach } from './reach';
 import { save, saveWithUndo } from './save';
 
-/** Null when the item is no longer in the plan. */
+/** A series opens at its nearest occurrence. Null when the item is no longer in the plan. */
 export function openEditing(target: StackRoutes['Editor']): Editing | null {
   const plan = currentPlan();
-  const { zone } = useClockStore.getState();
+  const { zone, today } = useClockStore.getState();
   if ('itemId' in target) {
-    const item = plan.find('items', target.itemId);
+    const item = nearestOccurrence(plan, target.itemId, today);
     return item ? startEditing(item, plan, zone) : null;
   }
   const timing = resolveTiming({ start: null, durationMin: null, allDay: false, ...target.timing }, zone);
-  const reminderOffsetMin = timing.start === null ? null : plan.settings.defaultReminderMin;
   const blank = newItem({
     id: newId(),
     title: '',
     createdAt: Date.now(),
     ...timing,
-    reminderOffsetMin,
     targetCalendarId: defaultTargetCalendarId(),
   });
-  return startEditing(blank, plan, zone);
+  return startEditing({ ...blank, reminderOffsetMin: defaultReminderOf(blank, plan.settings, today) }, plan, zone);
 }
 
-/** False when the user went back from the overlap warning, or the save failed. */
-export async function saveEditing(editing: Editing): Promise<boolean> {
-  if (!isChanged(editing)) return true;
+/** Warns of overlaps, over the whole of a series that changes. Null if the user goes back. */
+async function settled(editing: Editing, reach: Reach): Promise<Editing | null> {
   const { zone } = useClockStore.getState();
-  const item = editedItem(editing, currentPlan(), zone);
-  if (item.status !== 'proposal' && !(await acceptOverlapsOf(item))) return false;
-  const edit: Edit = (plan) => editingChanges(editing, plan, zone, newId);
-  return item.updatedAt === 0 ? saveWithUndo(`Added “${item.title}”`, edit, new Set([item.id])) : save(edit);
+  const { item, opened, form } = editing;
+  if (item.status === 'proposal' || (!changesItem(editing, zone) && opened.repeat?.rule === form.repeat?.rule))
+    return editing;
+  const { changes, itemId } = itemEditOf(editing, currentPlan(), zone, newId, reach);
+  const stored = changes.find(({ collection, id }) => collection === 'items' && id === itemId)?.record as
+    Item | undefined;
+  const candidate = stored ?? editedItem(editing, currentPlan(), zone);
+  const [answer] = (await settleOverlaps([candidate], reach === 'one' ? [] : [seriesIdOf(item.id)])) ?? [];
+  if (!answer?.start || answer.start === candidate.start) return answer ? editing : null;
+  return { ...editing, form: { ...form, ...startingOn(form, answer.start, zone) } };
 }
 
-export function deleteItem({ id, title }: Item): Promise<boolean> {
-  return saveWithUndo(`Deleted “${title}”`, (plan) => removeItem(plan, id));
+/** False when the user went back from a question, or the save failed. */
+export async function saveEditing(typed: Editing): Promise<boolean> {
+  if (!isChanged(typed)) return true;
+  const { zone } = useClockStore.getState();
+  const { item } = typed;
+  const reach = await askReach(item, { title: `Change “${item.title}”?` }, reachesOf(typed, zone));
+  const editing = reach && (await settled(typed, reach));
+  if (!editing) return false;
+  const edit: Edit = (plan) => editingChanges(editing, plan, zone, newId, reach);
+  const { title } = editedItem(editing, currentPlan(), zone);
+  if (item.updatedAt === 0) return saveWithUndo(`Added “${title}”`, edit, new Set([item.id]));
+  return reach === 'one' ? save(edit) : saveWithUndo(`Changed “${title}”`, edit);
 }
 
+export async function deleteItem(item: Item): Promise<boolean> {
+  const reach = await askReach(item, { title: `Delete “${item.title}”?` });
+  return reach !== null && saveWithUndo(`Deleted “${item.title}”`, (plan) => removeItem(plan, item.id, reach));
+}
+
+/** It goes to today's list of what is not yet scheduled. */
 export function moveToToday({ id, title }: Item): Promise<boolean> {
   const { today } = useClockStore.getState();
   return saveWithUndo(`Moved “${title}” to today`, (plan) => {
     const item = plan.find('items', id);
-    return item ? [putItem(plan, { ...item, date: today, start: null, span: null, timeWords: null })] : [];
+    return item
+      ? [putItem(plan, { ...item, date: today, start: null, allDay: false, span: null, timeWords: null })]
+      : [];
   });
 }

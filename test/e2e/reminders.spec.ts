@@ -14,6 +14,7 @@ test('check 9: the first saved reminder asks permission; denied, the item is sav
 }) => {
   await openApp(page, { stored: { items: [anItem('Lunch with Jo', `${TODAY} 12:15`)] } });
   await group(page, 'Today').getByRole('button').click();
+  await button(page, 'Reminder: None').click();
   await page.getByRole('radio', { name: '30 min' }).click();
   const [question] = await Promise.all([nextPrompt(page, 'dismiss'), button(page, 'Save').click()]);
   expect(question).toMatch(/Allow Dayleaf to send you notifications/);
@@ -22,7 +23,7 @@ test('check 9: the first saved reminder asks permission; denied, the item is sav
   expect(await reminders(page)).toEqual([]);
 
   await group(page, 'Today').getByRole('button').click();
-  await expect(page.getByRole('radio', { name: '30 min' })).toBeChecked();
+  await expect(button(page, 'Reminder: 30 min before')).toBeVisible();
   await expect(screen(page)).toContainText('Won’t ring until you allow notifications');
 
   await Promise.all([nextPrompt(page, 'accept'), button(banner, 'Open system settings').click()]);
