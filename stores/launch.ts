@@ -1,12 +1,14 @@
 import { watchArrivals } from '@/services/shares/watch';
 import { startBilling } from './account/billing-store';
+import { startJoining } from './account/joining';
+import { startAccount } from './account/start';
 import { followAlertTaps, startAlerts } from './alerts/start';
 import { startCalendars } from './calendars/start';
 import { startDraft } from './capture/draft-store';
 import { startClock } from './clock-store';
-import { startAccount } from './cloud/account-store';
 import { startCloudText } from './cloud/cloud-text-store';
 import { startEntitlement } from './cloud/entitlement-store';
+import { startSignIn } from './cloud/sign-in-store';
 import { startUnansweredAttempts } from './cloud/unanswered-attempts';
 import { startUpgradePrompt } from './cloud/upgrade-prompt-store';
 import { type Features, runFeatures, useLaunchStore } from './features';
@@ -36,6 +38,8 @@ const FEATURES: Features = {
     startEntitlement,
   ],
   afterFirstScreen: [
+    startJoining,
+    startSignIn,
     startTimeline,
     startAlerts,
     startShares,

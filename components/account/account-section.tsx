@@ -9,6 +9,7 @@ import { LinkRow } from '../ui/rows';
 import { Section } from '../ui/section';
 import { AllowanceLine } from './allowance-line';
 import { FactLine } from './fact-line';
+import { OtherPlans } from './other-plans';
 
 function AccountLink(): ReactNode {
   const account = useAccountStore((state) => state.account);
@@ -32,6 +33,7 @@ export function AccountSection(): ReactNode {
         <>
           <AccountLink />
           <AllowanceLine />
+          <OtherPlans />
         </>
       ) : (
         <FactLine

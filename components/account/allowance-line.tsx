@@ -1,13 +1,9 @@
-import { useFocusEffect } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { Allowance } from '@/core/cloud/quota';
 import { describeAllowance } from '@/core/cloud/wording';
 import { dayOf, type Instant } from '@/core/time/zone';
-import { useAllowance } from '@/hooks/use-allowance';
+import { useFreshAllowance } from '@/hooks/use-allowance';
 import { useWording, useZone } from '@/hooks/use-clock';
-import { onReturnToApp } from '@/services/app-state';
-import { currentAccount } from '@/stores/cloud/account-store';
-import { refreshEntitlement } from '@/stores/cloud/entitlement-store';
 import { FactLine } from './fact-line';
 
 const PLAN_NAMES = { monthly: 'Monthly subscription', yearly: 'Yearly subscription' };
@@ -25,18 +21,10 @@ function detailOf(allowance: Allowance, dateOf: (instant: Instant) => string): s
   }
 }
 
-/** Another device or the store's own page may have changed an account's runs. */
-function keepFresh(): () => void {
-  const refresh = (): unknown => currentAccount() && refreshEntitlement();
-  refresh();
-  return onReturnToApp(refresh);
-}
-
 export function AllowanceLine(): ReactNode {
-  const allowance = useAllowance();
+  const allowance = useFreshAllowance();
   const wording = useWording();
   const zone = useZone();
-  useFocusEffect(keepFresh);
   return (
     <FactLine
       icon="zap"

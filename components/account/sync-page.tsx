@@ -3,10 +3,9 @@ import type { ColorName } from '@/constants/theme';
 import { describeSync, type SyncStatus, type SyncTrouble } from '@/core/sync/status';
 import { dayOf } from '@/core/time/zone';
 import { useWording, useZone } from '@/hooks/use-clock';
-import { askAboutForeignPlan } from '@/stores/sync/foreign-plan';
 import { switchSync, syncNow } from '@/stores/sync/sync';
 import { useSyncStore } from '@/stores/sync/sync-store';
-import { Button, IconButton } from '../ui/button';
+import { IconButton } from '../ui/button';
 import type { IconName } from '../ui/icon';
 import { Page, PageHeader } from '../ui/page';
 import { SwitchRow } from '../ui/rows';
@@ -16,13 +15,11 @@ const SIGNS: Record<SyncStatus['phase'], { icon: IconName; color: ColorName }> =
   syncing: { icon: 'upload-cloud', color: 'tint' },
   synced: { icon: 'check-circle', color: 'done' },
   pending: { icon: 'clock', color: 'warning' },
-  held: { icon: 'pause-circle', color: 'warning' },
   off: { icon: 'cloud-off', color: 'muted' },
 };
 
-const DETAILS: Record<SyncTrouble | 'syncing' | 'held' | 'off', string> = {
+const DETAILS: Record<SyncTrouble | 'syncing' | 'off', string> = {
   syncing: 'You can carry on meanwhile',
-  held: 'This plan is from another account',
   off: 'Changes stay on this device',
   unreachable: 'No connection. Dayleaf will try again by itself.',
   refused: 'The server refused. Nothing is lost, and Dayleaf will try again.',
@@ -38,12 +35,8 @@ function StatusLine({ status }: { status: SyncStatus }): ReactNode {
       : DETAILS[status.phase === 'pending' ? status.trouble : status.phase];
   return (
     <FactLine {...SIGNS[status.phase]} label={describeSync(status)} detail={detail}>
-      {status.phase === 'held' ? (
-        <Button kind="quiet" label="Review" onPress={askAboutForeignPlan} />
-      ) : (
-        status.phase !== 'off' && (
-          <IconButton icon="refresh-cw" label="Sync now" disabled={status.phase === 'syncing'} onPress={syncNow} />
-        )
+      {status.phase !== 'off' && (
+        <IconButton icon="refresh-cw" label="Sync now" disabled={status.phase === 'syncing'} onPress={syncNow} />
       )}
     </FactLine>
   );
@@ -56,9 +49,7 @@ export function SyncPage({ email }: { email: string }): ReactNode {
       <PageHeader title="Sync" />
       <FactLine icon="mail" label={email} detail="Use this address on your other devices" />
       <StatusLine status={status} />
-      {status.phase !== 'held' && (
-        <SwitchRow label="Sync this device" value={status.phase !== 'off'} onChange={switchSync} />
-      )}
+      <SwitchRow label="Sync this device" value={status.phase !== 'off'} onChange={switchSync} />
     </Page>
   );
 }

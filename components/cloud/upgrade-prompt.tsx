@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { QUOTA } from '@/core/cloud/quota';
 import { describeAllowance } from '@/core/cloud/wording';
 import { dayOf } from '@/core/time/zone';
-import { useAllowance } from '@/hooks/use-allowance';
+import { useFreshAllowance } from '@/hooks/use-allowance';
 import { useWording, useZone } from '@/hooks/use-clock';
 import { closeUpgradePrompt, useUpgradePromptStore } from '@/stores/cloud/upgrade-prompt-store';
 import { useQuestionStore } from '@/stores/question-store';
@@ -20,7 +20,7 @@ export function UpgradePrompt(): ReactNode {
 }
 
 function OpenPrompt(): ReactNode {
-  const allowance = useAllowance();
+  const allowance = useFreshAllowance();
   const wording = useWording();
   const zone = useZone();
   const isSubscriber = allowance.kind === 'subscription';

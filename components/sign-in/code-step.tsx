@@ -1,19 +1,26 @@
 import type { ReactNode } from 'react';
 import { CODE } from '@/core/cloud/sign-in';
-import { changeAddress, checkCode, type SentCode, typeCode, useSignInStore } from '@/stores/cloud/sign-in-store';
+import { changeAddress, checkCode, typeCode } from '@/stores/account/sign-in';
+import { type AwaitedCode, useSignInStore } from '@/stores/cloud/sign-in-store';
 import { Button } from '../ui/button';
 import { Column } from '../ui/layout';
 import { Text } from '../ui/text';
 import { CodeField } from './code-field';
 import { ResendButton } from './resend-button';
 
-export function CodeStep({ sent }: { sent: SentCode }): ReactNode {
+const OPENINGS: Record<AwaitedCode['mail'], string> = {
+  first: 'We sent a code to',
+  again: 'We sent a new code to',
+  earlier: 'No new code was sent. Use the latest one that went to',
+};
+
+export function CodeStep({ awaited }: { awaited: AwaitedCode }): ReactNode {
   const { code, error, busyWith } = useSignInStore();
   return (
     <>
       <Text aria-live="polite">
-        We sent a {sent.isResend ? 'new code' : 'code'} to{'\n'}
-        <Text variant="strong">{sent.to}</Text>
+        {`${OPENINGS[awaited.mail]}\n`}
+        <Text variant="strong">{awaited.to}</Text>
       </Text>
       <CodeField
         code={code}
@@ -23,7 +30,7 @@ export function CodeStep({ sent }: { sent: SentCode }): ReactNode {
       />
       <Column gap="xs">
         <Button label="Sign in" isBusy={busyWith === 'checking'} onPress={checkCode} />
-        <ResendButton key={sent.resendAt} resendAt={sent.resendAt} isBusy={busyWith === 'sending'} />
+        <ResendButton key={awaited.resendAt} resendAt={awaited.resendAt} isBusy={busyWith === 'sending'} />
         <Button kind="quiet" label="Use another address" disabled={busyWith !== null} onPress={changeAddress} />
       </Column>
     </>

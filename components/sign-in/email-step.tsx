@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIZE, SPACE } from '@/constants/theme';
 import { CODE } from '@/core/cloud/sign-in';
-import { sendCode, typeEmail, useSignInStore } from '@/stores/cloud/sign-in-store';
+import { enterEarlierCode, sendCode, typeEmail } from '@/stores/account/sign-in';
+import { useSignInStore } from '@/stores/cloud/sign-in-store';
 import { Button } from '../ui/button';
 import { TextField } from '../ui/field';
 import { Icon, type IconName } from '../ui/icon';
-import { layout } from '../ui/layout';
+import { Column, layout } from '../ui/layout';
 import { Line } from '../ui/page';
 import { Text } from '../ui/text';
 
@@ -36,7 +37,10 @@ export function EmailStep({ reason }: { reason: string }): ReactNode {
         autoCorrect={false}
         autoFocus
       />
-      <Button label="Send code" isBusy={busyWith === 'sending'} onPress={sendCode} />
+      <Column gap="xs">
+        <Button label="Send code" isBusy={busyWith === 'sending'} onPress={sendCode} />
+        <Button kind="quiet" label="I already have a code" disabled={busyWith !== null} onPress={enterEarlierCode} />
+      </Column>
       <View>
         {TERMS.map(({ icon, text }) => (
           <Line key={icon} style={[layout.row, styles.term]}>

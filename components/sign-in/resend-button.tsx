@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIZE } from '@/constants/theme';
 import type { Instant } from '@/core/time/zone';
-import { sendCode } from '@/stores/cloud/sign-in-store';
+import { sendCode } from '@/stores/account/sign-in';
 import { Button } from '../ui/button';
 import { Text } from '../ui/text';
 

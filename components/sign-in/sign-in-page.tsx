@@ -14,7 +14,7 @@ import { EmailStep } from './email-step';
 const USUAL_REASON = 'Sign in to read photos and to have your plan on all your devices.';
 
 export function SignInPage({ reason = USUAL_REASON }: { reason?: string }): ReactNode {
-  const sent = useSignInStore((state) => state.sent);
+  const awaited = useSignInStore((state) => state.awaited);
   if (!isCloudSetUp()) {
     return (
       <Page>
@@ -31,12 +31,12 @@ export function SignInPage({ reason = USUAL_REASON }: { reason?: string }): Reac
   return (
     <Page>
       <Column gap="lg">
-        <PageHeader title={sent ? 'Check your mail' : 'Your e-mail'}>
+        <PageHeader title={awaited ? 'Check your mail' : 'Your e-mail'}>
           <Text variant="capitals" color="muted">
-            {sent ? 2 : 1}&nbsp;of&nbsp;2
+            {awaited ? 2 : 1}&nbsp;of&nbsp;2
           </Text>
         </PageHeader>
-        {sent ? <CodeStep sent={sent} /> : <EmailStep reason={reason} />}
+        {awaited ? <CodeStep awaited={awaited} /> : <EmailStep reason={reason} />}
       </Column>
     </Page>
   );

@@ -31,6 +31,7 @@ test.each([
   [trial(19), START + 14 * DAY_MS - 1, 'Free trial: 1 run and 1 day left'],
   [trial(0), START + 14 * DAY_MS, 'Your free trial has ended'],
   [trial(20), START, 'Your free trial has ended'],
+  [{ ...subscribed(100), trialSuccessCount: 8 }, START, 'This month’s 100 are used · 12 spare runs left'],
   [subscribed(100), at('2027-02-28T08:59'), '0 of 100 runs left this month'],
   [subscribed(100), at('2027-02-28T09:00'), '100 of 100 runs left this month'],
   [subscribed(3, START + DAY_MS), START + DAY_MS, 'Your subscription has ended'],
@@ -55,9 +56,9 @@ test("renewing or changing a plan keeps the month's count, and returning after a
 });
 
 test("a guest's runs are added to an account's trial, which keeps its own start and plan", () => {
-  expect(absorbTrial(trial(5), trial(4, START + DAY_MS), 0)).toEqual(trial(9));
-  expect(absorbTrial(NO_ENTITLEMENT, trial(4), 0)).toEqual(trial(4));
-  expect(absorbTrial(subscribed(7), trial(4), 0)).toEqual(subscribed(7));
+  expect(absorbTrial(trial(5), trial(4, START + DAY_MS))).toEqual(trial(9));
+  expect(absorbTrial(NO_ENTITLEMENT, trial(4))).toEqual(trial(4));
+  expect(absorbTrial(subscribed(7), trial(4))).toEqual(subscribed(7));
 });
 
 test('however runs are spread, a trial gives at most 20 and a billing month exactly what was asked, up to 100', () => {

@@ -29,7 +29,8 @@ export type PaidPlan = 'monthly' | 'yearly';
 /** What pays for the next run, and how much of it is left. */
 export type Allowance =
   | { kind: 'trial'; runsLeft: number; daysLeft: number; started: boolean }
-  | { kind: 'subscription'; runsLeft: number; plan: PaidPlan; resetsAt: Instant }
+  /** Once a month's runs are used, what is left of a trial still serves. */
+  | { kind: 'subscription'; runsLeft: number; plan: PaidPlan; resetsAt: Instant; isOnTrialRuns?: true }
   | { kind: 'ended'; runsLeft: 0; was: 'trial' | 'subscription' };
 
 export const NO_ENTITLEMENT: Entitlement = entitlementSchema.parse({});
@@ -86,7 +87,8 @@ export function allowanceOf(entitlement: Entitlement, now: Instant): Allowance {
     return trial ?? { kind: 'ended', runsLeft: 0, was: everPaid ? 'subscription' : 'trial' };
   }
   const runsLeft = Math.max(0, QUOTA.monthlyRuns - month.used);
-  return runsLeft === 0 && trial ? trial : { kind: 'subscription', runsLeft, plan: month.plan, resetsAt: month.end };
+  const subscription = { kind: 'subscription', runsLeft, plan: month.plan, resetsAt: month.end } as const;
+  return runsLeft === 0 && trial ? { ...subscription, runsLeft: trial.runsLeft, isOnTrialRuns: true } : subscription;
 }
 
 /** Starts the trial at the first submission. One that the device has already begun carries on instead. */
@@ -113,13 +115,15 @@ export function refundRun(entitlement: Entitlement, wasTrialRun: boolean): Entit
   return { ...entitlement, [counter]: Math.max(0, entitlement[counter] - 1) };
 }
 
-/** Moves a guest's trial into an account. `carriedRuns` were made before the guest existed, so they are not new. */
-export function absorbTrial(account: Entitlement, guest: Trial, carriedRuns: number): Entitlement {
+/** Adds a guest's own use of the trial to an account's. */
+export function absorbTrial(account: Entitlement, guest: Trial): Entitlement {
   if (guest.trialStartedAt === null) return account;
   if (account.trialStartedAt === null) return startTrial(account, guest, guest.trialStartedAt);
-  const together = account.trialSuccessCount + guest.trialSuccessCount - carriedRuns;
+  const together = account.trialSuccessCount + guest.trialSuccessCount;
   return { ...account, trialSuccessCount: Math.min(together, QUOTA.trialRuns) };
 }
+
+export const trialOnly = (trial: Trial): Entitlement => absorbTrial(NO_ENTITLEMENT, trial);
 
 /** Starts, renews or changes a plan. A running one keeps its billing day and this month's count. */
 export function withPlan(

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { idSchema } from '../model/fields';
 import { defineEndpoint } from './endpoint';
 
 export const CODE = { digits: 6, lifeMin: 10, resendAfterSec: 30, maxTries: 5 } as const;
@@ -34,7 +35,14 @@ export const requestCodeEndpoint = defineEndpoint({
 export const verifyCodeEndpoint = defineEndpoint({
   name: 'verifyCode',
   access: 'anyone',
-  request: z.object({ email: emailSchema, code: z.string().check(z.length(CODE.digits), z.regex(/^\d+$/)) }),
+  request: z.object({
+    email: emailSchema,
+    code: z.string().check(z.length(CODE.digits), z.regex(/^\d+$/)),
+    /** Random, and known only to one device. With it, a code whose reply was lost works again. */
+    retryKey: z.optional(idSchema),
+    /** False where the guest who calls may be somebody else, whose trial use and calendar link stay theirs. */
+    bringsGuest: z.optional(z.boolean()),
+  }),
   response: z.object({ token: z.string(), account: accountSchema }),
   failures: ['wrong-code', 'code-expired', 'too-many-tries'],
 });

@@ -75,7 +75,9 @@ export function describeAllowance(allowance: Allowance): string {
         ? `Free trial: ${runs} and ${countOf(allowance.daysLeft, 'day')} left`
         : `Free trial: ${runs} over ${countOf(QUOTA.trialDays, 'day')}`;
     case 'subscription':
-      return `${allowance.runsLeft} of ${QUOTA.monthlyRuns} runs left this month`;
+      return allowance.isOnTrialRuns
+        ? `This month’s ${QUOTA.monthlyRuns} are used · ${countOf(allowance.runsLeft, 'spare run')} left`
+        : `${allowance.runsLeft} of ${QUOTA.monthlyRuns} runs left this month`;
     case 'ended':
       return allowance.was === 'trial' ? 'Your free trial has ended' : 'Your subscription has ended';
   }

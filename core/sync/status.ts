@@ -5,12 +5,10 @@ export type SyncTrouble = 'unreachable' | 'refused' | 'storage';
 
 export type SyncStatus =
   | { phase: 'syncing' | 'off' }
-  /** The plan on this device was last synced with another account. */
-  | { phase: 'held' }
   | { phase: 'synced'; at: Instant }
   | { phase: 'pending'; unsent: number; trouble: SyncTrouble };
 
-const HEADLINES = { syncing: 'Syncing…', synced: 'Synced', off: 'Sync is off', held: 'Sync is paused' };
+const HEADLINES = { syncing: 'Syncing…', synced: 'Synced', off: 'Sync is off' };
 
 export function describeSync(status: SyncStatus): string {
   if (status.phase !== 'pending') return HEADLINES[status.phase];

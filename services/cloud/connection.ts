@@ -1,46 +1,70 @@
 import { CALL_TIMEOUT_MS, type CloudResult } from '@/core/cloud/endpoint';
-import type { AccountKeeper, Cloud } from './firebase';
-import { cloudSettings, isCloudSetUp } from './settings';
+import { logged } from '../log';
+import { currentProfileId, untilSwitch } from '../storage/profile';
+import type { Cloud } from './firebase';
+import { type CloudSettings, cloudSettings } from './settings';
 
 export type { Cloud };
 
-let keeper: AccountKeeper | undefined;
-let loading: Promise<Cloud> | undefined;
+type Work<Value> = (cloud: Cloud) => Promise<Value>;
 
-export function setAccountKeeper(accountKeeper: AccountKeeper): void {
-  keeper = accountKeeper;
+/** Each profile has a Firebase session of its own, so no call can go out under another person's name. */
+const clouds = new Map<string, Promise<Cloud>>();
+/** By profile id, for a profile whose account is signed in. */
+const lossListeners = new Map<string, () => void>();
+
+/** Says that the person in view is signed in, until the returned function is called. */
+export function expectSession(onLost: () => void): () => void {
+  const profileId = currentProfileId();
+  lossListeners.set(profileId, onLost);
+  return () => lossListeners.delete(profileId);
 }
 
-/** Loads Firebase at first need. Rejects where the cloud isn't set up, or the web build can't fetch the code. */
-async function loadCloud(): Promise<Cloud> {
-  const settings = cloudSettings();
-  if (!settings) throw new Error('This build has no Firebase settings.');
-  loading ??= import('./firebase').then(
-    ({ connect }) => connect(settings, keeper),
-    (error: unknown) => {
-      loading = undefined;
-      throw error;
-    },
-  );
-  return loading;
+/** Loads Firebase at first need. Rejects where the web build can't fetch the code. */
+function loadCloud(settings: CloudSettings, profileId: string): Promise<Cloud> {
+  const keeper = { hasAccount: lossListeners.has(profileId), onAccountLost: () => lossListeners.get(profileId)?.() };
+  const cloud =
+    clouds.get(profileId) ??
+    import('./firebase').then(
+      ({ connect }) => connect(settings, profileId, keeper),
+      (error: unknown) => {
+        clouds.delete(profileId);
+        throw error;
+      },
+    );
+  clouds.set(profileId, cloud);
+  return cloud;
 }
 
-async function attempt<Value>(work: (cloud: Cloud) => Promise<Value>): Promise<CloudResult<Value, string>> {
-  if (!isCloudSetUp()) return { ok: false, reason: 'not-set-up' };
-  const cloud = await loadCloud().catch(() => null);
-  if (!cloud) return { ok: false, reason: 'offline' };
-  return work(cloud).then((value) => ({ ok: true, value }), cloud.failureOf);
-}
-
-/** Runs work against Firebase within a time limit. It never rejects: a failure comes back by name. */
-export function withCloud<Value>(
-  work: (cloud: Cloud) => Promise<Value>,
+/** Runs work against a profile's session within a time limit. It never rejects: a failure comes back by name. */
+export function withCloudOf<Value>(
+  profileId: string,
+  work: Work<Value>,
   timeoutMs: number = CALL_TIMEOUT_MS,
+  stopped?: AbortSignal,
 ): Promise<CloudResult<Value, string>> {
+  async function attempt(): Promise<CloudResult<Value, string>> {
+    const settings = cloudSettings();
+    if (!settings) return { ok: false, reason: 'not-set-up' };
+    const cloud = !stopped?.aborted && (await loadCloud(settings, profileId).catch(logged('loading Firebase')));
+    if (!cloud || stopped?.aborted) return { ok: false, reason: 'offline' };
+    return work(cloud).then((value) => ({ ok: true, value }), cloud.failureOf);
+  }
+
   return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve({ ok: false, reason: 'timeout' }), timeoutMs);
-    attempt(work)
-      .then(resolve)
-      .finally(() => clearTimeout(timer));
+    const end = (result: CloudResult<Value, string>): void => {
+      clearTimeout(timer);
+      stopped?.removeEventListener('abort', giveUp);
+      resolve(result);
+    };
+    const giveUp = (): void => end({ ok: false, reason: 'timeout' });
+    const timer = setTimeout(giveUp, timeoutMs);
+    stopped?.addEventListener('abort', giveUp);
+    void attempt().then(end);
   });
+}
+
+/** For the person in view. A change of account ends the wait at once, so that no reply reaches the next person. */
+export function withCloud<Value>(work: Work<Value>, timeoutMs?: number): Promise<CloudResult<Value, string>> {
+  return withCloudOf(currentProfileId(), work, timeoutMs, untilSwitch());
 }

@@ -12,6 +12,7 @@ import * as firestore from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, FunctionsError, getFunctions, httpsCallable } from 'firebase/functions';
 import { type Access, type CloudFailure, type CommonFailure, refusalSchema } from '@/core/cloud/endpoint';
 import { createQueue } from '../queue';
+import { FIRST_PROFILE } from '../storage/keys';
 import { persistence } from './persistence';
 import type { CloudSettings } from './settings';
 
@@ -28,8 +29,8 @@ export interface Cloud {
 }
 
 /** The app's own record of who is signed in, which Firebase's session is kept in step with. */
-export interface AccountKeeper {
-  hasAccount(): boolean;
+interface AccountKeeper {
+  hasAccount: boolean;
   onAccountLost(): void;
 }
 
@@ -50,9 +51,11 @@ function failureOf(error: unknown): CloudFailure<string> {
 
 export async function connect(
   { region, emulatorHost, ...options }: CloudSettings,
-  keeper: AccountKeeper | undefined,
+  profileId: string,
+  keeper: AccountKeeper,
 ): Promise<Cloud> {
-  const app = initializeApp(options);
+  // Firebase keeps a session under its app's name, and version 1.0 gave none.
+  const app = initializeApp(options, profileId === FIRST_PROFILE ? undefined : profileId);
   const auth = initializeAuth(app, { persistence });
   const db = firestore.getFirestore(app);
   const functions = getFunctions(app, region);
@@ -63,9 +66,9 @@ export async function connect(
   }
   await auth.authStateReady();
   // The user signed out while this code could not be fetched.
-  if (auth.currentUser?.isAnonymous === false && keeper?.hasAccount() === false) await auth.signOut();
+  if (auth.currentUser?.isAnonymous === false && !keeper.hasAccount) await auth.signOut();
   onAuthStateChanged(auth, (user) => {
-    if (!user || user.isAnonymous) keeper?.onAccountLost();
+    if (!user || user.isAnonymous) keeper.onAccountLost();
   });
 
   // In turn, so that two calls make one guest, and a late guest never replaces an account.

@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Entry } from '@/core/model/entry';
 import { DAY_MS } from '@/core/time/clock';
 import { newId } from '../ids';
-import { KEY_PREFIX } from './keys';
 import { packPieces, unpackPiece } from './piece';
 import { setAside } from './set-aside';
 import { reportTrouble } from './trouble';
@@ -19,8 +18,10 @@ export class Journal {
   private readonly damaged = new Map<string, string>();
   private readonly applied = new Set<string>();
 
+  constructor(private readonly prefix: string) {}
+
   async write(entries: readonly Entry[]): Promise<void> {
-    const commit = `${KEY_PREFIX.journal}${Date.now()}-${newId()}`;
+    const commit = `${this.prefix}${Date.now()}-${newId()}`;
     const rows = packPieces(entries, PART_CHARS).map((part, index, parts): [string, string] => [
       `${commit}/${index + 1}/${parts.length}`,
       part,
@@ -37,7 +38,7 @@ export class Journal {
 
   /** Takes one stored part. Returns its commit's entries once that is whole. */
   readPart(key: string, part: string): Entry[] {
-    const [commit = '', , partCount] = key.slice(KEY_PREFIX.journal.length).split('/');
+    const [commit = '', , partCount] = key.slice(this.prefix.length).split('/');
     const parts = (this.partial.get(commit) ?? new Map<string, string>()).set(key, part);
     this.partial.set(commit, parts);
     if (parts.size !== Number(partCount)) return [];

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import * as z from 'zod/mini';
 import { resolveTiming } from '@/core/model/item';
 import { daysFrom, shiftDay } from '@/core/time/day';
-import { sampleEntries, storedRows } from '@/dev/sample-plan';
+import { storedRows } from '@/dev/sample-plan';
 import formatOne from '@/test/fixtures/stored-format-1.json';
 import { clocks, durations, SEEDED, zonedDays } from '@/test/support/arbitraries';
 import { diaryWith } from '@/test/support/diary';

@@ -3,36 +3,41 @@ import { groupBy } from '@/core/model/collections';
 import type { Entry } from '@/core/model/entry';
 import { createQueue, forEachWithPauses } from '../queue';
 import { Journal } from './journal';
-import { KEY_PREFIX, shelfOfKey } from './keys';
+import { KEY_PREFIX, type KeyPrefixes, keysUnder, prefixesOf, shelfOfKey } from './keys';
+import { currentProfileId } from './profile';
 import { RecordIndex } from './record-index';
 import { settleShelf } from './settle-shelf';
 
 const READ_TRIES = 3;
 
-async function keysUnder(...prefixes: string[]): Promise<string[]> {
-  return (await AsyncStorage.getAllKeys()).filter((key) => prefixes.some((prefix) => key.startsWith(prefix)));
-}
-
-async function readRows(triesLeft = READ_TRIES): Promise<readonly (readonly [string, string | null])[]> {
-  const keys = await keysUnder(KEY_PREFIX.shelf, KEY_PREFIX.journal);
+async function readRows(
+  prefixes: KeyPrefixes,
+  triesLeft = READ_TRIES,
+): Promise<readonly (readonly [string, string | null])[]> {
+  const keys = await keysUnder(prefixes.shelf, prefixes.journal);
   const rows = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
   // A piece that vanished was just replaced by another tab.
-  return triesLeft > 1 && rows.some(([, value]) => value === null) ? readRows(triesLeft - 1) : rows;
+  return triesLeft > 1 && rows.some(([, value]) => value === null) ? readRows(prefixes, triesLeft - 1) : rows;
 }
 
 /** The plan on AsyncStorage. A save goes to the journal; settling later moves it to its shelves. */
 export class PlanStorage {
   index = new RecordIndex();
-  private journal = new Journal();
+  private prefixes = KEY_PREFIX;
+  private isClosed = false;
+  private journal = new Journal(KEY_PREFIX.journal);
   private readonly inTurn = createQueue();
   private readonly settleInTurn = createQueue();
 
-  async open(): Promise<void> {
-    const rows = await readRows();
-    this.forget();
+  async open(profileId: string = currentProfileId()): Promise<void> {
+    this.prefixes = prefixesOf(profileId);
+    const rows = await readRows(this.prefixes);
+    this.index = new RecordIndex();
+    this.journal = new Journal(this.prefixes.journal);
+    this.isClosed = false;
     const journalled = rows.flatMap(([key, value]) => {
       if (value === null) return [];
-      if (key.startsWith(KEY_PREFIX.journal)) return this.journal.readPart(key, value);
+      if (key.startsWith(this.prefixes.journal)) return this.journal.readPart(key, value);
       this.index.addPiece(shelfOfKey(key), value);
       return [];
     });
@@ -42,6 +47,7 @@ export class PlanStorage {
   /** Saves all of the entries or none. They are worked out in turn, so they build on every earlier save. */
   save(entriesToSave: () => Entry[] | Promise<Entry[]>): Promise<Entry[]> {
     return this.inTurn(async () => {
+      if (this.isClosed) throw new Error('The plan is closed.');
       const entries = await entriesToSave();
       if (entries.length > 0) await this.journal.write(entries);
       for (const entry of entries) this.index.admit(entry);
@@ -54,9 +60,9 @@ export class PlanStorage {
       const [spentKeys, shelves] = await this.inTurn(
         async () => [this.journal.spentKeys(), [...this.index.unsettled]] as const,
       );
-      const storedKeys = groupBy(shelves.length > 0 ? await keysUnder(KEY_PREFIX.shelf) : [], shelfOfKey);
+      const storedKeys = groupBy(shelves.length > 0 ? await keysUnder(this.prefixes.shelf) : [], shelfOfKey);
       await forEachWithPauses(shelves, (shelf) =>
-        this.inTurn(() => settleShelf(this.index, shelf, storedKeys.get(shelf) ?? [])),
+        this.inTurn(() => settleShelf(this.index, this.prefixes.shelf, shelf, storedKeys.get(shelf) ?? [])),
       );
       await this.journal.discard(spentKeys);
     });
@@ -64,12 +70,12 @@ export class PlanStorage {
 
   /** Returns the entries that another tab's write brought. */
   follow(key: string, value: string): Entry[] {
-    return key.startsWith(KEY_PREFIX.journal) ? this.admitJournalled(this.journal.readPart(key, value)) : [];
+    return key.startsWith(this.prefixes.journal) ? this.admitJournalled(this.journal.readPart(key, value)) : [];
   }
 
-  /** Waits for the saves and the settling that are under way. */
-  finish(): Promise<void> {
-    return this.settleInTurn(() => this.inTurn(async () => undefined));
+  /** Waits for the saves and the settling that are under way, and refuses later saves. */
+  close(): Promise<void> {
+    return this.settleInTurn(() => this.inTurn(async () => void (this.isClosed = true)));
   }
 
   private admitJournalled(entries: Entry[]): Entry[] {
@@ -77,10 +83,5 @@ export class PlanStorage {
     const winners = this.index.winnersAmong(entries);
     for (const entry of entries) this.index.admit(entry);
     return winners;
-  }
-
-  private forget(): void {
-    this.index = new RecordIndex();
-    this.journal = new Journal();
   }
 }

@@ -1,12 +1,12 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand';
-import { newId } from '../ids';
-import { KEY_PREFIX, WIPED_KEY } from './keys';
+import { FIRST_PROFILE } from './keys';
 
-const OF_THE_DEVICE = ['account', 'entitlement', 'welcomed'].map((name) => KEY_PREFIX.value + name);
+const inView = createStore(() => ({ id: FIRST_PROFILE, opening: new AbortController() }));
 
-/** A profile is all that one person keeps on this device. */
-const inView = createStore(() => ({ opening: new AbortController() }));
+/** Names the storage, and the Firebase session, of the person in view. */
+export function currentProfileId(): string {
+  return inView.getState().id;
+}
 
 /**
  * Aborts when the person in view changes, or their plan is erased. Take it before a wait that no stop can end, such as
@@ -20,14 +20,6 @@ export function closeProfile(): void {
   inView.getState().opening.abort();
 }
 
-export function openProfile(): void {
-  inView.setState({ opening: new AbortController() });
-}
-
-export async function eraseProfile(): Promise<void> {
-  const keys = (await AsyncStorage.getAllKeys()).filter(
-    (key) => Object.values(KEY_PREFIX).some((prefix) => key.startsWith(prefix)) && !OF_THE_DEVICE.includes(key),
-  );
-  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
-  await AsyncStorage.setItem(WIPED_KEY, newId());
+export function openProfile(id: string): void {
+  inView.setState({ id, opening: new AbortController() });
 }

@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { newId } from '../ids';
-import { KEY_PREFIX } from './keys';
+import { FIRST_PROFILE, prefixesOf, profileOfKey } from './keys';
 
 /** Keeps a copy of unreadable data under a key that nothing else writes. */
 export function setAside(key: string, stored: string): Promise<void> {
-  return AsyncStorage.setItem(`${KEY_PREFIX.damaged}${newId()}/${key}`, stored);
+  const { damaged } = prefixesOf(profileOfKey(key) ?? FIRST_PROFILE);
+  return AsyncStorage.setItem(`${damaged}${newId()}/${key}`, stored);
 }

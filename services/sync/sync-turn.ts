@@ -1,4 +1,6 @@
 import { createQueue, type Queue } from '../queue';
 
-/** One thing at a time may sync the stored plan, erase it or change whose it is. */
+/** One thing at a time may sync the stored plan. */
 export const inSyncTurn: Queue = createQueue();
+
+export const afterOwnSyncTurn = (): Promise<void> => inSyncTurn(async () => undefined);

@@ -31,7 +31,7 @@ export type Links = z.infer<typeof linksSchema>;
 export const LINK_NAMES: Record<LinkKind, string> = { web: 'Google Calendar', device: 'This phone’s calendar' };
 
 const NO_LINKS: Links = { web: null, device: null, defaultTargetId: null };
-const savedLinks = savedValue('calendar-links', linksSchema);
+export const savedLinks = savedValue('calendar-links', linksSchema);
 
 /** What is linked on this device. It does not sync. */
 export const useLinksStore = create<Links>(() => NO_LINKS);

@@ -19,7 +19,7 @@ const NOTICE_ID = 'draft-unsaved';
 /** Android cannot read back a row much larger than this. */
 const MAX_SAVED_CHARS = 500_000;
 
-const savedDraft = savedValue('draft', draftSchema);
+export const savedDraft = savedValue('draft', draftSchema);
 
 /** What is in the capture box, with the user's changes to its preview. */
 export const useDraftStore = create<Draft>(() => EMPTY_DRAFT);

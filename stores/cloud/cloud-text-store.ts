@@ -3,6 +3,7 @@ import type { CloudFailure } from '@/core/cloud/endpoint';
 import type { ParseFailure } from '@/core/cloud/parse';
 import { setDraftText, supplyReading, useDraftStore } from '../capture/draft-store';
 import { inOrder, type Stop } from '../features';
+import { onRunsAvailable } from './entitlement-store';
 import { noteIfOutputFailed } from './failed-capture';
 import { readInCloud } from './read-in-cloud';
 
@@ -27,7 +28,9 @@ export function startCloudText(): Stop {
   const unsubscribe = useDraftStore.subscribe(({ text }, previous) => {
     if (attempt && text !== previous.text) cancelCloudText();
   });
-  return inOrder(unsubscribe, cancelCloudText);
+  const dropRefusal = (): unknown =>
+    useCloudTextStore.getState().failure?.reason === 'quota-spent' && cancelCloudText();
+  return inOrder(unsubscribe, onRunsAvailable(dropRefusal), cancelCloudText);
 }
 
 /** Has the cloud read what is in the box. Whatever goes wrong, the device's own preview stays. */

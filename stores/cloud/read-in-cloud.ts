@@ -9,15 +9,16 @@ import {
 import { trialSchema } from '@/core/cloud/quota';
 import { callFunction } from '@/services/cloud/call-function';
 import { isCloudSetUp } from '@/services/cloud/settings';
-import { newId } from '@/services/ids';
+import { untilSwitch } from '@/services/storage/profile';
 import { readingContext } from '../clock-store';
 import { currentAccount } from './account-store';
 import { askConsent } from './consent';
 import { acceptEntitlement, currentEntitlement, refreshEntitlement } from './entitlement-store';
-import { giveUp, noteAnswered, noteSent } from './unanswered-attempts';
+import { beginAttempt, giveUp, noteAnswered, noteRead } from './unanswered-attempts';
 import { showUpgradePrompt } from './upgrade-prompt-store';
 
-export type CloudReadResult = CloudResult<CloudReading, ParseFailure>;
+/** `attemptId` is there when no reply came, so that only `useLostRunsStore` can tell whether a run was used. */
+export type CloudReadResult = CloudResult<CloudReading, ParseFailure> & { attemptId?: string };
 
 export interface CloudReadOptions {
   /** Named in the consent question. */
@@ -28,10 +29,9 @@ export interface CloudReadOptions {
   onSend?: () => void;
 }
 
-const UNANSWERED = ['cancelled', 'timeout', 'offline'];
-
-/** Kept until a reading arrives. The server counts one run for each id and source, so a retry never costs a second. */
-let requestId: string | undefined;
+/** A server error may be a gateway's, over a reply that was on its way. */
+const UNANSWERED = ['cancelled', 'timeout', 'offline', 'server-error'];
+const CANCELLED = { ok: false, reason: 'cancelled' } as const;
 
 function failureBeforeSending(source: CloudSource): CloudFailure<ParseFailure>['reason'] | null {
   if (!isCloudSetUp()) return 'not-set-up';
@@ -39,10 +39,10 @@ function failureBeforeSending(source: CloudSource): CloudFailure<ParseFailure>['
 }
 
 async function send(source: CloudSource, signal?: AbortSignal): Promise<CloudReadResult> {
-  requestId ??= newId();
-  const attemptId = newId();
-  const deviceTrial = trialSchema.parse(currentEntitlement());
-  noteSent(attemptId);
+  const switched = untilSwitch();
+  const { requestId, attemptId } = await beginAttempt(source);
+  if (switched.aborted || signal?.aborted) return CANCELLED;
+  const deviceTrial = trialSchema.parse(currentAccount() ? {} : currentEntitlement());
   const result = await Promise.race([
     callFunction(parseTextEndpoint, {
       requestId,
@@ -52,25 +52,24 @@ async function send(source: CloudSource, signal?: AbortSignal): Promise<CloudRea
       context: readingContext(),
       deviceTrial,
     }),
-    new Promise<CloudFailure<ParseFailure>>((resolve) =>
-      signal?.addEventListener('abort', () => resolve({ ok: false, reason: 'cancelled' })),
-    ),
+    new Promise<CloudFailure<ParseFailure>>((resolve) => signal?.addEventListener('abort', () => resolve(CANCELLED))),
   ]);
 
+  if (switched.aborted) return CANCELLED;
   if (!result.ok && UNANSWERED.includes(result.reason)) {
     void giveUp(attemptId);
-    return result;
+    return { ...result, attemptId };
   }
   noteAnswered(attemptId);
   if (result.ok) {
-    requestId = undefined;
+    noteRead(requestId);
     const { entitlement, ...value } = result.value;
     if (entitlement) acceptEntitlement(entitlement);
     return { ok: true, value };
   }
   if (result.reason === 'quota-spent') await refreshEntitlement().then(showUpgradePrompt);
   else void refreshEntitlement();
-  return result;
+  return switched.aborted ? CANCELLED : result;
 }
 
 /**
@@ -84,7 +83,7 @@ export async function readInCloud(
   const reason = failureBeforeSending(source);
   if (reason) return { ok: false, reason };
   if (!(await askConsent(source.kind, fileName))) return { ok: false, reason: 'no-consent' };
-  if (signal?.aborted) return { ok: false, reason: 'cancelled' };
+  if (signal?.aborted) return CANCELLED;
   onSend?.();
   return send(source, signal);
 }

@@ -1,100 +1,53 @@
+import * as z from 'zod/mini';
 import { create } from 'zustand';
-import type { CloudFailure } from '@/core/cloud/endpoint';
-import {
-  type Account,
-  CODE,
-  codeIn,
-  emailSchema,
-  requestCodeEndpoint,
-  type SignInFailure,
-  verifyCodeEndpoint,
-} from '@/core/cloud/sign-in';
-import { describeSignInFailure } from '@/core/cloud/wording';
-import type { Instant } from '@/core/time/zone';
-import { callFunction } from '@/services/cloud/call-function';
-import { startSession } from './account-store';
+import { CODE } from '@/core/cloud/sign-in';
+import { MINUTE_MS } from '@/core/time/clock';
+import { logged } from '@/services/log';
+import { savedValue } from '@/services/storage/saved-value';
+import { forgetting, type Stop } from '../features';
 
-export interface SentCode {
-  to: string;
-  resendAt: Instant;
-  isResend: boolean;
-}
+const awaitedCodeSchema = z.object({
+  to: z.string(),
+  /** `earlier` where no mail went at this device's asking. */
+  mail: z.enum(['first', 'again', 'earlier']),
+  resendAt: z.number(),
+  retryKey: z.string(),
+});
+
+export type AwaitedCode = z.infer<typeof awaitedCodeSchema>;
 
 interface SignInState {
   email: string;
   code: string;
-  sent: SentCode | null;
+  awaited: AwaitedCode | null;
   busyWith: 'sending' | 'checking' | null;
   error: string | null;
-  /** A code is spent once it is checked, so its token is kept in case the connection drops before the last step. */
-  earned: { code: string; token: string; account: Account } | null;
+  /** Kept once it is known, so that a mistyped code doesn't bring the question again. */
+  bringsPlan: boolean | null;
 }
 
-const FRESH: SignInState = { email: '', code: '', sent: null, busyWith: null, error: null, earned: null };
-const REFUSED_CODES: readonly string[] = verifyCodeEndpoint.failures;
+/** Stored, since a phone may close the app while the user fetches the mail. */
+export const savedAwaited = savedValue('awaited-code', awaitedCodeSchema);
 
-/** Outlives the screen, so that closing it to look for the mail loses nothing. */
-export const useSignInStore = create<SignInState>(() => FRESH);
+export const useSignInStore = create<SignInState>(() => ({
+  email: '',
+  code: '',
+  awaited: null,
+  busyWith: null,
+  error: null,
+  bringsPlan: null,
+}));
 
-const { getState, setState } = useSignInStore;
-
-export function typeEmail(email: string): void {
-  setState({ email, error: null });
+/** Moves to the code's step, or with null back to the address's. */
+export function awaitCode(awaited: AwaitedCode | null): void {
+  useSignInStore.setState(({ email }) => ({ ...useSignInStore.getInitialState(), email, awaited }));
+  (awaited ? savedAwaited.write(awaited) : savedAwaited.remove()).catch(logged('saving a sign-in'));
 }
 
-export function changeAddress(): void {
-  setState({ ...FRESH, email: getState().email });
-}
-
-export async function sendCode(): Promise<void> {
-  const { email, sent, busyWith } = getState();
-  if (busyWith) return;
-  const to = sent?.to ?? emailSchema.safeParse(email).data;
-  if (!to) return setState({ error: 'Enter an address like name@example.com.' });
-
-  setState({ busyWith: 'sending', error: null });
-  const result = await callFunction(requestCodeEndpoint, { email: to });
-  // "Retry after" means that a code is already on its way.
-  if (!result.ok && result.reason !== 'retry-after') {
-    return setState({ busyWith: null, error: describeSignInFailure(result) });
-  }
-  const waitSec = (result.ok ? result.value.resendAfterSec : result.retryAfterSec) ?? CODE.resendAfterSec;
-  setState({
-    ...FRESH,
-    email,
-    sent: { to, resendAt: Date.now() + waitSec * 1000, isResend: result.ok && sent !== null },
-  });
-}
-
-/** Checks the code as soon as it is whole. */
-export function typeCode(typed: string): void {
-  const { code: before, busyWith } = getState();
-  const isExtraKey = before.length === CODE.digits && typed.length === CODE.digits + 1 && typed.startsWith(before);
-  if (busyWith || isExtraKey) return;
-  const code = codeIn(typed);
-  setState({ code, error: null });
-  if (code.length === CODE.digits) void checkCode();
-}
-
-async function redeem(email: string, code: string): Promise<CloudFailure<SignInFailure> | null> {
-  let { earned } = getState();
-  if (earned?.code !== code) {
-    const result = await callFunction(verifyCodeEndpoint, { email, code });
-    if (!result.ok) return result;
-    earned = { code, ...result.value };
-    setState({ earned });
-  }
-  return startSession(earned.account, earned.token);
-}
-
-export async function checkCode(): Promise<void> {
-  const { code, sent, busyWith } = getState();
-  if (!sent || busyWith) return;
-  if (code.length < CODE.digits) return setState({ error: `Enter all ${CODE.digits} digits.` });
-
-  setState({ busyWith: 'checking', error: null });
-  const failure = await redeem(sent.to, code);
-  if (!failure) return setState(FRESH);
-  const isRefused = REFUSED_CODES.includes(failure.reason);
-  setState({ busyWith: null, error: describeSignInFailure(failure), code: isRefused ? '' : code });
+export async function startSignIn(): Promise<Stop> {
+  const awaited = await savedAwaited.read();
+  if (awaited && Date.now() < awaited.resendAt + CODE.lifeMin * MINUTE_MS) {
+    useSignInStore.setState({ email: awaited.to, awaited });
+  } else if (awaited) awaitCode(null);
+  return forgetting(useSignInStore);
 }

@@ -1,7 +1,6 @@
 import { create } from 'zustand';
-import { allowanceOf } from '@/core/cloud/quota';
-import { inOrder, type Stop } from '../features';
-import { useEntitlementStore } from './entitlement-store';
+import type { Stop } from '../features';
+import { onRunsAvailable } from './entitlement-store';
 
 export const useUpgradePromptStore = create<{ isOpen: boolean }>(() => ({ isOpen: false }));
 
@@ -13,10 +12,5 @@ export function closeUpgradePrompt(): void {
   useUpgradePromptStore.setState({ isOpen: false });
 }
 
-export function startUpgradePrompt(): Stop {
-  // A purchase or a restore answers the prompt.
-  const unsubscribe = useEntitlementStore.subscribe(({ entitlement }) => {
-    if (allowanceOf(entitlement, Date.now()).runsLeft > 0) closeUpgradePrompt();
-  });
-  return inOrder(unsubscribe, closeUpgradePrompt);
-}
+/** A purchase or a restore answers the prompt. It outlasts the sign-in that either may need. */
+export const startUpgradePrompt = (): Stop => onRunsAvailable(closeUpgradePrompt);

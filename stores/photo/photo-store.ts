@@ -4,16 +4,17 @@ import type { ParseFailure } from '@/core/cloud/parse';
 import { discardCopy } from '@/services/photo/discard';
 import { type PhotoOrigin, pickPhoto, type PickProblem } from '@/services/photo/pick';
 import { type Photo, photoUri, preparePhoto } from '@/services/photo/prepare';
+import { untilSwitch } from '@/services/storage/profile';
 import { appendPhotoReading } from '../capture/draft-store';
-import { refreshEntitlement } from '../cloud/entitlement-store';
+import { onRunsAvailable, refreshEntitlement } from '../cloud/entitlement-store';
 import { noteIfOutputFailed } from '../cloud/failed-capture';
 import { readInCloud } from '../cloud/read-in-cloud';
 import { signInFor } from '../cloud/sign-in-gate';
-import type { Stop } from '../features';
+import { inOrder, type Stop } from '../features';
 
 const SIGN_IN_REASON = 'Photos are read in the cloud, so they need you to sign in.';
 
-export type PhotoProblem = { reason: PickProblem | ParseFailure | CommonFailure } & RefusalHints;
+export type PhotoProblem = { reason: PickProblem | ParseFailure | CommonFailure; attemptId?: string } & RefusalHints;
 
 interface PhotoState {
   stage: 'closed' | 'choosing' | 'preparing' | 'ready' | 'reading' | 'read';
@@ -43,7 +44,10 @@ export function closePhoto(): void {
   setState(CLOSED);
 }
 
-export const startPhotos = (): Stop => closePhoto;
+export function startPhotos(): Stop {
+  const dropRefusal = (): unknown => getState().problem?.reason === 'quota-spent' && setState({ problem: null });
+  return inOrder(onRunsAvailable(dropRefusal), closePhoto);
+}
 
 export async function startPhoto(): Promise<void> {
   if (!(await signInFor(SIGN_IN_REASON))) return;
@@ -63,8 +67,9 @@ async function showPrepared(preparing: Promise<Photo>): Promise<void> {
 
 /** Backing out of a retake keeps the photo that was there. */
 export async function choosePhoto(origin: PhotoOrigin): Promise<void> {
+  const switched = untilSwitch();
   const picked = await pickPhoto(origin);
-  if (!picked) return;
+  if (!picked || switched.aborted) return;
   if ('problem' in picked) return setState({ problem: { reason: picked.problem } });
   setState({ origin });
   await showPrepared(preparePhoto(picked.uri).finally(() => discardCopy(picked.uri)));

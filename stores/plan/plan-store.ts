@@ -72,7 +72,7 @@ export async function startPlan(): Promise<Stop> {
   await openPlan();
   return inOrder(
     onWriteByOtherTab((key, value) => announce({ origin: 'other-tab', entries: storage.follow(key, value) })),
-    () => storage.finish(),
+    () => storage.close(),
     () => clearTimeout(settleTimer),
   );
 }

@@ -1,21 +1,21 @@
-import { savedOwner, savedSyncSwitch } from '@/services/sync/device-state';
+import { savedSyncSwitch } from '@/services/sync/device-state';
+import { afterOwnSyncTurn } from '@/services/sync/sync-turn';
 import { currentAccount, useAccountStore } from '../cloud/account-store';
-import { inOrder, type Stop } from '../features';
-import { askAboutForeignPlan } from './foreign-plan';
-import { restartSync, stopSync, syncNow } from './sync';
+import { forgetting, inOrder, type Stop } from '../features';
+import { restartSync, stopSync } from './sync';
+import { useSyncStore } from './sync-store';
 
 const AFTER_FIRST_PAINT_MS = 500;
 
 /** For anyone who is not signed in, it reads nothing and loads no Firebase. */
 export function startSync(): Stop {
   if (!currentAccount()) return inOrder();
-  const timer = useAccountStore.getState().hasJustSignedIn
-    ? setTimeout(() => restartSync().then(askAboutForeignPlan))
-    : setTimeout(restartSync, AFTER_FIRST_PAINT_MS);
+  const timer = setTimeout(restartSync, useAccountStore.getState().hasJustSignedIn ? 0 : AFTER_FIRST_PAINT_MS);
   return inOrder(
-    savedOwner.onWriteByOtherTab(syncNow),
     savedSyncSwitch.onWriteByOtherTab(restartSync),
     () => clearTimeout(timer),
     stopSync,
+    afterOwnSyncTurn,
+    forgetting(useSyncStore),
   );
 }

@@ -7,8 +7,8 @@ import type { SyncStatus, SyncTrouble } from '@/core/sync/status';
 import { MINUTE_MS } from '@/core/time/clock';
 import { forEachWithPauses } from '@/services/queue';
 import { accountRemote } from '@/services/sync/account-remote';
-import { savedOwner, savedSyncSwitch } from '@/services/sync/device-state';
-import { eraseLedger, StoredLedger } from '@/services/sync/stored-ledger';
+import { savedSyncSwitch } from '@/services/sync/device-state';
+import { StoredLedger } from '@/services/sync/stored-ledger';
 import { inSyncTurn } from '@/services/sync/sync-turn';
 import { allEntries, findEntry, mergeEntries, openWholePlan } from '../plan/plan-store';
 import { currentSyncStatus, useSyncStore } from './sync-store';
@@ -57,11 +57,6 @@ export class SyncSession {
     this.editTimer = setTimeout(() => this.takeTurn(), EDIT_DELAY_MS);
   }
 
-  noteWipe(): void {
-    this.comparison = undefined;
-    void this.sync();
-  }
-
   /** It makes no request, and waits for none. */
   async countUnsent(): Promise<number> {
     if (!this.comparison) await inSyncTurn(() => this.ledger.open());
@@ -91,7 +86,6 @@ export class SyncSession {
 
   private async work(): Promise<SyncStatus> {
     const { uid, ledger, outbox } = this;
-    if (!(await this.claimPlan())) return { phase: 'held' };
     if ((await savedSyncSwitch.read()) === false) return { phase: 'off' };
     await ledger.open();
     await this.compareWholePlan();
@@ -107,16 +101,6 @@ export class SyncSession {
     this.failures = 0;
     if (Object.values(ledger.cursors).some(({ lookBack }) => lookBack)) this.followUpIn(WRITE_LAG_MS);
     return { phase: 'synced', at: Date.now() };
-  }
-
-  /** False when the plan is another account's. */
-  private async claimPlan(): Promise<boolean> {
-    const owner = await savedOwner.read();
-    if (owner === this.uid) return true;
-    if (owner !== undefined && (await openWholePlan().then(allEntries)).length > 0) return false;
-    await eraseLedger();
-    await savedOwner.write(this.uid);
-    return true;
   }
 
   /** Once a session, so that a change is found even if the app was killed the moment it was saved. */

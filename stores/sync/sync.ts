@@ -1,12 +1,9 @@
 import { onReturnToApp } from '@/services/app-state';
-import { discardExportedFile } from '@/services/backup-files';
+import { logError } from '@/services/log';
 import { onReconnect } from '@/services/network';
-import { eraseShare, loadShares } from '@/services/shares/stored-shares';
-import { eraseProfile } from '@/services/storage/profile';
-import { savedOwner, savedSyncSwitch } from '@/services/sync/device-state';
-import { inSyncTurn } from '@/services/sync/sync-turn';
-import { currentAccount, loseAccount } from '../cloud/account-store';
-import { restartFeatures } from '../features';
+import { savedSyncSwitch } from '@/services/sync/device-state';
+import { loseAccount } from '../account/leave';
+import { currentAccount } from '../cloud/account-store';
 import { showNotice } from '../notice-store';
 import { onPlanChange } from '../plan/plan-store';
 import { SyncSession } from './sync-session';
@@ -46,37 +43,14 @@ export function countUnsent(uid: string): Promise<number> {
   return (session ?? new SyncSession(uid, loseAccount)).countUnsent();
 }
 
-/** Changes what is stored while no round runs. If that fails, it says so and returns false. */
-async function betweenRounds(change: () => Promise<unknown>): Promise<boolean> {
+export async function switchSync(isOn: boolean): Promise<void> {
   stopSync();
   try {
-    await inSyncTurn(change);
-    return true;
-  } catch {
+    await savedSyncSwitch.write(isOn);
+  } catch (error) {
+    logError('switching sync', error);
     const text = 'That couldn’t be saved. This device’s storage may be full. Free some space and try again.';
     showNotice({ id: 'sync-unsaved', tone: 'danger', text });
-    return false;
-  } finally {
-    void restartSync();
   }
-}
-
-export function switchSync(isOn: boolean): Promise<boolean> {
-  return betweenRounds(() => savedSyncSwitch.write(isOn));
-}
-
-export function givePlanTo(uid: string): Promise<boolean> {
-  return betweenRounds(() => savedOwner.write(uid));
-}
-
-/** Erases this device's copy alone. It leaves no tombstones, so nothing is deleted anywhere else. */
-export async function erasePlanHere(): Promise<boolean> {
-  await restartFeatures(() =>
-    inSyncTurn(async () => {
-      for (const { id } of await loadShares()) await eraseShare(id);
-      await eraseProfile();
-      discardExportedFile();
-    }),
-  );
-  return true;
+  void restartSync();
 }

@@ -10,11 +10,18 @@ import {
   syncStatus,
   titlesOnServer,
 } from './support/account';
-import { button, captureBox, expect, openApp, openTab, screen, test } from './support/app';
+import { button, capture, captureBox, expect, openApp, openTab, screen, test } from './support/app';
 import { signInWithCode } from './support/sign-in';
 
 const stored = { items: [anItem('Book train', TODAY)] };
 const bookTrain = (page) => screen(page).getByRole('checkbox', { name: 'Done: Book train' });
+
+async function signOutKeeping(page, email) {
+  await openAccountScreen(page, email);
+  await button(page, 'Sign out').click();
+  await button(page, 'Sign out and keep my plan').click();
+  await expect(screen(page)).toContainText(`The plan of ${email}`);
+}
 
 async function deleteAccount(page, email, planChoice) {
   await openAccountScreen(page, email);
@@ -55,17 +62,47 @@ test('a plan kept after a deletion reaches the next account only when the user s
   await page.route('**/deleteAccount', (route) => route.fetch().then(() => route.abort()));
   await deleteAccount(page, email, 'Keep it');
 
-  const { uid } = await signInFromSettings(page, email);
-  await button(page, 'Not now').click();
+  const { uid } = await signInFromSettings(page, email, 'Keep it apart');
   await page.reload();
-  await openAccountScreen(page, email);
-  await expect(syncStatus(page, 'Sync is paused')).toBeVisible();
+  await openTab(page, 'Settings');
+  await expect(syncStatus(page, 'Synced')).toBeVisible();
+  await expect(screen(page)).toContainText('The plan made while signed out');
   expect(await titlesOnServer(uid)).toEqual([]);
 
-  await button(page, 'Review').click();
-  await button(page, 'Add it to this account').click();
+  await signOutKeeping(page, email);
+  await signInFromSettings(page, email, 'Add it to this account');
   await expect(syncStatus(page, 'Synced')).toBeVisible();
   expect(await titlesOnServer(uid)).toEqual(['Book train']);
+});
+
+test('two people take turns in a browser, a second tab follows, and neither gets the other’s items', async ({
+  page,
+  context,
+}) => {
+  const ada = await openSynced(page, { stored });
+  const otherTab = await context.newPage();
+  await otherTab.goto('/');
+  await openTab(otherTab, 'Capture');
+  await captureBox(otherTab).fill('Ada’s private note');
+  await page.bringToFront();
+  await signOutKeeping(page, ada.email);
+  await expect(captureBox(otherTab)).toHaveValue('');
+
+  const ben = await signInFromSettings(page);
+  await otherTab.bringToFront();
+  await capture(otherTab, 'Dentist tomorrow 9am');
+  await expect.poll(() => titlesOnServer(ben.uid)).toEqual(['Dentist']);
+  await page.bringToFront();
+  await signOutKeeping(page, ben.email);
+
+  await signInFromSettings(page, ada.email);
+  await expect(syncStatus(page, 'Synced')).toBeVisible();
+  expect(await titlesOnServer(ada.uid)).toEqual(['Book train']);
+  await otherTab.bringToFront();
+  await openTab(otherTab, 'Capture');
+  await expect(captureBox(otherTab)).toHaveValue('Ada’s private note');
+  await openTab(otherTab, 'Settings');
+  await expect(syncStatus(otherTab, 'Synced')).toBeVisible();
 });
 
 test('a spent trial leads through sign-in to a subscription, which can be restored and ended', async ({
@@ -87,7 +124,7 @@ test('a spent trial leads through sign-in to a subscription, which can be restor
 
   await button(page, 'Use cloud parsing').click();
   await expect(screen(page)).toContainText('99 of 100 runs left this month');
-  expect(await entitlementOf(uid)).toMatchObject({ plan: 'yearly', periodUsed: 1, trialSuccessCount: 20 });
+  expect(await entitlementOf(uid)).toMatchObject({ plan: 'yearly', periodUsed: 1, trialSuccessCount: 0 });
 
   await setEntitlement(uid, { plan: 'expired' });
   await openAccountScreen(page, email);

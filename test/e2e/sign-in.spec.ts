@@ -2,10 +2,7 @@ import { mailedCode, newAddress } from '@/test/support/cloud';
 import { button, captureBox, expect, openApp, screen, test } from './support/app';
 import { askForCode, codeField, emailField } from './support/sign-in';
 
-test('signing in gets past a bad address, a lost connection, a closed screen and a resend', async ({
-  page,
-  context,
-}) => {
+test('signing in gets past a bad address, a lost connection, a closed app and a resend', async ({ page, context }) => {
   const email = newAddress();
   await openApp(page);
   await button(page, 'Add a photo').click();
@@ -21,6 +18,7 @@ test('signing in gets past a bad address, a lost connection, a closed screen and
   await askForCode(page, email);
 
   await button(page, 'Close').click();
+  await page.reload();
   await expect(captureBox(page)).toBeVisible();
   await button(page, 'Add a photo').click();
   await expect(screen(page)).toContainText(email);

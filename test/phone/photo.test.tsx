@@ -26,7 +26,6 @@ jest.mock('expo-image-picker', () => ({
 jest.mock('@/services/cloud/settings', () => ({ isCloudSetUp: () => true }));
 jest.mock('@/services/cloud/entitlement', () => ({ fetchEntitlement: async () => null }));
 jest.mock('@/services/cloud/call-function', () => ({ callFunction: jest.fn() }));
-jest.mock('@/services/network', () => ({ onReconnect: jest.fn() }));
 jest.useFakeTimers();
 
 const PICKED = { canceled: false, assets: [{ uri: 'file:///cache/picked.heic' }] };

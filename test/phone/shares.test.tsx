@@ -33,6 +33,7 @@ jest.mock('@/services/cloud/call-function', () => ({
   callFunction: jest.fn(),
 }));
 jest.mock('@/services/cloud/settings', () => ({ isCloudSetUp: () => true }));
+jest.mock('@/services/cloud/entitlement');
 jest.mock('@/stores/cloud/entitlement-store', () => ({
   ...jest.requireActual('@/stores/cloud/entitlement-store'),
   refreshEntitlement: async () => undefined,

@@ -171,6 +171,17 @@ describe('the quota', () => {
     expect(await runsUsed(account)).toBe(9);
   });
 
+  test.each([
+    [trialWith(20), 0],
+    [{ ...trialWith(0), trialStartedAt: Date.UTC(2020, 0, 1) }, 0],
+    [trialWith(8), 1],
+  ])('one account’s trial never passes to the next by way of a guest: %j', async (deviceTrial, ownRuns) => {
+    const guest = await newGuest();
+    await outcomeOf(parse(guest, TEXT, { deviceTrial }));
+    const { entitlement } = await parse(await signIn(newAddress(), guest));
+    expect(entitlement.trialSuccessCount).toBe(ownRuns + 1);
+  });
+
   test('nothing that the app sends lengthens a trial or grants a plan', async () => {
     const deviceTrial = { trialStartedAt: Date.UTC(2999, 0, 1), trialSuccessCount: 0, plan: 'yearly' };
     expect(await outcomeOf(parse(await entitled(newGuest(), trialWith(20)), TEXT, { deviceTrial }))).toBe(

@@ -56,6 +56,16 @@ test('a code works once, also when it is sent twice at the same moment', async (
   expect(outcomes.sort()).toEqual(['code-expired', 'ok']);
 });
 
+test('a used code works again only for the device that used it', async () => {
+  const { email, code } = await pendingCode();
+  const outcomes = [];
+  for (const retryKey of ['phone', 'phone', 'tablet', undefined]) {
+    outcomes.push(await outcomeOf(run(verifyCode, { email, code, retryKey })));
+  }
+  expect(outcomes).toEqual(['ok', 'ok', 'code-expired', 'code-expired']);
+  expect(await outcomeOf(ask(email))).toBe('ok');
+});
+
 test('a code lasts ten minutes', async () => {
   const pass = stopClock();
   const { email, code } = await pendingCode();
@@ -119,7 +129,10 @@ test.each(['', 'sam', 'sam@home', 'a@dayleaf.test, b@dayleaf.test', 'a@dayleaf.t
   async (email) => expect(await outcomeOf(ask(email))).toBe('bad-request'),
 );
 
-test('a mail server that refuses is reported, and the user can try again at once', async () => {
+test('a mail server that refuses is reported, the last code lives on, and the user can try again at once', async () => {
+  const pass = stopClock();
+  const earlier = await pendingCode();
+  pass(30);
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -131,10 +144,13 @@ test('a mail server that refuses is reported, and the user can try again at once
     SMTP_URL: `smtp://127.0.0.1:${server.server.address().port}`,
   });
   const email = newAddress();
-  const outcome = await outcomeOf(ask(email)).finally(() => server.close());
+  const outcomes = await Promise.all([email, earlier.email].map((to) => outcomeOf(ask(to))));
+  server.close();
   env.restore();
 
-  expect(outcome).toBe('mail-failed');
+  expect(outcomes).toEqual(['mail-failed', 'mail-failed']);
+  expect(await outcomeOf(verify(earlier.email, earlier.code))).toBe('ok');
+  expect(await outcomeOf(verify(email, '123456'))).toBe('code-expired');
   expect(logged).toHaveBeenCalledWith(expect.not.stringContaining(email));
   expect(await outcomeOf(ask(email))).toBe('ok');
 });
@@ -156,6 +172,14 @@ test("signing in moves a guest's trial into the account and deletes the guest", 
   expect(await entitlementOf(guest.uid)).toBeUndefined();
   await expect(adminAuth.getUser(guest.uid)).rejects.toMatchObject({ code: 'auth/user-not-found' });
   expect(await identify(guest.auth)).toBe('deleted');
+});
+
+test('a guest who may be somebody else is left as they are', async () => {
+  const guest = await newGuest();
+  await setEntitlement(guest.uid, trialWith(7));
+  const { account } = await run(verifyCode, { ...(await pendingCode()), bringsGuest: false }, guest);
+  expect(await entitlementOf(account.uid)).toBeUndefined();
+  expect(await identify(guest.auth)).toMatchObject({ kind: 'guest' });
 });
 
 test("a deleted account's token is dead, and its address starts afresh", async () => {

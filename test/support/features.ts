@@ -1,6 +1,9 @@
-import { runFeatures } from '@/stores/features';
+import { currentProfileId } from '@/services/storage/profile';
+import { eraseFromDevice } from '@/stores/account/leave';
+import { restartFeatures, runFeatures } from '@/stores/features';
 
-export { erasePlanHere } from '@/stores/sync/sync';
+/** Empties the profile in view, and leaves whoever is signed in so. */
+export const erasePlanHere = () => restartFeatures(() => eraseFromDevice(currentProfileId()));
 
 /** Runs only these features, in place of any that run. */
 export const runOnly = (...starts) => runFeatures({ beforeFirstScreen: starts });

@@ -9,6 +9,7 @@ import {
   entitlementSchema,
   refundRun,
   startTrial,
+  type Trial,
 } from '@/core/cloud/quota';
 import { DAY_MS, MINUTE_MS } from '@/core/time/clock';
 import { digest, entitlementDoc } from '../shared/documents';
@@ -28,6 +29,8 @@ const listOf = <T extends z.ZodMiniType>(entry: T): z.ZodMiniDefault<z.ZodMiniAr
 /** The entitlement, and the server's notes on recent runs beside it, so one transaction covers both. */
 const ledgerSchema = z.object({
   ...entitlementSchema.shape,
+  /** A guest goes on with the trial that their device began, which may have been an account's. */
+  isCarried: z._default(z.boolean(), false),
   carriedRuns: z._default(z.number(), 0),
   holds: listOf(z.object({ id: z.string(), attemptId: z.string(), receipt: z.string(), until: z.number() })),
   counted: listOf(
@@ -94,7 +97,8 @@ export async function spendRun<T>(
   await amend(uid, (stored, now) => {
     const started = startTrial(stored, deviceTrial, now);
     const carriedRuns = stored.carriedRuns + started.trialSuccessCount - stored.trialSuccessCount;
-    const ledger = { ...stored, ...started, carriedRuns };
+    const isCarried = started === stored ? stored.isCarried : started.trialStartedAt !== now;
+    const ledger = { ...stored, ...started, carriedRuns, isCarried };
     const hold = { id, attemptId, receipt, until: now + HOLD_MS };
     const refusal = refusalOf(ledger, hold, now);
     if (refusal) return started === stored ? { refusal } : { ledger, refusal };
@@ -136,15 +140,28 @@ function withRefund(ledger: Ledger, attemptId: string, now: number): Ledger {
   };
 }
 
-/** Makes an attempt count for nothing, whether it is on its way, under way or just finished. */
-export async function cancelAttempt(uid: string, attemptId: string): Promise<void> {
-  await amend(uid, (ledger, now) => ({
-    ledger: {
-      ...withRefund(ledger, attemptId, now),
-      holds: ledger.holds.filter((hold) => hold.attemptId !== attemptId),
-      cancelled: [...ledger.cancelled, { attemptId, until: now + CANCELLED_MS }],
-    },
-  }));
+/**
+ * Makes an attempt count for nothing, whether it is on its way, under way or just finished.
+ * Resolves to whether it still counts, which it does once the month's refunds are used.
+ */
+export async function cancelAttempt(uid: string, attemptId: string): Promise<boolean> {
+  let stillCounts = false;
+  await amend(uid, (ledger, now) => {
+    const refunded = withRefund(ledger, attemptId, now);
+    stillCounts = refunded.counted.some((run) => run.attemptId === attemptId);
+    const holds = ledger.holds.filter((hold) => hold.attemptId !== attemptId);
+    return {
+      ledger: { ...refunded, holds, cancelled: [...ledger.cancelled, { attemptId, until: now + CANCELLED_MS }] },
+    };
+  });
+  return stillCounts;
+}
+
+/** So that one account's use never passes to another by way of a guest. */
+function ownUseOf(guest: Ledger): Trial {
+  if (!guest.isCarried && guest.carriedRuns === 0) return guest;
+  const trialSuccessCount = guest.trialSuccessCount - guest.carriedRuns;
+  return { trialStartedAt: trialSuccessCount > 0 ? Date.now() : null, trialSuccessCount };
 }
 
 export function moveTrial(guestUid: string, accountUid: string): Promise<void> {
@@ -153,7 +170,7 @@ export function moveTrial(guestUid: string, accountUid: string): Promise<void> {
     if (!guestDoc?.exists) return;
     const guest = ledgerSchema.parse(guestDoc.data());
     const account = entitlementSchema.parse(accountDoc?.data() ?? {});
-    transaction.set(entitlementDoc(accountUid), absorbTrial(account, guest, guest.carriedRuns), { merge: true });
+    transaction.set(entitlementDoc(accountUid), absorbTrial(account, ownUseOf(guest)), { merge: true });
     transaction.delete(guestDoc.ref);
   });
 }

@@ -11,11 +11,14 @@ import { required } from '../shared/settings';
 /** A million codes are quick to try against a plain hash, so the hash is keyed. */
 export const CODE_SECRET = defineSecret('CODE_SECRET');
 
+/** Until an address's first mail has gone, it has only `sentAt` and `expiresAt`. */
 interface StoredCode {
-  hash: Buffer;
+  hash?: Buffer;
   triesLeft: number;
   sentAt: number;
   expiresAt: Timestamp;
+  /** The digest of the retry key that it was used with. */
+  usedWith?: string;
 }
 
 function hashOf(email: string, code: string): Buffer {
@@ -27,36 +30,46 @@ function refuseEarlyResend(stored: StoredCode | undefined): void {
   if (retryAfterSec > 0) throw new Refusal<SignInFailure>('retry-after', { retryAfterSec });
 }
 
-/** Makes the address's one live code. `admit` may refuse first, which leaves the last code alive. */
-export async function issueCode(email: string, admit: () => Promise<unknown>): Promise<string> {
+/** Makes the address's one live code. The last one lives on unless `admit` lets this through and `send` succeeds. */
+export async function issueCode(
+  email: string,
+  admit: () => Promise<unknown>,
+  send: (code: string) => Promise<void>,
+): Promise<void> {
   const doc = signInCodes.doc(digest(email));
   refuseEarlyResend((await doc.get()).data() as StoredCode | undefined);
   await admit();
 
-  const code = String(randomInt(10 ** CODE.digits)).padStart(CODE.digits, '0');
+  const sentAt = Date.now();
+  const expiresAt = Timestamp.fromMillis(sentAt + CODE.lifeMin * MINUTE_MS);
   await db.runTransaction(async (transaction) => {
-    refuseEarlyResend((await transaction.get(doc)).data() as StoredCode | undefined);
-    const sentAt = Date.now();
-    const expiresAt = Timestamp.fromMillis(sentAt + CODE.lifeMin * MINUTE_MS);
-    transaction.set(doc, { hash: hashOf(email, code), triesLeft: CODE.maxTries, sentAt, expiresAt });
+    const stored = (await transaction.get(doc)).data() as StoredCode | undefined;
+    refuseEarlyResend(stored);
+    transaction.set(doc, { expiresAt, ...stored, sentAt });
   });
-  return code;
+
+  const code = String(randomInt(10 ** CODE.digits)).padStart(CODE.digits, '0');
+  await send(code).catch(async (error: unknown) => {
+    await doc.update({ sentAt: 0 });
+    throw error;
+  });
+  await doc.set({ hash: hashOf(email, code), triesLeft: CODE.maxTries, sentAt, expiresAt });
 }
 
-export async function withdrawCode(email: string): Promise<void> {
-  await signInCodes.doc(digest(email)).delete();
-}
-
-/** Uses the code up, or one of its tries. */
-export async function redeemCode(email: string, code: string): Promise<void> {
+/** Uses the code up, or one of its tries. Only the device that used it can do so again, in case it missed the reply. */
+export async function redeemCode(email: string, code: string, retryKey: string | undefined): Promise<void> {
   const doc = signInCodes.doc(digest(email));
+  const usedWith = retryKey && digest(retryKey);
   // The refusal is returned, since throwing it would roll back the spent try.
   const refusal = await db.runTransaction(async (transaction) => {
     const stored = (await transaction.get(doc)).data() as StoredCode | undefined;
-    if (!stored || stored.expiresAt.toMillis() <= Date.now()) return new Refusal<SignInFailure>('code-expired');
+    const isUsed = stored?.usedWith !== undefined && stored.usedWith !== usedWith;
+    if (!stored?.hash || isUsed || stored.expiresAt.toMillis() <= Date.now())
+      return new Refusal<SignInFailure>('code-expired');
     if (stored.triesLeft === 0) return new Refusal<SignInFailure>('too-many-tries');
     if (timingSafeEqual(stored.hash, hashOf(email, code))) {
-      transaction.delete(doc);
+      if (usedWith) transaction.update(doc, { usedWith, sentAt: 0 });
+      else transaction.delete(doc);
       return null;
     }
     const triesLeft = stored.triesLeft - 1;

@@ -6,8 +6,8 @@ import { enforceLimit, type RateLimit } from '../shared/rate-limit';
 import { Refusal } from '../shared/refusal';
 import { serve } from '../shared/serve';
 import { required } from '../shared/settings';
-import { CODE_SECRET, issueCode, withdrawCode } from './codes';
-import { type Mail, smtpMailer } from './mailer';
+import { CODE_SECRET, issueCode } from './codes';
+import { type Mail, type Mailer, smtpMailer } from './mailer';
 
 const SMTP_URL = defineSecret('SMTP_URL');
 const MAIL_FROM = defineString('MAIL_FROM', { description: 'The sender of sign-in codes: Name <address>' });
@@ -30,6 +30,16 @@ function codeMail(to: string, code: string): Mail {
   };
 }
 
+async function deliver(mailer: Mailer, mail: Mail): Promise<void> {
+  try {
+    await mailer.send(mail);
+  } catch (error) {
+    // The message would quote the address.
+    logger.error('The mail server did not take a sign-in code.', { code: (error as NodeJS.ErrnoException).code });
+    throw new Refusal<SignInFailure>('mail-failed');
+  }
+}
+
 /** It never looks for an account, so neither its reply nor its timing can tell who has one. */
 export const requestCode = serve(
   requestCodeEndpoint,
@@ -37,17 +47,10 @@ export const requestCode = serve(
   async ({ email }, { network }) => {
     const mailer = smtpMailer(required(SMTP_URL), required(MAIL_FROM));
     await enforceLimit(PER_NETWORK, network);
-    const code = await issueCode(email, async () => {
+    const admit = async (): Promise<void> => {
       for (const limit of PER_ADDRESS) await enforceLimit(limit, email);
-    });
-    try {
-      await mailer.send(codeMail(email, code));
-    } catch (error) {
-      // The message would quote the address.
-      logger.error('The mail server did not take a sign-in code.', { code: (error as NodeJS.ErrnoException).code });
-      await withdrawCode(email);
-      throw new Refusal<SignInFailure>('mail-failed');
-    }
+    };
+    await issueCode(email, admit, (code) => deliver(mailer, codeMail(email, code)));
     return { resendAfterSec: CODE.resendAfterSec };
   },
 );

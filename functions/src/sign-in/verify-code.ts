@@ -31,12 +31,12 @@ async function absorbGuest(guestUid: string, uid: string): Promise<void> {
 export const verifyCode = serve(
   verifyCodeEndpoint,
   { secrets: [CODE_SECRET] },
-  async ({ email, code }, { caller, network }) => {
+  async ({ email, code, retryKey, bringsGuest = true }, { caller, network }) => {
     await enforceLimit(PER_NETWORK, network);
-    await redeemCode(email, code);
+    await redeemCode(email, code, retryKey);
     const uid = await findOrCreateAccount(email);
     const token = await auth.createCustomToken(uid, ACCOUNT_CLAIMS);
-    if (caller?.kind === 'guest') await absorbGuest(caller.uid, uid);
+    if (caller?.kind === 'guest' && bringsGuest) await absorbGuest(caller.uid, uid);
     return { token, account: { uid, email } };
   },
 );

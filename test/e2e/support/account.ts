@@ -5,10 +5,10 @@ import { signInWithCode } from './sign-in';
 export const syncStatus = (page, words) => screen(page).getByText(words, { exact: true });
 
 /** From any tab; ends on Settings. */
-export async function signInFromSettings(page, email?) {
+export async function signInFromSettings(page, email?, answer?) {
   await openTab(page, 'Settings');
   await screen(page).getByRole('button', { name: 'Sign in' }).click();
-  return signInWithCode(page, email);
+  return signInWithCode(page, email, answer);
 }
 
 /** Opens the app with these records, signs in and waits on Settings for the first sync. */

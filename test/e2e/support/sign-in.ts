@@ -13,9 +13,10 @@ export async function askForCode(page, email) {
 }
 
 /** On the sign-in screen: signs in through the real e-mailed code, and waits for the screen to close. */
-export async function signInWithCode(page, email = newAddress()) {
+export async function signInWithCode(page, email = newAddress(), answer?) {
   const code = await askForCode(page, email);
   await codeField(page).fill(code);
+  if (answer) await button(page, answer).click();
   await expect(page.getByRole('heading', { name: 'Sign in', exact: true })).toBeHidden();
   return { email, uid: await uidOf(email) };
 }
