@@ -1,11 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
-import type { Page } from '../core/model/page';
-import { readPage } from '../core/reading/read-text';
-import { readPdfText, readScannedPdf } from '../functions/src/pdf/read-pdf';
-import { readPhoto } from '../functions/src/photo/read-photo';
-import { Unreadable } from '../functions/src/photo/unreadable';
+import { EMPTY_READING } from '../core/model/reading';
+import { Unreadable } from '../functions/src/files/unreadable';
 import { answerCases } from './case-protocol';
+import { localFileReader } from './read-file';
 
 const USAGE = `Prints the text that the server reads from a photo or a PDF.
 
@@ -13,31 +11,29 @@ const USAGE = `Prints the text that the server reads from a photo or a PDF.
   npm run -s parse:photo -- letter.jpg | npm run -s parse    the items in it
   npm run -s parse:photo -- --jsonl                          answer one {id, file, now, tz, locale} case a line`;
 
-async function pageAt(path: string): Promise<Page> {
-  const bytes = await readFile(path);
-  return /\.pdf$/i.test(path) ? ((await readPdfText(bytes)) ?? readScannedPdf(bytes)) : readPhoto(bytes);
-}
-
-function blankIfUnreadable(error: unknown): Page {
-  if (error instanceof Unreadable) return { text: '', lines: [] };
-  throw error;
-}
-
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: { jsonl: { type: 'boolean' }, help: { type: 'boolean' } },
   });
+  const read = localFileReader();
   if (values.jsonl) {
     return answerCases(async ({ file = '' }, context) => {
-      const result = readPage(await pageAt(file).catch(blankIfUnreadable), context);
-      return result.ok ? result.reading.items : [];
+      try {
+        return (await read(await readFile(file), context)).reading;
+      } catch (error) {
+        if (error instanceof Unreadable) return EMPTY_READING;
+        throw error;
+      }
     });
   }
 
   const [path] = positionals;
   if (!path || values.help) return console.log(USAGE);
-  console.log((await pageAt(path)).text);
+  const { timeZone, locale } = Intl.DateTimeFormat().resolvedOptions();
+  const { text, unread } = await read(await readFile(path), { now: Date.now(), zone: timeZone, locale });
+  console.log(text);
+  for (const { sheet, why } of unread) console.error(`Page ${sheet + 1} is a picture: ${why}.`);
 }
 
 main().catch((error: Error) => {

@@ -8,8 +8,18 @@ import { entitlementSchema, trialSchema } from './quota';
 
 const sourceSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('text'), text: z.string() }),
-  z.object({ kind: z.literal(['photo', 'pdf']), base64: z.string() }),
+  z.object({
+    kind: z.literal(['photo', 'pdf']),
+    base64: z.string(),
+    /** Spend a run on a PDF's picture pages, though its own text gives items. */
+    withPictures: z.optional(z.boolean()),
+  }),
 ]);
+
+/** A PDF's page as a JPEG. */
+export const sheetPictureSchema = z.object({ sheet: z.int(), base64: z.string(), width: z.int(), height: z.int() });
+
+export const unreadSheetSchema = z.object({ sheet: z.int(), why: z.enum(['skipped', 'illegible']) });
 
 /** Failures that lie in what was sent, so that another try cannot help. */
 export const SOURCE_FAILURES = [
@@ -23,6 +33,7 @@ export const SOURCE_FAILURES = [
   'pdf-damaged',
   'pdf-too-long',
   'scan-too-long',
+  'too-complex',
 ] as const;
 
 export const parseTextEndpoint = defineEndpoint({
@@ -43,10 +54,25 @@ export const parseTextEndpoint = defineEndpoint({
     /** The page that was read, whose text the reading's offsets point into. Typed text has no lines. */
     ...pageSchema.shape,
     reading: readingSchema,
-    /** Null where no run was needed: a PDF's own text. */
+    /** A language model gave the reading, so the device would not find the same. */
+    isByModel: z.boolean(),
+    /** The first few of a PDF's pages that gave something. */
+    pictures: z.array(sheetPictureSchema),
+    /** A PDF's picture pages that were skipped, or that the OCR could not make out. */
+    unread: z.array(unreadSheetSchema),
+    /** Null where no run was used. */
     entitlement: z.nullable(entitlementSchema),
   }),
   failures: ['no-consent', 'cancelled', 'quota-spent', 'runs-in-use', ...SOURCE_FAILURES],
+});
+
+/** The same function, asked only to start an instance and load the OCR while the user takes their photo. */
+export const warmParserEndpoint = defineEndpoint({
+  name: parseTextEndpoint.name,
+  access: 'account',
+  request: z.object({ warm: z.literal(true) }),
+  response: z.null(),
+  failures: [],
 });
 
 /** The callable protocol cannot abort a call, so the app says when it has stopped waiting for one. */
@@ -62,6 +88,8 @@ export type CloudSource = z.infer<typeof sourceSchema>;
 export type ParseRequest = z.infer<typeof parseTextEndpoint.request>;
 export type ParseResponse = z.infer<typeof parseTextEndpoint.response>;
 export type CloudReading = Omit<ParseResponse, 'entitlement'>;
+export type SheetPicture = z.infer<typeof sheetPictureSchema>;
+export type UnreadSheet = z.infer<typeof unreadSheetSchema>;
 export type SourceFailure = (typeof SOURCE_FAILURES)[number];
 export type ParseFailure = (typeof parseTextEndpoint.failures)[number];
 

@@ -1,8 +1,9 @@
 import { LIMITS } from '../model/limits';
+import type { PlacedLine } from '../model/page';
 import { type Reading, type ReadingContext, readingSchema, type ReadItem, type TextSpan } from '../model/reading';
 import { oneLine, shorten } from '../model/text';
 import { asTitle } from '../reading/naming/title';
-import { readText } from '../reading/read-text';
+import { readPage } from '../reading/read-text';
 import { crossCheck } from './cross-check';
 import { type ModelItem, modelOutputSchema, type ModelPrompt, promptFor } from './prompt';
 import { Quotes } from './quotes';
@@ -22,9 +23,10 @@ export async function readWithModel(
   model: LanguageModel,
   text: string,
   context: ReadingContext,
+  lines: PlacedLine[] = [],
 ): Promise<Reading | null> {
   const named = itemsIn(await model(promptFor(text)));
-  const byRules = readText(text, context);
+  const byRules = readPage({ text, lines }, context);
   if (!named || named.length > LIMITS.captureItems || !byRules.ok) return null;
 
   const quotes = new Quotes(text);

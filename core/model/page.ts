@@ -35,3 +35,31 @@ export function frameAround(frames: Frame[]): Frame {
   const bottom = Math.max(...frames.map((frame) => frame.top + frame.height));
   return { left, top, width: right - left, height: bottom - top };
 }
+
+type Span = z.infer<typeof textSpanSchema>;
+
+const shifted = <Part extends Span>(part: Part, by: number): Part => ({
+  ...part,
+  start: part.start + by,
+  end: part.end + by,
+});
+
+export const shiftLine = (line: PlacedLine, by: number): PlacedLine => ({
+  ...shifted(line, by),
+  unclear: line.unclear.map((words) => shifted(words, by)),
+});
+
+/** The lines that any of the spans touch. */
+export const linesIn = <Line extends Span>(lines: Line[], spans: Span[]): Line[] =>
+  lines.filter((line) => spans.some(({ start, end }) => start < line.end && end > line.start));
+
+export function joinSheets(sheets: Page[]): Page {
+  let text = '';
+  const lines = sheets.flatMap((page, sheet) => {
+    if (text && page.text) text += '\n\n';
+    const offset = text.length;
+    text += page.text;
+    return page.lines.map((line) => ({ ...shiftLine(line, offset), sheet }));
+  });
+  return { text, lines };
+}

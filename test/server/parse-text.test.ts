@@ -3,17 +3,16 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import * as reader from '@/core/reading/read-text';
+import { FileReader } from '@/functions/src/files/file-reader';
+import { Unreadable } from '@/functions/src/files/unreadable';
 import { cancelParse, parseText } from '@/functions/src/parse/parse-text';
-import { readPdfText, readScannedPdf } from '@/functions/src/pdf/read-pdf';
-import { readPhoto } from '@/functions/src/photo/read-photo';
-import { Unreadable } from '@/functions/src/photo/unreadable';
 import { adminDb, entitlementOf, newAddress, newGuest, setEntitlement, trialWith } from '../support/cloud';
 import { NOW, ZONE } from '../support/records';
 import { outcomeOf, run, signIn, stopClock } from './support/in-process';
 
-// Their native libraries don't load under Jest. The browser tests run the real ones through the same function.
-jest.mock('@/functions/src/photo/read-photo', () => ({ readPhoto: jest.fn() }));
-jest.mock('@/functions/src/pdf/read-pdf', () => ({ readPdfText: jest.fn(), readScannedPdf: jest.fn() }));
+// The unit tests and the browser tests run the real one.
+jest.mock('@/functions/src/files/file-reader');
+const { readPhoto, surveyPdf, readScans, drawSheets, warm } = FileReader.prototype;
 
 const DAY_SEC = 86_400;
 const context = { now: NOW, zone: ZONE, locale: 'en-GB' };
@@ -21,7 +20,7 @@ const TEXT = { kind: 'text', text: 'Dentist Tue 3pm' };
 const PHOTO = { kind: 'photo', base64: 'AAAA' };
 const PDF = { kind: 'pdf', base64: 'AAAA' };
 const DENTIST = { title: 'Dentist', date: '2027-01-12', start: '15:00' };
-const READ = { text: TEXT.text, lines: [] };
+const READ = { text: TEXT.text, lines: [{ start: 0, end: 15, size: 1, sheet: 0, box: null, unclear: [] }] };
 
 function parse(session, source = TEXT, fields = {}) {
   const ids = { requestId: randomUUID(), attemptId: randomUUID() };
@@ -69,21 +68,36 @@ describe('who may parse', () => {
   });
 
   test("a PDF's own text is free, even after the trial", async () => {
-    readPdfText.mockResolvedValue(READ);
+    surveyPdf.mockResolvedValue([{ page: READ, isPicture: false }]);
     const guest = await entitled(newGuest(), trialWith(20));
     expect(await parse(guest, PDF)).toMatchObject({ reading: { items: [DENTIST] }, entitlement: null });
     expect(await runsUsed(guest)).toBe(20);
   });
 
   test('a scanned PDF is a photo: signed in, and counted', async () => {
-    readPdfText.mockResolvedValue(null);
-    readScannedPdf.mockResolvedValue(READ);
+    surveyPdf.mockResolvedValue([{ page: { text: '', lines: [] }, isPicture: true }]);
+    readScans.mockResolvedValue([READ]);
     expect(await outcomeOf(parse(await newGuest(), PDF))).toBe('sign-in-needed');
     expect((await parse(await signIn(), PDF)).entitlement.trialSuccessCount).toBe(1);
   });
 
+  test("a PDF's text is read though its page is too heavy to draw", async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    surveyPdf.mockResolvedValue([{ page: READ, isPicture: false }]);
+    drawSheets.mockRejectedValue(new Unreadable('too-complex'));
+    expect(await parse(await newGuest(), PDF)).toMatchObject({ reading: { items: [DENTIST] }, pictures: [] });
+  });
+
+  test('only an account may warm the OCR, which starts no trial', async () => {
+    expect(await outcomeOf(run(parseText, { warm: true }, await newGuest()))).toBe('sign-in-needed');
+    const account = await signIn();
+    await run(parseText, { warm: true }, account);
+    expect(warm).toHaveBeenCalledTimes(1);
+    expect((await entitlementOf(account.uid))?.trialStartedAt).toBeFalsy();
+  });
+
   test('uncounted calls are limited too', async () => {
-    readPdfText.mockResolvedValue(READ);
+    surveyPdf.mockResolvedValue([{ page: READ, isPicture: false }]);
     const guest = await newGuest();
     stopClock();
     for (let call = 0; call < 40; call += 1) await parse(guest, PDF);
@@ -226,6 +240,16 @@ describe('runs that do not count', () => {
     await expectLastRunUnspent();
   });
 
+  test('a photo that gives only maybes, which are still shown', async () => {
+    const { reading } = reader.readPage(READ, context);
+    jest
+      .spyOn(reader, 'readPage')
+      .mockReturnValueOnce({ ok: true, reading: { ...reading, items: [], maybes: reading.items } });
+    readPhoto.mockResolvedValue(READ);
+    expect(await parse(account, PHOTO)).toMatchObject({ reading: { maybes: [DENTIST] }, entitlement: null });
+    await expectLastRunUnspent();
+  });
+
   test('one that outlasts the deadline', async () => {
     const deadline = new AbortController();
     const timeout = jest.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(deadline.signal);
@@ -312,8 +336,20 @@ describe("with the operator's language model", () => {
     });
   });
 
+  test("a photo's text goes to it too, and the reader's own items stand if it fails", async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    const account = await signIn();
+    readPhoto.mockResolvedValueOnce({ text: source.text, lines: [] }).mockResolvedValueOnce(READ);
+    script.mockReturnValueOnce([200, completion([named])]).mockReturnValueOnce([503, {}]);
+    expect(await parse(account, PHOTO)).toMatchObject({
+      isByModel: true,
+      reading: { items: [{ title: named.title }] },
+    });
+    expect(await parse(account, PHOTO)).toMatchObject({ isByModel: false, reading: { items: [DENTIST] } });
+  });
+
   test.each([
-    ['an invented time', 200, completion([{ ...named, time: '4pm' }]), 'server-error'],
+    ['an invented time', 200, completion([{ ...named, time: '4pm' }]), 'not in the text'],
     ['an empty list', 200, completion([]), 'nothing-found'],
     ['a server that is still loading', 503, { error: { code: 503, message: 'Loading model' } }, 'HTTP 503'],
   ])('%s fails the run, uncounted', async (_, status, body, failure) => {

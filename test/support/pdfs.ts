@@ -1,8 +1,11 @@
+import { constants, deflateRawSync, deflateSync } from 'node:zlib';
 import { LETTER, type Page, PAGE_SIZE, pageScan, printsOf } from './photos';
 
 interface PdfPage {
   drawing: string;
   jpeg?: Buffer;
+  /** The drawing is deflated. */
+  isPacked?: boolean;
 }
 
 const { width, height } = PAGE_SIZE;
@@ -15,10 +18,19 @@ function assemble(pages: PdfPage[], trailerEntries = ''): Buffer {
   const add = (object: string): string => `${objects.push(object)} 0 R`;
   const font = add('<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica /Encoding /WinAnsiEncoding >>');
   const image = `/Subtype /Image /Width ${2 * width} /Height ${2 * height} /ColorSpace /DeviceRGB /BitsPerComponent 8 /Filter /DCTDecode`;
-  const kids = pages.map(({ drawing, jpeg }) => {
-    const scan = jpeg ? `/XObject << /Scan ${add(stream(image, jpeg.toString('latin1')))} >>` : '';
-    const resources = `/Resources << /Font << /Body ${font} >> ${scan} >>`;
-    return add(`<< /Type /Page /Parent 2 0 R ${resources} /Contents ${add(stream('', drawing))} >>`);
+  const clear = (mask = ''): string =>
+    add(
+      stream(
+        `/Subtype /Image /Width 2480 /Height 3508 /ColorSpace /DeviceGray /BitsPerComponent 8 /Filter /FlateDecode ${mask}`,
+        deflateSync(Buffer.alloc(2480 * 3508)).toString('latin1'),
+      ),
+    );
+  const kids = pages.map(({ drawing, jpeg, isPacked }) => {
+    const scan = jpeg ? `/Scan ${add(stream(image, jpeg.toString('latin1')))}` : '';
+    const layers = (drawing.match(/\/Layer\d+/g) ?? []).map((name) => `${name} ${clear(`/SMask ${clear()}`)}`);
+    const resources = `/Resources << /Font << /Body ${font} >> /XObject << ${scan} ${layers.join(' ')} >> >>`;
+    const contents = add(stream(isPacked ? '/Filter /FlateDecode' : '', drawing));
+    return add(`<< /Type /Page /Parent 2 0 R ${resources} /Contents ${contents} >>`);
   });
   objects[1] = `<< /Type /Pages /MediaBox [0 0 ${width} ${height}] /Count ${kids.length} /Kids [${kids.join(' ')}] >>`;
 
@@ -54,6 +66,25 @@ export function textPdf(page: Page = LETTER, pageCount = 1): Promise<Buffer> {
 
 export function scannedPdf(page: Page = LETTER, pageCount = 1): Promise<Buffer> {
   return mixedPdf([], Array(pageCount).fill(page));
+}
+
+/** Typed words over a picture that covers a share of the page's width. Hidden words are a scanner's own reading. */
+export async function illustratedPdf(words: Page, picture: Page, share: number, isHidden = false): Promise<Buffer> {
+  const drawing = `q ${share * width} 0 0 ${share * height} 0 0 cm /Scan Do Q ${isHidden ? 3 : 0} Tr ${typed(words).drawing}`;
+  return assemble([{ drawing, jpeg: await pageScan(picture) }]);
+}
+
+/** The letter, scanned, under transparent pictures of 9 megapixels each. */
+export async function layeredPdf(count: number): Promise<Buffer> {
+  const layers = Array.from({ length: count }, (_, index) => `/Layer${index} Do`).join(' ');
+  const scan = await scanned(LETTER);
+  return assemble([{ ...scan, drawing: scan.drawing.replace(' Q', ` ${layers} Q`) }]);
+}
+
+/** Its one page unpacks to 600 MB. */
+export function bombPdf(): Buffer {
+  const megabyte = deflateRawSync(Buffer.alloc(1e6, ' '), { finishFlush: constants.Z_FULL_FLUSH }).toString('latin1');
+  return assemble([{ drawing: `\x78\x9c${megabyte.repeat(600)}`, isPacked: true }]);
 }
 
 /** It asks for a password that nobody has. */

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 // The drawing tools and the font come with the functions' packages, so a machine needs no fonts of its own.
 const fromFunctions = createRequire(join(__dirname, '../../functions/package.json'));
 const { createCanvas, GlobalFonts } = fromFunctions('@napi-rs/canvas');
-GlobalFonts.registerFromPath(fromFunctions.resolve('pdfjs-dist/standard_fonts/LiberationSans-Regular.ttf'), 'Page');
+GlobalFonts.registerFromPath(fromFunctions.resolve('@fontsource/arimo/files/arimo-latin-400-normal.woff2'), 'Page');
 
 /** Text on an A4 page of 595 by 842 points; `y` is its baseline, from the top. */
 export interface Print {

@@ -1,55 +1,117 @@
-import type { CloudReading, CloudSource, ParseFailure } from '@/core/cloud/parse';
-import { MODEL_TEXT_CHARS, readWithModel } from '@/core/language-model/read-with-model';
-import type { Page } from '@/core/model/page';
-import type { ReadingContext } from '@/core/model/reading';
+import type { CloudReading, CloudSource, UnreadSheet } from '@/core/cloud/parse';
+import { type LanguageModel, MODEL_TEXT_CHARS, readWithModel } from '@/core/language-model/read-with-model';
+import { LIMITS } from '@/core/model/limits';
+import { joinSheets, linesIn, type Page } from '@/core/model/page';
+import type { Reading, ReadingContext } from '@/core/model/reading';
 import { readPage } from '@/core/reading/read-text';
+import { dayOf } from '@/core/time/zone';
+import type { FileReader } from '../files/file-reader';
+import { Unreadable } from '../files/unreadable';
 import { repairDates } from '../photo/ocr/repair';
-import { Unreadable } from '../photo/unreadable';
-import { Refusal } from '../shared/refusal';
-import { operatorsModel } from './language-model';
 
-function withReading(page: Page, context: ReadingContext): CloudReading {
+const MAX_PICTURES = 4;
+/** A finished reading waits no longer than this for its pictures. */
+const PICTURES_MS = 3000;
+const REPLY_MS = 1000;
+
+export interface Tools {
+  files: FileReader;
+  model(signal: AbortSignal): LanguageModel | null;
+  context: ReadingContext;
+  signal: AbortSignal;
+  /** When `signal` will abort. */
+  until: number;
+}
+
+interface OpenSource {
+  /** A PDF's own text needs no sign-in and uses no run. */
+  isFree: boolean;
+  read(): Promise<CloudReading>;
+}
+
+function byReader(page: Page, context: ReadingContext, unread: UnreadSheet[] = []): CloudReading {
   const result = readPage(page, context);
-  if (!result.ok) throw new Refusal<ParseFailure>(result.limit === 'captureChars' ? 'text-too-long' : 'too-many-items');
-  return { ...page, reading: result.reading };
+  if (!result.ok) throw new Unreadable(result.limit === 'captureChars' ? 'text-too-long' : 'too-many-items');
+  return { ...page, reading: result.reading, isByModel: false, pictures: [], unread };
 }
 
-function refuse(error: unknown): never {
-  throw error instanceof Unreadable ? new Refusal<ParseFailure>(error.reason) : error;
+async function byModel(found: CloudReading, { model, context }: Tools, signal: AbortSignal): Promise<CloudReading> {
+  const ask = found.text.length <= MODEL_TEXT_CHARS && model(signal);
+  if (!ask) return found;
+  const reading = await readWithModel(ask, found.text, context, found.lines);
+  if (!reading) throw new Error('The language model named something that is not in the text.');
+  return { ...found, reading, isByModel: true };
 }
 
-async function readTypedText(typed: string, context: ReadingContext, signal: AbortSignal): Promise<CloudReading> {
-  const byRules = withReading({ text: repairDates(typed), lines: [] }, context);
-  const model = operatorsModel(signal);
-  if (!model || byRules.text.length > MODEL_TEXT_CHARS) return byRules;
-  const reading = await readWithModel(model, byRules.text, context);
-  if (!reading) throw new Refusal('server-error');
-  return { ...byRules, reading };
-}
-
-// Each file reader loads its native libraries on first use, so plain text never waits for them.
-
-/** A PDF's own text, which is free to read. Null for a scan. */
-export async function readTextLayer(
-  base64: string,
-  context: ReadingContext,
-  signal: AbortSignal,
-): Promise<CloudReading | null> {
-  const { readPdfText } = await import('../pdf/read-pdf');
-  const page = await readPdfText(Buffer.from(base64, 'base64'), signal).catch(refuse);
-  return page && withReading(page, context);
-}
-
-/** The reading that uses a run. */
-export async function readSource(
-  source: CloudSource,
-  context: ReadingContext,
-  signal: AbortSignal,
+/** What was read from a file is never lost for want of an extra, which gets only the time that is left. */
+function withExtra(
+  found: CloudReading,
+  withinMs: number,
+  add: (signal: AbortSignal) => Promise<CloudReading>,
 ): Promise<CloudReading> {
-  if (source.kind === 'text') return readTypedText(source.text, context, signal);
-  const readFile =
-    source.kind === 'photo'
-      ? (await import('../photo/read-photo')).readPhoto
-      : (await import('../pdf/read-pdf')).readScannedPdf;
-  return withReading(await readFile(Buffer.from(source.base64, 'base64'), signal).catch(refuse), context);
+  return add(AbortSignal.timeout(Math.max(0, withinMs))).catch((error: Error) => {
+    console.warn(`A file's reading went without an extra: ${error.name}.`);
+    return found;
+  });
+}
+
+const timeLeft = ({ until }: Tools): number => until - Date.now() - REPLY_MS;
+
+function withModel(found: CloudReading, tools: Tools): Promise<CloudReading> {
+  return withExtra(found, timeLeft(tools), async (signal) => {
+    const named = await byModel(found, tools, signal);
+    return named.reading.items.length > 0 ? named : found;
+  });
+}
+
+function withPictures(found: CloudReading, pdf: Uint8Array, tools: Tools): Promise<CloudReading> {
+  const sources = [...found.reading.items, ...found.reading.maybes].flatMap(({ source }) => source);
+  const sheets = [...new Set(linesIn(found.lines, sources).map(({ sheet }) => sheet))].slice(0, MAX_PICTURES);
+  return withExtra(found, Math.min(PICTURES_MS, timeLeft(tools)), async (signal) => ({
+    ...found,
+    pictures: await tools.files.drawSheets(pdf, sheets.length > 0 ? sheets : [0], signal),
+  }));
+}
+
+/** More than a scanner's stamp or a cover note would give. */
+const plansSomething = ({ items }: Reading, { now, zone }: ReadingContext): boolean =>
+  items.some(({ date, start }) => start !== null || date > dayOf(now, zone));
+
+async function openPdf(pdf: Uint8Array, wantsPictures: boolean, tools: Tools): Promise<OpenSource> {
+  const { files, context, signal } = tools;
+  const sheets = await files.surveyPdf(pdf, signal);
+  const scans = sheets.flatMap(({ isPicture }, sheet) => (isPicture ? sheet : []));
+  const skipped = scans.map((sheet): UnreadSheet => ({ sheet, why: 'skipped' }));
+  const typed = byReader(joinSheets(sheets.map(({ page }) => page)), context, skipped);
+  const isTypedEnough = 2 * scans.length < sheets.length || plansSomething(typed.reading, context);
+  if (scans.length === 0 || (isTypedEnough && !wantsPictures))
+    return { isFree: true, read: () => withPictures(typed, pdf, tools) };
+  if (scans.length > LIMITS.pdfScannedPages) throw new Unreadable('scan-too-long');
+
+  const read = async (): Promise<CloudReading> => {
+    const scanned = await files.readScans(pdf, scans, signal);
+    if (!scanned.some(Boolean)) throw new Unreadable('unreadable');
+    const page = joinSheets(sheets.map((sheet, index) => scanned[scans.indexOf(index)] ?? sheet.page));
+    const unread = scans.flatMap((sheet, index): UnreadSheet[] =>
+      scanned[index] ? [] : [{ sheet, why: 'illegible' }],
+    );
+    const found = byReader(page, context, unread);
+    const [named, { pictures }] = await Promise.all([withModel(found, tools), withPictures(found, pdf, tools)]);
+    return { ...named, pictures };
+  };
+  return { isFree: false, read };
+}
+
+/** Looks at a source just far enough to know what reading it will cost. */
+export async function openSource(source: CloudSource, tools: Tools): Promise<OpenSource> {
+  const { files, context, signal } = tools;
+  if (source.kind === 'text') {
+    return {
+      isFree: false,
+      read: async () => byModel(byReader({ text: repairDates(source.text), lines: [] }, context), tools, signal),
+    };
+  }
+  const bytes = Buffer.from(source.base64, 'base64');
+  if (source.kind === 'pdf') return openPdf(bytes, source.withPictures ?? false, tools);
+  return { isFree: false, read: async () => withModel(byReader(await files.readPhoto(bytes, signal), context), tools) };
 }

@@ -1,59 +1,46 @@
-import { dirname, join } from 'node:path';
-import type { PDFPageProxy } from 'pdfjs-dist';
-import type { SourceFailure } from '@/core/cloud/parse';
+import { readFile } from 'node:fs/promises';
+import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
 import { LIMITS } from '@/core/model/limits';
-import { Unreadable } from '../photo/unreadable';
+import { Unreadable } from '../files/unreadable';
 
-/** pdfjs takes its fonts, character maps and image decoders as folder paths. */
-const assets = (folder: string): string => join(dirname(require.resolve('pdfjs-dist/package.json')), folder, '/');
+const NEEDS_PASSWORD = 4;
+const MOST_RESULTS = 6;
 
-const PROBLEMS: Record<string, SourceFailure> = {
-  PasswordException: 'pdf-locked',
-  InvalidPDFException: 'pdf-damaged',
-  UnknownErrorException: 'pdf-damaged',
-};
-
-/** It is an ES module, which the bundle can load only this way. */
-const loadPdfjs = (): Promise<typeof import('pdfjs-dist')> => import('pdfjs-dist/legacy/build/pdf.mjs');
-
-/** Lettering that was turned into outlines counts as a picture. */
-const MIN_OUTLINES = 20;
-
-export async function hasPicture(page: PDFPageProxy): Promise<boolean> {
-  const [{ OPS }, { fnArray }] = await Promise.all([loadPdfjs(), page.getOperatorList()]);
-  page.cleanup();
-  const images = [OPS.paintImageXObject, OPS.paintImageMaskXObject, OPS.paintInlineImageXObject];
-  return (
-    fnArray.some((step) => images.includes(step)) ||
-    fnArray.filter((step) => step === OPS.constructPath).length >= MIN_OUTLINES
-  );
+/** A document open in PDFium, which is built without scripting. Its memory goes when its process does. */
+export interface Pdf {
+  pdfium: WrappedPdfiumModule;
+  sheetCount: number;
+  withSheet<Result>(sheet: number, work: (page: number) => Result): Result;
+  /** Gives `call` pointers to a row of numbers, and reads back what it left there. */
+  results(type: 'i32' | 'float' | 'double', call: (at: (index: number) => number) => unknown): number[];
 }
 
-/** Opens a PDF in memory for the length of `work`. */
-export async function withPdfPages<Result>(
-  bytes: Uint8Array,
-  work: (pages: PDFPageProxy[]) => Promise<Result>,
-): Promise<Result> {
-  const { getDocument, VerbosityLevel } = await loadPdfjs();
-  const task = getDocument({
-    // A copy, because pdfjs empties the buffer that it is given.
-    data: new Uint8Array(bytes),
-    isEvalSupported: false,
-    // Its warnings quote the document.
-    verbosity: VerbosityLevel.ERRORS,
-    maxImageSize: LIMITS.uploadPixels,
-    standardFontDataUrl: assets('standard_fonts'),
-    cMapUrl: assets('cmaps'),
-    wasmUrl: assets('wasm'),
-  });
-  try {
-    const pdf = await task.promise;
-    if (pdf.numPages > LIMITS.pdfTextPages) throw new Unreadable('pdf-too-long');
-    return await work(await Promise.all(Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1))));
-  } catch (error) {
-    const problem = error instanceof Error && PROBLEMS[error.name];
-    throw problem ? new Unreadable(problem, error) : error;
-  } finally {
-    await task.destroy();
-  }
+export async function openPdf(bytes: Uint8Array): Promise<Pdf> {
+  const wasm = await readFile(require.resolve('@embedpdf/pdfium/pdfium.wasm'));
+  const pdfium = await init({ wasmBinary: new Uint8Array(wasm).buffer });
+  pdfium.PDFiumExt_Init();
+  const { malloc } = pdfium.pdfium.wasmExports;
+  const [file, scratch] = [malloc(bytes.length), malloc(8 * MOST_RESULTS)];
+  pdfium.pdfium.HEAPU8.set(bytes, file);
+
+  const document = pdfium.FPDF_LoadMemDocument(file, bytes.length, '');
+  if (!document) throw new Unreadable(pdfium.FPDF_GetLastError() === NEEDS_PASSWORD ? 'pdf-locked' : 'pdf-damaged');
+  const sheetCount = pdfium.FPDF_GetPageCount(document);
+  if (sheetCount > LIMITS.pdfTextPages) throw new Unreadable('pdf-too-long');
+  return {
+    pdfium,
+    sheetCount,
+    withSheet(sheet, work) {
+      const page = pdfium.FPDF_LoadPage(document, sheet);
+      if (!page) throw new Unreadable('pdf-damaged');
+      const result = work(page);
+      pdfium.FPDF_ClosePage(page);
+      return result;
+    },
+    results(type, call) {
+      const at = (index: number): number => scratch + index * (type === 'double' ? 8 : 4);
+      call(at);
+      return Array.from({ length: MOST_RESULTS }, (_, index) => pdfium.pdfium.getValue(at(index), type));
+    },
+  };
 }

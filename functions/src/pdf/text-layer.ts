@@ -1,82 +1,96 @@
-import type { PageViewport, PDFPageProxy } from 'pdfjs-dist';
 import { type Frame, frameAround } from '@/core/model/page';
-import { gapBeside, inOneRow, merge, runsOf, type TextBox } from '../photo/layout/box';
-import { best, sum } from '../photo/numbers';
-
-type TextContent = Awaited<ReturnType<PDFPageProxy['getTextContent']>>;
-type TextItem = Extract<TextContent['items'][number], { str: string }>;
+import { runsOf, type TextBox } from '../photo/layout/box';
+import { best } from '../photo/numbers';
+import type { Pdf } from './open-pdf';
 
 /** A line's height in ems as the OCR outlines it, so that the layout's measures hold for both. */
 const OUTLINE_HEIGHT = 1.25;
+/** In ems. The layout judges any wider gap. */
+const WIDEST_SPACE = 0.6;
+/** PDFium's mark for a hyphen that ends a line. */
+const SOFT_HYPHEN = 2;
+const GRAIN = 10_000;
 
-function quarterTurnsOf({ transform: [a, b] }: TextItem): number {
-  return (((2 * Math.atan2(b, a)) / Math.PI + 4.5) % 4) - 0.5;
+/** A character on the page turned its way up, with y growing downwards. */
+interface Letter {
+  text: string;
+  turns: number;
+  em: number;
+  left: number;
+  right: number;
+  baseline: number;
 }
 
-function frameOf({ width, transform: [a, b, c, d, x, y] }: TextItem, view: PageViewport): Frame {
-  const corners = [0, width / Math.hypot(a, b)].flatMap((along) =>
-    [1 - OUTLINE_HEIGHT, 1].map((up) => view.convertToViewportPoint(x + along * a + up * c, y + along * b + up * d)),
-  );
-  return frameAround(
-    corners.map(([left, top]) => ({ left: left / view.width, top: top / view.height, width: 0, height: 0 })),
-  );
+/** Between the page's own space and the turned one, either way. */
+function turned(x: number, y: number, turns: number): [number, number] {
+  const [cos, sin] = [Math.cos((turns * Math.PI) / 2), Math.sin((turns * Math.PI) / 2)];
+  return [x * cos + y * sin, x * sin - y * cos];
 }
 
-function toBox(item: TextItem, quarterTurns: number, view: PageViewport): TextBox {
-  const [, , c, d, x, y] = item.transform;
-  const [cos, sin] = [Math.cos((quarterTurns * Math.PI) / 2), Math.sin((quarterTurns * Math.PI) / 2)];
-  const em = Math.hypot(c, d);
-  const [left, top, size] = [x * cos + y * sin, x * sin - y * cos - em, OUTLINE_HEIGHT * em];
-  return {
-    text: item.str,
-    unclear: [],
-    frame: frameOf(item, view),
-    size,
-    left,
-    top,
-    right: left + item.width,
-    bottom: top + size,
-  };
-}
-
-/** The page is turned the way that most of its text runs. The rest is watermarks and marginal codes. */
-function uprightBoxes(items: TextItem[], view: PageViewport): TextBox[] {
-  const ways = [0, 1, 2, 3].map((turns) =>
-    items.filter((item) => Math.abs(quarterTurnsOf(item) - turns) < 0.25).map((item) => toBox(item, turns, view)),
-  );
-  return best(ways, (boxes) => sum(boxes.map(({ text }) => text.length))) ?? [];
-}
-
-/** A word comes in pieces wherever its font or spacing changes. */
-function wholeWords(pieces: TextBox[]): TextBox[] {
-  const words = runsOf(pieces, (last, next) => inOneRow(last, next) && Math.abs(gapBeside(last, next)) < 0.12);
-  return words.map((word) =>
-    merge(
-      word,
-      word
-        .map(({ text }) => text)
-        .join('')
-        .replace(/[\s\p{C}]+/gu, ' ')
-        .trim(),
-    ),
-  );
-}
-
-/** The text that a page carries as text. It stops reading, and gives nothing, once that passes `maxChars`. */
-export async function textLayerOf(
-  page: PDFPageProxy,
-  maxChars: number,
-  signal?: AbortSignal,
-): Promise<TextBox[] | undefined> {
-  const items: TextItem[] = [];
-  let chars = 0;
-  const chunks = page.streamTextContent().getReader() as ReadableStreamDefaultReader<TextContent>;
-  for (let chunk = await chunks.read(); !chunk.done; chunk = await chunks.read()) {
-    signal?.throwIfAborted();
-    const words = chunk.value.items.filter((item): item is TextItem => 'str' in item && item.str.trim() !== '');
-    chars += sum(words.map(({ str }) => str.length));
-    if (chars > maxChars) return undefined;
-    items.push(...words);
+function lettersOf({ pdfium, results }: Pdf, layer: number, count: number): Letter[] {
+  const letters: Letter[] = [];
+  for (let index = 0; index < count; index++) {
+    const code = pdfium.FPDFText_GetUnicode(layer, index);
+    const text = code === SOFT_HYPHEN ? '-' : String.fromCodePoint(Math.min(code, 0x10ffff));
+    if (/\s/.test(text)) {
+      const last = letters.at(-1);
+      if (last && !/[\r\n]/.test(text)) last.text += ' ';
+      continue;
+    }
+    const [a = 1, b = 0, c = 0, d = 1] = results('float', (at) => pdfium.FPDFText_GetMatrix(layer, index, at(0)));
+    const [x = 0, y = 0] = results('double', (at) => pdfium.FPDFText_GetCharOrigin(layer, index, at(0), at(1)));
+    const [x1 = 0, y1 = 0, x2 = 0, y2 = 0] = results('float', (at) =>
+      pdfium.FPDFText_GetLooseCharBox(layer, index, at(0)),
+    );
+    const slant = (2 * Math.atan2(b, a)) / Math.PI;
+    const turns = (Math.round(slant) + 4) % 4;
+    const [left, baseline] = turned(x, y, turns);
+    const right = Math.max(turned(x1, y1, turns)[0], turned(x2, y2, turns)[0]);
+    const em = Math.abs(pdfium.FPDFText_GetFontSize(layer, index)) * Math.hypot(c, d);
+    if (em > 0 && Math.abs(slant - Math.round(slant)) < 0.25) letters.push({ text, turns, em, left, right, baseline });
   }
-  return wholeWords(uprightBoxes(items, page.getViewport({ scale: 1 })).filter(({ size }) => size > 0));
+  return letters;
+}
+
+function carriesOn(last: Letter, next: Letter): boolean {
+  const em = Math.max(last.em, next.em);
+  const widest = last.text.endsWith(' ') ? WIDEST_SPACE : WIDEST_SPACE / 2;
+  return (
+    next.left >= last.left && next.left - last.right < widest * em && Math.abs(next.baseline - last.baseline) < em / 2
+  );
+}
+
+/** A symbol font's private characters are bullets. */
+const tidied = (text: string): string =>
+  text
+    .normalize('NFKC')
+    .replace(/\p{Co}/gu, '•')
+    .replace(/[\s\p{C}]+/gu, ' ')
+    .trim();
+
+/** The text that a page carries as text, as far as `maxChars` of it. */
+export function textLayerOf(pdf: Pdf, page: number, maxChars: number): TextBox[] {
+  const { pdfium, results } = pdf;
+  const layer = pdfium.FPDFText_LoadPage(page);
+  const letters = lettersOf(pdf, layer, Math.min(maxChars, pdfium.FPDFText_CountChars(layer)));
+  pdfium.FPDFText_ClosePage(layer);
+
+  // The page is turned the way that most of its text runs. The rest is watermarks and marginal codes.
+  const ways = [0, 1, 2, 3].map((way) => letters.filter(({ turns }) => turns === way));
+  const boxes = runsOf(best(ways, ({ length }) => length) ?? [], carriesOn).map((run): TextBox => {
+    const { em, baseline, turns } = best(run, (letter) => letter.em) ?? run[0];
+    const inPicture = (x: number, y: number): Frame => {
+      const [left = 0, top = 0] = results('i32', (at) =>
+        pdfium.FPDF_PageToDevice(page, 0, 0, GRAIN, GRAIN, 0, ...turned(x, y, turns), at(0), at(1)),
+      );
+      return { left: left / GRAIN, top: top / GRAIN, width: 0, height: 0 };
+    };
+    const [left, right, top, size] = [run[0].left, run.at(-1)?.right ?? 0, baseline - em, OUTLINE_HEIGHT * em];
+    const frame = frameAround([inPicture(left, top), inPicture(right, top + size)]);
+    const text = tidied(run.map((letter) => letter.text).join(''));
+    return { text, unclear: [], frame, size, left, top, right, bottom: top + size };
+  });
+  const isOnSheet = ({ left, top, width, height }: Frame): boolean =>
+    left < 1 && top < 1 && left + width > 0 && top + height > 0;
+  return boxes.filter(({ text, frame }) => text && isOnSheet(frame));
 }

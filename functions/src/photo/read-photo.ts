@@ -1,12 +1,16 @@
+import type { Worker } from 'node:worker_threads';
 import type { Page } from '@/core/model/page';
+import { Unreadable } from '../files/unreadable';
 import { pageOf } from './layout/page-of';
 import { decodePhoto } from './ocr/bitmap';
-import { recognise } from './ocr/recognise';
-import { Unreadable } from './unreadable';
+import { loadOcr, recognise } from './ocr/recognise';
 
-/** Reads a JPEG, PNG or WebP in memory. */
-export async function readPhoto(bytes: Uint8Array, signal?: AbortSignal): Promise<Page> {
-  const boxes = await recognise(await decodePhoto(bytes), signal);
-  if (boxes.length === 0) throw new Unreadable('unreadable');
-  return pageOf([boxes]);
+/** Loads the OCR, and gives a function that reads a JPEG, PNG or WebP in memory. */
+export async function startOcr(helper: Worker): Promise<(bytes: Uint8Array) => Promise<Page>> {
+  const ocr = await loadOcr(helper);
+  return async (bytes) => {
+    const page = pageOf(await recognise(ocr, await decodePhoto(bytes)));
+    if (page.lines.length === 0) throw new Unreadable('unreadable');
+    return page;
+  };
 }

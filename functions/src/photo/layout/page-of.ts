@@ -13,33 +13,30 @@ const roundedFrame = ({ left, top, width, height }: Frame): Frame => ({
   height: rounded(height),
 });
 
-function placed(line: TextBox, start: number, sheet: number, usualSize: number): PlacedLine {
+function placed(line: TextBox, start: number, usualSize: number): PlacedLine {
   const unclear = line.unclear.flatMap(({ words, other }) => {
     const at = ` ${line.text} `.indexOf(` ${words} `);
     return at < 0 ? [] : { start: start + at, end: start + at + words.length, other };
   });
   const size = rounded(line.size / usualSize);
-  return { start, end: start + line.text.length, size, sheet, box: roundedFrame(line.frame), unclear };
+  return { start, end: start + line.text.length, size, sheet: 0, box: roundedFrame(line.frame), unclear };
 }
 
-/** Sets the text that was found on each sheet in reading order. */
-export function pageOf(sheets: TextBox[][]): Page {
+/** Sets the text that was found on a sheet in reading order. */
+export function pageOf(pieces: TextBox[]): Page {
   const page: Page = { text: '', lines: [] };
   const parted = <Part>(parts: Part[], mark: string, write: (part: Part) => void): void =>
     parts.forEach((part, index) => {
       if (index > 0) page.text += mark;
       write(part);
     });
-  const blocks = sheets.flatMap((pieces, sheet) => {
-    const lines = linesOf(pieces);
-    const usualSize = median(lines.flatMap(({ text, size }) => text.split(' ').map(() => size)));
-    return blocksOf(lines).map((rows) => ({ rows, sheet, usualSize }));
-  });
-  parted(blocks, '\n\n', ({ rows, sheet, usualSize }) =>
+  const printed = linesOf(pieces);
+  const usualSize = median(printed.flatMap(({ text, size }) => text.split(' ').map(() => size)));
+  parted(blocksOf(printed), '\n\n', (rows) =>
     parted(rows, '\n', (cells) =>
       parted(cells, '\t', (lines) =>
         parted(lines, ' ', (line) => {
-          page.lines.push(placed(line, page.text.length, sheet, usualSize));
+          page.lines.push(placed(line, page.text.length, usualSize));
           page.text += line.text;
         }),
       ),

@@ -1,7 +1,7 @@
 import { runsOf, type UnclearWords } from '../layout/box';
 import { sum, usualStep } from '../numbers';
 import type { Bitmap } from './bitmap';
-import type { Models } from './models';
+import type { Recognise } from './models';
 import { repairDates } from './repair';
 import { confidenceOf, isInked, spell, type Spelling, type Step } from './spell';
 import { cutOut, type Strip, withFullContrast } from './strip';
@@ -118,14 +118,14 @@ function partOf(strip: Strip, from: number, to: number): Strip {
 }
 
 /** Reads one strip, as several lines where wide gaps part it. */
-export async function readLine(models: Models, views: PageViews, found: Strip): Promise<ReadLine[]> {
+export async function readLine(recognise: Recognise, views: PageViews, found: Strip): Promise<ReadLine[]> {
   const strip = { ...found, length: found.length + 0.4 * found.height };
-  const first = await models.recognise(cutOut(views.sharpened, strip, views.isDense ? SKIM_STRETCH : FIRST_STRETCH));
+  const first = await recognise(cutOut(views.sharpened, strip, views.isDense ? SKIM_STRETCH : FIRST_STRETCH));
   const looks = [first];
   if (!isGoodEnough(first, views.isDense)) {
     for (const { room, stretch } of SECOND_LOOKS.slice(0, views.isDense ? 1 : undefined)) {
       const planes = cutOut(views.plain, { ...strip, height: room * strip.height }, stretch);
-      looks.push(await models.recognise(withFullContrast(planes)));
+      looks.push(await recognise(withFullContrast(planes)));
     }
   }
   return stretchesOf(first, strip).map(([start, end], index, stretches) => {

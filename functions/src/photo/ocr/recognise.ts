@@ -1,9 +1,12 @@
+import { once } from 'node:events';
+import type { Worker } from 'node:worker_threads';
 import type { TextBox } from '../layout/box';
 import { median, sum } from '../numbers';
 import { type Bitmap, fromBitmap, toBitmap } from './bitmap';
 import { findLines } from './find-lines';
-import { loadModels } from './models';
-import { type ReadLine, readLine } from './read-line';
+import { loadDetector, loadRecogniser, type Models } from './models';
+import type { ReadLine } from './read-line';
+import { readLines } from './share-lines';
 import { straighten } from './straighten';
 import type { Strip } from './strip';
 
@@ -25,30 +28,25 @@ function isBlurred(lines: ReadLine[]): boolean {
   return extent(long) > extent(lines) / 2 && median(long.map(({ confidence }) => confidence)) < SHARP_CONFIDENCE;
 }
 
-async function recogniseNow(image: Bitmap, signal?: AbortSignal): Promise<TextBox[]> {
-  signal?.throwIfAborted();
-  const models = await loadModels();
-  const found = await findLines(models, image);
+interface Ocr extends Models {
+  helper: Worker;
+}
+
+export async function loadOcr(helper: Worker): Promise<Ocr> {
+  const [detect, recognise] = await Promise.all([loadDetector(), loadRecogniser(), once(helper, 'message')]);
+  return { detect, recognise, helper };
+}
+
+/** The lines of text in an image; none if it is too blurred to trust. */
+export async function recognise(ocr: Ocr, image: Bitmap): Promise<TextBox[]> {
+  const found = await findLines(ocr, image);
   if (!found) return [];
   const { page, strips, frameOf } = found;
   const sharpened = await toBitmap(fromBitmap(page).sharpen({ sigma: 1.5 }));
   const views = { plain: page, sharpened, isDense: extent(strips) > DENSE_EXTENT };
-  const lines: ReadLine[] = [];
-  for (const strip of strips) {
-    signal?.throwIfAborted();
-    lines.push(...(await readLine(models, views, strip)));
-  }
+  const lines = await readLines(ocr.recognise, ocr.helper, views, strips);
   const legible = lines.filter(({ text, confidence }) => text !== '' && confidence >= LEGIBLE_CONFIDENCE);
 
   const isTrusted = extent(legible) >= LEGIBLE_SHARE * extent(lines) && !isBlurred(legible);
   return isTrusted ? straighten(legible.map((line) => ({ ...line, frame: frameOf(line) }))) : [];
-}
-
-let lastTurn: Promise<unknown> = Promise.resolve();
-
-/** The lines of text in an image; none if it is too blurred to trust. Calls take turns, which bounds memory. */
-export function recognise(image: Bitmap, signal?: AbortSignal): Promise<TextBox[]> {
-  const turn = lastTurn.then(() => recogniseNow(image, signal));
-  lastTurn = Promise.allSettled([turn]).then(() => undefined);
-  return turn;
 }

@@ -26,14 +26,25 @@ const DIGIT_BOOST = 1.6;
 
 const lastWord = (text: string): string => text.slice(text.lastIndexOf(' ') + 1);
 
-/** How much likelier or less likely the language makes `text` by the addition of one character. */
-function languageFactor(text: string, character: string): number {
-  const word = lastWord(text);
+/** How much likelier or less likely the language makes a word by the addition of one character. */
+type Language = (word: string, character: string) => number;
+
+const english: Language = (word, character) => {
   if (character === ' ') return SPACE_BOOST * Math.exp(wordCost(word, false) - wordCost(word, true));
   return (/\d/.test(character) ? DIGIT_BOOST : 1) * Math.exp(wordCost(word, false) - wordCost(word + character, false));
+};
+
+/** Most spellings of a line end in the same word. */
+function remembering(language: Language): Language {
+  const known = new Map<string, number>();
+  return (word, character) => {
+    const factor = known.get(word + character) ?? language(word, character);
+    known.set(word + character, factor);
+    return factor;
+  };
 }
 
-function advance(beams: Beam[], step: Step): Beam[] {
+function advance(beams: Beam[], step: Step, language: Language): Beam[] {
   const next = new Map<string, Beam>();
   const add = (text: string, ending: 'paused' | 'held', weight: number): void => {
     const beam = next.get(text) ?? { text, paused: 0, held: 0 };
@@ -49,7 +60,7 @@ function advance(beams: Beam[], step: Step): Beam[] {
       // A character seen twice with no pause between is one character.
       const repeats = text.endsWith(character);
       if (repeats) add(text, 'held', held * chance);
-      add(text + character, 'held', (repeats ? paused : paused + held) * chance * languageFactor(text, character));
+      add(text + character, 'held', (repeats ? paused : paused + held) * chance * language(lastWord(text), character));
     }
   }
   return [...next.values()].sort((a, b) => b.paused + b.held - a.paused - a.held).slice(0, BEAM_WIDTH);
@@ -57,9 +68,10 @@ function advance(beams: Beam[], step: Step): Beam[] {
 
 /** The likeliest spellings of a line, best first: a CTC prefix beam search that leans to real words and times. */
 export function spell(steps: Step[]): Spelling[] {
+  const language = remembering(english);
   const closingSpace = [{ character: ' ', chance: 1 }];
   return [...steps, closingSpace]
-    .reduce(advance, [{ text: '', paused: 1, held: 0 }])
+    .reduce((beams, step) => advance(beams, step, language), [{ text: '', paused: 1, held: 0 }])
     .map(({ text, paused, held }) => ({ text: text.trimEnd(), weight: paused + held }));
 }
 

@@ -34,6 +34,9 @@ export function cornersOf({ x, y, length, height, angle }: Strip): Point[] {
   );
 }
 
+const blend = (data: Uint8Array, at: number, share: number): number =>
+  (data[at] ?? 0) * (1 - share) + (data[at + 3] ?? 0) * share;
+
 /** The strip's pixels, level and at the recogniser's height, as blue, green and red planes from -1 to 1. */
 export function cutOut({ data, width, height }: Bitmap, strip: Strip, stretch = 1): Float32Array {
   const natural = Math.round((stretch * LINE_HEIGHT * strip.length) / strip.height / 8) * 8;
@@ -41,17 +44,21 @@ export function cutOut({ data, width, height }: Bitmap, strip: Strip, stretch = 
   const planeSize = columns * LINE_HEIGHT;
   const planes = new Float32Array(3 * planeSize);
   const [cos, sin] = [Math.cos(strip.angle), Math.sin(strip.angle)];
-  const blend = (at: number, share: number): number => (data[at] ?? 0) * (1 - share) + (data[at + 3] ?? 0) * share;
-  for (let index = 0; index < planeSize; index++) {
-    const along = (((index % columns) + 0.5) / columns - 0.5) * strip.length;
-    const down = ((Math.floor(index / columns) + 0.5) / LINE_HEIGHT - 0.5) * strip.height;
-    const x = Math.min(width - 1, Math.max(0, strip.x + along * cos - down * sin));
-    const y = Math.min(height - 1, Math.max(0, strip.y + along * sin + down * cos));
-    const pixel = 3 * (Math.floor(y) * width + Math.floor(x));
-    for (let channel = 0; channel < 3; channel++) {
-      const above = blend(pixel + channel, x % 1);
-      const below = blend(pixel + channel + 3 * width, x % 1);
-      planes[(2 - channel) * planeSize + index] = (above + (below - above) * (y % 1)) / 127.5 - 1;
+  const [stepX, stepY] = [(cos * strip.length) / columns, (sin * strip.length) / columns];
+  for (let row = 0, index = 0; row < LINE_HEIGHT; row++) {
+    const down = ((row + 0.5) / LINE_HEIGHT - 0.5) * strip.height;
+    const startX = strip.x - down * sin - (stepX * (columns - 1)) / 2;
+    const startY = strip.y + down * cos - (stepY * (columns - 1)) / 2;
+    for (let column = 0; column < columns; column++, index++) {
+      const x = Math.max(0, Math.min(width - 1.001, startX + column * stepX));
+      const y = Math.max(0, Math.min(height - 1.001, startY + column * stepY));
+      const across = x - (x | 0);
+      const pixel = 3 * ((y | 0) * width + (x | 0));
+      for (let channel = 0; channel < 3; channel++) {
+        const above = blend(data, pixel + channel, across);
+        const below = blend(data, pixel + channel + 3 * width, across);
+        planes[(2 - channel) * planeSize + index] = (above + (below - above) * (y - (y | 0))) / 127.5 - 1;
+      }
     }
   }
   return planes;
