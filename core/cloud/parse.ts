@@ -71,7 +71,8 @@ export const warmParserEndpoint = defineEndpoint({
   name: parseTextEndpoint.name,
   access: 'account',
   request: z.object({ warm: z.literal(true) }),
-  response: z.null(),
+  /** Null where the attempt cost nothing. */
+  response: z.nullable(z.literal('counted')),
   failures: [],
 });
 
@@ -80,7 +81,8 @@ export const cancelParseEndpoint = defineEndpoint({
   name: 'cancelParse',
   access: 'anyone',
   request: z.object({ attemptId: idSchema }),
-  response: z.null(),
+  /** Null where the attempt cost nothing. */
+  response: z.nullable(z.literal('counted')),
   failures: [],
 });
 

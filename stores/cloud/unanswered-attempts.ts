@@ -61,7 +61,7 @@ export async function giveUp(attemptId: string): Promise<void> {
   const result = await callFunction(cancelParseEndpoint, { attemptId });
   if (!result.ok) return;
   noteAnswered(attemptId);
-  useLostRunsStore.setState({ [attemptId]: 'refunded' });
+  useLostRunsStore.setState({ [attemptId]: result.value ?? 'refunded' });
   void refreshEntitlement();
 }
 

@@ -109,6 +109,17 @@ test.each([
   expect(countFailed() - before).toBe(failedCaptures);
 });
 
+test.each([
+  [{ ok: true, value: null }, /No run was used/],
+  [{ ok: true, value: 'counted' }, /a run was used. Trying this photo again is free/],
+  [{ ok: false, reason: 'offline' }, /one run at most/],
+])('after a lost reply, the cost is told as the server tells it: %j', async (answer, words) => {
+  callFunction.mockResolvedValue(answer).mockResolvedValueOnce({ ok: false, reason: 'timeout' });
+  await press('Camera');
+  await press('Read photo');
+  expect(screen.getByText(words)).toBeVisible();
+});
+
 test('a reading that arrives after Cancel is dropped', async () => {
   let reply;
   callFunction.mockResolvedValue({ ok: true }).mockReturnValueOnce(new Promise((resolve) => (reply = resolve)));

@@ -192,7 +192,7 @@ describe('the quota', () => {
   ])('one account’s trial never passes to the next by way of a guest: %j', async (deviceTrial, ownRuns) => {
     const guest = await newGuest();
     await outcomeOf(parse(guest, TEXT, { deviceTrial }));
-    const { entitlement } = await parse(await signIn(newAddress(), guest));
+    const { entitlement } = await parse(await signIn(newAddress(), guest), TEXT, { deviceTrial });
     expect(entitlement.trialSuccessCount).toBe(ownRuns + 1);
   });
 
@@ -274,16 +274,16 @@ describe('runs that do not count', () => {
     await expectLastRunUnspent();
   });
 
-  test('one whose reply never arrived, five times a month', async () => {
+  test('one whose reply never arrived, five times a month, and the sixth is owned up to', async () => {
     const usedAfterEach = [];
     for (let lost = 0; lost < 6; lost += 1) {
       const attempt = { attemptId: randomUUID() };
       await parse(account, TEXT, attempt);
       await run(cancelParse, attempt, account);
-      await run(cancelParse, attempt, account);
-      usedAfterEach.push(await runsUsed(account));
+      const reply = await run(cancelParse, attempt, account);
+      usedAfterEach.push([await runsUsed(account), reply]);
     }
-    expect(usedAfterEach).toEqual([19, 19, 19, 19, 19, 20]);
+    expect(usedAfterEach).toEqual([...Array(5).fill([19, null]), [20, 'counted']]);
   });
 
   test('one whose account is deleted meanwhile writes nothing back', async () => {

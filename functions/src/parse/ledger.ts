@@ -12,6 +12,7 @@ import {
   type Trial,
 } from '@/core/cloud/quota';
 import { DAY_MS, MINUTE_MS } from '@/core/time/clock';
+import type { Caller } from '../shared/caller';
 import { digest, entitlementDoc } from '../shared/documents';
 import { db } from '../shared/firebase';
 import { Refusal } from '../shared/refusal';
@@ -19,7 +20,8 @@ import { Refusal } from '../shared/refusal';
 /** Longer than any run, so only a crashed one's hold lapses. */
 const HOLD_MS = 30_000;
 const CANCELLED_MS = 5 * MINUTE_MS;
-const FREE_RETRY_MS = 60 * MINUTE_MS;
+/** A device that lost a reply may stay out of reach for days. */
+const FREE_RETRY_MS = 30 * DAY_MS;
 /** Only the app can say that a reply never reached it, so it is believed a few times a month. */
 const REFUNDS = { max: 5, withinMs: 30 * DAY_MS };
 
@@ -86,7 +88,7 @@ function withoutHold(ledger: Ledger, id: string): Ledger | null {
 
 /** Holds a run, does the work, and counts the run only if the work succeeds. So parallel calls can't overspend. */
 export async function spendRun<T>(
-  uid: string,
+  { uid, kind }: Caller,
   { requestId, attemptId, source, deviceTrial }: ParseRequest,
   work: () => Promise<T>,
 ): Promise<T & { entitlement: Entitlement }> {
@@ -95,7 +97,7 @@ export async function spendRun<T>(
   const receipt = digest(requestId, source.kind === 'text' ? source.text : source.base64);
 
   await amend(uid, (stored, now) => {
-    const started = startTrial(stored, deviceTrial, now);
+    const started = startTrial(stored, kind === 'guest' ? deviceTrial : stored, now);
     const carriedRuns = stored.carriedRuns + started.trialSuccessCount - stored.trialSuccessCount;
     const isCarried = started === stored ? stored.isCarried : started.trialStartedAt !== now;
     const ledger = { ...stored, ...started, carriedRuns, isCarried };

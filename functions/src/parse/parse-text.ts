@@ -68,7 +68,7 @@ async function parse(request: ParseRequest, call: Call, deadline: AbortSignal): 
   const { isFree, read } = await before(deadline, openSource(source, tools));
   if (isFree) return { ...(await before(deadline, read())), entitlement: null };
   if (source.kind !== 'text' && call.caller.kind !== 'account') throw new Refusal('sign-in-needed');
-  return spendRun(call.caller.uid, request, () => before(deadline, read()).then(checked));
+  return spendRun(call.caller, request, () => before(deadline, read()).then(checked));
 }
 
 async function warm({ caller }: Call, deadline: AbortSignal): Promise<null> {
@@ -100,6 +100,5 @@ export const parseText = serve(
 export const cancelParse = serve(cancelParseEndpoint, {}, async ({ attemptId }, { caller }) => {
   if (!caller) return null;
   await enforceLimit(CANCELLATIONS, caller.uid);
-  await cancelAttempt(caller.uid, attemptId);
-  return null;
+  return (await cancelAttempt(caller.uid, attemptId)) ? 'counted' : null;
 });
