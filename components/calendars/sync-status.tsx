@@ -21,7 +21,7 @@ export function SyncStatus({ kind, link: { lastSyncAt, reach } }: { kind: LinkKi
       ? 'Not synced yet'
       : `Last synced ${day === today ? 'today' : wording.date(day)} at ${wording.time(lastSyncAt)}`,
     waiting > 0 && `${countOf(waiting, 'change')} waiting to be sent`,
-    reach === 'short' && 'These calendars are very full, so only the next two months are shown.',
+    reach === 'short' && 'These calendars are very full, so only the next two months are kept for use offline.',
   ];
   return (
     <Row style={styles.status}>

@@ -68,7 +68,13 @@ export const changeCalendarCopiesEndpoint = defineEndpoint({
   access: 'guest',
   request: z.object({
     changes: z
-      .array(z.extend(copyChangeSchema, { calendarId: webCalendarIdSchema, eventId: z.nullable(webEventIdSchema) }))
+      .array(
+        z.extend(copyChangeSchema, {
+          calendarId: webCalendarIdSchema,
+          eventId: z.nullable(webEventIdSchema),
+          strayIds: z._default(z.array(webEventIdSchema).check(z.maxLength(CALENDAR_LIMITS.changedPerCopy)), []),
+        }),
+      )
       .check(z.maxLength(CALENDAR_LIMITS.changesPerCall)),
   }),
   response: z.array(copyOutcomeSchema),

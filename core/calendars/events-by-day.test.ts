@@ -1,3 +1,4 @@
+import { planWith } from '@/test/support/plan-with';
 import { anItem, NOW, ZONE } from '@/test/support/records';
 import { toInstant } from '../time/zone';
 import { eventsOnDay } from './events-by-day';
@@ -17,7 +18,8 @@ const link = (id, events, readAt = NOW) => ({
   })),
 });
 
-const on = (date, readings, item?) => eventsOnDay(readings, `2027-01-${date}`, ZONE, () => item);
+const on = (date, readings, item?) =>
+  eventsOnDay(readings, `2027-01-${date}`, { plan: planWith({}), zone: ZONE, findItem: () => item });
 const countsOn = (dates, readings) => dates.map((date) => on(date, readings).length);
 
 test('an event that arrives by both links shows once, as the first has it', () => {

@@ -19,11 +19,18 @@ const WORDS: Record<OwnFailure, string> = {
   'too-many-events': `These calendars hold more than ${countOf(CALENDAR_LIMITS.eventsPerLink, 'event')} in the next two months. Untick some of them.`,
 };
 
+const NEEDS_THE_USER: CalendarFailure[] = ['no-permission', 'access-lost', 'not-linked', 'too-many-events'];
+
 export class CalendarError extends Error {
   constructor(readonly failure: CalendarFailure) {
     super(
       failure in WORDS ? WORDS[failure as OwnFailure] : describeCommonFailure({ reason: failure as CommonFailure }),
     );
+  }
+
+  /** Waiting will not mend it. */
+  get needsTheUser(): boolean {
+    return NEEDS_THE_USER.includes(this.failure);
   }
 }
 

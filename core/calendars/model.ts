@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { idSchema, instantSchema, textOf } from '../model/fields';
+import { clockSchema, daySchema, idSchema, instantSchema, ruleSchema, textOf, zoneSchema } from '../model/fields';
 import { LIMITS } from '../model/limits';
 
 /** The web link comes first: where both bring the same event, its version is the fresher. */
@@ -13,6 +13,9 @@ export const CALENDAR_LIMITS = {
   eventsPerLink: 5000,
   shownPerLink: 50,
   changesPerCall: 10,
+  /** Of more, a copy has the latest. */
+  skippedPerCopy: 1000,
+  changedPerCopy: 100,
 } as const;
 
 /** The days that are read around today. The short reach is for calendars too full for the long one. */
@@ -43,26 +46,65 @@ export const contentSchema = z.object({
 export const externalEventSchema = z.object({
   ...contentSchema.shape,
   calendarId: foreignIdSchema,
+  /** The occurrences of a repeat share one. */
   eventId: foreignIdSchema,
   busy: z.boolean(),
+  place: z.optional(z.string()),
+  link: z.optional(z.string()),
   /** The item that it is a copy of, in this plan or in someone else's. */
   itemId: z.nullable(idSchema),
+  /** A copy that was not at its item's time when it was read, with no change on its way to it. */
+  isAstray: z.optional(z.boolean()),
 });
 
+const singleContentSchema = z.extend(contentSchema, {
+  start: instantSchema,
+  end: instantSchema,
+  place: z.optional(textOf(1, LIMITS.placeChars)),
+  notes: z.optional(textOf(1, LIMITS.notesChars + LIMITS.linkChars + 100)),
+});
+
+const copyRepeatSchema = z.object({
+  rule: ruleSchema,
+  first: daySchema,
+  clock: z.nullable(clockSchema),
+  zone: zoneSchema,
+  skipped: z.array(daySchema).check(z.maxLength(CALENDAR_LIMITS.skippedPerCopy)),
+  changed: z
+    .array(z.extend(singleContentSchema, { day: daySchema }))
+    .check(z.maxLength(CALENDAR_LIMITS.changedPerCopy)),
+});
+
+export const COPY_PARTS = ['title', 'timing', 'place', 'notes'] as const;
+export type CopyPart = (typeof COPY_PARTS)[number];
+
+/** The defaults are for what version 1.0 stored or sends. */
 export const copyChangeSchema = z.object({
-  /** Each is safe to repeat. Only `create` makes an event, and only where it finds none. */
+  /** Each is safe to repeat. `create` makes the whole copy so, whatever it finds; no other brings one back. */
   action: z.enum(['create', 'update', 'remove', 'find']),
   calendarId: foreignIdSchema,
   itemId: idSchema,
   /** Null where the copy may exist although its id never came back. */
   eventId: z.nullable(foreignIdSchema),
-  content: z.extend(contentSchema, { start: instantSchema, end: instantSchema }),
+  content: z.extend(singleContentSchema, { repeat: z.optional(copyRepeatSchema) }),
   /** Where the copy began when it was last written. */
   lastStart: instantSchema,
+  wasSeries: z._default(z.boolean(), false),
+  /** What was edited. An update writes no more, so what the user changed in the calendar stays. */
+  parts: z._default(z.array(z.enum(COPY_PARTS)), ['title', 'timing']),
+  /** The occurrences that were edited, by their original days. */
+  days: z._default(z.array(daySchema), []),
+  /** Other events that the copy was split into in its calendar, which are to go. */
+  strayIds: z._default(z.array(foreignIdSchema), []),
 });
 
 export const copyOutcomeSchema = z.union([
-  z.object({ state: z.literal('present'), eventId: foreignIdSchema }),
+  z.object({
+    state: z.literal('present'),
+    eventId: foreignIdSchema,
+    /** What a search found. */
+    found: z.optional(externalEventSchema),
+  }),
   /** `gone` is certain; `refused` is a calendar that can't be opened or written, which says nothing of the copy. */
   z.object({ state: z.enum(['gone', 'refused']) }),
 ]);
@@ -71,6 +113,9 @@ export type LinkedCalendar = z.infer<typeof linkedCalendarSchema>;
 export type EventContent = z.infer<typeof contentSchema>;
 export type ExternalEvent = z.infer<typeof externalEventSchema>;
 export type CopyChange = z.infer<typeof copyChangeSchema>;
+export type SingleContent = z.infer<typeof singleContentSchema>;
+export type CopyContent = CopyChange['content'];
+export type CopyRepeat = z.infer<typeof copyRepeatSchema>;
 export type CopyOutcome = z.infer<typeof copyOutcomeSchema>;
 
 export const PLAIN_CALENDAR_COLOR = '#7d868c';

@@ -1,5 +1,5 @@
 import type { Plan } from '../model/plan';
-import type { Item } from '../model/records';
+import type { Item, Occurrence, Tombstone } from '../model/records';
 import { originalDayOf } from '../series/ids';
 import { daysOfSeries, occurrenceOn, type Series } from '../series/occurrences';
 import { dayOfCompact, partsOf, ruleOf } from '../series/rule';
@@ -17,7 +17,14 @@ export function ruleInFull({ rule, clock, zone }: Series['repeat']): string {
 }
 
 /** What a calendar can show of an occurrence. Its tick, kind and reminder stay in Dayleaf. */
-const SHOWN_FIELDS = ['title', 'date', 'place', 'notes', 'link'];
+const SHOWN_FIELDS = ['title', 'date', 'start', 'durationMin', 'span', 'place', 'notes', 'link'];
+
+/** Differs between two records of an occurrence only if a calendar would show them differently. */
+export function exceptionKey(own: Occurrence | Tombstone | undefined): string {
+  if (own?.deletedAt !== null) return '';
+  const shown = Object.entries(own.changes).filter(([field]) => SHOWN_FIELDS.includes(field));
+  return own.status === 'removed' ? own.status : shown.map((entry) => JSON.stringify(entry)).join();
+}
 
 /** A series' days that are left out, and those on which it looks different, in order. */
 export function exceptionsOf(plan: Plan, series: Series): { skipped: Day[]; changed: { day: Day; item: Item }[] } {
@@ -29,7 +36,7 @@ export function exceptionsOf(plan: Plan, series: Series): { skipped: Day[]; chan
   return {
     skipped: days.filter(({ own }) => own.status === 'removed').map(({ day }) => day),
     changed: days
-      .filter(({ own }) => own.status !== 'removed' && SHOWN_FIELDS.some((field) => field in own.changes))
+      .filter(({ own }) => own.status !== 'removed' && exceptionKey(own))
       .map(({ own, day }) => ({ day, item: occurrenceOn(series, day, own) })),
   };
 }

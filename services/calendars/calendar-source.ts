@@ -1,4 +1,4 @@
-import type { CopyChange, CopyOutcome, ExternalEvent, LinkedCalendar } from '@/core/calendars/model';
+import type { CopyChange, CopyContent, CopyOutcome, ExternalEvent, LinkedCalendar } from '@/core/calendars/model';
 import type { Period } from '@/core/schedule/period';
 import type { Zone } from '@/core/time/zone';
 
@@ -9,6 +9,8 @@ export interface CalendarSource {
   unlink(): Promise<unknown>;
   calendars(): Promise<LinkedCalendar[]>;
   events(calendarIds: string[], period: Period, zone: Zone): Promise<ExternalEvent[]>;
+  /** Whether a series has to be written an occurrence at a time, and so only for some years ahead. */
+  isSpelledOut?(content: CopyContent): boolean;
   /** One outcome for each change, in order. */
   changeCopies(changes: CopyChange[], zone: Zone): Promise<CopyOutcome[]>;
 }

@@ -11,9 +11,12 @@ import * as z from 'zod/mini';
 import { CalendarError } from '@/core/calendars/failures';
 import { CALENDAR_LIMITS, type CopyOutcome, type ExternalEvent, PLAIN_CALENDAR_COLOR } from '@/core/calendars/model';
 import { newId } from '../ids';
+import { logError } from '../log';
 import { savedValue } from '../storage/saved-value';
 import type { CalendarSource } from './calendar-source';
-import { changeCopy, toExternalEvents } from './device-events';
+import { changeCopy } from './device-copies';
+import { toExternalEvents } from './device-events';
+import { isSpelledOut } from './device-writing';
 
 const savedInstallation = savedValue('calendar-installation', z.string());
 
@@ -41,8 +44,9 @@ async function openCalendars(): Promise<Map<string, ExpoCalendar>> {
 function iosDefaultId(): string | undefined {
   try {
     return Platform.OS === 'ios' ? getDefaultCalendarSync().id : undefined;
-  } catch {
+  } catch (error) {
     // It throws where no calendar takes new events.
+    logError('finding the default calendar', error);
     return undefined;
   }
 }
@@ -79,6 +83,8 @@ export const deviceSource: CalendarSource | null = {
     }
     return events;
   },
+
+  isSpelledOut,
 
   async changeCopies(changes, zone) {
     const calendars = await openCalendars();

@@ -7,6 +7,7 @@ import {
   linkedCalendarSchema,
   type LinkKind,
 } from '@/core/calendars/model';
+import { logError } from '@/services/log';
 import { savedValue } from '@/services/storage/saved-value';
 import { forgetting, inOrder, type Stop } from '../features';
 import { showNotice } from '../notice-store';
@@ -23,6 +24,10 @@ const linksSchema = z.object({
   web: z.nullable(linkSchema),
   device: z.nullable(linkSchema),
   defaultTargetId: z.nullable(z.string()),
+  /** The calendars of links that were switched off. */
+  formerIds: z._default(z.array(z.string()), []),
+  /** From a sign-in until the server has said whether the account has a link. */
+  mayHaveAccountLink: z._default(z.boolean(), false),
 });
 
 export type Link = z.infer<typeof linkSchema>;
@@ -30,7 +35,7 @@ export type Links = z.infer<typeof linksSchema>;
 
 export const LINK_NAMES: Record<LinkKind, string> = { web: 'Google Calendar', device: 'This phone’s calendar' };
 
-const NO_LINKS: Links = { web: null, device: null, defaultTargetId: null };
+const NO_LINKS: Links = { web: null, device: null, defaultTargetId: null, formerIds: [], mayHaveAccountLink: false };
 export const savedLinks = savedValue('calendar-links', linksSchema);
 
 /** What is linked on this device. It does not sync. */
@@ -40,6 +45,12 @@ export const linkOf = (kind: LinkKind): Link | null => useLinksStore.getState()[
 export const linkedKinds = (): LinkKind[] => LINK_KINDS.filter(linkOf);
 export const calendarsOf = (links: Links): LinkedCalendar[] =>
   LINK_KINDS.flatMap((kind) => links[kind]?.calendars ?? []);
+
+/** The calendars whose copies this device keeps up, now or when they are linked again. */
+export function followedCalendarIds(): string[] {
+  const links = useLinksStore.getState();
+  return [...new Set([...links.formerIds, ...LINK_KINDS.flatMap((kind) => links[kind]?.knownIds ?? [])])];
+}
 
 export function findCalendar(calendarId: string): LinkedCalendar | undefined {
   return calendarsOf(useLinksStore.getState()).find(({ id }) => id === calendarId);
@@ -54,7 +65,8 @@ export async function openLinks(onChangeInOtherTab: () => void): Promise<Stop> {
   return inOrder(unsubscribe, forgetting(useLinksStore));
 }
 
-export function warnOfUnsavedCalendars(): void {
+export function warnOfUnsavedCalendars(error: unknown): void {
+  logError('storing the calendars', error);
   showNotice({
     id: 'calendars-unsaved',
     tone: 'warning',

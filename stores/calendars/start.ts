@@ -1,8 +1,9 @@
 import { isConsentWindow } from '@/services/calendars/consent-return';
 import { useAccountStore } from '../cloud/account-store';
-import { inOrder, type Stop } from '../features';
+import { forgetting, inOrder, type Stop } from '../features';
 import { onPlanChange } from '../plan/plan-store';
-import { linkedKinds, openLinks } from './links-store';
+import { useEventsStore } from './events-store';
+import { changeLinks, followedCalendarIds, linkedKinds, openLinks, useLinksStore } from './links-store';
 import { stopSyncing, withSyncing } from './with-syncing';
 
 export async function startCalendars(): Promise<Stop> {
@@ -12,13 +13,17 @@ export async function startCalendars(): Promise<Stop> {
   }
 
   const opening = openLinks(() => withSyncing((syncing) => syncing.openEventCache()));
-  const ifLinked: typeof withSyncing = async (work) => {
+  const unsubscribe = onPlanChange(async (event) => {
     await opening;
-    if (linkedKinds().length > 0) await withSyncing(work);
-  };
-  const unsubscribe = onPlanChange((event) => ifLinked((syncing) => syncing.followPlan(event)));
+    if (followedCalendarIds().length > 0) await withSyncing((syncing) => syncing.followPlan(event));
+  });
   const closeLinks = await opening;
-  if (useAccountStore.getState().hasJustSignedIn) void withSyncing((syncing) => syncing.adoptAccountLink());
-  void ifLinked((syncing) => syncing.syncAll());
-  return inOrder(unsubscribe, stopSyncing, closeLinks);
+  const { account, hasJustSignedIn } = useAccountStore.getState();
+  if (hasJustSignedIn) changeLinks({ mayHaveAccountLink: true });
+  if (account && useLinksStore.getState().mayHaveAccountLink) void withSyncing((syncing) => syncing.adoptAccountLink());
+  if (linkedKinds().length > 0) {
+    useEventsStore.setState({ calendarsOn: () => 'loading' });
+    void withSyncing((syncing) => syncing.syncAll());
+  }
+  return inOrder(unsubscribe, stopSyncing, closeLinks, forgetting(useEventsStore));
 }

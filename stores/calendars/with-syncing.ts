@@ -1,5 +1,8 @@
+import { logError } from '@/services/log';
 import type { Stop } from '../features';
 import { showNotice } from '../notice-store';
+import { useEventsStore } from './events-store';
+import { linkedKinds } from './links-store';
 
 type Syncing = typeof import('./syncing');
 
@@ -22,8 +25,10 @@ export async function withSyncing(work: (syncing: Syncing) => unknown): Promise<
   loading ??= load();
   await loading.then(
     ({ syncing }) => work(syncing),
-    () => {
+    (error: unknown) => {
+      logError('loading the calendars', error);
       loading = undefined;
+      if (linkedKinds().length > 0) useEventsStore.setState({ calendarsOn: () => 'unreadable' });
       showNotice({
         id: 'calendars-unopened',
         tone: 'warning',
@@ -31,4 +36,12 @@ export async function withSyncing(work: (syncing: Syncing) => unknown): Promise<
       });
     },
   );
+}
+
+/** Offers to follow an item's copy that was changed in its calendar. False where there is nothing to offer. */
+export async function reviewChangedCopy(itemId: string): Promise<boolean> {
+  const { syncing } = (await loading) ?? {};
+  if (!syncing?.driftOf(itemId)) return false;
+  await syncing.reviewDrift(itemId);
+  return true;
 }

@@ -1,12 +1,13 @@
-import { Linking } from 'react-native';
 import type { DiaryEvent } from '@/core/schedule/diary';
 import { describeEventWhen } from '@/core/timeline/wording';
-import { logged } from '@/services/log';
+import { reviewChangedCopy } from '../calendars/with-syncing';
 import { useClockStore } from '../clock-store';
+import { openLink } from '../open-link';
 import { ask } from '../question-store';
 
 /** Shows what is known of a linked calendar's event. */
 export async function showEventDetails(event: DiaryEvent): Promise<void> {
+  if (event.copyOf && (await reviewChangedCopy(event.copyOf))) return;
   const { wording, zone } = useClockStore.getState();
   const { title, place, link, calendarName, busy, allDay } = event;
   const answer = await ask({
@@ -17,5 +18,5 @@ export async function showEventDetails(event: DiaryEvent): Promise<void> {
     ),
     answers: link ? ['Open link', 'Close'] : ['Close'],
   });
-  if (link && answer === 'Open link') await Linking.openURL(link).catch(logged('opening an event’s link'));
+  if (link && answer === 'Open link') await openLink(link);
 }

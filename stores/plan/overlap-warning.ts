@@ -1,10 +1,11 @@
 import type { BusyPeriod } from '@/core/schedule/busy';
 import type { Diary } from '@/core/schedule/diary';
-import type { Period } from '@/core/schedule/period';
-import { clashesOf, type Placeable, without, withPlaced } from '@/core/schedule/placing';
+import { daysTouched, type Period } from '@/core/schedule/period';
+import { clashesOf, periodsOf, type Placeable, without, withPlaced } from '@/core/schedule/placing';
 import { dayOf } from '@/core/time/zone';
 import { freeSlotsFor } from '@/core/timeline/free-slots';
 import { describeSlots } from '@/core/timeline/wording';
+import { untilCalendarsAreRead } from '../calendars/events-store';
 import { useClockStore } from '../clock-store';
 import { ask } from '../question-store';
 import { currentDiary } from './diary';
@@ -51,6 +52,8 @@ export async function settleOverlaps<T extends Placeable>(
   removedIds: readonly string[] = [],
 ): Promise<T[] | null> {
   const { now, zone } = useClockStore.getState();
+  const periods = items.flatMap((item) => periodsOf(item, now));
+  await untilCalendarsAreRead(periods.flatMap((period) => daysTouched(period, zone)));
   const diary = withPlaced(without(currentDiary(), removedIds), items, now);
   const clashes = items
     .map((item) => ({ item, with: clashesOf(diary, item, now) }))

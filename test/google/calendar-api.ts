@@ -1,10 +1,12 @@
 // The part of Google Calendar's v3 API that Dayleaf uses, written from its reference and its guide to errors.
 import { randomUUID } from 'node:crypto';
+import { toWallTime } from '@/core/time/zone';
+import { startsOf } from '../support/repeats';
 import type { Account, Calendar } from './accounts';
 
 export type Reply = [status: number, body?: any];
 
-const WEEK_MS = 7 * 86_400_000;
+const FAR = Date.parse('2040-01-01');
 
 export const failure = (code: number, reason = 'backendError', domain = 'global'): Reply => [
   code,
@@ -21,16 +23,34 @@ function page(items: unknown[], query: URLSearchParams, sizes: { usual: number; 
 
 const instantOf = (time: any) => Date.parse(time.dateTime ?? time.date);
 
-/** It knows one rule: RRULE:FREQ=WEEKLY;COUNT=n, for timed events. */
-function occurrences({ recurrence, ...event }: any): any[] {
+/** A series' occurrences as its rule gives them. */
+function occurrences({ recurrence, ...event }: any, until: number): any[] {
   if (!recurrence) return [event];
-  return Array.from({ length: Number(recurrence[0].match(/COUNT=(\d+)/)[1]) }, (_, week) => {
-    const [start, end] = [event.start, event.end].map((time) =>
-      new Date(instantOf(time) + week * WEEK_MS).toISOString(),
-    );
-    const id = `${event.id}_${start!.replace(/[-:]|\.000/g, '')}`;
-    return { ...event, id, recurringEventId: event.id, start: { dateTime: start }, end: { dateTime: end } };
+  const [first, zone] = [instantOf(event.start), event.start.date ? 'UTC' : (event.start.timeZone ?? 'UTC')];
+  const timeAt = (instant: number) => {
+    const iso = new Date(instant).toISOString();
+    return event.start.date ? { date: iso.slice(0, 10) } : { dateTime: iso };
+  };
+  return startsOf(recurrence[0], first, zone, until).flatMap((start) => {
+    const { day, clock } = toWallTime(start, zone);
+    const written =
+      (event.start.date ? `;VALUE=DATE:` : `;TZID=${zone}:`) +
+      (event.start.date ? day : `${day}T${clock}00`).replace(/[-:]/g, '');
+    if (recurrence.includes(`EXDATE${written}`)) return [];
+    const id = `${event.id}_${Object.values(timeAt(start))[0].replace(/[-:]|\.000/g, '')}`;
+    const times = {
+      start: timeAt(start),
+      originalStartTime: timeAt(start),
+      end: timeAt(start + instantOf(event.end) - first),
+    };
+    return { ...event, id, recurringEventId: event.id, ...times };
   });
+}
+
+/** An exception is stored as an event of its own, under its occurrence's id. */
+function eventWithId(calendar: Calendar, id: string): any {
+  const series = calendar.events.get(id.split('_')[0]!);
+  return calendar.events.get(id) ?? (series?.start && occurrences(series, FAR).find((event) => event.id === id));
 }
 
 function listEvents(calendar: Calendar, query: URLSearchParams): Reply {
@@ -40,9 +60,18 @@ function listEvents(calendar: Calendar, query: URLSearchParams): Reply {
   if (from >= to) return failure(400, 'timeRangeEmpty', 'calendar');
   const maxAttendees = Number(query.get('maxAttendees') ?? Infinity);
   const fields = query.get('fields')?.split(/\W/);
+  const isListed = ({ status }: any) => status !== 'cancelled' || query.get('showDeleted') === 'true';
   const events = [...calendar.events.values()]
-    .filter(({ status }) => status !== 'cancelled')
-    .flatMap((event) => (query.get('singleEvents') === 'true' ? occurrences(event) : [event]))
+    .filter((event) => isListed(event) && (query.get('iCalUID') ?? event.iCalUID) === event.iCalUID)
+    .flatMap((event) =>
+      query.get('singleEvents') !== 'true'
+        ? [event]
+        : event.recurringEventId
+          ? []
+          : occurrences(event, Math.min(to, FAR)),
+    )
+    .map((event) => (event.recurringEventId && calendar.events.get(event.id)) || event)
+    .filter(isListed)
     .filter(({ start, end }) => instantOf(end) > from && instantOf(start) < to)
     .map((event) =>
       event.attendees?.length > maxAttendees
@@ -70,6 +99,7 @@ function saveEvent(calendar: Calendar, event: any): Reply {
   const forms = [start, end].map((time) => ['date', 'dateTime'].filter((form) => form in time).join());
   if (forms[0] !== forms[1] || !/^date(Time)?$/.test(forms[0]!)) return failure(400, 'invalid');
   if (instantOf(end) < instantOf(start)) return failure(400, 'timeRangeEmpty', 'calendar');
+  if (event.recurrence && start.dateTime && !(start.timeZone && end.timeZone)) return failure(400, 'required');
   calendar.events.set(event.id, event);
   return [200, event];
 }
@@ -78,11 +108,11 @@ export function insertEvent(calendar: Calendar, body: any): Reply {
   const id = body.id ?? randomUUID().replaceAll('-', '');
   if (!/^[a-v0-9]{5,1024}$/.test(id)) return failure(400, 'invalid');
   if (calendar.events.has(id)) return failure(409, 'duplicate');
-  return saveEvent(calendar, patched({ id, status: 'confirmed' }, body));
+  return saveEvent(calendar, patched({ id, iCalUID: `${id}@google.com`, status: 'confirmed' }, body));
 }
 
 function onEvent(calendar: Calendar, method: string, id: string, body: any): Reply {
-  const event = calendar.events.get(id);
+  const event = eventWithId(calendar, id);
   if (!event) return failure(404, 'notFound');
   if (method === 'GET') return [200, event];
   // Once the bin is emptied only the id is left, and it can't be restored.

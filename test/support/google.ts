@@ -23,5 +23,5 @@ export function newGoogleAccount(): GoogleAccount {
 /** `start` and `end` are dates, or times in RFC 3339. */
 export function googleEvent(summary: string, start: string, end: string, fields = {}) {
   const form = start.includes('T') ? 'dateTime' : 'date';
-  return { summary, start: { [form]: start }, end: { [form]: end }, ...fields };
+  return { summary, start: { [form]: start, timeZone: 'UTC' }, end: { [form]: end, timeZone: 'UTC' }, ...fields };
 }

@@ -1,10 +1,16 @@
-import type { calendar_v3 } from '@googleapis/calendar';
-import { copyNotes } from '@/core/calendars/copy';
-import type { CopyChange, CopyOutcome, EventContent } from '@/core/calendars/model';
-import { dayOf, type Instant } from '@/core/time/zone';
+import { usualOn } from '@/core/calendars/copy';
+import { CALENDAR_LIMITS, type CopyChange, type CopyOutcome, type CopyPart } from '@/core/calendars/model';
+import type { Day } from '@/core/time/day';
+import { dayOf } from '@/core/time/zone';
 import { digest } from '../shared/documents';
+import { fieldsOf, instanceIdOf, recurrenceOf } from './event-fields';
 import { type CalendarApi, unless } from './google';
-import { googleIdOf } from './reading';
+import { allPages, googleIdOf, toExternalEvent } from './reading';
+
+interface Place {
+  calendarId: string;
+  eventId: string;
+}
 
 const MAX_IDS_PER_ITEM = 5;
 const GONE: CopyOutcome = { state: 'gone' };
@@ -13,28 +19,77 @@ const REFUSED: CopyOutcome = { state: 'refused' };
 /** An item's copy has the same id whoever asks and however often, so Google itself refuses a double. */
 const eventIdFor = (itemId: string, spentIds = 0): string => digest(itemId, String(spentIds)).slice(0, 32);
 
-function fieldsOf({ title, start, end, allDay }: EventContent): calendar_v3.Schema$Event {
-  // A patch merges, so the form that is not used has to be cleared.
-  const at = (instant: Instant): calendar_v3.Schema$EventDateTime =>
-    allDay
-      ? { date: dayOf(instant, 'UTC'), dateTime: null }
-      : { date: null, dateTime: new Date(instant).toISOString() };
-  return { summary: title, start: at(start), end: at(end), transparency: allDay ? 'transparent' : 'opaque' };
+/** Makes these occurrences of a series what the plan has for them: changed, usual again, or left out. */
+async function writeOccurrences(
+  api: CalendarApi,
+  { calendarId, eventId }: Place,
+  change: CopyChange,
+  days: Day[],
+  parts?: CopyPart[],
+): Promise<void> {
+  const { content } = change;
+  const { repeat } = content;
+  if (!repeat) return;
+  for (const day of [...new Set(days)].sort().slice(-2 * CALENDAR_LIMITS.changedPerCopy)) {
+    const own = repeat.changed.find((other) => other.day === day) ?? usualOn(content, repeat, day);
+    const requestBody = repeat.skipped.includes(day)
+      ? { status: 'cancelled' }
+      : { ...fieldsOf(own, change, parts), ...(!parts && { status: 'confirmed' }) };
+    // A day that the rule no longer gives is missing.
+    await unless(
+      ['missing'],
+      api.events.patch({ calendarId, eventId: instanceIdOf(eventId, content, repeat, day), requestBody }),
+    );
+  }
 }
 
-async function create(api: CalendarApi, calendarId: string, { itemId, content }: CopyChange): Promise<CopyOutcome> {
-  const fields = { ...fieldsOf(content), status: 'confirmed' };
-  for (let spentIds = 0; spentIds < MAX_IDS_PER_ITEM; spentIds += 1) {
-    const eventId = eventIdFor(itemId, spentIds);
+const changedDaysOf = ({ content }: CopyChange): Day[] => content.repeat?.changed.map(({ day }) => day) ?? [];
+
+/** The days on which Google holds an exception to a series, whoever made it. */
+async function exceptionDays(api: CalendarApi, calendarId: string, iCalUID: string, zone: string): Promise<Day[]> {
+  const events = await allPages((pageToken) => api.events.list({ calendarId, iCalUID, showDeleted: true, pageToken }));
+  return events.flatMap(
+    ({ originalStartTime: time }) => time?.date ?? (time?.dateTime ? dayOf(Date.parse(time.dateTime), zone) : []),
+  );
+}
+
+async function create(api: CalendarApi, calendarId: string, change: CopyChange): Promise<CopyOutcome> {
+  const { itemId, content, strayIds } = change;
+  const fields = { ...fieldsOf(content, change), recurrence: recurrenceOf(content.repeat), status: 'confirmed' };
+  const ownIds = Array.from({ length: MAX_IDS_PER_ITEM }, (_, spentIds) => eventIdFor(itemId, spentIds));
+  for (const eventId of new Set([change.eventId ?? [], ownIds].flat())) {
     // Dayleaf rings the item's reminder itself.
-    const requestBody = { ...fields, id: eventId, description: copyNotes(itemId), reminders: { useDefault: false } };
+    const requestBody = { ...fields, id: eventId, reminders: { useDefault: false } };
+    const made =
+      ownIds.includes(eventId) && (await unless(['duplicate'], api.events.insert({ calendarId, requestBody })));
     // A deleted event keeps its id. It can be restored until the bin is emptied, and then the id is spent.
-    const saved =
-      (await unless(['duplicate'], api.events.insert({ calendarId, requestBody }))) ??
-      (await unless(['missing', 'refused'], api.events.patch({ calendarId, eventId, requestBody: fields })));
-    if (saved) return { state: 'present', eventId };
+    const restored = made
+      ? null
+      : await unless(['missing', 'refused'], api.events.patch({ calendarId, eventId, requestBody: fields }));
+    if (!made && !restored) continue;
+
+    const uid = restored?.data.iCalUID;
+    const earlier = uid && content.repeat ? await exceptionDays(api, calendarId, uid, content.repeat.zone) : [];
+    await writeOccurrences(api, { calendarId, eventId }, change, [...earlier, ...changedDaysOf(change)]);
+    for (const strayId of strayIds.filter((id) => id !== eventId))
+      await unless(['missing'], api.events.delete({ calendarId, eventId: strayId }));
+    return { state: 'present', eventId };
   }
   return REFUSED;
+}
+
+async function update(api: CalendarApi, place: Place, change: CopyChange): Promise<void> {
+  const { content, parts, days } = change;
+  const isRetimed = parts.includes('timing');
+  const requestBody = {
+    ...fieldsOf(content, change, parts),
+    ...((isRetimed || days.length > 0) && { recurrence: recurrenceOf(content.repeat) }),
+  };
+  if (Object.keys(requestBody).length > 0) await api.events.patch({ ...place, requestBody });
+  // Google may pass a series' change on to its exceptions, or drop them.
+  const others = parts.length > 0 ? changedDaysOf(change).filter((day) => !days.includes(day)) : [];
+  await writeOccurrences(api, place, change, others, isRetimed ? undefined : parts);
+  await writeOccurrences(api, place, change, days);
 }
 
 async function applyChange(api: CalendarApi, change: CopyChange): Promise<CopyOutcome> {
@@ -51,8 +106,9 @@ async function applyChange(api: CalendarApi, change: CopyChange): Promise<CopyOu
     await unless(['missing'], api.events.delete({ calendarId, eventId }));
     return GONE;
   }
-  if (change.action === 'update')
-    await api.events.patch({ calendarId, eventId, requestBody: fieldsOf(change.content) });
+  const [event] = change.action === 'find' ? toExternalEvent(change.calendarId, found.data) : [];
+  if (event) return { state: 'present', eventId, found: event };
+  if (change.action === 'update') await update(api, { calendarId, eventId }, change);
   return { state: 'present', eventId };
 }
 

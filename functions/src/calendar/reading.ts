@@ -1,5 +1,5 @@
 import type { calendar_v3 } from '@googleapis/calendar';
-import { eventTitle, itemIdInNotes } from '@/core/calendars/copy';
+import { detailsOfEvent } from '@/core/calendars/copy';
 import type { WebCalendarFailure } from '@/core/calendars/endpoints';
 import {
   CALENDAR_LIMITS,
@@ -15,14 +15,14 @@ import { type CalendarApi, unless } from './google';
 /** The largest pages that Google gives. */
 const PAGE_SIZE = { calendars: 250, events: 2500 };
 const EVENT_FIELDS =
-  'nextPageToken,items(id,status,eventType,summary,description,start,end,transparency,attendees(self,responseStatus))';
+  'nextPageToken,items(id,recurringEventId,status,eventType,summary,description,location,hangoutLink,start,end,transparency,attendees(self,responseStatus))';
 
 type PageRequest<T> = (pageToken?: string) => Promise<{ data: { items?: T[]; nextPageToken?: string | null } }>;
 
 export const googleIdOf = (calendarId: string): string => calendarId.slice(WEB_CALENDAR_PREFIX.length);
 
 /** A page may be short, or empty, and still not be the last. */
-async function allPages<T>(request: PageRequest<T>): Promise<T[]> {
+export async function allPages<T>(request: PageRequest<T>): Promise<T[]> {
   const items: T[] = [];
   let pageToken: string | undefined;
   do {
@@ -47,20 +47,24 @@ export async function readCalendars(api: CalendarApi): Promise<LinkedCalendar[]>
   }));
 }
 
-function toExternalEvent(calendarId: string, event: calendar_v3.Schema$Event): ExternalEvent[] {
+export function toExternalEvent(calendarId: string, event: calendar_v3.Schema$Event): ExternalEvent[] {
   const { id, start, end, attendees } = event;
   if (!id || !start || !end || event.status === 'cancelled' || event.eventType === 'workingLocation') return [];
   const isDeclined = attendees?.some(({ self, responseStatus }) => self && responseStatus === 'declined');
   return [
     {
       calendarId,
-      eventId: id,
-      title: eventTitle(event.summary),
+      eventId: event.recurringEventId ?? id,
+      ...detailsOfEvent({
+        title: event.summary,
+        location: event.location,
+        notes: event.description,
+        url: event.hangoutLink,
+      }),
       start: Date.parse(start.dateTime ?? String(start.date)),
       end: Date.parse(end.dateTime ?? String(end.date)),
       allDay: !start.dateTime,
       busy: event.transparency !== 'transparent' && !isDeclined,
-      itemId: itemIdInNotes(event.description),
     },
   ];
 }

@@ -1,6 +1,7 @@
 import type { CopyChange, CopyOutcome } from '@/core/calendars/model';
 import { shorten } from '@/core/model/text';
-import { showNotice, useNoticeStore } from '../../notice-store';
+import { openScreen } from '@/services/navigation';
+import { dismissNotice, showNotice, useNoticeStore } from '../../notice-store';
 import { findCalendar } from '../links-store';
 
 const NAME_CHARS = 60;
@@ -8,14 +9,33 @@ const NAME_CHARS = 60;
 /** How many copies each notice speaks of, for as long as it is on screen. */
 const counts = new Map<string, number>();
 
+export const quoted = (title: string): string => `“${shorten(title, NAME_CHARS)}”`;
+export const calendarName = (calendarId: string): string =>
+  shorten(findCalendar(calendarId)?.name ?? 'your calendar', NAME_CHARS);
+
+const noticeId = (state: CopyOutcome['state'], calendarId: string): string => `calendar-copy-${state} ${calendarId}`;
+
+/** For what the user can mend on the Calendars screen. */
+export function warnAboutCalendars(id: string, text: string): void {
+  const run = (): void => {
+    dismissNotice(id);
+    openScreen('Calendars');
+  };
+  showNotice({ id, tone: 'warning', text, action: { label: 'Open Calendars', run } });
+}
+
+export function withdrawRefusal(calendarId: string): void {
+  dismissNotice(noticeId('refused', calendarId));
+}
+
 export function tellOfLostCopy({ calendarId, content }: CopyChange, state: CopyOutcome['state']): void {
-  const id = `calendar-copy-${state} ${calendarId}`;
+  const id = noticeId(state, calendarId);
   const isOnScreen = useNoticeStore.getState().notices.some((notice) => notice.id === id);
   const others = isOnScreen ? (counts.get(id) ?? 0) : 0;
   counts.set(id, others + 1);
 
-  const calendar = shorten(findCalendar(calendarId)?.name ?? 'your calendar', NAME_CHARS);
-  const titles = `“${shorten(content.title, NAME_CHARS)}”${others > 0 ? ` and ${others} more` : ''}`;
+  const calendar = calendarName(calendarId);
+  const titles = `${quoted(content.title)}${others > 0 ? ` and ${others} more` : ''}`;
   const [was, itIs] = others > 0 ? ['were', 'They’re'] : ['was', 'It’s'];
   showNotice(
     state === 'gone'
@@ -23,7 +43,7 @@ export function tellOfLostCopy({ calendarId, content }: CopyChange, state: CopyO
       : {
           id,
           tone: 'warning',
-          text: `Your change to ${titles} is saved in your plan, but ${calendar} didn’t take it. Check that you can still edit that calendar.`,
+          text: `Your change to ${titles} is saved in your plan, but ${calendar} didn’t take it. It is sent again once you can edit that calendar.`,
         },
   );
 }

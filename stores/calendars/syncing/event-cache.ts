@@ -1,28 +1,76 @@
 import { eventsOnDay, type LinkReading } from '@/core/calendars/events-by-day';
-import { type ExternalEvent, LINK_KINDS, type LinkKind } from '@/core/calendars/model';
+import type { DayRange } from '@/core/calendars/match-copies';
+import { type ExternalEvent, LINK_KINDS, type LinkKind, REACH } from '@/core/calendars/model';
 import type { Plan } from '@/core/model/plan';
-import type { DiaryEvent } from '@/core/schedule/diary';
+import type { CalendarsState, DiaryEvent } from '@/core/schedule/diary';
+import { DAY_MS } from '@/core/time/clock';
+import { type Day, shiftDay } from '@/core/time/day';
+import { dayOf, type Instant } from '@/core/time/zone';
 import { readStoredEvents, storeEvents } from '@/services/calendars/event-storage';
+import { useClockStore } from '../../clock-store';
+import { useActivityStore } from '../activity-store';
 import { useEventsStore } from '../events-store';
-import { linkOf, warnOfUnsavedCalendars } from '../links-store';
+import { type Link, linkOf, warnOfUnsavedCalendars } from '../links-store';
+import { farMonthOf } from './far-months';
 import { itemVersion } from './item-version';
+
+/** An older read is still shown, but no time is called free on its word. */
+const TRUSTED_MS = DAY_MS;
 
 const cached: Record<LinkKind, readonly ExternalEvent[]> = { web: [], device: [] };
 const unstored = new Set<LinkKind>();
 
+export function daysRead(readAt: Instant, reach: Link['reach']): DayRange {
+  const day = dayOf(readAt, useClockStore.getState().zone);
+  return { first: shiftDay(day, -REACH[reach].back), last: shiftDay(day, REACH[reach].ahead) };
+}
+
+/** Says what a link knows of any day. */
+function knowledgeOf(
+  kind: LinkKind,
+  { calendars, lastSyncAt, reach }: Link,
+): (day: Day) => LinkReading & { state: CalendarsState } {
+  const { error } = useActivityStore.getState()[kind];
+  const events = cached[kind];
+  if (lastSyncAt === null) return () => ({ calendars, events, readAt: 0, state: error ? 'unreadable' : 'loading' });
+  const { first, last } = daysRead(lastSyncAt, reach);
+  const isStale = lastSyncAt + TRUSTED_MS < Date.now();
+  const state = error && (isStale || error.needsTheUser) ? 'unreadable' : isStale ? 'loading' : 'known';
+  return (day) => {
+    if (first <= day && day <= last) return { calendars, events, readAt: lastSyncAt, state };
+    const month = farMonthOf(kind, day);
+    return {
+      calendars,
+      events: month?.events ?? [],
+      readAt: month?.readAt ?? 0,
+      state: month?.events ? state : month ? 'unreadable' : 'loading',
+    };
+  };
+}
+
 /** Hands the cached events to the screens, as the links now stand. */
 export function drawEvents(): void {
-  const readings = LINK_KINDS.flatMap((kind): LinkReading[] => {
+  const links = LINK_KINDS.flatMap((kind) => {
     const link = linkOf(kind);
-    return link ? [{ calendars: link.calendars, events: cached[kind], readAt: link.lastSyncAt ?? 0 }] : [];
+    return link ? knowledgeOf(kind, link) : [];
   });
   const answers = new WeakMap<Plan, Map<string, DiaryEvent[]>>();
   useEventsStore.setState({
     eventsOn(day, zone, plan) {
       const days = answers.get(plan) ?? new Map<string, DiaryEvent[]>();
-      const events = days.get(day + zone) ?? eventsOnDay(readings, day, zone, itemVersion);
+      const events =
+        days.get(day + zone) ??
+        eventsOnDay(
+          links.map((knownOn) => knownOn(day)),
+          day,
+          { plan, zone, findItem: itemVersion },
+        );
       answers.set(plan, days.set(day + zone, events));
       return events;
+    },
+    calendarsOn(day) {
+      const states = links.map((knownOn) => knownOn(day).state);
+      return states.find((state) => state === 'loading') ?? states.find((state) => state === 'unreadable') ?? 'known';
     },
   });
 }
@@ -36,8 +84,8 @@ export async function openEventCache(): Promise<void> {
 export async function cacheEvents(kind: LinkKind, events: readonly ExternalEvent[]): Promise<void> {
   const stored = unstored.delete(kind) || events.length === 0 ? null : cached[kind];
   cached[kind] = events;
-  await storeEvents(kind, events, stored).catch(() => {
+  await storeEvents(kind, events, stored).catch((error: unknown) => {
     unstored.add(kind);
-    warnOfUnsavedCalendars();
+    warnOfUnsavedCalendars(error);
   });
 }

@@ -1,10 +1,10 @@
 import * as z from 'zod/mini';
-import { type CopyJob, copyJobSchema, jobKey } from '@/core/calendars/copy-jobs';
+import { type CopyJob, copyJobSchema, jobKey, joinJobs } from '@/core/calendars/copy-jobs';
 import { kindOf, LINK_KINDS, type LinkKind } from '@/core/calendars/model';
 import { savedValue } from '@/services/storage/saved-value';
 import type { Stop } from '../../features';
 import { reportActivity } from '../activity-store';
-import { linkOf, warnOfUnsavedCalendars } from '../links-store';
+import { warnOfUnsavedCalendars } from '../links-store';
 
 const savedJobs = savedValue('calendar-outbox', z.array(copyJobSchema));
 
@@ -15,18 +15,12 @@ export function waitingJobs(kind: LinkKind): CopyJob[] {
   return [...jobs.values()].filter(({ calendarId }) => kindOf(calendarId) === kind);
 }
 
-/** The others wait for their calendar to be listed again. */
-export function readyJobs(kind: LinkKind): CopyJob[] {
-  const listed = new Set(linkOf(kind)?.calendars.map(({ id }) => id));
-  return waitingJobs(kind).filter(({ calendarId }) => listed.has(calendarId));
-}
-
 export function waitingJobAt(place: Pick<CopyJob, 'itemId' | 'calendarId'>): CopyJob | undefined {
   return jobs.get(jobKey(place));
 }
 
 function reportWaiting(): void {
-  for (const kind of LINK_KINDS) reportActivity(kind, { waiting: readyJobs(kind).length });
+  for (const kind of LINK_KINDS) reportActivity(kind, { waiting: waitingJobs(kind).length });
 }
 
 export async function openOutbox(): Promise<Stop> {
@@ -42,6 +36,16 @@ export async function changeOutbox(change: (waiting: Map<string, CopyJob>) => vo
   change(jobs);
   reportWaiting();
   await savedJobs.write([...jobs.values()]).catch(warnOfUnsavedCalendars);
+}
+
+export async function queueJobs(added: CopyJob[]): Promise<void> {
+  if (added.length === 0) return;
+  await changeOutbox((waiting) => {
+    for (const job of added) {
+      const earlier = waiting.get(jobKey(job));
+      waiting.set(jobKey(job), earlier ? joinJobs(earlier, job) : job);
+    }
+  });
 }
 
 export async function dropJobs(dropped: CopyJob[]): Promise<void> {

@@ -1,41 +1,74 @@
+import { wholeContentOf } from '@/core/calendars/copy';
+import { type CopyJob, jobFor } from '@/core/calendars/copy-jobs';
 import { asCalendarError } from '@/core/calendars/failures';
-import { matchCopies } from '@/core/calendars/match-copies';
-import { type LinkKind, REACH } from '@/core/calendars/model';
+import { dayOfEvent, differencesIn, type Drift, isAtItemsTime, MIRROR_LAG_MS } from '@/core/calendars/match-copies';
+import type { LinkKind } from '@/core/calendars/model';
+import { groupBy } from '@/core/model/collections';
 import type { Item } from '@/core/model/records';
-import { periodOfDay } from '@/core/schedule/period';
-import { type Day, shiftDay } from '@/core/time/day';
-import type { Zone } from '@/core/time/zone';
 import { useClockStore } from '../../clock-store';
 import { currentPlan } from '../../plan/plan-store';
-import { changeLink, type Link, linkOf, shownCalendarIds } from '../links-store';
+import { changeLink, type Link, linkOf } from '../links-store';
 import { searchForCopies } from './copies';
-import { cacheEvents, drawEvents } from './event-cache';
+import { reportDrifts } from './drifts-store';
+import { cacheEvents, daysRead, drawEvents } from './event-cache';
+import { expireFarMonths } from './far-months';
+import { fetchEvents } from './fetch-events';
+import { queueJobs, waitingJobAt } from './outbox';
 import { sourceOf } from './sources';
 
-function itemsBetween(first: Day, last: Day, zone: Zone): Set<Item> {
+/** A series that was written out for some years, and has come to their end, was not changed by anyone. */
+function renewalOf(kind: LinkKind, drift: Drift): CopyJob | undefined {
   const plan = currentPlan();
-  const items = new Set<Item>();
-  for (const day of plan.daysWithItems(first, zone)) {
-    if (day > last) break;
-    for (const item of plan.itemsOn(day, zone)) items.add(item);
-  }
-  return items;
+  const [item, lastSeen] = [plan.find('items', drift.itemId), drift.seen.at(-1)];
+  const { missing, extra } = differencesIn(drift);
+  const yearEnd = lastSeen && `${dayOfEvent(lastSeen, item?.repeat?.zone ?? 'UTC').slice(0, 4)}-12-31`;
+  const hasRunOut = yearEnd && extra.length === 0 && missing[0] && missing[0].date > yearEnd;
+  return item && hasRunOut && sourceOf(kind).isSpelledOut?.(wholeContentOf(item, plan))
+    ? jobFor(item, drift.calendarId, { parts: ['timing'] })
+    : undefined;
+}
+
+/** Looks for the copies that a read didn't bring, and makes any that was never made. Gives those that were moved. */
+async function findUnseen(kind: LinkKind, unseen: Item[]): Promise<Drift[]> {
+  const jobs = unseen
+    .map((item) => ({ item, job: jobFor(item, item.targetCalendarId ?? '') }))
+    .filter(({ job }) => !waitingJobAt(job));
+  // The device where it was added has had its chance.
+  const lacking = jobs.filter(
+    ({ item, job }) => !job.eventId && (kind === 'device' || item.updatedAt + MIRROR_LAG_MS < Date.now()),
+  );
+  await queueJobs(lacking.map(({ job }) => ({ ...job, mayCreate: true })));
+
+  const found = await searchForCopies(
+    kind,
+    jobs.flatMap(({ job }) => (job.eventId ? job : [])),
+  );
+  const [plan, { zone, today }] = [currentPlan(), useClockStore.getState()];
+  return found.flatMap((event) => {
+    const item = plan.find('items', event.itemId ?? '');
+    if (!item || item.repeat || isAtItemsTime(event, plan, zone)) return [];
+    return {
+      itemId: item.id,
+      calendarId: event.calendarId,
+      seen: [{ ...event, isAstray: true }],
+      planned: [item],
+      readUntil: today,
+    };
+  });
 }
 
 async function readEvents(kind: LinkKind, reach: Link['reach']): Promise<void> {
-  const { today, zone } = useClockStore.getState();
-  const [first, last] = [shiftDay(today, -REACH[reach].back), shiftDay(today, REACH[reach].ahead)];
-  // A day more each way, since a calendar places its all-day events in a zone of its own.
-  const period = { start: periodOfDay(shiftDay(first, -1), zone).start, end: periodOfDay(shiftDay(last, 1), zone).end };
-  const calendarIds = shownCalendarIds(kind);
-  const read = await sourceOf(kind).events(calendarIds, period, zone);
+  const lastSyncAt = Date.now();
+  const { events, drifts, unseen } = await fetchEvents(kind, daysRead(lastSyncAt, reach));
   if (!linkOf(kind)) return;
-
-  const { events, unseen } = matchCopies(read, itemsBetween(first, last, zone), calendarIds);
   await cacheEvents(kind, events);
-  changeLink(kind, () => ({ lastSyncAt: Date.now(), reach }));
+  changeLink(kind, () => ({ lastSyncAt, reach }));
+  expireFarMonths();
   drawEvents();
-  await searchForCopies(kind, unseen);
+
+  const byRenewal = groupBy(drifts, (drift) => renewalOf(kind, drift));
+  reportDrifts(kind, [...(byRenewal.get(undefined) ?? []), ...(await findUnseen(kind, unseen))]);
+  await queueJobs([...byRenewal.keys()].flatMap((job) => job ?? []));
 }
 
 /** Reads a link's events afresh. If it fails, the events read before stay. */

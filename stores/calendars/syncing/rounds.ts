@@ -1,26 +1,27 @@
-import { asCalendarError, type CalendarError, type CalendarFailure } from '@/core/calendars/failures';
+import { asCalendarError, type CalendarError } from '@/core/calendars/failures';
 import { kindOf, LINK_KINDS, type LinkKind } from '@/core/calendars/model';
 import { MINUTE_MS } from '@/core/time/clock';
 import type { Instant } from '@/core/time/zone';
 import { onReturnToApp } from '@/services/app-state';
-import { navigationRef, openScreen } from '@/services/navigation';
+import { logError } from '@/services/log';
+import { navigationRef } from '@/services/navigation';
 import { onReconnect } from '@/services/network';
 import { createQueue, type Queue } from '@/services/queue';
 import { useClockStore } from '../../clock-store';
 import { forgetting, inOrder, type Stop } from '../../features';
-import { dismissNotice, showNotice } from '../../notice-store';
+import { dismissNotice } from '../../notice-store';
 import { reportActivity, useActivityStore } from '../activity-store';
-import { useEventsStore } from '../events-store';
-import { acceptCalendars, changeLinks, linkedKinds, linkOf, useLinksStore } from '../links-store';
+import { changeLinks, followedCalendarIds, linkedKinds, linkOf, useLinksStore } from '../links-store';
 import { sendCopies } from './copies';
+import { warnAboutCalendars } from './copy-notices';
+import { reportDrifts } from './drifts-store';
 import { cacheEvents, drawEvents, openEventCache } from './event-cache';
-import { dropJobs, openOutbox, waitingJobs } from './outbox';
+import { forgetFarMonths, useFarMonthsStore } from './far-months';
+import { listCalendars } from './list-calendars';
+import { openOutbox, waitingJobs } from './outbox';
 import { readLink } from './reading';
-import { sourceOf } from './sources';
 
 const MINUTES_BETWEEN_READS = 15;
-/** Waiting will not mend these, so they are said on whatever screen is open. */
-const NEEDS_THE_USER: CalendarFailure[] = ['no-permission', 'access-lost', 'not-linked', 'too-many-events'];
 
 interface Rounds {
   inTurn: Queue;
@@ -34,39 +35,27 @@ const newRounds = (): Rounds => ({ inTurn: createQueue(), wantsRead: false, fail
 const ROUNDS: Record<LinkKind, Rounds> = { web: newRounds(), device: newRounds() };
 const noticeId = (kind: LinkKind): string => `calendar-link-${kind}`;
 
-/** Removes a link from this device. Its copies stay in their calendars, and their items keep their refs. */
+/** Removes a link from this device. Changes to its copies go on being noted, to be sent if it is linked again. */
 export async function forgetLink(kind: LinkKind): Promise<void> {
   const { defaultTargetId } = useLinksStore.getState();
   changeLinks({
     [kind]: null,
     defaultTargetId: defaultTargetId && kindOf(defaultTargetId) !== kind ? defaultTargetId : null,
+    formerIds: followedCalendarIds(),
   });
-  drawEvents();
+  forgetFarMonths();
+  reportDrifts(kind, []);
   dismissNotice(noticeId(kind));
   reportActivity(kind, { error: null });
-  await Promise.all([cacheEvents(kind, []), dropJobs(waitingJobs(kind))]);
+  await cacheEvents(kind, []);
 }
 
 async function reportFailure(kind: LinkKind, error: CalendarError): Promise<void> {
   const isNews = useActivityStore.getState()[kind].error?.failure !== error.failure;
   if (error.failure === 'not-linked') await forgetLink(kind);
   reportActivity(kind, { error });
-  if (
-    !isNews ||
-    !NEEDS_THE_USER.includes(error.failure) ||
-    navigationRef.current?.getCurrentRoute()?.name === 'Calendars'
-  )
-    return;
-  const open = (): void => {
-    dismissNotice(noticeId(kind));
-    openScreen('Calendars');
-  };
-  showNotice({
-    id: noticeId(kind),
-    tone: 'warning',
-    text: error.message,
-    action: { label: 'Open Calendars', run: open },
-  });
+  const isInSight = navigationRef.current?.getCurrentRoute()?.name === 'Calendars';
+  if (isNews && error.needsTheUser && !isInSight) warnAboutCalendars(noticeId(kind), error.message);
 }
 
 async function runRound(kind: LinkKind): Promise<void> {
@@ -76,16 +65,19 @@ async function runRound(kind: LinkKind): Promise<void> {
   if (!linkOf(kind) || (!reads && waitingJobs(kind).length === 0)) return;
   reportActivity(kind, { task: 'syncing' });
   try {
-    if (reads) {
-      acceptCalendars(kind, await sourceOf(kind).calendars());
+    if (!reads) await sendCopies(kind);
+    if (reads || waitingJobs(kind).some(({ setback }) => setback === 'missing')) {
+      await listCalendars(kind);
       // A calendar that takes no writes for now can still be read.
-      await sendCopies(kind).finally(() => readLink(kind));
+      await sendCopies(kind, 'refused').finally(() => readLink(kind));
+      await sendCopies(kind, 'missing');
       rounds.dueAt = Date.now() + MINUTES_BETWEEN_READS * MINUTE_MS;
-    } else await sendCopies(kind);
+    }
     rounds.failures = 0;
     dismissNotice(noticeId(kind));
     reportActivity(kind, { error: null });
   } catch (error) {
+    logError('syncing a calendar', error);
     rounds.dueAt = Date.now() + Math.min(2 ** rounds.failures - 1, MINUTES_BETWEEN_READS) * MINUTE_MS;
     rounds.failures += 1;
     if (linkOf(kind)) await reportFailure(kind, asCalendarError(error));
@@ -118,7 +110,7 @@ async function finishRounds(kind: LinkKind): Promise<void> {
   ROUNDS[kind] = newRounds();
 }
 
-export async function startSyncing(): Promise<Stop> {
+export async function startRounds(): Promise<Stop> {
   const [, closeOutbox] = await Promise.all([openEventCache(), openOutbox()]);
   const syncWhere = (isDue: (rounds: Rounds) => boolean): void => {
     for (const kind of linkedKinds()) if (isDue(ROUNDS[kind])) void syncLink(kind);
@@ -127,9 +119,13 @@ export async function startSyncing(): Promise<Stop> {
     onReturnToApp(syncAll),
     onReconnect(() => syncWhere(({ failures }) => failures > 0)),
     useClockStore.subscribe(({ now }) => syncWhere(({ dueAt }) => dueAt <= now)),
+    useFarMonthsStore.subscribe(drawEvents),
+    useActivityStore.subscribe(
+      (now, before) => LINK_KINDS.some((kind) => now[kind].error !== before[kind].error) && drawEvents(),
+    ),
     () => Promise.all(LINK_KINDS.map(finishRounds)),
     closeOutbox,
-    forgetting(useEventsStore),
+    forgetFarMonths,
     forgetting(useActivityStore),
   );
 }

@@ -7,7 +7,7 @@ export const settle = (ms = 100) => jest.advanceTimersByTimeAsync(ms);
 const storage = () => require('@react-native-async-storage/async-storage');
 export const storedRows = async () => storage().multiGet(await storage().getAllKeys());
 
-/** A new process with the plan and the calendars running, on these storage rows. Questions get their first answer. */
+/** A new process with the plan and the calendars running, on these storage rows. Questions get `answers`, or their first. */
 export async function startApp(rows = []) {
   jest.useFakeTimers({ now: Date.now() });
   jest.resetModules();
@@ -23,12 +23,15 @@ export async function startApp(rows = []) {
   const { currentDiary } = require('@/stores/plan/diary');
   const { withSyncing } = require('@/stores/calendars/with-syncing');
   const { defaultTargetCalendarId } = require('@/stores/calendars/default-target');
-  require('@/stores/question-store').useQuestionStore.subscribe(({ questions: [open] }) =>
-    open?.settle(open.answers[0]),
-  );
+  const [asked, answers] = [[], []];
+  require('@/stores/question-store').useQuestionStore.subscribe(({ questions: [open] }) => {
+    if (open && asked.push(open)) open.settle(answers.shift() ?? open.answers[0]);
+  });
+  const notices = () => require('@/stores/notice-store').useNoticeStore.getState().notices;
   const { erasePlanHere, runOnly } = require('@/test/support/features');
   await runOnly(
     startPlan,
+    require('@/stores/notice-store').startNotices,
     require('@/stores/clock-store').startClock,
     require('@/stores/undo-store').startUndo,
     require('@/stores/calendars/start').startCalendars,
@@ -41,6 +44,8 @@ export async function startApp(rows = []) {
     add: (record) => saveWithUndo('', () => [put('items', { ...record, targetCalendarId: defaultTargetCalendarId() })]),
     edit: (record, patch) => saveWithUndo('', () => [put('items', { ...(item(record) ?? record), ...patch })]),
     remove: ({ id }) => saveWithUndo('', (plan) => removeItem(plan, id)),
+    save: (edit) => saveWithUndo('', edit),
+    review: (answer) => answers.push(answer) && void notices()[0].action.run(),
     undo: require('@/stores/undo-store').takeUndo,
     merge: (record) => mergeEntries([{ collection: 'items', record }]),
     wipe: erasePlanHere,
@@ -56,6 +61,9 @@ export async function startApp(rows = []) {
   return {
     ...Object.fromEntries(patient),
     hasty,
+    asked,
+    answers,
+    plan: currentPlan,
     item,
     diary: currentDiary,
     titlesOn: (day) =>
@@ -63,10 +71,7 @@ export async function startApp(rows = []) {
         .eventsOn(day)
         .map(({ title }) => title),
     calendars: () => require('@/stores/calendars/links-store').linkOf('device')?.calendars,
-    notices: () =>
-      require('@/stores/notice-store')
-        .useNoticeStore.getState()
-        .notices.map(({ text }) => text),
+    notices: () => notices().map(({ text }) => text),
   };
 }
 

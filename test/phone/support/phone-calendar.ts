@@ -2,6 +2,7 @@
 import { Platform } from 'react-native';
 import { periodOfDay } from '@/core/schedule/period';
 import { dayOf } from '@/core/time/zone';
+import { startsOf } from '@/test/support/repeats';
 
 const isIos = Platform.OS === 'ios';
 export const OWNER = 'sam@calendar.test';
@@ -26,6 +27,8 @@ function stored(event) {
   if (!event.allDay) return event;
   if (!isIos) {
     if (event.timeZone !== 'UTC' || start % 86_400_000 || end % 86_400_000) throw new Error('Not a UTC midnight');
+    const { endDate, occurrence } = event.recurrenceRule ?? { occurrence: 1 };
+    if (!endDate && !occurrence) throw new Error('For input string: "T86400"');
     return event;
   }
   // EventKit takes the local days that the two dates fall on, the last one included.
@@ -43,6 +46,38 @@ export function addEvent(fields) {
   phone.events.push(event);
   return event;
 }
+
+/** Android keeps only a rule's frequency, interval and end, and gives a repeating all-day event one day. */
+function occurrencesOf(event, until) {
+  const { recurrenceRule: rule, allDay, excluded = [] } = event;
+  if (!rule) return [event];
+  const weekday = ({ dayOfTheWeek, weekNumber }) =>
+    (weekNumber || '') + ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'][dayOfTheWeek - 1];
+  const parts = {
+    FREQ: rule.frequency.toUpperCase(),
+    INTERVAL: rule.interval,
+    COUNT: rule.endDate ? undefined : rule.occurrence,
+    ...(isIos && { BYDAY: rule.daysOfTheWeek?.map(weekday), BYMONTHDAY: rule.daysOfTheMonth }),
+    ...(isIos && { BYMONTH: rule.monthsOfTheYear, BYSETPOS: rule.setPositions }),
+  };
+  const text = Object.entries(parts)
+    .flatMap(([name, value]) => (value ? `${name}=${value}` : []))
+    .join(';');
+  const first = Date.parse(event.startDate);
+  const length = allDay && !isIos ? 86_400_000 : Date.parse(event.endDate) - first - (allDay ? 7_200_000 : 0);
+  return startsOf(text, first, event.timeZone ?? phone.zone, Math.min(until, Date.parse(rule.endDate ?? '2999')))
+    .filter((start) => !excluded.includes(start))
+    .map((start) =>
+      stored({ ...event, startDate: new Date(start).toISOString(), endDate: new Date(start + length).toISOString() }),
+    );
+}
+
+/** What the calendar app shows up to a day, in order. */
+export const shownUntil = (day) =>
+  phone.events
+    .flatMap((event) => occurrencesOf(event, Date.parse(day)))
+    .filter(({ startDate }) => startDate < day)
+    .sort((left, right) => left.startDate.localeCompare(right.startDate));
 
 function requireAccess() {
   if (!phone.isGranted) throw new Error('Missing permission');
@@ -62,11 +97,32 @@ class ExpoCalendarEvent {
       isIos ? { status, isCurrentUser: email === OWNER } : { status, email },
     );
   }
+  getOccurrenceSync({ futureEvents }) {
+    return Object.assign(new ExpoCalendarEvent(), this, { futureEvents });
+  }
+  /** On iOS, takes this occurrence, or those from it on, out of its series. False where the whole event is meant. */
+  leaveSeries() {
+    const event = phone.events.find(({ id }) => id === this.id);
+    if (!event) throw new Error('The event no longer exists');
+    if (!isIos || !event.recurrenceRule) return false;
+    const start = Date.parse(this.startDate);
+    if (!this.futureEvents) return Boolean((event.excluded = [...(event.excluded ?? []), start]));
+    if (occurrencesOf(event, start - 1).length === 0) return false;
+    return Boolean((event.recurrenceRule = { ...event.recurrenceRule, endDate: new Date(start - 1000).toISOString() }));
+  }
   async update(fields) {
-    phone.events = phone.events.map((event) => (event.id === this.id ? stored({ ...event, ...fields }) : event));
+    if (!this.leaveSeries())
+      phone.events = phone.events.map((event) => (event.id === this.id ? stored({ ...event, ...fields }) : event));
+    else
+      addEvent({
+        ...this,
+        ...(!this.futureEvents && { recurrenceRule: null, isDetached: true, seriesId: this.id }),
+        ...fields,
+      });
   }
   async delete() {
-    phone.events = phone.events.filter(({ id }) => id !== this.id);
+    if (!this.leaveSeries())
+      phone.events = phone.events.filter(({ id, seriesId }) => ![id, seriesId].includes(this.id));
     this.id = null;
   }
 }
@@ -82,6 +138,7 @@ class ExpoCalendar {
     const last = Math.min(Date.parse(to), isIos ? Date.parse(from) + 4 * 365 * 86_400_000 : Infinity);
     return phone.events
       .filter(({ calendarId }) => calendarId === this.id)
+      .flatMap((event) => occurrencesOf(event, last))
       .filter(({ startDate, endDate }) => Date.parse(startDate) <= last && Date.parse(endDate) >= Date.parse(from))
       .map(ExpoCalendarEvent.of);
   }
