@@ -12,7 +12,7 @@ export default function TodayScreen(): ReactNode {
   const itemId = fresh[0]?.id;
   const { scrollRef, contentRef, lineRef } = useScrollToLine(itemId);
   return (
-    <Screen scrollRef={scrollRef} hasCaptureButton>
+    <Screen scrollRef={scrollRef}>
       <SoughtLineContext value={{ itemId, attach: lineRef }}>
         <Column ref={contentRef} gap="pageGap">
           <TodayPage fresh={fresh} />

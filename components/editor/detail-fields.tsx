@@ -15,7 +15,7 @@ export function LinkField(props: FormProps): ReactNode {
       <Row gap="xs">
         <Input
           aria-label="Link"
-          placeholder="A web page or a video call"
+          placeholder="A web address"
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}
@@ -36,7 +36,7 @@ export function NotesField({ autoFocus, ...props }: FormProps & { autoFocus?: bo
     <Field label="Notes" {...errorProps(props, 'notes')}>
       <GrowingInput
         aria-label="Notes"
-        placeholder="A phone number, a code, anything"
+        placeholder="A number or a code"
         autoFocus={autoFocus}
         value={props.form.notes}
         onChangeText={(notes) => props.onChange({ notes })}

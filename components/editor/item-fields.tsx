@@ -39,7 +39,7 @@ export function ItemFields({ itemId, children, ...props }: Props): ReactNode {
         <GrowingInput
           isOneLine
           aria-label="Place"
-          placeholder="A name or an address"
+          placeholder="A name or address"
           value={form.place}
           onChangeText={(place) => onChange({ place })}
         />

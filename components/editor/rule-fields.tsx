@@ -1,17 +1,18 @@
 import type { ReactNode } from 'react';
 import type { RuleErrors, RuleForm } from '@/core/editor/rule-form';
-import { WEEKDAY_NAMES } from '@/core/series/describe-rule';
+import { UNITS, WEEKDAY_NAMES } from '@/core/series/describe-rule';
 import { WEEKDAY_CODES, weekOfMonth } from '@/core/series/rule';
 import type { Day } from '@/core/time/day';
 import { ChoiceChips, ToggleChips } from '../ui/chip';
-import { Field, TextField } from '../ui/field';
+import { Field } from '../ui/field';
+import { NumberInWords } from '../ui/number-in-words';
 import { Picker } from '../ui/picker';
 
 const FREQUENCIES = [
-  { label: 'Day', value: 'DAILY' },
-  { label: 'Week', value: 'WEEKLY' },
-  { label: 'Month', value: 'MONTHLY' },
-  { label: 'Year', value: 'YEARLY' },
+  { label: 'Daily', value: 'DAILY' },
+  { label: 'Weekly', value: 'WEEKLY' },
+  { label: 'Monthly', value: 'MONTHLY' },
+  { label: 'Yearly', value: 'YEARLY' },
 ];
 const MONTHLY_WAYS = [
   { label: 'By date', value: false },
@@ -40,23 +41,24 @@ interface Props {
 
 export function RuleFields({ form, day, errors, onChange }: Props): ReactNode {
   const isByWeeks = form.frequency === 'MONTHLY' && form.weeks.length > 0;
-  const unit = FREQUENCIES.find(({ value }) => value === form.frequency)?.label.toLowerCase();
+  const unit = UNITS[form.frequency] ?? '';
   return (
     <>
       <ChoiceChips
-        label="Repeats by the"
+        label="How often"
         options={FREQUENCIES}
         value={form.frequency}
         onChange={(frequency) => onChange({ frequency })}
       />
-      <TextField
-        label={`How many ${unit}s apart`}
-        inputMode="numeric"
-        selectTextOnFocus
-        value={form.interval}
-        error={errors.interval}
-        onChangeText={(interval) => onChange({ interval })}
-      />
+      <Field error={errors.interval}>
+        <NumberInWords
+          label={`How many ${unit}s apart`}
+          before="Every"
+          after={form.interval === '1' ? unit : `${unit}s`}
+          value={form.interval}
+          onChange={(interval) => onChange({ interval })}
+        />
+      </Field>
       {form.frequency === 'MONTHLY' && (
         <ChoiceChips
           label="In the month"
@@ -88,14 +90,15 @@ export function RuleFields({ form, day, errors, onChange }: Props): ReactNode {
         </Field>
       )}
       {form.ends === 'count' && (
-        <TextField
-          label="How many times in all"
-          inputMode="numeric"
-          selectTextOnFocus
-          value={form.count}
-          error={errors.count}
-          onChangeText={(count) => onChange({ count })}
-        />
+        <Field error={errors.count}>
+          <NumberInWords
+            label="How many times"
+            before="After"
+            after="times"
+            value={form.count}
+            onChange={(count) => onChange({ count })}
+          />
+        </Field>
       )}
     </>
   );

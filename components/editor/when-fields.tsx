@@ -7,8 +7,9 @@ import { daysBetween } from '@/core/time/day';
 import { inSentence } from '@/core/time/wording';
 import { useWording, useZone } from '@/hooks/use-clock';
 import { themedStyles } from '@/hooks/use-theme';
-import { Field, Input } from '../ui/field';
+import { Field } from '../ui/field';
 import { Column, Row } from '../ui/layout';
+import { NumberInWords } from '../ui/number-in-words';
 import { Picker } from '../ui/picker';
 import { SwitchRow } from '../ui/rows';
 import { Text } from '../ui/text';
@@ -28,11 +29,11 @@ export function WhenFields(props: FormProps): ReactNode {
         label={isUnscheduled ? `${wording.day(date)}, not yet scheduled` : `Starts ${inSentence(wording.day(date))}`}
       >
         <Row wrap>
-          <View style={styles.date}>
+          <View style={styles.picker}>
             <Picker mode="date" label="Date" value={date} onChange={(day) => onChange(onDate(form, day))} />
           </View>
           {!allDay && (
-            <View style={styles.time}>
+            <View style={styles.picker}>
               <Picker mode="time" label="Start time" value={start} onChange={(clock) => onChange({ start: clock })} />
             </View>
           )}
@@ -43,7 +44,7 @@ export function WhenFields(props: FormProps): ReactNode {
         {...errorProps(props, 'span')}
       >
         <Row wrap>
-          <View style={styles.date}>
+          <View style={styles.picker}>
             <Picker
               mode="date"
               label="Last day"
@@ -52,7 +53,7 @@ export function WhenFields(props: FormProps): ReactNode {
             />
           </View>
           {!allDay && (
-            <View style={styles.time}>
+            <View style={styles.picker}>
               <Picker
                 mode="time"
                 label="End time"
@@ -64,39 +65,28 @@ export function WhenFields(props: FormProps): ReactNode {
         </Row>
       </Field>
       <Field {...errorProps(props, 'duration')}>
-        <Row wrap style={styles.length}>
-          <View style={styles.date}>
+        <View style={styles.length}>
+          <View style={styles.allDay}>
             <SwitchRow isBare label="All day" value={allDay} onChange={(value) => onChange({ allDay: value })} />
           </View>
-          <Row style={[styles.time, styles.atEnd]}>
-            {span && span.lastDay > date && (
-              <Text color="muted">{countOf(daysBetween(date, span.lastDay) + 1, 'day')}</Text>
-            )}
-            {!span && !allDay && (
-              <>
-                <Text color="muted">Lasts</Text>
-                <Input
-                  aria-label="Duration (min)"
-                  inputMode="numeric"
-                  selectTextOnFocus
-                  value={form.duration}
-                  onChangeText={(duration) => onChange({ duration })}
-                  style={styles.minutes}
-                />
-                <Text color="muted">min</Text>
-              </>
-            )}
-          </Row>
-        </Row>
+          {span && span.lastDay > date && <Text>Lasts {countOf(daysBetween(date, span.lastDay) + 1, 'day')}</Text>}
+          {!span && !allDay && (
+            <NumberInWords
+              label="Duration (min)"
+              before="Lasts"
+              after="min"
+              value={form.duration}
+              onChange={(duration) => onChange({ duration })}
+            />
+          )}
+        </View>
       </Field>
     </Column>
   );
 }
 
 const useStyles = themedStyles(({ textScale }) => ({
-  date: { flexGrow: 1, flexShrink: 1, flexBasis: 3.5 * SIZE.target * textScale },
-  time: { flexGrow: 1, flexShrink: 1, flexBasis: 3.5 * SIZE.target * textScale },
-  length: { rowGap: 0 },
-  atEnd: { justifyContent: 'flex-end' },
-  minutes: { width: 1.5 * SIZE.target * textScale, textAlign: 'center' },
+  picker: { flexGrow: 1, flexShrink: 1, flexBasis: 3.25 * SIZE.target * textScale },
+  length: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  allDay: { minWidth: 2.75 * SIZE.target * textScale },
 }));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
-import { SIZE } from '@/constants/theme';
+import { SIZE, SPACE } from '@/constants/theme';
 import { useTextGrowth } from '@/hooks/use-theme';
 import { layout } from '../ui/layout';
 import { Line } from '../ui/page';
@@ -32,5 +32,5 @@ export function GutterLine({ gutter, style, children, ...props }: ViewProps & { 
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'flex-start' },
-  gutter: { minHeight: SIZE.target, justifyContent: 'center' },
+  gutter: { minHeight: SIZE.target, justifyContent: 'center', paddingVertical: SPACE.md },
 });

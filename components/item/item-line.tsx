@@ -1,10 +1,14 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { SPACE } from '@/constants/theme';
+import { SIZE, SPACE } from '@/constants/theme';
+import { dayOfItem } from '@/core/model/item';
 import type { Item, Prep } from '@/core/model/records';
-import { minutesIn, periodOf } from '@/core/schedule/period';
-import { describeMinutes } from '@/core/time/wording';
-import { useWording } from '@/hooks/use-clock';
+import { describeLine } from '@/core/schedule/describe-line';
+import { describeRule } from '@/core/series/describe-rule';
+import { originalDayOf } from '@/core/series/ids';
+import { rhythmOf } from '@/core/series/rule';
+import type { Day } from '@/core/time/day';
+import { useWording, useZone } from '@/hooks/use-clock';
 import { useIsFresh } from '@/hooks/use-fresh-items';
 import { usePlan } from '@/hooks/use-plan';
 import { themedStyles } from '@/hooks/use-theme';
@@ -19,6 +23,10 @@ import { ItemLink } from './item-link';
 
 interface Props {
   item: Item;
+  /** The day that it is listed on, if not its first. */
+  day?: Day;
+  /** Said first under the title. */
+  lead?: string;
   /** Said under the title of an untimed item. */
   note?: string;
   hasGutter?: boolean;
@@ -29,21 +37,32 @@ interface Props {
 }
 
 /** A planned item in ink on a ruled line, with its tick and its prep. */
-export const ItemLine = memo(function ItemLine({ item, note, hasGutter = true, trailing, children }: Props): ReactNode {
+export const ItemLine = memo(function ItemLine({
+  item,
+  day,
+  lead,
+  note,
+  hasGutter = true,
+  trailing,
+  children,
+}: Props): ReactNode {
   const styles = useStyles();
   const wording = useWording();
   const isFresh = useIsFresh(item.id);
   const isDone = item.status === 'done';
-  const period = periodOf(item);
+  const zone = useZone();
   const showsGutter = useHasRoomForGutter() && hasGutter;
-  const time = period ? wording.time(period.start) : item.allDay && 'All day';
-  const details = [
-    !showsGutter && time,
-    ...(period ? [describeMinutes(minutesIn(period))] : [!item.allDay && note, item.timeWords]),
-  ];
-  const detail = details.filter(Boolean).join(' · ');
+  const { time, detail: extent } = describeLine(item, day ?? dayOfItem(item, zone), wording, zone);
+  const rule = item.repeat && describeRule(rhythmOf(item.repeat.rule), originalDayOf(item.id) ?? item.date, wording);
+  const detail = [lead, !showsGutter && time, extent, !time && note, item.start === null && item.timeWords, rule]
+    .flatMap((part) => part || [])
+    .map((part, index) =>
+      index > 0 ? part.replace(/^(All|Until|Day|Began|Every)\b/, (word) => word.toLowerCase()) : part,
+    )
+    .join(', ');
+  const details = [detail, item.place].filter(Boolean);
   return (
-    <GutterLine gutter={showsGutter && (time || '·')} style={isFresh && styles.fresh}>
+    <GutterLine gutter={showsGutter && time} style={isFresh && styles.fresh}>
       <View style={styles.line}>
         <Checkbox label={`Done: ${item.title}`} isChecked={isDone} onChange={(done) => tickItem(item.id, done)} />
         <Tappable
@@ -54,17 +73,21 @@ export const ItemLine = memo(function ItemLine({ item, note, hasGutter = true, t
           <Text color={isDone ? 'muted' : 'text'} style={isDone && styles.struck}>
             {item.title}
           </Text>
-          {detail ? (
+          {details.length > 0 && (
             <Text variant="caption" color="muted">
-              {detail}
+              {details.join('\n')}
             </Text>
-          ) : null}
+          )}
         </Tappable>
         {trailing}
       </View>
       <PrepLines itemId={item.id} />
-      {item.link !== null && <ItemLink link={item.link} />}
-      {children}
+      {item.link !== null || children ? (
+        <View style={styles.under}>
+          {item.link !== null && <ItemLink link={item.link} />}
+          {children}
+        </View>
+      ) : null}
     </GutterLine>
   );
 });
@@ -92,5 +115,6 @@ const useStyles = themedStyles(({ colors }) => ({
   fresh: { backgroundColor: colors.highlight, marginHorizontal: -SPACE.md, paddingHorizontal: SPACE.md },
   words: { flex: 1, paddingVertical: SPACE.sm + SPACE.hair },
   prep: { flexDirection: 'row', alignItems: 'center', marginLeft: SPACE.xxl },
+  under: { marginLeft: SIZE.target - SPACE.sm },
   struck: { textDecorationLine: 'line-through' },
 }));

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
+import { meetingLinkIn } from '@/core/links/shortcuts';
 import { shorten } from '@/core/model/text';
+import { openLink } from '@/stores/open-link';
 import { Button } from '../ui/button';
 import { layout } from '../ui/layout';
 
@@ -8,13 +9,14 @@ const SHOWN_CHARS = 40;
 
 export function ItemLink({ link }: { link: string }): ReactNode {
   const address = shorten(link.replace(/^https?:\/\/(www\.)?/i, ''), SHOWN_CHARS);
+  const isMeeting = meetingLinkIn(link) !== undefined;
   return (
     <Button
       role="link"
       kind="quiet"
-      icon="external-link"
-      label={address}
-      onPress={() => Linking.openURL(link)}
+      icon={isMeeting ? 'video' : 'external-link'}
+      label={isMeeting ? 'Join' : address}
+      onPress={() => openLink(link)}
       style={layout.start}
     />
   );

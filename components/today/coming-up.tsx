@@ -2,9 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { take } from '@/core/model/collections';
 import { dayOfItem } from '@/core/model/item';
 import type { Item } from '@/core/model/records';
-import { byDay, itemsAfter } from '@/core/schedule/outlook';
+import { byDay, listedAfter } from '@/core/schedule/outlook';
 import { useToday, useWording, useZone } from '@/hooks/use-clock';
-import { usePlan } from '@/hooks/use-plan';
+import { useDiary, usePlan } from '@/hooks/use-plan';
 import { Button } from '../ui/button';
 import { Page, PageHeader } from '../ui/page';
 import { ItemSection } from './item-section';
@@ -17,15 +17,15 @@ export function ComingUp({ fresh }: { fresh: Item[] }): ReactNode {
   const zone = useZone();
   const wording = useWording();
   const [count, setCount] = useState(FIRST_COUNT);
-  const nearest = take(itemsAfter(usePlan(), today, zone), count + fresh.length + 1);
+  const nearest = take(listedAfter(usePlan(), useDiary(), today), count + fresh.length + 1);
   if (nearest.length === 0) return null;
   // What was just added shows however far off it is.
   const shown = new Set([...nearest.slice(0, count), ...fresh.filter((item) => dayOfItem(item, zone) > today)]);
   return (
     <Page>
       <PageHeader title="Coming up" />
-      {byDay(shown, zone).map(([day, items]) => (
-        <ItemSection key={day} title={wording.day(day)} lines={items} note="Not yet scheduled" />
+      {byDay(shown, zone).map(([day, lines]) => (
+        <ItemSection key={day} title={wording.day(day)} lines={lines} note="Not yet scheduled" />
       ))}
       {nearest.some((item) => !shown.has(item)) && (
         <Button kind="quiet" label="Show more" onPress={() => setCount(count + MORE_COUNT)} />

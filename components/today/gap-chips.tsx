@@ -9,15 +9,18 @@ import { useDiary } from '@/hooks/use-plan';
 import { openScreen } from '@/services/navigation';
 import { Chip } from '../ui/chip';
 import { Row } from '../ui/layout';
-import { Text } from '../ui/text';
+import { LinkRow } from '../ui/rows';
 import { Section } from '../ui/section';
+import { Text } from '../ui/text';
 
 const ROUND_START_MS = 5 * MINUTE_MS;
 
 export function GapChips(): ReactNode {
   const diary = useDiary();
   const wording = useWording();
-  const gaps = gapsLeftToday(diary, useToday(), Math.ceil(useNow() / ROUND_START_MS) * ROUND_START_MS);
+  const today = useToday();
+  const calendars = diary.calendarsOn(today);
+  const gaps = gapsLeftToday(diary, today, Math.ceil(useNow() / ROUND_START_MS) * ROUND_START_MS);
   const fill = (gap: Period): void => {
     const { day, clock } = toWallTime(gap.start, diary.zone);
     openScreen('Editor', {
@@ -30,6 +33,7 @@ export function GapChips(): ReactNode {
         {gaps.map((gap) => (
           <Chip
             key={gap.start}
+            isFaint
             label={wording.period(gap)}
             aria-label={`Free ${wording.period(gap)}`}
             onPress={() => fill(gap)}
@@ -37,6 +41,19 @@ export function GapChips(): ReactNode {
         ))}
         {gaps.length === 0 && <Text color="muted">No free time is left today.</Text>}
       </Row>
+      {calendars === 'loading' && (
+        <Text variant="small" color="muted">
+          Checking your calendars…
+        </Text>
+      )}
+      {calendars === 'unreadable' && (
+        <LinkRow
+          icon="alert-triangle"
+          label="A calendar can’t be read"
+          detail="Some of this time may be taken."
+          onPress={() => openScreen('Calendars')}
+        />
+      )}
     </Section>
   );
 }

@@ -1,7 +1,6 @@
 import { type ComponentProps, createContext, type ReactNode, type Ref, use } from 'react';
 import { View } from 'react-native';
-import type { Item } from '@/core/model/records';
-import type { DiaryEvent } from '@/core/schedule/diary';
+import { isEvent, type Listed } from '@/core/schedule/outlook';
 import { EventLine } from '../item/event-line';
 import { ItemLine } from '../item/item-line';
 import { Section } from '../ui/section';
@@ -9,9 +8,9 @@ import { Section } from '../ui/section';
 /** The line that Today scrolls to, wherever it is listed. */
 export const SoughtLineContext = createContext<{ itemId?: string; attach?: Ref<View> }>({});
 
-interface Props extends Pick<ComponentProps<typeof ItemLine>, 'note' | 'hasGutter'> {
+interface Props extends Pick<ComponentProps<typeof ItemLine>, 'day' | 'note' | 'hasGutter'> {
   title: string;
-  lines: (Item | DiaryEvent)[];
+  lines: Listed[];
 }
 
 export function ItemSection({ title, lines, ...lineProps }: Props): ReactNode {
@@ -20,8 +19,8 @@ export function ItemSection({ title, lines, ...lineProps }: Props): ReactNode {
   return (
     <Section title={title}>
       {lines.map((line) =>
-        'key' in line ? (
-          <EventLine key={line.key} event={line} />
+        isEvent(line) ? (
+          <EventLine key={line.key} event={line} day={lineProps.day} />
         ) : (
           <View key={line.id} ref={line.id === itemId ? attach : undefined}>
             <ItemLine item={line} {...lineProps} />

@@ -1,62 +1,97 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
-import { itemUnderWay, nextItem } from '@/core/schedule/outlook';
-import { minutesIn, periodOf } from '@/core/schedule/period';
+import { describeSpanEnd } from '@/core/schedule/describe-line';
+import { hoursOf, isEvent, type Listed, nextUp, underWay } from '@/core/schedule/outlook';
+import { minutesIn } from '@/core/schedule/period';
 import { describeCountdown, describeMinutes } from '@/core/time/wording';
-import { dayOf } from '@/core/time/zone';
+import { dayOf, type Instant } from '@/core/time/zone';
 import { useNow, useWording, useZone } from '@/hooks/use-clock';
-import { usePlan } from '@/hooks/use-plan';
+import { useDiary, usePlan } from '@/hooks/use-plan';
 import { openScreen } from '@/services/navigation';
+import { showEventDetails } from '@/stores/plan/event-details';
+import { ShortcutButtons } from '../item/shortcut-buttons';
 import { Badge } from '../ui/badge';
 import { layout, Row } from '../ui/layout';
 import { Line } from '../ui/page';
 import { Tappable } from '../ui/tappable';
 import { Text } from '../ui/text';
 
+function open(listed: Listed): void {
+  if (isEvent(listed)) void showEventDetails(listed);
+  else openScreen('Editor', { itemId: listed.id });
+}
+
 export function NextUp(): ReactNode {
-  const plan = usePlan();
+  const diary = useDiary();
   const now = useNow();
+  const current = underWay(diary, now);
+  const next = nextUp(usePlan(), diary, now);
+  return (
+    <>
+      {current && <UnderWay listed={current} now={now} />}
+      {next && <Next {...next} now={now} />}
+    </>
+  );
+}
+
+function UnderWay({ listed, now }: { listed: Listed; now: Instant }): ReactNode {
+  const left = Math.ceil(minutesIn({ start: now, end: hoursOf(listed)?.end ?? now }));
+  return (
+    <Line role="group" aria-label="Now">
+      <Row wrap gap="hair" style={styles.now}>
+        <Tappable onPress={() => open(listed)} style={layout.shrink}>
+          <Badge icon="play" tone="tint" label={`Now: ${listed.title}, ${describeMinutes(left)} left`} />
+        </Tappable>
+        <ShortcutButtons details={listed} />
+      </Row>
+    </Line>
+  );
+}
+
+function Next({ listed, start, now }: { listed: Listed; start: Instant; now: Instant }): ReactNode {
   const zone = useZone();
   const wording = useWording();
-  const current = itemUnderWay(plan, now, zone);
-  const currentPeriod = current && periodOf(current);
-  const next = nextItem(plan, now, zone);
-  const period = next && periodOf(next);
-  if (!current && !next) return null;
+  const { amount, unit } = describeCountdown(now, start, zone);
+  const hours = hoursOf(listed);
+  const when = [
+    wording.day(dayOf(start, zone)),
+    hours ? wording.period(hours) : wording.time(start),
+    !isEvent(listed) && listed.span && describeSpanEnd(listed.span, wording),
+  ];
   return (
-    <Line style={styles.block}>
-      {current && currentPeriod && (
-        <Badge
-          icon="play"
-          tone="tint"
-          label={`Now: ${current.title} · ${describeMinutes(minutesIn({ start: now, end: currentPeriod.end }))} left`}
-        />
-      )}
-      {next && period && (
-        <Tappable onPress={() => openScreen('Editor', { itemId: next.id })}>
-          <Text variant="capitals" color="muted">
-            Next
+    <Line role="group" aria-label="Next" style={styles.next}>
+      <Tappable onPress={() => open(listed)} style={styles.words}>
+        <Text variant="capitals" color="muted">
+          Next
+        </Text>
+        <Text variant="heading" numberOfLines={3}>
+          {listed.title}
+        </Text>
+        <View style={styles.countdown}>
+          <Text variant="title" color="tint" role="timer" style={styles.digits}>
+            {amount}
           </Text>
-          <Row wrap style={styles.headline}>
-            <Text variant="subtitle" numberOfLines={3} style={layout.shrink}>
-              {next.title}
-            </Text>
-            <Text variant="heading" color="tint" role="timer" style={styles.digits}>
-              {describeCountdown(Math.ceil(minutesIn({ start: now, end: period.start })))}
-            </Text>
-          </Row>
           <Text variant="small" color="muted">
-            {wording.day(dayOf(period.start, zone))}, {wording.period(period)}
+            {unit}
           </Text>
-        </Tappable>
-      )}
+        </View>
+        <Text>{when.filter(Boolean).join(', ')}</Text>
+        {listed.place ? (
+          <Text color="muted" numberOfLines={3}>
+            {listed.place}
+          </Text>
+        ) : null}
+      </Tappable>
+      <ShortcutButtons details={listed} />
     </Line>
   );
 }
 
 const styles = StyleSheet.create({
-  block: { gap: SPACE.md, paddingVertical: SPACE.lg },
-  headline: { justifyContent: 'space-between', rowGap: 0 },
+  now: { justifyContent: 'space-between', paddingVertical: SPACE.sm },
+  next: { gap: SPACE.md, paddingVertical: SPACE.lg },
+  words: { gap: SPACE.hair },
+  countdown: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
   digits: { fontVariant: ['tabular-nums'] },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 import { Field } from './field';
 import { layout, Row } from './layout';
@@ -9,13 +9,15 @@ import { Text } from './text';
 interface ChipProps extends Omit<TappableProps, 'children'> {
   label: string;
   isSelected?: boolean;
+  /** Outlined, where it must not draw the eye. */
+  isFaint?: boolean;
 }
 
-export function Chip({ label, isSelected, style, ...props }: ChipProps): ReactNode {
+export function Chip({ label, isSelected, isFaint, style, ...props }: ChipProps): ReactNode {
   const styles = useStyles();
   return (
-    <Tappable {...props} style={[styles.chip, isSelected && styles.selected, style]}>
-      <Text variant="label" color={isSelected ? 'onTint' : 'tint'} style={layout.centredText}>
+    <Tappable {...props} style={[styles.chip, isSelected && styles.selected, isFaint && styles.faint, style]}>
+      <Text variant="label" color={isSelected ? 'onTint' : isFaint ? 'muted' : 'tint'} style={layout.centredText}>
         {label}
       </Text>
     </Tappable>
@@ -87,5 +89,6 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: RADIUS.chip,
     backgroundColor: colors.tintWash,
   },
+  faint: { borderWidth: SIZE.line, borderColor: colors.border, backgroundColor: colors.page },
   selected: { backgroundColor: colors.tint },
 }));

@@ -4,9 +4,8 @@ import { SIZE, SPACE } from '@/constants/theme';
 import { Button } from './button';
 import { Dialog } from './dialog';
 import { Icon, type IconName } from './icon';
-import { layout, Row } from './layout';
+import { layout } from './layout';
 import { Line } from './page';
-import { Words } from './rows';
 import { Tappable } from './tappable';
 import { Text } from './text';
 
@@ -25,12 +24,12 @@ export function ChoiceRow({ icon, label, value, detail, onPress }: RowProps): Re
       <Tappable aria-label={`${label}: ${value}`} accessibilityHint={detail} onPress={onPress} style={styles.row}>
         <Icon name={icon} />
         <View style={layout.fill}>
-          <Row wrap style={styles.words}>
+          <View style={styles.words}>
             <Text>{label}</Text>
             <Text color="tint" style={layout.shrink}>
               {value}
             </Text>
-          </Row>
+          </View>
           {detail ? (
             <Text variant="small" color="muted">
               {detail}
@@ -62,7 +61,7 @@ export function ChoiceList<Value>({ title, options, value, onChange }: ListProps
             style={styles.option}
             onPress={() => onChange(option.value)}
           >
-            {option.content ?? <Words label={option.label} />}
+            {option.content ?? <Text style={styles.label}>{option.label}</Text>}
             {option.value === value && <Icon name="check" />}
           </Tappable>
         </Line>
@@ -89,6 +88,7 @@ export function ChoiceDialog<Value>({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.sm },
-  words: { justifyContent: 'space-between', rowGap: 0 },
+  words: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.sm },
+  label: { flex: 1, paddingVertical: SPACE.sm },
   option: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
 });

@@ -26,15 +26,19 @@ export function PageHeader({ title, children }: { title: string; children?: Reac
   );
 }
 
-export function DayHeader({ day }: { day: Day }): ReactNode {
+/** Children sit before the date. */
+export function DayHeader({ day, children }: { day: Day; children?: ReactNode }): ReactNode {
   const styles = useStyles();
   const date = dayToDate(day);
   return (
     <PageHeader title={format(date, 'EEEE')}>
       <View style={styles.date}>
-        <Text variant="title" color="tint">
-          {date.getDate()}
-        </Text>
+        <View style={layout.row}>
+          {children}
+          <Text variant="title" color="tint">
+            {date.getDate()}
+          </Text>
+        </View>
         <Text variant="capitals" color="muted">
           {format(date, 'MMM yyyy')}
         </Text>

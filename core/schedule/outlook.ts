@@ -1,39 +1,113 @@
-import { groupBy } from '../model/collections';
-import { compareWithinDay, dayOfItem } from '../model/item';
+import { groupBy, mergeSorted } from '../model/collections';
+import { dayOfItem, lastDayOfItem, startOfItem } from '../model/item';
 import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
+import { seriesIdOf } from '../series/ids';
 import { type Day, shiftDay } from '../time/day';
-import { dayOf, type Instant, type Zone } from '../time/zone';
-import { periodOf } from './period';
+import { dayOf, type Instant, toInstant, toWallTime, type Zone } from '../time/zone';
+import type { Diary, DiaryEvent } from './diary';
+import { type Period, periodOf } from './period';
 
-export type DayOfItems = [Day, Item[]];
+const EVENT_DAYS_AHEAD = 90;
 
-/** The first unfinished timed item that has not begun. */
-export function nextItem(plan: Plan, now: Instant, zone: Zone): Item | undefined {
-  for (const day of plan.daysWithItems(dayOf(now, zone), zone)) {
-    const next = plan
-      .itemsOn(day, zone)
-      .find((item) => item.status === 'planned' && (periodOf(item)?.start ?? now) > now);
-    if (next) return next;
+/** What is listed on a day: an item, or a linked calendar's event. */
+export type Listed = Item | DiaryEvent;
+
+export const isEvent = (listed: Listed): listed is DiaryEvent => 'key' in listed;
+
+export function hoursOf(listed: Listed): Period | null {
+  return isEvent(listed) ? (listed.allDay ? null : listed) : periodOf(listed);
+}
+
+export function startOf(listed: Listed, zone: Zone): Instant | null {
+  return isEvent(listed) ? (hoursOf(listed)?.start ?? null) : startOfItem(listed, zone);
+}
+
+export function firstDayOfListed(listed: Listed, zone: Zone): Day {
+  return isEvent(listed) ? dayOf(listed.start, zone) : dayOfItem(listed, zone);
+}
+
+export function isOver(listed: Listed, now: Instant, zone: Zone): boolean {
+  if (isEvent(listed)) return listed.end <= now;
+  const { span } = listed;
+  const end = span?.leaving ? toInstant(span.lastDay, span.leaving, zone) : periodOf(listed)?.end;
+  return end === undefined ? lastDayOfItem(listed, zone) < dayOf(now, zone) : end <= now;
+}
+
+export function isOverdue(item: Item, now: Instant, zone: Zone): boolean {
+  return item.kind === 'task' && item.status === 'planned' && isOver(item, now, zone);
+}
+
+/** Today's first, then the latest of the days before. */
+export function* overdueTasks(plan: Plan, now: Instant, zone: Zone): Iterable<Item> {
+  const today = dayOf(now, zone);
+  yield* plan.itemsOn(today, zone).filter((item) => isOverdue(item, now, zone) && lastDayOfItem(item, zone) === today);
+  for (const item of plan.openTasksBefore(today, zone)) if (isOver(item, now, zone)) yield item;
+}
+
+/** What is all day or began earlier, then by start, then what is not yet scheduled. */
+function inOrderOn(day: Day, lines: Listed[], zone: Zone): Listed[] {
+  const placeOf = (listed: Listed): number => {
+    const start = listed.allDay && firstDayOfListed(listed, zone) < day ? null : startOf(listed, zone);
+    return start ?? (listed.allDay ? -1 : 1) * Number.MAX_SAFE_INTEGER;
+  };
+  return lines.sort((left, right) => placeOf(left) - placeOf(right));
+}
+
+export function listedOn({ itemsOn, eventsOn, zone }: Diary, day: Day): Listed[] {
+  return inOrderOn(day, [...itemsOn(day).filter(({ status }) => status !== 'proposal'), ...eventsOn(day)], zone);
+}
+
+function daysAhead(plan: Plan, diary: Diary, first: Day): Iterable<Day> {
+  function* daysWithEvents(): Iterable<Day> {
+    const last = shiftDay(first, EVENT_DAYS_AHEAD);
+    for (let day = first; day < last; day = shiftDay(day, 1)) if (diary.eventsOn(day).length > 0) yield day;
+  }
+  return mergeSorted(plan.daysWithItems(first, diary.zone), daysWithEvents());
+}
+
+/** A free or declined event asks nothing of the user. */
+const isPending = (listed: Listed): boolean => (isEvent(listed) ? listed.busy : listed.status === 'planned');
+
+/** The first unfinished thing with a start that is still to come. */
+export function nextUp(plan: Plan, diary: Diary, now: Instant): { listed: Listed; start: Instant } | undefined {
+  for (const day of daysAhead(plan, diary, dayOf(now, diary.zone))) {
+    for (const listed of listedOn(diary, day)) {
+      const start = startOf(listed, diary.zone) ?? now;
+      if (start > now && isPending(listed)) return { listed, start };
+    }
   }
   return undefined;
 }
 
-export function itemUnderWay(plan: Plan, now: Instant, zone: Zone): Item | undefined {
-  return plan.itemsOn(dayOf(now, zone), zone).find((item) => {
-    const period = periodOf(item);
-    return item.status === 'planned' && period && period.start <= now && now < period.end;
+/** Of several, the one that began last. */
+export function underWay(diary: Diary, now: Instant): Listed | undefined {
+  return listedOn(diary, dayOf(now, diary.zone)).findLast((listed) => {
+    const hours = hoursOf(listed);
+    return hours && hours.start <= now && now < hours.end && isPending(listed);
   });
 }
 
-/** The plan from the day after, each item once, on the day it starts. */
-export function* itemsAfter(plan: Plan, day: Day, zone: Zone): Iterable<Item> {
-  for (const later of plan.daysWithItems(shiftDay(day, 1), zone)) {
-    yield* plan.itemsOn(later, zone).filter((item) => item.status !== 'proposal' && dayOfItem(item, zone) === later);
+/** A calendar's repeats are known only by their likeness. */
+function familyOf(listed: Listed, zone: Zone): string {
+  return isEvent(listed) ? `${toWallTime(listed.start, zone).clock} ${listed.title}` : seriesIdOf(listed.id);
+}
+
+/** What begins after a day, in order. Of something that repeats, only the first. */
+export function* listedAfter(plan: Plan, diary: Diary, day: Day): Iterable<Listed> {
+  const seen = new Set<string>();
+  for (const later of daysAhead(plan, diary, shiftDay(day, 1))) {
+    for (const listed of listedOn(diary, later)) {
+      const family = familyOf(listed, diary.zone);
+      if (seen.has(family) || firstDayOfListed(listed, diary.zone) !== later) continue;
+      seen.add(family);
+      yield listed;
+    }
   }
 }
 
-export function byDay(items: Iterable<Item>, zone: Zone): DayOfItems[] {
-  const days = groupBy([...new Set(items)].sort(compareWithinDay), (item) => dayOfItem(item, zone));
+export function byDay<Line extends Listed>(lines: Iterable<Line>, zone: Zone): [Day, Line[]][] {
+  const days = groupBy(new Set(lines), (listed) => firstDayOfListed(listed, zone));
+  for (const [day, ofDay] of days) inOrderOn(day, ofDay, zone);
   return [...days].sort(([left], [right]) => (left < right ? -1 : 1));
 }

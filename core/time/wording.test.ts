@@ -23,11 +23,9 @@ test('days are named by nearness, and carry a year only when it is another', () 
 });
 
 test('a countdown is hours and minutes within a day, then days', () => {
-  expect([1, 135, 1439, 1440, 4320].map(describeCountdown)).toEqual([
-    'in 00:01',
-    'in 02:15',
-    'in 23:59',
-    'in 1 d',
-    'in 3 d',
-  ]);
+  const now = Date.parse('2027-01-07T07:00Z');
+  const amounts = [1, 135, 1439, 1440, 36 * 60, 42 * 60].map(
+    (minutes) => describeCountdown(now, now + minutes * 60_000, 'UTC').amount,
+  );
+  expect(amounts).toEqual(['in 00:01', 'in 02:15', 'in 23:59', 'in 1 d', 'in 1 d', 'in 2 d']);
 });

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
-import { type Clock, DAY_MINUTES, DAY_MS, minutesToClock } from './clock';
+import { type Clock, DAY_MINUTES, DAY_MS, MINUTE_MS, minutesToClock } from './clock';
 import { type Day, daysBetween, dayToDate } from './day';
-import { type Instant, toWallTime, type Zone } from './zone';
+import { dayOf, type Instant, toWallTime, type Zone } from './zone';
 
 export interface TimeHabits {
   today: Day;
@@ -60,7 +60,9 @@ export function describeMinutes(minutes: number): string {
   return minutes % 60 === 0 ? `${hours} h` : `${hours} h ${minutes % 60} min`;
 }
 
-/** "in 02:15" within a day, then "in 3 d". */
-export function describeCountdown(minutes: number): string {
-  return `in ${minutes < DAY_MINUTES ? minutesToClock(minutes) : `${Math.round(minutes / DAY_MINUTES)} d`}`;
+/** "in 02:15" within 24 hours, with a unit so that it is not taken for a clock time. Then calendar days: "in 3 d". */
+export function describeCountdown(now: Instant, start: Instant, zone: Zone): { amount: string; unit?: string } {
+  const minutes = Math.ceil((start - now) / MINUTE_MS);
+  if (minutes < DAY_MINUTES) return { amount: `in ${minutesToClock(minutes)}`, unit: 'hours : minutes' };
+  return { amount: `in ${Math.max(1, daysBetween(dayOf(now, zone), dayOf(start, zone)))} d` };
 }

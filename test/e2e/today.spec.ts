@@ -35,12 +35,23 @@ test('the countdown runs, and prep ticks are kept', async ({ page }) => {
   await expect(page.getByRole('checkbox', { name: 'Bring the book' })).toBeChecked();
 });
 
-test('an unfinished item stays under Earlier until it is moved', async ({ page }) => {
+test('an unfinished item stays under Overdue until it is moved', async ({ page }) => {
   await openApp(page, { stored });
-  await expect(group(page, 'Earlier')).toContainText('Monday 4 January');
+  await expect(group(page, 'Overdue')).toContainText('Monday 4 January');
   await button(page, 'Move to today: Return the form').click();
   await expect(group(page, 'Not yet scheduled')).toContainText('Return the form');
-  await expect(group(page, 'Earlier')).toBeHidden();
+  await expect(group(page, 'Overdue')).toBeHidden();
+});
+
+test('a timed task goes overdue while an event passes, and its tick can be undone', async ({ page }) => {
+  await openApp(page, { stored: { items: [lunch, anItem('Submit expenses', `${TODAY} 14:00`, { kind: 'task' })] } });
+  await page.clock.fastForward('06:30:00');
+  await expect(screen(page)).not.toContainText('Lunch');
+  await group(page, 'Overdue').getByRole('checkbox').click();
+  await expect(group(page, 'Overdue')).toBeHidden();
+  await button(page, 'Undo').click();
+  await button(page, 'Later today: Submit expenses').click();
+  await expect(group(page, 'Not yet scheduled')).toContainText('Submit expenses');
 });
 
 test('the editor names a bad field, asks before discarding, and undoes a delete', async ({ page }) => {
@@ -72,6 +83,6 @@ test.describe('far from UTC', () => {
     await expect(page.getByRole('heading', { name: 'Thursday' })).toBeVisible();
     await page.clock.fastForward('03:00');
     await expect(page.getByRole('heading', { name: 'Friday' })).toBeVisible();
-    await expect(group(page, 'Earlier')).toContainText(/Buy milk\s*Yesterday/);
+    await expect(group(page, 'Overdue')).toContainText(/Buy milk\s*Yesterday/);
   });
 });

@@ -116,6 +116,29 @@ describe('with permission', () => {
     expect(pending()).toHaveLength(1);
   });
 
+  test('one saved after its moment rings at the start, also after a restart', async () => {
+    const soon = { ...dentist, start: at('10:10') };
+    await (await launchRelease()).saveItem(soon);
+    expect(pending()).toEqual([[at('10:10'), 'Dentist', 'Today, 10:10–11:10']]);
+    await launchRelease({ items: [soon] });
+    expect(pending()).toHaveLength(1);
+  });
+
+  test('one that has rung stays silent through an edit, an undo and a restart, until its item moves', async () => {
+    const app = await launchRelease({ items: [dentist] });
+    notificationCentre.pending.clear();
+    await app.returnAt(at('14:50'));
+    await app.saveItem({ ...dentist, title: 'Hygienist' });
+    await app.edit((plan) => removeItem(plan, dentist.id));
+    await app.undo();
+    expect(pending()).toEqual([]);
+
+    const restarted = await launchRelease({ items: [dentist] });
+    expect(pending()).toEqual([]);
+    await restarted.saveItem({ ...dentist, start: at('14:55') });
+    expect(pending()[0][0]).toBe(at('14:55'));
+  });
+
   test('an unchanged one is left alone, except that each launch sets it afresh', async () => {
     const app = await launchRelease({ items: [dentist] });
     const first = notificationCentre.pending.get(dentist.id);

@@ -1,0 +1,37 @@
+import type { Item } from '../model/records';
+import { type Day, daysBetween } from '../time/day';
+import { describeMinutes, inSentence, type TimeWording } from '../time/wording';
+import { dayOf, type Zone } from '../time/zone';
+import { hoursOf, isEvent, type Listed } from './outlook';
+import { minutesIn } from './period';
+
+export interface LineWords {
+  /** For the gutter. Empty for what is not yet scheduled. */
+  time: string;
+  detail: string;
+}
+
+export function describeSpanEnd({ lastDay, leaving }: NonNullable<Item['span']>, wording: TimeWording): string {
+  return `until ${wording.date(lastDay)}${leaving ? ` at ${wording.clock(leaving)}` : ''}`;
+}
+
+/** When something is, as it is listed on one of its days. */
+export function describeLine(listed: Listed, day: Day, wording: TimeWording, zone: Zone): LineWords {
+  if (!isEvent(listed) && listed.span) {
+    const { date, span } = listed;
+    const count = `Day ${daysBetween(date, day) + 1} of ${daysBetween(date, span.lastDay) + 1}`;
+    if (day === span.lastDay)
+      return { time: span.leaving ? `Until ${wording.clock(span.leaving)}` : 'All day', detail: count };
+    const time = day === date && span.arrival ? wording.clock(span.arrival) : 'All day';
+    return { time, detail: `${count}, ${describeSpanEnd(span, wording)}` };
+  }
+  const hours = hoursOf(listed);
+  if (!hours) return { time: listed.allDay ? 'All day' : '', detail: '' };
+  const firstDay = dayOf(hours.start, zone);
+  if (firstDay >= day)
+    return { time: wording.time(hours.start), detail: describeMinutes(Math.round(minutesIn(hours))) };
+  return {
+    time: dayOf(hours.end, zone) === day ? `Until ${wording.time(hours.end)}` : 'All day',
+    detail: `Began ${inSentence(wording.day(firstDay))} at ${wording.time(hours.start)}`,
+  };
+}
