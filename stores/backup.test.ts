@@ -37,6 +37,7 @@ async function phoneWith(held = {}) {
   jest.clearAllMocks();
   disk = installFaultyStorage(storedRows(entriesOf(held)));
   await openPlan();
+  disk.charsWritten = 0;
 }
 
 async function backupOf(held) {

@@ -48,7 +48,8 @@ export const startUndo = (): Stop => inOrder(onPlanChange(withdrawIfOvertaken), 
 export async function takeUndo(): Promise<void> {
   const { offer } = useUndoStore.getState();
   withdrawUndo();
-  await offer?.undo();
+  // One that couldn't be saved is still wanted.
+  if (offer && (await offer.undo()) === false) offerUndo(offer);
 }
 
 /** For a system prompt that covers the app: the 30 seconds start again after it. */

@@ -1,6 +1,7 @@
 import { CALL_TIMEOUT_MS, type CloudResult } from '@/core/cloud/endpoint';
 import { logged } from '../log';
 import { currentProfileId, untilSwitch } from '../storage/profile';
+import { withRoom } from '../storage/room';
 import type { Cloud } from './firebase';
 import { type CloudSettings, cloudSettings } from './settings';
 
@@ -25,13 +26,13 @@ function loadCloud(settings: CloudSettings, profileId: string): Promise<Cloud> {
   const keeper = { hasAccount: lossListeners.has(profileId), onAccountLost: () => lossListeners.get(profileId)?.() };
   const cloud =
     clouds.get(profileId) ??
-    import('./firebase').then(
-      ({ connect }) => connect(settings, profileId, keeper),
-      (error: unknown) => {
+    import('./firebase')
+      // Firebase takes storage that refuses its trial write for none at all, and would find no session.
+      .then(({ connect }) => withRoom(() => connect(settings, profileId, keeper)))
+      .catch((error: unknown) => {
         clouds.delete(profileId);
         throw error;
-      },
-    );
+      });
   clouds.set(profileId, cloud);
   return cloud;
 }

@@ -17,10 +17,13 @@ export class Journal {
   private readonly partial = new Map<string, Map<string, string>>();
   private readonly damaged = new Map<string, string>();
   private readonly applied = new Set<string>();
+  /** Since `spentKeys` was last asked, so they hold something that is not on a shelf yet. */
+  readonly rewritten = new Set<string>();
 
   constructor(private readonly prefix: string) {}
 
   async write(entries: readonly Entry[]): Promise<void> {
+    if (entries.length === 0) return;
     const commit = `${this.prefix}${Date.now()}-${newId()}`;
     const rows = packPieces(entries, PART_CHARS).map((part, index, parts): [string, string] => [
       `${commit}/${index + 1}/${parts.length}`,
@@ -52,13 +55,20 @@ export class Journal {
     });
   }
 
+  appliedKeys(): string[] {
+    return [...this.applied];
+  }
+
   /** Keys that can go once the shelves are settled. A recent partial commit may be another tab's, still writing. */
   spentKeys(): string[] {
+    this.rewritten.clear();
     const abandoned = [...this.partial].filter(([commit]) => parseInt(commit, 10) < Date.now() - DAY_MS);
     return [...this.applied, ...abandoned.flatMap(([, parts]) => [...parts.keys()])];
   }
 
   async discard(keys: readonly string[]): Promise<void> {
+    // A save's parts count only together.
+    if (keys.some((key) => this.rewritten.has(key))) return;
     for (const key of keys) {
       const damaged = this.damaged.get(key);
       if (damaged !== undefined) await setAside(key, damaged);

@@ -4,6 +4,7 @@ import { accountSchema } from '@/core/cloud/sign-in';
 import { newId } from '../ids';
 import { logged } from '../log';
 import { FIRST_PROFILE, keysUnder, prefixesOf, profileOfKey, removeUnder } from './keys';
+import { withRoom } from './room';
 import { savedValue, valueAt } from './saved-value';
 
 const savedPeople = valueAt(() => 'dayleaf/people', peopleSchema);
@@ -42,7 +43,7 @@ export async function readPeople(): Promise<People> {
 }
 
 export async function writePeople(people: People): Promise<void> {
-  await savedPeople.write(people);
+  await withRoom(() => savedPeople.write(people));
   await Promise.all([
     savedAccount.write(null, people.signedOut.id),
     ...people.accounts.map(({ id, uid, email }) => savedAccount.write({ uid, email }, id)),

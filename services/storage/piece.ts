@@ -16,12 +16,19 @@ interface PieceContent {
   trouble: StorageTrouble | null;
 }
 
+const lineOf = ({ collection, record }: Entry): string =>
+  JSON.stringify({ collection, record: compactRecord(collection, record) });
+
+const pieceOf = (lines: string[]): string => HEAD + lines.join(SEPARATOR) + TAIL;
+
+export const packPiece = (entries: readonly Entry[]): string => pieceOf(entries.map(lineOf));
+
 /** An entry longer than `maxChars` gets a piece to itself. */
 export function packPieces(entries: Iterable<Entry>, maxChars: number): string[] {
   const pieces: string[][] = [];
   let room = 0;
-  for (const { collection, record } of entries) {
-    const line = JSON.stringify({ collection, record: compactRecord(collection, record) });
+  for (const entry of entries) {
+    const line = lineOf(entry);
     if (line.length > room) {
       pieces.push([]);
       room = maxChars;
@@ -29,7 +36,7 @@ export function packPieces(entries: Iterable<Entry>, maxChars: number): string[]
     pieces.at(-1)?.push(line);
     room -= line.length;
   }
-  return pieces.map((lines) => HEAD + lines.join(SEPARATOR) + TAIL);
+  return pieces.map(pieceOf);
 }
 
 /** A check that costs nothing, for pieces that are not needed yet. */
@@ -37,9 +44,10 @@ export function looksWhole(piece: string): boolean {
   return /^\{"version":\d+,"entries":\[\n/.test(piece) && !isFromNewerVersion(piece) && piece.endsWith(TAIL);
 }
 
-export function isFromNewerVersion(stored: string): boolean {
-  return Number(/^\{"version":(\d+),/.exec(stored)?.[1]) > FORMAT_VERSION;
-}
+const versionOf = (stored: string): number => Number(/^\{"version":(\d+),/.exec(stored)?.[1]);
+
+export const isFromNewerVersion = (stored: string): boolean => versionOf(stored) > FORMAT_VERSION;
+export const isFromOlderVersion = (stored: string): boolean => versionOf(stored) < FORMAT_VERSION;
 
 export function parseJson(text: string): unknown {
   try {

@@ -157,6 +157,18 @@ test('two tabs that know nothing of each other erase none of each other’s item
   expect(titlesIn(await opened())).toEqual(['Gym', 'Hygienist', 'Piano', 'Vet']);
 });
 
+test('a deletion that a full tab makes in place reaches another tab', async () => {
+  const dentist = anItem('Dentist', TODAY);
+  disk = installFaultyStorage(storedRows(entriesOf({ items: [dentist] })));
+  disk.quota = disk.used();
+  const [first, second, key] = [await opened(), await opened(), keyHolding('Dentist')];
+  expect([titlesOn(first, TODAY), titlesOn(second, TODAY)]).toEqual([['Dentist'], ['Dentist']]);
+  const deletedAt = dentist.updatedAt + 1000;
+  await first.save(() => entriesOf({ items: [{ id: dentist.id, updatedAt: deletedAt, deletedAt }] }));
+  second.follow(key, disk.rows.get(key), true);
+  expect(titlesOn(second, TODAY)).toEqual([]);
+});
+
 test('with 5,000 items on one day, rows stay small and an edit writes little', async () => {
   const items = Array.from({ length: 5000 }, () => anItem('Task', TODAY));
   const storage = await opened();

@@ -6,6 +6,7 @@ import { knownFailure } from '@/services/cloud/call-function';
 import { withCloudOf } from '@/services/cloud/connection';
 import { prefixesOf, removeUnder } from '@/services/storage/keys';
 import { newProfileId, readPeople, writePeople } from '@/services/storage/people';
+import { withRoom } from '@/services/storage/room';
 import { LINK_NAMES, linkedKinds } from '../calendars/links-store';
 import { useDraftStore } from '../capture/draft-store';
 import { useAccountStore } from '../cloud/account-store';
@@ -58,7 +59,7 @@ export async function enterAccount(
   const brings = { signedOutPlan, predecessor: await agreeOnPredecessor(account) };
   const spareId = newProfileId();
   const { id } = profileInView(afterSignIn(await readPeople(), account, brings, spareId));
-  const session = await withCloudOf(id, (cloud) => cloud.signIn(token));
+  const session = await withCloudOf(id, (cloud) => withRoom(() => cloud.signIn(token)));
   if (!session.ok) return knownFailure(session);
 
   await restartFeatures(async () => {

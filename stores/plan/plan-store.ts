@@ -4,7 +4,9 @@ import { type Entry, parseEntry } from '@/core/model/entry';
 import type { Plan } from '@/core/model/plan';
 import type { Collection } from '@/core/model/records';
 import type { Instant } from '@/core/time/zone';
+import { logged } from '@/services/log';
 import { forEachWithPauses } from '@/services/queue';
+import { needOfCommit, needOfMerge } from '@/services/storage/need';
 import { onWriteByOtherTab } from '@/services/storage/other-tabs';
 import { PlanStorage } from '@/services/storage/plan-storage';
 import { viewOf } from '@/services/storage/plan-view';
@@ -47,7 +49,7 @@ function refresh(): void {
 
 /** Nothing is lost if settling fails: the journal stays until it succeeds. */
 function settle(): Promise<void> {
-  return storage.settle().catch(() => undefined);
+  return storage.settle().catch(logged('settling the plan'));
 }
 
 function settleSoon(): void {
@@ -64,6 +66,7 @@ function announce(event: PlanEvent): void {
 
 export async function openPlan(): Promise<void> {
   await storage.open();
+  await storage.claimReserve().catch(logged('claiming room in reserve'));
   refresh();
   settleSoon();
 }
@@ -71,7 +74,7 @@ export async function openPlan(): Promise<void> {
 export async function startPlan(): Promise<Stop> {
   await openPlan();
   return inOrder(
-    onWriteByOtherTab((key, value) => announce({ origin: 'other-tab', entries: storage.follow(key, value) })),
+    onWriteByOtherTab((...write) => announce({ origin: 'other-tab', entries: storage.follow(...write) })),
     () => storage.close(),
     () => clearTimeout(settleTimer),
   );
@@ -82,11 +85,14 @@ async function saveAndAnnounce(
   entriesToSave: () => Entry[] | Promise<Entry[]>,
 ): Promise<Entry[]> {
   let replaced: PlanEvent['replaced'];
-  const entries = await storage.save(async () => {
-    const next = await entriesToSave();
-    replaced = next.map(({ collection, record }) => storage.index.known(collection, record.id));
-    return next;
-  });
+  const entries = await storage.save(
+    async () => {
+      const next = await entriesToSave();
+      replaced = next.map(({ collection, record }) => storage.index.known(collection, record.id));
+      return next;
+    },
+    origin === 'commit' ? needOfCommit : needOfMerge,
+  );
   announce({ origin, entries, replaced });
   return entries;
 }
@@ -111,7 +117,7 @@ export async function mergeEntries(incoming: readonly Entry[] | (() => Promise<r
   const entries = await saveAndAnnounce('merge', async () =>
     storage.index.winnersAmong(typeof incoming === 'function' ? await incoming() : incoming),
   );
-  // A browser has no room to hold a whole plan in the journal and on the shelves at once.
+  // So that a download's pages don't pile up in the journal.
   if (entries.length > LARGE_MERGE) await settle();
   return entries;
 }

@@ -2,6 +2,7 @@ import { type Change, netChanges, put } from '@/core/model/change';
 import type { Settings } from '@/core/model/records';
 import { undoOf } from '@/core/model/undo';
 import { withSessionsInStep } from '@/core/weekly/sessions';
+import { logError } from '@/services/log';
 import { useClockStore } from '../clock-store';
 import { dismissNotice, showNotice } from '../notice-store';
 import { offerUndo } from '../undo-store';
@@ -18,10 +19,11 @@ export async function save(edit: Edit): Promise<boolean> {
     dismissNotice(NOTICE_ID);
     return true;
   } catch (error) {
+    logError('saving an edit', error);
     const cause =
       error instanceof TypeError
         ? 'A date or text in it is out of range. Correct it and try again.'
-        : 'This device’s storage may be full. Free some space and try again.';
+        : 'Dayleaf’s storage may be full. Delete some items that you no longer need, and try again.';
     showNotice({ id: NOTICE_ID, tone: 'danger', text: `Couldn’t save, so nothing was changed. ${cause}` });
     return false;
   }
