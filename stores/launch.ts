@@ -16,6 +16,7 @@ import { startFirstOpen } from './first-open-store';
 import { startNotices } from './notice-store';
 import { startPhotos } from './photo/photo-store';
 import { startPlan } from './plan/plan-store';
+import { startWithdrawingSuggestions } from './plan/spent-suggestions';
 import { startQuestions } from './question-store';
 import { announceArrival } from './shares/inbox-store';
 import { startShares } from './shares/start';
@@ -41,6 +42,7 @@ const FEATURES: Features = {
     startJoining,
     startSignIn,
     startTimeline,
+    startWithdrawingSuggestions,
     startAlerts,
     startShares,
     startPhotos,

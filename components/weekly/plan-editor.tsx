@@ -15,7 +15,8 @@ interface Props {
 }
 
 export function PlanEditor({ weeklyPlan, onClose }: Props): ReactNode {
-  const initial = planFormOf(weeklyPlan ?? BLANK_PLAN);
+  const [asOpened] = useState(weeklyPlan);
+  const initial = planFormOf(asOpened ?? BLANK_PLAN);
   const [form, setForm] = useState(initial);
   const [stage, setStage] = useState<'typing' | 'tried' | 'saving'>('typing');
   const { fields, errors } = readPlanForm(form);
@@ -28,7 +29,7 @@ export function PlanEditor({ weeklyPlan, onClose }: Props): ReactNode {
   };
   const submit = (): void => {
     if (Object.keys(errors).length > 0) setStage('tried');
-    else void closeAfter(() => saveWeeklyPlan(fields, weeklyPlan));
+    else void closeAfter(() => saveWeeklyPlan(fields, asOpened));
   };
   const cancel = async (): Promise<void> => {
     const isUnchanged = JSON.stringify(form) === JSON.stringify(initial);

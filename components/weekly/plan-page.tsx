@@ -4,17 +4,15 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import type { WeeklyPlan } from '@/core/model/records';
 import { countOf } from '@/core/model/text';
 import { describeMinutes } from '@/core/time/wording';
-import { type PlanWeek, planWeekOf } from '@/core/weekly/plan-week';
+import { planWeekOf } from '@/core/weekly/plan-week';
 import { useToday, useZone } from '@/hooks/use-clock';
 import { usePlan } from '@/hooks/use-plan';
 import { themedStyles } from '@/hooks/use-theme';
-import { logSession, suggestSlots } from '@/stores/plan/weekly-plans';
-import { ProposalCard } from '../timeline/proposal-card';
-import { Banner } from '../ui/banner';
-import { Button, IconButton } from '../ui/button';
+import { IconButton } from '../ui/button';
 import { Column, layout, Row } from '../ui/layout';
 import { Page } from '../ui/page';
 import { Text } from '../ui/text';
+import { NextSteps } from './next-steps';
 import { PlanEditor } from './plan-editor';
 import { SessionLines } from './session-lines';
 
@@ -63,41 +61,6 @@ function Progress({ done, target }: { done: number; target: number }): ReactNode
         {done}/{target}
       </Text>
     </Row>
-  );
-}
-
-/** Why "Suggest slots" gave fewer proposals than the user may expect, if it did. */
-function shortfallOf({ weeklyPlan, unplaced }: PlanWeek, proposed: number): string | null {
-  if (unplaced === 0) return 'This week’s sessions are all done or planned.';
-  if (proposed >= unplaced) return null;
-  const room = proposed === 0 ? 'no gap' : `room for only ${countOf(proposed, 'session')}`;
-  return `The rest of this week has ${room} of ${describeMinutes(weeklyPlan.minutesPerSession)}. Shorter sessions may fit.`;
-}
-
-function NextSteps({ week }: { week: PlanWeek }): ReactNode {
-  const [shortfall, setShortfall] = useState<string | null>(null);
-  const isMet = week.sessions.length >= week.weeklyPlan.sessionsPerWeek;
-  const log = (): void => {
-    setShortfall(null);
-    void logSession(week.weeklyPlan);
-  };
-  const suggest = async (): Promise<void> => {
-    const proposed = await suggestSlots(week.weeklyPlan);
-    setShortfall(proposed === null ? null : shortfallOf(week, proposed));
-  };
-  return (
-    <>
-      <Row wrap>
-        <Button kind={isMet ? 'secondary' : 'primary'} label="Log session" onPress={log} style={layout.grow} />
-        <Button kind="secondary" label="Suggest slots" onPress={suggest} style={layout.grow} />
-      </Row>
-      {shortfall && <Banner tone="info" text={shortfall} onDismiss={() => setShortfall(null)} />}
-      {week.items
-        .filter(({ status }) => status === 'proposal')
-        .map((item) => (
-          <ProposalCard key={item.id} item={item} isBrief />
-        ))}
-    </>
   );
 }
 

@@ -26,3 +26,9 @@ export function planWeekOf(plan: Plan, weeklyPlan: WeeklyPlan, today: Day, zone:
   const unplaced = Math.max(0, weeklyPlan.sessionsPerWeek - sessions.length - ahead.length);
   return { weeklyPlan, sessions, items, unplaced };
 }
+
+/** The day of each session that is done or planned. */
+export function sessionDaysOf({ sessions, items }: PlanWeek, zone: Zone): Day[] {
+  const planned = items.filter(({ status }) => status === 'planned');
+  return [...sessions.map(({ date }) => date), ...planned.map((item) => dayOfItem(item, zone))];
+}

@@ -1,11 +1,10 @@
-import { dayOfItem } from '../model/item';
 import type { Diary } from '../schedule/diary';
 import { wakingPeriod } from '../schedule/gaps';
 import { type Period, periodOf, periodOfDay } from '../schedule/period';
 import { type Day, daysFrom, shiftDay, weekdayOf } from '../time/day';
 import { dayOf, type Instant, toInstant, toWallTime } from '../time/zone';
 import { nearestOpening, openingsOn } from '../timeline/free-slots';
-import type { PlanWeek } from './plan-week';
+import { type PlanWeek, sessionDaysOf } from './plan-week';
 
 /** A day's first session aims for early evening, its second for the morning, and any more for midday. */
 const PARTS_OF_DAY = [0.73, 0.1];
@@ -20,16 +19,13 @@ function evenlySpaced<T>(values: readonly T[], count: number): T[] {
 /** Free times for a plan's unplaced sessions, spread over the rest of the week. A day doubles up only when all have one. */
 export function suggestSessions(diary: Diary, week: PlanWeek, now: Instant): Period[] {
   const { zone } = diary;
-  const { weeklyPlan, sessions, items, unplaced } = week;
+  const { weeklyPlan, items, unplaced } = week;
   const today = dayOf(now, zone);
   const days = daysFrom(today, 8 - weekdayOf(today));
   const weekEnd = periodOfDay(shiftDay(today, days.length - 1), zone).end;
   const inked = items.filter(({ status }) => status !== 'proposal');
   const usualStart = inked.findLast(({ start }) => start !== null)?.start;
-  const sessionDays = [
-    ...sessions.map(({ date }) => date),
-    ...inked.filter(({ status }) => status === 'planned').map((item) => dayOfItem(item, zone)),
-  ];
+  const sessionDays = sessionDaysOf(week, zone);
   const countOn = (day: Day): number => sessionDays.filter((other) => other === day).length;
   // Proposals are not busy time, but two plans should not be offered the same hour.
   const pencilled = days

@@ -1,13 +1,16 @@
 import { type Change, put, remove } from '@/core/model/change';
+import { changedFields } from '@/core/model/changed-fields';
 import { dayOfItem, newItem } from '@/core/model/item';
 import type { Plan } from '@/core/model/plan';
 import type { WeeklyPlan } from '@/core/model/records';
 import { countOf } from '@/core/model/text';
 import { removeItem } from '@/core/series/edit-item';
+import type { Day } from '@/core/time/day';
 import { dayOf } from '@/core/time/zone';
 import type { PlanFields } from '@/core/weekly/plan-form';
 import { planWeekOf } from '@/core/weekly/plan-week';
 import { suggestSessions } from '@/core/weekly/suggest';
+import { sessionsFollowing } from '@/core/weekly/upkeep';
 import { newId } from '@/services/ids';
 import { useClockStore } from '../clock-store';
 import { currentDiary } from './diary';
@@ -21,8 +24,15 @@ function removeProposals(plan: Plan, planId: string): Change[] {
   return plan.proposals().flatMap((item) => (item.planId === planId ? removeItem(plan, item.id) : []));
 }
 
+/** `existing` is the plan as it was opened. Only what differs from that is saved, so an edit synced meanwhile stays. */
 export function saveWeeklyPlan(fields: PlanFields, existing?: WeeklyPlan): Promise<boolean> {
-  return save((_, now) => [put('plans', { ...(existing ?? { ...unsaved(), createdAt: now }), ...fields })]);
+  const { today, zone } = useClockStore.getState();
+  return save((plan, now) => {
+    const latest = existing && plan.find('plans', existing.id);
+    if (!latest) return [put('plans', { ...(existing ?? { ...unsaved(), createdAt: now }), ...fields })];
+    const saved = { ...latest, ...changedFields(existing, fields) };
+    return [put('plans', saved), ...sessionsFollowing(planWeekOf(plan, latest, today, zone), saved)];
+  });
 }
 
 /** Its log and its proposals go with it. What the user added to the timeline stays. */
@@ -37,16 +47,16 @@ export async function deleteWeeklyPlan({ id, name }: WeeklyPlan): Promise<boolea
   ]);
 }
 
-/** A session planned for today is the one meant, so it is ticked: ticking it later would count it twice. */
-export function logSession(weeklyPlan: WeeklyPlan): Promise<boolean> {
-  const { today, zone } = useClockStore.getState();
+/** A session planned for that day is the one meant, so it is ticked: ticking it later would count it twice. */
+export function logSession(weeklyPlan: WeeklyPlan, day: Day = useClockStore.getState().today): Promise<boolean> {
+  const { zone } = useClockStore.getState();
   return saveWithUndo(`Logged a session of “${weeklyPlan.name}”`, (plan) => {
-    const due = planWeekOf(plan, weeklyPlan, today, zone).items.find(
-      (item) => item.status === 'planned' && dayOfItem(item, zone) === today,
+    const due = planWeekOf(plan, weeklyPlan, day, zone).items.find(
+      (item) => item.status === 'planned' && dayOfItem(item, zone) === day,
     );
     if (due) return tickChanges(plan, due, true);
     const { id: planId, minutesPerSession: minutes } = weeklyPlan;
-    return [put('sessions', { ...unsaved(), planId, date: today, minutes, itemId: null })];
+    return [put('sessions', { ...unsaved(), planId, date: day, minutes, itemId: null })];
   });
 }
 

@@ -54,7 +54,7 @@ test('“Suggest slots” spreads proposals over the week’s gaps, and a ticked
   await openTab(page, 'Weekly');
   const proposals = group(page, 'Proposal: Running');
   await button(page, 'Suggest slots').click();
-  await expect(proposals).toContainText(['Thu 7 Jan · 18:00–18:30', 'Fri 8 Jan', 'Sun 10 Jan']);
+  await expect(proposals).toContainText(['Thu 7 Jan, 18:00–18:30', 'Fri 8 Jan', 'Sun 10 Jan']);
   await button(proposals.first(), 'Add').click();
   await expect(proposals).toHaveCount(2);
   await button(page, 'Suggest slots').click();
@@ -71,4 +71,19 @@ test('“Suggest slots” spreads proposals over the week’s gaps, and a ticked
   await expect(tick).toBeChecked();
   await openTab(page, 'Weekly');
   await expect(plan(page)).toContainText('1/3');
+});
+
+test('earlier days of the week are logged, and “all done” ends with the week', async ({ page }) => {
+  await openApp(page, { stored: { plans: [running] } });
+  await openTab(page, 'Weekly');
+  for (const day of ['Monday', 'Tuesday', 'Wednesday']) {
+    await button(page, 'Log an earlier day').click();
+    await button(page, day).click();
+  }
+  await expect(screen(page).getByRole('checkbox', { name: 'Done: Tue 5 Jan, 30 min' })).toBeChecked();
+  await button(page, 'Suggest slots').click();
+  await expect(screen(page)).toContainText('all done or planned');
+  await page.clock.fastForward(4 * 86_400_000);
+  await expect(screen(page)).toContainText('0/3');
+  await expect(screen(page)).not.toContainText('all done or planned');
 });
