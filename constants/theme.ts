@@ -105,6 +105,8 @@ export const TYPE = {
   small: { fontSize: 14, lineHeight: 20 },
   label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   caption: { fontSize: 12, lineHeight: 16 },
+  /** Only where seven days share a phone's width. */
+  tiny: { fontSize: 10, lineHeight: 12, fontWeight: '500', letterSpacing: -0.2 },
   capitals: { fontSize: 12, lineHeight: 16, fontWeight: '600', letterSpacing: 1, textTransform: 'uppercase' },
 } as const satisfies Record<string, TextStyle>;
 

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import type { Thing } from '@/core/timeline/things';
 import { dayAfterTurns, type TimelineView } from '@/core/timeline/views';
 import type { Day } from '@/core/time/day';
 import { useClockStore } from './clock-store';
@@ -10,10 +11,20 @@ interface TimelineState {
   day: Day | null;
   /** Counts jumps to a day, so that a jump to the open page scrolls it afresh. */
   jumps: number;
+  /** The day that the block in hand would land on. */
+  dropDay: Day | null;
+  /** What a tap on a crowded spot may have meant. */
+  crowd: { day: Day; things: readonly Thing[] } | null;
 }
 
 /** Where the diary lies open. */
-export const useTimelineStore = create<TimelineState>(() => ({ view: 'day', day: null, jumps: 0 }));
+export const useTimelineStore = create<TimelineState>(() => ({
+  view: 'day',
+  day: null,
+  jumps: 0,
+  dropDay: null,
+  crowd: null,
+}));
 
 export function startTimeline(): Stop {
   // A page that today catches up with follows today from then on.
@@ -26,9 +37,8 @@ export function startTimeline(): Stop {
 
 const unlessToday = (day: Day): Day | null => (day === useClockStore.getState().today ? null : day);
 
-/** "14 days" means the next fourteen, wherever the diary was open. */
 export function showView(view: TimelineView): void {
-  useTimelineStore.setState(({ day }) => ({ view, day: view === 'fortnight' ? null : day }));
+  useTimelineStore.setState({ view });
 }
 
 export function showDay(day: Day): void {
@@ -37,6 +47,14 @@ export function showDay(day: Day): void {
 
 export function showToday(): void {
   useTimelineStore.setState(({ jumps }) => ({ day: null, jumps: jumps + 1 }));
+}
+
+export function showDropDay(dropDay: Day | null): void {
+  useTimelineStore.setState({ dropDay });
+}
+
+export function showCrowd(crowd: TimelineState['crowd']): void {
+  useTimelineStore.setState({ crowd });
 }
 
 export function turnPage(turns: number, pageCount: number): void {

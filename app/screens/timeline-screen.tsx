@@ -10,7 +10,7 @@ export default function TimelineScreen({ route: { params } }: { route: RouteProp
     if (params?.day) showDay(params.day);
   }, [params]);
   return (
-    <Screen scrolls={false} isWide hasCaptureButton>
+    <Screen scrolls={false} isWide>
       <Timeline />
     </Screen>
   );

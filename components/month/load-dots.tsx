@@ -1,20 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type ColorName, RADIUS, SPACE } from '@/constants/theme';
-import { type Load, LOAD_LIMITS } from '@/core/timeline/load';
+import type { Load } from '@/core/timeline/load';
 import { useTheme } from '@/hooks/use-theme';
+import { Row } from '../ui/layout';
+import { Text } from '../ui/text';
 
-const { mediumFromPercent, heavyOverPercent, heavyFromHours } = LOAD_LIMITS;
-
-export const LOADS: Record<Load, { dots: number; color: ColorName; name: string; meaning: string }> = {
-  light: { dots: 1, color: 'loadLight', name: 'Light', meaning: `under ${mediumFromPercent}% of waking hours` },
-  medium: { dots: 2, color: 'loadMedium', name: 'Busy', meaning: `${mediumFromPercent}–${heavyOverPercent}%` },
-  heavy: {
-    dots: 3,
-    color: 'loadHeavy',
-    name: 'Full',
-    meaning: `over ${heavyOverPercent}%, or ${heavyFromHours} hours or more`,
-  },
+export const LOADS: Record<Load, { dots: number; color: ColorName; name: string }> = {
+  light: { dots: 1, color: 'loadLight', name: 'Light' },
+  medium: { dots: 2, color: 'loadMedium', name: 'Busy' },
+  heavy: { dots: 3, color: 'loadHeavy', name: 'Full' },
 };
 
 /** The number of dots says what their colour does. */
@@ -30,7 +25,23 @@ export function LoadDots({ load }: { load: Load | null }): ReactNode {
   );
 }
 
+export function LoadKey(): ReactNode {
+  return (
+    <Row gap="lg" role="group" aria-label="What the dots mean" style={styles.key}>
+      {(Object.keys(LOADS) as Load[]).map((load) => (
+        <Row key={load} gap="xs">
+          <LoadDots load={load} />
+          <Text variant="caption" color="muted">
+            {LOADS[load].name}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
-  dots: { flexDirection: 'row', justifyContent: 'center', gap: SPACE.hair, width: SPACE.xxl, height: SPACE.sm },
+  key: { justifyContent: 'center', paddingVertical: SPACE.sm },
+  dots: { flexDirection: 'row', justifyContent: 'center', gap: SPACE.hair, height: SPACE.sm },
   dot: { width: SPACE.sm, borderRadius: RADIUS.round },
 });

@@ -1,14 +1,16 @@
 import { format } from 'date-fns/format';
 import { lazy, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
-import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { SIZE, SPACE } from '@/constants/theme';
 import { loadOn } from '@/core/timeline/load';
 import { type Day, daysFrom, dayToDate, mondayOf } from '@/core/time/day';
 import { useToday, useWording } from '@/hooks/use-clock';
 import { useDiary } from '@/hooks/use-plan';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
-import { showDay } from '@/stores/timeline-store';
+import { showDay, useTimelineStore } from '@/stores/timeline-store';
+import { DateMark } from '../timeline/date-button';
+import { WEEK } from '../timeline/sizes';
 import { layout } from '../ui/layout';
 import { Tappable } from '../ui/tappable';
 import { Text } from '../ui/text';
@@ -18,10 +20,6 @@ import { LoadDots, LOADS } from './load-dots';
 const Calendar = lazy(async () => ({ default: (await loadCalendar()).Calendar }));
 
 const MONDAY = 1;
-/** Below this window height, six weeks fit only when their rows are tight. */
-const SHORT_WINDOW = 800;
-/** Seven days share the width, so their text grows only so far. */
-const MAX_TEXT_GROWTH = 1.3;
 
 export function MonthGrid({ month }: { month: Day }): ReactNode {
   const styles = useStyles();
@@ -29,8 +27,8 @@ export function MonthGrid({ month }: { month: Day }): ReactNode {
   const theme = { calendarBackground: colors.page, 'stylesheet.calendar.main': { container: {}, week: styles.week } };
   return (
     <Calendar
-      // It reads its theme and month only once.
-      key={scheme + month}
+      // It reads its theme only once.
+      key={scheme}
       initialDate={month}
       firstDay={MONDAY}
       hideExtraDays
@@ -51,7 +49,7 @@ function Weekdays(): ReactNode {
           key={day}
           variant="caption"
           color="muted"
-          maxFontSizeMultiplier={MAX_TEXT_GROWTH}
+          maxFontSizeMultiplier={WEEK.maxGrowth}
           style={[layout.fill, styles.weekday]}
         >
           {format(dayToDate(day), 'EEE')}
@@ -62,31 +60,19 @@ function Weekdays(): ReactNode {
 }
 
 function CalendarDay({ date }: { date?: DateData }): ReactNode {
-  return date && <MonthDay day={date.dateString} number={date.day} />;
+  return date && <MonthDay day={date.dateString} />;
 }
 
-function MonthDay({ day, number }: { day: Day; number: number }): ReactNode {
+function MonthDay({ day }: { day: Day }): ReactNode {
   const styles = useStyles();
   const wording = useWording();
   const load = loadOn(useDiary(), day);
   const isToday = useToday() === day;
-  const isAiry = useWindowDimensions().height >= SHORT_WINDOW;
+  const isChosen = useTimelineStore((state) => (state.day ? state.day === day : isToday));
   const label = [wording.date(day), isToday && 'today', load ? `${LOADS[load].name} day` : 'nothing planned'];
   return (
-    <Tappable
-      aria-label={label.filter(Boolean).join(', ')}
-      onPress={() => showDay(day)}
-      style={[styles.day, isAiry && styles.airy]}
-    >
-      <View style={[styles.number, isToday && styles.today]}>
-        <Text
-          variant={isToday ? 'strong' : 'body'}
-          color={isToday ? 'onTint' : 'text'}
-          maxFontSizeMultiplier={MAX_TEXT_GROWTH}
-        >
-          {number}
-        </Text>
-      </View>
+    <Tappable aria-label={label.filter(Boolean).join(', ')} onPress={() => showDay(day)} style={styles.day}>
+      <DateMark day={day} isChosen={isChosen} />
       <LoadDots load={load} />
     </Tappable>
   );
@@ -96,13 +82,4 @@ const useStyles = themedStyles(({ colors }) => ({
   week: { flexDirection: 'row', borderBottomWidth: SIZE.line, borderBottomColor: colors.rule },
   weekday: { paddingVertical: SPACE.sm, textAlign: 'center' },
   day: { alignSelf: 'stretch', alignItems: 'center', gap: SPACE.hair, paddingTop: SPACE.hair, paddingBottom: SPACE.xs },
-  airy: { gap: SPACE.xs, paddingTop: SPACE.sm, paddingBottom: SPACE.lg },
-  number: {
-    minWidth: SPACE.xxl,
-    minHeight: SPACE.xxl,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.round,
-  },
-  today: { backgroundColor: colors.tint },
 }));

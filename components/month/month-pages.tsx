@@ -1,81 +1,49 @@
 import { format } from 'date-fns/format';
 import { type ReactNode, Suspense } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
-import { SPACE } from '@/constants/theme';
-import type { Load } from '@/core/timeline/load';
-import { monthFrom } from '@/core/timeline/views';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import { SIZE, SPACE } from '@/constants/theme';
 import { type Day, dayToDate } from '@/core/time/day';
+import { monthFrom } from '@/core/timeline/views';
+import { useGrowingList } from '@/hooks/use-growing-list';
 import { useTheme } from '@/hooks/use-theme';
-import { PageTurner, swipeable } from '../timeline/page-turner';
-import { AcrossPages, Spread } from '../timeline/spread';
-import { Column, layout, Row } from '../ui/layout';
-import { PageHeader } from '../ui/page';
-import { Text } from '../ui/text';
-import { LoadDots, LOADS } from './load-dots';
+import { swipeable } from '../timeline/page-turner';
+import { AcrossPages, type PagesProps, PageTitle, Spread } from '../timeline/spread';
+import { LoadKey } from './load-dots';
 import { MonthGrid } from './month-grid';
+import { MonthList } from './month-list';
 
-interface Props {
-  day: Day;
-  pageCount: number;
-  onTurn: (turns: number) => void;
-}
+/** The title and the shortest month take as much of a page as this many lines of the list would. */
+const GRID_LINES = 6;
 
-export function MonthPages({ day, pageCount, onTurn }: Props): ReactNode {
-  const months = Array.from({ length: pageCount }, (_, page) => monthFrom(day, page));
+export function MonthPages({ day, pageCount, height }: PagesProps): ReactNode {
   return (
-    <PageTurner day={monthFrom(day)} onTurn={onTurn}>
-      <Spread pageCount={pageCount}>
-        <AcrossPages shrinks>
-          {months.map((month, page) => (
-            <MonthPage key={page} month={month} hasLegend={page === 0} />
-          ))}
-        </AcrossPages>
-      </Spread>
-    </PageTurner>
+    <Spread pageCount={pageCount}>
+      <AcrossPages shrinks>
+        {Array.from({ length: pageCount }, (_, page) => (
+          <MonthPage key={page} month={monthFrom(day, page)} height={height} />
+        ))}
+      </AcrossPages>
+    </Spread>
   );
 }
 
-function MonthPage({ month, hasLegend }: { month: Day; hasLegend: boolean }): ReactNode {
+function MonthPage({ month, height }: { month: Day; height: number }): ReactNode {
   const { colors } = useTheme();
-  const date = dayToDate(month);
+  const { scrollProps, ...list } = useGrowingList(height / SIZE.target - GRID_LINES, month);
   return (
     <>
-      <View style={styles.header}>
-        <PageHeader title={format(date, 'MMMM')}>
-          <Text variant="heading" color="tint">
-            {date.getFullYear()}
-          </Text>
-        </PageHeader>
-      </View>
-      <ScrollView style={swipeable}>
+      <PageTitle title={format(dayToDate(month), 'MMMM')} figure={month.slice(0, 4)} />
+      <ScrollView {...scrollProps} style={swipeable}>
         <Suspense
           fallback={<ActivityIndicator aria-label="Opening the month" color={colors.tint} style={styles.loading} />}
         >
           <MonthGrid month={month} />
-          {hasLegend && <Legend />}
+          <LoadKey />
+          <MonthList key={month} month={month} {...list} />
         </Suspense>
       </ScrollView>
     </>
   );
 }
 
-function Legend(): ReactNode {
-  return (
-    <Column gap="sm" role="group" aria-label="What the dots mean" style={styles.legend}>
-      {(Object.keys(LOADS) as Load[]).map((load) => (
-        <Row key={load}>
-          <LoadDots load={load} />
-          <Text variant="small" color="muted" style={layout.shrink}>
-            <Text variant="label">{LOADS[load].name}</Text> {LOADS[load].meaning}
-          </Text>
-        </Row>
-      ))}
-    </Column>
-  );
-}
-
-const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm },
-  loading: { padding: SPACE.xxl },
-  legend: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.lg },
-});
+const styles = StyleSheet.create({ loading: { padding: SPACE.xxl } });

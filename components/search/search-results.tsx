@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { ActivityIndicator, type NativeScrollEvent, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { groupBy } from '@/core/model/collections';
 import { countOf } from '@/core/model/text';
@@ -7,6 +7,7 @@ import { termsOf } from '@/core/search/fold';
 import type { Card } from '@/core/search/catalogue';
 import { search } from '@/core/search/search';
 import { useCatalogue } from '@/hooks/use-catalogue';
+import { useGrowingList } from '@/hooks/use-growing-list';
 import { useTheme } from '@/hooks/use-theme';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
@@ -14,7 +15,7 @@ import { Section } from '../ui/section';
 import { Text } from '../ui/text';
 import { ResultLine } from './result-line';
 
-const LINE_HEIGHT = 64;
+const LINE_HEIGHT = 72;
 
 export function SearchResults({ query }: { query: string }): ReactNode {
   const { colors } = useTheme();
@@ -40,36 +41,28 @@ export function SearchResults({ query }: { query: string }): ReactNode {
       />
     );
   }
-  return <FoundList key={terms.join(' ')} found={found} terms={terms} />;
+  return <FoundList found={found} terms={terms} />;
 }
 
-/** A screenful at first, so that a keystroke draws little, and more as the end comes near. */
 function FoundList({ found, terms }: { found: Card[]; terms: string[] }): ReactNode {
-  const screenful = Math.ceil(useWindowDimensions().height / LINE_HEIGHT);
-  const [shownCount, setShownCount] = useState(screenful);
-  const hasMore = found.length > shownCount;
-  const showMore = (): void => setShownCount(shownCount + 2 * screenful);
-  const isNearEnd = ({ contentOffset, layoutMeasurement, contentSize }: NativeScrollEvent): boolean =>
-    contentOffset.y + 2 * layoutMeasurement.height > contentSize.height;
-  const sections = groupBy(found.slice(0, shownCount), ({ isPast }) => (isPast ? 'Earlier' : 'Today and later'));
+  const { shownCount, showMore, scrollProps } = useGrowingList(
+    useWindowDimensions().height / LINE_HEIGHT,
+    terms.join(' '),
+  );
+  const sections = groupBy(found.slice(0, shownCount), ({ isPast }) => (isPast ? 'Earlier' : 'From today'));
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      scrollEventThrottle={100}
-      onScroll={({ nativeEvent }) => hasMore && isNearEnd(nativeEvent) && showMore()}
-    >
+    <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag" {...scrollProps}>
       <Text role="status" variant="caption" color="muted" style={styles.count}>
         {countOf(found.length, 'result')}
       </Text>
       {Array.from(sections, ([title, cards]) => (
         <Section key={title} title={title}>
-          {cards.map((card) => (
-            <ResultLine key={card.item.id} card={card} terms={terms} />
+          {cards.map((card, place) => (
+            <ResultLine key={place} card={card} terms={terms} />
           ))}
         </Section>
       ))}
-      {hasMore && <Button kind="quiet" label="Show more" onPress={showMore} />}
+      {found.length > shownCount && <Button kind="quiet" label="Show more" onPress={showMore} />}
     </ScrollView>
   );
 }

@@ -1,95 +1,83 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { type GestureResponderEvent, Pressable, StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
-import { type ClockChange, minuteOn } from '@/core/timeline/day-layout';
-import type { GridColumn } from '@/core/timeline/grid';
-import { heightAt, type HourAxis, minuteAt } from '@/core/timeline/hour-axis';
 import { DAY_MINUTES, minutesToClock } from '@/core/time/clock';
 import type { Day } from '@/core/time/day';
+import { clockChangeOn, minuteOn } from '@/core/timeline/day-clock';
+import { type GridColumn, thingsNear } from '@/core/timeline/grid';
+import { bandOf, heightAt, type HourAxis, minuteAt } from '@/core/timeline/hour-axis';
 import { useNow, useToday, useWording, useZone } from '@/hooks/use-clock';
-import { themedStyles, useTextGrowth } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks/use-theme';
 import { openScreen } from '@/services/navigation';
+import { Tappable } from '../ui/tappable';
 import { Text } from '../ui/text';
-import type { BlockProps } from './block-parts';
-import { EventBlock, ItemBlock } from './blocks';
-import { GRID } from './sizes';
+import { openThings } from './crowd-dialog';
 
 const CLOCK_CHANGES = { forward: 'Clocks go forward', back: 'Clocks go back: this repeats' };
 
-const between = (axis: HourAxis, from: number, to: number): { top: number; height: number } => ({
-  top: heightAt(axis, from),
-  height: heightAt(axis, to) - heightAt(axis, from),
-});
-
-interface Props extends Pick<BlockProps, 'scrolled'> {
+interface Props {
   column: GridColumn;
-  axis: HourAxis;
-  /** The day has a page to itself. */
-  isAlone: boolean;
+  /** Among other days. */
+  isSmall?: boolean;
 }
 
-export function DayColumn({ column, axis, isAlone, scrolled }: Props): ReactNode {
+export function DayColumn({ column, isSmall, children }: Props & { children: ReactNode }): ReactNode {
   const styles = useStyles();
-  const wording = useWording();
-  const { day, left, width, blocks, clockChange } = column;
+  const { day, axis, frame } = column;
+  const date = useWording().date(day);
   const isToday = useToday() === day;
-  const roomyWidth = GRID.roomyBlock * useTextGrowth();
   return (
-    <View role="group" aria-label={`Hours of ${wording.date(day)}`} style={[styles.column, { left, width }]}>
-      <BlankLines day={day} axis={axis} lineMinutes={isAlone ? 30 : 60} />
-      {clockChange && <ClockChangeBand change={clockChange} axis={axis} />}
-      {blocks.map((block) => {
-        const props = { block, scrolled, isRoomy: isAlone && block.frame.width >= roomyWidth };
-        return 'item' in block ? (
-          <ItemBlock key={block.key} {...props} item={block.item} />
-        ) : (
-          <EventBlock key={block.key} {...props} event={block.event} />
-        );
-      })}
+    <View role="group" aria-label={`Hours of ${date}`} style={[styles.column, frame]}>
+      <BlankLines column={column} isSmall={isSmall} date={date} />
+      {children}
       {isToday && <NowLine day={day} axis={axis} />}
     </View>
   );
 }
 
 /** A tap starts a new item on that line. A keyboard has no place on the page, so it leaves the time open. */
-function BlankLines({ day, axis, lineMinutes }: { day: Day; axis: HourAxis; lineMinutes: number }): ReactNode {
+function BlankLines({ column, isSmall, date }: Props & { date: string }): ReactNode {
   const styles = useStyles();
-  const wording = useWording();
-  const touched = useRef<number | null>(null);
+  const touchedY = useRef(NaN);
   const [pressed, setPressed] = useState<number | null>(null);
-  const press = ({ nativeEvent }: GestureResponderEvent): void => {
-    const line = Math.floor(minuteAt(axis, nativeEvent.locationY) / lineMinutes) * lineMinutes;
-    touched.current = line >= 0 && line < DAY_MINUTES ? line : null;
-    setPressed(touched.current);
+  const lineMinutes = isSmall ? 60 : 30;
+  const lineAt = (y: number): number | null => {
+    const line = Math.floor(minuteAt(column.axis, y) / lineMinutes) * lineMinutes;
+    return y >= 0 && line < DAY_MINUTES ? line : null;
+  };
+  const press = ({ nativeEvent: { locationY } }: GestureResponderEvent): void => {
+    touchedY.current = locationY;
+    setPressed(lineAt(locationY));
   };
   const write = (): void => {
-    const start = touched.current === null ? null : minutesToClock(touched.current);
-    openScreen('Editor', { timing: { date: day, start } });
+    const nearlyHit = isSmall ? thingsNear(column, touchedY.current, SPACE.sm) : [];
+    const line = lineAt(touchedY.current);
+    if (nearlyHit.length > 0) openThings(column.day, nearlyHit);
+    else openScreen('Editor', { timing: { date: column.day, start: line === null ? null : minutesToClock(line) } });
   };
   return (
-    <Pressable
-      role="button"
-      aria-label={`Write on ${wording.date(day)}`}
+    <Tappable
+      aria-label={`Write on ${date}`}
       onPressIn={press}
       onPressOut={() => setPressed(null)}
       onPress={write}
       style={[StyleSheet.absoluteFill, styles.blank]}
     >
       {pressed !== null && (
-        <View style={[styles.band, styles.pressed, between(axis, pressed, pressed + lineMinutes)]}>
-          <Text variant="caption" color="tint">
-            + {wording.clock(minutesToClock(pressed))}
-          </Text>
-        </View>
+        <View
+          style={[styles.band, styles.pressed, bandOf(column.axis, { from: pressed, to: pressed + lineMinutes })]}
+        />
       )}
-    </Pressable>
+    </Tappable>
   );
 }
 
-function ClockChangeBand({ change, axis }: { change: ClockChange; axis: HourAxis }): ReactNode {
+export function ClockChangeBand({ column: { day, axis } }: Props): ReactNode {
   const styles = useStyles();
+  const change = clockChangeOn(day, useZone());
+  if (!change) return null;
   return (
-    <View style={[styles.band, styles.clockChange, between(axis, change.from, change.to)]}>
+    <View style={[styles.band, styles.clockChange, bandOf(axis, change)]}>
       <Text variant="caption" color="warning">
         {CLOCK_CHANGES[change.kind]}
       </Text>
@@ -110,23 +98,16 @@ function NowLine({ day, axis }: { day: Day; axis: HourAxis }): ReactNode {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  column: { position: 'absolute', top: 0, bottom: 0 },
-  blank: { borderLeftWidth: SIZE.line, borderLeftColor: colors.rule },
-  band: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    justifyContent: 'center',
-    paddingHorizontal: SPACE.sm,
-    overflow: 'hidden',
-    pointerEvents: 'none',
-  },
+  column: { position: 'absolute' },
+  blank: { minWidth: 0, borderLeftWidth: SIZE.line, borderLeftColor: colors.rule },
+  band: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   pressed: { borderRadius: RADIUS.mark, backgroundColor: colors.tintWash },
-  clockChange: { justifyContent: 'flex-start', paddingTop: SPACE.hair, backgroundColor: colors.warningWash },
+  clockChange: { paddingHorizontal: SPACE.sm, backgroundColor: colors.warningWash },
   now: {
     position: 'absolute',
     left: 0,
     right: 0,
+    zIndex: 9,
     height: SIZE.boldLine,
     justifyContent: 'center',
     backgroundColor: colors.accent,

@@ -2,7 +2,9 @@ import { type ReactNode, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SIZE, SPACE } from '@/constants/theme';
 import type { Item } from '@/core/model/records';
-import type { DiaryEvent } from '@/core/schedule/diary';
+import { periodOf } from '@/core/schedule/period';
+import type { Day } from '@/core/time/day';
+import { useDiary } from '@/hooks/use-plan';
 import { themedStyles } from '@/hooks/use-theme';
 import { scheduleItem } from '@/stores/plan/move-item';
 import { EventLine } from '../item/event-line';
@@ -16,9 +18,11 @@ import { swipeable } from './page-turner';
 const FIRST_LINES = 20;
 
 /** What a day holds off the hour axis. It stays in view above the hours. */
-export function LooseLines({ items, events }: { items: Item[]; events: DiaryEvent[] }): ReactNode {
+export function LooseLines({ day }: { day: Day }): ReactNode {
   const styles = useStyles();
-  const planned = items.filter(({ status }) => status !== 'proposal');
+  const diary = useDiary();
+  const events = diary.eventsOn(day).filter(({ allDay }) => allDay);
+  const planned = diary.itemsOn(day).filter((item) => item.status !== 'proposal' && !periodOf(item));
   const untimed = planned.filter(({ allDay }) => !allDay);
   const [shownCount, setShownCount] = useState(FIRST_LINES);
   const tray = useRef<ScrollView>(null);

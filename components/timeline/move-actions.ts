@@ -1,42 +1,27 @@
 import type { AccessibilityProps } from 'react-native';
-import { MINUTE_MS } from '@/core/time/clock';
-import { shiftDay } from '@/core/time/day';
-import { type Instant, toInstant, toWallTime } from '@/core/time/zone';
-import { useClockStore } from '@/stores/clock-store';
+import { DAY_MINUTES } from '@/core/time/clock';
+import { dayOf, type Instant, type Zone } from '@/core/time/zone';
+import { instantAt, minuteOn } from '@/core/timeline/day-clock';
 import { moveItem } from '@/stores/plan/move-item';
 
-type Move = (start: Instant) => Instant;
-
-function byMinutes(minutes: number): Move {
-  return (start) => start + minutes * MINUTE_MS;
-}
-
-function byDays(days: number): Move {
-  return (start) => {
-    const { zone } = useClockStore.getState();
-    const { day, clock } = toWallTime(start, zone);
-    return toInstant(shiftDay(day, days), clock, zone);
-  };
-}
-
-const MOVES: Record<string, Move> = {
-  'Move 15 minutes earlier': byMinutes(-15),
-  'Move 15 minutes later': byMinutes(15),
-  'Move an hour earlier': byMinutes(-60),
-  'Move an hour later': byMinutes(60),
-  'Move to the day before': byDays(-1),
-  'Move to the next day': byDays(1),
+const MINUTES: Record<string, number> = {
+  'Move 15 minutes earlier': -15,
+  'Move 15 minutes later': 15,
+  'Move an hour earlier': -60,
+  'Move an hour later': 60,
+  'Move to the day before': -DAY_MINUTES,
+  'Move to the next day': DAY_MINUTES,
 };
 
-const ACTIONS = Object.keys(MOVES).map((name) => ({ name, label: name }));
+const ACTIONS = Object.keys(MINUTES).map((name) => ({ name, label: name }));
 
 /** What a screen reader offers in place of a drag. */
-export function moveActions(itemId: string, start: Instant): AccessibilityProps {
+export function moveActions(itemId: string, start: Instant, zone: Zone): AccessibilityProps {
   return {
     accessibilityActions: ACTIONS,
     onAccessibilityAction({ nativeEvent }) {
-      const move = MOVES[nativeEvent.actionName];
-      if (move) void moveItem(itemId, move(start));
+      const [day, minutes] = [dayOf(start, zone), MINUTES[nativeEvent.actionName]];
+      if (minutes) void moveItem(itemId, instantAt(day, minuteOn(day, start, zone) + minutes, zone));
     },
   };
 }

@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { RADIUS, SPACE, TYPE } from '@/constants/theme';
-import type { Frame, Grid } from '@/core/timeline/grid';
+import { RADIUS, SIZE, SPACE, TYPE } from '@/constants/theme';
+import type { Frame } from '@/core/timeline/grid';
 import { themedStyles } from '@/hooks/use-theme';
 import { Icon } from '../ui/icon';
 import { Tappable } from '../ui/tappable';
@@ -13,24 +13,15 @@ import type { Scroller } from './use-scroller';
 /** A block that shows less than this is as good as hidden. */
 const SLIVER = SPACE.md;
 
+type Side = 'earlier' | 'later';
+
 interface Props {
+  frames: Frame[];
+  side: Side;
   width: number;
-  down: Scroller;
+  scroller: Scroller;
   onPick: (top: number) => void;
 }
-
-/** Counts what lies above and below the hours in view, so that an early or late item isn't missed. */
-export function OutOfSight({ grid, ...props }: Props & { grid: Grid }): ReactNode {
-  const frames = grid.columns.flatMap(({ blocks }) => blocks.map(({ frame }) => frame));
-  return (
-    <>
-      <Counter {...props} frames={frames} side="earlier" />
-      <Counter {...props} frames={frames} side="later" />
-    </>
-  );
-}
-
-type Side = 'earlier' | 'later';
 
 function hiddenTops(frames: Frame[], side: Side, from: number, size: number): number[] {
   'worklet';
@@ -39,13 +30,8 @@ function hiddenTops(frames: Frame[], side: Side, from: number, size: number): nu
     .map(({ top }) => top);
 }
 
-function Counter({
-  frames,
-  side,
-  width,
-  down: { offset, size },
-  onPick,
-}: Props & { frames: Frame[]; side: Side }): ReactNode {
+/** Counts what lies above or below the hours in view, so that an early or late item isn't missed. */
+export function OutOfSight({ frames, side, width, scroller: { offset, size }, onPick }: Props): ReactNode {
   const styles = useStyles();
   const [count, setCount] = useState(0);
   useAnimatedReaction(
@@ -76,7 +62,7 @@ function Counter({
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  target: { position: 'absolute', left: 0, padding: SPACE.hair },
+  target: { position: 'absolute', left: SIZE.pageEdge, padding: SPACE.hair },
   earlier: { top: 0, justifyContent: 'flex-start' },
   later: { bottom: 0, justifyContent: 'flex-end' },
   pill: {

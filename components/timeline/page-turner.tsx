@@ -21,12 +21,11 @@ export const swipeable = { touchAction: 'pan-y' } as object;
 interface Props {
   /** The first day on the page. When it changes, the new page slides in from that side. */
   day: Day;
-  canSwipe?: boolean;
   onTurn: (turns: number) => void;
   children: ReactNode;
 }
 
-export function PageTurner({ day, canSwipe = true, onTurn, children }: Props): ReactNode {
+export function PageTurner({ day, onTurn, children }: Props): ReactNode {
   const { guardRef, claimTouch } = useGestureGuard();
   const shift = useSharedValue(0);
   const lastDay = useRef(day);
@@ -41,7 +40,6 @@ export function PageTurner({ day, canSwipe = true, onTurn, children }: Props): R
 
   const swipe = Gesture.Pan()
     .withTestId('page-swipe')
-    .enabled(canSwipe)
     .activeOffsetX([-SWIPE_START, SWIPE_START])
     .failOffsetY([-SWIPE_START, SWIPE_START])
     .onStart(() => {

@@ -1,15 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
-import { dayOfItem } from '@/core/model/item';
 import type { Item } from '@/core/model/records';
 import { fitOf } from '@/core/schedule/fit';
-import { describeTimeOf } from '@/core/timeline/wording';
+import { seriesIdOf } from '@/core/series/ids';
+import { describeWhen } from '@/core/timeline/wording';
 import { useNow, useWording } from '@/hooks/use-clock';
 import { useDiary, usePlan } from '@/hooks/use-plan';
 import { themedStyles } from '@/hooks/use-theme';
 import { openScreen } from '@/services/navigation';
-import { addProposal, dismissProposal, moveProposal } from '@/stores/plan/proposals';
+import { moveItem } from '@/stores/plan/move-item';
+import { addProposal, dismissProposal } from '@/stores/plan/proposals';
 import { ProposalDoubts } from '../inbox/proposal-doubts';
 import { FitBadge } from '../item/fit-badge';
 import { Button } from '../ui/button';
@@ -32,7 +33,7 @@ export function ProposalCard({ item, isBrief }: Props): ReactNode {
   const diary = useDiary();
   const wording = useWording();
   const plan = usePlan();
-  const fit = fitOf(diary, item, useNow());
+  const fit = fitOf(diary, plan.find('items', seriesIdOf(item.id)) ?? item, useNow());
   const canMove = !item.allDay && !item.repeat;
   const [isOpen, setIsOpen] = useState(!isBrief);
   return (
@@ -43,7 +44,8 @@ export function ProposalCard({ item, isBrief }: Props): ReactNode {
             {item.title}
           </Text>
           <Text variant="small" color="muted">
-            {wording.date(dayOfItem(item, diary.zone))} · {describeTimeOf(item, wording)}
+            {describeWhen(item, wording, diary.zone)}
+            {item.repeat && ', repeats'}
           </Text>
           {!isBrief &&
             plan.prepsOf(item.id).map((prep) => (
@@ -57,7 +59,7 @@ export function ProposalCard({ item, isBrief }: Props): ReactNode {
       </Row>
       {isOpen && canMove && (
         <View style={styles.slots}>
-          <FreeSlots item={item} onPick={(start) => moveProposal(item.id, start)} />
+          <FreeSlots item={item} onPick={(start) => moveItem(item.id, start)} />
         </View>
       )}
       <Row wrap gap="xs" style={[styles.half, styles.actions]}>

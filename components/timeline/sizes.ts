@@ -1,22 +1,37 @@
-import { SIZE, SPACE } from '@/constants/theme';
+import { SIZE, SPACE, TYPE } from '@/constants/theme';
 
 /** The timeline's own measures, at regular text size. */
 export const GRID = {
-  /** The least that an hour takes, on a day's own page and among other days. */
   hourHeight: 56,
-  sharedHourHeight: 34,
   /** Around each block, so that neighbours don't touch. */
   blockGap: SPACE.hair,
   minBlockHeight: SIZE.target + SPACE.hair,
-  /** Holds "appointment" on one line. */
-  minLaneWidth: 82,
-  minBlankDayWidth: SIZE.target,
+  /** Holds "10:30 am". */
+  minLaneWidth: 60,
   /** From this width, a block has room for its checkbox and larger words. */
-  roomyBlock: 130,
+  roomyBlock: 150,
   gutter: SIZE.target,
-  inkEdge: 3,
   spine: SPACE.pageGap,
-  /** Window heights below which the hours need the room that proposals, and then the overview, would take. */
-  shortWindow: 900,
-  crampedWindow: 560,
+  /** Below this height, a day needs the room that its proposals would take. */
+  crampedWindow: 700,
 } as const;
+
+/** The same for a page of seven days. */
+export const WEEK = {
+  gutter: 22,
+  lineHeight: TYPE.tiny.lineHeight + SPACE.hair,
+  rowHeight: TYPE.tiny.lineHeight + SPACE.xs,
+  lowHead: 26,
+  /** A tap may mean anything this near to it. */
+  reach: SPACE.md,
+  /** Seven days share the width, so their text grows only so far. */
+  maxGrowth: 1.2,
+} as const;
+
+const NARROW_PAGE = 360;
+const WIDE_PAGE = 600;
+
+export function weekTextScale(pageWidth: number, growth: number): number {
+  if (pageWidth < NARROW_PAGE) return 1;
+  return Math.min(Math.max(1, growth), WEEK.maxGrowth) * (pageWidth < WIDE_PAGE ? 1 : WEEK.maxGrowth);
+}

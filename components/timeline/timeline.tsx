@@ -2,46 +2,55 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SIZE, SPACE } from '@/constants/theme';
+import { daysShown } from '@/core/timeline/views';
 import { useToday } from '@/hooks/use-clock';
 import { turnPage, useTimelineStore } from '@/stores/timeline-store';
 import { MonthPages } from '../month/month-pages';
-import { layout } from '../ui/layout';
-import { HourPages } from './hour-pages';
-import { PageButtons } from './page-buttons';
+import { SearchButton } from '../search/search-button';
+import { Row } from '../ui/layout';
+import { CrowdDialog } from './crowd-dialog';
+import { DayPages } from './day-pages';
+import { PageFoot } from './page-foot';
+import { PageTurner } from './page-turner';
 import { ViewSwitch } from './view-switch';
-
-/** Below this, the page needs the desk's margins to fit seven thumb-sized days. */
-const NARROW_WINDOW = 360;
+import { WeekPages } from './week-pages';
 
 export function Timeline(): ReactNode {
-  const { view, day: chosenDay } = useTimelineStore();
   const today = useToday();
-  const windowWidth = useWindowDimensions().width;
-  const [width, setWidth] = useState(0);
-  const pageCount = windowWidth >= SIZE.spread ? 2 : 1;
-  const paging = { pageCount, onTurn: (turns: number) => turnPage(turns, pageCount) };
-  const day = chosenDay ?? today;
+  const view = useTimelineStore((state) => state.view);
+  const day = useTimelineStore((state) => state.day) ?? today;
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const pageCount = useWindowDimensions().width >= SIZE.spread ? 2 : 1;
+  const days = daysShown(view, day, pageCount);
+  const turn = (turns: number): void => turnPage(turns, pageCount);
+  const Pages = { day: DayPages, week: WeekPages, fortnight: WeekPages, month: MonthPages }[view];
   return (
     <GestureHandlerRootView style={styles.root}>
-      <ViewSwitch current={view} />
+      <Row gap="xs" style={styles.top}>
+        <ViewSwitch current={view} />
+        <SearchButton />
+      </Row>
       <View
         testID="pages"
-        style={[layout.fill, windowWidth < NARROW_WINDOW && styles.edgeToEdge]}
+        style={styles.pages}
         // A hidden tab measures nothing, and must keep its place for when it is shown again.
-        onLayout={({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last)}
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
       >
-        {view === 'month' ? (
-          <MonthPages day={day} {...paging} />
-        ) : (
-          width > 0 && <HourPages view={view} day={day} width={width} {...paging} />
-        )}
+        <PageTurner day={days[0] ?? day} onTurn={turn}>
+          {size.width > 0 && (
+            <Pages day={day} days={days} pageCount={pageCount} width={size.width} height={size.height} />
+          )}
+        </PageTurner>
       </View>
-      <PageButtons view={view} {...paging} />
+      <PageFoot key={view} view={view} days={days} pageCount={pageCount} onTurn={turn} />
+      <CrowdDialog />
     </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
   root: { flex: 1, gap: SPACE.sm },
-  edgeToEdge: { marginHorizontal: -SPACE.sm },
+  top: { justifyContent: 'center' },
+  // Seven days need the desk's margins too.
+  pages: { flex: 1, marginHorizontal: -SPACE.sm },
 });

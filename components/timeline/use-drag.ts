@@ -1,95 +1,116 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 import { type ComposedGesture, Gesture, type PanGesture, PointerType } from 'react-native-gesture-handler';
-import {
-  type DerivedValue,
-  scrollTo,
-  useDerivedValue,
-  useFrameCallback,
-  useSharedValue,
-} from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { instantAt } from '@/core/timeline/day-layout';
-import { dropSpot, edgePull, type Handle, handleAt, type Point, type Spot } from '@/core/timeline/drag';
+import { instantAt } from '@/core/timeline/day-clock';
+import {
+  dateSpot,
+  dropSpot,
+  edgePull,
+  type Handle,
+  handleAt,
+  handlesOf,
+  type Point,
+  type Spot,
+} from '@/core/timeline/drag';
 import type { Grid } from '@/core/timeline/grid';
 import { useZone } from '@/hooks/use-clock';
 import { moveItem } from '@/stores/plan/move-item';
+import { showDropDay } from '@/stores/timeline-store';
 import type { Scroller } from './use-scroller';
 
 const HOLD_MS = 300;
 const MOUSE_SLACK = 4;
+const FRAME_MS = 16;
 
-export interface DragArea {
-  grid: Grid;
-  handles: Handle[];
-  down: Scroller;
-  across: Scroller;
-}
-
-/** Where a touch began: on the grid, in the part of the grid that showed, and on the screen. */
+/** Where a touch began: on the grid and on the screen, and how far the hours had scrolled. */
 interface Grip {
   handle: Handle;
   onGrid: Point;
-  inView: Point;
   onScreen: Point;
+  scrolled: number;
 }
 
-interface Drag {
-  gesture: ComposedGesture;
-  /** The block in hand. It stays so until the move is confirmed or cancelled. */
-  lifted: Handle | null;
-  spot: DerivedValue<Spot | null>;
+interface Hold {
+  grip: Grip;
+  travel: Point;
+  scrolled: number;
+  isLetGo?: boolean;
 }
 
-/** A finger holds a block to lift it, so that a plain swipe still scrolls. A mouse drags at once. */
-export function useDrag({ grid, handles, down, across }: DragArea, onLift: () => void): Drag {
+export interface Lifted {
+  handle: Handle;
+  spot: Spot;
+  /** From the top of the hours in view. */
+  fingerY: number;
+}
+
+function liftedBy({ grip, travel, scrolled }: Hold, grid: Grid): Lifted {
+  const { handle, onGrid } = grip;
+  const fingerY = onGrid.y - grip.scrolled + travel.y;
+  const finger = { x: onGrid.x + travel.x, y: scrolled + fingerY };
+  const spot = (fingerY < 0 && dateSpot(grid, handle, finger.x, scrolled)) || dropSpot(grid, handle, onGrid, finger);
+  return { handle, spot, fingerY };
+}
+
+/**
+ * A finger holds a block to lift it, so that a plain swipe still scrolls. A mouse drags at once.
+ * The block stays lifted until its move is confirmed or cancelled.
+ */
+export function useDrag(
+  grid: Grid,
+  { view, offset, size }: Scroller,
+  onLift: () => void,
+): { gesture: ComposedGesture; lifted: Lifted | null } {
   const zone = useZone();
-  const [lifted, setLifted] = useState<Handle | null>(null);
-  const grip = useSharedValue<Grip | null>(null);
-  /** How far the finger has gone. Null unless it is dragging. */
-  const travel = useSharedValue<Point | null>(null);
-  const dropped = useSharedValue<Spot | null>(null);
-  const { axis, width } = grid;
-  const height = axis.at(-1) ?? 0;
-  const strips = grid.columns.map((column) => ({ left: column.left, width: column.width }));
-  const { view: downView, offset: downOffset, size: downSize } = down;
-  const { view: acrossView, offset: acrossOffset, size: acrossSize } = across;
+  const handles = handlesOf(grid);
+  const gripped = useSharedValue<Grip | null>(null);
+  const [hold, setHold] = useState<Hold | null>(null);
+  const lifted = hold && liftedBy(hold, grid);
 
-  const spotAfter = (held: Grip, moved: Point, scrolled: Point): Spot => {
-    'worklet';
-    const finger = { x: held.inView.x + moved.x + scrolled.x, y: held.inView.y + moved.y + scrolled.y };
-    return dropSpot(axis, strips, held.handle, held.onGrid, finger);
-  };
+  const dropDay = lifted?.spot.day ?? null;
+  useEffect(() => {
+    showDropDay(dropDay);
+    return () => showDropDay(null);
+  }, [dropDay]);
 
-  const spot = useDerivedValue(() => {
-    const held = grip.get();
-    const moved = travel.get();
-    return held && moved ? spotAfter(held, moved, { x: acrossOffset.get(), y: downOffset.get() }) : dropped.get();
+  const scrollAtEdge = useEffectEvent(() => {
+    const pull = hold ? edgePull(hold.grip.onGrid.y - hold.grip.scrolled, hold.travel.y, size.get()) : 0;
+    const scrolled = offset.get();
+    if (pull) view.current?.scrollTo({ y: Math.max(0, scrolled + pull * FRAME_MS), animated: false });
+    if (scrolled !== hold?.scrolled) setHold((latest) => latest && { ...latest, scrolled });
   });
+  const isInHand = hold !== null && !hold.isLetGo;
+  useEffect(() => {
+    const timer = isInHand ? setInterval(scrollAtEdge, FRAME_MS) : undefined;
+    return () => clearInterval(timer);
+  }, [isInHand]);
 
-  const edgeScroll = useFrameCallback(({ timeSincePreviousFrame }) => {
-    const held = grip.get();
-    const moved = travel.get();
-    if (!held || !moved) return;
-    const x = edgePull(held.inView.x, moved.x, acrossSize.get()) * (timeSincePreviousFrame ?? 0);
-    const y = edgePull(held.inView.y, moved.y, downSize.get()) * (timeSincePreviousFrame ?? 0);
-    if (x) scrollTo(acrossView, Math.max(0, Math.min(acrossOffset.get() + x, width - acrossSize.get())), 0, false);
-    if (y) scrollTo(downView, 0, Math.max(0, Math.min(downOffset.get() + y, height - downSize.get())), false);
-  }, false);
-  useEffect(() => edgeScroll.setActive(lifted !== null), [edgeScroll, lifted]);
-
-  const lift = (handle: Handle): void => {
+  const lift = (): void => {
     onLift();
-    setLifted(handle);
     if (Platform.OS !== 'web') void impactAsync(ImpactFeedbackStyle.Light);
   };
 
-  const drop = async (from: Handle, to: Spot): Promise<void> => {
-    const day = grid.columns[to.column]?.day;
-    const hasMoved = to.column !== from.column || to.minute !== from.minute;
-    if (day && hasMoved) await moveItem(from.itemId, instantAt(day, to.minute, zone));
-    setLifted(null);
+  const drop = async (last: Hold, isMeant: boolean): Promise<void> => {
+    const { handle, spot } = liftedBy(last, grid);
+    setHold({ ...last, isLetGo: true });
+    const hasMoved = spot.day !== handle.day || spot.minute !== handle.minute;
+    if (isMeant && hasMoved && handle.itemId) await moveItem(handle.itemId, instantAt(spot.day, spot.minute, zone));
+    setHold(null);
+  };
+
+  const holdAt = ({ absoluteX, absoluteY }: { absoluteX: number; absoluteY: number }): Hold | null => {
+    'worklet';
+    const grip = gripped.get();
+    return (
+      grip && {
+        grip,
+        travel: { x: absoluteX - grip.onScreen.x, y: absoluteY - grip.onScreen.y },
+        scrolled: offset.get(),
+      }
+    );
   };
 
   const dragging = (pan: PanGesture, isMouseOnly: boolean): PanGesture =>
@@ -99,44 +120,29 @@ export function useDrag({ grid, handles, down, across }: DragArea, onLift: () =>
         'worklet';
         const touch = allTouches.length === 1 ? allTouches[0] : undefined;
         const handle = touch && handleAt(handles, touch);
-        if (!touch || !handle || (isMouseOnly && pointerType !== PointerType.MOUSE)) return manager.fail();
-        grip.set({
-          handle,
-          onGrid: { x: touch.x, y: touch.y },
-          inView: { x: touch.x - acrossOffset.get(), y: touch.y - downOffset.get() },
-          onScreen: { x: touch.absoluteX, y: touch.absoluteY },
-        });
+        if (!touch || !handle?.itemId || (isMouseOnly && pointerType !== PointerType.MOUSE)) return manager.fail();
+        const { x, y, absoluteX, absoluteY } = touch;
+        gripped.set({ handle, onGrid: { x, y }, onScreen: { x: absoluteX, y: absoluteY }, scrolled: offset.get() });
       })
-      .onStart(() => {
+      .onStart((finger) => {
         'worklet';
-        const held = grip.get();
-        travel.set({ x: 0, y: 0 });
-        if (held) scheduleOnRN(lift, held.handle);
+        scheduleOnRN(lift);
+        scheduleOnRN(setHold, holdAt(finger));
       })
-      .onUpdate(({ absoluteX, absoluteY }) => {
+      .onUpdate((finger) => {
         'worklet';
-        const held = grip.get();
-        if (held) travel.set({ x: absoluteX - held.onScreen.x, y: absoluteY - held.onScreen.y });
+        scheduleOnRN(setHold, holdAt(finger));
       })
-      .onEnd((_, isFinished) => {
+      .onEnd((finger, isFinished) => {
         'worklet';
-        const held = grip.get();
-        const moved = travel.get();
-        if (!held || !moved) return;
-        const to = isFinished ? spotAfter(held, moved, { x: acrossOffset.get(), y: downOffset.get() }) : held.handle;
-        dropped.set(to);
-        travel.set(null);
-        scheduleOnRN(drop, held.handle, to);
+        const last = holdAt(finger);
+        if (last) scheduleOnRN(drop, last, isFinished);
       });
 
+  const byMouse = Gesture.Pan().minDistance(MOUSE_SLACK);
   const gesture = Gesture.Race(
     dragging(Gesture.Pan().withTestId('hold-and-drag').activateAfterLongPress(HOLD_MS), false),
-    dragging(
-      Gesture.Pan()
-        .minDistance(MOUSE_SLACK)
-        .enabled(Platform.OS === 'web'),
-      true,
-    ),
+    dragging(byMouse.enabled(Platform.OS === 'web'), true),
   );
-  return { gesture, lifted, spot };
+  return { gesture, lifted };
 }

@@ -7,7 +7,6 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 
-/** One direction in which the grid scrolls. */
 export interface Scroller {
   view: AnimatedRef<Animated.ScrollView>;
   offset: SharedValue<number>;
@@ -16,19 +15,18 @@ export interface Scroller {
   props: ComponentProps<typeof Animated.ScrollView>;
 }
 
-export function useScroller(axis: 'x' | 'y'): Scroller {
+export function useScroller(): Scroller {
   const view = useAnimatedRef<Animated.ScrollView>();
   const offset = useSharedValue(0);
   const size = useSharedValue(0);
-  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => offset.set(contentOffset[axis]));
+  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => offset.set(contentOffset.y));
   const props: Scroller['props'] = {
     ref: view,
-    horizontal: axis === 'x',
-    showsHorizontalScrollIndicator: false,
+    alwaysBounceVertical: false,
     showsVerticalScrollIndicator: false,
     onScroll,
     // A browser measures nothing while another screen covers this one.
-    onLayout: ({ nativeEvent: { layout } }) => size.set((axis === 'x' ? layout.width : layout.height) || size.get()),
+    onLayout: ({ nativeEvent: { layout } }) => size.set(layout.height || size.get()),
   };
   return { view, offset, size, props };
 }

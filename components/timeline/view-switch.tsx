@@ -38,13 +38,12 @@ export function ViewSwitch({ current }: { current: TimelineView }): ReactNode {
 const useStyles = themedStyles(({ colors }) => ({
   track: {
     flexDirection: 'row',
-    alignSelf: 'center',
-    width: '100%',
+    flex: 1,
     maxWidth: SIZE.dialog,
     borderRadius: RADIUS.chip,
     backgroundColor: colors.page,
     boxShadow: SHADOW.page,
   },
-  segment: { flex: 1, alignItems: 'center', borderRadius: RADIUS.chip },
+  segment: { flexGrow: 1, flexShrink: 1, alignItems: 'center', borderRadius: RADIUS.chip },
   current: { backgroundColor: colors.tint },
 }));

@@ -10,7 +10,8 @@ export interface Lane {
   lanes: number;
 }
 
-function clustersOf<T extends Extent>(extents: readonly T[]): T[][] {
+/** Groups that overlap, directly or through each other, in order of start. */
+export function clustersOf<T extends Extent>(extents: readonly T[]): T[][] {
   const clusters: T[][] = [];
   let reach = -Infinity;
   for (const extent of [...extents].sort((left, right) => left.from - right.from || right.to - left.to)) {

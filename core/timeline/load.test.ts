@@ -35,3 +35,8 @@ test('a night shift is shared between its days at midnight', () => {
   const diary = diaryWith([busyFor(480, '22:00')], { waking: { wakeStart: '20:00', wakeEnd: '08:00' } });
   expect([loadOn(diary, TODAY), loadOn(diary, '2027-01-08')]).toEqual(['light', 'medium']);
 });
+
+test('hours outside the waking window don’t count towards the ten', () => {
+  const shifts = ['2027-01-06', TODAY].map((day) => anItem('Night shift', `${day} 19:30`, { durationMin: 720 }));
+  expect(loadOf(shifts)).toBe('light');
+});

@@ -1,8 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
-import { dateToDay, type Day, daysFrom, dayToDate, mondayOf, shiftDay } from '../time/day';
+import { dateToDay, type Day, daysBetween, daysFrom, dayToDate, mondayOf, shiftDay } from '../time/day';
 
-export type HourView = 'day' | 'week' | 'fortnight';
-export type TimelineView = HourView | 'month';
+export type TimelineView = 'day' | 'week' | 'fortnight' | 'month';
 
 const DAYS_IN = { week: 7, fortnight: 14 };
 
@@ -11,9 +10,10 @@ export function monthFrom(day: Day, months = 0): Day {
   return dateToDay(addMonths(dayToDate(`${day.slice(0, 7)}-01`), months));
 }
 
-/** On two pages, the day view holds two days. */
-export function daysShown(view: HourView, day: Day, pageCount: number): Day[] {
+/** Two pages hold two days, or two months. */
+export function daysShown(view: TimelineView, day: Day, pageCount: number): Day[] {
   if (view === 'day') return daysFrom(day, pageCount);
+  if (view === 'month') return daysFrom(monthFrom(day), daysBetween(monthFrom(day), monthFrom(day, pageCount)));
   return daysFrom(view === 'week' ? mondayOf(day) : day, DAYS_IN[view]);
 }
 

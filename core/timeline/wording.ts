@@ -6,6 +6,7 @@ import type { Clock } from '../time/clock';
 import type { Day } from '../time/day';
 import type { TimeWording } from '../time/wording';
 import { dayOf, toWallTime, type Zone } from '../time/zone';
+import type { Thing } from './things';
 
 /** "15:00–16:00", "All day", or the loose words of an untimed item. */
 export function describeTimeOf(item: Item, wording: TimeWording): string {
@@ -56,4 +57,37 @@ export function describeEventWhen(event: DiaryEvent, wording: TimeWording, zone:
     ],
     wording,
   );
+}
+
+/** "15:00–16:00", or the one time of a mere moment. */
+export function describePeriod(period: Period, wording: TimeWording): string {
+  return period.end > period.start ? wording.period(period) : wording.time(period.start);
+}
+
+/** When something is on its day and what it is, to follow its title: "15:00–16:00, repeats, done". */
+export function describeThing({ item, period }: Thing, wording: TimeWording, zone: Zone): string {
+  const untimed = item?.span ? describeWhen(item, wording, zone) : item ? describeTimeOf(item, wording) : 'All day';
+  const marks = item
+    ? [item.repeat && 'repeats', item.status !== 'planned' && item.status]
+    : ['calendar event, read-only'];
+  return [period ? describePeriod(period, wording) : untimed, ...marks].filter(Boolean).join(', ');
+}
+
+/**
+ * A title in lines of about so many letters, the last of which runs on. It breaks only between words: in a narrow block,
+ * "Orthodont" cut at the edge reads better than "Orthodo" over "ntist".
+ */
+export function titleLines(title: string, letters: number, maxLines: number): string[] {
+  const lines: string[] = [];
+  for (const word of title.split(/\s+/)) {
+    const last = lines.at(-1);
+    const joins = last !== undefined && (lines.length >= maxLines || last.length + 1 + word.length <= letters);
+    lines.push(joins ? `${lines.pop()} ${word}` : word);
+  }
+  return lines.map((line) => [...line].slice(0, 2 * letters).join(''));
+}
+
+/** "17:00" or "5p", for where a few letters are all that fit. */
+export function shortClock(clock: Clock, wording: TimeWording): string {
+  return wording.clock(clock).replace(/(:00)? (.)m$/, '$2');
 }

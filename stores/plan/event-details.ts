@@ -10,12 +10,11 @@ export async function showEventDetails(event: DiaryEvent): Promise<void> {
   if (event.copyOf && (await reviewChangedCopy(event.copyOf))) return;
   const { wording, zone } = useClockStore.getState();
   const { title, place, link, calendarName, busy, allDay } = event;
+  const source = calendarName ? `the calendar “${calendarName}”` : 'a linked calendar';
   const answer = await ask({
     title,
-    message: `From ${calendarName ? `the calendar “${calendarName}”` : 'a linked calendar'}. It can be changed only there.`,
-    lines: [describeEventWhen(event, wording, zone), place, !busy && !allDay && 'Shown as free'].flatMap(
-      (line) => line || [],
-    ),
+    message: describeEventWhen(event, wording, zone),
+    lines: [place, !busy && !allDay && 'Shown as free', `Read-only, from ${source}`].flatMap((line) => line || []),
     answers: link ? ['Open link', 'Close'] : ['Close'],
   });
   if (link && answer === 'Open link') await openLink(link);

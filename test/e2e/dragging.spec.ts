@@ -1,7 +1,7 @@
 import { GRID } from '@/components/timeline/sizes';
 import { anItem, TODAY } from '@/test/support/records';
 import { button, expect, group, screen, test } from './support/app';
-import { block, centreOf, mouseDrag, openTimeline, touch } from './support/timeline';
+import { block, centreOf, mouseDrag, openTimeline, showView, touch } from './support/timeline';
 
 const HOUR = GRID.hourHeight;
 const ITEMS = [anItem('Dentist', `${TODAY} 11:00`), anItem('Lunch', `${TODAY} 13:00`)];
@@ -34,12 +34,31 @@ test('a wide window shows two pages, and an item is dragged across the spine', a
   await expect(button(group(page, 'Hours of Fri 8 Jan'), 'Dentist, 11:00–12:00')).toBeVisible();
 });
 
+test('a double tap on Move does not press “Save anyway” unread', async ({ page }) => {
+  await openTimeline(page, ITEMS);
+  await mouseDrag(page, await centreOf(dentist(page)), 0, HOUR * 2);
+  await button(question(page), 'Move').dblclick({ delay: 40 });
+  await button(page.getByRole('dialog', { name: 'Times overlap' }), '14:00–15:00').click();
+  await expect(block(page, 'Dentist, 14:00–15:00')).toBeVisible();
+});
+
+test('in 14 days, an item is dragged into the second week', async ({ page }) => {
+  await openTimeline(page, ITEMS);
+  await showView(page, '14 days');
+  const from = await centreOf(dentist(page));
+  const [source, target] = await Promise.all(
+    ['Thu 7', 'Sat 16'].map((day) => group(page, `Hours of ${day} Jan`).boundingBox()),
+  );
+  await mouseDrag(page, from, target.x - source.x, target.y - source.y + 2);
+  await expect(question(page)).toContainText('To Sat 16 Jan, 11:00–12:00');
+});
+
 test.describe('with a finger', () => {
   test.use({ hasTouch: true });
 
   test('a held item follows it, and the hours scroll when it reaches their edge', async ({ page }) => {
     await openTimeline(page, ITEMS);
-    const lifted = page.getByTestId('lifted-block');
+    const lifted = page.getByTestId('drop-label');
     let finger = await touch(page, await centreOf(dentist(page)));
     await expect(lifted).toContainText('11:00');
     await finger.slide(0, HOUR * 3);
@@ -51,10 +70,21 @@ test.describe('with a finger', () => {
     const from = await centreOf(dentist(page));
     finger = await touch(page, from);
     await expect(lifted).toBeVisible();
-    await finger.slide(0, 60 - from.y);
+    await finger.slide(0, 164 - from.y);
     await expect(lifted).toContainText('00:00');
     await finger.lift();
     await expect(question(page)).toContainText('To Thu 7 Jan, 00:00–01:00');
+  });
+
+  test('an item dropped on a date moves to that day, at the same time', async ({ page }) => {
+    await openTimeline(page, ITEMS);
+    const to = await centreOf(button(page, 'Open Sat 9'));
+    const from = await centreOf(dentist(page));
+    const finger = await touch(page, from);
+    await expect(page.getByTestId('drop-label')).toBeVisible();
+    await finger.slide(to.x - from.x, to.y - from.y);
+    await finger.lift();
+    await expect(question(page)).toContainText('To Sat 9 Jan, 11:00–12:00');
   });
 
   test('a swipe turns the page or scrolls the hours', async ({ page }) => {

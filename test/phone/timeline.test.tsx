@@ -15,13 +15,22 @@ import { currentPlan, openPlan } from '@/stores/plan/plan-store';
 import { useQuestionStore } from '@/stores/question-store';
 import { showDay } from '@/stores/timeline-store';
 import { installFaultyStorage } from '@/test/support/faulty-storage';
-import { anItem, entriesOf, NOW, TODAY, ZONE } from '@/test/support/records';
+import { anItem, aSeries, entriesOf, NOW, TODAY, ZONE } from '@/test/support/records';
 
 jest.useFakeTimers({ now: NOW });
 
 const at = (clock, day = TODAY) => toInstant(day, clock, ZONE);
 const dentist = anItem('Dentist', `${TODAY} 11:00`);
-const board = { key: 'work/1', title: 'Board', start: at('15:00'), end: at('18:00'), busy: true, color: '#8e24aa' };
+const piano = aSeries('Piano', '2026-12-31 19:00', 'FREQ=WEEKLY');
+const board = {
+  place: 'Room 4',
+  key: 'work/1',
+  title: 'Board',
+  start: at('15:00'),
+  end: at('18:00'),
+  busy: true,
+  color: '#8e24aa',
+};
 
 const settle = (action = () => {}) =>
   act(async () => {
@@ -50,11 +59,11 @@ beforeEach(async () => {
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   useClockStore.setState({ ...habits, now: NOW, wording: timeWording(habits) });
   useEventsStore.setState({ eventsOn: (day) => (day === TODAY ? [board] : []) });
-  installFaultyStorage(storedRows(entriesOf({ items: [dentist] })));
+  installFaultyStorage(storedRows(entriesOf({ items: [dentist, piano] })));
   await openPlan();
   showDay(TODAY);
   render(<Timeline />);
-  fireEvent(screen.getByTestId('pages'), 'layout', { nativeEvent: { layout: { width: 366 } } });
+  fireEvent(screen.getByTestId('pages'), 'layout', { nativeEvent: { layout: { width: 382, height: 667 } } });
   await settle();
 });
 
@@ -68,11 +77,55 @@ test('a held item is dragged, confirmed, and checked against calendar events', a
   expect(screen.getByRole('button', { name: 'Dentist, 14:30–15:30' })).toBeOnTheScreen();
 });
 
+test('the overlap warning moves the item to the nearest free slot instead', async () => {
+  touchAtHour(11.5);
+  await dragDown(3.5);
+  await answer('Move');
+  expect(useQuestionStore.getState().questions[0].offers.answers).toEqual([
+    '12:00–13:00',
+    '13:00–14:00',
+    '14:00–15:00',
+  ]);
+  await answer('14:00–15:00');
+  expect(dentistStart()).toBe(at('14:00'));
+});
+
+test.each([
+  ['This one', ['19:00', '20:00', '19:00']],
+  ['This and following', ['19:00', '20:00', '20:00']],
+  ['All', ['20:00', '20:00', '20:00']],
+  ['Cancel', ['19:00', '19:00', '19:00']],
+])('a dragged occurrence moves “%s”', async (reach, clocks) => {
+  touchAtHour(19.5);
+  await dragDown(1);
+  await answer(reach);
+  const days = ['2026-12-31', TODAY, '2027-01-14'];
+  const lessons = days.flatMap((day) => currentPlan().itemsOn(day, ZONE)).filter(({ title }) => title === 'Piano');
+  expect(lessons.map(({ start }) => start)).toEqual(days.map((day, nth) => at(clocks[nth], day)));
+});
+
+test('a tap on a calendar event shows its details', async () => {
+  fireEvent.press(screen.getByRole('button', { name: /^Board/ }));
+  expect(useQuestionStore.getState().questions).toMatchObject([
+    { title: 'Board', message: 'Thu 7 Jan, 15:00–18:00', lines: ['Room 4', 'Read-only, from a linked calendar'] },
+  ]);
+  await answer('Close');
+});
+
+test('changing view keeps the day', async () => {
+  await settle(() => showDay('2027-02-17'));
+  for (const name of ['Week', '14 days', 'Month', 'Day']) {
+    await settle(() => fireEvent.press(screen.getByRole('radio', { name })));
+    expect(screen.getAllByRole('button', { name: /Wed 17 Feb/ })).not.toEqual([]);
+  }
+  expect(screen.getByText('Wednesday')).toBeOnTheScreen();
+});
+
 test('a drag that the system interrupts changes nothing', async () => {
   touchAtHour(11.5);
   await dragDown(2, State.CANCELLED);
   expect(useQuestionStore.getState().questions).toEqual([]);
-  expect(screen.queryByTestId('lifted-block')).toBeNull();
+  expect(screen.queryByTestId('drop-label')).toBeNull();
 });
 
 test('a calendar event and a blank line can’t be dragged', () => {

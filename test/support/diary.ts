@@ -7,7 +7,10 @@ export function diaryWith(items, { zone = ZONE, waking = DEFAULT_SETTINGS, event
   return {
     zone,
     waking,
-    itemsOn: (day) => items.filter((item) => (periodOf(item) ? touches(periodOf(item), day) : item.date === day)),
+    itemsOn: (day) =>
+      items.filter((item) =>
+        periodOf(item) ? touches(periodOf(item), day) : item.date <= day && day <= (item.span?.lastDay ?? item.date),
+      ),
     eventsOn: (day) => events.filter((event) => touches(event, day)),
     calendarsOn: () => calendars,
   };

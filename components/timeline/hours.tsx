@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { OPACITY, RADIUS, SHADOW, SIZE, SPACE } from '@/constants/theme';
+import { dayOf } from '@/core/time/zone';
+import { instantAt } from '@/core/timeline/day-clock';
+import type { Grid } from '@/core/timeline/grid';
+import { useWording, useZone } from '@/hooks/use-clock';
+import { themedStyles } from '@/hooks/use-theme';
+import { layout } from '../ui/layout';
+import { Text } from '../ui/text';
+import { swipeable } from './page-turner';
+import { type Lifted, useDrag } from './use-drag';
+import { useGestureGuard } from './use-gesture-guard';
+import type { Scroller } from './use-scroller';
+
+interface Props {
+  grid: Grid;
+  scroller: Scroller;
+  onMeasure?: () => void;
+  children: ReactNode;
+}
+
+/** The sheet that a grid is drawn on. One gesture serves every block, so a full fortnight costs no more than a blank day. */
+export function Hours({ grid, scroller, onMeasure, children }: Props): ReactNode {
+  const styles = useStyles();
+  const { guardRef, claimTouch } = useGestureGuard();
+  const { gesture, lifted } = useDrag(grid, scroller, claimTouch);
+  const height = Math.floor(Math.max(...grid.panels.map(({ frame }) => frame.top + frame.height)));
+  return (
+    <View ref={guardRef} style={layout.fill}>
+      <Animated.ScrollView {...scroller.props} style={swipeable} onContentSizeChange={onMeasure}>
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+          <View collapsable={false} style={[styles.sheet, { height }]}>
+            {children}
+            {lifted && <View style={[styles.vacated, lifted.handle.frame]} />}
+            {lifted && <View style={[styles.lifted, lifted.spot.frame]} />}
+          </View>
+        </GestureDetector>
+      </Animated.ScrollView>
+      {lifted && <DropLabel {...lifted} />}
+    </View>
+  );
+}
+
+/** Says where the block would land, clear of the finger that hides it. */
+function DropLabel({ handle, spot, fingerY }: Lifted): ReactNode {
+  const styles = useStyles();
+  const wording = useWording();
+  const zone = useZone();
+  const start = instantAt(spot.day, spot.minute, zone);
+  const top = fingerY > 2 * SIZE.target ? fingerY - 2 * SIZE.target : Math.max(0, fingerY) + SIZE.target;
+  return (
+    <Text testID="drop-label" variant="label" color="onSnackbar" numberOfLines={1} style={[styles.label, { top }]}>
+      {wording.date(dayOf(start, zone))}, {wording.time(start)} {handle.title}
+    </Text>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  sheet: { overflow: 'hidden' },
+  vacated: { position: 'absolute', backgroundColor: colors.page, opacity: OPACITY.pressed, pointerEvents: 'none' },
+  lifted: {
+    position: 'absolute',
+    borderRadius: RADIUS.mark,
+    backgroundColor: colors.tint,
+    boxShadow: SHADOW.floating,
+    pointerEvents: 'none',
+  },
+  label: {
+    position: 'absolute',
+    alignSelf: 'center',
+    maxWidth: '90%',
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.snackbar,
+    pointerEvents: 'none',
+  },
+}));
