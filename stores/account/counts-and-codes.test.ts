@@ -9,6 +9,7 @@ import { currentEntitlement, keepEntitlementFresh } from '../cloud/entitlement-s
 import { useSignInStore } from '../cloud/sign-in-store';
 import { useUpgradePromptStore } from '../cloud/upgrade-prompt-store';
 import { launch } from '../launch';
+import { setProgress, useProgressStore } from '../shares/progress-store';
 import { sendCode, typeCode, typeEmail } from './sign-in';
 
 jest.mock('@/services/cloud/firebase', () => ({ connect: jest.fn() }));
@@ -65,16 +66,18 @@ test('a purchase on another device ends all word of spent runs within a minute',
   const { stop } = keepEntitlementFresh(() => true);
   setDraftText('Dentist Tue 3pm');
   await answering(readDraftInCloud(), 'Send once');
+  setProgress('scan', { setback: 'You have no cloud runs left.' });
   const said = () => [
     allowanceOf(currentEntitlement(), NOW).runsLeft,
     useCloudTextStore.getState().failure?.reason,
     useUpgradePromptStore.getState().isOpen,
+    'setback' in useProgressStore.getState().scan,
   ];
-  expect(said()).toEqual([0, 'quota-spent', true]);
+  expect(said()).toEqual([0, 'quota-spent', true, true]);
 
   cloud.entitlements.ada.plan = 'monthly';
   await pass(60);
-  expect(said()).toEqual([100, undefined, false]);
+  expect(said()).toEqual([100, undefined, false, false]);
   stop();
 });
 

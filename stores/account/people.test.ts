@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { allowanceOf } from '@/core/cloud/quota';
+import { put } from '@/core/model/change';
 import { newShare } from '@/core/shares/share';
+import { bind } from '@/services/bindings';
 import formatOne from '@/test/fixtures/stored-format-1.json';
 import {
   add,
@@ -15,7 +17,7 @@ import {
 } from '@/test/support/accounts';
 import { SEEDED } from '@/test/support/arbitraries';
 import { installFaultyStorage } from '@/test/support/faulty-storage';
-import { NOW } from '@/test/support/records';
+import { anItem, NOW } from '@/test/support/records';
 import { defaultTargetCalendarId } from '../calendars/default-target';
 import { setDraftText, useDraftStore } from '../capture/draft-store';
 import { currentAccount } from '../cloud/account-store';
@@ -23,7 +25,7 @@ import { readDraftInCloud } from '../cloud/cloud-text-store';
 import { currentEntitlement } from '../cloud/entitlement-store';
 import { launch } from '../launch';
 import { allEntries, currentPlan } from '../plan/plan-store';
-import { saveSettings } from '../plan/save';
+import { save, saveSettings } from '../plan/save';
 import { keepShare, useInboxStore } from '../shares/inbox-store';
 import { switchSync, syncNow } from '../sync/sync';
 import { currentSyncStatus } from '../sync/sync-store';
@@ -179,6 +181,25 @@ test('signing out of an account that was deleted elsewhere keeps the only copy, 
   expect(notices()).toEqual([expect.stringContaining('Your account was deleted')]);
   await signInAs('ben', APART);
   expect(onServer('ben')).toEqual([]);
+});
+
+test('reminders follow the plan in view', async () => {
+  const ringing = new Map();
+  const notifier = {
+    permission: async () => 'granted',
+    scheduled: async () => [...ringing.values()],
+    schedule: async (reminder) => ringing.set(reminder.id, reminder),
+    cancel: async (id) => ringing.delete(id),
+  };
+  const dentist = anItem('Dentist', '2027-03-01 15:00', { reminderOffsetMin: 15 });
+  bind({ notifier });
+  await signInAs('ada');
+  await answering(save(() => [put('items', dentist)]));
+  await signOutAnd(KEEP);
+  expect(ringing.size).toBe(0);
+  await signInAs('ada');
+  expect([...ringing.keys()]).toEqual([dentist.id]);
+  bind({});
 });
 
 test('a cloud reply that comes after a change of account reaches nobody', async () => {

@@ -1,4 +1,6 @@
 import { create } from 'zustand';
+import { describeParseFailure } from '@/core/cloud/wording';
+import { onRunsAvailable } from '../cloud/entitlement-store';
 import { forgetting, inOrder, type Stop } from '../features';
 import { useInboxStore } from './inbox-store';
 
@@ -36,10 +38,17 @@ export function cancelAttempt(shareId: string): void {
   attempts.get(shareId)?.abort();
 }
 
+function dropRefusalsForNoRuns(): void {
+  const refusal = describeParseFailure({ reason: 'quota-spent' });
+  for (const [shareId, progress] of Object.entries(useProgressStore.getState())) {
+    if (progress?.setback === refusal) setProgress(shareId, {});
+  }
+}
+
 export function startProgress(): Stop {
   // A late result must not bring back a share that was removed.
   const unsubscribe = useInboxStore.subscribe(() => {
     for (const shareId of attempts.keys()) if (!isInInbox(shareId)) cancelAttempt(shareId);
   });
-  return inOrder(unsubscribe, forgetting(useProgressStore));
+  return inOrder(unsubscribe, onRunsAvailable(dropRefusalsForNoRuns), forgetting(useProgressStore));
 }
