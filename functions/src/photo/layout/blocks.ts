@@ -1,22 +1,102 @@
-import { columnsOf, gapBelow, rowsOf, runsOf, type TextBox } from './box';
+import { best } from '../numbers';
+import {
+  centreX,
+  columnsOf,
+  gapBelow,
+  inOneRow,
+  nextLeft,
+  nextRight,
+  ofOneSize,
+  overlapAcross,
+  runsOf,
+  stacksOf,
+  type TextBox,
+  topDown,
+  without,
+} from './box';
+import { type Block, blockOf, type Cell, isFigures, isMonthHeading, type Phrase, phraseOf, wordCount } from './phrase';
+import { isUnfinished, unwrapped } from './wrapping';
 
-/** The printed lines of one cell or paragraph. */
-export type Cell = TextBox[];
-export type Row = Cell[];
-export type Block = Row[];
+const overlapDown = (a: TextBox, b: TextBox): number => Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
 
-function asTable(rows: TextBox[][]): Block {
-  const columns = columnsOf(rows.flat());
-  return rows.map((row) => columns.map((column) => row.filter((line) => column.includes(line))));
+/** Outlines are a little wider than their ink. */
+function partedByGutters(blocks: Block[]): Block[][] {
+  const inked = blocks.map((block) => ({
+    ...block,
+    block,
+    left: Math.min(centreX(block), block.left + block.size / 2),
+  }));
+  return columnsOf(inked).map((column) => column.map(({ block }) => block));
 }
 
-function asParagraphs(lines: TextBox[]): Block {
-  return runsOf(lines, (upper, lower) => /[\w,]$/.test(upper.text) && /^[a-z]/.test(lower.text)).map((run) => [run]);
+/** Columns stand side by side. A chat's bubbles only take turns. */
+function sideBySide(blocks: Block[]): Block[][] {
+  const takesTurns = (column: Block[], others: Block[]): boolean =>
+    !column.some((a) => others.some((b) => overlapDown(a, b) > 0));
+  return runsOf(partedByGutters(blocks), (_, next, before) => takesTurns(next, before.flat())).map((run) => run.flat());
 }
 
-export function blocksOf(lines: TextBox[]): Block[] {
-  const blocks = runsOf(rowsOf(lines), (upper, lower) =>
-    upper.length > 1 ? lower.length > 1 : lower.length === 1 && gapBelow(upper[0], lower[0]) < 0.9,
+/** Top to bottom, but a column at a time wherever a gutter runs down between blocks. */
+export function inReadingOrder(blocks: Block[]): Block[] {
+  if (blocks.length < 2) return blocks;
+  const columns = sideBySide(blocks);
+  if (columns.length > 1) return columns.flatMap(inReadingOrder);
+  const sorted = blocks.toSorted((a, b) => a.top - b.top);
+  const bands = runsOf(sorted, (_, next, band) => band.some(({ bottom, size }) => next.top < bottom - size / 3));
+  const hasGutter = (some: Block[][]): boolean => partedByGutters(some.flat()).length > 1;
+  const sections = runsOf(bands, (_, next, section) => hasGutter(section) && hasGutter([...section, next]));
+  if (sections.length > 1) return sections.flatMap((section) => inReadingOrder(section.flat()));
+  return (bands.length > 1 ? bands : [sorted.slice(0, 1), sorted.slice(1)]).flatMap(inReadingOrder);
+}
+
+/** "Date:" and what stands beside it are one line, however wide the gap. */
+function withLabelsJoined(phrases: Phrase[]): Phrase[] {
+  return topDown(phrases).reduce((joined, label) => {
+    const value =
+      label.text.endsWith(':') && wordCount(label) <= 3 && joined.includes(label) && nextRight(label, joined);
+    if (!value || /^[\p{L} ]+:/u.test(value.text) || value.left - label.right > 8 * label.size) return joined;
+    return [...without(joined, [label, value]), phraseOf([label, value])];
+  }, phrases);
+}
+
+/** Lines that stand close under one another: a paragraph, a bubble, a sticky note. */
+export function blocksOf(loose: Phrase[], usualSize: number): Block[] {
+  const phrases = withLabelsJoined(loose);
+  // A line that spans two columns belongs to neither.
+  const spansTwo = (wide: Phrase, one: Phrase): boolean =>
+    phrases.some(
+      (other) =>
+        other !== one &&
+        other !== wide &&
+        !isFigures(other) &&
+        inOneRow(other, one) &&
+        overlapAcross(wide, other) > other.size,
+    );
+  const stacks = stacksOf(
+    phrases,
+    (upper, lower) =>
+      gapBelow(upper, lower) < (isUnfinished(upper) ? 2 : 0.9) && !spansTwo(upper, lower) && !spansTwo(lower, upper),
   );
-  return blocks.map((rows) => (rows[0].length > 1 ? asTable(rows) : asParagraphs(rows.flat())));
+
+  // A date or time with nothing over or under it belongs to the words across from it.
+  const partnerOf = (figure: Phrase): Phrase | undefined => {
+    // A message's stamp hangs a little below its last line.
+    const raised = { ...figure, top: figure.top - figure.size / 2 };
+    const beside = [nextLeft(raised, phrases), nextRight(raised, phrases)].flatMap((other) => other ?? []);
+    const fitting = beside.filter(
+      (other) => !isFigures(other) && figure.size < 1.25 * other.size && ofOneSize(figure, other, 2),
+    );
+    return best(fitting, (other) => overlapAcross(figure, other));
+  };
+  const strays = stacks.filter((stack) =>
+    stack.every((phrase) => isFigures(phrase) && !isMonthHeading(phrase) && partnerOf(phrase)),
+  );
+  const partners = new Map(strays.flat().map((figure) => [figure, partnerOf(figure)?.lines[0]]));
+  const rowsOf = (phrase: Phrase): Cell[][] => {
+    const figures = strays.flat().filter((figure) => phrase.lines.some((line) => line === partners.get(figure)));
+    const stamps = figures.filter((figure) => figure.size < 0.9 * phrase.size && figure.figures.includes('clock'));
+    const cells = [phrase, ...without(figures, stamps)].sort((a, b) => a.left - b.left);
+    return [cells.map((cell) => [cell]), ...stamps.map((stamp) => [[stamp]])];
+  };
+  return without(stacks, strays).map((stack) => blockOf(unwrapped(stack, usualSize).flatMap(rowsOf)));
 }

@@ -42,6 +42,12 @@ export function inOneRow(a: TextBox, b: TextBox): boolean {
   return Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top) > 0.55 * Math.min(a.size, b.size);
 }
 
+/** Set flush left, flush right or centred on one another. */
+export function isInLine(a: TextBox, b: TextBox): boolean {
+  const offsets = [a.left - b.left, a.right - b.right, centreX(a) - centreX(b)];
+  return Math.min(...offsets.map(Math.abs)) < a.size / 2;
+}
+
 export function ofOneSize(a: TextBox, b: TextBox, tolerance = 1.4): boolean {
   return Math.max(a.size, b.size) < tolerance * Math.min(a.size, b.size);
 }
@@ -109,6 +115,11 @@ export function nextAbove<Box extends TextBox>(box: TextBox, boxes: Box[]): Box 
 export function nextRight<Box extends TextBox>(box: TextBox, boxes: Box[]): Box | undefined {
   const beside = boxes.filter((other) => centreX(other) > box.right && inOneRow(box, other));
   return best(beside, ({ left }) => -left);
+}
+
+export function nextLeft<Box extends TextBox>(box: TextBox, boxes: Box[]): Box | undefined {
+  const beside = boxes.filter((other) => centreX(other) < box.left && inOneRow(box, other));
+  return best(beside, ({ right }) => right);
 }
 
 /** Chains each box to the one straight under it, where `links` agrees and neither has a nearer partner. */

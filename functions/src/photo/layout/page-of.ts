@@ -1,8 +1,22 @@
 import type { Frame, Page, PlacedLine } from '@/core/model/page';
 import { median } from '../numbers';
-import { blocksOf } from './blocks';
-import type { TextBox } from './box';
-import { linesOf } from './lines';
+import { blocksOf, inReadingOrder } from './blocks';
+import { merge, rowsOf, type TextBox } from './box';
+import { phrasesOf } from './lines';
+import { findMonthGrid, withoutSmallMonths } from './month-grid';
+import { type Block, blockOf, phraseOf } from './phrase';
+import { findTables } from './tables';
+
+/** Finding a layout compares every piece with every other, so a sheet of more is taken row by row. */
+const MAX_LAYOUT_PIECES = 1200;
+
+function layOut(pieces: TextBox[], usualSize: number): Block[] {
+  if (pieces.length > MAX_LAYOUT_PIECES) return [blockOf(rowsOf(pieces).map((row) => [[phraseOf([merge(row)])]]))];
+  const phrases = phrasesOf(withoutSmallMonths(pieces));
+  const month = findMonthGrid(phrases.flatMap(({ lines }) => lines.map((line) => phraseOf([line]))));
+  const { tables, rest } = findTables(month?.rest ?? phrases);
+  return inReadingOrder([...(month ? [month.grid] : []), ...tables, ...blocksOf(rest, usualSize)]);
+}
 
 const rounded = (value: number): number => Math.round(1000 * value) / 1000;
 
@@ -30,16 +44,14 @@ export function pageOf(pieces: TextBox[]): Page {
       if (index > 0) page.text += mark;
       write(part);
     });
-  const printed = linesOf(pieces);
-  const usualSize = median(printed.flatMap(({ text, size }) => text.split(' ').map(() => size)));
-  parted(blocksOf(printed), '\n\n', (rows) =>
+  const usualSize = median(pieces.flatMap(({ text, size }) => text.split(' ').map(() => size)));
+  const writeLine = (line: TextBox): void => {
+    page.lines.push(placed(line, page.text.length, usualSize));
+    page.text += line.text;
+  };
+  parted(layOut(pieces, usualSize), '\n\n', ({ rows }) =>
     parted(rows, '\n', (cells) =>
-      parted(cells, '\t', (lines) =>
-        parted(lines, ' ', (line) => {
-          page.lines.push(placed(line, page.text.length, usualSize));
-          page.text += line.text;
-        }),
-      ),
+      parted(cells, '\t', (cell) => parted(cell, '; ', ({ lines }) => parted(lines, ' ', writeLine))),
     ),
   );
   return page;

@@ -68,7 +68,9 @@ export async function loadDetector(): Promise<Detect> {
     channelOrder: 'bgr',
     maxSideLength: Infinity,
     maxSideLimit: Infinity,
-    boxScoreThreshold: 0.5,
+    // A line on a curled page fills little of its rectangle.
+    boxScoreThreshold: 0.4,
+    textPixelThreshold: 0.25,
     unclipRatio: 1.6,
     minimumAreaThreshold: 10,
   });

@@ -4,8 +4,8 @@ import type { Bitmap } from './bitmap';
 import type { Recognise } from './models';
 import { repairDates } from './repair';
 import { confidenceOf, isInked, spell, type Spelling, type Step } from './spell';
-import { cutOut, type Strip, withFullContrast } from './strip';
-import { isStrange } from './word-cost';
+import { cutOut, type Strip, withFullContrast, wordGapsOf } from './strip';
+import { isGlued, isStrange } from './word-cost';
 
 export interface ReadLine extends Strip {
   text: string;
@@ -34,6 +34,7 @@ const SECOND_LOOKS = [
 const SURE_OF_WORDS = 0.9;
 const SURE_OF_DIGITS = 0.96;
 const SURE_SHARE = 0.9;
+const SPACE_IN_GAP = 0.015;
 const RIVAL_ODDS = 0.08;
 const UNCLEAR_SHARE = 0.5;
 const UNCLEAR_CONFIDENCE = 0.75;
@@ -70,14 +71,23 @@ function agreementWith(text: string, spellings: Spelling[]): number {
   return sum(agreeing.map(({ weight }) => weight)) / sum(spellings.map(({ weight }) => weight));
 }
 
-function isGoodEnough(steps: Step[], isDense: boolean): boolean {
-  const spellings = spell(steps);
+function isGoodEnough(steps: Step[], spellings: Spelling[], isDense: boolean): boolean {
   const likeliest = spellings[0]?.text ?? '';
   const hasNumbers = /\d|\b\w?\w?[ap]m\b/.test(likeliest);
+  if (likeliest.split(' ').some(isGlued)) return false;
   if (isDense && !hasNumbers) return true;
-  const needed = hasNumbers ? SURE_OF_DIGITS : SURE_OF_WORDS;
-  if (confidenceOf(steps) < needed || likeliest.split(' ').some(isStrange)) return false;
-  return agreementWith(likeliest, spellings) > SURE_SHARE;
+  const needed = hasNumbers || likeliest.split(' ').some(isStrange) ? SURE_OF_DIGITS : SURE_OF_WORDS;
+  return confidenceOf(steps) >= needed && agreementWith(likeliest, spellings) > SURE_SHARE;
+}
+
+/** The model sometimes sees no spaces in a whole line, so a gap in the ink makes one possible. */
+async function look(recognise: Recognise, planes: Float32Array): Promise<Step[]> {
+  const steps = await recognise(planes);
+  for (const share of wordGapsOf(planes)) {
+    const nearest = [0, 0.6, -0.6].map((offset) => steps[Math.floor(share * steps.length + offset)]);
+    nearest.find((step) => step && !isInked(step))?.push({ character: ' ', chance: SPACE_IN_GAP });
+  }
+  return steps;
 }
 
 function votesOf(look: Step[]): Spelling[] {
@@ -120,13 +130,14 @@ function partOf(strip: Strip, from: number, to: number): Strip {
 /** Reads one strip, as several lines where wide gaps part it. */
 export async function readLine(recognise: Recognise, views: PageViews, found: Strip): Promise<ReadLine[]> {
   const strip = { ...found, length: found.length + 0.4 * found.height };
-  const first = await recognise(cutOut(views.sharpened, strip, views.isDense ? SKIM_STRETCH : FIRST_STRETCH));
+  const first = await look(recognise, cutOut(views.sharpened, strip, views.isDense ? SKIM_STRETCH : FIRST_STRETCH));
+  const spellings = spell(first);
   const looks = [first];
-  if (!isGoodEnough(first, views.isDense)) {
-    for (const { room, stretch } of SECOND_LOOKS.slice(0, views.isDense ? 1 : undefined)) {
-      const planes = cutOut(views.plain, { ...strip, height: room * strip.height }, stretch);
-      looks.push(await recognise(withFullContrast(planes)));
-    }
+  for (const { room, stretch } of isGoodEnough(first, spellings, views.isDense) ? [] : SECOND_LOOKS) {
+    const planes = cutOut(views.plain, { ...strip, height: room * strip.height }, stretch);
+    const next = await look(recognise, withFullContrast(planes));
+    looks.push(next);
+    if (views.isDense || lettersOf(spell(next)[0]?.text ?? '') === lettersOf(spellings[0]?.text ?? '')) break;
   }
   return stretchesOf(first, strip).map(([start, end], index, stretches) => {
     const from = (start + (stretches[index - 1]?.[1] ?? -start)) / 2 / first.length;

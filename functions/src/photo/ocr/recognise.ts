@@ -12,6 +12,7 @@ import type { Strip } from './strip';
 
 const LEGIBLE_CONFIDENCE = 0.6;
 const SHARP_CONFIDENCE = 0.9;
+const CRISP_CONFIDENCE = 0.95;
 
 /** With less of a page legible than this, the part that was read would mislead. */
 const LEGIBLE_SHARE = 0.6;
@@ -47,6 +48,8 @@ export async function recognise(ocr: Ocr, image: Bitmap): Promise<TextBox[]> {
   const lines = await readLines(ocr.recognise, ocr.helper, views, strips);
   const legible = lines.filter(({ text, confidence }) => text !== '' && confidence >= LEGIBLE_CONFIDENCE);
 
-  const isTrusted = extent(legible) >= LEGIBLE_SHARE * extent(lines) && !isBlurred(legible);
+  const isSharpInPart =
+    legible.filter(({ text, confidence }) => text.length > 6 && confidence > CRISP_CONFIDENCE).length >= 3;
+  const isTrusted = isSharpInPart || (extent(legible) >= LEGIBLE_SHARE * extent(lines) && !isBlurred(legible));
   return isTrusted ? straighten(legible.map((line) => ({ ...line, frame: frameOf(line) }))) : [];
 }

@@ -8,6 +8,8 @@ const GARBLED_CLOCK =
   /(?<![\w:.'])([\dlIi|SZqg][\dlI|oO]?)(?:([:.])([\dlIoOS]{2}))?( ?(?:[ap](?:m|rn)|[AP]M))?(?![\w'])/g;
 const CLOCK = /^(?:(?:1[0-2]|0?[1-9])(?:[:.][0-5]\d)? ?[ap]m|(?:2[0-3]|[01]?\d):[0-5]\d)$/i;
 const GARBLED_DAY_NUMBER = everyMatch`(?<=\b${MONTH} )(?:[li]\d|[1-3][ols])(?:th)?\b|\b(?:[li]\d|[1-3][ols])(?:th)?(?= ${MONTH}\b)`;
+/** A slashed zero looks like an 8. */
+const GARBLED_CENTURY = everyMatch`(?<=\b${MONTH}(?: \d\d?[.,]?)? 2)[8o](?=\d\d\b)`;
 const GARBLED_RSVP = /\br(?:5v|[s5][uy])p\b/gi;
 const IS_MONTH = new RegExp(`^${MONTH}$`, 'i');
 const DATE_BEFORE = new RegExp(String.raw`(?:\d(?:st|nd|rd|th)?(?: of)?|\b${WEEKDAY},?) $`, 'i');
@@ -30,6 +32,7 @@ const SPACING: [RegExp, string][] = [
     everyMatch`(?<=\b(?:${MONTH} \d\d?(?:st|nd|rd|th)?|\d\d?(?:st|nd|rd|th)? ${MONTH}|20\d\d)) [1il] (?=\d\d?(?:[:.]\d\d| ?[ap]m| ?-| to ))`,
     ' · ',
   ],
+  [/(?<=\d ?(?:[ap]m|[AP]M)|noon) [Il] (?=[$£A-Z\d])/g, ' · '],
   [/(?<=\d ?[AP]M)(?=[ECMP][SD]?T\b)/g, ' '],
 ];
 
@@ -84,7 +87,9 @@ function repairName(found: string, at: number, text: string): string {
 function repairWords(text: string): string {
   const respaced = (words: string): string =>
     SPACING.reduce((result, [flaw, mend]) => result.replace(flaw, mend), words);
-  return respaced(respaced(text).replace(/(?<![\p{L}\d])[a-z015]{3,11}(?![\p{L}\d])/giu, repairName))
+  return respaced(
+    respaced(text.replace(GARBLED_CENTURY, '0')).replace(/(?<![\p{L}\d])[a-z015]{3,11}(?![\p{L}\d])/giu, repairName),
+  )
     .replace(GARBLED_RSVP, 'RSVP')
     .replace(GARBLED_DAY_NUMBER, toDigits)
     .replace(GARBLED_CLOCK, repairClock);

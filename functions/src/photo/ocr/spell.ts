@@ -16,7 +16,10 @@ interface Beam {
   held: number;
 }
 
+const weightOf = ({ paused, held }: Beam): number => paused + held;
+
 const BEAM_WIDTH = 12;
+const LEAST_ODDS = 1e-5;
 
 /** The model was trained mostly on Chinese, and sees too few spaces. */
 const SPACE_BOOST = 12;
@@ -63,7 +66,8 @@ function advance(beams: Beam[], step: Step, language: Language): Beam[] {
       add(text + character, 'held', (repeats ? paused : paused + held) * chance * language(lastWord(text), character));
     }
   }
-  return [...next.values()].sort((a, b) => b.paused + b.held - a.paused - a.held).slice(0, BEAM_WIDTH);
+  const likeliest = [...next.values()].sort((a, b) => weightOf(b) - weightOf(a)).slice(0, BEAM_WIDTH);
+  return likeliest.filter((beam) => weightOf(beam) >= LEAST_ODDS * weightOf(likeliest[0] ?? beam));
 }
 
 /** The likeliest spellings of a line, best first: a CTC prefix beam search that leans to real words and times. */

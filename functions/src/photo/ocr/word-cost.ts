@@ -6,6 +6,9 @@ const RARITY_COST = 0.4;
 const UNKNOWN_COST = 3;
 const UNKNOWN_LETTER_COST = 0.1;
 const ODDITY_COST = 2;
+/** An unknown word of more letters than this is mostly several words that lost their spaces. */
+const LONG_NAME = 11;
+const GLUED_LETTER_COST = 0.4;
 
 const CLOCK = String.raw`(?:(?:1[0-2]|0?[1-9])(?:[:.][0-5]\d)?[ap]\.?m|(?:2[0-3]|[01]?\d):[0-5]\d)`;
 const ORDINAL = String.raw`(?:[23]?1st|2?2nd|2?3rd|1\dth|[23]0th|2?[4-9]th)`;
@@ -33,17 +36,21 @@ function partCost(part: string, finished: boolean): number {
   if (CLOCK_IN_LETTERS.test(part)) return WORD_COST;
   if (part === '' || (finished ? NUMBER : NUMBER_START).test(part)) return 0;
   const word = part.replace(CONTRACTION, '');
-  const caseCost = USUAL_CASE.test(word) ? 0 : ODDITY_COST;
+  const caseCost = USUAL_CASE.test(word) ? 0 : ODDITY_COST * (word.match(/[a-z][A-Z]/g)?.length ?? 1);
   if (!finished && beginnings.has(word.toLowerCase())) return caseCost;
   const rarity = WORD_RARITY.get(word.toLowerCase());
   if (rarity !== undefined) return caseCost + RARITY_COST * rarity;
   if (CODE.test(word)) return ODDITY_COST;
   if (word.length === 1) return /\w/.test(word) ? UNKNOWN_COST : WORD_COST;
   const mayBeName = /^\p{Lu}\p{L}+$/u.test(word);
-  return caseCost + UNKNOWN_COST + UNKNOWN_LETTER_COST * word.length + (mayBeName ? 0 : ODDITY_COST);
+  const lengthCost =
+    UNKNOWN_LETTER_COST * word.length +
+    (/[.@]/.test(word) ? 0 : GLUED_LETTER_COST * Math.max(0, word.length - LONG_NAME));
+  return caseCost + UNKNOWN_COST + lengthCost + (mayBeName ? 0 : ODDITY_COST);
 }
 
 export const isStrange = (word: string): boolean => wordCost(word, true) >= WORD_COST + UNKNOWN_COST;
+export const isGlued = (word: string): boolean => /^[\p{L},]{13}/u.test(word) && isStrange(word);
 
 /** How unlike English, a time or a date a run of characters is. An unfinished one is judged by what it may become. */
 export function wordCost(word: string, finished: boolean): number {

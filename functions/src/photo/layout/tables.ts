@@ -1,0 +1,185 @@
+import { best, median, usualStep } from '../numbers';
+import {
+  centreX,
+  centreY,
+  gapBelow,
+  inOneColumn,
+  isInLine,
+  merge,
+  nextLeft,
+  nextRight,
+  ofOneSize,
+  overlapAcross,
+  rowsOf,
+  type Run,
+  runsOf,
+  stacksOf,
+  type TextBox,
+  topDown,
+  usualSize,
+  without,
+} from './box';
+import { type Block, isFigures, isMonthHeading, type Phrase, wordCount } from './phrase';
+import { columnsAmong, isLevel, spanned, tableOf } from './table-rows';
+
+const shareOf = <Thing>(things: Thing[], holds: (thing: Thing) => unknown): number =>
+  things.filter(holds).length / Math.max(1, things.length);
+
+const namesDay = (phrase: Phrase): boolean =>
+  phrase.figures.some((figure) => figure !== 'clock') && !isMonthHeading(phrase);
+const isClock = ({ figures }: Phrase): boolean => figures[0] === 'clock';
+
+/** Rows are known by their marks: dates, times, numbers or short labels, straight under one another. */
+function markColumns(phrases: Phrase[]): Run<Phrase>[] {
+  const between = (upper: Phrase, lower: Phrase): Phrase[] =>
+    phrases.filter((other) => centreY(other) > upper.bottom && centreY(other) < lower.top && inOneColumn(other, lower));
+  const figures = [(phrase: Phrase) => namesDay(phrase) && !isClock(phrase), isClock].flatMap((isMark) =>
+    stacksOf(phrases.filter(isMark), (upper, lower) => {
+      const others = between(upper, lower);
+      const isNear =
+        gapBelow(upper, lower) < 12 && others.length <= 2 && others.every((other) => wordCount(other) <= 6);
+      return isNear && ofOneSize(upper, lower, 1.8);
+    }),
+  );
+  const isLabel = (phrase: Phrase): boolean =>
+    wordCount(phrase) <= 3 && /^\p{Lu}\p{L}+(?:\D*| \d\d?)$/u.test(phrase.text);
+  const labels = stacksOf(phrases, (upper, lower) => {
+    if (!isLabel(upper) || !isLabel(lower) || !isInLine(upper, lower) || gapBelow(upper, lower) > 4) return false;
+    const [first, second] = [nextRight(upper, phrases), nextRight(lower, phrases)];
+    return ofOneSize(upper, lower, 1.35) && first !== undefined && second !== undefined && isInLine(first, second);
+  });
+  return [...figures.filter(({ length }) => length >= 2), ...labels.filter(({ length }) => length >= 3)].sort(
+    (a, b) => b.length - a.length || a[0].left - b[0].left,
+  );
+}
+
+/** Its cells start, end or are centred on the marks' rows, and it is no running text. */
+function followsRows(column: Phrase[], marks: Phrase[]): boolean {
+  const cells = runsOf(topDown(column), (upper, lower) => gapBelow(upper, lower) < 0.45);
+  const isOnRow = (cell: Phrase[]): boolean =>
+    marks.some((mark) =>
+      [...cell, merge(cell)].some((box) =>
+        [mark, ...mark.lines].some((line) => Math.abs(centreY(box) - centreY(line)) < 0.4 * line.size),
+      ),
+    );
+  const isProse =
+    column.length > 1.5 * marks.length &&
+    shareOf(column, (line) => /^[a-z]/.test(line.text) && wordCount(line) > 3) > 0.55;
+  const isEven = shareOf(column, ({ size }) => Math.abs(Math.log(size / usualSize(column))) < 0.4) > 0.8;
+  return shareOf(cells, isOnRow) >= 0.65 && isEven && !isProse;
+}
+
+/** A row of short headings, each over one column at most. */
+function headingsOver([first]: Run<Phrase>, columns: TextBox[], phrases: Phrase[]): Phrase[] {
+  // A column of labels may start with its own heading.
+  const limit = isFigures(first) ? first.top : first.bottom;
+  const rows = rowsOf(phrases.filter((phrase) => centreY(phrase) < limit && gapBelow(phrase, first) < 4));
+  const isHeading = (phrase: Phrase): boolean =>
+    wordCount(phrase) <= 4 && ofOneSize(phrase, first, 1.7) && spanned(phrase, columns) <= 1;
+  const headings = rows.filter((row) => row.length >= 3 && shareOf(row, isHeading) > 0.8).reverse();
+  return (
+    best(headings, (row) => (row.includes(first) ? -1 : Number(row.some((cell) => inOneColumn(cell, first))))) ?? []
+  );
+}
+
+/** The columns on either side of the marks, as far as the first that goes its own way. */
+function tiedColumns(marks: Run<Phrase>, phrases: Phrase[]): TextBox[] {
+  const { top, bottom, size } = merge(marks);
+  const beside = phrases.filter((phrase) => phrase.bottom > top + size / 4 && phrase.top < bottom - size / 4);
+  const columns = columnsAmong(
+    beside.filter(
+      (phrase) =>
+        marks.some((mark) => isLevel(phrase, mark)) || (nextRight(phrase, beside) && nextLeft(phrase, beside)),
+    ),
+  );
+  const headings = headingsOver(marks, columns, phrases);
+  const reach = usualStep(headings.map(centreX)) / 2;
+  const isTwoTables = new Set(headings.map(({ text }) => text)).size < headings.length - 1;
+  const members = columns.map((column) =>
+    beside.filter((phrase) => inOneColumn(phrase, column) && spanned(phrase, columns) <= 1),
+  );
+  const own = columns.findIndex(
+    (column) => marks.filter((mark) => inOneColumn(mark, column)).length > marks.length / 2,
+  );
+  const isDated = (index: number): boolean => shareOf(members[index] ?? [], namesDay) > 0.5;
+  const isWords = (index: number): boolean => index in columns && shareOf(members[index] ?? [], isFigures) < 0.5;
+  const isTied = (index: number): boolean => {
+    const column = columns[index];
+    if (!column) return false;
+    if (overlapAcross(column, merge(headings)) > -reach && !isTwoTables) return true;
+    // Two dated lists side by side are two tables.
+    const startsAnother =
+      index > own
+        ? isDated(index) && isWords(index - 1) && isWords(index + 1)
+        : isWords(index) && isDated(index - 1) && isWords(own + 1);
+    const isStray = Math.abs(index - own) > 1 && (members[index]?.length ?? 0) < 0.3 * marks.length;
+    return !(isDated(own) && startsAnother) && !isStray && followsRows(members[index] ?? [], members[own] ?? []);
+  };
+  let [first, last] = [own, own];
+  while (isTied(first - 1)) first--;
+  while (isTied(last + 1)) last++;
+
+  const cells = without(members.slice(first, last + 1).flat(), members[own] ?? []);
+  const filled = marks.filter((mark) => cells.some((cell) => isLevel(cell, mark))).length;
+  const isPanels = (members[own]?.length ?? 0) > 2 * marks.length || (marks.length < 3 && cells.every(isFigures));
+  const isTable = own >= 0 && filled >= 2 && (headings.length > 0 || !isPanels);
+  return isTable ? withHeadings(columns.slice(first, last + 1), isTwoTables ? [] : headings, reach) : [];
+}
+
+/** A heading may be centred over cells that are set left, or have nothing under it. */
+function withHeadings(columns: TextBox[], headings: Phrase[], reach: number): TextBox[] {
+  const isHeaded = (column: TextBox): boolean => headings.some((heading) => overlapAcross(heading, column) > 0);
+  const homeOf = (heading: Phrase): TextBox | undefined =>
+    best(
+      columns.filter(
+        (column) =>
+          overlapAcross(heading, column) > 0 ||
+          (!isHeaded(column) && Math.abs(centreX(column) - centreX(heading)) < reach),
+      ),
+      (column) => overlapAcross(heading, column),
+    );
+  const widened = columns.map((column) => merge([column, ...headings.filter((heading) => homeOf(heading) === column)]));
+  return [...widened, ...headings.filter((heading) => !homeOf(heading))].sort((a, b) => a.left - b.left);
+}
+
+/** The marks' rows, with the headings over them and any rows under them that keep to the same columns. */
+function extentOf(marks: Run<Phrase>, columns: TextBox[], phrases: Phrase[]): Phrase[] {
+  const [span, across] = [merge(marks), merge(columns)];
+  const isOutdented = (phrase: Phrase): boolean =>
+    overlapAcross(phrase, across) > -3 * span.size &&
+    phrase.left < across.left &&
+    isFigures(phrase) &&
+    isMonthHeading(phrase);
+  const rows = rowsOf(
+    phrases.filter((phrase) => overlapAcross(phrase, across) > phrase.size / 4 || isOutdented(phrase)),
+  );
+  const inside = rows.filter((row) =>
+    row.some(({ top, bottom, size }) => bottom > span.top + size / 4 && top < span.bottom - size / 4),
+  );
+  const rowGap = median(marks.slice(1).map((mark, index) => gapBelow(marks[index] ?? mark, mark)));
+  const belongs = (row: Run<Phrase> | undefined, gapTo: (box: TextBox) => number): boolean => {
+    if (!row?.every((phrase) => spanned(phrase, columns) <= 1 && ofOneSize(phrase, span, 1.6))) return false;
+    const gap = gapTo(merge(row));
+    if (row.length > 1) return gap < Math.max(2, 1.3 * rowGap);
+    const isInFirstColumn = row[0].left < (columns[0]?.right ?? 0);
+    return gap < (isInFirstColumn ? Math.min(0.3, rowGap - 0.6) : 0.6);
+  };
+  let [first, last] = [rows.indexOf(inside[0] ?? marks), rows.indexOf(inside.at(-1) ?? marks)];
+  while (belongs(rows[first - 1], (box) => gapBelow(box, merge(rows[first] ?? [])))) first--;
+  while (belongs(rows[last + 1], (box) => gapBelow(merge(rows[last] ?? []), box))) last++;
+  return rows.slice(first, last + 1).flat();
+}
+
+/** Finds rows by a column of marks, and columns by the white strips between cells. */
+export function findTables(phrases: Phrase[]): { tables: Block[]; rest: Phrase[] } {
+  const tables: Block[] = [];
+  let rest = phrases;
+  for (const marks of markColumns(phrases)) {
+    const columns = marks.every((mark) => rest.includes(mark)) ? tiedColumns(marks, rest) : [];
+    if (columns.length < 2) continue;
+    const members = extentOf(marks, columns, rest);
+    tables.push(tableOf(members, marks, columns));
+    rest = without(rest, members);
+  }
+  return { tables, rest };
+}

@@ -1,0 +1,74 @@
+import { gapBelow, ofOneSize, rowsOf, runsOf, widthOf } from './box';
+import { type Cell, figuresIn, hasFigure, isFigures, type Phrase, phraseOf, wordCount } from './phrase';
+
+const BULLET = /^(?:[-*·•▪●>]|\d\d?[.)](?= \D))\s*/;
+const LABEL = /^\p{Lu}[\p{L} ]{1,20}:(?: |$)/u;
+const SENTENCE_END = /[.!?:]["'”’)]?$/;
+/** No line ends like this but for want of room. */
+const UNFINISHED =
+  /(?:[&@/–-]|\b(?:an?|the|of|to|at|on|in|by|and|or|with|for|from|your|our|is|are|be|will|until|between|due|next|this))$/;
+
+const opensWithFigure = ({ text }: Phrase): boolean =>
+  figuresIn(text.replace(BULLET, '').split(/[ :]/, 1).join()).length > 0;
+const hasDate = ({ text }: Phrase): boolean => hasFigure(text, 'date') || (hasFigure(text, 'month') && /\d/.test(text));
+export const isUnfinished = ({ text }: Phrase): boolean =>
+  UNFINISHED.test(/[a-z]|\bA$/.test(text) ? text : text.toLowerCase()) || text.lastIndexOf('(') > text.lastIndexOf(')');
+
+/** The next line's first word would not have fitted on this one. */
+function isFull(line: Phrase, next: Phrase, block: Phrase[]): boolean {
+  const nextWord = (widthOf(next) * (next.text.search(/ |$/) + 2)) / next.text.length;
+  const measure = Math.max(...block.filter((other) => ofOneSize(other, line, 1.25)).map(widthOf));
+  return widthOf(line) + nextWord > 0.97 * measure;
+}
+
+function isOneHeadline(upper: Phrase, lower: Phrase, run: Phrase[], block: Phrase[], usualSize: number): boolean {
+  const isCapitals = ({ text }: Phrase): boolean => !/\p{Ll}/u.test(text);
+  const standsOut = (line: Phrase): boolean =>
+    line.size > 1.2 * usualSize || (isCapitals(line) && wordCount(line) <= 3 && !block.every(isCapitals));
+  const isDisplay = (line: Phrase): boolean =>
+    standsOut(line) && !isFigures(line) && !hasDate(line) && !hasFigure(line.text, 'clock');
+  const words = wordCount(phraseOf([...run, lower]));
+  return isDisplay(upper) && isDisplay(lower) && ofOneSize(upper, lower, 1.35) && words <= 10;
+}
+
+function wrapsOnto(upper: Phrase, lower: Phrase, run: Phrase[], block: Phrase[], usualSize: number): boolean {
+  const entry = phraseOf(run);
+  if ((BULLET.test(lower.text) && !isFigures(lower)) || LABEL.test(lower.text) || !ofOneSize(upper, lower))
+    return false;
+  if (isUnfinished(upper)) return true;
+  if (SENTENCE_END.test(upper.text)) return /^[a-z]/.test(lower.text) && !upper.text.endsWith(':');
+  if (isOneHeadline(upper, lower, run, block, usualSize)) return true;
+  if (/^[a-z]+\b(?![.@]\w)/.test(lower.text) && wordCount(upper) >= 6 && /^[A-Z]/.test(entry.text)) return true;
+  if (wordCount(entry) < 3 || !isFull(upper, lower, block)) return false;
+
+  const isProse = block.slice(block.indexOf(lower)).some(({ text }) => /\w\w[.!?](?: |$)|[,:]$/.test(text));
+  if (/^[a-z]/.test(lower.text)) return !isFigures(upper) && (isProse || !/^[a-z]/.test(entry.text));
+  // In a list whose entries open alike, a line that does not is the rest of the one before.
+  const opensEntry = (line: Phrase): boolean => BULLET.test(line.text) || (opensWithFigure(line) && !isFigures(line));
+  if (opensEntry(entry) && block.filter(opensEntry).length > 1) return !opensEntry(lower);
+  const areDatedEntries = hasDate(entry) && hasDate(lower) && !/[.!?](?: |$)/.test(`${entry.text} ${lower.text}`);
+  const isHeading = run.length === 1 && (wordCount(upper) < 6 || gapBelow(upper, lower) > 0.6);
+  const isSentence = (entry.text.match(/ [a-z]/g) ?? []).length >= 2;
+  return isProse && isSentence && !isHeading && !areDatedEntries;
+}
+
+/** Rejoins the sentences, entries and headlines that the width of a block broke into lines. */
+export function unwrapped(block: Phrase[], usualSize: number): Phrase[] {
+  return runsOf(block, (upper, lower, run) => wrapsOnto(upper, lower, run, block, usualSize)).map(phraseOf);
+}
+
+/** The things written in one cell. Each has one time at most, before its name or after it. */
+export function cellOf(phrases: Phrase[]): Cell {
+  const isTimed = ({ text }: Phrase): boolean => hasFigure(text, 'clock');
+  const groups = runsOf(
+    rowsOf(phrases).map(phraseOf),
+    (upper, lower) => gapBelow(upper, lower) < (isFigures(lower) ? 1.2 : 0.7),
+  );
+  return groups.flatMap((group) => {
+    const carriesOn = (last: Phrase, next: Phrase, entry: Phrase[]): boolean => {
+      if (isUnfinished(last) || !entry.some(isTimed)) return true;
+      return isTimed(group[0]) ? !isTimed(next) : !group.slice(group.indexOf(next)).some(isTimed);
+    };
+    return runsOf(group, carriesOn).map(phraseOf);
+  });
+}
