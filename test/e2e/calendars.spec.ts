@@ -1,5 +1,5 @@
 import { googleEvent, newGoogleAccount } from '@/test/support/google';
-import { TODAY } from '@/test/support/records';
+import { aSeries, TODAY } from '@/test/support/records';
 import { button, expect, group, openApp, openTab, screen, test } from './support/app';
 import { googleSwitch, linkGoogle, openCalendars, syncNow } from './support/calendars';
 
@@ -28,7 +28,7 @@ test('check 5: a shared text is a dashed proposal, and reaches the linked calend
   const proposal = group(page, 'Proposal: Team sync');
   await expect(proposal).toHaveCSS('border-style', 'dashed');
   await expect(proposal).toContainText('Fits');
-  await expect(group(page, 'Stand-up, 09:00–10:00, calendar event, read-only')).toBeVisible();
+  await expect(button(page, 'Stand-up, 09:00–10:00, calendar event, read-only')).toBeVisible();
 
   await openCalendars(page);
   await syncNow(page);
@@ -81,4 +81,27 @@ test('Google’s events take time offline too, a copy waits for the connection, 
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Budget review');
   await backTo(page, 'Today');
   await expect(group(page, 'Today')).toContainText('Piano');
+});
+
+test('a series is one event in Google, and one that is moved there is busy until it is followed', async ({ page }) => {
+  const google = newGoogleAccount();
+  const swim = aSeries('Swim', `${TODAY} 16:00`, 'FREQ=WEEKLY', {
+    place: 'Oak Pool',
+    targetCalendarId: `web:${google.address}`,
+  });
+  await openApp(page, { stored: { items: [swim] } });
+  await linkGoogle(page, google);
+  await expect.poll(() => google.events()).toMatchObject([{ location: 'Oak Pool', recurrence: ['RRULE:FREQ=WEEKLY'] }]);
+
+  const at = (clock) => ({ dateTime: `${TODAY}T${clock}:00Z`, timeZone: 'Europe/London' });
+  await google.changeEvent((await google.events())[0].id, { start: at('18:00'), end: at('19:00') });
+  await syncNow(page);
+  await backTo(page, 'Today');
+  await expect(screen(page)).toContainText('“Swim” was changed in your Google calendar.');
+  await expect(button(page, 'Free 17:00–18:00')).toBeVisible();
+  await button(page, 'Review').click();
+  await button(page, 'Follow it').click();
+  await expect(button(page, /^Free 10:\d\d–18:00$/)).toBeVisible();
+  await expect(button(page, 'Review')).toBeHidden();
+  await copiesIn(google).toEqual([['Swim', `${TODAY}T18:00:00.000Z`]]);
 });

@@ -210,6 +210,14 @@ describe('a copy that was changed in its calendar', () => {
     });
   });
 
+  test('into a repeat that no item could have can be kept beside its item', async () => {
+    await changeThere(dentist, { recurrenceRule: { frequency: 'weekly' }, timeZone: 'UTC' });
+    await app.review('Keep both');
+    expect(app.asked.at(-1).answers[0]).toBe('Keep both');
+    await app.remove(dentist);
+    expect([phone.events.length, app.notices()]).toEqual([1, []]);
+  });
+
   test('in another calendar is not taken for deleted, and gets the edits made before it was followed', async () => {
     await app.add(dentist);
     phone.events[0].calendarId = '2';

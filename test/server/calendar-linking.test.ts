@@ -83,16 +83,22 @@ describe('linking', () => {
 });
 
 describe('a link’s life', () => {
-  test('it survives a sign-in, and the link that it displaces is revoked', async () => {
+  test('it survives a sign-in', async () => {
+    const guest = await newGuest();
+    const google = await linkCalendar(guest);
+    expect(await linkedAddress(await signIn(undefined, guest))).toBe(google.address);
+  });
+
+  test('a guest’s link to another Google account gives way to the account’s own, and is revoked', async () => {
     const account = await signIn();
     const older = await linkCalendar(account);
     const guest = await newGuest();
     const newer = await linkCalendar(guest);
 
-    expect(await linkedAddress(await signIn(account.email, guest))).toBe(newer.address);
+    expect(await linkedAddress(await signIn(account.email, guest))).toBe(older.address);
     expect((await linkDoc(guest).get()).exists).toBe(false);
     await revokeUnusedCalendarLinks.run({});
-    expect([await older.isGranted(), await newer.isGranted()]).toEqual([false, true]);
+    expect([await older.isGranted(), await newer.isGranted()]).toEqual([true, false]);
   });
 
   test('an expired access token is renewed once and kept', async () => {

@@ -57,11 +57,16 @@ export async function deleteCalendarLink(uid: string): Promise<void> {
   await revoke(await db.runTransaction((transaction) => replaceLink(transaction, uid)));
 }
 
-/** Hands a guest's calendar link to the account that they signed in to. Safe to repeat. */
+/**
+ * Hands a guest's calendar link to the account that they signed in to, unless that would cut its other devices off
+ * from another Google account. Safe to repeat.
+ */
 export async function moveCalendarLink(fromUid: string, toUid: string): Promise<void> {
   await db.runTransaction(async (transaction) => {
     const link = (await transaction.get(links.doc(fromUid))).data();
     if (!link) return;
+    const held = (await transaction.get(links.doc(toUid))).data();
+    if (held && held.account !== link.account) return void (await replaceLink(transaction, fromUid));
     await replaceLink(transaction, toUid, link);
     transaction.delete(links.doc(fromUid));
   });

@@ -13,6 +13,7 @@ import { dismissNotice, showNotice, useNoticeStore } from '../../notice-store';
 import { currentPlan } from '../../plan/plan-store';
 import { save, saveWithUndo } from '../../plan/save';
 import { ask } from '../../question-store';
+import { findCalendar } from '../links-store';
 import { calendarName, quoted } from './copy-notices';
 import { driftOf, forgetDrift, useDriftsStore } from './drifts-store';
 import { queueJobs } from './outbox';
@@ -20,8 +21,11 @@ import { syncLink } from './rounds';
 
 const NOTICE_ID = 'calendar-drifts';
 
-const headline = (item: Item, drift: Drift): string =>
-  `${quoted(item.title)} ${describeDrift(item, drift, calendarName(drift.calendarId))}`;
+function headline(item: Item, drift: Drift): string {
+  // Google names a person's own calendar by their address.
+  const isOwnAtGoogle = kindOf(drift.calendarId) === 'web' && findCalendar(drift.calendarId)?.isPrimary;
+  return `${quoted(item.title)} ${describeDrift(item, drift, isOwnAtGoogle ? 'your Google calendar' : calendarName(drift.calendarId))}`;
+}
 
 /** Has the copy written afresh from its item, in place of all that the calendar made of it. */
 async function rewrite({ itemId, calendarId, seen }: Drift): Promise<void> {
@@ -69,14 +73,12 @@ const ANSWERS = {
 export async function reviewDrift(itemId: string): Promise<boolean> {
   const [item, drift] = [currentPlan().find('items', itemId), driftOf(itemId)];
   if (!item || !drift) return true;
-  const { wording, zone } = useClockStore.getState();
-  const canFollow = followCopy(currentPlan(), drift, zone, newId) !== null;
+  const clock = useClockStore.getState();
+  const canFollow = followCopy(currentPlan(), drift, clock.zone, newId) !== null;
   const answer = await ask({
     title: headline(item, drift),
-    message: canFollow
-      ? 'Follow it to change your plan too, or put the calendar back as your plan has it.'
-      : 'An item can’t repeat like that. Keep the item and the event apart, or put the calendar back as your plan has it.',
-    lines: describeDifferences(item, drift, wording, zone),
+    message: canFollow ? 'Should your plan follow?' : 'An item can’t repeat like that.',
+    lines: describeDifferences(item, drift, clock),
     answers: [canFollow ? 'Follow it' : 'Keep both', 'Put it back', 'Not now'],
   });
   if (!answer || answer === 'Not now' || !(await ANSWERS[answer](item, drift))) return false;

@@ -112,13 +112,13 @@ async function finishRounds(kind: LinkKind): Promise<void> {
 
 export async function startRounds(): Promise<Stop> {
   const [, closeOutbox] = await Promise.all([openEventCache(), openOutbox()]);
-  const syncWhere = (isDue: (rounds: Rounds) => boolean): void => {
-    for (const kind of linkedKinds()) if (isDue(ROUNDS[kind])) void syncLink(kind);
+  const syncDue = ({ now }: { now: Instant }): void => {
+    for (const kind of linkedKinds()) if (ROUNDS[kind].dueAt <= now) void syncLink(kind);
   };
   return inOrder(
     onReturnToApp(syncAll),
-    onReconnect(() => syncWhere(({ failures }) => failures > 0)),
-    useClockStore.subscribe(({ now }) => syncWhere(({ dueAt }) => dueAt <= now)),
+    onReconnect(syncAll),
+    useClockStore.subscribe(syncDue),
     useFarMonthsStore.subscribe(drawEvents),
     useActivityStore.subscribe(
       (now, before) => LINK_KINDS.some((kind) => now[kind].error !== before[kind].error) && drawEvents(),
