@@ -81,7 +81,7 @@ export const SIZE = {
   checkbox: 22,
   target: 44,
   tabBar: 56,
-  floatingButton: 60,
+  roundButton: 34,
   timeGutter: 62,
   dialog: 400,
   column: 680,

@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { type Edge, SafeAreaView } from 'react-native-safe-area-context';
-import { RADIUS, SHADOW, SIZE, SPACE } from '@/constants/theme';
+import { SIZE, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
-import { closeScreen, openTab } from '@/services/navigation';
+import { closeScreen } from '@/services/navigation';
 import { useFirstOpenStore } from '@/stores/first-open-store';
 import { dismissNotice, useNoticeStore } from '@/stores/notice-store';
 import { Banner } from './banner';
@@ -24,7 +24,6 @@ interface Props {
   scrollRef?: Ref<ScrollView>;
   /** Uses the whole of a wide window, not one column. */
   isWide?: boolean;
-  hasCaptureButton?: boolean;
   /** For a form, where Undo would seem to be about the typing. */
   hidesUndo?: boolean;
   /** Stays at the bottom, above the keyboard. */
@@ -33,16 +32,7 @@ interface Props {
 }
 
 /** The desk that pages lie on. The screen in front also shows the notices, Undo and any question. */
-export function Screen({
-  title,
-  scrolls = true,
-  scrollRef,
-  isWide,
-  hasCaptureButton,
-  hidesUndo,
-  footer,
-  children,
-}: Props): ReactNode {
+export function Screen({ title, scrolls = true, scrollRef, isWide, hidesUndo, footer, children }: Props): ReactNode {
   const styles = useStyles();
   const isFocused = useIsFocused();
   const isFirstOpen = useFirstOpenStore((state) => state.isFirstOpen);
@@ -61,28 +51,17 @@ export function Screen({
           ) : null}
           {isFocused && <Notices />}
         </View>
-        <View style={layout.fill}>
-          {scrolls ? (
-            <ScrollView
-              ref={scrollRef}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[column, styles.pages, hasCaptureButton && styles.clearOfButton]}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[column, styles.fixed]}>{children}</View>
-          )}
-          {hasCaptureButton && (
-            <IconButton
-              icon="edit-3"
-              color="onAccent"
-              label="Note something"
-              onPress={() => openTab('Capture')}
-              style={styles.captureButton}
-            />
-          )}
-        </View>
+        {scrolls ? (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column, styles.pages]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[column, styles.fixed]}>{children}</View>
+        )}
         <View style={column}>
           {isFocused && !hidesUndo && <UndoBar />}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
@@ -110,16 +89,5 @@ const useStyles = themedStyles(({ colors }) => ({
   notice: { marginTop: SPACE.sm },
   pages: { gap: SPACE.pageGap, paddingVertical: SPACE.md },
   fixed: { flex: 1, gap: SPACE.sm, paddingVertical: SPACE.sm },
-  clearOfButton: { paddingBottom: SIZE.floatingButton + 2 * SPACE.lg },
   footer: { gap: SPACE.sm, paddingVertical: SPACE.sm },
-  captureButton: {
-    position: 'absolute',
-    right: SPACE.lg,
-    bottom: SPACE.lg,
-    width: SIZE.floatingButton,
-    height: SIZE.floatingButton,
-    borderRadius: RADIUS.round,
-    backgroundColor: colors.accent,
-    boxShadow: SHADOW.floating,
-  },
 }));

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { SIZE, SPACE, TYPE } from '@/constants/theme';
+import { RADIUS, SIZE, SPACE, TYPE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 import { openTab, type TabRoutes } from '@/services/navigation';
 import { Icon, type IconName } from './icon';
@@ -33,13 +33,17 @@ export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
 function Tab({ name, isSelected }: { name: keyof TabRoutes; isSelected: boolean }): ReactNode {
   const styles = useStyles();
   const ink = isSelected ? 'tint' : 'muted';
+  // The round button lives here, where it can cover nothing.
+  const isRound = name === 'Capture';
   const open = (): void => {
     if (Platform.OS !== 'web') void selectionAsync();
     openTab(name);
   };
   return (
     <Tappable role="tab" aria-selected={isSelected} onPress={open} style={[styles.tab, isSelected && styles.selected]}>
-      <Icon name={ICONS[name]} color={ink} />
+      <View style={[styles.icon, isRound && styles.round]}>
+        <Icon name={ICONS[name]} color={isRound ? 'onAccent' : ink} size={isRound ? SIZE.icon - SPACE.xs : undefined} />
+      </View>
       <Text color={ink} numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
         {name}
       </Text>
@@ -54,10 +58,11 @@ const useStyles = themedStyles(({ colors }) => ({
     flex: 1,
     minHeight: SIZE.tabBar,
     alignItems: 'center',
-    gap: SPACE.hair,
     borderTopWidth: SIZE.boldLine,
     borderTopColor: colors.page,
   },
+  icon: { width: SIZE.roundButton, height: SIZE.roundButton, alignItems: 'center', justifyContent: 'center' },
+  round: { borderRadius: RADIUS.round, backgroundColor: colors.accent },
   selected: { borderTopColor: colors.tint },
   // Five labels share the width, so they keep their size at every text setting.
   label: TYPE.caption,
