@@ -114,6 +114,18 @@ test('the 60 that ring soonest are chosen, however long their notice', () => {
   );
 });
 
+test('one occurrence’s long notice is found beyond the 60 nearer ones', () => {
+  const items = ['08:00', '12:00', '16:00', '20:00'].map((clock) =>
+    aSeries('Pill', `${TODAY} ${clock}`, 'FREQ=DAILY', { reminderOffsetMin: 0 }),
+  );
+  const own = aRecord({
+    id: `${items[0].id}_2027-02-10`,
+    status: 'planned',
+    changes: { reminderOffsetMin: LIMITS.maxReminderMin },
+  });
+  expect(remindersOf({ items, occurrences: [own] })).toContainEqual(expect.objectContaining({ id: own.id }));
+});
+
 test('a reminder that is due is about to ring only while its item still wants it', () => {
   const item = anItem('Dentist', `${TODAY} 10:15`, { reminderOffsetMin: 15 });
   const due = { id: item.id, at: NOW };

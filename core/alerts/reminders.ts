@@ -2,17 +2,15 @@ import { LIMITS } from '../model/limits';
 import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
 import { periodOf, periodOfDay } from '../schedule/period';
-import { DAY_MS } from '../time/clock';
-import { type Day, daysFrom } from '../time/day';
+import { DAY_MS, MINUTE_MS } from '../time/clock';
+import { type Day, daysBetween, daysFrom } from '../time/day';
 import { type TimeHabits, type TimeWording, timeWording } from '../time/wording';
 import { dayOf, type Instant, type Zone } from '../time/zone';
-import { daysOfNotice, nextRing, type RingTimes, ringTimesOf } from './ring-time';
+import { nextRing, type RingTimes, ringTimesOf } from './ring-time';
 
 /** iOS keeps 64 pending notifications and drops the rest. */
 const MAX_REMINDERS = 60;
 const MAX_PREP_LINES = 3;
-/** The longest notice, with a day to spare for zones and clock changes. */
-const NOTICE_DAYS = daysOfNotice(LIMITS.maxReminderMin) + 1;
 
 export interface Reminder {
   /** The item's id. */
@@ -71,6 +69,12 @@ function wantedOn(plan: Plan, day: Day, zone: Zone): Wanted[] {
     .filter(({ times }) => start <= times.latest && times.latest < end);
 }
 
+/** Nothing after this day rings by an instant. It has a day to spare for clock changes. */
+function lastDayRingingBy(plan: Plan, instant: Instant, zone: Zone): Day {
+  const dayAfter = (minutes: number): Day => dayOf(instant + minutes * MINUTE_MS + DAY_MS, zone);
+  return dayAfter(plan.longestNotice(dayOf(instant, zone), dayAfter(LIMITS.maxReminderMin)));
+}
+
 /** The next reminders to ring, soonest first. */
 export function nearestReminders(
   plan: Plan,
@@ -80,9 +84,10 @@ export function nearestReminders(
 ): Reminder[] {
   const { zone } = habits;
   let nearest: (Wanted & { at: Instant })[] = [];
+  let lastDay: Day | undefined;
   for (const day of plan.daysWithItems(dayOf(now, zone), zone)) {
     const cutOff = nearest[MAX_REMINDERS - 1]?.at ?? Infinity;
-    if (Date.parse(day) - NOTICE_DAYS * DAY_MS > cutOff) break;
+    if (cutOff < Infinity && day > (lastDay ??= lastDayRingingBy(plan, cutOff, zone))) break;
     const sooner = wantedOn(plan, day, zone).flatMap(({ item, times }) => {
       const at = nextRing(item.id, times, now, rung);
       return at !== null && at < cutOff ? { item, times, at } : [];
@@ -95,7 +100,8 @@ export function nearestReminders(
 
 /** The reminders whose moment has passed, though their items are still to come. */
 export function passedReminders(plan: Plan, now: Instant, zone: Zone): Pick<Reminder, 'id' | 'at'>[] {
-  return daysFrom(dayOf(now, zone), NOTICE_DAYS)
+  const today = dayOf(now, zone);
+  return daysFrom(today, daysBetween(today, lastDayRingingBy(plan, now, zone)) + 1)
     .flatMap((day) => wantedOn(plan, day, zone))
     .filter(({ times }) => times.due <= now && now < times.latest)
     .map(({ item, times }) => ({ id: item.id, at: times.due }));

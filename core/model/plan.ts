@@ -13,10 +13,12 @@ export interface Plan {
    * occurrences. All-day first, then by start, then untimed.
    */
   itemsOn(day: Day, zone: Zone): Item[];
-  /** The days from `first` on that have items, in order. Series count for a little over a year ahead. */
-  daysWithItems(first: Day, zone: Zone): Iterable<Day>;
+  /** The days from `first` on that have items, in order. Past the horizon, of 400 days, a series counts once more. */
+  daysWithItems(first: Day, zone: Zone, horizonDays?: number): Iterable<Day>;
   /** Unticked tasks of the days before, latest first. Of a series, only its latest occurrence counts. */
   openTasksBefore(day: Day, zone: Zone): Iterable<Item>;
+  /** No reminder of an item on these days rings more minutes than this before it. */
+  longestNotice(first: Day, last: Day): number;
   /** The series, proposed ones too, that have not ended before a day. */
   seriesFrom(day: Day): Series[];
   /** The records of a series' single occurrences, and of their prep. */

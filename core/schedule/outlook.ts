@@ -9,6 +9,8 @@ import type { Diary, DiaryEvent } from './diary';
 import { type Period, periodOf } from './period';
 
 const EVENT_DAYS_AHEAD = 90;
+/** Only a series' next occurrence is wanted, or if that is ticked, one soon after. */
+const SERIES_DAYS_AHEAD = 35;
 
 /** What is listed on a day: an item, or a linked calendar's event. */
 export type Listed = Item | DiaryEvent;
@@ -63,7 +65,7 @@ function daysAhead(plan: Plan, diary: Diary, first: Day): Iterable<Day> {
     const last = shiftDay(first, EVENT_DAYS_AHEAD);
     for (let day = first; day < last; day = shiftDay(day, 1)) if (diary.eventsOn(day).length > 0) yield day;
   }
-  return mergeSorted(plan.daysWithItems(first, diary.zone), daysWithEvents());
+  return mergeSorted(plan.daysWithItems(first, diary.zone, SERIES_DAYS_AHEAD), daysWithEvents());
 }
 
 /** A free or declined event asks nothing of the user. */

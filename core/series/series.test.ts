@@ -93,7 +93,7 @@ describe('a series', () => {
   test('with no end is there in thirty years, and a search through it ends', () => {
     const { store } = piano('FREQ=WEEKLY');
     expect(store.plan.itemsOn('2057-01-08', ZONE)).toMatchObject([{ title: 'Piano' }]);
-    expect([...store.plan.daysWithItems('2027-01-07', ZONE)]).toHaveLength(57);
+    expect([...store.plan.daysWithItems('2027-01-07', ZONE)]).toHaveLength(58);
   });
 
   test('has a tick and prep of its own for each occurrence', () => {
@@ -198,6 +198,7 @@ test('what begins years ahead is found, beside an endless series', () => {
   expect([...editablePlan({ items }).plan.daysWithItems('2027-01-07', ZONE)]).toEqual([
     '2027-02-03',
     '2028-02-03',
+    '2029-02-03',
     '2030-05-01',
     '2030-05-02',
   ]);

@@ -3,7 +3,7 @@ import type { Item, Occurrence } from '@/core/model/records';
 import { idOnDay, originalDayOf, seriesIdOf } from '@/core/series/ids';
 import { daysOfSeries, isSeries, lastingOccurrenceOn, type Series } from '@/core/series/occurrences';
 import { clockToMinutes, DAY_MINUTES } from '@/core/time/clock';
-import { type Day, daysBetween, shiftDay } from '@/core/time/day';
+import { type Day, daysBetween, daysFrom, shiftDay } from '@/core/time/day';
 import type { Zone } from '@/core/time/zone';
 import type { RecordIndex } from './record-index';
 import { SHELF } from './shelves';
@@ -11,7 +11,7 @@ import { SHELF } from './shelves';
 /** Two zones' dates differ by at most this much. */
 const ZONE_DAYS = 2;
 const CLOCK_CHANGE_MIN = 60;
-/** Far enough to reach a yearly series' next day, and an end to any search through an endless one. */
+/** An end to any search through an endless series. */
 const HORIZON_DAYS = 400;
 
 interface Lasting {
@@ -19,6 +19,12 @@ interface Lasting {
   spans: Item[];
   /** Occurrences that can't be found by their original day: those that moved, or became tasks. */
   apart: Map<string, Occurrence>;
+}
+
+const monthAfter = (month: string): string => shiftDay(`${month}-28`, 4).slice(0, 7);
+
+function* monthsBetween(first: Day, last: Day): Iterable<string> {
+  for (let month = first.slice(0, 7); month < last; month = monthAfter(month)) yield month;
 }
 
 /** The days around its own that an occurrence may touch in a zone, as offsets. */
@@ -49,16 +55,18 @@ export class LastingItems {
     return (this.monthIn(zone)(day.slice(0, 7)).get(day) ?? []).flatMap(({ find }) => find() ?? []);
   }
 
-  /** In order, the days that something may touch. Past the horizon, only the months in which something begins count. */
-  *daysFrom(first: Day, zone: Zone): Iterable<Day> {
-    const horizon = shiftDay(first, HORIZON_DAYS);
-    const daysIn = (month: string): Day[] => [...this.monthIn(zone)(month).keys()].sort();
-    for (let month = first.slice(0, 7); month < horizon; month = shiftDay(`${month}-28`, 4).slice(0, 7))
-      yield* daysIn(month).filter((day) => first <= day && day < horizon);
-    const { series, spans, apart } = this.from(horizon);
-    const later = [...series, ...spans, ...Array.from(apart.values(), ({ changes }) => changes)];
-    for (const month of new Set(later.flatMap(({ date = '' }) => (date < horizon ? [] : date.slice(0, 7))).sort()))
-      yield* daysIn(month).filter((day) => day >= horizon);
+  /** In order, the days that something may touch. Past the horizon, a series counts only once more. */
+  *daysFrom(first: Day, zone: Zone, horizonDays = HORIZON_DAYS): Iterable<Day> {
+    const horizon = shiftDay(first, horizonDays);
+    for (const month of monthsBetween(first, horizon))
+      yield* [...this.monthIn(zone)(month).keys()].filter((day) => first <= day && day < horizon).sort();
+    const { series, spans, apart } = this.from(shiftDay(horizon, -ZONE_DAYS - 1));
+    const next = series.map((one) => ({ date: this.firstKept(one, shiftDay(horizon, -reachOf(one, zone)[1])) }));
+    const later = [...next, ...spans, ...Array.from(apart.values(), ({ changes }) => changes)].flatMap((item) => {
+      const [from, to] = item.date ? boundsOf({ ...item, date: item.date }) : [];
+      return from && to ? daysFrom(from, daysBetween(from, to) + 1) : [];
+    });
+    yield* [...new Set(later)].filter((day) => day >= horizon).sort();
   }
 
   /** The spans and single occurrences that are tasks, and of each series that is one, its latest before the day. */
@@ -74,12 +82,27 @@ export class LastingItems {
     return [...new Set([...spans, ...latest, ...single])].filter(({ kind }) => kind === 'task');
   }
 
+  /** The records behind whatever may touch some days, with no series expanded. */
+  storedFor(first: Day, last: Day): Partial<Item>[] {
+    const from = shiftDay(first, -ZONE_DAYS - 1);
+    const { series, spans } = this.from(from);
+    const own = [...monthsBetween(from, shiftDay(last, ZONE_DAYS))].flatMap((month) => [
+      ...this.ownRecordsIn(month).values(),
+    ]);
+    return [...series, ...spans, ...own.map(({ changes }) => changes)];
+  }
+
   occurrence(id: string): Item | undefined {
     const day = originalDayOf(id);
     const entry = this.index.find('items', seriesIdOf(id));
     if (!day || entry?.collection !== 'items' || entry.record.deletedAt !== null) return undefined;
     const series = entry.record;
     return isSeries(series) && daysOfSeries(series).has(day) ? this.occurrenceOn(series, day) : undefined;
+  }
+
+  private firstKept(series: Series, from: Day): Day | undefined {
+    const day = daysOfSeries(series).firstFrom(from);
+    return !day || this.occurrenceOn(series, day) ? day : this.firstKept(series, shiftDay(day, 1));
   }
 
   private occurrenceOn(series: Series, day: Day): Item | undefined {
@@ -113,7 +136,7 @@ export class LastingItems {
   private readonly monthIn = memoise((zone: Zone) =>
     memoise((month: string) => {
       const first = `${month}-01`;
-      const last = shiftDay(`${shiftDay(first, 31).slice(0, 7)}-01`, -1);
+      const last = shiftDay(`${monthAfter(month)}-01`, -1);
       const { series, spans, apart } = this.from(shiftDay(first, -ZONE_DAYS - 1));
       const finders: { day: Day; find: () => Item | undefined }[] = [];
       const file = (from: Day, to: Day, find: () => Item | undefined): void => {

@@ -63,6 +63,13 @@ export function viewOf(index: RecordIndex): Plan {
     yield* waiting;
   }
 
+  function longestNotice(first: Day, last: Day): number {
+    const items = lasting.storedFor(first, last);
+    for (let monday = mondayOf(shiftDay(first, -1)); monday <= shiftDay(last, 1); monday = shiftDay(monday, 7))
+      items.push(...singlesInWeek(monday));
+    return items.reduce((longest, { reminderOffsetMin }) => Math.max(longest, reminderOffsetMin ?? 0), 0);
+  }
+
   function prepsOf(itemId: string): Prep[] {
     const own = index.recordsOn('preps', SHELF.preps(itemId)).filter((prep) => prep.itemId === itemId);
     const day = originalDayOf(itemId);
@@ -78,11 +85,12 @@ export function viewOf(index: RecordIndex): Plan {
       return record?.deletedAt === null ? (record as LiveRecord<C>) : undefined;
     },
     itemsOn: (day, zone) => itemsInZone(zone)(day),
-    *daysWithItems(first, zone) {
-      for (const day of mergeSorted(daysOfShelvedWeeks(first), lasting.daysFrom(first, zone)))
+    *daysWithItems(first, zone, horizonDays) {
+      for (const day of mergeSorted(daysOfShelvedWeeks(first), lasting.daysFrom(first, zone, horizonDays)))
         if (itemsInZone(zone)(day).length > 0) yield day;
     },
     openTasksBefore,
+    longestNotice,
     seriesFrom: (day) => lasting.seriesFrom(day),
     recordsUnder(seriesId) {
       const isUnder = (id: string): boolean => id !== seriesId && seriesIdOf(id) === seriesId;
