@@ -10,7 +10,7 @@ import { themedStyles } from '@/hooks/use-theme';
 import { Field } from '../ui/field';
 import { Column, Row } from '../ui/layout';
 import { NumberInWords } from '../ui/number-in-words';
-import { Picker } from '../ui/picker';
+import { Picker, type PickerProps } from '../ui/picker';
 import { SwitchRow } from '../ui/rows';
 import { Text } from '../ui/text';
 import { errorProps, type FormProps } from './form-props';
@@ -29,13 +29,9 @@ export function WhenFields(props: FormProps): ReactNode {
         label={isUnscheduled ? `${wording.day(date)}, not yet scheduled` : `Starts ${inSentence(wording.day(date))}`}
       >
         <Row wrap>
-          <View style={styles.picker}>
-            <Picker mode="date" label="Date" value={date} onChange={(day) => onChange(onDate(form, day))} />
-          </View>
+          <HalfPicker mode="date" label="Date" value={date} onChange={(day) => onChange(onDate(form, day))} />
           {!allDay && (
-            <View style={styles.picker}>
-              <Picker mode="time" label="Start time" value={start} onChange={(clock) => onChange({ start: clock })} />
-            </View>
+            <HalfPicker mode="time" label="Start time" value={start} onChange={(clock) => onChange({ start: clock })} />
           )}
         </Row>
       </Field>
@@ -44,23 +40,19 @@ export function WhenFields(props: FormProps): ReactNode {
         {...errorProps(props, 'span')}
       >
         <Row wrap>
-          <View style={styles.picker}>
-            <Picker
-              mode="date"
-              label="Last day"
-              value={end.day}
-              onChange={(day) => onChange(lastingUntil(form, day, zone))}
-            />
-          </View>
+          <HalfPicker
+            mode="date"
+            label="Last day"
+            value={end.day}
+            onChange={(day) => onChange(lastingUntil(form, day, zone))}
+          />
           {!allDay && (
-            <View style={styles.picker}>
-              <Picker
-                mode="time"
-                label="End time"
-                value={end.clock}
-                onChange={(clock) => onChange(endingAt(form, clock, zone))}
-              />
-            </View>
+            <HalfPicker
+              mode="time"
+              label="End time"
+              value={end.clock}
+              onChange={(clock) => onChange(endingAt(form, clock, zone))}
+            />
           )}
         </Row>
       </Field>
@@ -82,6 +74,15 @@ export function WhenFields(props: FormProps): ReactNode {
         </View>
       </Field>
     </Column>
+  );
+}
+
+/** Two lie side by side where the text leaves room. */
+function HalfPicker(props: PickerProps): ReactNode {
+  return (
+    <View style={useStyles().picker}>
+      <Picker {...props} />
+    </View>
   );
 }
 

@@ -35,12 +35,12 @@ export function LooseLines({ day }: { day: Day }): ReactNode {
     <ScrollView ref={tray} style={[styles.tray, swipeable]} persistentScrollbar>
       <View ref={lines} collapsable={false} style={styles.lines}>
         {events.map((event) => (
-          <EventLine key={event.key} event={event} hasGutter={false} />
+          <EventLine key={event.key} event={event} day={day} hasGutter={false} />
         ))}
         {planned
           .filter(({ allDay }) => allDay)
           .map((item) => (
-            <ItemLine key={item.id} item={item} hasGutter={false} />
+            <ItemLine key={item.id} item={item} day={day} hasGutter={false} />
           ))}
         {untimed.length > 0 && (
           <View role="group" aria-label="Not yet scheduled">

@@ -6,6 +6,7 @@ import { Dialog } from './dialog';
 import { Icon, type IconName } from './icon';
 import { layout } from './layout';
 import { Line } from './page';
+import { Detail } from './rows';
 import { Tappable } from './tappable';
 import { Text } from './text';
 
@@ -30,11 +31,7 @@ export function ChoiceRow({ icon, label, value, detail, onPress }: RowProps): Re
               {value}
             </Text>
           </View>
-          {detail ? (
-            <Text variant="small" color="muted">
-              {detail}
-            </Text>
-          ) : null}
+          <Detail text={detail} />
         </View>
         <Icon name="chevron-right" color="muted" size={SIZE.smallIcon} />
       </Tappable>

@@ -13,15 +13,19 @@ interface RowWords {
   detail?: string;
 }
 
+export function Detail({ text }: { text?: string }): ReactNode {
+  return text ? (
+    <Text variant="small" color="muted">
+      {text}
+    </Text>
+  ) : null;
+}
+
 export function Words({ label, detail }: RowWords): ReactNode {
   return (
     <View style={layout.fill}>
       <Text>{label}</Text>
-      {detail ? (
-        <Text variant="small" color="muted">
-          {detail}
-        </Text>
-      ) : null}
+      <Detail text={detail} />
     </View>
   );
 }
