@@ -1,11 +1,11 @@
 import { type FunctionComponent, lazy, type ReactNode, useState } from 'react';
 import { loadCalendar } from '@/components/month/load-calendar';
-import { loadReader } from '@/stores/capture/reader-store';
+import { warmUpReader } from '@/stores/capture/reader-store';
 
 const FIRST_LOAD_AFTER_MS = 300;
 const PAUSE_BETWEEN_LOADS_MS = 50;
 
-const loads: (() => Promise<unknown>)[] = [loadReader];
+const loads: (() => Promise<unknown>)[] = [warmUpReader];
 
 /** A screen that stays out of the first paint. Once loaded it shows at once, where `lazy` alone would flash blank. */
 function later<Props extends object>(

@@ -5,6 +5,7 @@ import { type ReactNode, useEffect } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Mishap, MishapBoundary } from '@/components/ui/mishap';
 import { SecondTapShield } from '@/components/ui/second-tap-shield';
+import { useInboxForArrivals } from '@/hooks/use-inbox';
 import { ThemeContext, useChosenTheme } from '@/hooks/use-theme';
 import { navigationRef, openWaitingScreens } from '@/services/navigation';
 import { useLaunchStore } from '@/stores/features';
@@ -34,6 +35,7 @@ export function Root(): ReactNode {
     if (stage !== 'opening') SplashScreen.hide();
     if (stage === 'open') void loadTheRest();
   }, [stage]);
+  useInboxForArrivals();
 
   return (
     <ThemeContext value={theme}>

@@ -1,27 +1,30 @@
 import { startTransition, useEffect, useState } from 'react';
-import { type Draft, EMPTY_DRAFT } from '@/core/capture/draft';
-import type { Preview } from '@/core/capture/preview';
-import { LIMITS } from '@/core/model/limits';
+import { type Draft, EMPTY_DRAFT, isKeystroke } from '@/core/capture/draft/draft';
+import type { DraftReading } from '@/core/capture/draft/read-draft';
+import { matchReading } from '@/core/capture/matching/match';
+import { type Preview, previewOf, type PreviewRow } from '@/core/capture/preview';
+import type { Surroundings } from '@/core/capture/surroundings';
+import { logError } from '@/services/log';
 import { useDraftStore } from '@/stores/capture/draft-store';
-import { loadReader, previewDraft, useReaderStore } from '@/stores/capture/reader-store';
+import { readOnDevice } from '@/stores/capture/reader-store';
 import { useClockStore } from '@/stores/clock-store';
 import { showNotice } from '@/stores/notice-store';
-import { useDiary } from './use-plan';
+import { useNow, useToday } from './use-clock';
+import { useDiary, usePlan } from './use-plan';
 
-const LONG_TEXT_CHARS = 8000;
-const TYPING_PAUSE_MS = 250;
-
-const NOTHING_READ: Preview = {
-  draft: EMPTY_DRAFT,
-  parser: 'on_device_local',
-  pastLimit: null,
-  rows: [],
-  leftovers: [],
-};
+/** Up to this length, a text is read between two keystrokes. */
+const SHORT_TEXT_CHARS = 300;
+const PAUSE_MS = { least: 300, most: 1200, perChar: 0.03 };
 
 const draftStore = useDraftStore;
 
-function reportMissingReader(): void {
+export interface ShownPreview extends Preview {
+  /** Its rows before any correction. */
+  asRead: PreviewRow[];
+}
+
+function reportMissingReader(error: unknown): void {
+  logError('reading the draft', error);
   showNotice({
     id: 'reader',
     tone: 'warning',
@@ -29,17 +32,17 @@ function reportMissingReader(): void {
   });
 }
 
-/** The draft as it is typed; a long one only at each pause, so that typing never waits for the reader. */
-function useDraftToRead(): Draft {
+/** The draft as it changes. While a long one is typed in, only at each pause, so typing never waits for the reader. */
+export function useDraftAtPauses(): Draft {
   const [draft, setDraft] = useState(draftStore.getState);
   useEffect(() => {
     let pause: ReturnType<typeof setTimeout> | undefined;
-    const unsubscribe = draftStore.subscribe((next) => {
+    const unsubscribe = draftStore.subscribe((next, last) => {
       clearTimeout(pause);
-      const isLong = next.text.length > LONG_TEXT_CHARS && next.text.length <= LIMITS.captureChars;
-      const read = (): void => startTransition(() => setDraft(next));
-      if (isLong) pause = setTimeout(read, TYPING_PAUSE_MS);
-      else read();
+      const { length } = next.text;
+      if (!isKeystroke(last, next)) return setDraft(next);
+      if (length <= SHORT_TEXT_CHARS) return startTransition(() => setDraft(next));
+      pause = setTimeout(() => setDraft(next), Math.min(PAUSE_MS.least + length * PAUSE_MS.perChar, PAUSE_MS.most));
     });
     return () => {
       clearTimeout(pause);
@@ -49,13 +52,39 @@ function useDraftToRead(): Draft {
   return draft;
 }
 
-export function usePreview(): Preview {
-  const draft = useDraftToRead();
-  const diary = useDiary();
-  const { now, zone, locale } = useClockStore();
-  const reader = useReaderStore((state) => state.reader);
+export function useSurroundings(): Surroundings {
+  return { plan: usePlan(), diary: useDiary(), now: useNow(), today: useToday() };
+}
+
+/** The last draft that was read, with its reading. */
+function useReading(draft: Draft): { draft: Draft; read: DraftReading } | null {
+  const [done, setDone] = useState<{ draft: Draft; read: DraftReading } | null>(null);
+  const region = useClockStore(({ today, zone, locale }) => `${today} ${zone} ${locale}`);
+  const isEmpty = draft.text.trim() === '';
+  if (isEmpty && done) setDone(null);
   useEffect(() => {
-    if (!reader) loadReader().catch(reportMissingReader);
-  }, [reader, draft]);
-  return reader && draft.text ? previewDraft(draft, reader, diary, { now, zone, locale }) : NOTHING_READ;
+    if (isEmpty) return;
+    let isWanted = true;
+    const show = (read: DraftReading): void => startTransition(() => void (isWanted && setDone({ draft, read })));
+    readOnDevice(draft).then(show, reportMissingReader);
+    return () => {
+      isWanted = false;
+    };
+  }, [draft, isEmpty, region]);
+  return done;
+}
+
+/** Null until there is some text, and it has been read. With `onlyKeys`, other rows than those and the maybes are left out. */
+export function usePreview(latest: Draft, onlyKeys?: readonly string[]): ShownPreview | null {
+  const surroundings = useSurroundings();
+  const { draft, read } = useReading(latest) ?? {};
+  const matches =
+    read &&
+    matchReading(read, surroundings).filter(
+      ({ key, standing, question }) => !onlyKeys || onlyKeys.includes(key) || (standing === 'maybe' && !question),
+    );
+  const uncorrected = read && matches && previewOf(EMPTY_DRAFT, read, matches, surroundings);
+  if (!draft || !read || !matches || !uncorrected) return null;
+  const preview = draft.edits.length > 0 ? previewOf(draft, read, matches, surroundings) : uncorrected;
+  return { ...preview, draft, asRead: uncorrected.rows };
 }

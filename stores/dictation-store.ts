@@ -1,8 +1,8 @@
 import { AppState, Linking } from 'react-native';
 import { create } from 'zustand';
-import { joinParagraphs, withText } from '@/core/capture/draft';
+import { joinParagraphs } from '@/core/capture/draft/draft';
 import type { Microphone, SpeechProblem } from '@/services/speech/dictation';
-import { changeDraft, useDraftStore } from './capture/draft-store';
+import { setSpokenText, useDraftStore } from './capture/draft-store';
 import { dismissNotice, type Notice, showNotice } from './notice-store';
 
 const NOTICE_ID = 'dictation';
@@ -44,13 +44,13 @@ function explain(problem: keyof typeof WORDS, microphone: Microphone): void {
 
 /** Puts `words` where `earlier` stands. False where the user has since changed, cleared or added those. */
 function writeInBox(words: string, earlier: string): boolean {
-  const { text, source } = useDraftStore.getState();
+  const { text } = useDraftStore.getState();
   const start = text.lastIndexOf(earlier);
   if (start < 0) return false;
   const next = earlier
     ? text.slice(0, start) + words + text.slice(start + earlier.length)
     : joinParagraphs(text, words);
-  changeDraft((draft) => ({ ...withText(draft, next), source: source === 'photo' ? 'photo' : 'voice' }));
+  setSpokenText(next);
   return true;
 }
 

@@ -1,10 +1,11 @@
-import { watchArrivals } from '@/services/shares/watch';
+import { openingLink, watchArrivals } from '@/services/shares/watch';
 import { startBilling } from './account/billing-store';
 import { startJoining } from './account/joining';
 import { startAccount } from './account/start';
 import { followAlertTaps, startAlerts } from './alerts/start';
 import { startCalendars } from './calendars/start';
 import { startDraft } from './capture/draft-store';
+import { startTidyingCaptures } from './capture/tidy-captures';
 import { startClock } from './clock-store';
 import { startCloudText } from './cloud/cloud-text-store';
 import { startEntitlement } from './cloud/entitlement-store';
@@ -45,6 +46,7 @@ const FEATURES: Features = {
     startWithdrawingSuggestions,
     startAlerts,
     startShares,
+    startTidyingCaptures,
     startPhotos,
     startCloudText,
     startUnansweredAttempts,
@@ -58,9 +60,11 @@ const FEATURES: Features = {
 };
 
 export async function launch(): Promise<void> {
+  // In a browser, the first screen replaces the address.
+  const link = openingLink();
   await runFeatures(FEATURES);
   if (useLaunchStore.getState().stage !== 'open') return;
   // The system hands these to the app, whoever is using it.
   followAlertTaps();
-  watchArrivals(announceArrival);
+  watchArrivals(link, announceArrival);
 }

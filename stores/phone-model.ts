@@ -1,4 +1,4 @@
-import type { Draft } from '@/core/capture/draft';
+import type { Draft } from '@/core/capture/draft/draft';
 import { MODEL_TEXT_CHARS, readWithModel } from '@/core/language-model/read-with-model';
 import { builtInModel } from '@/services/phone-model';
 import { createQueue } from '@/services/queue';
@@ -14,10 +14,12 @@ const TOO_LATE_MS = 8000;
 const inTurn = createQueue();
 
 /** Not once the cloud has read it, or the user has begun to correct or add its preview. */
-function isOpenToModel({ text, edits, supplied }: Draft): boolean {
-  const isRead = supplied !== null && text.includes(supplied.text);
+function isOpenToModel({ text, edits, picks, pages, supplied }: Draft): boolean {
+  const isRead = pages.length > 0 || (supplied !== null && text.includes(supplied.text));
   const isAsking = useQuestionStore.getState().questions.length > 0;
-  return text.trim() !== '' && text.length <= MODEL_TEXT_CHARS && edits.length === 0 && !isRead && !isAsking;
+  return (
+    text.trim() !== '' && text.length <= MODEL_TEXT_CHARS && edits.length + picks.length === 0 && !isRead && !isAsking
+  );
 }
 
 async function organise(isWanted: () => boolean): Promise<void> {

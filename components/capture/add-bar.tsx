@@ -1,29 +1,68 @@
 import type { ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { SPACE } from '@/constants/theme';
 import type { Preview } from '@/core/capture/preview';
-import { countOf } from '@/core/model/text';
-import { addCapture } from '@/stores/capture/add-capture';
+import { needsCheck } from '@/core/capture/review/sections';
+import { describeTally, mainActionOf } from '@/core/capture/review/tally';
+import { openTab } from '@/services/navigation';
+import { addCapture, type Sequels } from '@/stores/capture/add-capture';
+import { emptyDraft } from '@/stores/capture/draft-store';
+import { showRows } from '@/stores/capture/review-store';
 import { Button } from '../ui/button';
-import { layout } from '../ui/layout';
+import { layout, Row } from '../ui/layout';
+import { Tappable } from '../ui/tappable';
 import { Text } from '../ui/text';
 
-/** The preview may run off the screen or under the keyboard, so its doubts are counted where the thumb is. */
-export function AddBar({ preview }: { preview: Preview }): ReactNode {
-  const rows = preview.rows.filter((row) => row.isIncluded);
-  const doubtful = rows.filter(({ item }) => item.doubts.length > 0).length;
-  return (
-    <>
-      {rows.length > 0 && (
-        <Text
-          variant="caption"
-          color={doubtful > 0 ? 'warning' : 'muted'}
-          aria-live="polite"
-          style={layout.centredText}
-        >
-          Found {countOf(rows.length, 'item')}
-          {doubtful > 0 && ` · ${doubtful} to check`}
-        </Text>
+export const SEQUELS = { onAdded: () => openTab('Today'), onUndone: () => openTab('Capture') } satisfies Sequels;
+
+interface Props {
+  preview: Preview | null;
+  /** Brings the top of the rows into view. */
+  onShowChecks?: () => void;
+}
+
+/** The rows may run off the screen or under the keyboard, so they are summed up where the thumb is. */
+export function AddBar({ preview, onShowChecks }: Props): ReactNode {
+  const rows = preview?.rows.filter((row) => row.isIncluded) ?? [];
+  const toCheck = rows.filter(needsCheck).length;
+  const action = mainActionOf(preview);
+  const tally = (
+    <Text variant="small" aria-live="polite">
+      {describeTally(
+        rows.map(({ effect }) => (effect.kind === 'ask' ? 'update' : effect.kind)),
+        'coming',
       )}
-      <Button label="Add to plan" disabled={rows.length === 0} onPress={() => addCapture(preview)} />
-    </>
+    </Text>
+  );
+  const showChecks = (): void => {
+    Keyboard.dismiss();
+    showRows();
+    onShowChecks?.();
+  };
+  const finish = (): void => {
+    emptyDraft();
+    SEQUELS.onAdded();
+  };
+  return (
+    <Row wrap gap="xs">
+      {toCheck > 0 ? (
+        <Tappable onPress={showChecks} style={styles.tally}>
+          {tally}
+          <Text variant="label" color="warning">
+            {toCheck} to check
+          </Text>
+        </Tappable>
+      ) : (
+        rows.length > 0 && <View style={styles.tally}>{tally}</View>
+      )}
+      <Button
+        label={action}
+        disabled={rows.length === 0 && action !== 'Done'}
+        onPress={action === 'Done' ? finish : () => preview && addCapture(preview, SEQUELS)}
+        style={layout.grow}
+      />
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ tally: { maxWidth: '100%', paddingLeft: SPACE.xs, paddingRight: SPACE.md } });

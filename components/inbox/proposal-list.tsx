@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import type { Item } from '@/core/model/records';
+import { addProposals } from '@/stores/plan/proposals';
 import { ProposalCard } from '../timeline/proposal-card';
 import { Button } from '../ui/button';
 
@@ -9,6 +10,14 @@ export function ProposalList({ proposals }: { proposals: Item[] }): ReactNode {
   const [count, setCount] = useState(CARDS_AT_A_TIME);
   return (
     <>
+      {proposals.length > 1 && (
+        <Button
+          kind="secondary"
+          icon="check"
+          label={`Add all ${proposals.length}`}
+          onPress={() => addProposals(proposals.map(({ id }) => id))}
+        />
+      )}
       {proposals.slice(0, count).map((item) => (
         <ProposalCard key={item.id} item={item} />
       ))}

@@ -7,6 +7,7 @@ import { describeRefusal, nounOf, titleOf } from '@/core/shares/wording';
 import { dayOf } from '@/core/time/zone';
 import { useWording, useZone } from '@/hooks/use-clock';
 import { themedStyles } from '@/hooks/use-theme';
+import { openTab } from '@/services/navigation';
 import { moveToCapture, removeShare } from '@/stores/shares/remove-share';
 import { Banner } from '../ui/banner';
 import { Button, IconButton } from '../ui/button';
@@ -15,6 +16,7 @@ import { Column, layout, Row } from '../ui/layout';
 import { Page } from '../ui/page';
 import { Text } from '../ui/text';
 import { ProposalList } from './proposal-list';
+import { ShareRows } from './share-rows';
 import { SharedLink } from './shared-link';
 import { SharedText } from './shared-text';
 import { UnreadShare } from './unread-share';
@@ -25,9 +27,10 @@ const ICONS: Record<Share['kind'], IconName> = {
   photo: 'image',
   pdf: 'file-text',
 };
+const NO_KEYS: string[] = [];
 const PLANNED_TITLES_CHARS = 200;
 
-function Outcome({ share: { refusal, proposed, alreadyPlanned } }: { share: Share }): ReactNode {
+function Outcome({ share: { refusal, proposed, openKeys, alreadyPlanned } }: { share: Share }): ReactNode {
   if (refusal) return <Banner tone="warning" text={describeRefusal(refusal)} />;
   if (alreadyPlanned.length > 0) {
     return (
@@ -35,9 +38,8 @@ function Outcome({ share: { refusal, proposed, alreadyPlanned } }: { share: Shar
     );
   }
   return (
-    proposed?.length === 0 && (
-      <Banner tone="info" text="Nothing to do was found. Edit it in Capture to make an item of any line." />
-    )
+    proposed?.length === 0 &&
+    !openKeys && <Banner tone="info" text="Nothing to do was found. Edit it in Capture to make an item of any line." />
   );
 }
 
@@ -72,12 +74,13 @@ export function SharePage(waiting: WaitingShare): ReactNode {
         {share.link && share.proposed ? <SharedLink share={share} link={share.link} /> : null}
         {share.proposed || share.refusal ? <Outcome share={share} /> : <UnreadShare share={share} />}
         <ProposalList proposals={proposals} />
+        {hasWords && share.proposed && <ShareRows share={share} keys={share.openKeys ?? NO_KEYS} />}
         {hasWords && (
           <Button
             kind="quiet"
             icon="edit-3"
             label="Edit in Capture"
-            onPress={() => moveToCapture(waiting)}
+            onPress={() => moveToCapture(waiting, () => openTab('Capture'))}
             style={styles.edit}
           />
         )}

@@ -26,9 +26,7 @@ export function PhotoCard(): ReactNode {
   const { colors } = useTheme();
   const { stage, photo, problem, text } = usePhotoStore();
   // Once read, it leaves the page with its text, and Undo brings both back.
-  const isInBox = useDraftStore(
-    ({ source, supplied }) => source === 'photo' && text !== null && supplied?.text.endsWith(text),
-  );
+  const isInBox = useDraftStore(({ pages }) => text !== null && pages.length > 0);
   const isRead = stage === 'read';
   if (stage === 'closed' || (isRead && !isInBox)) return null;
   const { title, detail } = WORDS[stage];

@@ -9,9 +9,11 @@ interface Props {
   label: string;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
+  /** `tint` where a tick means chosen, and not done. */
+  tone?: 'done' | 'tint';
 }
 
-export function Checkbox({ label, isChecked, onChange }: Props): ReactNode {
+export function Checkbox({ label, isChecked, onChange, tone = 'done' }: Props): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -25,7 +27,7 @@ export function Checkbox({ label, isChecked, onChange }: Props): ReactNode {
       onPress={() => onChange(!isChecked)}
       disableText
       size={SIZE.checkbox}
-      fillColor={isChecked ? colors.done : colors.pencil}
+      fillColor={isChecked ? colors[tone] : colors.pencil}
       iconComponent={isChecked ? <Icon name="check" color="page" size={SIZE.smallIcon} /> : undefined}
       style={styles.target}
       iconStyle={styles.box}

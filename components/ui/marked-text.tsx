@@ -1,6 +1,8 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { SPACE, TYPE } from '@/constants/theme';
 import type { TextSpan } from '@/core/model/reading';
 import { themedStyles } from '@/hooks/use-theme';
+import { admitTap } from '@/stores/second-tap';
 import { Text } from './text';
 
 export interface Mark extends TextSpan {
@@ -9,33 +11,46 @@ export interface Mark extends TextSpan {
   label?: string;
 }
 
-/** A user's text, with parts of it marked. Where marks overlap, the earlier one has the shared part. */
-export function MarkedText({ text, marks }: { text: string; marks: readonly Mark[] }): ReactNode {
+interface Props {
+  text: string;
+  marks: readonly Mark[];
+  /** Spaces the lines for a thumb. */
+  isRoomy?: boolean;
+}
+
+/** A user's text, with parts of it marked. Where marks overlap, a link stays whole. */
+export function MarkedText({ text, marks, isRoomy }: Props): ReactNode {
   const styles = useStyles();
-  const apart: Mark[] = [];
-  for (const mark of [...marks].sort((left, right) => left.start - right.start)) {
-    const start = Math.max(mark.start, apart.at(-1)?.end ?? 0);
-    if (start < mark.end) apart.push({ ...mark, start });
-  }
+  const spacing = isRoomy && styles.roomy;
+  const links = marks.filter(({ onPress }) => onPress);
+  const cuts = [...new Set([0, ...marks.flatMap(({ start, end }) => [start, end])])]
+    .filter((cut) => cut >= 0 && cut < text.length && !links.some(({ start, end }) => start < cut && cut < end))
+    .sort((left, right) => left - right);
   return (
-    <Text selectable>
-      {apart.map(({ start, end, onPress, label }, index) => (
-        <Fragment key={start}>
-          {text.slice(apart[index - 1]?.end, start)}
+    <Text selectable style={spacing}>
+      {cuts.map((cut, index) => {
+        const words = text.slice(cut, cuts[index + 1]);
+        const holdsCut = ({ start, end }: Mark): boolean => start <= cut && cut < end;
+        const mark = links.find(holdsCut) ?? marks.find(holdsCut);
+        if (!mark) return words;
+        const { onPress, label } = mark;
+        return (
           <Text
-            {...(onPress && { role: 'link', color: 'tint', onPress, 'aria-label': label })}
-            style={onPress ? styles.link : styles.highlight}
+            key={cut}
+            {...(onPress && { role: 'link', color: 'tint', 'aria-label': label })}
+            onPress={onPress && ((event) => admitTap(event?.nativeEvent) && onPress())}
+            style={[onPress ? styles.link : styles.highlight, spacing]}
           >
-            {text.slice(start, end)}
+            {words}
           </Text>
-        </Fragment>
-      ))}
-      {text.slice(apart.at(-1)?.end)}
+        );
+      })}
     </Text>
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, textScale }) => ({
+  roomy: { lineHeight: TYPE.body.lineHeight * textScale + SPACE.sm },
   link: { textDecorationLine: 'underline' },
   highlight: { backgroundColor: colors.highlight, fontWeight: '600' },
 }));

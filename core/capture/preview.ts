@@ -1,175 +1,141 @@
-import { groupBy } from '../model/collections';
-import { dayOfItem, resolveTiming } from '../model/item';
-import { LIMITS } from '../model/limits';
-import {
-  type CalendarFault,
-  newReadItem,
-  type Reading,
-  type ReadingLimit,
-  type ReadItem,
-  type TextSpan,
-} from '../model/reading';
-import type { Capture } from '../model/records';
-import { oneLine, shorten } from '../model/text';
-import { type BusyPeriod, conflictsWith } from '../schedule/busy';
+import type { ReadItem } from '../model/reading';
+import type { Item } from '../model/records';
 import type { Diary } from '../schedule/diary';
-import { daysTouched, type Period, periodOf } from '../schedule/period';
-import type { Day } from '../time/day';
-import type { Draft } from './draft';
-import { wordsAt } from './item-records';
-import { type Read, readDraft } from './read-draft';
-import { editAt, leftoverAnchor, type RowAnchor, standingPatch } from './row-edit';
+import { type Fit, fitOf } from '../schedule/fit';
+import { type Placeable, without, withPlaced } from '../schedule/placing';
+import { seriesIdOf } from '../series/ids';
+import { firstDayOf } from '../series/rule';
+import type { Draft } from './draft/draft';
+import type { DraftReading } from './draft/read-draft';
+import { editAt, type RowAnchor, type RowChanges, type RowEdit, standingPatch, withEdits } from './draft/row-edit';
+import { type Effect, effectOn } from './matching/effects';
+import type { Match } from './matching/match';
+import { asReadItem, storedItemOf } from './read-item';
+import type { Surroundings } from './surroundings';
 
-export interface PreviewRow {
+export interface PreviewRow extends Pick<RowEdit, 'own' | 'targetId'> {
   key: string;
   anchor: RowAnchor;
-  /** As read, with the user's changes. */
+  words: string;
+  match: Match;
+  effect: Effect;
+  /** What it adds, what it makes of its target, or what it removes. The user's corrections are in it. */
   item: ReadItem;
-  words: string;
-  period: Period | null;
-  /** Where the same thing already is. Such a row is left out unless the user includes it. */
-  alreadyIn: 'plan' | 'text' | null;
   isIncluded: boolean;
-  conflicts: BusyPeriod[];
+  /** The time that it would newly take, if any. */
+  placing: Placeable | null;
+  fit: Fit | null;
 }
 
-export interface Leftover {
-  anchor: RowAnchor;
-  words: string;
-}
+type ReadingFacts = Pick<DraftReading, 'reading' | 'parser' | 'refusal'>;
 
-export interface Preview {
+/** What the main button would do, and what it would leave. */
+export interface Preview extends ReadingFacts {
   draft: Draft;
-  parser: Capture['parser'];
-  pastLimit: ReadingLimit | CalendarFault | null;
-  /** By day, then all-day, timed and untimed. */
   rows: PreviewRow[];
-  leftovers: Leftover[];
+  /** "Are you free…?" Booking a slot includes one of these. */
+  questions: PreviewRow[];
+  /** The diary as it would be with the included rows. */
+  diary: Diary;
 }
 
-type Candidate = Pick<PreviewRow, 'anchor' | 'item' | 'words'>;
+function effectOf(match: Match, edit: RowEdit | undefined, surroundings: Surroundings): Effect {
+  const { targetId, included, reach } = edit ?? {};
+  const patch = edit ? standingPatch(edit, match.anchor) : {};
+  const isChosen = targetId !== undefined || included === true;
+  if (targetId === null) return { kind: 'add' };
+  if (match.known && !isChosen) return { kind: 'known', ...match.known };
 
-const folded = (title: string): string =>
-  title
-    .toLowerCase()
-    .replace(/[\s.,!?'’"“”-]+/g, ' ')
-    .trim();
-
-/** Items can share a heading's words, so each is tied to the words that name it. */
-function namingSpan({ title, source }: ReadItem, text: string): TextSpan {
-  const firstWord = title.toLowerCase().split(' ', 1)[0] ?? '';
-  const namesIt = ({ start, end }: TextSpan): boolean => text.slice(start, end).toLowerCase().includes(firstWord);
-  return source.reduce((best, next) => (namesIt(best) && !namesIt(next) ? best : next));
+  const pointedAt = targetId ? surroundings.plan.find('items', targetId) : undefined;
+  const [target, ...others] = pointedAt ? [pointedAt] : match.targets;
+  if (!target) return { kind: match.isTie ? 'ask' : match.standing === 'none' ? 'absent' : 'add' };
+  const effect = effectOn([target, ...others], match, { patch, reach }, surroundings);
+  // Including what is there already asks for a second one.
+  return effect.kind === 'known' && included && !pointedAt && !match.change ? { kind: 'add' } : effect;
 }
 
-function candidatesOf(items: ReadItem[], text: string): Candidate[] {
-  const named = items.map((item) => ({ item, span: namingSpan(item, text) }));
-  return [...groupBy(named, ({ span }) => span.start).values()].flatMap((sharing) =>
-    sharing.map(({ item, span }, index) => {
-      const nth = sharing.slice(0, index).filter((other) => other.item.date === item.date).length;
-      const words = wordsAt(text, item.source);
-      return {
-        item,
-        words,
-        anchor: { span, isShared: sharing.length > 1, nth, asRead: { words, date: item.date, start: item.start } },
-      };
-    }),
-  );
+function corrected(match: Match, edit: RowEdit | undefined): ReadItem {
+  if (!edit) return match.item;
+  const item = { ...match.item, ...standingPatch(edit, match.anchor) };
+  // A day that was corrected or retyped can fall after the end of its repeat.
+  return item.repeat && !firstDayOf(item.repeat.rule, item.date) ? { ...item, repeat: null } : item;
 }
 
-/** Read as a line of the user's own list, leftover words keep any day and time that they name. */
-function promote({ anchor, words }: Leftover, read: Read, today: Day): Candidate {
-  const line = oneLine(words);
-  const asListLine = read(`- ${line}`);
-  const title = shorten(line.charAt(0).toUpperCase() + line.slice(1), LIMITS.titleChars);
-  const plain = newReadItem({ title, date: today, source: [anchor.span] });
-  const [only, second] = asListLine.ok ? asListLine.reading.items : [];
-  return { anchor, words, item: { ...(only && !second ? only : plain), source: [anchor.span] } };
+function rowOf(match: Match, edit: RowEdit | undefined, surroundings: Surroundings): PreviewRow {
+  const { zone } = surroundings.diary;
+  const key = `row-${match.index}`;
+  const effect = effectOf(match, edit, surroundings);
+  const read = corrected(match, edit);
+  const isWanted = edit?.included ?? match.standing !== 'maybe';
+  const row = {
+    key,
+    anchor: match.anchor,
+    words: match.words,
+    match,
+    effect,
+    targetId: edit?.targetId,
+    own: edit?.own,
+    fit: null,
+  };
+  if (effect.kind === 'add') {
+    const placing = { ...storedItemOf(read, { id: key, createdAt: 0 }, zone), skipped: read.repeat?.skipped };
+    return { ...row, item: read, isIncluded: isWanted, placing };
+  }
+  if (effect.kind !== 'update' && effect.kind !== 'remove')
+    return { ...row, item: read, isIncluded: effect.kind === 'ask' && edit?.included !== false, placing: null };
+
+  const { fields, prep } = effect.kind === 'update' ? effect : { fields: {}, prep: [] };
+  const after: Item = { ...effect.target, ...fields };
+  const isMoved = 'date' in fields;
+  const item = { ...asReadItem(after, read.source, zone), prep, doubts: isMoved ? read.doubts : [] };
+  const isIncluded = edit?.included ?? (match.change !== undefined || isWanted);
+  return { ...row, item, isIncluded, placing: isMoved ? after : null };
 }
 
-function rowsOf(candidates: Candidate[], draft: Draft, diary: Diary): PreviewRow[] {
-  let unusedEdits = draft.edits;
-  const seen = new Set<string>();
-  return candidates.map(({ anchor, words, item: asRead }, index) => {
-    const edit = editAt(unusedEdits, anchor);
-    if (edit) unusedEdits = unusedEdits.filter((other) => other !== edit);
-    const item = { ...asRead, ...(edit && standingPatch(edit, anchor)) };
-    const period = periodOf(resolveTiming(item, diary.zone));
-    const title = folded(item.title);
-    const isPlanned = diary
-      .itemsOn(item.date)
-      .some(
-        (planned) =>
-          planned.status !== 'proposal' &&
-          (period ? planned.start === period.start : dayOfItem(planned, diary.zone) === item.date) &&
-          folded(planned.title) === title,
-      );
-    const identity = `${item.date} ${period?.start} ${title}`;
-    const alreadyIn = isPlanned ? 'plan' : seen.has(identity) ? 'text' : null;
-    seen.add(identity);
-    const isIncluded = edit?.included ?? alreadyIn === null;
-    return {
-      key: `row-${index}`,
-      anchor,
-      item,
-      words,
-      period,
-      alreadyIn,
-      isIncluded,
-      conflicts: [],
-    };
+/** The ids whose time the included rows give up. */
+export function freedBy(rows: readonly PreviewRow[]): string[] {
+  return rows.flatMap(({ effect, isIncluded }) => {
+    if (!isIncluded || effect.kind !== 'remove') return [];
+    return [effect.target, ...effect.others].map(({ id }) => (effect.reach === 'all' ? seriesIdOf(id) : id));
   });
 }
 
-/** Against the plan, the calendars and the other included rows. */
-function withConflicts(rows: PreviewRow[], diary: Diary): PreviewRow[] {
-  const pencilled = groupBy(
-    rows.flatMap(({ key, item, period, isIncluded }) =>
-      period && isIncluded
-        ? daysTouched(period, diary.zone).map((day) => ({
-            ...period,
-            day,
-            key,
-            title: item.title,
-            allDay: false,
-            busy: true,
-            color: '',
-          }))
-        : [],
-    ),
-    ({ day }) => day,
-  );
-  const withRows: Diary = { ...diary, eventsOn: (day) => [...diary.eventsOn(day), ...(pencilled.get(day) ?? [])] };
-  return rows.map((row) =>
-    row.period && row.isIncluded ? { ...row, conflicts: conflictsWith(withRows, row.period, row.key) } : row,
-  );
+function withoutRepeats(matches: readonly Match[]): Match[] {
+  const seen = new Set<string>();
+  return matches.map((match) => {
+    const { title, date, start, uid, owner } = match.item;
+    const identity = [match.change?.kind, date, start, uid, owner, title.toLowerCase()].join(' ');
+    const isRepeat = seen.has(identity) && !match.question && match.anchor.role !== 'pick';
+    seen.add(identity);
+    return isRepeat ? { ...match, known: match.known ?? { where: 'text', title, date, start } } : match;
+  });
 }
 
-function byTime(left: PreviewRow, right: PreviewRow): number {
-  const place = ({ item }: PreviewRow): string => item.date + (item.allDay ? '' : (item.start ?? 'untimed'));
-  return Number(place(left) > place(right)) - Number(place(left) < place(right));
-}
-
-function leftoversOf({ leftovers }: Reading, text: string): Leftover[] {
-  return leftovers
-    .map((span) => ({ anchor: leftoverAnchor(span), words: wordsAt(text, [span]) }))
-    .filter(({ words }) => words);
-}
-
-/** What "Add to plan" would add, and what it would leave. */
-export function previewOf(draft: Draft, read: Read, diary: Diary, today: Day): Preview {
-  const result = readDraft(draft, read);
-  const empty = { draft, parser: result.parser, rows: [], leftovers: [] };
-  if (!result.ok) return { ...empty, pastLimit: result.limit };
-
-  const leftovers = groupBy(
-    leftoversOf(result.reading, draft.text),
-    ({ anchor }) => editAt(draft.edits, anchor)?.included === true,
+export function previewOf(
+  draft: Draft,
+  { reading, parser, refusal }: ReadingFacts,
+  matches: readonly Match[],
+  surroundings: Surroundings,
+): Preview {
+  const unusedEdits = new Set(draft.edits);
+  const unfitted = withoutRepeats(matches).map((match) => {
+    const edit = editAt(unusedEdits, match.anchor);
+    if (edit) unusedEdits.delete(edit);
+    return rowOf(match, edit, surroundings);
+  });
+  const { now } = surroundings;
+  const placed = unfitted.flatMap(({ isIncluded, placing }) => (isIncluded && placing ? placing : []));
+  const diary = withPlaced(without(surroundings.diary, freedBy(unfitted)), placed, now);
+  const all = unfitted.map((row) =>
+    row.isIncluded && row.placing ? { ...row, fit: fitOf(diary, row.placing, now) } : row,
   );
-  const promoted = (leftovers.get(true) ?? []).map((leftover) => promote(leftover, read, today));
-  const candidates = [...candidatesOf(result.reading.items, draft.text), ...promoted];
-  if (candidates.length > LIMITS.captureItems) return { ...empty, pastLimit: 'captureItems' };
+  const rows = all.filter(({ match }) => !match.question);
+  return { draft, reading, parser, refusal, diary, rows, questions: all.filter(({ match }) => match.question) };
+}
 
-  const rows = withConflicts(rowsOf(candidates, draft, diary), diary).sort(byTime);
-  return { ...empty, pastLimit: null, rows, leftovers: leftovers.get(false) ?? [] };
+/** The preview with further corrections, and still only the rows that it had. */
+export function revisedPreview(preview: Preview, changes: RowChanges, surroundings: Surroundings): Preview {
+  const { draft, rows, questions } = preview;
+  const matches = [...rows, ...questions].map(({ match }) => match);
+  return previewOf({ ...draft, edits: withEdits(draft.edits, changes) }, preview, matches, surroundings);
 }

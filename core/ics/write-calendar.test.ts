@@ -5,7 +5,8 @@ import { clocks, durations, SEEDED, zonedDays } from '@/test/support/arbitraries
 import { readingOfFile } from '@/test/support/calendar-files';
 import { editablePlan } from '@/test/support/plan-with';
 import { anItem, aPrep, aSeries, NOW, ZONE } from '@/test/support/records';
-import { itemChanges } from '../capture/item-records';
+import { itemChanges } from '../capture/commit/item-records';
+import { storedItemOf } from '../capture/read-item';
 import { resolveTiming } from '../model/item';
 import { asSeries, putItem, removeItem } from '../series/edit-item';
 import { daysFrom, shiftDay } from '../time/day';
@@ -14,7 +15,7 @@ import { writeCalendar } from '.';
 
 function readBack(text, zone = ZONE) {
   const changes = readingOfFile(text, { zone }).items.flatMap((read) =>
-    itemChanges(read, { id: randomUUID(), createdAt: NOW }, zone, randomUUID),
+    itemChanges(storedItemOf(read, { id: randomUUID(), createdAt: NOW }, zone), read, zone, randomUUID),
   );
   return editablePlan({}).apply(changes);
 }

@@ -1,6 +1,8 @@
-import { EMPTY_DRAFT } from '../capture/draft';
-import { itemChanges } from '../capture/item-records';
-import { previewOf } from '../capture/preview';
+import { captureChanges, type Circumstances } from '../capture/commit/capture-changes';
+import type { DraftReading } from '../capture/draft/read-draft';
+import { matchReading } from '../capture/matching/match';
+import { previewOf, type PreviewRow } from '../capture/preview';
+import type { Surroundings } from '../capture/surroundings';
 import type { Change } from '../model/change';
 import { resolveTiming } from '../model/item';
 import { LIMITS } from '../model/limits';
@@ -8,20 +10,19 @@ import { EMPTY_READING, newReadItem, type Reading, type ReadItem } from '../mode
 import type { Item } from '../model/records';
 import { shorten } from '../model/text';
 import type { Diary } from '../schedule/diary';
+import { seriesIdOf } from '../series/ids';
 import type { Day } from '../time/day';
-import { dayOf, type Instant } from '../time/zone';
 import { siteOf } from './links';
-import type { Share } from './share';
+import { draftOfShare, type Share } from './share';
 
-interface Circumstances {
-  diary: Diary;
-  now: Instant;
-  newId: () => string;
-}
-
-function lookAt(link: string, date: Day): ReadItem {
-  const title = shorten(`Look at ${siteOf(link)}`, LIMITS.titleChars);
-  return newReadItem({ title, date, link, source: [{ start: 0, end: link.length }] });
+/** A link alone is something to look at. One that came with words belongs to their item, or to all of its page's. */
+function withLink(reading: Reading, { kind, text, link }: Share, date: Day): Reading {
+  if (text === link) {
+    const title = shorten(`Look at ${siteOf(link)}`, LIMITS.titleChars);
+    return { ...EMPTY_READING, items: [newReadItem({ title, date, link, source: [{ start: 0, end: link.length }] })] };
+  }
+  if (kind !== 'page' && reading.items.length > 1) return reading;
+  return { ...reading, items: reading.items.map((item) => ({ ...item, link: item.link ?? link })) };
 }
 
 function sameProposal(read: ReadItem, diary: Diary): Item | undefined {
@@ -31,42 +32,42 @@ function sameProposal(read: ReadItem, diary: Diary): Item | undefined {
     .find((item) => item.status === 'proposal' && item.title === read.title && item.start === start);
 }
 
+/** Something new is pencilled in. Anything that may be about what is planned waits as a row. */
+const isPlainlyNew = ({ effect, match }: PreviewRow): boolean => effect.kind === 'add' && match.choices.length === 0;
+
 /** Pencils in what was read from a share. Nothing that is already planned or proposed is doubled. */
 export function propose(
   share: Share,
-  reading: Reading,
-  { diary, now, newId }: Circumstances,
+  asRead: DraftReading,
+  surroundings: Surroundings,
+  given: Pick<Circumstances, 'targetCalendarId' | 'newId'>,
 ): { share: Share; changes: Change[] } {
-  const { kind, text, link } = share;
-  const today = dayOf(now, diary.zone);
-  const items = text === link ? [lookAt(link, today)] : reading.items;
-  const { rows } = previewOf(
-    { ...EMPTY_DRAFT, text },
-    () => ({ ok: true, reading: { ...EMPTY_READING, items } }),
-    diary,
-    today,
-  );
-  const commonLink = kind === 'page' || items.length === 1 ? link : null;
+  const { plan, diary, now, today } = surroundings;
+  const read = { ...asRead, reading: withLink(asRead.reading, share, today) };
+  const preview = previewOf(draftOfShare(share), read, matchReading(read, surroundings), surroundings);
 
-  const changes: Change[] = [];
-  const proposed = rows
-    .filter((row) => row.isIncluded)
-    .map(({ item, words }, index) => {
-      const doubts = item.doubts.map(({ reason }) => reason);
-      const earlier = sameProposal(item, diary);
-      if (earlier) return { itemId: earlier.id, doubts };
-      const fields = {
-        id: newId(),
-        status: 'proposal',
-        source: 'share',
-        // Items sync, and the text of a file or page must not.
-        sourceText: kind === 'text' ? words : null,
-        link: item.link ?? commonLink,
-        createdAt: now + index,
-      } as const;
-      changes.push(...itemChanges(item, fields, diary.zone, newId));
-      return { itemId: fields.id, doubts };
-    });
-  const alreadyPlanned = [...new Set(rows.filter((row) => row.alreadyIn === 'plan').map((row) => row.item.title))];
-  return { share: { ...share, proposed, alreadyPlanned }, changes };
+  const wanted = preview.rows.filter((row) => row.isIncluded && isPlainlyNew(row));
+  const rows = wanted.filter(({ item }) => !sameProposal(item, diary));
+  const circumstances = { ...given, captureId: share.id, now, zone: diary.zone, isProposed: true };
+  const { changes, lines } = captureChanges({ ...preview, rows }, plan, circumstances);
+  const newIds = new Map(lines.map(({ key, itemId }) => [key, itemId]));
+  const proposed = wanted.map(({ item, match }) => ({
+    itemId: newIds.get(match.key) ?? seriesIdOf(sameProposal(item, diary)?.id ?? ''),
+    doubts: item.doubts.map(({ reason }) => reason),
+  }));
+
+  const open = preview.rows.filter((row) => row.effect.kind === 'absent' || (row.isIncluded && !isPlainlyNew(row)));
+  const openKeys = [...open, ...preview.questions].map(({ match }) => match.key);
+  const planned = preview.rows.flatMap(({ effect }) =>
+    effect.kind === 'known' && (effect.where === 'plan' || effect.where === 'calendar') ? effect.title : [],
+  );
+  return {
+    share: {
+      ...share,
+      proposed,
+      openKeys: openKeys.length > 0 ? openKeys : null,
+      alreadyPlanned: [...new Set(planned)],
+    },
+    changes: rows.length > 0 ? changes : [],
+  };
 }

@@ -1,8 +1,11 @@
 import * as z from 'zod/mini';
+import { type Draft, EMPTY_DRAFT } from '../capture/draft/draft';
+import { rowEditSchema } from '../capture/draft/row-edit';
 import { SOURCE_FAILURES } from '../cloud/parse';
 import { wasEditedSinceCreation } from '../model/change';
 import { idSchema, instantSchema } from '../model/fields';
-import { CALENDAR_FAULTS } from '../model/reading';
+import { pageSchema } from '../model/page';
+import { CALENDAR_FAULTS, readingSchema } from '../model/reading';
 import { type Item, itemSchema } from '../model/records';
 
 export const refusalSchema = z.enum([...SOURCE_FAILURES, ...CALENDAR_FAULTS, 'file-missing']);
@@ -17,10 +20,16 @@ export const shareSchema = z.object({
   link: itemSchema.shape.link,
   /** Empty for a file that has not been read. */
   text: z.string(),
+  /** Where the lines of a file or web page stood, and a language model's reading of it. */
+  lines: z._default(z.nullable(pageSchema.shape.lines), null),
+  reading: z._default(z.nullable(readingSchema), null),
   /** A photo's size in pixels. */
   picture: z.nullable(z.object({ width: z.number(), height: z.number() })),
   /** Null until it has been read. */
   proposed: z.nullable(z.array(z.object({ itemId: idSchema, doubts: z.array(z.string()) }))),
+  /** The keys of its rows that change the plan or ask something. Empty once dealt with, and null if it had none. */
+  openKeys: z._default(z.nullable(z.array(z.string())), null),
+  edits: z._default(z.array(rowEditSchema), []),
   /** Titles of what it holds that was in the plan before. */
   alreadyPlanned: z.array(z.string()),
   refusal: z.nullable(refusalSchema),
@@ -34,12 +43,22 @@ export function newShare(seed: Pick<Share, 'id' | 'receivedAt' | 'kind'> & Parti
     name: null,
     link: null,
     text: '',
+    lines: null,
+    reading: null,
     picture: null,
     proposed: null,
+    openKeys: null,
+    edits: [],
     alreadyPlanned: [],
     refusal: null,
     ...seed,
   };
+}
+
+/** A share goes the same road as the capture box. */
+export function draftOfShare({ id, text, receivedAt, lines, reading, edits }: Share): Draft {
+  const pages = lines ? [{ id, start: 0, end: text.length, lines, reading }] : [];
+  return { ...EMPTY_DRAFT, text, source: 'share', writtenAt: receivedAt, pages, edits };
 }
 
 /** What was unclear about a proposal. Once the user has moved or edited it, nothing is. */
@@ -59,7 +78,7 @@ export interface Inbox {
   others: Item[];
 }
 
-/** A share waits until its last proposal is added or dismissed. One that two shares hold goes to the newer. */
+/** A share waits until its proposals and changes are dealt with. A proposal that two shares hold goes to the newer. */
 export function inboxOf(shares: readonly Share[], openItems: readonly Item[]): Inbox {
   const unclaimed = new Map(openItems.filter(({ source }) => source !== 'commitment').map((item) => [item.id, item]));
   const newestFirst = [...shares].sort((left, right) => right.receivedAt - left.receivedAt);
@@ -69,7 +88,8 @@ export function inboxOf(shares: readonly Share[], openItems: readonly Item[]): I
       unclaimed.delete(itemId);
       return item ? [item] : [];
     });
-    return proposals.length > 0 || !share.proposed?.length ? [{ share, proposals }] : [];
+    const gaveNothing = !share.proposed?.length && !share.openKeys;
+    return proposals.length > 0 || share.openKeys?.length || gaveNothing ? [{ share, proposals }] : [];
   });
   return { waiting, others: [...unclaimed.values()] };
 }

@@ -17,8 +17,10 @@ function fileOf({ value: uri, mimeType }: SharePayload): ArrivingFile {
   return { uri, mimeType, name: name ?? null };
 }
 
+export const openingLink = (): string | null => getLinkingURL();
+
 /** Tells of each share once: one that opened the app, and all that come while it runs. */
-export function watchArrivals(listener: (arrival: Arrival) => void): void {
+export function watchArrivals(openedBy: string | null, listener: (arrival: Arrival) => void): void {
   let announcedPayloads: string | null = null;
   let announcedLink: string | null = null;
 
@@ -65,5 +67,5 @@ export function watchArrivals(listener: (arrival: Arrival) => void): void {
     checkLink(getLinkingURL());
     checkSheet(false);
   });
-  onOpened(getLinkingURL());
+  onOpened(openedBy);
 }

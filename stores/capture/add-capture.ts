@@ -1,41 +1,46 @@
-import { addingChanges } from '@/core/capture/capture-changes';
-import { EMPTY_DRAFT } from '@/core/capture/draft';
-import type { Preview } from '@/core/capture/preview';
-import { countOf } from '@/core/model/text';
+import { bookingOf } from '@/core/capture/review/free-times';
+import type { Preview, PreviewRow } from '@/core/capture/preview';
+import type { Instant } from '@/core/time/zone';
 import { newId } from '@/services/ids';
-import { openTab } from '@/services/navigation';
-import { defaultTargetCalendarId } from '../calendars/default-target';
-import { readingContext } from '../clock-store';
-import { currentDiary } from '../plan/diary';
-import { acceptClashes } from '../plan/overlap-warning';
-import { currentPlan } from '../plan/plan-store';
-import { save } from '../plan/save';
 import { ignoringRepeats } from '../second-tap';
 import { offerUndo } from '../undo-store';
-import { changeDraft, useDraftStore } from './draft-store';
-import { loadReader, previewDraft } from './reader-store';
+import { acceptPreview } from './accept-preview';
+import { emptyDraft, useDraftStore } from './draft-store';
+import { currentSurroundings, previewDraft } from './previews';
 import { undoCapture } from './undo-capture';
 
-/** Adds what the preview shows, all or nothing, and leads to Today. */
-export const addCapture = ignoringRepeats(async (shown: Preview): Promise<void> => {
-  const draft = useDraftStore.getState();
-  const context = readingContext();
-  // The preview may be a keystroke behind.
-  const isCurrent = shown.draft.text === draft.text && shown.draft.edits === draft.edits;
-  const preview = isCurrent ? shown : previewDraft(draft, await loadReader(), currentDiary(), context);
-  const rows = preview.rows.filter((row) => row.isIncluded);
-  if (rows.length === 0) return;
-  if (!(await acceptClashes(rows.map((row) => ({ title: row.item.title, with: row.conflicts }))))) return;
+/** Where the screen leads the user next. */
+export interface Sequels {
+  onAdded?: () => void;
+  onUndone?: () => void;
+}
 
+async function acceptWithUndo(preview: Preview, { onUndone }: Sequels): Promise<boolean> {
   const captureId = newId();
-  const circumstances = { captureId, zone: context.zone, targetCalendarId: defaultTargetCalendarId(), newId };
-  if (!(await save((plan, now) => addingChanges(preview, plan, { ...circumstances, now })))) return;
+  const accepted = await acceptPreview(preview, captureId);
+  if (!accepted) return false;
+  const { message, freshItemIds } = accepted;
+  const undo = (): Promise<void> => undoCapture(captureId, { asAdded: accepted.preview.draft, onUndone });
+  offerUndo({ message, freshItemIds, undo });
+  return true;
+}
 
-  changeDraft((latest) => (latest.text === draft.text ? EMPTY_DRAFT : latest));
-  offerUndo({
-    message: `Added ${countOf(rows.length, 'item')}`,
-    undo: () => undoCapture(captureId, preview.draft),
-    freshItemIds: new Set(currentPlan().find('captures', captureId)?.itemIds),
-  });
-  openTab('Today');
+/** Does what the preview shows, and empties the box. */
+export const addCapture = ignoringRepeats(async (shown: Preview, sequels: Sequels = {}): Promise<void> => {
+  const draft = useDraftStore.getState();
+  // The preview may be a keystroke behind.
+  const preview = shown.draft === draft ? shown : await previewDraft(draft);
+  const changesIn = ({ rows }: Preview): string =>
+    JSON.stringify(rows.flatMap(({ effect, isIncluded }) => (isIncluded && 'target' in effect ? effect : [])));
+  const isChangeUnseen = changesIn(preview) !== changesIn(shown);
+  if (isChangeUnseen || !(await acceptWithUndo(preview, sequels))) return;
+  if (useDraftStore.getState().text === draft.text) emptyDraft();
+  sequels.onAdded?.();
 });
+
+/** Answers "Are you free…?" with a time. The text stays in the box, for the reply and any other rows. */
+export const bookSlot = ignoringRepeats(
+  async (shown: Preview, question: PreviewRow, start: Instant, sequels: Sequels = {}): Promise<void> => {
+    await acceptWithUndo(bookingOf(shown, question, start, currentSurroundings()), sequels);
+  },
+);

@@ -1,23 +1,21 @@
 import fc from 'fast-check';
 import { put } from '@/core/model/change';
-import { readText } from '@/core/reading/read-text';
 import { sampleEntries, storedRows } from '@/dev/sample-plan';
 import { toInstant } from '@/core/time/zone';
 import { clocks, SEEDED, zonedDays } from '@/test/support/arbitraries';
 import { installFaultyStorage } from '@/test/support/faulty-storage';
 import { erasePlanHere, runOnly } from '@/test/support/features';
 import { NOW, TODAY, ZONE } from '@/test/support/records';
-import { readingContext, useClockStore } from '../clock-store';
+import { useClockStore } from '../clock-store';
 import { useNoticeStore } from '../notice-store';
-import { currentDiary } from '../plan/diary';
 import { deleteItem, moveToToday } from '../plan/editing';
-import { allEntries, commit, currentPlan, startPlan } from '../plan/plan-store';
+import { allEntries, commit, startPlan } from '../plan/plan-store';
 import { tickItem } from '../plan/ticks';
 import { useQuestionStore } from '../question-store';
 import { pauseUndoDuring, startUndo, takeUndo, useUndoStore } from '../undo-store';
 import { addCapture } from './add-capture';
 import { changeDraft, editRow, startDraft, setDraftText, useDraftStore } from './draft-store';
-import { previewDraft } from './reader-store';
+import { previewDraft } from './previews';
 
 jest.useFakeTimers();
 
@@ -39,16 +37,16 @@ async function start({ zone = ZONE, day = TODAY, now = NOW, stored = [] } = {}) 
   await runOnly(startPlan, startUndo, startDraft);
 }
 
-const shown = () => previewDraft(useDraftStore.getState(), readText, currentDiary(), readingContext());
+const shown = () => previewDraft(useDraftStore.getState());
 const live = (...collections) =>
   allEntries()
     .filter(({ collection, record }) => collections.includes(collection) && record.deletedAt === null)
     .map(({ record }) => record);
 const boxText = () => useDraftStore.getState().text;
 
-function add(text) {
+async function add(text) {
   setDraftText(text);
-  return addCapture(shown());
+  return addCapture(await shown());
 }
 
 beforeEach(() => start());
@@ -72,11 +70,11 @@ test('adding then undoing leaves the plan as it was and the text exactly as type
         await start({ zone, day, now: toInstant(day, clock, zone), stored: sampleEntries(5, day, zone) });
         const before = live('items', 'preps');
         setDraftText(typed.join(separator));
-        const promised = shown().rows.filter((row) => row.isIncluded);
-        await addCapture(shown());
+        const promised = (await shown()).rows.filter((row) => row.isIncluded);
+        await addCapture(await shown());
         const added = live('items').filter((item) => item.captureId);
         expect(added.map(({ title, start }) => [title, start])).toEqual(
-          promised.map(({ item, period }) => [item.title, period?.start ?? null]),
+          promised.map(({ item, placing }) => [item.title, placing.start]),
         );
         await takeUndo();
         await runOnly(startPlan, startUndo, startDraft);
@@ -88,17 +86,17 @@ test('adding then undoing leaves the plan as it was and the text exactly as type
   );
 });
 
-test('only timed items get the default reminder and length', async () => {
+test('a timed item gets the default reminder and length, and a deadline rings that morning', async () => {
   await add('Dentist Tue 3pm; book train Fri');
   expect(live('items').map((item) => [item.title, item.reminderOffsetMin, item.durationMin])).toEqual([
-    ['Book train', null, null],
     ['Dentist', 15, 60],
+    ['Book train', 0, null],
   ]);
 });
 
 test('a double tap adds once', async () => {
   setDraftText('Dentist Tue 3pm');
-  const preview = shown();
+  const preview = await shown();
   await Promise.all([addCapture(preview), addCapture(preview)]);
   await addCapture(preview);
   expect(live('items')).toHaveLength(1);
@@ -127,11 +125,11 @@ test('undo keeps a newer draft', async () => {
 
 test('undo above a newer draft keeps the preview’s edits', async () => {
   setDraftText('Dentist Tue 3pm');
-  editRow(shown().rows[0].anchor, { patch: { title: 'Hygienist' } });
-  await addCapture(shown());
+  editRow((await shown()).rows[0].anchor, { patch: { title: 'Hygienist' } });
+  await addCapture(await shown());
   setDraftText('Buy milk');
   await takeUndo();
-  expect(shown().rows.map(({ item }) => item.title)).toEqual(['Buy milk', 'Hygienist']);
+  expect((await shown()).rows.map(({ item }) => item.title)).toEqual(['Hygienist', 'Buy milk']);
 });
 
 test('an undo that would overwrite a later edit, or refill an erased device, is withdrawn', async () => {
@@ -155,7 +153,7 @@ test('undo asks first after an edit, but not after the app’s own bookkeeping',
   await takeUndo();
   expect(asked).toEqual([]);
 
-  await addCapture(shown());
+  await addCapture(await shown());
   await tickItem(live('items')[0].id, true);
   reply = 'Keep items';
   await takeUndo();
@@ -173,15 +171,6 @@ test('undo stays for 30 seconds, which a system prompt does not use up', async (
 
 test('a photo’s words are kept off its items, which sync', async () => {
   changeDraft((draft) => ({ ...draft, text: 'Dentist Tue 3pm', source: 'photo' }));
-  await addCapture(shown());
+  await addCapture(await shown());
   expect(live('items', 'captures')).toMatchObject([{ source: 'photo', sourceText: null }, { fromFile: true }]);
-});
-
-test('the history keeps the last 50 captures, and every item', async () => {
-  for (let count = 1; count <= 52; count += 1) {
-    jest.setSystemTime(NOW + count * 1000);
-    await add(`Pay invoice A${count}`);
-  }
-  expect([...currentPlan().captures()].map(({ rawText }) => rawText).at(-1)).toBe('Pay invoice A3');
-  expect(live('items')).toHaveLength(52);
 });

@@ -1,29 +1,43 @@
 import { create } from 'zustand';
-import type { Draft } from '@/core/capture/draft';
-import { type Preview, previewOf } from '@/core/capture/preview';
-import type { ReadingContext } from '@/core/model/reading';
-import type { Reader } from '@/core/reading/read-text';
-import type { Diary } from '@/core/schedule/diary';
-import { dayOf } from '@/core/time/zone';
-import { readingContext } from '../clock-store';
-
-/** The reader is a sixth of the app's code, so it loads after first paint. */
-export const useReaderStore = create<{ reader: Reader | null }>(() => ({ reader: null }));
+import type { Draft } from '@/core/capture/draft/draft';
+import { type DraftReading, type Read, readDraft } from '@/core/capture/draft/read-draft';
+import { isCalendarText } from '@/core/ics/calendar-text';
+import { loadCalendarFiles } from '../calendars/calendar-files';
+import { readingContext, useClockStore } from '../clock-store';
 
 const WARM_UP_TEXT =
   'Hi Sam,\n\nThe school play is on Friday 3 May at 6pm. Please bring a cake, and pay by Tuesday.\n\nThanks';
 
-export async function loadReader(): Promise<Reader> {
-  const { createReader, readText } = await import('@/core/reading/read-text');
-  const loaded = useReaderStore.getState().reader;
-  if (loaded) return loaded;
-  const reader = createReader();
-  useReaderStore.setState({ reader });
-  // Its patterns compile over their first two uses, which should not be the user's first paste.
+/** The last reading, and all that it depended on. A correction, or Undo, then needs no other. */
+export const useReadingStore = create<{ inputs: unknown[]; read: DraftReading | null }>(() => ({
+  inputs: [],
+  read: null,
+}));
+
+/** The reader is large, so it loads after first paint. */
+const loadReader = () => import('@/core/reading/read-text');
+
+/** Its patterns compile over their first two uses, which should not be the user's first paste. */
+export async function warmUpReader(): Promise<void> {
+  const { readText } = await loadReader();
   for (const delayMs of [0, 100]) setTimeout(() => readText(WARM_UP_TEXT, readingContext()), delayMs);
-  return reader;
 }
 
-export function previewDraft(draft: Draft, reader: Reader, diary: Diary, context: ReadingContext): Preview {
-  return previewOf(draft, (text) => reader(text, context), diary, dayOf(context.now, context.zone));
+const readHere: Read = async (input, now) => {
+  const context = { ...readingContext(), now };
+  if (typeof input !== 'string') return (await loadReader()).readPage(input, context);
+  if (isCalendarText(input)) return (await loadCalendarFiles()).readCalendar(input, context);
+  return (await loadReader()).readText(input, context);
+};
+
+export async function readOnDevice(draft: Draft): Promise<DraftReading> {
+  const { text, writtenAt, picks, pages, supplied } = draft;
+  const { today, zone, locale } = useClockStore.getState();
+  const inputs = [text, writtenAt, supplied, today, zone, locale, ...picks, ...pages.map(({ lines }) => lines)];
+  const last = useReadingStore.getState();
+  const isSame = inputs.length === last.inputs.length && inputs.every((input, index) => input === last.inputs[index]);
+  if (last.read && isSame) return last.read;
+  const read = await readDraft(draft, readHere, readingContext());
+  useReadingStore.setState({ inputs, read });
+  return read;
 }

@@ -1,7 +1,9 @@
-import { editedItemsOf, undoingChanges } from '@/core/capture/capture-changes';
-import { type Draft, EMPTY_DRAFT } from '@/core/capture/draft';
+import { editedItemsOf, undoingOf } from '@/core/capture/commit/undoing';
+import type { Draft } from '@/core/capture/draft/draft';
+import { draftOf } from '@/core/capture/receipt';
 import type { Capture } from '@/core/model/records';
-import { openTab } from '@/services/navigation';
+import { newId } from '@/services/ids';
+import { showNotice } from '../notice-store';
 import { currentPlan } from '../plan/plan-store';
 import { save } from '../plan/save';
 import { ask } from '../question-store';
@@ -11,8 +13,9 @@ import { restoreDraft } from './draft-store';
 
 const MAX_TITLES = 8;
 
-export function restoreText({ rawText, fromFile }: Capture): void {
-  restoreDraft({ ...EMPTY_DRAFT, text: rawText, source: fromFile ? 'photo' : 'typed' });
+/** The words again, as if written now. */
+export function reuseText(capture: Capture): void {
+  restoreDraft({ ...draftOf(capture), writtenAt: Date.now(), older: [], edits: [], supplied: null });
 }
 
 async function acceptLosingEdits(capture: Capture): Promise<boolean> {
@@ -28,13 +31,30 @@ async function acceptLosingEdits(capture: Capture): Promise<boolean> {
   return answer === 'Undo anyway';
 }
 
-/** `asAdded` brings back the preview's edits with the text. */
-export const undoCapture = ignoringRepeats(async (captureId: string, asAdded?: Draft): Promise<void> => {
-  const capture = currentPlan().find('captures', captureId);
+interface Options {
+  /** The whole draft, where its receipt may have had room for only a part. */
+  asAdded?: Draft;
+  onUndone?: () => void;
+}
+
+/** Reverses a capture, and puts its text and corrections back in the box. */
+export const undoCapture = ignoringRepeats(async (id: string, { asAdded, onUndone }: Options = {}): Promise<void> => {
+  const capture = currentPlan().find('captures', id);
   if (capture?.status !== 'succeeded' || !(await acceptLosingEdits(capture))) return;
-  if (!(await save((plan) => undoingChanges(capture, plan)))) return;
-  if (asAdded) restoreDraft(asAdded);
-  else restoreText(capture);
+  let kept: string[] = [];
+  const isSaved = await save((plan) => {
+    const { changes, keptTitles } = undoingOf(capture, plan, newId);
+    kept = [...new Set(keptTitles)].slice(0, MAX_TITLES);
+    return changes;
+  });
+  if (!isSaved) return;
+  restoreDraft(asAdded ?? draftOf(capture));
   withdrawUndo();
-  openTab('Capture');
+  onUndone?.();
+  if (kept.length > 0)
+    showNotice({
+      id: 'undo-kept',
+      tone: 'info',
+      text: `Changed again since, so left as it is now: ${kept.join(', ')}.`,
+    });
 });

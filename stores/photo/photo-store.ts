@@ -1,11 +1,12 @@
 import { create } from 'zustand';
 import type { CommonFailure, RefusalHints } from '@/core/cloud/endpoint';
 import type { ParseFailure } from '@/core/cloud/parse';
+import { newId } from '@/services/ids';
 import { discardCopy } from '@/services/photo/discard';
 import { type PhotoOrigin, pickPhoto, type PickProblem } from '@/services/photo/pick';
 import { type Photo, photoUri, preparePhoto } from '@/services/photo/prepare';
 import { untilSwitch } from '@/services/storage/profile';
-import { appendPhotoReading } from '../capture/draft-store';
+import { putPage } from '../capture/draft-store';
 import { onRunsAvailable, refreshEntitlement } from '../cloud/entitlement-store';
 import { noteIfOutputFailed } from '../cloud/failed-capture';
 import { readInCloud } from '../cloud/read-in-cloud';
@@ -89,7 +90,7 @@ export async function readPhoto(): Promise<void> {
   const result = await readInCloud({ kind: 'photo', base64: photo.base64 }, { signal, onSend });
   if (signal.aborted) return;
   if (result.ok) {
-    appendPhotoReading({ ...result.value, parser: 'cloud' });
+    putPage(newId(), result.value, result.value.reading);
     return setState({ stage: 'read', text: result.value.text });
   }
   noteIfOutputFailed(result, true);

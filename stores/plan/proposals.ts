@@ -1,13 +1,15 @@
-import { put } from '@/core/model/change';
+import { defaultReminderOf } from '@/core/alerts/default-reminder';
+import { type Change, put, wasEditedSinceCreation } from '@/core/model/change';
 import type { Plan } from '@/core/model/plan';
 import type { Item } from '@/core/model/records';
+import { countOf } from '@/core/model/text';
 import { removeItem } from '@/core/series/edit-item';
 import { seriesIdOf } from '@/core/series/ids';
-import { startingAt } from '@/core/timeline/move';
 import type { Instant } from '@/core/time/zone';
+import { startingAt } from '@/core/timeline/move';
 import { defaultTargetCalendarId } from '../calendars/default-target';
 import { useClockStore } from '../clock-store';
-import { acceptOverlapsOf } from './overlap-warning';
+import { settleOverlaps } from './overlap-warning';
 import { currentPlan } from './plan-store';
 import { save, saveWithUndo } from './save';
 
@@ -16,23 +18,43 @@ function stillProposed(plan: Plan, itemId: string): Item[] {
   return plan.proposals().filter(({ id }) => id === seriesIdOf(itemId));
 }
 
-/** Inks a proposal into the plan, after warning of any overlap. Returns whether it was added. */
-export async function addProposal(itemId: string): Promise<boolean> {
-  const [proposal] = stillProposed(currentPlan(), itemId);
-  if (!proposal || !(await acceptOverlapsOf(proposal))) return false;
+/** A proposal that was edited keeps its reminder and calendar, "none" included. Format 1's shares were given neither. */
+function inked(item: Item, plan: Plan): Item {
+  const isOfFormatOne = item.source === 'share' && item.captureId === null;
+  if (wasEditedSinceCreation(item) && !isOfFormatOne) return { ...item, status: 'planned' };
+  return {
+    ...item,
+    status: 'planned',
+    reminderOffsetMin: item.reminderOffsetMin ?? defaultReminderOf(item, plan.settings, useClockStore.getState().today),
+    targetCalendarId: item.targetCalendarId ?? defaultTargetCalendarId(),
+  };
+}
+
+/** A share's capture enters the history when something of it is added. */
+function listingCaptures(items: readonly Item[], plan: Plan, now: Instant): Change[] {
+  return [...new Set(items.flatMap(({ captureId }) => captureId ?? []))]
+    .flatMap((id) => plan.find('captures', id) ?? [])
+    .map((capture) => put('captures', { ...capture, status: 'succeeded', createdAt: now }));
+}
+
+/** Inks proposals into the plan, after warning of any overlap. Returns whether they were added. */
+export async function addProposals(itemIds: readonly string[]): Promise<boolean> {
+  const settled = await settleOverlaps(itemIds.flatMap((id) => stillProposed(currentPlan(), id)));
+  if (!settled?.[0]) return false;
   return saveWithUndo(
-    `Added “${proposal.title}”`,
-    (plan) =>
-      stillProposed(plan, itemId).map((item) =>
-        put('items', {
-          ...item,
-          status: 'planned',
-          reminderOffsetMin: item.start === null ? null : (item.reminderOffsetMin ?? plan.settings.defaultReminderMin),
-          targetCalendarId: item.targetCalendarId ?? defaultTargetCalendarId(),
-        }),
-      ),
-    new Set([itemId]),
+    `Added ${settled.length === 1 ? `“${settled[0].title}”` : countOf(settled.length, 'item')}`,
+    (plan, now) => {
+      const items = settled.flatMap(({ id, date, start }) =>
+        stillProposed(plan, id).map((item) => inked({ ...item, date, start }, plan)),
+      );
+      return [...items.map((item) => put('items', item)), ...listingCaptures(items, plan, now)];
+    },
+    new Set(itemIds),
   );
+}
+
+export function addProposal(itemId: string): Promise<boolean> {
+  return addProposals([itemId]);
 }
 
 export async function dismissProposal(itemId: string): Promise<boolean> {

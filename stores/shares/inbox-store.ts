@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import type { Share } from '@/core/shares/share';
-import { openScreen } from '@/services/navigation';
+import { logError, logged } from '@/services/log';
 import type { Arrival } from '@/services/shares/arrival';
 import { eraseShare, storeShare } from '@/services/shares/stored-shares';
 import { dismissNotice, showNotice } from '../notice-store';
@@ -17,7 +17,6 @@ export const useInboxStore = create<InboxState>(() => ({ shares: [], arrivals: [
 
 export function announceArrival(arrival: Arrival): void {
   useInboxStore.setState(({ arrivals }) => ({ arrivals: [...arrivals, arrival] }));
-  openScreen('Inbox');
 }
 
 /** Adds a share, or replaces the one with its id. Returns whether it will outlast a restart. */
@@ -31,7 +30,8 @@ export async function keepShare(share: Share): Promise<boolean> {
     await storeShare(share);
     dismissNotice(NOTICE_ID);
     return true;
-  } catch {
+  } catch (error) {
+    logError('storing a share', error);
     showNotice({
       id: NOTICE_ID,
       tone: 'warning',
@@ -44,5 +44,5 @@ export async function keepShare(share: Share): Promise<boolean> {
 export async function forgetShare({ id }: Share): Promise<void> {
   useInboxStore.setState(({ shares }) => ({ shares: shares.filter((share) => share.id !== id) }));
   // If this fails, the share is only back at the next launch.
-  await eraseShare(id).catch(() => undefined);
+  await eraseShare(id).catch(logged('erasing a share'));
 }

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import CaptureScreen from '@/app/screens/capture-screen';
-import { EMPTY_DRAFT } from '@/core/capture/draft';
+import { EMPTY_DRAFT } from '@/core/capture/draft/draft';
 import { readText } from '@/core/reading/read-text';
 import { editRow, supplyReading, useDraftStore } from '@/stores/capture/draft-store';
 import { readingContext, startClock } from '@/stores/clock-store';
@@ -108,7 +108,7 @@ if (Platform.OS === 'ios') {
     ['the text has changed', () => useDraftStore.setState({ text: `${TEXT}\nMake that 5pm` }), undefined],
     [
       'a row was corrected',
-      () => editRow({ span: { start: 0, end: 8 }, isShared: false, nth: 0 }, { patch: { start: '17:00' } }),
+      () => editRow({ asRead: {}, span: { start: 0, end: 8 }, isShared: false, nth: 0 }, { patch: { start: '17:00' } }),
       undefined,
     ],
     [

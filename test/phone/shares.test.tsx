@@ -8,13 +8,14 @@ import { readText } from '@/core/reading/read-text';
 import { callFunction } from '@/services/cloud/call-function';
 import { navigationRef } from '@/services/navigation';
 import { useDraftStore } from '@/stores/capture/draft-store';
+import { startTidyingCaptures } from '@/stores/capture/tidy-captures';
 import { readingContext, startClock } from '@/stores/clock-store';
 import { useAccountStore } from '@/stores/cloud/account-store';
 import { useNoticeStore } from '@/stores/notice-store';
 import { currentPlan, startPlan } from '@/stores/plan/plan-store';
 import { startUndo } from '@/stores/undo-store';
 import { runFeatures } from '@/stores/features';
-import { watchArrivals } from '@/services/shares/watch';
+import { openingLink, watchArrivals } from '@/services/shares/watch';
 import { erasePlanHere } from '@/test/support/features';
 import { announceArrival, useInboxStore } from '@/stores/shares/inbox-store';
 import { startShares } from '@/stores/shares/start';
@@ -71,8 +72,11 @@ async function launch() {
   [Linking, AppState].forEach((emitter) => emitter.addEventListener.mockClear());
   useInboxStore.setState(useInboxStore.getInitialState());
   useNoticeStore.setState({ notices: [] });
-  await runFeatures({ beforeFirstScreen: [startClock, startPlan, startUndo], afterFirstScreen: [startShares] });
-  watchArrivals(announceArrival);
+  await runFeatures({
+    beforeFirstScreen: [startClock, startPlan, startUndo],
+    afterFirstScreen: [startShares, startTidyingCaptures],
+  });
+  watchArrivals(openingLink(), announceArrival);
   await showAsScreen(InboxScreen);
 }
 
@@ -95,7 +99,9 @@ beforeEach(async () => {
   shareSheet.payloads = [];
   useAccountStore.setState({ account: null });
   const { reading } = readText(LETTER, readingContext());
-  callFunction.mockReset().mockResolvedValue({ ok: true, value: { text: LETTER, reading, entitlement: null } });
+  callFunction
+    .mockReset()
+    .mockResolvedValue({ ok: true, value: { text: LETTER, lines: [], reading, entitlement: null } });
   await launch();
 });
 
@@ -236,7 +242,7 @@ test('a file’s text moves to the box in place of its proposals, still marked a
   await share(pdf());
   await tap('Send once');
   await tap('Edit in Capture');
-  expect(useDraftStore.getState()).toMatchObject({ text: LETTER, source: 'photo' });
+  expect(useDraftStore.getState()).toMatchObject({ text: LETTER, source: 'share' });
   expect(proposals()).toEqual([]);
 });
 

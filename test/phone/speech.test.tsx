@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { AppState, Linking, Platform } from 'react-native';
 import { MicButton } from '@/components/speech/mic-button';
-import { EMPTY_DRAFT } from '@/core/capture/draft';
+import { EMPTY_DRAFT } from '@/core/capture/draft/draft';
 import { openTab } from '@/services/navigation';
 import { setDraftText, useDraftStore } from '@/stores/capture/draft-store';
 import { finishDictation } from '@/stores/dictation-store';

@@ -1,0 +1,141 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { SIZE, SPACE } from '@/constants/theme';
+import type { PreviewRow } from '@/core/capture/preview';
+import { slotOf } from '@/core/capture/read-item';
+import { describeTarget } from '@/core/capture/review/describe-row';
+import { takeOtherReading } from '@/core/capture/review/other-reading';
+import { retiming } from '@/core/capture/review/other-times';
+import { mayBePlanned } from '@/core/capture/review/sections';
+import type { Doubt } from '@/core/model/reading';
+import { describeFit, type Fit } from '@/core/schedule/fit';
+import type { Placeable } from '@/core/schedule/placing';
+import { freeSlotsFor } from '@/core/timeline/free-slots';
+import { describeSlots } from '@/core/timeline/wording';
+import { useNow, useWording, useZone } from '@/hooks/use-clock';
+import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { Button } from '../ui/button';
+import { Icon } from '../ui/icon';
+import { layout } from '../ui/layout';
+import { Text } from '../ui/text';
+import { useRowEditor, useWholePreview } from './contexts';
+
+const ICONS = { warning: 'help-circle', danger: 'alert-triangle' } as const;
+const MIN_WORDS_WIDTH = 120;
+
+/** A strip under a row: what is amiss, and the answers that mend it in one tap. */
+function Note({ tone, words, children }: { tone: keyof typeof ICONS; words: string; children?: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.note, { backgroundColor: colors[`${tone}Wash`] }]}>
+      <View style={styles.words}>
+        <Icon name={ICONS[tone]} color={tone} size={SIZE.smallIcon} />
+        <Text variant="caption" style={layout.fill}>
+          {words}
+        </Text>
+      </View>
+      <View style={styles.answers}>{children}</View>
+    </View>
+  );
+}
+
+function DoubtNote({ row, doubt }: { row: PreviewRow; doubt: Doubt }): ReactNode {
+  const wording = useWording();
+  const edit = useRowEditor(row);
+  const { item } = row;
+  const { date, start } = doubt.other ?? item;
+  const other = [
+    date !== item.date && wording.date(date),
+    start !== item.start && (start ? wording.clock(start) : 'no time'),
+  ]
+    .filter(Boolean)
+    .join(', ');
+  return (
+    <Note tone="warning" words={doubt.reason}>
+      {other !== '' && (
+        <Button
+          kind="quiet"
+          label={`Make it ${other}`}
+          onPress={() => edit({ patch: takeOtherReading(item, doubt) })}
+        />
+      )}
+    </Note>
+  );
+}
+
+function ClashNote({ row, fit, placing }: { row: PreviewRow; fit: Fit; placing: Placeable }): ReactNode {
+  const wording = useWording();
+  const edit = useRowEditor(row);
+  const { diary } = useWholePreview();
+  const slots = freeSlotsFor(diary, placing, useNow());
+  const free = slots.length > 0 ? `. ${describeSlots(slots, placing, wording, diary)}` : '';
+  return (
+    <Note tone="danger" words={describeFit(fit) + free}>
+      {slots.map(({ start }) => {
+        const slot = slotOf({ date: placing.date, start }, diary.zone);
+        return (
+          <Button
+            key={start}
+            kind="quiet"
+            label={wording.time(start)}
+            aria-label={`Move to ${wording.date(slot.date)}, ${wording.time(start)}`}
+            onPress={() => edit({ patch: retiming(row.item, slot) })}
+          />
+        );
+      })}
+    </Note>
+  );
+}
+
+function ChoiceNote({ row }: { row: PreviewRow }): ReactNode {
+  const [wording, zone] = [useWording(), useZone()];
+  const edit = useRowEditor(row);
+  const { choices } = row.match;
+  const asking = choices.length > 1 ? 'Which one is meant?' : 'Is this one meant?';
+  return (
+    <Note tone="warning" words={row.effect.kind === 'ask' ? asking : 'Added as new. Or does it change one of yours?'}>
+      {choices.map((item) => (
+        <Button
+          key={item.id}
+          kind="quiet"
+          label={describeTarget(item, wording, zone)}
+          onPress={() => edit({ targetId: item.id })}
+        />
+      ))}
+    </Note>
+  );
+}
+
+export function RowNotes({ row }: { row: PreviewRow }): ReactNode {
+  const { item, effect, fit, placing } = row;
+  return (
+    <>
+      {(effect.kind === 'ask' || mayBePlanned(row)) && <ChoiceNote row={row} />}
+      {item.doubts.map((doubt, index) => (
+        <DoubtNote key={index} row={row} doubt={doubt} />
+      ))}
+      {fit?.kind === 'conflict' && placing && <ClashNote row={row} fit={fit} placing={placing} />}
+    </>
+  );
+}
+
+const useStyles = themedStyles(({ textScale }) => ({
+  note: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingRight: SPACE.xs,
+  },
+  words: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    flexGrow: 1,
+    flexBasis: MIN_WORDS_WIDTH * textScale,
+    paddingVertical: SPACE.xs,
+    paddingLeft: (SIZE.target - SIZE.smallIcon) / 2,
+  },
+  answers: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', maxWidth: '100%' },
+}));

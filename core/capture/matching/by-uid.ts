@@ -1,0 +1,47 @@
+import { ownUidOf } from '../../ics/own-marks';
+import { groupBy } from '../../model/collections';
+import type { Plan } from '../../model/plan';
+import type { Item } from '../../model/records';
+import { idOnDay } from '../../series/ids';
+import { isSeries } from '../../series/occurrences';
+import { dayOf, toInstant } from '../../time/zone';
+import type { Surroundings } from '../surroundings';
+import type { Statement } from './statements';
+
+/** One event of a calendar file can become several items, whose UIDs add a day to its own. */
+const eventUidOf = (uid: string): string => uid.replace(/#\d{4}-\d\d-\d\d(-\d+)?$/, '');
+
+export const uidOf = ({ item, change }: Statement): string | null => change?.uid ?? item.uid;
+
+export const isKnownAs = (item: Item, uid: string | null): boolean =>
+  uid !== null && (item.uid === uid || ownUidOf(item.id) === uid);
+
+/** In a file that Dayleaf wrote, an item goes by its id. */
+function exportedAs(uid: string, plan: Plan): Item[] {
+  const [id = ''] = uid.split('@');
+  const item = ownUidOf(id) === uid && plan.find('items', id);
+  return item ? [item] : [];
+}
+
+/** Finds the planned items that a calendar file's event updates or cancels. */
+export function uidFinder({ plan, diary }: Surroundings): (statement: Statement) => Item[] {
+  let byEvent: Map<string, Item[]> | undefined;
+  return (statement) => {
+    const { item, change } = statement;
+    const uid = uidOf(statement);
+    if (!uid) return [];
+    byEvent ??= groupBy(plan.itemsWithUid(), (planned) => eventUidOf(planned.uid ?? ''));
+    const family = [...(byEvent.get(eventUidOf(uid)) ?? []), ...exportedAs(eventUidOf(uid), plan)].filter(
+      ({ status }) => status !== 'proposal',
+    );
+    if (change?.reach === 'all') return family;
+
+    const { date, start } = change?.was ?? {};
+    const own = family.find((planned) => isKnownAs(planned, change ? `${uid}#${date}` : item.uid));
+    if (own || !date) return own ? [own] : [];
+    return family.filter(isSeries).flatMap(({ id, repeat }) => {
+      const day = start ? dayOf(toInstant(date, start, diary.zone), repeat.zone) : date;
+      return plan.find('items', idOnDay(id, day)) ?? [];
+    });
+  };
+}

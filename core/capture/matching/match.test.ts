@@ -1,0 +1,242 @@
+import { put } from '@/core/model/change';
+import { periodOf } from '@/core/schedule/period';
+import { vcalendar, vevent } from '@/test/support/calendar-files';
+import { Capturing } from '@/test/support/capturing';
+import { anItem, aPrep, aSeries } from '@/test/support/records';
+import { putItem } from '../../series/edit-item';
+import { mainActionOf } from '../review/tally';
+
+const slot = (when) => ({ date: `2027-${when.slice(0, 5)}`, ...(when.length > 5 && { start: when.slice(6) }) });
+const planned = (title, when, fields) => anItem(title, `2027-${when}`, fields);
+const weekly = (title, when) => aSeries(title, `2027-${when}`, 'FREQ=WEEKLY;COUNT=5');
+const withPlan = (...items) => new Capturing({ items });
+const inCalendar = (title, when) => ({
+  ...periodOf(planned(title, when)),
+  key: title,
+  title,
+  allDay: false,
+  busy: true,
+});
+
+/** As the reader gives a move: a change, and an item at the new time. */
+const moved = (title, was, to, fields) => ({
+  items: [{ title, ...slot(to) }],
+  changes: [{ kind: 'moved', title, was: was ? slot(was) : {}, becomes: slot(to), ...fields }],
+});
+const cancelled = (title, was, fields) => ({
+  changes: [{ kind: 'cancelled', title, was: was ? slot(was) : {}, ...fields }],
+});
+
+describe('a move', () => {
+  const TEXT = 'Your appointment on Tue at 16:20 has been moved to Thu 14th at 15:50';
+  const SAID = moved('Appointment', '01-12 16:20', '01-14 15:50');
+
+  test('finds its item by the old time, under any name, and keeps its length', async () => {
+    const box = withPlan(planned('Dentist', '01-12 16:20', { durationMin: 30 }), planned('Dentist', '02-02 16:20'));
+    expect(await box.type(TEXT, SAID).rows()).toEqual(['Move Dentist, Tue 12 Jan 16:20 → Thu 14 Jan 15:50']);
+    expect(mainActionOf(await box.preview())).toBe('Update plan');
+    await box.accept();
+    expect(box.listing()).toEqual(['01-14 15:50 Dentist', '02-02 16:20 Dentist']);
+    expect(box.on('2027-01-14', 'Dentist').durationMin).toBe(30);
+  });
+
+  test('finds it by name alone, and does not clash with its own old time', async () => {
+    const box = withPlan(planned('Vendor sync', '01-08 13:30'), planned('Team sync', '01-11 10:00'));
+    box.type('Move vendor sync to tomorrow 2pm', moved('Vendor sync', null, '01-08 14:00'));
+    expect(await box.rows()).toEqual(['Move Vendor sync, 13:30 → 14:00']);
+    expect((await box.preview()).rows[0].fit).toEqual({ kind: 'fits' });
+  });
+
+  test('of something that is not planned adds it, and leaves that day’s other items alone', async () => {
+    const box = withPlan(planned('Blood test', '01-12 08:00'));
+    await box.type('Gutter clean is Friday 8am, not Tuesday', moved('Gutter clean', '01-12', '01-15 08:00')).accept();
+    expect(box.listing()).toEqual(['01-12 08:00 Blood test', '01-15 08:00 Gutter clean']);
+  });
+
+  test('can be pointed at another item, made a new item or left out', async () => {
+    const optician = planned('Optician', '01-13 09:00');
+    const after = async (change) => {
+      const box = withPlan(planned('Dentist', '01-12 16:20'), optician).type(TEXT, SAID);
+      await box.correct('Dentist', change);
+      await box.accept();
+      return box.listing().join();
+    };
+    expect(await after({ targetId: optician.id })).toBe('01-12 16:20 Dentist,01-14 15:50 Optician');
+    expect(await after({ targetId: null })).toBe('01-12 16:20 Dentist,01-13 09:00 Optician,01-14 15:50 Appointment');
+    expect(await after({ included: false })).toBe('01-12 16:20 Dentist,01-13 09:00 Optician');
+  });
+
+  test('from a day on leaves the earlier days of a series, and what the same text skips', async () => {
+    const box = withPlan(weekly('Swimming', '01-12 16:30'));
+    box.type('From 26 Jan swimming is at 17:30. No swimming on 2 Feb.', {
+      changes: [
+        { kind: 'moved', title: 'Swimming', reach: 'following', becomes: slot('01-26 17:30'), words: 'From 26 Jan' },
+        { kind: 'cancelled', title: 'Swimming', was: slot('02-02'), words: 'No swimming on 2 Feb.' },
+      ],
+    });
+    expect(await box.rows()).toEqual(['Move Swimming, From Tue 26 Jan at 17:30', 'Remove Swimming, Tue 2 Feb only']);
+    await box.accept();
+    expect(box.listing()).toEqual(
+      ['01-12 16:30', '01-19 16:30', '01-26 17:30', '02-09 17:30'].map((when) => `${when} Swimming`),
+    );
+  });
+
+  test('never changes a calendar’s event', async () => {
+    const box = withPlan(planned('Book club', '01-12 19:00')).type(TEXT, SAID);
+    box.events = [inCalendar('Dentist', '01-12 16:20')];
+    expect(await box.rows()).toEqual([
+      'Appointment, Thu 14 Jan 15:50–16:50, “Dentist” is in a linked calendar: change it there',
+    ]);
+  });
+});
+
+describe('a cancellation', () => {
+  test.each([
+    [cancelled('Football', '01-19'), 'Tue 19 Jan only', ['01-12', '01-26', '02-02', '02-09']],
+    [cancelled('Football', '01-25', { reach: 'following' }), 'From Tue 26 Jan on', ['01-12', '01-19']],
+    [
+      cancelled('Football', null, { was: { date: '2027-01-18', lastDay: '2027-01-31' } }),
+      'Tue 19 Jan to Tue 26 Jan, 2 times',
+      ['01-12', '02-02', '02-09'],
+    ],
+  ])('takes only the days that it names (%#)', async (said, reach, left) => {
+    const box = withPlan(weekly('Football', '01-12 17:00')).type('Football is off', said);
+    expect(await box.rows()).toEqual([`Remove Football, ${reach}`]);
+    await box.accept();
+    expect(box.listing().map((line) => line.slice(0, 5))).toEqual(left);
+  });
+
+  test('that fits two items equally asks, and does nothing until it is answered', async () => {
+    const [mia, theo] = [planned('Mia swimming', '01-13 16:00'), planned('Theo swimming', '01-13 17:00')];
+    const box = withPlan(mia, theo).type('No swimming on Wednesday', cancelled('Swimming', '01-13'));
+    expect((await box.preview()).rows).toMatchObject([{ effect: { kind: 'ask' }, match: { choices: [mia, theo] } }]);
+    await box.accept();
+    expect(box.listing()).toHaveLength(2);
+    box.type('No swimming for Theo on Wednesday', cancelled('Swimming', '01-13'));
+    expect(await box.rows()).toEqual(['Remove Theo swimming']);
+  });
+
+  test('of something that is not planned adds and removes nothing', async () => {
+    const box = withPlan(planned('Piano', '01-20 16:00')).type('Karate is off', cancelled('Karate', '01-13'));
+    expect(await box.rows()).toEqual(['(Karate, Wed 13 Jan No time, Cancelled, but not found in your plan)']);
+  });
+});
+
+describe('a mention of something planned', () => {
+  test('adds only the prep that it lacks', async () => {
+    const trip = planned('Museum trip', '01-12 09:00');
+    const box = new Capturing({ items: [trip], preps: [aPrep(trip, 'Bring a coat')] });
+    const prep = ['Bring coat', 'Pack lunch'];
+    box.type('For the museum trip…', { items: [{ title: 'Museum trip', ...slot('01-12'), prep }] });
+    expect(await box.rows()).toEqual(['Add prep to Museum trip, Pack lunch']);
+    await box.accept();
+    expect(box.listing()).toEqual(['01-12 09:00 Museum trip +Bring a coat +Pack lunch']);
+  });
+
+  test('gives it the time that it lacked, with the default reminder', async () => {
+    const box = withPlan(planned('Lunch with Bea', '01-08'));
+    await box.type('lunch w Bea is 12:15', { items: [{ title: 'Lunch w Bea', ...slot('01-08 12:15') }] }).accept();
+    expect([box.listing(), box.on('2027-01-08', 'Lunch with Bea').reminderOffsetMin]).toEqual([
+      ['01-08 12:15 Lunch with Bea'],
+      15,
+    ]);
+  });
+
+  test('is told apart from another child’s lesson, and from a task about it', async () => {
+    const box = withPlan(planned('Mia swimming', '01-13 16:00'));
+    const items = ['Mia swimming', 'Theo swimming'].map((title) => ({ title, words: title, ...slot('01-13 16:00') }));
+    box.type('Mia swimming, Theo swimming. Pay swimming', {
+      items: [...items, { title: 'Pay for Mia swimming', words: 'Pay', ...slot('01-13') }],
+    });
+    expect((await box.preview()).rows.map(({ effect }) => effect.kind)).toEqual(['known', 'add', 'add']);
+  });
+
+  test('is left out until the user asks for a second', async () => {
+    const box = withPlan(planned('piano', '01-12 15:00')).type('Piano Tue 3pm');
+    expect(mainActionOf(await box.preview())).toBe('Done');
+    await box.correct('Piano', { included: true });
+    expect(await box.rows()).toEqual(['Piano, Tue 12 Jan 15:00–16:00']);
+  });
+});
+
+describe('the same message again', () => {
+  test('is known after its item was corrected, renamed and moved', async () => {
+    const box = withPlan().type('Flight Saturday 6:15');
+    await box.correct('Flight', { patch: { start: '05:15' } });
+    await box.accept();
+    box.apply(() => [
+      put('items', { ...box.on('2027-01-09', 'Flight'), title: 'To Oslo', start: null, date: '2027-01-20' }),
+    ]);
+    expect(await box.type('flight  Saturday 6:15').rows()).toEqual([
+      '(To Oslo, Wed 20 Jan No time, Already in your plan)',
+    ]);
+  });
+
+  test('is known on a later day, until its item is over or its capture undone', async () => {
+    const box = withPlan();
+    const captureId = await box.type('Dentist tomorrow 3pm').accept();
+    box.waitUntil('2027-01-08 09:00');
+    expect(await box.type('Dentist tomorrow 3pm').rows()).toEqual(['(Dentist, Fri 8 Jan 15:00, Already in your plan)']);
+    box.waitUntil('2027-01-08 17:00');
+    expect(await box.rows()).toEqual(['Dentist, Sat 9 Jan 15:00–16:00']);
+    box.waitUntil('2027-01-08 09:30');
+    box.undo(captureId);
+    expect(await box.rows()).toEqual(['Dentist, Sat 9 Jan 15:00–16:00']);
+  });
+
+  test('does not cancel a second day', async () => {
+    const box = withPlan(aSeries('Stand-up', '2027-01-07 11:00', 'FREQ=DAILY'));
+    await box.type('No stand-up tomorrow', cancelled('Stand-up', '01-08')).accept();
+    box.waitUntil('2027-01-08 08:00');
+    box.type('No stand-up tomorrow', cancelled('Stand-up', '01-09'));
+    expect(await box.rows()).toEqual(['(Stand-up, Fri 8 Jan 11:00, Already removed)']);
+  });
+
+  test('is known when a linked calendar has it', async () => {
+    const box = withPlan().type('Dentist Tue 3pm');
+    box.events = [inCalendar('Dentist (Oak Clinic)', '01-12 15:00')];
+    expect(await box.rows()).toEqual(['(Dentist (Oak Clinic), Tue 12 Jan 15:00, Already in your calendar)']);
+  });
+});
+
+describe('a calendar file with a known UID', () => {
+  const file = (...lines) => vcalendar(vevent('UID:choir@example.org | SUMMARY:Choir', ...lines));
+  const FIRST = file('DTSTART:20270112T190000 | RRULE:FREQ=WEEKLY;COUNT=3');
+
+  async function imported() {
+    const box = withPlan(planned('Choir', '01-13 19:00'));
+    await box.type(FIRST).accept();
+    box.apply((plan) => [putItem(plan, { ...box.on('2027-01-12', 'Choir'), status: 'done' })]);
+    return box;
+  }
+
+  test('is no copy', async () => {
+    expect(mainActionOf(await (await imported()).type(FIRST).preview())).toBe('Done');
+  });
+
+  test.each([
+    [
+      'updates it',
+      'DTSTART:20270112T200000 | RRULE:FREQ=WEEKLY;COUNT=3 | EXDATE:20270119T200000',
+      ['01-12 20:00 Choir ✓', '01-26 20:00 Choir'],
+    ],
+    ['cancels it', 'DTSTART:20270112T190000 | STATUS:CANCELLED', []],
+    [
+      'cancels one day',
+      'DTSTART:20270119T190000 | RECURRENCE-ID:20270119T190000 | STATUS:CANCELLED',
+      ['01-12 19:00 Choir ✓', '01-26 19:00 Choir'],
+    ],
+    [
+      'moves one day',
+      'DTSTART:20270121T180000 | RECURRENCE-ID:20270119T190000',
+      ['01-12 19:00 Choir ✓', '01-21 18:00 Choir', '01-26 19:00 Choir'],
+    ],
+  ])('%s, leaves a namesake alone, and can be undone', async (_, lines, expected) => {
+    const box = await imported();
+    const before = box.listing();
+    const captureId = await box.type(file(lines)).accept();
+    expect(box.listing()).toEqual([...expected, '01-13 19:00 Choir'].sort());
+    box.undo(captureId);
+    expect(box.listing()).toEqual(before);
+  });
+});

@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import * as z from 'zod/mini';
+import { captureChanges } from '@/core/capture/commit/capture-changes';
+import { prepChanges } from '@/core/capture/commit/item-records';
+import { EMPTY_DRAFT } from '@/core/capture/draft/draft';
+import { matchReading } from '@/core/capture/matching/match';
+import { previewOf } from '@/core/capture/preview';
+import { asReadItem, storedItemOf } from '@/core/capture/read-item';
+import type { Surroundings } from '@/core/capture/surroundings';
+import { type Change, put } from '@/core/model/change';
+import type { Plan } from '@/core/model/plan';
+import { newReadItem, type Reading, type ReadingContext, type ReadItem, readItemSchema } from '@/core/model/reading';
+import { dayOf } from '@/core/time/zone';
+import { MemoryPlan } from './memory-plan';
+
+const { title, date, start, durationMin, allDay, prep } = readItemSchema.shape;
+
+/** The plan that a labelled case's text arrives in. */
+export const casePlanSchema = z.array(
+  z.object({ title, date, start, durationMin, allDay, prep: z._default(prep, []), rrule: z.optional(z.string()) }),
+);
+
+/** A plan with no linked calendars. */
+export function surroundingsOf(plan: Plan, { now, zone }: Pick<ReadingContext, 'now' | 'zone'>): Surroundings {
+  return {
+    plan,
+    now,
+    today: dayOf(now, zone),
+    diary: {
+      zone,
+      waking: plan.settings,
+      itemsOn: (day) => plan.itemsOn(day, zone),
+      eventsOn: () => [],
+      calendarsOn: () => 'known',
+    },
+  };
+}
+
+/** The whole plan after a text's preview is accepted as it stands, a series an occurrence at a time. */
+export function planAfter(
+  given: z.infer<typeof casePlanSchema>,
+  text: string,
+  reading: Reading,
+  context: ReadingContext,
+): ReadItem[] {
+  const { now, zone } = context;
+  const memory = new MemoryPlan([], now);
+  const stored = ({ rrule, ...fields }: (typeof given)[number]): Change[] => {
+    const read = newReadItem({ ...fields, source: [], repeat: rrule ? { rule: rrule, zone, skipped: [] } : null });
+    const item = storedItemOf(read, { id: randomUUID(), createdAt: now }, zone);
+    return [put('items', item), ...prepChanges(item.id, read.prep, 0, randomUUID)];
+  };
+  const surroundings = surroundingsOf(memory.apply(given.flatMap(stored)), context);
+  const read = { text, reading, picked: [], parser: 'on_device_local' as const, refusal: null };
+  const preview = previewOf({ ...EMPTY_DRAFT, text }, read, matchReading(read, surroundings), surroundings);
+  const circumstances = { captureId: randomUUID(), now, zone, targetCalendarId: null, newId: randomUUID };
+  const plan = memory.apply(captureChanges(preview, memory.plan, circumstances).changes);
+
+  const [first = surroundings.today] = [...given, ...reading.items, { date: surroundings.today }]
+    .map((one) => one.date)
+    .sort();
+  const items = new Set([...plan.daysWithItems(first, zone)].flatMap((day) => plan.itemsOn(day, zone)));
+  return Array.from(items, (item) => ({
+    ...asReadItem(item, [], zone),
+    prep: plan.prepsOf(item.id).map((task) => task.text),
+  }));
+}

@@ -1,0 +1,18 @@
+import type { Draft } from '@/core/capture/draft/draft';
+import { matchReading } from '@/core/capture/matching/match';
+import { type Preview, previewOf } from '@/core/capture/preview';
+import type { Surroundings } from '@/core/capture/surroundings';
+import { useClockStore } from '../clock-store';
+import { currentDiary } from '../plan/diary';
+import { currentPlan } from '../plan/plan-store';
+import { readOnDevice } from './reader-store';
+
+export function currentSurroundings(): Surroundings {
+  return { plan: currentPlan(), diary: currentDiary(), now: Date.now(), today: useClockStore.getState().today };
+}
+
+export async function previewDraft(draft: Draft): Promise<Preview> {
+  const read = await readOnDevice(draft);
+  const surroundings = currentSurroundings();
+  return previewOf(draft, read, matchReading(read, surroundings), surroundings);
+}
