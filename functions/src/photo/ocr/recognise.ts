@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import type { Worker } from 'node:worker_threads';
 import type { TextBox } from '../layout/box';
-import { median, sum } from '../numbers';
+import { mean, sum } from '../numbers';
 import { type Bitmap, fromBitmap, toBitmap } from './bitmap';
 import { findLines } from './find-lines';
 import { loadDetector, loadRecogniser, type Models } from './models';
@@ -11,8 +11,8 @@ import { straighten } from './straighten';
 import type { Strip } from './strip';
 
 const LEGIBLE_CONFIDENCE = 0.6;
-const SHARP_CONFIDENCE = 0.9;
-const CRISP_CONFIDENCE = 0.95;
+const SHARP_CONFIDENCE = 0.91;
+const CRISP_CONFIDENCE = 0.97;
 
 /** With less of a page legible than this, the part that was read would mislead. */
 const LEGIBLE_SHARE = 0.6;
@@ -26,7 +26,7 @@ const extent = (strips: Strip[]): number => sum(strips.map(({ length, height }) 
 /** Blur makes the model skip words unnoticed, but it also shows in its confidence over long lines. */
 function isBlurred(lines: ReadLine[]): boolean {
   const long = lines.filter(({ text }) => text.length > 25);
-  return extent(long) > extent(lines) / 2 && median(long.map(({ confidence }) => confidence)) < SHARP_CONFIDENCE;
+  return extent(long) > extent(lines) / 2 && mean(long.map(({ confidence }) => confidence)) < SHARP_CONFIDENCE;
 }
 
 interface Ocr extends Models {
@@ -48,8 +48,9 @@ export async function recognise(ocr: Ocr, image: Bitmap): Promise<TextBox[]> {
   const lines = await readLines(ocr.recognise, ocr.helper, views, strips);
   const legible = lines.filter(({ text, confidence }) => text !== '' && confidence >= LEGIBLE_CONFIDENCE);
 
+  // Blur touches every line, and an ornate typeface only some.
   const isSharpInPart =
-    legible.filter(({ text, confidence }) => text.length > 6 && confidence > CRISP_CONFIDENCE).length >= 3;
+    legible.filter(({ text, confidence }) => text.length > 14 && confidence > CRISP_CONFIDENCE).length >= 2;
   const isTrusted = isSharpInPart || (extent(legible) >= LEGIBLE_SHARE * extent(lines) && !isBlurred(legible));
   return isTrusted ? straighten(legible.map((line) => ({ ...line, frame: frameOf(line) }))) : [];
 }
