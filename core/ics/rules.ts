@@ -1,8 +1,8 @@
 import ICAL from 'ical.js';
 import { ruleSchema } from '../model/fields';
 import { endingOn, expand, firstDayOf, type Rule, ruleOf } from '../series/rule';
-import { DAY_MS, MINUTE_MS } from '../time/clock';
-import { type Day, shiftDay } from '../time/day';
+import { MINUTE_MS } from '../time/clock';
+import { type Day, daysBetween, shiftDay } from '../time/day';
 import { toWallTime, type Zone } from '../time/zone';
 import { type Component, propertiesOf } from './components';
 import { FileFault } from './file-fault';
@@ -16,7 +16,7 @@ const FAR_DAY = '2200-01-01';
 const MAX_STORED_COUNT = 999;
 const MAX_TIMES_WITHIN_DAYS = 100;
 /** About half a second's work. */
-const MAX_STEPS_A_FILE = 200_000;
+const MAX_STEPS_A_FILE = 80_000;
 const MINUTES_IN: Record<string, number> = { HOURLY: 60, MINUTELY: 1 };
 
 export function rulesIn(component: Component): FileRule[] {
@@ -75,7 +75,8 @@ export class RuleReader {
 
     const until = UNTIL ? momentOf(UNTIL, start.zone) : null;
     const lastDay = until && until.day < FAR_DAY ? lastDayOf(until, start, homeZone) : FAR_DAY;
-    const count = Number(COUNT) > 0 ? Number(COUNT) - Number(first > start.day) : Infinity;
+    const hasCount = Number(COUNT) > 0 && Number(COUNT) < daysBetween(first, FAR_DAY);
+    const count = hasCount ? Number(COUNT) - Number(first > start.day) : Infinity;
     if (lastDay < first || count === 0) return null;
 
     const bounded = lastDay < FAR_DAY ? endingOn(endless, lastDay) : endless;
@@ -99,6 +100,6 @@ export class RuleReader {
 
   private count({ FREQ }: FileRule, from: Day, to: Day): void {
     const daysAStep = FREQ === 'DAILY' ? 1 : FREQ === 'WEEKLY' ? 7 : 30;
-    this.spend((Date.parse(to) - Date.parse(from)) / DAY_MS / daysAStep);
+    this.spend(daysBetween(from, to) / daysAStep);
   }
 }
