@@ -1,6 +1,7 @@
 rules_version = '2';
 
 // Field names and bounds follow core/model/records.ts. A path that is not matched here is the server's alone.
+// A write may take 1,000 expressions, and the fullest item comes near that: a test writes one.
 service cloud.firestore {
   match /databases/{database}/documents {
     // Only verifyCode mints this claim, so no other provider can pass for an account.
@@ -45,13 +46,11 @@ service cloud.firestore {
     }
 
     function hasOnly(record, fields) {
-      return record.keys().hasOnly(fields.concat(['id', 'updatedAt', 'deletedAt', 'edits', 'syncedAt']));
+      return record.keys().hasOnly(fields.concat(['id', 'updatedAt', 'deletedAt', 'edits', 'baseAt', 'syncedAt']));
     }
 
     function isRef(ref) {
-      return ref.size() == 2
-        && ref.calendarId is string && ref.calendarId.size() <= 1100
-        && ref.eventId is string && ref.eventId.size() <= 1100;
+      return ref.size() == 2 && (ref.calendarId + ref.eventId).size() <= 2200;
     }
 
     // Rules have no loops.
@@ -69,7 +68,7 @@ service cloud.firestore {
     }
 
     function isTextOrNull(value, max) {
-      return value == null || isText(value, 1, max);
+      return value == null || value > '' && value.size() <= max;
     }
 
     function isSpan(span) {
@@ -208,15 +207,23 @@ service cloud.firestore {
           return record.id == id && isId(id)
             && record.syncedAt == request.time
             && isInstant(record.updatedAt)
+            && (record.get('baseAt', null) == null || record.baseAt is int)
             && isText(record.get('edits', '-'), 1, 4000)
             && (record.deletedAt == null ? isLiveRecord(collection, record) : isTombstone(record));
+        }
+
+        // A write names the version that it builds on, so it overwrites nothing unseen. A 1.0 client names none, and
+        // drops the fields that it doesn't know: it may replace only what 1.0 wrote.
+        function follows(record, stored) {
+          return 'baseAt' in record
+            ? record.baseAt == stored.updatedAt && record.updatedAt > stored.updatedAt
+            : !('baseAt' in stored) && record.updatedAt >= stored.updatedAt;
         }
 
         // There is no delete: other devices learn of a deletion from its tombstone.
         allow read: if isOwnPlan();
         allow create: if isOwnPlan() && isWellFormed(request.resource.data);
-        allow update: if isOwnPlan() && request.resource.data.updatedAt >= resource.data.updatedAt
-          && isWellFormed(request.resource.data);
+        allow update: if isOwnPlan() && follows(request.resource.data, resource.data) && isWellFormed(request.resource.data);
       }
     }
 

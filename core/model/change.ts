@@ -4,7 +4,7 @@ import { contentOf, differingFields } from './content';
 import { type Edits, editsOf, REST, REVIVAL, type Stamp, stampsFor, withEdits } from './edits';
 import { type Entry, entryKey } from './entry';
 import type { Plan } from './plan';
-import { type Collection, DEFAULT_SETTINGS, type LiveRecord, RECORD_SCHEMAS } from './records';
+import { type Collection, DEFAULT_SETTINGS, type LiveRecord, type Occurrence, RECORD_SCHEMAS } from './records';
 
 /** A record to write, or with `record: null`, one to delete. */
 export interface Change {
@@ -28,12 +28,16 @@ export function remove(collection: Collection, id: string): Change {
   return { collection, id, record: null };
 }
 
+export function unchangedOccurrence(id: string): Occurrence {
+  return { id, updatedAt: 0, deletedAt: null, status: 'planned', changes: {} };
+}
+
 /** What the user sees where a record is stored only once it is changed. */
 function standInFor({ collection, id, record }: Change, plan: Plan): LiveRecord | undefined {
   if (collection === 'settings') return DEFAULT_SETTINGS;
   if (!record || originalDayOf(id) === null) return undefined;
   if ('text' in record) return plan.prepsOf(record.itemId).find((prep) => prep.id === id);
-  return plan.find('items', seriesIdOf(id)) && { id, updatedAt: 0, deletedAt: null, status: 'planned', changes: {} };
+  return 'changes' in record && plan.find('items', seriesIdOf(id)) ? unchangedOccurrence(id) : undefined;
 }
 
 /** The last change to each record, unless the record is so already. */

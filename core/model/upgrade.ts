@@ -19,6 +19,19 @@ const ITEM_NULLS = {
   uid: null,
 };
 
+/** A 1.0 client drops these from any record that it reads. */
+export const SINCE_FORMAT_2 = [
+  'kind',
+  'span',
+  'repeat',
+  'place',
+  'notes',
+  'sourceSpans',
+  'uid',
+  'receipt',
+  'isLeftOut',
+];
+
 /** What each field is taken to be in a record that was stored without it. */
 const MISSING_FIELDS: Partial<Record<Collection, (record: Fields) => Fields>> = {
   // Format 1 kept only untimed items in sight once their day had passed.

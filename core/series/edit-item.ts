@@ -95,8 +95,10 @@ export function removeItem(plan: Plan, itemId: string, reach: Reach = 'one'): Ch
     const { series, day } = within;
     const hasEarlier = occurrenceBefore(plan, series, day) !== undefined;
     if (reach === 'following' && hasEarlier) return endBefore(plan, series, day);
-    if (reach === 'one' && (hasEarlier || occurrenceFrom(plan, series, shiftDay(day, 1))))
-      return [skipDay(series.id, day, plan)];
+    if (reach === 'one' && (hasEarlier || occurrenceFrom(plan, series, shiftDay(day, 1)))) {
+      const preps = plan.recordsUnder(series.id).preps.filter((prep) => prep.itemId === itemId);
+      return [skipDay(series.id, day, plan), ...preps.map(({ id }) => remove('preps', id))];
+    }
   }
   const id = seriesIdOf(itemId);
   const under = plan.find('items', id)?.repeat ? removeRecordsFrom(plan, id, '') : [];

@@ -7,36 +7,37 @@ const positionSchema = z.object({ stampMicros: z.number(), id: z.string() });
 
 const cursorSchema = z.object({
   after: z.nullable(positionSchema),
-  /** A stretch to read once more, for writes that were still on their way at `readAt`. */
-  lookBack: z.nullable(z.object({ fromMicros: z.number(), readAt: z.number() })),
+  /** Ahead of `after` during a look back. */
+  furthest: z.nullable(positionSchema),
+  /** A stretch to read once more, for writes still on their way when it was read. `endedAt` is null until its end. */
+  lookBack: z.nullable(z.object({ fromMicros: z.number(), beganAt: z.number(), endedAt: z.nullable(z.number()) })),
 });
 
-export const cursorsSchema = z.partialRecord(z.enum(COLLECTIONS), cursorSchema);
-
-export const markSchema = z.tuple([z.number(), z.number()]);
+/** An earlier format's cursors are dropped: what it read, it may have stripped or skipped. */
+export const cursorsSchema = z.catch(z.partialRecord(z.enum(COLLECTIONS), cursorSchema), () => ({}));
 
 export type Position = z.infer<typeof positionSchema>;
 export type Cursor = z.infer<typeof cursorSchema>;
 
-/** Names one version of a record. The hash tells apart two that tie. */
-export type Mark = [updatedAt: Instant, hash: number];
+/** The version of a record that this device last saw on the server. */
+export interface Mark {
+  /** Its `updatedAt` there. */
+  at: Instant;
+  /** Its `updatedAt` here, which is later if it replaced a later one. Anything after this is unsent. */
+  heldAt: Instant;
+  /** The fields in it that are as this device set them. */
+  own: string[];
+  /** Read under format 1, so the copy here may lack fields. */
+  mayBeStripped?: boolean;
+}
 
-/**
- * What this device knows of the server: the version of each record that was last seen there, and how far it has read.
- * Whatever differs from its mark is unsent, so losing any of this costs a repeat and never a change.
- */
+export const NO_MARK: Mark = { at: -Infinity, heldAt: -Infinity, own: [] };
+
+/** What this device knows of the server, and how far it has read. Losing it costs a repeat, and never a change. */
 export interface Ledger {
   markAt(key: string): Mark | undefined;
   setMark(key: string, mark: Mark): void;
   markedKeys(): string[];
   cursors: Partial<Record<Collection, Cursor>>;
   save(): Promise<void>;
-}
-
-export function markOf(record: { updatedAt: Instant }): Mark {
-  const names = Object.keys(record).sort() as (keyof typeof record)[];
-  const text = JSON.stringify(names.map((name) => record[name]));
-  let hash = 0x811c9dc5; // FNV-1a
-  for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
-  return [record.updatedAt, hash];
 }

@@ -1,7 +1,7 @@
 import { type Entry, entryKey } from '../model/entry';
 import type { Collection } from '../model/records';
 import type { Instant } from '../time/zone';
-import { type Ledger, type Mark, markOf } from './ledger';
+import type { Ledger, Mark } from './ledger';
 import type { LocalPlan } from './ports';
 
 function staysOnDevice({ collection, record }: Entry): boolean {
@@ -9,9 +9,7 @@ function staysOnDevice({ collection, record }: Entry): boolean {
 }
 
 function isNewsTo(mark: Mark | undefined, record: Entry['record']): boolean {
-  if (!mark) return true;
-  const [updatedAt, hash] = mark;
-  return record.updatedAt === updatedAt ? markOf(record)[1] !== hash : record.updatedAt > updatedAt;
+  return !mark || record.updatedAt > mark.heldAt;
 }
 
 /** The records that may differ from the server's. It is never stored: each launch fills it from the plan itself. */

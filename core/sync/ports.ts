@@ -2,6 +2,7 @@ import type { Entry } from '../model/entry';
 import type { Collection } from '../model/records';
 import type { Instant } from '../time/zone';
 import type { Ledger, Position } from './ledger';
+import type { LostEdit } from './lost-edit';
 import type { Outbox } from './outbox';
 
 export class RemoteFailure extends Error {
@@ -10,24 +11,41 @@ export class RemoteFailure extends Error {
   }
 }
 
+/** Firestore's limit for a query by ids. */
+export const MAX_FETCHED_IDS = 30;
+
+export interface RemoteRow {
+  collection: Collection;
+  position: Position;
+  record: { updatedAt: Instant };
+}
+
 export interface RemotePage {
-  rows: { position: Position; record: { updatedAt: Instant } }[];
+  rows: RemoteRow[];
   hasMore: boolean;
 }
 
-/** An account's records on the server. Both calls reject with a `RemoteFailure`. */
+export type Write = Entry & {
+  /** The `updatedAt` of the version that it builds on. The server refuses it if it holds any other. */
+  baseAt: Instant | null;
+};
+
+/** An account's records on the server. Each call rejects with a `RemoteFailure`. */
 export interface Remote {
   /** In the order that the server stamped them. */
   pull(collection: Collection, after: Position | null): Promise<RemotePage>;
-  /** Writes all of the entries or none. */
-  push(entries: readonly Entry[]): Promise<void>;
+  /** At most `MAX_FETCHED_IDS` a call. */
+  fetch(collection: Collection, ids: readonly string[]): Promise<RemoteRow[]>;
+  /** Writes all of them or none. */
+  push(writes: readonly Write[]): Promise<void>;
 }
 
 /** The records on this device, tombstones included. */
 export interface LocalPlan {
   find(collection: Collection, id: string): Entry | undefined;
-  /** Saves those that outrank what is here. */
-  merge(entries: readonly Entry[]): Promise<unknown>;
+  all(): Entry[];
+  /** Nothing else is saved between the call of `entriesToSave` and their saving. */
+  merge(entriesToSave: () => Promise<Entry[]>): Promise<unknown>;
 }
 
 export interface SyncParts {
@@ -35,5 +53,6 @@ export interface SyncParts {
   plan: LocalPlan;
   ledger: Ledger;
   outbox: Outbox;
+  keepLost(edits: readonly LostEdit[]): Promise<void>;
   now(): Instant;
 }

@@ -1,13 +1,14 @@
-import { entryKey, parseEntry } from '../model/entry';
-import type { Collection } from '../model/records';
-import { joinSettings } from './join-settings';
-import { type Cursor, markOf, type Position } from './ledger';
+import { splitKey } from '../model/entry';
+import { type Collection, COLLECTIONS } from '../model/records';
+import type { Instant } from '../time/zone';
+import type { Cursor, Position } from './ledger';
 import type { RemotePage, SyncParts } from './ports';
+import { takeIn } from './take-in';
 
 /** The server stamps a write when it arrives, and shows it up to this much later: perhaps after a younger one. */
 export const WRITE_LAG_MS = 15_000;
 
-const FROM_THE_START: Cursor = { after: null, lookBack: null };
+const FROM_THE_START: Cursor = { after: null, furthest: null, lookBack: null };
 const LOWEST_ID = '-';
 
 function isPast(position: Position, other: Position | null): boolean {
@@ -16,52 +17,63 @@ function isPast(position: Position, other: Position | null): boolean {
   return position.id > other.id;
 }
 
-async function takeIn(
-  collection: Collection,
-  { rows }: RemotePage,
-  { plan, ledger, outbox }: SyncParts,
-): Promise<void> {
-  const read = rows.map((row) => ({ ...row, entry: parseEntry({ collection, record: row.record }) }));
-  const entries = read.flatMap(({ entry }) => entry ?? []);
-  await plan.merge(ledger.cursors[collection] ? entries : entries.map((entry) => joinSettings(entry, plan)));
-  // A record that only a newer app can read is marked too, so `rewindIfMissing` asks for it again.
-  for (const { position, record, entry } of read) {
-    ledger.setMark(entryKey(collection, position.id), markOf(entry?.record ?? record));
-  }
-  outbox.consider(entries);
+/** A look back moves the cursor itself, so one that is cut short goes on from where it was. */
+function rewoundIfDue(cursor: Cursor, now: Instant): Cursor {
+  const { lookBack } = cursor;
+  if (!lookBack?.endedAt || Math.abs(now - lookBack.endedAt) < WRITE_LAG_MS) return cursor;
+  return { ...cursor, after: { stampMicros: lookBack.fromMicros, id: LOWEST_ID }, lookBack: null };
 }
 
-/** Brings in what was written to a collection since this device last read it. */
-export async function pull(collection: Collection, parts: SyncParts): Promise<void> {
-  const { remote, ledger, now } = parts;
-  const startedAt = now();
-  const cursor = { ...(ledger.cursors[collection] ?? FROM_THE_START) };
+function advanced(cursor: Cursor, { rows, hasMore }: RemotePage, askedAt: Instant, now: Instant): Cursor {
+  const last = rows.at(-1)?.position;
   const owed = cursor.lookBack;
-  const looksBack = owed !== null && Math.abs(startedAt - owed.readAt) >= WRITE_LAG_MS;
-  let position = looksBack ? { stampMicros: owed.fromMicros, id: LOWEST_ID } : cursor.after;
-  let newlyOwed: Cursor['lookBack'] = null;
-  let page: RemotePage;
-  do {
-    page = await remote.pull(collection, position);
-    await takeIn(collection, page, parts);
-    position = page.rows.at(-1)?.position ?? null;
-    if (position && isPast(position, cursor.after)) {
-      const fromMicros = position.stampMicros - (WRITE_LAG_MS + Math.abs(now() - startedAt)) * 1000;
-      newlyOwed = { fromMicros, readAt: now() };
-      cursor.after = position;
-      cursor.lookBack = { ...newlyOwed, fromMicros: Math.min(fromMicros, owed?.fromMicros ?? fromMicros) };
+  const endedAt = hasMore ? null : now;
+  if (!last || !isPast(last, cursor.furthest)) {
+    return { ...cursor, after: last ?? cursor.after, lookBack: owed && { ...owed, endedAt: owed.endedAt ?? endedAt } };
+  }
+  const beganAt = owed?.beganAt ?? askedAt;
+  const reachMicros = (WRITE_LAG_MS + Math.abs(now - beganAt)) * 1000;
+  const fromMicros = Math.max(last.stampMicros - reachMicros, owed?.fromMicros ?? 0);
+  return { after: last, furthest: last, lookBack: { fromMicros, beganAt, endedAt } };
+}
+
+/** Brings in what was written since this device last read. A collection that fails holds up no other. */
+export async function pull(parts: SyncParts): Promise<void> {
+  const { remote, ledger, now } = parts;
+  const failures: unknown[] = [];
+
+  async function nextPage(
+    collection: Collection,
+  ): Promise<(RemotePage & { collection: Collection; cursor: Cursor })[]> {
+    const askedAt = now();
+    const cursor = rewoundIfDue(ledger.cursors[collection] ?? FROM_THE_START, askedAt);
+    try {
+      const page = await remote.pull(collection, cursor.after);
+      return [{ ...page, collection, cursor: advanced(cursor, page, askedAt, now()) }];
+    } catch (error) {
+      failures.push(error);
+      return [];
     }
-    if (looksBack && !page.hasMore) cursor.lookBack = newlyOwed;
-    ledger.cursors[collection] = { ...cursor };
-  } while (page.hasMore);
+  }
+
+  for (let unread = COLLECTIONS; unread.length > 0;) {
+    const pages = (await Promise.all(unread.map(nextPage))).flat();
+    await takeIn(
+      pages.flatMap(({ rows }) => rows),
+      parts,
+    );
+    for (const { collection, cursor } of pages) ledger.cursors[collection] = cursor;
+    unread = pages.filter(({ hasMore }) => hasMore).map(({ collection }) => collection);
+  }
+  if (failures.length > 0) throw failures[0];
 }
 
 /** Reads a collection again where this device lacks what it has seen on the server, as after damage to its storage. */
 export function rewindIfMissing(keys: readonly string[], { plan, ledger }: Pick<SyncParts, 'plan' | 'ledger'>): void {
   for (const key of keys) {
-    const [collection, id] = key.split('/') as [Collection, string];
+    const [collection, id] = splitKey(key);
     if (!ledger.cursors[collection]?.after) continue;
     const heldAt = plan.find(collection, id)?.record.updatedAt ?? -Infinity;
-    if (heldAt < (ledger.markAt(key)?.[0] ?? heldAt)) ledger.cursors[collection] = FROM_THE_START;
+    if (heldAt < (ledger.markAt(key)?.heldAt ?? heldAt)) ledger.cursors[collection] = FROM_THE_START;
   }
 }

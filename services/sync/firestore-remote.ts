@@ -1,5 +1,6 @@
-import type { FirestoreError, Timestamp } from 'firebase/firestore/lite';
-import { type Remote, RemoteFailure } from '@/core/sync/ports';
+import type { FirestoreError, QueryConstraint, Timestamp } from 'firebase/firestore/lite';
+import type { Collection } from '@/core/model/records';
+import { type Remote, RemoteFailure, type RemoteRow } from '@/core/sync/ports';
 import type { Cloud } from '../cloud/connection';
 
 const PAGE_SIZE = 250;
@@ -11,13 +12,12 @@ const isRefusal = (error: unknown): boolean => REFUSALS.includes((error as Fires
 
 /** Firestore holds only valid Unicode, and a length limit can cut an emoji in half. */
 function wellFormed(record: object): object {
-  const fields = Object.entries(record).map(([name, value]: [string, unknown]) => [
-    name,
+  return JSON.parse(JSON.stringify(record), (_, value: unknown) =>
     typeof value === 'string' ? value.replace(/[\uD800-\uDFFF]/gu, '\uFFFD') : value,
-  ]);
-  return Object.fromEntries(fields);
+  );
 }
 
+type StoredRecord = RemoteRow['record'] & { syncedAt: Timestamp; baseAt?: number | null };
 type Database = Pick<Cloud, 'db' | 'firestore'>;
 
 /** True only when the server says so. */
@@ -29,33 +29,42 @@ export function isAccountDeleted({ db, firestore }: Database, uid: string): Prom
 }
 
 export function firestoreRemote({ db, firestore }: Database, uid: string): Remote {
-  const { collection, doc, documentId, getDocs, limit, orderBy, query, startAfter } = firestore;
+  const { collection, doc, documentId, getDocs, limit, orderBy, query, startAfter, where } = firestore;
   const fromMicros = (micros: number): Timestamp =>
     new firestore.Timestamp(Math.floor(micros / 1e6), (micros % 1e6) * 1000);
   const user = doc(db, 'users', uid);
 
+  async function read(name: Collection, ...constraints: QueryConstraint[]): Promise<RemoteRow[]> {
+    try {
+      const { docs } = await getDocs(query(collection(user, name), ...constraints));
+      return docs.map((stored) => {
+        const { syncedAt, baseAt, ...record } = stored.data() as StoredRecord;
+        return { collection: name, position: { stampMicros: toMicros(syncedAt), id: stored.id }, record };
+      });
+    } catch (error) {
+      if (!isRefusal(error)) throw new RemoteFailure('unreachable');
+      throw new RemoteFailure((await isAccountDeleted({ db, firestore }, uid)) ? 'account-deleted' : 'refused');
+    }
+  }
+
   return {
     async pull(name, after) {
       const start = after ? [startAfter(fromMicros(after.stampMicros), after.id)] : [];
-      const order = [orderBy('syncedAt'), orderBy(documentId())];
-      try {
-        const { docs } = await getDocs(query(collection(user, name), ...order, ...start, limit(PAGE_SIZE)));
-        const rows = docs.map((stored) => {
-          const { syncedAt, ...record } = stored.data() as { syncedAt: Timestamp; updatedAt: number };
-          return { position: { stampMicros: toMicros(syncedAt), id: stored.id }, record };
-        });
-        return { rows, hasMore: rows.length === PAGE_SIZE };
-      } catch (error) {
-        if (!isRefusal(error)) throw new RemoteFailure('unreachable');
-        throw new RemoteFailure((await isAccountDeleted({ db, firestore }, uid)) ? 'account-deleted' : 'refused');
-      }
+      const rows = await read(name, orderBy('syncedAt'), orderBy(documentId()), ...start, limit(PAGE_SIZE));
+      return { rows, hasMore: rows.length === PAGE_SIZE };
     },
 
-    async push(entries) {
+    fetch: (name, ids) => read(name, where(documentId(), 'in', ids)),
+
+    async push(writes) {
       try {
         const batch = firestore.writeBatch(db);
-        for (const { collection: name, record } of entries) {
-          batch.set(doc(user, name, record.id), { ...wellFormed(record), syncedAt: firestore.serverTimestamp() });
+        for (const { collection: name, record, baseAt } of writes) {
+          batch.set(doc(user, name, record.id), {
+            ...wellFormed(record),
+            baseAt,
+            syncedAt: firestore.serverTimestamp(),
+          });
         }
         await batch.commit();
       } catch (error) {

@@ -1,19 +1,33 @@
 import * as z from 'zod/mini';
-import { cursorsSchema, type Ledger, type Mark, markSchema } from '@/core/sync/ledger';
+import { cursorsSchema, type Ledger, type Mark } from '@/core/sync/ledger';
 import { newId } from '../ids';
 import { type SavedValue, savedValue } from '../storage/saved-value';
 
 /** The marks are spread over these, so that an edit rewrites few of them. */
 const SHEETS = 64;
 
+/** There is one for every record, so they are short. Format 1 had a hash in the place of `own`. */
+const markSchema = z.tuple([z.number(), z.union([z.string(), z.number()]), z.optional(z.number())]);
+
+type StoredMark = z.infer<typeof markSchema>;
+
+const packed = ({ at, own, heldAt }: Mark): StoredMark => (heldAt === at ? [at, own.join()] : [at, own.join(), heldAt]);
+
+function unpacked([at, own, heldAt = at]: StoredMark): Mark {
+  return typeof own === 'string'
+    ? { at, heldAt, own: own ? own.split(',') : [] }
+    : { at, heldAt, own: [], mayBeStripped: true };
+}
+
 const sheetSchema = z.array(z.tuple([z.string(), markSchema]));
 
 /** Written last. Sheets count only under it, and a new `revision` tells other tabs to read them again. */
 const savedHead = savedValue('sync/head', z.object({ uid: z.string(), revision: z.string(), cursors: cursorsSchema }));
 
-const savedSheet = (number: number): SavedValue<[string, Mark][]> => savedValue(`sync/marks-${number}`, sheetSchema);
+const savedSheet = (number: number): SavedValue<[string, StoredMark][]> =>
+  savedValue(`sync/marks-${number}`, sheetSchema);
 
-const forEverySheet = <T>(task: (sheet: SavedValue<[string, Mark][]>) => Promise<T>): Promise<T[]> =>
+const forEverySheet = <T>(task: (sheet: SavedValue<[string, StoredMark][]>) => Promise<T>): Promise<T[]> =>
   Promise.all(Array.from({ length: SHEETS }, (_, number) => task(savedSheet(number))));
 
 const sheetOf = (key: string): number =>
@@ -26,7 +40,7 @@ export async function eraseLedger(): Promise<void> {
 
 export class StoredLedger implements Ledger {
   cursors: Ledger['cursors'] = {};
-  private sheets: Map<string, Mark>[] = [];
+  private sheets: Map<string, StoredMark>[] = [];
   private readonly unsavedSheets = new Set<number>();
   private savedCursors = '';
   /** Undefined until opened, and null while nothing is stored. */
@@ -48,12 +62,12 @@ export class StoredLedger implements Ledger {
   }
 
   markAt(key: string): Mark | undefined {
-    return this.sheets[sheetOf(key)]?.get(key);
+    const stored = this.sheets[sheetOf(key)]?.get(key);
+    return stored && unpacked(stored);
   }
 
   setMark(key: string, mark: Mark): void {
-    if (this.markAt(key)?.join() === mark.join()) return;
-    this.sheets[sheetOf(key)]?.set(key, mark);
+    this.sheets[sheetOf(key)]?.set(key, packed(mark));
     this.unsavedSheets.add(sheetOf(key));
   }
 

@@ -1,28 +1,32 @@
+import { chunksOf } from '@/core/model/collections';
 import type { Entry } from '@/core/model/entry';
 import { Outbox } from '@/core/sync/outbox';
 import { type LocalPlan, RemoteFailure } from '@/core/sync/ports';
-import { rewindIfMissing, WRITE_LAG_MS } from '@/core/sync/pull';
+import { rewindIfMissing } from '@/core/sync/pull';
 import { syncRound } from '@/core/sync/round';
 import type { SyncStatus, SyncTrouble } from '@/core/sync/status';
 import { MINUTE_MS } from '@/core/time/clock';
+import { isInBackground } from '@/services/app-state';
+import { logError, logged } from '@/services/log';
 import { forEachWithPauses } from '@/services/queue';
 import { accountRemote } from '@/services/sync/account-remote';
 import { savedSyncSwitch } from '@/services/sync/device-state';
 import { StoredLedger } from '@/services/sync/stored-ledger';
+import { keepLostEdits } from '@/services/sync/stored-lost-edits';
 import { inSyncTurn } from '@/services/sync/sync-turn';
 import { allEntries, findEntry, mergeEntries, openWholePlan } from '../plan/plan-store';
+import { offerLostEdits } from './lost-edits';
 import { currentSyncStatus, useSyncStore } from './sync-store';
 
 const EDIT_DELAY_MS = 500;
-const RETRY_MS = { first: 5000, longest: 5 * MINUTE_MS };
+/** An open app reads this often, and before an edit if its last read is older than `beforeEdit`. */
+const READ_MS = { idle: 55_000, beforeEdit: 15_000 };
+const FIRST_RETRY_MS = 5000;
+/** Each try downloads what it then can't store. */
+const WHILE_FULL_MS = 5 * MINUTE_MS;
 const RECORDS_A_STEP = 50;
 
-const plan: LocalPlan = { find: findEntry, merge: mergeEntries };
-
-function inSteps<T>(values: readonly T[]): T[][] {
-  const length = Math.ceil(values.length / RECORDS_A_STEP);
-  return Array.from({ length }, (_, step) => values.slice(step * RECORDS_A_STEP, (step + 1) * RECORDS_A_STEP));
-}
+const plan: LocalPlan = { find: findEntry, all: allEntries, merge: mergeEntries };
 
 /** Keeps this device's plan in step with one account, until it is stopped. */
 export class SyncSession {
@@ -32,6 +36,7 @@ export class SyncSession {
   private comparison: Promise<void> | undefined;
   private waitingTurn: Promise<void> | undefined;
   private wantsNews = false;
+  private readAt = 0;
   private failures = 0;
   private settledStatus: SyncStatus = { phase: 'syncing' };
   private editTimer: ReturnType<typeof setTimeout> | undefined;
@@ -46,8 +51,13 @@ export class SyncSession {
 
   /** Fetches what is new and sends what is unsent. It never rejects: the status tells how it went. */
   sync(): Promise<void> {
-    this.wantsNews = true;
-    return this.takeTurn();
+    if (this.settledStatus.phase !== 'off') this.show({ phase: 'syncing' });
+    return this.read();
+  }
+
+  /** Fetches what is new, unless it just has. */
+  catchUp(): void {
+    if (this.isStale()) void this.read();
   }
 
   noteChanges(entries: readonly Entry[]): void {
@@ -74,6 +84,15 @@ export class SyncSession {
     if (!this.stopper.signal.aborted) useSyncStore.setState({ status });
   }
 
+  private isStale(): boolean {
+    return Math.abs(Date.now() - this.readAt) >= READ_MS.beforeEdit;
+  }
+
+  private read(): Promise<void> {
+    this.wantsNews = true;
+    return this.takeTurn();
+  }
+
   private takeTurn(): Promise<void> {
     return (this.waitingTurn ??= inSyncTurn(async () => {
       this.waitingTurn = undefined;
@@ -81,6 +100,7 @@ export class SyncSession {
       this.settledStatus = await this.work().catch((error: unknown) => this.afterFailure(error));
       const hasMoreToSend = this.settledStatus.phase === 'synced' && this.outbox.unsent(this.ledger).length > 0;
       if (!hasMoreToSend) this.show(this.settledStatus);
+      if (!this.stopper.signal.aborted) await offerLostEdits().catch(logged('offering lost edits'));
     }));
   }
 
@@ -89,26 +109,30 @@ export class SyncSession {
     if ((await savedSyncSwitch.read()) === false) return { phase: 'off' };
     await ledger.open();
     await this.compareWholePlan();
-    if (!this.wantsNews && this.settledStatus.phase === 'synced' && outbox.unsent(ledger).length === 0) {
-      return this.settledStatus;
-    }
+    const isInStep = !this.wantsNews && this.settledStatus.phase === 'synced';
+    if (isInStep && outbox.unsent(ledger).length === 0) return this.settledStatus;
 
+    const reads = !isInStep || this.isStale();
     this.wantsNews = false;
-    clearTimeout(this.followUpTimer);
-    this.show({ phase: 'syncing' });
-    await syncRound({ remote: accountRemote(uid, this.stopper.signal), plan, ledger, outbox, now: Date.now });
+    if (reads) {
+      this.readAt = Date.now();
+      this.followUpIn(READ_MS.idle);
+    }
+    const remote = accountRemote(uid, this.stopper.signal);
+    await syncRound({ remote, plan, ledger, outbox, keepLost: keepLostEdits, now: Date.now }, { reads });
     if (outbox.unsent(ledger).some(({ record }) => outbox.refusedAt.has(record))) throw new RemoteFailure('refused');
     this.failures = 0;
-    if (Object.values(ledger.cursors).some(({ lookBack }) => lookBack)) this.followUpIn(WRITE_LAG_MS);
-    return { phase: 'synced', at: Date.now() };
+    return { phase: 'synced', at: this.readAt };
   }
 
   /** Once a session, so that a change is found even if the app was killed the moment it was saved. */
   private compareWholePlan(): Promise<void> {
     const { ledger, outbox } = this;
     return (this.comparison ??= openWholePlan().then(async () => {
-      await forEachWithPauses(inSteps(allEntries()), (entries) => outbox.consider(entries, ledger));
-      await forEachWithPauses(inSteps(ledger.markedKeys()), (keys) => rewindIfMissing(keys, { plan, ledger }));
+      await forEachWithPauses(chunksOf(allEntries(), RECORDS_A_STEP), (entries) => outbox.consider(entries, ledger));
+      await forEachWithPauses(chunksOf(ledger.markedKeys(), RECORDS_A_STEP), (keys) =>
+        rewindIfMissing(keys, { plan, ledger }),
+      );
     }));
   }
 
@@ -116,12 +140,19 @@ export class SyncSession {
     const reason = error instanceof RemoteFailure ? error.reason : 'storage';
     if (reason === 'account-deleted') this.onAccountDeleted();
     const trouble: SyncTrouble = reason === 'account-deleted' ? 'refused' : reason;
-    this.followUpIn(Math.min(RETRY_MS.first * 2 ** this.failures++, RETRY_MS.longest));
+    if (trouble !== 'unreachable') logError('syncing', error);
+    this.followUpIn(
+      Math.min(FIRST_RETRY_MS * 2 ** this.failures++, trouble === 'storage' ? WHILE_FULL_MS : READ_MS.idle),
+    );
     return { phase: 'pending', unsent: this.outbox.unsent(this.ledger).length, trouble };
   }
 
+  /** An app in the background only finishes sending. It syncs when the user returns. */
   private followUpIn(delayMs: number): void {
     clearTimeout(this.followUpTimer);
-    if (!this.stopper.signal.aborted) this.followUpTimer = setTimeout(() => this.sync(), delayMs);
+    if (this.stopper.signal.aborted) return;
+    this.followUpTimer = setTimeout(() => {
+      if (!isInBackground() || this.outbox.unsent(this.ledger).length > 0) void this.read();
+    }, delayMs);
   }
 }

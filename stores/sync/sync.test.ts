@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
 import { put } from '@/core/model/change';
 import { RemoteFailure } from '@/core/sync/ports';
 import { accountRemote } from '@/services/sync/account-remote';
@@ -10,7 +11,7 @@ import { useAccountStore } from '../cloud/account-store';
 import { restartFeatures } from '../features';
 import { allEntries, commit, mergeEntries, startPlan } from '../plan/plan-store';
 import { startSync } from './start';
-import { restartSync, stopSync, syncNow } from './sync';
+import { catchUp, restartSync, stopSync, syncNow } from './sync';
 import { currentSyncStatus } from './sync-store';
 
 jest.mock('@/services/sync/account-remote');
@@ -44,17 +45,37 @@ beforeEach(async () => {
   await signInAs(null);
   await erasePlanHere();
   accountRemote.mockClear();
+  AppState.currentState = 'active';
 });
 
-test('nothing is sent before a sign-in, and an idle app falls silent after one', async () => {
+test('nothing is sent before a sign-in, and an app in the background falls silent after one', async () => {
   await add('Dentist');
   expect(accountRemote).not.toHaveBeenCalled();
   await signInAs('ada');
   expect(titlesOf(servers.ada.documents)).toEqual(['Dentist']);
-  await pass(60);
+  AppState.currentState = 'background';
   accountRemote.mockClear();
   await pass(3600);
   expect(accountRemote).not.toHaveBeenCalled();
+});
+
+test('an open app catches up within a minute, and before an edit, with one query a collection', async () => {
+  const addElsewhere = (title) => servers.ada.push(entriesOf({ items: [anItem(title, '2027-01-12')] }));
+  await signInAs('ada');
+  const pull = jest.spyOn(servers.ada, 'pull');
+  await addElsewhere('Dentist');
+  await pass(59);
+  expect([titlesOf(allEntries()), pull.mock.calls.length]).toEqual([['Dentist'], 7]);
+
+  await addElsewhere('Piano');
+  await pass(15);
+  for (let screens = 0; screens < 3; screens++) {
+    catchUp();
+    await pass(1);
+  }
+  await add('Vet');
+  expect([titlesOf(allEntries()), pull.mock.calls.length]).toEqual([['Dentist', 'Piano', 'Vet'], 14]);
+  expect(servers.ada.documents.size).toBe(3);
 });
 
 test('a save that sync never heard of is sent at the next launch, alone', async () => {
@@ -73,10 +94,10 @@ test.each([
   ['after a wait', () => pass(5)],
 ])('a change made out of reach is pending, and goes %s', async (_, comeBack) => {
   await signInAs('ada');
-  const pull = jest.spyOn(servers.ada, 'pull').mockRejectedValue(new RemoteFailure('unreachable'));
+  const push = jest.spyOn(servers.ada, 'push').mockRejectedValue(new RemoteFailure('unreachable'));
   await add('Dentist');
   expect(currentSyncStatus()).toEqual({ phase: 'pending', unsent: 1, trouble: 'unreachable' });
-  pull.mockRestore();
+  push.mockRestore();
   await comeBack();
   await pass(1);
   expect(currentSyncStatus().phase).toBe('synced');

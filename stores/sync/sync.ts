@@ -39,6 +39,11 @@ export async function syncNow(): Promise<void> {
   await session?.sync();
 }
 
+/** For when the user may be about to edit. */
+export function catchUp(): void {
+  session?.catchUp();
+}
+
 export function countUnsent(uid: string): Promise<number> {
   return (session ?? new SyncSession(uid, loseAccount)).countUnsent();
 }

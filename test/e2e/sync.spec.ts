@@ -23,7 +23,10 @@ async function rename(page, title, newTitle) {
 
 const untimed = (...titles) => ({ items: titles.map((title) => anItem(title, TODAY)) });
 
-test('two browsers edit offline, and converge when they reconnect', async ({ page: phone, browser }) => {
+test('two browsers edit offline and converge, and the loser of a conflict takes its edit back', async ({
+  page: phone,
+  browser,
+}) => {
   const { email, uid } = await openSynced(phone, { stored: untimed('Book train', 'Pay bill', 'Buy stamps') });
   const tablet = await browser.newPage();
   await openSynced(tablet, { email, now: NOW + 3_600_000 });
@@ -49,6 +52,13 @@ test('two browsers edit offline, and converge when they reconnect', async ({ pag
     await expect(line(device, 'Buy stamps')).toBeHidden();
   }
   expect(await titlesOnServer(uid)).toEqual(['Book ferry', 'Pay bill']);
+
+  await phone.reload();
+  await expect(screen(phone).getByRole('alert')).toContainText('replaced your “Book bus”');
+  await button(phone, 'Use mine').click();
+  await expect.poll(() => titlesOnServer(uid)).toEqual(['Book bus', 'Pay bill']);
+  await tablet.clock.fastForward('01:00');
+  await expect(line(tablet, 'Book bus')).toBeVisible();
   await tablet.close();
 });
 

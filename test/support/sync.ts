@@ -1,19 +1,28 @@
 // A server and a device in memory, for the cases that need control of every request.
 import { put, remove, stamp } from '@/core/model/change';
-import { entryKey, outranks, parseEntry } from '@/core/model/entry';
+import { entryKey, keyOf, outranks, parseEntry } from '@/core/model/entry';
 import { Outbox } from '@/core/sync/outbox';
 import { RemoteFailure } from '@/core/sync/ports';
 import { rewindIfMissing } from '@/core/sync/pull';
 import { syncRound } from '@/core/sync/round';
 import { NOW } from './records';
 
-const keyOf = ({ collection, record }) => entryKey(collection, record.id);
 const compare = (left, right) => left.stampMicros - right.stampMicros || +(left.id > right.id) - +(left.id < right.id);
 
-/** Refuses an older `updatedAt`, as firestore.rules does, and whatever `refuses` picks. */
+/** As in firestore.rules. A write without `baseAt` is a 1.0 client's. */
+function follows({ record, baseAt }, stored) {
+  if (!stored) return true;
+  const { updatedAt } = stored.record;
+  if (baseAt === undefined) return stored.baseAt === undefined && record.updatedAt >= updatedAt;
+  return baseAt === updatedAt && record.updatedAt > updatedAt;
+}
+
+/** Refuses a stale write, and whatever `refuses` picks. */
 export class MemoryServer {
   time = NOW;
   pageSize = 250;
+  /** How long after its stamp a write shows. */
+  lagMs = 0;
   documents = new Map();
   counts = { pushes: 0, writes: 0, reads: 0 };
   refuses = (_entry) => false;
@@ -27,13 +36,18 @@ export class MemoryServer {
     return { rows, hasMore: rows.length === this.pageSize };
   }
 
-  async push(entries, arrivedAt = ++this.time) {
+  async fetch(collection, ids) {
+    this.counts.reads += ids.length;
+    return ids.flatMap((id) => this.documents.get(entryKey(collection, id)) ?? []);
+  }
+
+  async push(writes, arrivedAt = ++this.time - this.lagMs) {
     this.counts.pushes += 1;
-    const isStale = (entry) => entry.record.updatedAt < this.documents.get(keyOf(entry))?.record.updatedAt;
-    if (entries.some((entry) => isStale(entry) || this.refuses(entry))) throw new RemoteFailure('refused');
-    this.counts.writes += entries.length;
-    for (const entry of entries) {
-      this.documents.set(keyOf(entry), { ...entry, position: { stampMicros: arrivedAt * 1000, id: entry.record.id } });
+    const isRefused = (write) => !follows(write, this.documents.get(keyOf(write))) || this.refuses(write);
+    if (writes.some(isRefused)) throw new RemoteFailure('refused');
+    this.counts.writes += writes.length;
+    for (const write of writes) {
+      this.documents.set(keyOf(write), { ...write, position: { stampMicros: arrivedAt * 1000, id: write.record.id } });
     }
   }
 
@@ -44,6 +58,7 @@ export class MemoryServer {
 
 export class MemoryDevice {
   entries = new Map();
+  lost = [];
   private savedLedger = { marks: new Map(), cursors: {} };
   private parts;
 
@@ -66,9 +81,11 @@ export class MemoryDevice {
     };
     const plan = {
       find: (collection, id) => this.entries.get(entryKey(collection, id)),
-      merge: async (entries) => this.merge(entries),
+      all: () => [...this.entries.values()],
+      merge: async (entriesToSave) => this.merge(await entriesToSave()),
     };
-    this.parts = { remote: this.remote, now: this.now, ledger, plan, outbox: new Outbox(plan) };
+    const keepLost = async (edits) => void this.lost.push(...edits);
+    this.parts = { remote: this.remote, now: this.now, ledger, plan, keepLost, outbox: new Outbox(plan) };
     this.parts.outbox.consider([...this.entries.values()], ledger);
     rewindIfMissing(ledger.markedKeys(), this.parts);
   }
@@ -92,5 +109,5 @@ export class MemoryDevice {
   remove = (collection, id) => this.commit(remove(collection, id));
   record = (collection, id) => this.entries.get(entryKey(collection, id))?.record;
   unsent = () => this.parts.outbox.unsent(this.parts.ledger).map(({ record }) => record);
-  sync = () => syncRound(this.parts);
+  sync = () => syncRound(this.parts, { reads: true });
 }

@@ -1,0 +1,98 @@
+import { groupBy, memoise } from '../model/collections';
+import { type Entry, entryKey, keyOf, splitKey } from '../model/entry';
+import { ownerKeyOf } from '../model/owner';
+import { idOnDay } from '../series/ids';
+import type { Day } from '../time/day';
+import type { Instant } from '../time/zone';
+import { settle } from './deletion';
+import type { LostEdit } from './lost-edit';
+import { baseOf, isDeleted, isLive, type Outcome, type Pair } from './pair';
+import type { SyncParts } from './ports';
+import { withSkipsAsTombstones, withTombstoneAsSkip } from './skipped-days';
+import { dayOfRecord, droppedDayOf, strandedEdits } from './stranded';
+
+/** The server's versions, by key. One that was asked for and is not there is null. */
+export type Arrivals = Map<string, { entry: Entry; arrivedAt: Instant } | null>;
+
+/** An item, an occurrence or a weekly plan, and those of the arrivals that would be deleted with it. */
+interface Family {
+  owner: Pair;
+  members: Pair[];
+}
+
+const hasTombstone = ({ mine, theirs }: Pair): boolean => isDeleted(mine) || isDeleted(theirs);
+
+function pairAt(key: string, arrivals: Arrivals, { plan, ledger, now }: SyncParts): Pair {
+  const [collection, id] = splitKey(key);
+  const { entry, arrivedAt = 0 } = arrivals.get(key) ?? {};
+  const [held, theirs, mark] = [plan.find(collection, id)?.record, entry?.record, ledger.markAt(key)];
+  // Damage to storage can leave an older version in a record's place.
+  const mine = held && mark && held.updatedAt < mark.heldAt ? undefined : held;
+  return { key, collection, mine, theirs, base: baseOf(mark, mine, theirs), arrivedAt, now: now() };
+}
+
+/** Prep can move to another item, so the newer version says where it belongs. */
+function newestLive({ collection, mine, theirs }: Pair): Entry | undefined {
+  const [record] = [theirs, mine].filter(isLive).sort((left, right) => right.updatedAt - left.updatedAt);
+  return record && ({ collection, record } as Entry);
+}
+
+function familiesIn(arrivals: Arrivals, parts: SyncParts): Family[] {
+  const pairs = Array.from(arrivals.keys(), (key) => pairAt(key, arrivals, parts));
+  const byOwner = groupBy(pairs, (pair) => {
+    const live = newestLive(pair);
+    return live ? ownerKeyOf(live) : pair.key;
+  });
+  return Array.from(byOwner, ([ownerKey, all]) => ({
+    owner: pairAt(ownerKey, arrivals, parts),
+    members: all.filter(({ key }) => key !== ownerKey),
+  }));
+}
+
+/** Each occurrence of a series is a family with its prep. */
+function daysOf({ owner, members }: Family, arrivals: Arrivals, parts: SyncParts): (Family & { day: Day })[] {
+  const byDay = groupBy(members, (pair) => dayOfRecord(newestLive(pair)?.record));
+  return [...byDay].flatMap(([day, all]) => {
+    const own = day && pairAt(entryKey('occurrences', idOnDay(splitKey(owner.key)[1], day)), arrivals, parts);
+    if (!day || !own || hasTombstone(own)) return [];
+    return { day, owner: withSkipsAsTombstones(own), members: all.filter(({ key }) => key !== own.key) };
+  });
+}
+
+/** A deletion is settled for a whole family at once. These are the records to see on the server before that. */
+export function relatedKeys(arrivals: Arrivals, parts: SyncParts): string[] {
+  const held = memoise(() => groupBy(parts.plan.all(), (entry) => entry.record.deletedAt ?? ownerKeyOf(entry)));
+  const heldUnder = (ownerOrDeletion: string | Instant): Entry[] => held(null).get(ownerOrDeletion) ?? [];
+
+  function wantedBy({ owner, members }: Family, heldMembers: () => Entry[]): string[] {
+    const { key, mine, theirs, base } = owner;
+    if (!theirs) return isDeleted(mine) || members.some((pair) => isDeleted(pair.theirs)) ? [key] : [];
+    if (isDeleted(theirs)) return heldMembers().map(keyOf);
+    if (isDeleted(mine)) return mine.updatedAt > base.heldAt ? heldUnder(mine.deletedAt).map(keyOf) : [];
+    const mayBeStranded = mine && 'repeat' in mine && mine.repeat ? heldMembers() : [];
+    return mayBeStranded.filter(({ record }) => droppedDayOf(record, mine, theirs)).map(keyOf);
+  }
+
+  return familiesIn(arrivals, parts).flatMap((family) => {
+    const all = (): Entry[] => heldUnder(family.owner.key);
+    const ofDays = daysOf(family, arrivals, parts).flatMap((each) =>
+      wantedBy(each, () => all().filter(({ record }) => dayOfRecord(record) === each.day)),
+    );
+    return [...wantedBy(family, all), ...ofDays];
+  });
+}
+
+/** What this device is to hold now, and which of its edits gave way. */
+export function reconcile(arrivals: Arrivals, parts: SyncParts): { outcomes: Outcome[]; lost: LostEdit[] } {
+  const families = familiesIn(arrivals, parts);
+  const outcomes = families.flatMap((family) => {
+    const settled = settle(family.owner, family.members);
+    const owner = settled.find(({ entry }) => keyOf(entry) === family.owner.key)?.entry.record ?? family.owner.mine;
+    const ofSkippedDays = (isDeleted(owner) ? [] : daysOf(family, arrivals, parts))
+      .flatMap((day) => (hasTombstone(day.owner) ? settle(day.owner, day.members) : []))
+      .map(withTombstoneAsSkip);
+    return [...new Map([...settled, ...ofSkippedDays].map((outcome) => [keyOf(outcome.entry), outcome])).values()];
+  });
+  const stranded = families.flatMap(({ owner, members }) => strandedEdits(owner, members));
+  return { outcomes, lost: [...outcomes.flatMap(({ lost }) => lost ?? []), ...stranded] };
+}

@@ -1,0 +1,52 @@
+import { type Change, netChanges, remove } from '../model/change';
+import { contentOf, differingFields } from '../model/content';
+import { type Entry, keyOf, splitKey } from '../model/entry';
+import { ownerKeyOf } from '../model/owner';
+import type { Plan } from '../model/plan';
+import { removeItem } from '../series/edit-item';
+import { type LostEdit, type LostRecord, redo } from './lost-edit';
+import { asItemOfItsOwn, carriedOver, dayOfRecord, hasDay, strandedIn } from './stranded';
+
+export interface Here {
+  plan: Plan;
+  allEntries(): Entry[];
+  newId(): string;
+}
+
+function hasPlace(lost: LostRecord, plan: Plan): boolean {
+  const ownerKey = ownerKeyOf(lost as Entry);
+  if (ownerKey === keyOf(lost as Entry)) return true;
+  const [owner, day] = [plan.find(...splitKey(ownerKey)), dayOfRecord(lost.record)];
+  return day ? hasDay(owner, day) : owner !== undefined;
+}
+
+function changesFor(lost: LostEdit, { plan, allEntries, newId }: Here): Change[] {
+  const stranded = strandedIn(lost);
+  if (stranded) return carriedOver(stranded, plan) ?? asItemOfItsOwn(stranded, newId);
+  const [first] = lost.records;
+  if (!first || !hasPlace(first, plan)) return [];
+  if (lost.kind !== 'returned')
+    return lost.records.map((each) => redo(each, plan.find(each.collection, each.record.id)));
+  if (first.collection === 'occurrences') return removeItem(plan, first.record.id);
+  const isTaken = (entry: Entry): boolean => [keyOf(entry), ownerKeyOf(entry)].includes(keyOf(first as Entry));
+  return allEntries()
+    .filter(isTaken)
+    .map(({ collection, record }) => remove(collection, record.id));
+}
+
+/** The changes that make a lost edit again. None if it is so already, or has no place left in the plan. */
+export function puttingBack(lost: LostEdit, here: Here): Change[] {
+  return netChanges(changesFor(lost, here), here.plan);
+}
+
+/** The changes that take an edit along with its series, if they overwrite nothing and so need no asking. */
+export function followingItsSeries(lost: LostEdit, plan: Plan): Change[] | null {
+  const stranded = strandedIn(lost);
+  const changes = stranded && carriedOver(stranded, plan);
+  const overwrites = ({ record, shown }: Change): boolean => {
+    const before = shown ? contentOf(shown) : {};
+    const fields = differingFields(before, record ? contentOf(record) : {});
+    return fields.some((field) => field !== 'itemId' && before[field] && before[field] !== 'planned');
+  };
+  return changes && !netChanges(changes, plan).some(overwrites) ? changes : null;
+}

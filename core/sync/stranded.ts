@@ -1,0 +1,80 @@
+// A series that is split, ended or moved takes its occurrences' records along, but only those that its device has seen.
+import { type Change, put, unchangedOccurrence } from '../model/change';
+import { groupBy } from '../model/collections';
+import type { Plan } from '../model/plan';
+import { idOnDay, originalDayOf } from '../series/ids';
+import { daysOfSeries, isSeries, occurrenceOn, type Series } from '../series/occurrences';
+import type { Day } from '../time/day';
+import { lossOf } from './deletion';
+import { type LostEdit, type LostRecord, redo } from './lost-edit';
+import { isLive, type Pair, type Version } from './pair';
+
+const seriesIn = (version: Version | undefined): Series | undefined =>
+  isLive(version) && 'repeat' in version && isSeries(version) ? version : undefined;
+
+export function hasDay(version: Version | undefined, day: Day): boolean {
+  const series = seriesIn(version);
+  return series !== undefined && daysOfSeries(series).has(day);
+}
+
+/** The day of the occurrence that a record is for, if it is for one. */
+export const dayOfRecord = (record: Version | undefined): Day | null =>
+  !isLive(record) || 'minutes' in record ? null : originalDayOf('text' in record ? record.itemId : record.id);
+
+/** A record's day, if its series had that day before and has it no more. */
+export function droppedDayOf(record: Version | undefined, before: Version | undefined, after: Version): Day | null {
+  const day = dayOfRecord(record);
+  return day && hasDay(before, day) && !hasDay(after, day) ? day : null;
+}
+
+/** This device's edits of days that the server's version of the series has dropped, a day at a time. */
+export function strandedEdits({ mine, theirs }: Pair, members: readonly Pair[]): LostEdit[] {
+  if (!isLive(mine) || !isLive(theirs)) return [];
+  const series: LostRecord = { collection: 'items', record: mine, fields: [] };
+  // Prep that was taken along has another day there.
+  const dayOf = (member: Pair): Day | null => droppedDayOf([member.theirs, member.mine].find(isLive), mine, theirs);
+  return [...groupBy(members, dayOf)].flatMap(([day, pairs]) => {
+    const lost = day && lossOf('stranded', pairs);
+    return lost ? { ...lost, records: [series, ...lost.records] } : [];
+  });
+}
+
+interface Stranded {
+  series: Series;
+  day: Day;
+  records: LostRecord[];
+}
+
+export function strandedIn({ kind, records: [first, ...records] }: LostEdit): Stranded | undefined {
+  const [series, day] = [seriesIn(first?.record), dayOfRecord(records[0]?.record)];
+  return kind === 'stranded' && series && day ? { series, day, records } : undefined;
+}
+
+/** The same edits in the series that was split off, where it has that day. Null if there is none. */
+export function carriedOver({ series, day, records }: Stranded, plan: Plan): Change[] | null {
+  const [successor, rival] = plan
+    .seriesFrom(day)
+    .filter((other) => other.createdAt === series.createdAt && other.date > series.date && hasDay(other, day));
+  if (!successor || rival) return null;
+  const id = idOnDay(successor.id, day);
+  return records.flatMap((lost) => {
+    const { record } = lost;
+    if (!('text' in record)) return redo(lost, plan.find('occurrences', id) ?? unchangedOccurrence(id));
+    if (!originalDayOf(record.id)) return redo(lost, { ...(plan.find('preps', record.id) ?? record), itemId: id });
+    const copy = plan.prepsOf(id).find(({ order }) => order === record.order);
+    return copy ? redo(lost, copy) : [];
+  });
+}
+
+/** The occurrence as it was here, as an item of its own. */
+export function asItemOfItsOwn({ series, day, records }: Stranded, newId: () => string): Change[] {
+  const own = records.map(({ record }) => record).find((record) => 'changes' in record);
+  if (own?.status === 'removed') return [];
+  const fresh = { id: newId(), updatedAt: 0, repeat: null, uid: null, externalRefs: [] };
+  const preps = records.flatMap(({ record }) =>
+    'text' in record && !record.isLeftOut
+      ? put('preps', { ...record, id: newId(), updatedAt: 0, itemId: fresh.id })
+      : [],
+  );
+  return [put('items', { ...occurrenceOn(series, day, own), ...fresh }), ...preps];
+}

@@ -1,0 +1,323 @@
+import { put } from '@/core/model/change';
+import { idOnDay } from '@/core/series/ids';
+import { DAY_MS } from '@/core/time/clock';
+import { toInstant } from '@/core/time/zone';
+import { World } from '@/test/support/devices';
+import { anItem, aPrep, aRecord, aSeries, NOW, TODAY, ZONE } from '@/test/support/records';
+
+jest.mock('@/services/sync/account-remote');
+jest.mock('@/services/backup-files');
+jest.useFakeTimers();
+
+const world = new World(2);
+const [phone, tablet] = world.devices;
+
+const dentist = anItem('Dentist', '2027-01-12 15:00');
+const [card, form] = ['Card', 'Form'].map((text, order) => aPrep(dentist, text, order));
+const piano = aSeries('Piano', '2027-01-11 16:00', 'FREQ=WEEKLY;BYDAY=MO');
+const book = aPrep(piano, 'Book');
+const lesson = (day) => ({ id: idOnDay(piano.id, `2027-01-${day}`) });
+const swim = aRecord({ name: 'Swim', sessionsPerWeek: 3, minutesPerSession: 30, createdAt: NOW });
+const swum = aRecord({ planId: swim.id, date: TODAY, minutes: 30, itemId: null });
+const THURSDAY = toInstant('2027-01-14', '09:00', ZONE);
+const YEAR_MS = 365 * DAY_MS;
+
+const told = (device) => device.notices.map(({ text }) => text);
+const onServer = () => JSON.stringify([...world.server.documents.values()]);
+
+function expectOnBoth(read, expected) {
+  for (const device of world.devices) expect(read(device)).toEqual(expected);
+}
+
+beforeEach(() => world.begin({ items: [dentist, piano], preps: [card, form, book], plans: [swim], sessions: [swum] }));
+
+describe.each([
+  ['the earlier edit is uploaded first', [phone, tablet]],
+  ['the later edit is uploaded first', [tablet, phone]],
+])('when %s', (_, order) => {
+  const settle = () => world.settle(order);
+
+  test('a move outlasts a new prep task, a tick and a rename', async () => {
+    await phone.move(dentist, THURSDAY);
+    await tablet.edit(dentist, { nextPrep: 'X-ray', title: 'Hygienist' });
+    await tablet.tick(dentist);
+    await settle();
+    expectOnBoth(
+      (device) => [device.item(dentist), device.prepOf(dentist), told(device)],
+      [expect.objectContaining({ start: THURSDAY, title: 'Hygienist', status: 'done' }), ['Card', 'Form', 'X-ray'], []],
+    );
+  });
+
+  test('a prep tick outlasts the deletion of its neighbour, and its own rewording', async () => {
+    await phone.tickPrep(form);
+    await tablet.edit(dentist, { preps: [{ ...form, text: 'Blue form' }] });
+    await settle();
+    expectOnBoth((device) => [device.prepOf(dentist), told(device)], [['Blue form ✓'], []]);
+  });
+
+  test('one occurrence keeps a tick from here and a move from there, and so does its prep', async () => {
+    await phone.edit(lesson(18), ({ preps }) => ({ preps: [{ ...preps[0], text: 'Exam book' }] }));
+    await phone.tick(lesson(18));
+    await tablet.move(lesson(18), THURSDAY);
+    await tablet.tickPrep(tablet.plan.prepsOf(lesson(18).id)[0]);
+    await settle();
+    expectOnBoth(
+      (device) => [device.item(lesson(18)), device.prepOf(lesson(18)), told(device)],
+      [expect.objectContaining({ start: THURSDAY, status: 'done' }), ['Exam book ✓'], []],
+    );
+  });
+
+  test('consent stays off though a theme is picked elsewhere', async () => {
+    await phone.set({ cloudConsent: true });
+    await settle();
+    await phone.set({ cloudConsent: false });
+    await tablet.set({ theme: 'dark' });
+    await settle();
+    expectOnBoth(({ plan }) => plan.settings, expect.objectContaining({ cloudConsent: false, theme: 'dark' }));
+  });
+
+  test.each([
+    ['a move', () => tablet.move(dentist, THURSDAY)],
+    ['a deletion', () => tablet.delete(dentist)],
+  ])('undoing %s leaves a rename alone', async (_, edit) => {
+    await phone.edit(dentist, { title: 'Hygienist' });
+    await edit();
+    await tablet.undo();
+    await settle();
+    expectOnBoth(
+      (device) => [device.item(dentist), device.prepOf(dentist), told(device)],
+      [expect.objectContaining({ title: 'Hygienist', start: dentist.start }), ['Card', 'Form'], []],
+    );
+  });
+
+  test.each([
+    ['renamed', () => tablet.edit(dentist, { title: 'Hygienist' }), ['Card', 'Form']],
+    ['given prep', () => tablet.edit(dentist, { nextPrep: 'X-ray' }), ['Card', 'Form', 'X-ray']],
+    ['prepared for', () => tablet.tickPrep(card), ['Card ✓', 'Form']],
+  ])('an item deleted here and then %s there comes back whole, and one tap deletes it again', async (_, edit, prep) => {
+    await phone.delete(dentist);
+    await edit();
+    await settle();
+    expectOnBoth((device) => [device.item(dentist)?.start, device.prepOf(dentist)], [dentist.start, prep]);
+    expect([told(phone), told(tablet)]).toEqual([[expect.stringMatching(/” is back/)], []]);
+
+    await phone.takeOffer();
+    await settle();
+    expect(onServer()).not.toMatch(/Dentist|Hygienist|Card|Form|X-ray/);
+  });
+
+  test('a series comes back with its ticks and skipped days', async () => {
+    await phone.tick(lesson(11));
+    await phone.delete(lesson(18));
+    await settle();
+    await phone.delete(piano);
+    await tablet.edit(lesson(25), { title: 'Exam' });
+    await settle();
+    expectOnBoth(
+      ({ item, prepOf }) => [item(lesson(11))?.status, item(lesson(18)), item(lesson(25))?.title, prepOf(lesson(25))],
+      ['done', undefined, 'Exam', ['Book']],
+    );
+  });
+
+  test('a tick, prep and a skipped day follow a series that is split elsewhere', async () => {
+    await phone.tick(lesson(18));
+    await phone.tickPrep(phone.plan.prepsOf(lesson(18).id)[0]);
+    await phone.edit(lesson(18), { nextPrep: 'Fee' });
+    await phone.delete(lesson(25));
+    await tablet.edit(lesson(18), { title: 'Keys' }, 'This and following');
+    await settle();
+    const on = ({ plan, prepOf }, day) =>
+      plan.itemsOn(day, ZONE).map((item) => [item.title, item.status, prepOf(item)]);
+    expectOnBoth(
+      (device) => [on(device, '2027-01-18'), on(device, '2027-01-25'), told(device)],
+      [[['Keys', 'done', ['Book ✓', 'Fee']]], [], []],
+    );
+  });
+
+  test('a change to a day that its series no longer has is offered as an item of its own', async () => {
+    await phone.edit(lesson(25), { title: 'Exam' });
+    await tablet.delete(lesson(18), 'This and following');
+    await settle();
+    expect([told(phone), told(tablet)]).toEqual([[expect.stringMatching(/“Piano” was rescheduled.* 25/)], []]);
+    await phone.takeOffer();
+    await settle();
+    expectOnBoth(
+      ({ plan }) => plan.itemsOn('2027-01-25', ZONE),
+      [expect.objectContaining({ title: 'Exam', repeat: null })],
+    );
+  });
+
+  test('a skipped occurrence that is then given prep comes back with the prep that it had', async () => {
+    await phone.edit(lesson(18), { nextPrep: 'Fee' });
+    await settle();
+    await phone.delete(lesson(18));
+    await tablet.edit(lesson(18), { nextPrep: 'Pencil' });
+    await settle();
+    expectOnBoth(
+      (device) => [device.item(lesson(18)).title, device.prepOf(lesson(18))],
+      ['Piano', ['Book', 'Fee', 'Pencil']],
+    );
+    await phone.takeOffer();
+    await settle();
+    expectOnBoth((device) => device.item(lesson(18)), undefined);
+    expect(onServer()).not.toMatch(/Fee|Pencil/);
+  });
+
+  test('a tick stays on its own day when the item is made to repeat elsewhere', async () => {
+    await phone.tick(dentist);
+    await tablet.act((app) => app.save(() => [put('items', app.asSeries(dentist, 'FREQ=WEEKLY', ZONE))]));
+    await settle();
+    expectOnBoth(
+      ({ plan }) => ['2027-01-12', '2027-01-19'].map((day) => plan.itemsOn(day, ZONE)[0].status),
+      ['done', 'planned'],
+    );
+  });
+
+  test('a weekly plan comes back with its sessions', async () => {
+    await phone.act((app) => app.deleteWeeklyPlan(swim));
+    await tablet.act((app) => app.saveWeeklyPlan({ ...swim, sessionsPerWeek: 4 }, swim));
+    await settle();
+    expectOnBoth(({ plan }) => [plan.weeklyPlans().length, plan.sessionsInWeekOf(TODAY).length], [1, 1]);
+  });
+
+  test('prep that was deleted by itself stays deleted when its item comes back', async () => {
+    await phone.edit(dentist, { preps: [form] });
+    await phone.delete(dentist);
+    await tablet.tick(dentist);
+    await settle();
+    expectOnBoth((device) => device.prepOf(dentist), ['Form']);
+  });
+
+  test('a later deletion leaves nothing on the server, and one tap brings back what it overruled', async () => {
+    await phone.edit(dentist, { title: 'Hygienist', nextPrep: 'X-ray' });
+    await tablet.delete(dentist);
+    await settle();
+    expect(onServer()).not.toMatch(/Dentist|Hygienist|Card|Form|X-ray/);
+    expect([told(phone), told(tablet)]).toEqual([[expect.stringMatching(/“Hygienist” was deleted/)], []]);
+
+    await phone.takeOffer();
+    await settle();
+    expectOnBoth(
+      (device) => [device.item(dentist).title, device.prepOf(dentist), told(device)],
+      ['Hygienist', ['Card', 'Form', 'X-ray'], []],
+    );
+  });
+
+  test('of two renames the later wins, and the loser is offered its own, after a restart too', async () => {
+    await phone.edit(dentist, { title: 'Hygienist' });
+    await tablet.edit(dentist, { title: 'Orthodontist' });
+    await tablet.move(dentist, THURSDAY);
+    await settle();
+    expectOnBoth((device) => device.item(dentist).title, 'Orthodontist');
+    await phone.restart();
+    await phone.sync();
+    expect([told(phone), told(tablet)]).toEqual([[expect.stringMatching(/“Orthodontist”.*“Hygienist”/)], []]);
+
+    await phone.takeOffer();
+    await settle();
+    await phone.restart();
+    await phone.sync();
+    expectOnBoth(
+      (device) => [device.item(dentist), told(device)],
+      [expect.objectContaining({ title: 'Hygienist', start: THURSDAY }), []],
+    );
+  });
+
+  test('a clock that was once a year fast decides no later conflict', async () => {
+    phone.skewMs = YEAR_MS;
+    await phone.edit(dentist, { title: 'From next year' });
+    phone.skewMs = 0;
+    await settle();
+    await phone.edit(dentist, { title: 'Old' });
+    await phone.edit(dentist, { title: 'Older than the tablet’s' });
+    await tablet.edit(dentist, { title: 'Newest' });
+    await settle();
+    expectOnBoth((device) => device.item(dentist).title, 'Newest');
+  });
+
+  test('a calendar’s bookkeeping is kept beside an edit, brings nothing back and is never mentioned', async () => {
+    const externalRefs = [{ calendarId: 'home', eventId: '7' }];
+    await phone.edit(dentist, { title: 'Hygienist' });
+    await phone.delete(piano);
+    await tablet.act((app) =>
+      app.commit(() =>
+        [dentist, piano].map((item) => ({ ...put('items', { ...item, externalRefs }), isBookkeeping: true })),
+      ),
+    );
+    await settle();
+    expectOnBoth(
+      (device) => [device.item(dentist), device.item(piano), told(device)],
+      [expect.objectContaining({ title: 'Hygienist', externalRefs }), undefined, []],
+    );
+  });
+});
+
+test('an edit from a clock that is still fast loses to one made after it was uploaded', async () => {
+  phone.skewMs = YEAR_MS;
+  await phone.edit(dentist, { title: 'From next year' });
+  await phone.sync();
+  await tablet.edit(dentist, { title: 'Newest' });
+  await world.settle();
+  expectOnBoth((device) => device.item(dentist).title, 'Newest');
+});
+
+test('changing or deleting what has been seen is no conflict, even on a slow clock', async () => {
+  tablet.skewMs = -YEAR_MS;
+  await phone.edit(dentist, { title: 'Hygienist', nextPrep: 'X-ray' });
+  await world.settle();
+  await tablet.edit(dentist, { title: 'Orthodontist' });
+  await world.settle();
+  expectOnBoth((device) => [device.item(dentist).title, told(device)], ['Orthodontist', []]);
+  await tablet.delete(dentist);
+  await world.settle();
+  expectOnBoth((device) => [device.item(dentist), told(device)], [undefined, []]);
+});
+
+test('Undo takes back only its own edit, after another device’s has arrived', async () => {
+  await phone.tick(lesson(18));
+  await tablet.move(lesson(18), THURSDAY);
+  const { undo } = tablet.app.useUndoStore.getState().offer;
+  await world.settle();
+  await tablet.act(undo);
+  await world.settle();
+  expectOnBoth(({ item }) => item(lesson(18)), expect.objectContaining({ date: '2027-01-18', status: 'done' }));
+});
+
+test('of several lost edits, each can be closed for good, or all taken back at once', async () => {
+  for (const [device, n] of [
+    [phone, 1],
+    [tablet, 2],
+  ]) {
+    await device.move(dentist, THURSDAY + n * DAY_MS);
+    await device.set({ defaultReminderMin: n });
+    await device.edit(lesson(18), { title: `Exam ${n}` });
+  }
+  await world.settle();
+  expect(told(phone)).toEqual([
+    expect.stringMatching(/^“Dentist” was changed .* your time \(Fri.* 15/),
+    '2 more changes of yours gave way.',
+  ]);
+  await phone.act((app) => app.dismissNotice(phone.offer.id));
+  await phone.restart();
+  await phone.sync();
+  await phone.act(() => phone.notices[1].action.run(), 'Use all of mine');
+  await world.settle();
+  expectOnBoth(
+    (device) => [
+      device.item(dentist).start,
+      device.plan.settings.defaultReminderMin,
+      device.item(lesson(18)).title,
+      told(device),
+    ],
+    [THURSDAY + 2 * DAY_MS, 1, 'Exam 1', []],
+  );
+});
+
+test('an edit goes up though every pull fails, and still overwrites nothing', async () => {
+  await phone.move(dentist, THURSDAY);
+  await phone.sync();
+  tablet.wire = (request, call) => (call === 'pull' ? Promise.reject({ reason: 'unreachable' }) : request());
+  await tablet.tick(dentist);
+  await tablet.sync();
+  expect(world.server.record('items', dentist.id)).toMatchObject({ start: THURSDAY, status: 'done' });
+});
