@@ -1,4 +1,5 @@
 import { backupOf, writeBackup } from '@/core/backup/backup-file';
+import { fillStorage } from '@/dev/fill-storage';
 import { sampleEntries } from '@/dev/sample-plan';
 import { stuckUnderFormatOne } from '@/test/support/format-one';
 import { anItem, NOW, TODAY, ZONE } from '@/test/support/records';
@@ -6,18 +7,6 @@ import { button, capture, captureBox, expect, openApp, openTab, screen, test } f
 
 const bookTrain = (page) => screen(page).getByRole('button', { name: /^Book train/ });
 const journalKeys = (page) => page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('/journal/')));
-
-/** To the last character. */
-const fillUp = (page) =>
-  page.evaluate(() => {
-    for (let step = 2 ** 23; step >= 1; step /= 2) {
-      try {
-        localStorage.setItem('x', (localStorage.getItem('x') ?? '') + 'x'.repeat(step));
-      } catch {
-        continue;
-      }
-    }
-  });
 
 async function restore(page, itemCount) {
   const backup = writeBackup(backupOf(sampleEntries(itemCount, '2026-06-01', ZONE), NOW));
@@ -36,7 +25,7 @@ test('a full browser refuses more, and Delete and Undo still work', async ({ pag
   await expect(screen(page)).toContainText('Backup restored');
   expect(await journalKeys(page)).toEqual([]);
 
-  await fillUp(page);
+  await fillStorage(page);
   await openTab(page, 'Capture');
   await capture(page, 'Vet tomorrow 9am');
   await expect(screen(page)).toContainText('Delete some items');
@@ -47,7 +36,7 @@ test('a full browser refuses more, and Delete and Undo still work', async ({ pag
   await button(page, 'Delete').click();
   await expect(bookTrain(page)).toBeHidden();
   await expect.poll(() => journalKeys(page)).toEqual([]);
-  await fillUp(page);
+  await fillStorage(page);
   await button(page, 'Undo').click();
   await expect(bookTrain(page)).toBeVisible();
   await page.reload();
@@ -57,7 +46,7 @@ test('a full browser refuses more, and Delete and Undo still work', async ({ pag
 test('a browser that version 1.0 left full frees itself', async ({ page }) => {
   await page.goto('/metadata.json');
   await page.evaluate((rows) => rows.forEach((row) => localStorage.setItem(...row)), stuckUnderFormatOne(6000));
-  await fillUp(page);
+  await fillStorage(page);
   await openApp(page);
   await expect.poll(() => journalKeys(page)).toEqual([]);
   await openTab(page, 'Capture');
