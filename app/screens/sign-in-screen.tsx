@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { SignInPage } from '@/components/sign-in/sign-in-page';
 import { Screen } from '@/components/ui/screen';
 import { closeScreen, type StackRoutes } from '@/services/navigation';
+import { dismissNewsOfLeaving } from '@/stores/account/leave';
 import { useAccountStore } from '@/stores/cloud/account-store';
 import { leaveSignIn } from '@/stores/cloud/sign-in-gate';
 
@@ -11,6 +12,7 @@ export default function SignInScreen({ route }: NativeStackScreenProps<StackRout
   useEffect(() => {
     if (isSignedIn) closeScreen();
   }, [isSignedIn]);
+  useEffect(() => dismissNewsOfLeaving(), []);
   useEffect(() => leaveSignIn, []);
   return (
     <Screen title="Sign in" hidesUndo>

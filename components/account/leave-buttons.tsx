@@ -20,7 +20,7 @@ export function LeaveButtons({ account }: { account: Account }): ReactNode {
         kind="secondary"
         icon="log-out"
         label="Sign out"
-        disabled={leavingBy === 'sign-out'}
+        isBusy={leavingBy === 'sign-out'}
         onPress={startSignOut}
       />
       <Button kind="danger" icon="trash-2" label="Delete account" onPress={() => setLeavingBy('deletion')} />

@@ -2,6 +2,7 @@ import { Linking } from 'react-native';
 import { create } from 'zustand';
 import { allowanceOf, type PaidPlan } from '@/core/cloud/quota';
 import type { Billing, BillingStatus } from '@/services/billing';
+import { logError, logged } from '@/services/log';
 import { currentAccount } from '../cloud/account-store';
 import { currentEntitlement, refreshEntitlement } from '../cloud/entitlement-store';
 import { signInFor } from '../cloud/sign-in-gate';
@@ -37,14 +38,17 @@ async function problemWithGrant(): Promise<string | null> {
 async function run(errand: BillingErrand, task: () => Promise<string | null>): Promise<void> {
   if (getState().busyWith) return;
   setState({ busyWith: errand, problem: null });
-  const problem = await task().catch(() => 'The store couldn’t finish that. Check your connection and try again.');
+  const problem = await task().catch((error: unknown) => {
+    logError('dealing with the store', error);
+    return 'The store couldn’t finish that. Check your connection and try again.';
+  });
   setState({ busyWith: null, problem });
 }
 
 export async function openOffer(billing: Billing): Promise<void> {
   setState({ problem: null });
   // Without prices the buttons still work, and the store names its price before it charges.
-  const status = await billing.getStatus().catch(() => null);
+  const status = await billing.getStatus().catch(logged('fetching prices'));
   if (status) setState({ prices: status.prices });
 }
 

@@ -40,7 +40,7 @@ export async function agreeOnSignedOutPlan(email: string): Promise<boolean> {
   if (!(await readPeople()).hasHadAccount) return true;
   const lines = await listWhatIsHere();
   if (lines.length === 0) return false;
-  const message = `It isn’t in ${email}. If you keep it apart, it’s back when you sign out.`;
+  const message = `It’s on this device, but not in the account of ${email}. If you keep it apart, it’s back when you sign out.`;
   return (await ask({ title: 'Is this plan yours?', message, lines, answers: ANSWERS })) === ADD;
 }
 

@@ -8,11 +8,13 @@ import { eraseProfiles, readPeople, writePeople } from '@/services/storage/peopl
 import { currentAccount, useAccountStore } from '../cloud/account-store';
 import { leaveTrialTo } from '../cloud/entitlement-store';
 import { restartFeatures } from '../features';
-import { showNotice } from '../notice-store';
+import { dismissNotice, showNotice } from '../notice-store';
 import { currentPlan } from '../plan/plan-store';
 import { saveSettings } from '../plan/save';
 
 const NOTICE_ID = 'account-left';
+
+export const dismissNewsOfLeaving = (): void => dismissNotice(NOTICE_ID);
 
 /** It leaves no tombstones, so nothing is deleted anywhere else. */
 export async function eraseFromDevice(profileId: string): Promise<void> {
