@@ -7,18 +7,21 @@ import {
   writeBackup,
 } from '@/core/backup/backup-file';
 import { planRestoration, type Restoration } from '@/core/backup/restore';
-import { describeEntries, describeRestoration } from '@/core/backup/wording';
+import { describeEntries, describeRestoration } from '@/core/backup/describe-restoration';
 import { dayOf, type Instant } from '@/core/time/zone';
 import { exportFile, pickFile } from '@/services/backup-files';
+import { logError } from '@/services/log';
+import { untilSwitch } from '@/services/storage/profile';
+import { StorageFullError } from '@/services/storage/room';
 import { useClockStore } from './clock-store';
 import { dismissNotice, type Notice, showNotice } from './notice-store';
-import { allEntries, currentPlan, mergeEntries } from './plan/plan-store';
+import { allEntries, mergeEntries } from './plan/plan-store';
 import { ask } from './question-store';
 
 const NOTICE_ID = 'backup';
 const SKIP_DELETED = 'Restore, but not what I deleted';
 
-type RestoreFault = BackupFault | 'too-large' | 'unreadable' | 'unsaved';
+type RestoreFault = BackupFault | 'too-large' | 'unreadable' | 'no-room' | 'unsaved';
 
 const FAULT_TEXTS: Record<RestoreFault, string> = {
   'not-a-backup': 'That file isn’t a Dayleaf backup. Look for one whose name starts with “dayleaf-backup”.',
@@ -26,6 +29,7 @@ const FAULT_TEXTS: Record<RestoreFault, string> = {
   newer: 'That backup was made by a newer version of Dayleaf. Update the app and try again.',
   'too-large': `That file is over ${MAX_BACKUP_BYTES / 1_000_000} MB, the limit for a backup.`,
   unreadable: 'That file couldn’t be opened. Save it to this device and try again.',
+  'no-room': 'There isn’t room for all of it on this device.',
   unsaved: 'This device’s storage may be full. Free some space and try again.',
 };
 
@@ -43,7 +47,8 @@ export async function backUpToFile(): Promise<void> {
   if (backup.entries.length === 0) return say('There is nothing to back up yet. Add something to your plan first.');
   try {
     await exportFile(`dayleaf-backup-${useClockStore.getState().today}.json`, writeBackup(backup));
-  } catch {
+  } catch (error) {
+    logError('making a backup', error);
     return say(`The backup couldn’t be made. ${FAULT_TEXTS.unsaved}`, 'danger');
   }
   // Neither a share sheet nor a browser tells whether the file was kept.
@@ -54,44 +59,51 @@ async function chooseBackup(): Promise<Backup | RestoreFault | undefined> {
   try {
     const file = await pickFile();
     return file && (file.size > MAX_BACKUP_BYTES ? 'too-large' : readBackup(await file.text()));
-  } catch {
+  } catch (error) {
+    logError('opening a backup', error);
     return 'unreadable';
   }
 }
 
-/** Returns the part of the restoration that the user agreed to. */
-async function confirm(restoration: Restoration, savedAt: Instant): Promise<Restoration | null> {
+async function confirm(
+  restoration: Restoration,
+  savedAt: Instant,
+): Promise<'Restore' | typeof SKIP_DELETED | 'Cancel' | null> {
   const { wording, zone } = useClockStore.getState();
   const { added, updated, revived } = restoration;
   const canSkipDeleted = revived.length > 0 && added.length + updated.length > 0;
-  const answer = await ask({
+  return ask({
     title: 'Restore this backup?',
     message: `It was made on ${wording.date(dayOf(savedAt, zone))} at ${wording.time(savedAt)}. Restoring removes nothing. It will:`,
     lines: describeRestoration(restoration, 'before'),
     answers: canSkipDeleted ? ['Restore', SKIP_DELETED, 'Cancel'] : ['Restore', 'Cancel'],
   });
-  if (answer === SKIP_DELETED) return { ...restoration, revived: [] };
-  return answer === 'Restore' ? restoration : null;
 }
 
 export async function restoreFromFile(): Promise<void> {
   dismissNotice(NOTICE_ID);
+  const left = untilSwitch();
   const backup = await chooseBackup();
-  if (!backup) return;
+  if (!backup || left.aborted) return;
   if (typeof backup === 'string') return refuse(backup);
 
   const toSave = ({ added, updated, revived }: Restoration): Backup['entries'] => [...added, ...updated, ...revived];
-  const here = { entries: allEntries(), settings: currentPlan().settings };
-  const possible = planRestoration(backup.entries, here, Date.now());
-  if (toSave(possible).length === 0) {
+  let restoration = planRestoration(backup.entries, allEntries(), Date.now());
+  if (toSave(restoration).length === 0) {
     return say('Nothing to restore: all of that backup is already here, or was changed since.');
   }
-  const agreed = await confirm(possible, backup.savedAt);
-  if (!agreed) return;
+  const answer = await confirm(restoration, backup.savedAt);
+  if (!answer || answer === 'Cancel' || left.aborted) return;
   try {
-    await mergeEntries(toSave(agreed));
-  } catch {
-    return refuse('unsaved');
+    await mergeEntries(async () => {
+      // Sync may have brought changes while the user was deciding.
+      restoration = planRestoration(backup.entries, allEntries(), Date.now());
+      if (answer === SKIP_DELETED) restoration.revived = [];
+      return toSave(restoration);
+    });
+  } catch (error) {
+    logError('restoring a backup', error);
+    return refuse(error instanceof StorageFullError ? 'no-room' : 'unsaved');
   }
-  say(`Backup restored. ${describeRestoration(agreed, 'after').join('. ')}.`);
+  say(['Backup restored.', ...describeRestoration(restoration, 'after').map((line) => `${line}.`)].join(' '));
 }

@@ -12,8 +12,7 @@ const HEAD_CHARS = 100;
 /** About 100,000 items. */
 export const MAX_BACKUP_BYTES = 50_000_000;
 
-type BackedUp = Exclude<Collection, 'captures'>;
-export type BackupEntry = { [C in BackedUp]: { collection: C; record: LiveRecord<C> } }[BackedUp];
+export type BackupEntry = { [C in Collection]: { collection: C; record: LiveRecord<C> } }[Collection];
 
 export interface Backup {
   savedAt: Instant;
@@ -25,22 +24,21 @@ export type BackupFault = 'not-a-backup' | 'damaged' | 'newer';
 const headSchema = z.object({ format: z.literal(FORMAT), version: z.int() });
 const contentSchema = z.object({ savedAt: instantSchema, entries: z.array(z.unknown()) });
 
-/** No tombstones, so a restore deletes nothing; no captures, whose pasted and photographed text is not the plan. */
+/** No tombstones, so a restore deletes nothing. The text of a photo or a shared file stays on its device. */
 function isBackedUp(entry: Entry | null): entry is BackupEntry {
-  return entry !== null && entry.collection !== 'captures' && entry.record.deletedAt === null;
+  return entry?.record.deletedAt === null && !('fromFile' in entry.record && entry.record.fromFile);
+}
+
+/** Those of the captures that hold the whole message of one of these items. */
+export function messagesOf(entries: readonly BackupEntry[], captures: readonly BackupEntry[]): BackupEntry[] {
+  const ids = new Set(entries.map(({ record }) => 'captureId' in record && record.captureId));
+  return captures.filter(({ collection, record }) => collection === 'captures' && ids.has(record.id));
 }
 
 export function backupOf(stored: readonly Entry[], now: Instant): Backup {
   const live = stored.filter(isBackedUp);
-  const proposalIds = new Set(
-    live.flatMap((entry) =>
-      entry.collection === 'items' && entry.record.status === 'proposal' ? entry.record.id : [],
-    ),
-  );
-  const entries = live.filter(
-    (entry) => !proposalIds.has(entry.collection === 'preps' ? entry.record.itemId : entry.record.id),
-  );
-  return { savedAt: now, entries };
+  const plan = live.filter(({ collection }) => collection !== 'captures');
+  return { savedAt: now, entries: [...plan, ...messagesOf(plan, live)] };
 }
 
 export function writeBackup(backup: Backup): string {

@@ -1,28 +1,23 @@
 import { put, stamp } from '../model/change';
-import { type Entry, entryKey } from '../model/entry';
-import type { Settings } from '../model/records';
-import { seriesIdOf } from '../series/ids';
+import { contentOf, differingParts, withContent } from '../model/content';
+import { latestOf } from '../model/edits';
+import { type Entry, keyOf } from '../model/entry';
+import { ownerKeyOf } from '../model/owner';
+import { DEFAULT_SETTINGS, type LiveRecord } from '../model/records';
+import { regainedContent, stampsToJoin } from '../sync/format-1';
 import type { Instant } from '../time/zone';
-import type { BackupEntry } from './backup-file';
+import { type BackupEntry, messagesOf } from './backup-file';
 
 /** A backup's entries, by what restoring does with them. Those that are the same here are in none of the lists. */
 export interface Restoration {
   /** Not on this device. */
   added: BackupEntry[];
-  /** Newer in the backup. */
+  /** With the fields that are newer in the backup. */
   updated: BackupEntry[];
   /** Deleted here, and dated so as to beat the deletion. */
   revived: BackupEntry[];
   /** Newer here, so they stay as they are. */
   outdated: BackupEntry[];
-}
-
-/** The record that this one is deleted with: a prep's item, a session's weekly plan, or else itself. */
-function ownerKey(entry: BackupEntry): string {
-  if (entry.collection === 'preps') return entryKey('items', seriesIdOf(entry.record.itemId));
-  if (entry.collection === 'occurrences') return entryKey('items', seriesIdOf(entry.record.id));
-  if (entry.collection === 'sessions') return entryKey('plans', entry.record.planId);
-  return entryKey(entry.collection, entry.record.id);
 }
 
 function revive(entry: BackupEntry, replaced: Entry['record'] | undefined, now: Instant): BackupEntry {
@@ -31,25 +26,45 @@ function revive(entry: BackupEntry, replaced: Entry['record'] | undefined, now: 
   return stamp(put(entry.collection, record), replaced, now) as BackupEntry;
 }
 
-/** Only the user gives or withdraws consent, never a file. */
-function keepingConsent(entry: BackupEntry, { cloudConsent }: Settings): BackupEntry {
-  return entry.collection === 'settings' ? { ...entry, record: { ...entry.record, cloudConsent } } : entry;
+/** Only the user gives or withdraws consent, never a file. And only this device knows its calendar copies. */
+const NEVER_RESTORED = ['cloudConsent', 'externalRefs'];
+
+/** Of the fields that differ from those here, the ones that were changed later in the backup. */
+function compare(backedUp: LiveRecord, held: LiveRecord): { restored: LiveRecord; newer: string[]; differs: boolean } {
+  const content = regainedContent(backedUp, held);
+  const [then, now] = [stampsToJoin(backedUp, true), stampsToJoin(held, true)];
+  const parts = differingParts(content, contentOf(held)).filter(([field = '']) => !NEVER_RESTORED.includes(field));
+  const newer = parts.filter((part) => latestOf(part, then).version > latestOf(part, now).version).flat();
+  return { restored: withContent(held, content, newer), newer, differs: parts.length > 0 };
 }
 
-export function planRestoration(
-  backedUp: readonly BackupEntry[],
-  here: { entries: readonly Entry[]; settings: Settings },
-  now: Instant,
-): Restoration {
-  const stored = new Map(here.entries.map(({ collection, record }) => [entryKey(collection, record.id), record]));
+export function planRestoration(backedUp: readonly BackupEntry[], here: readonly Entry[], now: Instant): Restoration {
+  const stored = new Map(here.map((entry) => [keyOf(entry), entry.record]));
   const restoration: Restoration = { added: [], updated: [], revived: [], outdated: [] };
-  for (const entry of backedUp.map((each) => keepingConsent(each, here.settings))) {
-    const held = stored.get(entryKey(entry.collection, entry.record.id));
-    const owner = stored.get(ownerKey(entry));
-    if (owner && owner.deletedAt !== null) restoration.revived.push(revive(entry, held, now));
-    else if (!held) restoration.added.push(entry);
-    else if (entry.record.updatedAt > held.updatedAt) restoration.updated.push(entry);
-    else if (entry.record.updatedAt < held.updatedAt) restoration.outdated.push(entry);
+  for (const entry of backedUp.filter(({ collection }) => collection !== 'captures')) {
+    const { collection, record } = entry;
+    const held = stored.get(keyOf(entry));
+    const shown = held ?? (collection === 'settings' ? DEFAULT_SETTINGS : undefined);
+    if (stored.get(ownerKeyOf(entry))?.deletedAt) restoration.revived.push(revive(entry, held, now));
+    else if (!shown) restoration.added.push(entry);
+    else if (shown.deletedAt !== null)
+      restoration[record.updatedAt > shown.updatedAt ? 'added' : 'outdated'].push(entry);
+    else {
+      const { restored, newer, differs } = compare(record, shown);
+      // Dated as the backup was, so that it beats no later edit on another device.
+      const dated = (): Entry => stamp({ ...put(collection, restored), shown }, held, Math.min(record.updatedAt, now));
+      if (newer.length > 0) restoration[held ? 'updated' : 'added'].push(dated() as BackupEntry);
+      else if (differs) restoration.outdated.push(entry);
+    }
+  }
+  const lacking = backedUp.filter(
+    (entry) => entry.collection === 'captures' && stored.get(keyOf(entry))?.deletedAt !== null,
+  );
+  for (const entries of [restoration.added, restoration.revived]) {
+    for (const message of messagesOf(entries, lacking)) {
+      const tombstone = stored.get(keyOf(message));
+      entries.push(tombstone ? revive(message, tombstone, now) : message);
+    }
   }
   return restoration;
 }

@@ -50,3 +50,9 @@ export function withEdits<R extends Entry['record']>({ edits: _, ...bare }: R, {
 export function stampsFor(fields: readonly string[], stamp: Stamp): Record<string, Stamp> {
   return Object.fromEntries(fields.map((field) => [field, stamp]));
 }
+
+/** The last change to any of these fields. */
+export function latestOf(fields: readonly string[], stamps: Edits['stamps']): Stamp {
+  const own = fields.flatMap((field) => stamps[field] ?? []);
+  return own.sort((left, right) => right.version - left.version || right.madeAt - left.madeAt)[0] ?? stamps[REST];
+}

@@ -1,5 +1,5 @@
 import { type Content, contentOf, differingParts, withContent } from '../model/content';
-import { type Edits, editsOf, labelOf, REST, REVIVAL, type Stamp } from '../model/edits';
+import { editsOf, labelOf, latestOf, REST, REVIVAL } from '../model/edits';
 import type { LiveRecord } from '../model/records';
 import { regainedContent, stampsToJoin } from './format-1';
 import { NO_MARK } from './ledger';
@@ -9,11 +9,6 @@ import { adopt, editsSince, type FieldStamp, isMineLater, type Outcome, type Pai
 /** Leaving out an occurrence's prep task is like deleting it: that conflicts with any other edit. */
 function partsInDispute(mine: Content, theirs: Content): string[][] {
   return mine.isLeftOut === theirs.isLeftOut ? differingParts(mine, theirs) : [Object.keys({ ...mine, ...theirs })];
-}
-
-function latestOf(part: readonly string[], stamps: Edits['stamps']): Stamp {
-  const own = part.flatMap((field) => stamps[field] ?? []);
-  return own.sort((left, right) => right.version - left.version || right.madeAt - left.madeAt)[0] ?? stamps[REST];
 }
 
 /** Joins two live versions part by part. Where both changed a part, the later edit wins. */
@@ -28,7 +23,7 @@ export function join(pair: Pair<LiveRecord>): Outcome {
   // The same edit, made later here, keeps that later time for any conflict to come.
   const won = editsSince(mine, base.heldAt).filter(
     ([field, stamp]) =>
-      field !== REST && !disputed.flat().includes(field) && stamp.madeAt > (theirStamps[field]?.madeAt ?? 0),
+      field !== REST && !disputed.flat().includes(field) && isMineLater(stamp, latestOf([field], theirStamps), pair),
   );
   const beaten: string[] = [];
   const lost: string[] = [];

@@ -15,15 +15,21 @@ const ENDINGS: Record<keyof Restoration, string> = {
   outdated: ' as changed since the backup',
 };
 
-/** "12 items, 1 weekly plan and your settings", or "" for none. Prep and sessions go unsaid beside what they belong to. */
+const isProposal = ({ record }: BackupEntry): boolean => 'title' in record && record.status === 'proposal';
+
+/** "12 items, 1 weekly plan and your settings", or "" for none. What belongs to an item or a plan goes unsaid beside it. */
 export function describeEntries(entries: readonly BackupEntry[]): string {
-  const groups = groupBy(entries, (entry) => entry.collection);
-  const count = (collection: BackupEntry['collection'], noun: string): string | undefined => {
-    const group = groups.get(collection);
+  const groups = groupBy(entries, (entry) => (isProposal(entry) ? 'proposals' : entry.collection));
+  const count = (kind: BackupEntry['collection'] | 'proposals', noun: string): string | undefined => {
+    const group = groups.get(kind);
     return group && countOf(group.length, noun);
   };
+  const ofItems = groups.has('proposals')
+    ? undefined
+    : (count('occurrences', 'occurrence') ?? count('preps', 'prep task'));
   const parts = [
-    count('items', 'item') ?? count('preps', 'prep task'),
+    count('items', 'item') ?? ofItems,
+    count('proposals', 'proposal'),
     count('plans', 'weekly plan') ?? count('sessions', 'logged session'),
     groups.has('settings') && 'your settings',
   ].filter(Boolean);
