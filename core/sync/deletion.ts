@@ -43,7 +43,7 @@ function bury(pair: Pair, { deletedAt }: Tombstone): Outcome[] {
   const { mine, theirs, base } = pair;
   const own = isLive(mine) ? [] : editsSince(mine, base.heldAt);
   if (isDeleted(theirs)) {
-    const isLaterHere = own.some(([, { madeAt }]) => madeAt > stampOf(theirs).madeAt);
+    const isLaterHere = own.some(([, stamp]) => isMineLater(stamp, stampOf(theirs), pair));
     return [isLaterHere ? supersede(pair, theirs, own, []) : adopt(pair, theirs)];
   }
   const live = [theirs, mine].find(isLive);

@@ -45,9 +45,10 @@ function asItem(record: LiveRecord, plan: Plan): Item | undefined {
 
 function nameOf(record: LiveRecord, plan: Plan): string {
   if ('cloudConsent' in record) return 'A setting';
-  if ('minutes' in record) return `A session of “${plan.find('plans', record.planId)?.name}”`;
-  const name = 'text' in record ? record.text : 'name' in record ? record.name : asItem(record, plan)?.title;
-  return `“${shorten(name ?? '', NAME_CHARS)}”`;
+  if ('minutes' in record) return 'A logged session';
+  const { title } = asItem(record, plan) ?? ('changes' in record ? record.changes : {});
+  const name = 'text' in record ? record.text : 'name' in record ? record.name : title;
+  return name ? `“${shorten(name, NAME_CHARS)}”` : 'An item';
 }
 
 function describeEdit({ record, fields }: LostRecord, plan: Plan, { wording, zone }: Habits): string {

@@ -60,6 +60,7 @@ export function ownFieldsOf(mine: Version | undefined, base: Mark): string[] {
  * counts as the oldest.
  */
 export function isMineLater(mine: Stamp, theirs: Stamp, { arrivedAt, now }: Pair): boolean {
+  if (mine.madeAt === theirs.madeAt) return false;
   return (mine.madeAt > now + MINUTE_MS ? 1 : mine.madeAt) > Math.min(theirs.madeAt, arrivedAt);
 }
 

@@ -20,11 +20,14 @@ function hasPlace(lost: LostRecord, plan: Plan): boolean {
   return day ? hasDay(owner, day) : owner !== undefined;
 }
 
+const isGoneSince = ({ kind, records: [{ collection, record }] }: LostEdit, plan: Plan): boolean =>
+  kind === 'changed' && !plan.find(collection, record.id);
+
 function changesFor(lost: LostEdit, { plan, allEntries, newId }: Here): Change[] {
   const stranded = strandedIn(lost);
   if (stranded) return carriedOver(stranded, plan) ?? asItemOfItsOwn(stranded, newId);
   const [first] = lost.records;
-  if (!first || !hasPlace(first, plan)) return [];
+  if (!hasPlace(first, plan) || isGoneSince(lost, plan)) return [];
   if (lost.kind !== 'returned')
     return lost.records.map((each) => redo(each, plan.find(each.collection, each.record.id)));
   if (first.collection === 'occurrences') return removeItem(plan, first.record.id);
@@ -37,6 +40,11 @@ function changesFor(lost: LostEdit, { plan, allEntries, newId }: Here): Change[]
 /** The changes that make a lost edit again. None if it is so already, or has no place left in the plan. */
 export function puttingBack(lost: LostEdit, here: Here): Change[] {
   return netChanges(changesFor(lost, here), here.plan);
+}
+
+/** An edit that can no longer be put back is still worth telling of. */
+export function needsTelling(lost: LostEdit, here: Here): boolean {
+  return lost.kind === 'stranded' || isGoneSince(lost, here.plan) || puttingBack(lost, here).length > 0;
 }
 
 /** The changes that take an edit along with its series, if they overwrite nothing and so need no asking. */

@@ -3,7 +3,7 @@ import type { Plan } from '@/core/model/plan';
 import { countOf } from '@/core/model/text';
 import { describeLoss } from '@/core/sync/describe-loss';
 import type { LostEdit } from '@/core/sync/lost-edit';
-import { followingItsSeries, puttingBack } from '@/core/sync/put-back';
+import { followingItsSeries, needsTelling, puttingBack } from '@/core/sync/put-back';
 import { newId } from '@/services/ids';
 import { logged } from '@/services/log';
 import { forgetLostEdits, readLostEdits } from '@/services/sync/stored-lost-edits';
@@ -45,7 +45,7 @@ async function review(edits: readonly LostEdit[]): Promise<void> {
 /** True if the edit needs no answer: it could follow its series, or putting it back would change nothing. */
 async function settlesItself(lost: LostEdit): Promise<boolean> {
   if (followingItsSeries(lost, currentPlan())) return save((plan) => followingItsSeries(lost, plan) ?? []);
-  return lost.kind !== 'stranded' && changesFor(lost, currentPlan()).length === 0;
+  return !needsTelling(lost, { plan: currentPlan(), allEntries, newId });
 }
 
 /** Tells of this device's edits that gave way to another's, until the user takes each back or closes it. */

@@ -128,6 +128,7 @@ async function play(script) {
   const effects = [];
   const told = [];
   const strays = [];
+  const editedAt = new Map();
 
   async function edit({ action, id, nth }, device) {
     const [{ plan }, before, n] = [device, thingsOn(device), effects.length];
@@ -141,6 +142,7 @@ async function play(script) {
       session: weekly && pick(plan.sessionsInWeekOf(TODAY)),
     };
     await ACTIONS[action](device, shown, n);
+    editedAt.set(device, world.server.time);
     effects.push(...effectsBetween(before, thingsOn(device)).map((effect) => ({ ...effect, action, device })));
   }
 
@@ -158,7 +160,8 @@ async function play(script) {
         return request().finally(
           () => (meanwhile.action || world.devices[meanwhile.device] !== device) && take(meanwhile),
         );
-      server.lagMs = mishap === 'slow to show' && call === 'push' ? WRITE_LAG_MS - 1000 : 0;
+      const longestLagMs = Math.min(WRITE_LAG_MS - 1000, server.time - (editedAt.get(device) ?? 0));
+      server.lagMs = mishap === 'slow to show' && call === 'push' ? longestLagMs : 0;
       return request().finally(() => (server.lagMs = 0));
     };
     if (mishap === 'killed') device.disk.writesLeft = at;
