@@ -16,7 +16,7 @@ test('on the web the row says that reminders can’t ring, and still takes one f
   const onChange = jest.fn();
   render(<ReminderRow item={anItem('Call', `${TODAY} 15:00`, { reminderOffsetMin: 15 })} onChange={onChange} />);
   expect(screen.getByText(/can’t ring here/)).toBeVisible();
-  await userEvent.press(screen.getByRole('button', { name: 'Reminder: 15 min before' }));
+  await userEvent.press(screen.getByRole('button', { name: /^Reminder: 15 min before/ }));
   await userEvent.press(screen.getByRole('radio', { name: '1 day before' }));
   expect(onChange).toHaveBeenCalledWith(1440);
 });

@@ -4,6 +4,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { targetsOf } from '@/stores/calendars/default-target';
 import { calendarsOf, LINK_NAMES, useLinksStore } from '@/stores/calendars/links-store';
 import { ChoiceDialog, ChoiceRow } from '../ui/choice-row';
+import { Field } from '../ui/field';
 import { type CalendarLook, CalendarName } from './calendar-name';
 
 interface Props {
@@ -37,8 +38,8 @@ export function TargetCalendarField({ value, onChange, label = 'Calendar', hint 
     content: <CalendarName {...look} />,
   }));
   return (
-    <>
-      <ChoiceRow icon="calendar" label={label} value={chosen} detail={hint} onPress={() => setIsOpen(true)} />
+    <Field hint={hint}>
+      <ChoiceRow icon="calendar" label={label} value={chosen} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <ChoiceDialog
           title={label}
@@ -48,6 +49,6 @@ export function TargetCalendarField({ value, onChange, label = 'Calendar', hint 
           onClose={() => setIsOpen(false)}
         />
       )}
-    </>
+    </Field>
   );
 }

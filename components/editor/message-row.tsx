@@ -38,7 +38,7 @@ function MessageDialog({ item, onClose }: { item: Item; onClose: () => void }): 
           The whole message isn’t on this device.{text ? ' These are this item’s words.' : ''}
         </Text>
       )}
-      <View>
+      <View tabIndex={0}>
         {cut > 0 && <Text selectable>{text.slice(0, cut - 1)} </Text>}
         <View
           onLayout={({ nativeEvent }) =>

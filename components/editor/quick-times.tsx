@@ -30,6 +30,7 @@ export function QuickTimes({ form, itemId, onChange }: FormProps & { itemId?: st
   return (
     <Row wrap gap="xs">
       <Chip label="Tomorrow" onPress={() => onChange(onDate(form, tomorrow))} />
+      {!span && !allDay && <Chip label="Next free" onPress={takeNextFree} />}
       {start !== null && (
         <Chip
           repeats
@@ -37,7 +38,6 @@ export function QuickTimes({ form, itemId, onChange }: FormProps & { itemId?: st
           onPress={() => onChange(startingOn(form, toInstant(date, start, zone) + HOUR_MS, zone))}
         />
       )}
-      {!span && !allDay && <Chip label="Next free" onPress={takeNextFree} />}
       {!allDay && (start ?? span?.leaving) ? (
         <Chip label="No time" onPress={() => onChange({ start: null, span: span && { ...span, leaving: null } })} />
       ) : null}

@@ -7,6 +7,7 @@ import { useDiary, usePlan } from '@/hooks/use-plan';
 import { openTab } from '@/services/navigation';
 import { CAPTURE_PROMPT } from '../capture/capture-box';
 import { InboxLink } from '../inbox/inbox-link';
+import { useHasRoomForGutter } from '../item/gutter-line';
 import { SearchButton } from '../search/search-button';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
@@ -22,6 +23,7 @@ export function TodayPage({ fresh }: { fresh: Item[] }): ReactNode {
   const today = useToday();
   const diary = useDiary();
   const wording = useWording();
+  const hasRoom = useHasRoomForGutter();
   const listed = listedOn(diary, today);
   const isFresh = (line: Listed): boolean => fresh.some((item) => item === line);
   const isUnscheduled = ({ start, allDay }: Listed): boolean => start === null && !allDay;
@@ -31,7 +33,7 @@ export function TodayPage({ fresh }: { fresh: Item[] }): ReactNode {
   const isEmpty = ![listed, overdueTasks(plan, now, diary.zone), listedAfter(plan, diary, today)].some(hasAny);
   return (
     <Page>
-      <DayHeader day={today}>
+      <DayHeader day={today} isShort={!hasRoom}>
         <SearchButton />
       </DayHeader>
       {isEmpty && (

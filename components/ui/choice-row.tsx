@@ -22,7 +22,7 @@ interface RowProps {
 export function ChoiceRow({ icon, label, value, detail, onPress }: RowProps): ReactNode {
   return (
     <Line>
-      <Tappable aria-label={`${label}: ${value}`} accessibilityHint={detail} onPress={onPress} style={styles.row}>
+      <Tappable aria-label={`${label}: ${value}${detail ? `. ${detail}` : ''}`} onPress={onPress} style={styles.row}>
         <Icon name={icon} />
         <View style={layout.fill}>
           <View style={styles.words}>

@@ -27,11 +27,19 @@ export function PageHeader({ title, children }: { title: string; children?: Reac
 }
 
 /** Children sit before the date. */
-export function DayHeader({ day, children }: { day: Day; children?: ReactNode }): ReactNode {
+export function DayHeader({
+  day,
+  isShort,
+  children,
+}: {
+  day: Day;
+  isShort?: boolean;
+  children?: ReactNode;
+}): ReactNode {
   const styles = useStyles();
   const date = dayToDate(day);
   return (
-    <PageHeader title={format(date, 'EEEE')}>
+    <PageHeader title={format(date, isShort ? 'EEE' : 'EEEE')}>
       <View style={styles.date}>
         <View style={layout.row}>
           {children}

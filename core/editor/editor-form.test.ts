@@ -80,8 +80,11 @@ describe('a single item', () => {
 
   test('the default reminder follows the time and the kind, and a chosen one stays', () => {
     const patched = (one, patch) => patchedForm(one, patch, DEFAULT_SETTINGS, TODAY);
-    const timed = patched({ ...open(stored(), dentist.id).typed(Object).form, start: null }, { start: '09:00' });
-    const patches = [{}, { allDay: true }, { start: null, kind: 'task' }, { reminderOffsetMin: null }];
+    const timed = patched(
+      { ...open(stored(), dentist.id).typed(Object).form, kind: 'task', start: null },
+      { start: '09:00' },
+    );
+    const patches = [{}, { allDay: true, kind: 'event' }, { start: null }, { reminderOffsetMin: null }];
     expect(patches.map((patch) => patched(timed, patch).reminderOffsetMin)).toEqual([15, null, 0, null]);
     expect(patched({ ...timed, reminderOffsetMin: 1440 }, { start: null }).reminderOffsetMin).toBe(1440);
   });

@@ -50,7 +50,9 @@ export function startEditing(item: Item, plan: Plan, zone: Zone): Editing {
 export function patchedForm(form: EditorForm, patch: Partial<EditorForm>, settings: Settings, today: Day): EditorForm {
   const patched = { ...form, ...patch };
   const usualFor = (one: EditorForm): number | null => defaultReminderOf(fieldsOf(one), settings, today);
-  return patched.reminderOffsetMin === usualFor(form) ? { ...patched, reminderOffsetMin: usualFor(patched) } : patched;
+  const gainsStart = form.start === null && patched.start !== null;
+  const isUsual = patched.reminderOffsetMin === usualFor(form) || (gainsStart && patched.reminderOffsetMin === null);
+  return isUsual ? { ...patched, reminderOffsetMin: usualFor(patched) } : patched;
 }
 
 export function isChanged({ opened, form }: Editing): boolean {

@@ -23,7 +23,7 @@ test('check 9: the first saved reminder asks permission; denied, the item is sav
   expect(await reminders(page)).toEqual([]);
 
   await group(page, 'Today').getByRole('button').click();
-  await expect(button(page, 'Reminder: 30 min before')).toBeVisible();
+  await expect(button(page, /^Reminder: 30 min before/)).toBeVisible();
   await expect(screen(page)).toContainText('Won’t ring until you allow notifications');
 
   await Promise.all([nextPrompt(page, 'accept'), button(banner, 'Open system settings').click()]);
@@ -39,9 +39,12 @@ test('a capture takes the default reminder, a tap opens its item, and undo cance
   await Promise.all([nextPrompt(page, 'accept'), capture(page, 'Call vendor Tue 3pm; book train Fri')]);
   await expect
     .poll(() => reminders(page))
-    .toMatchObject([{ title: 'Call vendor', at: at('14:00', '2027-01-12'), body: 'Today, 15:00–16:00' }]);
+    .toMatchObject([
+      { title: 'Book train', at: at('07:00', '2027-01-08') },
+      { title: 'Call vendor', at: at('14:00', '2027-01-12'), body: 'Today, 15:00–16:00' },
+    ]);
 
-  await page.evaluate(() => localNotifier.tap(localNotifier.reminders[0].id));
+  await page.evaluate(() => localNotifier.tap(localNotifier.reminders[1].id));
   await expect(screen(page).getByLabel('Title')).toHaveValue('Call vendor');
   await button(page, 'Close').click();
   await button(page, 'Undo').click();
