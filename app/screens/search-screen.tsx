@@ -14,7 +14,7 @@ export default function SearchScreen(): ReactNode {
         <Input
           role="searchbox"
           aria-label="Search"
-          placeholder="Dentist, goggles, booking…"
+          placeholder="A word or two"
           value={query}
           onChangeText={setQuery}
           maxLength={LIMITS.titleChars}

@@ -10,7 +10,7 @@ import { useDiary } from '@/hooks/use-plan';
 import { useTextGrowth } from '@/hooks/use-theme';
 import { openThings } from '../timeline/crowd-dialog';
 import { Button } from '../ui/button';
-import { layout } from '../ui/layout';
+import { layout, Row } from '../ui/layout';
 import { Line } from '../ui/page';
 import { Tappable } from '../ui/tappable';
 import { Text } from '../ui/text';
@@ -49,27 +49,28 @@ function OneOffLine({ oneOff, opensDay }: { oneOff: OneOff; opensDay: boolean })
   const wording = useWording();
   const width = SIZE.timeGutter * useTextGrowth();
   const { day, title, period, item } = oneOff;
+  const date = format(dayToDate(day), 'EEE d');
   const lastDay = item?.span?.lastDay ?? oneOff.lastDay;
   const when = period ? wording.time(period.start) : lastDay > day && `to ${wording.date(lastDay)}`;
   const detail = item?.kind === 'task' && !item.span ? ['Due', when].filter(Boolean).join(' ') : when;
   return (
     <Line>
       <Tappable
-        aria-label={[title, wording.date(day), detail].filter(Boolean).join(', ')}
+        aria-label={[date, title, detail].filter(Boolean).join(', ')}
         onPress={() => openThings(day, [oneOff])}
         style={layout.row}
       >
         <Text variant="label" color="muted" style={{ width }}>
-          {opensDay && format(dayToDate(day), 'EEE d')}
+          {opensDay && date}
         </Text>
-        <View style={styles.words}>
+        <Row wrap gap="hair" style={styles.words}>
           <Text color={item ? 'text' : 'muted'} numberOfLines={2} style={layout.shrink}>
             {title}
           </Text>
           <Text variant="small" color="muted">
             {detail}
           </Text>
-        </View>
+        </Row>
       </Tappable>
     </Line>
   );
@@ -78,13 +79,5 @@ function OneOffLine({ oneOff, opensDay }: { oneOff: OneOff; opensDay: boolean })
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
   empty: { padding: SPACE.xl, textAlign: 'center' },
-  words: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACE.sm,
-    paddingVertical: SPACE.xs,
-  },
+  words: { flex: 1, justifyContent: 'space-between', paddingVertical: SPACE.xs },
 });

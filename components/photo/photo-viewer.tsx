@@ -7,6 +7,7 @@ import { type Photo, photoUri } from '@/services/photo/prepare';
 import { IconButton } from '../ui/button';
 import { layout, Row } from '../ui/layout';
 import { Text } from '../ui/text';
+import { SecondTapShield } from '../ui/second-tap-shield';
 
 const TITLE = 'Your photo';
 const ZOOM = 2.5;
@@ -48,6 +49,7 @@ export function PhotoViewer({ photo, onClose }: { photo: Photo; onClose: () => v
           </ScrollView>
         </ScrollView>
       </View>
+      <SecondTapShield />
     </Modal>
   );
 }

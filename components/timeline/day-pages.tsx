@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { type ReactNode, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { Fragment, type ReactNode, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { type Day, daysFrom, dayToDate, mondayOf } from '@/core/time/day';
@@ -24,8 +24,7 @@ import { GRID } from './sizes';
 import { AcrossPages, type PagesProps, PageTitle, roomOnPage, Spread } from './spread';
 import { useScroller } from './use-scroller';
 
-export function DayPages({ days, width }: PagesProps): ReactNode {
-  const styles = useStyles();
+export function DayPages({ days, width, height }: PagesProps): ReactNode {
   const growth = Math.max(1, useTextGrowth());
   const pages = days.map((day, page) => ({ day, ...roomOnPage(page, days.length, width) }));
   const grid = dayGrid(useDiary(), pages, {
@@ -38,16 +37,12 @@ export function DayPages({ days, width }: PagesProps): ReactNode {
     <Spread pageCount={days.length}>
       <AcrossPages>
         {days.map((day, page) => (
-          <DayHead key={page} day={day} />
+          <Fragment key={page}>
+            <DayHead day={day} />
+            <LooseLines day={day} maxHeight={height * GRID.looseShare} />
+          </Fragment>
         ))}
       </AcrossPages>
-      <View style={styles.loose}>
-        <AcrossPages shrinks>
-          {days.map((day) => (
-            <LooseLines key={day} day={day} />
-          ))}
-        </AcrossPages>
-      </View>
       <DayHours grid={grid} gutter={GRID.gutter * growth} />
     </Spread>
   );
@@ -131,7 +126,6 @@ function DayHours({ grid, gutter }: { grid: Grid; gutter: number }): ReactNode {
 
 const useStyles = themedStyles(({ colors }) => ({
   strip: { flexDirection: 'row', borderBottomWidth: SIZE.line, borderBottomColor: colors.border },
-  loose: { maxHeight: '30%' },
   window: { flex: 1 },
   hint: {
     position: 'absolute',

@@ -2,8 +2,9 @@ import { type ReactNode, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SIZE, SPACE } from '@/constants/theme';
 import type { Item } from '@/core/model/records';
-import { periodOf } from '@/core/schedule/period';
 import type { Day } from '@/core/time/day';
+import { thingsOn } from '@/core/timeline/things';
+import { useGrowingList } from '@/hooks/use-growing-list';
 import { useDiary } from '@/hooks/use-plan';
 import { themedStyles } from '@/hooks/use-theme';
 import { scheduleItem } from '@/stores/plan/move-item';
@@ -14,68 +15,68 @@ import { Text } from '../ui/text';
 import { FindTimeButton, FreeSlots } from './free-slots';
 import { swipeable } from './page-turner';
 
-/** A long pasted list would otherwise hold up the page turn. */
-const FIRST_LINES = 20;
-
 /** What a day holds off the hour axis. It stays in view above the hours. */
-export function LooseLines({ day }: { day: Day }): ReactNode {
+export function LooseLines({ day, maxHeight }: { day: Day; maxHeight: number }): ReactNode {
   const styles = useStyles();
-  const diary = useDiary();
-  const events = diary.eventsOn(day).filter(({ allDay }) => allDay);
-  const planned = diary.itemsOn(day).filter((item) => item.status !== 'proposal' && !periodOf(item));
-  const untimed = planned.filter(({ allDay }) => !allDay);
-  const [shownCount, setShownCount] = useState(FIRST_LINES);
-  const tray = useRef<ScrollView>(null);
+  const things = thingsOn(useDiary(), day).filter(({ period, item }) => !period && item?.status !== 'proposal');
+  const allDay = things.filter(({ item }) => item?.allDay ?? true);
+  const untimed = things.flatMap(({ item }) => (item && !item.allDay ? item : []));
+  const { shownCount, showMore, scrollProps } = useGrowingList(maxHeight / SIZE.target, day);
+  const [unfoldedId, setUnfoldedId] = useState<string | null>(null);
   const lines = useRef<View>(null);
   const reveal = (line: View | null): void => {
-    if (lines.current) line?.measureLayout(lines.current, (_, y) => tray.current?.scrollTo({ y }));
+    if (lines.current) line?.measureLayout(lines.current, (_, y) => scrollProps.ref.current?.scrollTo({ y }));
   };
-  if (planned.length + events.length === 0) return null;
+  if (things.length === 0) return null;
   return (
-    <ScrollView ref={tray} style={[styles.tray, swipeable]} persistentScrollbar>
+    <ScrollView {...scrollProps} style={[styles.tray, swipeable, { maxHeight }]} persistentScrollbar>
       <View ref={lines} collapsable={false} style={styles.lines}>
-        {events.map((event) => (
-          <EventLine key={event.key} event={event} day={day} hasGutter={false} />
-        ))}
-        {planned
-          .filter(({ allDay }) => allDay)
-          .map((item) => (
-            <ItemLine key={item.id} item={item} day={day} hasGutter={false} />
-          ))}
+        {allDay
+          .slice(0, shownCount)
+          .map(({ item, event }, place) =>
+            item ? (
+              <ItemLine key={place} item={item} day={day} hasGutter={false} />
+            ) : (
+              <EventLine key={place} event={event} day={day} hasGutter={false} />
+            ),
+          )}
         {untimed.length > 0 && (
           <View role="group" aria-label="Not yet scheduled">
-            <View style={styles.title}>
-              <Text variant="capitals" color="muted" role="heading" aria-level={2}>
-                Not yet scheduled
-              </Text>
-              {untimed.length > 1 && (
-                <Text variant="capitals" color="tint">
-                  {untimed.length}
-                </Text>
-              )}
-            </View>
-            {untimed.slice(0, shownCount).map((item) => (
-              <UntimedLine key={item.id} item={item} onUnfold={reveal} />
+            <Text variant="capitals" color="muted" role="heading" aria-level={2} style={styles.title}>
+              Not yet scheduled{untimed.length > 1 && `: ${untimed.length}`}
+            </Text>
+            {untimed.slice(0, Math.max(0, shownCount - allDay.length)).map((item, place) => (
+              <UntimedLine
+                key={place}
+                item={item}
+                isOpen={item.id === unfoldedId}
+                onToggle={(isOpen) => setUnfoldedId(isOpen ? item.id : null)}
+                onUnfold={reveal}
+              />
             ))}
-            {untimed.length > shownCount && (
-              <Button kind="quiet" label="Show more" onPress={() => setShownCount(shownCount * 2)} />
-            )}
           </View>
         )}
+        {things.length > shownCount && <Button kind="quiet" label="Show more" onPress={showMore} />}
       </View>
     </ScrollView>
   );
 }
 
-function UntimedLine({ item, onUnfold }: { item: Item; onUnfold: (line: View | null) => void }): ReactNode {
+interface UntimedProps {
+  item: Item;
+  isOpen: boolean;
+  onToggle: (isOpen: boolean) => void;
+  onUnfold: (line: View | null) => void;
+}
+
+function UntimedLine({ onUnfold, ...finder }: UntimedProps): ReactNode {
   const styles = useStyles();
   const line = useRef<View>(null);
-  const [isOpen, setIsOpen] = useState(false);
+  const { item, isOpen } = finder;
   const needsTime = item.status === 'planned';
-  const findTime = needsTime && <FindTimeButton item={item} isOpen={isOpen} onToggle={setIsOpen} />;
   return (
     <View ref={line} collapsable={false}>
-      <ItemLine item={item} hasGutter={false} trailing={findTime}>
+      <ItemLine item={item} hasGutter={false} trailing={needsTime && <FindTimeButton {...finder} />}>
         {needsTime && isOpen && (
           <View style={styles.slots} onLayout={() => onUnfold(line.current)}>
             <FreeSlots item={item} onPick={(start) => scheduleItem(item, start)} />
@@ -90,6 +91,6 @@ const useStyles = themedStyles(({ colors }) => ({
   tray: { borderBottomWidth: SIZE.line, borderBottomColor: colors.border },
   // The tray's own border stands in for the last line's.
   lines: { paddingLeft: SPACE.hair, paddingRight: SPACE.md, marginBottom: -SIZE.line },
-  title: { flexDirection: 'row', gap: SPACE.sm, paddingTop: SPACE.sm, paddingLeft: SPACE.md - SPACE.hair },
-  slots: { paddingLeft: SIZE.target, paddingBottom: SPACE.sm },
+  title: { paddingTop: SPACE.sm, paddingLeft: SPACE.md - SPACE.hair },
+  slots: { paddingBottom: SPACE.sm },
 }));

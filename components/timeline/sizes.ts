@@ -11,6 +11,8 @@ export const GRID = {
   /** From this width, a block has room for its checkbox and larger words. */
   roomyBlock: 150,
   gutter: SIZE.target,
+  /** The most of a day's page that its all-day and untimed things take. */
+  looseShare: 0.3,
   spine: SPACE.pageGap,
   /** Below this height, a day needs the room that its proposals would take. */
   crampedWindow: 700,
@@ -29,9 +31,11 @@ export const WEEK = {
 } as const;
 
 const NARROW_PAGE = 360;
+const LOW_WEEK = 380;
 const WIDE_PAGE = 600;
 
-export function weekTextScale(pageWidth: number, growth: number): number {
-  if (pageWidth < NARROW_PAGE) return 1;
+/** Where a week has little room, larger text would only leave its blocks blank. */
+export function weekTextScale(pageWidth: number, weekHeight: number, growth: number): number {
+  if (pageWidth < NARROW_PAGE || weekHeight < LOW_WEEK) return 1;
   return Math.min(Math.max(1, growth), WEEK.maxGrowth) * (pageWidth < WIDE_PAGE ? 1 : WEEK.maxGrowth);
 }

@@ -5,6 +5,7 @@ import type { Day } from '@/core/time/day';
 import type { Strip } from '@/core/timeline/grid';
 import { useToday } from '@/hooks/use-clock';
 import { themedStyles } from '@/hooks/use-theme';
+import { useHasRoomForGutter } from '../item/gutter-line';
 import { layout } from '../ui/layout';
 import { Page, PageHeader } from '../ui/page';
 import { Text } from '../ui/text';
@@ -65,12 +66,13 @@ export function AcrossPages({ children, shrinks }: { children: ReactNode[]; shri
 /** The year follows the figure if `day` is in another one. */
 export function PageTitle({ title, figure, day }: { title: string; figure: string; day?: Day }): ReactNode {
   const styles = useStyles();
+  const isRoomy = useHasRoomForGutter();
   const year = day?.slice(0, 4) ?? '';
   const isThisYear = useToday().startsWith(year);
   return (
     <View style={styles.title}>
       <PageHeader title={title}>
-        <Text variant={isThisYear ? 'heading' : 'label'} color="tint">
+        <Text variant={isThisYear && isRoomy ? 'heading' : 'label'} color="tint">
           {isThisYear ? figure : `${figure}, ${year}`}
         </Text>
       </PageHeader>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SIZE, SPACE, TYPE } from '@/constants/theme';
 import { minutesToClock } from '@/core/time/clock';
 import { type Frame, type GridColumn, type PlacedBlock, thingsNear } from '@/core/timeline/grid';
@@ -33,7 +33,7 @@ export function WeekBlock({
   const look = useLook(things);
   const wording = useWording();
   // In a folded night, its place says nothing of its time.
-  const time = startMinute > from ? `${shortClock(minutesToClock(startMinute), wording)} ` : '';
+  const time = startMinute > from && things.length === 1 ? `${shortClock(minutesToClock(startMinute), wording)} ` : '';
   const title = things.length === 1 ? time + things[0].title : `+${things.length}`;
   const isOneLine = frame.height < 1.5 * TYPE.tiny.lineHeight * textScale;
   const open = (): void => {
@@ -43,6 +43,7 @@ export function WeekBlock({
   return (
     <Tappable
       {...look.spoken}
+      aria-label={time + look.spoken['aria-label']}
       onPress={open}
       style={[look.box, styles.block, isOneLine && styles.centred, { ...apart(frame), zIndex: lane }]}
     >
@@ -66,9 +67,7 @@ export function WeekBar({ bar: { things, nearby, frame, firstDay, lastDay } }: {
   const title = only?.title ?? `+${things.length}`;
   const hasRoom = firstDay !== lastDay;
   return (
-    <Tappable
-      {...look.spoken}
-      onPress={() => openThings(firstDay, nearby)}
+    <View
       style={[
         look.box,
         styles.block,
@@ -79,12 +78,25 @@ export function WeekBar({ bar: { things, nearby, frame, firstDay, lastDay } }: {
         apart(frame),
       ]}
     >
-      {hasRoom && begins && span?.arrival && <SmallPrint color="muted">{shortClock(span.arrival, wording)}</SmallPrint>}
+      {hasRoom && begins && span?.arrival && (
+        <SmallPrint aria-hidden color="muted">
+          {shortClock(span.arrival, wording)}
+        </SmallPrint>
+      )}
       <View style={styles.clip}>
-        <SmallPrint {...fitted(title, TYPE.tiny, frame.width, 0, look.words)} />
+        <SmallPrint aria-hidden {...fitted(title, TYPE.tiny, frame.width, 0, look.words)} />
       </View>
-      {hasRoom && ends && span?.leaving && <SmallPrint color="muted">{shortClock(span.leaving, wording)} </SmallPrint>}
-    </Tappable>
+      {hasRoom && ends && span?.leaving && (
+        <SmallPrint aria-hidden color="muted">
+          {shortClock(span.leaving, wording)}{' '}
+        </SmallPrint>
+      )}
+      <Tappable
+        {...look.spoken}
+        onPress={() => openThings(firstDay, nearby)}
+        style={[StyleSheet.absoluteFill, styles.block]}
+      />
+    </View>
   );
 }
 

@@ -25,7 +25,7 @@ export function WeekPages({ day, days, pageCount, width, height }: PagesProps): 
   const weeks = [days.slice(0, 7), days.slice(7)].filter((week) => week.length > 0);
   const pages = pageCount > 1 && width > height ? weeks : [days];
   const rooms = weeks.map((week, index) => ({ days: week, ...roomOnPage(index % pages.length, pages.length, width) }));
-  const textScale = weekTextScale(width / pages.length, useTextGrowth());
+  const textScale = weekTextScale(width / pages.length, (height * pages.length) / weeks.length, useTextGrowth());
   const isStacked = weeks.length > pages.length;
   const gutter = WEEK.gutter * textScale;
   const headHeight = (isStacked ? WEEK.lowHead : SIZE.target) * Math.max(1, textScale);

@@ -1,8 +1,10 @@
+import { wordsAt } from '../capture/spans';
 import { groupBy } from '../model/collections';
 import type { Entry } from '../model/entry';
 import { compareWithinDay, dayOfItem, lastDayOfItem } from '../model/item';
 import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
+import { unpackSpans } from '../model/source-spans';
 import { nearestOccurrence } from '../series/nearest-occurrence';
 import type { Day } from '../time/day';
 import type { Zone } from '../time/zone';
@@ -44,6 +46,11 @@ export function searchedIdOf({ collection, record }: Entry): string | null {
   return title || place || notes ? record.id : null;
 }
 
+function ownWordsOf(plan: Plan, { captureId, sourceSpans }: Item): string | null {
+  const capture = captureId && sourceSpans ? plan.find('captures', captureId) : undefined;
+  return capture ? wordsAt(capture.rawText, unpackSpans(sourceSpans)) : null;
+}
+
 /** A series stands at its next day. */
 export function cardOf(plan: Plan, itemId: string, today: Day, zone: Zone): Card | undefined {
   const item = nearestOccurrence(plan, itemId, today);
@@ -54,7 +61,7 @@ export function cardOf(plan: Plan, itemId: string, today: Day, zone: Zone): Card
     ...passage('Place', place),
     ...passage('Notes', notes),
     ...plan.prepsOf(itemId).flatMap(({ text }) => passage('Prep', text)),
-    ...passage('Message', sourceText),
+    ...passage('Message', sourceText ?? ownWordsOf(plan, item)),
   ];
   const folded = fold([title, ...passages.map(({ text }) => text)].join('\n'));
   return { item, day: dayOfItem(item, zone), isPast: lastDayOfItem(item, zone) < today, passages, folded };

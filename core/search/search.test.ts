@@ -74,6 +74,7 @@ test('words that are only in a message find the item that was read from nearest 
   expect(found({ items, captures: [capture] }, 'gate')).toEqual([
     'Museum trip | 2027-01-11 | Message | …leaves from the side gate.',
   ]);
+  expect(found({ items, captures: [capture] }, 'day')).toHaveLength(2);
   expect(found({ items, captures: [capture] }, 'disco')).toEqual(['Disco | 2027-01-08']);
 });
 

@@ -81,10 +81,12 @@ export function titleLines(title: string, letters: number, maxLines: number): st
   const lines: string[] = [];
   for (const word of title.split(/\s+/)) {
     const last = lines.at(-1);
-    const joins = last !== undefined && (lines.length >= maxLines || last.length + 1 + word.length <= letters);
+    const isLastLine = lines.length >= maxLines;
+    if (last && isLastLine && last.length >= letters) break;
+    const joins = last && (isLastLine || last.length + 1 + word.length <= letters);
     lines.push(joins ? `${lines.pop()} ${word}` : word);
   }
-  return lines.map((line) => [...line].slice(0, 2 * letters).join(''));
+  return lines;
 }
 
 /** "17:00" or "5p", for where a few letters are all that fit. */

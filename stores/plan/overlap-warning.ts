@@ -71,16 +71,3 @@ export async function settleOverlaps<T extends Placeable>(
 export async function settleOverlapsOf<T extends Placeable>(item: T): Promise<T | null> {
   return (await settleOverlaps([item]))?.[0] ?? null;
 }
-
-/** The warning without free slots. */
-export async function acceptClashes(candidates: readonly { title: string; with: BusyPeriod[] }[]): Promise<boolean> {
-  const unplaced = { id: '', date: '', start: null, durationMin: null, allDay: true };
-  const clashes = candidates.flatMap((clash) =>
-    clash.with[0] ? { ...clash, item: { ...unplaced, title: clash.title } } : [],
-  );
-  return !clashes[0] || (await warn(currentDiary(), clashes, clashes[0].item)) === 'anyway';
-}
-
-export function acceptOverlapsOf(item: Placeable): Promise<boolean> {
-  return acceptClashes([{ title: item.title, with: clashesOf(currentDiary(), item, useClockStore.getState().now) }]);
-}

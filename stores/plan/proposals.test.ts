@@ -6,11 +6,11 @@ import { installFaultyStorage } from '@/test/support/faulty-storage';
 import { erasePlanHere, runOnly } from '@/test/support/features';
 import { anItem, aPrep, aRecord, entriesOf, NOW, TODAY, ZONE } from '@/test/support/records';
 import { useClockStore } from '../clock-store';
-import { scheduleItem } from './move-item';
+import { moveItem, scheduleItem } from './move-item';
 import { deleteItem } from './editing';
 import { commit, currentPlan, startPlan } from './plan-store';
 import { tickItem } from './ticks';
-import { addProposal, dismissProposal, moveProposal } from './proposals';
+import { addProposal, dismissProposal } from './proposals';
 import { useQuestionStore } from '../question-store';
 import { startUndo, takeUndo } from '../undo-store';
 import { deleteWeeklyPlan, logSession, saveWeeklyPlan, suggestSlots } from './weekly-plans';
@@ -75,7 +75,7 @@ test('nothing done to proposals or weekly plans moves a planned item', async () 
   const actions = fc.constantFrom(
     () => addProposal(lastProposal()),
     () => dismissProposal(lastProposal()),
-    () => moveProposal(lastProposal(), planned[3].start),
+    () => moveItem(currentPlan().proposals().at(-1)?.id ?? 'none', planned[3].start),
     () => suggestSlots(running),
     () => logSession(running),
     () => saveWeeklyPlan({ name: 'Long runs', sessionsPerWeek: 5, minutesPerSession: 90 }, running),

@@ -6,12 +6,11 @@ import { countOf } from '@/core/model/text';
 import { removeItem } from '@/core/series/edit-item';
 import { seriesIdOf } from '@/core/series/ids';
 import type { Instant } from '@/core/time/zone';
-import { startingAt } from '@/core/timeline/move';
 import { defaultTargetCalendarId } from '../calendars/default-target';
 import { useClockStore } from '../clock-store';
 import { settleOverlaps } from './overlap-warning';
 import { currentPlan } from './plan-store';
-import { save, saveWithUndo } from './save';
+import { saveWithUndo } from './save';
 
 /** Empty once it has been added or dismissed, so a double tap acts once. */
 function stillProposed(plan: Plan, itemId: string): Item[] {
@@ -63,10 +62,4 @@ export async function dismissProposal(itemId: string): Promise<boolean> {
   return saveWithUndo(`Dismissed “${proposal.title}”`, (plan) =>
     stillProposed(plan, itemId).flatMap(({ id }) => removeItem(plan, id)),
   );
-}
-
-/** Pencils a proposal in at another time. It stays a proposal. */
-export function moveProposal(itemId: string, start: Instant): Promise<boolean> {
-  const { zone } = useClockStore.getState();
-  return save((plan) => stillProposed(plan, itemId).map((item) => put('items', startingAt(item, start, zone))));
 }

@@ -12,6 +12,7 @@ import { planWeekOf } from '@/core/weekly/plan-week';
 import { suggestSessions } from '@/core/weekly/suggest';
 import { sessionsFollowing } from '@/core/weekly/upkeep';
 import { newId } from '@/services/ids';
+import { defaultTargetCalendarId } from '../calendars/default-target';
 import { useClockStore } from '../clock-store';
 import { currentDiary } from './diary';
 import { allEntries, currentPlan, openWholePlan } from './plan-store';
@@ -77,6 +78,8 @@ export async function suggestSlots(weeklyPlan: WeeklyPlan): Promise<number | nul
         date: dayOf(start, zone),
         start,
         durationMin: weeklyPlan.minutesPerSession,
+        reminderOffsetMin: plan.settings.defaultReminderMin,
+        targetCalendarId: defaultTargetCalendarId(),
         status: 'proposal',
         source: 'commitment',
         planId: weeklyPlan.id,

@@ -65,6 +65,11 @@ for (const { name, width, height, theme, textSize } of LOOKS) {
       await inspect(view.toLowerCase().replace(' ', '-'), shown);
     }
 
+    await follow('Search');
+    await page.getByRole('searchbox').fill('goggles');
+    await inspect('search', 'Swimming lesson');
+    await button(page, 'Close').click();
+
     await openTab(page, 'Weekly');
     await inspect('weekly', '1/3');
     await openTab(page, 'Settings');

@@ -88,7 +88,9 @@ test('Week and 14 days show every day and block at once, and a crowded spot open
     await showView(page, view);
     await expect(columns).toHaveCount(days);
     for (const column of await columns.all()) await expect(column).toBeInViewport({ ratio: 0.99 });
-    await expect(block(page, 'Grandma stays, Fri 8 Jan, 17:00 – Sun 10 Jan, 14:00')).toHaveText(/17:00.*14:00/);
+    await expect(block(page, 'Grandma stays, Fri 8 Jan, 17:00 – Sun 10 Jan, 14:00').locator('..')).toHaveText(
+      /17:00.*14:00/,
+    );
   }
 
   await screen(page)
@@ -126,7 +128,7 @@ test('check 11: a day with 10 h of items shows red dots in the month', async ({ 
   await expect(day.getByTestId('load-dot')).toHaveCount(3);
   await expect(day.getByTestId('load-dot').first()).toHaveCSS('background-color', 'rgb(224, 45, 63)');
   expect((await button(page, 'Mon 11 Jan, nothing planned').boundingBox()).x).toBeLessThan(40);
-  await expect(button(group(page, 'Events and deadlines'), 'Dinner, Tue 12 Jan, 17:00')).toBeInViewport();
+  await expect(button(group(page, 'Events and deadlines'), 'Tue 12, Dinner, 17:00')).toBeInViewport();
 
   await button(page, 'Next month').click();
   await expect(screen(page).getByRole('button', { name: /Feb, nothing planned$/ })).toHaveCount(28);
