@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = 'app.dayleaf.planner';
 const MICROPHONE_REASON = 'Dayleaf listens when you tap the microphone. Your voice never leaves this phone.';
-const SHARED_FILE_TYPES = ['image/*', 'application/pdf'];
+const SHARED_FILE_TYPES = ['image/*', 'application/pdf', 'text/calendar', 'application/ics'];
 const { env } = process;
 
 // Without a project the app works on the device alone, and says that cloud features aren't set up.

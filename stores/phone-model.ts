@@ -1,4 +1,5 @@
 import type { Draft } from '@/core/capture/draft/draft';
+import { isCalendarText } from '@/core/ics/calendar-text';
 import { MODEL_TEXT_CHARS, readWithModel } from '@/core/language-model/read-with-model';
 import { builtInModel } from '@/services/phone-model';
 import { createQueue } from '@/services/queue';
@@ -15,7 +16,7 @@ const inTurn = createQueue();
 
 /** Not once the cloud has read it, or the user has begun to correct or add its preview. */
 function isOpenToModel({ text, edits, picks, pages, supplied }: Draft): boolean {
-  const isRead = pages.length > 0 || (supplied !== null && text.includes(supplied.text));
+  const isRead = isCalendarText(text) || pages.length > 0 || (supplied !== null && text.includes(supplied.text));
   const isAsking = useQuestionStore.getState().questions.length > 0;
   return (
     text.trim() !== '' && text.length <= MODEL_TEXT_CHARS && edits.length + picks.length === 0 && !isRead && !isAsking

@@ -34,7 +34,7 @@ export default function InboxScreen(): ReactNode {
         <Button
           kind={isEmpty ? 'primary' : 'quiet'}
           icon="paperclip"
-          label="Choose a PDF or picture"
+          label="Choose a file"
           onPress={() => chooseFile()}
         />
       }

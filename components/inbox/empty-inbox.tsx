@@ -6,8 +6,8 @@ import { EmptyState } from '../ui/empty-state';
 import { Page } from '../ui/page';
 
 const WAY_IN = Platform.select({
-  web: 'Choose a PDF or a picture below.',
-  default: 'In any app, tap Share on a message, link, picture or PDF, and choose Dayleaf.',
+  web: 'Choose a PDF, picture or calendar file below.',
+  default: 'In any app, tap Share on a message, link, picture, PDF or calendar file, and choose Dayleaf.',
 });
 
 export function EmptyInbox(): ReactNode {

@@ -16,7 +16,7 @@ export function InboxLink({ onlyWhenWaiting }: { onlyWhenWaiting?: boolean }): R
     <LinkRow
       icon="inbox"
       label="Share inbox"
-      detail={counts.length > 0 ? `${counts.join(' and ')} waiting` : 'For PDFs, links and pictures'}
+      detail={counts.length > 0 ? `${counts.join(' and ')} waiting` : 'For PDFs, calendar files, links and pictures'}
       onPress={() => openScreen('Inbox')}
     />
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { mainActionOf } from '@/core/capture/review/tally';
 import { draftOfShare, type Share } from '@/core/shares/share';
 import { usePreview } from '@/hooks/use-preview';
@@ -10,7 +10,9 @@ import { Button } from '../ui/button';
 
 /** What a share holds besides proposals: changes to the plan, questions and maybes, in the capture box's own rows. */
 export function ShareRows({ share, keys }: { share: Share; keys: string[] }): ReactNode {
-  const preview = usePreview(draftOfShare(share), keys);
+  // Each new draft is read, and each reading draws this again.
+  const draft = useMemo(() => draftOfShare(share), [share]);
+  const preview = usePreview(draft, keys);
   const { id } = share;
   const owner: RowsOwner = { scope: id, editRows: (changes) => editShareRows(id, changes) };
   if (!preview) return null;

@@ -9,7 +9,7 @@ export const CALENDAR_FAULT_WORDS: Record<CalendarFault, string> = {
   'calendar-damaged': 'This calendar file is damaged or cut short, so none of it was read. Ask for it again.',
   'calendar-rule':
     'This calendar file has a repeat that never comes, or comes too often to plan, so none of it was read.',
-  'calendar-empty': 'This calendar file holds no events or tasks.',
+  'calendar-empty': 'This calendar file holds no coming events or tasks.',
 };
 
 export const isCalendarFault = (refusal: string): refusal is CalendarFault => refusal in CALENDAR_FAULT_WORDS;

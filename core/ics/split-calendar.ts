@@ -1,12 +1,15 @@
 import { LIMITS } from '../model/limits';
 import type { CalendarFault, ReadingContext } from '../model/reading';
 import { dayOf } from '../time/zone';
+import { isCalendarText } from './calendar-text';
 import { type Component, componentsOf, textIn } from './components';
 import { calendarsIn, familiesIn, type Family } from './families';
-import { FileFault, orRefusal } from './file-fault';
+import { orRefusal } from './file-fault';
 import { whyLeftOut } from './read-calendar';
 import { RuleReader } from './rules';
 import { zoneNamed } from './zones';
+
+type Split = { ok: true; parts: string[] } | { ok: false; limit: CalendarFault };
 
 /** The bulk of most exports, and none of it is read. */
 const UNREAD =
@@ -40,12 +43,10 @@ function partsOf(calendar: Component, families: Family[]): string[] {
 
 /**
  * A file as texts that each fit in one capture, soonest first. Years of a calendar are far past that limit, so of a
- * large file only what is still to come is kept. That may be nothing.
+ * large file only what is still to come is kept.
  */
-export function splitCalendar(
-  text: string,
-  context: ReadingContext,
-): { ok: true; parts: string[] } | { ok: false; limit: CalendarFault } {
+export function splitCalendar(text: string, context: ReadingContext): Split {
+  if (!isCalendarText(text)) return { ok: false, limit: 'calendar-damaged' };
   const fits = text.length <= LIMITS.captureChars && text.split(/^BEGIN:V[ET]/im).length <= LIMITS.captureItems;
   if (fits) return { ok: true, parts: [text] };
   const [today, rules] = [dayOf(context.now, context.zone), new RuleReader()];
@@ -53,18 +54,17 @@ export function splitCalendar(
     found.some((entry) => !whyLeftOut(entry, today)) ||
     changes.some(({ was }) => (was.date ?? today) >= today || events.some((event) => event.rules.length > 0));
   const firstDay = ({ found }: Family): number => Date.parse(found[0]?.item.date ?? today);
-  return orRefusal(() => {
+  return orRefusal((): Split => {
     const calendars = calendarsIn(componentsOf(text)).map((calendar) => ({
       calendar,
       families: familiesIn(calendar, context, rules),
     }));
-    if (calendars.every(({ families }) => families.length === 0)) throw new FileFault('calendar-empty');
     const parts = calendars.flatMap(({ calendar, families }) =>
       partsOf(
         calendar,
         families.filter(isToCome).sort((left, right) => firstDay(left) - firstDay(right)),
       ),
     );
-    return { ok: true, parts };
+    return parts.length > 0 ? { ok: true, parts } : { ok: false, limit: 'calendar-empty' };
   });
 }

@@ -1,15 +1,17 @@
 import { captureChanges, type Circumstances } from '../capture/commit/capture-changes';
 import type { DraftReading } from '../capture/draft/read-draft';
+import { eventUidOf } from '../capture/matching/by-uid';
 import { matchReading } from '../capture/matching/match';
 import { previewOf, type PreviewRow } from '../capture/preview';
 import type { Surroundings } from '../capture/surroundings';
 import type { Change } from '../model/change';
 import { resolveTiming } from '../model/item';
 import { LIMITS } from '../model/limits';
+import type { Plan } from '../model/plan';
 import { EMPTY_READING, newReadItem, type Reading, type ReadItem } from '../model/reading';
 import type { Item } from '../model/records';
 import { shorten } from '../model/text';
-import type { Diary } from '../schedule/diary';
+import { removeItem } from '../series/edit-item';
 import { seriesIdOf } from '../series/ids';
 import type { Day } from '../time/day';
 import { siteOf } from './links';
@@ -25,7 +27,16 @@ function withLink(reading: Reading, { kind, text, link }: Share, date: Day): Rea
   return { ...reading, items: reading.items.map((item) => ({ ...item, link: item.link ?? link })) };
 }
 
-function sameProposal(read: ReadItem, diary: Diary): Item | undefined {
+/** Proposals from an earlier calendar file, which this one gives anew or cancels. */
+function outdatedProposals({ items, changes }: Reading, share: Share, plan: Plan): Item[] {
+  const uids = new Set([...items, ...changes.filter(({ reach }) => reach === 'all')].flatMap(({ uid }) => uid ?? []));
+  return plan
+    .proposals()
+    .filter(({ uid, captureId }) => uid && captureId !== share.id && (uids.has(uid) || uids.has(eventUidOf(uid))));
+}
+
+function sameProposal(read: ReadItem, share: Share, { plan, diary }: Surroundings): Item | undefined {
+  if (read.uid) return plan.proposals().find(({ uid, captureId }) => uid === read.uid && captureId === share.id);
   const { start } = resolveTiming(read, diary.zone);
   return diary
     .itemsOn(read.date)
@@ -47,12 +58,12 @@ export function propose(
   const preview = previewOf(draftOfShare(share), read, matchReading(read, surroundings), surroundings);
 
   const wanted = preview.rows.filter((row) => row.isIncluded && isPlainlyNew(row));
-  const rows = wanted.filter(({ item }) => !sameProposal(item, diary));
+  const rows = wanted.filter(({ item }) => !sameProposal(item, share, surroundings));
   const circumstances = { ...given, captureId: share.id, now, zone: diary.zone, isProposed: true };
   const { changes, lines } = captureChanges({ ...preview, rows }, plan, circumstances);
   const newIds = new Map(lines.map(({ key, itemId }) => [key, itemId]));
   const proposed = wanted.map(({ item, match }) => ({
-    itemId: newIds.get(match.key) ?? seriesIdOf(sameProposal(item, diary)?.id ?? ''),
+    itemId: newIds.get(match.key) ?? seriesIdOf(sameProposal(item, share, surroundings)?.id ?? ''),
     doubts: item.doubts.map(({ reason }) => reason),
   }));
 
@@ -68,6 +79,9 @@ export function propose(
       openKeys: openKeys.length > 0 ? openKeys : null,
       alreadyPlanned: [...new Set(planned)],
     },
-    changes: rows.length > 0 ? changes : [],
+    changes: [
+      ...outdatedProposals(read.reading, share, plan).flatMap(({ id }) => removeItem(plan, id)),
+      ...(rows.length > 0 ? changes : []),
+    ],
   };
 }

@@ -1,13 +1,13 @@
 import type { CloudFailure } from '../cloud/endpoint';
 import type { ParseFailure } from '../cloud/parse';
 import { describeParseFailure } from '../cloud/wording';
-import { CALENDAR_FAULT_WORDS, isCalendarFault } from '../ics/calendar-text';
+import { CALENDAR_FAULT_WORDS, isCalendarFault, isCalendarText } from '../ics/calendar-text';
 import type { Share, ShareRefusal } from './share';
 
 const NOUNS: Record<Share['kind'], string> = { text: 'text', page: 'page', photo: 'picture', pdf: 'PDF' };
 
 export function nounOf({ kind, text, link }: Share): string {
-  return text === link ? 'link' : NOUNS[kind];
+  return text === link ? 'link' : isCalendarText(text) ? 'calendar file' : NOUNS[kind];
 }
 
 export function titleOf(share: Share): string {

@@ -9,5 +9,5 @@ export async function openFile(uri: string): Promise<OpenedFile> {
       reader.onerror = () => reject(reader.error);
       reader.readAsDataURL(blob);
     });
-  return { size: blob.size, base64 };
+  return { size: blob.size, base64, text: () => blob.text() };
 }

@@ -1,3 +1,4 @@
+import { isCalendarText } from '@/core/ics/calendar-text';
 import { LIMITS } from '@/core/model/limits';
 import { firstLinkIn } from '@/core/shares/links';
 import { newShare, type Share } from '@/core/shares/share';
@@ -14,6 +15,7 @@ import { dismissNotice, showNotice } from '../notice-store';
 import { ignoringRepeats } from '../second-tap';
 import { announceArrival, keepShare, useInboxStore } from './inbox-store';
 import { readShare } from './read-share';
+import { calendarShares, isCalendarFile } from './receive-calendar';
 
 const NOTICE_ID = 'share-not-taken';
 const MAX_FILES = 10;
@@ -57,10 +59,14 @@ async function fileShare({ uri, name }: ArrivingFile, kind: 'photo' | 'pdf'): Pr
 /** The same words shared again take the place of the earlier share. */
 function textShare(text: string): Share {
   const earlier = useInboxStore.getState().shares.find((share) => share.kind === 'text' && share.text === text);
-  return newShare({ id: earlier?.id ?? newId(), receivedAt: Date.now(), kind: 'text', text, link: firstLinkIn(text) });
+  const link = isCalendarText(text) ? null : firstLinkIn(text);
+  return newShare({ id: earlier?.id ?? newId(), receivedAt: Date.now(), kind: 'text', text, link });
 }
 
-function turnDown(cause: string, advice = 'Share a message’s words, a link, a picture or a PDF.'): void {
+function turnDown(
+  cause: string,
+  advice = 'Share a message’s words, a link, a picture, a PDF or a calendar file.',
+): void {
   showNotice({ id: NOTICE_ID, tone: 'warning', isPassing: true, text: `${cause} ${advice}` });
 }
 
@@ -75,12 +81,13 @@ async function takeIn({ text, files, release }: Arrival): Promise<void> {
   for (const file of files) {
     const kind = kindOf(file);
     if (kind) shares.push(await fileShare(file, kind));
+    else if (isCalendarFile(file)) shares.push(...(await calendarShares(file, textShare)));
     else turnDown(`Dayleaf can’t read ${file.name ? `“${file.name}”` : 'that kind of file'}.`);
   }
   if ((await Promise.all(shares.map(keepShare))).every(Boolean)) release();
 
   for (const share of shares) {
-    if (share.kind === 'text') await readShare(share);
+    if (share.kind === 'text' && !share.refusal) await readShare(share);
     // Each of several files may use a run, so each waits for its own tap.
     else if (files.length === 1 && !share.refusal && (share.kind === 'pdf' || currentAccount())) void readShare(share);
   }

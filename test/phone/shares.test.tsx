@@ -19,6 +19,7 @@ import { openingLink, watchArrivals } from '@/services/shares/watch';
 import { erasePlanHere } from '@/test/support/features';
 import { announceArrival, useInboxStore } from '@/stores/shares/inbox-store';
 import { startShares } from '@/stores/shares/start';
+import { vcalendar, vevent } from '@/test/support/calendar-files';
 import { NOW } from '@/test/support/records';
 import { pass, showAsScreen, tap } from './support/on-screen';
 import { shareSheet } from './support/share-sheet';
@@ -206,11 +207,32 @@ test.each([
     () => Array.from({ length: 11 }, (_, n) => file(`${n}.png`, 'image/png')),
     /up to 10 files/,
   ],
+  [
+    'a calendar file that is none',
+    () => [file('Rota.ics', 'text/calendar', 'Dentist Tue 3pm')],
+    /calendar file is damaged/,
+  ],
   ['an empty share', () => [], /held nothing/],
 ])('%s is turned down with its cause', async (_, payloads, message) => {
   await share(...payloads());
   expect(screen.getByText(message)).toBeVisible();
   expect([callFunction.mock.calls, keptFiles(), shareSheet.payloads]).toEqual([[], [], []]);
+});
+
+test('a calendar file is read on the device, and its next version takes the place of its proposal', async () => {
+  const invite = (...lines) =>
+    file(
+      'invite.ics',
+      'application/octet-stream',
+      vcalendar(vevent('UID:a | SUMMARY:Review | X-HELP:https://help.example/', ...lines)),
+    );
+  await share(invite('DTSTART:20270112T150000Z'));
+  await share(invite('DTSTART:20270112T150000Z'));
+  expect(proposals()).toMatchObject([{ title: 'Review', date: '2027-01-12', link: null, sourceText: null }]);
+  await share(invite('DTSTART:20270113T150000Z'));
+  expect(proposals()).toMatchObject([{ date: '2027-01-13' }]);
+  await share(invite('STATUS:CANCELLED'));
+  expect([proposals(), callFunction.mock.calls]).toEqual([[], []]);
 });
 
 test('a share that is removed while it is read proposes nothing, and undo brings its file back', async () => {

@@ -95,9 +95,16 @@ function change(
 function inSafeOrder(rows: readonly PreviewRow[]): Changing[] {
   const day = ({ effect }: Changing): string => (effect.reach === 'one' ? '9' : effect.target.date);
   return rows
-    .flatMap(({ match: { key }, effect }) =>
-      effect.kind === 'update' || effect.kind === 'remove' ? { key, effect } : [],
-    )
+    .flatMap(({ match: { key }, effect }) => {
+      if (effect.kind !== 'update') return effect.kind === 'remove' ? { key, effect } : [];
+      const removals = (effect.dropped ?? []).map((target): Removal => ({
+        kind: 'remove',
+        target,
+        reach: 'all',
+        others: [],
+      }));
+      return [effect, ...removals].map((one): Changing => ({ key, effect: one }));
+    })
     .sort((left, right) => day(right).localeCompare(day(left)));
 }
 

@@ -1,6 +1,7 @@
 import { ownUidOf } from '../../ics/own-marks';
 import { groupBy } from '../../model/collections';
 import type { Plan } from '../../model/plan';
+import type { Reading } from '../../model/reading';
 import type { Item } from '../../model/records';
 import { idOnDay } from '../../series/ids';
 import { isSeries } from '../../series/occurrences';
@@ -9,7 +10,7 @@ import type { Surroundings } from '../surroundings';
 import type { Statement } from './statements';
 
 /** One event of a calendar file can become several items, whose UIDs add a day to its own. */
-const eventUidOf = (uid: string): string => uid.replace(/#\d{4}-\d\d-\d\d(-\d+)?$/, '');
+export const eventUidOf = (uid: string): string => uid.replace(/#\d{4}-\d\d-\d\d(-\d+)?$/, '');
 
 export const uidOf = ({ item, change }: Statement): string | null => change?.uid ?? item.uid;
 
@@ -23,9 +24,13 @@ function exportedAs(uid: string, plan: Plan): Item[] {
   return item ? [item] : [];
 }
 
-/** Finds the planned items that a calendar file's event updates or cancels. */
-export function uidFinder({ plan, diary }: Surroundings): (statement: Statement) => Item[] {
+/** Finds the planned items that a calendar file's event updates or cancels. After an updated one come those that it no longer has. */
+export function uidFinder(
+  { plan, diary, today }: Surroundings,
+  { items, maybes }: Reading,
+): (statement: Statement) => Item[] {
   let byEvent: Map<string, Item[]> | undefined;
+  const inFile = new Set([...items, ...maybes].map(({ uid }) => uid));
   return (statement) => {
     const { item, change } = statement;
     const uid = uidOf(statement);
@@ -38,6 +43,11 @@ export function uidFinder({ plan, diary }: Surroundings): (statement: Statement)
 
     const { date, start } = change?.was ?? {};
     const own = family.find((planned) => isKnownAs(planned, change ? `${uid}#${date}` : item.uid));
+    if (own && !change && uid === eventUidOf(uid)) {
+      const isDropped = (other: Item): boolean =>
+        other !== own && !inFile.has(other.uid) && (other.repeat !== null || other.date >= today);
+      return [own, ...family.filter(isDropped)];
+    }
     if (own || !date) return own ? [own] : [];
     return family.filter(isSeries).flatMap(({ id, repeat }) => {
       const day = start ? dayOf(toInstant(date, start, diary.zone), repeat.zone) : date;

@@ -1,5 +1,6 @@
 import { defaultReminderOf } from '../../alerts/default-reminder';
 import { changedFields } from '../../model/changed-fields';
+import { editsOf } from '../../model/edits';
 import { resolveTiming } from '../../model/item';
 import { DEFAULT_DURATION_MIN, LIMITS } from '../../model/limits';
 import type { ReadItem } from '../../model/reading';
@@ -29,6 +30,8 @@ export interface Update {
   prep: string[];
   /** A calendar file's skipped and changed days, where they differ from the series' own. */
   exceptions?: ReadItem['repeat'];
+  /** Extra dates that a calendar file's event no longer has. */
+  dropped?: Item[];
 }
 
 export interface Removal {
@@ -113,7 +116,9 @@ function replacing(target: Item, read: ReadItem, { plan, diary: { zone } }: Surr
   const details = { place: next.place ?? target.place, link: next.link ?? target.link };
   const date = start !== null && start === target.start ? target.date : next.date;
   const timing = { date, start, durationMin, allDay, span, repeat };
-  const item = { ...target, title, ...details, ...timing, notes: withNewLines(target.notes, next.notes) };
+  // Notes that were ever changed may hold the user's own words.
+  const notes = target.uid && !editsOf(target).stamps.notes ? next.notes : withNewLines(target.notes, next.notes);
+  const item = { ...target, title, ...details, ...timing, notes };
   const hasOtherDays = exceptionChanges(item, read.repeat, zone, target.repeat ? plan : undefined).length > 0;
   const fields = withWholeTiming(changedFields(target, item), item);
   return { kind: 'update', target, reach: 'all', fields, prep: [], ...(hasOtherDays && { exceptions: read.repeat }) };
@@ -160,6 +165,7 @@ export function effectOn(
   const update = isNewVersion
     ? replacing(target, { ...statement.item, ...patch }, surroundings)
     : updating(statement, target, patch, reach, surroundings);
+  if (isNewVersion && others.length > 0) return { ...update, dropped: others };
   const hasNews = Object.keys(update.fields).length + update.prep.length > 0 || 'exceptions' in update;
   const slot = slotOf(target, surroundings.diary.zone);
   return hasNews ? update : { kind: 'known', where: 'plan', title: target.title, ...slot };

@@ -214,6 +214,15 @@ describe('a calendar file with a known UID', () => {
     expect(mainActionOf(await (await imported()).type(FIRST).preview())).toBe('Done');
   });
 
+  test('drops its old notes and extra dates, and can move it back', async () => {
+    const box = withPlan();
+    await box.type(file('DTSTART:20270112T190000 | RDATE:20270120T190000 | DESCRIPTION:PIN 11')).accept();
+    await box.type(file('DTSTART:20270112T200000 | SEQUENCE:1 | DESCRIPTION:PIN 22')).accept();
+    expect([box.listing(), box.on('2027-01-12', 'Choir').notes]).toEqual([['01-12 20:00 Choir'], 'PIN 22']);
+    await box.type(file('DTSTART:20270112T190000 | SEQUENCE:2 | DESCRIPTION:PIN 11')).accept();
+    expect(box.listing()).toEqual(['01-12 19:00 Choir']);
+  });
+
   test.each([
     [
       'updates it',

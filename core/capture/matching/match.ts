@@ -69,7 +69,7 @@ function asPlanned({ item, title, date, start }: Planned, statement: Statement):
 /** Holds each thing that a text says against the plan, the linked calendars and the captures before it. */
 export function matchReading(read: DraftReading, surroundings: Surroundings): Match[] {
   const things = new PlannedThings(surroundings);
-  const [recognise, findByUid] = [recogniser(surroundings), uidFinder(surroundings)];
+  const [recognise, findByUid] = [recogniser(surroundings), uidFinder(surroundings, read.reading)];
   const anywhere = nameWordsOf(read.text);
   const compared = statementsOf(read, surroundings.today).map((statement) => {
     const naming = namingOf(statement, anywhere);

@@ -79,8 +79,9 @@ export function statementsOf(read: DraftReading, today: Day): Statement[] {
     const { source, ...asRead } = said.item;
     const words = wordsAt(read.text, source);
     const print = fingerprintOf(words);
-    // A calendar file's words are only its title, which an update may keep.
-    const identity = (asRead.uid ?? said.change?.uid) ? fingerprintOf(JSON.stringify(asRead)) : print;
+    // An event's text differs in each export. Its sequence tells a move back from the old file pasted again.
+    const sequence = (): string => /^SEQUENCE:\d+/m.exec(read.text.slice(span.start, span.end))?.[0] ?? '';
+    const identity = (asRead.uid ?? said.change?.uid) ? fingerprintOf(JSON.stringify(asRead) + sequence()) : print;
     const nth = nthOnDay(`${spot} ${asRead.date}`);
     const anchor = { role, span, isShared: sharedSpots.has(spot), nth, words: print, asRead };
     return { ...said, index, words, anchor, key: `${role[0]}${identity}.${nthOfWords(role + identity)}` };

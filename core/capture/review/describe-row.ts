@@ -79,6 +79,8 @@ function describeUpdate(update: Update, item: ReadItem, wording: TimeWording, zo
     !!fields.title && `Was “${target.title}”`,
     !!fields.repeat && describeRule(fields.repeat.rule, item.date, wording),
     'exceptions' in update && 'Some of its days change',
+    !!update.dropped &&
+      `No longer ${update.dropped.map((other) => wording.date(slotOf(other, zone).date)).join(' or ')}`,
     ...detailsOf({ date: item.date, place: fields.place, prep }, wording),
     !!(fields.link ?? fields.notes) && (fields.link ? 'New link' : 'New notes'),
   ];
