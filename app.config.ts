@@ -103,7 +103,7 @@ const config: ExpoConfig = {
     './plugins/with-share-once',
   ],
   experiments: { reactCompiler: true },
-  extra: { firebase },
+  extra: { firebase, hasCloudModel: env.DAYLEAF_LANGUAGE_MODEL === 'true' },
 };
 
 export default config;

@@ -25,6 +25,7 @@ export const WeeklyScreen = later(() => import('./screens/weekly-screen'));
 export const SettingsScreen = later(() => import('./screens/settings-screen'));
 export const SearchScreen = later(() => import('./screens/search-screen'));
 export const InboxScreen = later(() => import('./screens/inbox-screen'));
+export const PhotoCheckScreen = later(() => import('./screens/photo-check-screen'));
 export const SignInScreen = later(() => import('./screens/sign-in-screen'));
 export const AccountScreen = later(() => import('./screens/account-screen'));
 export const CalendarsScreen = later(() => import('./screens/calendars-screen'));

@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Mishap, MishapBoundary } from '@/components/ui/mishap';
 import { SecondTapShield } from '@/components/ui/second-tap-shield';
 import { useInboxForArrivals } from '@/hooks/use-inbox';
+import { useCaptureForRecoveredPhoto } from '@/hooks/use-recovered-photo';
 import { ThemeContext, useChosenTheme } from '@/hooks/use-theme';
 import { navigationRef, openWaitingScreens } from '@/services/navigation';
 import { useLaunchStore } from '@/stores/features';
@@ -36,6 +37,7 @@ export function Root(): ReactNode {
     if (stage === 'open') void loadTheRest();
   }, [stage]);
   useInboxForArrivals();
+  useCaptureForRecoveredPhoto();
 
   return (
     <ThemeContext value={theme}>

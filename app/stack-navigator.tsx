@@ -1,7 +1,15 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import type { StackRoutes } from '@/services/navigation';
-import { AccountScreen, CalendarsScreen, EditorScreen, InboxScreen, SearchScreen, SignInScreen } from './later-screens';
+import {
+  AccountScreen,
+  CalendarsScreen,
+  EditorScreen,
+  InboxScreen,
+  PhotoCheckScreen,
+  SearchScreen,
+  SignInScreen,
+} from './later-screens';
 import { screenLayout } from './screen-layout';
 import { TabNavigator } from './tab-navigator';
 
@@ -22,6 +30,8 @@ export function StackNavigator(): ReactNode {
         <Stack.Screen name="Account" component={AccountScreen} />
         <Stack.Screen name="Calendars" component={CalendarsScreen} />
         <Stack.Screen name="Inbox" component={InboxScreen} />
+        {/* A swipe back would fight the dragging of the picture. */}
+        <Stack.Screen name="PhotoCheck" component={PhotoCheckScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Search" component={SearchScreen} />
       </Stack.Group>
     </Stack.Navigator>

@@ -93,6 +93,15 @@ export const OPACITY = { pressed: 0.6, disabled: 0.45 } as const;
 
 export const SHADOW = { page: '0 2px 6px rgba(0, 0, 0, 0.08)', floating: '0 4px 10px rgba(0, 0, 0, 0.25)' } as const;
 
+/** For marks on a photo, which is the same in both themes. The halo parts them from a dark one. */
+export const ON_PICTURE = {
+  item: { borderColor: light.tint, backgroundColor: 'rgba(40, 170, 215, 0.16)' },
+  doubt: { borderColor: light.warning, backgroundColor: 'rgba(255, 176, 32, 0.24)' },
+  chosen: { borderColor: light.accent, backgroundColor: 'rgba(255, 107, 53, 0.12)' },
+  halo: '0 0 0 1px rgba(255, 255, 255, 0.7)',
+  shade: 'rgba(0, 0, 0, 0.4)',
+} as const;
+
 export const PAGE_TURN_MS = 250;
 
 export const TYPE = {

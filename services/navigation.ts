@@ -19,6 +19,8 @@ export type StackRoutes = {
   Account: undefined;
   Calendars: undefined;
   Inbox: undefined;
+  /** A page of the draft. */
+  PhotoCheck: { pageId: string };
   Search: undefined;
 };
 

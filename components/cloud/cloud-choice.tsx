@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SIZE, SPACE } from '@/constants/theme';
 import { describeFallback } from '@/core/cloud/wording';
 import { useTheme } from '@/hooks/use-theme';
+import { hasCloudModel, isCloudSetUp } from '@/services/cloud/settings';
 import { useDraftStore } from '@/stores/capture/draft-store';
 import { cancelCloudText, readDraftInCloud, useCloudTextStore } from '@/stores/cloud/cloud-text-store';
 import { Banner } from '../ui/banner';
@@ -36,6 +37,13 @@ export function CloudChoice(): ReactNode {
         </Row>
       ) : (
         <Button kind="quiet" icon="cloud" label="Use cloud parsing" onPress={readDraftInCloud} style={styles.offer} />
+      )}
+      {!isReading && !isRead && isCloudSetUp() && (
+        <Text variant="caption" color="muted">
+          {hasCloudModel()
+            ? 'A language model splits and names the items.'
+            : 'It only mends mistyped dates and times. Otherwise it finds the same as this device.'}
+        </Text>
       )}
       <RunsLine namesCost={!isRead} />
     </View>

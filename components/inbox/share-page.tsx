@@ -7,8 +7,9 @@ import { describeRefusal, nounOf, titleOf } from '@/core/shares/wording';
 import { dayOf } from '@/core/time/zone';
 import { useWording, useZone } from '@/hooks/use-clock';
 import { themedStyles } from '@/hooks/use-theme';
-import { openTab } from '@/services/navigation';
+import { openScreen, openTab } from '@/services/navigation';
 import { moveToCapture, removeShare } from '@/stores/shares/remove-share';
+import { CheckLink } from '../photo/check-link';
 import { Banner } from '../ui/banner';
 import { Button, IconButton } from '../ui/button';
 import { Icon, type IconName } from '../ui/icon';
@@ -20,6 +21,7 @@ import { ShareRows } from './share-rows';
 import { SharedLink } from './shared-link';
 import { SharedText } from './shared-text';
 import { UnreadShare } from './unread-share';
+import { UnreadSheets } from './unread-sheets';
 
 const ICONS: Record<Share['kind'], IconName> = {
   text: 'message-square',
@@ -50,6 +52,10 @@ export function SharePage(waiting: WaitingShare): ReactNode {
   const zone = useZone();
   const { share, proposals } = waiting;
   const hasWords = share.text !== '' && share.text !== share.link;
+  const openCheck = (): void => {
+    openTab('Capture');
+    openScreen('PhotoCheck', { pageId: share.id });
+  };
   return (
     <Page role="group" aria-label={titleOf(share)}>
       <Column>
@@ -70,9 +76,11 @@ export function SharePage(waiting: WaitingShare): ReactNode {
             onPress={() => removeShare(waiting)}
           />
         </Row>
+        <CheckLink pageId={share.id} onPress={() => moveToCapture(waiting, openCheck)} />
         {hasWords && <SharedText text={share.text} />}
         {share.link && share.proposed ? <SharedLink share={share} link={share.link} /> : null}
         {share.proposed || share.refusal ? <Outcome share={share} /> : <UnreadShare share={share} />}
+        {share.kind === 'pdf' && share.proposed && <UnreadSheets share={share} />}
         <ProposalList proposals={proposals} />
         {hasWords && share.proposed && <ShareRows share={share} keys={share.openKeys ?? NO_KEYS} />}
         {hasWords && (

@@ -23,7 +23,7 @@ function KeptPicture({ share: { id, picture } }: { share: Share }): ReactNode {
   useEffect(() => {
     keptFile(id).then(setBase64, () => undefined);
   }, [id]);
-  return picture && base64 ? <Thumbnail photo={{ ...picture, base64 }} isSmall={false} /> : null;
+  return picture && base64 ? <Thumbnail photo={{ ...picture, base64 }} /> : null;
 }
 
 /** What reading a share involves, and the button that starts it. */

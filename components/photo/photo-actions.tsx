@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/theme';
+import { navigationRef, openScreen } from '@/services/navigation';
 import { cancelPhotoReading, choosePhoto, readPhoto, turnPhoto, usePhotoStore } from '@/stores/photo/photo-store';
 import { Button } from '../ui/button';
 import { layout, Row } from '../ui/layout';
@@ -12,6 +13,10 @@ const ANOTHER = {
 
 /** Sending the same photo again would end the same way. */
 const FAULTS_OF_THE_PHOTO = ['unreadable', 'nothing-found', 'too-many-items'];
+
+/** Someone who has gone elsewhere meanwhile is left there. */
+const read = (): Promise<void> =>
+  readPhoto((pageId) => navigationRef.getCurrentRoute()?.name === 'Capture' && openScreen('PhotoCheck', { pageId }));
 
 /** The next step for the photo. */
 export function PhotoActions(): ReactNode {
@@ -37,16 +42,16 @@ export function PhotoActions(): ReactNode {
     );
   }
   if (stage === 'reading') return <Button kind="secondary" label="Cancel" onPress={cancelPhotoReading} />;
-  if (!photo || stage === 'read') return null;
+  if (!photo) return null;
   if (problem && FAULTS_OF_THE_PHOTO.includes(problem.reason)) {
     return (
       <Row wrap>
         <Button label={ANOTHER[origin].step} onPress={() => choosePhoto(origin)} style={layout.grow} />
-        <Button kind="secondary" label="Try again" onPress={readPhoto} style={layout.grow} />
+        <Button kind="secondary" label="Try again" onPress={read} style={layout.grow} />
       </Row>
     );
   }
-  return <Button label="Read photo" disabled={stage !== 'ready'} onPress={readPhoto} />;
+  return <Button label="Read photo" disabled={stage !== 'ready'} onPress={read} />;
 }
 
 export function PhotoTools(): ReactNode {

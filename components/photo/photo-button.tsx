@@ -3,8 +3,8 @@ import { Keyboard } from 'react-native';
 import { startPhoto, usePhotoStore } from '@/stores/photo/photo-store';
 import { IconButton } from '../ui/button';
 
-export function PhotoButton(): ReactNode {
-  const hasUnreadPhoto = usePhotoStore(({ photo, stage }) => photo !== null && stage !== 'read');
+export function PhotoButton({ label = 'Add a photo' }: { label?: string }): ReactNode {
+  const hasUnreadPhoto = usePhotoStore(({ photo }) => photo !== null);
   const start = (): Promise<void> => startPhoto().then(() => Keyboard.dismiss());
-  return <IconButton kind="secondary" icon="camera" label="Add a photo" disabled={hasUnreadPhoto} onPress={start} />;
+  return <IconButton kind="secondary" icon="camera" label={label} disabled={hasUnreadPhoto} onPress={start} />;
 }

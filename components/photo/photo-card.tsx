@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
-import { useDraftStore } from '@/stores/capture/draft-store';
 import { closePhoto, usePhotoStore } from '@/stores/photo/photo-store';
 import { RunsLine } from '../cloud/runs-line';
+import { UploadBar } from '../cloud/upload-bar';
 import { IconButton } from '../ui/button';
 import { Column, layout, Row } from '../ui/layout';
 import { Text } from '../ui/text';
@@ -16,24 +16,21 @@ const WORDS = {
   choosing: { title: 'Read a photo', detail: 'A school letter, an invitation, a timetable or a screenshot.' },
   preparing: { title: 'Getting it ready…', detail: null },
   ready: { title: 'Is it all in view?', detail: null },
+  sending: { title: 'Sending your photo…', detail: 'A slow connection is fine.' },
   reading: { title: 'Reading your photo…', detail: 'This takes a few seconds.' },
-  read: { title: 'Read from your photo', detail: 'Correcting the text below is free.' },
 };
 
-/** A photo on its way to the box: chosen, checked, read, then kept beside its text. */
+/** A photo on its way to the box: chosen, looked over, sent and read. */
 export function PhotoCard(): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { stage, photo, problem, text } = usePhotoStore();
-  // Once read, it leaves the page with its text, and Undo brings both back.
-  const isInBox = useDraftStore(({ pages }) => text !== null && pages.length > 0);
-  const isRead = stage === 'read';
-  if (stage === 'closed' || (isRead && !isInBox)) return null;
-  const { title, detail } = WORDS[stage];
+  const { stage, photo, problem, sent } = usePhotoStore();
+  if (stage === 'closed') return null;
+  const { title, detail } = WORDS[stage === 'reading' && sent < 1 ? 'sending' : stage];
   return (
     <Column role="group" aria-label="Photo" style={styles.panel}>
       <Row gap="md" style={styles.top}>
-        {photo && <Thumbnail photo={photo} isSmall={isRead} />}
+        {photo && <Thumbnail photo={photo} />}
         <View style={layout.fill}>
           <Row>
             {(stage === 'preparing' || stage === 'reading') && <ActivityIndicator color={colors.tint} aria-hidden />}
@@ -57,12 +54,12 @@ export function PhotoCard(): ReactNode {
           ) : (
             photo && <PhotoTools />
           )}
-          {isRead && <RunsLine namesCost={false} />}
         </View>
       </Row>
+      {stage === 'reading' && <UploadBar sent={sent} />}
       {problem && <PhotoProblemBanner problem={problem} />}
       <PhotoActions />
-      {!isRead && <RunsLine namesCost />}
+      <RunsLine namesCost />
     </Column>
   );
 }

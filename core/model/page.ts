@@ -1,6 +1,8 @@
 import * as z from 'zod/mini';
+import { shifted, touchesAny } from '../capture/spans';
 import { textOf, textSpanSchema } from './fields';
 import { LIMITS } from './limits';
+import type { TextSpan } from './reading';
 
 /** In shares of the picture's width and height, as the user sees it. */
 const frameSchema = z.object({ left: z.number(), top: z.number(), width: z.number(), height: z.number() });
@@ -14,6 +16,8 @@ const placedLineSchema = z.object({
   sheet: z.int(),
   /** Null on a web page. */
   box: z.nullable(frameSchema),
+  /** Degrees clockwise that it is askew within its box. */
+  turn: z.optional(z.number()),
   /** Words that may be misread, each with what else it could say. */
   unclear: z.array(z.object({ ...textSpanSchema.shape, other: z.nullable(z.string()) })),
 });
@@ -36,22 +40,14 @@ export function frameAround(frames: Frame[]): Frame {
   return { left, top, width: right - left, height: bottom - top };
 }
 
-type Span = z.infer<typeof textSpanSchema>;
-
-const shifted = <Part extends Span>(part: Part, by: number): Part => ({
-  ...part,
-  start: part.start + by,
-  end: part.end + by,
-});
-
 export const shiftLine = (line: PlacedLine, by: number): PlacedLine => ({
   ...shifted(line, by),
   unclear: line.unclear.map((words) => shifted(words, by)),
 });
 
 /** The lines that any of the spans touch. */
-export const linesIn = <Line extends Span>(lines: Line[], spans: Span[]): Line[] =>
-  lines.filter((line) => spans.some(({ start, end }) => start < line.end && end > line.start));
+export const linesIn = (lines: PlacedLine[], spans: TextSpan[]): PlacedLine[] =>
+  lines.filter((line) => touchesAny(spans, line));
 
 export function joinSheets(sheets: Page[]): Page {
   let text = '';

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { type Draft, EMPTY_DRAFT } from '../capture/draft/draft';
 import { rowEditSchema } from '../capture/draft/row-edit';
-import { SOURCE_FAILURES } from '../cloud/parse';
+import { SOURCE_FAILURES, unreadSheetSchema } from '../cloud/parse';
 import { wasEditedSinceCreation } from '../model/change';
 import { idSchema, instantSchema } from '../model/fields';
 import { pageSchema } from '../model/page';
@@ -23,6 +23,7 @@ export const shareSchema = z.object({
   /** Where the lines of a file or web page stood, and a language model's reading of it. */
   lines: z._default(z.nullable(pageSchema.shape.lines), null),
   reading: z._default(z.nullable(readingSchema), null),
+  unread: z._default(z.array(unreadSheetSchema), []),
   /** A photo's size in pixels. */
   picture: z.nullable(z.object({ width: z.number(), height: z.number() })),
   /** Null until it has been read. */
@@ -45,6 +46,7 @@ export function newShare(seed: Pick<Share, 'id' | 'receivedAt' | 'kind'> & Parti
     text: '',
     lines: null,
     reading: null,
+    unread: [],
     picture: null,
     proposed: null,
     openKeys: null,

@@ -10,11 +10,18 @@ import {
 } from 'firebase/auth';
 import * as firestore from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, FunctionsError, getFunctions, httpsCallable } from 'firebase/functions';
-import { type Access, type CloudFailure, type CommonFailure, refusalSchema } from '@/core/cloud/endpoint';
+import {
+  type Access,
+  type CloudFailure,
+  type CloudResult,
+  type CommonFailure,
+  refusalSchema,
+} from '@/core/cloud/endpoint';
 import { createQueue } from '../queue';
 import { FIRST_PROFILE } from '../storage/keys';
 import { persistence } from './persistence';
 import type { CloudSettings } from './settings';
+import { callWithUpload, type Upload } from './upload';
 
 export interface Cloud {
   db: firestore.Firestore;
@@ -23,6 +30,8 @@ export interface Cloud {
   /** The account's or the guest's. */
   currentUid(): string | undefined;
   call(name: string, access: Access, request: unknown, timeout: number): Promise<unknown>;
+  /** A call that carries a file. */
+  upload(name: string, access: Access, request: unknown, upload: Upload): Promise<CloudResult<unknown, string>>;
   signIn(token: string): Promise<unknown>;
   signOut(): Promise<void>;
   failureOf(error: unknown): CloudFailure<string>;
@@ -89,6 +98,15 @@ export async function connect(
     currentUid: () => auth.currentUser?.uid,
     signIn: (token) => inTurn(() => signInWithCustomToken(auth, token)),
     signOut: () => inTurn(() => auth.signOut()),
+    async upload(name, access, request, upload) {
+      await inTurn(() => prepareIdentity(access));
+      const home = emulatorHost
+        ? `http://${emulatorHost}:5001/${options.projectId}/${region}`
+        : `https://${region}-${options.projectId}.cloudfunctions.net`;
+      const result = await callWithUpload(`${home}/${name}`, await auth.currentUser?.getIdToken(), request, upload);
+      if (!result.ok && result.reason === 'account-deleted') await auth.signOut();
+      return result;
+    },
     async call(name, access, request, timeout) {
       await inTurn(() => prepareIdentity(access));
       try {

@@ -13,6 +13,11 @@ export function cloudSettings(): CloudSettings | undefined {
   return Constants.expoConfig?.extra?.firebase;
 }
 
+/** Whether the operator's server passes text to a language model. */
+export function hasCloudModel(): boolean {
+  return Constants.expoConfig?.extra?.hasCloudModel === true;
+}
+
 export function isCloudSetUp(): boolean {
   return cloudSettings() !== undefined;
 }

@@ -1,9 +1,11 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { discardCopy } from './discard';
 
-/** A budget of pixels rather than a longest side, so that a long screenshot stays legible. */
-const MAX_PIXELS = 2400 * 1800;
-const JPEG_QUALITY = 0.8;
+/** Enough for the small print of a full page, in about 250 KB. */
+const MAX_PIXELS = 1920 * 1440;
+const JPEG_QUALITY = 0.6;
+/** A long screenshot stays legible. */
+const MIN_SIDE = 820;
 
 /** A JPEG that is held in memory alone. */
 export interface Photo {
@@ -23,10 +25,11 @@ export async function preparePhoto(uri: string, turnDegrees = 0): Promise<Photo>
   try {
     const original = await context.renderAsync();
     held.push(original);
-    const scale = Math.sqrt(MAX_PIXELS / (original.width * original.height));
+    const { width, height } = original;
+    const scale = Math.max(Math.sqrt(MAX_PIXELS / (width * height)), MIN_SIDE / Math.min(width, height));
     // A browser would turn a transparent ground black. Only the web has this step.
-    context.extent?.({ width: original.width, height: original.height, backgroundColor: 'white' });
-    if (scale < 1) context.resize({ width: Math.floor(original.width * scale) });
+    context.extent?.({ width, height, backgroundColor: 'white' });
+    if (scale < 1) context.resize({ width: Math.floor(width * scale) });
     if (turnDegrees) context.rotate(turnDegrees);
 
     const image = await context.renderAsync();

@@ -25,8 +25,8 @@ export interface CloudReadOptions {
   fileName?: string;
   /** Aborting resolves at once as `cancelled`, and the run is not counted. */
   signal?: AbortSignal;
-  /** Called once there is consent, as the upload starts. */
-  onSend?: () => void;
+  /** Called once there is consent, and again as more of a file has gone, with its share from 0 to 1. */
+  onSend?: (sent: number) => void;
 }
 
 /** A server error may be a gateway's, over a reply that was on its way. */
@@ -38,20 +38,25 @@ function failureBeforeSending(source: CloudSource): CloudFailure<ParseFailure>['
   return sizeFailure(source) ?? (source.kind === 'photo' && !currentAccount() ? 'sign-in-needed' : null);
 }
 
-async function send(source: CloudSource, signal?: AbortSignal): Promise<CloudReadResult> {
+async function send(source: CloudSource, { signal, onSend }: CloudReadOptions): Promise<CloudReadResult> {
   const switched = untilSwitch();
   const { requestId, attemptId } = await beginAttempt(source);
   if (switched.aborted || signal?.aborted) return CANCELLED;
   const deviceTrial = trialSchema.parse(currentAccount() ? {} : currentEntitlement());
+  const upload = source.kind === 'text' ? undefined : { signal, onProgress: (sent: number) => onSend?.(sent) };
   const result = await Promise.race([
-    callFunction(parseTextEndpoint, {
-      requestId,
-      attemptId,
-      consent: true,
-      source,
-      context: readingContext(),
-      deviceTrial,
-    }),
+    callFunction(
+      parseTextEndpoint,
+      {
+        requestId,
+        attemptId,
+        consent: true,
+        source,
+        context: readingContext(),
+        deviceTrial,
+      },
+      upload,
+    ),
     new Promise<CloudFailure<ParseFailure>>((resolve) => signal?.addEventListener('abort', () => resolve(CANCELLED))),
   ]);
 
@@ -84,6 +89,6 @@ export async function readInCloud(
   if (reason) return { ok: false, reason };
   if (!(await askConsent(source.kind, fileName))) return { ok: false, reason: 'no-consent' };
   if (signal?.aborted) return CANCELLED;
-  onSend?.();
-  return send(source, signal);
+  onSend?.(0);
+  return send(source, { signal, onSend });
 }

@@ -1,9 +1,11 @@
 import { create } from 'zustand';
 import type { CommonFailure, RefusalHints } from '@/core/cloud/endpoint';
-import type { ParseFailure } from '@/core/cloud/parse';
+import { type ParseFailure, warmParserEndpoint } from '@/core/cloud/parse';
+import { callFunction } from '@/services/cloud/call-function';
 import { newId } from '@/services/ids';
+import { logged } from '@/services/log';
 import { discardCopy } from '@/services/photo/discard';
-import { type PhotoOrigin, pickPhoto, type PickProblem } from '@/services/photo/pick';
+import { type PhotoOrigin, pickPhoto, type Picked, type PickProblem, recoverPhoto } from '@/services/photo/pick';
 import { type Photo, photoUri, preparePhoto } from '@/services/photo/prepare';
 import { untilSwitch } from '@/services/storage/profile';
 import { putPage } from '../capture/draft-store';
@@ -11,69 +13,86 @@ import { onRunsAvailable, refreshEntitlement } from '../cloud/entitlement-store'
 import { noteIfOutputFailed } from '../cloud/failed-capture';
 import { readInCloud } from '../cloud/read-in-cloud';
 import { signInFor } from '../cloud/sign-in-gate';
-import { inOrder, type Stop } from '../features';
+import { forgetting, inOrder, type Stop } from '../features';
+import { keepPictures, usePicturesStore } from './pictures-store';
 
 const SIGN_IN_REASON = 'Photos are read in the cloud, so they need you to sign in.';
 
 export type PhotoProblem = { reason: PickProblem | ParseFailure | CommonFailure; attemptId?: string } & RefusalHints;
 
 interface PhotoState {
-  stage: 'closed' | 'choosing' | 'preparing' | 'ready' | 'reading' | 'read';
+  stage: 'closed' | 'choosing' | 'preparing' | 'ready' | 'reading';
   photo: Photo | null;
   origin: PhotoOrigin;
   problem: PhotoProblem | null;
-  /** What was read from it. */
-  text: string | null;
+  /** The share of it that has been uploaded. */
+  sent: number;
+  /** It was taken while the system had closed the app. */
+  isRecovered: boolean;
+  step: AbortController | null;
 }
 
-const CLOSED: PhotoState = { stage: 'closed', photo: null, origin: 'camera', problem: null, text: null };
-
-export const usePhotoStore = create<PhotoState>(() => CLOSED);
+/** A photo on its way to being read. */
+export const usePhotoStore = create<PhotoState>(() => ({
+  stage: 'closed',
+  photo: null,
+  origin: 'camera',
+  problem: null,
+  sent: 0,
+  isRecovered: false,
+  step: null,
+}));
 
 const { getState, setState } = usePhotoStore;
-let step: AbortController | undefined;
 
 /** Each step ends the one before it, so a late result never lands on another photo. */
 function beginStep(): AbortSignal {
-  step?.abort();
-  step = new AbortController();
+  getState().step?.abort();
+  const step = new AbortController();
+  setState({ step });
   return step.signal;
 }
 
 export function closePhoto(): void {
-  beginStep();
-  setState(CLOSED);
+  getState().step?.abort();
+  setState(usePhotoStore.getInitialState());
 }
 
 export function startPhotos(): Stop {
+  void takePicked(recoverPhoto(), { isRecovered: true });
   const dropRefusal = (): unknown => getState().problem?.reason === 'quota-spent' && setState({ problem: null });
-  return inOrder(onRunsAvailable(dropRefusal), closePhoto);
+  return inOrder(onRunsAvailable(dropRefusal), closePhoto, forgetting(usePicturesStore));
 }
 
 export async function startPhoto(): Promise<void> {
   if (!(await signInFor(SIGN_IN_REASON))) return;
-  beginStep();
-  setState({ ...CLOSED, stage: 'choosing' });
+  closePhoto();
+  setState({ stage: 'choosing' });
   void refreshEntitlement();
+  void callFunction(warmParserEndpoint, { warm: true });
 }
 
 async function showPrepared(preparing: Promise<Photo>): Promise<void> {
   const signal = beginStep();
   setState({ stage: 'preparing', problem: null });
-  const prepared = await preparing.catch(() => null);
+  const prepared = await preparing.catch(logged('preparing a photo'));
   if (signal.aborted) return;
   const photo = prepared ?? getState().photo;
   setState({ stage: photo ? 'ready' : 'choosing', photo, problem: prepared ? null : { reason: 'not-an-image' } });
 }
 
-/** Backing out of a retake keeps the photo that was there. */
-export async function choosePhoto(origin: PhotoOrigin): Promise<void> {
+async function takePicked(picking: Promise<Picked>, facts: Partial<PhotoState>): Promise<void> {
   const switched = untilSwitch();
-  const picked = await pickPhoto(origin);
+  const picked = await picking;
   if (!picked || switched.aborted) return;
   if ('problem' in picked) return setState({ problem: { reason: picked.problem } });
-  setState({ origin });
+  setState(facts);
   await showPrepared(preparePhoto(picked.uri).finally(() => discardCopy(picked.uri)));
+}
+
+/** Backing out of a retake keeps the photo that was there. */
+export function choosePhoto(origin: PhotoOrigin): Promise<void> {
+  return takePicked(pickPhoto(origin), { origin });
 }
 
 export async function turnPhoto(): Promise<void> {
@@ -81,20 +100,23 @@ export async function turnPhoto(): Promise<void> {
   if (photo) await showPrepared(preparePhoto(photoUri(photo), 90));
 }
 
-/** After any failure the photo stays, for another try. */
-export async function readPhoto(): Promise<void> {
+/** `onRead` gets the id of its page in the draft. After any failure the photo stays, for another try. */
+export async function readPhoto(onRead?: (pageId: string) => void): Promise<void> {
   const { photo } = getState();
   if (!photo || !(await signInFor(SIGN_IN_REASON))) return;
   const signal = beginStep();
-  const onSend = (): void => setState({ stage: 'reading', problem: null });
+  const onSend = (sent: number): void => setState({ stage: 'reading', problem: null, sent });
   const result = await readInCloud({ kind: 'photo', base64: photo.base64 }, { signal, onSend });
   if (signal.aborted) return;
-  if (result.ok) {
-    putPage(newId(), result.value, result.value.reading);
-    return setState({ stage: 'read', text: result.value.text });
+  if (!result.ok) {
+    noteIfOutputFailed(result, true);
+    return setState({ stage: 'ready', problem: result.reason === 'no-consent' ? null : result });
   }
-  noteIfOutputFailed(result, true);
-  setState({ stage: 'ready', problem: result.reason === 'no-consent' ? null : result });
+  const id = newId();
+  keepPictures({ id, noun: 'photo', pictures: [{ ...photo, sheet: 0 }], cut: null });
+  putPage(id, result.value, result.value.isByModel ? result.value.reading : null);
+  closePhoto();
+  onRead?.(id);
 }
 
 export function cancelPhotoReading(): void {

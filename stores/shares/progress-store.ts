@@ -6,6 +6,8 @@ import { useInboxStore } from './inbox-store';
 
 export interface Progress {
   isReading?: boolean;
+  /** The share of a file that has been uploaded. */
+  sent?: number;
   /** Why the last try failed, where another may work. */
   setback?: string | null;
   needsSignIn?: boolean;

@@ -11,6 +11,7 @@ import { noteIfOutputFailed } from '../cloud/failed-capture';
 import { readInCloud } from '../cloud/read-in-cloud';
 import { signInFor } from '../cloud/sign-in-gate';
 import { endFirstOpen } from '../first-open-store';
+import { keepPictures } from '../photo/pictures-store';
 import { save } from '../plan/save';
 import { keepShare } from './inbox-store';
 import { attempt, type Progress, setProgress } from './progress-store';
@@ -39,14 +40,20 @@ async function readFile(share: Share, kind: 'photo' | 'pdf', signal: AbortSignal
   const base64 = await keptFile(share.id);
   if (base64 === undefined) return void (await keepShare({ ...share, refusal: 'file-missing' }));
 
-  const onSend = (): void => setProgress(share.id, { isReading: true });
-  const result = await readInCloud({ kind, base64 }, { fileName: share.name ?? undefined, signal, onSend });
+  const onSend = (sent: number): void => setProgress(share.id, { isReading: true, sent });
+  const isSecondReading = share.unread.length > 0;
+  const source = { kind, base64, ...(isSecondReading && { withPictures: true }) };
+  const result = await readInCloud(source, { fileName: share.name ?? undefined, signal, onSend });
   if (result.ok) {
-    const { text, lines, reading } = result.value;
-    if (!(await proposeFrom({ ...share, text, lines, reading }))) return;
+    const { text, lines, reading, isByModel, pictures, unread } = result.value;
+    const shown = share.picture ? [{ ...share.picture, base64, sheet: 0 }] : pictures;
+    keepPictures({ id: share.id, noun: kind === 'pdf' ? 'PDF' : 'photo', pictures: shown, cut: null });
+    const isSaved = await proposeFrom({ ...share, text, lines, unread, reading: isByModel ? reading : null });
+    // The file is kept while there are pages that may yet be read.
+    if (!isSaved || unread.some(({ why }) => why === 'skipped')) return;
   } else {
     noteIfOutputFailed(result, true);
-    const refusal = refusalSchema.safeParse(result.reason).data;
+    const refusal = !isSecondReading && refusalSchema.safeParse(result.reason).data;
     if (!refusal) return { setback: describeSetback(result), needsSignIn: result.reason === 'sign-in-needed' };
     await keepShare({ ...share, refusal });
   }

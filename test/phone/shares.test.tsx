@@ -102,7 +102,10 @@ beforeEach(async () => {
   const { reading } = readText(LETTER, readingContext());
   callFunction
     .mockReset()
-    .mockResolvedValue({ ok: true, value: { text: LETTER, lines: [], reading, entitlement: null } });
+    .mockResolvedValue({
+      ok: true,
+      value: { text: LETTER, lines: [], reading, isByModel: false, pictures: [], unread: [], entitlement: null },
+    });
   await launch();
 });
 

@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
 import { idSchema } from '../../model/fields';
-import { type Page, pageSchema, type PlacedLine } from '../../model/page';
+import { type Page, pageSchema, type PlacedLine, shiftLine } from '../../model/page';
 import { readingSchema, type TextSpan } from '../../model/reading';
-import { shifted, touches, widened } from '../spans';
+import { touches, widened } from '../spans';
 import { keptParts, type Retyping } from './follow-span';
 import { draftSpanSchema } from './row-edit';
 
@@ -36,10 +36,6 @@ function stretched(span: TextSpan, retyping: Retyping, stops: string): TextSpan 
   };
 }
 
-function shiftedLine(line: PlacedLine, by: number): PlacedLine {
-  return { ...shifted(line, by), unclear: line.unclear.map((word) => shifted(word, by)) };
-}
-
 function followLine(line: PlacedLine, retyping: Retyping): PlacedLine[] {
   const span = stretched(line, retyping, '\n\t');
   const untouched = line.unclear.filter(({ start, end }) => !touches({ start: start - 1, end: end + 1 }, retyping));
@@ -54,7 +50,7 @@ export function followPage(page: DraftPage, retyping: Retyping): DraftPage[] {
   if (!span || keptChars < Math.min(length / 2, CHANCE_CHARS)) return [];
   if (keptChars === length && span.end - span.start === length) return [{ ...page, ...span }];
   const lines = page.lines
-    .flatMap((line) => followLine(shiftedLine(line, page.start), retyping))
-    .map((line) => shiftedLine(line, -span.start));
+    .flatMap((line) => followLine(shiftLine(line, page.start), retyping))
+    .map((line) => shiftLine(line, -span.start));
   return [{ ...page, ...span, lines, reading: null }];
 }

@@ -13,6 +13,7 @@ export interface TextBox {
   unclear: UnclearWords[];
   /** Where it is in the picture, which may be askew. */
   frame: Frame;
+  turn?: number;
   /** The height of one of its lines. */
   size: number;
   left: number;
@@ -62,11 +63,13 @@ export function gapBeside(first: TextBox, second: TextBox): number {
 }
 
 export function merge(boxes: TextBox[], text = textOf(boxes)): TextBox {
+  const longest = best(boxes, (box) => box.text.length);
   return {
     text,
+    turn: longest?.turn,
     unclear: boxes.flatMap(({ unclear }) => unclear),
     frame: frameAround(boxes.map(({ frame }) => frame)),
-    size: best(boxes, (box) => box.text.length)?.size ?? 0,
+    size: longest?.size ?? 0,
     left: Math.min(...boxes.map(({ left }) => left)),
     top: Math.min(...boxes.map(({ top }) => top)),
     right: Math.max(...boxes.map(({ right }) => right)),

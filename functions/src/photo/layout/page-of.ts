@@ -18,7 +18,7 @@ function layOut(pieces: TextBox[], usualSize: number): Block[] {
   return inReadingOrder([...(month ? [month.grid] : []), ...tables, ...blocksOf(rest, usualSize)]);
 }
 
-const rounded = (value: number): number => Math.round(1000 * value) / 1000;
+const rounded = (value: number): number => Math.round(10_000 * value) / 10_000;
 
 const roundedFrame = ({ left, top, width, height }: Frame): Frame => ({
   left: rounded(left),
@@ -33,7 +33,15 @@ function placed(line: TextBox, start: number, usualSize: number): PlacedLine {
     return at < 0 ? [] : { start: start + at, end: start + at + words.length, other };
   });
   const size = rounded(line.size / usualSize);
-  return { start, end: start + line.text.length, size, sheet: 0, box: roundedFrame(line.frame), unclear };
+  return {
+    start,
+    end: start + line.text.length,
+    size,
+    sheet: 0,
+    box: roundedFrame(line.frame),
+    ...(line.turn && { turn: line.turn }),
+    unclear,
+  };
 }
 
 /** Sets the text that was found on a sheet in reading order. */

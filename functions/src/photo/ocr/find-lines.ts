@@ -46,7 +46,7 @@ async function readingAngle(models: Models, image: Bitmap, strips: Strip[]): Pro
 interface LevelPage {
   page: Bitmap;
   /** Where a strip of the level page is in the picture. */
-  frameOf(strip: Strip): Frame;
+  placeOf(strip: Strip): { frame: Frame; turn: number };
 }
 
 /** Turns the image level and trims it to its text, with a margin for what the first look missed. */
@@ -76,7 +76,10 @@ async function levelAndTrim(image: Bitmap, strips: Strip[], angle: number): Prom
   };
   return {
     page: await toBitmap(fromBitmap(level).extract({ left, top, width, height })),
-    frameOf: (strip) => frameAround(cornersOf(strip).map(inPicture)),
+    placeOf: (strip) => ({
+      frame: frameAround(cornersOf(strip).map(inPicture)),
+      turn: Math.round(10 * degrees + (1800 * strip.angle) / Math.PI) / 10,
+    }),
   };
 }
 
@@ -84,7 +87,7 @@ async function levelAndTrim(image: Bitmap, strips: Strip[], angle: number): Prom
 export async function findLines(models: Models, image: Bitmap): Promise<(LevelPage & { strips: Strip[] }) | null> {
   const glimpsed = (await detect(models, image, FIRST_LOOK_PIXELS)).map(lengthwise);
   if (glimpsed.length === 0) return null;
-  const { page, frameOf } = await levelAndTrim(image, glimpsed, await readingAngle(models, image, glimpsed));
+  const { page, placeOf } = await levelAndTrim(image, glimpsed, await readingAngle(models, image, glimpsed));
   const scale =
     SMALL_PRINT_HEIGHT /
     quantile(
@@ -94,5 +97,5 @@ export async function findLines(models: Models, image: Bitmap): Promise<(LevelPa
   const { least, most } = CLOSE_LOOK_PIXELS;
   const strips = await detect(models, page, Math.min(most, Math.max(least, page.width * page.height * scale ** 2)));
   // The outline of a character or two says nothing of their slant.
-  return { page, frameOf, strips: strips.map((strip) => (isLong(strip) ? strip : { ...strip, angle: 0 })) };
+  return { page, placeOf, strips: strips.map((strip) => (isLong(strip) ? strip : { ...strip, angle: 0 })) };
 }

@@ -42,7 +42,7 @@ export async function loadOcr(helper: Worker): Promise<Ocr> {
 export async function recognise(ocr: Ocr, image: Bitmap): Promise<TextBox[]> {
   const found = await findLines(ocr, image);
   if (!found) return [];
-  const { page, strips, frameOf } = found;
+  const { page, strips, placeOf } = found;
   const sharpened = await toBitmap(fromBitmap(page).sharpen({ sigma: 1.5 }));
   const views = { plain: page, sharpened, isDense: extent(strips) > DENSE_EXTENT };
   const lines = await readLines(ocr.recognise, ocr.helper, views, strips);
@@ -52,5 +52,5 @@ export async function recognise(ocr: Ocr, image: Bitmap): Promise<TextBox[]> {
   const isSharpInPart =
     legible.filter(({ text, confidence }) => text.length > 14 && confidence > CRISP_CONFIDENCE).length >= 2;
   const isTrusted = isSharpInPart || (extent(legible) >= LEGIBLE_SHARE * extent(lines) && !isBlurred(legible));
-  return isTrusted ? straighten(legible.map((line) => ({ ...line, frame: frameOf(line) }))) : [];
+  return isTrusted ? straighten(legible.map((line) => ({ ...line, ...placeOf(line) }))) : [];
 }

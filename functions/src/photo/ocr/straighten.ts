@@ -2,7 +2,7 @@ import type { TextBox } from '../layout/box';
 import { best, mean, median, sum } from '../numbers';
 import type { Strip } from './strip';
 
-type Line = Strip & Pick<TextBox, 'text' | 'unclear' | 'frame'>;
+type Line = Strip & Pick<TextBox, 'text' | 'unclear' | 'frame' | 'turn'>;
 
 /** Under perspective, the lines of one direction lean by `slope` at the page's middle, and fan out by `fan` a pixel. */
 interface Lean {
@@ -72,9 +72,9 @@ function plumbColumns(lines: Line[], reach: number, size: number): Line[] {
   return lines.map((line) => ({ ...line, x: edgeOf(line, 0, lean), length: line.length / (1 + lean.fan * line.y) }));
 }
 
-function toBox({ text, unclear, frame, x, y, length, height }: Line): TextBox {
+function toBox({ text, unclear, frame, turn, x, y, length, height }: Line): TextBox {
   const [left, top] = [x - length / 2, y - height / 2];
-  return { text, unclear, frame, size: height, left, top, right: left + length, bottom: top + height };
+  return { text, unclear, frame, turn, size: height, left, top, right: left + length, bottom: top + height };
 }
 
 /** Takes the perspective out of a nearly level page, by the lean under which its rows and columns line up best. */
