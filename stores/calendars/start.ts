@@ -1,6 +1,8 @@
 import { isConsentWindow } from '@/services/calendars/consent-return';
+import { logged } from '@/services/log';
 import { useAccountStore } from '../cloud/account-store';
 import { forgetting, inOrder, type Stop } from '../features';
+import { giveOldProposalsDefaults } from '../plan/old-proposals';
 import { onPlanChange } from '../plan/plan-store';
 import { useEventsStore } from './events-store';
 import { changeLinks, followedCalendarIds, linkedKinds, openLinks, useLinksStore } from './links-store';
@@ -18,6 +20,7 @@ export async function startCalendars(): Promise<Stop> {
     if (followedCalendarIds().length > 0) await withSyncing((syncing) => syncing.followPlan(event));
   });
   const closeLinks = await opening;
+  await giveOldProposalsDefaults().catch(logged('upgrading proposals'));
   const { account, hasJustSignedIn } = useAccountStore.getState();
   if (hasJustSignedIn) changeLinks({ mayHaveAccountLink: true });
   if (account && useLinksStore.getState().mayHaveAccountLink) void withSyncing((syncing) => syncing.adoptAccountLink());

@@ -1,13 +1,10 @@
-import { defaultReminderOf } from '@/core/alerts/default-reminder';
-import { type Change, put, wasEditedSinceCreation } from '@/core/model/change';
+import { type Change, put } from '@/core/model/change';
 import type { Plan } from '@/core/model/plan';
 import type { Item } from '@/core/model/records';
 import { countOf } from '@/core/model/text';
 import { removeItem } from '@/core/series/edit-item';
 import { seriesIdOf } from '@/core/series/ids';
 import type { Instant } from '@/core/time/zone';
-import { defaultTargetCalendarId } from '../calendars/default-target';
-import { useClockStore } from '../clock-store';
 import { settleOverlaps } from './overlap-warning';
 import { currentPlan } from './plan-store';
 import { saveWithUndo } from './save';
@@ -15,18 +12,6 @@ import { saveWithUndo } from './save';
 /** Empty once it has been added or dismissed, so a double tap acts once. */
 function stillProposed(plan: Plan, itemId: string): Item[] {
   return plan.proposals().filter(({ id }) => id === seriesIdOf(itemId));
-}
-
-/** A proposal that was edited keeps its reminder and calendar, "none" included. Format 1's shares were given neither. */
-function inked(item: Item, plan: Plan): Item {
-  const isOfFormatOne = item.source === 'share' && item.captureId === null;
-  if (wasEditedSinceCreation(item) && !isOfFormatOne) return { ...item, status: 'planned' };
-  return {
-    ...item,
-    status: 'planned',
-    reminderOffsetMin: item.reminderOffsetMin ?? defaultReminderOf(item, plan.settings, useClockStore.getState().today),
-    targetCalendarId: item.targetCalendarId ?? defaultTargetCalendarId(),
-  };
 }
 
 /** A share's capture enters the history when something of it is added. */
@@ -44,7 +29,7 @@ export async function addProposals(itemIds: readonly string[]): Promise<boolean>
     `Added ${settled.length === 1 ? `“${settled[0].title}”` : countOf(settled.length, 'item')}`,
     (plan, now) => {
       const items = settled.flatMap(({ id, date, start }) =>
-        stillProposed(plan, id).map((item) => inked({ ...item, date, start }, plan)),
+        stillProposed(plan, id).map((item): Item => ({ ...item, date, start, status: 'planned' })),
       );
       return [...items.map((item) => put('items', item)), ...listingCaptures(items, plan, now)];
     },
