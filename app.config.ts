@@ -100,7 +100,7 @@ const config: ExpoConfig = {
         },
       },
     ],
-    './plugins/with-share-once',
+    './plugins/with-android-shares',
   ],
   experiments: { reactCompiler: true },
   extra: { firebase, hasCloudModel: env.DAYLEAF_LANGUAGE_MODEL === 'true' },

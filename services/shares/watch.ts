@@ -1,6 +1,7 @@
 import { Paths } from 'expo-file-system';
 import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { clearSharedPayloads, getSharedPayloads, type SharePayload } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { joinSharedParts, textOfShareLink } from '@/core/shares/links';
 import { onReturnToApp } from '../app-state';
 import type { Arrival, ArrivingFile } from './arrival';
@@ -10,6 +11,14 @@ const SHARE_SHEET_LINK = /^[\w.+-]+:\/\/expo-sharing/;
 
 // Android calls a text file "text" too, and gives its address in place of its words.
 const isFile = ({ value }: SharePayload): boolean => /^(file|content):\/\/\S+$/.test(value);
+
+/** How the Android activity hands over a subject, a caption or styled text. */
+const WORDS_PREFIX = 'data:text/plain,';
+
+const wordsOf = ({ value }: SharePayload): string =>
+  Platform.OS === 'android' && value.startsWith(WORDS_PREFIX)
+    ? decodeURIComponent(value.slice(WORDS_PREFIX.length))
+    : value;
 
 function fileOf({ value: uri, mimeType }: SharePayload): ArrivingFile {
   // An Android address often ends in a row number, which is no name.
@@ -31,7 +40,7 @@ export function watchArrivals(openedBy: string | null, listener: (arrival: Arriv
     if (identity === announcedPayloads || (payloads.length === 0 && !isExpected)) return;
     announcedPayloads = identity;
     listener({
-      text: joinSharedParts(payloads.filter((payload) => !isFile(payload)).map(({ value }) => value)),
+      text: joinSharedParts(payloads.filter((payload) => !isFile(payload)).map(wordsOf)),
       files: payloads.filter(isFile).map(fileOf),
       release() {
         // A newer share may have taken its place.
