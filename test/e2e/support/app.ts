@@ -4,11 +4,25 @@ import { entriesOf, NOW } from '@/test/support/records';
 
 export { expect };
 
+/** Leaving a tab or a screen steps back through the browser's history, which silently cancels a reload under way. */
+async function reloadOnlyAtRest(page) {
+  await page.addInitScript(() => {
+    const go = history.go.bind(history);
+    history.go = (steps) => {
+      window.historyAtRest = new Promise((arrived) => addEventListener('popstate', () => arrived(), { once: true }));
+      go(steps);
+    };
+  });
+  const reload = page.reload.bind(page);
+  page.reload = (options) => page.evaluate(() => window.historyAtRest).then(() => reload(options));
+}
+
 /** Fails a test whose page throws. */
 export const test = base.extend({
   page: async ({ page }, run) => {
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.message));
+    await reloadOnlyAtRest(page);
     await run(page);
     expect(errors).toEqual([]);
   },
