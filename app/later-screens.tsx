@@ -19,13 +19,23 @@ function later<Props extends object>(
   };
 }
 
-export const EditorScreen = later(() => import('./screens/editor-screen'));
+function forWriting<Props extends object>(
+  choose: (parts: typeof import('./writing')) => FunctionComponent<Props>,
+): FunctionComponent<Props> {
+  return later(async () => ({ default: choose(await import('./writing')) }));
+}
+
+export const CaptureResults = forWriting((parts) => parts.CaptureResults);
+export const AddBar = forWriting((parts) => parts.AddBar);
+export const CaptureHistory = forWriting((parts) => parts.CaptureHistory);
+export const PhotoPanel = forWriting((parts) => parts.PhotoPanel);
+export const EditorScreen = forWriting((parts) => parts.EditorScreen);
+export const PhotoCheckScreen = forWriting((parts) => parts.PhotoCheckScreen);
+export const InboxScreen = forWriting((parts) => parts.InboxScreen);
 export const TimelineScreen = later(() => import('./screens/timeline-screen'));
 export const WeeklyScreen = later(() => import('./screens/weekly-screen'));
 export const SettingsScreen = later(() => import('./screens/settings-screen'));
 export const SearchScreen = later(() => import('./screens/search-screen'));
-export const InboxScreen = later(() => import('./screens/inbox-screen'));
-export const PhotoCheckScreen = later(() => import('./screens/photo-check-screen'));
 export const SignInScreen = later(() => import('./screens/sign-in-screen'));
 export const AccountScreen = later(() => import('./screens/account-screen'));
 export const CalendarsScreen = later(() => import('./screens/calendars-screen'));

@@ -1,16 +1,18 @@
-import { startTransition, useEffect, useState } from 'react';
+import { startTransition, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { type Draft, EMPTY_DRAFT, isKeystroke } from '@/core/capture/draft/draft';
 import type { DraftReading } from '@/core/capture/draft/read-draft';
-import { matchReading } from '@/core/capture/matching/match';
+import { type Match, matchReading } from '@/core/capture/matching/match';
 import { type Preview, previewOf, type PreviewRow } from '@/core/capture/preview';
 import type { Surroundings } from '@/core/capture/surroundings';
 import { logError } from '@/services/log';
+import { useEventsStore } from '@/stores/calendars/events-store';
 import { useDraftStore } from '@/stores/capture/draft-store';
 import { readOnDevice } from '@/stores/capture/reader-store';
 import { useClockStore } from '@/stores/clock-store';
 import { showNotice } from '@/stores/notice-store';
-import { useNow, useToday } from './use-clock';
-import { useDiary, usePlan } from './use-plan';
+import { diaryOf } from '@/stores/plan/diary';
+import { useNow, useToday, useZone } from './use-clock';
+import { usePlan } from './use-plan';
 
 /** Up to this length, a text is read between two keystrokes. */
 const SHORT_TEXT_CHARS = 300;
@@ -53,7 +55,8 @@ export function useDraftAtPauses(): Draft {
 }
 
 export function useSurroundings(): Surroundings {
-  return { plan: usePlan(), diary: useDiary(), now: useNow(), today: useToday() };
+  const [plan, events, zone, now, today] = [usePlan(), useEventsStore(), useZone(), useNow(), useToday()];
+  return useMemo(() => ({ plan, diary: diaryOf(plan, events, zone), now, today }), [plan, events, zone, now, today]);
 }
 
 /** The last draft that was read, with its reading. */
@@ -76,15 +79,20 @@ function useReading(draft: Draft): { draft: Draft; read: DraftReading } | null {
 
 /** Null until there is some text, and it has been read. With `onlyKeys`, other rows than those and the maybes are left out. */
 export function usePreview(latest: Draft, onlyKeys?: readonly string[]): ShownPreview | null {
-  const surroundings = useSurroundings();
+  // Saving changes the plan a moment before it empties the box, and its rows must not flash as planned already.
+  const surroundings = useDeferredValue(useSurroundings());
   const { draft, read } = useReading(latest) ?? {};
-  const matches =
-    read &&
-    matchReading(read, surroundings).filter(
-      ({ key, standing, question }) => !onlyKeys || onlyKeys.includes(key) || (standing === 'maybe' && !question),
-    );
-  const uncorrected = read && matches && previewOf(EMPTY_DRAFT, read, matches, surroundings);
-  if (!draft || !read || !matches || !uncorrected) return null;
-  const preview = draft.edits.length > 0 ? previewOf(draft, read, matches, surroundings) : uncorrected;
-  return { ...preview, draft, asRead: uncorrected.rows };
+  const asRead = useMemo(() => {
+    if (!read) return null;
+    const isShown = ({ key, standing, question }: Match): boolean =>
+      !onlyKeys || onlyKeys.includes(key) || (standing === 'maybe' && !question);
+    const matches = matchReading(read, surroundings).filter(isShown);
+    return { matches, preview: previewOf(EMPTY_DRAFT, read, matches, surroundings) };
+  }, [read, surroundings, onlyKeys]);
+  return useMemo(() => {
+    if (!draft || !asRead) return null;
+    const { matches, preview } = asRead;
+    const corrected = draft.edits.length > 0 ? previewOf(draft, preview, matches, surroundings) : preview;
+    return { ...corrected, draft, asRead: preview.rows };
+  }, [draft, asRead, surroundings]);
 }

@@ -1,35 +1,50 @@
-import { type ReactNode, useRef } from 'react';
-import type { ScrollView } from 'react-native';
-import { AddBar } from '@/components/capture/add-bar';
-import { CaptureHistory } from '@/components/capture/capture-history';
+import { type ReactNode, Suspense, useState } from 'react';
 import { CapturePage } from '@/components/capture/capture-page';
 import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { useFold } from '@/hooks/use-fold';
 import { usePhoneModel } from '@/hooks/use-phone-model';
-import { useDraftAtPauses, usePreview } from '@/hooks/use-preview';
+import type { ShownPreview } from '@/hooks/use-preview';
+import { RevealContext, useReveal } from '@/hooks/use-reveal';
 import { openTab } from '@/services/navigation';
 import { useFirstOpenStore } from '@/stores/first-open-store';
+import { AddBar, CaptureHistory, CaptureResults, PhotoPanel } from '../later-screens';
 
 export default function CaptureScreen(): ReactNode {
   const isFirstOpen = useFirstOpenStore((state) => state.isFirstOpen);
-  const preview = usePreview(useDraftAtPauses());
+  const [preview, setPreview] = useState<ShownPreview | null>(null);
   const fold = useFold();
-  const scroll = useRef<ScrollView>(null);
-  const toTop = (): void => scroll.current?.scrollTo({ y: 0 });
+  const { scrollRef, contentRef, reveal } = useReveal();
+  const toTop = (): void => scrollRef.current?.scrollTo({ y: 0 });
   const showChecks = (): void => {
     fold.setIsFolded(fold.isLong);
     toTop();
   };
   usePhoneModel();
   return (
-    <Screen scrollRef={scroll} footer={<AddBar preview={preview} onShowChecks={showChecks} />}>
-      <CapturePage preview={preview} fold={fold} isFirstOpen={isFirstOpen} />
-      {isFirstOpen ? (
-        <Button kind="quiet" label="Skip for now" onPress={() => openTab('Today')} />
-      ) : (
-        <CaptureHistory onRestored={toTop} />
-      )}
+    <Screen
+      scrollRef={scrollRef}
+      footer={
+        <Suspense fallback={<Button label="Add to plan" disabled />}>
+          <AddBar preview={preview} onShowChecks={showChecks} />
+        </Suspense>
+      }
+    >
+      <RevealContext value={reveal}>
+        <Column ref={contentRef} gap="pageGap">
+          <CapturePage fold={fold} isFirstOpen={isFirstOpen} above={<PhotoPanel />}>
+            <CaptureResults onPreview={setPreview} />
+          </CapturePage>
+          {isFirstOpen ? (
+            <Button kind="quiet" label="Skip for now" onPress={() => openTab('Today')} />
+          ) : (
+            <Suspense>
+              <CaptureHistory onRestored={toTop} />
+            </Suspense>
+          )}
+        </Column>
+      </RevealContext>
     </Screen>
   );
 }

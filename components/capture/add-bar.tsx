@@ -3,7 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import type { Preview } from '@/core/capture/preview';
 import { needsCheck } from '@/core/capture/review/sections';
-import { describeTally, mainActionOf } from '@/core/capture/review/tally';
+import { deedOf, describeTally, mainActionOf } from '@/core/capture/review/tally';
 import { openTab } from '@/services/navigation';
 import { addCapture, type Sequels } from '@/stores/capture/add-capture';
 import { emptyDraft } from '@/stores/capture/draft-store';
@@ -28,10 +28,7 @@ export function AddBar({ preview, onShowChecks }: Props): ReactNode {
   const action = mainActionOf(preview);
   const tally = (
     <Text variant="small" aria-live="polite">
-      {describeTally(
-        rows.map(({ effect }) => (effect.kind === 'ask' ? 'update' : effect.kind)),
-        'coming',
-      )}
+      {describeTally(rows.map(deedOf), 'coming')}
     </Text>
   );
   const showChecks = (): void => {

@@ -1,9 +1,11 @@
-import { memo, type ReactNode, use } from 'react';
+import { memo, type ReactNode, use, useEffect, useRef } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { SIZE, SPACE } from '@/constants/theme';
 import type { PreviewRow } from '@/core/capture/preview';
 import { describeRow } from '@/core/capture/review/describe-row';
+import { isSameValue } from '@/core/model/changed-fields';
 import { useWording, useZone } from '@/hooks/use-clock';
+import { RevealContext } from '@/hooks/use-reveal';
 import { themedStyles, useTextGrowth } from '@/hooks/use-theme';
 import { openRow, type RowPart, showRows, useReviewStore } from '@/stores/capture/review-store';
 import { FitBadge } from '../item/fit-badge';
@@ -35,6 +37,11 @@ function RowLineContent({ row, isFirst, saysFits }: Props): ReactNode {
   const { scope } = use(RowsOwnerContext);
   const edit = useRowEditor(row);
   const openPart = useReviewStore(({ open }) => (open?.scope === scope && open.key === row.key ? open.part : null));
+  const reveal = use(RevealContext);
+  const view = useRef<View>(null);
+  useEffect(() => {
+    if (openPart && view.current) reveal?.(view.current);
+  }, [openPart, reveal]);
   const { effect, isIncluded, fit } = row;
   const { verb, title, day, time, details } = describeRow(row, useWording(), useZone());
   const name = [verb, title].filter(Boolean).join(' ');
@@ -49,7 +56,7 @@ function RowLineContent({ row, isFirst, saysFits }: Props): ReactNode {
   const hasOwnTime = effect.kind === 'add' || effect.kind === 'update';
 
   return (
-    <View role="group" aria-label={name} style={[!isFirst && styles.ruled, openPart && styles.open]}>
+    <View ref={view} role="group" aria-label={name} style={[!isFirst && styles.ruled, openPart && styles.open]}>
       <View style={styles.line}>
         {effect.kind === 'absent' || (effect.kind === 'known' && effect.where === 'removed') ? (
           <View style={styles.noTick}>
@@ -96,9 +103,11 @@ function RowLineContent({ row, isFirst, saysFits }: Props): ReactNode {
             <Text variant="label" color={isIncluded && hasOwnTime ? 'tint' : 'muted'}>
               {day}
             </Text>
-            <Text variant="small" color="muted">
-              {time}
-            </Text>
+            {time !== '' && (
+              <Text variant="small" color="muted">
+                {time}
+              </Text>
+            )}
           </Tappable>
         </View>
       </View>
@@ -114,19 +123,26 @@ function RowLineContent({ row, isFirst, saysFits }: Props): ReactNode {
   );
 }
 
-const shownOf = ({ row: { match, ...row }, ...rest }: Props): string => JSON.stringify([row, match.choices, rest]);
+function isUnchanged(before: Props, after: Props): boolean {
+  const parts = ['item', 'effect', 'isIncluded', 'fit', 'targetId', 'match'] as const;
+  return (
+    before.isFirst === after.isFirst &&
+    before.saysFits === after.saysFits &&
+    parts.every((part) => isSameValue(before.row[part], after.row[part]))
+  );
+}
 
 /** Each keystroke or correction makes every row anew, and nearly all come out the same. */
-export const RowLine = memo(RowLineContent, (before, after) => shownOf(before) === shownOf(after));
+export const RowLine = memo(RowLineContent, isUnchanged);
 
 const useStyles = themedStyles(({ colors }) => ({
   ruled: { borderTopWidth: SIZE.line, borderTopColor: colors.rule },
   open: { backgroundColor: colors.field },
-  line: { flexDirection: 'row', alignItems: 'flex-start', paddingVertical: SPACE.xs },
+  line: { flexDirection: 'row', alignItems: 'flex-start', paddingVertical: SPACE.hair },
   noTick: { width: SIZE.target, height: SIZE.target, alignItems: 'center', justifyContent: 'center' },
   columns: { flexDirection: 'row', alignItems: 'flex-start' },
-  part: { paddingRight: SPACE.sm, paddingVertical: SPACE.hair },
-  when: { alignItems: 'flex-end', paddingRight: SPACE.md },
+  part: { rowGap: SPACE.hair, paddingRight: SPACE.sm, paddingVertical: SPACE.hair },
+  when: { rowGap: 0, alignItems: 'flex-end', paddingRight: SPACE.md },
   whenBelow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -135,5 +151,5 @@ const useStyles = themedStyles(({ colors }) => ({
     columnGap: SPACE.sm,
   },
   upright: { fontStyle: 'normal' },
-  tray: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
+  tray: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
 }));

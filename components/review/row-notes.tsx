@@ -15,6 +15,7 @@ import { describeSlots } from '@/core/timeline/wording';
 import { useNow, useWording, useZone } from '@/hooks/use-clock';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import { Button } from '../ui/button';
+import { Chip } from '../ui/chip';
 import { Icon } from '../ui/icon';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/text';
@@ -35,7 +36,7 @@ function Note({ tone, words, children }: { tone: keyof typeof ICONS; words: stri
           {words}
         </Text>
       </View>
-      <View style={styles.answers}>{children}</View>
+      {children}
     </View>
   );
 }
@@ -65,6 +66,7 @@ function DoubtNote({ row, doubt }: { row: PreviewRow; doubt: Doubt }): ReactNode
 }
 
 function ClashNote({ row, fit, placing }: { row: PreviewRow; fit: Fit; placing: Placeable }): ReactNode {
+  const styles = useStyles();
   const wording = useWording();
   const edit = useRowEditor(row);
   const { diary } = useWholePreview();
@@ -72,37 +74,42 @@ function ClashNote({ row, fit, placing }: { row: PreviewRow; fit: Fit; placing: 
   const free = slots.length > 0 ? `. ${describeSlots(slots, placing, wording, diary)}` : '';
   return (
     <Note tone="danger" words={describeFit(fit) + free}>
-      {slots.map(({ start }) => {
-        const slot = slotOf({ date: placing.date, start }, diary.zone);
-        return (
-          <Button
-            key={start}
-            kind="quiet"
-            label={wording.time(start)}
-            aria-label={`Move to ${wording.date(slot.date)}, ${wording.time(start)}`}
-            onPress={() => edit({ patch: retiming(row.item, slot) })}
-          />
-        );
-      })}
+      <View style={styles.answers}>
+        {slots.map(({ start }) => {
+          const slot = slotOf({ date: placing.date, start }, diary.zone);
+          return (
+            <Button
+              key={start}
+              kind="quiet"
+              label={wording.time(start)}
+              aria-label={`Move to ${wording.date(slot.date)}, ${wording.time(start)}`}
+              onPress={() => edit({ patch: retiming(row.item, slot) })}
+            />
+          );
+        })}
+      </View>
     </Note>
   );
 }
 
 function ChoiceNote({ row }: { row: PreviewRow }): ReactNode {
+  const styles = useStyles();
   const [wording, zone] = [useWording(), useZone()];
   const edit = useRowEditor(row);
   const { choices } = row.match;
   const asking = choices.length > 1 ? 'Which one is meant?' : 'Is this one meant?';
   return (
-    <Note tone="warning" words={row.effect.kind === 'ask' ? asking : 'Added as new. Or does it change one of yours?'}>
-      {choices.map((item) => (
-        <Button
-          key={item.id}
-          kind="quiet"
-          label={describeTarget(item, wording, zone)}
-          onPress={() => edit({ targetId: item.id })}
-        />
-      ))}
+    <Note tone="warning" words={row.effect.kind === 'ask' ? asking : 'New, unless it is this one of yours:'}>
+      <View style={styles.choices}>
+        {choices.map((item) => (
+          <Chip
+            key={item.id}
+            label={describeTarget(item, wording, zone)}
+            onPress={() => edit({ targetId: item.id })}
+            style={styles.choice}
+          />
+        ))}
+      </View>
     </Note>
   );
 }
@@ -120,7 +127,7 @@ export function RowNotes({ row }: { row: PreviewRow }): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ textScale }) => ({
+const useStyles = themedStyles(({ colors, textScale }) => ({
   note: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -134,8 +141,10 @@ const useStyles = themedStyles(({ textScale }) => ({
     gap: SPACE.sm,
     flexGrow: 1,
     flexBasis: MIN_WORDS_WIDTH * textScale,
-    paddingVertical: SPACE.xs,
+    paddingVertical: SPACE.xs + SPACE.hair,
     paddingLeft: (SIZE.target - SIZE.smallIcon) / 2,
   },
+  choices: { width: '100%', alignItems: 'flex-start', gap: SPACE.xs, paddingLeft: SPACE.md, paddingBottom: SPACE.sm },
+  choice: { backgroundColor: colors.page },
   answers: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', maxWidth: '100%' },
 }));

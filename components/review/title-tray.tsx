@@ -47,7 +47,7 @@ function WordPicker({ source, picked, onPick }: PickerProps): ReactNode {
                 onPress={tap}
                 style={[styles.word, index === run.length - 1 && styles.lastOfRun, isPicked && styles.picked]}
               >
-                <Text color={isPicked ? 'onTint' : touchesAny(source, word) ? 'text' : 'muted'}>
+                <Text variant="small" color={isPicked ? 'onTint' : touchesAny(source, word) ? 'text' : 'muted'}>
                   {text.slice(word.start, word.end)}
                 </Text>
               </Tappable>
@@ -108,16 +108,16 @@ export function TitleTray({ row }: { row: PreviewRow }): ReactNode {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  words: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    padding: SPACE.xs,
+  words: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
+  word: {
+    alignItems: 'center',
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.sm,
     borderWidth: SIZE.line,
     borderColor: colors.border,
     borderRadius: RADIUS.control,
     backgroundColor: colors.page,
   },
-  word: { alignItems: 'center', maxWidth: '100%', paddingHorizontal: SPACE.xs },
-  lastOfRun: { marginRight: SPACE.md },
-  picked: { backgroundColor: colors.tint },
+  lastOfRun: { marginRight: SPACE.lg },
+  picked: { borderColor: colors.tint, backgroundColor: colors.tint },
 }));

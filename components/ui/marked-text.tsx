@@ -14,7 +14,7 @@ export interface Mark extends TextSpan {
 interface Props {
   text: string;
   marks: readonly Mark[];
-  /** Spaces the lines for a thumb. */
+  /** For a text that is there to be tapped: its lines are spaced for a thumb, and its links stand out. */
   isRoomy?: boolean;
 }
 
@@ -39,7 +39,7 @@ export function MarkedText({ text, marks, isRoomy }: Props): ReactNode {
             key={cut}
             {...(onPress && { role: 'link', color: 'tint', 'aria-label': label })}
             onPress={onPress && ((event) => admitTap(event?.nativeEvent) && onPress())}
-            style={[onPress ? styles.link : styles.highlight, spacing]}
+            style={[onPress ? styles.link : styles.highlight, spacing, isRoomy && onPress && styles.inviting]}
           >
             {words}
           </Text>
@@ -50,7 +50,8 @@ export function MarkedText({ text, marks, isRoomy }: Props): ReactNode {
 }
 
 const useStyles = themedStyles(({ colors, textScale }) => ({
-  roomy: { lineHeight: TYPE.body.lineHeight * textScale + SPACE.sm },
+  roomy: { lineHeight: TYPE.body.lineHeight * textScale + SPACE.sm, fontWeight: '400' },
+  inviting: { backgroundColor: colors.tintWash, fontWeight: '600' },
   link: { textDecorationLine: 'underline' },
   highlight: { backgroundColor: colors.highlight, fontWeight: '600' },
 }));

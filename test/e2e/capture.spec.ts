@@ -85,6 +85,22 @@ test('the newest capture can be undone after a restart', async ({ page }) => {
   await expect(screen(page).getByText('Fits')).toHaveCount(2);
 });
 
+test('a long paste folds away, six rows show, and the main button stays above a keyboard', async ({ page }) => {
+  const text = Array.from({ length: 23 }, (_, n) => `${n + 1} February 4pm: Class ${n + 1} assembly`).join('\n');
+  await openApp(page, { stored: {} });
+  await openTab(page, 'Capture');
+  await captureBox(page).fill(`${text}\nBook fair next Friday at 2pm`);
+  const rows = screen(page).getByRole('checkbox');
+  await expect(rows.first()).toHaveAccessibleName('Include Book fair');
+  await expect(rows.nth(5)).toBeInViewport({ ratio: 1 });
+  await expect(captureBox(page)).not.toBeFocused();
+
+  await captureBox(page).click();
+  await page.setViewportSize({ width: 390, height: 480 });
+  await expect(button(page, 'Fold the text away')).toBeVisible();
+  await expect(button(page, 'Add to plan')).toBeInViewport({ ratio: 1 });
+});
+
 test('Undo follows the user across tabs for 30 seconds', async ({ page }) => {
   await openApp(page);
   await capture(page, 'Buy milk');
@@ -98,7 +114,9 @@ test('a double tap adds once, and its second half does not reach Undo', async ({
   await openApp(page, { stored: {} });
   await openTab(page, 'Capture');
   await captureBox(page).fill('Buy milk');
-  await button(page, 'Add to plan').dblclick({ position: { x: 330, y: 22 }, delay: 40 });
+  await expect(group(page, 'Buy milk')).toBeVisible();
+  const { width } = await button(page, 'Add to plan').boundingBox();
+  await button(page, 'Add to plan').dblclick({ position: { x: width - 36, y: 22 }, delay: 40 });
   await expect(justAdded(page)).toHaveCount(1);
 });
 

@@ -48,6 +48,18 @@ test('a shared text arrives once, and is a proposal until it is added', async ({
   await expect(group(page, 'Shared text').getByRole('group', { name: 'Proposal: Team sync' })).toBeVisible();
 });
 
+test('a share link still arrives when three dismissed shares are cleared away first', async ({ page }) => {
+  await openApp(page, { stored: {} });
+  for (const title of ['Quiz', 'Concert', 'Dinner', 'Dentist']) {
+    await page.goto(shareLink(`${title} Friday 6pm`));
+    await expect(group(page, `Proposal: ${title}`)).toBeVisible();
+    for (let left = title === 'Dinner' ? 3 : 0; left > 0; left--) {
+      await button(proposals(page).first(), 'Dismiss').click();
+      await expect(proposals(page)).toHaveCount(left - 1);
+    }
+  }
+});
+
 test('a PDF waits while offline, then becomes proposals with no sign-in', async ({ page }) => {
   await openInbox(page);
   const everyServer = ({ port }) => port !== new URL(page.url()).port && port !== '';

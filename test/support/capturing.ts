@@ -93,9 +93,11 @@ export class Capturing {
   async rows() {
     return (await this.preview()).rows.map((row) => {
       const { verb, title, day, time, details } = describeRow(row, WORDING, ZONE);
-      const words = [[verb, title].filter(Boolean).join(' '), ...(verb ? [] : [`${day} ${time}`]), ...details].join(
-        ', ',
-      );
+      const words = [
+        [verb, title].filter(Boolean).join(' '),
+        ...(verb ? [] : [`${day} ${time}`.trim()]),
+        ...details,
+      ].join(', ');
       return row.isIncluded ? words : `(${words})`;
     });
   }
@@ -129,14 +131,18 @@ export class Capturing {
     return this.plan.itemsOn(day, ZONE).find((item) => item.title === title);
   }
 
-  /** Each item of the next weeks as "01-12 15:00 Dentist". */
-  listing(days = 35) {
-    return daysFrom(TODAY, days).flatMap((day) =>
-      this.plan.itemsOn(day, ZONE).map((item) => {
-        const prep = this.plan.prepsOf(item.id).map(({ text }) => `+${text}`);
-        const parts = [day.slice(5), slotOf(item, ZONE).start, item.title, item.status === 'done' && '✓', ...prep];
-        return parts.filter(Boolean).join(' ');
-      }),
-    );
+  listing(days) {
+    return listingOf(this.plan, days);
   }
+}
+
+/** Each item of the next weeks as "01-12 15:00 Dentist". */
+export function listingOf(plan, days = 35) {
+  return daysFrom(TODAY, days).flatMap((day) =>
+    plan.itemsOn(day, ZONE).map((item) => {
+      const prep = plan.prepsOf(item.id).map(({ text }) => `+${text}`);
+      const parts = [day.slice(5), slotOf(item, ZONE).start, item.title, item.status === 'done' && '✓', ...prep];
+      return parts.filter(Boolean).join(' ');
+    }),
+  );
 }

@@ -33,7 +33,7 @@ describe('a move', () => {
 
   test('finds its item by the old time, under any name, and keeps its length', async () => {
     const box = withPlan(planned('Dentist', '01-12 16:20', { durationMin: 30 }), planned('Dentist', '02-02 16:20'));
-    expect(await box.type(TEXT, SAID).rows()).toEqual(['Move Dentist, Tue 12 Jan 16:20 → Thu 14 Jan 15:50']);
+    expect(await box.type(TEXT, SAID).rows()).toEqual(['Move Dentist, Tue 12 Jan 16:20 → Thu 15:50']);
     expect(mainActionOf(await box.preview())).toBe('Update plan');
     await box.accept();
     expect(box.listing()).toEqual(['01-14 15:50 Dentist', '02-02 16:20 Dentist']);
@@ -118,7 +118,7 @@ describe('a cancellation', () => {
 
   test('of something that is not planned adds and removes nothing', async () => {
     const box = withPlan(planned('Piano', '01-20 16:00')).type('Karate is off', cancelled('Karate', '01-13'));
-    expect(await box.rows()).toEqual(['(Karate, Wed 13 Jan No time, Cancelled, but not found in your plan)']);
+    expect(await box.rows()).toEqual(['(Karate, Wed 13 Jan, Cancelled, but not found in your plan)']);
   });
 });
 

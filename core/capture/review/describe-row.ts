@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import { resolveTiming } from '../../model/item';
 import type { ReadItem } from '../../model/reading';
 import type { Item } from '../../model/records';
@@ -5,6 +6,7 @@ import { countOf } from '../../model/text';
 import { periodOf } from '../../schedule/period';
 import { describeRule } from '../../series/describe-rule';
 import type { Reach } from '../../series/edit-item';
+import { type Day, dayToDate, mondayOf } from '../../time/day';
 import { describeMinutes, type TimeWording } from '../../time/wording';
 import type { Zone } from '../../time/zone';
 import type { Removal, Update } from '../matching/effects';
@@ -35,13 +37,15 @@ export function describeTarget(item: Item, wording: TimeWording, zone: Zone): st
   return `${item.title}, ${describeSlot(slotOf(item, zone), wording)}`;
 }
 
-/** "Tue 12 Jan 16:20 → Thu 14 Jan 15:50", or "From Tue 2 Feb at 17:30". */
+/** "Tue 12 Jan 16:20 → Thu 15:50", or "From Tue 2 Feb at 17:30". */
 export function describeMove(was: Slot, now: Slot, reach: Reach, wording: TimeWording): string {
   if (reach === 'following')
     return `From ${wording.date(now.date)}${now.start ? ` at ${wording.clock(now.start)}` : ''}`;
   const side = (slot: Slot): string =>
     was.date !== now.date ? describeSlot(slot, wording) : slot.start ? wording.clock(slot.start) : 'No time';
-  return `${side(was)} → ${side(now)}`;
+  const isSameWeek = was.date !== now.date && mondayOf(was.date) === mondayOf(now.date);
+  const briefly = { ...wording, date: (day: Day) => format(dayToDate(day), 'EEE') };
+  return `${side(was)} → ${isSameWeek ? describeSlot(now, briefly) : side(now)}`;
 }
 
 function describeTime(item: ReadItem, wording: TimeWording, zone: Zone): string {
@@ -95,11 +99,12 @@ function describeRemoval({ target, reach, others }: Removal, wording: TimeWordin
 }
 
 export function describeRow({ item, effect, match }: PreviewRow, wording: TimeWording, zone: Zone): RowWords {
+  const isUnplaced = effect.kind === 'ask' || effect.kind === 'absent';
   const words = (verb: string | null, details: (string | false)[]): RowWords => ({
     verb,
     title: item.title,
     day: wording.date(item.date),
-    time: describeTime(item, wording, zone),
+    time: isUnplaced && !item.start ? '' : describeTime(item, wording, zone),
     details: details.filter((detail) => detail !== false),
   });
   const readOnly = match.readOnly !== null && `“${match.readOnly}” is in a linked calendar: change it there`;

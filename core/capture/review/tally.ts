@@ -1,10 +1,14 @@
 import { countOf } from '../../model/text';
-import type { Preview } from '../preview';
+import type { Preview, PreviewRow } from '../preview';
 
 const TENSES = {
   coming: { add: '# new', update: '# to change', remove: '# to remove' },
   done: { add: 'added #', update: 'changed #', remove: 'removed #' },
 };
+
+export function deedOf({ effect, match }: PreviewRow): string {
+  return effect.kind !== 'ask' ? effect.kind : match.change?.kind === 'cancelled' ? 'remove' : 'update';
+}
 
 /** "2 new, 1 to remove", or "Added 2 items, removed 1". */
 export function describeTally(deeds: readonly string[], tense: keyof typeof TENSES): string {

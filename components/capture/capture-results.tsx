@@ -1,0 +1,29 @@
+import { type ReactNode, useLayoutEffect } from 'react';
+import { isCalendarText } from '@/core/ics/calendar-text';
+import { type ShownPreview, useDraftAtPauses, usePreview } from '@/hooks/use-preview';
+import { bookSlot } from '@/stores/capture/add-capture';
+import { CloudChoice } from '../cloud/cloud-choice';
+import { QuestionCard } from '../review/question-card';
+import { Review } from '../review/review';
+import { SEQUELS } from './add-bar';
+
+/** Reads the box and shows what is in it. The rest of the screen follows through `onPreview`. */
+export function CaptureResults({ onPreview }: { onPreview: (preview: ShownPreview | null) => void }): ReactNode {
+  const preview = usePreview(useDraftAtPauses());
+  useLayoutEffect(() => onPreview(preview), [preview, onPreview]);
+  if (!preview) return null;
+  return (
+    <>
+      {preview.questions.map((row) => (
+        <QuestionCard
+          key={row.key}
+          row={row}
+          diary={preview.diary}
+          onBook={(start) => bookSlot(preview, row, start, SEQUELS)}
+        />
+      ))}
+      <Review preview={preview} />
+      {!preview.refusal && !isCalendarText(preview.draft.text) && <CloudChoice />}
+    </>
+  );
+}
