@@ -12,11 +12,17 @@ import { navigationRef, openWaitingScreens } from '@/services/navigation';
 import { useLaunchStore } from '@/stores/features';
 import { launch } from '@/stores/launch';
 import { dismissPassingNotices } from '@/stores/notice-store';
+import { catchUp } from '@/stores/sync/sync';
 import { loadTheRest } from './later-screens';
 import { LINKING } from './linking';
 import { StackNavigator } from './stack-navigator';
 
 void SplashScreen.preventAutoHideAsync();
+
+function afterChangeOfScreen(): void {
+  dismissPassingNotices();
+  catchUp();
+}
 
 export function Root(): ReactNode {
   const stage = useLaunchStore((state) => state.stage);
@@ -56,7 +62,7 @@ export function Root(): ReactNode {
               ref={navigationRef}
               linking={LINKING}
               onReady={openWaitingScreens}
-              onStateChange={dismissPassingNotices}
+              onStateChange={afterChangeOfScreen}
               theme={{ ...base, colors: navigationColors }}
               documentTitle={{ enabled: false }}
             >

@@ -96,7 +96,9 @@ function meetMyDeletion(
   const deleted = stampOf(deletion);
   const isUnsent = deleted.version > base.heldAt;
   const isLatest = all.every((pair) => unseenByMe(pair).every(([, stamp]) => isMineLater(deleted, stamp, pair)));
-  if (isUnsent && isLatest && !isVoid) return all.flatMap((pair) => bury(pair, deletion));
+  // 1.0 cleared out old captures by itself, whether or not an item still needed its message.
+  const wasClearedOut = collection === 'captures' && base.mayBeStripped;
+  if (isUnsent && isLatest && !isVoid && !wasClearedOut) return all.flatMap((pair) => bury(pair, deletion));
   const wasBeaten = base.own.includes(REST) && editsOf(theirs).overruled.includes(labelOf(REST, deleted));
   const fields = deleted.madeAt > 0 && (isUnsent || wasBeaten) ? [REST] : [];
   const spared = all.flatMap((pair) => spare(pair, deletion, deleted));

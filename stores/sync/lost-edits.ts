@@ -31,11 +31,11 @@ async function putBack(lost: LostEdit): Promise<void> {
 async function review(edits: readonly LostEdit[]): Promise<void> {
   const lines = edits.slice(0, MAX_LINES).map((lost) => describe(lost).text);
   const answer = await ask({
-    title: `${countOf(edits.length, 'change')} of yours gave way`,
+    title: `Another device replaced ${edits.length} of your changes`,
     lines: edits.length > MAX_LINES ? [...lines, `and ${edits.length - MAX_LINES} more`] : lines,
-    answers: ['Use all of mine', 'Leave them as they are', 'One at a time'],
+    answers: ['Use all of mine', 'Dismiss all', 'One at a time'],
   });
-  if (answer === 'Leave them as they are') await forget(edits);
+  if (answer === 'Dismiss all') await forget(edits);
   if (answer !== 'Use all of mine') return;
   const made: LostEdit[] = [];
   for (const lost of [...edits].reverse()) if (await save((plan) => changesFor(lost, plan))) made.push(lost);
@@ -64,7 +64,8 @@ export async function offerLostEdits(): Promise<void> {
   showNotice({
     id: NOTICE.others,
     tone: 'info',
-    text: `${countOf(open.length - 1, 'more change')} of yours gave way.`,
+    text: `Another device replaced ${countOf(open.length - 1, 'more change')} of yours.`,
     action: { label: 'Review all', run: () => review(open) },
+    onClose: () => forget(open.slice(1)),
   });
 }

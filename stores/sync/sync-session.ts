@@ -1,7 +1,7 @@
 import { chunksOf } from '@/core/model/collections';
 import type { Entry } from '@/core/model/entry';
 import { Outbox } from '@/core/sync/outbox';
-import { type LocalPlan, RemoteFailure } from '@/core/sync/ports';
+import { type LocalPlan, type Remote, RemoteFailure } from '@/core/sync/ports';
 import { rewindIfMissing } from '@/core/sync/pull';
 import { syncRound } from '@/core/sync/round';
 import type { SyncStatus, SyncTrouble } from '@/core/sync/status';
@@ -19,6 +19,8 @@ import { offerLostEdits } from './lost-edits';
 import { currentSyncStatus, useSyncStore } from './sync-store';
 
 const EDIT_DELAY_MS = 500;
+/** How long an edit waits behind a read that gets no answer. */
+const EDIT_PATIENCE_MS = 3000;
 /** An open app reads this often, and before an edit if its last read is older than `beforeEdit`. */
 const READ_MS = { idle: 55_000, beforeEdit: 15_000 };
 const FIRST_RETRY_MS = 5000;
@@ -32,6 +34,7 @@ const plan: LocalPlan = { find: findEntry, all: allEntries, merge: mergeEntries 
 export class SyncSession {
   private readonly outbox = new Outbox(plan);
   private readonly stopper = new AbortController();
+  private reading = new AbortController();
   private readonly ledger: StoredLedger;
   private comparison: Promise<void> | undefined;
   private waitingTurn: Promise<void> | undefined;
@@ -64,7 +67,10 @@ export class SyncSession {
     this.outbox.consider(entries);
     if (currentSyncStatus().phase === 'synced') this.show({ phase: 'syncing' });
     clearTimeout(this.editTimer);
-    this.editTimer = setTimeout(() => this.takeTurn(), EDIT_DELAY_MS);
+    this.editTimer = setTimeout(() => {
+      void this.takeTurn();
+      this.editTimer = setTimeout(() => this.makeWayForEdits(), EDIT_PATIENCE_MS);
+    }, EDIT_DELAY_MS);
   }
 
   /** It makes no request, and waits for none. */
@@ -76,12 +82,21 @@ export class SyncSession {
 
   stop(): void {
     this.stopper.abort();
+    this.reading.abort();
     clearTimeout(this.editTimer);
     clearTimeout(this.followUpTimer);
   }
 
   private show(status: SyncStatus): void {
     if (!this.stopper.signal.aborted) useSyncStore.setState({ status });
+  }
+
+  /** The next turn reads on from where this one is cut short. */
+  private makeWayForEdits(): void {
+    const { outbox, ledger } = this;
+    if (!this.waitingTurn || outbox.unsent(ledger).every(({ record }) => outbox.refusedAt.has(record))) return;
+    this.reading.abort();
+    this.reading = new AbortController();
   }
 
   private isStale(): boolean {
@@ -118,7 +133,11 @@ export class SyncSession {
       this.readAt = Date.now();
       this.followUpIn(READ_MS.idle);
     }
-    const remote = accountRemote(uid, this.stopper.signal);
+    const remote: Remote = {
+      pull: (collection, after) => accountRemote(uid, this.reading.signal).pull(collection, after),
+      fetch: (collection, ids) => accountRemote(uid, this.stopper.signal).fetch(collection, ids),
+      push: (writes) => accountRemote(uid, this.stopper.signal).push(writes),
+    };
     await syncRound({ remote, plan, ledger, outbox, keepLost: keepLostEdits, now: Date.now }, { reads });
     if (outbox.unsent(ledger).some(({ record }) => outbox.refusedAt.has(record))) throw new RemoteFailure('refused');
     this.failures = 0;

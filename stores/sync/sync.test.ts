@@ -104,6 +104,19 @@ test.each([
   expect(titlesOf(servers.ada.documents)).toEqual(['Dentist']);
 });
 
+test('an edit waits only seconds behind a read that gets no answer', async () => {
+  await signInAs('ada');
+  jest.spyOn(servers.ada, 'pull').mockImplementation(() => {
+    const [, signal] = accountRemote.mock.lastCall;
+    return new Promise((_, reject) => signal.addEventListener('abort', () => reject(new RemoteFailure('unreachable'))));
+  });
+  void syncNow();
+  await pass(1);
+  await add('Dentist');
+  await pass(3);
+  expect(titlesOf(servers.ada.documents)).toEqual(['Dentist']);
+});
+
 test('a refused change stays pending while later ones go', async () => {
   servers.ada.refuses = ({ record }) => record.title === 'Dentist';
   await signInAs('ada');

@@ -295,7 +295,7 @@ test('of several lost edits, each can be closed for good, or all taken back at o
   await world.settle();
   expect(told(phone)).toEqual([
     expect.stringMatching(/^“Dentist” was changed .* your time \(Fri.* 15/),
-    '2 more changes of yours gave way.',
+    'Another device replaced 2 more changes of yours.',
   ]);
   await phone.act((app) => app.dismissNotice(phone.offer.id));
   await phone.restart();

@@ -139,6 +139,13 @@ test('a move that its stale copy would undo is not lost unseen', async () => {
   expect(oldTablet.item(party)).toMatchObject({ ...details, title: 'Zoë’s party', start: party.start + 3_600_000 });
 });
 
+test('its user’s deletion goes up, but not its clearing out of old messages', async () => {
+  await upgrade({ [party.id]: { deletedAt: NOW + 1 }, [capture.id]: { deletedAt: NOW + 2 } });
+  await world.settle();
+  for (const { plan } of world.devices)
+    expect([plan.find('items', party.id), plan.find('captures', capture.id)?.rawText]).toEqual([undefined, 'Party']);
+});
+
 describe('settings from 1.0', () => {
   const chosen = { ...DEFAULT_SETTINGS, wakeStart: '05:30', cloudConsent: true };
   const writeAs10 = (fields) =>
