@@ -1,9 +1,16 @@
+const { readdirSync } = require('node:fs');
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
 // Each layer may import only those after it.
 const LAYERS = ['app', 'components', 'hooks', 'stores', 'services', 'core'];
 const SHIPPED = [...LAYERS, 'constants', 'modules', 'widgets', 'functions/src', 'index.ts'];
+const READER = ['results', 'choices', 'candidates', 'page', 'slots', 'dates', 'words', 'learned', 'text'].map(
+  (stage) => `core/reading/${stage}`,
+);
+const OUTSIDE_THE_READER = [...SHIPPED, ...readdirSync(`${__dirname}/core`).map((name) => `core/${name}`)].filter(
+  (path) => path !== 'core' && path !== 'core/reading',
+);
 const TESTS = ['**/*.test.ts', '**/*.test.tsx', 'test/**'];
 
 const zones = [
@@ -11,6 +18,8 @@ const zones = [
   { target: LAYERS, from: 'modules' },
   { target: 'functions/src', from: LAYERS.slice(0, -1) },
   { target: SHIPPED, from: ['dev', 'test'] },
+  { target: OUTSIDE_THE_READER, from: 'core/reading', except: ['./read-text.ts'] },
+  ...READER.slice(1).map((stage, index) => ({ target: stage, from: READER.slice(0, index + 1) })),
 ];
 
 module.exports = defineConfig([

@@ -1,8 +1,9 @@
 import { createInterface } from 'node:readline';
 import * as z from 'zod/mini';
-import type { Reading, ReadingContext, ReadItem } from '../core/model/reading';
+import type { Reading, ReadingContext } from '../core/model/reading';
 import { toInstant } from '../core/time/zone';
 import { listReading } from './listed-items';
+import { casePlanSchema, planAfter } from './plan-case';
 
 const caseSchema = z.object({
   id: z.union([z.string(), z.number()]),
@@ -11,12 +12,13 @@ const caseSchema = z.object({
   now: z.string(),
   tz: z.string(),
   locale: z.string(),
+  plan: z.optional(casePlanSchema),
 });
 
 /** What a case gives to read: `text`, or the path of a photo in `file`. */
 export type CaseInput = Pick<z.infer<typeof caseSchema>, 'text' | 'file'>;
 
-export type CaseReader = (input: CaseInput, context: ReadingContext) => Reading | Promise<Reading | ReadItem[]>;
+export type CaseReader = (input: CaseInput, context: ReadingContext) => Reading | Promise<Reading>;
 
 const wallTimeSchema = z.iso.datetime({ local: true, precision: -1 });
 
@@ -26,13 +28,14 @@ export function contextAt(now: string, zone: string, locale: string): ReadingCon
   return { now: toInstant(now.slice(0, 10), now.slice(11, 16), zone), zone, locale };
 }
 
-/** Answers each JSON case on standard input with one line of `{ id, items, maybes }`. */
+/** Answers each JSON case on standard input with one line of `{ id, items, maybes }`: for a case with a plan, that plan as changed. */
 export async function answerCases(read: CaseReader): Promise<void> {
   for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
     if (!line.trim()) continue;
-    const { id, now, tz, locale, ...input } = caseSchema.parse(JSON.parse(line));
+    const { id, now, tz, locale, plan, ...input } = caseSchema.parse(JSON.parse(line));
     const context = contextAt(now, tz, locale);
-    const got = await read(input, context);
-    console.log(JSON.stringify({ id, ...listReading(Array.isArray(got) ? { items: got, maybes: [] } : got, context) }));
+    const reading = await read(input, context);
+    const answer = plan ? { items: planAfter(plan, input.text ?? '', reading, context), maybes: [] } : reading;
+    console.log(JSON.stringify({ id, ...listReading(answer, context) }));
   }
 }

@@ -5,6 +5,7 @@ import { LIMITS } from '../core/model/limits';
 import { EMPTY_READING, type Reading, type ReadingContext, type ReadItem } from '../core/model/reading';
 import { countOf } from '../core/model/text';
 import { answerCases, contextAt } from './case-protocol';
+import { explain } from './explain';
 import { readPasted } from './read-pasted';
 
 const USAGE = `Reads text on standard input and prints the items in it.
@@ -14,6 +15,7 @@ const USAGE = `Reads text on standard input and prints the items in it.
   --now 2027-01-07T10:00   the time of reading (default: now)
   --zone Europe/London     the reader's time zone (default: this computer's)
   --locale en-GB           decides the order of 3/4 (default: this computer's)
+  --explain                show each candidate's chance, and the clues behind it
   --jsonl                  answer one {id, text, now, tz, locale} case a line`;
 
 const LIMIT_NOUNS = { captureChars: 'character', captureItems: 'item' };
@@ -27,10 +29,20 @@ function read(text: string, context: ReadingContext): Reading {
 
 function describe(item: ReadItem): string[] {
   const time = item.allDay ? 'all day' : (item.start ?? 'no time');
-  const details = [item.durationMin && `${item.durationMin} min`, item.timeWords, item.link].filter(Boolean);
+  const details = [
+    item.kind === 'task' && 'task',
+    item.durationMin && `${item.durationMin} min`,
+    item.span && `to ${item.span.lastDay}`,
+    item.repeat?.rule,
+    item.timeWords,
+    item.owner,
+    item.place,
+    item.link,
+  ].filter(Boolean);
   return [
     `${item.date}  ${time.padEnd(7)}  ${item.title}${details.length > 0 ? `  [${details.join(', ')}]` : ''}`,
     ...item.prep.map((task) => `    prep: ${task}`),
+    ...(item.notes?.split('\n') ?? []).map((note) => `    note: ${note}`),
     ...item.doubts.map(({ reason, other }) =>
       `    doubt: ${reason}${other ? ` Or ${other.date} ${other.start ?? ''}` : ''}`.trimEnd(),
     ),
@@ -39,9 +51,17 @@ function describe(item: ReadItem): string[] {
 
 async function main(): Promise<void> {
   const host = Intl.DateTimeFormat().resolvedOptions();
-  const { jsonl, help, now, zone, locale } = parseArgs({
+  const {
+    jsonl,
+    explain: explains,
+    help,
+    now,
+    zone,
+    locale,
+  } = parseArgs({
     options: {
       jsonl: { type: 'boolean' },
+      explain: { type: 'boolean' },
       help: { type: 'boolean' },
       now: { type: 'string' },
       zone: { type: 'string', default: host.timeZone },
@@ -57,10 +77,15 @@ async function main(): Promise<void> {
   }
 
   const text = await readAll(process.stdin);
-  const { items, leftovers } = read(text, now ? contextAt(now, zone, locale) : { now: Date.now(), zone, locale });
+  const context = now ? contextAt(now, zone, locale) : { now: Date.now(), zone, locale };
+  const { items, maybes, changes, questions, leftovers } = read(text, context);
   const lines = [
     ...items.flatMap(describe),
+    ...changes.map(({ kind, title, was, becomes }) => `${kind}: ${title} ${JSON.stringify({ was, becomes })}`),
+    ...questions.map(({ title, choices }) => `asks: ${title} ${JSON.stringify(choices)}`),
+    ...maybes.map((maybe) => `maybe: ${describe(maybe)[0]}`),
     ...leftovers.map(({ start, end }) => `left over: ${text.slice(start, end).replace(/\s+/g, ' ')}`),
+    ...(explains ? ['', ...explain(text, context)] : []),
   ];
   console.log(lines.join('\n') || 'Nothing to read.');
 }

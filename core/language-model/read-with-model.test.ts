@@ -67,9 +67,9 @@ test.each([
   expect((await read(text, item)).items).toMatchObject([{ ...expected, doubts: [] }]);
 });
 
-test('a repeat gives each occurrence', async () => {
+test('a repeat gives a series', async () => {
   const { items } = await read('Piano every Tue 6pm', { title: 'Piano', day: 'every Tue', time: '6pm' });
-  expect(items.map(({ date }) => date)).toEqual(['2027-01-12', '2027-01-19', '2027-01-26', '2027-02-02']);
+  expect(items).toMatchObject([{ date: '2027-01-12', repeat: { rule: 'FREQ=WEEKLY;BYDAY=TU' } }]);
 });
 
 test('the same words twice are two items, each in its own place', async () => {

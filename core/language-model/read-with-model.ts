@@ -1,13 +1,18 @@
 import { LIMITS } from '../model/limits';
 import type { PlacedLine } from '../model/page';
-import { type Reading, type ReadingContext, readingSchema, type ReadItem, type TextSpan } from '../model/reading';
-import { oneLine, shorten } from '../model/text';
-import { asTitle } from '../reading/naming/title';
-import { readPage } from '../reading/read-text';
+import {
+  newReadItem,
+  type Reading,
+  type ReadingContext,
+  readingSchema,
+  type ReadItem,
+  type TextSpan,
+} from '../model/reading';
+import { capitalised, oneLine, shorten } from '../model/text';
+import { contextAt, readDateWords, readPage } from '../reading/read-text';
 import { crossCheck } from './cross-check';
 import { type ModelItem, modelOutputSchema, type ModelPrompt, promptFor } from './prompt';
 import { Quotes } from './quotes';
-import { contextAt, timingsOf } from './timing';
 
 /** With the prompt and the reply, more than this overflows a small model's 4,096 tokens. */
 export const MODEL_TEXT_CHARS = 5000;
@@ -57,9 +62,9 @@ function resolve(item: ModelItem, place: TextSpan, quotes: Quotes, context: Read
   const dateWords = quotes.wordsNear(place, [item.day, item.time, item.length]);
   if (dateWords === null || ![item.title, ...prep].every((phrase) => quotes.usesOnlyItsWords(phrase))) return null;
   const named = {
-    title: asTitle(oneLine(item.title)),
-    prep: prep.map((words) => shorten(asTitle(oneLine(words)), LIMITS.prepChars)),
+    title: shorten(capitalised(oneLine(item.title)), LIMITS.titleChars),
+    prep: prep.map((words) => shorten(capitalised(oneLine(words)), LIMITS.prepChars)),
     source: [place],
   };
-  return timingsOf(dateWords, named.title, context)?.map((timing) => ({ ...timing, ...named })) ?? null;
+  return readDateWords(dateWords, named.title, context)?.map((timing) => newReadItem({ ...timing, ...named })) ?? null;
 }

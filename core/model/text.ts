@@ -13,3 +13,11 @@ export function countOf(count: number, noun: string): string {
 export function oneLine(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
+
+/** A pattern for a web address in running text. */
+export const LINK = String.raw`\b(?:https?://|www\.)[^\s<>"]*[^\s<>".,;:!?)\]]`;
+
+/** With a capital first letter, unless its word has its own capitals, like "iPhone". */
+export function capitalised(text: string): string {
+  return /^[a-z][A-Z]|^(?:https?:|www\.)/.test(text) ? text : text.charAt(0).toUpperCase() + text.slice(1);
+}

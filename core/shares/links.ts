@@ -1,8 +1,7 @@
 import { LIMITS } from '../model/limits';
-import { LINK } from '../reading/mentions/look-alikes';
-import { pattern } from '../reading/patterns';
+import { LINK } from '../model/text';
 
-const FULL_LINK = pattern`(?=http)${LINK}`;
+const FULL_LINK = new RegExp(`(?=http)${LINK}`, 'i');
 
 function parseUrl(address: string): URL | null {
   try {

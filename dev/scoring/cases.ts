@@ -46,6 +46,9 @@ export function corpusCases(): LabelledCase[] {
   return files.sort().flatMap((name) => casesIn(join(CORPUS, name)));
 }
 
-export function isHeldOut({ id, kind }: LabelledCase): boolean {
-  return id.endsWith('0') && kind !== 'fault' && kind !== 'report';
+/** A case that tests insist on. */
+export const mustBeRight = ({ kind }: LabelledCase): boolean => ['fault', 'report', 'example'].includes(kind);
+
+export function isHeldOut(labelled: LabelledCase): boolean {
+  return labelled.id.endsWith('0') && !mustBeRight(labelled);
 }

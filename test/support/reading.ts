@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { readText } from '@/core/reading/read-text';
+import { describeRule } from '@/core/series/describe-rule';
 import { dayToDate } from '@/core/time/day';
 import { contextAt } from '@/dev/case-protocol';
 
@@ -20,9 +21,11 @@ export function itemsIn(text, options?) {
   return readingOf(text, options).items.map((item) => {
     const when = [
       slotInWords(item),
+      item.span && `to ${slotInWords({ date: item.span.lastDay })}`,
       item.allDay && 'all day',
       item.durationMin && `${item.durationMin} min`,
       item.timeWords,
+      item.repeat && describeRule(item.repeat.rule, item.date, { date: (date) => slotInWords({ date }) }),
     ];
     return `${item.title}: ${when.filter(Boolean).join(', ')}${item.prep.length > 0 ? ` (${item.prep.join('; ')})` : ''}`;
   });

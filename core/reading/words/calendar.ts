@@ -1,4 +1,4 @@
-import { anyOf, glossary } from '../patterns';
+import { anyOf, glossary } from '../text/patterns';
 
 /** 1 for Monday to 7 for Sunday, with common short forms and slips of the thumb. */
 export const WEEKDAYS = glossary({

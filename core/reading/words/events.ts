@@ -1,4 +1,4 @@
-import { anyOf, pattern, wordSet, wordsOf } from '../patterns';
+import { anyOf, wordSet, wordsOf } from '../text/patterns';
 
 /** Nouns for an occasion, too general to tell one from another. */
 export const GENERAL_EVENTS = wordSet`
@@ -89,20 +89,3 @@ export const DAYTIME_WORD = anyOf`
   school, nursery, daycare, dentist, doctors?, dr, gp, vet, clinic, hospital, appointment, appt, meeting, mtg,
   stand-?up, sync, review, interview, work, office, coffee, mot, service, delivery, plumber, exam, test, parkrun,
   church, drop, assembly, bank, haircut, physio`;
-
-export const CLOSURE = anyOf`
-  no (school|classes|nursery|daycare|after-?care|preschool|kinder), closed, closure, shut, inset, half[ -]term,
-  days? off, off (work|school), (pupil|student)[ -]free, curriculum day,
-  (teacher|staff) (training|development|work|planning|in-?service) ?day, snow day, pd day,
-  (spring|winter|fall|autumn|summer|easter|christmas|thanksgiving|mid-?term|term|diwali) (break|recess), annual leave,
-  on leave, pto, ooo, out of (the )?office`;
-
-export const WHOLE_DAY_OCCASION = anyOf`birthday, b'?-?day, anniversary, holidays?, vacation`;
-
-/** Alone these are outings; after another word they are places: "Oak Clinic". */
-export const NAMED_VENUE = pattern`(?<=[a-z] )${anyOf`clinic, surgery, church, pub, gym, cinema, theat(re|er)`}\b`;
-
-/** Steps within an occasion, whose times do not make them things of their own. */
-export const STEP_OF_OCCASION = anyOf`
-  boarding, eating, warm[ -]?ups?, first (game|match|pitch|race), tee (time|off), doors, gates?, closes?(?= §),
-  last entry, carriages, (the )?(bus|buses|coach) (leaves?|departs?|returns?), arrival( time)?, call time, speeches`;

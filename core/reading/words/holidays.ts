@@ -1,4 +1,4 @@
-import { glossary } from '../patterns';
+import { glossary, pattern } from '../text/patterns';
 
 export type HolidayDate =
   | { month: number; day: number }
@@ -12,6 +12,11 @@ export type Holiday = HolidayDate & { elsewhere?: Record<string, HolidayDate> };
 const MOTHERING_SUNDAY = { daysAfterEaster: -21 };
 const SOUTHERN_FATHERS_DAY = { month: 9, weekday: 7, nth: 1 };
 const THANKSGIVING = { month: 11, weekday: 4, nth: 4 };
+
+/** Every holiday's name holds one of these. */
+export const HOLIDAY_HINT = pattern`
+  \sday\b|new year|valentine|shrove|pancake|mardi|ash wed|mothering|palm |maundy|good fri|easter\b|holy sat|pentecost|whit\b
+  |fool|cinco|juneteenth|jayanti|hallowe|bonfire|fawkes|thanksg|black fri|cyber|(?:christ|x)mas|\bnye\b|hogmanay`;
 
 export const HOLIDAYS = glossary<Holiday>({
   "new year'?s? day, new year'?s": { month: 1, day: 1 },

@@ -1,8 +1,8 @@
-import { anyOf } from '../patterns';
+import { anyOf } from '../text/patterns';
 
 /** A number after one of these labels something: "Room 12", "Years 3-6". */
 export const NUMBER_LABEL = anyOf`
-  rooms?, rm, suite, ste, apt, apartment, flat, units?, floors?, levels?, building, bldg, block, gate, terminal,
+  rooms?, rm, suite, ste, apt, apartment, flat, units?, floors?, levels?, layers?, building, bldg, block, gate, terminal,
   platform, seats?, row, bay, ward, court, pitch, field, lane, studio, screen, route, highway, junction, exit, zone,
   years?, yrs?, grades?, std, term, stage, phase, sprint, season, episode, series, chapters?, ch, pages?, pp?, pg,
   sections?, questions?, problems, exercises, paper, part, step, module, volume, vol, version, ver, ios, windows,

@@ -1,4 +1,4 @@
-import { anyOf, piece } from '../patterns';
+import { anyOf, piece } from '../text/patterns';
 
 const CARDINALS = `one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen
   seventeen eighteen nineteen`.split(/\s+/);

@@ -1,5 +1,5 @@
 import type { Zone } from '../../time/zone';
-import { glossary } from '../patterns';
+import { glossary } from '../text/patterns';
 
 const spelledOut = (region: string): string => `${region}( standard| daylight| summer)? time`;
 const american = (region: string): string =>
@@ -15,12 +15,15 @@ export const ZONE_NAMES = glossary<Zone[]>({
   [`ak[sd]t, ${spelledOut('alaska')}`]: ['America/Anchorage'],
   [`hst, ${spelledOut('hawaii')}`]: ['Pacific/Honolulu'],
   [`a[sd]t, ${spelledOut('atlantic')}`]: ['America/Halifax', 'Asia/Riyadh'],
-  brt: ['America/Sao_Paulo'],
-  [`bst, ${spelledOut('(uk|london|british)')}`]: ['Europe/London'],
+  'brt, (sao paulo|brazil) time': ['America/Sao_Paulo'],
+  [`bst, uk, ${spelledOut('(uk|london|british)')}`]: ['Europe/London'],
   '(irish|dublin) time': ['Europe/Dublin'],
   [`ces?t, ${spelledOut('(central european?|paris|berlin|amsterdam|madrid|german)')}`]: ['Europe/Paris'],
   [`ees?t, ${spelledOut('eastern european')}`]: ['Europe/Athens'],
   'msk, moscow time': ['Europe/Moscow'],
+  wat: ['Africa/Lagos'],
+  'east africa time, nairobi time': ['Africa/Nairobi'],
+  'pht, manila time': ['Asia/Manila'],
   sast: ['Africa/Johannesburg'],
   'gst, (dubai|uae) time': ['Asia/Dubai'],
   pkt: ['Asia/Karachi'],
@@ -33,6 +36,8 @@ export const ZONE_NAMES = glossary<Zone[]>({
   'ac[sd]t, adelaide time': ['Australia/Adelaide', 'Australia/Darwin'],
   'aes?t': ['Australia/Sydney', 'Australia/Brisbane'],
   'brisbane time': ['Australia/Brisbane'],
-  [`aedt, ${spelledOut('(sydney|melbourne|australian eastern)')}`]: ['Australia/Sydney'],
+  [`aedt, canberra.\\smelbourne.\\ssydney, ${spelledOut('(sydney|melbourne|australian eastern)')}`]: [
+    'Australia/Sydney',
+  ],
   [`nz[sd]?t, ${spelledOut('(nz|new zealand|auckland)')}`]: ['Pacific/Auckland'],
 });

@@ -1,0 +1,33 @@
+import { corpusCases, isHeldOut } from '@/dev/scoring/cases';
+import { figuresOf } from '@/dev/scoring/judge';
+import { readAndJudge } from '@/dev/scoring/read-case';
+
+const cases = corpusCases();
+
+test('texts that were held out of training read no worse than they did', () => {
+  const figures = figuresOf(cases.filter(isHeldOut).map(readAndJudge));
+  const floors = {
+    'no edit needed': 0.5,
+    precision: 0.78,
+    recall: 0.76,
+    tappable: 0.87,
+    place: 0.72,
+    link: 0.85,
+    task: 0.93,
+  };
+  expect(Object.entries(floors).filter(([name, floor]) => !(figures[name] >= floor))).toEqual([]);
+  expect(figures['silently wrong']).toBeLessThan(0.07);
+  expect(figures['items marked']).toBeLessThan(0.3);
+});
+
+test.each(cases.filter(({ kind }) => kind === 'fault' || kind === 'report'))('$id needs no edit', (labelled) => {
+  const { read, required, needsNoEdit } = readAndJudge(labelled);
+  expect(read.filter((got) => !got.isWanted)).toEqual([]);
+  expect(required.filter((want) => !want.got)).toEqual([]);
+  expect(needsNoEdit).toBe(true);
+});
+
+test('nearly every short example needs no edit', () => {
+  const examples = cases.filter(({ kind }) => kind === 'example');
+  expect(figuresOf(examples.map(readAndJudge))['no edit needed']).toBeGreaterThan(0.94);
+});

@@ -1,0 +1,145 @@
+// A ticket or confirmation spreads one thing over several dates. Here the first takes in the others.
+import { clockToMinutes } from '../../time/clock';
+import { daysBetween } from '../../time/day';
+import { stated } from '../dates/phrases';
+import { hasClock, hasDay, type When } from '../dates/when';
+import { timingOf } from '../slots/timing';
+import { pattern } from '../text/patterns';
+import { type Anchor, type Survey, textOf } from './anchors';
+
+const STAY = pattern`\b(?:check[ -]?out|nights?|hotel|room|guests?|accommodation)\b`;
+const TRAVEL = pattern`\b(?:flights?|trains?|rail\w*|coach|\w*bus|ferry|sailing|journey|airlines?)\b`;
+const TICKET = pattern`\b(?:depart\w*|dep|outbound|outward|passengers?|seats?|itinerary|boarding|booking|confirmation|e-ticket)\b`;
+const OUTING = pattern`\b(?:parents?|pupils|students|doors|venue|agenda|table for)\b`;
+const NAMES_TWO_AIRPORTS = /\b[A-Z]{3}\b.{0,20}(?: to |-|>).{0,20}\b[A-Z]{3}\b/;
+const ARRIVING = pattern`\b(?:check[ -]?in|arriv\w+|arr)\b`;
+const LEAVING = pattern`\b(?:check[ -]?out|depart\w*|dep|leav\w+)\b`;
+const NOT_A_STOP = pattern`\b(?:check[ -]?in|board\w* (?!point)|boarding$|gate|clos\w+|opens?|bag|booked|issued|sent|hours|by|before|until|was|cancel\w*)`;
+const MAX_STAY_DAYS = 60;
+const MAX_DATES_APART = 3;
+const MAX_CHANGE_MIN = 240;
+const MAX_BOOKING_DATES = 60;
+
+/** The words that say what a date is: those before it, or the short line above. */
+function captionOf({ sentence, at, datesBefore }: Anchor, { blocks, dates }: Survey): string {
+  const previous = dates[datesBefore - 1];
+  const own = textOf(sentence, {
+    from: Math.max(at - 6, previous?.sentence === sentence ? previous.at + 1 : 0),
+    to: at,
+  });
+  const above = blocks[sentence.block.index - 1];
+  return /[a-z]{3}/.test(own) || (above?.shape !== 'name' && above?.shape !== 'label')
+    ? own
+    : `${above.sentences[0]?.wording.text} ${own}`.trim();
+}
+
+export function takeIn(anchor: Anchor, others: Anchor[], whens: When[], role: Anchor['role']): void {
+  const [when = {}] = whens;
+  Object.assign(anchor, {
+    when,
+    whens,
+    role,
+    own: timingOf(when, anchor.setting),
+    takenIn: others.filter((other) => other !== anchor),
+  });
+  for (const other of anchor.takenIn) other.role = 'taken in';
+}
+
+function joinStays(survey: Survey): void {
+  const [arriving, leaving] = [ARRIVING, LEAVING].map((words) =>
+    survey.dates.filter((date) => words.test(captionOf(date, survey))),
+  ) as [Anchor[], Anchor[]];
+  for (const first of arriving) {
+    const last = leaving.find(({ when, index }) => index > first.index && when.day);
+    if (
+      !last ||
+      first.role ||
+      !first.when.day ||
+      first.when.lastDay ||
+      last.datesBefore - first.datesBefore > MAX_DATES_APART
+    )
+      continue;
+    const nights = daysBetween(first.own.date, last.own.date);
+    const endsAJourney =
+      leaving.some(({ index, when }) => index < first.index && hasClock(when)) &&
+      !/check/i.test(captionOf(last, survey));
+    if (nights < 1 || nights > MAX_STAY_DAYS || endsAJourney) continue;
+    const clockOf = (day: Anchor, alike: Anchor[]): Anchor | undefined =>
+      [
+        day,
+        ...survey.dates
+          .slice(day.datesBefore + 1, day.datesBefore + 2)
+          .filter(({ sentence }) => sentence.index <= day.sentence.index + 1 && sentence.block.shape !== 'field'),
+        ...alike,
+      ].find((date) => hasClock(date.when) && (date === day || !hasDay(date.when)));
+    const [arrival, departure] = [clockOf(first, arriving), clockOf(last, leaving)];
+    const when = stated({
+      day: first.when.day,
+      lastDay: last.when.day,
+      start: arrival?.when.start,
+      end: departure?.when.end ?? departure?.when.start,
+      unbroken: true,
+      allDay: true,
+    });
+    const again = survey.dates.filter(({ own }) => own.date === first.own.date && own.span?.lastDay === last.own.date);
+    takeIn(first, [...new Set([last, ...again, arrival ?? last, departure ?? last])], [when], 'stay');
+  }
+}
+
+function joinLegs(survey: Survey): void {
+  const stops = survey.dates
+    .filter(
+      (date) =>
+        !date.role &&
+        hasClock(date.when) &&
+        !date.phrase?.isFormer &&
+        !date.when.repeat &&
+        (date.sentence.block.shape !== 'prose' || NAMES_TWO_AIRPORTS.test(date.sentence.wording.text)) &&
+        !NOT_A_STOP.test(captionOf(date, survey)),
+    )
+    .filter(
+      ({ own, when }) =>
+        !hasDay(when) ||
+        own.date > survey.read.day ||
+        (own.date === survey.read.day && (own.start ?? '') > survey.read.clock),
+    );
+  const legs: Anchor[][] = [];
+  for (const stop of stops) {
+    const [leg = [], caption] = [legs.at(-1), captionOf(stop, survey)];
+    const last = leg.at(-1);
+    const isUnderWay = leg.reduce((count, { when }) => count + (when.start && when.end ? 2 : 1), 0) % 2 === 1;
+    const isNear = last && stop.sentence.index - last.sentence.index < 12;
+    const wait = last
+      ? clockToMinutes(stop.own.start ?? '') -
+        clockToMinutes(last.own.start ?? '') -
+        (last.when.end && last.when.start ? (last.own.durationMin ?? 0) : 0)
+      : 0;
+    const isNewDay = survey.dates
+      .slice((last?.datesBefore ?? 0) + 1, stop.datesBefore + 1)
+      .some(({ when }) => hasDay(when));
+    const goesOn = isUnderWay
+      ? !LEAVING.test(caption) || ARRIVING.test(caption)
+      : wait > 0 && wait <= MAX_CHANGE_MIN && !isNewDay;
+    if (isNear && goesOn) leg.push(stop);
+    else legs.push([stop]);
+  }
+  for (const leg of legs) {
+    const [first, last] = [leg[0], leg.at(-1)];
+    if (!first || !last || (first === last && !first.when.end && !LEAVING.test(captionOf(first, survey)))) continue;
+    const end = first === last ? first.when.end : (last.when.end ?? last.when.start);
+    takeIn(first, leg, [stated({ ...first.when, end, lastDay: undefined, unbroken: undefined })], 'journey');
+  }
+}
+
+export function joinBookings(survey: Survey): void {
+  if (survey.dates.length > MAX_BOOKING_DATES || survey.genre === 'chat') return;
+  const lines = survey.sentences.filter(({ block }) => block.shape !== 'prose').map(({ wording }) => wording.text);
+  const text = survey.sentences.map(({ wording }) => wording.text).join('\n');
+  if (STAY.test(text) && LEAVING.test(text)) joinStays(survey);
+  const isTicket =
+    2 * lines.length > survey.sentences.length &&
+    TRAVEL.test(text) &&
+    TICKET.test(lines.join('\n')) &&
+    !OUTING.test(text);
+  if (isTicket || (/\bfl(?:ight|y)/i.test(text) && NAMES_TWO_AIRPORTS.test(text))) joinLegs(survey);
+}

@@ -1,0 +1,61 @@
+import type { Wording } from '../page/outline';
+import type { Range, Token } from '../page/tokens';
+import { wordSet } from '../text/patterns';
+
+const MAX_TOKENS = 18;
+const BEFORE_A_PLACE = new Set([...wordSet`at in @ on to from outside inside near via is : , - ( | • >`, '\t']);
+const ARTICLES = wordSet`the our my a an their your`;
+const WITHIN_A_NAME = wordSet`of & . # / ' the and`;
+const BEFORE_MORE_ADDRESS = wordSet`, in on at ( - )`;
+
+const isNamePart = (token?: Token): boolean =>
+  token !== undefined &&
+  !token.phrase &&
+  ((token.isCapital && token.word.tag !== 'pronoun') || token.word.tag === 'number');
+
+function continues(tokens: Token[], index: number): boolean {
+  const token = tokens[index];
+  if (!token) return false;
+  if (token.word.isOpen)
+    return isNamePart(token) || (!['past', 'verbs', 'adverb'].includes(token.word.tag) && token.word.isTelling);
+  return (
+    isNamePart(token) ||
+    (WITHIN_A_NAME.has(token.word.text) && isNamePart(tokens[index - 1]) && isNamePart(tokens[index + 1]))
+  );
+}
+
+/** Each run of naming words that could be a place. */
+export function placePhrases({ tokens }: Wording): Range[] {
+  return tokens.flatMap((token, start) => {
+    const before = tokens[start - 1];
+    const opens =
+      !before ||
+      before.phrase ||
+      BEFORE_A_PLACE.has(before.word.text) ||
+      (!before.word.isOpen && !ARTICLES.has(before.word.text) && token.isCapital);
+    if (!opens) return [];
+    const from =
+      ARTICLES.has(token.word.text) && !(token.isCapital && tokens[start + 1]?.isCapital) ? start + 1 : start;
+    let to = from;
+    while (to < from + MAX_TOKENS && continues(tokens, to)) to++;
+    return tokens.slice(from, to).some(({ word }) => word.isOpen) ? { from, to } : [];
+  });
+}
+
+/** A place with the address that follows it: "the Old Kiln, 4 Mill Lane, Bath". */
+export function withAddress(tokens: Token[], { from, to }: Range): Range {
+  while (to < from + MAX_TOKENS && BEFORE_MORE_ADDRESS.has(tokens[to]?.word.text ?? '')) {
+    const next = to + (tokens[to + 1]?.word.text === 'the' ? 2 : 1);
+    if (!isNamePart(tokens[next])) break;
+    for (to = next; to < from + MAX_TOKENS && continues(tokens, to);) to++;
+  }
+  const isOpen = tokens.slice(from, to).findLast(({ word }) => '()'.includes(word.text))?.word.text === '(';
+  if (!isOpen) return { from, to };
+  return {
+    from,
+    to:
+      tokens[to]?.word.text === ')'
+        ? to + 1
+        : from + tokens.slice(from, to).findLastIndex(({ word }) => word.text === '('),
+  };
+}

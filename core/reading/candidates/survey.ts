@@ -1,0 +1,121 @@
+import type { ReadingContext } from '../../model/reading';
+import { DAY_MINUTES } from '../../time/clock';
+import { completedBy, merged, stated } from '../dates/phrases';
+import { hasClock, hasDay } from '../dates/when';
+import type { Layout } from '../page/lay-out';
+import { startOf } from '../slots/clock';
+import { pattern } from '../text/patterns';
+import { CALLED_OFF, NOT_STATED } from '../words/changes';
+import { type Anchor, findAnchors, shareAClause, type Survey, textOf } from './anchors';
+import { joinBookings, takeIn } from './bookings';
+
+const SAYS_CALLED_OFF = pattern`\b${CALLED_OFF}\b|^(?:please )?cancel (?:the |my |our )?(?:\S+ ){0,2}(?:meeting|appointment|lesson|class)|^declined:`;
+const GOES_AHEAD = pattern`\b(?:but|instead|now|still|resched\w+|replaced|back|so)\b`;
+const MAX_SHIFTED_DATES = 20;
+const MIN_PROGRAMME_LINES = 3;
+
+/** Runs of dates that each follow on from the one before. */
+function runsOf(dates: Anchor[], follows: (date: Anchor, previous: Anchor) => boolean): Anchor[][] {
+  const runs: Anchor[][] = [];
+  dates.forEach((date, index) => {
+    const previous = dates[index - 1];
+    if (previous && follows(date, previous)) runs.at(-1)?.push(date);
+    else runs.push([date]);
+  });
+  return runs;
+}
+
+/** Bare dates, one under another, are the days of one thing. */
+function joinListedDays({ dates }: Survey): void {
+  const bare = dates.filter(
+    ({ sentence, when, role }) => !role && sentence.block.shape === 'date' && when.day?.form === 'date',
+  );
+  const follows = (date: Anchor, previous: Anchor): boolean =>
+    date.sentence.index === previous.sentence.index + 1 && date.kind === previous.kind;
+  for (const [first, ...others] of runsOf(bare, follows)) {
+    const isList = others.length > 1 || (others.length === 1 && first?.sentence.block.parent);
+    if (first && isList)
+      takeIn(
+        first,
+        others,
+        [first, ...others].flatMap(({ whens }) => whens),
+        'listed days',
+      );
+  }
+}
+
+/** Line after line with a later time is a programme, or the plan of a day. */
+function markProgrammes({ dates }: Survey): void {
+  const timed = dates.filter(
+    ({ when, role, sentence }) => !role && hasClock(when) && !hasDay(when) && sentence.block.shape !== 'prose',
+  );
+  const follows = (date: Anchor, previous: Anchor): boolean =>
+    date.sentence.block.index - previous.sentence.block.index <= 2 && date.dayHeading === previous.dayHeading;
+  for (const run of runsOf(timed, follows).filter(({ length }) => length >= MIN_PROGRAMME_LINES))
+    run.forEach(
+      (date, index) =>
+        (date.role = index === 0 ? 'first time' : index === run.length - 1 ? 'last time' : 'middle time'),
+    );
+}
+
+/** In "Sunday lunch is at 1 next week" the two name one day. */
+function joinWeeks({ dates }: Survey): void {
+  for (const run of runsOf(dates, shareAClause)) {
+    const [week, weekday] = ['week', 'weekday'].map((form) =>
+      run.find(({ when, role }) => !role && when.day?.form === form),
+    );
+    if (!week || !weekday || textOf(week.sentence, { from: week.at, to: week.at + 1 }).endsWith("'s")) continue;
+    takeIn(
+      weekday,
+      [week],
+      weekday.whens.map((when) => ({ ...merged(when, week.when), day: completedBy(when.day, week.when.day) })),
+      undefined,
+    );
+  }
+}
+
+/** "An hour later" moves the time that was last spoken of, which a mail quotes below it. */
+function applyShifts({ sentences, dates }: Survey): void {
+  for (const sentence of dates.length < MAX_SHIFTED_DATES ? sentences : []) {
+    const minutes = sentence.tokens.find(({ phrase }) => phrase?.whens[0].laterByMin)?.phrase?.whens[0].laterByMin;
+    if (!minutes) continue;
+    const timed = dates.filter(({ when }) => when.start);
+    const later = timed.find((date) => date.sentence.index > sentence.index);
+    const moved = later ? later.sentence.block.message.quoted && later : timed.at(-1);
+    if (!moved || moved.sentence === sentence) continue;
+    const start = ((startOf(moved.when, moved.setting.words)?.minutes ?? 0) + minutes + DAY_MINUTES) % DAY_MINUTES;
+    takeIn(
+      moved,
+      [],
+      [
+        stated({
+          ...moved.when,
+          start: { minutes: start, exact: true },
+          end: undefined,
+          lengthMin: moved.own.durationMin ?? undefined,
+        }),
+      ],
+      undefined,
+    );
+  }
+}
+
+function markCalledOff({ anchors, sentences: [opening] }: Survey): void {
+  const isWhole = /^cancell?ed(?: event| invitation)?(?: with note)?:/i.test(opening?.wording.text ?? '');
+  for (const anchor of anchors) {
+    const { sentence, clause, at } = anchor;
+    if (isWhole && anchor.phrase && sentence.block.shape !== 'prose') anchor.role = 'called off';
+    const cue =
+      /cancel|off\b|scrap|postp|through|declined|n[o']t|longer/i.test(sentence.wording.text) &&
+      SAYS_CALLED_OFF.exec(textOf(sentence, clause));
+    if (!cue || NOT_STATED.test(sentence.wording.text) || anchor.role === 'taken in') continue;
+    if (!GOES_AHEAD.test(textOf(sentence, { from: clause.from, to: at }).slice(cue.index))) anchor.role = 'called off';
+  }
+}
+
+/** The second stage: finds everything that could be an item, and what the text's structure says of each. */
+export function survey(layout: Layout, context: ReadingContext): Survey {
+  const found = findAnchors(layout, context);
+  for (const mark of [joinBookings, joinListedDays, joinWeeks, applyShifts, markProgrammes, markCalledOff]) mark(found);
+  return found;
+}

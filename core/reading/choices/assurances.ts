@@ -1,0 +1,64 @@
+import { clockToMinutes } from '../../time/clock';
+import type { Survey } from '../candidates/anchors';
+import { type Block, isListed, openingTokens } from '../page/outline';
+import { countIn } from '../page/tokens';
+import { timingOf } from '../slots/timing';
+import { giverOf, giversTo, type Judged, type Timed } from './candidate';
+
+const GRACE_MIN = 30;
+
+/** Whatever the rankers think, a time that was replaced or called off is no item. A closure is one, though. */
+export function isWithdrawn(timed: Timed): boolean {
+  const { phrase, role, sentence } = timed.anchor;
+  const time = giverOf(timed, 'time');
+  const hasOldTime = time?.phrase?.isFormer && !time.when.day;
+  return (
+    Boolean(phrase?.isFormer || hasOldTime) ||
+    (role === 'called off' && !/\b(?:clos(?:ed|ure)|schools? (?:is |are )?cancel)/i.test(sentence.wording.text))
+  );
+}
+
+/** Nor is what a message tells of after it has ended. */
+export function isOver({ anchor: { setting }, timing, whens }: Timed): boolean {
+  const { date, start, durationMin, span } = whens.length > 1 ? timingOf(whens.at(-1) ?? {}, setting) : timing;
+  const { day, clock } = setting.read;
+  if ((span?.lastDay ?? date) !== day) return (span?.lastDay ?? date) < day;
+  return start !== null && clockToMinutes(start) + (durationMin ?? GRACE_MIN) < clockToMinutes(clock);
+}
+
+function tellsOfThePast({ anchor: { sentence, clause, when } }: Judged): boolean {
+  const pastWords = countIn(sentence.tokens, clause.from, clause.to, ({ word }) =>
+    /^(?:was|were|won|went|thanks|congratulations)$/.test(word.text),
+  );
+  return pastWords > 0 || when.day?.form === 'past';
+}
+
+/** What the user can count on: a typed line gives something, and so does each line of their own list. */
+export function withAssurances(judged: Judged[], { genre }: Survey): Judged[] {
+  const used = new Set<Block | undefined>();
+  const use = (one: Judged): void => {
+    for (const date of [one.anchor, one.titles[0]?.value, ...giversTo(one)]) used.add(date?.sentence.block);
+  };
+  judged.filter(({ isKept }) => isKept).forEach(use);
+  const saysNothingElse = genre === 'typed' && !judged.some(({ anchor }) => anchor.role === 'called off');
+  return [...judged]
+    .sort((left, right) => right.chance - left.chance)
+    .map((one) => {
+      const { block } = one.anchor.sentence;
+      const [verb, object] = openingTokens(block);
+      const isOnOwnList =
+        block.role === 'box' ||
+        (genre === 'typed' &&
+          block.shape === 'name' &&
+          verb?.word.isTaskVerb &&
+          object?.isCapital === false &&
+          !/^(?:bring|pack|take)$/.test(verb.word.text));
+      const isOwed =
+        used.size === 0 && saysNothingElse
+          ? !tellsOfThePast(one)
+          : isOnOwnList && !used.has(block) && !isListed(block.parent);
+      if (one.isKept || !isOwed || isWithdrawn(one)) return one;
+      use(one);
+      return { ...one, isKept: true, repeats: undefined };
+    });
+}

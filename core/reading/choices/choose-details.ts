@@ -1,0 +1,250 @@
+import { weekdayOf } from '../../time/day';
+import type { Survey } from '../candidates/anchors';
+import { placePhrases } from '../candidates/place-phrases';
+import type { PrepList } from '../candidates/prep-lists';
+import { type Clues, type Option, roughly } from '../learned/clues';
+import type { Model } from '../learned/model';
+import type { Sentence } from '../page/outline';
+import { countIn, isDate } from '../page/tokens';
+import { HALF_DAY, startOf } from '../slots/clock';
+import { cached } from '../text/memo';
+import { type Candidate, giverOf, type Phrase, titleTokens } from './candidate';
+import { settingFor } from './choose-joins';
+import { relationTo, sentencesAbout } from './choose-title';
+import { addWords, neighbourClues, sharedWords, standingOf } from './surroundings';
+
+type Named = Omit<Candidate, 'alone'>;
+
+const LINK_REACH = 30;
+const addOwnWords = neighbourClues('own');
+
+/** What a thing is, by its title and the words around its date: a task or an event, a whole day or not. */
+export function weighNature(ranker: 'task' | 'allDay', named: Named, model: Model): Clues {
+  const { anchor, timing } = named;
+  const words = titleTokens(named);
+  const clues = model.clues(ranker).add('kind', anchor.kind, anchor.when.day?.form);
+  clues
+    .add('timed', timing.start !== null, timing.durationMin !== null, timing.timeWords !== null)
+    .add('runs', timing.span !== null, timing.repeat !== null);
+  clues
+    .add('first', words[0]?.word.id)
+    .add('first sense', words[0]?.word.sense, words[1]?.form)
+    .add('last', words.at(-1)?.word.stem);
+  clues.add(
+    'order',
+    words[0]?.word.isTaskVerb,
+    words.some(({ word }) => word.isEvent),
+    timing.start !== null,
+  );
+  words.slice(0, 12).forEach(({ word }, index) =>
+    clues
+      .add('title', word.stem)
+      .add('sense', word.sense)
+      .add('pair', word.stem, words[index + 1]?.word.stem),
+  );
+  addWords(clues, 'word', anchor.sentence.tokens, anchor.at - 12, anchor.at + 12);
+  addOwnWords(clues, anchor);
+  return clues;
+}
+
+/** Whether an hour from 6 to 9 is the evening's. Times that do say am or pm teach this too. */
+export function weighEvening(named: Named, { dates, sentences }: Survey, model: Model): Clues | undefined {
+  const {
+    anchor,
+    timing,
+    whens: [when],
+  } = named;
+  const hour = Math.floor((when?.start?.minutes ?? 0) / 60) % 12;
+  if (hour < 6 || hour > 9) return undefined;
+  const clock = giverOf(named, 'time') ?? anchor;
+  const clues = model
+    .clues('evening')
+    .add('hour', hour)
+    .add('weekday', weekdayOf(timing.date))
+    .add('hours', roughly(Math.floor((timing.durationMin ?? 0) / 60)));
+  addWords(clues, 'title', titleTokens(named));
+  addWords(clues, 'word', clock.sentence.tokens, clock.at - 10, clock.at + 10);
+  const near = sentences
+    .slice(Math.max(0, clock.sentence.index - 2), clock.sentence.index + 3)
+    .map(({ wording }) => wording.text)
+    .join(' ');
+  clues.add('says', /evening|night/i.test(near), /morning|breakfast/i.test(near));
+  clues.add(
+    'by rule',
+    (startOf({ start: { minutes: hour * 60, exact: false } }, settingFor(named).words, clock.setting.after)?.minutes ??
+      0) > HALF_DAY,
+    hour === 6,
+  );
+  const others = dates
+    .slice(Math.max(0, clock.datesBefore - 3), clock.datesBefore + 4)
+    .filter((date) => date !== clock && date.when.start?.exact);
+  for (const { when: other, index } of others)
+    clues.add('other time', Math.floor((other.start?.minutes ?? 0) / 180), index > clock.index);
+  return clues;
+}
+
+function addLack(clues: Clues, named: Named, { genre }: Survey): Clues {
+  const words = titleTokens(named);
+  const { kind, sentence, at } = named.anchor;
+  clues
+    .add('none', kind, named.timing.start !== null)
+    .add('none in', genre, sentence.block.shape)
+    .add('none after', sentence.tokens[at - 1]?.form);
+  return clues.add(
+    'none for',
+    words[0]?.word.isTaskVerb,
+    words.some(({ word }) => word.isEvent),
+  );
+}
+
+/** Returns a function that lists where a thing could be; null stands for nowhere. */
+export function placeFinder(survey: Survey, model: Model): (named: Named) => Option<Phrase | null>[] {
+  const placesIn = cached((sentence: Sentence) => {
+    const { tokens, block } = sentence;
+    const options = placePhrases(sentence.wording).map(({ from, to }) => {
+      const clues = model.clues('place');
+      const lead = tokens[from - 1]?.word.tag === 'determiner' ? from - 2 : from - 1;
+      const last = tokens[to - 1];
+      clues
+        .add('before', tokens[lead]?.word.id, tokens[from]?.form)
+        .add('two before', tokens[lead - 1]?.word.stem, tokens[lead]?.word.id);
+      clues
+        .add('forms before', tokens[lead - 1]?.form, tokens[lead]?.form)
+        .add('after', tokens[to]?.form, tokens[to + 1]?.form);
+      clues
+        .add('last', last?.word.stem)
+        .add('last sense', last?.word.sense, last?.isCapital)
+        .add('length', roughly(to - from));
+      for (const { word } of tokens.slice(from, to)) clues.add('has', word.stem).add('has sense', word.sense);
+      clues
+        .add('line', block.shape, from === 0, to === tokens.length)
+        .add('under', survey.blocks[block.index - 1]?.shape, block.shape, from === 0)
+        .add('standing', standingOf(block));
+      addWords(clues, 'label', block.label, 0, 4, from <= block.label.length + 1 && tokens[to]?.word.text !== ':');
+      return { value: { sentence, from, to }, clues };
+    });
+    return model.shortlist(options, 3 * sentence.wording.clauses.length);
+  });
+
+  return (named) => {
+    const { anchor } = named;
+    const addRelation = relationTo(named, survey);
+    const title = named.titles[0]?.value;
+    const options = sentencesAbout(named, survey).flatMap((sentence) => {
+      const places = placesIn(sentence);
+      if (places.length === 0) return [];
+      const relation = addRelation(model.clues('place'), sentence).add(
+        'gave the time',
+        giverOf(named, 'time')?.sentence === sentence,
+      );
+      return places.map(({ value, clues: worded }) => {
+        const clues = model.clues('place').include(worded).include(relation);
+        if (title?.sentence === sentence)
+          clues.add(
+            'title',
+            value.from >= title.to
+              ? roughly(value.from - title.to)
+              : value.to <= title.from
+                ? 'before'
+                : value.from > title.from
+                  ? 'ends'
+                  : 'is',
+          );
+        if (sentence === anchor.sentence) {
+          const between = countIn(
+            sentence.tokens,
+            Math.min(anchor.at + 1, value.to),
+            Math.max(anchor.at, value.from),
+            isDate,
+          );
+          clues
+            .add('from the date', roughly(value.from - anchor.at))
+            .add('in clause', value.from >= anchor.clause.from && value.to <= anchor.clause.to, between);
+        }
+        return { value, clues };
+      });
+    });
+    return [{ value: null, clues: addLack(model.clues('place'), named, survey) }, ...options];
+  };
+}
+
+/** The addresses near a thing; null stands for none of them. */
+export function linkOptions(named: Named, survey: Survey, model: Model): Option<Phrase | null>[] {
+  const { sentences } = survey;
+  const own = named.anchor.sentence;
+  const links = sentences
+    .slice(Math.max(0, own.index - LINK_REACH), own.index + LINK_REACH)
+    .filter(({ wording }) => wording.hasLink)
+    .flatMap((sentence) =>
+      sentence.tokens.flatMap(({ word }, from) => (word.text === '<link>' ? { sentence, from, to: from + 1 } : [])),
+    );
+  if (links.length === 0) return [];
+  const addRelation = relationTo(named, survey);
+  const firstAfter = links.findIndex(({ sentence }) => sentence.index >= own.index);
+  const options = links.slice(0, LINK_REACH).map((value, index) => {
+    const { sentence, from } = value;
+    const clues = addRelation(model.clues('link'), sentence)
+      .add('nth', roughly(index - firstAfter), Math.min(links.length, 3))
+      .add('standing', standingOf(sentence.block));
+    const address = sentence.wording.text.slice(sentence.tokens[from]?.start, sentence.tokens[from]?.end);
+    for (const part of address
+      .toLowerCase()
+      .match(/[a-z]+/g)
+      ?.slice(1, 8) ?? [])
+      clues.add('address', part);
+    const lead = from > 0 ? sentence.tokens.slice(0, from) : (sentences[sentence.index - 1]?.tokens ?? []);
+    addWords(clues, 'before', lead, lead.length - 8, lead.length);
+    clues.add('names it', Math.min(sharedWords(titleTokens(named), lead), 2));
+    return { value, clues };
+  });
+  return [{ value: null, clues: addLack(model.clues('link'), named, survey) }, ...options];
+}
+
+/** The items that some things to bring could be for; null stands for none of them. `items` are in text order. */
+export function prepOptions<Item extends Named>(
+  list: PrepList,
+  items: Item[],
+  survey: Survey,
+  model: Model,
+): Option<Item | null>[] {
+  const { sentence, at, tasks, listed } = list;
+  const { tokens } = sentence;
+  const cue = tokens[at]?.word.id;
+  const none = model
+    .clues('prep')
+    .add('cue', cue)
+    .add('cue in', cue, survey.genre)
+    .add('things', roughly(tasks.length), listed.length > 0);
+  none
+    .add('before', tokens[at - 1]?.word.id, cue)
+    .add('after', cue, tokens[at + 1]?.form)
+    .add('standing', standingOf(sentence.block))
+    .add('ends', tokens.at(-1)?.form);
+  addWords(none, 'earlier', tokens, at - 6, at);
+  addWords(none, 'later', tokens, at + 1, at + 8);
+  for (const { word } of tokens.slice(at + 1, at + 5)) none.add('sense', word.sense);
+
+  const before = items.filter(
+    ({ anchor }) => anchor.sentence.index < sentence.index || (anchor.sentence === sentence && anchor.at <= at),
+  ).length;
+  const first = Math.max(0, before - 6);
+  const options = items.slice(first, before + 3).map((item, index) => {
+    const words = titleTokens(item);
+    const title = item.titles[0]?.value;
+    const clues = relationTo(item, survey)(model.clues('prep'), sentence)
+      .add('nth', first + index - before)
+      .add('is first', first + index === 0, roughly(items.length));
+    clues
+      .add(
+        'for',
+        words[0]?.word.isTaskVerb,
+        words.some(({ word }) => word.isEvent),
+        item.timing.start !== null,
+      )
+      .add('for kind', item.anchor.kind, item.anchor.sentence.tokens[item.anchor.at - 1]?.form);
+    clues.add('is its title', title?.sentence === sentence && title.to > at && title.from <= at + 2);
+    clues.add('names it', Math.min(sharedWords(words, tokens), 2), sentence === item.anchor.sentence);
+    return { value: item, clues };
+  });
+  return [{ value: null, clues: none }, ...options];
+}

@@ -1,0 +1,187 @@
+import { clockToMinutes } from '../../time/clock';
+import { daysBetween, weekdayOf } from '../../time/day';
+import { type Anchor, shareAClause, type Survey } from '../candidates/anchors';
+import { giversOf, joined, type Part, PARTS } from '../candidates/joins';
+import { hasClock, hasDay } from '../dates/when';
+import { type Clues, type Option, rank, roughly } from '../learned/clues';
+import type { Model } from '../learned/model';
+import { openingTokens } from '../page/outline';
+import { countIn, isTelling } from '../page/tokens';
+import { lengthOf } from '../slots/clock';
+import { timingOf } from '../slots/timing';
+import { giverOf, type Timed } from './candidate';
+import { addReplies } from './replies';
+import { addWords, distance, nearness, neighbourClues, settingOf, sharedWords } from './surroundings';
+
+const addTakersWords = neighbourClues('own');
+const addGiversWords = neighbourClues('giver');
+
+function addWhatLiesBetween(clues: Clues, taker: Anchor, giver: Anchor, { dates }: Survey): void {
+  const isAfter = giver.index > taker.index;
+  const [first, second] = isAfter ? [taker, giver] : [giver, taker];
+  const near = shareAClause(taker, giver) ? 'clause' : nearness(taker.sentence, giver.sentence);
+  clues.add('near', near, isAfter).add('near kinds', near, taker.kind, giver.kind);
+  clues.add('near shapes', near, taker.sentence.block.shape, giver.sentence.block.shape);
+  clues.add('distance', distance(taker.sentence, giver.sentence), giver.kind);
+  clues.add(
+    'distance shapes',
+    distance(taker.sentence, giver.sentence),
+    taker.sentence.block.shape,
+    giver.sentence.block.shape,
+  );
+  const between = dates.slice(first.datesBefore + (first.phrase ? 1 : 0), second.datesBefore).slice(0, 30);
+  const otherDays = between.filter(
+    ({ when, own }) => hasDay(when) && own.date !== taker.own.date && own.date !== giver.own.date,
+  );
+  clues.add('days between', Math.min(otherDays.length, 2), isAfter);
+  clues.add('times between', roughly(between.filter(({ when }) => hasClock(when)).length), isAfter);
+  const { tokens } = taker.sentence;
+  if (taker.sentence !== giver.sentence) {
+    clues.addLevel('shared words', sharedWords(giver.sentence.tokens, tokens), [1, 2, 3]);
+    return;
+  }
+  clues.add('tokens between', roughly(second.at - first.at), isAfter);
+  clues.add('gap', tokens[first.at + 1]?.form, tokens[second.at - 1]?.form, isAfter);
+  for (let at = first.at + 1; at < Math.min(second.at, first.at + 12); at++)
+    clues.add('between', tokens[at]?.form, isAfter);
+}
+
+/** Whether what the giver says suits what is known already. */
+function addFit(clues: Clues, part: Part, timed: Timed, giver: Anchor, { dates }: Survey): void {
+  const { anchor, timing, whens } = timed;
+  const day = !hasDay(giver.when) ? 'none' : giver.own.date === timing.date ? 'same' : 'other';
+  clues.add('day', day, giver.kind, anchor.kind).add('forms', anchor.when.day?.form, giver.when.day?.form, day);
+  clues.add('gave the day', giver === giverOf(timed, 'day'), anchor.kind);
+  clues.add('has', Boolean(giver.when.start), Boolean(giver.when.end), Boolean(giver.when.lastDay));
+  clues.add('is past', hasDay(giver.when) && giver.own.date < anchor.setting.read.day);
+  const nearby = dates.slice(Math.max(0, giver.datesBefore - 12), giver.datesBefore + 13);
+  const ofItsKind = nearby.filter(
+    (other) => other !== giver && (part === 'time' || part === 'end' ? hasClock(other.when) : hasDay(other.when)),
+  );
+  const agrees = (other: Anchor): boolean =>
+    part === 'time' || part === 'end' ? other.own.start === giver.own.start : other.own.date === giver.own.date;
+  clues.add('said again', roughly(ofItsKind.filter(agrees).length), ofItsKind.every(agrees));
+  clues.add('others later', roughly(ofItsKind.filter((other) => other.index > giver.index && !agrees(other)).length));
+
+  if (part === 'day') {
+    clues.add('is its heading', giver === anchor.dayHeading, anchor.sentence.block.role, anchor.kind);
+    if (anchor.when.day?.weekday ?? anchor.when.repeat)
+      clues.add(
+        'weekday',
+        weekdayOf(giver.own.date) === weekdayOf(timing.date),
+        Boolean(giver.when.lastDay),
+        anchor.kind,
+      );
+  } else if (part === 'run') {
+    clues.add('days', roughly(daysBetween(timing.date, giver.own.date)), anchor.kind, giver.kind);
+    clues.add('weekday', weekdayOf(giver.own.date) === weekdayOf(timing.date), anchor.kind, giver.kind);
+  } else if (giver.own.start) {
+    const minutes = clockToMinutes(giver.own.start);
+    const next = ofItsKind.find((other) => other.index > giver.index);
+    const goesOn =
+      next?.own.start &&
+      next.own.start > giver.own.start &&
+      next.sentence.index - giver.sentence.index < 4 &&
+      !hasDay(next.when);
+    clues.add('round', minutes % 5 === 0).add('goes on', Boolean(goesOn), giver.sentence.block.shape);
+    clues.add(
+      'earliest',
+      ofItsKind.every(({ own }) => (own.start ?? '') >= (giver.own.start ?? '')),
+    );
+    clues.add(
+      'latest',
+      ofItsKind.every(({ own }) => (own.start ?? '') <= (giver.own.start ?? '')),
+    );
+    clues.add('zones', whens[0]?.zone !== undefined, giver.when.zone !== undefined);
+  }
+  if (part === 'end') {
+    const length = lengthOf(joined(part, whens, giver, anchor)[0] ?? {}) ?? 0;
+    clues.addLevel('length', length, [16, 31, 61, 121, 300, 540, 700], giver.kind === '<length>');
+    const start = giverOf(timed, 'time') ?? anchor;
+    clues.add(
+      'from the start',
+      roughly(giver.datesBefore - start.datesBefore),
+      nearness(start.sentence, giver.sentence),
+    );
+    clues.add(
+      'like the start',
+      start.sentence.block.shape,
+      giver.sentence.block.shape,
+      Boolean(start.when.end) === Boolean(giver.when.end),
+    );
+    clues
+      .add('both end', Boolean(start.when.end), Boolean(giver.when.end))
+      .add('roles', start.role, giver.role, start.dayHeading === giver.dayHeading);
+  }
+}
+
+/** Nobody, and each date that could give the part. Empty where none could. */
+export function joinOptions(part: Part, timed: Timed, survey: Survey, model: Model): Option<Anchor | null>[] {
+  const {
+    anchor,
+    whens: [when = {}],
+  } = timed;
+  const givers = giversOf(part, anchor, when, survey);
+  if (givers.length === 0) return [];
+  const nobody = model.clues(part, settingOf(survey));
+  nobody.add('nobody', anchor.kind, when.day?.form).add('nobody in', survey.genre, anchor.kind);
+  nobody
+    .add('nobody has', Boolean(when.end), Boolean(when.lastDay), Boolean(when.loose))
+    .add('nobody, day given', Boolean(giverOf(timed, 'day')), anchor.kind);
+  addTakersWords(nobody, (part === 'end' && giverOf(timed, 'time')) || anchor);
+
+  const options = givers.map(({ giver, nth }) => {
+    const clues = model.clues(part, settingOf(survey));
+    const { sentence, clause } = giver;
+    clues.add('nth', nth, anchor.kind).add('nth of', nth, Math.min(givers.length, 4));
+    clues.add(
+      'words before',
+      anchor.sentence.tokens[anchor.at - 1]?.form,
+      sentence.tokens[giver.at - 1]?.form,
+      sentence === anchor.sentence,
+    );
+    clues.add(
+      'giver names',
+      roughly(countIn(sentence.tokens, clause.from, clause.to, isTelling)),
+      sentence === anchor.sentence,
+    );
+    addGiversWords(clues, giver);
+    if (sentence.block.shape === 'date')
+      addWords(clues, 'above giver', openingTokens(survey.blocks[sentence.block.index - 1]), 0, 3);
+    addReplies(clues, giver, survey);
+    addWhatLiesBetween(clues, anchor, giver, survey);
+    addFit(clues, part, timed, giver, survey);
+    return { value: giver, clues };
+  });
+  return [{ value: null, clues: nobody }, ...options];
+}
+
+export function unjoined(anchor: Anchor): Timed {
+  const { phrase, when, whens, own, setting } = anchor;
+  return { anchor, joins: {}, whens, timing: phrase ? own : timingOf(when, setting) };
+}
+
+export function withJoin(timed: Timed, part: Part, ranked: Timed['joins'][Part] & object): Timed {
+  const { anchor } = timed;
+  const giver = ranked[0]?.value;
+  const joins = { ...timed.joins, [part]: ranked };
+  if (!giver) return { ...timed, joins };
+  const whens = joined(part, timed.whens, giver, anchor);
+  return { ...timed, joins, whens, timing: timingOf(whens[0] ?? {}, settingFor({ ...timed, joins })) };
+}
+
+/** Am or pm is settled by the words around the time, wherever that stands. */
+export function settingFor(
+  { anchor, joins, half }: Pick<Timed, 'anchor' | 'joins' | 'half'>,
+  moreWords = '',
+): Anchor['setting'] {
+  const timed = joins.time?.[0]?.value?.setting;
+  return { ...anchor.setting, half, words: `${anchor.setting.words} ${timed?.words ?? ''} ${moreWords}` };
+}
+
+export function chooseJoins(anchor: Anchor, survey: Survey, model: Model): Timed {
+  return PARTS.reduce((timed, part) => {
+    const options = joinOptions(part, timed, survey, model);
+    return options.length > 0 ? withJoin(timed, part, rank(options)) : timed;
+  }, unjoined(anchor));
+}

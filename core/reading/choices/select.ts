@@ -1,0 +1,181 @@
+import { LIMITS } from '../../model/limits';
+import { daysOfRule } from '../../series/rule-days';
+import { clockToMinutes } from '../../time/clock';
+import type { Day } from '../../time/day';
+import { type Anchor, shareAClause, type Survey } from '../candidates/anchors';
+import { PARTS } from '../candidates/joins';
+import { chanceOf, type Clues, roughly } from '../learned/clues';
+import type { Model } from '../learned/model';
+import { isTelling } from '../page/tokens';
+import type { Timing } from '../slots/timing';
+import { isOver, isWithdrawn } from './assurances';
+import { type Candidate, giverOf, type Judged, titleTokens } from './candidate';
+import { nearness, settingOf } from './surroundings';
+
+const KEPT_FROM = 0.45;
+const ANCHORS_COMPARED = 12;
+const SAME_DAY_COMPARED = 8;
+export const CHANCES = [0.03, 0.1, 0.2, 0.35, 0.5, 0.65, 0.8, 0.9, 0.97];
+
+function covers({ date, span, repeat }: Timing, day: Day): boolean {
+  return repeat ? daysOfRule(repeat.rule, date).has(day) : span !== null && date <= day && day <= span.lastDay;
+}
+
+function timeRelation(own: Timing, other: Timing): string {
+  if (own.date !== other.date)
+    return covers(other, own.date) ? 'within its days' : covers(own, other.date) ? 'covers its day' : 'other day';
+  if (own.start === other.start) return own.start ? 'same time' : 'both untimed';
+  if (!own.start || !other.start) return own.start ? 'adds a time' : 'lacks its time';
+  const after = clockToMinutes(own.start) - clockToMinutes(other.start);
+  if (after > 0 && after <= (other.durationMin ?? 0)) return 'during it';
+  return Math.abs(after) <= 60 ? 'near its time' : 'other time';
+}
+
+function titleRelation(own: Candidate, other: Candidate): string {
+  const [mine, theirs] = [own.titles[0]?.value, other.titles[0]?.value];
+  if (mine && mine.sentence === theirs?.sentence && mine.from < theirs.to && theirs.from < mine.to) return 'same words';
+  const [left, right] = [titleTokens(own), titleTokens(other)].map((tokens) =>
+    tokens.filter(({ word }) => word.isOpen),
+  );
+  const shared =
+    left?.filter(({ word }) =>
+      right?.some((token) => (word.tag === 'number' ? token.word.text === word.text : token.word.stem === word.stem)),
+    ) ?? [];
+  if (!shared.some(isTelling)) return 'different';
+  return shared.length === Math.min(left?.length ?? 0, right?.length ?? 0) ? 'same name' : 'overlapping';
+}
+
+const isCopy = (own: Candidate, other: Candidate): boolean =>
+  /^(?:same time|both untimed|lacks its time)$/.test(timeRelation(own.timing, other.timing)) &&
+  titleRelation(own, other) === 'same words';
+
+const partTaken = (taker: Candidate, giver: Anchor): string | undefined =>
+  PARTS.find((part) => giverOf(taker, part) === giver);
+
+/** Returns the kept item that the candidate only says again, if any. */
+function addRivals(clues: Clues, candidate: Candidate, rivals: Judged[]): Judged | undefined {
+  const { anchor } = candidate;
+  const seen = new Set<string>();
+  const addOnce = (name: string, first: string, second: string, third?: string): void => {
+    const key = name + first + second + third;
+    if (!seen.has(key)) clues.add(name, first, second, third);
+    seen.add(key);
+  };
+  let repeated: Judged | undefined;
+  for (const rival of rivals) {
+    const [time, title] = [timeRelation(candidate.timing, rival.timing), titleRelation(candidate, rival)];
+    const isSameClause = shareAClause(anchor, rival.anchor);
+    const near = isSameClause ? 'clause' : nearness(anchor.sentence, rival.anchor.sentence);
+    const [gave, took] = [partTaken(rival, anchor), partTaken(candidate, rival.anchor)];
+    const isParallel =
+      anchor.sentence.block !== rival.anchor.sentence.block &&
+      anchor.sentence.block.shape === rival.anchor.sentence.block.shape;
+    addOnce('rival', time, title);
+    addOnce('rival near', time, title, near);
+    addOnce('rival kinds', time, anchor.kind, rival.anchor.kind);
+    addOnce('rival order', time, title, rival.anchor.index > anchor.index ? 'later' : 'earlier');
+    addOnce('rival line', time, title, isParallel ? anchor.sentence.block.shape : 'unlike');
+    if (anchor.role) addOnce('rival role', time, anchor.role, rival.anchor.role);
+    if (gave) addOnce('gave', gave, title, time);
+    if (took) addOnce('took', took, title, time);
+    const isSameThing = title !== 'different' && time !== 'other day' && time !== 'other time';
+    if (gave ?? (isSameThing || (time === 'same time' && took))) repeated ??= rival;
+  }
+  return repeated;
+}
+
+function addOwnStanding(clues: Clues, candidate: Candidate, around: Candidate[]): void {
+  const { anchor, titles, alone, timing } = candidate;
+  const { block } = anchor.sentence;
+  const [title] = titles;
+  clues
+    .addLevel('alone', chanceOf(alone), CHANCES)
+    .addLevel('alone as', chanceOf(alone), CHANCES, anchor.kind === 'clause');
+  clues
+    .add('role', anchor.role)
+    .add('form', anchor.when.day?.form)
+    .add('kind', anchor.kind, timing.start !== null)
+    .add('line', block.role, block.shape, anchor.kind === 'clause');
+  clues
+    .addLevel('title chance', title?.chance ?? 0, CHANCES)
+    .addLevel('title score', title?.clues.score ?? 0, [2, 4, 6, 8, 10, 12, 14]);
+  clues.add('title from', title && nearness(anchor.sentence, title.value.sentence), anchor.kind);
+  const words = titleTokens(candidate);
+  clues.add(
+    'title names',
+    words.some(({ word }) => word.isEvent),
+    words[0]?.word.isTaskVerb,
+    anchor.kind === 'clause',
+  );
+  for (const part of PARTS)
+    clues.addLevel('join doubt', 1 - (candidate.joins[part]?.[0]?.chance ?? 1), [0.1, 0.3, 0.5], part);
+
+  const alike = around.filter(
+    ({ anchor: { sentence, kind } }) =>
+      sentence.block !== block &&
+      kind === anchor.kind &&
+      sentence.block.role === block.role &&
+      sentence.block.paragraph === block.paragraph,
+  );
+  if (alike.length > 0)
+    clues.addLevel(
+      'lines like it',
+      alike.reduce((sum, other) => sum + chanceOf(other.alone), 0) / alike.length,
+      [0, 0.2, 0.4, 0.6, 0.8],
+      anchor.kind === 'clause',
+    );
+  const echoes = around.filter(
+    (other) =>
+      other !== candidate &&
+      other.anchor.phrase &&
+      other.timing.date === timing.date &&
+      other.timing.start === timing.start,
+  );
+  clues.addLevel(
+    'said again',
+    echoes.reduce((sum, other) => sum + chanceOf(other.alone), 0),
+    [0.1, 0.3, 0.6, 1],
+    anchor.kind === 'clause',
+  );
+}
+
+/** Takes the candidates from the likeliest down, and keeps each that adds something to those kept before it. */
+export function select(candidates: Candidate[], survey: Survey, model: Model): Judged[] {
+  const judged: Judged[] = [];
+  const keptAt: (Judged | undefined)[] = [];
+  const keptOn = new Map<Day, Judged[]>();
+  const firstKept: Judged[] = [];
+  let count = 0;
+  const inOrder = [...candidates.entries()].sort(([, left], [, right]) => right.alone.score - left.alone.score);
+  for (const [index, candidate] of inOrder) {
+    const [from, to] = [Math.max(0, index - ANCHORS_COMPARED), index + ANCHORS_COMPARED];
+    const sameDay = keptOn.get(candidate.timing.date) ?? [];
+    const rivals = new Set([
+      ...sameDay.slice(0, SAME_DAY_COMPARED),
+      ...keptAt.slice(from, to).flatMap((one) => one ?? []),
+      ...firstKept,
+    ]);
+    const beside = model
+      .clues('select', settingOf(survey))
+      .assume(Math.max(-4, Math.min(candidate.alone.score, 4)) / 2);
+    beside.add('kept so far', roughly(count), survey.genre).add('place in order', roughly(judged.length), count === 0);
+    addOwnStanding(beside, candidate, candidates.slice(from, to));
+    const repeats = addRivals(beside, candidate, [...rivals]);
+
+    const chance = chanceOf(beside);
+    const isKept =
+      chance >= KEPT_FROM &&
+      ![...rivals].some((rival) => isCopy(candidate, rival)) &&
+      !isWithdrawn(candidate) &&
+      (survey.genre === 'typed' || !isOver(candidate));
+    const one = { ...candidate, beside, chance, isKept, repeats: isKept ? undefined : repeats };
+    judged.push(one);
+    if (!isKept) continue;
+    keptAt[index] = one;
+    sameDay.push(one);
+    keptOn.set(one.timing.date, sameDay);
+    if (firstKept.length < 3) firstKept.push(one);
+    if (++count > LIMITS.captureItems) break;
+  }
+  return judged;
+}

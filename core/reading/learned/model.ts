@@ -1,0 +1,75 @@
+import { lazily } from '../text/memo';
+import { Clues, type Option } from './clues';
+import PACKED from './weights.json';
+
+/** Each ranker, and the size of its table of weights in bits. */
+export const RANKERS = {
+  day: 18,
+  time: 18,
+  end: 18,
+  run: 17,
+  dated: 19,
+  undated: 19,
+  title: 20,
+  select: 16,
+  misplaced: 14,
+  task: 17,
+  allDay: 16,
+  evening: 16,
+  place: 19,
+  link: 16,
+  prep: 16,
+} as const;
+
+export type Ranker = keyof typeof RANKERS;
+export type Weights = Record<Ranker, Int8Array>;
+
+export interface Model {
+  clues(ranker: Ranker, setting?: string): Clues;
+  /** The options that are worth weighing further. */
+  shortlist<Thing>(options: Option<Thing>[], count: number): Option<Thing>[];
+}
+
+/** Weights that are not 0: the gaps between them in one string, and their values in another. */
+export type Packed = string[];
+
+export const FIRST_CODE = 35;
+/** A character with this value adds to the next. */
+export const CARRY = 91;
+
+function forEachNumber(text: string, take: (value: number) => void): void {
+  let sum = 0;
+  for (let index = 0; index < text.length; index++) {
+    const value = text.charCodeAt(index) - FIRST_CODE;
+    sum += value;
+    if (value === CARRY) continue;
+    take(sum);
+    sum = 0;
+  }
+}
+
+export function unpack(packed: Partial<Record<Ranker, Packed>>): Weights {
+  const tables = (Object.keys(RANKERS) as Ranker[]).map((ranker) => {
+    const [gaps = '', values = ''] = packed[ranker] ?? [];
+    const table = new Int8Array(2 ** RANKERS[ranker]);
+    const weights: number[] = [];
+    let [slot, index] = [-1, 0];
+    forEachNumber(values, (value) => weights.push(value % 2 ? -(value + 1) / 2 : value / 2));
+    forEachNumber(gaps, (gap) => (table[(slot += gap + 1)] = weights[index++] ?? 0));
+    return [ranker, table];
+  });
+  return Object.fromEntries(tables) as Weights;
+}
+
+export function modelOf(weights: Weights): Model {
+  return {
+    clues: (ranker, setting) => new Clues(weights[ranker], setting),
+    shortlist: (options, count) =>
+      options.length <= count
+        ? options
+        : [...options].sort((left, right) => right.clues.score - left.clues.score).slice(0, count),
+  };
+}
+
+/** What `npm run train` wrote. */
+export const trainedWeights = lazily(() => unpack(PACKED));

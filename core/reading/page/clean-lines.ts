@@ -1,0 +1,59 @@
+import { type Excerpt, excerptOf, rewrite, split } from '../text/excerpt';
+import { everyMatch, hasWords, piece } from '../text/patterns';
+
+const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/g;
+const UNUSUAL_CHARACTER = /\x1b\[[\d;]{0,12}m|[\ud800-\udbff][\udc00-\udfff]|\d\ufe0f?\u20e3|&(?:nbsp|amp);|[^\t -~]/g;
+
+const OPENING_STAR = piece`(?<![\w*])\*(?=[^\s*][^*]{0,200}\*)`;
+const CLOSING_STAR = piece`(?<=[^\s*])\*(?![\w*])`;
+const EMPHASIS = everyMatch`</?(?:b|i|u|em|strong)>|\*\*|${OPENING_STAR}|${CLOSING_STAR}|\b_(?=[a-z\d])|(?<=[a-z\d.!])_\b`;
+
+const OPENING_EMOJI = /^(?:[\ud83c-\ud83e][\udc00-\udfff]|[➡⭐✨])/g;
+/** Copying from a web page can drop the space between a date and its neighbour. */
+const GLUED_DATE = /\/20\d\d(?=[A-Z][a-z])|\b[A-Z][a-z]{2,5}day(?=\d)| to(?=\d)/g;
+const NEEDS_CLEANING = new RegExp(`[^\\t -~]|[*_&<~]|${GLUED_DATE.source}`);
+/** A lone "~" means "about", so the marks must hug their words. */
+const STRUCK_OUT =
+  /(?<![\w~/])(~~?)(?=[^\s~])[^~]{0,200}[^\s~(-]\1(?![\w~])|<(s|del|strike)>.{1,200}?<\/\2>|(?:.\u0336){2,}/g;
+
+/** The first that matches gives a character's plain form. */
+const PLAIN_FORMS: [RegExp, string][] = [
+  [/\u20e3|[•◦▪▫‣⁃●○■◆◇►▶▸➢➤\uf0a7\uf0b7]/, '•'],
+  [/[□☐⬜◻❑❏▢◯]|🔲/, '[ ]'],
+  [/[✅✔✓☑☒]/, '✓'],
+  [/📍/, '@ '],
+  [/[\0-\x1f\x7f-\x9f\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe00-\ufe0f\ufeff\ufffc\ufffd]/, ''],
+  [/[‘’‚‛′´ʼ]/, "'"],
+  [/[“”„‟″«»]/, '"'],
+  [/[‐‑‒–−]/, '-'],
+  [/[—―]/, ' - '],
+  [/[→➡⇒➔]/, ' -> '],
+  [/[·⋅∙]/, '•'],
+  [/&amp;/, '&'],
+  [/&nbsp;|[\u2190-\u2bff]|[\ud83c-\ud83e\udb40][\udc00-\udfff]/, ' '],
+];
+
+/** Wide and styled forms of plain letters, digits and spaces fold to those; other scripts stay as written. */
+function plainForm(character: string): string {
+  const listed = PLAIN_FORMS.find(([form]) => form.test(character));
+  if (listed) return listed[1];
+  const folded = character.normalize('NFKC');
+  return /^[ -~]+$/.test(folded) ? folded : character;
+}
+
+function clean(line: Excerpt): Excerpt {
+  // A line that is struck out whole stays, as a ticked one.
+  const standing = rewrite(line, STRUCK_OUT, (words) => (hasWords(line.text.replace(words, '')) ? '' : '~done~'));
+  const plain = rewrite(rewrite(standing, UNUSUAL_CHARACTER, plainForm), EMPHASIS, () => '');
+  return rewrite(plain, GLUED_DATE, (date) => `${date} `);
+}
+
+/** The text's lines with typography, emoji and invisible characters made plain, so no later stage meets them. */
+export function cleanLines(text: string): Excerpt[] {
+  return split(excerptOf(text), LINE_BREAK).map((line, index, lines) => {
+    if (!NEEDS_CLEANING.test(line.text)) return line;
+    const [emoji] = line.text.match(OPENING_EMOJI) ?? [];
+    const isBullet = emoji && [lines[index - 1], lines[index + 1]].some((next) => next?.text.startsWith(emoji));
+    return clean(isBullet ? rewrite(line, OPENING_EMOJI, () => '•') : line);
+  });
+}

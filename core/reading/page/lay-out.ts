@@ -1,0 +1,123 @@
+import type { Page, PlacedLine } from '../../model/page';
+import type { TextSpan } from '../../model/reading';
+import type { MentionFinder } from '../dates/find-mentions';
+import { phrasesOf } from '../dates/phrases';
+import { type Excerpt, rewrite, spanOf, trim } from '../text/excerpt';
+import { hasWords } from '../text/patterns';
+import { clausesOf } from './clauses';
+import { isForeign } from './language';
+import { type Line, markedLines } from './lines';
+import type { Message } from './message';
+import { withMonthsFilledIn } from './month-headings';
+import { type Block, openingTokens, outline, type Sentence, type Wording } from './outline';
+import { inParts, sentencesOf } from './sentences';
+import { withTablesRead } from './tables';
+import { tokensOf } from './tokens';
+import { unwrap } from './unwrap';
+import { joinHardWraps } from './wraps';
+
+/** `typed` is a sentence or a few bare lines, as people write for themselves; `brief` is a short message. */
+export type Genre = 'typed' | 'brief' | 'chat' | 'mail' | 'lines' | 'prose';
+
+export interface Layout {
+  genre: Genre;
+  blocks: Block[];
+  sentences: Sentence[];
+  /** Stamps, headers and ticked lines, which are never read. */
+  asides: TextSpan[];
+}
+
+const WIDE_SPACE = /\s{2,}|\t/g;
+const MAX_TYPED_LINES = 12;
+const MAX_BRIEF_SENTENCES = 5;
+
+export function readWording(text: string, findMentions: MentionFinder): Wording {
+  const mentions = findMentions(text);
+  const tokens = tokensOf(text, mentions.length > 0 && !isForeign(text) ? phrasesOf(mentions, text) : []);
+  return { text, tokens, clauses: clausesOf(tokens), hasLink: tokens.some(({ word }) => word.text === '<link>') };
+}
+
+function linesOf({ subject, lines }: Message, findMentions: MentionFinder): Line[] {
+  const body = withMonthsFilledIn(joinHardWraps(withTablesRead(markedLines(lines), findMentions)));
+  if (!subject || !hasWords(subject.text)) return body;
+  return [{ excerpt: subject, raw: subject, role: 'subject', indent: 0, paragraph: -1 }, ...body];
+}
+
+function piecesOf({ excerpt, role }: Line): Excerpt[] {
+  if (role === 'row') return inParts(excerpt);
+  const spaced = rewrite(excerpt, WIDE_SPACE, () => ' ');
+  return (role === 'subject' ? [spaced] : sentencesOf(spaced)).flatMap(inParts);
+}
+
+function genreOf(blocks: Block[], sentences: Sentence[]): Genre {
+  if (blocks.some(({ message }) => message.medium === 'chat')) return 'chat';
+  if (blocks.some(({ message }) => message.medium === 'mail')) return 'mail';
+  const isBare = (block: Block): boolean =>
+    block.shape !== 'field' &&
+    !block.sentences.some(
+      ({ wording }, index) => /[.,!]$/.test(wording.text) || (index > 0 && wording.text.length < 200),
+    );
+  const orders = blocks.filter((block) => openingTokens(block)[0]?.word.isTaskVerb);
+  const isList = blocks.length <= MAX_TYPED_LINES || 2 * orders.length > blocks.length;
+  const speaksToReader =
+    sentences.length <= MAX_TYPED_LINES &&
+    sentences.some(({ wording }) => /^(?:hi|dear|hello)\b|\byour\b/i.test(wording.text));
+  if (!speaksToReader && (sentences.length === 1 || (isList && blocks.every(isBare)))) return 'typed';
+  if (sentences.length <= MAX_BRIEF_SENTENCES) return 'brief';
+  return 3 * sentences.filter(({ block }) => block.shape === 'prose').length < sentences.length ? 'lines' : 'prose';
+}
+
+/** Gives each block the size of the largest printed line in it. */
+function measure(blocks: Block[], printed: PlacedLine[]): void {
+  const lines = [...printed].sort((left, right) => left.start - right.start);
+  let first = 0;
+  for (const block of [...blocks].sort((left, right) => left.span.start - right.span.start)) {
+    while ((lines[first]?.end ?? Infinity) <= block.span.start) first++;
+    for (let at = first; (lines[at]?.start ?? Infinity) < block.span.end; at++)
+      block.size = Math.max(at === first ? 0 : block.size, lines[at]?.size ?? 1);
+  }
+}
+
+/** The first stage: cuts a text into messages, blocks, sentences and tokens, and finds its dates. */
+export function layOut({ text, lines: printed }: Page, findMentions: MentionFinder): Layout {
+  const blocks: Block[] = [];
+  const sentences: Sentence[] = [];
+  const asides: TextSpan[] = [];
+  for (const message of unwrap(text)) {
+    const firstParagraph = (blocks.at(-1)?.paragraph ?? 0) + 2;
+    const { signature, wrapping } = message;
+    for (const line of wrapping) if (hasWords(line.text)) asides.push(spanOf(trim(line)));
+    for (const line of linesOf(message, findMentions)) {
+      const { role, indent, span = spanOf(line.excerpt) } = line;
+      if (role === 'aside') {
+        asides.push(span);
+        continue;
+      }
+      const block: Block = {
+        index: blocks.length,
+        span,
+        role,
+        shape: 'prose',
+        indent,
+        paragraph: firstParagraph + line.paragraph,
+        size: 1,
+        message,
+        isSignature: signature !== undefined && signature.start <= span.start && span.start < signature.end,
+        sentences: [],
+        label: [],
+        heading: undefined,
+        parent: undefined,
+      };
+      for (const excerpt of piecesOf(line)) {
+        const wording = readWording(excerpt.text, findMentions);
+        const sentence = { index: sentences.length, block, excerpt, wording, tokens: wording.tokens };
+        sentences.push(sentence);
+        block.sentences.push(sentence);
+      }
+      blocks.push(block);
+    }
+  }
+  if (printed.length > 0) measure(blocks, printed);
+  outline(blocks);
+  return { genre: genreOf(blocks, sentences), blocks, sentences, asides };
+}

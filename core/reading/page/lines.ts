@@ -1,0 +1,77 @@
+import type { TextSpan } from '../../model/reading';
+import { type Excerpt, rewrite, slice, trim } from '../text/excerpt';
+import { hasWords, pattern, piece } from '../text/patterns';
+import { MONTH } from '../words/calendar';
+
+/** An `entry` has a bullet or number, and a `box` an empty checkbox. An `aside`, such as a ticked line, is never read. */
+export type Role = 'text' | 'entry' | 'box' | 'row' | 'title' | 'subject' | 'aside';
+
+export interface Line {
+  excerpt: Excerpt;
+  /** With its indent and bullet. */
+  raw: Excerpt;
+  role: Role;
+  indent: number;
+  /** Lines with no blank line between them share a paragraph. */
+  paragraph: number;
+  /** Where a table's row stood before its cells were put in order. */
+  span?: TextSpan;
+}
+
+const BULLET = piece`-?>|[-+*o](?=\s)|-(?=[a-z[])|•`;
+/** "2." and "(2)", but not the date "2. May". */
+const LIST_NUMBER = piece`\(?\d\d?[.)](?=\s(?!${MONTH}\b)|[a-z]{2})`;
+const LIST_LETTER = piece`\(?(?:[a-h]|[ivx]{1,4})(?:\)|\.(?= [a-z]{2}))`;
+const EMPTY_BOX = piece`\[ ?\]|\( \)`;
+const MARKER = pattern`^(?:(?:${BULLET}|${LIST_NUMBER}|${LIST_LETTER}|${EMPTY_BOX})\s*){1,3}`;
+
+const TICKED = pattern`^(?:\[[x✓]\]|\(x\)|✓|x (?=[a-z])|~.*~$|done ?[:-])|(?:✓|[([]done[)\]]|[-:] done!?)$`;
+/** On a confirmation or a full sentence, a tick is decoration. */
+const NOT_A_CHECKLIST = pattern`\b(?:confirmed|booked|scheduled|your|please)\b|[a-z]{2}[.!?] [a-z]`;
+const TICKS = /✓/g;
+const TITLE_MARK = /^#{1,6} /;
+
+const HAS_BOX = pattern`${EMPTY_BOX}`;
+
+function roleOf(text: string, marker?: string): Role {
+  const isDecorated = text.includes('✓') && NOT_A_CHECKLIST.test(text) && /\d/.test(text);
+  if ((TICKED.test(text) || /[a-z] DONE$/.test(text)) && !isDecorated) return 'aside';
+  if (!marker) return 'text';
+  return HAS_BOX.test(marker) ? 'box' : 'entry';
+}
+
+/** The lines that have words, without their bullets, numbers and boxes. */
+export function markedLines(rawLines: Excerpt[]): Line[] {
+  const ticksAreBullets = rawLines.some(
+    ({ text }, index) =>
+      /\b(?:bring|pack)\b/i.test(text) && rawLines[index + 1]?.text.startsWith('✓') && text.endsWith(':'),
+  );
+  let paragraph = 0;
+  const lines: Line[] = [];
+  for (const raw of rawLines) {
+    if (!hasWords(raw.text)) {
+      if (!raw.text.includes('|')) paragraph++;
+      continue;
+    }
+    const line = trim(raw);
+    const indent = raw.text.search(/\S/);
+    const title = TITLE_MARK.exec(line.text);
+    const marker = title ?? MARKER.exec(line.text);
+    const excerpt = marker ? trim(slice(line, marker[0].length)) : line;
+    if (!hasWords(excerpt.text)) continue;
+    const role = title
+      ? 'title'
+      : ticksAreBullets && line.text.startsWith('✓')
+        ? 'entry'
+        : roleOf(excerpt.text, marker?.[0]);
+    const hasStrayTick = role !== 'aside' && excerpt.text.includes('✓');
+    lines.push({
+      excerpt: hasStrayTick ? trim(rewrite(excerpt, TICKS, () => '')) : excerpt,
+      raw,
+      indent,
+      paragraph,
+      role,
+    });
+  }
+  return lines;
+}

@@ -1,0 +1,105 @@
+import type { TextSpan } from '../../model/reading';
+import type { Excerpt } from '../text/excerpt';
+import { pattern } from '../text/patterns';
+import { FIELD_LABEL } from '../words/labels';
+import type { Role } from './lines';
+import type { Message } from './message';
+import { countIn, isDate, isTelling, type Range, type Token } from './tokens';
+
+/** What a sentence gives with no clock and no neighbours. */
+export interface Wording {
+  text: string;
+  tokens: Token[];
+  clauses: Range[];
+  hasLink: boolean;
+}
+
+export interface Sentence {
+  index: number;
+  block: Block;
+  excerpt: Excerpt;
+  wording: Wording;
+  tokens: Token[];
+}
+
+/** How a block looks: only a date, a few words that start with a date or hold one, a field, a short name, or prose. */
+export type Shape = 'date' | 'date-first' | 'dated' | 'label' | 'field' | 'intro' | 'name' | 'prose';
+
+/** A line, or the lines that one wrapped over, and where it stands among the others. */
+export interface Block {
+  index: number;
+  span: TextSpan;
+  role: Role;
+  shape: Shape;
+  indent: number;
+  paragraph: number;
+  /** Its letters' height, where the page's usual text is 1. */
+  size: number;
+  message: Message;
+  isSignature: boolean;
+  sentences: Sentence[];
+  /** The "Where" of "Where: the hall", from this block or the one above. */
+  label: Token[];
+  /** The nearest short line above that could head it. */
+  heading?: Block;
+  /** The line that introduces its list. */
+  parent?: Block;
+}
+
+const BARE_LABEL = pattern`^${FIELD_LABEL}$`;
+const MAX_LABEL_TOKENS = 4;
+const MAX_NAME_TOKENS = 12;
+
+export const openingTokens = (block: Block | undefined): Token[] => block?.sentences[0]?.tokens ?? [];
+
+function ownLabel(tokens: Token[]): Token[] {
+  const colon = tokens.slice(0, MAX_LABEL_TOKENS + 1).findIndex(({ word }) => word.text === ':');
+  return colon > 0 && countIn(tokens, 0, colon, isDate) === 0 ? tokens.slice(0, colon) : [];
+}
+
+function shapeOf({ sentences, label }: Block): Shape {
+  const { tokens = [], text = '' } = sentences[0]?.wording ?? {};
+  const isOne = sentences.length === 1;
+  const isDated = tokens.some(isDate);
+  if (isOne && (BARE_LABEL.test(text) || (label.length > 0 && tokens.length === label.length + 1))) return 'label';
+  if (label.length > 0) return 'field';
+  if (isOne && isDated && !tokens.some(isTelling) && tokens.length < 7) return 'date';
+  if (sentences.at(-1)?.wording.text.endsWith(':')) return 'intro';
+  const isBrief = isOne && tokens.length <= MAX_NAME_TOKENS && !/[.,?]$/.test(text);
+  if (tokens[0] && isDate(tokens[0]) && (isBrief || tokens[1]?.word.tag === 'mark')) return 'date-first';
+  if (!isBrief) return 'prose';
+  return isDated ? 'dated' : 'name';
+}
+
+export const isListed = (block?: Block): boolean => block?.role === 'entry' || block?.role === 'box';
+
+function parentOf(block: Block, above: Block): Block | undefined {
+  if (!isListed(block)) {
+    const isIntroduced = above.shape === 'intro' || above.shape === 'label';
+    return isIntroduced ? above : above.paragraph === block.paragraph ? above.parent : undefined;
+  }
+  let parent: Block | undefined = above;
+  while (parent && isListed(parent) && parent.indent >= block.indent) parent = parent.parent;
+  return parent;
+}
+
+function couldHead(block: Block, above: Block | undefined, below: Block): boolean {
+  if (block.role === 'title' || block.role === 'subject') return true;
+  if (block.role !== 'text' || ['prose', 'field', 'date'].includes(block.shape)) return false;
+  if (block.shape === 'label' && BARE_LABEL.test(block.label[0]?.word.text ?? '') && !isListed(below)) return false;
+  return above?.paragraph !== block.paragraph || above.shape === 'prose' || isListed(above);
+}
+
+/** Fills in each block's shape, label, heading and parent. */
+export function outline(blocks: Block[]): void {
+  blocks.forEach((block, index) => {
+    block.label = ownLabel(openingTokens(block));
+    block.shape = shapeOf(block);
+    const above = blocks[index - 1];
+    if (above?.message !== block.message) return;
+    if (above.shape === 'label' && block.label.length === 0 && !isListed(block))
+      block.label = openingTokens(above).filter(({ word }) => word.tag !== 'mark');
+    block.heading = couldHead(above, blocks[index - 2], block) ? above : above.heading;
+    block.parent = parentOf(block, above);
+  });
+}

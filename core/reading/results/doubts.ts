@@ -1,0 +1,71 @@
+import type { PlacedLine } from '../../model/page';
+import type { Doubt, ReadingContext, TextSpan } from '../../model/reading';
+import { overlaps } from '../../schedule/period';
+import { spanOfAnchor, type Survey } from '../candidates/anchors';
+import { PARTS } from '../candidates/joins';
+import { giverOf, giversTo, type Judged } from '../choices/candidate';
+import { settingFor, unjoined, withJoin } from '../choices/choose-joins';
+import { weighMisplaced } from '../choices/weigh-misplaced';
+import { mentionFinder } from '../dates/find-mentions';
+import { phrasesOf } from '../dates/phrases';
+import { hasDay } from '../dates/when';
+import { chanceOf } from '../learned/clues';
+import type { Model } from '../learned/model';
+import { type DoubtKind, doubtOf } from '../slots/doubts';
+import type { Slot } from '../slots/placing';
+import { timingOf } from '../slots/timing';
+
+/** This marks about a quarter of the items in untidy text. */
+const MARKED_FROM = 0.14;
+
+const ifOther = (slot: Slot, { timing }: Judged): Slot | null =>
+  slot.date !== timing.date || slot.start !== timing.start ? slot : null;
+
+/** Where the item would be had one of its parts gone to the runner-up. */
+function runnerUp(item: Judged, changed: 'day' | 'time'): { slot: Slot; chance: number } | undefined {
+  for (const other of item.joins[changed]?.slice(1, 4) ?? []) {
+    const { timing } = PARTS.reduce(
+      (timed, part) => withJoin(timed, part, part === changed ? [other] : (item.joins[part] ?? [])),
+      unjoined(item.anchor),
+    );
+    if (ifOther(timing, item)) return { slot: timing, chance: other.chance };
+  }
+  return undefined;
+}
+
+/** A doubt for an item that may well be misplaced or invented, about the choice that was least sure. */
+export function doubtOfChoices(item: Judged, survey: Survey, model: Model): Doubt | undefined {
+  if (chanceOf(weighMisplaced(item, survey, model)) < MARKED_FROM) return undefined;
+  const [day, time] = [runnerUp(item, 'day'), runnerUp(item, 'time')];
+  const hasNoDay = !item.whens.some(hasDay);
+  const weaknesses: [number, DoubtKind, Slot?][] = [
+    [1 - item.chance, 'unsure'],
+    [
+      2 * (day?.chance ?? 0) + (hasNoDay ? 0.3 : 0),
+      giverOf(item, 'day') ? 'day-borrowed' : hasNoDay ? 'no-day' : 'other-day',
+      day?.slot,
+    ],
+    [2 * (time?.chance ?? 0), giverOf(item, 'time') ? 'time-borrowed' : 'time-nearby', time?.slot],
+    [(1 - (item.titles[0]?.chance ?? 0)) / 4, 'unnamed'],
+  ];
+  const [, kind, other] = weaknesses.reduce((worst, next) => (next[0] > worst[0] ? next : worst));
+  return doubtOf(kind, other);
+}
+
+/** A doubt for an item whose day or time was hard to make out, with where the other spelling would put it. */
+export function doubtOfPrint(
+  item: Judged,
+  unclear: PlacedLine['unclear'],
+  text: string,
+  { locale }: ReadingContext,
+): Doubt | undefined {
+  const dates: TextSpan[] = [item.anchor, ...giversTo(item)].filter(({ phrase }) => phrase).map(spanOfAnchor);
+  for (const date of dates) {
+    const words = unclear.find((span) => overlaps(span, date));
+    if (!words) continue;
+    const respelled = text.slice(date.start, words.start) + words.other + text.slice(words.end, date.end);
+    const when = words.other === null ? undefined : phrasesOf(mentionFinder(locale)(respelled), respelled)[0]?.whens[0];
+    return doubtOf('misread', when && ifOther(timingOf({ ...item.whens[0], ...when }, settingFor(item)), item));
+  }
+  return undefined;
+}

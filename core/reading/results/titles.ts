@@ -1,0 +1,52 @@
+import { titleOf } from '../candidates/title-phrases';
+import type { Judged, Phrase } from '../choices/candidate';
+import { wordSet } from '../text/patterns';
+
+const OTHER_TITLES = 3;
+const UNNAMED = 'Reminder';
+const SPEAKS_TO_THE_APP =
+  /^(?:cal[ae]nd[ae]r|diary|schedule|agenda|list|reminders?|event|is|are|has|will|no|back|postponed|actually|sorry)$/;
+
+const isWithin = (inner: Phrase, outer: Phrase): boolean =>
+  inner.sentence === outer.sentence && inner.from >= outer.from && inner.to <= outer.to;
+
+const ENDS_A_TITLE = wordSet`, ; ( - : ? ! because so if but please remind`;
+
+/** People who type a line want all of it: its title runs on to its date, its place or its end. */
+export function runOn(phrase: Phrase, { anchor }: Judged, place?: Phrase): Phrase {
+  const { sentence, from } = phrase;
+  if (sentence !== anchor.sentence) return phrase;
+  const limit =
+    place?.sentence === sentence && place.from >= phrase.to ? Math.min(place.from, anchor.clause.to) : anchor.clause.to;
+  let to = phrase.to;
+  for (let at = to; at < limit; at++) {
+    const token = sentence.tokens[at];
+    if (
+      !token ||
+      token.phrase ||
+      token.word.tag === 'link' ||
+      token.word.text === '\t' ||
+      ENDS_A_TITLE.has(token.word.text)
+    )
+      break;
+    if (SPEAKS_TO_THE_APP.test(token.word.text)) return phrase;
+    if (token.word.isTelling || token.word.tag === 'number') to = at + 1;
+  }
+  return { sentence, from, to };
+}
+
+/** The title, then the runners-up. One that only shortens another comes after those that say something new. */
+export function titlesOf({ titles }: Judged, first?: Phrase): [string, ...string[]] {
+  const phrases = [...(first ? [first] : []), ...titles.map(({ value }) => value)];
+  const fresh = phrases.filter(
+    (phrase, index) => !phrases.slice(0, index).some((likelier) => isWithin(phrase, likelier)),
+  );
+  const byWords = new Map<string, string>();
+  for (const phrase of new Set([...fresh, ...phrases])) {
+    const title = titleOf(phrase.sentence.wording, phrase);
+    if (!byWords.has(title.toLowerCase())) byWords.set(title.toLowerCase(), title);
+    if (byWords.size > OTHER_TITLES) break;
+  }
+  const [best = UNNAMED, ...others] = byWords.values();
+  return [best, ...others];
+}

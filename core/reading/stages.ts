@@ -1,0 +1,57 @@
+import { LIMITS } from '../model/limits';
+import type { Page } from '../model/page';
+import type { Reading, ReadingContext, ReadingResult } from '../model/reading';
+import type { Survey } from './candidates/anchors';
+import { survey } from './candidates/survey';
+import { withAssurances } from './choices/assurances';
+import type { Judged } from './choices/candidate';
+import { candidatesOf } from './choices/choose';
+import { select } from './choices/select';
+import { mentionFinder } from './dates/find-mentions';
+import type { Model } from './learned/model';
+import { layOut } from './page/lay-out';
+import { changesOf } from './results/changes';
+import { itemsOf } from './results/items';
+import { openQuestion } from './results/questions';
+import { leftoversOf, timesOf } from './results/spans';
+
+/** The stages before any choice is made. */
+export function surveyPage(page: Page, context: ReadingContext): Survey {
+  return survey(layOut(page, mentionFinder(context.locale)), context);
+}
+
+/** The stage after the items are chosen. */
+export function writeReading(
+  selected: Judged[],
+  surveyed: Survey,
+  page: Page,
+  context: ReadingContext,
+  model: Model,
+): Reading {
+  const { question, offers = [] } = openQuestion(selected, surveyed) ?? {};
+  const judged = withAssurances(selected, surveyed).map((one) =>
+    offers[0]?.sentence === one.anchor.sentence ? { ...one, isKept: false } : one,
+  );
+  const { items, maybes } = itemsOf(judged, surveyed, page, context, model);
+  const changes = changesOf(judged, items, surveyed, page.text);
+  const questions = question ? [question] : [];
+  const sources = [...items, ...changes, ...questions].flatMap(({ source }) => source);
+  return {
+    items,
+    maybes,
+    changes,
+    questions,
+    times: timesOf(surveyed, judged),
+    leftovers: leftoversOf(surveyed, sources),
+  };
+}
+
+/** Page, candidates, choices, reading. */
+export function runStages(page: Page, context: ReadingContext, model: Model): ReadingResult {
+  if (page.text.length > LIMITS.captureChars) return { ok: false, limit: 'captureChars' };
+  const surveyed = surveyPage(page, context);
+  const judged = select(candidatesOf(surveyed, model), surveyed, model);
+  const fits = ({ length }: unknown[]): boolean => length <= LIMITS.captureItems;
+  const reading = fits(judged.filter(({ isKept }) => isKept)) && writeReading(judged, surveyed, page, context, model);
+  return reading && fits(reading.items) ? { ok: true, reading } : { ok: false, limit: 'captureItems' };
+}

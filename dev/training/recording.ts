@@ -1,0 +1,78 @@
+import { Clues } from '@/core/reading/learned/clues';
+import type { Model, Weights } from '@/core/reading/learned/model';
+
+/** Clues that remember which weights they drew on. */
+export class RecordedClues extends Clues {
+  readonly slots: number[] = [];
+  readonly included: Clues[] = [];
+  assumed = 0;
+
+  override include(shared: Clues): this {
+    this.included.push(shared);
+    return super.include(shared);
+  }
+
+  override assume(logOdds: number): this {
+    this.assumed += logOdds;
+    return super.assume(logOdds);
+  }
+
+  protected override weigh(slot: number): void {
+    this.slots.push(slot);
+    super.weigh(slot);
+  }
+}
+
+export function recordingModel(weights: Weights): Model {
+  return { clues: (ranker, setting) => new RecordedClues(weights[ranker], setting), shortlist: (options) => options };
+}
+
+/** A choice among options, each of which is right to some degree from 0 to 1. A lone option is a yes or no. */
+export interface Example {
+  options: Clues[];
+  merits: number[];
+  weight?: number;
+}
+
+/** One text's examples as flat arrays. A node is one set of clues, and comes after those that it includes. */
+export interface Lesson {
+  slots: Int32Array;
+  slotEnds: Int32Array;
+  included: Int32Array;
+  includedEnds: Int32Array;
+  assumed: Float32Array;
+  examples: { nodes: Int32Array; merits: Float32Array; weight: number }[];
+}
+
+export function lessonOf(examples: Example[], importance = 1): Lesson {
+  const numbers = new Map<Clues, number>();
+  const [slots, slotEnds, included, includedEnds, assumed]: [number[], number[], number[], number[], number[]] = [
+    [],
+    [],
+    [],
+    [],
+    [],
+  ];
+  const numberOf = (clues: Clues): number => {
+    if (!(clues instanceof RecordedClues)) throw new Error('These clues were not recorded.');
+    if (!numbers.has(clues)) {
+      const parts = clues.included.map(numberOf);
+      includedEnds.push(included.push(...parts));
+      slotEnds.push(slots.push(...clues.slots));
+      numbers.set(clues, assumed.push(clues.assumed) - 1);
+    }
+    return numbers.get(clues) ?? 0;
+  };
+  return {
+    examples: examples.map(({ options, merits, weight = 1 }) => ({
+      nodes: Int32Array.from(options, numberOf),
+      merits: Float32Array.from(merits),
+      weight: weight * importance,
+    })),
+    slots: Int32Array.from(slots),
+    slotEnds: Int32Array.from(slotEnds),
+    included: Int32Array.from(included),
+    includedEnds: Int32Array.from(includedEnds),
+    assumed: Float32Array.from(assumed),
+  };
+}
