@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SIZE, SPACE } from '@/constants/theme';
+import { isCalendarText } from '@/core/ics/calendar-text';
 import { shorten } from '@/core/model/text';
 import type { Share, WaitingShare } from '@/core/shares/share';
 import { describeRefusal, nounOf, titleOf } from '@/core/shares/wording';
@@ -52,6 +53,7 @@ export function SharePage(waiting: WaitingShare): ReactNode {
   const zone = useZone();
   const { share, proposals } = waiting;
   const hasWords = share.text !== '' && share.text !== share.link;
+  const isCalendar = isCalendarText(share.text);
   const openCheck = (): void => {
     openTab('Capture');
     openScreen('PhotoCheck', { pageId: share.id });
@@ -60,7 +62,7 @@ export function SharePage(waiting: WaitingShare): ReactNode {
     <Page role="group" aria-label={titleOf(share)}>
       <Column>
         <Row gap="md" style={styles.header}>
-          <Icon name={share.text === share.link ? 'link' : ICONS[share.kind]} />
+          <Icon name={isCalendar ? 'calendar' : share.text === share.link ? 'link' : ICONS[share.kind]} />
           <View style={layout.fill}>
             <Text variant="strong" role="heading" aria-level={2} numberOfLines={2}>
               {titleOf(share)}
@@ -77,7 +79,7 @@ export function SharePage(waiting: WaitingShare): ReactNode {
           />
         </Row>
         <CheckLink pageId={share.id} onPress={() => moveToCapture(waiting, openCheck)} />
-        {hasWords && <SharedText text={share.text} />}
+        {hasWords && !isCalendar && <SharedText text={share.text} />}
         {share.link && share.proposed ? <SharedLink share={share} link={share.link} /> : null}
         {share.proposed || share.refusal ? <Outcome share={share} /> : <UnreadShare share={share} />}
         {share.kind === 'pdf' && share.proposed && <UnreadSheets share={share} />}

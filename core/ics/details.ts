@@ -8,7 +8,7 @@ import { OWN } from './own-marks';
 
 export type Details = Pick<ReadItem, 'title' | 'kind' | 'place' | 'link' | 'notes' | 'timeWords' | 'prep'>;
 
-export const MEETING_PROPERTIES = ['conference', 'x-google-conference', 'x-microsoft-skypeteamsmeetingurl'];
+const MEETING_PROPERTIES = ['conference', 'x-google-conference', 'x-microsoft-skypeteamsmeetingurl'];
 
 const within = (text: string, maxChars: number): string | null => (text ? shorten(text, maxChars) : null);
 const isLink = (text: string): boolean => itemSchema.shape.link.safeParse(text).success;

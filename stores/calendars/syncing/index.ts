@@ -8,7 +8,7 @@ export { openEventCache } from './event-cache';
 export { followPlan } from './follow-plan';
 export { adoptAccountLink, linkCalendars, showCalendar, unlinkCalendars } from './linking';
 export { reviewDrift } from './review-drifts';
-export { forgetLink, syncAll, syncLink } from './rounds';
+export { syncAll, syncLink } from './rounds';
 
 export async function startSyncing(): Promise<Stop> {
   return inOrder(await startRounds(), announceDrifts());
