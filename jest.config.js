@@ -3,7 +3,8 @@ const moduleNameMapper = {
   '^chrono-node/en$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/en/index.js',
 };
 
-const untranspiled = '(jest-)?react-native|@react-native|@?expo|@react-navigation|standard-navigation|@?firebase';
+const untranspiled =
+  '(jest-)?react-native|@react-native|@?expo|@react-navigation|standard-navigation|@?firebase|@exodus';
 
 const phone = (platform, testMatch) => ({
   displayName: platform,
@@ -26,6 +27,7 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      transformIgnorePatterns: ['/node_modules/(?!@exodus)'],
       testMatch: ['<rootDir>/{core,dev,functions/src}/**/*.test.ts'],
       moduleNameMapper,
     },

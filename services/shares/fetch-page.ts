@@ -1,24 +1,26 @@
+import { logError } from '../log';
+
 export const MAX_PAGE_BYTES = 3_000_000;
 const TIMEOUT_MS = 15_000;
 
 export type PageProblem = 'unreachable' | 'refused' | 'not-a-page' | 'too-large';
-type PageResult = { html: string } | { problem: PageProblem };
+type PageResult = { bytes: Uint8Array; charset?: string } | { problem: PageProblem };
 
 async function download(link: string, signal: AbortSignal): Promise<PageResult> {
   const response = await fetch(link, { signal, credentials: 'omit', headers: { Accept: 'text/html' } });
   if (!response.ok || !response.body) return { problem: 'refused' };
-  if (!response.headers.get('Content-Type')?.includes('html')) return { problem: 'not-a-page' };
+  const type = response.headers.get('Content-Type');
+  if (!type?.includes('html')) return { problem: 'not-a-page' };
 
   const reader = response.body.getReader();
-  const decoder = new TextDecoder();
-  let html = '';
-  let bytes = 0;
+  const bytes = new Uint8Array(MAX_PAGE_BYTES);
+  let length = 0;
   for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
-    bytes += chunk.value.length;
-    if (bytes > MAX_PAGE_BYTES) return { problem: 'too-large' };
-    html += decoder.decode(chunk.value, { stream: true });
+    if (length + chunk.value.length > MAX_PAGE_BYTES) return { problem: 'too-large' };
+    bytes.set(chunk.value, length);
+    length += chunk.value.length;
   }
-  return { html };
+  return { bytes: bytes.subarray(0, length), charset: /charset="?([\w-]+)/i.exec(type)?.[1] };
 }
 
 /** Fetched by this device, with no cookies. Nothing in the page is run or loaded. */
@@ -29,7 +31,8 @@ export async function fetchPage(link: string, cancelled: AbortSignal): Promise<P
   cancelled.addEventListener('abort', hangUp);
   try {
     return await download(link, request.signal);
-  } catch {
+  } catch (error) {
+    logError('fetching a page', error);
     return { problem: 'unreachable' };
   } finally {
     clearTimeout(timeout);

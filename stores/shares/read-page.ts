@@ -4,6 +4,7 @@ import { siteOf } from '@/core/shares/links';
 import { newShare, type Share } from '@/core/shares/share';
 import { newId } from '@/services/ids';
 import { fetchPage, MAX_PAGE_BYTES, type PageProblem } from '@/services/shares/fetch-page';
+import { readingContext } from '../clock-store';
 import { save } from '../plan/save';
 import { removeItem } from '@/core/series/edit-item';
 import { keepShare, useInboxStore } from './inbox-store';
@@ -39,10 +40,13 @@ async function retireBareLink({ text, link, proposed }: Share, pageId: string): 
 export function readPage(share: Share, link: string): Promise<void> {
   return attempt(share.id, async (signal) => {
     setProgress(share.id, { isReading: true });
-    const [fetched, { pageText }] = await Promise.all([fetchPage(link, signal), import('@/core/shares/page-text')]);
+    const [fetched, { decodePage, webPageOf }] = await Promise.all([
+      fetchPage(link, signal),
+      import('@/core/shares/web-page'),
+    ]);
     if ('problem' in fetched) return { setback: SETBACKS[fetched.problem] };
-    const text = pageText(fetched.html);
-    if (!text) return { setback: SETBACKS['no-words'] };
+    const words = webPageOf(decodePage(fetched.bytes, fetched.charset), readingContext());
+    if (!words.text) return { setback: SETBACKS['no-words'] };
 
     const earlier = useInboxStore.getState().shares.find((other) => other.kind === 'page' && other.link === link);
     const page = newShare({
@@ -51,7 +55,7 @@ export function readPage(share: Share, link: string): Promise<void> {
       kind: 'page',
       name: siteOf(link),
       link,
-      text,
+      ...words,
     });
     await keepShare(page);
     await readShare(page);
