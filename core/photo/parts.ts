@@ -1,4 +1,4 @@
-import { holds, spansMatching, touchesAny, widened } from '../capture/spans';
+import { holds, spansMatching, touches, touchesAny, widened } from '../capture/spans';
 import { linesIn, type Page, type PlacedLine, shiftLine } from '../model/page';
 import type { Reading, TextSpan } from '../model/reading';
 
@@ -67,7 +67,7 @@ function assembled({ text, lines }: Page, blocks: TextSpan[][][]): Page {
 export function partOf(page: Page, chosen: PlacedLine[], { items, times }: Reading): Page {
   const { text, lines } = page;
   const isChosen = (span: TextSpan): boolean => touchesAny(chosen, span);
-  const namesTime = (span?: TextSpan): boolean => times.some(({ words }) => span && holds(span, words));
+  const namesTime = (span?: TextSpan): boolean => times.some(({ words }) => span && touches(span, words));
   const itemsOn = (row: Row): TextSpan[][] =>
     items.map(({ source }) => source).filter((source) => touchesAny(source, row));
   const end = Math.max(...chosen.map((line) => line.end));
@@ -87,21 +87,12 @@ export function partOf(page: Page, chosen: PlacedLine[], { items, times }: Readi
     const isOnlyOn = (row: Row) => (source: TextSpan[]) =>
       !source.some((span) => touchesAny(body, span) && !holds(row, span));
     const hasHeader = first && body.some(isChosen) && !itemsOn(first).some(isOnlyOn(first));
-    const isColumnKept = (column: number): boolean => {
-      const cells = body.flatMap((row) => row.cells[column] ?? []);
-      const datesRows =
-        !namesTime(first?.cells[column]) &&
-        body.every(
-          (row) =>
-            namesTime(row.cells[column]) &&
-            row.cells.slice(0, column).every((cell) => namesTime(cell) || cell.start === cell.end),
-        );
-      return (
-        column === 0 ||
-        (column === 1 && datesRows) ||
-        [...cells, ...(first?.cells.slice(column, column + 1) ?? [])].some(isChosen)
-      );
-    };
+    const datesRows = (heading: TextSpan, column: number): boolean =>
+      !(hasHeader && namesTime(heading)) &&
+      2 * body.filter(({ cells }) => namesTime(cells[column])).length > body.length;
+    const sideWidth = Math.max(1, first?.cells.findIndex((heading, column) => !datesRows(heading, column)) ?? 0);
+    const isColumnKept = (column: number): boolean =>
+      column < sideWidth || tableIn(block).some(({ cells }) => cells.slice(column, column + 1).some(isChosen));
     return block.flatMap((row) => {
       if (row.cells.length === 1) return isChosen(row) || isHeading(row) ? [row.cells] : [];
       return isChosen(row) || (row === first && hasHeader)
