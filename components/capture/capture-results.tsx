@@ -1,9 +1,10 @@
 import { type ReactNode, useLayoutEffect } from 'react';
+import type { PreviewRow } from '@/core/capture/preview';
 import { isCalendarText } from '@/core/ics/calendar-text';
 import { type ShownPreview, useDraftAtPauses, usePreview } from '@/hooks/use-preview';
 import { bookSlot } from '@/stores/capture/add-capture';
 import { CloudChoice } from '../cloud/cloud-choice';
-import { QuestionCard } from '../review/question-card';
+import { QuestionCard, ReplyCard } from '../review/question-card';
 import { Review } from '../review/review';
 import { SEQUELS } from './add-bar';
 
@@ -12,17 +13,22 @@ export function CaptureResults({ onPreview }: { onPreview: (preview: ShownPrevie
   const preview = usePreview(useDraftAtPauses());
   useLayoutEffect(() => onPreview(preview), [preview, onPreview]);
   if (!preview) return null;
+  const isRow = ({ match }: PreviewRow): boolean => match.standing === 'none';
+  const isAdding = preview.rows.some(({ effect }) => effect.kind === 'add');
   return (
     <>
-      {preview.questions.map((row) => (
-        <QuestionCard
-          key={row.key}
-          row={row}
-          diary={preview.diary}
-          onBook={(start) => bookSlot(preview, row, start, SEQUELS)}
-        />
-      ))}
+      {preview.questions
+        .filter((row) => !isRow(row))
+        .map((row) => (
+          <QuestionCard
+            key={row.key}
+            row={row}
+            diary={preview.diary}
+            onBook={(start) => bookSlot(preview, row, start, SEQUELS)}
+          />
+        ))}
       <Review preview={preview} />
+      {isAdding && preview.questions.filter(isRow).map((row) => <ReplyCard key={row.key} row={row} />)}
       {!preview.refusal && !isCalendarText(preview.draft.text) && <CloudChoice />}
     </>
   );

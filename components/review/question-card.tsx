@@ -9,6 +9,7 @@ import type { Diary } from '@/core/schedule/diary';
 import { describeMinutes } from '@/core/time/wording';
 import { dayOf, type Instant } from '@/core/time/zone';
 import { useNow, useWording, useZone } from '@/hooks/use-clock';
+import { useDiary } from '@/hooks/use-plan';
 import { themedStyles } from '@/hooks/use-theme';
 import { copyReply } from '@/stores/capture/clipboard';
 import { FitBadge } from '../item/fit-badge';
@@ -65,6 +66,18 @@ function Reply({ reply }: { reply: string }): ReactNode {
         onPress={async () => (await copyReply(reply)) && setCopied(reply)}
       />
     </Row>
+  );
+}
+
+/** For a question whose one time is a row already. */
+export function ReplyCard({ row: { match } }: Pick<Props, 'row'>): ReactNode {
+  const styles = useStyles();
+  const [diary, now, wording] = [useDiary(), useNow(), useWording()];
+  if (!match.question) return null;
+  return (
+    <View role="group" aria-label="Your reply" style={styles.card}>
+      <Reply reply={replyOf(offersFor(match.question, diary, now), wording, diary.zone)} />
+    </View>
   );
 }
 

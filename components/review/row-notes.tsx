@@ -109,6 +109,9 @@ function ChoiceNote({ row }: { row: PreviewRow }): ReactNode {
             style={styles.choice}
           />
         ))}
+        {row.effect.kind === 'ask' && row.match.standing === 'item' && (
+          <Chip label="A new item" onPress={() => edit({ targetId: null })} style={styles.choice} />
+        )}
       </View>
     </Note>
   );

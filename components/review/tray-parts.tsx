@@ -40,14 +40,15 @@ export function Options({
 }
 
 /** The ways on from a tray: every field, or an item of the plan to change instead. */
-export function TrayLinks({ row }: { row: PreviewRow }): ReactNode {
+export function TrayLinks({ row, children }: { row: PreviewRow; children?: ReactNode }): ReactNode {
   const { scope } = use(RowsOwnerContext);
   const [isEditing, setIsEditing] = useState(false);
   return (
     <Row wrap gap="xs" style={styles.links}>
-      <Button kind="quiet" icon="edit-3" label="Edit details" onPress={() => setIsEditing(true)} />
+      <Button kind="quiet" label="Edit details" onPress={() => setIsEditing(true)} />
+      {children}
       {row.effect.kind === 'add' && (
-        <Button kind="quiet" icon="repeat" label="Already planned?" onPress={() => openRow(row.key, 'target', scope)} />
+        <Button kind="quiet" label="Already planned?" onPress={() => openRow(row.key, 'target', scope)} />
       )}
       {isEditing && <RowDialog row={row} onClose={() => setIsEditing(false)} />}
     </Row>

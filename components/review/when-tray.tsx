@@ -1,24 +1,36 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import type { RowPatch } from '@/core/capture/draft/row-edit';
 import type { PreviewRow } from '@/core/capture/preview';
-import { otherTimesFor, retiming } from '@/core/capture/review/other-times';
+import { minutesUntil, otherTimesFor, retiming } from '@/core/capture/review/other-times';
 import { DEFAULT_DURATION_MIN } from '@/core/model/limits';
 import { describeRule } from '@/core/series/describe-rule';
+import { clockToMinutes, DAY_MINUTES, minutesToClock } from '@/core/time/clock';
+import type { Day } from '@/core/time/day';
 import { describeMinutes } from '@/core/time/wording';
 import { useToday, useWording } from '@/hooks/use-clock';
-import { themedStyles } from '@/hooks/use-theme';
-import { Column, Row } from '../ui/layout';
-import { Picker } from '../ui/picker';
+import { useTextGrowth } from '@/hooks/use-theme';
+import { Column, layout, Row } from '../ui/layout';
+import { Picker, type PickerProps } from '../ui/picker';
 import { Text } from '../ui/text';
 import { useRowEditor, useWholePreview } from './contexts';
 import { type Option, Options, TrayLinks } from './tray-parts';
 
-const MIN_PICKER_WIDTH = 140;
+const MIN_PICKER_WIDTH = { date: 150, time: 130 };
+
+function AnyOther(props: PickerProps): ReactNode {
+  const width = MIN_PICKER_WIDTH[props.mode] * useTextGrowth();
+  return (
+    <Column gap="xs" style={[layout.grow, { flexBasis: width }]}>
+      <Text variant="caption" color="muted" aria-hidden>
+        {props.label}
+      </Text>
+      <Picker {...props} />
+    </Column>
+  );
+}
 
 /** The other days and times in the text, each one tap away. */
 export function WhenTray({ row }: { row: PreviewRow }): ReactNode {
-  const styles = useStyles();
   const wording = useWording();
   const edit = useRowEditor(row);
   const { item, match } = row;
@@ -29,6 +41,10 @@ export function WhenTray({ row }: { row: PreviewRow }): ReactNode {
     isChosen,
     choose: () => correct(patch),
   });
+  const until = (lastDay: Day): RowPatch => ({
+    span: lastDay > item.date ? { arrival: null, leaving: null, ...item.span, lastDay } : null,
+  });
+  const { start } = item;
   const repeat = row.effect.kind === 'add' && (item.repeat ?? match.item.repeat);
   return (
     <>
@@ -59,11 +75,7 @@ export function WhenTray({ row }: { row: PreviewRow }): ReactNode {
           label="Until"
           options={[
             option('One day', !item.span, { span: null }),
-            ...lastDays.map((lastDay) =>
-              option(wording.date(lastDay), lastDay === item.span?.lastDay, {
-                span: { arrival: null, leaving: null, ...item.span, lastDay },
-              }),
-            ),
+            ...lastDays.map((lastDay) => option(wording.date(lastDay), lastDay === item.span?.lastDay, until(lastDay))),
           ]}
         />
       )}
@@ -76,34 +88,38 @@ export function WhenTray({ row }: { row: PreviewRow }): ReactNode {
           ]}
         />
       ) : null}
-      <Column gap="xs">
-        <Text variant="caption" color="muted">
-          Or any other
-        </Text>
-        <Row wrap>
-          <View style={styles.picker}>
-            <Picker
-              mode="date"
-              label="Another day"
-              value={item.date}
-              onChange={(date) => correct(retiming(item, { date }))}
-            />
-          </View>
-          <View style={styles.picker}>
-            <Picker
-              mode="time"
-              label="Another time"
-              value={item.start}
-              onChange={(start) => correct(retiming(item, { start }))}
-            />
-          </View>
-        </Row>
-      </Column>
+      <Row wrap>
+        <AnyOther
+          mode="date"
+          label="Another day"
+          value={item.date}
+          onChange={(date) => correct(retiming(item, { date }))}
+        />
+        {item.allDay ? (
+          <AnyOther
+            mode="date"
+            label="Another last day"
+            value={item.span?.lastDay ?? item.date}
+            onChange={(day) => correct(until(day))}
+          />
+        ) : (
+          <AnyOther
+            mode="time"
+            label="Another time"
+            value={start}
+            onChange={(clock) => correct(retiming(item, { start: clock }))}
+          />
+        )}
+        {start !== null && (
+          <AnyOther
+            mode="time"
+            label="Another end"
+            value={minutesToClock((clockToMinutes(start) + (item.durationMin ?? DEFAULT_DURATION_MIN)) % DAY_MINUTES)}
+            onChange={(end) => correct({ durationMin: minutesUntil(start, end) })}
+          />
+        )}
+      </Row>
       <TrayLinks row={row} />
     </>
   );
 }
-
-const useStyles = themedStyles(({ textScale }) => ({
-  picker: { flexGrow: 1, flexBasis: MIN_PICKER_WIDTH * textScale },
-}));

@@ -7,7 +7,14 @@ import { seriesIdOf } from '../series/ids';
 import { firstDayOf } from '../series/rule';
 import type { Draft } from './draft/draft';
 import type { DraftReading } from './draft/read-draft';
-import { editAt, type RowAnchor, type RowChanges, type RowEdit, standingPatch, withEdits } from './draft/row-edit';
+import {
+  editsByAnchor,
+  type RowAnchor,
+  type RowChanges,
+  type RowEdit,
+  standingPatch,
+  withEdits,
+} from './draft/row-edit';
 import { type Effect, effectOn } from './matching/effects';
 import type { Match } from './matching/match';
 import { asReadItem, storedItemOf } from './read-item';
@@ -69,7 +76,7 @@ function rowOf(match: Match, edit: RowEdit | undefined, surroundings: Surroundin
   const isWanted = edit?.included ?? match.standing !== 'maybe';
   const row = {
     key,
-    anchor: match.anchor,
+    anchor: edit ? { ...match.anchor, id: edit.id } : match.anchor,
     words: match.words,
     match,
     effect,
@@ -117,12 +124,9 @@ export function previewOf(
   matches: readonly Match[],
   surroundings: Surroundings,
 ): Preview {
-  const unusedEdits = new Set(draft.edits);
-  const unfitted = withoutRepeats(matches).map((match) => {
-    const edit = editAt(unusedEdits, match.anchor);
-    if (edit) unusedEdits.delete(edit);
-    return rowOf(match, edit, surroundings);
-  });
+  const anchors = matches.map(({ anchor }) => anchor);
+  const edits = editsByAnchor(draft.edits, anchors);
+  const unfitted = withoutRepeats(matches).map((match) => rowOf(match, edits.get(match.anchor), surroundings));
   const { now } = surroundings;
   const placed = unfitted.flatMap(({ isIncluded, placing }) => (isIncluded && placing ? placing : []));
   const diary = withPlaced(without(surroundings.diary, freedBy(unfitted)), placed, now);

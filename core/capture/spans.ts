@@ -11,6 +11,10 @@ export const touchesAny = (spans: readonly TextSpan[], other: TextSpan): boolean
 export const holds = (outer: TextSpan, inner: TextSpan): boolean =>
   outer.start <= inner.start && inner.end <= outer.end;
 
+/** In characters, from the nearest of some spans. */
+export const distanceTo = (spans: readonly TextSpan[], other: TextSpan): number =>
+  Math.min(...spans.map(({ start, end }) => Math.max(start - other.end, other.start - end, 0)));
+
 export function shifted<T extends TextSpan>(span: T, by: number): T {
   return { ...span, start: span.start + by, end: span.end + by };
 }
@@ -30,6 +34,26 @@ export function spansMatching(pattern: RegExp, text: string, { start, end }: Tex
   }));
 }
 
+/** Ends at a semicolon, or at a stop that neither a small letter nor a digit follows. */
+const SENTENCE = /\S.*?(?:;|(?<!\b(?:Dr|Mrs?|Ms|St))[.!?](?=\s+[^\p{Ll}\d\s])|$)/gmu;
+/** A line may be a whole letter. */
+const MAX_SENTENCE_CHARS = 400;
+
+/** The whole sentences that some spans, in text order, lie in. */
+export function sentencesAround(spans: readonly TextSpan[], text: string): TextSpan[] {
+  const sentences: TextSpan[] = [];
+  for (const span of spans) {
+    const from = Math.max(0, span.start - MAX_SENTENCE_CHARS);
+    const lines = shifted(widened(shifted(span, -from), text.slice(from, span.end + MAX_SENTENCE_CHARS)), from);
+    const [first = span, ...rest] = spansMatching(SENTENCE, text, lines).filter((one) => touches(one, span));
+    const { end } = rest.at(-1) ?? first;
+    const last = sentences.at(-1);
+    if (last && first.start <= last.end + 1) last.end = Math.max(last.end, end);
+    else sentences.push({ start: first.start, end });
+  }
+  return sentences;
+}
+
 export function wordsAt(text: string, spans: readonly TextSpan[]): string {
   const words = spans.map(({ start, end }) =>
     text.slice(start, Math.min(end, start + LIMITS.sourceTextChars + 1)).trim(),
@@ -39,5 +63,9 @@ export function wordsAt(text: string, spans: readonly TextSpan[]): string {
 
 /** Stands for some words, whatever their case and spacing. */
 export function fingerprintOf(words: string): string {
-  return hashOf(oneLine(words).toLowerCase()).toString(36);
+  return hashOf(
+    oneLine(words)
+      .replace(/[.;!]+$/, '')
+      .toLowerCase(),
+  ).toString(36);
 }

@@ -68,7 +68,9 @@ export function propose(
   }));
 
   const open = preview.rows.filter((row) => row.effect.kind === 'absent' || (row.isIncluded && !isPlainlyNew(row)));
-  const openKeys = [...open, ...preview.questions].map(({ match }) => match.key);
+  const openKeys = [...open, ...preview.questions.filter(({ match }) => match.standing !== 'none')].map(
+    ({ match }) => match.key,
+  );
   const planned = preview.rows.flatMap(({ effect }) =>
     effect.kind === 'known' && (effect.where === 'plan' || effect.where === 'calendar') ? effect.title : [],
   );

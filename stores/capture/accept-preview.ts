@@ -19,17 +19,19 @@ import type { UndoOffer } from '../undo-store';
 import { currentSurroundings } from './previews';
 
 const QUOTED_CHARS = 160;
+const AS_NEW = 'Add it as new';
 
 /** Null if the user went back. */
-async function askWhich({ words, match: { choices } }: PreviewRow): Promise<RowChange | null> {
+async function askWhich({ words, match: { choices, standing } }: PreviewRow): Promise<RowChange | null> {
   const { wording, zone } = useClockStore.getState();
   const names = choices.map((item) => describeTarget(item, wording, zone));
   const answer = await ask({
     title: 'Which one is meant?',
     message: `“${shorten(oneLine(words), QUOTED_CHARS)}”`,
     offers: { heading: 'In your plan', answers: [...new Set(names)] },
-    answers: ['Leave it out', 'Back'],
+    answers: [...(standing === 'item' ? [AS_NEW] : []), 'Leave it out', 'Back'],
   });
+  if (answer === AS_NEW) return { targetId: null };
   const chosen = choices[names.indexOf(answer ?? '')];
   return chosen ? { targetId: chosen.id } : answer === 'Leave it out' ? { included: false } : null;
 }

@@ -108,7 +108,7 @@ if (Platform.OS === 'ios') {
     ['the text has changed', () => useDraftStore.setState({ text: `${TEXT}\nMake that 5pm` }), undefined],
     [
       'a row was corrected',
-      () => editRow({ asRead: {}, span: { start: 0, end: 8 }, isShared: false, nth: 0 }, { patch: { start: '17:00' } }),
+      () => editRow({ asRead: {}, span: { start: 0, end: 8 }, isShared: false }, { patch: { start: '17:00' } }),
       undefined,
     ],
     [

@@ -1,4 +1,5 @@
 import { Capturing, spanOf } from '@/test/support/capturing';
+import { draftOf } from '../receipt';
 import { joinDrafts, withPage } from './draft';
 import { pageIn } from './pages';
 import { storedDraftSchema } from './stored-draft';
@@ -58,6 +59,49 @@ describe('a correction', () => {
     expect(await slots(box.type('Vet Fri 3pm'))).toEqual(['Vet 01-08 15:00']);
     const dropped = await corrected('Swimming Mon 6pm\nSwimming Tue 6pm', 'Swimming', { included: false });
     expect(await slots(dropped.type('Swimming Tue 6pm'))).toEqual(['Swimming 01-12 18:00']);
+  });
+});
+
+test('rows that share words each keep their own correction', async () => {
+  const text = 'Trip on Friday, pay first';
+  const slot = { date: '2027-01-08' };
+  const box = new Capturing().type(text, {
+    items: [{ title: 'Trip', ...slot }],
+    maybes: [{ title: 'Pay', ...slot, words: 'pay' }],
+  });
+  await box.correct('Pay', { included: true });
+  await box.correct('Pay', { patch: { start: '08:00' } });
+  expect(await slots(box)).toEqual(['Pay 01-08 08:00', 'Trip 01-08 null']);
+});
+
+describe('“tomorrow” stays the day that it meant', () => {
+  function overnight() {
+    const box = new Capturing().type('Dentist tomorrow 3pm\nBuy milk');
+    box.waitUntil('2027-01-08 08:00');
+    return box;
+  }
+
+  test('in a draft kept overnight, where what has no day is still for today', async () => {
+    expect(await slots(overnight())).toEqual(['Buy milk 01-08 null', 'Dentist 01-08 15:00']);
+  });
+
+  test('beside a new “tomorrow”, and when its time is retyped', async () => {
+    const box = retype(overnight(), '3pm', '4pm');
+    box.type(`${box.draft.text}\nGym tomorrow 6pm`);
+    expect(await slots(box)).toEqual(['Buy milk 01-08 null', 'Dentist 01-08 16:00', 'Gym 01-09 18:00']);
+  });
+
+  test('until the word itself is retyped', async () => {
+    expect(await slots(retype(overnight(), 'morrow', 'day'))).toContain('Dentist 01-08 15:00');
+  });
+
+  test('when Undo brings it back days later', async () => {
+    const box = overnight();
+    const id = await box.accept();
+    box.waitUntil('2027-01-10 08:00');
+    box.undo(id);
+    box.draft = joinDrafts(draftOf(box.plan.find('captures', id)), box.type('Gym tomorrow 6pm').draft);
+    expect(await slots(box)).toEqual(['Buy milk 01-10 null', 'Dentist 01-08 15:00', 'Gym 01-11 18:00']);
   });
 });
 

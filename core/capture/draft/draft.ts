@@ -112,7 +112,10 @@ export function joinDrafts(upper: Draft, lower: Draft): Draft {
     source: staysOnDevice(upper) && !staysOnDevice(lower) ? upper.source : lower.source,
     writtenAt: lower.writtenAt,
     older: [...stretchesOf(upper), ...lower.older.map((stretch) => shifted(stretch, by))],
-    edits: [...upper.edits, ...lower.edits.map((edit) => ({ ...edit, span: shifted(edit.span, by) }))],
+    edits: [
+      ...upper.edits,
+      ...lower.edits.map((edit) => ({ ...edit, id: `${edit.id}+${by}`, span: shifted(edit.span, by) })),
+    ],
     picks: [
       ...upper.picks,
       ...lower.picks.map(({ span, time }) => ({ span: shifted(span, by), time: time && shifted(time, by) })),

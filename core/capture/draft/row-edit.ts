@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { changedFields } from '../../model/changed-fields';
 import { idSchema } from '../../model/fields';
-import { type ReadItem, readItemSchema } from '../../model/reading';
+import { type ReadItem, readItemSchema, type TextSpan } from '../../model/reading';
 import { itemSchema } from '../../model/records';
 import { touches } from '../spans';
 
@@ -14,11 +14,12 @@ const patchSchema = z.partial(z.omit(readItemSchema, { source: true }));
 
 /** Ties an edit to a row's words, so that it can follow them as the text changes. */
 const anchorSchema = z.object({
+  /** An edited row has its edit's. */
+  id: z.string(),
   span: draftSpanSchema,
   role: z.enum(['item', 'change', 'pick', 'question']),
-  /** Whether other rows share those words, and which of that day's this one is. */
+  /** Whether those words give the same title to other rows, as "swimming Mon and Wed" does. */
   isShared: z.boolean(),
-  nth: z.int(),
   /** A fingerprint of the words, and what was read from them before any edit. */
   words: z.string(),
   asRead: patchSchema,
@@ -44,13 +45,29 @@ export type RowChange = z.infer<typeof choicesSchema>;
 export type RowEdit = z.infer<typeof rowEditSchema>;
 export type RowChanges = readonly (readonly [RowAnchor, RowChange])[];
 
-export function editAt(edits: Iterable<RowEdit>, anchor: RowAnchor): RowEdit | undefined {
-  for (const edit of edits) {
-    if (edit.role !== anchor.role || !touches(edit.span, anchor.span)) continue;
-    if (!(anchor.isShared || edit.isShared)) return edit;
-    if (edit.nth === anchor.nth && edit.asRead.date === anchor.asRead.date) return edit;
-  }
-  return undefined;
+const overlapOf = (left: TextSpan, right: TextSpan): number =>
+  (Math.min(left.end, right.end) - Math.max(left.start, right.start)) /
+  (Math.max(left.end, right.end) - Math.min(left.start, right.start));
+
+/** How surely an edit was made to a row, or 0 where it can't have been. */
+function likenessOf(edit: RowEdit, anchor: RowAnchor): number {
+  if (edit.role !== anchor.role || !touches(edit.span, anchor.span)) return 0;
+  const isSameSlot = edit.asRead.date === anchor.asRead.date && edit.asRead.start === anchor.asRead.start;
+  if (edit.isShared && !isSameSlot) return 0;
+  const likeness =
+    overlapOf(edit.span, anchor.span) + Number(isSameSlot) + Number(edit.asRead.title === anchor.asRead.title);
+  return likeness > 1 / 2 ? likeness : 0;
+}
+
+/** Rows can share words, so each edit goes to the one row that is most like the one it was made to. */
+export function editsByAnchor(edits: readonly RowEdit[], anchors: readonly RowAnchor[]): Map<RowAnchor, RowEdit> {
+  const pairs = edits.flatMap((edit) =>
+    anchors.filter((anchor) => likenessOf(edit, anchor) > 0).map((anchor) => ({ edit, anchor })),
+  );
+  pairs.sort((left, right) => likenessOf(right.edit, right.anchor) - likenessOf(left.edit, left.anchor));
+  const [given, unused] = [new Map<RowAnchor, RowEdit>(), new Set(edits)];
+  for (const { edit, anchor } of pairs) if (!given.has(anchor) && unused.delete(edit)) given.set(anchor, edit);
+  return given;
 }
 
 const only = (fields: RowPatch, isWanted: (field: string) => boolean): RowPatch =>
@@ -71,13 +88,12 @@ export function standingPatch({ patch = {}, words, asRead }: RowEdit, now: RowAn
 }
 
 export function withEdits(edits: readonly RowEdit[], changes: RowChanges): RowEdit[] {
-  const others = new Set(edits);
-  const newer = changes.map(([anchor, change]) => {
-    const earlier = editAt(others, anchor);
-    if (earlier) others.delete(earlier);
+  const byId = new Map(edits.map((edit) => [edit.id, edit]));
+  for (const [anchor, change] of changes) {
+    const earlier = byId.get(anchor.id);
     const patch = { ...(earlier && standingPatch(earlier, anchor)), ...change.patch };
-    const asRead = only(anchor.asRead, (field) => field in patch || field in DEPENDENTS);
-    return { ...earlier, ...anchor, ...change, patch, asRead };
-  });
-  return [...others, ...newer];
+    const asRead = only(anchor.asRead, (field) => field in patch || field in DEPENDENTS || field === 'title');
+    byId.set(anchor.id, { ...earlier, ...anchor, ...change, patch, asRead });
+  }
+  return [...byId.values()];
 }

@@ -28,8 +28,9 @@ function upgrade(stored: unknown): unknown {
   return {
     ...EMPTY_DRAFT,
     ...draft,
-    edits: edits.map(({ asRead, ...edit }) => ({
+    edits: edits.map(({ asRead, ...edit }, index) => ({
       ...edit,
+      id: String(index),
       role: asRead ? 'item' : 'pick',
       words: fingerprintOf(asRead?.words ?? ''),
       asRead: asRead ?? {},

@@ -16,13 +16,22 @@ export interface Naming {
   own: string[];
   near: string[];
   anywhere: string[];
+  isAppointment: boolean;
 }
+
+/** What a sender calls anything of theirs. */
+const NAMELESS = ['appointment', 'appt', 'booking', 'reservation', 'visit', 'reminder', 'it'];
+const APPOINTMENTS = nameWordsOf(
+  'dentist doctor dr gp vet physio optician hygienist hair barber clinic hospital therapy',
+);
 
 export function namingOf({ item, change, words }: Statement, anywhere: string[]): Naming {
-  return { own: nameWordsOf(change ? (change.title ?? '') : item.title), near: nameWordsOf(words), anywhere };
+  const name = nameWordsOf(change ? (change.title ?? '') : item.title);
+  const own = change && name.every((word) => NAMELESS.includes(word)) ? [] : name;
+  return { own, near: nameWordsOf(words), anywhere, isAppointment: own.length === 0 && /^app/.test(name[0] ?? '') };
 }
 
-const WEIGHT = { near: 0.8, anywhere: 0.6, sameDay: 0.4, sameStart: 0.5, otherStart: -0.6 };
+const WEIGHT = { near: 0.8, anywhere: 0.6, sameDay: 0.4, sameSort: 0.3, sameStart: 0.5, otherStart: -0.6 };
 
 /** From this score a change is taken to be about an item, and from the lower one it may be. */
 export const SCORE = { sure: 0.6, possible: 0.35, lead: 0.1 };
@@ -39,7 +48,10 @@ export function nameLikeness({ own, near, anywhere }: Naming, { name }: Planned)
 export function changeScore({ was }: ReadChange, naming: Naming, planned: Planned): number {
   const isThatDay = was.date !== undefined && was.date <= planned.date && planned.date <= (was.lastDay ?? was.date);
   const byStart = was.start && planned.start ? (was.start === planned.start ? WEIGHT.sameStart : WEIGHT.otherStart) : 0;
-  return nameLikeness(naming, planned) + (isThatDay ? WEIGHT.sameDay : 0) + byStart;
+  const isThatSort = isThatDay && naming.isAppointment && shareIn(planned.name, APPOINTMENTS) > 0;
+  return (
+    nameLikeness(naming, planned) + (isThatDay ? WEIGHT.sameDay : 0) + (isThatSort ? WEIGHT.sameSort : 0) + byStart
+  );
 }
 
 /** Whether a plain item, with no word of any change, is something that is planned for that day already. */

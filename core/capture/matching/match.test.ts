@@ -27,6 +27,22 @@ const cancelled = (title, was, fields) => ({
   changes: [{ kind: 'cancelled', title, was: was ? slot(was) : {}, ...fields }],
 });
 
+test.each([
+  ['Your appointment on Tue has been moved to Wed', ['Move Dentist, Tue 12 Jan 16:20 → Wed 16:20']],
+  ['Football is cancelled tomorrow, back as normal next week', ['Remove Football, Fri 8 Jan only']],
+  ['No football on 15 Jan', ['Remove Football, Fri 15 Jan only']],
+  ['No school on 15 Jan', ['No school, Fri 15 Jan All day']],
+  ['Move vendor sync to tomorrow 2pm', ['Move Vendor sync, Tue 12 Jan 09:00 → Fri 8 Jan 14:00']],
+  ['From 22 Jan football is at 17:30', ['Move Football, From Fri 22 Jan at 17:30']],
+])('“%s”', async (text, rows) => {
+  const box = withPlan(
+    planned('Dentist', '01-12 16:20'),
+    planned('Vendor sync', '01-12 09:00'),
+    weekly('Football', '01-08 17:00'),
+  );
+  expect(await box.type(text).rows()).toEqual(rows);
+});
+
 describe('a move', () => {
   const TEXT = 'Your appointment on Tue at 16:20 has been moved to Thu 14th at 15:50';
   const SAID = moved('Appointment', '01-12 16:20', '01-14 15:50');

@@ -3,6 +3,7 @@ import type { Item } from '../../model/records';
 import type { DraftReading } from '../draft/read-draft';
 import type { Surroundings } from '../surroundings';
 import { uidFinder, uidOf } from './by-uid';
+import { impliedChange } from './implied';
 import { changeScore, isSameThing, nameLikeness, type Naming, namingOf, type Planned, SCORE } from './likeness';
 import { nameWordsOf, shareIn } from './names';
 import { PlannedThings } from './planned';
@@ -24,7 +25,7 @@ export interface Match extends Statement {
   readOnly: string | null;
 }
 
-type Finding = Partial<Omit<Match, keyof Statement>>;
+type Finding = Partial<Omit<Match, keyof Statement> & Pick<Statement, 'change'>>;
 
 const itemsOf = (ranked: readonly { planned: Planned }[]): Item[] =>
   ranked.flatMap(({ planned }) => planned.item ?? []).slice(0, MAX_CHOICES);
@@ -40,9 +41,29 @@ function findChanged(statement: Statement, change: ReadChange, naming: Naming, t
   if (!best) return {};
   const level = ranked.filter(({ score }) => best.score - score < SCORE.lead);
   const choices = itemsOf(ranked);
-  if (best.score < SCORE.sure) return { choices, isTie: statement.standing === 'none' && choices.length > 0 };
+  const isNameless = naming.own.length === 0;
+  if (best.score < SCORE.sure)
+    return { choices, isTie: (statement.standing === 'none' || isNameless) && choices.length > 0 };
   if (level.length > 1 && itemsOf(level).length > 0) return { choices: itemsOf(level), isTie: true };
   return best.planned.item ? { choices, targets: [best.planned.item] } : { choices, readOnly: best.planned.title };
+}
+
+/** A plain item can turn out to be a change, given the plan. One whose namesake is on its day at another time may be. */
+function findImplied(statement: Statement, naming: Naming, things: PlannedThings): Finding {
+  if (statement.standing !== 'item') return {};
+  const change = impliedChange(statement);
+  const found = change && findChanged(statement, change, namingOf({ ...statement, change }, naming.anywhere), things);
+  const isOfSeries = (found?.targets ?? found?.choices)?.every(({ repeat }) => repeat);
+  if (change && (found?.targets ?? found?.isTie) && (change.kind === 'cancelled' || isOfSeries))
+    return { ...found, change };
+  const isNamesake = (planned: Planned): boolean =>
+    planned.item?.status === 'planned' && nameLikeness(naming, planned) === 1;
+  return {
+    choices: things
+      .on(statement.item.date)
+      .filter(isNamesake)
+      .flatMap(({ item }) => item ?? []),
+  };
 }
 
 function findSame(statement: Statement, naming: Naming, things: PlannedThings): Planned | undefined {
@@ -50,7 +71,7 @@ function findSame(statement: Statement, naming: Naming, things: PlannedThings): 
   const isSame = (planned: Planned): boolean => {
     const stored = planned.item;
     if (stored && ((item.uid && stored.uid) || (item.repeat && !stored.repeat))) return false;
-    const isFromTheseWords = stored?.sourceText === words && !statement.anchor.isShared;
+    const isFromTheseWords = stored?.sourceText === words && statement.isAlone;
     return isSameThing(statement, naming, planned) || (isFromTheseWords && shareIn(planned.name, naming.near) > 0);
   };
   return things
@@ -79,15 +100,20 @@ export function matchReading(read: DraftReading, surroundings: Surroundings): Ma
   });
   // Of two lessons at one hour, only one can be the lesson that is planned.
   const closest = new Map<Planned | undefined, number>();
-  for (const { same, likeness } of compared) closest.set(same, Math.max(likeness, closest.get(same) ?? 0));
+  for (const { same, likeness, statement } of compared)
+    if (statement.standing === 'item') closest.set(same, Math.max(likeness, closest.get(same) ?? 0));
 
   function find({ statement, naming, same, likeness }: (typeof compared)[number]): Finding {
     const { change } = statement;
     const targets = findByUid(statement);
     if (targets.length > 0) return { targets };
-    const changed = change && !uidOf(statement) ? findChanged(statement, change, naming, things) : {};
-    const isStillToMove = change?.was.date !== undefined && (changed.targets ?? changed.isTie);
-    return same && likeness === closest.get(same) && !isStillToMove ? asPlanned(same, statement) : changed;
+    const changed = uidOf(statement)
+      ? {}
+      : change
+        ? findChanged(statement, change, naming, things)
+        : findImplied(statement, naming, things);
+    const isStillToMove = changed.change ?? (change?.was.date !== undefined && (changed.targets ?? changed.isTie));
+    return same && likeness >= (closest.get(same) ?? 0) && !isStillToMove ? asPlanned(same, statement) : changed;
   }
 
   return compared.map((one) => {

@@ -1,8 +1,16 @@
-import { newReadItem, type ReadChange, type ReadItem, type ReadQuestion, type TextSpan } from '../../model/reading';
+import { groupBy } from '../../model/collections';
+import {
+  newReadItem,
+  type ReadChange,
+  type Reading,
+  type ReadItem,
+  type ReadQuestion,
+  type TextSpan,
+} from '../../model/reading';
 import type { Day } from '../../time/day';
 import type { DraftReading } from '../draft/read-draft';
 import type { RowAnchor } from '../draft/row-edit';
-import { fingerprintOf, touchesAny, wordsAt } from '../spans';
+import { fingerprintOf, sentencesAround, touches, touchesAny, wordsAt } from '../spans';
 import { titleFrom } from '../title-from';
 
 /** One thing that a text says: there is this, this has changed, or are you free. Each becomes a row. */
@@ -11,16 +19,19 @@ export interface Statement {
   key: string;
   index: number;
   anchor: RowAnchor;
+  /** Its whole sentences, and whether no other item is in them. */
   words: string;
+  isAlone: boolean;
   /** What it would add, if it is about nothing in the plan. */
   item: ReadItem;
   /** Whether the reader would add that, offers it, or only heard of it changing. */
   standing: 'item' | 'maybe' | 'none';
   change?: ReadChange;
+  /** Where its one time is an item already, its standing is `none`, and only a reply is wanted. */
   question?: ReadQuestion;
 }
 
-type Said = Omit<Statement, 'key' | 'index' | 'anchor' | 'words'> & Pick<RowAnchor, 'role'>;
+type Said = Omit<Statement, 'key' | 'index' | 'anchor' | 'words' | 'isAlone'> & Pick<RowAnchor, 'role'>;
 
 /** Something moved is among the items too, at its new time. */
 function isTwin({ kind, becomes, source }: ReadChange, item: ReadItem): boolean {
@@ -28,10 +39,23 @@ function isTwin({ kind, becomes, source }: ReadChange, item: ReadItem): boolean 
   return kind !== 'cancelled' && isAtNewTime && source.some((span) => touchesAny(item.source, span));
 }
 
+const BACK_TO_NORMAL = /^(?:back (?:as|to) (?:normal|usual)|back|as (?:normal|usual))$/i;
+
+/** The old time of a change, or a time that a question offers, is no maybe of its own. */
+function isSaidAlready({ date, source }: ReadItem, { changes, questions }: Reading): boolean {
+  const overlaps = (other: { source: TextSpan[] }): boolean => source.some((span) => touchesAny(other.source, span));
+  return (
+    changes.some((change) => (change.was.date ?? date) === date && overlaps(change)) ||
+    questions.some((question) => question.choices.some((choice) => choice.date === date) && overlaps(question))
+  );
+}
+
 function saidIn({ text, reading, picked }: DraftReading, today: Day): Said[] {
+  const isCalledOff = reading.changes.some(({ kind }) => kind === 'cancelled');
+  const isNews = ({ title }: ReadItem): boolean => !(isCalledOff && BACK_TO_NORMAL.test(title));
   const entries = new Set<Said>([
-    ...reading.items.map((item) => ({ role: 'item', standing: 'item', item }) as const),
-    ...reading.maybes.map((item) => ({ role: 'item', standing: 'maybe', item }) as const),
+    ...reading.items.filter(isNews).map((item) => ({ role: 'item', standing: 'item', item }) as const),
+    ...reading.maybes.filter(isNews).map((item) => ({ role: 'item', standing: 'maybe', item }) as const),
   ]);
   const changes = reading.changes.map((change): Said => {
     const twin = [...entries].find(({ item }) => isTwin(change, item));
@@ -45,45 +69,46 @@ function saidIn({ text, reading, picked }: DraftReading, today: Day): Said[] {
     const { title, durationMin, source, choices } = question;
     if (!choices[0]) return [];
     const item = newReadItem({ title, durationMin, source, date: choices[0].date, start: choices[0].start });
-    return [{ role: 'question', standing: 'maybe', item, question }];
+    const isAnItem =
+      choices.length === 1 && reading.items.some(({ date, start }) => date === item.date && start === item.start);
+    return [{ role: 'question', standing: isAnItem ? 'none' : 'maybe', item, question }];
   });
   const picks = picked.map((item): Said => ({ role: 'pick', standing: 'item', item }));
-  return [...changes, ...entries, ...picks, ...questions];
+  const others = [...entries].filter(({ standing, item }) => standing === 'item' || !isSaidAlready(item, reading));
+  return [...changes, ...others, ...picks, ...questions];
 }
 
-/** Items can share a heading's words, so each is tied to the words that name it. */
-function namingSpan({ title, source }: ReadItem, text: string): TextSpan {
+/** Items can share a heading's words, so each is tied to its own words in the sentence that names it. */
+function namingSpan({ title, source }: ReadItem, sentences: TextSpan[], text: string): TextSpan {
   const firstWord = title.toLowerCase().split(' ', 1)[0] ?? '';
   const namesIt = ({ start, end }: TextSpan): boolean => text.slice(start, end).toLowerCase().includes(firstWord);
-  return source.reduce((best, next) => (namesIt(best) && !namesIt(next) ? best : next));
-}
-
-/** Gives 0 for a name's first time, 1 for its second, and so on. */
-function tally(): (name: string) => number {
-  const counts = new Map<string, number>();
-  return (name) => {
-    const earlier = counts.get(name) ?? 0;
-    counts.set(name, earlier + 1);
-    return earlier;
-  };
+  const sentence = sentences.reduce((best, next) => (namesIt(best) && !namesIt(next) ? best : next));
+  const own = source.filter((span) => touches(span, sentence));
+  return { start: (own[0] ?? sentence).start, end: (own.at(-1) ?? sentence).end };
 }
 
 export function statementsOf(read: DraftReading, today: Day): Statement[] {
-  const [nthAtSpot, nthOnDay, nthOfWords] = [tally(), tally(), tally()];
+  const { text } = read;
   const placed = saidIn(read, today).map((said) => {
-    const span = namingSpan(said.item, read.text);
-    return { ...said, span, spot: `${said.role} ${span.start}` };
+    const sentences = sentencesAround(said.item.source, text);
+    return { ...said, span: namingSpan(said.item, sentences, text), words: wordsAt(text, sentences) };
   });
-  const sharedSpots = new Set(placed.map(({ spot }) => spot).filter((spot) => nthAtSpot(spot) > 0));
-  return placed.map(({ role, span, spot, ...said }, index) => {
+  const [byTitle, byWords] = [groupBy(placed, ({ item }) => item.title), groupBy(placed, ({ words }) => words)];
+  return placed.map((one, index) => {
+    const { role, span, ...said } = one;
     const { source, ...asRead } = said.item;
-    const words = wordsAt(read.text, source);
-    const print = fingerprintOf(words);
+    const namesakes = byTitle.get(asRead.title) ?? [];
+    const nth = namesakes.filter((other) => other.role === role && other.words === said.words).indexOf(one);
     // An event's text differs in each export. Its sequence tells a move back from the old file pasted again.
-    const sequence = (): string => /^SEQUENCE:\d+/m.exec(read.text.slice(span.start, span.end))?.[0] ?? '';
-    const identity = (asRead.uid ?? said.change?.uid) ? fingerprintOf(JSON.stringify(asRead) + sequence()) : print;
-    const nth = nthOnDay(`${spot} ${asRead.date}`);
-    const anchor = { role, span, isShared: sharedSpots.has(spot), nth, words: print, asRead };
-    return { ...said, index, words, anchor, key: `${role[0]}${identity}.${nthOfWords(role + identity)}` };
+    const sequence = (): string => /^SEQUENCE:\d+/m.exec(text.slice(span.start, span.end))?.[0] ?? '';
+    const identity =
+      (asRead.uid ?? said.change?.uid) ? JSON.stringify(asRead) + sequence() : `${asRead.title} ${said.words}`;
+    const key = `${role[0]}${fingerprintOf(identity)}.${nth}`;
+    const isShared = namesakes.some(
+      (other) => other !== one && other.standing === said.standing && touches(other.span, span),
+    );
+    const isAlone = (byWords.get(said.words) ?? []).every((other) => other === one || other.standing === 'maybe');
+    const anchor = { id: `${key} ${span.start}`, role, span, isShared, words: fingerprintOf(said.words), asRead };
+    return { ...said, index, key, anchor, isAlone };
   });
 }

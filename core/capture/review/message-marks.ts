@@ -1,9 +1,7 @@
 import type { ReadTime, TextSpan } from '../../model/reading';
 import type { WordsPick } from '../draft/draft';
 import type { Preview, PreviewRow } from '../preview';
-import { spansMatching, touches, touchesAny, widened } from '../spans';
-
-const SENTENCE = /\S.*?(?:[.!?;](?=\s+[^\p{Ll}\d]|$)|$)/gu;
+import { sentencesAround, touchesAny } from '../spans';
 
 /** A day or time that no included row has, and the left-out row or the words that would make an item of it. */
 export type UnusedTime = TextSpan & ({ row: PreviewRow } | { pick: WordsPick });
@@ -17,13 +15,6 @@ function hasTime({ item, match, effect }: PreviewRow, { words, date, start }: Re
     : start !== null;
 }
 
-function sentenceAround(words: TextSpan, text: string): TextSpan {
-  const [first = words, ...rest] = spansMatching(SENTENCE, text, widened(words, text)).filter((sentence) =>
-    touches(sentence, words),
-  );
-  return { start: first.start, end: (rest.at(-1) ?? first).end };
-}
-
 export function marksOf({ draft, reading, rows, questions }: Preview): { used: TextSpan[]; unused: UnusedTime[] } {
   const standing = [...rows.filter(({ isIncluded, effect }) => isIncluded || effect.kind === 'known'), ...questions];
   const unused = reading.times
@@ -31,7 +22,9 @@ export function marksOf({ draft, reading, rows, questions }: Preview): { used: T
     .map((time) => {
       const row = rows.find((other) => other.effect.kind === 'add' && hasTime(other, time));
       const { words } = time;
-      return row ? { ...words, row } : { ...words, pick: { span: sentenceAround(words, draft.text), time: words } };
+      return row
+        ? { ...words, row }
+        : { ...words, pick: { span: sentencesAround([words], draft.text)[0] ?? words, time: words } };
     });
   return { used: standing.flatMap(({ item }) => item.source), unused };
 }

@@ -2,10 +2,11 @@ import type { Timing } from '../../model/item';
 import { LIMITS } from '../../model/limits';
 import type { Reading, ReadItem } from '../../model/reading';
 import { movedRule } from '../../series/rule';
-import { type Clock, clockToMinutes } from '../../time/clock';
+import { type Clock, clockToMinutes, DAY_MINUTES } from '../../time/clock';
 import { type Day, daysBetween, shiftDay } from '../../time/day';
 import type { RowPatch } from '../draft/row-edit';
 import type { PreviewRow } from '../preview';
+import { distanceTo } from '../spans';
 
 const MAX_OFFERED = 6;
 const USUAL_MINUTES = [30, 60, 120];
@@ -17,6 +18,12 @@ export function retiming({ date, span, repeat }: ReadItem, to: Partial<Timing>):
   else if (to.date && span) patch.span = { ...span, lastDay: shiftDay(span.lastDay, daysBetween(date, to.date)) };
   if (to.date && repeat) patch.repeat = { ...repeat, rule: movedRule(repeat.rule, date, to.date) };
   return patch;
+}
+
+/** An end before the start is on the next day. */
+export function minutesUntil(start: Clock, end: Clock): number {
+  const minutes = (clockToMinutes(end) - clockToMinutes(start) + DAY_MINUTES) % DAY_MINUTES;
+  return Math.max(minutes, LIMITS.minDurationMin);
 }
 
 export interface OtherTimes {
@@ -33,10 +40,10 @@ function nearest<T>(values: readonly (T | null | undefined)[]): T[] {
 
 /** The days and times that the text gives nearest to a row's words, with the row's own among them. */
 export function otherTimesFor({ item, match }: PreviewRow, { times }: Reading, today: Day): OtherTimes {
-  const distance = (offset: number): number =>
-    Math.min(...item.source.map(({ start, end }) => Math.max(start - offset, offset - end, 0)));
   const others = match.item.doubts.flatMap(({ other }) => (other ? { ...other, durationMin: null } : []));
-  const mentions = [...times].sort((left, right) => distance(left.words.start) - distance(right.words.start));
+  const mentions = [...times].sort(
+    (left, right) => distanceTo(item.source, left.words) - distanceTo(item.source, right.words),
+  );
   const given = [item, match.item, ...others, ...mentions];
 
   const days = nearest(given.map(({ date }) => (date && (date >= today || date === item.date) ? date : null)));

@@ -26,7 +26,7 @@ export function describeTally(deeds: readonly string[], tense: keyof typeof TENS
 
 /** "Done" is for a text that holds nothing but what the plan has already. */
 export function mainActionOf(preview: Preview | null): 'Add to plan' | 'Update plan' | 'Done' {
-  const all = preview ? [...preview.rows, ...preview.questions] : [];
+  const all = preview ? [...preview.rows, ...preview.questions.filter(({ effect }) => effect.kind === 'known')] : [];
   const included = all.filter(({ isIncluded }) => isIncluded);
   if (included.length > 0) return included.every(({ effect }) => effect.kind === 'add') ? 'Add to plan' : 'Update plan';
   return all.some(({ effect }) => effect.kind === 'known' || effect.kind === 'absent') ? 'Done' : 'Add to plan';

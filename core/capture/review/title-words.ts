@@ -1,34 +1,40 @@
-import type { Reading, TextSpan } from '../../model/reading';
-import { holds, spansMatching, touchesAny } from '../spans';
+import type { Reading, ReadItem, TextSpan } from '../../model/reading';
+import { distanceTo, holds, sentencesAround, spansMatching, touchesAny, widened } from '../spans';
 import { titleFrom } from '../title-from';
 
 const LETTER = /[\p{L}\p{N}&]/u;
 const MAX_WORD_CHARS = 30;
 /** Words further apart than this are picked singly, without those between. */
 const MAX_RUN = 8;
-const WORDS_OFFERED = { near: 36, opening: 12, wide: 400 };
+const WORDS_OFFERED = { own: 22, heading: 7, wide: 300 };
 
-/** The words that a title can be picked from, a run for each line: the message's opening, and those around the row's. */
+/**
+ * The words that a title can be picked from, a run for each line: those of the item's sentences, less dates. Where
+ * these are few, a short first line or line before may be its heading. `isWide` gives all that are near.
+ */
 export function wordsToPick(
   text: string,
-  source: TextSpan[],
+  { source }: ReadItem,
   { times }: Reading,
   isWide: boolean,
 ): { runs: TextSpan[][]; hasMore: boolean } {
-  const all = spansMatching(/\S+/g, text, { start: 0, end: text.length })
-    .filter(({ start, end }) => end - start <= MAX_WORD_CHARS && LETTER.test(text.slice(start, end)))
-    .filter((word) => isWide || !times.some(({ words }) => holds(words, { ...word, end: word.end - 1 })));
-  const own = all.flatMap((word, index) => (touchesAny(source, word) ? index : []));
-  const firstAfter = all.findIndex(({ start }) => start >= (source[0]?.start ?? 0));
-  const anchors = own.length > 0 ? own.slice(0, WORDS_OFFERED.near) : [firstAfter < 0 ? all.length : firstAfter];
-  // A name comes before its date more often than after.
-  const distance = (index: number): number =>
-    Math.min(...anchors.map((at) => (index < at ? at - index : 3 * (index - at))));
-  const nearest = all
-    .map((word, index) => ({ word, distance: distance(index) }))
-    .sort((left, right) => left.distance - right.distance)
-    .slice(0, isWide ? WORDS_OFFERED.wide : WORDS_OFFERED.near);
-  const offered = new Set([...all.slice(0, WORDS_OFFERED.opening), ...nearest.map(({ word }) => word)]);
+  const all = spansMatching(/\S+/g, text, { start: 0, end: text.length }).filter(
+    ({ start, end }) => end - start <= MAX_WORD_CHARS && LETTER.test(text.slice(start, end)),
+  );
+  const nearest = (words: TextSpan[], count: number): TextSpan[] =>
+    [...words].sort((left, right) => distanceTo(source, left) - distanceTo(source, right)).slice(0, count);
+  const wordsIn = (spans: TextSpan[]): TextSpan[] =>
+    all.filter(
+      (word) => touchesAny(spans, word) && !times.some(({ words }) => holds(words, { ...word, end: word.end - 1 })),
+    );
+
+  const sentences = sentencesAround(source, text);
+  const own = nearest(wordsIn(sentences), WORDS_OFFERED.own);
+  const before = all.findLast(({ end }) => end < widened(sentences[0] ?? { start: 0, end: 0 }, text).start);
+  const headings = [all[0], before]
+    .map((word) => (word && own.length < WORDS_OFFERED.own / 2 ? wordsIn([widened(word, text)]) : []))
+    .filter((words) => words.length <= WORDS_OFFERED.heading && text[(words.at(-1)?.end ?? 0) - 1] !== ',');
+  const offered = new Set(isWide ? nearest(all, WORDS_OFFERED.wide) : [...own, ...headings.flat()]);
 
   const runs: TextSpan[][] = [];
   for (const [index, word] of all.entries()) {
