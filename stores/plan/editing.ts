@@ -4,7 +4,7 @@ import { changesItem, editedItem, type Editing, isChanged, reachesOf, startEditi
 import { startingOn } from '@/core/editor/form-times';
 import { newItem, resolveTiming } from '@/core/model/item';
 import type { Item } from '@/core/model/records';
-import { putItem, type Reach, removeItem } from '@/core/series/edit-item';
+import { type Reach, removeItem } from '@/core/series/edit-item';
 import { seriesIdOf } from '@/core/series/ids';
 import { nearestOccurrence } from '@/core/series/nearest-occurrence';
 import { newId } from '@/services/ids';
@@ -67,15 +67,4 @@ export async function saveEditing(typed: Editing): Promise<boolean> {
 export async function deleteItem(item: Item): Promise<boolean> {
   const reach = await askReach(item, { title: `Delete “${item.title}”?` });
   return reach !== null && saveWithUndo(`Deleted “${item.title}”`, (plan) => removeItem(plan, item.id, reach));
-}
-
-/** It goes to today's list of what is not yet scheduled. */
-export function moveToToday({ id, title }: Item): Promise<boolean> {
-  const { today } = useClockStore.getState();
-  return saveWithUndo(`Moved “${title}” to today`, (plan) => {
-    const item = plan.find('items', id);
-    return item
-      ? [putItem(plan, { ...item, date: today, start: null, allDay: false, span: null, timeWords: null })]
-      : [];
-  });
 }
