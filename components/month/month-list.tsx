@@ -24,7 +24,8 @@ interface Props {
 /** The month's one-off events and deadlines. In this month, the events that are over wait behind a button. */
 export function MonthList({ month, shownCount, showMore }: Props): ReactNode {
   const today = useToday();
-  const [showsPast, setShowsPast] = useState(month !== monthFrom(today));
+  const [wantsPast, setWantsPast] = useState(false);
+  const showsPast = wantsPast || month !== monthFrom(today);
   const all = oneOffsIn(useDiary(), daysShown('month', month, 1));
   const listed = all.filter(({ lastDay, item }) => showsPast || lastDay >= today || item?.kind === 'task');
   return (
@@ -35,11 +36,11 @@ export function MonthList({ month, shownCount, showMore }: Props): ReactNode {
         </Text>
       )}
       {listed.slice(0, shownCount).map((oneOff, index) => (
-        <OneOffLine key={oneOff.key} oneOff={oneOff} opensDay={oneOff.day !== listed[index - 1]?.day} />
+        <OneOffLine key={index} oneOff={oneOff} opensDay={oneOff.day !== listed[index - 1]?.day} />
       ))}
       {listed.length > shownCount && <Button kind="quiet" label="Show more" onPress={showMore} />}
       {listed.length < all.length && (
-        <Button kind="quiet" label={`Show ${all.length - listed.length} earlier`} onPress={() => setShowsPast(true)} />
+        <Button kind="quiet" label={`Show ${all.length - listed.length} earlier`} onPress={() => setWantsPast(true)} />
       )}
     </View>
   );

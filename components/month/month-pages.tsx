@@ -39,7 +39,7 @@ function MonthPage({ month, height }: { month: Day; height: number }): ReactNode
         >
           <MonthGrid month={month} />
           <LoadKey />
-          <MonthList key={month} month={month} {...list} />
+          <MonthList month={month} {...list} />
         </Suspense>
       </ScrollView>
     </>

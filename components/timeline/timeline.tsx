@@ -15,6 +15,7 @@ import { PageTurner } from './page-turner';
 import { ViewSwitch } from './view-switch';
 import { WeekPages } from './week-pages';
 
+/** The pages key their lines and blocks by place, so that a turn redraws them instead of making them anew. */
 export function Timeline(): ReactNode {
   const today = useToday();
   const view = useTimelineStore((state) => state.view);
