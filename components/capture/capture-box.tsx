@@ -76,9 +76,10 @@ export function CaptureBox({ isLong, isFolded, setIsFolded }: Fold): ReactNode {
         <MicButton />
         <PhotoButton />
         <Button kind="secondary" icon="clipboard" label="Paste" onPress={paste} />
-        <View style={layout.fill} />
-        {isLong && <IconButton icon="chevron-up" label="Fold the text away" onPress={() => setIsFolded(true)} />}
-        {text !== '' && !isFolded && clearButton}
+        <Row gap="hair" style={styles.trailing}>
+          {isLong && <IconButton icon="chevron-up" label="Fold the text away" onPress={() => setIsFolded(true)} />}
+          {text !== '' && !isFolded && clearButton}
+        </Row>
       </Row>
     </Column>
   );
@@ -93,5 +94,6 @@ const useStyles = themedStyles(({ textScale }) => ({
   },
   folded: { height: SIZE.target * Math.max(1, textScale), overflow: 'hidden' },
   cover: { position: 'absolute', inset: 0, paddingVertical: 0, pointerEvents: 'none' },
+  trailing: { marginLeft: 'auto' },
   hidden: { display: 'none' },
 }));

@@ -58,6 +58,7 @@ export function SharePage(waiting: WaitingShare): ReactNode {
     openTab('Capture');
     openScreen('PhotoCheck', { pageId: share.id });
   };
+  const rows = hasWords && share.proposed && <ShareRows share={share} keys={share.openKeys ?? NO_KEYS} />;
   return (
     <Page role="group" aria-label={titleOf(share)}>
       <Column>
@@ -83,8 +84,10 @@ export function SharePage(waiting: WaitingShare): ReactNode {
         {share.link && share.proposed ? <SharedLink share={share} link={share.link} /> : null}
         {share.proposed || share.refusal ? <Outcome share={share} /> : <UnreadShare share={share} />}
         {share.kind === 'pdf' && share.proposed && <UnreadSheets share={share} />}
+        {/* A change comes before what is new, and a maybe after it. */}
+        {share.openKeys && rows}
         <ProposalList proposals={proposals} />
-        {hasWords && share.proposed && <ShareRows share={share} keys={share.openKeys ?? NO_KEYS} />}
+        {!share.openKeys && rows}
         {hasWords && (
           <Button
             kind="quiet"

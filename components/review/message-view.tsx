@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import type { Preview } from '@/core/capture/preview';
 import { marksOf } from '@/core/capture/review/message-marks';
+import { useToday } from '@/hooks/use-clock';
 import { editRow, makeItemOf } from '@/stores/capture/draft-store';
 import { Button } from '../ui/button';
 import { Column } from '../ui/layout';
@@ -14,7 +15,7 @@ const CHARS_AT_A_TIME = 12_000;
 export function MessageView({ preview }: { preview: Preview }): ReactNode {
   const [count, setCount] = useState(CHARS_AT_A_TIME);
   const { text } = preview.draft;
-  const { used, unused } = marksOf(preview);
+  const { used, unused } = marksOf(preview, useToday());
   const actions = unused.map((time) => ({
     start: time.start,
     end: time.end,

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, use, useEffect, useRef } from 'react';
+import { memo, type ReactNode, use, useEffect, useRef, useState } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { SIZE, SPACE } from '@/constants/theme';
 import type { PreviewRow } from '@/core/capture/preview';
@@ -22,12 +22,26 @@ import { WhenTray } from './when-tray';
 
 const WHEN_WIDTH = 104;
 /** Narrower than this, at the text's size, the day goes under the title. */
-const MIN_WIDTH_SIDE_BY_SIDE = 335;
+const MIN_WIDTH_SIDE_BY_SIDE = 320;
 
 interface Props {
   row: PreviewRow;
   isFirst: boolean;
   saysFits: boolean;
+}
+
+/** An opened row comes into view and keeps its height, or a shorter title would move the next word from under the thumb. */
+function useOpening(part: RowPart | null) {
+  const reveal = use(RevealContext);
+  const rowRef = useRef<View>(null);
+  const lineRef = useRef<View>(null);
+  const [heightAsOpened, setHeightAsOpened] = useState(0);
+  useEffect(() => {
+    if (!part || !rowRef.current) return;
+    reveal?.(rowRef.current);
+    lineRef.current?.measure((_x, _y, _width, height) => setHeightAsOpened(height));
+  }, [part, reveal]);
+  return { rowRef, lineRef, minHeight: part ? heightAsOpened : undefined };
 }
 
 function RowLineContent({ row, isFirst, saysFits }: Props): ReactNode {
@@ -37,11 +51,7 @@ function RowLineContent({ row, isFirst, saysFits }: Props): ReactNode {
   const { scope } = use(RowsOwnerContext);
   const edit = useRowEditor(row);
   const openPart = useReviewStore(({ open }) => (open?.scope === scope && open.key === row.key ? open.part : null));
-  const reveal = use(RevealContext);
-  const view = useRef<View>(null);
-  useEffect(() => {
-    if (openPart && view.current) reveal?.(view.current);
-  }, [openPart, reveal]);
+  const { rowRef, lineRef, minHeight } = useOpening(openPart);
   const { effect, isIncluded, fit } = row;
   const { verb, title, day, time, details } = describeRow(row, useWording(), useZone());
   const name = [verb, title].filter(Boolean).join(' ');
@@ -56,8 +66,8 @@ function RowLineContent({ row, isFirst, saysFits }: Props): ReactNode {
   const hasOwnTime = effect.kind === 'add' || effect.kind === 'update';
 
   return (
-    <View ref={view} role="group" aria-label={name} style={[!isFirst && styles.ruled, openPart && styles.open]}>
-      <View style={styles.line}>
+    <View ref={rowRef} role="group" aria-label={name} style={[!isFirst && styles.ruled, openPart && styles.open]}>
+      <View ref={lineRef} style={[styles.line, { minHeight }]}>
         {effect.kind === 'absent' || (effect.kind === 'known' && effect.where === 'removed') ? (
           <View style={styles.noTick}>
             <Icon name="slash" color="muted" size={SIZE.smallIcon} />

@@ -147,7 +147,14 @@ const useStyles = themedStyles(({ colors, textScale }) => ({
     paddingVertical: SPACE.xs + SPACE.hair,
     paddingLeft: (SIZE.target - SIZE.smallIcon) / 2,
   },
-  choices: { width: '100%', alignItems: 'flex-start', gap: SPACE.xs, paddingLeft: SPACE.md, paddingBottom: SPACE.sm },
+  choices: {
+    width: '100%',
+    alignItems: 'flex-start',
+    gap: SPACE.xs,
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.sm,
+    paddingBottom: SPACE.sm,
+  },
   choice: { backgroundColor: colors.page },
   answers: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', maxWidth: '100%' },
 }));

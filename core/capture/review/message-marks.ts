@@ -1,9 +1,10 @@
 import type { ReadTime, TextSpan } from '../../model/reading';
+import type { Day } from '../../time/day';
 import type { WordsPick } from '../draft/draft';
 import type { Preview, PreviewRow } from '../preview';
 import { sentencesAround, touchesAny } from '../spans';
 
-/** A day or time that no included row has, and the left-out row or the words that would make an item of it. */
+/** A coming day or time that no included row has, and the left-out row or the words that would make an item of it. */
 export type UnusedTime = TextSpan & ({ row: PreviewRow } | { pick: WordsPick });
 
 function hasTime({ item, match, effect }: PreviewRow, { words, date, start }: ReadTime): boolean {
@@ -15,10 +16,13 @@ function hasTime({ item, match, effect }: PreviewRow, { words, date, start }: Re
     : start !== null;
 }
 
-export function marksOf({ draft, reading, rows, questions }: Preview): { used: TextSpan[]; unused: UnusedTime[] } {
+export function marksOf(
+  { draft, reading, rows, questions }: Preview,
+  today: Day,
+): { used: TextSpan[]; unused: UnusedTime[] } {
   const standing = [...rows.filter(({ isIncluded, effect }) => isIncluded || effect.kind === 'known'), ...questions];
   const unused = reading.times
-    .filter((time) => !standing.some((row) => hasTime(row, time)))
+    .filter((time) => (time.date ?? today) >= today && !standing.some((row) => hasTime(row, time)))
     .map((time) => {
       const row = rows.find((other) => other.effect.kind === 'add' && hasTime(other, time));
       const { words } = time;

@@ -15,7 +15,7 @@ const WORDS_OFFERED = { own: 22, heading: 7, wide: 300 };
 export function wordsToPick(
   text: string,
   { source }: ReadItem,
-  { times }: Reading,
+  { times, items }: Reading,
   isWide: boolean,
 ): { runs: TextSpan[][]; hasMore: boolean } {
   const all = spansMatching(/\S+/g, text, { start: 0, end: text.length }).filter(
@@ -31,7 +31,8 @@ export function wordsToPick(
   const sentences = sentencesAround(source, text);
   const own = nearest(wordsIn(sentences), WORDS_OFFERED.own);
   const before = all.findLast(({ end }) => end < widened(sentences[0] ?? { start: 0, end: 0 }, text).start);
-  const headings = [all[0], before]
+  const isSpare = (word?: TextSpan): boolean => !items.some((other) => word && touchesAny(other.source, word));
+  const headings = [all[0], ...[before].filter(isSpare)]
     .map((word) => (word && own.length < WORDS_OFFERED.own / 2 ? wordsIn([widened(word, text)]) : []))
     .filter((words) => words.length <= WORDS_OFFERED.heading && text[(words.at(-1)?.end ?? 0) - 1] !== ',');
   const offered = new Set(isWide ? nearest(all, WORDS_OFFERED.wide) : [...own, ...headings.flat()]);
