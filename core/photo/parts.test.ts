@@ -1,22 +1,9 @@
 import { CONTEXT, slotsOf } from '@/test/support/file-readers';
+import { printedPage } from '@/test/support/pages';
 import { pageSchema } from '../model/page';
 import { readPage } from '../reading/read-text';
 import { nameIn } from './name-in';
 import { partOf, partsAround } from './parts';
-
-/** A bar parts two cells. */
-function pageFrom(...rows) {
-  const text = rows.join('\n').replaceAll('|', '\t');
-  const placed = ({ 0: words, index }) => ({
-    start: index,
-    end: index + words.length,
-    size: 1,
-    sheet: 0,
-    box: null,
-    unclear: [],
-  });
-  return { text, lines: [...text.matchAll(/[^\t\n]+/g)].map(placed) };
-}
 
 const wordsOf = ({ text, lines }) => lines.map(({ start, end }) => text.slice(start, end));
 
@@ -25,7 +12,7 @@ function keep(page, partName, words) {
   return pageSchema.parse(partOf(page, lines, readPage(page, CONTEXT).reading));
 }
 
-const CLUBS = pageFrom(
+const CLUBS = printedPage(
   'Clubs, March 2027',
   '',
   'Date|Time|Robins|Wrens',
@@ -42,7 +29,7 @@ test('a column comes with the dates and times down the side, and the month above
 });
 
 test('a row of a rota comes with the days along the top', () => {
-  const rota = pageFrom('|Mon 15 Feb|Tue 16 Feb|Wed 17 Feb', 'Asha|9am-5pm|9am-5pm|', 'Ben|12pm-8pm||1pm-9pm');
+  const rota = printedPage('|Mon 15 Feb|Tue 16 Feb|Wed 17 Feb', 'Asha|9am-5pm|9am-5pm|', 'Ben|12pm-8pm||1pm-9pm');
   expect(slotsOf(readPage(keep(rota, 'row', 'Ben'), CONTEXT)).map((slot) => slot.slice(0, 21))).toEqual([
     '2027-02-15 12:00 +480',
     '2027-02-17 13:00 +480',
@@ -50,7 +37,9 @@ test('a row of a rota comes with the days along the top', () => {
 });
 
 test('a first row that is an item of its own is no header', () => {
-  expect(keep(pageFrom('2 March|Chess club', '4 March|Judo club'), 'row', 'Judo club').text).toBe('4 March\tJudo club');
+  expect(keep(printedPage('2 March|Chess club', '4 March|Judo club'), 'row', 'Judo club').text).toBe(
+    '4 March\tJudo club',
+  );
 });
 
 test('a paragraph leaves the rest of its page behind', () => {
@@ -65,6 +54,6 @@ test.each([
   ['In the Heights', 'In the Heights'],
   ['Friday', 'Friday'],
 ])('the line "%s" names "%s"', (text, name) => {
-  const page = pageFrom(text);
+  const page = printedPage(text);
   expect(nameIn(text, page.lines[0], readPage(page, CONTEXT).reading)).toBe(name);
 });

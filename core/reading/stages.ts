@@ -6,6 +6,7 @@ import { survey } from './candidates/survey';
 import { withAssurances } from './choices/assurances';
 import type { Judged } from './choices/candidate';
 import { candidatesOf } from './choices/choose';
+import { withPrintAssured } from './choices/print-assurances';
 import { select } from './choices/select';
 import { mentionFinder } from './dates/find-mentions';
 import type { Model } from './learned/model';
@@ -29,7 +30,7 @@ export function writeReading(
   model: Model,
 ): Reading {
   const { question, offers = [] } = openQuestion(selected, surveyed) ?? {};
-  const judged = withAssurances(selected, surveyed).map((one) =>
+  const judged = withPrintAssured(withAssurances(selected, surveyed), surveyed).map((one) =>
     offers[0]?.sentence === one.anchor.sentence ? { ...one, isKept: false } : one,
   );
   const { items, maybes } = itemsOf(judged, surveyed, page, context, model);

@@ -15,3 +15,22 @@ export function drawnPage(drawing: string) {
     return boxes;
   });
 }
+
+/** A page as the reader takes it. A bar parts two cells, and each `#` before a line makes it half as large again. */
+export function printedPage(...rows: string[]) {
+  const page = { text: '', lines: [] };
+  for (const [, marks, words, end] of `${rows.join('\n')}\n`.matchAll(/(#*)([^|\n]*)([|\n])/g)) {
+    const start = page.text.length;
+    if (words)
+      page.lines.push({
+        start,
+        end: start + words.length,
+        size: 1 + marks.length / 2,
+        sheet: 0,
+        box: null,
+        unclear: [],
+      });
+    page.text += words + end.replace('|', '\t');
+  }
+  return { ...page, text: page.text.slice(0, -1) };
+}

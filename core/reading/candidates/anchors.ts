@@ -3,7 +3,7 @@ import { merged } from '../dates/phrases';
 import { hasClock, hasDay, isDated, type When } from '../dates/when';
 import type { Layout } from '../page/lay-out';
 import type { Message } from '../page/message';
-import type { Sentence } from '../page/outline';
+import type { Block, Sentence } from '../page/outline';
 import { countIn, isDate, isTelling, type Range, type Token } from '../page/tokens';
 import { startOf } from '../slots/clock';
 import type { Setting } from '../slots/placing';
@@ -46,12 +46,21 @@ export interface Anchor {
   takenIn: Anchor[];
 }
 
+/** A part of a printed page, or all of it, that is about one thing. */
+export interface Panel {
+  blocks: Block[];
+  /** Where its day is stated. */
+  days: Anchor[];
+  isWholePage: boolean;
+}
+
 /** A text with everything in it that could be an item. */
 export interface Survey extends Layout {
   anchors: Anchor[];
   /** The anchors that are date phrases, lengths included. */
   dates: Anchor[];
   read: Moment;
+  panels: Map<Block, Panel>;
 }
 
 export const spanOfRange = ({ excerpt, tokens }: Sentence, { from, to }: Range): TextSpan =>
@@ -145,7 +154,7 @@ export function findAnchors(layout: Layout, context: ReadingContext): Survey {
       }
     }
   }
-  return { ...layout, anchors, dates, read };
+  return { ...layout, anchors, dates, read, panels: new Map() };
 }
 
 export const couldBeAnItem = ({ kind, role }: Anchor): boolean => kind !== '<length>' && role !== 'taken in';

@@ -8,6 +8,7 @@ import { pattern } from '../text/patterns';
 import { CALLED_OFF, NOT_STATED } from '../words/changes';
 import { type Anchor, findAnchors, shareAClause, type Survey, textOf } from './anchors';
 import { joinBookings, takeIn } from './bookings';
+import { panelsOf } from './panels';
 
 const SAYS_CALLED_OFF = pattern`\b${CALLED_OFF}\b|^(?:please )?cancel (?:the |my |our )?(?:\S+ ){0,2}(?:meeting|appointment|lesson|class)|^declined:`;
 const GOES_AHEAD = pattern`\b(?:but|instead|now|still|resched\w+|replaced|back|so)\b`;
@@ -117,5 +118,6 @@ function markCalledOff({ anchors, sentences: [opening] }: Survey): void {
 export function survey(layout: Layout, context: ReadingContext): Survey {
   const found = findAnchors(layout, context);
   for (const mark of [joinBookings, joinListedDays, joinWeeks, applyShifts, markProgrammes, markCalledOff]) mark(found);
+  for (const panel of panelsOf(found)) for (const block of panel.blocks) found.panels.set(block, panel);
   return found;
 }

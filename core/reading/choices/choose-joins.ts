@@ -10,6 +10,7 @@ import { countIn, isTelling } from '../page/tokens';
 import { lengthOf } from '../slots/clock';
 import { timingOf } from '../slots/timing';
 import { giverOf, type Timed } from './candidate';
+import { joinEvidence } from './print-evidence';
 import { addReplies } from './replies';
 import { addWords, distance, nearness, neighbourClues, settingOf, sharedWords } from './surroundings';
 
@@ -123,7 +124,7 @@ export function joinOptions(part: Part, timed: Timed, survey: Survey, model: Mod
   } = timed;
   const givers = giversOf(part, anchor, when, survey);
   if (givers.length === 0) return [];
-  const nobody = model.clues(part, settingOf(survey));
+  const nobody = model.clues(part, settingOf(survey)).assume(joinEvidence(part, anchor, null, survey));
   nobody.add('nobody', anchor.kind, when.day?.form).add('nobody in', survey.genre, anchor.kind);
   nobody
     .add('nobody has', Boolean(when.end), Boolean(when.lastDay), Boolean(when.loose))
@@ -131,7 +132,7 @@ export function joinOptions(part: Part, timed: Timed, survey: Survey, model: Mod
   addTakersWords(nobody, (part === 'end' && giverOf(timed, 'time')) || anchor);
 
   const options = givers.map(({ giver, nth }) => {
-    const clues = model.clues(part, settingOf(survey));
+    const clues = model.clues(part, settingOf(survey)).assume(joinEvidence(part, anchor, giver, survey));
     const { sentence, clause } = giver;
     clues.add('nth', nth, anchor.kind).add('nth of', nth, Math.min(givers.length, 4));
     clues.add(

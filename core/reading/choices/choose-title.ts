@@ -7,6 +7,7 @@ import { countIn, isDate, isTelling } from '../page/tokens';
 import { mix } from '../text/hash';
 import { cached } from '../text/memo';
 import { giversTo, type Phrase, type Timed } from './candidate';
+import { HEADLINE_SIZE, titleEvidence } from './print-evidence';
 import { addWords, distance, nearness, sharedWords, standingOf } from './surroundings';
 import { type TitleRange, wordedTitles } from './title-clues';
 
@@ -15,8 +16,6 @@ const SENTENCES_AFTER = 7;
 const OPENING_SENTENCES = 4;
 const OWN_PHRASES = 30;
 const OTHER_PHRASES = 4;
-/** The corpus has no print sizes to learn from: this is the log-odds for each doubling of a line's height. */
-const SIZE_WEIGHT = 2.5;
 
 type TitlePhrase = Phrase & TitleRange;
 
@@ -88,9 +87,10 @@ function addPlaceInOwnSentence(
 }
 
 /** The sentences that could name a thing or say where it is. */
-export function sentencesAbout(timed: Timed, { sentences, dates }: Survey): Sentence[] {
+export function sentencesAbout(timed: Timed, { sentences, dates, panels }: Survey): Sentence[] {
   const { sentence, datesBefore } = timed.anchor;
   const { heading, parent } = sentence.block;
+  const headlines = panels.get(sentence.block)?.blocks.filter(({ size }) => size > HEADLINE_SIZE) ?? [];
   const sameDay = dates
     .slice(Math.max(0, datesBefore - 10), datesBefore + 10)
     .filter(({ own, when }) => hasDay(when) && own.date === timed.timing.date);
@@ -98,7 +98,7 @@ export function sentencesAbout(timed: Timed, { sentences, dates }: Survey): Sent
     ...new Set([
       ...sentences.slice(Math.max(0, sentence.index - SENTENCES_BEFORE), sentence.index + 1 + SENTENCES_AFTER),
       ...sentences.slice(0, OPENING_SENTENCES),
-      ...[heading, heading?.heading, parent].flatMap((block) => block?.sentences[0] ?? []),
+      ...[heading, heading?.heading, parent, ...headlines].flatMap((block) => block?.sentences[0] ?? []),
       ...[...sameDay, ...giversTo(timed)].map((other) => other.sentence),
     ]),
   ];
@@ -158,7 +158,7 @@ export function titleFinder(survey: Survey, model: Model): (timed: Timed) => Opt
 
   const phrasesIn = cached((sentence: Sentence): Option<TitlePhrase>[] => {
     const { wording, tokens, block } = sentence;
-    const ofLine = newClues().assume(SIZE_WEIGHT * Math.log2(Math.min(Math.max(block.size, 0.7), 4)));
+    const ofLine = newClues();
     ofLine
       .add('line', block.role, block.shape, genre)
       .add('standing', standingOf(block))
@@ -201,7 +201,9 @@ export function titleFinder(survey: Survey, model: Model): (timed: Timed) => Opt
       return { value: { sentence, from, to, head }, clues };
     });
   });
-  const bestIn = cached((sentence: Sentence) => model.shortlist(phrasesIn(sentence), OTHER_PHRASES));
+  const bestIn = cached((sentence: Sentence) =>
+    model.shortlist(phrasesIn(sentence), sentence.block.size > HEADLINE_SIZE ? OWN_PHRASES : OTHER_PHRASES),
+  );
 
   return (timed) => {
     const { anchor, timing } = timed;
@@ -232,7 +234,10 @@ export function titleFinder(survey: Survey, model: Model): (timed: Timed) => Opt
             value.head?.word.isEvent,
           );
         }
-        return { value, clues };
+        return {
+          value,
+          clues: survey.isPrinted ? clues.assume(titleEvidence(value, clues.score, anchor, survey)) : clues,
+        };
       });
     });
   };

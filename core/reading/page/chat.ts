@@ -99,6 +99,10 @@ const DELIVERY_STATE = piece`(?:delivered|read|seen|sent|edited)(?: ${STAMP}| ye
 const REPLY_COUNT = piece`\d+ repl(?:y|ies).*|last reply .*`;
 const RECEIPT = pattern`^(?:${DELIVERY_STATE}|imessage|text message|${REPLY_COUNT}|(?:liked|loved) ".*")\s*$`;
 
+/** Across a chat's screen, where the day changes. */
+const DIVIDER = /^(?:Today|Yesterday|TODAY|YESTERDAY)$/;
+const CLOCK_ALONE = pattern`^${STAMP_CLOCK}$`;
+
 const CONVERSATIONAL = pattern`\?|\b(?:i|i'm|i'll|you|u|we|yes|yeah|yep|ok|okay|sure|thanks|sorry|lol|sounds|perfect|pls|hey)\b`;
 const TRAVEL = pattern`\b(?:depart\w*|arriv(?:es|al)|platform|gate|seat|tee|confirm(?:ed|ation))\b`;
 
@@ -161,13 +165,19 @@ export function chatMessages(lines: Excerpt[]): Message[] | undefined {
   if (!openings.some(Boolean)) return undefined;
   let message = emptyMessage('chat');
   const messages = [message];
+  let day: string | undefined;
   lines.forEach((line, index) => {
-    const opening = openings[index];
+    const divider = DIVIDER.exec(line.text)?.[0];
+    day = divider ?? day;
+    const opening: Omit<Opening, keyof ChatFormat> | undefined = divider
+      ? { length: divider.length, stamp: divider }
+      : openings[index];
     if (opening) {
       const hasNameAbove = !opening.sender && NAME_ALONE.test(message.lines.at(-1)?.text ?? '');
       const wrapping = hasNameAbove ? message.lines.splice(-1) : [];
       message = emptyMessage('chat', {
-        stamp: opening.stamp ?? message.stamp,
+        stamp:
+          day && CLOCK_ALONE.test(opening.stamp ?? '') ? `${day} ${opening.stamp}` : (opening.stamp ?? message.stamp),
         sender: opening.sender ?? wrapping[0]?.text.trim() ?? message.sender,
         wrapping,
       });

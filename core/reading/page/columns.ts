@@ -9,7 +9,7 @@ import { PREP_VERB } from '../words/verbs';
 const COLUMNS = [
   [
     'detail',
-    pattern`^${anyOf`usual, old, original, previous, was, issued?, reminder, (date )?(set|assigned|added|created|modified)`}\b`,
+    pattern`^${anyOf`usual, old, original, previous, was, issued?, reminder, reporting, instructor, teacher, lecturer, units, credits, (date )?(set|assigned|added|created|modified)`}\b`,
   ],
   ['allDay', pattern`^all.day`],
   ['length', pattern`^${anyOf`duration, length, run(ning)? ?time, mins?, minutes, (total )?h(ou)?rs`}\b`],
@@ -48,6 +48,7 @@ const FINISHED = pattern`^(?:done|given|submitted|attended|completed?|paid|yes|y
 const OPENS_WITH_PREP_VERB = pattern`^${PREP_VERB}\b`;
 const NAMES_NOTHING = /^(?:\W?[\d.,]+(?: (?![ap]m)[a-z]+)?|true|false|yes|no)$/i;
 const MIDNIGHT_STAMP = /[ T](?:0?0:00(?::00)?|12:00(?::00)? AM)$/;
+const DAY_CODES = /^(mo?)?(tu?(?!h))?(we?)?(th|r)?(fr?)?$/i;
 const SPREADSHEET_EPOCH = '1899-12-30';
 const MAX_NAME_WORDS = 6;
 
@@ -77,7 +78,13 @@ function formatted(cell: Excerpt): Excerpt {
     : cell;
 }
 
-const dayIn = (cell: Cell): Excerpt => formatted(slice(cell, 0, MIDNIGHT_STAMP.exec(cell.text)?.index));
+/** A college's timetable writes "MoWeFr" or "TTh". */
+function dayIn(cell: Cell): Excerpt {
+  const codes = DAY_CODES.exec(cell.text)?.slice(1) ?? [];
+  const weekdays = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri'].filter((_, index) => codes[index]);
+  if (weekdays.length > 0 && /days/i.test(cell.heading)) return reworded(cell, `every ${weekdays.join(' and ')}`);
+  return formatted(slice(cell, 0, MIDNIGHT_STAMP.exec(cell.text)?.index));
+}
 
 function lengthIn({ text, heading }: Cell): string {
   if (/^\d\d?:\d\d$/.test(text)) return `for ${text.replace(':', ' hr ')} min`;

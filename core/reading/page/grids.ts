@@ -1,8 +1,10 @@
+import { format } from 'date-fns/format';
 import { type Excerpt, reworded, slice, split, trim } from '../text/excerpt';
 import { hasWords, pattern } from '../text/patterns';
-import { MONTH, WEEKDAY } from '../words/calendar';
+import { MONTH, MONTHS, WEEKDAY } from '../words/calendar';
 import { filled, type Row } from './cells';
 import { isKnownHeading } from './columns';
+import { STAMP_DAY } from './stamps';
 
 /** What a cell holds, if it is nothing but a day or a time. */
 export type CellTest = (cell: Excerpt | undefined) => 'day' | 'time' | undefined;
@@ -17,6 +19,8 @@ export interface GridCell {
 const WEEKDAY_AND_NUMBER = pattern`^${WEEKDAY} \d\d?$`;
 const WEEKDAY_ALONE = pattern`^(?:${WEEKDAY}\.?|[mtwfs][ouehra]?)$`;
 const MONTH_AND_YEAR = pattern`\b${MONTH}\b(?: 20\d\d)?`;
+const WEEK_CAPTION = pattern`\b(?:week (?:of|beginning|commencing|starting)|w/[cb]):? (${STAMP_DAY})`;
+export const HAS_CLOCK = /\d[:.]\d\d|\d ?[ap]m/i;
 const DAY_NUMBER = /^(?:[12]\d|3[01]|[1-9])(?=$|;? (?![ap]\.?m\b))/i;
 
 const entriesOf = (row: Row, cell: Excerpt, labels: (Excerpt | undefined)[]): GridCell[] =>
@@ -48,16 +52,37 @@ function monthGrid(top: Row, body: Row[], above: string): GridCell[] | undefined
 /** Beside a grid, "Mon 8" is the 8th and not 8 o'clock. */
 const asDay = (cell: Excerpt): Excerpt => reworded(cell, cell.text.replace(WEEKDAY_AND_NUMBER, '$&th'));
 
-function daysAcross(top: Row, body: Row[], holds: CellTest): GridCell[] | undefined {
+/** A bare weekday lies in the week that its row or the caption names, and a bare number in the caption's month or the next. */
+function completed(day: Excerpt, firstDay: string, week: string | undefined, above: string): Excerpt {
+  if (WEEKDAY_ALONE.test(day.text)) return week ? reworded(day, `${day.text} of the week beginning ${week}`) : day;
+  const [own = 0, first = 0] = [day.text, firstDay].map((text) => Number(/ (\d\d?)th$/.exec(text)?.[1]));
+  const month = MONTHS.lookUp(MONTH_AND_YEAR.exec(above)?.[0].split(' ')[0] ?? '');
+  return month && own < first && !MONTH_AND_YEAR.test(day.text)
+    ? reworded(day, `${day.text} ${format(new Date(2000, month), 'MMM')}`)
+    : day;
+}
+
+function daysAcross(top: Row, body: Row[], above: string, holds: CellTest): GridCell[] | undefined {
   const days = top.cells.map(asDay).map((cell) => (holds(cell) === 'day' ? cell : undefined));
   if (filled(days).length < Math.max(2, filled(top.cells).length - 2)) return undefined;
-  if (body.some(({ cells }) => cells.some((cell) => holds(cell) === 'day'))) return undefined;
+  const hasWeeksDown = /^w(?:ee)?k|^w\/?[cb]/i.test(top.cells[0]?.text ?? '');
+  if (body.some(({ cells }) => cells.slice(Number(hasWeeksDown)).some((cell) => holds(cell) === 'day')))
+    return undefined;
   if (days[0] && body.some(({ cells }) => cells.length > days.length)) days.unshift(undefined);
-  return body.flatMap((row) =>
-    row.cells.flatMap((cell, column) =>
-      days[column] ? entriesOf(row, cell, [days[column], days[0] ? undefined : row.cells[0]]) : [],
-    ),
-  );
+  return body.flatMap((row) => {
+    const side = days[0] ? undefined : row.cells[0];
+    const week = holds(side) === 'day' ? side?.text : WEEK_CAPTION.exec(above)?.[1];
+    return row.cells.flatMap((cell, column) => {
+      const day = days[column];
+      const isSideSpent = holds(side) === 'day' || (holds(side) === 'time' && HAS_CLOCK.test(cell.text));
+      return day
+        ? entriesOf(row, cell, [
+            completed(day, filled(days)[0]?.text ?? '', week, above),
+            isSideSpent ? undefined : side,
+          ])
+        : [];
+    });
+  });
 }
 
 /** Days down the side, under times or under people's names. */
@@ -80,8 +105,8 @@ export function gridCells([top, ...body]: Row[], above: string, holds: CellTest)
   const hasDatesBelow = second && filled(top.cells).filter(({ text }) => WEEKDAY_ALONE.test(text)).length > 2;
   return (
     monthGrid(top, body, above) ??
-    daysAcross(top, body, holds) ??
+    daysAcross(top, body, above, holds) ??
     daysDown(top, body, holds) ??
-    (hasDatesBelow ? daysAcross(second, rest, holds) : undefined)
+    (hasDatesBelow ? daysAcross(second, rest, above, holds) : undefined)
   );
 }

@@ -10,6 +10,7 @@ import { type Line, markedLines } from './lines';
 import type { Message } from './message';
 import { withMonthsFilledIn } from './month-headings';
 import { type Block, openingTokens, outline, type Sentence, type Wording } from './outline';
+import { withoutPrintClutter } from './print-clutter';
 import { inParts, sentencesOf } from './sentences';
 import { withTablesRead } from './tables';
 import { tokensOf } from './tokens';
@@ -21,6 +22,8 @@ export type Genre = 'typed' | 'brief' | 'chat' | 'mail' | 'lines' | 'prose';
 
 export interface Layout {
   genre: Genre;
+  /** From a photo, a PDF or a web page, whose lines have sizes. */
+  isPrinted: boolean;
   blocks: Block[];
   sentences: Sentence[];
   /** Stamps, headers and ticked lines, which are never read. */
@@ -28,6 +31,7 @@ export interface Layout {
 }
 
 const WIDE_SPACE = /\s{2,}|\t/g;
+const HEADS_A_LIST = /\b(?:to[ -]?do|list|reminders|jobs|tasks|shopping|this week|today)\W*$/i;
 const MAX_TYPED_LINES = 12;
 const MAX_BRIEF_SENTENCES = 5;
 
@@ -37,8 +41,10 @@ export function readWording(text: string, findMentions: MentionFinder): Wording 
   return { text, tokens, clauses: clausesOf(tokens), hasLink: tokens.some(({ word }) => word.text === '<link>') };
 }
 
-function linesOf({ subject, lines }: Message, findMentions: MentionFinder): Line[] {
-  const body = withMonthsFilledIn(joinHardWraps(withTablesRead(markedLines(lines), findMentions)));
+function linesOf({ subject, lines }: Message, findMentions: MentionFinder, isPrinted: boolean): Line[] {
+  const read = withTablesRead(markedLines(lines), findMentions);
+  // A page's wrapped lines were joined by their geometry.
+  const body = withMonthsFilledIn(isPrinted ? read : joinHardWraps(read));
   if (!subject || !hasWords(subject.text)) return body;
   return [{ excerpt: subject, raw: subject, role: 'subject', indent: 0, paragraph: -1 }, ...body];
 }
@@ -49,7 +55,10 @@ function piecesOf({ excerpt, role }: Line): Excerpt[] {
   return (role === 'subject' ? [spaced] : sentencesOf(spaced)).flatMap(inParts);
 }
 
-function genreOf(blocks: Block[], sentences: Sentence[]): Genre {
+export const isOwnList = (blocks: Block[]): boolean =>
+  blocks.slice(0, 2).some(({ sentences }) => HEADS_A_LIST.test(sentences[0]?.wording.text ?? ''));
+
+function genreOf(blocks: Block[], sentences: Sentence[], page: Page): Genre {
   if (blocks.some(({ message }) => message.medium === 'chat')) return 'chat';
   if (blocks.some(({ message }) => message.medium === 'mail')) return 'mail';
   const isBare = (block: Block): boolean =>
@@ -62,7 +71,10 @@ function genreOf(blocks: Block[], sentences: Sentence[]): Genre {
   const speaksToReader =
     sentences.length <= MAX_TYPED_LINES &&
     sentences.some(({ wording }) => /^(?:hi|dear|hello)\b|\byour\b/i.test(wording.text));
-  if (!speaksToReader && (sentences.length === 1 || (isList && blocks.every(isBare)))) return 'typed';
+  const sizes = page.lines.map(({ size }) => size);
+  const isSetOut = page.text.includes('\t') || Math.max(...sizes) > 1.55 * Math.min(1, ...sizes);
+  const isDisplayed = page.lines.length > 0 && isSetOut && !isOwnList(blocks);
+  if (!speaksToReader && !isDisplayed && (sentences.length === 1 || (isList && blocks.every(isBare)))) return 'typed';
   if (sentences.length <= MAX_BRIEF_SENTENCES) return 'brief';
   return 3 * sentences.filter(({ block }) => block.shape === 'prose').length < sentences.length ? 'lines' : 'prose';
 }
@@ -79,15 +91,17 @@ function measure(blocks: Block[], printed: PlacedLine[]): void {
 }
 
 /** The first stage: cuts a text into messages, blocks, sentences and tokens, and finds its dates. */
-export function layOut({ text, lines: printed }: Page, findMentions: MentionFinder): Layout {
+export function layOut(page: Page, findMentions: MentionFinder): Layout {
+  const { text, lines: printed } = page;
   const blocks: Block[] = [];
   const sentences: Sentence[] = [];
   const asides: TextSpan[] = [];
-  for (const message of unwrap(text)) {
+  const isPrinted = printed.length > 0;
+  for (const message of unwrap(isPrinted ? withoutPrintClutter(text) : text)) {
     const firstParagraph = (blocks.at(-1)?.paragraph ?? 0) + 2;
     const { signature, wrapping } = message;
     for (const line of wrapping) if (hasWords(line.text)) asides.push(spanOf(trim(line)));
-    for (const line of linesOf(message, findMentions)) {
+    for (const line of linesOf(message, findMentions, isPrinted)) {
       const { role, indent, span = spanOf(line.excerpt) } = line;
       if (role === 'aside') {
         asides.push(span);
@@ -117,7 +131,7 @@ export function layOut({ text, lines: printed }: Page, findMentions: MentionFind
       blocks.push(block);
     }
   }
-  if (printed.length > 0) measure(blocks, printed);
+  if (isPrinted) measure(blocks, printed);
   outline(blocks);
-  return { genre: genreOf(blocks, sentences), blocks, sentences, asides };
+  return { genre: genreOf(blocks, sentences, page), isPrinted, blocks, sentences, asides };
 }

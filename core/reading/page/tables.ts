@@ -5,11 +5,12 @@ import { pattern } from '../text/patterns';
 import { FIELD_LABEL, NOTHING_ON } from '../words/labels';
 import { filled, type Row, rowsFrom, type Separator, withQuotedCellsJoined } from './cells';
 import { headsTimes, rowReader } from './columns';
-import { type CellTest, gridCells } from './grids';
+import { type CellTest, gridCells, HAS_CLOCK } from './grids';
 import type { Line } from './lines';
 
 const IS_FREE = pattern`^(?:at |vs |day )?${NOTHING_ON}(?: shift)?$`;
 const LABEL = pattern`^${FIELD_LABEL}:?$|:$`;
+const OPENING_HOURS = pattern`^(?:(?:opening|store|shop|business|trading|library) (?:hours|times)|(?:we are |we're )?open)\W*$`;
 const MAX_HEADING_CHARS = 30;
 const CAPTION_LINES = 4;
 
@@ -23,8 +24,7 @@ const setAside = ({ line }: Row): Line => ({ ...line, role: 'aside' });
 /** One line of cells parted by tabs. */
 function asLine(row: Row, cells: Excerpt[] = [], from = trim(row.line.raw)): Line {
   const parts = filled(cells);
-  const isFree =
-    parts.some(({ text }) => IS_FREE.test(text)) && !parts.some(({ text }) => /\d[:.]\d\d|\d ?[ap]m/i.test(text));
+  const isFree = parts.some(({ text }) => IS_FREE.test(text)) && !parts.some(({ text }) => HAS_CLOCK.test(text));
   if (parts.length === 0 || isFree) return { ...setAside(row), excerpt: from };
   return { ...row.line, role: 'row', indent: 0, excerpt: join(parts, '\t'), span: spanOf(from) };
 }
@@ -77,6 +77,8 @@ export function withTablesRead(rawLines: Line[], findMentions: MentionFinder): L
     if (!rows?.[0] || !separator || filled(rows[0].cells).length < 2) return line;
     end = index + rows.length;
     const caption = lines.slice(Math.max(0, index - CAPTION_LINES), index).map(({ excerpt }) => excerpt.text);
+    if (OPENING_HOURS.test(caption.at(-1) ?? '') && !rows.some(({ cells }) => /\d/.test(cells[0]?.text ?? '')))
+      return rows.map(setAside);
     const grid = gridCells(rows, caption.reverse().join('\n'), tests.holds);
     if (grid) return [setAside(rows[0]), ...grid.map(({ row, cell, labels }) => asLine(row, [cell, ...labels], cell))];
     return underHeadings(rows, tests) ?? withoutHeadings(rows, separator, tests) ?? lines.slice(index, end);

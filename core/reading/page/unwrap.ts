@@ -5,11 +5,11 @@ import { chatMessages } from './chat';
 import { cleanLines } from './clean-lines';
 import { mailMessages } from './mail';
 import { emptyMessage, hasBody, type Message } from './message';
-import { STAMP_DAY } from './stamps';
+import { DATED_STAMP, STAMP_DAY } from './stamps';
 
 const SIGN_OFF_LINE = pattern`^\s*(?:--\s*$|(?:[^/]{3,30} / )?${SIGN_OFF}(?:[,.!]*|, [a-z.]+(?: [a-z]+)?)\s*$)`;
 const POSTSCRIPT = pattern`^\s*(?:p\.? ?s|n\.?b)\b`;
-const DATELINE = pattern`^\s*(?:dated?: ?)?${STAMP_DAY}\s*$`;
+const DATELINE = pattern`^\s*(?:dated?: ?)?${STAMP_DAY}\s*$|(?:^|\t)(${DATED_STAMP})$`;
 const POINTS_BELOW = pattern`^\W*(?:(?:just|as) a reminder|reminder|fyi|(?:please )?see below)\W*$`;
 const MAX_NAME_WORDS = 6;
 const MAX_LETTERHEAD_LINES = 16;
@@ -32,9 +32,9 @@ function withSignatureMarked(message: Message): Message {
 /** A letter's date, above its "Dear…", says when it was written. */
 function withDateline(message: Message): Message {
   const head = message.lines.slice(0, MAX_LETTERHEAD_LINES);
-  const salutation = head.findIndex(({ text }) => /^\s*dear\b/i.test(text));
+  const salutation = head.findIndex(({ text }) => /^\s*(?:dear\b|(?:hi|hello) \w+,$)/i.test(text));
   const dateline = head.slice(0, Math.max(0, salutation)).find(({ text }) => DATELINE.test(text));
-  return dateline ? { ...message, stamp: dateline.text } : message;
+  return dateline ? { ...message, stamp: DATELINE.exec(dateline.text)?.[1] ?? dateline.text } : message;
 }
 
 /** Splits a paste into its messages, without their stamps, headers and quote marks. */

@@ -33,7 +33,8 @@ interface Ends {
 }
 
 /** From a few lines above the departure to a few below the arrival, short of the next journey's times. */
-function linesOf(departure: Anchor, arrival: Anchor, { sentences, dates }: Survey): Sentence[] {
+function linesOf(departure: Anchor, arrival: Anchor, { sentences, dates, panels }: Survey): Sentence[] {
+  if (departure.role === 'journey' && panels.get(departure.sentence.block)?.isWholePage) return sentences;
   const isStop = ({ role, when }: Anchor): boolean =>
     (role === 'journey' || role === 'taken in') && when.start !== undefined;
   const earlier = dates.slice(0, departure.datesBefore).findLast(isStop)?.sentence.index ?? -Infinity;
@@ -71,6 +72,14 @@ function stopsBeside(stops: Anchor[], { sentences }: Survey): Ends | undefined {
     if (from && to && from !== to) return { from, to };
   }
   return undefined;
+}
+
+/** A ticket has "From" and "To" over or before the places. */
+function labelledEnds(text: string): Ends | undefined {
+  const [from, to] = ['from', 'to'].map(
+    (label) => new RegExp(`^${label}(?::? ?\n|: )([a-z][a-z .'-]{2,30})$`, 'im').exec(text)?.[1],
+  );
+  return from && to ? { from, to } : undefined;
 }
 
 /** The printed times are the airports' own, so the start moves to the reader's zone and the length follows. */
@@ -132,7 +141,9 @@ export function asJourney(item: ReadItem, judged: Judged, survey: Survey): ReadI
           : 'Journey';
   const airports = mode === 'Flight' ? airportsIn(text) : {};
   const ends: Ends | undefined =
-    airports.from && airports.to ? airports : (stopsBeside([departure, arrival], survey) ?? ROUTE.exec(text)?.groups);
+    airports.from && airports.to
+      ? airports
+      : (labelledEnds(text) ?? stopsBeside([departure, arrival], survey) ?? ROUTE.exec(text)?.groups);
   const number = mode === 'Flight' ? FLIGHT_NUMBER.exec(text)?.[1] : undefined;
   const route = ends && `${ends.from?.trim()} to ${ends.to?.trim()}`;
   if (!route && (!number || item.title.includes(number))) return inAirportZones(item, judged, airports);

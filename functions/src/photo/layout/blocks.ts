@@ -4,6 +4,8 @@ import {
   columnsOf,
   gapBelow,
   inOneRow,
+  isInLine,
+  nextAbove,
   nextLeft,
   nextRight,
   ofOneSize,
@@ -49,6 +51,18 @@ export function inReadingOrder(blocks: Block[]): Block[] {
   return (bands.length > 1 ? bands : [sorted.slice(0, 1), sorted.slice(1)]).flatMap(inReadingOrder);
 }
 
+/** Nothing comes between a month's name and the list under it. */
+export function withMonthsAttached(blocks: Block[]): Block[] {
+  const monthOver = (block: Block): Block | undefined => {
+    const above = nextAbove({ ...block, left: block.left - 3 * block.size, right: centreX(block) }, blocks);
+    return above && above.rows.flat(2).every(isMonthHeading) && gapBelow(above, block) < 2 ? above : undefined;
+  };
+  const months = blocks.map(monthOver).map((month, index, all) => (all.indexOf(month) === index ? month : undefined));
+  const rowsFrom = (block?: Block): Cell[][] =>
+    block ? [...rowsFrom(months[blocks.indexOf(block)]), ...block.rows] : [];
+  return without(blocks, months).map((block) => blockOf(rowsFrom(block)));
+}
+
 /** "Date:" and what stands beside it are one line, however wide the gap. */
 function withLabelsJoined(phrases: Phrase[]): Phrase[] {
   return topDown(phrases).reduce((joined, label) => {
@@ -72,10 +86,16 @@ export function blocksOf(loose: Phrase[], usualSize: number): Block[] {
         inOneRow(other, one) &&
         overlapAcross(wide, other) > other.size,
     );
+  const opensPanel = (upper: Phrase, lower: Phrase): boolean =>
+    (lower.size > 1.3 * upper.size && wordCount(upper) > 1 && upper.text.endsWith('.')) ||
+    (upper.size > 1.4 * lower.size && !isInLine(upper, lower));
   const stacks = stacksOf(
     phrases,
     (upper, lower) =>
-      gapBelow(upper, lower) < (isUnfinished(upper) ? 2 : 0.9) && !spansTwo(upper, lower) && !spansTwo(lower, upper),
+      gapBelow(upper, lower) < (isUnfinished(upper) ? 2 : 0.9) &&
+      !opensPanel(upper, lower) &&
+      !spansTwo(upper, lower) &&
+      !spansTwo(lower, upper),
   );
 
   // A date or time with nothing over or under it belongs to the words across from it.
@@ -84,7 +104,11 @@ export function blocksOf(loose: Phrase[], usualSize: number): Block[] {
     const raised = { ...figure, top: figure.top - figure.size / 2 };
     const beside = [nextLeft(raised, phrases), nextRight(raised, phrases)].flatMap((other) => other ?? []);
     const fitting = beside.filter(
-      (other) => !isFigures(other) && figure.size < 1.25 * other.size && ofOneSize(figure, other, 2),
+      (other) =>
+        /\p{L}{2}(?!\S*\d)/u.test(other.text) &&
+        !isFigures(other) &&
+        figure.size < 1.25 * other.size &&
+        ofOneSize(figure, other, 2),
     );
     return best(fitting, (other) => overlapAcross(figure, other));
   };

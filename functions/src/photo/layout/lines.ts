@@ -16,7 +16,7 @@ import {
 import { figuresIn, isFigures, isMonthHeading, type Phrase, phraseOf, wordCount } from './phrase';
 
 const CLOCK_ALONE = /^\d\d?:\d\d(?: ?[ap]m)?\W*$/i;
-const CLOCK_AND_ICONS = /^\d\d?[:.]\d\d(?: ?[ap]m)?(?: (?![a-z]{3})\S{1,4}){0,4}$/i;
+const CLOCK_AND_ICONS = /^\d\d?[:.]\d\d(?: ?[ap]m)?(?: (?![a-z]{3}|\d+[ap]m)\S{1,4}){0,4}$/i;
 const CLOCK_AND_SIGNAL = /^(?=.*\b\d\d?:\d\d)(?=.*(?:\b[345]g|\blte|\bwi-?fi|\d ?%)).{0,45}$/i;
 const RULED_BLANK = / ?(?:_{2,}|\b_|_\b|(?:[.…] ?){5,}) ?/g;
 const MARKER = /^(?:[^\p{L}\d|]|\d\d?[.)])$/u;
@@ -91,7 +91,8 @@ function withFiguresStacked(phrases: Phrase[]): Phrase[] {
     if (/(?:[-–&]|\bto)$/i.test(last.text) || /^(?:[-–]|to\b|until\b)/i.test(next.text)) return true;
     if (!isDatePart(last) || !isDatePart(next) || !isInLine(last, next)) return false;
     if (monthNames.length > 1 && (monthNames.includes(last) || monthNames.includes(next))) return false;
-    if (monthNames.includes(last) ? leadsRow(next) : monthNames.includes(next) && leadsRow(last)) return false;
+    if (monthNames.includes(last) ? leadsRow(next) : monthNames.includes(next) && run.length === 1 && leadsRow(last))
+      return false;
     // "Tue 26" can stand alone, so a month well under it is the next heading.
     if (last.figures.length > 1 && gapBelow(last, next) > 0.6) return false;
     return !run.some(({ figures }) => figures.some((figure) => next.figures.includes(figure)));

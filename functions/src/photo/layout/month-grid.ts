@@ -1,25 +1,11 @@
 import { best, median, usualStep } from '../numbers';
 import { MONTH, WEEKDAY } from '../ocr/english';
-import {
-  centreX,
-  centreY,
-  columnsOf,
-  gapBeside,
-  inOneColumn,
-  merge,
-  rowsOf,
-  runsOf,
-  type TextBox,
-  textOf,
-  usualSize,
-  without,
-} from './box';
+import { centreX, centreY, columnsOf, merge, rowsOf, type TextBox, usualSize, without } from './box';
 import { type Block, blockOf, type Cell, type Phrase, phraseOf } from './phrase';
 import { cellOf } from './wrapping';
 
 const WEEKDAY_HEADING = new RegExp(String.raw`^(?:${WEEKDAY}\.?|[mtwfs][ouehra]?)$`, 'i');
 const DAY_NUMBER = new RegExp(String.raw`^(?:${MONTH} )?(\d\d?)(?: ${MONTH})?(?= (?![ap]m\b)|$) ?`, 'i');
-const WEEK_OF_INITIALS = /^(?:(?:su?n?)?mo?n?tu?e?we?d?t?h?u?r?fr?i?(?:sa?t?)?(?:su?n?)?)+$/i;
 const MIN_DAY_NUMBERS = 6;
 
 const numberOf = ({ text }: TextBox): number => Number(DAY_NUMBER.exec(text)?.[1]);
@@ -88,37 +74,4 @@ export function findMonthGrid(phrases: Phrase[]): { grid: Block; rest: Phrase[] 
   );
   const rows = [weekdays.map((weekday) => at(-1, weekday)), ...weeks].filter((row) => row.flat().length > 0);
   return { grid: blockOf(rows), rest: without(phrases, inGrid) };
-}
-
-/** The small months printed on a diary's page or a school year's calendar have no room for plans. */
-export function withoutSmallMonths(pieces: TextBox[]): TextBox[] {
-  const isNumbers = ({ text }: TextBox): boolean => /^[\d ]+$/.test(text);
-  const runs = rowsOf(pieces).flatMap((row) =>
-    runsOf(row, (last, next) => isNumbers(last) === isNumbers(next) && gapBeside(last, next) < 1.6),
-  );
-  const countsUp = (run: TextBox[]): boolean =>
-    textOf(run)
-      .split(' ')
-      .filter((day, index, days) => Number(day) + 1 === Number(days[index + 1])).length >= 4;
-  const weeks = runs.filter(countsUp).map((run) => merge(run));
-  const isNearWeek = (box: TextBox): boolean =>
-    weeks.some((week) => inOneColumn(week, box) && Math.abs(centreY(week) - centreY(box)) < 3.5 * week.size);
-  if (
-    !weeks.some((week) =>
-      weeks.some(
-        (other) =>
-          other !== week && Math.abs(centreY(week) - centreY(other)) < 2 * week.size && inOneColumn(week, other),
-      ),
-    )
-  )
-    return pieces;
-  const isOfMonth = (run: TextBox[]): boolean =>
-    run.every(isNumbers) || WEEK_OF_INITIALS.test(textOf(run).replaceAll(' ', ''));
-  return without(
-    pieces,
-    runs
-      .filter(isOfMonth)
-      .flat()
-      .filter((piece) => isNearWeek(piece)),
-  );
 }

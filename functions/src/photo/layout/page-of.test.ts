@@ -137,6 +137,21 @@ test('a small printed month is left out', () => {
   ).toEqual([['3 Feb No school', '12 Feb Early finish']]);
 });
 
+test("a school year's dates go under the names of the small months beside them", () => {
+  expect(
+    laidOut(`
+    March
+    S M T W T F S
+    1 2 3 4 5 6 7           12   Reports
+    8 9 10 11 12 13 14      22   Spring break
+
+    April
+    S M T W T F S
+    5 6 7 8 9 10 11         9    Science fair
+    12 13 14 15 16 17 18    23   Early finish`),
+  ).toEqual([['March', '12|Reports', '22|Spring break', 'April', '9|Science fair', '23|Early finish']]);
+});
+
 test("a chat's bubbles take turns, under no status bar", () => {
   expect(
     laidOut(`9:41                            5G 82%

@@ -1,21 +1,34 @@
 import type { Frame, Page, PlacedLine } from '@/core/model/page';
-import { median } from '../numbers';
-import { blocksOf, inReadingOrder } from './blocks';
+import { median, quantile } from '../numbers';
+import { blocksOf, inReadingOrder, withMonthsAttached } from './blocks';
 import { merge, rowsOf, type TextBox } from './box';
 import { phrasesOf } from './lines';
-import { findMonthGrid, withoutSmallMonths } from './month-grid';
+import { findMonthGrid } from './month-grid';
 import { type Block, blockOf, phraseOf } from './phrase';
+import { withoutSmallMonths } from './small-months';
 import { findTables } from './tables';
 
 /** Finding a layout compares every piece with every other, so a sheet of more is taken row by row. */
 const MAX_LAYOUT_PIECES = 1200;
 
-function layOut(pieces: TextBox[], usualSize: number): Block[] {
+function layOut(pieces: TextBox[]): Block[] {
   if (pieces.length > MAX_LAYOUT_PIECES) return [blockOf(rowsOf(pieces).map((row) => [[phraseOf([merge(row)])]]))];
   const phrases = phrasesOf(withoutSmallMonths(pieces));
   const month = findMonthGrid(phrases.flatMap(({ lines }) => lines.map((line) => phraseOf([line]))));
   const { tables, rest } = findTables(month?.rest ?? phrases);
-  return inReadingOrder([...(month ? [month.grid] : []), ...tables, ...blocksOf(rest, usualSize)]);
+  return inReadingOrder(
+    withMonthsAttached([
+      ...(month ? [month.grid] : []),
+      ...tables,
+      ...blocksOf(
+        rest,
+        quantile(
+          rest.map(({ size }) => size),
+          0.35,
+        ),
+      ),
+    ]),
+  );
 }
 
 const rounded = (value: number): number => Math.round(10_000 * value) / 10_000;
@@ -57,7 +70,7 @@ export function pageOf(pieces: TextBox[]): Page {
     page.lines.push(placed(line, page.text.length, usualSize));
     page.text += line.text;
   };
-  parted(layOut(pieces, usualSize), '\n\n', ({ rows }) =>
+  parted(layOut(pieces), '\n\n', ({ rows }) =>
     parted(rows, '\n', (cells) =>
       parted(cells, '\t', (cell) => parted(cell, '; ', ({ lines }) => parted(lines, ' ', writeLine))),
     ),

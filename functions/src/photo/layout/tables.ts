@@ -42,7 +42,7 @@ function markColumns(phrases: Phrase[]): Run<Phrase>[] {
     }),
   );
   const isLabel = (phrase: Phrase): boolean =>
-    wordCount(phrase) <= 3 && /^\p{Lu}\p{L}+(?:\D*| \d\d?)$/u.test(phrase.text);
+    wordCount(phrase) <= 3 && /^\p{Lu}\p{Ll}+(?:\D*| \d\d?)$/u.test(phrase.text);
   const labels = stacksOf(phrases, (upper, lower) => {
     if (!isLabel(upper) || !isLabel(lower) || !isInLine(upper, lower) || gapBelow(upper, lower) > 4) return false;
     const [first, second] = [nextRight(upper, phrases), nextRight(lower, phrases)];
@@ -121,7 +121,9 @@ function tiedColumns(marks: Run<Phrase>, phrases: Phrase[]): TextBox[] {
 
   const cells = without(members.slice(first, last + 1).flat(), members[own] ?? []);
   const filled = marks.filter((mark) => cells.some((cell) => isLevel(cell, mark))).length;
-  const isPanels = (members[own]?.length ?? 0) > 2 * marks.length || (marks.length < 3 && cells.every(isFigures));
+  const isPanels =
+    (members[own]?.length ?? 0) > 2 * marks.length ||
+    (marks.length < 3 && cells.every((cell) => isFigures(cell) && isClock(cell) === isClock(marks[0])));
   const isTable = own >= 0 && filled >= 2 && (headings.length > 0 || !isPanels);
   return isTable ? withHeadings(columns.slice(first, last + 1), isTwoTables ? [] : headings, reach) : [];
 }

@@ -6,7 +6,7 @@ const LABEL = /^\p{Lu}[\p{L} ]{1,20}:(?: |$)/u;
 const SENTENCE_END = /[.!?:]["'”’)]?$/;
 /** No line ends like this but for want of room. */
 const UNFINISHED =
-  /(?:[&@/–-]|\b(?:an?|the|of|to|at|on|in|by|and|or|with|for|from|your|our|is|are|be|will|until|between|due|next|this))$/;
+  /(?:[&@/–-]|(?:^| )(?:an?|the|of|to|at|on|in|by|and|or|with|for|from|your|our|is|are|be|will|until|between|due|next|this))$/;
 
 const opensWithFigure = ({ text }: Phrase): boolean =>
   figuresIn(text.replace(BULLET, '').split(/[ :]/, 1).join()).length > 0;
@@ -28,7 +28,13 @@ function isOneHeadline(upper: Phrase, lower: Phrase, run: Phrase[], block: Phras
   const isDisplay = (line: Phrase): boolean =>
     standsOut(line) && !isFigures(line) && !hasDate(line) && !hasFigure(line.text, 'clock');
   const words = wordCount(phraseOf([...run, lower]));
-  return isDisplay(upper) && isDisplay(lower) && ofOneSize(upper, lower, 1.35) && words <= 10;
+  return (
+    isDisplay(upper) &&
+    isDisplay(lower) &&
+    ofOneSize(upper, lower, 1.35) &&
+    words <= 12 &&
+    !/presents?$/i.test(upper.text)
+  );
 }
 
 function wrapsOnto(upper: Phrase, lower: Phrase, run: Phrase[], block: Phrase[], usualSize: number): boolean {
@@ -39,9 +45,10 @@ function wrapsOnto(upper: Phrase, lower: Phrase, run: Phrase[], block: Phrase[],
   if (SENTENCE_END.test(upper.text)) return /^[a-z]/.test(lower.text) && !upper.text.endsWith(':');
   if (isOneHeadline(upper, lower, run, block, usualSize)) return true;
   if (/^[a-z]+\b(?![.@]\w)/.test(lower.text) && wordCount(upper) >= 6 && /^[A-Z]/.test(entry.text)) return true;
-  if (wordCount(entry) < 3 || !isFull(upper, lower, block)) return false;
+  if (wordCount(entry) < 3 || isFigures(entry) || !isFull(upper, lower, block)) return false;
 
-  const isProse = block.slice(block.indexOf(lower)).some(({ text }) => /\w\w[.!?](?: |$)|[,:]$/.test(text));
+  const [ahead = []] = runsOf(block.slice(block.indexOf(lower)), (line, next) => isFull(line, next, block));
+  const isProse = ahead.some(({ text }) => /\w\w[.!?](?: |$)|[,:]$/.test(text));
   if (/^[a-z]/.test(lower.text)) return !isFigures(upper) && (isProse || !/^[a-z]/.test(entry.text));
   // In a list whose entries open alike, a line that does not is the rest of the one before.
   const opensEntry = (line: Phrase): boolean => BULLET.test(line.text) || (opensWithFigure(line) && !isFigures(line));

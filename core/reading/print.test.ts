@@ -1,0 +1,80 @@
+import { CONTEXT, slotsOf } from '@/test/support/file-readers';
+import { printedPage } from '@/test/support/pages';
+import { readPage } from './read-text';
+
+const read = (text) => slotsOf(readPage(printedPage(text), CONTEXT)).sort();
+
+test.each([
+  [
+    'a poster is one thing, named by its largest words, and its deadline another',
+    'The Corn Exchange presents\n####Velvet Owls\n\nSaturday 13 March\n7-10pm\nRaffle at 9pm\n\n12.50\n\nBook tickets by 1 March',
+    ['2027-03-01 Book tickets', '2027-03-13 19:00 +180 Velvet Owls'],
+  ],
+  [
+    "a ticket is named by what is presented, and not by its seller's logo",
+    '###ticketmaster\n\nHARBOUR LIVE PRESENTS\nGLASS HERONS\nFOX THEATRE\nFRI MAR 12 2027 8:00PM',
+    ['2027-03-12 20:00 GLASS HERONS'],
+  ],
+  [
+    'a boarding pass gives its flight, at the time that it leaves',
+    'FLIGHT\n#SK 208\n\nDATE\n#09 MAR 27\n\nFROM\n#Denver\n\nBOARDING\n#14:05\n\nTO\n#Seattle\n\nDEPARTS\n#14:40',
+    ['2027-03-09 14:40 Flight SK 208 Denver to Seattle'],
+  ],
+  [
+    'each panel of a programme keeps its own name and time',
+    '###At the Library\n#Story Time\nTuesday 2 Feb\n10:30am\n\n#Lego Club\nThursday 11 Feb\n\n#Chess\nFriday 12 Feb\n4-5pm',
+    ['2027-02-02 10:30 Story Time', '2027-02-11 Lego Club', '2027-02-12 16:00 +60 Chess'],
+  ],
+  [
+    "the hours over a table are its rows', and an empty row gives nothing",
+    'Time: 10am to 1pm\n\nDate|Paper\n8 Feb|Mechanics\n9 Feb|\n10 Feb|Algebra',
+    ['2027-02-08 10:00 +180 Mechanics', '2027-02-10 10:00 +180 Algebra'],
+  ],
+  [
+    "a timetable's weekdays lie in the week that its caption names",
+    'Week beginning 18 January\n\nTime|Monday|Tuesday|Thursday\n9:00-10:30|Physics||Art',
+    ['2027-01-18 09:00 +90 Physics', '2027-01-21 09:00 +90 Art'],
+  ],
+  [
+    'or in the week of their row',
+    '#Swim lessons\n\nWeek of|Monday|Tuesday|Friday\n1 Feb|4pm||\n8 Feb|||5pm',
+    ['2027-02-01 16:00 Swim lessons', '2027-02-12 17:00 Swim lessons'],
+  ],
+  [
+    'a week view runs on into the next month, and an event keeps its own time',
+    'March 2027\n\n|Tue 30|Wed 31|Thu 1\n9 AM|Stand-up 9:15-10am||\n10 AM|||Demo',
+    ['2027-03-30 09:15 +45 Stand-up', '2027-04-01 10:00 Demo'],
+  ],
+  [
+    '"tomorrow" counts from the stamp of an open mail',
+    '#Boiler service\nWed, Jan 6, 2027, 5:18 PM\nDear Jo,\nYour boiler service is tomorrow at 3pm.',
+    ['2027-01-07 15:00 Boiler service'],
+  ],
+  [
+    "the stamp on a bubble's last line is not the time of the plan",
+    'Priya\n\nToday\n\nShall we have lunch tomorrow at 1pm? 09:02\n\nYes, see you then 09:11',
+    ['2027-01-08 13:00 Lunch'],
+  ],
+  [
+    'jotted times are not prices',
+    'dentist 3.30\npiano lesson 4.45',
+    ['2027-01-07 15:30 Dentist', '2027-01-07 16:45 Piano lesson'],
+  ],
+])('%s', (_, text, slots) => {
+  expect(read(text)).toEqual(slots);
+});
+
+test("a college's day codes are a series", () => {
+  const page = printedPage('Course|Days|Start|End\nProbability|MoWeFr|10:00 am|10:50 am');
+  expect(readPage(page, CONTEXT).reading.items).toMatchObject([{ repeat: { rule: 'FREQ=WEEKLY;BYDAY=MO,WE,FR' } }]);
+});
+
+test.each([
+  ['a receipt', 'Corner Shop\n05/01/2027 17:42\n\nMilk|3.15\nEggs|4.30\nTotal|7.45'],
+  ['a menu', '##The Kettle\n\nSoup|6.30\nPie|14.50\nTea|2.15'],
+  ['opening hours', 'Store hours\n\nMon-Fri|9am-8pm\nSaturday|10am-6pm'],
+  ['a certificate', '##Swimming Award\nMia Ford\n12 December 2026'],
+  ['a business card', '##April Mayfield\nArchitect\n330 March Street'],
+])('%s gives nothing', (_, text) => {
+  expect(read(text)).toEqual([]);
+});
