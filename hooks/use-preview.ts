@@ -39,6 +39,8 @@ export function useDraftAtPauses(): Draft {
   const [draft, setDraft] = useState(draftStore.getState);
   useEffect(() => {
     let pause: ReturnType<typeof setTimeout> | undefined;
+    // The box is there first, and may have changed since this was drawn.
+    startTransition(() => setDraft(draftStore.getState()));
     const unsubscribe = draftStore.subscribe((next, last) => {
       clearTimeout(pause);
       const { length } = next.text;

@@ -6,7 +6,7 @@ import { needsCheck } from '@/core/capture/review/sections';
 import { deedOf, describeTally, mainActionOf } from '@/core/capture/review/tally';
 import { openTab } from '@/services/navigation';
 import { addCapture, type Sequels } from '@/stores/capture/add-capture';
-import { emptyDraft } from '@/stores/capture/draft-store';
+import { clearDraft, emptyDraft } from '@/stores/capture/draft-store';
 import { showRows } from '@/stores/capture/review-store';
 import { Button } from '../ui/button';
 import { layout, Row } from '../ui/layout';
@@ -37,7 +37,9 @@ export function AddBar({ preview, onShowChecks }: Props): ReactNode {
     onShowChecks?.();
   };
   const finish = (): void => {
-    emptyDraft();
+    // A booking has its own Undo, which brings the text back too.
+    if (preview?.questions.length) emptyDraft();
+    else clearDraft();
     SEQUELS.onAdded();
   };
   return (

@@ -59,11 +59,14 @@ export function Review({ preview }: { preview: ShownPreview }): ReactNode {
         <MessageView preview={preview} />
       ) : (
         <>
-          {rows.length === 0 && (
-            <Text variant="small" color="muted" role="status" style={styles.nothing}>
-              Nothing to do was found yet. Keep typing, or tap a line to make it an item.
-            </Text>
-          )}
+          {questions.length === 0 &&
+            preview.asRead.every(({ effect, isIncluded }) => effect.kind === 'add' && !isIncluded) && (
+              <Text variant="small" color="muted" role="status" style={styles.nothing}>
+                {rows.length > 0
+                  ? 'Nothing here is clearly for you to do. Tick anything that is.'
+                  : 'Nothing to do was found yet. Keep typing, or tap a line to make it an item.'}
+              </Text>
+            )}
           <RowList preview={preview} />
           <Leftovers preview={preview} />
         </>

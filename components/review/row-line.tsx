@@ -63,6 +63,7 @@ function RowLineContent({ row, isFirst, saysFits }: Props): ReactNode {
       else openRow(row.key, part, scope);
     },
   });
+  const badge = fit?.kind === 'conflict' || (fit?.kind === 'fits' && !saysFits) ? null : fit;
   const hasOwnTime = effect.kind === 'add' || effect.kind === 'update';
 
   return (
@@ -98,12 +99,21 @@ function RowLineContent({ row, isFirst, saysFits }: Props): ReactNode {
               )}
               {title}
             </Text>
-            {details.length > 0 && (
-              <Text variant="caption" color="muted" numberOfLines={openPart || verb ? undefined : 2}>
-                {details.join(' · ')}
-              </Text>
+            {(details.length > 0 || badge) && (
+              <View style={styles.facts}>
+                <FitBadge fit={badge} />
+                {details.length > 0 && (
+                  <Text
+                    variant="caption"
+                    color="muted"
+                    numberOfLines={openPart || verb ? undefined : 2}
+                    style={layout.shrink}
+                  >
+                    {details.join(' · ')}
+                  </Text>
+                )}
+              </View>
             )}
-            {fit?.kind !== 'conflict' && (saysFits || fit?.kind !== 'fits') && <FitBadge fit={fit} />}
           </Tappable>
           <Tappable
             {...opening(hasOwnTime ? 'when' : 'target')}
@@ -159,6 +169,14 @@ const useStyles = themedStyles(({ colors }) => ({
     alignContent: 'center',
     justifyContent: 'flex-start',
     columnGap: SPACE.sm,
+  },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.sm,
+    rowGap: SPACE.hair,
+    paddingBottom: SPACE.hair,
   },
   upright: { fontStyle: 'normal' },
   tray: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },

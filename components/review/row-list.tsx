@@ -13,6 +13,7 @@ import { RowLine } from './row-line';
 
 const LOOKS: Record<RowSection['kind'], { title: string; firstCount: number }> = {
   check: { title: 'To check', firstCount: 12 },
+  unsure: { title: 'Meant for you?', firstCount: 12 },
   change: { title: 'Changes to your plan', firstCount: 20 },
   new: { title: 'New', firstCount: 24 },
   owner: { title: 'Actions', firstCount: 10 },
@@ -53,7 +54,7 @@ function Section({
   const styles = useStyles();
   const { kind, owner, rows } = section;
   const [count, setCount] = useState(LOOKS[kind].firstCount);
-  const isPressing = kind === 'check' && rows.some(needsCheck);
+  const isPressing = (kind === 'check' || kind === 'unsure') && rows.some(needsCheck);
   const title = owner ?? (kind === 'check' && !isPressing ? 'Checked' : LOOKS[kind].title);
   return (
     <View role="group" aria-label={title} style={styles.section}>

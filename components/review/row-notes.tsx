@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SIZE, SPACE } from '@/constants/theme';
-import type { PreviewRow } from '@/core/capture/preview';
+import { asksIfWanted, type PreviewRow } from '@/core/capture/preview';
 import { slotOf } from '@/core/capture/read-item';
 import { describeTarget } from '@/core/capture/review/describe-row';
 import { takeOtherReading } from '@/core/capture/review/other-reading';
@@ -122,9 +122,11 @@ export function RowNotes({ row }: { row: PreviewRow }): ReactNode {
   return (
     <>
       {(effect.kind === 'ask' || mayBePlanned(row)) && <ChoiceNote row={row} />}
-      {item.doubts.map((doubt, index) => (
-        <DoubtNote key={index} row={row} doubt={doubt} />
-      ))}
+      {item.doubts
+        .filter((doubt) => !asksIfWanted(doubt))
+        .map((doubt, index) => (
+          <DoubtNote key={index} row={row} doubt={doubt} />
+        ))}
       {fit?.kind === 'conflict' && placing && <ClashNote row={row} fit={fit} placing={placing} />}
     </>
   );

@@ -1,10 +1,11 @@
-import type { ReadItem } from '../model/reading';
+import type { Doubt, ReadItem } from '../model/reading';
 import type { Item } from '../model/records';
 import type { Diary } from '../schedule/diary';
 import { type Fit, fitOf } from '../schedule/fit';
 import { type Placeable, without, withPlaced } from '../schedule/placing';
 import { seriesIdOf } from '../series/ids';
 import { firstDayOf } from '../series/rule';
+import type { Day } from '../time/day';
 import type { Draft } from './draft/draft';
 import type { DraftReading } from './draft/read-draft';
 import {
@@ -17,7 +18,7 @@ import {
 } from './draft/row-edit';
 import { type Effect, effectOn } from './matching/effects';
 import type { Match } from './matching/match';
-import { asReadItem, storedItemOf } from './read-item';
+import { asReadItem, comingDayOf, storedItemOf } from './read-item';
 import type { Surroundings } from './surroundings';
 
 export interface PreviewRow extends Pick<RowEdit, 'own' | 'targetId'> {
@@ -28,6 +29,8 @@ export interface PreviewRow extends Pick<RowEdit, 'own' | 'targetId'> {
   effect: Effect;
   /** What it adds, what it makes of its target, or what it removes. The user's corrections are in it. */
   item: ReadItem;
+  /** The day that it is shown on. */
+  day: Day;
   isIncluded: boolean;
   /** The time that it would newly take, if any. */
   placing: Placeable | null;
@@ -45,6 +48,9 @@ export interface Preview extends ReadingFacts {
   /** The diary as it would be with the included rows. */
   diary: Diary;
 }
+
+/** Including or correcting a row answers this doubt. */
+export const asksIfWanted = ({ kind }: Doubt): boolean => kind === 'unsure';
 
 function effectOf(match: Match, edit: RowEdit | undefined, surroundings: Surroundings): Effect {
   const { targetId, included, reach } = edit ?? {};
@@ -64,11 +70,12 @@ function effectOf(match: Match, edit: RowEdit | undefined, surroundings: Surroun
 function corrected(match: Match, edit: RowEdit | undefined): ReadItem {
   if (!edit) return match.item;
   const item = { ...match.item, ...standingPatch(edit, match.anchor) };
+  if (edit.included) item.doubts = item.doubts.filter((doubt) => !asksIfWanted(doubt));
   // A day that was corrected or retyped can fall after the end of its repeat.
   return item.repeat && !firstDayOf(item.repeat.rule, item.date) ? { ...item, repeat: null } : item;
 }
 
-function rowOf(match: Match, edit: RowEdit | undefined, surroundings: Surroundings): PreviewRow {
+function rowOf(match: Match, edit: RowEdit | undefined, surroundings: Surroundings): Omit<PreviewRow, 'day' | 'fit'> {
   const { zone } = surroundings.diary;
   const key = `row-${match.index}`;
   const effect = effectOf(match, edit, surroundings);
@@ -82,7 +89,6 @@ function rowOf(match: Match, edit: RowEdit | undefined, surroundings: Surroundin
     effect,
     targetId: edit?.targetId,
     own: edit?.own,
-    fit: null,
   };
   if (effect.kind === 'add') {
     const placing = { ...storedItemOf(read, { id: key, createdAt: 0 }, zone), skipped: read.repeat?.skipped };
@@ -94,13 +100,17 @@ function rowOf(match: Match, edit: RowEdit | undefined, surroundings: Surroundin
   const { fields, prep } = effect.kind === 'update' ? effect : { fields: {}, prep: [] };
   const after: Item = { ...effect.target, ...fields };
   const isMoved = 'date' in fields;
-  const item = { ...asReadItem(after, read.source, zone), prep, doubts: isMoved ? read.doubts : [] };
+  const item = {
+    ...asReadItem(after, read.source, zone),
+    prep,
+    doubts: isMoved ? read.doubts.filter((doubt) => !asksIfWanted(doubt)) : [],
+  };
   const isIncluded = edit?.included ?? (match.change !== undefined || isWanted);
   return { ...row, item, isIncluded, placing: isMoved ? after : null };
 }
 
 /** The ids whose time the included rows give up. */
-export function freedBy(rows: readonly PreviewRow[]): string[] {
+export function freedBy(rows: readonly Pick<PreviewRow, 'effect' | 'isIncluded'>[]): string[] {
   return rows.flatMap(({ effect, isIncluded }) => {
     if (!isIncluded || effect.kind !== 'remove') return [];
     return [effect.target, ...effect.others].map(({ id }) => (effect.reach === 'all' ? seriesIdOf(id) : id));
@@ -127,12 +137,14 @@ export function previewOf(
   const anchors = matches.map(({ anchor }) => anchor);
   const edits = editsByAnchor(draft.edits, anchors);
   const unfitted = withoutRepeats(matches).map((match) => rowOf(match, edits.get(match.anchor), surroundings));
-  const { now } = surroundings;
+  const { now, today } = surroundings;
   const placed = unfitted.flatMap(({ isIncluded, placing }) => (isIncluded && placing ? placing : []));
   const diary = withPlaced(without(surroundings.diary, freedBy(unfitted)), placed, now);
-  const all = unfitted.map((row) =>
-    row.isIncluded && row.placing ? { ...row, fit: fitOf(diary, row.placing, now) } : row,
-  );
+  const all = unfitted.map((row) => ({
+    ...row,
+    day: comingDayOf(row.item, today, diary.zone),
+    fit: row.isIncluded && row.placing ? fitOf(diary, row.placing, now) : null,
+  }));
   const rows = all.filter(({ match }) => !match.question);
   return { draft, reading, parser, refusal, diary, rows, questions: all.filter(({ match }) => match.question) };
 }

@@ -3,7 +3,8 @@ import { newReadItem, type ReadItem } from '../model/reading';
 import type { Item } from '../model/records';
 import { packSpans } from '../model/source-spans';
 import { asSeries } from '../series/edit-item';
-import { isSeries } from '../series/occurrences';
+import { daysOfSeries, isSeries, occurrenceOn } from '../series/occurrences';
+import { type Day, shiftDay } from '../time/day';
 import { toWallTime, type Zone } from '../time/zone';
 
 export type Slot = Pick<Timing, 'date' | 'start'>;
@@ -27,4 +28,14 @@ export function asReadItem(item: Item, source: ReadItem['source'], zone: Zone): 
   const repeat = isSeries(item) ? { rule: item.repeat.rule, zone: item.repeat.zone, skipped: [] } : null;
   const details = { title, kind, timeWords, place, notes, link, uid };
   return newReadItem({ ...details, ...slotOf(item, zone), durationMin, allDay, span, repeat, source });
+}
+
+/** A series that began long ago is shown on its next day. */
+export function comingDayOf(read: ReadItem, today: Day, zone: Zone): Day {
+  const stored = read.repeat && read.date < today ? storedItemOf(read, { id: '', createdAt: 0 }, zone) : null;
+  if (!stored || !isSeries(stored)) return read.date;
+  const days = daysOfSeries(stored);
+  let day = days.firstFrom(today);
+  while (day && read.repeat?.skipped.includes(day)) day = days.firstFrom(shiftDay(day, 1));
+  return day ? slotOf(occurrenceOn(stored, day), zone).date : read.date;
 }

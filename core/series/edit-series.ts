@@ -1,3 +1,4 @@
+import { uidAfterCut } from '../ics/own-marks';
 import { type Change, netChanges, put, remove } from '../model/change';
 import { changedFields } from '../model/changed-fields';
 import { dayOfItem } from '../model/item';
@@ -135,7 +136,7 @@ export function editItem(plan: Plan, edited: Item, reach: Reach, newId: () => st
   const from = reach === 'all' ? series.date : day;
   const isSplit = from > series.date;
   const identity = isSplit
-    ? { id: newId(), updatedAt: 0, uid: null, externalRefs: [] }
+    ? { id: newId(), updatedAt: 0, uid: series.uid && uidAfterCut(series.uid, from), externalRefs: [] }
     : { id: series.id, updatedAt: series.updatedAt };
   const newPrepIds = new Map((isSplit ? plan.prepsOf(series.id) : []).map((prep) => [prep.id, newId()]));
   const prepIdOf = (shownId: string): string => newPrepIds.get(seriesIdOf(shownId)) ?? seriesIdOf(shownId);

@@ -1,6 +1,6 @@
 import { captureChanges, type Circumstances } from '../capture/commit/capture-changes';
 import type { DraftReading } from '../capture/draft/read-draft';
-import { eventUidOf } from '../capture/matching/by-uid';
+import { eventUidOf } from '../ics/own-marks';
 import { matchReading } from '../capture/matching/match';
 import { previewOf, type PreviewRow } from '../capture/preview';
 import type { Surroundings } from '../capture/surroundings';

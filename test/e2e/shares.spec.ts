@@ -129,5 +129,5 @@ test('a link’s page is read only on a tap, and its proposal keeps the link', a
   await proposals(page)
     .getByRole('button', { name: /^Spring concert/ })
     .click();
-  await expect(screen(page).getByRole('link')).toContainText('/events/concert');
+  await expect(screen(page).getByRole('textbox', { name: 'Link' })).toHaveValue(link);
 });

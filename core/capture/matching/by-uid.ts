@@ -1,4 +1,4 @@
-import { ownUidOf } from '../../ics/own-marks';
+import { eventUidOf, ownUidOf } from '../../ics/own-marks';
 import { groupBy } from '../../model/collections';
 import type { Plan } from '../../model/plan';
 import type { Reading } from '../../model/reading';
@@ -8,9 +8,6 @@ import { isSeries } from '../../series/occurrences';
 import { dayOf, toInstant } from '../../time/zone';
 import type { Surroundings } from '../surroundings';
 import type { Statement } from './statements';
-
-/** One event of a calendar file can become several items, whose UIDs add a day to its own. */
-export const eventUidOf = (uid: string): string => uid.replace(/#\d{4}-\d\d-\d\d(-\d+)?$/, '');
 
 export const uidOf = ({ item, change }: Statement): string | null => change?.uid ?? item.uid;
 

@@ -1,12 +1,12 @@
 import { defaultReminderOf } from '../../alerts/default-reminder';
 import { changedFields } from '../../model/changed-fields';
-import { editsOf } from '../../model/edits';
 import { resolveTiming } from '../../model/item';
 import { DEFAULT_DURATION_MIN, LIMITS } from '../../model/limits';
 import type { ReadItem } from '../../model/reading';
 import type { Item } from '../../model/records';
 import { type Reach, withWholeTiming } from '../../series/edit-item';
 import { originalDayOf, seriesIdOf } from '../../series/ids';
+import { nearestOccurrence } from '../../series/nearest-occurrence';
 import { partsOf, type Rule, ruleOf } from '../../series/rule';
 import { daysBetween, daysFrom, shiftDay } from '../../time/day';
 import type { Zone } from '../../time/zone';
@@ -16,7 +16,7 @@ import { slotOf, storedItemOf } from '../read-item';
 import type { Surroundings } from '../surroundings';
 import { isKnownAs } from './by-uid';
 import { nameWordsOf, shareIn } from './names';
-import type { Known } from './recognise';
+import { hasNotesOfItsFile, type Known } from './recognise';
 import type { Statement } from './statements';
 
 const MAX_CANCELLED_DAYS = 366;
@@ -110,14 +110,15 @@ function revised(target: Item, stated: RowPatch, reach: Reach, { plan, diary, to
 }
 
 /** A calendar file's event takes the place of its earlier version. Ticks, prep, reminder and calendar stay. */
-function replacing(target: Item, read: ReadItem, { plan, diary: { zone } }: Surroundings): Update {
+function replacing(target: Item, read: ReadItem, around: Surroundings): Update {
+  const { plan } = around;
+  const { zone } = around.diary;
   const next = storedItemOf(read, { id: target.id, createdAt: target.createdAt }, zone);
   const { title, start, durationMin, allDay, span, repeat } = next;
   const details = { place: next.place ?? target.place, link: next.link ?? target.link };
   const date = start !== null && start === target.start ? target.date : next.date;
   const timing = { date, start, durationMin, allDay, span, repeat };
-  // Notes that were ever changed may hold the user's own words.
-  const notes = target.uid && !editsOf(target).stamps.notes ? next.notes : withNewLines(target.notes, next.notes);
+  const notes = hasNotesOfItsFile(target, around) ? next.notes : withNewLines(target.notes, next.notes);
   const item = { ...target, title, ...details, ...timing, notes };
   const hasOtherDays = exceptionChanges(item, read.repeat, zone, target.repeat ? plan : undefined).length > 0;
   const fields = withWholeTiming(changedFields(target, item), item);
@@ -167,6 +168,9 @@ export function effectOn(
     : updating(statement, target, patch, reach, surroundings);
   if (isNewVersion && others.length > 0) return { ...update, dropped: others };
   const hasNews = Object.keys(update.fields).length + update.prep.length > 0 || 'exceptions' in update;
-  const slot = slotOf(target, surroundings.diary.zone);
+  const slot = slotOf(
+    nearestOccurrence(surroundings.plan, target.id, surroundings.today) ?? target,
+    surroundings.diary.zone,
+  );
   return hasNews ? update : { kind: 'known', where: 'plan', title: target.title, ...slot };
 }

@@ -4,6 +4,7 @@ import { vcalendar, vevent } from '@/test/support/calendar-files';
 import { Capturing } from '@/test/support/capturing';
 import { anItem, aPrep, aSeries } from '@/test/support/records';
 import { putItem } from '../../series/edit-item';
+import { editItem } from '../../series/edit-series';
 import { mainActionOf } from '../review/tally';
 
 const slot = (when) => ({ date: `2027-${when.slice(0, 5)}`, ...(when.length > 5 && { start: when.slice(6) }) });
@@ -134,7 +135,7 @@ describe('a cancellation', () => {
 
   test('of something that is not planned adds and removes nothing', async () => {
     const box = withPlan(planned('Piano', '01-20 16:00')).type('Karate is off', cancelled('Karate', '01-13'));
-    expect(await box.rows()).toEqual(['(Karate, Wed 13 Jan, Cancelled, but not found in your plan)']);
+    expect(await box.rows()).toEqual(['(Karate, Wed 13 Jan, Cancelled. Not in your plan)']);
   });
 });
 
@@ -225,6 +226,40 @@ describe('a calendar file with a known UID', () => {
     box.apply((plan) => [putItem(plan, { ...box.on('2027-01-12', 'Choir'), status: 'done' })]);
     return box;
   }
+
+  test('shows a series that began long ago on its next day', async () => {
+    const box = withPlan().type(file('DTSTART:20200107T190000 | RRULE:FREQ=WEEKLY | EXDATE:20270112T190000'));
+    expect(await box.rows()).toEqual([expect.stringMatching(/^Choir, Tue 19 Jan 19:00/)]);
+  });
+
+  test('replaces its notes each time, until the user writes in them', async () => {
+    const box = withPlan();
+    const notesAfter = async (notes) => {
+      await box.type(file(`DTSTART:20270112T190000 | DESCRIPTION:${notes}`)).accept();
+      return box.on('2027-01-12', 'Choir').notes;
+    };
+    for (const notes of ['Room 1', 'Room 2', 'Room 3']) expect(await notesAfter(notes)).toBe(notes);
+    box.apply(() => [put('items', { ...box.on('2027-01-12', 'Choir'), notes: 'Lift with Jo' })]);
+    await notesAfter('Room 4');
+    expect(await notesAfter('Room 5')).toMatch(/^Lift with Jo\n.*Room 5$/s);
+  });
+
+  test.each([
+    ['DTSTART:20270112T200000 | RRULE:FREQ=WEEKLY;COUNT=2', ['01-12 20:00 Choir ✓', '01-19 20:00 Choir']],
+    ['DTSTART:20270112T190000 | STATUS:CANCELLED', []],
+    [
+      'DTSTART:20270119T190000 | RECURRENCE-ID:20270119T190000 | STATUS:CANCELLED',
+      ['01-12 19:00 Choir ✓', '01-26 19:00 Singing'],
+    ],
+  ])('reaches both parts of a series that the user cut (%#)', async (lines, expected) => {
+    const box = await imported();
+    box.apply(
+      (plan) =>
+        editItem(plan, { ...box.on('2027-01-19', 'Choir'), title: 'Singing' }, 'following', () => 'later').changes,
+    );
+    await box.type(file(lines)).accept();
+    expect(box.listing()).toEqual([...expected, '01-13 19:00 Choir'].sort());
+  });
 
   test('is no copy', async () => {
     expect(mainActionOf(await (await imported()).type(FIRST).preview())).toBe('Done');

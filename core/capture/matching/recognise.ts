@@ -1,10 +1,11 @@
 import { groupBy } from '../../model/collections';
+import { editsOf } from '../../model/edits';
 import type { Item } from '../../model/records';
 import { periodOf } from '../../schedule/period';
 import { nearestOccurrence } from '../../series/nearest-occurrence';
 import { historyOf } from '../history';
 import { type Slot, slotOf } from '../read-item';
-import { type ReceiptLine, receiptOf } from '../receipt';
+import { type ReceiptLine, receiptOf, type Step } from '../receipt';
 import type { Surroundings } from '../surroundings';
 import type { Statement } from './statements';
 
@@ -21,21 +22,30 @@ function isOver(item: Item, { now, today }: Surroundings): boolean {
   return item.kind === 'event' && (period ? period.end <= now : (item.span?.lastDay ?? item.date) < today);
 }
 
-function outcomeOf(line: ReceiptLine, surroundings: Surroundings): Known[] {
+function outcomeOf(line: ReceiptLine, isOfFile: boolean, surroundings: Surroundings): Known[] {
   const { plan, diary, today } = surroundings;
   const item = nearestOccurrence(plan, line.itemId, today);
   if (line.did === 'remove')
     return !item && line.was.date >= today ? [{ where: 'removed', title: line.title, ...line.was }] : [];
-  if (!item || item.status === 'proposal' || isOver(item, surroundings)) return [];
+  if (!item || item.status === 'proposal' || (!isOfFile && isOver(item, surroundings))) return [];
   return [{ where: 'plan', title: item.title, ...slotOf(item, diary.zone) }];
+}
+
+function standingLines({ plan, now }: Surroundings): ReceiptLine[] {
+  return historyOf(plan, now).flatMap((capture) => (capture.status === 'succeeded' ? receiptOf(capture).lines : []));
+}
+
+/** Whether an item's notes are just what its calendar file last gave. Any others may hold the user's own words. */
+export function hasNotesOfItsFile(item: Item, surroundings: Surroundings): boolean {
+  const replacedThem = ({ id, record, shown }: Step): boolean =>
+    id === item.id && record?.notes === item.notes && !(shown?.notes && item.notes?.startsWith(String(shown.notes)));
+  const wereReplaced = (): boolean =>
+    standingLines(surroundings).some((line) => line.did === 'update' && line.steps.some(replacedThem));
+  return item.uid !== null && (!editsOf(item).stamps.notes || wereReplaced());
 }
 
 /** Knows words that a capture in the history acted on, whatever has been done to their item since. */
 export function recogniser(surroundings: Surroundings): (statement: Statement) => Known | undefined {
-  const standing = historyOf(surroundings.plan, surroundings.now).filter(({ status }) => status === 'succeeded');
-  const lines = groupBy(
-    standing.flatMap((capture) => receiptOf(capture).lines),
-    ({ key }) => key,
-  );
-  return ({ key }) => lines.get(key)?.flatMap((line) => outcomeOf(line, surroundings))[0];
+  const lines = groupBy(standingLines(surroundings), ({ key }) => key);
+  return ({ key, item }) => lines.get(key)?.flatMap((line) => outcomeOf(line, item.uid !== null, surroundings))[0];
 }

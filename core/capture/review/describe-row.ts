@@ -98,12 +98,12 @@ function describeRemoval({ target, reach, others }: Removal, wording: TimeWordin
   return others.length > 0 ? `${first} to ${last}, ${others.length + 1} times` : `${first} only`;
 }
 
-export function describeRow({ item, effect, match }: PreviewRow, wording: TimeWording, zone: Zone): RowWords {
+export function describeRow({ item, day, effect, match }: PreviewRow, wording: TimeWording, zone: Zone): RowWords {
   const isUnplaced = effect.kind === 'ask' || effect.kind === 'absent';
   const words = (verb: string | null, details: (string | false)[]): RowWords => ({
     verb,
     title: item.title,
-    day: wording.date(item.date),
+    day: wording.date(day),
     time: isUnplaced && !item.start ? '' : describeTime(item, wording, zone),
     details: details.filter((detail) => detail !== false),
   });
@@ -121,7 +121,7 @@ export function describeRow({ item, effect, match }: PreviewRow, wording: TimeWo
     case 'ask':
       return words(isCancelled ? 'Remove' : match.change?.kind === 'moved' ? 'Move' : 'Update', []);
     case 'absent':
-      return words(null, [readOnly || `${isCancelled ? 'Cancelled' : 'Changed'}, but not found in your plan`]);
+      return words(null, [readOnly || `${isCancelled ? 'Cancelled' : 'Changed'}. Not in your plan`]);
     case 'known': {
       const time = effect.start ? wording.clock(effect.start) : item.allDay ? 'All day' : 'No time';
       return { ...words(null, [ALREADY[effect.where]]), title: effect.title, day: wording.date(effect.date), time };

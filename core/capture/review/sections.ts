@@ -1,7 +1,7 @@
 import { groupBy } from '../../model/collections';
-import type { PreviewRow } from '../preview';
+import { asksIfWanted, type PreviewRow } from '../preview';
 
-const KINDS = ['check', 'change', 'new', 'owner', 'maybe', 'settled'] as const;
+const KINDS = ['check', 'unsure', 'change', 'new', 'owner', 'maybe', 'settled'] as const;
 
 export interface RowSection {
   kind: (typeof KINDS)[number];
@@ -26,12 +26,14 @@ function kindOf(row: PreviewRow): RowSection['kind'] {
   const { effect, isIncluded, item } = row;
   if (effect.kind === 'known' || effect.kind === 'absent') return 'settled';
   if (!isIncluded) return 'maybe';
-  if (needsCheck(row)) return 'check';
+  if (needsCheck({ ...row, item: { ...item, doubts: item.doubts.filter((doubt) => !asksIfWanted(doubt)) } }))
+    return 'check';
+  if (needsCheck(row)) return 'unsure';
   return effect.kind !== 'add' ? 'change' : item.owner ? 'owner' : 'new';
 }
 
 function byTime(left: PreviewRow, right: PreviewRow): number {
-  const place = ({ item }: PreviewRow): string => item.date + (item.allDay ? '' : (item.start ?? 'untimed'));
+  const place = ({ item, day }: PreviewRow): string => day + (item.allDay ? '' : (item.start ?? 'untimed'));
   return Number(place(left) > place(right)) - Number(place(left) < place(right));
 }
 
