@@ -1,5 +1,6 @@
 import { type FunctionComponent, lazy, type ReactNode, useState } from 'react';
 import { loadCalendar } from '@/components/month/load-calendar';
+import { logged } from '@/services/log';
 import { warmUpReader } from '@/stores/capture/reader-store';
 
 const FIRST_LOAD_AFTER_MS = 300;
@@ -45,6 +46,6 @@ export async function loadTheRest(): Promise<void> {
   for (const [index, load] of [...loads, loadCalendar].entries()) {
     await new Promise((resume) => setTimeout(resume, index === 0 ? FIRST_LOAD_AFTER_MS : PAUSE_BETWEEN_LOADS_MS));
     // A part that fails now is asked for again when it is needed.
-    await load().catch(() => undefined);
+    await load().catch(logged('loading a screen'));
   }
 }

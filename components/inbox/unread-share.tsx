@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import type { Share } from '@/core/shares/share';
 import { nounOf } from '@/core/shares/wording';
+import { logged } from '@/services/log';
 import { keptFile } from '@/services/shares/kept-files';
 import { useAccountStore } from '@/stores/cloud/account-store';
 import { useProgressStore } from '@/stores/shares/progress-store';
@@ -21,7 +22,7 @@ const TERMS: Partial<Record<Share['kind'], string>> = {
 function KeptPicture({ share: { id, picture } }: { share: Share }): ReactNode {
   const [base64, setBase64] = useState<string>();
   useEffect(() => {
-    keptFile(id).then(setBase64, () => undefined);
+    keptFile(id).then(setBase64, logged('showing a shared picture'));
   }, [id]);
   return picture && base64 ? <Thumbnail photo={{ ...picture, base64 }} /> : null;
 }

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { logError } from '@/services/log';
 import { describeParseFailure } from '@/core/cloud/wording';
 import { onRunsAvailable } from '../cloud/entitlement-store';
 import { forgetting, inOrder, type Stop } from '../features';
@@ -29,9 +30,10 @@ export async function attempt(shareId: string, work: (signal: AbortSignal) => Pr
   if (attempts.has(shareId) || !isInInbox(shareId)) return;
   const controller = new AbortController();
   attempts.set(shareId, controller);
-  const outcome = await work(controller.signal).catch(() => ({
-    setback: 'That couldn’t be read just now. Try again.',
-  }));
+  const outcome = await work(controller.signal).catch((error: unknown) => {
+    logError('reading a share', error);
+    return { setback: 'That couldn’t be read just now. Try again.' };
+  });
   attempts.delete(shareId);
   setProgress(shareId, (!controller.signal.aborted && outcome) || {});
 }

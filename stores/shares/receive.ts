@@ -3,6 +3,7 @@ import { LIMITS } from '@/core/model/limits';
 import { firstLinkIn } from '@/core/shares/links';
 import { newShare, type Share } from '@/core/shares/share';
 import { newId } from '@/services/ids';
+import { logError } from '@/services/log';
 import { preparePhoto } from '@/services/photo/prepare';
 import { createQueue } from '@/services/queue';
 import type { Arrival, ArrivingFile } from '@/services/shares/arrival';
@@ -38,7 +39,8 @@ async function contentsOf(uri: string, kind: 'photo' | 'pdf'): Promise<Contents>
     }
     const file = await openFile(uri);
     return file.size > LIMITS.uploadBytes ? { refusal: 'file-too-large' } : { base64: await file.base64() };
-  } catch {
+  } catch (error) {
+    logError('opening a shared file', error);
     return { refusal: kind === 'photo' ? 'not-an-image' : 'file-missing' };
   }
 }
@@ -51,7 +53,8 @@ async function fileShare({ uri, name }: ArrivingFile, kind: 'photo' | 'pdf'): Pr
     await storeShare(share);
     if (base64 !== undefined) await keepFile(share.id, base64);
     return share;
-  } catch {
+  } catch (error) {
+    logError('keeping a shared file', error);
     return { ...share, refusal: 'file-missing' };
   }
 }
@@ -105,6 +108,9 @@ export function takeInArrivals(): Promise<void> {
 }
 
 export const chooseFile = ignoringRepeats(async (): Promise<void> => {
-  const arrival = await pickArrival().catch(() => turnDown('That file couldn’t be opened.'));
+  const arrival = await pickArrival().catch((error: unknown) => {
+    logError('choosing a file', error);
+    turnDown('That file couldn’t be opened.');
+  });
   if (arrival) announceArrival(arrival);
 });

@@ -73,16 +73,18 @@ test('a doubt’s other reading and a leftover each take one tap', async ({ page
   await expect(group(page, 'New')).toContainText('flowers');
 });
 
-test('the newest capture can be undone after a restart', async ({ page }) => {
+test('a capture can be undone after a restart', async ({ page, context }) => {
   await openApp(page);
   await capture(page, THREE_TASKS);
   await expect(justAdded(page)).toHaveCount(3);
-  await page.reload();
-  await expect(page.getByRole('tab', { name: 'Today', selected: true })).toBeVisible();
-  await openTab(page, 'Capture');
-  await button(page, 'Undo this capture').click();
-  await expect(captureBox(page)).toHaveValue(THREE_TASKS);
-  await expect(screen(page).getByText('Fits')).toHaveCount(2);
+  await page.close();
+  const reopened = await context.newPage();
+  await reopened.goto('/');
+  await expect(reopened.getByRole('tab', { name: 'Today', selected: true })).toBeVisible();
+  await openTab(reopened, 'Capture');
+  await button(reopened, 'Undo this capture').click();
+  await expect(captureBox(reopened)).toHaveValue(THREE_TASKS);
+  await expect(screen(reopened).getByText('Fits')).toHaveCount(2);
 });
 
 test('a long paste folds away, six rows show, and the main button stays above a keyboard', async ({ page }) => {

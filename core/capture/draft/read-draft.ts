@@ -86,7 +86,8 @@ export async function readDraft(draft: Draft, read: Read, moment: Moment): Promi
   const written = writingTimes(draft, moment);
   const given = suppliedSpan(draft);
   const rest = [...pages, ...(given ? [given] : [])].reduce(blanked, text);
-  const parser = pages.length > 0 ? 'cloud' : given && supplied ? supplied.parser : 'on_device_local';
+  const isPictured = pages.some(({ lines }) => lines.some(({ box }) => box));
+  const parser = isPictured ? 'cloud' : given && supplied ? supplied.parser : 'on_device_local';
   const refusing = (refusal: Refusal): DraftReading => ({ text, parser, refusal, reading: EMPTY_READING, picked: [] });
   if (text.length > LIMITS.captureChars) return refusing('captureChars');
 
