@@ -63,7 +63,9 @@ function RowLineContent({ row, isFirst, saysFits }: Props): ReactNode {
       else openRow(row.key, part, scope);
     },
   });
-  const badge = fit?.kind === 'conflict' || (fit?.kind === 'fits' && !saysFits) ? null : fit;
+  const isInANote =
+    fit?.kind === 'conflict' || (fit?.kind === 'past' && row.item.doubts.some(({ kind }) => kind.startsWith('past')));
+  const badge = isInANote || (fit?.kind === 'fits' && !saysFits) ? null : fit;
   const hasOwnTime = effect.kind === 'add' || effect.kind === 'update';
 
   return (
@@ -109,7 +111,7 @@ function RowLineContent({ row, isFirst, saysFits }: Props): ReactNode {
                     numberOfLines={openPart || verb ? undefined : 2}
                     style={layout.shrink}
                   >
-                    {details.join(' · ')}
+                    {details.join('\u00A0· ')}
                   </Text>
                 )}
               </View>

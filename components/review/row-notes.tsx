@@ -10,6 +10,7 @@ import { mayBePlanned } from '@/core/capture/review/sections';
 import type { Doubt } from '@/core/model/reading';
 import { describeFit, type Fit } from '@/core/schedule/fit';
 import type { Placeable } from '@/core/schedule/placing';
+import { dayOf } from '@/core/time/zone';
 import { freeSlotsFor } from '@/core/timeline/free-slots';
 import { describeSlots } from '@/core/timeline/wording';
 import { useNow, useWording, useZone } from '@/hooks/use-clock';
@@ -71,9 +72,11 @@ function ClashNote({ row, fit, placing }: { row: PreviewRow; fit: Fit; placing: 
   const edit = useRowEditor(row);
   const { diary } = useWholePreview();
   const slots = freeSlotsFor(diary, placing, useNow());
+  const [first] = fit.kind === 'conflict' && row.item.repeat ? fit.with : [];
+  const day = first ? ` on ${wording.date(dayOf(first.start, diary.zone))}` : '';
   const free = slots.length > 0 ? `. ${describeSlots(slots, placing, wording, diary)}` : '';
   return (
-    <Note tone="danger" words={describeFit(fit) + free}>
+    <Note tone="danger" words={describeFit(fit) + day + free}>
       <View style={styles.answers}>
         {slots.map(({ start }) => {
           const slot = slotOf({ date: placing.date, start }, diary.zone);

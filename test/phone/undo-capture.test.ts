@@ -27,6 +27,8 @@ test('Undo reverses an add, a move and a removal, with their calendar copies and
   await launchRelease();
   void require('@/stores/calendars/with-syncing').withSyncing((syncing) => syncing.linkCalendars('device'));
   await settle();
+  require('@/stores/question-store').useQuestionStore.getState().questions[0].settle('Add them');
+  await settle();
   await capture('Dentist Tue 3pm\nPiano Wed 5pm');
   const before = outThere();
   expect(before.copies).toEqual(['Dentist 12T15:00', 'Piano 13T17:00']);

@@ -54,8 +54,16 @@ function describeTime(item: ReadItem, wording: TimeWording, zone: Zone): string 
   return item.span ? `to ${wording.date(item.span.lastDay)}` : item.allDay ? 'All day' : 'No time';
 }
 
+/** "Bring costume, towel, hat" */
+function describePrep(prep: readonly string[]): string {
+  const verbOf = (task = ''): string => /^\S+ /.exec(task)?.[0] ?? '';
+  return prep
+    .map((task, index) => (verbOf(task) === verbOf(prep[index - 1]) ? task.slice(verbOf(task).length) : task))
+    .join(', ');
+}
+
 function detailsOf(item: Partial<ReadItem> & Pick<ReadItem, 'date'>, wording: TimeWording): (string | false)[] {
-  const { date, start, durationMin, repeat, span, timeWords, place, prep = [] } = item;
+  const { title = '', date, start, durationMin, repeat, span, timeWords, place, prep = [] } = item;
   const skipped = repeat?.skipped ?? [];
   return [
     !!repeat && describeRule(repeat.rule, date, wording),
@@ -65,8 +73,8 @@ function detailsOf(item: Partial<ReadItem> & Pick<ReadItem, 'date'>, wording: Ti
     !!span?.leaving && `Until ${wording.clock(span.leaving)}`,
     !start && !!durationMin && describeMinutes(durationMin),
     !start && (timeWords ?? false),
-    place ?? false,
-    prep.length > 0 && prep.join(', '),
+    !!place && !title.toLowerCase().includes(place.toLowerCase()) && place,
+    prep.length > 0 && describePrep(prep),
   ];
 }
 

@@ -14,6 +14,14 @@ test('taking one doubt’s other reading leaves the next doubt about its own par
   });
 });
 
+test('a row says a verb of its prep, and its place, only once', async () => {
+  const prep = ['Bring costume', 'Bring a towel', 'Wear red'];
+  const box = new Capturing().type('Gala', {
+    items: [{ title: 'Lido gala', date: '2027-01-12', place: 'Lido', prep }],
+  });
+  expect(await box.rows()).toEqual(['Lido gala, Tue 12 Jan No time, Bring costume, a towel, Wear red']);
+});
+
 test('another day takes a span’s end and a repeat’s weekday with it', () => {
   const [date, to] = ['2027-01-12', { date: '2027-01-14' }];
   expect(retiming({ date, span: { lastDay: '2027-01-13' } }, to).span.lastDay).toBe('2027-01-15');
