@@ -68,7 +68,7 @@ export function panelsOf({ isPrinted, genre, blocks, dates, read }: Survey): Pan
   const named = dates.filter(({ when, phrase }) => when.day?.form === 'weekday' && !phrase?.inTitle);
   const apart = dates.some(isSetApart)
     ? dates.filter(isSetApart)
-    : named.filter((date) => standsAlone(date) && genre !== 'typed');
+    : named.filter((date) => standsAlone(date) && !date.when.lastDay && genre !== 'typed');
   // Beside a later one, today's date only says when the page was made.
   const days = apart.some(({ own }) => own.date > read.day)
     ? apart.filter(({ own }) => own.date > read.day || own.start || own.span)

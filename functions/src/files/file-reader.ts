@@ -34,14 +34,20 @@ export class FileReader {
 
   /** Loads the OCR ahead of a photo. */
   async warm(signal: AbortSignal): Promise<void> {
-    const warming = this.take().then((isolate) => isolate.run('warm', [], signal).then(() => isolate));
+    const warming = this.take().then((isolate = new Isolate(OCR_MEGABYTES)) =>
+      isolate.run('warm', [], signal).then(() => isolate),
+    );
     this.keep(Promise.allSettled([warming]).then(([end]) => (end.status === 'fulfilled' ? end.value : undefined)));
     await warming;
   }
 
+  /** What earlier files left in a used process must not count against this one, so it gets a second try in a new one. */
   async readPhoto(bytes: Uint8Array, signal: AbortSignal): Promise<Page> {
-    const isolate = await this.take();
-    return isolate.run('readPhoto', [bytes], signal).finally(() => this.keep(Promise.resolve(isolate)));
+    const readIn = (isolate: Isolate): Promise<Page> =>
+      isolate.run('readPhoto', [bytes], signal).finally(() => this.keep(Promise.resolve(isolate)));
+    const used = await this.take();
+    const page = used && (await readIn(used).catch(Unreadable.except('too-complex', undefined)));
+    return page ?? readIn(new Isolate(OCR_MEGABYTES));
   }
 
   surveyPdf(bytes: Uint8Array, signal: AbortSignal): Promise<PdfSheet[]> {
@@ -62,11 +68,11 @@ export class FileReader {
     return drawn.map(({ data, ...picture }) => ({ ...picture, base64: Buffer.from(data).toString('base64') }));
   }
 
-  private async take(): Promise<Isolate> {
+  private async take(): Promise<Isolate | undefined> {
     const { idle } = this;
     this.idle = undefined;
     const isolate = await idle;
-    return isolate?.isAlive ? isolate : new Isolate(OCR_MEGABYTES);
+    return isolate?.isAlive ? isolate : undefined;
   }
 
   private keep(isolate: Promise<Isolate | undefined>): void {

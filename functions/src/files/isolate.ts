@@ -4,6 +4,8 @@ import { Unreadable } from './unreadable';
 import type { Job, Jobs, Reply } from './worker';
 
 const PASSED_ON = ['PATH', 'TMPDIR', 'LD_LIBRARY_PATH'];
+/** Left to itself, glibc keeps hundreds of megabytes that were freed. */
+const THRIFTY_MALLOC = { MALLOC_ARENA_MAX: '2', MALLOC_MMAP_THRESHOLD_: '2000000', MALLOC_TRIM_THRESHOLD_: '16000000' };
 
 export type Outcome<Name extends keyof Jobs> = Awaited<ReturnType<Jobs[Name]>>;
 
@@ -15,9 +17,8 @@ export class Isolate {
   constructor(maxMegabytes: number) {
     const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => PASSED_ON.includes(name)));
     this.child = fork(require.resolve('#worker'), [String(maxMegabytes)], {
-      // With more arenas, glibc keeps what each thread has freed.
-      env: { ...env, NODE_ENV: 'production', MALLOC_ARENA_MAX: '2', ORT_DISABLE_TELEMETRY: '1' },
-      execArgv: [],
+      env: { ...env, ...THRIFTY_MALLOC, NODE_ENV: 'production', ORT_DISABLE_TELEMETRY: '1' },
+      execArgv: ['--expose-gc'],
       serialization: 'advanced',
       // A decoder's warnings can quote the file.
       stdio: ['ignore', 'ignore', 'ignore', 'ipc'],

@@ -46,7 +46,9 @@ function serveJobs(): void {
       .then(
         (value) => answer({ value }),
         (error: unknown) => answer(error instanceof Unreadable ? { refusal: error.reason } : { error }),
-      ),
+      )
+      // An idle process would keep the file's pixels, and the next file would start with less room.
+      .then(() => globalThis.gc?.()),
   );
 }
 

@@ -1,5 +1,5 @@
 // Two threads that each read whole lines are half as fast again as two that share each line.
-import { on, once } from 'node:events';
+import { once } from 'node:events';
 import { parentPort, type Worker } from 'node:worker_threads';
 import { loadRecogniser, type Recognise } from './models';
 import { type PageViews, type ReadLine, readLine } from './read-line';
@@ -35,6 +35,8 @@ export async function helpToRead(): Promise<void> {
   if (!parentPort) return;
   const recognise = await loadRecogniser();
   parentPort.postMessage('ready');
-  for await (const [work] of on(parentPort, 'message'))
-    parentPort.postMessage(await readShare(recognise, work as Work));
+  parentPort.on('message', async (work: Work) => {
+    parentPort?.postMessage(await readShare(recognise, work));
+    setImmediate(() => globalThis.gc?.());
+  });
 }
