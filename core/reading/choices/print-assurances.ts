@@ -1,4 +1,4 @@
-import type { Panel, Survey } from '../candidates/anchors';
+import { type Panel, type Survey, textOf } from '../candidates/anchors';
 import { isComingDate } from '../candidates/panels';
 import { hasDay } from '../dates/when';
 import { isOwnList } from '../page/lay-out';
@@ -14,9 +14,12 @@ function mainOf({ days }: Panel, judged: Judged[]): Judged | undefined {
   const choices = judged
     .filter((one) => days.includes(one.anchor) && stands(one) && one.titles.length > 0)
     .sort((left, right) => right.alone.score - left.alone.score);
+  // "11/9" alone could be a fraction or a code.
+  const isPlainlyADate = ({ anchor: { when, sentence, at } }: Judged): boolean =>
+    Boolean(when.day?.hasYear) || /[a-z]/i.test(textOf(sentence, { from: at, to: at + 1 }));
   return (
     choices.find(({ timing }) => timing.start) ??
-    choices.find(({ timing, anchor }) => timing.date > anchor.setting.read.day)
+    choices.find((one) => one.timing.date > one.anchor.setting.read.day && isPlainlyADate(one))
   );
 }
 

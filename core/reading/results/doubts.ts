@@ -17,6 +17,7 @@ import { timingOf } from '../slots/timing';
 
 /** This marks about a quarter of the items in untidy text. */
 const MARKED_FROM = 0.14;
+const RIVAL_FROM = 0.1;
 
 const ifOther = (slot: Slot, { timing }: Judged): Slot | null =>
   slot.date !== timing.date || slot.start !== timing.start ? slot : null;
@@ -49,7 +50,11 @@ export function doubtOfChoices(item: Judged, survey: Survey, model: Model): Doub
     [(1 - (item.titles[0]?.chance ?? 0)) / 4, 'unnamed'],
   ];
   const [, kind, other] = weaknesses.reduce((worst, next) => (next[0] > worst[0] ? next : worst));
-  return doubtOf(kind, other);
+  // A day and a time set apart in print are a plan, however little their words say so.
+  const isAnnounced = item.timing.start && survey.panels.get(item.anchor.sentence.block)?.days.includes(item.anchor);
+  return kind === 'unsure' && isAnnounced && Math.max(day?.chance ?? 0, time?.chance ?? 0) < RIVAL_FROM
+    ? undefined
+    : doubtOf(kind, other);
 }
 
 /** A doubt for an item whose day or time was hard to make out, with where the other spelling would put it. */

@@ -113,7 +113,9 @@ export function blocksOf(loose: Phrase[], usualSize: number): Block[] {
     return best(fitting, (other) => overlapAcross(figure, other));
   };
   const strays = stacks.filter((stack) =>
-    stack.every((phrase) => isFigures(phrase) && !isMonthHeading(phrase) && partnerOf(phrase)),
+    stack.every(
+      (phrase) => isFigures(phrase) && phrase.lines.length === 1 && !isMonthHeading(phrase) && partnerOf(phrase),
+    ),
   );
   const partners = new Map(strays.flat().map((figure) => [figure, partnerOf(figure)?.lines[0]]));
   const rowsOf = (phrase: Phrase): Cell[][] => {

@@ -64,7 +64,7 @@ function isSpace(last: TextBox, next: TextBox, pieces: TextBox[]): boolean {
       wordCount(other) > 3,
   );
   if (aligned.length > 2 && !isBridged) return false;
-  return gap < 0.8 || (isBridged && aligned.length < 2);
+  return gap < (aligned.length > 0 ? 0.8 : 1) || (isBridged && aligned.length < 2);
 }
 
 /** The outline of a thin digit or two is much tighter than that of the words beside it. */

@@ -19,7 +19,7 @@ import {
   usualSize,
   without,
 } from './box';
-import { type Block, isFigures, isMonthHeading, type Phrase, wordCount } from './phrase';
+import { type Block, type Cell, isFigures, isMonthHeading, type Phrase, wordCount } from './phrase';
 import { columnsAmong, isLevel, spanned, tableOf } from './table-rows';
 
 const shareOf = <Thing>(things: Thing[], holds: (thing: Thing) => unknown): number =>
@@ -172,6 +172,13 @@ function extentOf(marks: Run<Phrase>, columns: TextBox[], phrases: Phrase[]): Ph
   return rows.slice(first, last + 1).flat();
 }
 
+/** A ticket's codes can line up by chance. A true table with so many empty cells has a full row of headings. */
+function isScatter({ rows }: Block): boolean {
+  const wide = rows.filter(({ length }) => length > 3);
+  const filled = (cells: Cell[]): number => shareOf(cells, ({ length }) => length);
+  return wide.length > 0 && filled(wide.flat()) < 0.6 && !wide.slice(0, 2).some((row) => filled(row.slice(1)) > 0.85);
+}
+
 /** Finds rows by a column of marks, and columns by the white strips between cells. */
 export function findTables(phrases: Phrase[]): { tables: Block[]; rest: Phrase[] } {
   const tables: Block[] = [];
@@ -180,7 +187,9 @@ export function findTables(phrases: Phrase[]): { tables: Block[]; rest: Phrase[]
     const columns = marks.every((mark) => rest.includes(mark)) ? tiedColumns(marks, rest) : [];
     if (columns.length < 2) continue;
     const members = extentOf(marks, columns, rest);
-    tables.push(tableOf(members, marks, columns));
+    const table = tableOf(members, marks, columns);
+    if (isScatter(table)) continue;
+    tables.push(table);
     rest = without(rest, members);
   }
   return { tables, rest };

@@ -52,7 +52,8 @@ function wrapsOnto(upper: Phrase, lower: Phrase, run: Phrase[], block: Phrase[],
   if (/^[a-z]/.test(lower.text)) return !isFigures(upper) && (isProse || !/^[a-z]/.test(entry.text));
   // In a list whose entries open alike, a line that does not is the rest of the one before.
   const opensEntry = (line: Phrase): boolean => BULLET.test(line.text) || (opensWithFigure(line) && !isFigures(line));
-  if (opensEntry(entry) && block.filter(opensEntry).length > 1) return !opensEntry(lower);
+  if (opensEntry(entry) && block.filter(opensEntry).length > (/^\p{L}/u.test(entry.text) ? 2 : 1))
+    return !opensEntry(lower);
   const areDatedEntries = hasDate(entry) && hasDate(lower) && !/[.!?](?: |$)/.test(`${entry.text} ${lower.text}`);
   const isHeading = run.length === 1 && (wordCount(upper) < 6 || gapBelow(upper, lower) > 0.6);
   const isSentence = (entry.text.match(/ [a-z]/g) ?? []).length >= 2;

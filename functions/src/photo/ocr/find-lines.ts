@@ -5,7 +5,7 @@ import type { Corners, Models } from './models';
 import { confidenceOf, isInked } from './spell';
 import { cornersOf, cutOut, type Point, type Strip, toStrip } from './strip';
 
-const FIRST_LOOK_PIXELS = 500_000;
+const FIRST_LOOK_PIXELS = 600_000;
 const CLOSE_LOOK_PIXELS = { least: 150_000, most: 1_500_000 };
 
 /** The detector parts lines and cells best when the small print is about this many pixels high. */
