@@ -1,20 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
+import { buildSettings } from './build-settings';
 
 const APP_ID = 'app.dayleaf.planner';
 const MICROPHONE_REASON = 'Dayleaf listens when you tap the microphone. Your voice never leaves this phone.';
 const SHARED_FILE_TYPES = ['image/*', 'application/pdf', 'text/calendar', 'application/ics'];
-const { env } = process;
-
-// Without a project the app works on the device alone, and says that cloud features aren't set up.
-const firebase = env.DAYLEAF_FIREBASE_PROJECT_ID
-  ? {
-      apiKey: env.DAYLEAF_FIREBASE_API_KEY,
-      projectId: env.DAYLEAF_FIREBASE_PROJECT_ID,
-      appId: env.DAYLEAF_FIREBASE_APP_ID,
-      region: env.DAYLEAF_FIREBASE_REGION ?? 'us-central1',
-      emulatorHost: env.DAYLEAF_EMULATOR_HOST,
-    }
-  : undefined;
 
 const config: ExpoConfig = {
   name: 'Dayleaf',
@@ -41,6 +30,9 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    // iOS 27 stops an app at launch unless it uses the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/with-privacy-manifests',
     ['./plugins/with-storage-size', { megabytes: 200 }],
     [
       'expo-splash-screen',
@@ -103,7 +95,7 @@ const config: ExpoConfig = {
     './plugins/with-android-shares',
   ],
   experiments: { reactCompiler: true },
-  extra: { firebase, hasCloudModel: env.DAYLEAF_LANGUAGE_MODEL === 'true' },
+  extra: buildSettings(process.env),
 };
 
 export default config;

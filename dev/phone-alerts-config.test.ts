@@ -1,10 +1,13 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
-import { QUIET_EXPO } from './expo-export';
+import { NO_CLOUD, QUIET_EXPO } from './expo-export';
 
 const askExpo = (command) =>
   JSON.parse(
-    execFileSync('npx', [...command.split(' '), '--json'], { env: { ...process.env, ...QUIET_EXPO }, stdio: 'pipe' }),
+    execFileSync('npx', [...command.split(' '), '--json'], {
+      env: { ...process.env, ...QUIET_EXPO, ...NO_CLOUD },
+      stdio: 'pipe',
+    }),
   );
 
 let ios, manifest;

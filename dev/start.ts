@@ -1,4 +1,5 @@
 // npm start [-- EXPO FLAGS]: the app with its local cloud, or alone where that cannot start.
+import { NO_CLOUD } from './expo-export';
 import { APP_ENV, INBOX_URL } from './local-cloud/addresses';
 import { startLocalCloud } from './local-cloud/local-cloud';
 import { interruption, runCommand } from './local-cloud/processes';
@@ -18,7 +19,7 @@ async function main(expoFlags: string[]): Promise<number> {
   if (stopCloud) console.log(`Sign in with any address. Its code appears here and at ${INBOX_URL}`);
   try {
     if (interrupted.aborted) return 0;
-    const env = { ...EXPO_ENV, ...(stopCloud ? APP_ENV : {}) };
+    const env = { ...EXPO_ENV, ...NO_CLOUD, ...(stopCloud ? APP_ENV : {}) };
     return await runCommand(['expo', 'start', '--web', ...expoFlags], interrupted, env);
   } finally {
     if (stopCloud) console.log('Stopping the local cloud…');

@@ -11,6 +11,7 @@ export const FUNCTIONS_URL = `http://${HOST}:${emulators.functions.port}/${PROJE
 
 /** Points a build of the app at the emulators. */
 export const APP_ENV = {
+  DAYLEAF_NO_CLOUD: 'false',
   DAYLEAF_FIREBASE_API_KEY: 'demo-key',
   DAYLEAF_FIREBASE_PROJECT_ID: PROJECT_ID,
   DAYLEAF_FIREBASE_APP_ID: 'demo-app',
