@@ -1,6 +1,6 @@
 import { ExpoSpeechRecognitionModule as recogniser } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
-import { deviceRegion } from '../region';
+import { deviceLanguage } from '../region';
 import type { Microphone } from './dictation';
 import { recognise } from './recognise';
 
@@ -9,7 +9,7 @@ const ANDROID_13 = 33;
 const COMMONEST_ENGLISH = 'en-US';
 
 function bestEnglishOf(locales: string[]): string | undefined {
-  return [deviceRegion().locale, COMMONEST_ENGLISH, ...locales].find(
+  return [deviceLanguage(), COMMONEST_ENGLISH, ...locales].find(
     (locale) => locale.startsWith('en-') && locales.includes(locale),
   );
 }

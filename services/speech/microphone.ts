@@ -13,7 +13,7 @@ import { ExpoSpeechRecognitionModule as recogniser } from 'expo-speech-recogniti
 import { AppState } from 'react-native';
 import { onReturnToApp } from '../app-state';
 import { discardCopy } from '../photo/discard';
-import { deviceRegion } from '../region';
+import { deviceLanguage } from '../region';
 import { type Dictation, type Microphone, type SpeechProblem, whenFinished } from './dictation';
 import { recognise } from './recognise';
 
@@ -61,7 +61,7 @@ function whenInFront(): Promise<void> {
 async function listen(recorder: AudioRecorder, dictation: Dictation): Promise<SpeechProblem | null> {
   // This answers for the phone's own language alone, so no other is ever asked for.
   if (!recogniser.supportsOnDeviceRecognition()) return 'unsupported';
-  const lang = deviceRegion().locale;
+  const lang = deviceLanguage();
   if (!lang.startsWith('en-') || !(await recogniser.getSupportedLocales({})).locales.includes(lang))
     return 'no-english';
   if (!(await requestRecordingPermissionsAsync()).granted) return 'denied';

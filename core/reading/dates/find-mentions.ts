@@ -1,3 +1,4 @@
+import { regionOf, writesDayFirst } from '../../time/region';
 import { remembering } from '../text/memo';
 import { pattern } from '../text/patterns';
 import { MONTH, TODAY, TOMORROW, TONIGHT, WEEKDAY } from '../words/calendar';
@@ -15,7 +16,6 @@ import { HAS_DATE_PART, TIMES_BESIDE_DATES, timestampParser, writtenDateParsers 
 import { withZone, zoneNoteParser } from './parsers/zones';
 import { FOUND_DAY, FOUND_OTHER, type Parser } from './phrase-parser';
 import { refineMentions } from './refine-mentions';
-import { regionOf, writesDayFirst } from './region';
 import { hasDay, type Mention } from './when';
 
 export type MentionFinder = (sentence: string) => Mention[];
