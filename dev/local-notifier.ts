@@ -43,6 +43,8 @@ export const localAlerts: AlertBindings = {
       held.reminders = held.reminders.filter(({ at }) => at > now);
       return held.reminders;
     },
+    // They ring in the console, which has no tray.
+    clearDelivered: async () => undefined,
     onTap(listener) {
       held.tap = listener;
     },

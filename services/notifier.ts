@@ -18,6 +18,8 @@ export interface Notifier {
   cancel(id: string): Promise<void>;
   /** Those that have not rung yet. */
   scheduled(): Promise<Reminder[]>;
+  /** Takes those that have rung out of the tray. */
+  clearDelivered(): Promise<void>;
   /** Also reports the tap that launched the app. */
   onTap(listener: ItemListener): void;
 }

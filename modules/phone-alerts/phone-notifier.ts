@@ -65,6 +65,8 @@ export const phoneNotifier: Notifier = {
     }));
   },
 
+  clearDelivered: () => Notifications.dismissAllNotificationsAsync(),
+
   onTap(listener) {
     const report = (response: Notifications.NotificationResponse | null): void => {
       if (!response) return;

@@ -59,7 +59,8 @@ export function startAlerts(): Stop {
       ({ permission }, before) => before.permission && before.permission !== permission && mendSoon(),
     ),
     () => clearTimeout(waiting),
-    () => inTurn(async () => undefined),
+    // What rang for one person must not stay on show for the next.
+    () => inTurn(async () => notifier?.clearDelivered()),
   );
 }
 

@@ -6,6 +6,7 @@ const fresh = () => ({
   userAllows: true,
   prompts: 0,
   pending: new Map(),
+  tray: new Map(),
   channels: {},
   lastTap: null,
   refusedId: null,
@@ -17,8 +18,16 @@ export const notificationCentre = (globalThis.notificationCentre ??= {
   reset: () => Object.assign(notificationCentre, fresh()),
 });
 
+export function ringWhatIsDue() {
+  const { pending, tray } = notificationCentre;
+  for (const [identifier, request] of pending) {
+    if (request.trigger.timestamp <= Date.now() && pending.delete(identifier)) tray.set(identifier, request);
+  }
+}
+
 export function tapReminder(identifier) {
-  notificationCentre.lastTap = { notification: { request: notificationCentre.pending.get(identifier) } };
+  const request = notificationCentre.tray.get(identifier) ?? notificationCentre.pending.get(identifier);
+  notificationCentre.lastTap = { notification: { request } };
   DeviceEventEmitter.emit('onDidReceiveNotificationResponse', notificationCentre.lastTap);
 }
 
@@ -55,6 +64,7 @@ export const nativeModules = {
     cancelScheduledNotificationAsync: async (identifier) => notificationCentre.pending.delete(identifier),
     getAllScheduledNotificationsAsync: async () => [...notificationCentre.pending.values()],
   },
+  ExpoNotificationPresenter: { dismissAllNotificationsAsync: async () => notificationCentre.tray.clear() },
   ExpoNotificationsEmitter: {
     getLastNotificationResponse: () => notificationCentre.lastTap,
     clearLastNotificationResponse: () => (notificationCentre.lastTap = null),
