@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import type { CommonFailure, RefusalHints } from '@/core/cloud/endpoint';
 import { type ParseFailure, warmParserEndpoint } from '@/core/cloud/parse';
+import { onReturnToApp } from '@/services/app-state';
 import { callFunction } from '@/services/cloud/call-function';
 import { newId } from '@/services/ids';
 import { logged } from '@/services/log';
@@ -59,9 +60,11 @@ export function closePhoto(): void {
 }
 
 export function startPhotos(): Stop {
-  void takePicked(recoverPhoto(), { isRecovered: true });
+  const recover = (): void => void takePicked(recoverPhoto(), { isRecovered: true });
+  recover();
   const dropRefusal = (): unknown => getState().problem?.reason === 'quota-spent' && setState({ problem: null });
-  return inOrder(onRunsAvailable(dropRefusal), closePhoto, forgetting(usePicturesStore));
+  // Android may destroy the activity and keep the process, so that nothing starts afresh.
+  return inOrder(onReturnToApp(recover), onRunsAvailable(dropRefusal), closePhoto, forgetting(usePicturesStore));
 }
 
 export async function startPhoto(): Promise<void> {
