@@ -1,8 +1,20 @@
 // What a build takes from .env or the shell. .env.example describes each setting.
+const { readFileSync } = require('node:fs');
+const path = require('node:path');
 
 const PROJECT_SETTINGS = ['DAYLEAF_FIREBASE_API_KEY', 'DAYLEAF_FIREBASE_PROJECT_ID', 'DAYLEAF_FIREBASE_APP_ID'];
 
-/** The app reads these in services/cloud/settings.ts. */
+/** The manual's page is the policy's only text. */
+function privacyPolicy(operator) {
+  const page = readFileSync(path.join(__dirname, 'docs/privacy.md'), 'utf8').replace(/^# .*|<!--.*-->/g, '');
+  const sections = page.split(/^(?=## )/m).map((section) => ({
+    heading: /^## (.*)/.exec(section)?.[1],
+    text: section.replace(/^## .*/, '').trim(),
+  }));
+  return operator ? [...sections, { heading: 'Who we are', text: operator }] : sections;
+}
+
+/** The `extra` of the app config. */
 function buildSettings(env) {
   const firebase = {
     apiKey: env.DAYLEAF_FIREBASE_API_KEY,
@@ -14,7 +26,7 @@ function buildSettings(env) {
   return {
     firebase: firebase.projectId ? firebase : undefined,
     hasCloudModel: env.DAYLEAF_LANGUAGE_MODEL === 'true',
-    operator: env.DAYLEAF_OPERATOR || undefined,
+    privacyPolicy: privacyPolicy(env.DAYLEAF_OPERATOR),
   };
 }
 

@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Announcer } from '@/components/ui/announcer';
 import { Mishap, MishapBoundary } from '@/components/ui/mishap';
 import { SecondTapShield } from '@/components/ui/second-tap-shield';
 import { useInboxForArrivals } from '@/hooks/use-inbox';
@@ -71,6 +72,7 @@ export function Root(): ReactNode {
           </MishapBoundary>
         )}
         <SecondTapShield />
+        <Announcer />
       </SafeAreaProvider>
     </ThemeContext>
   );

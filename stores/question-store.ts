@@ -12,6 +12,7 @@ export interface Question<Answer extends string> {
   answers: readonly Answer[];
   /** The answer that destroys something, if one does. */
   dangerous?: NoInfer<Answer>;
+  linksPrivacyPolicy?: boolean;
 }
 
 interface OpenQuestion extends Question<string> {

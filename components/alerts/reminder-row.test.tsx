@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { ringKey } from '@/core/alerts/ring-time';
 import { timeWording } from '@/core/time/wording';
@@ -14,7 +15,9 @@ useClockStore.setState({ ...HABITS, now: NOW, wording: timeWording(HABITS) });
 test('on the web the row says that reminders can’t ring, and still takes one for the phone', async () => {
   bind(webBindings);
   const onChange = jest.fn();
-  render(<ReminderRow item={anItem('Call', `${TODAY} 15:00`, { reminderOffsetMin: 15 })} onChange={onChange} />);
+  render(<ReminderRow item={anItem('Call', `${TODAY} 15:00`, { reminderOffsetMin: 15 })} onChange={onChange} />, {
+    wrapper: NavigationContainer,
+  });
   expect(screen.getByText(/can’t ring here/)).toBeVisible();
   await userEvent.press(screen.getByRole('button', { name: /^Reminder: 15 min before/ }));
   await userEvent.press(screen.getByRole('radio', { name: '1 day before' }));

@@ -30,7 +30,8 @@ export function RepeatDialog({ repeat, date, onChoose, onClose }: Props): ReactN
 
   const chosen = withChosenRule(repeat, date, ruleFrom(form, opened, day))?.repeat;
   const errors = ruleErrorsIn(form, chosen?.day ?? day);
-  const result = Object.keys(errors).length === 0 ? chosen : undefined;
+  const [fieldError] = Object.values(errors);
+  const result = fieldError ? undefined : chosen;
   return (
     <Dialog
       title="Repeat"
@@ -38,10 +39,8 @@ export function RepeatDialog({ repeat, date, onChoose, onClose }: Props): ReactN
       actions={
         <>
           {isCustom && (
-            <Text variant="label" aria-live="polite">
-              {result
-                ? describeRule(result.rule, result.day, wording)
-                : (Object.values(errors)[0] ?? 'That names no day.')}
+            <Text variant="label" aria-live={fieldError ? undefined : 'polite'}>
+              {result ? describeRule(result.rule, result.day, wording) : (fieldError ?? 'That names no day.')}
             </Text>
           )}
           <Row wrap>

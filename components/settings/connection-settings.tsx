@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { PolicyLink } from '../privacy/policy-link';
 import { LinkRow, SwitchRow } from '@/components/ui/rows';
 import { Section } from '@/components/ui/section';
 import { useSettings } from '@/hooks/use-plan';
@@ -32,6 +33,7 @@ export function ConnectionSettings(): ReactNode {
         detail="Your whole plan, with its notes, for any calendar app"
         onPress={() => sharePlanAsFile()}
       />
+      <PolicyLink />
     </Section>
   );
 }

@@ -4,6 +4,7 @@ import { SIZE, SPACE } from '@/constants/theme';
 import { CODE } from '@/core/cloud/sign-in';
 import { enterEarlierCode, sendCode, typeEmail } from '@/stores/account/sign-in';
 import { useSignInStore } from '@/stores/cloud/sign-in-store';
+import { PolicyLink } from '../privacy/policy-link';
 import { Button } from '../ui/button';
 import { TextField } from '../ui/field';
 import { Icon, type IconName } from '../ui/icon';
@@ -50,6 +51,7 @@ export function EmailStep({ reason }: { reason: string }): ReactNode {
             </Text>
           </Line>
         ))}
+        <PolicyLink />
       </View>
     </>
   );

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import type { Notice } from '@/stores/notice-store';
+import { Announcement } from './announcement';
 import { Button, IconButton } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -13,11 +14,20 @@ const TONES = {
   danger: { icon: 'alert-circle', ink: 'danger', wash: 'dangerWash' },
 } as const;
 
-export function Banner({ text, tone, action, onDismiss }: Omit<Notice, 'id'> & { onDismiss?: () => void }): ReactNode {
+/** TalkBack would say a live region as well as its announcement. */
+const LIVE_ON_WEB = Platform.OS === 'web' ? 'polite' : undefined;
+
+interface Props extends Omit<Notice, 'id'> {
+  onDismiss?: () => void;
+  /** For one that is announced elsewhere. */
+  isSilent?: boolean;
+}
+
+export function Banner({ text, tone, action, onDismiss, isSilent }: Props): ReactNode {
   const { colors } = useTheme();
   const { icon, ink, wash } = TONES[tone];
   return (
-    <View role="alert" aria-live="polite" style={[styles.banner, { backgroundColor: colors[wash] }]}>
+    <View role="alert" aria-live={LIVE_ON_WEB} style={[styles.banner, { backgroundColor: colors[wash] }]}>
       <View style={styles.icon}>
         <Icon name={icon} color={ink} size={SIZE.smallIcon} />
       </View>
@@ -26,6 +36,7 @@ export function Banner({ text, tone, action, onDismiss }: Omit<Notice, 'id'> & {
         {action && <Button kind="quiet" label={action.label} onPress={() => action.run()} style={styles.action} />}
       </View>
       {onDismiss && <IconButton icon="x" color="muted" label="Close message" onPress={onDismiss} />}
+      {!isSilent && <Announcement>{text}</Announcement>}
     </View>
   );
 }

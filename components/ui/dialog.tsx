@@ -1,15 +1,13 @@
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { ScrollView, View } from 'react-native';
 import { RADIUS, SHADOW, SIZE, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 import { layout } from './layout';
-import { SecondTapShield } from './second-tap-shield';
+import { Overlay } from './overlay';
 import { Text } from './text';
 
 interface Props {
   title: string;
-  /** The system's Back, or Escape. */
   onClose: () => void;
   children?: ReactNode;
   /** Buttons that stay in view while the rest scrolls. */
@@ -17,43 +15,32 @@ interface Props {
   scrollRef?: Ref<ScrollView>;
 }
 
-/** Open for as long as it is rendered. iOS shows one at a time, so close it before opening another. */
+/** Open for as long as it is rendered, once any earlier one has closed. */
 export function Dialog({ title, onClose, children, actions, scrollRef }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <Modal
-      supportedOrientations={['portrait', 'landscape']}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <SafeAreaView style={styles.centre}>
-          <View style={styles.dialog}>
-            <ScrollView
-              ref={scrollRef}
-              style={layout.shrink}
-              contentContainerStyle={styles.body}
-              keyboardShouldPersistTaps="handled"
-            >
-              <Text variant="subtitle" role="heading" aria-level={2}>
-                {title}
-              </Text>
-              {children}
-            </ScrollView>
-            <View style={styles.actions}>{actions}</View>
-          </View>
-        </SafeAreaView>
-      </KeyboardAvoidingView>
-      <SecondTapShield />
-    </Modal>
+    <Overlay label={title} ground="scrim" onClose={onClose}>
+      <View style={styles.centre}>
+        <View style={styles.dialog}>
+          <ScrollView
+            ref={scrollRef}
+            style={layout.shrink}
+            contentContainerStyle={styles.body}
+            keyboardShouldPersistTaps="handled"
+          >
+            <Text variant="subtitle" role="heading" aria-level={2}>
+              {title}
+            </Text>
+            {children}
+          </ScrollView>
+          <View style={styles.actions}>{actions}</View>
+        </View>
+      </View>
+    </Overlay>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
   centre: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.lg },
   dialog: {
     flexShrink: 1,

@@ -2,6 +2,7 @@ import { reloadAppAsync } from 'expo';
 import { Component, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '@/hooks/use-theme';
+import { Announcement } from './announcement';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
 
@@ -18,6 +19,7 @@ export function Mishap({ title, detail, onRetry }: Props): ReactNode {
       <EmptyState icon="alert-circle" title={title} detail={detail}>
         <Button label="Try again" onPress={() => onRetry()} />
       </EmptyState>
+      <Announcement>{title}</Announcement>
     </View>
   );
 }

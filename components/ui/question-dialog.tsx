@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useQuestionStore } from '@/stores/question-store';
+import { POLICY_TITLE, PolicyDialog } from '../privacy/policy-dialog';
 import { Button } from './button';
 import { Chip } from './chip';
 import { Dialog } from './dialog';
@@ -11,8 +12,10 @@ import { Text } from './text';
 
 export function QuestionDialog(): ReactNode {
   const question = useQuestionStore((state) => state.questions[0]);
+  const [behindPolicy, setBehindPolicy] = useState<typeof question>();
   if (!question) return null;
-  const { title, message, lines, offers, answers, dangerous, settle } = question;
+  if (question === behindPolicy) return <PolicyDialog onClose={() => setBehindPolicy(undefined)} />;
+  const { title, message, lines, offers, answers, dangerous, linksPrivacyPolicy, settle } = question;
   return (
     <Dialog
       title={title}
@@ -44,6 +47,9 @@ export function QuestionDialog(): ReactNode {
             ))}
           </Row>
         </Field>
+      )}
+      {linksPrivacyPolicy && (
+        <Button kind="quiet" icon="shield" label={POLICY_TITLE} onPress={() => setBehindPolicy(question)} />
       )}
     </Dialog>
   );

@@ -76,7 +76,7 @@ function Notices(): ReactNode {
   const styles = useStyles();
   return useNoticeStore((state) => state.notices).map(({ id, ...notice }) => (
     <View key={id} style={styles.notice}>
-      <Banner {...notice} onDismiss={() => dismissNotice(id)} />
+      <Banner {...notice} isSilent onDismiss={() => dismissNotice(id)} />
     </View>
   ));
 }

@@ -2,16 +2,24 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { type ColorName, TYPE, type TypeName } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
+import { Announcement } from './announcement';
 
 interface Props extends TextProps {
   variant?: TypeName;
   color?: ColorName;
 }
 
+/** One that is an alert, a status or `aria-live` is announced on phones too, where those props say nothing. */
 export function Text({ variant = 'body', color = 'text', style, ...props }: Props): ReactNode {
   const variants = useTypeStyles();
   const inks = useInks();
-  return <NativeText {...props} style={[variants[variant], inks[color], style]} />;
+  const isLive = props.role === 'alert' || props.role === 'status' || Boolean(props['aria-live']);
+  return (
+    <>
+      <NativeText {...props} style={[variants[variant], inks[color], style]} />
+      {isLive && <Announcement>{props.children}</Announcement>}
+    </>
+  );
 }
 
 function stylesFrom<Name extends string, Token>(tokens: Record<Name, Token>, styleOf: (token: Token) => TextStyle) {

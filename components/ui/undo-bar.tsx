@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { RADIUS, SHADOW, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 import { takeUndo, useUndoStore } from '@/stores/undo-store';
@@ -9,9 +9,6 @@ import { Text } from './text';
 export function UndoBar(): ReactNode {
   const styles = useStyles();
   const message = useUndoStore((state) => state.offer?.message);
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
   if (!message) return null;
   return (
     <View role="status" style={styles.bar}>

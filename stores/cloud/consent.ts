@@ -10,8 +10,9 @@ export async function askConsent(kind: CloudSource['kind'], fileName?: string): 
   if (currentPlan().settings.cloudConsent) return true;
   const answer = await ask({
     title: `Send this ${NOUNS[kind]} to the cloud?`,
-    message: `Dayleaf’s server gets ${fileName ? `“${fileName}”` : `this ${NOUNS[kind]}`} with your time zone and language, reads it, and keeps none of it.`,
+    message: `Dayleaf’s server gets ${fileName ? `“${fileName}”` : `this ${NOUNS[kind]}`} with your time zone, language and region, reads it, and keeps none of it.`,
     answers: ['Send once', 'Always allow', 'Not now'],
+    linksPrivacyPolicy: true,
   });
   if (answer === 'Always allow') await saveSettings({ cloudConsent: true });
   return answer === 'Send once' || answer === 'Always allow';

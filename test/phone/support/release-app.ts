@@ -1,6 +1,6 @@
 import { put } from '@/core/model/change';
 import { storedRows } from '@/dev/sample-plan';
-import { entriesOf, NOW, ZONE } from '@/test/support/records';
+import { entriesOf, NOW } from '@/test/support/records';
 import { shade } from './android-shade';
 import { notificationCentre } from './notification-centre';
 import { widgetKit } from './widget-kit';
@@ -16,10 +16,7 @@ export function unboxPhone() {
 export async function launchRelease(stored = {}) {
   jest.useFakeTimers({ now: Date.now() });
   jest.resetModules();
-  jest.doMock('expo-localization', () => ({
-    getLocales: () => [{ languageTag: 'en-GB' }],
-    getCalendars: () => [{ timeZone: ZONE, uses24hourClock: true }],
-  }));
+  jest.doMock('expo-localization', () => require('./localization'));
   jest.doMock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
   jest.doMock('@/app/root', () => ({ Root: () => null }));
   const { AppRegistry, AppState } = require('react-native');

@@ -1,0 +1,18 @@
+import { type ReactNode, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { LinkRow } from '../ui/rows';
+import { POLICY_TITLE, PolicyDialog } from './policy-dialog';
+
+export function PolicyLink(): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const open = (): void => {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  };
+  return (
+    <>
+      <LinkRow icon="shield" label={POLICY_TITLE} detail="What leaves this device, and when" onPress={open} />
+      {isOpen && <PolicyDialog onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
