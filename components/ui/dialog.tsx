@@ -50,6 +50,6 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.page,
     boxShadow: SHADOW.floating,
   },
-  body: { gap: SPACE.md, padding: SPACE.xl, paddingBottom: SPACE.lg },
-  actions: { gap: SPACE.sm, padding: SPACE.xl, paddingTop: 0 },
+  body: { gap: SPACE.md, padding: SPACE.xl, paddingBottom: SPACE.sm },
+  actions: { gap: SPACE.sm, padding: SPACE.xl, paddingTop: SPACE.sm },
 }));

@@ -27,8 +27,8 @@ function seriousFaults(page) {
 for (const { name, width, height, theme, textSize } of LOOKS) {
   test(`every screen passes an accessibility scan: ${name}`, async ({ page }) => {
     test.slow();
-    const inspect = async (title, shown) => {
-      await expect(screen(page)).toContainText(shown);
+    const inspect = async (title, shown, scope = screen(page)) => {
+      await expect(scope).toContainText(shown);
       expect.soft(await seriousFaults(page), title).toEqual([]);
       await page.screenshot({ path: `.build/screens/${name}/${title}.png` });
     };
@@ -74,6 +74,9 @@ for (const { name, width, height, theme, textSize } of LOOKS) {
     await inspect('weekly', '1/3');
     await openTab(page, 'Settings');
     await inspect('settings', 'Theme');
+    await follow('Privacy policy');
+    await inspect('privacy', 'Your plan lives on your device', page.getByRole('dialog'));
+    await button(page, 'Done').click();
     await follow('Calendars');
     await inspect('calendars', 'Google');
     await button(page, 'Close').click();
