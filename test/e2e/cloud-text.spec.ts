@@ -36,7 +36,11 @@ test('check 6: the 20th run succeeds, and the next shows the upgrade prompt and 
 
 test('check 7: a failed run is not counted, and the device reads the text instead', async ({ page, context }) => {
   await openApp(page, { now: Date.now() });
-  const uid = await parseFirstTime(page, 'Thanks so much!', 'Always allow');
+  const uid = await parseFirstTime(
+    page,
+    'Hi Jo,\n\nThanks so much for the lovely flowers!\n\nBest wishes,\nSam',
+    'Always allow',
+  );
   await expect(screen(page)).toContainText('nothing to schedule');
 
   await context.setOffline(true);

@@ -144,7 +144,7 @@ test("a PDF's picture page is named, read when asked for, and shown beside its i
   await page.getByRole('button', { name: /^Share inbox/ }).click();
   await choose(
     page,
-    'Choose a PDF or picture',
+    'Choose a file',
     await mixedPdf([LETTER], [['The book fair is on Friday at 3pm.']]),
     'application/pdf',
   );
