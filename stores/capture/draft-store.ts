@@ -98,7 +98,3 @@ export function supplyReading(supplied: SuppliedReading): void {
 export function putPage(id: string, page: Page, reading: Reading | null = null): void {
   changeDraft((draft) => withPage(draft, id, page, reading, readingContext()));
 }
-
-export function removePage(id: string): void {
-  putPage(id, { text: '', lines: [] });
-}
