@@ -1,5 +1,5 @@
 import { type FunctionComponent, lazy, type ReactNode, useState } from 'react';
-import { loadCalendar } from '@/components/month/load-calendar';
+import { loadCalendar } from '@/components/timeline/month/load-calendar';
 import { logged } from '@/services/log';
 import { warmUpReader } from '@/stores/capture/reader-store';
 

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
+import { Unreadable } from '@/functions/src/shared/unreadable';
 import { EMPTY_READING } from '../core/model/reading';
-import { Unreadable } from '../functions/src/files/unreadable';
 import { answerCases } from './case-protocol';
 import { localFileReader } from './read-file';
 

@@ -1,5 +1,5 @@
 import type { Day } from '@/core/time/day';
-import type { TimeWording } from '@/core/time/wording';
+import type { TimeWording } from '@/core/time/time-wording';
 import type { Instant, Zone } from '@/core/time/zone';
 import { useClockStore } from '@/stores/clock-store';
 

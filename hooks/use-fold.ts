@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { type Draft, isKeystroke } from '@/core/capture/draft/draft';
+import { useDictationStore } from '@/stores/capture/dictation-store';
 import { useDraftStore } from '@/stores/capture/draft-store';
 import { showRows } from '@/stores/capture/review-store';
-import { useDictationStore } from '@/stores/dictation-store';
 
 const SHORT = { chars: 140, lines: 3 };
 

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { organiseAtPauses } from '@/stores/phone-model';
+import { organiseAtPauses } from '@/stores/capture/phone-model';
 
 export function usePhoneModel(): void {
   useFocusEffect(organiseAtPauses);

@@ -2,8 +2,8 @@ import type { Plan } from '@/core/model/plan';
 import type { Settings } from '@/core/model/records';
 import type { Diary } from '@/core/schedule/diary';
 import { useEventsStore } from '@/stores/calendars/events-store';
-import { diaryOf } from '@/stores/plan/diary';
 import { usePlanStore } from '@/stores/plan/plan-store';
+import { diaryOf } from '@/stores/schedule/diary';
 import { useZone } from './use-clock';
 import { useWhileVisible } from './use-while-visible';
 

@@ -10,7 +10,7 @@ import { useDraftStore } from '@/stores/capture/draft-store';
 import { readOnDevice } from '@/stores/capture/reader-store';
 import { useClockStore } from '@/stores/clock-store';
 import { showNotice } from '@/stores/notice-store';
-import { diaryOf } from '@/stores/plan/diary';
+import { diaryOf } from '@/stores/schedule/diary';
 import { useNow, useToday, useZone } from './use-clock';
 import { usePlan } from './use-plan';
 

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import type { ReadingContext } from '@/core/model/reading';
 import { MINUTE_MS } from '@/core/time/clock';
 import type { Day } from '@/core/time/day';
-import { type TimeWording, timeWording } from '@/core/time/wording';
+import { type TimeWording, timeWording } from '@/core/time/time-wording';
 import { dayOf, type Instant } from '@/core/time/zone';
 import { onReturnToApp } from '@/services/app-state';
 import { deviceRegion, type Region } from '@/services/region';

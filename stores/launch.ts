@@ -4,10 +4,10 @@ import { startJoining } from './account/joining';
 import { startAccount } from './account/start';
 import { followAlertTaps, startAlerts } from './alerts/start';
 import { startCalendars } from './calendars/start';
+import { startCloudText } from './capture/cloud-text-store';
 import { startDraft } from './capture/draft-store';
 import { startTidyingCaptures } from './capture/tidy-captures';
 import { startClock } from './clock-store';
-import { startCloudText } from './cloud/cloud-text-store';
 import { startEntitlement } from './cloud/entitlement-store';
 import { startSignIn } from './cloud/sign-in-store';
 import { startUnansweredAttempts } from './cloud/unanswered-attempts';
@@ -17,14 +17,14 @@ import { startFirstOpen } from './first-open-store';
 import { startNotices } from './notice-store';
 import { startPhotos } from './photo/photo-store';
 import { startPlan } from './plan/plan-store';
-import { startWithdrawingSuggestions } from './plan/spent-suggestions';
+import { startUndo } from './plan/save';
 import { startQuestions } from './question-store';
+import { startWithdrawingSuggestions } from './schedule/spent-suggestions';
 import { announceArrival } from './shares/inbox-store';
 import { startShares } from './shares/start';
 import { startStorageNotices } from './storage-notices';
 import { startSync } from './sync/start';
 import { startTimeline } from './timeline-store';
-import { startUndo } from './undo-store';
 
 /** All that holds or follows one person's things. A change of account, or an erase, stops and starts them all. */
 const FEATURES: Features = {

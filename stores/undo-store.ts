@@ -1,7 +1,4 @@
 import { create } from 'zustand';
-import { isRealEdit } from '@/core/model/change';
-import { inOrder, type Stop } from './features';
-import { onPlanChange, type PlanEvent } from './plan/plan-store';
 
 const UNDO_MS = 30_000;
 
@@ -33,17 +30,6 @@ export function withdrawUndo(): void {
   useUndoStore.setState({ offer: null });
   restartExpiry();
 }
-
-function withdrawIfOvertaken({ entries, replaced }: PlanEvent): void {
-  const { offer } = useUndoStore.getState();
-  const isOvertaken = entries.some(
-    ({ record }, index) =>
-      offer?.recordIds?.has(record.id) && isRealEdit(replaced?.[index]?.record.updatedAt ?? 0, record.updatedAt),
-  );
-  if (isOvertaken) withdrawUndo();
-}
-
-export const startUndo = (): Stop => inOrder(onPlanChange(withdrawIfOvertaken), withdrawUndo);
 
 export async function takeUndo(): Promise<void> {
   const { offer } = useUndoStore.getState();

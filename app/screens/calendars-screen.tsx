@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { DefaultTargetPage } from '@/components/calendars/default-target-page';
 import { LinkPage } from '@/components/calendars/link-page';
 import { Screen } from '@/components/ui/screen';
-import { describeCommonFailure } from '@/core/cloud/wording';
+import { describeCommonFailure } from '@/core/cloud/describe-failure';
 import { isCloudSetUp } from '@/services/cloud/settings';
 
 export default function CalendarsScreen(): ReactNode {

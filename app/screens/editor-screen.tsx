@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Page } from '@/components/ui/page';
 import { Screen } from '@/components/ui/screen';
 import type { StackRoutes } from '@/services/navigation';
-import { openEditing } from '@/stores/plan/editing';
+import { openEditing } from '@/stores/schedule/editing';
 
 export default function EditorScreen({ route }: { route: RouteProp<StackRoutes, 'Editor'> }): ReactNode {
   const [editing] = useState(() => openEditing(route.params));

@@ -3,8 +3,8 @@ import { type ReactNode, useEffect } from 'react';
 import { SignInPage } from '@/components/sign-in/sign-in-page';
 import { Screen } from '@/components/ui/screen';
 import { closeScreen, type StackRoutes } from '@/services/navigation';
-import { dismissNewsOfLeaving } from '@/stores/account/leave';
 import { useAccountStore } from '@/stores/cloud/account-store';
+import { dismissNewsOfLeaving } from '@/stores/cloud/leave-account';
 import { leaveSignIn } from '@/stores/cloud/sign-in-gate';
 
 export default function SignInScreen({ route }: NativeStackScreenProps<StackRoutes, 'SignIn'>): ReactNode {

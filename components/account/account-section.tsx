@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { describeCommonFailure } from '@/core/cloud/wording';
+import { describeCommonFailure } from '@/core/cloud/describe-failure';
 import { describeSync } from '@/core/sync/status';
 import { isCloudSetUp } from '@/services/cloud/settings';
 import { openScreen } from '@/services/navigation';

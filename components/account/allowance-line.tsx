@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { describeAllowance } from '@/core/cloud/describe-allowance';
 import type { Allowance } from '@/core/cloud/quota';
-import { describeAllowance } from '@/core/cloud/wording';
 import { dayOf, type Instant } from '@/core/time/zone';
 import { useFreshAllowance } from '@/hooks/use-allowance';
 import { useWording, useZone } from '@/hooks/use-clock';

@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { ringKey } from '@/core/alerts/ring-time';
-import { timeWording } from '@/core/time/wording';
+import { timeWording } from '@/core/time/time-wording';
 import { bindings as webBindings } from '@/modules/bindings.web';
 import { bind } from '@/services/bindings';
 import { useAlertsStore } from '@/stores/alerts/alerts-store';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SIZE, SPACE } from '@/constants/theme';
-import { describeFallback } from '@/core/cloud/wording';
+import { describeFallback } from '@/core/cloud/describe-failure';
 import { useTheme } from '@/hooks/use-theme';
 import { hasCloudModel, isCloudSetUp } from '@/services/cloud/settings';
+import { cancelCloudText, readDraftInCloud, useCloudTextStore } from '@/stores/capture/cloud-text-store';
 import { useDraftStore } from '@/stores/capture/draft-store';
-import { cancelCloudText, readDraftInCloud, useCloudTextStore } from '@/stores/cloud/cloud-text-store';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { Icon } from '../ui/icon';

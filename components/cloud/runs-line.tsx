@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { describeAllowance } from '@/core/cloud/wording';
+import { describeAllowance } from '@/core/cloud/describe-allowance';
 import { useFreshAllowance } from '@/hooks/use-allowance';
 import { isCloudSetUp } from '@/services/cloud/settings';
 import { Text } from '../ui/text';

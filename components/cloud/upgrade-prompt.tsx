@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { describeAllowance } from '@/core/cloud/describe-allowance';
 import { QUOTA } from '@/core/cloud/quota';
-import { describeAllowance } from '@/core/cloud/wording';
 import { dayOf } from '@/core/time/zone';
 import { useFreshAllowance } from '@/hooks/use-allowance';
 import { useWording, useZone } from '@/hooks/use-clock';

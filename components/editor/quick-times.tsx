@@ -6,7 +6,7 @@ import { shiftDay } from '@/core/time/day';
 import { toInstant } from '@/core/time/zone';
 import { useNow, useToday, useZone } from '@/hooks/use-clock';
 import { showNotice } from '@/stores/notice-store';
-import { currentDiary } from '@/stores/plan/diary';
+import { currentDiary } from '@/stores/schedule/diary';
 import { Chip } from '../ui/chip';
 import { Row } from '../ui/layout';
 import type { FormProps } from './form-props';

@@ -4,7 +4,7 @@ import { SIZE } from '@/constants/theme';
 import { endingAt, endOf, lastingUntil, onDate } from '@/core/editor/form-times';
 import { countOf } from '@/core/model/text';
 import { daysBetween } from '@/core/time/day';
-import { inSentence } from '@/core/time/wording';
+import { inSentence } from '@/core/time/time-wording';
 import { useWording, useZone } from '@/hooks/use-clock';
 import { themedStyles } from '@/hooks/use-theme';
 import { Field } from '../ui/field';

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import type { Item } from '@/core/model/records';
-import { addProposals } from '@/stores/plan/proposals';
+import { addProposals } from '@/stores/schedule/proposals';
 import { ProposalCard } from '../timeline/proposal-card';
 import { Button } from '../ui/button';
 

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
+import { nounOf } from '@/core/shares/describe-share';
 import type { Share } from '@/core/shares/share';
-import { nounOf } from '@/core/shares/wording';
 import { logged } from '@/services/log';
 import { keptFile } from '@/services/shares/kept-files';
 import { useAccountStore } from '@/stores/cloud/account-store';

@@ -6,7 +6,7 @@ import type { DiaryEvent } from '@/core/schedule/diary';
 import type { Day } from '@/core/time/day';
 import { dayOf } from '@/core/time/zone';
 import { useWording, useZone } from '@/hooks/use-clock';
-import { showEventDetails } from '@/stores/plan/event-details';
+import { showEventDetails } from '@/stores/calendars/event-details';
 import { Icon } from '../ui/icon';
 import { layout } from '../ui/layout';
 import { Tappable } from '../ui/tappable';

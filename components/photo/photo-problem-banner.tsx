@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
-import { describeParseFailure } from '@/core/cloud/wording';
+import { describeParseFailure } from '@/core/cloud/describe-failure';
 import { type LostRun, useLostRunsStore } from '@/stores/cloud/unanswered-attempts';
 import type { PhotoProblem } from '@/stores/photo/photo-store';
 import { Banner } from '../ui/banner';

@@ -6,7 +6,7 @@ import { describeSlot } from '@/core/capture/review/describe-row';
 import { isFree, type Offer, offersFor, replyOf } from '@/core/capture/review/free-times';
 import { DEFAULT_DURATION_MIN } from '@/core/model/limits';
 import type { Diary } from '@/core/schedule/diary';
-import { describeMinutes } from '@/core/time/wording';
+import { describeMinutes } from '@/core/time/time-wording';
 import { dayOf, type Instant } from '@/core/time/zone';
 import { useNow, useWording, useZone } from '@/hooks/use-clock';
 import { useDiary } from '@/hooks/use-plan';

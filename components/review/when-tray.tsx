@@ -6,7 +6,7 @@ import { DEFAULT_DURATION_MIN } from '@/core/model/limits';
 import { describeRule } from '@/core/series/describe-rule';
 import { clockToMinutes, DAY_MINUTES, minutesToClock } from '@/core/time/clock';
 import type { Day } from '@/core/time/day';
-import { describeMinutes } from '@/core/time/wording';
+import { describeMinutes } from '@/core/time/time-wording';
 import { useToday, useWording } from '@/hooks/use-clock';
 import { useTextGrowth } from '@/hooks/use-theme';
 import { Column, layout, Row } from '../ui/layout';

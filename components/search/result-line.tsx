@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { SPACE, TYPE } from '@/constants/theme';
 import type { Card } from '@/core/search/catalogue';
 import { excerptOf, splitAtTerms } from '@/core/search/search';
-import { describeWhen } from '@/core/timeline/wording';
+import { describeWhen } from '@/core/timeline/describe-when';
 import { useWording, useZone } from '@/hooks/use-clock';
 import { themedStyles } from '@/hooks/use-theme';
 import { openScreen } from '@/services/navigation';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { PolicyLink } from '../privacy/policy-link';
 import { LinkRow, SwitchRow } from '@/components/ui/rows';
 import { Section } from '@/components/ui/section';
 import { useSettings } from '@/hooks/use-plan';
 import { openScreen } from '@/services/navigation';
 import { sharePlanAsFile } from '@/stores/calendars/share-as-file';
 import { saveSettings } from '@/stores/plan/save';
+import { PolicyLink } from '../ui/policy-link';
 
 export function ConnectionSettings(): ReactNode {
   const settings = useSettings();

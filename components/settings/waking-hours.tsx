@@ -5,7 +5,7 @@ import { Picker } from '@/components/ui/picker';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { type Clock, clockToMinutes, DAY_MINUTES } from '@/core/time/clock';
-import { describeMinutes } from '@/core/time/wording';
+import { describeMinutes } from '@/core/time/time-wording';
 import { useSettings } from '@/hooks/use-plan';
 import { saveSettings } from '@/stores/plan/save';
 

@@ -4,12 +4,12 @@ import { SIZE, SPACE } from '@/constants/theme';
 import { CODE } from '@/core/cloud/sign-in';
 import { enterEarlierCode, sendCode, typeEmail } from '@/stores/account/sign-in';
 import { useSignInStore } from '@/stores/cloud/sign-in-store';
-import { PolicyLink } from '../privacy/policy-link';
 import { Button } from '../ui/button';
 import { TextField } from '../ui/field';
 import { Icon, type IconName } from '../ui/icon';
 import { Column, layout } from '../ui/layout';
 import { Line } from '../ui/page';
+import { PolicyLink } from '../ui/policy-link';
 import { Text } from '../ui/text';
 
 const TERMS: { icon: IconName; text: string }[] = [

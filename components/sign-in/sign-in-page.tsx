@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { describeCommonFailure } from '@/core/cloud/wording';
+import { describeCommonFailure } from '@/core/cloud/describe-failure';
 import { isCloudSetUp } from '@/services/cloud/settings';
 import { closeScreen } from '@/services/navigation';
 import { useSignInStore } from '@/stores/cloud/sign-in-store';

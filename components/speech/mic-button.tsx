@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useMicrophone } from '@/services/speech/microphone';
-import { dictate, finishDictation, useDictationStore } from '@/stores/dictation-store';
+import { dictate, finishDictation, useDictationStore } from '@/stores/capture/dictation-store';
 import { Button, IconButton } from '../ui/button';
 
 const finishOnLeaving = (): (() => void) => finishDictation;

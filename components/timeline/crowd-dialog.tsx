@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Day } from '@/core/time/day';
+import { describeThing } from '@/core/timeline/describe-when';
 import type { Thing } from '@/core/timeline/things';
-import { describeThing } from '@/core/timeline/wording';
 import { useWording, useZone } from '@/hooks/use-clock';
 import { openScreen } from '@/services/navigation';
-import { showEventDetails } from '@/stores/plan/event-details';
+import { showEventDetails } from '@/stores/calendars/event-details';
 import { showCrowd, useTimelineStore } from '@/stores/timeline-store';
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';

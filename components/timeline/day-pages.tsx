@@ -9,7 +9,7 @@ import type { Grid } from '@/core/timeline/grid';
 import { useDiary } from '@/hooks/use-plan';
 import { themedStyles, useTextGrowth } from '@/hooks/use-theme';
 import { useClockStore } from '@/stores/clock-store';
-import { currentDiary } from '@/stores/plan/diary';
+import { currentDiary } from '@/stores/schedule/diary';
 import { useTimelineStore } from '@/stores/timeline-store';
 import { useUndoStore } from '@/stores/undo-store';
 import { Text } from '../ui/text';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { Item } from '@/core/model/records';
-import { freeSlotsFor } from '@/core/timeline/free-slots';
-import { describeSlots } from '@/core/timeline/wording';
 import { dayOf, type Instant } from '@/core/time/zone';
+import { describeSlots } from '@/core/timeline/describe-when';
+import { freeSlotsFor } from '@/core/timeline/free-slots';
 import { useNow, useWording } from '@/hooks/use-clock';
 import { useDiary } from '@/hooks/use-plan';
 import { IconButton } from '../ui/button';

@@ -4,7 +4,7 @@ import { OPACITY, SIZE, SPACE } from '@/constants/theme';
 import { minutesToClock } from '@/core/time/clock';
 import type { Panel } from '@/core/timeline/grid';
 import { bandOf, heightAt, nightsOf } from '@/core/timeline/hour-axis';
-import { shortClock } from '@/core/timeline/wording';
+import { shortClock } from '@/core/timeline/small-print';
 import { useWording } from '@/hooks/use-clock';
 import { useSettings } from '@/hooks/use-plan';
 import { themedStyles } from '@/hooks/use-theme';

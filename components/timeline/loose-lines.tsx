@@ -7,7 +7,7 @@ import { thingsOn } from '@/core/timeline/things';
 import { useGrowingList } from '@/hooks/use-growing-list';
 import { useDiary } from '@/hooks/use-plan';
 import { themedStyles } from '@/hooks/use-theme';
-import { scheduleItem } from '@/stores/plan/move-item';
+import { scheduleItem } from '@/stores/schedule/move-item';
 import { EventLine } from '../item/event-line';
 import { ItemLine } from '../item/item-line';
 import { Button } from '../ui/button';

@@ -2,7 +2,7 @@ import type { AccessibilityProps } from 'react-native';
 import { DAY_MINUTES } from '@/core/time/clock';
 import { dayOf, type Instant, type Zone } from '@/core/time/zone';
 import { instantAt, minuteOn } from '@/core/timeline/day-clock';
-import { moveItem } from '@/stores/plan/move-item';
+import { moveItem } from '@/stores/schedule/move-item';
 
 const MINUTES: Record<string, number> = {
   'Move 15 minutes earlier': -15,

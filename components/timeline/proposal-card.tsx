@@ -4,20 +4,20 @@ import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import type { Item } from '@/core/model/records';
 import { fitOf } from '@/core/schedule/fit';
 import { seriesIdOf } from '@/core/series/ids';
-import { describeWhen } from '@/core/timeline/wording';
+import { describeWhen } from '@/core/timeline/describe-when';
 import { useNow, useWording } from '@/hooks/use-clock';
 import { useDiary, usePlan } from '@/hooks/use-plan';
 import { themedStyles } from '@/hooks/use-theme';
 import { openScreen } from '@/services/navigation';
-import { moveItem } from '@/stores/plan/move-item';
-import { addProposal, dismissProposal } from '@/stores/plan/proposals';
-import { ProposalDoubts } from '../inbox/proposal-doubts';
+import { moveItem } from '@/stores/schedule/move-item';
+import { addProposal, dismissProposal } from '@/stores/schedule/proposals';
 import { FitBadge } from '../item/fit-badge';
 import { Button } from '../ui/button';
 import { layout, Row } from '../ui/layout';
 import { Tappable } from '../ui/tappable';
 import { Text } from '../ui/text';
 import { FindTimeButton, FreeSlots } from './free-slots';
+import { ProposalDoubts } from './proposal-doubts';
 
 const PROPOSAL = { minHalfWidth: 280, minBadgeWidth: 140 };
 

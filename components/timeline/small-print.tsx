@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import type { TextProps } from 'react-native';
-import { titleLines } from '@/core/timeline/wording';
+import { titleLines } from '@/core/timeline/small-print';
 import { Text } from '../ui/text';
 
 /** The width of an average letter, as a share of the font's size. */

@@ -17,7 +17,7 @@ import {
 } from '@/core/timeline/drag';
 import type { Grid } from '@/core/timeline/grid';
 import { useZone } from '@/hooks/use-clock';
-import { moveItem } from '@/stores/plan/move-item';
+import { moveItem } from '@/stores/schedule/move-item';
 import { showDropDay } from '@/stores/timeline-store';
 import type { Scroller } from './use-scroller';
 

@@ -1,7 +1,7 @@
 import type { AccessibilityProps, StyleProp, TextStyle, ViewStyle } from 'react-native';
 import { RADIUS, SIZE, TYPE } from '@/constants/theme';
+import { describeThing } from '@/core/timeline/describe-when';
 import type { Thing } from '@/core/timeline/things';
-import { describeThing } from '@/core/timeline/wording';
 import { useWording, useZone } from '@/hooks/use-clock';
 import { useIsFresh } from '@/hooks/use-fresh-items';
 import { themedStyles } from '@/hooks/use-theme';

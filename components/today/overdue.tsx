@@ -5,7 +5,7 @@ import type { Item } from '@/core/model/records';
 import { overdueTasks } from '@/core/schedule/outlook';
 import { useNow, useToday, useWording, useZone } from '@/hooks/use-clock';
 import { usePlan } from '@/hooks/use-plan';
-import { moveToToday } from '@/stores/plan/move-to-today';
+import { moveToToday } from '@/stores/schedule/move-to-today';
 import { useHasRoomForGutter } from '../item/gutter-line';
 import { ItemLine } from '../item/item-line';
 import { Button } from '../ui/button';

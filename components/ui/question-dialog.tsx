@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useQuestionStore } from '@/stores/question-store';
-import { POLICY_TITLE, PolicyDialog } from '../privacy/policy-dialog';
 import { Button } from './button';
 import { Chip } from './chip';
 import { Dialog } from './dialog';
 import { Field } from './field';
 import { Row } from './layout';
 import { Line } from './page';
+import { POLICY_TITLE, PolicyDialog } from './policy-dialog';
 import { Text } from './text';
 
 export function QuestionDialog(): ReactNode {

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import type { WeeklyPlan } from '@/core/model/records';
 import { BLANK_PLAN, type PlanForm, planFormOf, readPlanForm } from '@/core/weekly/plan-form';
 import { ask } from '@/stores/question-store';
-import { deleteWeeklyPlan, saveWeeklyPlan } from '@/stores/plan/weekly-plans';
+import { deleteWeeklyPlan, saveWeeklyPlan } from '@/stores/schedule/weekly-plans';
 import { Button } from '../ui/button';
 import { TextField } from '../ui/field';
 import { Column, layout, Row } from '../ui/layout';

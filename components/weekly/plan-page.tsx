@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
 import type { WeeklyPlan } from '@/core/model/records';
 import { countOf } from '@/core/model/text';
-import { describeMinutes } from '@/core/time/wording';
+import { describeMinutes } from '@/core/time/time-wording';
 import { planWeekOf } from '@/core/weekly/plan-week';
 import { useToday, useZone } from '@/hooks/use-clock';
 import { usePlan } from '@/hooks/use-plan';

@@ -2,7 +2,7 @@ import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
 import { type Period, periodOf } from '../schedule/period';
 import { MINUTE_MS } from '../time/clock';
-import { type TimeHabits, timeWording } from '../time/wording';
+import { type TimeHabits, timeWording } from '../time/time-wording';
 import { dayOf, type Instant, type Zone } from '../time/zone';
 
 const COUNTDOWN_LEAD_MS = 60 * MINUTE_MS;

@@ -1,6 +1,6 @@
 import { countOf } from '../model/text';
 import { DAY_MINUTES } from '../time/clock';
-import { describeMinutes, inSentence, type TimeWording } from '../time/wording';
+import { describeMinutes, inSentence, type TimeWording } from '../time/time-wording';
 import { dayOf, type Instant, type Zone } from '../time/zone';
 import { daysOfNotice, type RingTimes } from './ring-time';
 

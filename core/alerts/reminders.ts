@@ -4,7 +4,7 @@ import type { Item } from '../model/records';
 import { periodOf, periodOfDay } from '../schedule/period';
 import { DAY_MS, MINUTE_MS } from '../time/clock';
 import { type Day, daysBetween, daysFrom } from '../time/day';
-import { type TimeHabits, type TimeWording, timeWording } from '../time/wording';
+import { type TimeHabits, type TimeWording, timeWording } from '../time/time-wording';
 import { dayOf, type Instant, type Zone } from '../time/zone';
 import { nextRing, type RingTimes, ringTimesOf } from './ring-time';
 

@@ -1,5 +1,5 @@
 import type { Item } from '../model/records';
-import type { TimeWording } from '../time/wording';
+import type { TimeWording } from '../time/time-wording';
 import { dayOf, type Instant, type Zone } from '../time/zone';
 import { contentOf } from './copy';
 import { differencesIn, type Drift } from './match-copies';

@@ -1,5 +1,5 @@
+import { describeCommonFailure } from '../cloud/describe-failure';
 import type { CommonFailure } from '../cloud/endpoint';
-import { describeCommonFailure } from '../cloud/wording';
 import { countOf } from '../model/text';
 import type { WebCalendarFailure } from './endpoints';
 import { CALENDAR_LIMITS } from './model';

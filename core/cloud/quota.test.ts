@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { DAY_MS } from '../time/clock';
+import { describeAllowance } from './describe-allowance';
 import {
   absorbTrial,
   addBillingMonths,
@@ -10,7 +11,6 @@ import {
   withPlan,
   withPlanEnded,
 } from './quota';
-import { describeAllowance } from './wording';
 
 const at = (time) => Date.parse(`${time}Z`);
 const START = at('2027-01-31T09:00');

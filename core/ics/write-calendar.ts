@@ -4,13 +4,14 @@ import { groupBy } from '../model/collections';
 import { LIMITS } from '../model/limits';
 import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
+import { ownUidOf } from '../model/uids';
 import { minutesIn, type Period, periodOf } from '../schedule/period';
 import { originalDayOf } from '../series/ids';
 import { isSeries, type Series } from '../series/occurrences';
 import { type Day, shiftDay } from '../time/day';
 import { type Instant, toInstant, toWallTime, type Zone } from '../time/zone';
 import type { JCalComponent, JCalProperty } from './jcal';
-import { OWN, ownUidOf, PRODUCT_ID } from './own-marks';
+import { OWN, PRODUCT_ID } from './own-marks';
 import { zoneDefinition } from './zone-definition';
 
 interface Circumstances {

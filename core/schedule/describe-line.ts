@@ -1,6 +1,6 @@
 import type { Item } from '../model/records';
 import { type Day, daysBetween } from '../time/day';
-import { describeMinutes, inSentence, type TimeWording } from '../time/wording';
+import { describeMinutes, inSentence, type TimeWording } from '../time/time-wording';
 import { dayOf, type Zone } from '../time/zone';
 import { hoursOf, isEvent, type Listed } from './outlook';
 import { minutesIn } from './period';

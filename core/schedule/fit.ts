@@ -1,6 +1,6 @@
 import { daysOfRule } from '../series/rule-days';
 import { shiftDay } from '../time/day';
-import { describeMinutes } from '../time/wording';
+import { describeMinutes } from '../time/time-wording';
 import { dayOf, type Instant } from '../time/zone';
 import type { BusyPeriod } from './busy';
 import type { CalendarsState, Diary } from './diary';

@@ -2,7 +2,7 @@ import { at, HABITS } from '@/test/support/alerts';
 import { diaryWith } from '@/test/support/diary';
 import { planWith } from '@/test/support/plan-with';
 import { anItem, aSeries, NOW, TODAY, ZONE } from '@/test/support/records';
-import { timeWording } from '../time/wording';
+import { timeWording } from '../time/time-wording';
 import { describeLine } from './describe-line';
 import { listedAfter, listedOn, nextUp, overdueTasks } from './outlook';
 

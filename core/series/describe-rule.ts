@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { countOf } from '../model/text';
 import { type Day, dayToDate } from '../time/day';
-import type { TimeWording } from '../time/wording';
+import type { TimeWording } from '../time/time-wording';
 import { dayOfCompact, partsOf, type Rule, type RuleParts, WEEKDAY_CODES, weekdayCodeOf } from './rule';
 
 export const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];

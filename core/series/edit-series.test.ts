@@ -1,15 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
+import { randomUUID } from 'node:crypto';
 import { SEEDED } from '@/test/support/arbitraries';
 import { editablePlan } from '@/test/support/plan-with';
 import { aPrep, aSeries, ZONE } from '@/test/support/records';
 import { netChanges, put } from '../model/change';
-import { undoOf } from '../model/undo';
 import { dayOfItem } from '../model/item';
 import { shiftDay, weekdayOf } from '../time/day';
 import { toInstant, toWallTime } from '../time/zone';
 import { putItem, removeItem } from './edit-item';
 import { editItem } from './edit-series';
+import { undoOf } from './undo';
 
 const everything = (plan, zone = ZONE) => [
   ...new Set([...plan.daysWithItems('2026-12-01', zone)].flatMap((day) => plan.itemsOn(day, zone))),

@@ -1,9 +1,9 @@
-import { uidAfterCut } from '../ics/own-marks';
 import { type Change, netChanges, put, remove } from '../model/change';
 import { changedFields } from '../model/changed-fields';
 import { dayOfItem } from '../model/item';
 import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
+import { uidAfterCut } from '../model/uids';
 import type { Day } from '../time/day';
 import { toInstant } from '../time/zone';
 import {

@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
+import { randomUUID } from 'node:crypto';
 import { SEEDED } from '@/test/support/arbitraries';
 import { editablePlan } from '@/test/support/plan-with';
 import { anItem, aPrep, aSeries, ZONE } from '@/test/support/records';
 import { put } from '../model/change';
-import { undoOf } from '../model/undo';
 import { take } from '../model/collections';
 import { daysFrom, shiftDay } from '../time/day';
 import { toInstant, toWallTime } from '../time/zone';
@@ -14,6 +13,7 @@ import { editItem } from './edit-series';
 import { idOnDay } from './ids';
 import { expand, firstDayOf, movedRule } from './rule';
 import { daysOfRule } from './rule-days';
+import { undoOf } from './undo';
 
 const listed = (plan, zone = ZONE) =>
   daysFrom('2027-01-04', 100).flatMap((day) =>

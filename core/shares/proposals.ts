@@ -1,6 +1,5 @@
 import { captureChanges, type Circumstances } from '../capture/commit/capture-changes';
 import type { DraftReading } from '../capture/draft/read-draft';
-import { eventUidOf } from '../ics/own-marks';
 import { matchReading } from '../capture/matching/match';
 import { previewOf, type PreviewRow } from '../capture/preview';
 import type { Surroundings } from '../capture/surroundings';
@@ -11,6 +10,7 @@ import type { Plan } from '../model/plan';
 import { EMPTY_READING, newReadItem, type Reading, type ReadItem } from '../model/reading';
 import type { Item } from '../model/records';
 import { shorten } from '../model/text';
+import { eventUidOf } from '../model/uids';
 import { removeItem } from '../series/edit-item';
 import { seriesIdOf } from '../series/ids';
 import type { Day } from '../time/day';

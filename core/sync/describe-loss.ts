@@ -5,7 +5,7 @@ import type { Item, LiveRecord } from '../model/records';
 import { shorten } from '../model/text';
 import { originalDayOf, seriesIdOf } from '../series/ids';
 import { isSeries, occurrenceOn } from '../series/occurrences';
-import type { TimeWording } from '../time/wording';
+import type { TimeWording } from '../time/time-wording';
 import type { Zone } from '../time/zone';
 import type { LostEdit, LostRecord } from './lost-edit';
 import { strandedIn } from './stranded';

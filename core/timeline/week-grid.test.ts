@@ -8,8 +8,8 @@ import { barsOver } from './bars';
 import { dropSpot, handlesOf } from './drag';
 import { thingsNear } from './grid';
 import { bandOf, nightsOf } from './hour-axis';
+import { titleLines } from './small-print';
 import { weekGrid } from './week-grid';
-import { titleLines } from './wording';
 
 const MONDAY = '2027-01-04';
 const SIZES = { height: 620, gutter: 20, headHeight: 30, rowHeight: 16, minBlockHeight: 14 };

@@ -1,10 +1,10 @@
 import { deleteAccountEndpoint } from '@/core/account/deletion';
-import { describeCommonFailure } from '@/core/cloud/wording';
+import { describeCommonFailure } from '@/core/cloud/describe-failure';
 import { askAfterAccount } from '@/services/cloud/account-standing';
 import { callFunction } from '@/services/cloud/call-function';
 import { useAccountStore } from '../cloud/account-store';
+import { leaveAccount } from '../cloud/leave-account';
 import { restartSync, stopSync } from '../sync/sync';
-import { leaveAccount } from './leave';
 
 const DELETION_TIMEOUT_MS = 60_000;
 

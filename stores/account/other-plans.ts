@@ -1,8 +1,8 @@
 import { afterErasing } from '@/core/account/people';
 import type { Account } from '@/core/cloud/sign-in';
 import { holdsPlan, newProfileId, readPeople, writePeople } from '@/services/storage/people';
+import { eraseFromDevice, storeLeaving } from '../cloud/leave-account';
 import { ask } from '../question-store';
-import { eraseFromDevice, storeLeaving } from './leave';
 
 /** A plan that this device holds out of view. */
 export interface OtherPlan {

@@ -1,3 +1,4 @@
+import { describeSignInFailure } from '@/core/cloud/describe-failure';
 import type { CloudFailure } from '@/core/cloud/endpoint';
 import {
   CODE,
@@ -7,7 +8,6 @@ import {
   type SignInFailure,
   verifyCodeEndpoint,
 } from '@/core/cloud/sign-in';
-import { describeSignInFailure } from '@/core/cloud/wording';
 import { callFunction } from '@/services/cloud/call-function';
 import { newId } from '@/services/ids';
 import { logError, logged } from '@/services/log';

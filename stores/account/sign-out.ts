@@ -3,9 +3,9 @@ import { askAfterAccount } from '@/services/cloud/account-standing';
 import { untilSwitch } from '@/services/storage/profile';
 import { useActivityStore } from '../calendars/activity-store';
 import { linkedKinds } from '../calendars/links-store';
+import { leaveAccount, loseAccount } from '../cloud/leave-account';
 import { ask } from '../question-store';
 import { countUnsent } from '../sync/sync';
-import { leaveAccount, loseAccount } from './leave';
 
 const KEEP = 'Sign out and keep my plan';
 const ERASE = 'Sign out and erase it here';

@@ -5,8 +5,8 @@ import { logged } from '@/services/log';
 import { onPeopleChangedByOtherTab, readPeople } from '@/services/storage/people';
 import { currentProfileId } from '@/services/storage/profile';
 import { currentAccount, useAccountStore } from '../cloud/account-store';
+import { loseAccount } from '../cloud/leave-account';
 import { inOrder, restartFeatures, type Stop, useLaunchStore } from '../features';
-import { loseAccount } from './leave';
 
 async function followOtherTabs(): Promise<void> {
   const people = await readPeople();

@@ -2,10 +2,10 @@ import { isConsentWindow } from '@/services/calendars/consent-return';
 import { logged } from '@/services/log';
 import { useAccountStore } from '../cloud/account-store';
 import { forgetting, inOrder, type Stop } from '../features';
-import { giveOldProposalsDefaults } from '../plan/old-proposals';
 import { onPlanChange } from '../plan/plan-store';
 import { useEventsStore } from './events-store';
 import { changeLinks, followedCalendarIds, linkedKinds, openLinks, useLinksStore } from './links-store';
+import { giveOldProposalsDefaults } from './old-proposals';
 import { stopSyncing, withSyncing } from './with-syncing';
 
 export async function startCalendars(): Promise<Stop> {

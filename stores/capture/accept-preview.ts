@@ -12,9 +12,9 @@ import { newId } from '@/services/ids';
 import { defaultTargetCalendarId } from '../calendars/default-target';
 import { useClockStore } from '../clock-store';
 import { showNotice } from '../notice-store';
-import { settleOverlaps } from '../plan/overlap-warning';
 import { save } from '../plan/save';
 import { ask } from '../question-store';
+import { settleOverlaps } from '../schedule/overlap-warning';
 import type { UndoOffer } from '../undo-store';
 import { currentSurroundings } from './previews';
 

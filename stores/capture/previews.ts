@@ -3,8 +3,8 @@ import { matchReading } from '@/core/capture/matching/match';
 import { type Preview, previewOf } from '@/core/capture/preview';
 import type { Surroundings } from '@/core/capture/surroundings';
 import { useClockStore } from '../clock-store';
-import { currentDiary } from '../plan/diary';
 import { currentPlan } from '../plan/plan-store';
+import { currentDiary } from '../schedule/diary';
 import { readOnDevice } from './reader-store';
 
 export function currentSurroundings(): Surroundings {

@@ -11,9 +11,9 @@ import { installFaultyStorage } from '@/test/support/faulty-storage';
 import { runOnly } from '@/test/support/features';
 import { stuckUnderFormatOne } from '@/test/support/format-one';
 import { anItem, NOW, TODAY, ZONE } from '@/test/support/records';
-import { startUndo, takeUndo } from '../undo-store';
+import { takeUndo } from '../undo-store';
 import { allEntries, currentPlan, mergeEntries, startPlan } from './plan-store';
-import { saveWithUndo } from './save';
+import { saveWithUndo, startUndo } from './save';
 
 let disk;
 

@@ -1,12 +1,13 @@
-import { type Change, netChanges, put } from '@/core/model/change';
+import { type Change, isRealEdit, netChanges, put } from '@/core/model/change';
 import type { Settings } from '@/core/model/records';
-import { undoOf } from '@/core/model/undo';
+import { undoOf } from '@/core/series/undo';
 import { withSessionsInStep } from '@/core/weekly/sessions';
 import { logError } from '@/services/log';
 import { useClockStore } from '../clock-store';
+import { inOrder, type Stop } from '../features';
 import { dismissNotice, showNotice } from '../notice-store';
-import { offerUndo } from '../undo-store';
-import { commit, type Edit } from './plan-store';
+import { offerUndo, useUndoStore, withdrawUndo } from '../undo-store';
+import { commit, type Edit, onPlanChange, type PlanEvent } from './plan-store';
 
 const NOTICE_ID = 'save-failed';
 
@@ -42,3 +43,14 @@ export async function saveWithUndo(message: string, edit: Edit, freshItemIds?: R
 export function saveSettings(patch: Partial<Settings>): Promise<boolean> {
   return save((plan) => [put('settings', { ...plan.settings, ...patch })]);
 }
+
+function withdrawIfOvertaken({ entries, replaced }: PlanEvent): void {
+  const { offer } = useUndoStore.getState();
+  const isOvertaken = entries.some(
+    ({ record }, index) =>
+      offer?.recordIds?.has(record.id) && isRealEdit(replaced?.[index]?.record.updatedAt ?? 0, record.updatedAt),
+  );
+  if (isOvertaken) withdrawUndo();
+}
+
+export const startUndo = (): Stop => inOrder(onPlanChange(withdrawIfOvertaken), withdrawUndo);

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
+import { describeParseFailure } from '@/core/cloud/describe-failure';
 import { logError } from '@/services/log';
-import { describeParseFailure } from '@/core/cloud/wording';
 import { onRunsAvailable } from '../cloud/entitlement-store';
 import { forgetting, inOrder, type Stop } from '../features';
 import { useInboxStore } from './inbox-store';

@@ -1,7 +1,7 @@
 import { isCalendarFault } from '@/core/ics/calendar-text';
+import { describeSetback } from '@/core/shares/describe-share';
 import { propose } from '@/core/shares/proposals';
 import { draftOfShare, refusalSchema, type Share } from '@/core/shares/share';
-import { describeSetback } from '@/core/shares/wording';
 import { newId } from '@/services/ids';
 import { dropKeptFile, keptFile } from '@/services/shares/kept-files';
 import { defaultTargetCalendarId } from '../calendars/default-target';

@@ -1,9 +1,9 @@
 import type { Item } from '@/core/model/records';
 import { countOf } from '@/core/model/text';
 import { removeItem } from '@/core/series/edit-item';
+import { nounOf } from '@/core/shares/describe-share';
 import { draftOfShare, type WaitingShare } from '@/core/shares/share';
 import { shareAsDraft } from '@/core/shares/to-capture';
-import { nounOf } from '@/core/shares/wording';
 import { logged } from '@/services/log';
 import { keepFile, keptFile } from '@/services/shares/kept-files';
 import { restoreDraft } from '../capture/draft-store';

@@ -1,7 +1,7 @@
 import { type RowChanges, withEdits } from '@/core/capture/draft/row-edit';
 import type { Preview, PreviewRow } from '@/core/capture/preview';
 import { bookingOf } from '@/core/capture/review/free-times';
-import { undoOf } from '@/core/model/undo';
+import { undoOf } from '@/core/series/undo';
 import type { Share } from '@/core/shares/share';
 import type { Instant } from '@/core/time/zone';
 import { acceptPreview } from '../capture/accept-preview';

@@ -8,10 +8,10 @@ import { setDraftText, startDraft, supplyReading } from '@/stores/capture/draft-
 import { useClockStore } from '@/stores/clock-store';
 import { endFirstOpen } from '@/stores/first-open-store';
 import { commit, currentPlan, startPlan } from '@/stores/plan/plan-store';
+import { startUndo } from '@/stores/plan/save';
 import { keepShare } from '@/stores/shares/inbox-store';
 import { readShare } from '@/stores/shares/read-share';
 import { startShares } from '@/stores/shares/start';
-import { startUndo } from '@/stores/undo-store';
 import { listingOf, readingWith, WORDING } from '@/test/support/capturing';
 import { erasePlanHere, runOnly } from '@/test/support/features';
 import { anItem, NOW, TODAY, ZONE } from '@/test/support/records';

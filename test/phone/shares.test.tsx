@@ -7,19 +7,19 @@ import { LIMITS } from '@/core/model/limits';
 import { readText } from '@/core/reading/read-text';
 import { callFunction } from '@/services/cloud/call-function';
 import { navigationRef } from '@/services/navigation';
+import { openingLink, watchArrivals } from '@/services/shares/watch';
 import { useDraftStore } from '@/stores/capture/draft-store';
 import { startTidyingCaptures } from '@/stores/capture/tidy-captures';
 import { readingContext, startClock } from '@/stores/clock-store';
 import { useAccountStore } from '@/stores/cloud/account-store';
+import { runFeatures } from '@/stores/features';
 import { useNoticeStore } from '@/stores/notice-store';
 import { currentPlan, startPlan } from '@/stores/plan/plan-store';
-import { startUndo } from '@/stores/undo-store';
-import { runFeatures } from '@/stores/features';
-import { openingLink, watchArrivals } from '@/services/shares/watch';
-import { erasePlanHere } from '@/test/support/features';
+import { startUndo } from '@/stores/plan/save';
 import { announceArrival, useInboxStore } from '@/stores/shares/inbox-store';
 import { startShares } from '@/stores/shares/start';
 import { vcalendar, vevent } from '@/test/support/calendar-files';
+import { erasePlanHere } from '@/test/support/features';
 import { NOW } from '@/test/support/records';
 import { pass, showAsScreen, tap } from './support/on-screen';
 import { shareSheet } from './support/share-sheet';
@@ -100,12 +100,10 @@ beforeEach(async () => {
   shareSheet.payloads = [];
   useAccountStore.setState({ account: null });
   const { reading } = readText(LETTER, readingContext());
-  callFunction
-    .mockReset()
-    .mockResolvedValue({
-      ok: true,
-      value: { text: LETTER, lines: [], reading, isByModel: false, pictures: [], unread: [], entitlement: null },
-    });
+  callFunction.mockReset().mockResolvedValue({
+    ok: true,
+    value: { text: LETTER, lines: [], reading, isByModel: false, pictures: [], unread: [], entitlement: null },
+  });
   await launch();
 });
 

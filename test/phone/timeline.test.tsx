@@ -6,7 +6,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { GRID } from '@/components/timeline/sizes';
 import { Timeline } from '@/components/timeline/timeline';
-import { timeWording } from '@/core/time/wording';
+import { timeWording } from '@/core/time/time-wording';
 import { toInstant } from '@/core/time/zone';
 import { storedRows } from '@/dev/sample-plan';
 import { useEventsStore } from '@/stores/calendars/events-store';

@@ -12,7 +12,7 @@ import { netChanges } from '@/core/model/change';
 import { EMPTY_READING, newReadItem } from '@/core/model/reading';
 import { readPage } from '@/core/reading/read-text';
 import { daysFrom } from '@/core/time/day';
-import { timeWording } from '@/core/time/wording';
+import { timeWording } from '@/core/time/time-wording';
 import { toInstant } from '@/core/time/zone';
 import { surroundingsOf } from '@/dev/plan-case';
 import { readPasted } from '@/dev/read-pasted';

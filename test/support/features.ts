@@ -1,5 +1,5 @@
 import { currentProfileId } from '@/services/storage/profile';
-import { eraseFromDevice } from '@/stores/account/leave';
+import { eraseFromDevice } from '@/stores/cloud/leave-account';
 import { restartFeatures, runFeatures } from '@/stores/features';
 
 /** Empties the profile in view, and leaves whoever is signed in so. */

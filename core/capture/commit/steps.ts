@@ -3,7 +3,7 @@ import { canonicalJson } from '../../model/changed-fields';
 import { contentOf, differingParts } from '../../model/content';
 import type { Plan } from '../../model/plan';
 import type { Occurrence } from '../../model/records';
-import { undoOf } from '../../model/undo';
+import { undoOf } from '../../series/undo';
 import type { Step } from '../receipt';
 import { fingerprintOf } from '../spans';
 

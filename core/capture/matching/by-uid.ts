@@ -1,8 +1,8 @@
-import { eventUidOf, ownUidOf } from '../../ics/own-marks';
 import { groupBy } from '../../model/collections';
 import type { Plan } from '../../model/plan';
 import type { Reading } from '../../model/reading';
 import type { Item } from '../../model/records';
+import { eventUidOf, ownUidOf } from '../../model/uids';
 import { idOnDay } from '../../series/ids';
 import { isSeries } from '../../series/occurrences';
 import { dayOf, toInstant } from '../../time/zone';

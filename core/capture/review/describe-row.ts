@@ -7,7 +7,7 @@ import { periodOf } from '../../schedule/period';
 import { describeRule } from '../../series/describe-rule';
 import type { Reach } from '../../series/edit-item';
 import { type Day, dayToDate, mondayOf } from '../../time/day';
-import { describeMinutes, type TimeWording } from '../../time/wording';
+import { describeMinutes, type TimeWording } from '../../time/time-wording';
 import type { Zone } from '../../time/zone';
 import type { Removal, Update } from '../matching/effects';
 import type { PreviewRow } from '../preview';

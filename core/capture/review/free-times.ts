@@ -6,7 +6,7 @@ import { freeWithin, wakingPeriod } from '../../schedule/gaps';
 import { minutesIn, type Period } from '../../schedule/period';
 import { withProposalsInked } from '../../schedule/placing';
 import { MINUTE_MS } from '../../time/clock';
-import type { TimeWording } from '../../time/wording';
+import type { TimeWording } from '../../time/time-wording';
 import { dayOf, type Instant, toInstant } from '../../time/zone';
 import { freeSlotsFor } from '../../timeline/free-slots';
 import { type Preview, type PreviewRow, revisedPreview } from '../preview';

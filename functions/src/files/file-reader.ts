@@ -1,8 +1,8 @@
 import type { SheetPicture } from '@/core/cloud/parse';
 import type { Page } from '@/core/model/page';
 import type { PdfSheet } from '../pdf/survey';
+import { Unreadable } from '../shared/unreadable';
 import { Isolate, type Outcome } from './isolate';
-import { Unreadable } from './unreadable';
 import type { Jobs } from './worker';
 
 const OCR_MEGABYTES = 800;

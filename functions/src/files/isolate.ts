@@ -1,6 +1,6 @@
 import { type ChildProcess, fork } from 'node:child_process';
 import { once } from 'node:events';
-import { Unreadable } from './unreadable';
+import { Unreadable } from '../shared/unreadable';
 import type { Job, Jobs, Reply } from './worker';
 
 const PASSED_ON = ['PATH', 'TMPDIR', 'LD_LIBRARY_PATH'];

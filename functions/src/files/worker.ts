@@ -1,7 +1,7 @@
 // The entry of an isolate's process, and of the threads that it starts.
 import { isMainThread, Worker, workerData } from 'node:worker_threads';
 import type { SourceFailure } from '@/core/cloud/parse';
-import { Unreadable } from './unreadable';
+import { Unreadable } from '../shared/unreadable';
 
 const WATCH_EVERY_MS = 10;
 

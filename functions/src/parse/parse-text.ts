@@ -13,10 +13,10 @@ import {
 } from '@/core/cloud/parse';
 import { readingSchema } from '@/core/model/reading';
 import { FileReader } from '../files/file-reader';
-import { Unreadable } from '../files/unreadable';
 import { enforceLimit, type RateLimit } from '../shared/rate-limit';
 import { Refusal } from '../shared/refusal';
 import { type Call, serve } from '../shared/serve';
+import { Unreadable } from '../shared/unreadable';
 import { LANGUAGE_MODEL, operatorsModel } from './language-model';
 import { cancelAttempt, spendRun } from './ledger';
 

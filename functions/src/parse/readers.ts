@@ -6,8 +6,8 @@ import type { Reading, ReadingContext } from '@/core/model/reading';
 import { readPage } from '@/core/reading/read-text';
 import { dayOf } from '@/core/time/zone';
 import type { FileReader } from '../files/file-reader';
-import { Unreadable } from '../files/unreadable';
 import { repairDates } from '../photo/ocr/repair';
+import { Unreadable } from '../shared/unreadable';
 
 const MAX_PICTURES = 4;
 /** A finished reading waits no longer than this for its pictures. */

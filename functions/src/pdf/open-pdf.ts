@@ -1,7 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
+import { readFile } from 'node:fs/promises';
 import { LIMITS } from '@/core/model/limits';
-import { Unreadable } from '../files/unreadable';
+import { Unreadable } from '../shared/unreadable';
 
 const NEEDS_PASSWORD = 4;
 const MOST_RESULTS = 6;

@@ -1,10 +1,10 @@
 import { LIMITS } from '@/core/model/limits';
 import type { Page } from '@/core/model/page';
-import { Unreadable } from '../files/unreadable';
 import { type TextBox, textOf } from '../photo/layout/box';
 import { pageOf } from '../photo/layout/page-of';
 import { sum } from '../photo/numbers';
 import { WORD_RARITY } from '../photo/ocr/english';
+import { Unreadable } from '../shared/unreadable';
 import { openPdf, type Pdf } from './open-pdf';
 import { textLayerOf } from './text-layer';
 

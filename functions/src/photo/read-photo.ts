@@ -1,6 +1,6 @@
 import type { Worker } from 'node:worker_threads';
 import type { Page } from '@/core/model/page';
-import { Unreadable } from '../files/unreadable';
+import { Unreadable } from '../shared/unreadable';
 import { pageOf } from './layout/page-of';
 import { decodePhoto } from './ocr/bitmap';
 import { loadOcr, recognise } from './ocr/recognise';

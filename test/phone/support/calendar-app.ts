@@ -20,7 +20,7 @@ export async function startApp(rows = []) {
 
   const { currentPlan, mergeEntries, startPlan } = require('@/stores/plan/plan-store');
   const { saveWithUndo } = require('@/stores/plan/save');
-  const { currentDiary } = require('@/stores/plan/diary');
+  const { currentDiary } = require('@/stores/schedule/diary');
   const { withSyncing } = require('@/stores/calendars/with-syncing');
   const { defaultTargetCalendarId } = require('@/stores/calendars/default-target');
   const [asked, answers] = [[], []];

@@ -1,6 +1,6 @@
 import sharp, { type Sharp } from 'sharp';
 import { LIMITS } from '@/core/model/limits';
-import { Unreadable } from '../../files/unreadable';
+import { Unreadable } from '../../shared/unreadable';
 
 /** Three bytes a pixel: red, green, blue. */
 export interface Bitmap {

@@ -3,7 +3,7 @@ import { installFaultyStorage } from '@/test/support/faulty-storage';
 import { runOnly } from '@/test/support/features';
 import { anItem, aRecord, entriesOf, NOW, TODAY, ZONE } from '@/test/support/records';
 import { useClockStore } from '../clock-store';
-import { currentPlan, findEntry, startPlan } from './plan-store';
+import { currentPlan, findEntry, startPlan } from '../plan/plan-store';
 import { startWithdrawingSuggestions } from './spent-suggestions';
 import { logSession, saveWeeklyPlan } from './weekly-plans';
 

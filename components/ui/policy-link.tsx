@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { LinkRow } from '../ui/rows';
 import { POLICY_TITLE, PolicyDialog } from './policy-dialog';
+import { LinkRow } from './rows';
 
 export function PolicyLink(): ReactNode {
   const [isOpen, setIsOpen] = useState(false);

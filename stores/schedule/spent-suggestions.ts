@@ -5,7 +5,7 @@ import { spentSuggestions } from '@/core/weekly/upkeep';
 import { logged } from '@/services/log';
 import { useClockStore } from '../clock-store';
 import { inOrder, type Stop } from '../features';
-import { commit, currentPlan, onPlanChange } from './plan-store';
+import { commit, currentPlan, onPlanChange } from '../plan/plan-store';
 
 /** As bookkeeping, so that it never beats an Add made meanwhile on another device. */
 function withdrawals(plan: Plan): Change[] {

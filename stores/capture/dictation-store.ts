@@ -2,8 +2,8 @@ import { AppState, Linking } from 'react-native';
 import { create } from 'zustand';
 import { joinParagraphs } from '@/core/capture/draft/draft';
 import type { Microphone, SpeechProblem } from '@/services/speech/dictation';
-import { setSpokenText, useDraftStore } from './capture/draft-store';
-import { dismissNotice, type Notice, showNotice } from './notice-store';
+import { dismissNotice, type Notice, showNotice } from '../notice-store';
+import { setSpokenText, useDraftStore } from './draft-store';
 
 const NOTICE_ID = 'dictation';
 const MAX_MINUTES = 2;

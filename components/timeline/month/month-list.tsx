@@ -8,12 +8,12 @@ import { daysShown, monthFrom } from '@/core/timeline/views';
 import { useToday, useWording } from '@/hooks/use-clock';
 import { useDiary } from '@/hooks/use-plan';
 import { useTextGrowth } from '@/hooks/use-theme';
-import { openThings } from '../timeline/crowd-dialog';
-import { Button } from '../ui/button';
-import { layout, Row } from '../ui/layout';
-import { Line } from '../ui/page';
-import { Tappable } from '../ui/tappable';
-import { Text } from '../ui/text';
+import { Button } from '../../ui/button';
+import { layout, Row } from '../../ui/layout';
+import { Line } from '../../ui/page';
+import { Tappable } from '../../ui/tappable';
+import { Text } from '../../ui/text';
+import { openThings } from '../crowd-dialog';
 
 interface Props {
   month: Day;

@@ -3,9 +3,9 @@ import { isCalendarText } from '@/core/ics/calendar-text';
 import { MODEL_TEXT_CHARS, readWithModel } from '@/core/language-model/read-with-model';
 import { builtInModel } from '@/services/phone-model';
 import { createQueue } from '@/services/queue';
-import { changeDraft, supplyReading, useDraftStore } from './capture/draft-store';
-import { readingContext } from './clock-store';
-import { useQuestionStore } from './question-store';
+import { readingContext } from '../clock-store';
+import { useQuestionStore } from '../question-store';
+import { changeDraft, supplyReading, useDraftStore } from './draft-store';
 
 const TYPING_PAUSE_MS = 700;
 /** By now the user has checked the preview, and it must not change under their thumb. */

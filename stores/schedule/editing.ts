@@ -11,10 +11,10 @@ import { newId } from '@/services/ids';
 import type { StackRoutes } from '@/services/navigation';
 import { defaultTargetCalendarId } from '../calendars/default-target';
 import { useClockStore } from '../clock-store';
+import { currentPlan, type Edit } from '../plan/plan-store';
+import { save, saveWithUndo } from '../plan/save';
 import { settleOverlaps } from './overlap-warning';
-import { currentPlan, type Edit } from './plan-store';
 import { askReach } from './reach';
-import { save, saveWithUndo } from './save';
 
 /** A series opens at its nearest occurrence. Null when the item is no longer in the plan. */
 export function openEditing(target: StackRoutes['Editor']): Editing | null {

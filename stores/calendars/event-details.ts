@@ -1,9 +1,9 @@
 import type { DiaryEvent } from '@/core/schedule/diary';
-import { describeEventWhen } from '@/core/timeline/wording';
-import { reviewChangedCopy } from '../calendars/with-syncing';
+import { describeEventWhen } from '@/core/timeline/describe-when';
 import { useClockStore } from '../clock-store';
 import { openLink } from '../open-link';
 import { ask } from '../question-store';
+import { reviewChangedCopy } from './with-syncing';
 
 /** Shows what is known of a linked calendar's event. */
 export async function showEventDetails(event: DiaryEvent): Promise<void> {

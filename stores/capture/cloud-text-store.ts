@@ -1,11 +1,11 @@
 import { create } from 'zustand';
 import type { CloudFailure } from '@/core/cloud/endpoint';
 import type { ParseFailure } from '@/core/cloud/parse';
-import { setDraftText, supplyReading, useDraftStore } from '../capture/draft-store';
+import { onRunsAvailable } from '../cloud/entitlement-store';
+import { noteIfOutputFailed } from '../cloud/failed-capture';
+import { readInCloud } from '../cloud/read-in-cloud';
 import { inOrder, type Stop } from '../features';
-import { onRunsAvailable } from './entitlement-store';
-import { noteIfOutputFailed } from './failed-capture';
-import { readInCloud } from './read-in-cloud';
+import { setDraftText, supplyReading, useDraftStore } from './draft-store';
 
 interface CloudTextState {
   isReading: boolean;

@@ -1,4 +1,4 @@
-import { describeCountdown, timeWording } from './wording';
+import { describeCountdown, timeWording } from './time-wording';
 
 const habits = { today: '2027-01-07', zone: 'UTC' };
 const british = timeWording({ ...habits, uses24Hours: true, monthFirst: false });

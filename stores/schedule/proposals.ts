@@ -5,9 +5,9 @@ import { countOf } from '@/core/model/text';
 import { removeItem } from '@/core/series/edit-item';
 import { seriesIdOf } from '@/core/series/ids';
 import type { Instant } from '@/core/time/zone';
+import { currentPlan } from '../plan/plan-store';
+import { saveWithUndo } from '../plan/save';
 import { settleOverlaps } from './overlap-warning';
-import { currentPlan } from './plan-store';
-import { saveWithUndo } from './save';
 
 /** Empty once it has been added or dismissed, so a double tap acts once. */
 function stillProposed(plan: Plan, itemId: string): Item[] {

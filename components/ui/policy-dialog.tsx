@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { privacyPolicy } from '@/services/privacy-policy';
-import { Button } from '../ui/button';
-import { Dialog } from '../ui/dialog';
-import { Column } from '../ui/layout';
-import { Text } from '../ui/text';
+import { Button } from './button';
+import { Dialog } from './dialog';
+import { Column } from './layout';
+import { Text } from './text';
 
 export const POLICY_TITLE = 'Privacy policy';
 

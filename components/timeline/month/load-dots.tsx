@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { type ColorName, RADIUS, SPACE } from '@/constants/theme';
 import type { Load } from '@/core/timeline/load';
 import { useTheme } from '@/hooks/use-theme';
-import { Row } from '../ui/layout';
-import { Text } from '../ui/text';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
 
 export const LOADS: Record<Load, { dots: number; color: ColorName; name: string }> = {
   light: { dots: 1, color: 'loadLight', name: 'Light' },

@@ -1,8 +1,8 @@
-import { removeItem } from '../series/edit-item';
-import { type Change, put, remove } from './change';
-import { isSameValue } from './changed-fields';
-import { contentOf, differingParts, withContent } from './content';
-import type { Plan } from './plan';
+import { type Change, put, remove } from '../model/change';
+import { isSameValue } from '../model/changed-fields';
+import { contentOf, differingParts, withContent } from '../model/content';
+import type { Plan } from '../model/plan';
+import { removeItem } from './edit-item';
 
 /**
  * Takes back changes that went through `netChanges`. Of a changed record it takes back only the fields that they set

@@ -3,7 +3,7 @@ import type { Diary } from '@/core/schedule/diary';
 import type { Zone } from '@/core/time/zone';
 import { type LinkedEvents, useEventsStore } from '../calendars/events-store';
 import { useClockStore } from '../clock-store';
-import { currentPlan } from './plan-store';
+import { currentPlan } from '../plan/plan-store';
 
 export function diaryOf(plan: Plan, { eventsOn, calendarsOn }: LinkedEvents, zone: Zone): Diary {
   return {

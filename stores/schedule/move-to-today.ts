@@ -1,7 +1,7 @@
 import type { Item } from '@/core/model/records';
 import { putItem } from '@/core/series/edit-item';
 import { useClockStore } from '../clock-store';
-import { saveWithUndo } from './save';
+import { saveWithUndo } from '../plan/save';
 
 /** It goes to today's list of what is not yet scheduled. */
 export function moveToToday({ id, title }: Item): Promise<boolean> {

@@ -1,9 +1,9 @@
 import { defaultReminderOf } from '@/core/alerts/default-reminder';
 import { netChanges, put } from '@/core/model/change';
 import { editsOf } from '@/core/model/edits';
-import { defaultTargetCalendarId } from '../calendars/default-target';
 import { useClockStore } from '../clock-store';
-import { commit } from './plan-store';
+import { commit } from '../plan/plan-store';
+import { defaultTargetCalendarId } from './default-target';
 
 /**
  * Version 1.0 gave a proposal its reminder and calendar only on Add. Those that it left waiting get them beforehand,

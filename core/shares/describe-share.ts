@@ -1,6 +1,6 @@
+import { describeParseFailure } from '../cloud/describe-failure';
 import type { CloudFailure } from '../cloud/endpoint';
 import type { ParseFailure } from '../cloud/parse';
-import { describeParseFailure } from '../cloud/wording';
 import { CALENDAR_FAULT_WORDS, isCalendarFault, isCalendarText } from '../ics/calendar-text';
 import type { Share, ShareRefusal } from './share';
 

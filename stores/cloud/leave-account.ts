@@ -5,12 +5,12 @@ import { logError } from '@/services/log';
 import { dropKeptFile } from '@/services/shares/kept-files';
 import { loadShares } from '@/services/shares/stored-shares';
 import { eraseProfiles, readPeople, writePeople } from '@/services/storage/people';
-import { currentAccount, useAccountStore } from '../cloud/account-store';
-import { leaveTrialTo } from '../cloud/entitlement-store';
 import { restartFeatures } from '../features';
 import { dismissNotice, showNotice } from '../notice-store';
 import { currentPlan } from '../plan/plan-store';
 import { saveSettings } from '../plan/save';
+import { currentAccount, useAccountStore } from './account-store';
+import { leaveTrialTo } from './entitlement-store';
 
 const NOTICE_ID = 'account-left';
 

@@ -2,15 +2,15 @@ import type { Item } from '@/core/model/records';
 import type { Reach } from '@/core/series/edit-item';
 import { seriesIdOf } from '@/core/series/ids';
 import type { Instant } from '@/core/time/zone';
+import { describeWhen } from '@/core/timeline/describe-when';
 import { moveOf, startingAt } from '@/core/timeline/move';
-import { describeWhen } from '@/core/timeline/wording';
 import { newId } from '@/services/ids';
 import { useClockStore } from '../clock-store';
+import { currentPlan } from '../plan/plan-store';
+import { save, saveWithUndo } from '../plan/save';
 import { ask } from '../question-store';
 import { settleOverlaps } from './overlap-warning';
-import { currentPlan } from './plan-store';
 import { askReach } from './reach';
-import { save, saveWithUndo } from './save';
 
 function whenOf(item: Item): string {
   const { wording, zone } = useClockStore.getState();

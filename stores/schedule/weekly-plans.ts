@@ -14,10 +14,10 @@ import { sessionsFollowing } from '@/core/weekly/upkeep';
 import { newId } from '@/services/ids';
 import { defaultTargetCalendarId } from '../calendars/default-target';
 import { useClockStore } from '../clock-store';
+import { allEntries, currentPlan, openWholePlan } from '../plan/plan-store';
+import { save, saveWithUndo } from '../plan/save';
+import { tickChanges } from '../plan/ticks';
 import { currentDiary } from './diary';
-import { allEntries, currentPlan, openWholePlan } from './plan-store';
-import { save, saveWithUndo } from './save';
-import { tickChanges } from './ticks';
 
 const unsaved = (): { id: string; updatedAt: 0; deletedAt: null } => ({ id: newId(), updatedAt: 0, deletedAt: null });
 
