@@ -33,7 +33,7 @@ export async function startApp(rows = []) {
     startPlan,
     require('@/stores/notice-store').startNotices,
     require('@/stores/clock-store').startClock,
-    require('@/stores/undo-store').startUndo,
+    require('@/stores/plan/save').startUndo,
     require('@/stores/calendars/start').startCalendars,
   );
   await settle(0);
