@@ -8,7 +8,7 @@ import { settle } from './deletion';
 import type { LostEdit } from './lost-edit';
 import { baseOf, isDeleted, isLive, type Outcome, type Pair } from './pair';
 import type { SyncParts } from './ports';
-import { withSkipsAsTombstones, withTombstoneAsSkip } from './skipped-days';
+import { isSkipped, withSkipsAsTombstones, withTombstoneAsSkip } from './skipped-days';
 import { dayOfRecord, droppedDayOf, strandedEdits } from './stranded';
 
 /** The server's versions, by key. One that was asked for and is not there is null. */
@@ -54,7 +54,7 @@ function daysOf({ owner, members }: Family, arrivals: Arrivals, parts: SyncParts
   const byDay = groupBy(members, (pair) => dayOfRecord(newestLive(pair)?.record));
   return [...byDay].flatMap(([day, all]) => {
     const own = day && pairAt(entryKey('occurrences', idOnDay(splitKey(owner.key)[1], day)), arrivals, parts);
-    if (!day || !own || hasTombstone(own)) return [];
+    if (!day || !own || (hasTombstone(own) && !isSkipped(own.theirs))) return [];
     return { day, owner: withSkipsAsTombstones(own), members: all.filter(({ key }) => key !== own.key) };
   });
 }

@@ -20,8 +20,12 @@ function hasPlace(lost: LostRecord, plan: Plan): boolean {
   return day ? hasDay(owner, day) : owner !== undefined;
 }
 
-const isGoneSince = ({ kind, records: [{ collection, record }] }: LostEdit, plan: Plan): boolean =>
-  kind === 'changed' && !plan.find(collection, record.id);
+/** Whether what it would be put back into has been deleted as well. */
+function isGoneSince({ kind, records: [first] }: LostEdit, plan: Plan): boolean {
+  const [key, ownerKey] = [keyOf(first as Entry), ownerKeyOf(first as Entry)];
+  if (kind === 'changed') return !plan.find(...splitKey(key));
+  return kind === 'deleted' && ownerKey !== key && !plan.find(...splitKey(ownerKey));
+}
 
 function changesFor(lost: LostEdit, { plan, allEntries, newId }: Here): Change[] {
   const stranded = strandedIn(lost);

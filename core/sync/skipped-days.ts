@@ -3,7 +3,8 @@ import { unchangedOccurrence } from '../model/change';
 import { editsOf, REST, withEdits } from '../model/edits';
 import type { Entry } from '../model/entry';
 import type { Occurrence } from '../model/records';
-import { isLive, type Outcome, type Pair, type Version } from './pair';
+import { NO_MARK } from './ledger';
+import { isDeleted, isLive, type Outcome, type Pair, type Version } from './pair';
 
 export const isSkipped = (version: Version | undefined): version is Occurrence & { status: 'removed' } =>
   isLive(version) && 'changes' in version && version.status === 'removed';
@@ -16,11 +17,21 @@ function asTombstone(skipped: Occurrence): Version {
 }
 
 export function withSkipsAsTombstones(pair: Pair): Pair {
-  const { mine, theirs, base } = pair;
-  const own = isSkipped(mine) && base.own.includes('status') ? [REST] : base.own;
-  const held = mine ?? (isSkipped(theirs) ? unchangedOccurrence(theirs.id) : undefined);
-  const [here, there] = [held, theirs].map((version) => (isSkipped(version) ? asTombstone(version) : version));
-  return { ...pair, mine: here, theirs: there, base: { ...base, own } };
+  const { mine, base } = pair;
+  const theirs = isSkipped(pair.theirs) ? asTombstone(pair.theirs) : pair.theirs;
+  if (isDeleted(theirs) && !isLive(mine)) {
+    // With no record of its own here, the occurrence is simply there.
+    const plain = unchangedOccurrence(theirs.id);
+    return {
+      ...pair,
+      theirs,
+      mine: withEdits({ ...plain, updatedAt: mine?.updatedAt ?? 0 }, editsOf(plain)),
+      base: NO_MARK,
+    };
+  }
+  if (!isSkipped(mine)) return { ...pair, theirs };
+  const own = base.own.includes('status') ? [REST] : base.own;
+  return { ...pair, theirs, mine: asTombstone(mine), base: { ...base, own } };
 }
 
 export function withTombstoneAsSkip(outcome: Outcome): Outcome {

@@ -204,20 +204,18 @@ test('every action survives, unless a later one changed the same thing and its u
         const { path, value } = effect;
         const later = effects.slice(index + 1).filter((other) => isSameThing(effect, other));
         if (agreed[path] === value || later.some(({ saw }) => saw[path] === value)) return false;
-        // What was deleted twice over, by itself and with its item, comes back if the item does.
-        if (value === undefined && effects.some((other) => other.value === undefined && isWithin(path, other.path)))
-          return false;
+        // What one device deleted by itself, and another with its item, comes back if the item does.
+        const tookItAlong = (other) =>
+          other.value === undefined &&
+          isWithin(path, other.path) &&
+          (other.saw[path] || other.device !== effect.device);
+        if (value === undefined && effects.some(tookItAlong)) return false;
         // No one can tell which of two edits was later on clocks that disagree.
         const rivals = clockSkews.some(Boolean)
           ? effects.filter((other) => other !== effect && isSameThing(effect, other))
           : later;
-        // Of two like actions, the one that counts as later stands for both.
-        if (
-          rivals.some(
-            (other) => other.path === path && other.value === value && (later.includes(other) || wasTold(other, told)),
-          )
-        )
-          return false;
+        // Of two like actions, the later stands for both.
+        if (rivals.some((other) => other.path === path && other.value === value)) return false;
         return rivals.length === 0 || !wasTold(effect, told);
       });
       expect(lostUnseen.map(({ action, path, value }) => ({ action, path, value }))).toEqual([]);
