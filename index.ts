@@ -1,9 +1,9 @@
 import { registerRootComponent } from 'expo';
 import { Root } from '@/app/root';
+import { startApp } from '@/app/start-app';
 import { bindings } from '@/modules/bindings';
 import { bind } from '@/services/bindings';
-import { launch } from '@/stores/launch';
 
 bind(bindings);
-void launch();
+void startApp();
 registerRootComponent(Root);

@@ -6,17 +6,16 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Announcer } from '@/components/ui/announcer';
 import { Mishap, MishapBoundary } from '@/components/ui/mishap';
 import { SecondTapShield } from '@/components/ui/second-tap-shield';
-import { useInboxForArrivals } from '@/hooks/use-inbox';
-import { useCaptureForRecoveredPhoto } from '@/hooks/use-recovered-photo';
+import { useSelfOpeningScreens } from '@/hooks/use-self-opening-screens';
 import { ThemeContext, useChosenTheme } from '@/hooks/use-theme';
 import { navigationRef, openWaitingScreens } from '@/services/navigation';
 import { useLaunchStore } from '@/stores/features';
-import { launch } from '@/stores/launch';
 import { dismissPassingNotices } from '@/stores/notice-store';
 import { catchUp } from '@/stores/sync/sync';
 import { loadTheRest } from './later-screens';
 import { LINKING } from './linking';
 import { StackNavigator } from './stack-navigator';
+import { startApp } from './start-app';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -43,8 +42,7 @@ export function Root(): ReactNode {
     if (stage !== 'opening') SplashScreen.hide();
     if (stage === 'open') void loadTheRest();
   }, [stage]);
-  useInboxForArrivals();
-  useCaptureForRecoveredPhoto();
+  useSelfOpeningScreens();
 
   return (
     <ThemeContext value={theme}>
@@ -54,7 +52,7 @@ export function Root(): ReactNode {
           <Mishap
             title="Your plan couldn’t be opened"
             detail="This device’s storage didn’t answer. Nothing was changed."
-            onRetry={launch}
+            onRetry={startApp}
           />
         )}
         {stage === 'open' && (

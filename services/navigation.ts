@@ -1,5 +1,5 @@
 import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
-import type { Timing } from '@/core/model/item';
+import type { EditorTarget } from '@/core/editor/editor-form';
 import type { Day } from '@/core/time/day';
 
 export type TabRoutes = {
@@ -12,8 +12,7 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  /** An item to edit, or when a new one starts. */
-  Editor: { itemId: string } | { timing: Pick<Timing, 'date'> & Partial<Timing> };
+  Editor: EditorTarget;
   /** `reason` is one line on why signing in is needed. */
   SignIn: { reason: string } | undefined;
   Account: undefined;

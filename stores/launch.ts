@@ -2,7 +2,7 @@ import { openingLink, watchArrivals } from '@/services/shares/watch';
 import { startBilling } from './account/billing-store';
 import { startJoining } from './account/joining';
 import { startAccount } from './account/start';
-import { followAlertTaps, startAlerts } from './alerts/start';
+import { startAlerts } from './alerts/start';
 import { startCalendars } from './calendars/start';
 import { startCloudText } from './capture/cloud-text-store';
 import { startDraft } from './capture/draft-store';
@@ -59,12 +59,13 @@ const FEATURES: Features = {
   ],
 };
 
-export async function launch(): Promise<void> {
+/** Resolves to whether the plan could be opened. */
+export async function launch(): Promise<boolean> {
   // In a browser, the first screen replaces the address.
   const link = openingLink();
   await runFeatures(FEATURES);
-  if (useLaunchStore.getState().stage !== 'open') return;
+  if (useLaunchStore.getState().stage !== 'open') return false;
   // The system hands these to the app, whoever is using it.
-  followAlertTaps();
   watchArrivals(link, announceArrival);
+  return true;
 }

@@ -10,6 +10,8 @@ export interface Notice {
   /** An answer to a tap, which goes when the user leaves the screen. */
   isPassing?: boolean;
   action?: { label: string; run: () => void };
+  /** In place of an action: the screen where the user can mend it. */
+  leadsTo?: 'Calendars';
   /** Called when it is closed by its id, as its close button does. */
   onClose?: () => void;
 }
@@ -21,6 +23,9 @@ export const startNotices = (): Stop => forgetting(useNoticeStore);
 export function showNotice(notice: Notice): void {
   useNoticeStore.setState(({ notices }) => ({ notices: [...notices.filter(({ id }) => id !== notice.id), notice] }));
 }
+
+export const isNoticeShown = (id: string): boolean =>
+  useNoticeStore.getState().notices.some((notice) => notice.id === id);
 
 export function dismissNotices(isOver: (notice: Notice) => boolean | undefined): void {
   const { notices } = useNoticeStore.getState();

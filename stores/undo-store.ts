@@ -11,24 +11,31 @@ export interface UndoOffer {
   recordIds?: ReadonlySet<string>;
 }
 
-export const useUndoStore = create<{ offer: UndoOffer | null }>(() => ({ offer: null }));
+interface UndoState {
+  offer: UndoOffer | null;
+  expiry?: ReturnType<typeof setTimeout>;
+  pauses: number;
+}
 
-let expiry: ReturnType<typeof setTimeout> | undefined;
-let pauses = 0;
+export const useUndoStore = create<UndoState>(() => ({ offer: null, pauses: 0 }));
 
-function restartExpiry(): void {
+/** Each change starts the 30 seconds afresh. */
+function update(change: Partial<UndoState>): void {
+  const { offer, pauses, expiry } = { ...useUndoStore.getState(), ...change };
   clearTimeout(expiry);
-  if (pauses === 0 && useUndoStore.getState().offer) expiry = setTimeout(withdrawUndo, UNDO_MS);
+  useUndoStore.setState({
+    offer,
+    pauses,
+    expiry: offer && pauses === 0 ? setTimeout(withdrawUndo, UNDO_MS) : undefined,
+  });
 }
 
 export function offerUndo(offer: UndoOffer): void {
-  useUndoStore.setState({ offer });
-  restartExpiry();
+  update({ offer });
 }
 
 export function withdrawUndo(): void {
-  useUndoStore.setState({ offer: null });
-  restartExpiry();
+  update({ offer: null });
 }
 
 export async function takeUndo(): Promise<void> {
@@ -40,12 +47,10 @@ export async function takeUndo(): Promise<void> {
 
 /** For a system prompt that covers the app: the 30 seconds start again after it. */
 export async function pauseUndoDuring<T>(interruption: () => Promise<T>): Promise<T> {
-  pauses += 1;
-  restartExpiry();
+  update({ pauses: useUndoStore.getState().pauses + 1 });
   try {
     return await interruption();
   } finally {
-    pauses -= 1;
-    restartExpiry();
+    update({ pauses: useUndoStore.getState().pauses - 1 });
   }
 }

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useEffect } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import type { CalendarFailure } from '@/core/calendars/failures';
 import { kindOf, type LinkedCalendar, type LinkKind } from '@/core/calendars/model';
-import { useActivityStore } from '@/stores/calendars/activity-store';
+import { reportActivity, useActivityStore } from '@/stores/calendars/activity-store';
 import { LINK_NAMES, useLinksStore } from '@/stores/calendars/links-store';
 import { withSyncing } from '@/stores/calendars/with-syncing';
 import type { Notice } from '@/stores/notice-store';
@@ -33,6 +34,11 @@ const REMEDIES: Partial<Record<CalendarFailure, Notice['action']>> = {
 export function LinkPage({ kind, obstacle }: { kind: LinkKind; obstacle?: string }): ReactNode {
   const link = useLinksStore((links) => links[kind]);
   const { task, error } = useActivityStore((all) => all[kind]);
+  const isInSight = useIsFocused();
+  useEffect(() => {
+    reportActivity(kind, { isInSight });
+    return () => reportActivity(kind, { isInSight: false });
+  }, [kind, isInSight]);
   const account = kind === 'web' && link?.calendars[0]?.account;
   const standing = link ? account || 'Linked' : WORDS[kind].offer;
   const progress = { linking: 'Linking…', unlinking: 'Unlinking…', syncing: undefined }[task ?? 'syncing'];

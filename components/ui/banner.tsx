@@ -17,7 +17,7 @@ const TONES = {
 /** TalkBack would say a live region as well as its announcement. */
 const LIVE_ON_WEB = Platform.OS === 'web' ? 'polite' : undefined;
 
-interface Props extends Omit<Notice, 'id'> {
+interface Props extends Pick<Notice, 'text' | 'tone' | 'action'> {
   onDismiss?: () => void;
   /** For one that is announced elsewhere. */
   isSilent?: boolean;

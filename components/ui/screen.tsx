@@ -4,9 +4,9 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { type Edge, SafeAreaView } from 'react-native-safe-area-context';
 import { SIZE, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
-import { closeScreen } from '@/services/navigation';
+import { closeScreen, openScreen } from '@/services/navigation';
 import { useFirstOpenStore } from '@/stores/first-open-store';
-import { dismissNotice, useNoticeStore } from '@/stores/notice-store';
+import { dismissNotice, type Notice, useNoticeStore } from '@/stores/notice-store';
 import { Banner } from './banner';
 import { IconButton } from './button';
 import { layout } from './layout';
@@ -72,11 +72,20 @@ export function Screen({ title, scrolls = true, scrollRef, isWide, hidesUndo, fo
   );
 }
 
+function actionOf({ id, action, leadsTo }: Notice): Notice['action'] {
+  if (!leadsTo) return action;
+  const run = (): void => {
+    dismissNotice(id);
+    openScreen(leadsTo);
+  };
+  return { label: `Open ${leadsTo}`, run };
+}
+
 function Notices(): ReactNode {
   const styles = useStyles();
-  return useNoticeStore((state) => state.notices).map(({ id, ...notice }) => (
-    <View key={id} style={styles.notice}>
-      <Banner {...notice} isSilent onDismiss={() => dismissNotice(id)} />
+  return useNoticeStore((state) => state.notices).map((notice) => (
+    <View key={notice.id} style={styles.notice}>
+      <Banner {...notice} action={actionOf(notice)} isSilent onDismiss={() => dismissNotice(notice.id)} />
     </View>
   ));
 }

@@ -11,6 +11,9 @@ import { toWallTime, type Zone } from '../time/zone';
 import type { FormRepeat } from './form-repeat';
 import { fieldsOf, formOf, type ItemForm, prepLinesOf } from './item-form';
 
+/** An item to edit, or when a new one starts. */
+export type EditorTarget = { itemId: string } | { timing: Pick<Timing, 'date'> & Partial<Timing> };
+
 export type EditorForm = ItemForm & Pick<Item, 'reminderOffsetMin' | 'targetCalendarId'>;
 
 /** An item in the editor: as it was opened, and its form then and now. */

@@ -1,11 +1,10 @@
 import { wantsReminder } from '@/core/alerts/reminders';
 import type { Entry } from '@/core/model/entry';
 import { boundServices } from '@/services/bindings';
-import { openScreen, openTab } from '@/services/navigation';
 import { createQueue } from '@/services/queue';
 import { useClockStore } from '../clock-store';
 import { inOrder, type Stop } from '../features';
-import { currentPlan, onPlanChange } from '../plan/plan-store';
+import { onPlanChange } from '../plan/plan-store';
 import { useAlertsStore } from './alerts-store';
 import { countdownMender } from './mend-countdowns';
 import { reminderMender, reportReminderFailure } from './mend-reminders';
@@ -18,11 +17,6 @@ function holdsReminder({ collection, record }: Entry): boolean {
   if (record.deletedAt !== null) return false;
   if (collection === 'occurrences') return typeof record.changes.reminderOffsetMin === 'number';
   return collection === 'items' && wantsReminder(record);
-}
-
-function openItem(itemId: string): void {
-  if (currentPlan().find('items', itemId)) openScreen('Editor', { itemId });
-  else openTab('Today');
 }
 
 /** Keeps reminders and countdowns in line with the plan, however it changes. */
@@ -62,10 +56,4 @@ export function startAlerts(): Stop {
     // What rang for one person must not stay on show for the next.
     () => inTurn(async () => notifier?.clearDelivered()),
   );
-}
-
-export function followAlertTaps(): void {
-  const { notifier, countdownDisplay } = boundServices();
-  notifier?.onTap(openItem);
-  countdownDisplay?.onTap(openItem);
 }

@@ -7,9 +7,11 @@ export interface LinkActivity {
   error: CalendarError | null;
   /** Copies that are yet to be written. */
   waiting: number;
+  /** Its page is in front and shows any error, so no notice has to. */
+  isInSight: boolean;
 }
 
-const IDLE: LinkActivity = { task: null, error: null, waiting: 0 };
+const IDLE: LinkActivity = { task: null, error: null, waiting: 0, isInSight: false };
 
 export const useActivityStore = create<Record<LinkKind, LinkActivity>>(() => ({ web: IDLE, device: IDLE }));
 

@@ -1,3 +1,4 @@
+import { createStore } from 'zustand';
 import { logError } from '@/services/log';
 import type { Stop } from '../features';
 import { showNotice } from '../notice-store';
@@ -8,7 +9,7 @@ type Syncing = typeof import('./syncing');
 
 type Loaded = { syncing: Syncing; stop: Stop };
 
-let loading: Promise<Loaded> | undefined;
+const { getState, setState } = createStore<{ loading?: Promise<Loaded> }>(() => ({}));
 
 async function load(): Promise<Loaded> {
   const syncing = await import('./syncing');
@@ -16,18 +17,19 @@ async function load(): Promise<Loaded> {
 }
 
 export async function stopSyncing(): Promise<void> {
-  await (await loading)?.stop();
-  loading = undefined;
+  await (await getState().loading)?.stop();
+  setState({ loading: undefined });
 }
 
 /** The one way in to syncing/, which people who link no calendar never load. */
 export async function withSyncing(work: (syncing: Syncing) => unknown): Promise<void> {
-  loading ??= load();
+  const { loading = load() } = getState();
+  setState({ loading });
   await loading.then(
     ({ syncing }) => work(syncing),
     (error: unknown) => {
       logError('loading the calendars', error);
-      loading = undefined;
+      setState({ loading: undefined });
       if (linkedKinds().length > 0) useEventsStore.setState({ calendarsOn: () => 'unreadable' });
       showNotice({
         id: 'calendars-unopened',
@@ -40,7 +42,7 @@ export async function withSyncing(work: (syncing: Syncing) => unknown): Promise<
 
 /** Offers to follow an item's copy that was changed in its calendar. False where there is nothing to offer. */
 export async function reviewChangedCopy(itemId: string): Promise<boolean> {
-  const { syncing } = (await loading) ?? {};
+  const { syncing } = (await getState().loading) ?? {};
   if (!syncing?.driftOf(itemId)) return false;
   await syncing.reviewDrift(itemId);
   return true;

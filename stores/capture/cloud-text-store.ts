@@ -11,40 +11,40 @@ interface CloudTextState {
   isReading: boolean;
   /** Why the device's own reading stands. It goes when the text changes. */
   failure: CloudFailure<ParseFailure> | null;
+  attempt: AbortController | null;
 }
 
-const IDLE: CloudTextState = { isReading: false, failure: null };
+const IDLE: CloudTextState = { isReading: false, failure: null, attempt: null };
 
 export const useCloudTextStore = create<CloudTextState>(() => IDLE);
 
-let attempt: AbortController | undefined;
+const { getState, setState } = useCloudTextStore;
 
 export function cancelCloudText(): void {
-  attempt?.abort();
-  useCloudTextStore.setState(IDLE);
+  getState().attempt?.abort();
+  setState(IDLE);
 }
 
 export function startCloudText(): Stop {
   const unsubscribe = useDraftStore.subscribe(({ text }, previous) => {
-    if (attempt && text !== previous.text) cancelCloudText();
+    const { attempt, failure } = getState();
+    if ((attempt ?? failure) && text !== previous.text) cancelCloudText();
   });
-  const dropRefusal = (): unknown =>
-    useCloudTextStore.getState().failure?.reason === 'quota-spent' && cancelCloudText();
+  const dropRefusal = (): unknown => getState().failure?.reason === 'quota-spent' && cancelCloudText();
   return inOrder(unsubscribe, onRunsAvailable(dropRefusal), cancelCloudText);
 }
 
 /** Has the cloud read what is in the box. Whatever goes wrong, the device's own preview stays. */
 export async function readDraftInCloud(): Promise<void> {
   cancelCloudText();
-  attempt = new AbortController();
+  const attempt = new AbortController();
+  setState({ attempt });
   const { signal } = attempt;
-  const onSend = (): void => useCloudTextStore.setState({ isReading: true });
+  const onSend = (): void => setState({ isReading: true });
   const result = await readInCloud({ kind: 'text', text: useDraftStore.getState().text }, { signal, onSend });
   if (signal.aborted) return;
-  if (result.ok) {
-    attempt = undefined;
-    setDraftText(result.value.text);
-    supplyReading({ ...result.value, parser: 'cloud' });
-  } else noteIfOutputFailed(result, false);
-  useCloudTextStore.setState({ ...IDLE, failure: result.ok || result.reason === 'no-consent' ? null : result });
+  setState({ ...IDLE, failure: result.ok || result.reason === 'no-consent' ? null : result });
+  if (!result.ok) return noteIfOutputFailed(result, false);
+  setDraftText(result.value.text);
+  supplyReading({ ...result.value, parser: 'cloud' });
 }

@@ -23,12 +23,13 @@ const WORDS: Record<SpeechProblem | 'too-long' | 'no-download', string> = {
 interface DictationState {
   stage: 'off' | 'starting' | 'listening' | 'writing';
   seconds: number;
+  /** Aborts when the speaker is done. */
+  session: AbortController | null;
 }
 
-export const useDictationStore = create<DictationState>(() => ({ stage: 'off', seconds: 0 }));
+export const useDictationStore = create<DictationState>(() => ({ stage: 'off', seconds: 0, session: null }));
 
 const { getState, setState } = useDictationStore;
-let session: AbortController | undefined;
 
 function explain(problem: keyof typeof WORDS, microphone: Microphone): void {
   const download = (): void => {
@@ -55,7 +56,7 @@ function writeInBox(words: string, earlier: string): boolean {
 }
 
 export function finishDictation(): void {
-  session?.abort();
+  getState().session?.abort();
   if (getState().stage === 'listening') setState({ stage: 'writing' });
 }
 
@@ -77,9 +78,9 @@ const isTimeUp = (): boolean => getState().seconds >= MAX_MINUTES * 60;
 /** Writes what is said under whatever is in the box. */
 export async function dictate(microphone: Microphone): Promise<void> {
   if (getState().stage !== 'off') return;
-  session = new AbortController();
+  const session = new AbortController();
   const finished = session.signal;
-  setState({ stage: 'starting', seconds: 0 });
+  setState({ stage: 'starting', seconds: 0, session });
   dismissNotice(NOTICE_ID);
 
   let written = '';

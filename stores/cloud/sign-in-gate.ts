@@ -1,22 +1,25 @@
-import { openScreen } from '@/services/navigation';
+import { create } from 'zustand';
 import { afterRestart } from '../features';
 import { currentAccount } from './account-store';
 
-let answerWaiter: ((isSignedIn: boolean) => void) | undefined;
+interface SignInNeed {
+  /** One line on why. */
+  reason: string;
+  answer: (isSignedIn: boolean) => void;
+}
 
-/** Opens the sign-in screen with one line on why, unless there is no need. Resolves to whether the user is signed in. */
+export const useSignInGateStore = create<{ need: SignInNeed | null }>(() => ({ need: null }));
+
+/** Asks the user to sign in, unless there is no need. Resolves to whether they are signed in. */
 export async function signInFor(reason: string): Promise<boolean> {
   if (currentAccount()) return true;
-  answerWaiter?.(false);
-  openScreen('SignIn', { reason });
-  const isSignedIn = await new Promise<boolean>((resolve) => {
-    answerWaiter = resolve;
-  });
+  useSignInGateStore.getState().need?.answer(false);
+  const isSignedIn = await new Promise<boolean>((answer) => useSignInGateStore.setState({ need: { reason, answer } }));
   await afterRestart();
   return isSignedIn;
 }
 
 export function leaveSignIn(): void {
-  answerWaiter?.(currentAccount() !== null);
-  answerWaiter = undefined;
+  useSignInGateStore.getState().need?.answer(currentAccount() !== null);
+  useSignInGateStore.setState({ need: null });
 }

@@ -1,9 +1,10 @@
-import { create } from 'zustand';
+import { create, createStore } from 'zustand';
 import { type Change, stamp } from '@/core/model/change';
 import { type Entry, parseEntry } from '@/core/model/entry';
 import type { Plan } from '@/core/model/plan';
 import type { Collection } from '@/core/model/records';
 import type { Instant } from '@/core/time/zone';
+import { createEmitter } from '@/services/emitter';
 import { logged } from '@/services/log';
 import { forEachWithPauses } from '@/services/queue';
 import { needOfCommit, needOfMerge } from '@/services/storage/need';
@@ -27,8 +28,8 @@ export interface PlanEvent {
 export type Edit = (plan: Plan, now: Instant) => Change[];
 
 const storage = new PlanStorage();
-const listeners = new Set<(event: PlanEvent) => void>();
-let settleTimer: ReturnType<typeof setTimeout> | undefined;
+const planEvents = createEmitter<PlanEvent>();
+const settling = createStore<{ timer?: ReturnType<typeof setTimeout> }>(() => ({}));
 
 /** `plan` is a new object after every change. */
 export const usePlanStore = create<{ plan: Plan }>(() => ({ plan: viewOf(storage.index) }));
@@ -37,11 +38,7 @@ export function currentPlan(): Plan {
   return usePlanStore.getState().plan;
 }
 
-/** Returns a function that stops listening. */
-export function onPlanChange(listener: (event: PlanEvent) => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
+export const onPlanChange = planEvents.listen;
 
 function refresh(): void {
   usePlanStore.setState({ plan: viewOf(storage.index) });
@@ -53,15 +50,15 @@ function settle(): Promise<void> {
 }
 
 function settleSoon(): void {
-  clearTimeout(settleTimer);
-  settleTimer = setTimeout(settle, SETTLE_DELAY_MS);
+  clearTimeout(settling.getState().timer);
+  settling.setState({ timer: setTimeout(settle, SETTLE_DELAY_MS) });
 }
 
 function announce(event: PlanEvent): void {
   if (event.entries.length === 0) return;
   refresh();
   if (event.origin === 'commit' || event.origin === 'merge') settleSoon();
-  for (const listener of listeners) listener(event);
+  planEvents.emit(event);
 }
 
 export async function openPlan(): Promise<void> {
@@ -76,7 +73,7 @@ export async function startPlan(): Promise<Stop> {
   return inOrder(
     onWriteByOtherTab((...write) => announce({ origin: 'other-tab', entries: storage.follow(...write) })),
     () => storage.close(),
-    () => clearTimeout(settleTimer),
+    () => clearTimeout(settling.getState().timer),
   );
 }
 

@@ -1,6 +1,14 @@
 import { defaultReminderOf } from '@/core/alerts/default-reminder';
 import { editingChanges, itemEditOf } from '@/core/editor/editing-changes';
-import { changesItem, editedItem, type Editing, isChanged, reachesOf, startEditing } from '@/core/editor/editor-form';
+import {
+  changesItem,
+  editedItem,
+  type Editing,
+  type EditorTarget,
+  isChanged,
+  reachesOf,
+  startEditing,
+} from '@/core/editor/editor-form';
 import { startingOn } from '@/core/editor/form-times';
 import { newItem, resolveTiming } from '@/core/model/item';
 import type { Item } from '@/core/model/records';
@@ -8,7 +16,6 @@ import { type Reach, removeItem } from '@/core/series/edit-item';
 import { seriesIdOf } from '@/core/series/ids';
 import { nearestOccurrence } from '@/core/series/nearest-occurrence';
 import { newId } from '@/services/ids';
-import type { StackRoutes } from '@/services/navigation';
 import { defaultTargetCalendarId } from '../calendars/default-target';
 import { useClockStore } from '../clock-store';
 import { currentPlan, type Edit } from '../plan/plan-store';
@@ -17,7 +24,7 @@ import { settleOverlaps } from './overlap-warning';
 import { askReach } from './reach';
 
 /** A series opens at its nearest occurrence. Null when the item is no longer in the plan. */
-export function openEditing(target: StackRoutes['Editor']): Editing | null {
+export function openEditing(target: EditorTarget): Editing | null {
   const plan = currentPlan();
   const { zone, today } = useClockStore.getState();
   if ('itemId' in target) {

@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { create, createStore } from 'zustand';
 import { describeParseFailure } from '@/core/cloud/describe-failure';
 import { logError } from '@/services/log';
 import { onRunsAvailable } from '../cloud/entitlement-store';
@@ -17,7 +17,8 @@ export interface Progress {
 /** By share id. */
 export const useProgressStore = create<Record<string, Progress | undefined>>(() => ({}));
 
-const attempts = new Map<string, AbortController>();
+/** By share id. */
+const attempts = createStore<Record<string, AbortController | undefined>>(() => ({}));
 
 const isInInbox = (shareId: string): boolean => useInboxStore.getState().shares.some(({ id }) => id === shareId);
 
@@ -27,19 +28,19 @@ export function setProgress(shareId: string, progress: Progress): void {
 
 /** Runs one try at a share at a time, and shows how it ended. */
 export async function attempt(shareId: string, work: (signal: AbortSignal) => Promise<Progress | void>): Promise<void> {
-  if (attempts.has(shareId) || !isInInbox(shareId)) return;
+  if (attempts.getState()[shareId] || !isInInbox(shareId)) return;
   const controller = new AbortController();
-  attempts.set(shareId, controller);
+  attempts.setState({ [shareId]: controller });
   const outcome = await work(controller.signal).catch((error: unknown) => {
     logError('reading a share', error);
     return { setback: 'That couldn’t be read just now. Try again.' };
   });
-  attempts.delete(shareId);
+  attempts.setState({ [shareId]: undefined });
   setProgress(shareId, (!controller.signal.aborted && outcome) || {});
 }
 
 export function cancelAttempt(shareId: string): void {
-  attempts.get(shareId)?.abort();
+  attempts.getState()[shareId]?.abort();
 }
 
 function dropRefusalsForNoRuns(): void {
@@ -52,7 +53,7 @@ function dropRefusalsForNoRuns(): void {
 export function startProgress(): Stop {
   // A late result must not bring back a share that was removed.
   const unsubscribe = useInboxStore.subscribe(() => {
-    for (const shareId of attempts.keys()) if (!isInInbox(shareId)) cancelAttempt(shareId);
+    for (const shareId of Object.keys(attempts.getState())) if (!isInInbox(shareId)) cancelAttempt(shareId);
   });
   return inOrder(unsubscribe, onRunsAvailable(dropRefusalsForNoRuns), forgetting(useProgressStore));
 }

@@ -1,3 +1,4 @@
+import { createStore } from 'zustand';
 import { onReturnToApp } from '@/services/app-state';
 import { logError } from '@/services/log';
 import { onReconnect } from '@/services/network';
@@ -9,15 +10,12 @@ import { onPlanChange } from '../plan/plan-store';
 import { SyncSession } from './sync-session';
 import { useSyncStore } from './sync-store';
 
-let session: SyncSession | undefined;
-let subscriptions: (() => void)[] = [];
+const running = createStore<{ session?: SyncSession; stops: (() => void)[] }>(() => ({ stops: [] }));
 
 /** Abandons any request on its way. */
 export function stopSync(): void {
-  for (const unsubscribe of subscriptions) unsubscribe();
-  subscriptions = [];
-  session?.stop();
-  session = undefined;
+  for (const stop of running.getState().stops) stop();
+  running.setState({ session: undefined, stops: [] });
 }
 
 /** Starts afresh for whoever is signed in, and resolves after the first round. */
@@ -26,26 +24,28 @@ export async function restartSync(): Promise<void> {
   const account = currentAccount();
   if (!account) return;
   useSyncStore.setState(useSyncStore.getInitialState());
-  session = new SyncSession(account.uid, loseAccount);
-  subscriptions = [
-    onPlanChange(({ entries }) => session?.noteChanges(entries)),
+  const session = new SyncSession(account.uid, loseAccount);
+  const stops = [
+    onPlanChange(({ entries }) => session.noteChanges(entries)),
     onReturnToApp(syncNow),
     onReconnect(syncNow),
+    () => session.stop(),
   ];
+  running.setState({ session, stops });
   await syncNow();
 }
 
 export async function syncNow(): Promise<void> {
-  await session?.sync();
+  await running.getState().session?.sync();
 }
 
 /** For when the user may be about to edit. */
 export function catchUp(): void {
-  session?.catchUp();
+  running.getState().session?.catchUp();
 }
 
 export function countUnsent(uid: string): Promise<number> {
-  return (session ?? new SyncSession(uid, loseAccount)).countUnsent();
+  return (running.getState().session ?? new SyncSession(uid, loseAccount)).countUnsent();
 }
 
 export async function switchSync(isOn: boolean): Promise<void> {

@@ -5,7 +5,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { PhotoCard } from '@/components/photo/photo-card';
 import { CALL_TIMEOUT_MS } from '@/core/cloud/endpoint';
-import { useCaptureForRecoveredPhoto } from '@/hooks/use-recovered-photo';
+import { useSelfOpeningScreens } from '@/hooks/use-self-opening-screens';
 import { callFunction } from '@/services/cloud/call-function';
 import * as navigation from '@/services/navigation';
 import { useDraftStore } from '@/stores/capture/draft-store';
@@ -67,7 +67,7 @@ test('opening the panel warms the function', () => {
 
 test('a photo taken while the system had closed the app is there at the next start', async () => {
   const openTab = jest.spyOn(navigation, 'openTab').mockImplementation();
-  renderHook(useCaptureForRecoveredPhoto);
+  renderHook(useSelfOpeningScreens);
   render(<PhotoCard />);
   act(closePhoto);
   ImagePicker.getPendingResultAsync.mockResolvedValueOnce({ code: 'E_FAILED' }).mockResolvedValueOnce(PICKED);

@@ -1,13 +1,13 @@
+import { createStore } from 'zustand';
 import type { CopyChange, CopyOutcome } from '@/core/calendars/model';
 import { shorten } from '@/core/model/text';
-import { openScreen } from '@/services/navigation';
-import { dismissNotice, showNotice, useNoticeStore } from '../../notice-store';
+import { dismissNotice, isNoticeShown, showNotice } from '../../notice-store';
 import { findCalendar } from '../links-store';
 
 const NAME_CHARS = 60;
 
 /** How many copies each notice speaks of, for as long as it is on screen. */
-const counts = new Map<string, number>();
+const counts = createStore<Record<string, number>>(() => ({}));
 
 export const quoted = (title: string): string => `“${shorten(title, NAME_CHARS)}”`;
 export const calendarName = (calendarId: string): string =>
@@ -17,11 +17,7 @@ const noticeId = (state: CopyOutcome['state'], calendarId: string): string => `c
 
 /** For what the user can mend on the Calendars screen. */
 export function warnAboutCalendars(id: string, text: string): void {
-  const run = (): void => {
-    dismissNotice(id);
-    openScreen('Calendars');
-  };
-  showNotice({ id, tone: 'warning', text, action: { label: 'Open Calendars', run } });
+  showNotice({ id, tone: 'warning', text, leadsTo: 'Calendars' });
 }
 
 export function withdrawRefusal(calendarId: string): void {
@@ -30,9 +26,8 @@ export function withdrawRefusal(calendarId: string): void {
 
 export function tellOfLostCopy({ calendarId, content }: CopyChange, state: CopyOutcome['state']): void {
   const id = noticeId(state, calendarId);
-  const isOnScreen = useNoticeStore.getState().notices.some((notice) => notice.id === id);
-  const others = isOnScreen ? (counts.get(id) ?? 0) : 0;
-  counts.set(id, others + 1);
+  const others = isNoticeShown(id) ? (counts.getState()[id] ?? 0) : 0;
+  counts.setState({ [id]: others + 1 });
 
   const calendar = calendarName(calendarId);
   const titles = `${quoted(content.title)}${others > 0 ? ` and ${others} more` : ''}`;

@@ -1,3 +1,4 @@
+import { createStore } from 'zustand';
 import { eventsOnDay, type LinkReading } from '@/core/calendars/events-by-day';
 import type { DayRange } from '@/core/calendars/match-copies';
 import { type ExternalEvent, LINK_KINDS, type LinkKind, REACH } from '@/core/calendars/model';
@@ -8,6 +9,7 @@ import { type Day, shiftDay } from '@/core/time/day';
 import { dayOf, type Instant } from '@/core/time/zone';
 import { readStoredEvents, storeEvents } from '@/services/calendars/event-storage';
 import { useClockStore } from '../../clock-store';
+import { forgetting } from '../../features';
 import { useActivityStore } from '../activity-store';
 import { useEventsStore } from '../events-store';
 import { type Link, linkOf, warnOfUnsavedCalendars } from '../links-store';
@@ -17,8 +19,13 @@ import { itemVersion } from './item-version';
 /** An older read is still shown, but no time is called free on its word. */
 const TRUSTED_MS = DAY_MS;
 
-const cached: Record<LinkKind, readonly ExternalEvent[]> = { web: [], device: [] };
-const unstored = new Set<LinkKind>();
+interface Cached {
+  events: readonly ExternalEvent[];
+  isStored: boolean;
+}
+
+const NOTHING: Cached = { events: [], isStored: true };
+const cache = createStore<Record<LinkKind, Cached>>(() => ({ web: NOTHING, device: NOTHING }));
 
 export function daysRead(readAt: Instant, reach: Link['reach']): DayRange {
   const day = dayOf(readAt, useClockStore.getState().zone);
@@ -31,7 +38,7 @@ function knowledgeOf(
   { calendars, lastSyncAt, reach }: Link,
 ): (day: Day) => LinkReading & { state: CalendarsState } {
   const { error } = useActivityStore.getState()[kind];
-  const events = cached[kind];
+  const { events } = cache.getState()[kind];
   if (lastSyncAt === null) return () => ({ calendars, events, readAt: 0, state: error ? 'unreadable' : 'loading' });
   const { first, last } = daysRead(lastSyncAt, reach);
   const isStale = lastSyncAt + TRUSTED_MS < Date.now();
@@ -76,16 +83,20 @@ export function drawEvents(): void {
 }
 
 export async function openEventCache(): Promise<void> {
-  for (const kind of LINK_KINDS) cached[kind] = linkOf(kind) ? await readStoredEvents(kind) : [];
+  for (const kind of LINK_KINDS)
+    cache.setState({ [kind]: linkOf(kind) ? { events: await readStoredEvents(kind), isStored: true } : NOTHING });
   drawEvents();
 }
 
+export const forgetEvents = forgetting(cache);
+
 /** Follow it with `drawEvents`. */
 export async function cacheEvents(kind: LinkKind, events: readonly ExternalEvent[]): Promise<void> {
-  const stored = unstored.delete(kind) || events.length === 0 ? null : cached[kind];
-  cached[kind] = events;
+  const before = cache.getState()[kind];
+  const stored = before.isStored && events.length > 0 ? before.events : null;
+  cache.setState({ [kind]: { events, isStored: true } });
   await storeEvents(kind, events, stored).catch((error: unknown) => {
-    unstored.add(kind);
+    cache.setState((all) => ({ [kind]: { ...all[kind], isStored: false } }));
     warnOfUnsavedCalendars(error);
   });
 }

@@ -1,40 +1,40 @@
 import * as z from 'zod/mini';
+import { createStore } from 'zustand';
 import { type CopyJob, copyJobSchema, jobKey, joinJobs } from '@/core/calendars/copy-jobs';
 import { kindOf, LINK_KINDS, type LinkKind } from '@/core/calendars/model';
 import { savedValue } from '@/services/storage/saved-value';
-import type { Stop } from '../../features';
+import { forgetting, inOrder, type Stop } from '../../features';
 import { reportActivity } from '../activity-store';
 import { warnOfUnsavedCalendars } from '../links-store';
 
 const savedJobs = savedValue('calendar-outbox', z.array(copyJobSchema));
 
 /** By `jobKey`. A job that changes is a new object. */
-let jobs = new Map<string, CopyJob>();
+const outbox = createStore<{ jobs: ReadonlyMap<string, CopyJob> }>(() => ({ jobs: new Map() }));
 
 export function waitingJobs(kind: LinkKind): CopyJob[] {
-  return [...jobs.values()].filter(({ calendarId }) => kindOf(calendarId) === kind);
+  return [...outbox.getState().jobs.values()].filter(({ calendarId }) => kindOf(calendarId) === kind);
 }
 
 export function waitingJobAt(place: Pick<CopyJob, 'itemId' | 'calendarId'>): CopyJob | undefined {
-  return jobs.get(jobKey(place));
+  return outbox.getState().jobs.get(jobKey(place));
 }
 
-function reportWaiting(): void {
+function hold(jobs: ReadonlyMap<string, CopyJob>): void {
+  outbox.setState({ jobs });
   for (const kind of LINK_KINDS) reportActivity(kind, { waiting: waitingJobs(kind).length });
 }
 
 export async function openOutbox(): Promise<Stop> {
-  const accept = (list: CopyJob[]): void => {
-    jobs = new Map(list.map((job) => [jobKey(job), job]));
-    reportWaiting();
-  };
+  const accept = (list: CopyJob[]): void => hold(new Map(list.map((job) => [jobKey(job), job])));
   accept((await savedJobs.read()) ?? []);
-  return savedJobs.onWriteByOtherTab(accept);
+  return inOrder(savedJobs.onWriteByOtherTab(accept), forgetting(outbox));
 }
 
 export async function changeOutbox(change: (waiting: Map<string, CopyJob>) => void): Promise<void> {
+  const jobs = new Map(outbox.getState().jobs);
   change(jobs);
-  reportWaiting();
+  hold(jobs);
   await savedJobs.write([...jobs.values()]).catch(warnOfUnsavedCalendars);
 }
 

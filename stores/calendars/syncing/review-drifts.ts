@@ -9,7 +9,7 @@ import type { Item } from '@/core/model/records';
 import { newId } from '@/services/ids';
 import { useClockStore } from '../../clock-store';
 import { forgetting, inOrder, type Stop } from '../../features';
-import { dismissNotice, showNotice, useNoticeStore } from '../../notice-store';
+import { dismissNotice, isNoticeShown, showNotice } from '../../notice-store';
 import { currentPlan } from '../../plan/plan-store';
 import { save, saveWithUndo } from '../../plan/save';
 import { ask } from '../../question-store';
@@ -101,8 +101,7 @@ function announce(drifts: Drift[], earlier: Drift[]): void {
   const item = drifts[0] && currentPlan().find('items', drifts[0].itemId);
   if (!item || !drifts[0]) return dismissNotice(NOTICE_ID);
   const known = new Set(earlier.map(identityOf));
-  const isShown = useNoticeStore.getState().notices.some(({ id }) => id === NOTICE_ID);
-  if (!isShown && drifts.every((drift) => known.has(identityOf(drift)))) return;
+  if (!isNoticeShown(NOTICE_ID) && drifts.every((drift) => known.has(identityOf(drift)))) return;
   const text =
     drifts.length > 1
       ? `${quoted(item.title)} and ${drifts.length - 1} more were changed in your calendars`

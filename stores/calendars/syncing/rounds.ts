@@ -1,10 +1,10 @@
+import { createStore } from 'zustand';
 import { asCalendarError, type CalendarError } from '@/core/calendars/failures';
 import { kindOf, LINK_KINDS, type LinkKind } from '@/core/calendars/model';
 import { MINUTE_MS } from '@/core/time/clock';
 import type { Instant } from '@/core/time/zone';
 import { onReturnToApp } from '@/services/app-state';
 import { logError } from '@/services/log';
-import { navigationRef } from '@/services/navigation';
 import { onReconnect } from '@/services/network';
 import { createQueue, type Queue } from '@/services/queue';
 import { useClockStore } from '../../clock-store';
@@ -15,7 +15,7 @@ import { changeLinks, followedCalendarIds, linkedKinds, linkOf, useLinksStore } 
 import { sendCopies } from './copies';
 import { warnAboutCalendars } from './copy-notices';
 import { reportDrifts } from './drifts-store';
-import { cacheEvents, drawEvents, openEventCache } from './event-cache';
+import { cacheEvents, drawEvents, forgetEvents, openEventCache } from './event-cache';
 import { forgetFarMonths, useFarMonthsStore } from './far-months';
 import { listCalendars } from './list-calendars';
 import { openOutbox, waitingJobs } from './outbox';
@@ -32,7 +32,8 @@ interface Rounds {
 }
 
 const newRounds = (): Rounds => ({ inTurn: createQueue(), wantsRead: false, failures: 0, dueAt: Infinity });
-const ROUNDS: Record<LinkKind, Rounds> = { web: newRounds(), device: newRounds() };
+const roundsStore = createStore<Record<LinkKind, Rounds>>(() => ({ web: newRounds(), device: newRounds() }));
+const roundsOf = (kind: LinkKind): Rounds => roundsStore.getState()[kind];
 const noticeId = (kind: LinkKind): string => `calendar-link-${kind}`;
 
 /** Removes a link from this device. Changes to its copies go on being noted, to be sent if it is linked again. */
@@ -54,12 +55,12 @@ async function reportFailure(kind: LinkKind, error: CalendarError): Promise<void
   const isNews = useActivityStore.getState()[kind].error?.failure !== error.failure;
   if (error.failure === 'not-linked') await forgetLink(kind);
   reportActivity(kind, { error });
-  const isInSight = navigationRef.current?.getCurrentRoute()?.name === 'Calendars';
+  const { isInSight } = useActivityStore.getState()[kind];
   if (isNews && error.needsTheUser && !isInSight) warnAboutCalendars(noticeId(kind), error.message);
 }
 
 async function runRound(kind: LinkKind): Promise<void> {
-  const rounds = ROUNDS[kind];
+  const rounds = roundsOf(kind);
   const reads = rounds.wantsRead || rounds.failures > 0;
   rounds.wantsRead = false;
   if (!linkOf(kind) || (!reads && waitingJobs(kind).length === 0)) return;
@@ -87,7 +88,7 @@ async function runRound(kind: LinkKind): Promise<void> {
 }
 
 /** One thing at a time happens to a link, so a read never judges a copy that is being written. */
-export const inTurnOf = (kind: LinkKind): Queue => ROUNDS[kind].inTurn;
+export const inTurnOf = (kind: LinkKind): Queue => roundsOf(kind).inTurn;
 
 /** Writes what is waiting. It never rejects. */
 export function sendWaiting(kind: LinkKind): Promise<void> {
@@ -96,7 +97,7 @@ export function sendWaiting(kind: LinkKind): Promise<void> {
 
 /** Writes what is waiting, then reads. It never rejects. */
 export function syncLink(kind: LinkKind): Promise<void> {
-  Object.assign(ROUNDS[kind], { wantsRead: true, dueAt: Infinity });
+  Object.assign(roundsOf(kind), { wantsRead: true, dueAt: Infinity });
   return sendWaiting(kind);
 }
 
@@ -107,13 +108,13 @@ export async function syncAll(): Promise<void> {
 async function finishRounds(kind: LinkKind): Promise<void> {
   // Linking waits for the user, who may never come back to it.
   if (useActivityStore.getState()[kind].task !== 'linking') await inTurnOf(kind)(async () => undefined);
-  ROUNDS[kind] = newRounds();
+  roundsStore.setState({ [kind]: newRounds() });
 }
 
 export async function startRounds(): Promise<Stop> {
   const [, closeOutbox] = await Promise.all([openEventCache(), openOutbox()]);
   const syncDue = ({ now }: { now: Instant }): void => {
-    for (const kind of linkedKinds()) if (ROUNDS[kind].dueAt <= now) void syncLink(kind);
+    for (const kind of linkedKinds()) if (roundsOf(kind).dueAt <= now) void syncLink(kind);
   };
   return inOrder(
     onReturnToApp(syncAll),
@@ -126,6 +127,7 @@ export async function startRounds(): Promise<Stop> {
     () => Promise.all(LINK_KINDS.map(finishRounds)),
     closeOutbox,
     forgetFarMonths,
+    forgetEvents,
     forgetting(useActivityStore),
   );
 }

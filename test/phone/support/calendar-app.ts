@@ -14,7 +14,6 @@ export async function startApp(rows = []) {
   jest.doMock('@/services/region', () => ({
     deviceRegion: () => ({ zone: phone.zone, locale: 'en-GB', uses24Hours: true, monthFirst: false }),
   }));
-  jest.doMock('@/services/navigation', () => ({ navigationRef: {} }));
   jest.doMock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
   await storage().multiSet(rows);
 

@@ -1,10 +1,16 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useSelfOpeningScreens } from '@/hooks/use-self-opening-screens';
 import { navigationRef } from '@/services/navigation';
 
 const Stack = createNativeStackNavigator();
 const Blank = () => null;
+
+function SelfOpeningScreens() {
+  useSelfOpeningScreens();
+  return null;
+}
 
 /** Lets this much time pass on Jest's fake clock. */
 export const pass = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -23,6 +29,7 @@ export async function showAsScreen(component) {
         <Stack.Screen name="Tabs" component={Blank} />
         <Stack.Screen name="SignIn" component={Blank} />
       </Stack.Navigator>
+      <SelfOpeningScreens />
     </NavigationContainer>,
   );
   await pass();

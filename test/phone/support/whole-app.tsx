@@ -3,13 +3,13 @@ import Constants from 'expo-constants';
 import { addNetworkStateListener } from 'expo-network';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { Root } from '@/app/root';
+import { startApp } from '@/app/start-app';
 import { buildSettings } from '@/build-settings';
 import { storedRows } from '@/dev/sample-plan';
 import { bindings } from '@/modules/bindings';
 import { bind } from '@/services/bindings';
 import { useAlertsStore } from '@/stores/alerts/alerts-store';
 import { runFeatures } from '@/stores/features';
-import { launch } from '@/stores/launch';
 import { installFaultyStorage } from '@/test/support/faulty-storage';
 import { entriesOf } from '@/test/support/records';
 import { getLocales } from './localization';
@@ -46,7 +46,7 @@ export async function openApp(stored = undefined, env = {}) {
   Constants.expoConfig = { extra: buildSettings(env) };
   installFaultyStorage(stored && storedRows(entriesOf(stored)));
   bind(bindings);
-  await launch();
+  await startApp();
   render(<Root />);
   await pass(1500);
 }
