@@ -8,8 +8,10 @@ const inTurn = createQueue();
 
 /** An error's message can quote what the user wrote, so only its type and code are kept. */
 function describe(error: unknown): string {
-  const { name, code, reason } = Object(error) as Record<string, unknown>;
-  return [name, code, reason].filter((part) => typeof part === 'string' && /^[\w./-]{1,60}$/.test(part)).join(' ');
+  const { name, code, reason, failure } = Object(error) as Record<string, unknown>;
+  if (typeof name !== 'string' || !/^[\w$]*(Error|Exception)$/.test(name)) return 'unknown';
+  const codes = [code, reason, failure].filter((part) => typeof part === 'string' && /^[\w/-]{1,60}$/.test(part));
+  return [name, ...codes].join(' ');
 }
 
 export async function readLog(): Promise<string[]> {
@@ -18,10 +20,14 @@ export async function readLog(): Promise<string[]> {
 
 /** Notes a caught error on this device. `doing` is fixed words, such as "saving the draft", never the user's. */
 export function logError(doing: string, error: unknown): void {
-  const line = `${new Date().toISOString()} ${doing}: ${describe(error)}`;
-  inTurn(async () => AsyncStorage.setItem(KEY, [...(await readLog()), line].slice(-MAX_LINES).join('\n'))).catch(() =>
-    console.warn(line),
-  );
+  const news = ` ${doing}: ${describe(error)}`;
+  const line = new Date().toISOString() + news;
+  const append = async (): Promise<void> => {
+    // An error that comes every minute, as while offline, must not push the others out.
+    const others = (await readLog()).filter((earlier) => !earlier.endsWith(news));
+    await AsyncStorage.setItem(KEY, [...others, line].slice(-MAX_LINES).join('\n'));
+  };
+  inTurn(append).catch((cause: unknown) => console.warn(line, describe(cause)));
 }
 
 /** For a promise whose failure needs no more than a note: `.catch(logged('saving the draft'))`. */

@@ -5,6 +5,7 @@ import { AppearanceSettings } from '@/components/settings/appearance-settings';
 import { BackupSettings } from '@/components/settings/backup-settings';
 import { ConnectionSettings } from '@/components/settings/connection-settings';
 import { CountdownSettings } from '@/components/settings/countdown-settings';
+import { HelpSettings } from '@/components/settings/help-settings';
 import { ReminderSettings } from '@/components/settings/reminder-settings';
 import { WakingHours } from '@/components/settings/waking-hours';
 import { layout } from '@/components/ui/layout';
@@ -30,6 +31,7 @@ export default function SettingsScreen(): ReactNode {
         <PageHeader title="Your diary" />
         <AppearanceSettings />
         <BackupSettings />
+        <HelpSettings />
       </Page>
       <Text variant="caption" color="muted" style={layout.centredText}>
         Dayleaf {Constants.expoConfig?.version}

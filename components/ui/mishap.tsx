@@ -2,6 +2,7 @@ import { reloadAppAsync } from 'expo';
 import { Component, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '@/hooks/use-theme';
+import { logError } from '@/services/log';
 import { Announcement } from './announcement';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
@@ -30,6 +31,10 @@ export class MishapBoundary extends Component<{ children: ReactNode }, { hasFail
 
   static getDerivedStateFromError(): { hasFailed: boolean } {
     return { hasFailed: true };
+  }
+
+  componentDidCatch(error: unknown): void {
+    logError('drawing a screen', error);
   }
 
   render(): ReactNode {

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { type Entry, parseEntry } from '../model/entry';
 import { instantSchema } from '../model/fields';
+import { parseJson } from '../model/parsing';
 import type { Collection, LiveRecord } from '../model/records';
 import type { Instant } from '../time/zone';
 
@@ -47,12 +48,8 @@ export function writeBackup(backup: Backup): string {
 
 /** All of a file or none of it. */
 export function readBackup(text: string): Backup | BackupFault {
-  let json: unknown;
-  try {
-    json = JSON.parse(text.trim());
-  } catch {
-    return text.slice(0, HEAD_CHARS).includes(FORMAT) ? 'damaged' : 'not-a-backup';
-  }
+  const json = parseJson(text.trim());
+  if (json === undefined) return text.slice(0, HEAD_CHARS).includes(FORMAT) ? 'damaged' : 'not-a-backup';
   const head = headSchema.safeParse(json).data;
   if (!head) return 'not-a-backup';
   if (head.version > VERSION) return 'newer';

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { idSchema } from '../model/fields';
+import { parseJson } from '../model/parsing';
 import { readItemSchema } from '../model/reading';
 import { type Capture, COLLECTIONS } from '../model/records';
 import { type Draft, draftSchema, EMPTY_DRAFT } from './draft/draft';
@@ -42,23 +43,12 @@ export type ReceiptLine = z.infer<typeof lineSchema>;
 /** What a capture did to the plan, a line for each row, with all that is needed to reverse it. */
 export type Receipt = z.infer<typeof receiptSchema>;
 
-const packedSchema = z.pipe(
-  z.transform((packed: string, context): unknown => {
-    try {
-      return JSON.parse(packed);
-    } catch (error) {
-      context.issues.push({ code: 'custom', input: packed, message: String(error) });
-    }
-  }),
-  receiptSchema,
-);
-
 const knownReceipts = new WeakMap<Capture, Receipt>();
 
 /** A capture of format 1 has none stored, and could only add. */
 export function receiptOf(capture: Capture): Receipt {
   const receipt = knownReceipts.get(capture) ??
-    (capture.receipt ? packedSchema.safeParse(capture.receipt).data : undefined) ?? {
+    (capture.receipt ? receiptSchema.safeParse(parseJson(capture.receipt)).data : undefined) ?? {
       lines: capture.itemIds.map((itemId) => ({ did: 'add' as const, key: '', itemId })),
       draft: null,
     };

@@ -1,5 +1,6 @@
 import { LIMITS } from '../model/limits';
 import type { PlacedLine } from '../model/page';
+import { parseJson } from '../model/parsing';
 import {
   newReadItem,
   type Reading,
@@ -30,7 +31,7 @@ export async function readWithModel(
   context: ReadingContext,
   lines: PlacedLine[] = [],
 ): Promise<Reading | null> {
-  const named = itemsIn(await model(promptFor(text)));
+  const named = modelOutputSchema.safeParse(parseJson(await model(promptFor(text)))).data?.items;
   const byRules = readPage({ text, lines }, context);
   if (!named || named.length > LIMITS.captureItems || !byRules.ok) return null;
 
@@ -47,14 +48,6 @@ export async function readWithModel(
     previousStart = place.start;
   }
   return readingSchema.safeParse(crossCheck(items, byRules.reading)).data ?? null;
-}
-
-function itemsIn(reply: string): ModelItem[] | undefined {
-  try {
-    return modelOutputSchema.parse(JSON.parse(reply)).items;
-  } catch {
-    return undefined;
-  }
 }
 
 function resolve(item: ModelItem, place: TextSpan, quotes: Quotes, context: ReadingContext): ReadItem[] | null {

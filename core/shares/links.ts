@@ -1,15 +1,10 @@
 import { LIMITS } from '../model/limits';
+import { unlessMalformed } from '../model/parsing';
 import { LINK } from '../model/text';
 
 const FULL_LINK = new RegExp(`(?=http)${LINK}`, 'i');
 
-function parseUrl(address: string): URL | null {
-  try {
-    return new URL(address);
-  } catch {
-    return null;
-  }
-}
+const parseUrl = (address: string): URL | undefined => unlessMalformed(() => new URL(address));
 
 /** Apps often hand over a title, a text and an address of which one repeats another. */
 export function joinSharedParts(parts: readonly (string | null)[]): string {

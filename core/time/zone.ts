@@ -41,6 +41,7 @@ function rulesOf(zone: Zone): ZoneRules {
 export function isZone(name: string): boolean {
   try {
     return Boolean(rulesOf(name));
+    // eslint-disable-next-line no-restricted-syntax -- Intl has no other way to say that it knows no such zone.
   } catch {
     return false;
   }

@@ -1,5 +1,5 @@
 import { CALL_TIMEOUT_MS, type CloudResult } from '@/core/cloud/endpoint';
-import { logged } from '../log';
+import { logError, logged } from '../log';
 import { currentProfileId, untilSwitch } from '../storage/profile';
 import { withRoom } from '../storage/room';
 import type { Cloud } from './firebase';
@@ -49,7 +49,12 @@ export function withCloudOf<Value>(
     if (!settings) return { ok: false, reason: 'not-set-up' };
     const cloud = !stopped?.aborted && (await loadCloud(settings, profileId).catch(logged('loading Firebase')));
     if (!cloud || stopped?.aborted) return { ok: false, reason: 'offline' };
-    return work(cloud).then((value) => ({ ok: true, value }), cloud.failureOf);
+    try {
+      return { ok: true, value: await work(cloud) };
+    } catch (error) {
+      logError('calling the cloud', error);
+      return cloud.failureOf(error);
+    }
   }
 
   return new Promise((resolve) => {

@@ -10,8 +10,8 @@ import {
   useAudioRecorder,
 } from 'expo-audio';
 import { ExpoSpeechRecognitionModule as recogniser } from 'expo-speech-recognition';
-import { AppState } from 'react-native';
-import { onReturnToApp } from '../app-state';
+import { isInBackground, onReturnToApp } from '../app-state';
+import { logged } from '../log';
 import { discardCopy } from '../photo/discard';
 import { deviceLanguage } from '../region';
 import { type Dictation, type Microphone, type SpeechProblem, whenFinished } from './dictation';
@@ -43,14 +43,14 @@ async function record(recorder: AudioRecorder, dictation: Dictation): Promise<vo
     await recorder.stop();
   } finally {
     // Lets any music play on. Failing to is no reason to lose the words.
-    await setIsAudioActiveAsync(false).catch(() => undefined);
+    await setIsAudioActiveAsync(false).catch(logged('releasing the microphone'));
   }
 }
 
 /** Recognition would be cut off in the background, and the words lost. */
 function whenInFront(): Promise<void> {
   return new Promise((resolve) => {
-    if (AppState.currentState !== 'background') return resolve();
+    if (!isInBackground()) return resolve();
     const stopWaiting = onReturnToApp(() => {
       stopWaiting();
       resolve();

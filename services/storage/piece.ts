@@ -1,4 +1,5 @@
 import { type Entry, parseEntry } from '@/core/model/entry';
+import { parseJson } from '@/core/model/parsing';
 import { compactRecord } from '@/core/model/upgrade';
 import { FORMAT_VERSION } from './keys';
 import type { StorageTrouble } from './trouble';
@@ -48,14 +49,6 @@ const versionOf = (stored: string): number => Number(/^\{"version":(\d+),/.exec(
 
 export const isFromNewerVersion = (stored: string): boolean => versionOf(stored) > FORMAT_VERSION;
 export const isFromOlderVersion = (stored: string): boolean => versionOf(stored) < FORMAT_VERSION;
-
-export function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
 
 export function unpackPiece(piece: string): PieceContent {
   if (isFromNewerVersion(piece)) return { entries: [], trouble: 'newer' };

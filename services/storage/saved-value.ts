@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as z from 'zod/mini';
 import { intOf } from '@/core/model/fields';
+import { parseJson } from '@/core/model/parsing';
 import { logged } from '../log';
 import { FORMAT_VERSION, keyOfValue } from './keys';
 import { onWriteByOtherTab } from './other-tabs';
-import { isFromNewerVersion, parseJson } from './piece';
+import { isFromNewerVersion } from './piece';
 import { currentProfileId } from './profile';
 import { setAside } from './set-aside';
 import { reportTrouble } from './trouble';

@@ -20,14 +20,6 @@ function wellFormed(record: object): object {
 type StoredRecord = RemoteRow['record'] & { syncedAt: Timestamp; baseAt?: number | null };
 type Database = Pick<Cloud, 'db' | 'firestore'>;
 
-/** True only when the server says so. */
-export function isAccountDeleted({ db, firestore }: Database, uid: string): Promise<boolean> {
-  return firestore.getDoc(firestore.doc(db, 'users', uid)).then(
-    (user) => !user.exists(),
-    () => false,
-  );
-}
-
 export function firestoreRemote({ db, firestore }: Database, uid: string): Remote {
   const { collection, doc, documentId, getDocs, limit, orderBy, query, startAfter, where } = firestore;
   const fromMicros = (micros: number): Timestamp =>
@@ -43,7 +35,11 @@ export function firestoreRemote({ db, firestore }: Database, uid: string): Remot
       });
     } catch (error) {
       if (!isRefusal(error)) throw new RemoteFailure('unreachable');
-      throw new RemoteFailure((await isAccountDeleted({ db, firestore }, uid)) ? 'account-deleted' : 'refused');
+      const [account] = await Promise.allSettled([firestore.getDoc(user)]);
+      // An account is gone only when the server says so.
+      throw new RemoteFailure(
+        account.status === 'fulfilled' && !account.value.exists() ? 'account-deleted' : 'refused',
+      );
     }
   }
 

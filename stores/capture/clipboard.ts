@@ -1,5 +1,6 @@
-import { getStringAsync, setStringAsync } from 'expo-clipboard';
+import { getStringAsync } from 'expo-clipboard';
 import { joinParagraphs } from '@/core/capture/draft/draft';
+import { copyText } from '@/services/clipboard';
 import { logged } from '@/services/log';
 import { dismissNotice, showNotice } from '../notice-store';
 import { setDraftText, useDraftStore } from './draft-store';
@@ -20,7 +21,7 @@ export async function pasteIntoDraft(): Promise<void> {
 
 /** Returns whether it was copied. */
 export async function copyReply(reply: string): Promise<boolean> {
-  const isCopied = (await setStringAsync(reply).catch(logged('writing the clipboard'))) === true;
+  const isCopied = await copyText(reply);
   if (!isCopied)
     showNotice({ ...NOTICE, text: 'The reply couldn’t be copied. Select its words and copy them instead.' });
   return isCopied;

@@ -1,6 +1,7 @@
 import { AppState, Linking } from 'react-native';
 import { create } from 'zustand';
 import { joinParagraphs } from '@/core/capture/draft/draft';
+import { logError } from '@/services/log';
 import type { Microphone, SpeechProblem } from '@/services/speech/dictation';
 import { dismissNotice, type Notice, showNotice } from '../notice-store';
 import { setSpokenText, useDraftStore } from './draft-store';
@@ -34,7 +35,10 @@ const { getState, setState } = useDictationStore;
 function explain(problem: keyof typeof WORDS, microphone: Microphone): void {
   const download = (): void => {
     dismissNotice(NOTICE_ID);
-    microphone.downloadEnglish?.().catch(() => explain('no-download', microphone));
+    microphone.downloadEnglish?.().catch((error: unknown) => {
+      logError('downloading the speech pack', error);
+      explain('no-download', microphone);
+    });
   };
   const actions: Partial<Record<typeof problem, Notice['action']>> = {
     denied: { label: 'Open settings', run: () => void Linking.openSettings() },
@@ -97,7 +101,10 @@ export async function dictate(microphone: Microphone): Promise<void> {
         else finishDictation();
       },
     })
-    .catch((): SpeechProblem => 'failed');
+    .catch((error: unknown): SpeechProblem => {
+      logError('listening', error);
+      return 'failed';
+    });
   stopWatching?.();
   setState({ stage: 'off' });
 

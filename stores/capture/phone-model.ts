@@ -1,6 +1,7 @@
 import type { Draft } from '@/core/capture/draft/draft';
 import { isCalendarText } from '@/core/ics/calendar-text';
 import { MODEL_TEXT_CHARS, readWithModel } from '@/core/language-model/read-with-model';
+import { logged } from '@/services/log';
 import { builtInModel } from '@/services/phone-model';
 import { createQueue } from '@/services/queue';
 import { readingContext } from '../clock-store';
@@ -41,7 +42,10 @@ export function organiseAtPauses(): () => void {
     const isWanted = (): boolean =>
       latest === pause && Date.now() <= deadline && isOpenToModel(useDraftStore.getState());
     // Whatever goes wrong, the rule reader's preview stands.
-    const pause = setTimeout(() => inTurn(() => organise(isWanted)).catch(() => undefined), TYPING_PAUSE_MS);
+    const pause = setTimeout(
+      () => inTurn(() => organise(isWanted)).catch(logged('running the built-in model')),
+      TYPING_PAUSE_MS,
+    );
     latest = pause;
   }
 

@@ -1,7 +1,6 @@
-import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { allowanceOf, type Entitlement, entitlementSchema, NO_ENTITLEMENT, trialOnly } from '@/core/cloud/quota';
-import { onReturnToApp } from '@/services/app-state';
+import { isInBackground, onReturnToApp } from '@/services/app-state';
 import { fetchEntitlement } from '@/services/cloud/entitlement';
 import { logged } from '@/services/log';
 import { onReconnect } from '@/services/network';
@@ -46,7 +45,7 @@ export function keepEntitlementFresh(isInSight: () => boolean): { refresh(): voi
   const stops = [
     onReturnToApp(refresh),
     onReconnect(refresh),
-    useClockStore.subscribe(() => AppState.currentState !== 'background' && !hasRuns() && refresh()),
+    useClockStore.subscribe(() => !isInBackground() && !hasRuns() && refresh()),
   ];
   refresh();
   return { refresh, stop: () => stops.forEach((stop) => stop()) };

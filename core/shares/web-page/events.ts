@@ -1,6 +1,7 @@
 import { DomUtils } from 'htmlparser2';
 import * as z from 'zod/mini';
 import { LIMITS } from '../../model/limits';
+import { parseJson } from '../../model/parsing';
 import { newReadItem, type ReadItem, readItemSchema } from '../../model/reading';
 import { oneLine, shorten } from '../../model/text';
 import { MINUTE_MS } from '../../time/clock';
@@ -35,16 +36,6 @@ const eventSchema = z.object({
 });
 
 type WebEvent = z.infer<typeof eventSchema>;
-
-function parsed(json: string): unknown {
-  try {
-    return JSON.parse(json.replace(/\s/g, ' '));
-  } catch (error) {
-    // Its page is read as if it had none.
-    if (error instanceof SyntaxError) return null;
-    throw error;
-  }
-}
 
 /** Microdata, in the shape that JSON-LD has. */
 function dataOf(scope: Element): Record<string, unknown> {
@@ -109,7 +100,7 @@ function itemOf(event: WebEvent, zone: Zone): ReadItem | undefined {
 /** What a page's schema.org data says is on, and what it says is off. */
 export function eventsOf(nodes: Node[], zone: Zone): { item: ReadItem; isOff: boolean }[] {
   const scripts = findAll(({ attribs }) => attribs.type === 'application/ld+json', nodes).map((script) =>
-    parsed(textContent(script)),
+    parseJson(textContent(script).replace(/\s/g, ' ')),
   );
   const scopes = findAll(({ attribs }) => EVENT_TYPE.test(attribs.itemtype ?? ''), nodes).map(dataOf);
   return eventsIn([...scripts, ...scopes]).flatMap((event) => {

@@ -1,4 +1,5 @@
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import type { WebCalendarFailure } from '@/core/calendars/endpoints';
 import { DAY_MS } from '@/core/time/clock';
 import { digest } from '../shared/documents';
@@ -94,7 +95,9 @@ export async function withCalendars<T>(uid: string, work: (api: CalendarApi) => 
     if (access_token !== tokens.access_token) {
       const renewed = { tokens: seal({ ...tokens, access_token }), usedAt: Date.now() };
       // It fails, as it must, where the link was replaced or removed meanwhile.
-      await stored.ref.update(renewed, { lastUpdateTime: stored.updateTime }).catch(() => undefined);
+      await stored.ref
+        .update(renewed, { lastUpdateTime: stored.updateTime })
+        .catch(({ code }: { code?: number }) => logger.info('A renewed calendar token was not kept.', { code }));
     }
   }
 }

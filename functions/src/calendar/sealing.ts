@@ -1,4 +1,5 @@
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
+import { unlessMalformed } from '@/core/model/parsing';
 import { required } from '../shared/settings';
 import { TOKEN_KEY } from './settings';
 
@@ -27,9 +28,5 @@ export function seal({ access_token, refresh_token }: Tokens): SealedTokens {
 /** Null for tokens sealed under a key that has since been replaced. */
 export function unseal({ nonce, data, tag }: SealedTokens): Tokens | null {
   const decipher = createDecipheriv(CIPHER, key(), nonce, { authTagLength: 16 }).setAuthTag(tag);
-  try {
-    return JSON.parse(Buffer.concat([decipher.update(data), decipher.final()]).toString());
-  } catch {
-    return null;
-  }
+  return unlessMalformed(() => JSON.parse(Buffer.concat([decipher.update(data), decipher.final()]).toString())) ?? null;
 }

@@ -1,6 +1,7 @@
 import { defineJsonSecret } from 'firebase-functions/params';
 import * as z from 'zod/mini';
 import type { LanguageModel } from '@/core/language-model/read-with-model';
+import { parseJson } from '@/core/model/parsing';
 
 /** The operator's own server, or `{}` for none. */
 export const LANGUAGE_MODEL = defineJsonSecret<unknown>('LANGUAGE_MODEL');
@@ -24,8 +25,7 @@ export function operatorsModel(signal: AbortSignal): LanguageModel | null {
         response_format: { type: 'json_schema', json_schema: { name: 'items', strict: true, schema } },
       }),
     });
-    // A parser's own error would quote the reply, and with it the user's text, in the log.
-    const reply = completionSchema.safeParse(await response.json().catch(() => null)).data?.choices[0];
+    const reply = completionSchema.safeParse(parseJson(await response.text())).data?.choices[0];
     if (!reply) throw new Error(`The language model gave no completion (HTTP ${response.status}).`);
     return reply.message.content;
   };

@@ -36,7 +36,7 @@ function limitCalls({ caller, network }: Call): Promise<unknown> {
 }
 
 async function before<T>(deadline: AbortSignal, work: Promise<T>): Promise<T> {
-  await Promise.race([work.catch(() => undefined), deadline.aborted || once(deadline, 'abort')]);
+  await Promise.race([Promise.allSettled([work]), deadline.aborted || once(deadline, 'abort')]);
   if (deadline.aborted) throw new Refusal('timeout');
   return work;
 }

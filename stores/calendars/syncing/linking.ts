@@ -1,6 +1,7 @@
-import { asCalendarError } from '@/core/calendars/failures';
+import { asCalendarError, type CalendarError } from '@/core/calendars/failures';
 import { CALENDAR_LIMITS, kindOf, type LinkKind } from '@/core/calendars/model';
 import { countOf } from '@/core/model/text';
+import { logError } from '@/services/log';
 import { untilSwitch } from '@/services/storage/profile';
 import { currentAccount } from '../../cloud/account-store';
 import { showNotice } from '../../notice-store';
@@ -21,12 +22,22 @@ const UNLINK_TITLES: Record<LinkKind, string> = {
   device: 'Unlink this phone’s calendar?',
 };
 
+async function failureOf(work: Promise<unknown>): Promise<CalendarError | null> {
+  try {
+    await work;
+    return null;
+  } catch (error) {
+    logError('changing a calendar link', error);
+    return asCalendarError(error);
+  }
+}
+
 /** Shows the task while it runs, and its failure after. Resolves to whether it worked. */
 function attempt(kind: LinkKind, task: LinkActivity['task'], work: () => Promise<unknown>): Promise<boolean> {
   const left = untilSwitch();
   return inTurnOf(kind)(async () => {
     reportActivity(kind, { task });
-    const error = await work().then(() => null, asCalendarError);
+    const error = await failureOf(work());
     if (left.aborted) return false;
     reportActivity(kind, error?.failure === 'cancelled' ? { task: null } : { task: null, error });
     return error === null;
@@ -103,9 +114,7 @@ export async function unlinkCalendars(kind: LinkKind): Promise<void> {
 export async function adoptAccountLink(): Promise<void> {
   const left = untilSwitch();
   const isNew = !linkOf('web');
-  const error = await sourceOf('web')
-    .calendars()
-    .then(() => null, asCalendarError);
+  const error = await failureOf(sourceOf('web').calendars());
   if (left.aborted || (error && !error.needsTheUser)) return;
   changeLinks({ mayHaveAccountLink: false });
   if (error?.failure === 'not-linked') return;
