@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { nextFreeStart, onDate, startingOn } from '@/core/editor/form-times';
-import { without } from '@/core/schedule/placing';
+import { withoutItems } from '@/core/schedule/placing';
 import { MINUTE_MS } from '@/core/time/clock';
 import { shiftDay } from '@/core/time/day';
 import { toInstant } from '@/core/time/zone';
@@ -21,7 +21,7 @@ export function QuickTimes({ form, itemId, onChange }: FormProps & { itemId?: st
   const start = allDay ? null : form.start;
 
   const takeNextFree = (): void => {
-    const free = nextFreeStart(without(currentDiary(), itemId ? [itemId] : []), form, now);
+    const free = nextFreeStart(withoutItems(currentDiary(), itemId ? [{ id: itemId }] : []), form, now);
     if (free) return onChange(startingOn(form, free, zone));
     const text = 'No gap in your waking hours is that long. Make it shorter, or set a time.';
     showNotice({ id: 'no-free-time', tone: 'info', isPassing: true, text });

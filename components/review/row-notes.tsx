@@ -9,7 +9,7 @@ import { retiming } from '@/core/capture/review/other-times';
 import { mayBePlanned } from '@/core/capture/review/sections';
 import type { Doubt } from '@/core/model/reading';
 import { describeFit, type Fit } from '@/core/schedule/fit';
-import type { Placeable } from '@/core/schedule/placing';
+import { isWholeSeries, type Placeable } from '@/core/schedule/placing';
 import { dayOf } from '@/core/time/zone';
 import { describeSlots } from '@/core/timeline/describe-when';
 import { freeSlotsFor } from '@/core/timeline/free-slots';
@@ -72,7 +72,7 @@ function ClashNote({ row, fit, placing }: { row: PreviewRow; fit: Fit; placing: 
   const edit = useRowEditor(row);
   const { diary } = useWholePreview();
   const slots = freeSlotsFor(diary, placing, useNow());
-  const [first] = fit.kind === 'conflict' && row.item.repeat ? fit.with : [];
+  const [first] = fit.kind === 'conflict' && isWholeSeries(placing) ? fit.with : [];
   const day = first ? ` on ${wording.date(dayOf(first.start, diary.zone))}` : '';
   const free = slots.length > 0 ? `. ${describeSlots(slots, placing, wording, diary)}` : '';
   return (

@@ -1,9 +1,12 @@
+import { unlessMalformed } from '../model/parsing';
+import type { Plan } from '../model/plan';
 import type { Doubt, ReadItem } from '../model/reading';
 import type { Item } from '../model/records';
 import type { Diary } from '../schedule/diary';
 import { type Fit, fitOf } from '../schedule/fit';
-import { type Placeable, without, withPlaced } from '../schedule/placing';
-import { seriesIdOf } from '../series/ids';
+import { type Freed, type Placeable, placingOf, withoutItems, withPlaced } from '../schedule/placing';
+import type { Reach } from '../series/edit-item';
+import { editItem } from '../series/edit-series';
 import { firstDayOf } from '../series/rule';
 import type { Day } from '../time/day';
 import type { Draft } from './draft/draft';
@@ -75,6 +78,14 @@ function corrected(match: Match, edit: RowEdit | undefined): ReadItem {
   return item.repeat && !firstDayOf(item.repeat.rule, item.date) ? { ...item, repeat: null } : item;
 }
 
+/** A change from one day on takes all of its series' later days. */
+function placingAfter(edited: Item, reach: Reach, plan: Plan): Placeable {
+  const successorId = (): string => `${edited.id}-on`;
+  // A rule that ends before that day is refused only when it is saved.
+  const edit = reach === 'following' && unlessMalformed(() => editItem(plan, edited, reach, successorId));
+  return (edit && placingOf(edit, plan)) || edited;
+}
+
 function rowOf(match: Match, edit: RowEdit | undefined, surroundings: Surroundings): Omit<PreviewRow, 'day' | 'fit'> {
   const { zone } = surroundings.diary;
   const key = `row-${match.index}`;
@@ -106,14 +117,21 @@ function rowOf(match: Match, edit: RowEdit | undefined, surroundings: Surroundin
     doubts: isMoved ? read.doubts.filter((doubt) => !asksIfWanted(doubt)) : [],
   };
   const isIncluded = edit?.included ?? (match.change !== undefined || isWanted);
-  return { ...row, item, isIncluded, placing: isMoved ? after : null };
+  return {
+    ...row,
+    item,
+    isIncluded,
+    placing: isMoved || 'repeat' in fields ? placingAfter(after, effect.reach, surroundings.plan) : null,
+  };
 }
 
-/** The ids whose time the included rows give up. */
-export function freedBy(rows: readonly Pick<PreviewRow, 'effect' | 'isIncluded'>[]): string[] {
-  return rows.flatMap(({ effect, isIncluded }) => {
-    if (!isIncluded || effect.kind !== 'remove') return [];
-    return [effect.target, ...effect.others].map(({ id }) => (effect.reach === 'all' ? seriesIdOf(id) : id));
+/** The time that the included rows give up. */
+export function freedBy(rows: readonly Pick<PreviewRow, 'effect' | 'isIncluded' | 'placing'>[]): Freed[] {
+  return rows.flatMap(({ effect, isIncluded, placing }) => {
+    if (!isIncluded || !('target' in effect)) return [];
+    const { target, reach } = effect;
+    const items = effect.kind === 'remove' ? [target, ...effect.others] : placing ? [target] : [];
+    return items.map(({ id }) => ({ id, reach }));
   });
 }
 
@@ -139,7 +157,7 @@ export function previewOf(
   const unfitted = withoutRepeats(matches).map((match) => rowOf(match, edits.get(match.anchor), surroundings));
   const { now, today } = surroundings;
   const placed = unfitted.flatMap(({ isIncluded, placing }) => (isIncluded && placing ? placing : []));
-  const diary = withPlaced(without(surroundings.diary, freedBy(unfitted)), placed, now);
+  const diary = withPlaced(withoutItems(surroundings.diary, freedBy(unfitted)), placed, now);
   const all = unfitted.map((row) => ({
     ...row,
     day: comingDayOf(row.item, today, diary.zone),

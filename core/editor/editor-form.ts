@@ -3,8 +3,7 @@ import { changedFields } from '../model/changed-fields';
 import { dayOfItem, resolveTiming, type Timing } from '../model/item';
 import type { Plan } from '../model/plan';
 import type { Item, Settings } from '../model/records';
-import { placeInSeries, type Reach } from '../series/edit-item';
-import { originalDayOf } from '../series/ids';
+import { placeInSeries, type Reach, skippedDaysOf } from '../series/edit-item';
 import { rhythmOf } from '../series/rule';
 import type { Day } from '../time/day';
 import { toWallTime, type Zone } from '../time/zone';
@@ -27,11 +26,10 @@ function repeatOf(item: Item, plan: Plan, zone: Zone): FormRepeat | null {
   const within = placeInSeries(plan, item.id);
   if (!within) return null;
   const { id, date, repeat } = within.series;
-  const removed = plan.recordsUnder(id).occurrences.filter(({ status }) => status === 'removed');
   return {
     rule: repeat.rule,
     zone: repeat.zone === zone || repeat.clock === null ? null : repeat.zone,
-    skipped: removed.flatMap((own) => originalDayOf(own.id) ?? []).sort(),
+    skipped: skippedDaysOf(plan, id),
     day: within.day,
     shownOn: dayOfItem(item, zone),
     since: date,

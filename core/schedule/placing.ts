@@ -1,7 +1,11 @@
 import { groupBy } from '../model/collections';
 import { newItem } from '../model/item';
+import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
+import { type Reach, skippedDaysOf } from '../series/edit-item';
+import type { ItemEdit } from '../series/edit-series';
 import { idOnDay, originalDayOf, seriesIdOf } from '../series/ids';
+import { PendingPlan } from '../series/pending-plan';
 import { daysOfRule } from '../series/rule-days';
 import { type Day, shiftDay } from '../time/day';
 import { dayOf, type Instant, toInstant } from '../time/zone';
@@ -35,13 +39,29 @@ export function periodsOf(item: Placeable, now: Instant): Period[] {
     .filter(({ start }) => start >= now);
 }
 
-/** The diary less some items, and less the occurrences of those that are series. */
-export function without(diary: Diary, ids: readonly string[]): Diary {
-  const gone = new Set(ids);
-  return {
-    ...diary,
-    itemsOn: (day) => diary.itemsOn(day).filter(({ id }) => !gone.has(id) && !gone.has(seriesIdOf(id))),
+/** What an edit leaves in the place of its item: the item itself, or the series that now has its day. */
+export function placingOf({ changes, itemId }: ItemEdit, plan: Plan): Placeable | undefined {
+  const pending = new PendingPlan(plan);
+  pending.apply(changes);
+  const item = pending.plan.find('items', itemId);
+  return item && isWholeSeries(item) ? { ...item, skipped: skippedDaysOf(pending.plan, itemId) } : item;
+}
+
+/** An item or a series that gives up its time. Of an occurrence's series, as much does as `reach` says. */
+export interface Freed {
+  id: string;
+  reach?: Reach;
+}
+
+export function withoutItems(diary: Diary, freed: readonly Freed[]): Diary {
+  const gone = new Set(freed.map(({ id, reach }) => (reach === 'all' ? seriesIdOf(id) : id)));
+  const cuts = freed.filter(({ reach }) => reach === 'following');
+  const stays = ({ id }: Item): boolean => {
+    const seriesId = seriesIdOf(id);
+    // The ids of a series' occurrences sort by their days.
+    return !gone.has(id) && !gone.has(seriesId) && !cuts.some((cut) => seriesIdOf(cut.id) === seriesId && cut.id < id);
   };
+  return { ...diary, itemsOn: (day) => diary.itemsOn(day).filter(stays) };
 }
 
 /** The diary as it would be with these saved, each in place of any item of its id. */
@@ -56,10 +76,7 @@ export function withPlaced(diary: Diary, items: readonly Placeable[], now: Insta
     }),
   );
   const byDay = groupBy(placed, ({ day }) => day);
-  const rest = without(
-    diary,
-    items.map(({ id }) => id),
-  );
+  const rest = withoutItems(diary, items);
   return { ...diary, itemsOn: (day) => [...rest.itemsOn(day), ...(byDay.get(day) ?? []).map(({ saved }) => saved)] };
 }
 
@@ -71,6 +88,6 @@ export function withProposalsInked(diary: Diary): Diary {
 
 /** Everything else that takes some of an item's time. */
 export function clashesOf(diary: Diary, item: Placeable, now: Instant): BusyPeriod[] {
-  const others = without(diary, [item.id]);
+  const others = withoutItems(diary, [item]);
   return periodsOf(item, now).flatMap((period) => conflictsWith(others, period));
 }

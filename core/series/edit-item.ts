@@ -36,6 +36,11 @@ export function skipDay(seriesId: string, day: Day, plan?: Plan): Change {
   return ownRecord(plan, idOnDay(seriesId, day), { status: 'removed', changes: {} });
 }
 
+export function skippedDaysOf(plan: Plan, seriesId: string): Day[] {
+  const removed = plan.recordsUnder(seriesId).occurrences.filter(({ status }) => status === 'removed');
+  return removed.flatMap(({ id }) => originalDayOf(id) ?? []).sort();
+}
+
 export function restoreDay(seriesId: string, day: Day, plan: Plan): Change {
   return ownRecord(plan, idOnDay(seriesId, day), { status: 'planned', changes: {} });
 }

@@ -8,7 +8,7 @@ import type { Surroundings } from '../capture/surroundings';
 import { wasEditedSinceCreation } from '../model/change';
 import { changedFields } from '../model/changed-fields';
 import type { Item } from '../model/records';
-import { originalDayOf } from '../series/ids';
+import { skippedDaysOf } from '../series/edit-item';
 import { draftOfShare, type WaitingShare } from './share';
 
 /** What the user did to a proposal, as a correction of the row that it came from. */
@@ -20,10 +20,7 @@ function correctionOf(proposal: Item, { item: read }: Statement, { plan, diary: 
   };
   const now = { ...asReadItem(proposal, source, zone), prep: plan.prepsOf(proposal.id).map(({ text }) => text) };
   if (asProposed.repeat) asProposed.repeat.skipped = [...(read.repeat?.skipped ?? [])].sort();
-  if (now.repeat) {
-    const removed = plan.recordsUnder(proposal.id).occurrences.filter(({ status }) => status === 'removed');
-    now.repeat.skipped = removed.flatMap(({ id }) => originalDayOf(id) ?? []).sort();
-  }
+  if (now.repeat) now.repeat.skipped = skippedDaysOf(plan, proposal.id);
   const patch = changedFields(asProposed, now);
   if (!wasEditedSinceCreation(proposal)) return { patch };
   const { reminderOffsetMin, targetCalendarId } = proposal;

@@ -3,7 +3,7 @@ import { DEFAULT_DURATION_MIN } from '../model/limits';
 import type { Diary } from '../schedule/diary';
 import { gapsOn, wakingPeriod } from '../schedule/gaps';
 import { overlaps, type Period, periodOf, periodOfDay } from '../schedule/period';
-import { isWholeSeries, type Placeable, without, withProposalsInked } from '../schedule/placing';
+import { isWholeSeries, type Placeable, withoutItems, withProposalsInked } from '../schedule/placing';
 import { MINUTE_MS } from '../time/clock';
 import { type Day, shiftDay } from '../time/day';
 import { dayOf, type Instant, toInstant, toWallTime } from '../time/zone';
@@ -63,7 +63,7 @@ function slotsOn(diary: Diary, day: Day, item: Placeable, now: Instant): Period[
  */
 export function freeSlotsFor(diary: Diary, item: Placeable, now: Instant): Period[] {
   if (item.allDay || isWholeSeries(item)) return [];
-  const others = withProposalsInked(without(diary, [item.id]));
+  const others = withProposalsInked(withoutItems(diary, [item]));
   const [ownDay, today] = [dayOfItem(item, diary.zone), dayOf(now, diary.zone)];
   for (let offset = 0; offset < DAYS_SEARCHED; offset += 1) {
     const slots = slotsOn(others, shiftDay(ownDay > today ? ownDay : today, offset), item, now);

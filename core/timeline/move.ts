@@ -2,6 +2,7 @@ import type { Change } from '../model/change';
 import { DEFAULT_DURATION_MIN } from '../model/limits';
 import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
+import { type Placeable, placingOf } from '../schedule/placing';
 import type { Reach } from '../series/edit-item';
 import { editItem } from '../series/edit-series';
 import { dayOf, type Instant, type Zone } from '../time/zone';
@@ -21,7 +22,7 @@ export function startingAt(item: Item, start: Instant, zone: Zone): Item {
 interface Move {
   changes: Change[];
   /** The series as it will be, when more than one of its days moves. */
-  series?: Item;
+  series?: Placeable;
 }
 
 /** What moving an item changes. One that had no time gets the default reminder. */
@@ -35,6 +36,5 @@ export function moveOf(
   if (!item) return { changes: [] };
   const reminderOffsetMin = item.start === null ? plan.settings.defaultReminderMin : item.reminderOffsetMin;
   const edit = editItem(plan, { ...startingAt(item, start, zone), reminderOffsetMin }, reach, newId);
-  const saved = edit.changes.find(({ id }) => id === edit.itemId)?.record;
-  return { changes: edit.changes, series: saved && 'repeat' in saved && saved.repeat ? saved : undefined };
+  return { changes: edit.changes, series: reach === 'one' ? undefined : placingOf(edit, plan) };
 }

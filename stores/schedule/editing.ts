@@ -12,8 +12,8 @@ import {
 import { startingOn } from '@/core/editor/form-times';
 import { newItem, resolveTiming } from '@/core/model/item';
 import type { Item } from '@/core/model/records';
+import { placingOf } from '@/core/schedule/placing';
 import { type Reach, removeItem } from '@/core/series/edit-item';
-import { seriesIdOf } from '@/core/series/ids';
 import { nearestOccurrence } from '@/core/series/nearest-occurrence';
 import { newId } from '@/services/ids';
 import { defaultTargetCalendarId } from '../calendars/default-target';
@@ -48,11 +48,9 @@ async function settled(editing: Editing, reach: Reach): Promise<Editing | null> 
   const { item, opened, form } = editing;
   if (item.status === 'proposal' || (!changesItem(editing, zone) && opened.repeat?.rule === form.repeat?.rule))
     return editing;
-  const { changes, itemId } = itemEditOf(editing, currentPlan(), zone, newId, reach);
-  const stored = changes.find(({ collection, id }) => collection === 'items' && id === itemId)?.record as
-    Item | undefined;
-  const candidate = stored ?? editedItem(editing, currentPlan(), zone);
-  const [answer] = (await settleOverlaps([candidate], reach === 'one' ? [] : [seriesIdOf(item.id)])) ?? [];
+  const candidate = placingOf(itemEditOf(editing, currentPlan(), zone, newId, reach), currentPlan());
+  if (!candidate) return editing;
+  const [answer] = (await settleOverlaps([candidate], [{ id: item.id, reach }])) ?? [];
   if (!answer?.start || answer.start === candidate.start) return answer ? editing : null;
   return { ...editing, form: { ...form, ...startingOn(form, answer.start, zone) } };
 }

@@ -1,7 +1,7 @@
 import type { BusyPeriod } from '@/core/schedule/busy';
 import type { Diary } from '@/core/schedule/diary';
 import { daysTouched, type Period } from '@/core/schedule/period';
-import { clashesOf, periodsOf, type Placeable, without, withPlaced } from '@/core/schedule/placing';
+import { clashesOf, type Freed, periodsOf, type Placeable, withoutItems, withPlaced } from '@/core/schedule/placing';
 import { dayOf } from '@/core/time/zone';
 import { describeSlots } from '@/core/timeline/describe-when';
 import { freeSlotsFor } from '@/core/timeline/free-slots';
@@ -49,12 +49,12 @@ async function warn(diary: Diary, clashes: Clash<Placeable>[], item: Placeable):
  */
 export async function settleOverlaps<T extends Placeable>(
   items: readonly T[],
-  removedIds: readonly string[] = [],
+  freed: readonly Freed[] = [],
 ): Promise<T[] | null> {
   const { now, zone } = useClockStore.getState();
   const periods = items.flatMap((item) => periodsOf(item, now));
   await untilCalendarsAreRead(periods.flatMap((period) => daysTouched(period, zone)));
-  const diary = withPlaced(without(currentDiary(), removedIds), items, now);
+  const diary = withPlaced(withoutItems(currentDiary(), freed), items, now);
   const clashes = items
     .map((item) => ({ item, with: clashesOf(diary, item, now) }))
     .filter((clash) => clash.with.length > 0);
@@ -64,10 +64,6 @@ export async function settleOverlaps<T extends Placeable>(
   const slot = { start: answer.start, date: dayOf(answer.start, zone) };
   return settleOverlaps(
     items.map((item) => (item === first ? { ...item, ...slot } : item)),
-    removedIds,
+    freed,
   );
-}
-
-export async function settleOverlapsOf<T extends Placeable>(item: T): Promise<T | null> {
-  return (await settleOverlaps([item]))?.[0] ?? null;
 }

@@ -6,6 +6,7 @@ import type { Item } from '../../model/records';
 import { removeItem } from '../../series/edit-item';
 import { editItem } from '../../series/edit-series';
 import { originalDayOf } from '../../series/ids';
+import { PendingPlan } from '../../series/pending-plan';
 import { dayOf, type Instant, type Zone } from '../../time/zone';
 import { type Draft, staysOnDevice } from '../draft/draft';
 import type { Removal, Update } from '../matching/effects';
@@ -13,7 +14,6 @@ import type { Preview, PreviewRow } from '../preview';
 import { slotOf, storedItemOf } from '../read-item';
 import { type ReceiptLine, receiptOf } from '../receipt';
 import { exceptionChanges, itemChanges, prepChanges } from './item-records';
-import { PendingPlan } from './pending-plan';
 import { fingerprintOfSeries, stepOf, stepsOf } from './steps';
 
 export interface Circumstances {

@@ -6,9 +6,9 @@ import { placeInSeries, removeItem } from '../../series/edit-item';
 import { editItem } from '../../series/edit-series';
 import { seriesIdOf } from '../../series/ids';
 import { occurrenceOn } from '../../series/occurrences';
+import { PendingPlan } from '../../series/pending-plan';
 import type { Instant } from '../../time/zone';
 import { type ReceiptLine, receiptOf, type Step } from '../receipt';
-import { PendingPlan } from './pending-plan';
 import { fingerprintOfSeries, undoOfSteps } from './steps';
 
 type Line<Did> = Extract<ReceiptLine, { did: Did }>;

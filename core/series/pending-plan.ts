@@ -1,9 +1,9 @@
-import { type Change, netChanges } from '../../model/change';
-import { entryKey } from '../../model/entry';
-import type { Plan } from '../../model/plan';
-import type { Collection, LiveRecord } from '../../model/records';
-import { originalDayOf, seriesIdOf } from '../../series/ids';
-import { daysOfSeries, isSeries, occurrenceOn, prepsOfOccurrence } from '../../series/occurrences';
+import { type Change, netChanges } from '../model/change';
+import { entryKey } from '../model/entry';
+import type { Plan } from '../model/plan';
+import type { Collection, LiveRecord } from '../model/records';
+import { originalDayOf, seriesIdOf } from './ids';
+import { daysOfSeries, isSeries, occurrenceOn, prepsOfOccurrence } from './occurrences';
 
 /** Gathers the changes of one commit, where a later one may build on an earlier. */
 export class PendingPlan {
