@@ -1,32 +1,12 @@
-import * as z from 'zod/mini';
 import type { Plan } from '../model/plan';
 import type { Item, Occurrence, Tombstone } from '../model/records';
 import { originalDayOf, seriesIdOf } from '../series/ids';
 import { contentOf, editedParts, hasDayBesides, wholeContentOf } from './copy';
-import {
-  contentSchema,
-  type CopyChange,
-  copyChangeSchema,
-  type CopyOutcome,
-  type CopyPart,
-  type EventContent,
-  kindOf,
-} from './model';
+import { type CopyChange, type CopyJob, type CopyOutcome, type CopyPart, type EventContent, kindOf } from './model';
 import { exceptionKey } from './recurrence';
 
 const MAX_REFS = 8;
 
-/** A place where an item and its copy may differ. What to do there is worked out when the job's turn comes. */
-export const copyJobSchema = z.object({
-  ...z.omit(copyChangeSchema, { action: true, content: true, lastStart: true }).shape,
-  /** What the copy held when it was last written. A tombstone keeps neither this nor the event's id. */
-  last: contentSchema,
-  mayCreate: z.boolean(),
-  /** A refused job is tried again before each read. One whose copy was missing waits for a read to look elsewhere. */
-  setback: z._default(z.nullable(z.enum(['refused', 'missing'])), null),
-});
-
-export type CopyJob = z.infer<typeof copyJobSchema>;
 export type ItemVersion = Item | Tombstone | undefined;
 
 export const jobKey = ({ itemId, calendarId }: Pick<CopyJob, 'itemId' | 'calendarId'>): string =>
@@ -151,7 +131,7 @@ export function searchFor({
   };
 }
 
-export function changeFor(job: CopyJob, current: Item | Tombstone, plan: Plan): CopyChange {
+export function changeFor(job: CopyJob, current: ItemVersion, plan: Plan): CopyChange {
   const item = liveOnly(current);
   const content = item && homeOf(item) === job.calendarId && wholeContentOf(item, plan);
   // A series with no occurrence left needs no copy, and none could be found again.

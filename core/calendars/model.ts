@@ -98,6 +98,18 @@ export const copyChangeSchema = z.object({
   strayIds: z._default(z.array(foreignIdSchema), []),
 });
 
+/** A place where an item and its copy may differ. What to do there is worked out when the job's turn comes. */
+export const copyJobSchema = z.object({
+  ...z.omit(copyChangeSchema, { action: true, content: true, lastStart: true }).shape,
+  /** What the copy held when it was last written. A tombstone keeps neither this nor the event's id. */
+  last: contentSchema,
+  mayCreate: z.boolean(),
+  /** Its item was deleted in a plan that has since joined this one, which has no tombstone for it. */
+  isOrphaned: z.optional(z.boolean()),
+  /** A refused job is tried again before each read. One whose copy was missing waits for a read to look elsewhere. */
+  setback: z._default(z.nullable(z.enum(['refused', 'missing'])), null),
+});
+
 export const copyOutcomeSchema = z.union([
   z.object({
     state: z.literal('present'),
@@ -116,6 +128,7 @@ export type CopyChange = z.infer<typeof copyChangeSchema>;
 export type SingleContent = z.infer<typeof singleContentSchema>;
 export type CopyContent = CopyChange['content'];
 export type CopyRepeat = z.infer<typeof copyRepeatSchema>;
+export type CopyJob = z.infer<typeof copyJobSchema>;
 export type CopyOutcome = z.infer<typeof copyOutcomeSchema>;
 
 export const PLAIN_CALENDAR_COLOR = '#7d868c';

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { allowanceOf } from '@/core/cloud/quota';
-import { put } from '@/core/model/change';
+import { put, remove } from '@/core/model/change';
 import { newShare } from '@/core/shares/share';
 import { bind } from '@/services/bindings';
 import formatOne from '@/test/fixtures/stored-format-1.json';
+import { phone, resetPhone } from '@/test/phone/support/phone-calendar';
 import {
   add,
   answering,
@@ -19,6 +20,7 @@ import { SEEDED } from '@/test/support/arbitraries';
 import { installFaultyStorage } from '@/test/support/faulty-storage';
 import { anItem, NOW } from '@/test/support/records';
 import { defaultTargetCalendarId } from '../calendars/default-target';
+import { withSyncing } from '../calendars/with-syncing';
 import { readDraftInCloud } from '../capture/cloud-text-store';
 import { setDraftText, useDraftStore } from '../capture/draft-store';
 import { currentAccount } from '../cloud/account-store';
@@ -26,6 +28,7 @@ import { currentEntitlement } from '../cloud/entitlement-store';
 import { launch } from '../launch';
 import { allEntries, currentPlan } from '../plan/plan-store';
 import { save, saveSettings } from '../plan/save';
+import { currentDiary } from '../schedule/diary';
 import { keepShare, useInboxStore } from '../shares/inbox-store';
 import { switchSync, syncNow } from '../sync/sync';
 import { currentSyncStatus } from '../sync/sync-store';
@@ -36,6 +39,7 @@ jest.mock('@/services/cloud/firebase', () => ({ connect: jest.fn() }));
 jest.mock('@/services/cloud/settings', () => ({ isCloudSetUp: () => true, cloudSettings: () => ({}) }));
 jest.mock('@/services/sync/account-remote');
 jest.mock('@/services/shares/watch');
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 
 const [KEEP, ERASE, STAY] = ['Sign out and keep my plan', 'Sign out and erase it here', 'Stay signed in'];
 const [ADD, APART] = ['Add it to this account', 'Keep it apart'];
@@ -109,6 +113,27 @@ describe('with a plan put away, and another made signed out', () => {
     expect(currentPlan().settings.cloudConsent).toBe(false);
     await signOutAnd(KEEP);
     expect([titlesInView(), draft(), shared()]).toEqual([[], '', []]);
+  });
+
+  test('a calendar gets the changes that were still waiting for it, and until it is read, no time is called free', async () => {
+    resetPhone();
+    await answering(
+      withSyncing((syncing) => syncing.linkCalendars('device')),
+      'Add them',
+    );
+    const [swim, choir] = ['Swim', 'Choir'].map((title) =>
+      anItem(title, '2027-02-01 15:00', { targetCalendarId: defaultTargetCalendarId() }),
+    );
+    await answering(save(() => [put('items', swim), put('items', choir)]));
+    phone.isBroken = true;
+    await answering(
+      save((plan) => [put('items', { ...plan.find('items', swim.id), title: 'Gala' }), remove('items', choir.id)]),
+    );
+    await signInAs('ada', ADD);
+    expect([phone.events.length, currentDiary().calendarsOn(swim.date)]).toEqual([2, 'unreadable']);
+    phone.isBroken = false;
+    await answering(withSyncing((syncing) => syncing.syncAll()));
+    expect(phone.events).toMatchObject([{ title: 'Gala' }]);
   });
 
   test.each([

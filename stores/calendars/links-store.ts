@@ -35,7 +35,13 @@ export type Links = z.infer<typeof linksSchema>;
 
 export const LINK_NAMES: Record<LinkKind, string> = { web: 'Google Calendar', device: 'This phone’s calendar' };
 
-const NO_LINKS: Links = { web: null, device: null, defaultTargetId: null, formerIds: [], mayHaveAccountLink: false };
+export const NO_LINKS: Links = {
+  web: null,
+  device: null,
+  defaultTargetId: null,
+  formerIds: [],
+  mayHaveAccountLink: false,
+};
 export const savedLinks = savedValue('calendar-links', linksSchema);
 
 /** What is linked on this device. It does not sync. */
@@ -47,8 +53,7 @@ export const calendarsOf = (links: Links): LinkedCalendar[] =>
   LINK_KINDS.flatMap((kind) => links[kind]?.calendars ?? []);
 
 /** The calendars whose copies this device keeps up, now or when they are linked again. */
-export function followedCalendarIds(): string[] {
-  const links = useLinksStore.getState();
+export function followedCalendarIds(links: Links = useLinksStore.getState()): string[] {
   return [...new Set([...links.formerIds, ...LINK_KINDS.flatMap((kind) => links[kind]?.knownIds ?? [])])];
 }
 

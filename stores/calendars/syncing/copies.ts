@@ -1,7 +1,8 @@
-import { briefly, changeFor, type CopyJob, homeOf, jobKey, searchFor, withOutcome } from '@/core/calendars/copy-jobs';
+import { briefly, changeFor, homeOf, jobKey, searchFor, withOutcome } from '@/core/calendars/copy-jobs';
 import {
   CALENDAR_LIMITS,
   type CopyChange,
+  type CopyJob,
   type CopyOutcome,
   type ExternalEvent,
   type LinkKind,
@@ -95,7 +96,7 @@ function nextSteps(jobs: CopyJob[]): { steps: Step[]; moot: CopyJob[] } {
   for (const job of jobs) {
     // Only a tombstone deletes a copy: an item that is merely absent does not.
     const item = itemVersion(job.itemId);
-    const change = item && changeFor(job, item, currentPlan());
+    const change = (item ?? job.isOrphaned) ? changeFor(job, item, currentPlan()) : undefined;
     if (change) steps.push({ job, change });
     else moot.push(job);
     room -= 1 + job.days.length + (change?.content.repeat?.changed.length ?? 0);

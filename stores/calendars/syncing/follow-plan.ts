@@ -1,4 +1,5 @@
-import { type CopyJob, jobsAfterChange, jobsAfterOccurrence } from '@/core/calendars/copy-jobs';
+import { jobsAfterChange, jobsAfterOccurrence } from '@/core/calendars/copy-jobs';
+import type { CopyJob } from '@/core/calendars/model';
 import type { Entry } from '@/core/model/entry';
 import { currentPlan, type PlanEvent } from '../../plan/plan-store';
 import { followedCalendarIds, linkedKinds } from '../links-store';

@@ -1,13 +1,10 @@
-import * as z from 'zod/mini';
 import { createStore } from 'zustand';
-import { type CopyJob, copyJobSchema, jobKey, joinJobs } from '@/core/calendars/copy-jobs';
-import { kindOf, LINK_KINDS, type LinkKind } from '@/core/calendars/model';
-import { savedValue } from '@/services/storage/saved-value';
+import { jobKey, joinJobs } from '@/core/calendars/copy-jobs';
+import { type CopyJob, kindOf, LINK_KINDS, type LinkKind } from '@/core/calendars/model';
+import { savedJobs } from '@/services/calendars/stored-outbox';
 import { forgetting, inOrder, type Stop } from '../../features';
 import { reportActivity } from '../activity-store';
 import { warnOfUnsavedCalendars } from '../links-store';
-
-const savedJobs = savedValue('calendar-outbox', z.array(copyJobSchema));
 
 /** By `jobKey`. A job that changes is a new object. */
 const outbox = createStore<{ jobs: ReadonlyMap<string, CopyJob> }>(() => ({ jobs: new Map() }));
@@ -25,8 +22,16 @@ function hold(jobs: ReadonlyMap<string, CopyJob>): void {
   for (const kind of LINK_KINDS) reportActivity(kind, { waiting: waitingJobs(kind).length });
 }
 
+function withJobs(waiting: Map<string, CopyJob>, added: readonly CopyJob[]): Map<string, CopyJob> {
+  for (const job of added) {
+    const earlier = waiting.get(jobKey(job));
+    waiting.set(jobKey(job), earlier ? joinJobs(earlier, job) : job);
+  }
+  return waiting;
+}
+
 export async function openOutbox(): Promise<Stop> {
-  const accept = (list: CopyJob[]): void => hold(new Map(list.map((job) => [jobKey(job), job])));
+  const accept = (list: CopyJob[]): void => hold(withJobs(new Map(), list));
   accept((await savedJobs.read()) ?? []);
   return inOrder(savedJobs.onWriteByOtherTab(accept), forgetting(outbox));
 }
@@ -39,13 +44,7 @@ export async function changeOutbox(change: (waiting: Map<string, CopyJob>) => vo
 }
 
 export async function queueJobs(added: CopyJob[]): Promise<void> {
-  if (added.length === 0) return;
-  await changeOutbox((waiting) => {
-    for (const job of added) {
-      const earlier = waiting.get(jobKey(job));
-      waiting.set(jobKey(job), earlier ? joinJobs(earlier, job) : job);
-    }
-  });
+  if (added.length > 0) await changeOutbox((waiting) => withJobs(waiting, added));
 }
 
 export async function dropJobs(dropped: CopyJob[]): Promise<void> {

@@ -1,8 +1,8 @@
 import { wholeContentOf } from '@/core/calendars/copy';
-import { type CopyJob, jobFor } from '@/core/calendars/copy-jobs';
+import { jobFor } from '@/core/calendars/copy-jobs';
 import { asCalendarError } from '@/core/calendars/failures';
 import { dayOfEvent, differencesIn, type Drift, isAtItemsTime, MIRROR_LAG_MS } from '@/core/calendars/match-copies';
-import type { LinkKind } from '@/core/calendars/model';
+import type { CopyJob, LinkKind } from '@/core/calendars/model';
 import { groupBy } from '@/core/model/collections';
 import type { Item } from '@/core/model/records';
 import { useClockStore } from '../../clock-store';
