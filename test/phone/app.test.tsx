@@ -8,6 +8,7 @@ import { at } from '@/test/support/alerts';
 import { anItem, aSeries, TODAY } from '@/test/support/records';
 import { notificationCentre, ringWhatIsDue, tapReminder } from './support/notification-centre';
 import { pass, tap } from './support/on-screen';
+import { phone, resetPhone } from './support/phone-calendar';
 import { nativeModule as shareSheet } from './support/share-sheet';
 import { captureBox, openApp, openTab, setAppState, setRegion, spoken, type } from './support/whole-app';
 
@@ -171,4 +172,29 @@ test('a question waits for the dialog that is open, and a dialog steps aside for
   await pass();
   expect(openModals()).toEqual([]);
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Dentist');
+});
+
+test('Today says when a calendar can’t be read, and both it and the notice lead to the cause', async () => {
+  resetPhone();
+  await openApp({ items: [dentist] });
+  await openTab('Settings');
+  await tap(/^Calendars/);
+  fireEvent.press(screen.getByText('This phone’s calendar'));
+  await pass(500);
+  await tap('Keep them in Dayleaf');
+  await tap('Close');
+  await openTab('Today');
+  const warning = /^A calendar can’t be read/;
+  expect(screen.queryByText(warning)).toBeNull();
+
+  phone.isGranted = false;
+  await setAppState('active');
+  for (const way of ['Open Calendars', warning]) {
+    await tap(way);
+    expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+    await tap('Close');
+  }
+  phone.isGranted = true;
+  await setAppState('active');
+  expect(screen.queryByText(warning)).toBeNull();
 });
