@@ -5,6 +5,7 @@ import type { Part } from '@/core/reading/candidates/joins';
 import { withAddress } from '@/core/reading/candidates/place-phrases';
 import { prepListsIn } from '@/core/reading/candidates/prep-lists';
 import { titleOf } from '@/core/reading/candidates/title-phrases';
+import { isOver } from '@/core/reading/choices/assurances';
 import type { Candidate, Judged, Phrase } from '@/core/reading/choices/candidate';
 import {
   linkOptions,
@@ -63,7 +64,11 @@ export function titleExamples({ matches, survey }: Truth, model: Model): Example
   const titlesFor = titleFinder(survey, model);
   const wordsOfPhrase = cached((phrase: Phrase) => titleOf(phrase.sentence.wording, phrase));
   return [...matches.values()].flatMap((match) =>
-    choice(titlesFor(match.timed), (phrase) => titleMerit(match.wanted.label, wordsOfPhrase(phrase)), weightOf(match)),
+    choice(
+      titlesFor(match.timed, Infinity),
+      (phrase) => titleMerit(match.wanted.label, wordsOfPhrase(phrase)),
+      weightOf(match),
+    ),
   );
 }
 
@@ -87,6 +92,8 @@ export function aloneExamples(ranker: 'dated' | 'undated', truth: Truth, model: 
     const match = matches.get(anchor);
     if (!match && isUnreachable(anchor, truth)) return [];
     const timed = anchor.phrase && chooseJoins(anchor, survey, joiner);
+    if (timed && !match && survey.genre !== 'typed' && isOver(timed))
+      return { options: [weighDated(timed, survey, model)], merits: [0], weight: 0.1 };
     const options = [timed ? weighDated(timed, survey, model) : weighUndated(anchor, survey, model)];
     if (!match) return { options, merits: [0] };
     const isRight = !timed || coverage(timed, match.wanted.kin, context).covered.length > 0;

@@ -3,7 +3,6 @@ import type { Model, Weights } from '@/core/reading/learned/model';
 
 /** Clues that remember which weights they drew on. */
 export class RecordedClues extends Clues {
-  readonly slots: number[] = [];
   readonly included: Clues[] = [];
   assumed = 0;
 
@@ -16,15 +15,13 @@ export class RecordedClues extends Clues {
     this.assumed += logOdds;
     return super.assume(logOdds);
   }
-
-  protected override weigh(slot: number): void {
-    this.slots.push(slot);
-    super.weigh(slot);
-  }
 }
 
 export function recordingModel(weights: Weights): Model {
-  return { clues: (ranker, setting) => new RecordedClues(weights[ranker], setting), shortlist: (options) => options };
+  return {
+    clues: (ranker, setting) => new RecordedClues(weights[ranker], setting, []),
+    shortlist: (options) => options,
+  };
 }
 
 /** A choice among options, each of which is right to some degree from 0 to 1. A lone option is a yes or no. */
@@ -58,7 +55,7 @@ export function lessonOf(examples: Example[], importance = 1): Lesson {
     if (!numbers.has(clues)) {
       const parts = clues.included.map(numberOf);
       includedEnds.push(included.push(...parts));
-      slotEnds.push(slots.push(...clues.slots));
+      slotEnds.push(slots.push(...(clues.slots ?? [])));
       numbers.set(clues, assumed.push(clues.assumed) - 1);
     }
     return numbers.get(clues) ?? 0;

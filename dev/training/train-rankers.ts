@@ -1,5 +1,4 @@
 import { PARTS } from '@/core/reading/candidates/joins';
-import type { Candidate } from '@/core/reading/choices/candidate';
 import { candidatesOf } from '@/core/reading/choices/choose';
 import { select } from '@/core/reading/choices/select';
 import { modelOf, type Ranker, RANKERS, unpack, type Weights } from '@/core/reading/learned/model';
@@ -35,8 +34,8 @@ export const fitRanker = (ranker: Ranker, lessons: Lesson[]): Int8Array =>
 
 export interface Trained {
   weights: Weights;
-  /** Each case's candidates, as rankers that never saw it weigh them. */
-  unseen: Candidate[][];
+  /** The early rankers, each trained without every nth case. */
+  folds: Weights[];
 }
 
 /**
@@ -79,5 +78,5 @@ export function trainRankers(truths: Truth[], report: (ranker: Ranker) => void):
   train('misplaced', (truth, index) => misplacedExamples(truth, judge(truth, index), recorder));
   for (const ranker of ['task', 'allDay', 'evening', 'place', 'link', 'prep'] as const)
     train(ranker, (truth, index) => detailExamples(ranker, truth, unseen[index] ?? [], recorder));
-  return { weights, unseen };
+  return { weights, folds };
 }

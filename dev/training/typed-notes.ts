@@ -6,7 +6,18 @@ import { minutesToClock } from '@/core/time/clock';
 import { dayToDate, shiftDay } from '@/core/time/day';
 import type { Label, LabelledCase } from '../scoring/cases';
 import { Random } from './random';
-import { BARE_FRAMES, EVENT_FRAMES, EVENTS, PLACES, PREP, SCENES, STATEMENTS, TASK_FRAMES, TASKS } from './typed-parts';
+import {
+  BARE_FRAMES,
+  EVENT_FRAMES,
+  EVENTS,
+  GOODS,
+  PLACES,
+  PREP,
+  SCENES,
+  STATEMENTS,
+  TASK_FRAMES,
+  TASKS,
+} from './typed-parts';
 
 const COUNT = 2400;
 const TODAY = '2027-03-09';
@@ -82,6 +93,9 @@ class Writer {
   }
 
   private titleOf(task: boolean): string {
+    const goods = this.random.shuffled(GOODS).slice(-3 - this.random.below(2));
+    if (task && this.chance(0.06))
+      return `${this.random.pick(['buy', 'get', 'pick up', 'order'])} ${goods.slice(1).join(', ')} and ${goods[0]}`;
     if (this.chance(0.55)) return this.random.pick(task ? TASKS : EVENTS);
     const { title } = this.random.pick(this.titles.filter((label) => label.task === task));
     return task || this.chance(0.5) ? title.toLowerCase() : title;
@@ -128,9 +142,18 @@ class Writer {
             ', need ',
           ]) + prep.join(' and ')
         : '';
+    const company =
+      !task && frame === 'T W' && when.length > 0 && !title.includes(' w') && this.chance(0.12)
+        ? random.pick([' with Dr Shah', ' w Kim', ' with the team', ' w/ Bo'])
+        : '';
     return {
-      text: text.replace(/\??$/, place ? ` at ${place}$&` : '$&') + prepWords,
-      label: { ...labelOf(title, task, heading ?? day, time), prep, place: place?.replace('the ', '') ?? null },
+      text: (text + company).replace(/\??$/, place ? ` at ${place}$&` : '$&') + prepWords,
+      label: {
+        ...labelOf(title, task, heading ?? day, time),
+        title: title + company,
+        prep,
+        place: place?.replace('the ', '') ?? null,
+      },
     };
   }
 

@@ -27,6 +27,9 @@ export const EVENTS = listOf(`
 export const PLACES = listOf(
   `Oak Clinic | the library | Luigi's | the town hall | the office | Cafe Nero | Room 4 | the park`,
 );
+export const GOODS = listOf(
+  `milk | dog food | batteries | bin bags | paint | apples | light bulbs | soap | printer ink | rice`,
+);
 export const PREP = listOf(
   `goggles | a towel | the forms | insurance card | boots | cash | my passport | snacks | laptop`,
 );

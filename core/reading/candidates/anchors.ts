@@ -3,7 +3,7 @@ import { merged } from '../dates/phrases';
 import { hasClock, hasDay, isDated, type When } from '../dates/when';
 import type { Layout } from '../page/lay-out';
 import type { Message } from '../page/message';
-import type { Block, Sentence } from '../page/outline';
+import { type Block, isListed, type Sentence } from '../page/outline';
 import { countIn, isDate, isTelling, type Range, type Token } from '../page/tokens';
 import { startOf } from '../slots/clock';
 import type { Setting } from '../slots/placing';
@@ -81,12 +81,17 @@ function qualifiersOf(tokens: Token[], { from, to }: Range, at: number): When {
     const when = tokens[index]?.phrase?.whens[0];
     if (!when || isDated(when) || ((when.lengthMin ?? when.dayCount) && at >= 0)) continue;
     const isNearest = at < 0 || countIn(tokens, Math.min(index, at) + 1, Math.max(index, at), isDate) === 0;
-    if (isNearest) qualifiers = merged(qualifiers, when);
+    const isTooFar = when.loose && tokens[at]?.phrase?.whens[0].start && Math.abs(index - at) > 3;
+    if (isNearest && !isTooFar) qualifiers = merged(qualifiers, when);
   }
   return qualifiers;
 }
 
-function headsWhatFollows({ when, sentence: { block, tokens } }: Anchor): boolean {
+function headsWhatFollows({ when, sentence }: Anchor, blocks: Block[]): boolean {
+  const { block, tokens } = sentence;
+  const below = blocks[block.index + 1];
+  if (hasDay(when) && isListed(below) && below?.parent === block && block.sentences.slice(-2).includes(sentence))
+    return true;
   const isShort = block.sentences.length === 1 && block.role !== 'row' && block.shape !== 'prose';
   const room = block.shape === 'intro' || block.role === 'title' ? 5 : block.role === 'text' ? 1 : 0;
   return hasDay(when) && !hasClock(when) && isShort && countIn(tokens, 0, tokens.length, isTelling) <= room;
@@ -140,7 +145,7 @@ export function findAnchors(layout: Layout, context: ReadingContext): Survey {
     };
     anchors.push(anchor);
     if (phrase) dates.push(anchor);
-    if (headsWhatFollows(anchor)) dayHeading = anchor;
+    if (headsWhatFollows(anchor, layout.blocks)) dayHeading = anchor;
   }
 
   for (const sentence of layout.sentences) {

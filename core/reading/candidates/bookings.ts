@@ -3,18 +3,20 @@ import { clockToMinutes } from '../../time/clock';
 import { daysBetween } from '../../time/day';
 import { stated } from '../dates/phrases';
 import { hasClock, hasDay, type When } from '../dates/when';
+import { openingTokens } from '../page/outline';
 import { timingOf } from '../slots/timing';
 import { pattern } from '../text/patterns';
 import { type Anchor, type Survey, textOf } from './anchors';
 
 const STAY = pattern`\b(?:check[ -]?out|nights?|hotel|room|guests?|accommodation)\b`;
-const TRAVEL = pattern`\b(?:flights?|trains?|rail\w*|coach|\w*bus|ferry|sailing|journey|airlines?)\b`;
-const TICKET = pattern`\b(?:depart\w*|dep|outbound|outward|passengers?|seats?|itinerary|boarding|booking|confirmation|e-ticket)\b`;
-const OUTING = pattern`\b(?:parents?|pupils|students|doors|venue|agenda|table for)\b`;
+export const FLYING = 'flights?|fly|flying|air(?:lines?|ways|port|bus)?|boeing';
+const TRAVEL = pattern`\b(?:${FLYING}|trains?|rail\w*|coach(?! [a-z]{3,}\b(?<!station))|\w*bus|ferry|sailing|journey|ship)\b`;
+const TICKET = pattern`\b(?:depart\w*|dep|outbound|outward|passengers?|seats?|itinerary|boarding|booking|confirmation|e-ticket|locator)\b`;
+const OUTING = pattern`\b(?:parents?|pupils|students|doors open|venue|agenda|table for|rental|car hire|fixtures|practice|season)\b`;
 const NAMES_TWO_AIRPORTS = /\b[A-Z]{3}\b.{0,20}(?: to |-|>).{0,20}\b[A-Z]{3}\b/;
 const ARRIVING = pattern`\b(?:check[ -]?in|arriv\w+|arr)\b`;
 const LEAVING = pattern`\b(?:check[ -]?out|depart\w*|dep|leav\w+)\b`;
-const NOT_A_STOP = pattern`\b(?:check[ -]?in|board\w* (?!point)|boarding$|gate|clos\w+|opens?|bag|booked|issued|sent|hours|by|before|until|was|cancel\w*)`;
+const NOT_A_STOP = pattern`\b(?:check[ -]?in|boarding(?: time)?:?$|boards|clos\w+|opens?|bag|booked|issued|sent|hours|by|before|until|was|cancel\w*)`;
 const MAX_STAY_DAYS = 60;
 const MAX_DATES_APART = 3;
 const MAX_CHANGE_MIN = 240;
@@ -28,7 +30,9 @@ function captionOf({ sentence, at, datesBefore }: Anchor, { blocks, dates }: Sur
     to: at,
   });
   const above = blocks[sentence.block.index - 1];
-  return /[a-z]{3}/.test(own) || (above?.shape !== 'name' && above?.shape !== 'label')
+  return /[a-z]{3}/.test(own) ||
+    (above?.shape !== 'name' && above?.shape !== 'label') ||
+    openingTokens(above).length > 4
     ? own
     : `${above.sentences[0]?.wording.text} ${own}`.trim();
 }
@@ -137,9 +141,10 @@ export function joinBookings(survey: Survey): void {
   const text = survey.sentences.map(({ wording }) => wording.text).join('\n');
   if (STAY.test(text) && LEAVING.test(text)) joinStays(survey);
   const isTicket =
-    2 * lines.length > survey.sentences.length &&
+    lines.length > 3 &&
+    3 * lines.length > survey.sentences.length &&
     TRAVEL.test(text) &&
-    TICKET.test(lines.join('\n')) &&
+    TICKET.test(text) &&
     !OUTING.test(text);
   if (isTicket || (/\bfl(?:ight|y)/i.test(text) && NAMES_TWO_AIRPORTS.test(text))) joinLegs(survey);
 }

@@ -40,7 +40,8 @@ const JOINS: Record<Part, Join> = {
   },
   time: {
     lacks: (when) => !hasClock(when) && !when.allDay,
-    gives: (giver) => hasClock(giver.when),
+    gives: ({ when, sentence: { block } }, _, taker) =>
+      hasClock(when) && (!block.diary || block.diary !== taker.sentence.block.diary || block === taker.sentence.block),
     take: (when, { start, end, zone, lengthMin, loose, minutesFromNow, alternative }) =>
       merged(
         stated({
@@ -89,15 +90,18 @@ const JOINS: Record<Part, Join> = {
 export function giversOf(part: Part, anchor: Anchor, when: When, { dates }: Survey): { giver: Anchor; nth: number }[] {
   const { lacks, gives } = JOINS[part];
   if (!lacks(when) || anchor.role === 'stay') return [];
+  const isWithinProgramme = part === 'end' && anchor.role === 'middle time';
   const givers: { giver: Anchor; nth: number }[] = [];
   for (const step of [-1, 1]) {
     const first = step < 0 ? anchor.datesBefore - 1 : anchor.datesBefore + (anchor.phrase ? 1 : 0);
-    // A programme ends at its last time, however many come between.
-    const most = part === 'end' && step > 0 ? DATES_SEARCHED : GIVERS_EACH_WAY;
-    for (let passed = 0, nth = 0; passed < DATES_SEARCHED && nth < most; passed++) {
+    const most = part === 'run' || (part === 'day' && step > 0) ? 3 : GIVERS_EACH_WAY;
+    for (let passed = 0, nth = 0; passed < DATES_SEARCHED; passed++) {
       const giver = dates[first + step * passed];
-      if (!giver) break;
-      if (giver.role !== 'taken in' && gives(giver, when, anchor)) givers.push({ giver, nth: step * ++nth });
+      if (!giver || (isWithinProgramme && giver.sentence.block !== anchor.sentence.block)) break;
+      // A programme ends at its last time, however many come between.
+      const isInReach = nth < most || (part === 'end' && giver.role === 'last time');
+      if (isInReach && giver.role !== 'taken in' && gives(giver, when, anchor))
+        givers.push({ giver, nth: step * ++nth });
     }
   }
   const heading = part === 'day' && anchor.dayHeading;

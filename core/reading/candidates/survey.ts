@@ -1,30 +1,22 @@
 import type { ReadingContext } from '../../model/reading';
 import { DAY_MINUTES } from '../../time/clock';
 import { completedBy, merged, stated } from '../dates/phrases';
-import { hasClock, hasDay } from '../dates/when';
+import { hasClock, hasDay, type When } from '../dates/when';
 import type { Layout } from '../page/lay-out';
+import { isListed } from '../page/outline';
 import { startOf } from '../slots/clock';
 import { pattern } from '../text/patterns';
+import { runsOf } from '../text/runs';
 import { CALLED_OFF, NOT_STATED } from '../words/changes';
 import { type Anchor, findAnchors, shareAClause, type Survey, textOf } from './anchors';
 import { joinBookings, takeIn } from './bookings';
 import { panelsOf } from './panels';
 
 const SAYS_CALLED_OFF = pattern`\b${CALLED_OFF}\b|^(?:please )?cancel (?:the |my |our )?(?:\S+ ){0,2}(?:meeting|appointment|lesson|class)|^declined:`;
+const CANCELS_A_BOOKING = pattern`^cancell?ed(?: reservation| booking)?$|\b(?:booking|reservation|trip) (?:cancellation$|(?:\S+ ){0,4}(?:has been|is|was) cancell?ed)`;
 const GOES_AHEAD = pattern`\b(?:but|instead|now|still|resched\w+|replaced|back|so)\b`;
 const MAX_SHIFTED_DATES = 20;
 const MIN_PROGRAMME_LINES = 3;
-
-/** Runs of dates that each follow on from the one before. */
-function runsOf(dates: Anchor[], follows: (date: Anchor, previous: Anchor) => boolean): Anchor[][] {
-  const runs: Anchor[][] = [];
-  dates.forEach((date, index) => {
-    const previous = dates[index - 1];
-    if (previous && follows(date, previous)) runs.at(-1)?.push(date);
-    else runs.push([date]);
-  });
-  return runs;
-}
 
 /** Bare dates, one under another, are the days of one thing. */
 function joinListedDays({ dates }: Survey): void {
@@ -59,8 +51,26 @@ function markProgrammes({ dates }: Survey): void {
     );
 }
 
-/** In "Sunday lunch is at 1 next week" the two name one day. */
+/** In "Sunday lunch is at 1 next week" the two name one day, as do a week's heading and the weekdays under it. */
 function joinWeeks({ dates }: Survey): void {
+  let heading: When['day'];
+  for (const date of dates.filter(({ sentence }) => sentence.block.shape !== 'prose')) {
+    const { day } = date.when;
+    if (
+      day?.form === 'week' &&
+      !isListed(date.sentence.block) &&
+      (date.sentence.index === 0 || date.sentence.block.shape === 'date')
+    )
+      heading = day;
+    const opensLine = date.at === 0 || date.sentence.block.role === 'row';
+    if (heading && day?.form === 'weekday' && opensLine)
+      takeIn(
+        date,
+        [],
+        date.whens.map((when) => ({ ...when, day: completedBy(when.day, heading) })),
+        date.role,
+      );
+  }
   for (const run of runsOf(dates, shareAClause)) {
     const [week, weekday] = ['week', 'weekday'].map((form) =>
       run.find(({ when, role }) => !role && when.day?.form === form),
@@ -101,11 +111,14 @@ function applyShifts({ sentences, dates }: Survey): void {
   }
 }
 
-function markCalledOff({ anchors, sentences: [opening] }: Survey): void {
-  const isWhole = /^cancell?ed(?: event| invitation)?(?: with note)?:/i.test(opening?.wording.text ?? '');
+function markCalledOff({ anchors, sentences }: Survey): void {
+  const isWhole = /^cancell?ed(?: event| invitation)?(?: with note)?:/i.test(sentences[0]?.wording.text ?? '');
+  const cancelsABooking = sentences.slice(0, 8).some(({ wording }) => CANCELS_A_BOOKING.test(wording.text));
   for (const anchor of anchors) {
     const { sentence, clause, at } = anchor;
-    if (isWhole && anchor.phrase && sentence.block.shape !== 'prose') anchor.role = 'called off';
+    const isBooking = anchor.role === 'stay' || anchor.role === 'journey';
+    if ((isWhole && anchor.phrase && sentence.block.shape !== 'prose') || (cancelsABooking && isBooking))
+      anchor.role = 'called off';
     const cue =
       /cancel|off\b|scrap|postp|through|declined|n[o']t|longer/i.test(sentence.wording.text) &&
       SAYS_CALLED_OFF.exec(textOf(sentence, clause));

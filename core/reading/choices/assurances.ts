@@ -3,9 +3,11 @@ import type { Survey } from '../candidates/anchors';
 import { type Block, isListed, openingTokens } from '../page/outline';
 import { countIn } from '../page/tokens';
 import { timingOf } from '../slots/timing';
+import { groupsOf } from './lists';
 import { giverOf, giversTo, type Judged, type Timed } from './candidate';
 
 const GRACE_MIN = 30;
+const ENTRY_FROM = 0.15;
 
 /** Whatever the rankers think, a time that was replaced or called off is no item. A closure is one, though. */
 export function isWithdrawn(timed: Timed): boolean {
@@ -33,7 +35,7 @@ function tellsOfThePast({ anchor: { sentence, clause, when } }: Judged): boolean
   return pastWords > 0 || when.day?.form === 'past';
 }
 
-/** What the user can count on: a typed line gives something, and so does each line of their own list. */
+/** What the user can count on: a typed line gives something, and so does each line of their own list or of a list of dates. */
 export function withAssurances(judged: Judged[], { genre }: Survey): Judged[] {
   const used = new Set<Block | undefined>();
   const use = (one: Judged): void => {
@@ -41,6 +43,12 @@ export function withAssurances(judged: Judged[], { genre }: Survey): Judged[] {
   };
   judged.filter(({ isKept }) => isKept).forEach(use);
   const saysNothingElse = genre === 'typed' && !judged.some(({ anchor }) => anchor.role === 'called off');
+  const lists = groupsOf(judged, (one) =>
+    one.anchor.when.day && !isOver(one) ? one.anchor.sentence.block.diary : undefined,
+  );
+  const entries = new Set(
+    lists.filter((list) => list.filter(({ isKept }) => isKept).length >= Math.max(2, list.length / 2)).flat(),
+  );
   return [...judged]
     .sort((left, right) => right.chance - left.chance)
     .map((one) => {
@@ -56,7 +64,9 @@ export function withAssurances(judged: Judged[], { genre }: Survey): Judged[] {
       const isOwed =
         used.size === 0 && saysNothingElse
           ? !tellsOfThePast(one)
-          : isOnOwnList && !used.has(block) && !isListed(block.parent);
+          : (isOnOwnList || (entries.has(one) && one.chance >= ENTRY_FROM && !one.repeats)) &&
+            !used.has(block) &&
+            !isListed(block.parent);
       if (one.isKept || !isOwed || isWithdrawn(one)) return one;
       use(one);
       return { ...one, isKept: true, repeats: undefined };

@@ -2,19 +2,20 @@ import { weekdayOf } from '../../time/day';
 import type { Survey } from '../candidates/anchors';
 import { placePhrases } from '../candidates/place-phrases';
 import type { PrepList } from '../candidates/prep-lists';
-import { type Clues, type Option, roughly } from '../learned/clues';
+import { type Clues, type Option, roughly, type Value } from '../learned/clues';
 import type { Model } from '../learned/model';
 import type { Sentence } from '../page/outline';
-import { countIn, isDate } from '../page/tokens';
+import { countIn, isDate, isEvent } from '../page/tokens';
 import { HALF_DAY, startOf } from '../slots/clock';
 import { cached } from '../text/memo';
 import { type Candidate, giverOf, type Phrase, titleTokens } from './candidate';
 import { settingFor } from './choose-joins';
-import { relationTo, sentencesAbout } from './choose-title';
+import { relationTo, sentencesAbout } from './relation';
 import { addWords, neighbourClues, sharedWords, standingOf } from './surroundings';
 
 type Named = Omit<Candidate, 'alone'>;
 
+const PLACE_REACH = 10;
 const LINK_REACH = 30;
 const addOwnWords = neighbourClues('own');
 
@@ -30,12 +31,7 @@ export function weighNature(ranker: 'task' | 'allDay', named: Named, model: Mode
     .add('first', words[0]?.word.id)
     .add('first sense', words[0]?.word.sense, words[1]?.form)
     .add('last', words.at(-1)?.word.stem);
-  clues.add(
-    'order',
-    words[0]?.word.isTaskVerb,
-    words.some(({ word }) => word.isEvent),
-    timing.start !== null,
-  );
+  clues.add('order', words[0]?.word.isTaskVerb, words.some(isEvent), timing.start !== null);
   words.slice(0, 12).forEach(({ word }, index) =>
     clues
       .add('title', word.stem)
@@ -83,6 +79,12 @@ export function weighEvening(named: Named, { dates, sentences }: Survey, model: 
   return clues;
 }
 
+function sideOf(place: Phrase, title: Phrase): Value {
+  if (place.from >= title.to) return roughly(place.from - title.to);
+  if (place.to <= title.from) return 'before';
+  return place.from > title.from ? 'ends' : 'is';
+}
+
 function addLack(clues: Clues, named: Named, { genre }: Survey): Clues {
   const words = titleTokens(named);
   const { kind, sentence, at } = named.anchor;
@@ -90,11 +92,7 @@ function addLack(clues: Clues, named: Named, { genre }: Survey): Clues {
     .add('none', kind, named.timing.start !== null)
     .add('none in', genre, sentence.block.shape)
     .add('none after', sentence.tokens[at - 1]?.form);
-  return clues.add(
-    'none for',
-    words[0]?.word.isTaskVerb,
-    words.some(({ word }) => word.isEvent),
-  );
+  return clues.add('none for', words[0]?.word.isTaskVerb, words.some(isEvent));
 }
 
 /** Returns a function that lists where a thing could be; null stands for nowhere. */
@@ -130,26 +128,17 @@ export function placeFinder(survey: Survey, model: Model): (named: Named) => Opt
     const { anchor } = named;
     const addRelation = relationTo(named, survey);
     const title = named.titles[0]?.value;
-    const options = sentencesAbout(named, survey).flatMap((sentence) => {
-      const places = placesIn(sentence);
-      if (places.length === 0) return [];
-      const relation = addRelation(model.clues('place'), sentence).add(
-        'gave the time',
-        giverOf(named, 'time')?.sentence === sentence,
-      );
-      return places.map(({ value, clues: worded }) => {
+    const timedIn = giverOf(named, 'time')?.sentence;
+    const sentences = sentencesAbout(named, survey).map((value) => ({
+      value,
+      clues: addRelation(model.clues('place'), value)
+        .add('gave the time', value === timedIn)
+        .add('shape', value.block.shape),
+    }));
+    const options = model.shortlist(sentences, PLACE_REACH).flatMap(({ value: sentence, clues: relation }) => {
+      return placesIn(sentence).map(({ value, clues: worded }) => {
         const clues = model.clues('place').include(worded).include(relation);
-        if (title?.sentence === sentence)
-          clues.add(
-            'title',
-            value.from >= title.to
-              ? roughly(value.from - title.to)
-              : value.to <= title.from
-                ? 'before'
-                : value.from > title.from
-                  ? 'ends'
-                  : 'is',
-          );
+        if (title?.sentence === sentence) clues.add('title', sideOf(value, title));
         if (sentence === anchor.sentence) {
           const between = countIn(
             sentence.tokens,
@@ -235,12 +224,7 @@ export function prepOptions<Item extends Named>(
       .add('nth', first + index - before)
       .add('is first', first + index === 0, roughly(items.length));
     clues
-      .add(
-        'for',
-        words[0]?.word.isTaskVerb,
-        words.some(({ word }) => word.isEvent),
-        item.timing.start !== null,
-      )
+      .add('for', words[0]?.word.isTaskVerb, words.some(isEvent), item.timing.start !== null)
       .add('for kind', item.anchor.kind, item.anchor.sentence.tokens[item.anchor.at - 1]?.form);
     clues.add('is its title', title?.sentence === sentence && title.to > at && title.from <= at + 2);
     clues.add('names it', Math.min(sharedWords(words, tokens), 2), sentence === item.anchor.sentence);

@@ -1,12 +1,13 @@
 import { clockToMinutes } from '../../time/clock';
 import { daysBetween, weekdayOf } from '../../time/day';
-import { type Anchor, shareAClause, type Survey } from '../candidates/anchors';
+import { type Anchor, shareAClause, type Survey, textOf } from '../candidates/anchors';
 import { giversOf, joined, type Part, PARTS } from '../candidates/joins';
 import { hasClock, hasDay } from '../dates/when';
 import { type Clues, type Option, rank, roughly } from '../learned/clues';
 import type { Model } from '../learned/model';
 import { openingTokens } from '../page/outline';
-import { countIn, isTelling } from '../page/tokens';
+import { countIn, isEvent, isTelling } from '../page/tokens';
+import { predicateAt } from '../page/verbs';
 import { lengthOf } from '../slots/clock';
 import { timingOf } from '../slots/timing';
 import { giverOf, type Timed } from './candidate';
@@ -36,7 +37,39 @@ function addWhatLiesBetween(clues: Clues, taker: Anchor, giver: Anchor, { dates 
   );
   clues.add('days between', Math.min(otherDays.length, 2), isAfter);
   clues.add('times between', roughly(between.filter(({ when }) => hasClock(when)).length), isAfter);
-  const { tokens } = taker.sentence;
+  const { tokens, block } = taker.sentence;
+  const { index, diary, shape } = giver.sentence.block;
+  if (block.diary && index !== block.index) {
+    const fromList = index < block.diary.first ? index - block.diary.first : Math.max(0, index - block.diary.last);
+    clues
+      .add('from the list', roughly(fromList), giver.kind)
+      .add('by the list', Math.sign(fromList), shape, giver.kind);
+  }
+  if (diary && index !== block.index) clues.add('in a list', giver.kind, taker.kind);
+  // The giver may have a day of its own closer by.
+  const nearer = dates
+    .slice(Math.max(0, giver.datesBefore - 3), giver.datesBefore + 4)
+    .filter(
+      (date) =>
+        date !== taker &&
+        date !== giver &&
+        hasDay(date.when) &&
+        date.own.date !== taker.own.date &&
+        date.sentence.block.paragraph === giver.sentence.block.paragraph,
+    );
+  clues.add(
+    'has a nearer day',
+    nearer.length > 0,
+    nearer.some(({ sentence }) => sentence === giver.sentence),
+    near,
+  );
+  clues.add('same heading', block.heading === giver.sentence.block.heading, shape === 'prose', block.shape === 'prose');
+  const { tense, subject, verb } = predicateAt(giver.sentence.tokens, giver.clause, giver.at);
+  if (near !== 'clause')
+    clues
+      .add('giver tense', tense, subject)
+      .add('giver verb', verb)
+      .add('giver opens', giver.sentence.tokens[0]?.word.id);
   if (taker.sentence !== giver.sentence) {
     clues.addLevel('shared words', sharedWords(giver.sentence.tokens, tokens), [1, 2, 3]);
     return;
@@ -84,7 +117,14 @@ function addFit(clues: Clues, part: Part, timed: Timed, giver: Anchor, { dates }
       next.own.start > giver.own.start &&
       next.sentence.index - giver.sentence.index < 4 &&
       !hasDay(next.when);
-    clues.add('round', minutes % 5 === 0).add('goes on', Boolean(goesOn), giver.sentence.block.shape);
+    clues
+      .add(
+        'written',
+        giver.when.start?.exact,
+        /[:.]\d/.test(textOf(giver.sentence, { from: giver.at, to: giver.at + 1 })),
+      )
+      .add('round', minutes % 5 === 0)
+      .add('goes on', Boolean(goesOn), giver.sentence.block.shape);
     clues.add(
       'earliest',
       ofItsKind.every(({ own }) => (own.start ?? '') >= (giver.own.start ?? '')),
@@ -99,6 +139,13 @@ function addFit(clues: Clues, part: Part, timed: Timed, giver: Anchor, { dates }
     const length = lengthOf(joined(part, whens, giver, anchor)[0] ?? {}) ?? 0;
     clues.addLevel('length', length, [16, 31, 61, 121, 300, 540, 700], giver.kind === '<length>');
     const start = giverOf(timed, 'time') ?? anchor;
+    if (giver.kind === '<length>')
+      clues.add(
+        'a length',
+        giver.sentence.block.shape === 'prose',
+        giver.sentence === start.sentence,
+        giver.sentence.tokens.slice(giver.at + 1, giver.at + 4).some(isEvent),
+      );
     clues.add(
       'from the start',
       roughly(giver.datesBefore - start.datesBefore),
@@ -180,9 +227,18 @@ export function settingFor(
   return { ...anchor.setting, half, words: `${anchor.setting.words} ${timed?.words ?? ''} ${moreWords}` };
 }
 
-export function chooseJoins(anchor: Anchor, survey: Survey, model: Model): Timed {
+/** `time` settles who gives that part. */
+export function chooseJoins(anchor: Anchor, survey: Survey, model: Model, time?: Anchor): Timed {
+  const hasGone =
+    anchor.when.day &&
+    !anchor.when.repeat &&
+    (anchor.when.day.form === 'past' || daysBetween(anchor.own.span?.lastDay ?? anchor.own.date, survey.read.day) > 1);
+  if (hasGone && anchor.whens.length === 1 && survey.genre !== 'typed') return unjoined(anchor);
   return PARTS.reduce((timed, part) => {
     const options = joinOptions(part, timed, survey, model);
-    return options.length > 0 ? withJoin(timed, part, rank(options)) : timed;
+    const ranked = rank(options);
+    if (part === 'time' && time)
+      ranked.sort((left, right) => Number(right.value === time) - Number(left.value === time));
+    return options.length > 0 ? withJoin(timed, part, ranked) : timed;
   }, unjoined(anchor));
 }

@@ -6,13 +6,13 @@ import { type Anchor, shareAClause, type Survey } from '../candidates/anchors';
 import { PARTS } from '../candidates/joins';
 import { chanceOf, type Clues, roughly } from '../learned/clues';
 import type { Model } from '../learned/model';
-import { isTelling } from '../page/tokens';
+import { isEvent, isTelling } from '../page/tokens';
 import type { Timing } from '../slots/timing';
 import { isOver, isWithdrawn } from './assurances';
 import { type Candidate, giverOf, type Judged, titleTokens } from './candidate';
 import { nearness, settingOf } from './surroundings';
 
-const KEPT_FROM = 0.45;
+const KEPT_FROM = 0.48;
 const ANCHORS_COMPARED = 12;
 const SAME_DAY_COMPARED = 8;
 export const CHANCES = [0.03, 0.1, 0.2, 0.35, 0.5, 0.65, 0.8, 0.9, 0.97];
@@ -45,9 +45,16 @@ function titleRelation(own: Candidate, other: Candidate): string {
   return shared.length === Math.min(left?.length ?? 0, right?.length ?? 0) ? 'same name' : 'overlapping';
 }
 
-const isCopy = (own: Candidate, other: Candidate): boolean =>
-  /^(?:same time|both untimed|lacks its time)$/.test(timeRelation(own.timing, other.timing)) &&
-  titleRelation(own, other) === 'same words';
+function isCopy(own: Candidate, other: Candidate): boolean {
+  if (!/^(?:same time|both untimed|lacks its time)$/.test(timeRelation(own.timing, other.timing))) return false;
+  const title = titleRelation(own, other);
+  const [block, otherBlock] = [own.anchor.sentence.block, other.anchor.sentence.block];
+  const areEntries = block.shape !== 'prose' && block.shape === otherBlock.shape;
+  if (title === 'same words' || (title === 'same name' && own.anchor.phrase && !areEntries)) return true;
+  return giverOf(own, 'time') === other.anchor || giverOf(other, 'time') === own.anchor
+    ? Boolean(own.anchor.phrase && other.anchor.phrase)
+    : false;
+}
 
 const partTaken = (taker: Candidate, giver: Anchor): string | undefined =>
   PARTS.find((part) => giverOf(taker, part) === giver);
@@ -101,12 +108,7 @@ function addOwnStanding(clues: Clues, candidate: Candidate, around: Candidate[])
     .addLevel('title score', title?.clues.score ?? 0, [2, 4, 6, 8, 10, 12, 14]);
   clues.add('title from', title && nearness(anchor.sentence, title.value.sentence), anchor.kind);
   const words = titleTokens(candidate);
-  clues.add(
-    'title names',
-    words.some(({ word }) => word.isEvent),
-    words[0]?.word.isTaskVerb,
-    anchor.kind === 'clause',
-  );
+  clues.add('title names', words.some(isEvent), words[0]?.word.isTaskVerb, anchor.kind === 'clause');
   for (const part of PARTS)
     clues.addLevel('join doubt', 1 - (candidate.joins[part]?.[0]?.chance ?? 1), [0.1, 0.3, 0.5], part);
 
@@ -115,7 +117,8 @@ function addOwnStanding(clues: Clues, candidate: Candidate, around: Candidate[])
       sentence.block !== block &&
       kind === anchor.kind &&
       sentence.block.role === block.role &&
-      sentence.block.paragraph === block.paragraph,
+      (sentence.block.paragraph === block.paragraph ||
+        (block.parent ? sentence.block.parent === block.parent : block.diary && sentence.block.diary === block.diary)),
   );
   if (alike.length > 0)
     clues.addLevel(

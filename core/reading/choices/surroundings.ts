@@ -42,7 +42,15 @@ export function neighbourClues(whose: string): (clues: Clues, anchor: Anchor) =>
     addWords(clues, shortlyBefore, tokens, at - 5, at);
     addWords(clues, shortlyAfter, tokens, next, next + 4);
     addWords(clues, label, block.label);
-    clues.add(line, block.role, block.shape, kind).add(line, standingOf(block)).add(line, role, kind);
+    for (let index = Math.max(0, at - 6); index < next + 4; index++) {
+      const cue = tokens[index]?.word.cue;
+      if (cue) clues.add(around, cue, index < at, Math.abs(index - at) < 4);
+    }
+    clues
+      .add(line, block.role, block.shape, kind)
+      .add(line, standingOf(block))
+      .add(line, role, kind)
+      .add(line, block.diary !== undefined, kind);
   };
 }
 

@@ -1,7 +1,12 @@
 import { titlePhrases } from '../candidates/title-phrases';
 import { type Clues, type Option, roughly } from '../learned/clues';
+import type { Model } from '../learned/model';
 import type { Wording } from '../page/outline';
 import type { Range, Token } from '../page/tokens';
+
+/** For each clause. */
+const PHRASES_WEIGHED_WHOLE = 18;
+const PHRASES_KEPT = 11;
 
 /** A possible title, with the word that says what it is: the "meeting" of "team meeting about pay". */
 export interface TitleRange extends Range {
@@ -39,49 +44,59 @@ function innerClues(clues: Clues, tokens: Token[], at: number): Clues {
   const token = tokens[at];
   return clues
     .add('has', token?.word.stem)
+
     .add('has sense', token?.word.sense, token?.isCapital)
     .add('has pattern', tokens[at - 1]?.form, token?.form, tokens[at + 1]?.form);
 }
 
-/** Each phrase of a sentence, with how much it reads like a title. */
-export function wordedTitles(wording: Wording, newClues: () => Clues): Option<TitleRange>[] {
+/** What shows only in a phrase as a whole. Returns its head. */
+function addWholePhrase(clues: Clues, { tokens, clauses }: Wording, { from, to }: Range): Token | undefined {
+  let head = tokens[from];
+  let isPastHead = false;
+  const count = { telling: 0, capitals: 0, marks: 0, events: 0, verbs: 0 };
+  for (let at = from; at < to; at++) {
+    const token = tokens[at];
+    if (!token) continue;
+    const { tag, isOpen, isTelling, isEvent } = token.word;
+    isPastHead ||= count.telling > 0 && !isOpen && tag !== 'determiner' && tag !== 'conjunction';
+    if (isTelling && !isPastHead) head = token;
+    if (isTelling) count.telling++;
+    if (isTelling && token.isCapital) count.capitals++;
+    if (tag === 'mark') count.marks++;
+    if (isEvent) count.events++;
+    if (tag === 'auxiliary' || tag === 'pronoun') count.verbs++;
+  }
+  const { telling, capitals, marks, events, verbs } = count;
+  const first = tokens[from];
+  const last = tokens[to - 1];
+  clues.add('length', Math.min(to - from, 14), first?.word.isTaskVerb);
+  clues.add('telling', Math.min(telling, 7), capitals === telling ? 'all' : Math.min(capitals, 2), events > 0);
+  clues
+    .add('head', head?.word.stem)
+    .add('head sense', head?.word.sense, telling === 1)
+    .add('head ending', head?.word.ending);
+  if (telling === 1) clues.add('lone', head?.word.stem);
+  clues.add('uses', first?.use, head?.use, last?.use).add('edges', first?.word.tagId, last?.word.tagId, verbs > 0);
+  clues.add('frame', tokens[from - 1]?.form, tokens[to]?.form);
+  const crossesClauses = clauses.length > 1 && clauses.some((clause) => from < clause.from && clause.from < to);
+  clues.add('marks', roughly(marks), crossesClauses);
+  return head;
+}
+
+/** The phrases of a sentence that read most like titles. */
+export function wordedTitles(wording: Wording, newClues: () => Clues, { shortlist }: Model): Option<TitleRange>[] {
   const { tokens, clauses } = wording;
   const [starts, ends, inners]: [Clues[], Clues[], Clues[]] = [[], [], []];
-  return titlePhrases(wording).map(({ from, to }) => {
-    const clues = newClues();
-    clues
-      .include((starts[from] ??= startClues(newClues(), tokens, from)))
-      .include((ends[to] ??= endClues(newClues(), tokens, to)));
-    let [head, isPastHead] = [tokens[from], false];
-    let [telling, capitals, marks, hasEvent, hasVerb] = [0, 0, 0, false, false];
-    for (let at = from; at < to; at++) {
-      const token = tokens[at];
-      if (!token) continue;
-      const { word } = token;
-      clues.include((inners[at] ??= innerClues(newClues(), tokens, at)));
-      isPastHead ||= telling > 0 && !word.isOpen && word.tag !== 'determiner' && word.tag !== 'conjunction';
-      if (word.isTelling && !isPastHead) head = token;
-      if (word.isTelling) telling++;
-      if (word.isTelling && token.isCapital) capitals++;
-      if (word.tag === 'mark') marks++;
-      hasEvent ||= word.isEvent;
-      hasVerb ||= word.tag === 'auxiliary' || word.tag === 'pronoun';
-    }
-    const first = tokens[from]?.word;
-    const casing = capitals === telling ? 'all' : Math.min(capitals, 2);
-    clues
-      .add('length', Math.min(to - from, 14), first?.isTaskVerb)
-      .add('telling', Math.min(telling, 7), casing, hasEvent);
-    clues.add('head', head?.word.stem).add('head sense', head?.word.sense, telling === 1);
-    if (telling === 1) clues.add('lone', head?.word.stem);
-    clues
-      .add('frame', tokens[from - 1]?.form, tokens[to]?.form)
-      .add('edges', first?.tagId, tokens[to - 1]?.word.tagId, hasVerb);
-    clues.add(
-      'marks',
-      roughly(marks),
-      clauses.some((clause) => from < clause.from && clause.from < to),
-    );
-    return { value: { from, to, head }, clues };
+  const byParts = titlePhrases(wording).map((value) => {
+    const { from, to } = value;
+    const clues = newClues().include((starts[from] ??= startClues(newClues(), tokens, from)));
+    clues.include((ends[to] ??= endClues(newClues(), tokens, to)));
+    for (let at = from; at < to; at++) clues.include((inners[at] ??= innerClues(newClues(), tokens, at)));
+    return { value, clues };
   });
+  const whole = shortlist(byParts, PHRASES_WEIGHED_WHOLE * clauses.length).map(({ value, clues }) => ({
+    value: { from: value.from, to: value.to, head: addWholePhrase(clues, wording, value) },
+    clues,
+  }));
+  return shortlist(whole, PHRASES_KEPT * clauses.length);
 }

@@ -5,7 +5,9 @@ import { hasClock, hasDay } from '../dates/when';
 import { type Clues, roughly } from '../learned/clues';
 import type { Model } from '../learned/model';
 import { type Block, openingTokens } from '../page/outline';
-import { countIn, isDate, isTelling } from '../page/tokens';
+import { countIn, isDate, isEvent, isTelling } from '../page/tokens';
+import { predicateAt } from '../page/verbs';
+import { hashOf } from '../text/hash';
 import { giverOf, type Timed } from './candidate';
 import { addReplies } from './replies';
 import { addPlaceInText, addWords, nearness, neighbourClues, settingOf, standingOf } from './surroundings';
@@ -15,21 +17,28 @@ const DAYS_AHEAD = [-1, 0, 1, 2, 8, 30, 90, 150, 240, 330];
 
 const addOwnWords = neighbourClues('own');
 
-function addClause(clues: Clues, { sentence, clause, at }: Anchor, { sentences }: Survey): void {
+function addClause(clues: Clues, { sentence, clause, at, when }: Anchor, { sentences }: Survey): void {
   const { tokens } = sentence;
   const [from, to] = [Math.max(clause.from, at - 16), Math.min(clause.to, at + 16)];
   for (let index = from; index < to; index++) {
     const [token, next] = [tokens[index], tokens[index + 1]];
     if (!token) continue;
     clues.add('word', token.word.stem);
-    if (token.word.isOpen) clues.add('sense', token.word.sense);
+    if (token.word.cue) clues.add('cue', token.word.cue);
+    if (token.word.isOpen) clues.add('sense', token.word.sense, token.use);
     else clues.add('pair', token.form, next?.word.id).add('pattern', token.form, next?.form, tokens[index + 2]?.form);
   }
+  const { tense, subject, verb } = predicateAt(tokens, clause, at);
+  clues
+    .add('tense', tense, when.day?.form)
+    .add('subject', subject, tense)
+    .add('verb', verb)
+    .add('who does', subject, verb);
   clues
     .add('opens', tokens[0]?.word.id)
     .add('opens with', tokens[0]?.form, tokens[1]?.form)
     .add('ends', tokens.at(-1)?.form);
-  clues.add('names an occasion', countIn(tokens, from, to, ({ word }) => word.isEvent) > 0, sentence.block.shape);
+  clues.add('names an occasion', countIn(tokens, from, to, isEvent) > 0, sentence.block.shape);
   clues.add('telling words', roughly(countIn(tokens, from, to, isTelling)), sentence.block.role);
   const next = sentences[sentence.index + 1];
   if (next?.block.message.medium === 'chat') addWords(clues, 'answer', next.tokens, 0, 6);
@@ -65,7 +74,13 @@ function addOtherDates(clues: Clues, timed: Timed, { dates, read }: Survey, ahea
     (other) => other.when.day?.form === 'date' && other.own.date > read.day && other.own.date !== timing.date,
   );
   clues.add('other coming dates', Math.min(coming.length, 3), kind, when.day?.form);
-  clues.add('wrapped round', hasWrappedRound(timed, later, ahead));
+  const previous = earlier.findLast((other) => other.when.day?.form === 'date')?.own.date;
+  const followsOn =
+    previous !== undefined &&
+    previous <= timing.date &&
+    daysBetween(previous, timing.date) < 70 &&
+    earlier.some(({ own }) => own.date > read.day && daysBetween(read.day, own.date) < 200);
+  if (ahead > 100) clues.add('far off', hasWrappedRound(timed, later, ahead), followsOn, when.day?.hasYear);
   if (when.day?.form === 'weekday' || when.repeat)
     clues.add(
       'weekday of a date',
@@ -96,7 +111,10 @@ export function weighDated(timed: Timed, survey: Survey, model: Model): Clues {
     whens: [when = {}],
   } = timed;
   const { kind, sentence } = anchor;
-  const clues = model.clues('dated', settingOf(survey));
+  const clues = model.clues(
+    'dated',
+    settingOf(survey) ?? (anchor.when.day?.form === 'date' ? 'date' : anchor.kind === '<time>' ? 'time' : 'other'),
+  );
   addOwnWords(clues, anchor);
   addClause(clues, anchor, survey);
   addPlaceInText(clues, anchor, survey);
@@ -109,7 +127,9 @@ export function weighDated(timed: Timed, survey: Survey, model: Model): Clues {
     .addLevel('ahead by form', ahead, DAYS_AHEAD, when.day?.hasYear ? 'year' : form);
   clues.add('ahead on line', Math.sign(ahead), sentence.block.shape, Boolean(timing.start));
   clues.add('has passed', ahead === 0 && timing.start !== null && timing.start <= survey.read.clock);
-  clues.add('written', form, when.day?.hasYear).add('doubt', when.day?.doubt?.(anchor.setting.written.day)?.kind);
+  clues
+    .add('written', form, when.day?.hasYear)
+    .add('doubt', when.day?.doubt?.(anchor.setting.written.day)?.kind, sentence.block.diary !== undefined);
   clues
     .add('timed', kind, Boolean(timing.start), Boolean(timing.durationMin))
     .add('clock', when.start?.exact, when.zone !== undefined, (when.start?.minutes ?? 0) % 5 === 0);
@@ -122,7 +142,7 @@ export function weighDated(timed: Timed, survey: Survey, model: Model): Clues {
   if (form !== 'date')
     clues.add(
       'date words',
-      sentence.wording.text.slice(anchor.phrase?.start, anchor.phrase?.end).toLowerCase().replace(/\d+/g, '0'),
+      hashOf(sentence.wording.text.slice(anchor.phrase?.start, anchor.phrase?.end).toLowerCase().replace(/\d+/g, '0')),
     );
   for (const part of ['day', 'time'] as const) {
     const giver = giverOf(timed, part);
@@ -145,7 +165,7 @@ const opensWithAnOrder = (block: Block): boolean => Boolean(openingTokens(block)
 export function weighUndated(anchor: Anchor, survey: Survey, model: Model): Clues {
   const { sentence, clause, dayHeading, when } = anchor;
   const { tokens, block } = sentence;
-  const clues = model.clues('undated', settingOf(survey));
+  const clues = model.clues('undated', survey.genre);
   addClause(clues, anchor, survey);
   addPlaceInText(clues, anchor, survey);
   addWords(clues, 'label', block.label);

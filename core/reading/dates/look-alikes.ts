@@ -28,7 +28,7 @@ const LOOK_ALIKES = {
   link: everyMatch`${LINK}|${MAIL_ADDRESS}|${SITE_OR_FILE}`,
   quotedTitle: everyMatch`${QUOTED_TITLE('"')}|${QUOTED_TITLE("'")}`,
   weekdayWord: everyMatch`
-    \bsun(?=[ -]${AFTER_SUN}\b)|\bsat(?=[ -]${AFTER_SAT}\b)|\b(?:the|some|much|full) sun\b(?! \d)
+    \bsun(?=[ -]${AFTER_SUN}\b)|\bsat(?=[ -]${AFTER_SAT}\b)|\b(?:the|some|much|full|there's|of|no) sun\b(?! \d)
     |\b(?:i|we|he|she|they|was|just) sat\b|\bmay(?= ${AFTER_MODAL}\b)|${WEEKDAY_STREET}|\bc'mon\b|${WEEKDAY_SURNAME}`,
 };
 
@@ -64,8 +64,8 @@ const NUMERIC_LOOK_ALIKES = {
     |\b(?:room|rm|sections?|clause|chapter|version|exercise|figure|item|rule|v) ?\d\d?\.\d\d?\b
     |${NUMBERED_ROW}|${LABELLED_PAIR}
     |\b${SERIAL_LABEL}:? (?:(?!at|by|on)[a-z]{2} ?)?\d{3,}\b${NO_CLOCK_FOLLOWS}`,
-  measured: everyMatch`(?<![\w:./]|\b(?:at|${MONTH}) )\d{1,4}(?:[-/.]\d{1,3})?(?:[ -]?${MEASURE}(?![\w'/])(?<![/.]\d+ off)|"(?= \w))`,
-  fraction: everyMatch`${AFTER_A_QUANTITY_WORD}${COMMON_FRACTION}(?= (?!${FOLLOWS_A_TIME}\b|h\b|hour|hr)[a-z])`,
+  measured: everyMatch`(?=\d)(?<![\w:./]|\b(?:at|${MONTH}) )\d{1,4}(?:[-/.]\d{1,3})?(?:[ -]?${MEASURE}(?![\w'/])(?<![/.]\d+ off)|"(?= \w))`,
+  fraction: everyMatch`(?=\d\d?/)${AFTER_A_QUANTITY_WORD}${COMMON_FRACTION}(?= (?!${FOLLOWS_A_TIME}\b|h\b|hour|hr)[a-z])`,
   verse: everyMatch`\b${SCRIPTURE} \d\d?:\d[1-46-9]\b(?! ?[ap]\.?m)`,
   nameBeforeADate: everyMatch`(?<=\b(?:with|call|see|meet) )${MONTH}(?= \d\d?/\d)`,
   offset: everyMatch`(?<=^\(?(?:utc|gmt)[+-])\d\d?:\d\d|\b\d\d:\d\d:(?!00)\d\d(?=\))`,
@@ -83,13 +83,31 @@ const DATE_AFTER = new RegExp(`^ (?:${MONTH}|${WEEKDAY}) (?!${STREET}\\b)`, 'i')
 
 const blank = (found: string): string => '_'.repeat(found.length);
 
+/** Without its hint, a look-alike's pattern is neither compiled nor run. */
+const HINTS: Partial<Record<string, RegExp>> = {
+  link: /\w[.@:][\w/]{2}/,
+  quotedTitle: /(?:^| )["']/,
+  weekdayWord: /\b(?:sun|sat|may|c'mon)\b|(?:mrs?|ms|tgi)\.? [mtwfs]|street|road|lane|avenue/i,
+  phone: /\d{3}|\d[-.]\d+[-.]\d/,
+  fraction: /\d\/\d/,
+  verse: /:\d[1-46-9]/,
+  nameBeforeADate: /\d\/\d/,
+  offset: /[+-]\d\d?:|:\d\d\)/,
+  listNumber: /\d\) /,
+  ranked: /\d(?:st|nd|rd|th)[ -]/i,
+};
+
+function hide(text: string, [name, lookAlike]: [string, RegExp]): string {
+  return HINTS[name]?.test(text) === false ? text : text.replace(lookAlike, blank);
+}
+
 /** Overwrites look-alikes with underscores, keeping every offset. */
 export function hideLookAlikes(sentence: string): string {
-  const text = Object.values(LOOK_ALIKES).reduce((rest, lookAlike) => rest.replace(lookAlike, blank), sentence);
+  const text = Object.entries(LOOK_ALIKES).reduce(hide, sentence);
   if (!/\d|\bone\b/i.test(text)) return text;
   const { address, ...others } = NUMERIC_LOOK_ALIKES;
-  return Object.values(others)
-    .reduce((rest, lookAlike) => rest.replace(lookAlike, blank), text)
+  return Object.entries(others)
+    .reduce(hide, text)
     .replace(address, (number: string, index: number) => {
       const isDate = DATE_BEFORE.test(text.slice(0, index)) || DATE_AFTER.test(text.slice(index + number.length));
       return isDate ? number : blank(number);

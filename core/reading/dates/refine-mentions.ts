@@ -80,7 +80,7 @@ function withLeadingOffset(mention: Mention, before: string): Mention {
   if (!counted) return mention;
   const { amount: words = 'a day', way = 'on' } = counted.groups ?? {};
   const amount = amountOf(words);
-  if (amount.minute > 0 || (/on/i.test(way) && !/week|fortnight/i.test(words))) return mention;
+  if (amount.minute > 0 || (/on/i.test(way) && (day.form === 'date' || !/week|fortnight/i.test(words)))) return mention;
   return extended(counted[0], {
     form: 'relative',
     on: (today) => shiftBy(day.on(today), amount, /before|prior/i.test(way) ? -1 : 1),

@@ -1,31 +1,60 @@
-import { hashOf, mix } from '../text/hash';
-import { remembering } from '../text/memo';
+import { hashOf } from '../text/hash';
 
 /** A stored weight of 1 is worth this much in log-odds. */
 export const WEIGHT_STEP = 1 / 32;
 
 export type Value = number | boolean | string | undefined;
 
-const idOf = remembering(hashOf);
-const numberOf = (value: Value): number =>
-  typeof value === 'number' ? value : typeof value === 'string' ? idOf(value) : value ? -1 : -2;
+/** The hashes of the few hundred names and labels that clues use. */
+const knownIds = new Map<Value, number>([
+  [undefined, -1],
+  [true, -2],
+  [false, -3],
+]);
+const MAX_KNOWN_IDS = 5000;
+
+function newId(value: Value): number {
+  const id = hashOf(String(value));
+  if (knownIds.size < MAX_KNOWN_IDS) knownIds.set(value, id);
+  return id;
+}
+
+const { imul } = Math;
 
 /** The evidence for one option. Each clue is hashed to a learned weight, and the weights add up to log-odds. */
 export class Clues {
   score = 0;
+  private readonly setting: number;
 
-  /** With a `setting`, each clue also has a weight of its own for that kind of text. */
+  /** With a `setting`, each clue also has a weight of its own for that kind of text. `slots` notes the weights used. */
   constructor(
-    protected readonly weights: Int8Array,
-    private readonly setting?: string,
-  ) {}
+    private readonly weights: Int8Array,
+    setting?: string,
+    readonly slots?: number[],
+  ) {
+    this.setting = setting ? (knownIds.get(setting) ?? newId(setting)) : 0;
+  }
 
-  add(name: string, first?: Value, second?: Value, third?: Value): this {
-    let key = mix(idOf(name), numberOf(first));
-    if (second !== undefined || third !== undefined) key = mix(mix(key, numberOf(second)), numberOf(third));
-    const mask = this.weights.length - 1;
-    this.weigh(key & mask);
-    if (this.setting) this.weigh(mix(key, idOf(this.setting)) & mask);
+  // This runs ten times for each character read, on an engine that inlines nothing, so it calls no helpers.
+  add(name: string, first?: Value, second: Value = -1, third: Value = -1): this {
+    const { weights, setting } = this;
+    let key = knownIds.get(name) ?? newId(name);
+    key = imul(key ^ (typeof first === 'number' ? first : (knownIds.get(first) ?? newId(first))), 0x2c1b3c6d);
+    key = imul(
+      key ^ (key >>> 15) ^ (typeof second === 'number' ? second : (knownIds.get(second) ?? newId(second))),
+      0x297a2d39,
+    );
+    key = imul(
+      key ^ (key >>> 15) ^ (typeof third === 'number' ? third : (knownIds.get(third) ?? newId(third))),
+      0x2c1b3c6d,
+    );
+    const slot = (key >>> 11) & (weights.length - 1);
+    this.score += (weights[slot] ?? 0) * WEIGHT_STEP;
+    this.slots?.push(slot);
+    if (setting === 0) return this;
+    const ownSlot = (slot + setting) & (weights.length - 1);
+    this.score += (weights[ownSlot] ?? 0) * WEIGHT_STEP;
+    this.slots?.push(ownSlot);
     return this;
   }
 
@@ -45,10 +74,6 @@ export class Clues {
   assume(logOdds: number): this {
     this.score += logOdds;
     return this;
-  }
-
-  protected weigh(slot: number): void {
-    this.score += (this.weights[slot] ?? 0) * WEIGHT_STEP;
   }
 }
 

@@ -93,6 +93,8 @@ const LABEL = piece`(?:${FIELD_LABEL}|sent|cc|ps|nb|reminder|am|pm)`;
 const NOT_A_NAME = pattern`\b${TIME_WORD}\b|^(?:${MONTH} \d|${LABEL}$)`;
 
 const COULD_OPEN = /^<|:(?: |$)| commented |[:.]\d\d(?: ?[ap]\.? ?m\.?)?(?:[\]\t]| [-<*(]|\s*$)/i;
+/** The "ana, tom: " that opens a line in a chat room. */
+const ADDRESSED = /^([\w.-]+)(?:(?:,| and)? [\w.-]+){0,6}: +(?=\S)/;
 const NAME_ALONE = /^\s*[\w@][^\s:]*(?:,? [A-Z(|][^\s:]*){0,3}(?<![?!,])\s*$/;
 
 const DELIVERY_STATE = piece`(?:delivered|read|seen|sent|edited)(?: ${STAMP}| yesterday)?`;
@@ -166,6 +168,7 @@ export function chatMessages(lines: Excerpt[]): Message[] | undefined {
   let message = emptyMessage('chat');
   const messages = [message];
   let day: string | undefined;
+  const senders = new Set(openings.map((opening) => opening?.sender));
   lines.forEach((line, index) => {
     const divider = DIVIDER.exec(line.text)?.[0];
     day = divider ?? day;
@@ -183,7 +186,9 @@ export function chatMessages(lines: Excerpt[]): Message[] | undefined {
       });
       messages.push(message);
     }
-    const body = opening ? slice(line, opening.length) : line;
+    const addressed = ADDRESSED.exec(line.text.slice(opening?.length));
+    const isNick = addressed && (senders.has(addressed[1]) || addressed[0].includes(','));
+    const body = opening ? slice(line, opening.length + (isNick ? addressed[0].length : 0)) : line;
     if ((opening && !body.text.trim()) || RECEIPT.test(body.text)) message.wrapping.push(line);
     else message.lines.push(body);
   });

@@ -8,10 +8,12 @@ const OPENING_STAR = piece`(?<![\w*])\*(?=[^\s*][^*]{0,200}\*)`;
 const CLOSING_STAR = piece`(?<=[^\s*])\*(?![\w*])`;
 const EMPHASIS = everyMatch`</?(?:b|i|u|em|strong)>|\*\*|${OPENING_STAR}|${CLOSING_STAR}|\b_(?=[a-z\d])|(?<=[a-z\d.!])_\b`;
 
+const LINK_MARKS = /\[(?=[^\]]{1,200}\]\()|\]\(/g;
+
 const OPENING_EMOJI = /^(?:[\ud83c-\ud83e][\udc00-\udfff]|[➡⭐✨])/g;
 /** Copying from a web page can drop the space between a date and its neighbour. */
 const GLUED_DATE = /\/20\d\d(?=[A-Z][a-z])|\b[A-Z][a-z]{2,5}day(?=\d)| to(?=\d)/g;
-const NEEDS_CLEANING = new RegExp(`[^\\t -~]|[*_&<~]|${GLUED_DATE.source}`);
+const NEEDS_CLEANING = new RegExp(`[^\\t -~]|[*_&<~]|\\]\\(|${GLUED_DATE.source}`);
 /** A lone "~" means "about", so the marks must hug their words. */
 const STRUCK_OUT =
   /(?<![\w~/])(~~?)(?=[^\s~])[^~]{0,200}[^\s~(-]\1(?![\w~])|<(s|del|strike)>.{1,200}?<\/\2>|(?:.\u0336){2,}/g;
@@ -20,7 +22,7 @@ const STRUCK_OUT =
 const PLAIN_FORMS: [RegExp, string][] = [
   [/\u20e3|[•◦▪▫‣⁃●○■◆◇►▶▸➢➤\uf0a7\uf0b7]/, '•'],
   [/[□☐⬜◻❑❏▢◯]|🔲/, '[ ]'],
-  [/[✅✔✓☑☒]/, '✓'],
+  [/[✅✔✓☑☒√]/, '✓'],
   [/📍/, '@ '],
   [/[\0-\x1f\x7f-\x9f\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe00-\ufe0f\ufeff\ufffc\ufffd]/, ''],
   [/[‘’‚‛′´ʼ]/, "'"],
@@ -41,11 +43,21 @@ function plainForm(character: string): string {
   return /^[ -~]+$/.test(folded) ? folded : character;
 }
 
+/** What follows a struck-out entry only says why, unless it gives a new time. */
+function isWholeEntry(struck: string, line: string): boolean {
+  const [before = '', after = ''] = line.split(struck);
+  return !hasWords(before) && !/\d/.test(after) && (!hasWords(after) || before.trim() !== '');
+}
+
 function clean(line: Excerpt): Excerpt {
   // A line that is struck out whole stays, as a ticked one.
-  const standing = rewrite(line, STRUCK_OUT, (words) => (hasWords(line.text.replace(words, '')) ? '' : '~done~'));
+  const standing = rewrite(line, STRUCK_OUT, (words) => (isWholeEntry(words, line.text) ? '~done~' : ''));
   const plain = rewrite(rewrite(standing, UNUSUAL_CHARACTER, plainForm), EMPHASIS, () => '');
-  return rewrite(plain, GLUED_DATE, (date) => `${date} `);
+  return rewrite(
+    rewrite(plain, LINK_MARKS, (mark) => (mark === '[' ? '' : ' (')),
+    GLUED_DATE,
+    (date) => `${date} `,
+  );
 }
 
 /** The text's lines with typography, emoji and invisible characters made plain, so no later stage meets them. */

@@ -3,12 +3,12 @@ import type { TextSpan } from '../../model/reading';
 import type { MentionFinder } from '../dates/find-mentions';
 import { phrasesOf } from '../dates/phrases';
 import { type Excerpt, rewrite, spanOf, trim } from '../text/excerpt';
-import { hasWords } from '../text/patterns';
+import { hasWords, pattern } from '../text/patterns';
 import { clausesOf } from './clauses';
 import { isForeign } from './language';
 import { type Line, markedLines } from './lines';
 import type { Message } from './message';
-import { withMonthsFilledIn } from './month-headings';
+import { withHoursFilledIn, withMonthsFilledIn } from './bare-numbers';
 import { type Block, openingTokens, outline, type Sentence, type Wording } from './outline';
 import { withoutPrintClutter } from './print-clutter';
 import { inParts, sentencesOf } from './sentences';
@@ -18,7 +18,7 @@ import { unwrap } from './unwrap';
 import { joinHardWraps } from './wraps';
 
 /** `typed` is a sentence or a few bare lines, as people write for themselves; `brief` is a short message. */
-export type Genre = 'typed' | 'brief' | 'chat' | 'mail' | 'lines' | 'prose';
+export type Genre = 'typed' | 'brief' | 'chat' | 'minutes' | 'mail' | 'lines' | 'prose';
 
 export interface Layout {
   genre: Genre;
@@ -44,7 +44,7 @@ export function readWording(text: string, findMentions: MentionFinder): Wording 
 function linesOf({ subject, lines }: Message, findMentions: MentionFinder, isPrinted: boolean): Line[] {
   const read = withTablesRead(markedLines(lines), findMentions);
   // A page's wrapped lines were joined by their geometry.
-  const body = withMonthsFilledIn(isPrinted ? read : joinHardWraps(read));
+  const body = withHoursFilledIn(withMonthsFilledIn(isPrinted ? read : joinHardWraps(read)));
   if (!subject || !hasWords(subject.text)) return body;
   return [{ excerpt: subject, raw: subject, role: 'subject', indent: 0, paragraph: -1 }, ...body];
 }
@@ -55,11 +55,20 @@ function piecesOf({ excerpt, role }: Line): Excerpt[] {
   return (role === 'subject' ? [spaced] : sentencesOf(spaced)).flatMap(inParts);
 }
 
+const MINUTES_HEADING = pattern`
+  \b(?:minutes(?<!\d minutes)|action (?:items?|points?)|meeting notes)\b
+  |^(?:\w+ )?(?:attendees|attendance|present|apologies|actions?|ai|next steps)(?::|$)`;
+
+function headsMinutes({ shape, sentences: [first] }: Block): boolean {
+  return shape !== 'prose' && MINUTES_HEADING.test(first?.wording.text.slice(0, 60) ?? '');
+}
+
 export const isOwnList = (blocks: Block[]): boolean =>
   blocks.slice(0, 2).some(({ sentences }) => HEADS_A_LIST.test(sentences[0]?.wording.text ?? ''));
 
 function genreOf(blocks: Block[], sentences: Sentence[], page: Page): Genre {
   if (blocks.some(({ message }) => message.medium === 'chat')) return 'chat';
+  if (sentences.length > MAX_BRIEF_SENTENCES && blocks.some(headsMinutes)) return 'minutes';
   if (blocks.some(({ message }) => message.medium === 'mail')) return 'mail';
   const isBare = (block: Block): boolean =>
     block.shape !== 'field' &&
@@ -121,6 +130,7 @@ export function layOut(page: Page, findMentions: MentionFinder): Layout {
         label: [],
         heading: undefined,
         parent: undefined,
+        diary: undefined,
       };
       for (const excerpt of piecesOf(line)) {
         const wording = readWording(excerpt.text, findMentions);

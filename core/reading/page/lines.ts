@@ -18,11 +18,11 @@ export interface Line {
   span?: TextSpan;
 }
 
-const BULLET = piece`-?>|[-+*o](?=\s)|-(?=[a-z[])|•`;
+const BULLET = piece`-?>|(?:[-+o]|\*+)(?=\s)|-(?=[a-z[])|•`;
 /** "2." and "(2)", but not the date "2. May". */
 const LIST_NUMBER = piece`\(?\d\d?[.)](?=\s(?!${MONTH}\b)|[a-z]{2})`;
 const LIST_LETTER = piece`\(?(?:[a-h]|[ivx]{1,4})(?:\)|\.(?= [a-z]{2}))`;
-const EMPTY_BOX = piece`\[ ?\]|\( \)`;
+const EMPTY_BOX = piece`\[ ?\]|\( \)|(?<=^|\s)TODO(?= (?!list))`;
 const MARKER = pattern`^(?:(?:${BULLET}|${LIST_NUMBER}|${LIST_LETTER}|${EMPTY_BOX})\s*){1,3}`;
 
 const TICKED = pattern`^(?:\[[x✓]\]|\(x\)|✓|x (?=[a-z])|~.*~$|done ?[:-])|(?:✓|[([]done[)\]]|[-:] done!?)$`;
@@ -35,7 +35,8 @@ const HAS_BOX = pattern`${EMPTY_BOX}`;
 
 function roleOf(text: string, marker?: string): Role {
   const isDecorated = text.includes('✓') && NOT_A_CHECKLIST.test(text) && /\d/.test(text);
-  if ((TICKED.test(text) || /[a-z] DONE$/.test(text)) && !isDecorated) return 'aside';
+  if ((TICKED.test(text) || /[a-z-] DONE\b|^DONE |[a-z] ✓ \(|^~done~(?!.*\d)/.test(text)) && !isDecorated)
+    return 'aside';
   if (!marker) return 'text';
   return HAS_BOX.test(marker) ? 'box' : 'entry';
 }

@@ -1,6 +1,7 @@
 import type { TextSpan } from '../../model/reading';
 import type { Excerpt } from '../text/excerpt';
 import { pattern } from '../text/patterns';
+import { runsOf } from '../text/runs';
 import { FIELD_LABEL } from '../words/labels';
 import type { Role } from './lines';
 import type { Message } from './message';
@@ -44,6 +45,8 @@ export interface Block {
   heading?: Block;
   /** The line that introduces its list. */
   parent?: Block;
+  /** The first and last of the run of dated lines that it is in. */
+  diary?: { first: number; last: number };
 }
 
 const BARE_LABEL = pattern`^${FIELD_LABEL}$`;
@@ -90,6 +93,19 @@ function couldHead(block: Block, above: Block | undefined, below: Block): boolea
   return above?.paragraph !== block.paragraph || above.shape === 'prose' || isListed(above);
 }
 
+const MIN_DIARY_LINES = 3;
+
+function markDiaries(blocks: Block[]): void {
+  const dated = blocks.filter(
+    (block) =>
+      (block.shape !== 'prose' || isListed(block)) && openingTokens(block).some(({ phrase }) => phrase?.whens[0].day),
+  );
+  for (const run of runsOf(dated, (block, previous) => block.index - previous.index <= 2)) {
+    const diary = { first: run[0]?.index ?? 0, last: run.at(-1)?.index ?? 0 };
+    if (run.length >= MIN_DIARY_LINES) for (const block of run) block.diary = diary;
+  }
+}
+
 /** Fills in each block's shape, label, heading and parent. */
 export function outline(blocks: Block[]): void {
   blocks.forEach((block, index) => {
@@ -102,4 +118,5 @@ export function outline(blocks: Block[]): void {
     block.heading = couldHead(above, blocks[index - 2], block) ? above : above.heading;
     block.parent = parentOf(block, above);
   });
+  markDiaries(blocks);
 }

@@ -3,8 +3,8 @@ import { MAIL_ADDRESS } from '../dates/look-alikes';
 import type { DatePhrase } from '../dates/phrases';
 import { hasClock, hasDay, isDated } from '../dates/when';
 import { hashOf } from '../text/hash';
-import { everyMatch, LETTERS } from '../text/patterns';
-import { lookUpWord, type Word } from '../words/lexicon';
+import { everyMatch, LETTERS, wordSet } from '../text/patterns';
+import { lookUpWord, type Tag, type Word } from '../words/lexicon';
 
 /** A word, a mark, a link or a whole date phrase, by its offsets in a sentence. */
 export interface Token {
@@ -12,6 +12,8 @@ export interface Token {
   end: number;
   word: Word;
   isCapital: boolean;
+  /** Its part of speech here, as far as the word before shows it. */
+  use: Tag | 'participle';
   /** A small word itself; of any other, only its kind. Patterns of these hold across subjects. */
   form: number;
   phrase: DatePhrase | undefined;
@@ -25,6 +27,11 @@ export interface Range {
 
 const TOKEN = everyMatch`(${LINK})|w/(?![a-z]\b)|[$£€₹]?[${LETTERS}\d]+(?:(?:['_&-]|(?<=\d)[.,:/](?=\d))[${LETTERS}\d]+)*(?:(?<=s)'(?= ))?|[^\s]|\t`;
 const ADDRESS = everyMatch`${MAIL_ADDRESS}`;
+const USES: Partial<Record<Token['use'], number>> = {
+  noun: hashOf('noun'),
+  verb: hashOf('verb'),
+  participle: hashOf('participle'),
+};
 const NAME = hashOf('name');
 
 function standInFor({ whens: [when], isFormer, inTitle }: DatePhrase): string {
@@ -35,14 +42,29 @@ function standInFor({ whens: [when], isFormer, inTitle }: DatePhrase): string {
   return (when.lengthMin ?? when.dayCount) ? '<length>' : '<loose>';
 }
 
+const BEFORE_A_VERB = wordSet`
+  to will shall would should can could may might must don't can't won't please pls kindly i we you they let's i'll we'll you'll`;
+
+function useOf({ tag, canBeVerb, isTaskVerb, isEvent }: Word, earlier: Token[]): Token['use'] {
+  const before = (earlier.at(-1)?.word.tag === 'adverb' ? earlier.at(-2) : earlier.at(-1))?.word;
+  if (tag === 'past')
+    return before && (before.isOpen || (before.tag === 'pronoun' && !before.text.includes("'"))) ? tag : 'participle';
+  if (!canBeVerb) return tag;
+  if (!before) return isTaskVerb ? 'verb' : tag;
+  if (BEFORE_A_VERB.has(before.text)) return before.text === 'to' && isEvent && !isTaskVerb ? tag : 'verb';
+  return tag === 'verb' && (before.tag === 'determiner' || before.tag === 'adjective') ? 'noun' : tag;
+}
+
 export function tokensOf(sentence: string, phrases: DatePhrase[]): Token[] {
   const tokens: Token[] = [];
   const push = (start: number, end: number, text: string, phrase?: DatePhrase): void => {
     const lowerCase = text.toLowerCase();
     const word = lookUpWord(lowerCase);
     const isCapital = text.charCodeAt(0) !== lowerCase.charCodeAt(0);
-    const form = word.isOpen ? (isCapital && start > 0 ? NAME : word.tagId) : word.id;
-    tokens.push({ start, end, word, isCapital, form, phrase });
+    const isName = isCapital && start > 0 && word.isOpen;
+    const use = isName ? 'noun' : useOf(word, tokens);
+    const form = word.isOpen ? (isName ? NAME : (USES[use] ?? word.tagId)) : word.id;
+    tokens.push({ start, end, word, isCapital, use, form, phrase });
   };
   const masked = sentence.includes('@')
     ? sentence.replace(ADDRESS, (found) => 'www.'.padEnd(found.length, '_'))
@@ -71,3 +93,4 @@ export function countIn(tokens: Token[], from: number, to: number, holds: (token
 }
 
 export const isTelling = ({ word }: Token): boolean => word.isTelling;
+export const isEvent = ({ word }: Token): boolean => word.isEvent;

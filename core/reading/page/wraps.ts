@@ -11,6 +11,7 @@ const OWN_LINE = pattern`^[a-z][a-z &/-]{1,24}:\s|\t|\|| {3}\S`;
 const DIARY_LINE = pattern`^[^-]{1,30} - .*\d(?: ?[ap]m)?$`;
 const SALUTATION = pattern`^(?:hi|hey|hello|dear|greetings|good (?:morning|afternoon|evening))\b[^.!?]{0,40}$`;
 const DATED_ENTRY = pattern`^(?:${WEEKDAY}\.?,? )?(?:\d\d?\w{0,2} ${MONTH}|${MONTH}\.? \d\d?\w{0,2}|\d\d?/\d\d?)(?:,? \d{4})? ?[-:]\s`;
+const BREAKS_A_DATE = pattern`(?:\b(?:on|by)|[a-z] ${WEEKDAY},?|[a-z] (?:the )?\d\d?(?:st|nd|rd|th)?)\n(?:${MONTH}|${WEEKDAY}|\d)|(?<!\d\w* )\b${MONTH}\.?\n\d\d?(?![\d:])`;
 const FULL_STOP = /[\w)]{2}[.!?](?:$| +[A-Z])|[ap]\.m\.$|\d\.(?:$| )/;
 const HEADLINE_PART = /^[A-Z][A-Z'&-]*(?: [A-Z\d'&-]+){0,2}$/;
 const NOT_A_HEADLINE = pattern`\b(?:${MONTH}|${WEEKDAY}|\d+ ?[ap]m)\b|^${FIELD_LABEL}$|^[A-Z]{3}$|^(?:FREE|FLIGHT)`;
@@ -25,6 +26,9 @@ function continues(above: Line, line: Line, isProse: boolean): boolean {
     return false;
   const [first, second] = [above.excerpt.text, line.excerpt.text];
   if (isHeadlinePart(first) && isHeadlinePart(second)) return true;
+  if (/^(?:with|and|of|in the|&)$/.test(first) || /^(?:with|and|of|in the|&)$/.test(second)) return true;
+  if (isProse && BREAKS_A_DATE.test(`${first.slice(-20)}\n${second.slice(0, 20)}`) && !DATED_ENTRY.test(second))
+    return true;
   if (first.length < 12) return false;
   const [ending, goesOnInLowerCase] = [first.slice(-12), /^(?!http|www\.)[a-z]/.test(second)];
   if (FINISHED.test(ending)) return false;

@@ -2,26 +2,31 @@ import { LIMITS } from '../../model/limits';
 import type { Page } from '../../model/page';
 import { newReadItem, type Reading, type ReadingContext, type ReadItem, type TextSpan } from '../../model/reading';
 import { capitalised, oneLine, shorten } from '../../model/text';
+import { daysBetween } from '../../time/day';
 import { spanOfAnchor, spanOfRange, type Survey, textOf } from '../candidates/anchors';
 import { withAddress } from '../candidates/place-phrases';
 import { type PrepList, prepListsIn } from '../candidates/prep-lists';
 import { giversTo, type Judged, type Phrase } from '../choices/candidate';
 import { linkOptions, placeFinder, prepOptions, weighEvening, weighNature } from '../choices/choose-details';
+import { groupsOf } from '../choices/lists';
 import { settingFor } from '../choices/choose-joins';
-import type { HalfDay } from '../dates/when';
+import type { HalfDay, When } from '../dates/when';
 import { chanceOf, type Option, rank } from '../learned/clues';
 import type { Model } from '../learned/model';
+import type { Setting } from '../slots/placing';
 import { doubtsAbout, timingOf } from '../slots/timing';
 import { doubtOfChoices, doubtOfPrint } from './doubts';
 import { asJourney } from './journeys';
 import { notesFor } from './notes';
-import { isMinutes, withOwner } from './owners';
+import { withOwner } from './owners';
 import { skippedDays } from './skipped-days';
 import { joinedSpans } from './spans';
-import { runOn, titlesOf } from './titles';
+import { chatTitlesOf, runOn, titlesOf } from './titles';
 
 const MAYBE_FROM = 0.03;
 const SURE_OF_HALF = 1;
+/** A maybe that is less likely than this is not worth the search for its place. */
+const DETAILS_FROM = 0.1;
 const MAX_MAYBES = 100;
 /** A detail is left empty only where "none" is at least this likely. */
 const NONE_FROM = 0.7;
@@ -35,10 +40,14 @@ function bestOf<Thing>(options: Option<Thing | null>[]): Thing | undefined {
 
 function prepByItem(kept: Judged[], survey: Survey, model: Model): Map<Judged, PrepList[]> {
   const lists = new Map<Judged, PrepList[]>();
+  const alike = groupsOf<Judged, object>(kept, (one) => one.titles[0]?.value ?? one);
   for (const list of kept.length > 0 ? prepListsIn(survey) : []) {
     const item = bestOf(prepOptions(list, kept, survey, model));
     const areItems = list.listed.length > 0 && kept.some(({ anchor }) => list.listed.includes(anchor.sentence.block));
-    if (item && !areItems) lists.set(item, [...(lists.get(item) ?? []), list]);
+    if (!item || areItems) continue;
+    // The same thing on another day needs the same things.
+    for (const one of alike.find((group) => group.includes(item)) ?? [])
+      lists.set(one, [...(lists.get(one) ?? []), list]);
   }
   return lists;
 }
@@ -53,6 +62,15 @@ function likelierHalf(one: Judged, survey: Survey, model: Model): HalfDay | unde
   const clues = survey.genre !== 'typed' && !one.whens[0]?.start?.exact && weighEvening(one, survey, model);
   if (!clues || Math.abs(clues.score) < SURE_OF_HALF) return undefined;
   return clues.score > 0 ? 'pm' : 'am';
+}
+
+/** "26 & 27 August", with no time, is one span. */
+function withAdjoiningDaysJoined(whens: When[], setting: Setting): When[] {
+  if (whens.length < 2 || whens.some((when) => when.day?.form !== 'date' || (when.start ?? when.loose ?? when.lastDay)))
+    return whens;
+  const days = whens.map((when) => timingOf(when, setting).date);
+  const adjoin = days.every((day, index) => daysBetween(days[0] ?? day, day) === index);
+  return adjoin ? [{ ...whens[0], lastDay: whens.at(-1)?.day }] : whens;
 }
 
 /** A term is known by its first and last day, and does not fill those between. */
@@ -83,15 +101,14 @@ export function itemsOf(
   const placesFor = placeFinder(survey, model);
   const preps = prepByItem(kept, survey, model);
   const unclear = page.lines.flatMap((line) => line.unclear);
-  const hasOwners = kept.length > 0 && isMinutes(survey);
 
   function written(one: Judged, index: number): ReadItem[] {
     const { anchor, isKept } = one;
-    const placeName = bestOf(placesFor(one));
+    const placeName = isKept || one.chance >= DETAILS_FROM ? bestOf(placesFor(one)) : undefined;
     const place = placeName && { ...placeName, ...withAddress(placeName.sentence.tokens, placeName) };
     const likeliest = one.titles[0]?.value;
     const named = likeliest && survey.genre === 'typed' ? runOn(likeliest, one, place) : likeliest;
-    const [title, ...otherTitles] = titlesOf(one, named);
+    const [title, ...otherTitles] = survey.genre === 'chat' ? chatTitlesOf(one, survey) : titlesOf(one, named);
     const link = bestOf(linkOptions(one, survey, model));
     const prep = preps.get(one) ?? [];
     const isTask = chanceOf(weighNature('task', one, model)) >= 0.5;
@@ -113,13 +130,13 @@ export function itemsOf(
       link: addressOf(link),
       notes: isKept ? notesFor(kept, index, survey, title) : null,
       prep: [...new Set(prep.flatMap(({ tasks }) => tasks))],
-      ...(hasOwners && isTask && withOwner(one, title)),
+      ...(survey.genre === 'minutes' && isTask && withOwner(one, title)),
       source: joinedSpans(spans, page.text),
     };
     const setting = settingFor({ ...one, half: likelierHalf(one, survey, model) }, title);
     const misread = unclear.length > 0 ? doubtOfPrint(one, unclear, page.text, context) : undefined;
     const unsure = isKept ? doubtOfChoices(one, survey, model) : undefined;
-    const items = one.whens.flatMap((when) => {
+    const items = (isTask ? one.whens : withAdjoiningDaysJoined(one.whens, setting)).flatMap((when) => {
       const timing = timingOf(when, setting);
       const doubts = [...(misread ? [misread] : []), ...doubtsAbout(when, timing, setting)];
       const item = newReadItem({

@@ -5,6 +5,7 @@ import { capitalised, shorten } from '../../model/text';
 import { clockToMinutes, DAY_MINUTES, MINUTE_MS, minutesToClock } from '../../time/clock';
 import { isZone, toInstant, type Zone } from '../../time/zone';
 import { type Anchor, type Survey, textOf } from '../candidates/anchors';
+import { FLYING } from '../candidates/bookings';
 import { giverOf, type Judged } from '../choices/candidate';
 import type { Sentence } from '../page/outline';
 import { slotAt } from '../slots/placing';
@@ -18,7 +19,7 @@ const NOT_AIRPORTS = wordSet`PNR USD GBP EUR AUD CAD INR NZD SGD VAT GST ETA ETD
   MON TUE WED THU FRI SAT SUN JAN FEB MAR APR MAY JUN JUL AUG SEP OCT NOV DEC THE AND FOR NOT ALL NEW ONE TSA USA TAX FEE ROW`;
 const CODE =
   /(?<![A-Z]{2} (?=[A-Z]{3} [A-Z]{2})(?!... TO )|[\w#])(?<code>[A-Z]{3})(?!\w| (?!TO\b|[AP]M\b)[A-Z]{2,}\b(?<! [A-Z]{3}))/g;
-const FLIES = pattern`\b(?:flights?|fly|flying|airlines?|airways|boarding|airport)\b`;
+const FLIES = pattern`\b(?:${FLYING})\b`;
 const MODE = pattern`\b(?:(train|rail)|(ferry|sailing|ship)|(bus|coach(?! [a-z\d]\b)))`;
 const FLIGHT_NUMBER =
   /(?:\b(?:[Ff]light|FLIGHT)(?: [Nn]\w+)?[\s:#.]*(?=\d{3})|\b(?![AP]M|NO|TO|ON|AT)(?=[A-Z]{2} ?\d{2}))((?:[A-Z]{2} ?)?\d{2,4})\b(?![:/.]\d)/;

@@ -1,11 +1,9 @@
 import { capitalised } from '../../model/text';
-import type { Survey } from '../candidates/anchors';
 import type { Judged } from '../choices/candidate';
 import { casedPattern, pattern, piece, wordsOf } from '../text/patterns';
 import { FIELD_LABEL } from '../words/labels';
 import { lookUpWord } from '../words/lexicon';
 
-const READS_AS_MINUTES = pattern`\b(?:minutes(?<!\d minutes)|action (?:items?|points?)|next steps|meeting notes)\b|^(?:attendees|present|apologies|actions?|ai)(?::|$)`;
 const NAME = piece`@?([A-Z][\w'-]+(?: [A-Z][\w'.-]*)?)`;
 const MARK = piece`^(?:\[?(?:ACTION|Action|AI|TODO)(?: ITEM| [Ii]tem)?\]?\W{1,3})?`;
 const OWNERS = [
@@ -15,9 +13,6 @@ const OWNERS = [
   casedPattern`(?:^| )@([\w.-]+)`,
 ];
 const LABEL = pattern`^(?:${FIELD_LABEL}|ai|all|everyone|next \w+)$`;
-
-export const isMinutes = ({ sentences }: Survey): boolean =>
-  sentences.some(({ wording, block }) => block.shape !== 'prose' && READS_AS_MINUTES.test(wording.text));
 
 /** Who an action in minutes is for, where its line names someone, and its title without that name. */
 export function withOwner({ anchor }: Judged, title: string): { title: string; owner?: string } {

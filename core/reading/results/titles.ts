@@ -1,5 +1,7 @@
+import type { Survey } from '../candidates/anchors';
 import { titleOf } from '../candidates/title-phrases';
-import type { Judged, Phrase } from '../choices/candidate';
+import { type Judged, type Phrase, titleTokens } from '../choices/candidate';
+import { isEvent } from '../page/tokens';
 import { wordSet } from '../text/patterns';
 
 const OTHER_TITLES = 3;
@@ -49,4 +51,17 @@ export function titlesOf({ titles }: Judged, first?: Phrase): [string, ...string
   }
   const [best = UNNAMED, ...others] = byWords.values();
   return [best, ...others];
+}
+
+/** People often agree on a time without naming what for. Then it is a meeting with them. */
+export function chatTitlesOf(judged: Judged, { blocks }: Survey): [string, ...string[]] {
+  const [best, ...others] = titlesOf(judged);
+  const senders = [judged.anchor.sentence.block, ...blocks.slice(0, 40)].flatMap(({ message }) => message.sender ?? []);
+  const people = [...new Set(senders)].filter((sender) => !/^(?:me|you|\+[\d ]+)$/i.test(sender)).slice(0, 2);
+  if (people.length === 0 || !judged.timing.start) return [best, ...others];
+  const meeting = `Meeting with ${people.join(' and ')}`;
+  const isNamed = (judged.titles[0]?.chance ?? 0) >= (titleTokens(judged).some(isEvent) ? 0.2 : 0.45);
+  return isNamed
+    ? [best, ...others.slice(0, OTHER_TITLES - 1), meeting]
+    : [meeting, best, ...others.slice(0, OTHER_TITLES - 1)];
 }

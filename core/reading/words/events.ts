@@ -5,6 +5,10 @@ export const GENERAL_EVENTS = wordSet`
   appointment appt apt booking reservation meeting mtg event session visit call order item`;
 
 const EVENTS = wordSet`
+  workgroup chat crit hackathon teleconference telecon livestream stream keynote symposium colloquium convention congress
+  championship final derby regatta marathon ride ramble trek swap drive raffle banquet ball ceilidh musical play opening
+  premiere vigil worship eucharist communion pageant exhibit contest rally hunt cleanup clean-up celebration induction
+  mammogram colonoscopy treatment bloodwork closure maintenance election vote committee council mixer hangout dismissal
   agm shoot photoshoot closing verification registration deposition postmortem roast campout showing ptm badminton
   squash padel pickleball lacrosse judo scouts cubs brownies spin zumba piano assembly assessment audition audit auction
   ballet baptism barbecue barbie baseball basketball bbq bday beers bingo birthday blowdry bootcamp bowling breakfast

@@ -1,6 +1,7 @@
 import LISTS from '../learned/lexicon.json';
 import { hashOf } from '../text/hash';
 import { lazily, remembering } from '../text/memo';
+import { cueOf } from './cues';
 import { isEventWord } from './events';
 import { EMPTY_WORDS } from './grammar';
 import { TASK_VERBS } from './verbs';
@@ -19,6 +20,7 @@ export interface Word {
   tag: Tag;
   id: number;
   stem: number;
+  ending: number;
   tagId: number;
   /** Its part of speech and broad meanings, which stand in for a word that training never met. */
   sense: number;
@@ -26,6 +28,7 @@ export interface Word {
   isOpen: boolean;
   /** It says what something is, unlike "the" or "starts". */
   isTelling: boolean;
+  cue: string | undefined;
   canBeVerb: boolean;
   isTaskVerb: boolean;
   isEvent: boolean;
@@ -67,10 +70,12 @@ export const lookUpWord = remembering((text): Word => {
     tag,
     id: hashOf(tag === 'number' ? stemOf(text) : text),
     stem: hashOf(stemOf(text)),
+    ending: hashOf(text.slice(-3)),
     tagId: hashOf(tag),
     sense: hashOf(sense),
     isOpen,
     isTelling: isOpen && tag !== 'number' && !EMPTY_WORDS.has(text),
+    cue: cueOf(text),
     canBeVerb: tag === 'verb' || isTaskVerb || meanings.includes('verb'),
     isTaskVerb,
     isEvent: meanings.includes('occasion'),

@@ -16,7 +16,7 @@ export const ZONE_NAMES = glossary<Zone[]>({
   [`hst, ${spelledOut('hawaii')}`]: ['Pacific/Honolulu'],
   [`a[sd]t, ${spelledOut('atlantic')}`]: ['America/Halifax', 'Asia/Riyadh'],
   'brt, (sao paulo|brazil) time': ['America/Sao_Paulo'],
-  [`bst, uk, ${spelledOut('(uk|london|british)')}`]: ['Europe/London'],
+  [`bst, uk, ${spelledOut('(uk|united kingdom|london|british)')}`]: ['Europe/London'],
   '(irish|dublin) time': ['Europe/Dublin'],
   [`ces?t, ${spelledOut('(central european?|paris|berlin|amsterdam|madrid|german)')}`]: ['Europe/Paris'],
   [`ees?t, ${spelledOut('eastern european')}`]: ['Europe/Athens'],
@@ -36,7 +36,7 @@ export const ZONE_NAMES = glossary<Zone[]>({
   'ac[sd]t, adelaide time': ['Australia/Adelaide', 'Australia/Darwin'],
   'aes?t': ['Australia/Sydney', 'Australia/Brisbane'],
   'brisbane time': ['Australia/Brisbane'],
-  [`aedt, canberra.\\smelbourne.\\ssydney, ${spelledOut('(sydney|melbourne|australian eastern)')}`]: [
+  [`aedt, canberra.\\smelbourne.\\ssydney, ${spelledOut('(sydney|melbourne|australian eastern|eastern australia)')}`]: [
     'Australia/Sydney',
   ],
   [`nz[sd]?t, ${spelledOut('(nz|new zealand|auckland)')}`]: ['Pacific/Auckland'],

@@ -35,9 +35,9 @@ export const AMOUNT = piece`(?=\w)(?!and )(?:(?:,? and |, | )?${TERM})+(?:(?<=h|
 /** How any `AMOUNT` ends, which is far cheaper to look for. */
 export const AMOUNT_ENDING = piece`(?:(?:(?<![a-z])|half)${UNITS.piece}|half|[½\d])`;
 
-const SHIFTS = pattern`\b(?:push|mov|bump|delay|bring it|brought|make it|(?:can|could|shall) we|how about)`;
+const SHIFTS = pattern`\b(?:push|mov|bump|delay|bring it|brought|make it|(?:can|could|shall) we|how about).*(?:min|hour|\dh| hr)`;
 
-const HAS_UNIT = pattern`[\d -]${UNITS.piece}(?![a-z])`;
+const HAS_UNIT = pattern`(?:[\d½]|\ban?|other|half|few|several|couple|pair|quarter|of|more|business|working|one|two|three|four|five|six|ven|eight|nine|te+n|twelve|ty)[ -]?${UNITS.piece}(?![a-z])(?<![a-z][mhdw])`;
 
 export function amountOf(text: string): Amount {
   const amount = { minute: 0, day: 0, month: 0 };
@@ -71,7 +71,7 @@ const delay = phraseParser(
       (/within/i.test(lead ?? '') || /^after .*years/i.test(text)) && /^ (?!or\b|to\b|please)[a-z]/i.test(after);
     return trail || (lead && !countsFromElsewhere && !isCondition) ? fromNow(amount) : undefined;
   },
-  HAS_UNIT,
+  pattern`(?:in|after) .{0,30}${HAS_UNIT.source}|(?:min|minute|hour|day|week|month|year|night)'?s?'? time\b|from (?:right )?now| (?:hence|later|ago)\b| (?:out|back)$`,
 );
 
 /** "Leave in 20". */

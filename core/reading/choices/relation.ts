@@ -1,0 +1,92 @@
+import type { Anchor, Survey } from '../candidates/anchors';
+import { hasDay } from '../dates/when';
+import type { Clues } from '../learned/clues';
+import type { Block, Sentence } from '../page/outline';
+import { countIn, isEvent, isTelling } from '../page/tokens';
+import { predicateAt } from '../page/verbs';
+import { giverOf, giversTo, type Timed } from './candidate';
+import { HEADLINE_SIZE } from './print-evidence';
+import { addWords, distance, nearness } from './surroundings';
+
+const SENTENCES_BEFORE = 14;
+const SENTENCES_AFTER = 7;
+const OPENING_SENTENCES = 4;
+
+/** Where names and dates take turns on the lines, whether the run ends on a date, so that each name is above its own. */
+function endsOnADate({ index }: Block, blocks: Block[]): boolean {
+  let last = index;
+  while (last < index + 40 && blocks[last + 1]?.shape === 'name' && blocks[last + 2]?.shape === 'date') last += 2;
+  return blocks[last + 1]?.shape !== 'name';
+}
+
+/** The sentences that could name a thing or say where it is. */
+export function sentencesAbout(timed: Timed, { sentences, dates, panels }: Survey): Sentence[] {
+  const { sentence, datesBefore } = timed.anchor;
+  const { heading, parent } = sentence.block;
+  const headlines = panels.get(sentence.block)?.blocks.filter(({ size }) => size > HEADLINE_SIZE) ?? [];
+  const sameDay = dates
+    .slice(Math.max(0, datesBefore - 10), datesBefore + 10)
+    .filter(({ own, when }) => hasDay(when) && own.date === timed.timing.date);
+  return [
+    ...new Set([
+      ...sentences.slice(Math.max(0, sentence.index - SENTENCES_BEFORE), sentence.index + 1 + SENTENCES_AFTER),
+      ...sentences.slice(0, 2 * OPENING_SENTENCES),
+      ...[heading, heading?.heading, parent, ...headlines].flatMap((block) => block?.sentences[0] ?? []),
+      ...[...sameDay, ...giversTo(timed)].map((other) => other.sentence),
+    ]),
+  ];
+}
+
+/** Returns a function that describes how a sentence stands to a thing's own. */
+export function relationTo(
+  timed: Timed,
+  { dates, genre, blocks, read }: Survey,
+): (clues: Clues, sentence: Sentence) => Clues {
+  const { sentence: own, clause, kind, datesBefore, at } = timed.anchor;
+  const nearby = dates.slice(Math.max(0, datesBefore - 20), datesBefore + 20);
+  const givers = giversTo(timed);
+  const isMine = (date: Anchor): boolean =>
+    givers.includes(date) || (hasDay(date.when) && date.own.date === timed.timing.date);
+  const otherDays = nearby.filter((date) => hasDay(date.when) && !isMine(date));
+  const comingDays = new Set(otherDays.map((date) => date.own.date).filter((day) => day > read.day));
+  const isWholeProgramme = giverOf(timed, 'end')?.role === 'last time';
+  const { subject, verb } = predicateAt(own.tokens, clause, at);
+  const telling = Math.min(countIn(own.tokens, clause.from, clause.to, isTelling), 4);
+  const namesOccasion = countIn(own.tokens, clause.from, clause.to, isEvent) > 0;
+  const namesAreAbove = own.block.shape === 'date' && endsOnADate(own.block, blocks);
+  return (clues, sentence) => {
+    const { block } = sentence;
+    if (sentence === own) {
+      addWords(clues, 'own label', block.label);
+      clues
+        .add('own role', timed.anchor.role)
+        .add('own subject', subject)
+        .add('own verb', verb)
+        .add('own among', isWholeProgramme, block.diary !== undefined, Math.min(comingDays.size, 2));
+      clues
+        .add('own opens', own.tokens[0]?.word.id)
+        .add('own before', own.tokens[at - 2]?.word.stem, own.tokens[at - 1]?.word.id);
+      return clues
+        .add('own', kind, genre)
+        .add('own line', block.role, block.shape)
+        .add('own words', telling, namesOccasion);
+    }
+    const [near, far] = [nearness(own, sentence), distance(own, sentence)];
+    const itsDates = nearby.filter((date) => date.sentence === sentence);
+    const dated = itsDates.length === 0 ? 'undated' : itsDates.some(isMine) ? 'mine' : 'other';
+    const isBetween = ({ sentence: { index } }: Anchor): boolean => (index - own.index) * (index - sentence.index) < 0;
+    clues
+      .add('near', near, far)
+      .add('near shapes', near, own.block.shape, block.shape)
+      .add('far shapes', far, own.block.shape, block.shape);
+    clues
+      .add('its dates', dated, block.shape)
+      .add('days between', Math.min(otherDays.filter(isBetween).length, 2), far < 0);
+    clues.add('opening', Math.min(sentence.index, OPENING_SENTENCES), Math.min(comingDays.size, 3));
+    if (own.block.diary ?? block.diary)
+      clues.add('lists', own.block.diary !== undefined, block.diary === own.block.diary, dated);
+    if (itsDates[0]?.role) clues.add('its role', itsDates[0].role);
+    if (own.block.shape === 'date') clues.add('turns', far, namesAreAbove, block.paragraph === own.block.paragraph);
+    return clues.add('near roles', near, own.block.role, block.role);
+  };
+}
