@@ -95,7 +95,7 @@ describe('repeats', () => {
     ['Mon and Wed at 5', 'Mon 11 Jan 17:00 | Wed 13 Jan 17:00'],
     ['Fridays at 4', 'Fri 8 Jan 16:00, Every Friday'],
     ['every Tue and Thu until 14 Jan', 'Thu 7 Jan, Every Tue and Thu, until Thu 14 Jan'],
-    ['every Monday for 2 weeks from 1 Feb', 'Mon 1 Feb, Every Monday, until Sun 14 Feb'],
+    ['every Monday for 2 weeks from 1 Feb', 'Mon 1 Feb, Every Monday, until Mon 8 Feb'],
     ['daily at 8am for 2 days', 'Fri 8 Jan 08:00, Every day, until Sat 9 Jan'],
     ['on the first Monday of every month, 2 times', 'Mon 1 Feb, Every month on the 1st Monday, 2 times'],
   ])('%s', (words, expected) => {

@@ -7,7 +7,7 @@ import { giverOf, type Timed } from '@/core/reading/choices/candidate';
 import { settingFor, unjoined, withJoin } from '@/core/reading/choices/choose-joins';
 import { hasClock, hasDay } from '@/core/reading/dates/when';
 import { Clues } from '@/core/reading/learned/clues';
-import { withTermEnds } from '@/core/reading/results/items';
+import { withTermEnds } from '@/core/reading/results/days';
 import { timingOf } from '@/core/reading/slots/timing';
 import { surveyPage } from '@/core/reading/stages';
 import { overlaps } from '@/core/schedule/period';

@@ -95,6 +95,7 @@ export const SCENES = `
   !Ana: T W?⏎Me: {yes!|sure|great}⏎Ana: {have to cancel, sorry|sorry, it's off|actually scrap that|never mind, can't do it now}
   !{Thanks for coming to|Thank you for visiting us for|Great to see you at|Hope you enjoyed|Congratulations to all who won at} {the|our} T W{!|. It was lovely.|. Your total was £41.}
   !{We are open|Opening hours:|Our office is open|Lines are open|Open} {Mon-Sat|Mon-Fri|daily|Monday to Friday} {9am-6pm|8-5|10am to 4pm}.{| Thanks for your visit!}
+  !{Thanks so much!|Thank you!|thanks a lot|Many thanks.|Hi there|Good morning!|ok great|Sounds good, thanks|lol|Love you|No worries}
   !Your {security|login|verification} code is 4821. {It expires in 10 minutes|Valid until H|It runs out in 5 min}.`
   .trim()
   .split(/\n\s*/);

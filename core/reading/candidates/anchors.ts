@@ -41,6 +41,7 @@ export interface Anchor {
     | 'middle time'
     | 'last time'
     | 'called off'
+    | 'left out'
     | undefined;
   /** The dates that have become part of it, such as a journey's arrival. */
   takenIn: Anchor[];
@@ -103,7 +104,7 @@ export function findAnchors(layout: Layout, context: ReadingContext): Survey {
   const writtenAt = cached((stamp: Message['stamp']) => (stamp ? momentAt(sentAt(stamp, context), zone) : read));
   const undated = timingOf({}, { written: read, read, zone, words: '' });
   const statedZone = layout.sentences
-    .filter(({ wording }) => /\btim(?:es|ings) /i.test(wording.text))
+    .filter(({ wording }) => /\btim(?:es|ings|e ?zone:) /i.test(wording.text) || !wording.tokens.some(isTelling))
     .flatMap(({ tokens }) => tokens.filter(({ phrase }) => phrase && !hasClock(phrase.whens[0])))
     .find(({ phrase }) => phrase?.whens[0].zone !== undefined)?.phrase?.whens[0].zone;
   const anchors: Anchor[] = [];

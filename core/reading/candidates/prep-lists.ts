@@ -28,9 +28,9 @@ const OTHER_CUE = anyOf`
 const CUE = everyMatch`\b(?:${OTHER_CUE}|${PREP_VERB})\b(?: is\b)?:?|\((?=(?:packed lunch|pe kit|swim\w* kit|water bottle)\b)`;
 const NEEDED = pattern`^(?:please note:? )?(.{3,60}?),? (?:(?:is |are |will be )?(?:needed|required|essential|recommended|compulsory|a must)|(?:must|should) be (?:worn|brought|carried)|please\W*$)`;
 const OWN_VERB = pattern`^(?:please |to |should |must )*(${PREP_VERB}|take)\b:?`;
-const BETWEEN_THINGS = /(?:,? (?:and|&|\+|plus|as well as|along with) |[,;] | \/ )(?![^(]*\))/i;
+const BETWEEN_THINGS = /(?:,? (?:and|&|\+|plus|as well as|along with) |, | \/ )(?![^(]*\))/i;
 const WHY = piece`as|so|because|since|if|when|which|but|in case|unless|we|they|you|it|there|i`;
-const TRAILING = pattern`(?:\t| - |(?<! with|such| well),? (?:${WHY})\b(?! well as)).*$|[.!?\s]+$`;
+const TRAILING = pattern`(?:\t|;| - |(?<! with|such| well),? (?:${WHY})\b(?! well as)).*$|[.!?\s]+$`;
 const PADDING = pattern`\b(?:along )?with (?:you|them|me)\b|\b(?:the )?following(?: items)?:?|\b(?:please|pls|too|thanks)\b`;
 const MAX_LISTED = 20;
 

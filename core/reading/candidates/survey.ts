@@ -1,5 +1,6 @@
 import type { ReadingContext } from '../../model/reading';
 import { DAY_MINUTES } from '../../time/clock';
+import { countedFrom } from '../dates/day-rules';
 import { completedBy, merged, stated } from '../dates/phrases';
 import { hasClock, hasDay, type When } from '../dates/when';
 import type { Layout } from '../page/lay-out';
@@ -14,6 +15,7 @@ import { panelsOf } from './panels';
 
 const SAYS_CALLED_OFF = pattern`\b${CALLED_OFF}\b|^(?:please )?cancel (?:the |my |our )?(?:\S+ ){0,2}(?:meeting|appointment|lesson|class)|^declined:`;
 const CANCELS_A_BOOKING = pattern`^cancell?ed(?: reservation| booking)?$|\b(?:booking|reservation|trip) (?:cancellation$|(?:\S+ ){0,4}(?:has been|is|was) cancell?ed)`;
+const EXCEPTED = pattern`\b(?:no (?:sessions?|class(?:es)?|lessons?|practice|club|training|rehearsal|meetings?)|not on|except|excluding|apart from|skip(?:ping)?|(?:won't|will not|don't) (?:meet|run))\b`;
 const GOES_AHEAD = pattern`\b(?:but|instead|now|still|resched\w+|replaced|back|so)\b`;
 const MAX_SHIFTED_DATES = 20;
 const MIN_PROGRAMME_LINES = 3;
@@ -111,6 +113,37 @@ function applyShifts({ sentences, dates }: Survey): void {
   }
 }
 
+/** The "no session 16 Feb" after a series. */
+function markLeftOut({ dates }: Survey): void {
+  let series: Anchor | undefined;
+  dates.forEach((date, index) => {
+    const { sentence, at, when } = date;
+    if (when.repeat ?? (when.lastDay && !series)) series = date;
+    if (!series || series === date || !when.day || sentence.index - series.sentence.index > 4) return;
+    const previous = dates[index - 1];
+    const from = Math.max(0, at - 7, previous?.sentence === sentence ? previous.at + 1 : 0);
+    if (EXCEPTED.test(textOf(sentence, { from, to: at }))) date.role = 'left out';
+  });
+}
+
+/** In "moved from Tue to Thu" and "Wed, Thu or Fri" each weekday comes after the one before. */
+function orderWeekdays({ dates }: Survey): void {
+  const weekdays = dates.filter(({ when }) => when.day?.form === 'weekday');
+  for (const [first, ...later] of runsOf(weekdays, (date, previous) => date.sentence === previous.sentence)) {
+    const from = first?.when.day;
+    if (!from || !(first.phrase?.isFormer || /\bor\b/.test(first.sentence.wording.text))) continue;
+    for (const date of later.filter(
+      ({ when, own }) => (when.day?.weekday ?? 0) > (from.weekday ?? 0) && own.date < first.own.date,
+    ))
+      takeIn(
+        date,
+        [],
+        date.whens.map((when) => ({ ...when, day: when.day && countedFrom(from, when.day) })),
+        date.role,
+      );
+  }
+}
+
 function markCalledOff({ anchors, sentences }: Survey): void {
   const isWhole = /^cancell?ed(?: event| invitation)?(?: with note)?:/i.test(sentences[0]?.wording.text ?? '');
   const cancelsABooking = sentences.slice(0, 8).some(({ wording }) => CANCELS_A_BOOKING.test(wording.text));
@@ -123,14 +156,28 @@ function markCalledOff({ anchors, sentences }: Survey): void {
       /cancel|off\b|scrap|postp|through|declined|n[o']t|longer/i.test(sentence.wording.text) &&
       SAYS_CALLED_OFF.exec(textOf(sentence, clause));
     if (!cue || NOT_STATED.test(sentence.wording.text) || anchor.role === 'taken in') continue;
-    if (!GOES_AHEAD.test(textOf(sentence, { from: clause.from, to: at }).slice(cue.index))) anchor.role = 'called off';
+    const isOfAnotherThing =
+      /,/.test(textOf(sentence, { from: at, to: clause.to }).split(cue[0])[0] ?? '') &&
+      /\bnow\b/.test(textOf(sentence, { from: clause.from, to: at }));
+    if (!isOfAnotherThing && !GOES_AHEAD.test(textOf(sentence, { from: clause.from, to: at }).slice(cue.index)))
+      anchor.role = 'called off';
   }
 }
 
 /** The second stage: finds everything that could be an item, and what the text's structure says of each. */
 export function survey(layout: Layout, context: ReadingContext): Survey {
   const found = findAnchors(layout, context);
-  for (const mark of [joinBookings, joinListedDays, joinWeeks, applyShifts, markProgrammes, markCalledOff]) mark(found);
+  for (const mark of [
+    joinBookings,
+    joinListedDays,
+    joinWeeks,
+    orderWeekdays,
+    markLeftOut,
+    applyShifts,
+    markProgrammes,
+    markCalledOff,
+  ])
+    mark(found);
   for (const panel of panelsOf(found)) for (const block of panel.blocks) found.panels.set(block, panel);
   return found;
 }

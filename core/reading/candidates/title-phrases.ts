@@ -3,6 +3,7 @@ import { capitalised, shorten } from '../../model/text';
 import type { Wording } from '../page/outline';
 import type { Range, Token } from '../page/tokens';
 import { pattern, wordSet } from '../text/patterns';
+import { MOVED } from '../words/changes';
 import { lookUpWord } from '../words/lexicon';
 import { TASK_VERBS } from '../words/verbs';
 
@@ -82,6 +83,8 @@ export function titlePhrases({ tokens, clauses, text }: Wording): Range[] {
 
 const MUST_BE_DONE = pattern`^(.+?) (?:(?:must|should|needs? to|ha(?:s|ve) to|(?:is |are )?to) be) (\w+ed|paid|sent)\b(.*)$`;
 const BEFORE_A_STATE = pattern` (?:will (?:be|remain)|is|are)(?: now| also)? (?=(?:closed|shut|due|\w{3,}ed)\b)`;
+/** What is left of "the fair has moved to" or "the fair is on" once its date is gone. */
+const SAYS_WHEN = pattern`(?<=\w)(?: (?:is|are|was|has|been|will|be|now))*(?: (?:${MOVED})(?: (?:back|to|from|until|for))*| (?:is|are|will be)(?: now)?(?: held| on| at)?| now starts)$`;
 const IRREGULAR: Partial<Record<string, string>> = { paid: 'pay', sent: 'send' };
 
 /** Without a capital that is there only because the words opened a sentence. */
@@ -120,6 +123,6 @@ export function wordsWithoutDates({ tokens, text }: Wording, { from, to }: Range
 }
 
 export function titleOf(wording: Wording, phrase: Range): string {
-  const words = wordsWithoutDates(wording, phrase);
+  const words = wordsWithoutDates(wording, phrase).replace(SAYS_WHEN, '');
   return shorten(capitalised(asAnOrder(words) ?? words.replace(BEFORE_A_STATE, ' ')), LIMITS.titleChars);
 }

@@ -16,6 +16,7 @@ export function isWithdrawn(timed: Timed): boolean {
   const hasOldTime = time?.phrase?.isFormer && !time.when.day;
   return (
     Boolean(phrase?.isFormer || hasOldTime) ||
+    role === 'left out' ||
     (role === 'called off' && !/\b(?:clos(?:ed|ure)|schools? (?:is |are )?cancel)/i.test(sentence.wording.text))
   );
 }

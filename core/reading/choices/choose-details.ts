@@ -1,5 +1,5 @@
 import { weekdayOf } from '../../time/day';
-import type { Survey } from '../candidates/anchors';
+import { type Survey, textOf } from '../candidates/anchors';
 import { placePhrases } from '../candidates/place-phrases';
 import type { PrepList } from '../candidates/prep-lists';
 import { type Clues, type Option, roughly, type Value } from '../learned/clues';
@@ -8,6 +8,7 @@ import type { Sentence } from '../page/outline';
 import { countIn, isDate, isEvent } from '../page/tokens';
 import { HALF_DAY, startOf } from '../slots/clock';
 import { cached } from '../text/memo';
+import { pattern } from '../text/patterns';
 import { type Candidate, giverOf, type Phrase, titleTokens } from './candidate';
 import { settingFor } from './choose-joins';
 import { relationTo, sentencesAbout } from './relation';
@@ -16,6 +17,7 @@ import { addWords, neighbourClues, sharedWords, standingOf } from './surrounding
 type Named = Omit<Candidate, 'alone'>;
 
 const PLACE_REACH = 10;
+const CLOSURE = pattern`\b(?:no (?:school|classes|students|pupils)|clos(?:ed|ure)|shut|inset|half[ -]term|days? off|(?:pupil|student)[ -]free|in-?service|holidays?|birthday|anniversary|recess|vacation|leave)\b(?! (?:party|club|camp|dinner|lunch|concert))|<holiday>$`;
 const LINK_REACH = 30;
 const addOwnWords = neighbourClues('own');
 
@@ -39,6 +41,12 @@ export function weighNature(ranker: 'task' | 'allDay', named: Named, model: Mode
       .add('pair', word.stem, words[index + 1]?.word.stem),
   );
   addWords(clues, 'word', anchor.sentence.tokens, anchor.at - 12, anchor.at + 12);
+  if (ranker === 'allDay')
+    clues.add(
+      'closes',
+      CLOSURE.test(words.map(({ word }) => word.text).join(' ')),
+      CLOSURE.test(textOf(anchor.sentence, anchor.clause)),
+    );
   addOwnWords(clues, anchor);
   return clues;
 }

@@ -89,7 +89,9 @@ export function titleFinder(survey: Survey, model: Model): (timed: Timed, reach:
       clues: addStanding(clues, sentence, value),
     })),
   );
-  const bestIn = cached((sentence: Sentence) => model.shortlist(phrasesIn(sentence), sentence.block.size > HEADLINE_SIZE ? Infinity : PHRASES_ELSEWHERE));
+  const bestIn = cached((sentence: Sentence) =>
+    model.shortlist(phrasesIn(sentence), sentence.block.size > HEADLINE_SIZE ? Infinity : PHRASES_ELSEWHERE),
+  );
 
   return (timed, reach) => {
     const { anchor } = timed;
@@ -99,14 +101,20 @@ export function titleFinder(survey: Survey, model: Model): (timed: Timed, reach:
       clues: addRelation(newClues(), sentence).include(lineClues(sentence)),
     });
     const sentences = ownSentences(anchor) ?? [...new Set([...sentencesAbout(timed, survey), ...labelled])];
-    const others = model.shortlist(sentences.filter((sentence) => sentence !== anchor.sentence).map(weighed), survey.isPrinted ? Infinity : reach);
+    const others = model.shortlist(
+      sentences.filter((sentence) => sentence !== anchor.sentence).map(weighed),
+      survey.isPrinted ? Infinity : reach,
+    );
     const isNear = ({ value }: Option<Phrase>): boolean =>
       value.to > anchor.clause.from - 25 && value.from < anchor.clause.to + 15;
     return [weighed(anchor.sentence), ...others].flatMap(({ value: sentence, clues: relation }) =>
       (sentence === anchor.sentence ? phrasesIn(sentence).filter(isNear) : bestIn(sentence)).map(
         ({ value, clues: standing }) => {
           const clues = addFit(newClues().include(standing).include(relation), value, timed, isDue);
-          return { value, clues: survey.isPrinted ? clues.assume(titleEvidence(value, clues.score, anchor, survey)) : clues };
+          return {
+            value,
+            clues: survey.isPrinted ? clues.assume(titleEvidence(value, clues.score, anchor, survey)) : clues,
+          };
         },
       ),
     );

@@ -46,8 +46,14 @@ function titleRelation(own: Candidate, other: Candidate): string {
 }
 
 function isCopy(own: Candidate, other: Candidate): boolean {
-  if (!/^(?:same time|both untimed|lacks its time)$/.test(timeRelation(own.timing, other.timing))) return false;
-  const title = titleRelation(own, other);
+  const [time, title] = [timeRelation(own.timing, other.timing), titleRelation(own, other)];
+  const givesItsEnd = [giverOf(other, 'end'), giverOf(other, 'run')].includes(own.anchor);
+  if (
+    title === 'same words' &&
+    (givesItsEnd || time === 'during it' || (time === 'near its time' && !own.anchor.when.day))
+  )
+    return true;
+  if (!/^(?:same time|both untimed|lacks its time)$/.test(time)) return false;
   const [block, otherBlock] = [own.anchor.sentence.block, other.anchor.sentence.block];
   const areEntries = block.shape !== 'prose' && block.shape === otherBlock.shape;
   if (title === 'same words' || (title === 'same name' && own.anchor.phrase && !areEntries)) return true;

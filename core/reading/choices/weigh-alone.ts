@@ -8,6 +8,7 @@ import { type Block, openingTokens } from '../page/outline';
 import { countIn, isDate, isEvent, isTelling } from '../page/tokens';
 import { predicateAt } from '../page/verbs';
 import { hashOf } from '../text/hash';
+import { addAction } from './actions';
 import { giverOf, type Timed } from './candidate';
 import { addReplies } from './replies';
 import { addPlaceInText, addWords, nearness, neighbourClues, settingOf, standingOf } from './surroundings';
@@ -196,6 +197,7 @@ export function weighUndated(anchor: Anchor, survey: Survey, model: Model): Clue
     clues.add('under a day', nearness(sentence, dayHeading.sentence), ahead, block.role);
   }
   addReplies(clues, anchor, survey);
+  addAction(clues, anchor, survey.marksActions);
   const around = survey.blocks.slice(Math.max(0, block.index - 4), block.index + 5);
   clues.addLevel(
     'orders around',

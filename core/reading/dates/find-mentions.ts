@@ -31,7 +31,7 @@ interface Pass {
 /** Most sentences hold none of these, and need no parser. */
 const COULD_SPEAK_OF_TIME = pattern`
   \d|day|week|month|year|night|noon|\b(?:${WEEKDAY}|${MONTH}|${TODAY}|${TOMORROW}|${TONIGHT}|${HOUR_WORD})s?\b
-  |\b(?:hour|hr|min(?:ute|s?\b)|second|wk|daily|annually|morn|aft\b|arvo|eve(?:\b|ni)|nite|(?<!i )[ap]\.?m\b|eo[mqwy]|quarter|mid\b|overm|mwf|tth|fifteen|twenty|thirty)
+  |\b(?:hour|hr|min(?:ute|s?\b)|second|wk|daily|annually|morn|aft\b|arvo|eve(?:\b|ni)|nite|(?<!i )[ap]\.?m\b|eo[mqwy]|quarter|mid\b|overm|mwf|m-w|mowe|tu?th|fifteen|twenty|thirty)
   |/[wt]|teen|(?:on|by) the (?:first|third|\w+th)\b|${MOMENT_HINT.source}|${HOLIDAY_HINT.source}`;
 
 /** From the least ambiguous words to the most. Each pass sees only what those before it left. */

@@ -68,7 +68,7 @@ const NUMERIC_LOOK_ALIKES = {
   fraction: everyMatch`(?=\d\d?/)${AFTER_A_QUANTITY_WORD}${COMMON_FRACTION}(?= (?!${FOLLOWS_A_TIME}\b|h\b|hour|hr)[a-z])`,
   verse: everyMatch`\b${SCRIPTURE} \d\d?:\d[1-46-9]\b(?! ?[ap]\.?m)`,
   nameBeforeADate: everyMatch`(?<=\b(?:with|call|see|meet) )${MONTH}(?= \d\d?/\d)`,
-  offset: everyMatch`(?<=^\(?(?:utc|gmt)[+-])\d\d?:\d\d|\b\d\d:\d\d:(?!00)\d\d(?=\))`,
+  logStamp: everyMatch`\b\d\d:\d\d:(?!00)\d\d(?=\))`,
   listNumber: everyMatch`(?<= )[2-9](?=\) )(?<!\([^)]{0,80})`,
   ranked: everyMatch`\b\d\d?(?:st|nd|rd|th)(?=[ -]${RANKED}\b)`,
   idiom: everyMatch`\b(?:24/7|7-eleven|${ONE_TO_ONE}|1/2 (?:day|term|a|of))(?![\w/:]|[.-]\d)(?<!(?:on|by|due) 1/1)`,
@@ -92,7 +92,7 @@ const HINTS: Partial<Record<string, RegExp>> = {
   fraction: /\d\/\d/,
   verse: /:\d[1-46-9]/,
   nameBeforeADate: /\d\/\d/,
-  offset: /[+-]\d\d?:|:\d\d\)/,
+  logStamp: /:\d\d\)/,
   listNumber: /\d\) /,
   ranked: /\d(?:st|nd|rd|th)[ -]/i,
 };

@@ -1,8 +1,8 @@
 import { anyOf, pattern, piece } from '../text/patterns';
-import { ROUGHLY } from '../words/calendar';
+import { MONTH, ROUGHLY } from '../words/calendar';
 import { NOUN_FOLLOWS } from '../words/grammar';
 import { CORRECTING, MOVED } from '../words/changes';
-import { checkedAgainst, inMonthOf, weekdayInWeek } from './day-rules';
+import { checkedAgainst, countedFrom, inMonthOf, weekdayInWeek } from './day-rules';
 import { sameDay, textBefore } from './refine-mentions';
 import { type DayRule, hasClock, type Mention, type When } from './when';
 
@@ -30,7 +30,7 @@ const ENDING = pattern`\b(?<!(?:postponed|delayed|put off|moved|extended) )${any
   (?<!^)return(s|ing)?( to \w+)?, arrives, arriving, arr`}:?(?: at| by| on)?(?: ${ROUGHLY})?(?: the)?\s$`;
 const SUPERSEDED = pattern`\b${anyOf`
   was, instead of, rather than, not, originally( \w+)?, previously( \w+)?, formerly, earlier \w+ed,
-  (old|original|previous) (date|time|departure|appointment|slot|booking)`}:?(?: at| on| for)?(?: the)? $`;
+  (old|original|previous|former) (date|time|departure|appointment|slot|booking), original(?=:)`}:?(?: at| on| for)?(?: the)? $`;
 const MOVE = anyOf`
   move, push, swap, reschedule, rearrange, (pre|post)pone, bring forward,
   (chang(e|ing)|shift|switch)(?= (the|our|my|your|it|of)\b)`;
@@ -47,6 +47,7 @@ const SAYS_MOVED = pattern`\b${MOVED}\b`;
 /** Stands between an old time and the new one. */
 const REPLACES = pattern`(?:\b${MOVED}(?: \w+){0,2}? ?(?:to|for|until|till)?|\b${CORRECTING}(?: be)?,?(?: on| at)?)(?: the)? $`;
 
+const MONTH_LEADS = pattern`${MONTH}\.? ?\d\d?(?!\d)`;
 const DEADLINE = pattern`\b(?:by|due|before|than|deadline)(?: is)?(?: on)?(?: the)?:? $`;
 
 /** Whether both state the same part, so that they cannot be one time. */
@@ -80,13 +81,18 @@ export function completedBy(day: DayRule | undefined, other: DayRule | undefined
 }
 
 /** In "Mon and Wed at 7" both days have the time; in "Tue 9am and 2pm" both times have the day. */
-function shareParts(whens: When[]): When[] {
-  const lastDay = whens.at(-1)?.day;
-  const monthGiver = lastDay?.form === 'dayOfMonth' ? whens[0]?.day : lastDay;
+function shareParts(whens: When[], monthLeads: boolean): When[] {
+  const monthsLead = whens[0]?.day?.form === 'date' && monthLeads;
+  const isDate = ({ day }: When): boolean => day?.form === 'date';
   const shared: When[] = [];
-  for (const when of whens) {
+  for (const [index, when] of whens.entries()) {
+    const [earlier, later] = [whens.slice(0, index).findLast(isDate), whens.slice(index).find(isDate)];
+    const monthGiver = ((monthsLead ? earlier : (later ?? earlier)) ?? whens.at(-1))?.day;
     const { start, end, loose, lastDay: until, ...common } = { ...whens.at(-1), ...shared.at(-1) };
-    const day = completedBy(when.day, when.lastDay ?? monthGiver) ?? common.day;
+    const [firstDay, ownDay] = [whens[0]?.day, completedBy(when.day, when.lastDay ?? monthGiver)];
+    const followsOn =
+      firstDay?.form === 'weekday' && ownDay?.form === 'weekday' && (ownDay.weekday ?? 0) > (firstDay.weekday ?? 0);
+    const day = followsOn ? countedFrom(firstDay, ownDay) : (ownDay ?? common.day);
     const hasOwnTime = hasClock(when) || when.loose;
     shared.push({
       ...common,
@@ -139,7 +145,8 @@ function readRun(mentions: Mention[], sentence: string): When[] {
 
     // The same moment, given again for another zone.
     if (clashes && when.start && current.zone !== undefined && when.zone !== current.zone && !isEnding) continue;
-    if (isEnding) current = merged(current, { ...asEnding(when), ...(continuesEnding && { unbroken: true }) });
+    if (isEnding && when.lastDay && current.day?.form === 'weekday') current = { ...current, ...when };
+    else if (isEnding) current = merged(current, { ...asEnding(when), ...(continuesEnding && { unbroken: true }) });
     else if (!clashes) current = merged(current, when);
     else if (refinedDay) current.day = refinedDay;
     else if (when.day?.form === 'date' && /^ (?:before|after) \($/i.test(gap)) current.day = when.day;
@@ -149,7 +156,12 @@ function readRun(mentions: Mention[], sentence: string): When[] {
       current = { ...when };
     }
   }
-  return whens.length > 0 || current.lastDay ? shareParts(withoutEchoes([...whens, current])) : [current];
+  return whens.length > 0 || current.lastDay
+    ? shareParts(
+        withoutEchoes([...whens, current]),
+        MONTH_LEADS.test(sentence.slice(mentions[0]?.start, mentions[0]?.end)),
+      )
+    : [current];
 }
 
 const JOINS_DAY_AND_TIME = /^[ ,]*(?:at |on )?$/i;

@@ -41,7 +41,7 @@ const FORMATS: Record<string, ChatFormat> = {
     opening: pattern`^(?:@|(?=\S+ commented))(?<sender>\S{1,40}) (?:commented (?:on )?)?(?<stamp>${STAMP}|${STAMP_DAY})\s*$`,
   },
   log: {
-    hint: /:\d\d:\d\d - /,
+    hint: /:\d\d:\d\d - \D/,
     opening: pattern`^(?<stamp>${DATED_STAMP}) - (?:(?<sender>[^:(]{1,40})(?:\(\S+\))?: )?`,
   },
   meetingChat: {

@@ -13,7 +13,9 @@ const LINK_MARKS = /\[(?=[^\]]{1,200}\]\()|\]\(/g;
 const OPENING_EMOJI = /^(?:[\ud83c-\ud83e][\udc00-\udfff]|[➡⭐✨])/g;
 /** Copying from a web page can drop the space between a date and its neighbour. */
 const GLUED_DATE = /\/20\d\d(?=[A-Z][a-z])|\b[A-Z][a-z]{2,5}day(?=\d)| to(?=\d)/g;
-const NEEDS_CLEANING = new RegExp(`[^\\t -~]|[*_&<~]|\\]\\(|${GLUED_DATE.source}`);
+/** Stray marks inside one: "12 th", "7;30pm", "12 . 04 . 2027", "New\_York". */
+const LOOSE_DATE = /\d[ ^](?=(?:th|nd|rd)\b)|\d(?:;| : )(?=[0-5]\d ?[apAP][mM])|\d \. \d\d? \. (?=20)|\\_/g;
+const NEEDS_CLEANING = new RegExp(`${LOOSE_DATE.source}|[^\\t -~]|[*_&<~]|\\]\\(|${GLUED_DATE.source}`);
 /** A lone "~" means "about", so the marks must hug their words. */
 const STRUCK_OUT =
   /(?<![\w~/])(~~?)(?=[^\s~])[^~]{0,200}[^\s~(-]\1(?![\w~])|<(s|del|strike)>.{1,200}?<\/\2>|(?:.\u0336){2,}/g;
@@ -54,7 +56,11 @@ function clean(line: Excerpt): Excerpt {
   const standing = rewrite(line, STRUCK_OUT, (words) => (isWholeEntry(words, line.text) ? '~done~' : ''));
   const plain = rewrite(rewrite(standing, UNUSUAL_CHARACTER, plainForm), EMPHASIS, () => '');
   return rewrite(
-    rewrite(plain, LINK_MARKS, (mark) => (mark === '[' ? '' : ' (')),
+    rewrite(
+      rewrite(plain, LOOSE_DATE, (marks) => marks.replace(';', ':').replace(/[ ^\\]/g, '')),
+      LINK_MARKS,
+      (mark) => (mark === '[' ? '' : ' ('),
+    ),
     GLUED_DATE,
     (date) => `${date} `,
   );

@@ -5,9 +5,11 @@ import { phrasesOf } from '../dates/phrases';
 import { type Excerpt, rewrite, spanOf, trim } from '../text/excerpt';
 import { hasWords, pattern } from '../text/patterns';
 import { clausesOf } from './clauses';
+import { withDateLinesJoined } from './date-lines';
 import { isForeign } from './language';
 import { type Line, markedLines } from './lines';
 import type { Message } from './message';
+import { ACTION_MARK } from '../words/labels';
 import { withHoursFilledIn, withMonthsFilledIn } from './bare-numbers';
 import { type Block, openingTokens, outline, type Sentence, type Wording } from './outline';
 import { withoutPrintClutter } from './print-clutter';
@@ -22,6 +24,8 @@ export type Genre = 'typed' | 'brief' | 'chat' | 'minutes' | 'mail' | 'lines' | 
 
 export interface Layout {
   genre: Genre;
+  /** It says which of its lines are actions. */
+  marksActions: boolean;
   /** From a photo, a PDF or a web page, whose lines have sizes. */
   isPrinted: boolean;
   blocks: Block[];
@@ -42,7 +46,7 @@ export function readWording(text: string, findMentions: MentionFinder): Wording 
 }
 
 function linesOf({ subject, lines }: Message, findMentions: MentionFinder, isPrinted: boolean): Line[] {
-  const read = withTablesRead(markedLines(lines), findMentions);
+  const read = withTablesRead(withDateLinesJoined(markedLines(lines)), findMentions);
   // A page's wrapped lines were joined by their geometry.
   const body = withHoursFilledIn(withMonthsFilledIn(isPrinted ? read : joinHardWraps(read)));
   if (!subject || !hasWords(subject.text)) return body;
@@ -59,6 +63,8 @@ const MINUTES_HEADING = pattern`
   \b(?:minutes(?<!\d minutes)|action (?:items?|points?)|meeting notes)\b
   |^(?:\w+ )?(?:attendees|attendance|present|apologies|actions?|ai|next steps)(?::|$)`;
 
+const WORDS_OF_MINUTES = pattern`\b(?:seconded|adjourned|quorum|aob|(?:new|old|other) business|called to order|regrets|attendees|(?:was|it's) (?:agreed|resolved|noted)|minutes of)\b|^(?:agreed|agenda|notes|carried|#?action)\b`;
+
 function headsMinutes({ shape, sentences: [first] }: Block): boolean {
   return shape !== 'prose' && MINUTES_HEADING.test(first?.wording.text.slice(0, 60) ?? '');
 }
@@ -68,7 +74,11 @@ export const isOwnList = (blocks: Block[]): boolean =>
 
 function genreOf(blocks: Block[], sentences: Sentence[], page: Page): Genre {
   if (blocks.some(({ message }) => message.medium === 'chat')) return 'chat';
-  if (sentences.length > MAX_BRIEF_SENTENCES && blocks.some(headsMinutes)) return 'minutes';
+  if (
+    sentences.length > MAX_BRIEF_SENTENCES &&
+    (blocks.some(headsMinutes) || sentences.filter(({ wording }) => WORDS_OF_MINUTES.test(wording.text)).length > 1)
+  )
+    return 'minutes';
   if (blocks.some(({ message }) => message.medium === 'mail')) return 'mail';
   const isBare = (block: Block): boolean =>
     block.shape !== 'field' &&
@@ -143,5 +153,12 @@ export function layOut(page: Page, findMentions: MentionFinder): Layout {
   }
   if (isPrinted) measure(blocks, printed);
   outline(blocks);
-  return { genre: genreOf(blocks, sentences, page), isPrinted, blocks, sentences, asides };
+  return {
+    marksActions: sentences.some(({ wording }) => ACTION_MARK.test(wording.text)),
+    genre: genreOf(blocks, sentences, page),
+    isPrinted,
+    blocks,
+    sentences,
+    asides,
+  };
 }

@@ -20,7 +20,7 @@ export interface Line {
 
 const BULLET = piece`-?>|(?:[-+o]|\*+)(?=\s)|-(?=[a-z[])|•`;
 /** "2." and "(2)", but not the date "2. May". */
-const LIST_NUMBER = piece`\(?\d\d?[.)](?=\s(?!${MONTH}\b)|[a-z]{2})`;
+const LIST_NUMBER = piece`\(?\d\d?[.)](?=\s(?!${MONTH}\b)|[a-z]{2})|\d\d?\.(?:\d|\d?[1-46-9])(?= [A-Z](?!m\b|\.m))`;
 const LIST_LETTER = piece`\(?(?:[a-h]|[ivx]{1,4})(?:\)|\.(?= [a-z]{2}))`;
 const EMPTY_BOX = piece`\[ ?\]|\( \)|(?<=^|\s)TODO(?= (?!list))`;
 const MARKER = pattern`^(?:(?:${BULLET}|${LIST_NUMBER}|${LIST_LETTER}|${EMPTY_BOX})\s*){1,3}`;

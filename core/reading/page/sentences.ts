@@ -16,6 +16,7 @@ const SHORT_FORM_OR_END = pattern`(?:\b${anyOf`
 const SHORT_DATE = pattern`\b(?=[a-z]{3,5}$)(?:${MONTH}|${WEEKDAY})$`;
 const DATE_CONTINUES = pattern`^(?:[\d(@&-]|(?:${MONTH}|at|the \d\w*|from|and|to|morning|afternoon|evening|night)\b)`;
 const TIME_CONTINUES = pattern`^(?:${WEEKDAY}|${TOMORROW}|${MONTH}|${ZONE_NAMES.piece})\b(?!'s|:| is\b)`;
+const NAMES_A_MONTH = pattern`^${MONTH}\b(?! \d\d?\b)`;
 const SAINT_OR_INITIAL =
   /(?:^|\b(?:at|to|in|of) )St$|(?:^|[a-z.] )(?<!(?:oom|lock|all|ate|oach) )[A-HJ-Z]$|\d{3} [NSEW]$/;
 const ORDINAL_OR_STREET = /\d ?st$|[a-z] St$/;
@@ -24,6 +25,7 @@ function endsSentence(before: string, mark: string, after: string): boolean {
   if (mark.startsWith('..')) return /^[A-Z]/.test(after) && !TIME_CONTINUES.test(after);
   if (mark.trim() !== '.') return true;
   if (/ \d\d?\.\d\d?$/.test(before) && /^\d\d?:/.test(after)) return false;
+  if (/(?:^| )[0-3]?\d$/.test(before) && NAMES_A_MONTH.test(after)) return false;
   if (SHORT_FORM.test(before) && !ORDINAL_OR_STREET.test(before)) return false;
   if (SAINT_OR_INITIAL.test(before)) return false;
   if (SHORT_DATE.test(before)) return !DATE_CONTINUES.test(after);

@@ -45,7 +45,7 @@ function standInFor({ whens: [when], isFormer, inTitle }: DatePhrase): string {
 const BEFORE_A_VERB = wordSet`
   to will shall would should can could may might must don't can't won't please pls kindly i we you they let's i'll we'll you'll`;
 
-function useOf({ tag, canBeVerb, isTaskVerb, isEvent }: Word, earlier: Token[]): Token['use'] {
+function usageOf({ tag, canBeVerb, isTaskVerb, isEvent }: Word, earlier: Token[]): Token['use'] {
   const before = (earlier.at(-1)?.word.tag === 'adverb' ? earlier.at(-2) : earlier.at(-1))?.word;
   if (tag === 'past')
     return before && (before.isOpen || (before.tag === 'pronoun' && !before.text.includes("'"))) ? tag : 'participle';
@@ -61,8 +61,8 @@ export function tokensOf(sentence: string, phrases: DatePhrase[]): Token[] {
     const lowerCase = text.toLowerCase();
     const word = lookUpWord(lowerCase);
     const isCapital = text.charCodeAt(0) !== lowerCase.charCodeAt(0);
-    const isName = isCapital && start > 0 && word.isOpen;
-    const use = isName ? 'noun' : useOf(word, tokens);
+    const isName = isCapital && (start > 0 ? word.isOpen : word.tag === 'unknown');
+    const use = isName ? 'noun' : usageOf(word, tokens);
     const form = word.isOpen ? (isName ? NAME : (USES[use] ?? word.tagId)) : word.id;
     tokens.push({ start, end, word, isCapital, use, form, phrase });
   };

@@ -1,7 +1,7 @@
 import type { PlacedLine } from '../../model/page';
 import type { Doubt, ReadingContext, TextSpan } from '../../model/reading';
 import { overlaps } from '../../schedule/period';
-import { spanOfAnchor, type Survey } from '../candidates/anchors';
+import { type Anchor, spanOfAnchor, type Survey } from '../candidates/anchors';
 import { PARTS } from '../candidates/joins';
 import { giverOf, giversTo, type Judged } from '../choices/candidate';
 import { settingFor, unjoined, withJoin } from '../choices/choose-joins';
@@ -16,15 +16,21 @@ import type { Slot } from '../slots/placing';
 import { timingOf } from '../slots/timing';
 
 /** This marks about a quarter of the items in untidy text. */
-const MARKED_FROM = 0.14;
+const MARKED_FROM = 0.13;
 const RIVAL_FROM = 0.1;
 
 const ifOther = (slot: Slot, { timing }: Judged): Slot | null =>
   slot.date !== timing.date || slot.start !== timing.start ? slot : null;
 
 /** Where the item would be had one of its parts gone to the runner-up. */
-function runnerUp(item: Judged, changed: 'day' | 'time'): { slot: Slot; chance: number } | undefined {
+function runnerUp(
+  item: Judged,
+  changed: 'day' | 'time',
+  keptDates: Set<Anchor>,
+): { slot: Slot; chance: number } | undefined {
   for (const other of item.joins[changed]?.slice(1, 4) ?? []) {
+    const isAnotherItem = other.value && keptDates.has(other.value) && other.chance < RIVAL_FROM * 3;
+    if (other.chance < RIVAL_FROM / 3 || isAnotherItem) continue;
     const { timing } = PARTS.reduce(
       (timed, part) => withJoin(timed, part, part === changed ? [other] : (item.joins[part] ?? [])),
       unjoined(item.anchor),
@@ -35,9 +41,9 @@ function runnerUp(item: Judged, changed: 'day' | 'time'): { slot: Slot; chance: 
 }
 
 /** A doubt for an item that may well be misplaced or invented, about the choice that was least sure. */
-export function doubtOfChoices(item: Judged, survey: Survey, model: Model): Doubt | undefined {
+export function doubtOfChoices(item: Judged, keptDates: Set<Anchor>, survey: Survey, model: Model): Doubt | undefined {
   if (chanceOf(weighMisplaced(item, survey, model)) < MARKED_FROM) return undefined;
-  const [day, time] = [runnerUp(item, 'day'), runnerUp(item, 'time')];
+  const [day, time] = [runnerUp(item, 'day', keptDates), runnerUp(item, 'time', keptDates)];
   const hasNoDay = !item.whens.some(hasDay);
   const weaknesses: [number, DoubtKind, Slot?][] = [
     [1 - item.chance, 'unsure'],
@@ -56,6 +62,10 @@ export function doubtOfChoices(item: Judged, survey: Survey, model: Model): Doub
     ? undefined
     : doubtOf(kind, other);
 }
+
+/** A list that runs through the year shows which year its late entries are in. */
+export const isWorthSaying = ({ kind }: Doubt, { anchor, chance }: Judged): boolean =>
+  kind !== 'far-ahead' || !anchor.sentence.block.diary || chance < 0.5;
 
 /** A doubt for an item whose day or time was hard to make out, with where the other spelling would put it. */
 export function doubtOfPrint(

@@ -1,3 +1,5 @@
+import { LIMITS } from '../../model/limits';
+import { shorten } from '../../model/text';
 import type { Survey } from '../candidates/anchors';
 import { titleOf } from '../candidates/title-phrases';
 import { type Judged, type Phrase, titleTokens } from '../choices/candidate';
@@ -7,7 +9,9 @@ import { wordSet } from '../text/patterns';
 const OTHER_TITLES = 3;
 const UNNAMED = 'Reminder';
 const SPEAKS_TO_THE_APP =
-  /^(?:cal[ae]nd[ae]r|diary|schedule|agenda|list|reminders?|event|is|are|has|will|no|back|postponed|actually|sorry)$/;
+  /^(?:cal[ae]nd[ae]r|diary|schedule|agenda|list|reminders?|event|is|are|has|will|no|back|now|postponed|moved|pushed|changed|rescheduled|actually|sorry)$/;
+
+type Titles = [string, ...string[]];
 
 const isWithin = (inner: Phrase, outer: Phrase): boolean =>
   inner.sentence === outer.sentence && inner.from >= outer.from && inner.to <= outer.to;
@@ -15,7 +19,7 @@ const isWithin = (inner: Phrase, outer: Phrase): boolean =>
 const ENDS_A_TITLE = wordSet`, ; ( - : ? ! because so if but please remind`;
 
 /** People who type a line want all of it: its title runs on to its date, its place or its end. */
-export function runOn(phrase: Phrase, { anchor }: Judged, place?: Phrase): Phrase {
+function runOn(phrase: Phrase, { anchor }: Judged, place?: Phrase): Phrase {
   const { sentence, from } = phrase;
   if (sentence !== anchor.sentence) return phrase;
   const limit =
@@ -38,7 +42,7 @@ export function runOn(phrase: Phrase, { anchor }: Judged, place?: Phrase): Phras
 }
 
 /** The title, then the runners-up. One that only shortens another comes after those that say something new. */
-export function titlesOf({ titles }: Judged, first?: Phrase): [string, ...string[]] {
+export function titlesOf({ titles }: Judged, first?: Phrase): Titles {
   const phrases = [...(first ? [first] : []), ...titles.map(({ value }) => value)];
   const fresh = phrases.filter(
     (phrase, index) => !phrases.slice(0, index).some((likelier) => isWithin(phrase, likelier)),
@@ -54,14 +58,52 @@ export function titlesOf({ titles }: Judged, first?: Phrase): [string, ...string
 }
 
 /** People often agree on a time without naming what for. Then it is a meeting with them. */
-export function chatTitlesOf(judged: Judged, { blocks }: Survey): [string, ...string[]] {
-  const [best, ...others] = titlesOf(judged);
-  const senders = [judged.anchor.sentence.block, ...blocks.slice(0, 40)].flatMap(({ message }) => message.sender ?? []);
-  const people = [...new Set(senders)].filter((sender) => !/^(?:me|you|\+[\d ]+)$/i.test(sender)).slice(0, 2);
+function withMeeting([best, ...others]: Titles, judged: Judged, people: string[]): Titles {
   if (people.length === 0 || !judged.timing.start) return [best, ...others];
-  const meeting = `Meeting with ${people.join(' and ')}`;
-  const isNamed = (judged.titles[0]?.chance ?? 0) >= (titleTokens(judged).some(isEvent) ? 0.2 : 0.45);
-  return isNamed
-    ? [best, ...others.slice(0, OTHER_TITLES - 1), meeting]
-    : [meeting, best, ...others.slice(0, OTHER_TITLES - 1)];
+  const meeting = `Meeting with ${people.slice(0, 2).join(' and ')}`;
+  const [title] = judged.titles;
+  const isNamed = (title?.chance ?? 0) >= (titleTokens(judged).some(isEvent) ? 0.2 : 0.45);
+  const rest = others.slice(0, OTHER_TITLES - 1);
+  return isNamed ? [best, ...rest, meeting] : [meeting, best, ...rest];
+}
+
+/** The "Leo" of "Leo has a place in:", over a list. */
+function personOver({ anchor }: Judged): string | undefined {
+  const intro = anchor.sentence.block.parent?.sentences.at(-1);
+  const isName = intro?.tokens[0]?.word.isOpen && !intro.tokens[0].word.cue && !intro.tokens[0].word.isEvent;
+  return isName ? /^([A-Z][a-z]+)(?: (?:has|is)\b.*|'s \w+):$/.exec(intro.wording.text)?.[1] : undefined;
+}
+
+interface Name {
+  phrase: Phrase | undefined;
+  title: string;
+  otherTitles: string[];
+}
+
+/** Returns a function that gives a thing its final title, and runners-up that are no other item's. */
+export function namer(
+  kept: Judged[],
+  { genre, blocks }: Survey,
+): (one: Judged, isTask: boolean, place?: Phrase) => Name {
+  const senders = new Set(genre === 'chat' ? blocks.flatMap(({ message }) => message.sender ?? []) : []);
+  const people = senders.size > 1 ? [...senders].filter((sender) => !/^(?:me|you|\+[\d ]+)$/i.test(sender)) : [];
+  const namedInPlace = new Set(
+    kept.flatMap(({ titles: [best], anchor }) => (best?.value.sentence === anchor.sentence ? best.value : [])),
+  );
+  const isPerPerson = new Set(kept.flatMap((one) => personOver(one) ?? [])).size > 1;
+
+  return (one, isTask, place) => {
+    const titles = one.titles.filter(({ value }, index) => index === 0 || !namedInPlace.has(value));
+    const likeliest = titles[0]?.value;
+    const phrase = likeliest && genre === 'typed' ? runOn(likeliest, one, place) : likeliest;
+    const [best, ...otherTitles] = withMeeting(titlesOf({ ...one, titles }, phrase), one, people);
+    const person = isPerPerson ? personOver(one) : undefined;
+    const title =
+      person && !best.includes(person)
+        ? `${person}: ${best}`
+        : isTask && /^[$£€₹]\d/.test(best)
+          ? `Pay ${best.replace(/ due$/, '')}`
+          : best;
+    return { phrase, title: shorten(title, LIMITS.titleChars), otherTitles };
+  };
 }

@@ -54,5 +54,11 @@ export function seriesOf(
     lastDayOf(when, begins, today) ??
     (counted ? daysOfRule(counted, begins).end : isOneWeek && shiftDay(mondayOf(from), 6));
   if (last && last < first) return undefined;
-  return { rule: ruleOf({ ...parts, UNTIL: last ? compactDay(last) : undefined }), first };
+  return {
+    rule: ruleOf({
+      ...parts,
+      UNTIL: last ? compactDay(daysOfRule(ruleOf(parts), first).latestBefore(shiftDay(last, 1)) ?? last) : undefined,
+    }),
+    first,
+  };
 }

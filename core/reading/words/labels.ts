@@ -18,3 +18,6 @@ export const FIELD_LABEL = anyOf`
   room, who, with, host, organi[sz]er, attendees?, guests?, speakers?, patient, name, from, to, cost, price, total, fee,
   tickets?, seats?, status, phone, tel, e-?mail, link, contact, passcode, password, (booking )?ref(erence)?, notes?,
   agenda, action, to[ -]?do, rsvp, bring`;
+
+export const ACTION_MARK =
+  /\b(?:ACTION|AI(?=[:(])|AP|TODO|TO DO)\b|(?:^|\W)(?:[Aa]ctions?(?: [Ii]tems?)?|[Tt]o ?do)(?::|\]|$| -| [A-Z])|#action/;

@@ -4,7 +4,7 @@ import { anyOf } from '../text/patterns';
 export const NUMBER_LABEL = anyOf`
   rooms?, rm, suite, ste, apt, apartment, flat, units?, floors?, levels?, layers?, building, bldg, block, gate, terminal,
   platform, seats?, row, bay, ward, court, pitch, field, lane, studio, screen, route, highway, junction, exit, zone,
-  years?, yrs?, grades?, std, term, stage, phase, sprint, season, episode, series, chapters?, ch, pages?, pp?, pg,
+  years?, yrs?, grades?, std, term, quarter, tables, beds, stage, phase, sprint, season, episode, series, chapters?, ch, pages?, pp?, pg,
   sections?, questions?, problems, exercises, paper, part, step, module, volume, vol, version, ver, ios, windows,
   python, ages?, aged, size, number, ref, reference, id, code, pin, passcode, ext, extn, extension, box, channel,
   district, troop, teams, groups, under, table( for)?, party of, top, locker, lot, rink, diamond`;

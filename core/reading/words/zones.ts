@@ -3,7 +3,7 @@ import { glossary } from '../text/patterns';
 
 const spelledOut = (region: string): string => `${region}( standard| daylight| summer)? time`;
 const american = (region: string): string =>
-  `(us )?${region}(?! (?!on|and|to|for|with|tom|tod)[a-z]), ${spelledOut(region)}`;
+  `(us[ /])?${region}(?! (?!on|and|to|for|with|tom|tod)[a-z]), ${spelledOut(region)}`;
 
 /** The zones that a name can mean. The first is taken, unless the reader is in one of the others. */
 export const ZONE_NAMES = glossary<Zone[]>({
@@ -18,7 +18,8 @@ export const ZONE_NAMES = glossary<Zone[]>({
   'brt, (sao paulo|brazil) time': ['America/Sao_Paulo'],
   [`bst, uk, ${spelledOut('(uk|united kingdom|london|british)')}`]: ['Europe/London'],
   '(irish|dublin) time': ['Europe/Dublin'],
-  [`ces?t, ${spelledOut('(central european?|paris|berlin|amsterdam|madrid|german)')}`]: ['Europe/Paris'],
+  [`ces?t, ${spelledOut('(central european?|paris|berlin|amsterdam|madrid|german|stockholm|oslo|copenhagen|rome|vienna|prague|zurich|brussels|warsaw)')}`]:
+    ['Europe/Paris'],
   [`ees?t, ${spelledOut('eastern european')}`]: ['Europe/Athens'],
   'msk, moscow time': ['Europe/Moscow'],
   wat: ['Africa/Lagos'],

@@ -57,7 +57,7 @@ const partOfMonth = phraseParser(
 
 const PERIODS = glossary<(year: number, month: number) => Day>({
   'eom, month[ -]end(?! [a-z])': (year, month) => calendarDay(year, month, LAST),
-  'eoq, end of (the |this )?quarter': (year, month) => calendarDay(year, Math.ceil(month / 3) * 3, LAST),
+  'eoq, end of (the |this )?quarter(?! \\d)': (year, month) => calendarDay(year, Math.ceil(month / 3) * 3, LAST),
   'eoy, end of (the|this) year, (end of year|year[ -]end)(?! [a-z])': (year) => calendarDay(year, 12, LAST),
   [`end of ${NEXT} year`]: (year) => calendarDay(year + 1, 12, LAST),
   [`(start|beginning) of ${NEXT} year`]: (year) => calendarDay(year + 1, 1, 1),

@@ -33,8 +33,9 @@ const ADVERBS = glossary<Repeat>({
   'fortnightly, bi-?weekly': weekly(undefined, 2),
   'monthly, once a month': { unit: 'month', interval: 1 },
   'yearly, annually': { unit: 'month', interval: 12 },
-  'mwf, m/w/f': weekly([1, 3, 5]),
-  'tth, tu?/th': weekly([2, 4]),
+  'mwf, m[-/]w[-/]f, mowefr': weekly([1, 3, 5]),
+  'mowe, m/w': weekly([1, 3]),
+  'tu?th, tu?/th': weekly([2, 4]),
 });
 
 function weekdaysIn(list: string): number[] {
@@ -57,7 +58,7 @@ const repeatedWeekdays = phraseParser(
   piece`(?<every>${EVERY})?(?<list>${WEEKDAY}(?:'?s)?\b(?:(?:${AND}|${THROUGH})${WEEKDAY}(?:'?s)?\b){0,6})`,
   ({ groups: { every, interval, alternate, list = '' }, before, after }) => {
     const isPossessive = NOUN_FOLLOWS.test(after) && /\b(?:for|this|next|last|about) $/i.test(before);
-    const isPlural = /days\b/i.test(list) && !isPossessive && !/^ from (?:now|today)/i.test(after);
+    const isPlural = /days\b/i.test(list) && !isPossessive && !/^ from (?:now(?! on)|today)/i.test(after);
     return every || isPlural ? { repeat: weekly(weekdaysIn(list), intervalOf(interval ?? alternate)) } : undefined;
   },
   /every|each|alternate|days/i,
@@ -82,7 +83,7 @@ const repeatAdverb = phraseParser(
     /ly$/i.test(text) && (NOUN_FOLLOWS.test(after) || /^(?:[A-Z][\w']* )+[A-Z][a-z]+$/.test(sentence))
       ? undefined
       : { repeat: ADVERBS.lookUp(text) },
-  /(?:dai|ght|eek|nth|ear|ual)ly|weekdays|weeknights|once a|mwf|m\/w|\bt[u/]*th/i,
+  /(?:dai|ght|eek|nth|ear|ual)ly|weekdays|weeknights|once a|mwf|mowe|m[-/]w|\bt[u/]*th/i,
 );
 
 const NTH = piece`(?:first|second|third|fourth|last|1st|2nd|3rd|4th)`;

@@ -39,7 +39,7 @@ function readNamedMonth({ groups: { month = '', day = '', last, year, shortYear 
 
 export const timestampParser = phraseParser(
   piece`
-    (?<year>${YEAR})-(?<month>\d\d)-(?<day>\d\d)T(?<hour>[01]\d|2[0-3]):(?<minute>[0-5]\d)(?::\d\d(?:\.\d+)?)?
+    (?<year>${YEAR})-?(?<month>\d\d)-?(?<day>\d\d)T(?<hour>[01]\d|2[0-3]):?(?<minute>[0-5]\d)(?::?\d\d(?:\.\d+)?)?
     (?<zone>Z|(?<sign>[+-])(?<hours>\d\d):?(?<minutes>\d\d)?)?`,
   (found) => {
     const { hour, minute, zone, sign, hours = 0, minutes = 0 } = found.groups;
@@ -56,7 +56,7 @@ const AND_YEAR = piece`(?:[-/.]|\.? ?,? ?)(?<year>${YEAR})`;
 
 const dayThenMonth = phraseParser(
   piece`
-    (?<![\d][/.])(?<day>${DAY_NUMBER})(?:${TO_LAST})?(?:[-/]| \| |\.? ?(?:of )?)(?<month>${MONTH})
+    (?<![\d][/.])(?<day>${DAY_NUMBER})(?:${TO_LAST})?(?:[-/]|- (?![a-z]+\.? \d)| \| |\.? ?(?:of )?)(?<month>${MONTH})
     (?:${AND_YEAR}|[-/ ]?'?(?<shortYear>\d\d)(?! ${MONTH}\b))?`,
   readNamedMonth,
   /\d(?:st|nd|rd|th)?[-/.| ]{0,3}[jfmasond]/i,
@@ -90,9 +90,13 @@ const yearFirstDate = phraseParser(
 function isPlainlyADate({ groups: { mark, left = '', right = '' }, before, after }: Found): boolean {
   if (mark === '-') {
     const isSpan = /\bfrom $/i.test(before) ? /^ to \d\d?-\d/i.test(after) : /\bfrom \d\d?-\d\d? to $/i.test(before);
-    if (isSpan) return true;
+    if (isSpan || (AFTER_WEEKDAY.test(before) && /^,? (?:at|@|from) [\d#]/.test(after))) return true;
   } else if (/^\.?,? (?:at )?#/.test(after) && (after.startsWith('.') || AFTER_WEEKDAY.test(before))) return true;
-  else if (after.startsWith('.') && (right.length === 2 ? left.length === 2 : AFTER_WEEKDAY.test(before))) return true;
+  else if (
+    after.startsWith('.') &&
+    (right.length === 2 ? left.length === 2 : AFTER_WEEKDAY.test(before) || /\b(?:by|until) $/.test(before))
+  )
+    return true;
   return /\b(?:on|dated) $/i.test(before);
 }
 

@@ -8,7 +8,7 @@ const UTC_OFFSET = piece`(?:utc|gmt) ?[+-]\d\d?(?::?\d\d)?`;
 
 const NO_OFFSET_FOLLOWS = piece`(?! ?[+-]\d\d?(?::?\d\d)?(?![\d:]| ?[ap]m| gmt| utc))`;
 /** "(US and Canada)", "- New York". */
-const REGION = piece`(?: \(US (?:&|and) Canada\)| - [a-z ]{4,14}(?=\)|$))`;
+const REGION = piece`(?: \(US (?:&|and) Canada\)| - [a-z &]{4,14}(?=\)|$))`;
 /** What follows the offset in "(UTC+01:00) Amsterdam, Berlin". */
 const CITIES = piece`(?:\) [a-z, ]{4,60}(?=\.?$))`;
 const AREA_AND_CITY = piece`(?:africa|america|asia|australia|europe|pacific)/[a-z_]+`;
@@ -16,7 +16,7 @@ const ZONE = piece`(?:(?:${UTC_OFFSET}\) )?${AREA_AND_CITY}|\+[01]\d[03]0|(?:${U
 
 const LEADING_ZONE = pattern`^,?(?:\s| \| )?\(?(${ZONE})(?!\w)\)?`;
 const COULD_BE_A_ZONE =
-  /^,?(?:\s| \| )?\(?(?:[a-z]{1,3}t\b(?<!\bat)|\+\d|[a-z]+\/|uk\b|canberra|utc|msk|zulu|us |eastern|central|mountain|pacific|[a-z ]{2,30} time)/i;
+  /^,?(?:\s| \| )?\(?(?:[a-z]{1,3}t\b(?<!\bat)|\+\d|[a-z]+\/|uk\b|canberra|utc|msk|zulu|us[ /]|eastern|central|mountain|pacific|[a-z ]{2,30} time)/i;
 const MAX_ZONE_CHARS = 90;
 
 function zoneOf(text: string): When['zone'] {
@@ -44,9 +44,9 @@ export function withZone(mention: Mention, sentence: string): Mention {
   return named ? { ...mention, end: end + named.length, when: { ...when, zone: named.zone } } : mention;
 }
 
-/** "All times ET", and a column heading's "(UTC)". */
+/** "All times ET", "(Pacific Time - US & Canada)", and a zone on a line of its own. */
 export const zoneNoteParser = phraseParser(
-  piece`(?:(?:all )?tim(?:es|ings) (?:are |shown |listed |given )*(?:in )?|(?<=\()(?=[a-z ]+\)))(?<zone>${ZONE})`,
+  piece`(?:(?:all )?tim(?:es|ings) (?:are |shown |listed |given )*(?:in )?|time ?zone: \(?|(?<=\()(?=[a-z &-]+\)|utc[+-]|gmt[+-])|^(?=[a-z ]+ time$))(?<zone>${ZONE})`,
   ({ groups: { zone = '' } }) => ({ zone: zoneOf(zone) }),
-  /times |timings |\([a-z ]+\)/i,
+  /times |timings |zone:| time(?:$|\)| -)|\((?:[a-z]{1,3}t\)|utc|gmt|eastern|central|mountain|pacific)/i,
 );

@@ -1,0 +1,87 @@
+import { LIMITS } from '../../model/limits';
+import type { ReadItem, TextSpan } from '../../model/reading';
+import { capitalised, oneLine, shorten } from '../../model/text';
+import { spanOfRange, type Survey, textOf } from '../candidates/anchors';
+import { withAddress } from '../candidates/place-phrases';
+import { type PrepList, prepListsIn } from '../candidates/prep-lists';
+import type { Judged, Phrase } from '../choices/candidate';
+import { linkOptions, placeFinder, prepOptions } from '../choices/choose-details';
+import { groupsOf } from '../choices/lists';
+import { type Option, rank } from '../learned/clues';
+import type { Model } from '../learned/model';
+import type { Sentence } from '../page/outline';
+
+/** A detail is left empty only where "none" is at least this likely. */
+const NONE_FROM = 0.7;
+/** A maybe that is less likely than this is not worth the search for its place. */
+const PLACE_FROM = 0.1;
+
+export interface Details extends Pick<ReadItem, 'place' | 'link' | 'prep'> {
+  placePhrase: Phrase | undefined;
+  spans: TextSpan[];
+}
+
+function bestOf<Thing>(options: Option<Thing | null>[]): Thing | undefined {
+  const ranked = rank(options);
+  const isNone = ranked.some(({ value, chance }) => value === null && chance >= NONE_FROM);
+  return isNone ? undefined : (ranked.find(({ value }) => value !== null)?.value ?? undefined);
+}
+
+function prepByItem(kept: Judged[], survey: Survey, model: Model): Map<Judged, PrepList[]> {
+  const lists = new Map<Judged, PrepList[]>();
+  const alike = groupsOf<Judged, object>(kept, (one) => one.titles[0]?.value ?? one);
+  for (const list of kept.length > 0 ? prepListsIn(survey) : []) {
+    const item = bestOf(prepOptions(list, kept, survey, model));
+    const areItems = list.listed.length > 0 && kept.some(({ anchor }) => list.listed.includes(anchor.sentence.block));
+    const title = item?.titles[0]?.value;
+    const isItsTitle = title?.sentence === list.sentence && title.from <= list.at + 1 && list.at < title.to;
+    if (!item || areItems || isItsTitle) continue;
+    // The same thing on another day needs the same things.
+    for (const one of alike.find((group) => group.includes(item)) ?? [])
+      lists.set(one, [...(lists.get(one) ?? []), list]);
+  }
+  return lists;
+}
+
+function addressOf(link: Phrase | undefined): string | null {
+  const address = link && textOf(link.sentence, link).replace(/^www\./i, 'https://$&');
+  return address && address.length <= LIMITS.linkChars ? address : null;
+}
+
+/** Returns a function that finds a thing's place, link and prep. `kept` is in text order. */
+export function detailFinder(kept: Judged[], survey: Survey, model: Model): (one: Judged) => Details {
+  const placesFor = placeFinder(survey, model);
+  const preps = prepByItem(kept, survey, model);
+  const keptIn = new Map<Sentence | undefined, Judged[]>(
+    groupsOf(kept, ({ anchor }) => anchor.sentence).map((group) => [group[0]?.anchor.sentence, group]),
+  );
+
+  return (one) => {
+    // What stands in another thing's clause is that thing's.
+    const isFree = ({ value }: Option<Phrase | null>): boolean =>
+      !value ||
+      !keptIn
+        .get(value.sentence)
+        ?.some(
+          ({ anchor: { clause }, titles }) =>
+            clause !== one.anchor.clause &&
+            clause.from <= value.from &&
+            value.from < clause.to &&
+            titles[0]?.value !== one.titles[0]?.value,
+        );
+    const name = one.isKept || one.chance >= PLACE_FROM ? bestOf(placesFor(one).filter(isFree)) : undefined;
+    const place = name && { ...name, ...withAddress(name.sentence.tokens, name) };
+    const link = bestOf(linkOptions(one, survey, model).filter(isFree));
+    const prep = preps.get(one) ?? [];
+    return {
+      place: place ? shorten(capitalised(oneLine(textOf(place.sentence, place))), LIMITS.placeChars) : null,
+      link: addressOf(link),
+      prep: [...new Set(prep.flatMap(({ tasks }) => tasks))],
+      placePhrase: place,
+      spans: [
+        ...[place, link].flatMap((phrase) => (phrase ? spanOfRange(phrase.sentence, phrase) : [])),
+        ...prep.flatMap(({ spans }) => spans),
+      ],
+    };
+  };
+}
