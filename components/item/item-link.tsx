@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { meetingLinkIn } from '@/core/links/shortcuts';
+import { meetingLinkIn } from '@/core/links/meetings';
 import { shorten } from '@/core/model/text';
 import { openLink } from '@/stores/open-link';
 import { Button } from '../ui/button';

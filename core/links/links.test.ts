@@ -1,3 +1,4 @@
+import { linkOfEvent } from '../calendars/event-text';
 import { webAddressOf } from './addresses';
 import { shortcutsOf } from './shortcuts';
 import { linksIn } from './text-links';
@@ -31,3 +32,12 @@ test('a typed link needs no https://, and nothing else passes for one', () =>
     null,
     null,
   ]));
+
+test.each([
+  'https://us02web.zoom.us/j/123?pwd=abc',
+  'https://meet.goto.com/123',
+  'https://teams.cloud.microsoft/meet/123',
+])('an item and a calendar event both join by %s, and not by the help beside it', (address) => {
+  const notes = `Local numbers: https://zoom.us/u/abc\nOptions: https://teams.microsoft.com/meetingOptions/\nJoin: ${address}`;
+  expect([shortcutsOf({ title: 'Review', notes }).join, linkOfEvent('', notes)]).toEqual([address, address]);
+});

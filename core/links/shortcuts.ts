@@ -1,23 +1,6 @@
+import { meetingLinkIn } from './meetings';
 import { phoneNumbersIn } from './phone-numbers';
 
-const MEETING_SITES = [
-  'zoom\\.(us|com)',
-  'zoomgov\\.com',
-  'meet\\.google\\.com',
-  'teams\\.(microsoft|live)\\.com',
-  'teams\\.cloud\\.microsoft',
-  'webex\\.com',
-  'whereby\\.com',
-  'meet\\.jit\\.si',
-  'facetime\\.apple\\.com',
-  'call\\.whatsapp\\.com',
-  'gotomeeting\\.com',
-  'meet\\.goto\\.com',
-];
-const MEETING_LINK = new RegExp(
-  `(?<![^\\s<(:])https?://([\\w-]+\\.)*(${MEETING_SITES.join('|')})/[^\\s<>"]*[\\w/=%-]`,
-  'i',
-);
 const NOWHERE =
   /https?:|^((on|via|over) )?(online|virtual|remote|zoom|(microsoft |ms )?teams|google meet|webex|phone|video|tb[acd])( (meeting|call))?$/i;
 
@@ -35,10 +18,6 @@ export interface Shortcuts {
   /** A place that a map could find. */
   map?: string;
   call?: string;
-}
-
-export function meetingLinkIn(text: string): string | undefined {
-  return MEETING_LINK.exec(text)?.[0];
 }
 
 export function shortcutsOf({ title, place, link, notes }: Details): Shortcuts {
