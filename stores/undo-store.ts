@@ -4,6 +4,7 @@ const UNDO_MS = 30_000;
 
 export interface UndoOffer {
   message: string;
+  /** Resolves to false if it couldn't be saved. */
   undo: () => Promise<unknown>;
   /** Highlighted wherever they show, for as long as the offer stands. */
   freshItemIds?: ReadonlySet<string>;

@@ -1,10 +1,10 @@
 import { LIMITS } from '../model/limits';
-import { oneLine, shorten } from '../model/text';
+import { capitalised, oneLine, shorten } from '../model/text';
 
 /** Some of a message's words as a title, without the bullets and punctuation around them. */
 export function titleFrom(words: string): string {
   const line = shorten(oneLine(words), LIMITS.titleChars);
   const trimmed = line.replace(/^[^\p{L}\p{N}£$€]+|[^\p{L}\p{M}\p{N})%…]+$/gu, '');
   const title = (trimmed.includes('(') ? trimmed : trimmed.replace(/\)+$/, '')) || line || 'Untitled';
-  return shorten(title.charAt(0).toUpperCase() + title.slice(1), LIMITS.titleChars);
+  return shorten(capitalised(title), LIMITS.titleChars);
 }

@@ -6,7 +6,7 @@ import { logError } from '@/services/log';
 import { useClockStore } from '../clock-store';
 import { inOrder, type Stop } from '../features';
 import { dismissNotice, showNotice } from '../notice-store';
-import { offerUndo, useUndoStore, withdrawUndo } from '../undo-store';
+import { offerUndo, type UndoOffer, useUndoStore, withdrawUndo } from '../undo-store';
 import { commit, type Edit, onPlanChange, type PlanEvent } from './plan-store';
 
 const NOTICE_ID = 'save-failed';
@@ -30,13 +30,16 @@ export async function save(edit: Edit): Promise<boolean> {
   }
 }
 
+/** How to take back changes that went through `netChanges`. */
+export function undoOfferFor(changes: readonly Change[]): Pick<UndoOffer, 'undo' | 'recordIds'> {
+  return { undo: () => save((plan) => undoOf(changes, plan)), recordIds: new Set(changes.map(({ id }) => id)) };
+}
+
 /** Saves, and offers to put back what was there. */
 export async function saveWithUndo(message: string, edit: Edit, freshItemIds?: ReadonlySet<string>): Promise<boolean> {
   let changes: Change[] = [];
   const isSaved = await save((plan, now) => (changes = netChanges(edit(plan, now), plan)));
-  const recordIds = new Set(changes.map(({ id }) => id));
-  const undo = (): Promise<boolean> => save((plan) => undoOf(changes, plan));
-  if (isSaved && changes.length > 0) offerUndo({ message, undo, freshItemIds, recordIds });
+  if (isSaved && changes.length > 0) offerUndo({ message, freshItemIds, ...undoOfferFor(changes) });
   return isSaved;
 }
 

@@ -1,12 +1,11 @@
 import { type RowChanges, withEdits } from '@/core/capture/draft/row-edit';
 import type { Preview, PreviewRow } from '@/core/capture/preview';
 import { bookingOf } from '@/core/capture/review/free-times';
-import { undoOf } from '@/core/series/undo';
 import type { Share } from '@/core/shares/share';
 import type { Instant } from '@/core/time/zone';
 import { acceptPreview } from '../capture/accept-preview';
 import { currentSurroundings } from '../capture/previews';
-import { save } from '../plan/save';
+import { undoOfferFor } from '../plan/save';
 import { ignoringRepeats } from '../second-tap';
 import { offerUndo, type UndoOffer } from '../undo-store';
 import { keepShare, useInboxStore } from './inbox-store';
@@ -18,7 +17,7 @@ export function editShareRows(shareId: string, changes: RowChanges): void {
 
 /** Marks a share's changes and questions as dealt with. Taking the offered Undo opens them again. */
 export async function closeShareRows(share: Share, offer: UndoOffer | null = null): Promise<void> {
-  if (offer) offerUndo({ ...offer, undo: () => offer.undo().then(() => keepShare(share)) });
+  if (offer) offerUndo({ ...offer, undo: async () => (await offer.undo()) !== false && void (await keepShare(share)) });
   await keepShare({ ...share, openKeys: [], edits: [] });
 }
 
@@ -26,8 +25,7 @@ async function accept(preview: Preview, share: Share): Promise<UndoOffer | null>
   const accepted = await acceptPreview(preview, share.id);
   if (!accepted) return null;
   const { message, freshItemIds, changes } = accepted;
-  const recordIds = new Set(changes.map(({ id }) => id));
-  return { message, freshItemIds, recordIds, undo: () => save((plan) => undoOf(changes, plan)) };
+  return { message, freshItemIds, ...undoOfferFor(changes) };
 }
 
 export const acceptShareRows = ignoringRepeats(async (share: Share, shown: Preview): Promise<void> => {

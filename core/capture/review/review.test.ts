@@ -1,5 +1,6 @@
 import { Capturing, spanOf, WORDING } from '@/test/support/capturing';
 import { anItem, ZONE } from '@/test/support/records';
+import { titleFrom } from '../title-from';
 import { offersFor, replyOf } from './free-times';
 import { takeOtherReading } from './other-reading';
 import { retiming } from './other-times';
@@ -59,4 +60,8 @@ describe('“Are you free Thursday afternoon for 45 minutes?”', () => {
   test('or else with the nearest free times', () => {
     expect(replyWith(['12:00', 300])).toMatch(/^Sorry, I can’t make that\. How about Thu 14 Jan .*at 11:15\?$/);
   });
+});
+
+test('picked words get a capital, unless they have their own', () => {
+  expect(['- swim club,', 'iPad repair'].map(titleFrom)).toEqual(['Swim club', 'iPad repair']);
 });

@@ -1,4 +1,4 @@
-import { countOf } from '../../model/text';
+import { capitalised, countOf } from '../../model/text';
 import type { Preview, PreviewRow } from '../preview';
 
 const TENSES = {
@@ -21,7 +21,7 @@ export function describeTally(deeds: readonly string[], tense: keyof typeof TENS
       words.replace('#', tense === 'done' && index === 0 ? countOf(count, 'item') : `${count}`),
     )
     .join(', ');
-  return sentence.charAt(0).toUpperCase() + sentence.slice(1);
+  return capitalised(sentence);
 }
 
 /** "Done" is for a text that holds nothing but what the plan has already. */
