@@ -5,8 +5,7 @@ import { isCalendarText } from '@/core/ics/calendar-text';
 import { shorten } from '@/core/model/text';
 import { describeRefusal, nounOf, titleOf } from '@/core/shares/describe-share';
 import type { Share, WaitingShare } from '@/core/shares/share';
-import { dayOf } from '@/core/time/zone';
-import { useWording, useZone } from '@/hooks/use-clock';
+import { useWording } from '@/hooks/use-clock';
 import { themedStyles } from '@/hooks/use-theme';
 import { openScreen, openTab } from '@/services/navigation';
 import { moveToCapture, removeShare } from '@/stores/shares/remove-share';
@@ -50,7 +49,6 @@ function Outcome({ share: { refusal, proposed, openKeys, alreadyPlanned } }: { s
 export function SharePage(waiting: WaitingShare): ReactNode {
   const styles = useStyles();
   const wording = useWording();
-  const zone = useZone();
   const { share, proposals } = waiting;
   const hasWords = share.text !== '' && share.text !== share.link;
   const isCalendar = isCalendarText(share.text);
@@ -69,7 +67,7 @@ export function SharePage(waiting: WaitingShare): ReactNode {
               {titleOf(share)}
             </Text>
             <Text variant="caption" color="muted">
-              {wording.date(dayOf(share.receivedAt, zone))}, {wording.time(share.receivedAt)}
+              {wording.moment(share.receivedAt)}
             </Text>
           </View>
           <IconButton

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { LIMITS } from '@/core/model/limits';
+import { listInWords } from '@/core/model/text';
 import type { Share } from '@/core/shares/share';
 import { useProgressStore } from '@/stores/shares/progress-store';
 import { signInAndRead } from '@/stores/shares/read-share';
@@ -13,10 +14,7 @@ export function UnreadSheets({ share }: { share: Share }): ReactNode {
   if (!first) return null;
   if (isReading) return <ReadingLine shareId={share.id} noun="PDF" />;
 
-  const numbers = share.unread
-    .map(({ sheet }) => sheet + 1)
-    .join(', ')
-    .replace(/, (?=\d+$)/, ' and ');
+  const numbers = listInWords(share.unread.map(({ sheet }) => String(sheet + 1)));
   const [pages, them] =
     others.length > 0 ? [`Pages ${numbers} are pictures`, 'them'] : [`Page ${numbers} is a picture`, 'it'];
   if (first.why === 'illegible')

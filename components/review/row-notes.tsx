@@ -85,7 +85,7 @@ function ClashNote({ row, fit, placing }: { row: PreviewRow; fit: Fit; placing: 
               key={start}
               kind="quiet"
               label={wording.time(start)}
-              aria-label={`Move to ${wording.date(slot.date)}, ${wording.time(start)}`}
+              aria-label={`Move to ${wording.moment(start)}`}
               onPress={() => edit({ patch: retiming(row.item, slot) })}
             />
           );

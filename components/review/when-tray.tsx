@@ -4,7 +4,7 @@ import type { PreviewRow } from '@/core/capture/preview';
 import { minutesUntil, otherTimesFor, retiming } from '@/core/capture/review/other-times';
 import { DEFAULT_DURATION_MIN } from '@/core/model/limits';
 import { describeRule } from '@/core/series/describe-rule';
-import { clockToMinutes, DAY_MINUTES, minutesToClock } from '@/core/time/clock';
+import { clockAfter } from '@/core/time/clock';
 import type { Day } from '@/core/time/day';
 import { describeMinutes } from '@/core/time/time-wording';
 import { useToday, useWording } from '@/hooks/use-clock';
@@ -114,7 +114,7 @@ export function WhenTray({ row }: { row: PreviewRow }): ReactNode {
           <AnyOther
             mode="time"
             label="Another end"
-            value={minutesToClock((clockToMinutes(start) + (item.durationMin ?? DEFAULT_DURATION_MIN)) % DAY_MINUTES)}
+            value={clockAfter(start, item.durationMin ?? DEFAULT_DURATION_MIN)}
             onChange={(end) => correct({ durationMin: minutesUntil(start, end) })}
           />
         )}

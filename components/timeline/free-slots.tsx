@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Item } from '@/core/model/records';
-import { dayOf, type Instant } from '@/core/time/zone';
+import type { Instant } from '@/core/time/zone';
 import { describeSlots } from '@/core/timeline/describe-when';
 import { freeSlotsFor } from '@/core/timeline/free-slots';
 import { useNow, useWording } from '@/hooks/use-clock';
@@ -42,7 +42,7 @@ export function FreeSlots({ item, onPick }: { item: Item; onPick: (start: Instan
           <Chip
             key={slot.start}
             label={wording.time(slot.start)}
-            aria-label={`Move to ${wording.date(dayOf(slot.start, diary.zone))}, ${wording.time(slot.start)}`}
+            aria-label={`Move to ${wording.moment(slot.start)}`}
             onPress={() => onPick(slot.start)}
           />
         ))}

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { OPACITY, RADIUS, SHADOW, SIZE, SPACE } from '@/constants/theme';
-import { dayOf } from '@/core/time/zone';
 import { instantAt } from '@/core/timeline/day-clock';
 import type { Grid } from '@/core/timeline/grid';
 import { useWording, useZone } from '@/hooks/use-clock';
@@ -53,7 +52,7 @@ function DropLabel({ handle, spot, fingerY }: Lifted): ReactNode {
   const top = fingerY > 2 * SIZE.target ? fingerY - 2 * SIZE.target : Math.max(0, fingerY) + SIZE.target;
   return (
     <Text testID="drop-label" variant="label" color="onSnackbar" numberOfLines={1} style={[styles.label, { top }]}>
-      {wording.date(dayOf(start, zone))}, {wording.time(start)} {handle.title}
+      {wording.moment(start)} {handle.title}
     </Text>
   );
 }

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
-import { groupBy } from '@/core/model/collections';
 import { countOf } from '@/core/model/text';
+import { uniqueBy } from '@/core/model/unique-by';
 import { seriesIdOf } from '@/core/series/ids';
 import type { Day } from '@/core/time/day';
 import type { TimelineView } from '@/core/timeline/views';
@@ -35,7 +35,7 @@ export function PageFoot({ view, days, pageCount, onTurn }: Props): ReactNode {
   const unit = (pageCount > 1 ? UNITS_OF_SPREAD : UNITS)[view];
   const calendars = days.map((day) => diary.calendarsOn(day)).find((state) => state !== 'known');
   const pencilled = days.flatMap((day) => diary.itemsOn(day)).filter(({ status }) => status === 'proposal');
-  const proposals = [...groupBy(pencilled, ({ id }) => seriesIdOf(id)).values()].flatMap(([first]) => first ?? []);
+  const proposals = uniqueBy(pencilled, ({ id }) => seriesIdOf(id));
   // The edge of the next slip shows that there are more.
   const slipWidth = Math.min(SIZE.column, width - 2 * SPACE.md - (proposals.length > 1 ? SPACE.xxl : 0));
   return (

@@ -3,7 +3,7 @@ import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
 import { periodOf, periodOfDay } from '../schedule/period';
 import { DAY_MS, MINUTE_MS } from '../time/clock';
-import { type Day, daysBetween, daysFrom } from '../time/day';
+import { type Day, daysThrough } from '../time/day';
 import { type TimeHabits, type TimeWording, timeWording } from '../time/time-wording';
 import { dayOf, type Instant, type Zone } from '../time/zone';
 import { nextRing, type RingTimes, ringTimesOf } from './ring-time';
@@ -101,7 +101,7 @@ export function nearestReminders(
 /** The reminders whose moment has passed, though their items are still to come. */
 export function passedReminders(plan: Plan, now: Instant, zone: Zone): Pick<Reminder, 'id' | 'at'>[] {
   const today = dayOf(now, zone);
-  return daysFrom(today, daysBetween(today, lastDayRingingBy(plan, now, zone)) + 1)
+  return daysThrough(today, lastDayRingingBy(plan, now, zone))
     .flatMap((day) => wantedOn(plan, day, zone))
     .filter(({ times }) => times.due <= now && now < times.latest)
     .map(({ item, times }) => ({ id: item.id, at: times.due }));

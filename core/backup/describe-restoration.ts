@@ -1,5 +1,5 @@
 import { groupBy } from '../model/collections';
-import { countOf } from '../model/text';
+import { countOf, listInWords } from '../model/text';
 import type { BackupEntry } from './backup-file';
 import type { Restoration } from './restore';
 
@@ -32,8 +32,8 @@ export function describeEntries(entries: readonly BackupEntry[]): string {
     count('proposals', 'proposal'),
     count('plans', 'weekly plan') ?? count('sessions', 'logged session'),
     groups.has('settings') && 'your settings',
-  ].filter(Boolean);
-  return [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
+  ];
+  return listInWords(parts.flatMap((part) => part || []));
 }
 
 /** A line for each thing that a restore will do, or did. */

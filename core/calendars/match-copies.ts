@@ -3,7 +3,7 @@ import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
 import { seriesIdOf } from '../series/ids';
 import { MINUTE_MS } from '../time/clock';
-import { type Day, daysBetween, daysFrom } from '../time/day';
+import { type Day, daysThrough } from '../time/day';
 import { dayOf, type Instant, type Zone } from '../time/zone';
 import { contentOf, timingKey } from './copy';
 import { eventIdIn, homeOf } from './copy-jobs';
@@ -68,7 +68,7 @@ export function differencesIn({ seen, planned }: Pick<Drift, 'seen' | 'planned'>
 }
 
 function plannedByItem({ plan, zone, first, last, calendarIds }: Survey): Map<string, Item[]> {
-  const items = daysFrom(first, daysBetween(first, last) + 1)
+  const items = daysThrough(first, last)
     .flatMap((day) => plan.itemsOn(day, zone))
     .filter((item) => calendarIds.includes(homeOf(item) ?? ''));
   return groupBy(new Map(items.map((item) => [item.id, item])).values(), ({ id }) => seriesIdOf(id));

@@ -1,4 +1,4 @@
-import { groupBy } from '../model/collections';
+import { uniqueBy } from '../model/unique-by';
 import { endingOn, partsOf, type Rule, ruleOf, weekdayCodeOf } from '../series/rule';
 import { daysOfRule } from '../series/rule-days';
 import { DAY_MS } from '../time/clock';
@@ -31,7 +31,7 @@ function strandsOf({ rule, first }: CopyRepeat): { plain: Rule; starts: Day[] } 
   const round = ROUNDS[frequency];
   if (!isPlain || !round) return null;
   const days = daysOfRule(rule, first).between(first, shiftDay(first, round[0] * Number(INTERVAL ?? 1)));
-  const starts = [...groupBy(days, round[1]).values()].flatMap((strand) => strand.slice(0, 1));
+  const starts = uniqueBy(days, round[1]);
   return { plain: ruleOf({ FREQ: frequency, INTERVAL }), starts };
 }
 

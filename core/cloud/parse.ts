@@ -71,8 +71,7 @@ export const warmParserEndpoint = defineEndpoint({
   name: parseTextEndpoint.name,
   access: 'account',
   request: z.object({ warm: z.literal(true) }),
-  /** Null where the attempt cost nothing. */
-  response: z.nullable(z.literal('counted')),
+  response: z.null(),
   failures: [],
 });
 

@@ -1,9 +1,10 @@
-import { type Change, netChanges, put } from '../model/change';
+import { type Change, netChanges, put, unchangedOccurrence } from '../model/change';
 import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
 import { asSeries, type Reach, restoreDay, skipDay } from '../series/edit-item';
 import { editItem, type ItemEdit } from '../series/edit-series';
 import { idOnDay, originalDayOf, seriesIdOf } from '../series/ids';
+import { detached } from '../series/occurrences';
 import { rhythmOf } from '../series/rule';
 import type { Zone } from '../time/zone';
 import { editedItem, type Editing } from './editor-form';
@@ -14,9 +15,9 @@ import { prepChanges } from './prep-changes';
 function beginSeries(item: Item, rule: string, zone: Zone): ItemEdit {
   const series = asSeries(item, rule, zone);
   const id = idOnDay(series.id, series.date);
-  const tick = put('occurrences', { id, updatedAt: 0, deletedAt: null, status: 'done', changes: {} });
+  const tick = put('occurrences', { ...unchangedOccurrence(id), status: 'done' });
   const changes = [put('items', series), ...(item.status === 'done' ? [tick] : [])];
-  return { changes, itemId: series.id, editedId: id, prepIdOf: String };
+  return { changes, itemId: series.id, editedId: id, prepIdOf: (shownId) => shownId };
 }
 
 /** Takes on the form's rule, if the user changed it. A rhythm or a first clock time that is set here is in this zone. */
@@ -39,7 +40,7 @@ export function itemEditOf(editing: Editing, plan: Plan, zone: Zone, newId: () =
   }
   if (plan.find('items', item.id)) return editItem(plan, withRule(item, editing, zone), reach, newId);
   // It left its series elsewhere while it was open here, so it is kept as an item of its own.
-  const single = { ...item, id: newId(), updatedAt: 0, repeat: null, uid: null, externalRefs: [] };
+  const single = detached(item, newId());
   return { ...editItem(plan, single, 'one', newId), prepIdOf: () => newId() };
 }
 

@@ -1,8 +1,9 @@
+import { spanMovedTo } from '../model/item';
 import { DEFAULT_DURATION_MIN } from '../model/limits';
 import type { Diary } from '../schedule/diary';
 import { minutesIn } from '../schedule/period';
 import { type Clock, MINUTE_MS } from '../time/clock';
-import { type Day, daysBetween, daysFrom, shiftDay } from '../time/day';
+import { type Day, daysFrom, shiftDay } from '../time/day';
 import { dayOf, type Instant, toInstant, toWallTime, type Zone } from '../time/zone';
 import { openingsOn } from '../timeline/free-slots';
 import { type ItemForm, minutesOf } from './item-form';
@@ -22,10 +23,7 @@ export function endOf(form: Times, zone: Zone): { day: Day; clock: Clock | null 
 
 /** A span keeps its length. */
 export function onDate(form: Times, date: Day): Pick<Times, 'date' | 'span'> {
-  return {
-    date,
-    span: form.span && { ...form.span, lastDay: shiftDay(form.span.lastDay, daysBetween(form.date, date)) },
-  };
+  return { date, span: spanMovedTo(date, form) };
 }
 
 export function startingOn(form: Times, start: Instant, zone: Zone): Partial<Times> {

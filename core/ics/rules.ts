@@ -1,5 +1,6 @@
 import ICAL from 'ical.js';
 import { ruleSchema } from '../model/fields';
+import { uniqueBy } from '../model/unique-by';
 import { endingOn, expand, firstDayOf, type Rule, ruleOf } from '../series/rule';
 import { MINUTE_MS } from '../time/clock';
 import { type Day, daysBetween, shiftDay } from '../time/day';
@@ -26,8 +27,7 @@ export function rulesIn(component: Component): FileRule[] {
     const entries = Object.entries(Object(parts)).filter(([name]) => name);
     return Object.fromEntries(entries.map(([name, value]) => [name.toUpperCase(), asText(name, value)]));
   });
-  const distinct = new Map(rules.map((rule) => [JSON.stringify(rule), rule]));
-  return [...distinct.values()].filter((rule) => Object.keys(rule).length > 0);
+  return uniqueBy(rules, JSON.stringify).filter((rule) => Object.keys(rule).length > 0);
 }
 
 export const repeatsWithinDays = ({ FREQ = '' }: FileRule): boolean => FREQ in MINUTES_IN;

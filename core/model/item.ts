@@ -1,5 +1,5 @@
 import type { Clock } from '../time/clock';
-import type { Day } from '../time/day';
+import { type Day, daysBetween, shiftDay } from '../time/day';
 import { dayOf, type Instant, toInstant, type Zone } from '../time/zone';
 import { DEFAULT_DURATION_MIN } from './limits';
 import type { Item } from './records';
@@ -56,6 +56,14 @@ export function dayOfItem(item: Pick<Item, 'date' | 'start'>, zone: Zone): Day {
 
 export function lastDayOfItem(item: Pick<Item, 'date' | 'start' | 'span'>, zone: Zone): Day {
   return item.span?.lastDay ?? dayOfItem(item, zone);
+}
+
+/** The span of something that moves to another first day, and keeps its length. */
+export function spanMovedTo<Span extends { lastDay: Day }>(
+  day: Day,
+  { date, span }: { date: Day; span: Span | null },
+): Span | null {
+  return span && { ...span, lastDay: shiftDay(span.lastDay, daysBetween(date, day)) };
 }
 
 /** A span starts with its arrival, if it has one. */

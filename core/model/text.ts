@@ -21,3 +21,13 @@ export const LINK = String.raw`\b(?:https?://|www\.)[^\s<>"]*[^\s<>".,;:!?)\]]`;
 export function capitalised(text: string): string {
   return /^[a-z][A-Z]|^(?:https?:|www\.)/.test(text) ? text : text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** "Mon, Tue and Wed" */
+export function listInWords(parts: readonly string[]): string {
+  return [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
+}
+
+/** Ends in "and 3 more" where there are too many. */
+export function atMost(count: number, lines: readonly string[]): string[] {
+  return lines.slice(0, count).concat(lines.length > count ? `and ${lines.length - count} more` : []);
+}

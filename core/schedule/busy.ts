@@ -1,3 +1,4 @@
+import { uniqueBy } from '../model/unique-by';
 import type { Day } from '../time/day';
 import type { Diary } from './diary';
 import { daysTouched, overlaps, type Period, periodOf } from './period';
@@ -26,5 +27,5 @@ export function conflictsWith(diary: Diary, period: Period, ownId?: string): Bus
     .flatMap((day) => busyOn(diary, day))
     .filter((busy) => busy.id !== ownId && overlaps(period, busy));
   // What crosses midnight is on both days.
-  return [...new Map(clashing.map((busy) => [busy.id, busy])).values()];
+  return uniqueBy(clashing, ({ id }) => id);
 }

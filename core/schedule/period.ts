@@ -1,7 +1,7 @@
 import { DEFAULT_DURATION_MIN } from '../model/limits';
 import type { Item } from '../model/records';
 import { MINUTE_MS } from '../time/clock';
-import { type Day, daysBetween, daysFrom, shiftDay } from '../time/day';
+import { type Day, daysThrough, shiftDay } from '../time/day';
 import { dayOf, type Instant, toInstant, type Zone } from '../time/zone';
 
 /** `end` is exclusive. */
@@ -23,7 +23,7 @@ export function periodOfDay(day: Day, zone: Zone): Period {
 export function daysTouched(period: Period, zone: Zone): Day[] {
   const first = dayOf(period.start, zone);
   const last = dayOf(period.end - 1, zone);
-  return first >= last ? [first] : daysFrom(first, daysBetween(first, last) + 1);
+  return first >= last ? [first] : daysThrough(first, last);
 }
 
 export function overlaps(left: Period, right: Period): boolean {

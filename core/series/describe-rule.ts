@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { countOf } from '../model/text';
+import { countOf, listInWords } from '../model/text';
 import { type Day, dayToDate } from '../time/day';
 import type { TimeWording } from '../time/time-wording';
 import { dayOfCompact, partsOf, type Rule, type RuleParts, WEEKDAY_CODES, weekdayCodeOf } from './rule';
@@ -7,9 +7,6 @@ import { dayOfCompact, partsOf, type Rule, type RuleParts, WEEKDAY_CODES, weekda
 export const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 const WORKING_WEEK = 'MO,TU,WE,TH,FR';
 export const UNITS: Record<string, string> = { DAILY: 'day', WEEKLY: 'week', MONTHLY: 'month', YEARLY: 'year' };
-
-const inWords = (parts: string[]): string =>
-  [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
 
 function ordinal(digits: string): string {
   const place = Math.abs(Number(digits));
@@ -22,14 +19,14 @@ function ordinal(digits: string): string {
 function weekdaysIn(byDay: string): string {
   if (byDay === WORKING_WEEK) return 'weekday';
   const names = WEEKDAY_NAMES.filter((_, index) => byDay.includes(WEEKDAY_CODES[index] ?? ''));
-  return inWords(names.length > 1 ? names.map((name) => name.slice(0, 3)) : names);
+  return listInWords(names.length > 1 ? names.map((name) => name.slice(0, 3)) : names);
 }
 
 function daysOfMonth({ BYDAY, BYSETPOS, BYMONTHDAY }: RuleParts, first: Day): string {
   if (!BYDAY)
-    return `the ${inWords((BYMONTHDAY ?? first.slice(8)).split(',').map(ordinal))}${BYMONTHDAY?.includes('-') ? ' day' : ''}`;
+    return `the ${listInWords((BYMONTHDAY ?? first.slice(8)).split(',').map(ordinal))}${BYMONTHDAY?.includes('-') ? ' day' : ''}`;
   const places = [...new Set((BYSETPOS ?? BYDAY).match(/-?\d+/g))];
-  return `${places.length > 0 ? `the ${inWords(places.map(ordinal))}` : 'each'} ${weekdaysIn(BYDAY)}`;
+  return `${places.length > 0 ? `the ${listInWords(places.map(ordinal))}` : 'each'} ${weekdaysIn(BYDAY)}`;
 }
 
 function describeRhythm(parts: RuleParts, first: Day): string {
@@ -41,7 +38,7 @@ function describeRhythm(parts: RuleParts, first: Day): string {
     const months = (BYMONTH ?? first.slice(5, 7))
       .split(',')
       .map((month) => format(dayToDate(`2000-${month.padStart(2, '0')}-01`), 'MMMM'));
-    return `${every} on ${daysOfMonth(parts, first)} of ${inWords(months)}`;
+    return `${every} on ${daysOfMonth(parts, first)} of ${listInWords(months)}`;
   }
   if (FREQ === 'DAILY' && !BYDAY) return every;
   const weekdays = weekdaysIn(BYDAY ?? weekdayCodeOf(first));

@@ -1,8 +1,9 @@
-import { type Change, put, remove } from '../model/change';
+import { type Change, put, remove, unchangedOccurrence } from '../model/change';
 import { changedFields } from '../model/changed-fields';
+import { spanMovedTo } from '../model/item';
 import type { Plan } from '../model/plan';
 import { type Item, type Occurrence, ownFieldsSchema, type Prep } from '../model/records';
-import { type Day, daysBetween, shiftDay } from '../time/day';
+import { type Day, shiftDay } from '../time/day';
 import { toInstant, toWallTime, type Zone } from '../time/zone';
 import { idOnDay, originalDayOf, seriesIdOf } from './ids';
 import { occurrenceBefore, occurrenceFrom } from './nearest-occurrence';
@@ -28,7 +29,7 @@ export function placeInSeries(plan: Plan, itemId: string): { series: Series; day
 }
 
 function ownRecord(plan: Plan | undefined, id: string, fields: Pick<Occurrence, 'status' | 'changes'>): Change {
-  return put('occurrences', { ...(plan?.find('occurrences', id) ?? { id, updatedAt: 0, deletedAt: null }), ...fields });
+  return put('occurrences', { ...(plan?.find('occurrences', id) ?? unchangedOccurrence(id)), ...fields });
 }
 
 /** Leaves a day out of a series. One that is new in the same commit needs no plan. */
@@ -55,7 +56,7 @@ export function asSeries(item: Item, rule: Rule, zone: Zone, from?: Day): Series
     ...item,
     date,
     start: wall && toInstant(date, wall.clock, zone),
-    span: item.span && { ...item.span, lastDay: shiftDay(item.span.lastDay, daysBetween(item.date, date)) },
+    span: spanMovedTo(date, item),
     repeat: { rule, clock: wall?.clock ?? null, zone },
     status: item.status === 'proposal' ? 'proposal' : 'planned',
   };

@@ -130,7 +130,8 @@ export function editItem(plan: Plan, edited: Item, reach: Reach, newId: () => st
   const { id, repeat } = edited;
   const within = reach === 'one' ? null : placeInSeries(plan, id);
   const before = within && plan.find('items', id);
-  if (!within || !before) return { changes: [putItem(plan, edited)], itemId: id, editedId: id, prepIdOf: String };
+  if (!within || !before)
+    return { changes: [putItem(plan, edited)], itemId: id, editedId: id, prepIdOf: (shownId) => shownId };
 
   const { series, day } = within;
   const from = reach === 'all' ? series.date : day;

@@ -17,3 +17,5 @@ export function originalDayOf(id: string): Day | null {
 export function seriesIdOf(id: string): string {
   return id.replace(DAY_SUFFIX, '');
 }
+
+export const isOccurrenceOf = (seriesId: string, id: string): boolean => id !== seriesId && seriesIdOf(id) === seriesId;

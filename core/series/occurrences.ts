@@ -1,5 +1,6 @@
+import { spanMovedTo } from '../model/item';
 import type { Item, Occurrence, Prep } from '../model/records';
-import { type Day, daysBetween, shiftDay } from '../time/day';
+import type { Day } from '../time/day';
 import { toInstant } from '../time/zone';
 import { idOnDay, originalDayOf } from './ids';
 import { daysOfRule, type RuleDays } from './rule-days';
@@ -21,7 +22,7 @@ export function daysOfSeries(series: Series): RuleDays {
 
 /** The series on one of its days, as an item like any other. `own` is what was ticked or changed for that day alone. */
 export function occurrenceOn(series: Series, day: Day, own?: Occurrence): Item {
-  const { repeat, span, date } = series;
+  const { repeat, date } = series;
   // A series is ticked only by a device that took it for a single item. That tick is its first day's.
   const status = series.status === 'done' && (own || day !== date) ? 'planned' : series.status;
   return {
@@ -29,11 +30,16 @@ export function occurrenceOn(series: Series, day: Day, own?: Occurrence): Item {
     id: idOnDay(series.id, day),
     date: day,
     start: repeat.clock === null ? null : toInstant(day, repeat.clock, repeat.zone),
-    span: span && { ...span, lastDay: shiftDay(span.lastDay, daysBetween(date, day)) },
+    span: spanMovedTo(day, series),
     ...own?.changes,
     status: own?.status === 'done' ? 'done' : status,
     updatedAt: Math.max(series.updatedAt, own?.updatedAt ?? 0),
   };
+}
+
+/** An occurrence as a new item that is in no series. */
+export function detached(occurrence: Item, id: string): Item {
+  return { ...occurrence, id, updatedAt: 0, repeat: null, uid: null, externalRefs: [] };
 }
 
 const knownOccurrences = new WeakMap<Series, Map<Day, { own?: Occurrence; item: Item }>>();

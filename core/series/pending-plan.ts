@@ -2,7 +2,7 @@ import { type Change, netChanges } from '../model/change';
 import { entryKey } from '../model/entry';
 import type { Plan } from '../model/plan';
 import type { Collection, LiveRecord } from '../model/records';
-import { originalDayOf, seriesIdOf } from './ids';
+import { isOccurrenceOf, originalDayOf, seriesIdOf } from './ids';
 import { daysOfSeries, isSeries, occurrenceOn, prepsOfOccurrence } from './occurrences';
 
 /** Gathers the changes of one commit, where a later one may build on an earlier. */
@@ -19,11 +19,10 @@ export class PendingPlan {
       return change ? ((change.record ?? undefined) as LiveRecord<C> | undefined) : saved.find(collection, id);
     };
     const recordsUnder: Plan['recordsUnder'] = (seriesId) => {
-      const isUnder = (id: string): boolean => id !== seriesId && seriesIdOf(id) === seriesId;
       const { occurrences, preps } = saved.recordsUnder(seriesId);
       return {
-        occurrences: this.overlaid('occurrences', occurrences).filter(({ id }) => isUnder(id)),
-        preps: this.overlaid('preps', preps).filter(({ itemId }) => isUnder(itemId)),
+        occurrences: this.overlaid('occurrences', occurrences).filter(({ id }) => isOccurrenceOf(seriesId, id)),
+        preps: this.overlaid('preps', preps).filter(({ itemId }) => isOccurrenceOf(seriesId, itemId)),
       };
     };
     const prepsOf: Plan['prepsOf'] = (id) => {

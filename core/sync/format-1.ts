@@ -1,19 +1,19 @@
 // Format 1 dated only whole records, and dropped the fields that it didn't know. These make its versions fit to join.
 import { type Content, contentOf, differingFields } from '../model/content';
 import { type Edits, editsOf, REST, stampsFor } from '../model/edits';
+import { spanMovedTo } from '../model/item';
 import { DEFAULT_SETTINGS, type Item, type LiveRecord } from '../model/records';
 import { SINCE_FORMAT_2 } from '../model/upgrade';
 import { movedRule } from '../series/rule';
-import { daysBetween, shiftDay } from '../time/day';
 import { toWallTime } from '../time/zone';
 
 /** The span and the rule of `whole`, for an item that was moved in ignorance of them. */
 function refitted(whole: Item, { date, start, allDay }: Item): Item {
   if (date === whole.date && start === whole.start && allDay === whole.allDay) return whole;
-  const { span, repeat } = whole;
+  const { repeat } = whole;
   return {
     ...whole,
-    span: span && allDay ? { ...span, lastDay: shiftDay(span.lastDay, daysBetween(whole.date, date)) } : null,
+    span: allDay ? spanMovedTo(date, whole) : null,
     repeat: repeat && {
       rule: movedRule(repeat.rule, whole.date, date),
       clock: start === null ? null : toWallTime(start, repeat.zone).clock,

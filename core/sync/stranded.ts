@@ -3,7 +3,7 @@ import { type Change, put, unchangedOccurrence } from '../model/change';
 import { groupBy } from '../model/collections';
 import type { Plan } from '../model/plan';
 import { idOnDay, originalDayOf } from '../series/ids';
-import { daysOfSeries, isSeries, occurrenceOn, type Series } from '../series/occurrences';
+import { daysOfSeries, detached, isSeries, occurrenceOn, type Series } from '../series/occurrences';
 import type { Day } from '../time/day';
 import { lossOf } from './deletion';
 import { type LostEdit, type LostRecord, redo } from './lost-edit';
@@ -70,11 +70,11 @@ export function carriedOver({ series, day, records }: Stranded, plan: Plan): Cha
 export function asItemOfItsOwn({ series, day, records }: Stranded, newId: () => string): Change[] {
   const own = records.map(({ record }) => record).find((record) => 'changes' in record);
   if (own?.status === 'removed') return [];
-  const fresh = { id: newId(), updatedAt: 0, repeat: null, uid: null, externalRefs: [] };
+  const item = detached(occurrenceOn(series, day, own), newId());
   const preps = records.flatMap(({ record }) =>
     'text' in record && !record.isLeftOut
-      ? put('preps', { ...record, id: newId(), updatedAt: 0, itemId: fresh.id })
+      ? put('preps', { ...record, id: newId(), updatedAt: 0, itemId: item.id })
       : [],
   );
-  return [put('items', { ...occurrenceOn(series, day, own), ...fresh }), ...preps];
+  return [put('items', item), ...preps];
 }

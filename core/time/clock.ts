@@ -13,3 +13,11 @@ export function minutesToClock(minutes: number): Clock {
   const pad = (part: number): string => String(part).padStart(2, '0');
   return `${pad(Math.floor(minutes / 60))}:${pad(minutes % 60)}`;
 }
+
+export function clockAfter(clock: Clock, minutes: number): Clock {
+  return minutesToClock((clockToMinutes(clock) + minutes) % DAY_MINUTES);
+}
+
+export function roundedUp(instant: number, toMinutes: number): number {
+  return Math.ceil(instant / (toMinutes * MINUTE_MS)) * toMinutes * MINUTE_MS;
+}

@@ -30,6 +30,9 @@ export function daysFrom(first: Day, count: number): Day[] {
   return Array.from({ length: count }, (_, offset) => shiftDay(first, offset));
 }
 
+/** Both ends included. */
+export const daysThrough = (first: Day, last: Day): Day[] => daysFrom(first, daysBetween(first, last) + 1);
+
 /** 1 for Monday to 7 for Sunday. */
 export function weekdayOf(day: Day): number {
   return new Date(utcMidnightOf(day)).getUTCDay() || 7;

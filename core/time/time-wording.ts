@@ -19,6 +19,8 @@ export interface TimeWording {
   period(period: { start: Instant; end: Instant }): string;
   /** "Tue 12 Jan", with the year when it is another one */
   date(day: Day): string;
+  /** "Tue 12 Jan, 15:00" */
+  moment(instant: Instant): string;
   /** "Today", "Tomorrow", "Yesterday" or "Tuesday 12 January" */
   day(day: Day): string;
 }
@@ -35,6 +37,7 @@ export function timeWording({ today, zone, uses24Hours, monthFirst }: TimeHabits
     const year = day.slice(0, 4) === today.slice(0, 4) ? '' : `${monthFirst ? ',' : ''} yyyy`;
     return format(dayToDate(day), monthFirst ? `${weekday}, ${month} d${year}` : `${weekday} d ${month}${year}`);
   };
+  const date = (day: Day): string => spell(day, 'EEE', 'MMM');
   return {
     clock,
     time,
@@ -43,7 +46,8 @@ export function timeWording({ today, zone, uses24Hours, monthFirst }: TimeHabits
       const sharesHalfDay = !uses24Hours && from.slice(-2) === to.slice(-2) && end - start < DAY_MS / 2;
       return `${sharesHalfDay ? from.slice(0, -3) : from}–${to}`;
     },
-    date: (day) => spell(day, 'EEE', 'MMM'),
+    date,
+    moment: (instant) => `${date(dayOf(instant, zone))}, ${time(instant)}`,
     day: (day) => NEAR_DAYS[daysBetween(today, day)] ?? spell(day, 'EEEE', 'MMMM'),
   };
 }

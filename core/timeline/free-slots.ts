@@ -4,12 +4,11 @@ import type { Diary } from '../schedule/diary';
 import { gapsOn, wakingPeriod } from '../schedule/gaps';
 import { overlaps, type Period, periodOf, periodOfDay } from '../schedule/period';
 import { isWholeSeries, type Placeable, withoutItems, withProposalsInked } from '../schedule/placing';
-import { MINUTE_MS } from '../time/clock';
+import { MINUTE_MS, roundedUp } from '../time/clock';
 import { type Day, shiftDay } from '../time/day';
 import { dayOf, type Instant, toInstant, toWallTime } from '../time/zone';
 
 const HALF_HOUR_MS = 30 * MINUTE_MS;
-const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 const DAYS_SEARCHED = 14;
 /** Early, midway and late in what is left of the waking day. */
 const PARTS_OF_DAY = [1 / 6, 1 / 2, 5 / 6];
@@ -18,7 +17,7 @@ const PARTS_OF_DAY = [1 / 6, 1 / 2, 5 / 6];
 export function openingsOn(diary: Diary, day: Day, minutes: number, now: Instant): Period[] {
   const length = minutes * MINUTE_MS;
   const midnight = periodOfDay(day, diary.zone).start;
-  return gapsOn(diary, day, Math.ceil(now / QUARTER_HOUR_MS) * QUARTER_HOUR_MS).flatMap((gap) => {
+  return gapsOn(diary, day, roundedUp(now, 15)).flatMap((gap) => {
     const latest = gap.end - length;
     const starts: Instant[] = [];
     for (let start = gap.start; start < latest; start += HALF_HOUR_MS - ((start - midnight) % HALF_HOUR_MS)) {

@@ -2,7 +2,7 @@ import type { ExpoCalendar, ExpoCalendarEvent } from 'expo-calendar';
 import { itemIdInNotes } from '@/core/calendars/copy';
 import { COPY_PARTS, type CopyChange, type CopyOutcome } from '@/core/calendars/model';
 import { compactInstant } from '@/core/calendars/recurrence';
-import { groupBy } from '@/core/model/collections';
+import { uniqueBy } from '@/core/model/unique-by';
 import { DAY_MS } from '@/core/time/clock';
 import type { Instant, Zone } from '@/core/time/zone';
 import { logError } from '../log';
@@ -71,8 +71,7 @@ async function findPieces({
     );
   });
   pieces.sort((left, right) => startOf(left) - startOf(right));
-  const byEvent = groupBy(pieces, (event) => `${event.id} ${event.isDetached && startOf(event)}`);
-  return [...byEvent.values()].flatMap((occurrences) => occurrences.slice(0, 1));
+  return uniqueBy(pieces, (event) => `${event.id} ${event.isDetached && startOf(event)}`);
 }
 
 async function findCopy(writing: Writing): Promise<ExpoCalendarEvent[]> {

@@ -3,7 +3,7 @@ import type { Item, Occurrence } from '@/core/model/records';
 import { idOnDay, originalDayOf, seriesIdOf } from '@/core/series/ids';
 import { daysOfSeries, isSeries, lastingOccurrenceOn, type Series } from '@/core/series/occurrences';
 import { clockToMinutes, DAY_MINUTES } from '@/core/time/clock';
-import { type Day, daysBetween, daysFrom, shiftDay } from '@/core/time/day';
+import { type Day, daysBetween, daysThrough, shiftDay } from '@/core/time/day';
 import type { Zone } from '@/core/time/zone';
 import type { RecordIndex } from './record-index';
 import { SHELF } from './shelves';
@@ -64,7 +64,7 @@ export class LastingItems {
     const next = series.map((one) => ({ date: this.firstKept(one, shiftDay(horizon, -reachOf(one, zone)[1])) }));
     const later = [...next, ...spans, ...Array.from(apart.values(), ({ changes }) => changes)].flatMap((item) => {
       const [from, to] = item.date ? boundsOf({ ...item, date: item.date }) : [];
-      return from && to ? daysFrom(from, daysBetween(from, to) + 1) : [];
+      return from && to ? daysThrough(from, to) : [];
     });
     yield* [...new Set(later)].filter((day) => day >= horizon).sort();
   }

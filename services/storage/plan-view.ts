@@ -3,7 +3,7 @@ import { compareWithinDay, lastDayOfItem } from '@/core/model/item';
 import type { Plan } from '@/core/model/plan';
 import { type Collection, DEFAULT_SETTINGS, type Item, type LiveRecord, type Prep } from '@/core/model/records';
 import { overlaps, periodOf, periodOfDay } from '@/core/schedule/period';
-import { originalDayOf, seriesIdOf } from '@/core/series/ids';
+import { isOccurrenceOf, originalDayOf, seriesIdOf } from '@/core/series/ids';
 import { prepsOfOccurrence } from '@/core/series/occurrences';
 import { DAY_MS } from '@/core/time/clock';
 import { type Day, daysFrom, mondayOf, shiftDay } from '@/core/time/day';
@@ -93,10 +93,9 @@ export function viewOf(index: RecordIndex): Plan {
     longestNotice,
     seriesFrom: (day) => lasting.seriesFrom(day),
     recordsUnder(seriesId) {
-      const isUnder = (id: string): boolean => id !== seriesId && seriesIdOf(id) === seriesId;
       return {
-        occurrences: index.recordsNaming('occurrences', seriesId).filter(({ id }) => isUnder(id)),
-        preps: index.recordsNaming('preps', seriesId).filter(({ itemId }) => isUnder(itemId)),
+        occurrences: index.recordsNaming('occurrences', seriesId).filter(({ id }) => isOccurrenceOf(seriesId, id)),
+        preps: index.recordsNaming('preps', seriesId).filter(({ itemId }) => isOccurrenceOf(seriesId, itemId)),
       };
     },
     proposals: () => index.recordsOn('items', SHELF.proposals),

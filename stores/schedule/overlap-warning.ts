@@ -1,3 +1,5 @@
+import { atMost } from '@/core/model/text';
+import { uniqueBy } from '@/core/model/unique-by';
 import type { BusyPeriod } from '@/core/schedule/busy';
 import type { Diary } from '@/core/schedule/diary';
 import { daysTouched, type Period } from '@/core/schedule/period';
@@ -19,12 +21,12 @@ interface Clash<T> {
 
 function linesOf(clashes: readonly Clash<Placeable>[]): string[] {
   const { wording, zone } = useClockStore.getState();
-  const others = [...new Map(clashes.flatMap((clash) => clash.with).map((busy) => [busy.id, busy])).values()];
-  const lines = others
+  const others = clashes.flatMap((clash) => clash.with);
+  const lines = uniqueBy(others, ({ id }) => id)
     .sort((left, right) => left.start - right.start)
-    .slice(0, MAX_LINES)
+
     .map((busy) => `${busy.title}, ${wording.date(dayOf(busy.start, zone))}, ${wording.period(busy)}`);
-  return others.length > MAX_LINES ? [...lines, `and ${others.length - MAX_LINES} more`] : lines;
+  return atMost(MAX_LINES, lines);
 }
 
 /** A period is the free slot that the user chose for `item`. */

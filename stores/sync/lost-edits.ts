@@ -1,6 +1,6 @@
 import type { Change } from '@/core/model/change';
 import type { Plan } from '@/core/model/plan';
-import { countOf } from '@/core/model/text';
+import { atMost, countOf } from '@/core/model/text';
 import { describeLoss } from '@/core/sync/describe-loss';
 import type { LostEdit } from '@/core/sync/lost-edit';
 import { followingItsSeries, needsTelling, puttingBack } from '@/core/sync/put-back';
@@ -29,10 +29,10 @@ async function putBack(lost: LostEdit): Promise<void> {
 }
 
 async function review(edits: readonly LostEdit[]): Promise<void> {
-  const lines = edits.slice(0, MAX_LINES).map((lost) => describe(lost).text);
+  const lines = edits.map((lost) => describe(lost).text);
   const answer = await ask({
     title: `Another device replaced ${edits.length} of your changes`,
-    lines: edits.length > MAX_LINES ? [...lines, `and ${edits.length - MAX_LINES} more`] : lines,
+    lines: atMost(MAX_LINES, lines),
     answers: ['Use all of mine', 'Dismiss all', 'One at a time'],
   });
   if (answer === 'Dismiss all') await forget(edits);

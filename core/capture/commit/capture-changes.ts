@@ -91,9 +91,11 @@ function change(
   return { ...line, did: 'update', itemId, series };
 }
 
+const AFTER_EVERY_DAY = '9999-12-31';
+
 /** Single days go first, then the latest cuts, since cutting a series gives its later days new ids. */
 function inSafeOrder(rows: readonly PreviewRow[]): Changing[] {
-  const day = ({ effect }: Changing): string => (effect.reach === 'one' ? '9' : effect.target.date);
+  const day = ({ effect }: Changing): string => (effect.reach === 'one' ? AFTER_EVERY_DAY : effect.target.date);
   return rows
     .flatMap(({ match: { key }, effect }) => {
       if (effect.kind !== 'update') return effect.kind === 'remove' ? { key, effect } : [];

@@ -1,4 +1,4 @@
-import { type Change, netChanges, put } from '../../model/change';
+import { type Change, netChanges, put, unchangedOccurrence } from '../../model/change';
 import { changedFields } from '../../model/changed-fields';
 import { resolveTiming } from '../../model/item';
 import type { Plan } from '../../model/plan';
@@ -15,7 +15,7 @@ export function exceptionChanges(series: Item, read: ReadItem['repeat'], zone: Z
   const held = new Map(plan?.recordsUnder(series.id).occurrences.map((own) => [own.id, own]));
   const own = (id: string, changes: Occurrence['changes'], isSkipped = false): Change => {
     const status = isSkipped ? 'removed' : held.get(id)?.status === 'done' ? 'done' : 'planned';
-    return put('occurrences', { ...(held.get(id) ?? { id, updatedAt: 0, deletedAt: null }), status, changes });
+    return put('occurrences', { ...(held.get(id) ?? unchangedOccurrence(id)), status, changes });
   };
   const changes = [
     ...Array.from(held.keys(), (id) => own(id, {})),

@@ -1,4 +1,4 @@
-import { type Change, netChanges } from '../../model/change';
+import { type Change, netChanges, unchangedOccurrence } from '../../model/change';
 import { canonicalJson } from '../../model/changed-fields';
 import { contentOf, differingParts } from '../../model/content';
 import type { Plan } from '../../model/plan';
@@ -21,12 +21,10 @@ export function stepsOf(changes: readonly Change[], plan: Plan): Step[] {
   return netChanges(changes, plan).map(stepOf);
 }
 
-const blank = (id: string): Occurrence => ({ id, updatedAt: 0, deletedAt: null, status: 'planned', changes: {} });
-
 /** An occurrence with no record of its own, and one whose record says nothing, count as the same. */
 export function undoOfSteps(steps: readonly Step[], plan: Plan): Change[] {
   const orBlank = <T>(record: T, { collection, id }: Pick<Step, 'collection' | 'id'>): T | Occurrence =>
-    record || collection !== 'occurrences' ? record : blank(id);
+    record || collection !== 'occurrences' ? record : unchangedOccurrence(id);
   const find = ((collection, id) => orBlank(plan.find(collection, id), { collection, id })) as Plan['find'];
   const changes = steps.map((step) => ({ ...step, record: orBlank(step.record, step) })) as Change[];
   return netChanges(undoOf(changes, { ...plan, find }), plan);

@@ -5,15 +5,13 @@ import { type Fit, fitOf } from '../../schedule/fit';
 import { freeWithin, wakingPeriod } from '../../schedule/gaps';
 import { minutesIn, type Period } from '../../schedule/period';
 import { withProposalsInked } from '../../schedule/placing';
-import { MINUTE_MS } from '../../time/clock';
+import { MINUTE_MS, roundedUp } from '../../time/clock';
 import type { TimeWording } from '../../time/time-wording';
 import { dayOf, type Instant, toInstant } from '../../time/zone';
 import { freeSlotsFor } from '../../timeline/free-slots';
 import { type Preview, type PreviewRow, revisedPreview } from '../preview';
 import { slotOf } from '../read-item';
 import type { Surroundings } from '../surroundings';
-
-const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 
 /** A time that could answer "Are you free…?" */
 export interface Offer {
@@ -53,7 +51,7 @@ export function offersFor({ title, choices, durationMin }: ReadQuestion, diary: 
     if (!until) return offerAt(from);
     const waking = wakingPeriod(diary, date);
     const within = {
-      start: Math.max(from, waking.start, Math.ceil(now / QUARTER_HOUR_MS) * QUARTER_HOUR_MS),
+      start: Math.max(from, waking.start, roundedUp(now, 15)),
       end: until > start ? Math.min(toInstant(date, until, zone), waking.end) : waking.end,
     };
     return freeWithin(withProposalsInked(diary), within)

@@ -1,9 +1,9 @@
-import type { Timing } from '../../model/item';
+import { spanMovedTo, type Timing } from '../../model/item';
 import { LIMITS } from '../../model/limits';
 import type { Reading, ReadItem } from '../../model/reading';
 import { movedRule } from '../../series/rule';
 import { type Clock, clockToMinutes, DAY_MINUTES } from '../../time/clock';
-import { type Day, daysBetween, shiftDay } from '../../time/day';
+import { type Day, shiftDay } from '../../time/day';
 import type { RowPatch } from '../draft/row-edit';
 import type { PreviewRow } from '../preview';
 import { distanceTo } from '../spans';
@@ -15,7 +15,7 @@ const USUAL_MINUTES = [30, 60, 120];
 export function retiming({ date, span, repeat }: ReadItem, to: Partial<Timing>): RowPatch {
   const patch: RowPatch = { ...to, doubts: [] };
   if (to.start !== undefined) Object.assign(patch, { allDay: to.allDay ?? false, span: null, timeWords: null });
-  else if (to.date && span) patch.span = { ...span, lastDay: shiftDay(span.lastDay, daysBetween(date, to.date)) };
+  else if (to.date && span) patch.span = spanMovedTo(to.date, { date, span });
   if (to.date && repeat) patch.repeat = { ...repeat, rule: movedRule(repeat.rule, date, to.date) };
   return patch;
 }

@@ -1,11 +1,11 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { format } from 'date-fns/format';
 import sniffEncoding from 'html-encoding-sniffer';
-import { groupBy } from '../../model/collections';
 import { LIMITS } from '../../model/limits';
 import type { Page } from '../../model/page';
 import { EMPTY_READING, type Reading, type ReadingContext, type ReadItem } from '../../model/reading';
-import { clockToMinutes, DAY_MINUTES, minutesToClock } from '../../time/clock';
+import { uniqueBy } from '../../model/unique-by';
+import { clockAfter } from '../../time/clock';
 import { dayToDate } from '../../time/day';
 import { dayOf } from '../../time/zone';
 import { wordsOf } from './blocks';
@@ -25,7 +25,7 @@ export function decodePage(bytes: Uint8Array, charset?: string): string {
 
 function describe({ title, date, start, durationMin, span, place }: ReadItem, isOff: boolean): string {
   const days = [date, ...(span ? [span.lastDay] : [])].map((day) => format(dayToDate(day), 'EEE d MMM yyyy'));
-  const end = start && durationMin ? `-${minutesToClock((clockToMinutes(start) + durationMin) % DAY_MINUTES)}` : '';
+  const end = start && durationMin ? `-${clockAfter(start, durationMin)}` : '';
   return [
     isOff ? `Cancelled: ${title}` : title,
     `When: ${days.join(' to ')}${start ? `, ${start}${end}` : ''}`,
@@ -38,9 +38,7 @@ function describe({ title, date, start, durationMin, span, place }: ReadItem, is
 export function webPageOf(html: string, { now, zone }: ReadingContext): WebPage {
   const nodes = nodesOf(html);
   const coming = eventsOf(nodes, zone).filter(({ item }) => (item.span?.lastDay ?? item.date) >= dayOf(now, zone));
-  const events = Array.from(groupBy(coming, ({ item }) => `${item.title} ${item.date} ${item.start}`).values()).flatMap(
-    (same) => same.slice(0, 1),
-  );
+  const events = uniqueBy(coming, ({ item }) => `${item.title} ${item.date} ${item.start}`);
   const page = wordsOf(nodes);
   const lacksItsTime =
     events.length === 1 &&
