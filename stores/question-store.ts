@@ -39,3 +39,8 @@ export function ask<const Answer extends string>(question: Question<Answer>): Pr
     useQuestionStore.setState(({ questions }) => ({ questions: [...questions, open] }));
   });
 }
+
+export async function agreeToDiscard(): Promise<boolean> {
+  const answers = ['Discard', 'Keep editing'] as const;
+  return (await ask({ title: 'Discard your changes?', answers, dangerous: 'Discard' })) === 'Discard';
+}

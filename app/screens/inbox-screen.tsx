@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useRef } from 'react';
-import { ActivityIndicator, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { UpgradePrompt } from '@/components/cloud/upgrade-prompt';
 import { EmptyInbox } from '@/components/inbox/empty-inbox';
 import { ProposalList } from '@/components/inbox/proposal-list';
@@ -8,13 +8,12 @@ import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
 import { Page, PageHeader } from '@/components/ui/page';
 import { Screen } from '@/components/ui/screen';
+import { Spinner } from '@/components/ui/spinner';
 import { useInbox } from '@/hooks/use-inbox';
-import { useTheme } from '@/hooks/use-theme';
 import { useInboxStore } from '@/stores/shares/inbox-store';
 import { chooseFile, takeInArrivals } from '@/stores/shares/receive';
 
 export default function InboxScreen(): ReactNode {
-  const { colors } = useTheme();
   const { waiting, others } = useInbox();
   const arrivals = useInboxStore((state) => state.arrivals);
   useEffect(() => {
@@ -39,7 +38,7 @@ export default function InboxScreen(): ReactNode {
         />
       }
     >
-      {arrivals.length > 0 && <ActivityIndicator color={colors.tint} accessibilityLabel="Taking in your share" />}
+      {arrivals.length > 0 && <Spinner label="Taking in your share" />}
       {isEmpty && <EmptyInbox />}
       {waiting.map((entry) => (
         <SharePage key={entry.share.id} {...entry} />

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { slotOf } from '@/core/capture/read-item';
@@ -8,7 +8,7 @@ import { nearestOccurrence } from '@/core/series/nearest-occurrence';
 import { useToday, useWording, useZone } from '@/hooks/use-clock';
 import { usePlan } from '@/hooks/use-plan';
 import { openScreen } from '@/services/navigation';
-import { Button } from '../ui/button';
+import { ListInParts } from '../ui/list-in-parts';
 import { Tappable } from '../ui/tappable';
 import { Text } from '../ui/text';
 
@@ -49,20 +49,10 @@ function ItemOfCapture({ line }: { line: ReceiptLine }): ReactNode {
 
 /** What a capture added, changed and removed, as each is now. */
 export function CaptureItems({ lines }: { lines: ReceiptLine[] }): ReactNode {
-  const [count, setCount] = useState(LINES_AT_A_TIME);
   return (
-    <>
-      {lines.slice(0, count).map((line, index) => (
-        <ItemOfCapture key={index} line={line} />
-      ))}
-      {lines.length > count && (
-        <Button
-          kind="quiet"
-          label={`Show more of the ${lines.length} items`}
-          onPress={() => setCount(count + LINES_AT_A_TIME)}
-        />
-      )}
-    </>
+    <ListInParts values={lines} atATime={LINES_AT_A_TIME} noun="items">
+      {(line, index) => <ItemOfCapture key={index} line={line} />}
+    </ListInParts>
   );
 }
 

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SIZE, SPACE } from '@/constants/theme';
 import { describeFallback } from '@/core/cloud/describe-failure';
-import { useTheme } from '@/hooks/use-theme';
 import { hasCloudModel, isCloudSetUp } from '@/services/cloud/settings';
 import { cancelCloudText, readDraftInCloud, useCloudTextStore } from '@/stores/capture/cloud-text-store';
 import { useDraftStore } from '@/stores/capture/draft-store';
@@ -10,12 +9,12 @@ import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { Icon } from '../ui/icon';
 import { layout, Row } from '../ui/layout';
+import { Spinner } from '../ui/spinner';
 import { Text } from '../ui/text';
 import { RunsLine } from './runs-line';
 
 /** A quiet second opinion on the text in the box. The device's own reading is the default. */
 export function CloudChoice(): ReactNode {
-  const { colors } = useTheme();
   const { isReading, failure } = useCloudTextStore();
   const isRead = useDraftStore(({ supplied, text }) => supplied?.parser === 'cloud' && supplied.text === text);
   const isFromPhoto = useDraftStore(({ source }) => source === 'photo');
@@ -25,11 +24,7 @@ export function CloudChoice(): ReactNode {
       {failure && <Banner tone="info" text={describeFallback(failure)} />}
       {isReading || isRead ? (
         <Row style={styles.status}>
-          {isReading ? (
-            <ActivityIndicator color={colors.tint} aria-hidden />
-          ) : (
-            <Icon name="check" color="done" size={SIZE.smallIcon} />
-          )}
+          {isReading ? <Spinner /> : <Icon name="check" color="done" size={SIZE.smallIcon} />}
           <Text variant="label" role="status" aria-live="polite" style={layout.fill}>
             {isReading ? 'Parsing in the cloud…' : 'Parsed in the cloud'}
           </Text>

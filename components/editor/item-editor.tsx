@@ -2,14 +2,12 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { type Editing, type EditorForm, isChanged, patchedForm, storedTimingOf } from '@/core/editor/editor-form';
-import { errorsIn } from '@/core/editor/item-form';
 import { useToday, useZone } from '@/hooks/use-clock';
 import { useSettings } from '@/hooks/use-plan';
-import { useScrollToLine } from '@/hooks/use-scroll-to-line';
 import { closeScreen } from '@/services/navigation';
 import { askBeforeUnload } from '@/services/page-unload';
 import { shareItemAsFile } from '@/stores/calendars/share-as-file';
-import { ask } from '@/stores/question-store';
+import { agreeToDiscard } from '@/stores/question-store';
 import { deleteItem, saveEditing } from '@/stores/schedule/editing';
 import { ignoringRepeats } from '@/stores/second-tap';
 import { ReminderRow } from '../alerts/reminder-row';
@@ -26,18 +24,14 @@ import { KindRow } from './kind-row';
 import { LinkedNotes } from './linked-notes';
 import { MessageRow } from './message-row';
 import { RepeatRow } from './repeat-row';
+import { useFormCheck } from './use-form-check';
 
 const finishWith = ignoringRepeats(async (action: () => Promise<boolean>, onDone: () => void) => {
   if (await action()) onDone();
 });
 
 const offerDiscard = ignoringRepeats(async (leave: () => void) => {
-  const answer = await ask({
-    title: 'Discard your changes?',
-    answers: ['Discard', 'Keep editing'],
-    dangerous: 'Discard',
-  });
-  if (answer === 'Discard') leave();
+  if (await agreeToDiscard()) leave();
 });
 
 export function ItemEditor({ initial }: { initial: Editing }): ReactNode {
@@ -46,8 +40,6 @@ export function ItemEditor({ initial }: { initial: Editing }): ReactNode {
   const today = useToday();
   const zone = useZone();
   const [form, setForm] = useState(initial.form);
-  const [refusals, setRefusals] = useState(0);
-  const { scrollRef, contentRef, lineRef } = useScrollToLine(String(refusals));
   const [isFinished, setIsFinished] = useState(false);
   const editing = { ...initial, form };
   const { item } = initial;
@@ -62,13 +54,12 @@ export function ItemEditor({ initial }: { initial: Editing }): ReactNode {
 
   const change = (patch: Partial<EditorForm>): void =>
     setForm((current) => patchedForm(current, patch, settings, today));
+  const { fields, passes, scrollRef, contentRef } = useFormCheck(form, change);
   const finish = (): void => setIsFinished(true);
   const submit = (): void => {
     Keyboard.dismiss();
-    if (Object.keys(errorsIn(form)).length > 0) setRefusals(refusals + 1);
-    else void finishWith(() => saveEditing(editing), finish);
+    if (passes()) void finishWith(() => saveEditing(editing), finish);
   };
-  const fields = { form, onChange: change, showsErrors: refusals > 0, attachError: lineRef };
 
   return (
     <Screen

@@ -1,13 +1,13 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import type { Item } from '@/core/model/records';
 import { addProposals } from '@/stores/schedule/proposals';
 import { ProposalCard } from '../timeline/proposal-card';
 import { Button } from '../ui/button';
+import { ListInParts } from '../ui/list-in-parts';
 
 const CARDS_AT_A_TIME = 12;
 
 export function ProposalList({ proposals }: { proposals: Item[] }): ReactNode {
-  const [count, setCount] = useState(CARDS_AT_A_TIME);
   return (
     <>
       {proposals.length > 1 && (
@@ -18,16 +18,9 @@ export function ProposalList({ proposals }: { proposals: Item[] }): ReactNode {
           onPress={() => addProposals(proposals.map(({ id }) => id))}
         />
       )}
-      {proposals.slice(0, count).map((item) => (
-        <ProposalCard key={item.id} item={item} />
-      ))}
-      {proposals.length > count && (
-        <Button
-          kind="quiet"
-          label={`Show more of the ${proposals.length} proposals`}
-          onPress={() => setCount(count + CARDS_AT_A_TIME)}
-        />
-      )}
+      <ListInParts values={proposals} atATime={CARDS_AT_A_TIME} noun="proposals">
+        {(item) => <ProposalCard key={item.id} item={item} />}
+      </ListInParts>
     </>
   );
 }

@@ -1,19 +1,17 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
-import { useTheme } from '@/hooks/use-theme';
 import { cancelAttempt, useProgressStore } from '@/stores/shares/progress-store';
 import { UploadBar } from '../cloud/upload-bar';
 import { Button } from '../ui/button';
 import { layout, Row } from '../ui/layout';
+import { Spinner } from '../ui/spinner';
 import { Text } from '../ui/text';
 
 export function ReadingLine({ shareId, noun }: { shareId: string; noun: string }): ReactNode {
-  const { colors } = useTheme();
   const sent = useProgressStore((all) => all[shareId]?.sent) ?? 1;
   return (
     <>
       <Row>
-        <ActivityIndicator color={colors.tint} aria-hidden />
+        <Spinner />
         <Text variant="label" role="status" aria-live="polite" style={layout.fill}>
           {sent < 1 ? 'Sending' : 'Reading'} the {noun}…
         </Text>

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks/use-theme';
 import { closePhoto, usePhotoStore } from '@/stores/photo/photo-store';
 import { RunsLine } from '../cloud/runs-line';
 import { UploadBar } from '../cloud/upload-bar';
 import { IconButton } from '../ui/button';
 import { Column, layout, Row } from '../ui/layout';
+import { Spinner } from '../ui/spinner';
 import { Text } from '../ui/text';
 import { PhotoActions, PhotoTools } from './photo-actions';
 import { PhotoProblemBanner } from './photo-problem-banner';
@@ -23,7 +24,6 @@ const WORDS = {
 /** A photo on its way to the box: chosen, looked over, sent and read. */
 export function PhotoCard(): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
   const { stage, photo, problem, sent } = usePhotoStore();
   if (stage === 'closed') return null;
   const { title, detail } = WORDS[stage === 'reading' && sent < 1 ? 'sending' : stage];
@@ -33,7 +33,7 @@ export function PhotoCard(): ReactNode {
         {photo && <Thumbnail photo={photo} />}
         <View style={layout.fill}>
           <Row>
-            {(stage === 'preparing' || stage === 'reading') && <ActivityIndicator color={colors.tint} aria-hidden />}
+            {(stage === 'preparing' || stage === 'reading') && <Spinner />}
             <Text variant="strong" aria-live="polite" style={layout.fill}>
               {title}
             </Text>

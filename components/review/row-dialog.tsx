@@ -2,14 +2,14 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import type { RowPatch } from '@/core/capture/draft/row-edit';
 import type { PreviewRow } from '@/core/capture/preview';
-import { errorsIn, fieldsOf, formOf, type ItemForm, prepLinesOf } from '@/core/editor/item-form';
+import { fieldsOf, formOf, type ItemForm, prepLinesOf } from '@/core/editor/item-form';
 import { changedFields } from '@/core/model/changed-fields';
-import { useScrollToLine } from '@/hooks/use-scroll-to-line';
 import { newId } from '@/services/ids';
 import { LinkField, NotesField } from '../editor/detail-fields';
 import { ItemFields } from '../editor/item-fields';
 import { KindRow } from '../editor/kind-row';
 import { RepeatRow } from '../editor/repeat-row';
+import { useFormCheck } from '../editor/use-form-check';
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
 import { Column, layout, Row } from '../ui/layout';
@@ -30,19 +30,16 @@ export function RowDialog({ row, onClose }: { row: PreviewRow; onClose: () => vo
     ),
   );
   const [form, setForm] = useState(opened);
-  const [refusals, setRefusals] = useState(0);
-  const { scrollRef, contentRef, lineRef } = useScrollToLine(String(refusals));
 
+  const onChange = (patch: Partial<ItemForm>): void => setForm((current) => ({ ...current, ...patch }));
+  const { fields, passes, scrollRef, contentRef } = useFormCheck(form, onChange);
   const submit = (): void => {
-    if (Object.keys(errorsIn(form)).length > 0) return setRefusals(refusals + 1);
+    if (!passes()) return;
     const patch = changedFields(readFieldsOf(opened), readFieldsOf(form));
     const isMoved = 'date' in patch || 'start' in patch;
     edit({ included: true, patch: isMoved ? { ...patch, doubts: [], timeWords: null } : patch });
     onClose();
   };
-  const onChange = (patch: Partial<ItemForm>): void => setForm((current) => ({ ...current, ...patch }));
-  const fields = { form, onChange, showsErrors: refusals > 0, attachError: lineRef };
-
   return (
     <Dialog
       title="Change item"

@@ -1,24 +1,23 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { groupBy } from '@/core/model/collections';
 import { countOf } from '@/core/model/text';
-import { termsOf } from '@/core/search/fold';
 import type { Card } from '@/core/search/catalogue';
+import { termsOf } from '@/core/search/fold';
 import { search } from '@/core/search/search';
 import { useCatalogue } from '@/hooks/use-catalogue';
 import { useGrowingList } from '@/hooks/use-growing-list';
-import { useTheme } from '@/hooks/use-theme';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { Section } from '../ui/section';
+import { Spinner } from '../ui/spinner';
 import { Text } from '../ui/text';
 import { ResultLine } from './result-line';
 
 const LINE_HEIGHT = 72;
 
 export function SearchResults({ query }: { query: string }): ReactNode {
-  const { colors } = useTheme();
   const catalogue = useCatalogue();
   const terms = termsOf(query);
   if (terms.length === 0) {
@@ -30,7 +29,7 @@ export function SearchResults({ query }: { query: string }): ReactNode {
       />
     );
   }
-  if (!catalogue) return <ActivityIndicator aria-label="Searching" color={colors.tint} style={styles.waiting} />;
+  if (!catalogue) return <Spinner label="Searching" style={styles.waiting} />;
   const found = search(catalogue, terms);
   if (found.length === 0) {
     return (

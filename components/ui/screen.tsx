@@ -8,10 +8,9 @@ import { closeScreen, openScreen } from '@/services/navigation';
 import { useFirstOpenStore } from '@/stores/first-open-store';
 import { dismissNotice, type Notice, useNoticeStore } from '@/stores/notice-store';
 import { Banner } from './banner';
-import { IconButton } from './button';
 import { layout } from './layout';
 import { QuestionDialog } from './question-dialog';
-import { Text } from './text';
+import { TitleBar } from './title-bar';
 import { UndoBar } from './undo-bar';
 
 const EDGES_ABOVE_TAB_BAR: Edge[] = ['top', 'left', 'right'];
@@ -41,14 +40,7 @@ export function Screen({ title, scrolls = true, scrollRef, isWide, hidesUndo, fo
     <KeyboardAvoidingView behavior="padding" style={styles.desk}>
       <SafeAreaView edges={title || isFirstOpen ? undefined : EDGES_ABOVE_TAB_BAR} style={layout.fill} role="main">
         <View style={column}>
-          {title ? (
-            <View style={styles.bar}>
-              <Text variant="subtitle" role="heading" style={layout.fill}>
-                {title}
-              </Text>
-              <IconButton icon="x" label="Close" onPress={closeScreen} />
-            </View>
-          ) : null}
+          {title ? <TitleBar title={title} onClose={closeScreen} style={styles.bar} /> : null}
           {isFocused && <Notices />}
         </View>
         {scrolls ? (
@@ -94,7 +86,7 @@ const useStyles = themedStyles(({ colors }) => ({
   desk: { flex: 1, backgroundColor: colors.desk },
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: SPACE.md },
   narrow: { maxWidth: SIZE.column },
-  bar: { flexDirection: 'row', alignItems: 'center', paddingTop: SPACE.sm, paddingLeft: SPACE.xs },
+  bar: { paddingTop: SPACE.sm, paddingLeft: SPACE.xs },
   notice: { marginTop: SPACE.sm },
   pages: { gap: SPACE.pageGap, paddingVertical: SPACE.md },
   fixed: { flex: 1, gap: SPACE.sm, paddingVertical: SPACE.sm },

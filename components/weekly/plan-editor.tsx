@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import type { WeeklyPlan } from '@/core/model/records';
 import { BLANK_PLAN, type PlanForm, planFormOf, readPlanForm } from '@/core/weekly/plan-form';
-import { ask } from '@/stores/question-store';
+import { agreeToDiscard } from '@/stores/question-store';
 import { deleteWeeklyPlan, saveWeeklyPlan } from '@/stores/schedule/weekly-plans';
 import { Button } from '../ui/button';
 import { TextField } from '../ui/field';
@@ -33,8 +33,7 @@ export function PlanEditor({ weeklyPlan, onClose }: Props): ReactNode {
   };
   const cancel = async (): Promise<void> => {
     const isUnchanged = JSON.stringify(form) === JSON.stringify(initial);
-    const question = { title: 'Discard your changes?', answers: ['Discard', 'Keep editing'] } as const;
-    if (isUnchanged || (await ask({ ...question, dangerous: 'Discard' })) === 'Discard') onClose();
+    if (isUnchanged || (await agreeToDiscard())) onClose();
   };
   const field = (name: keyof PlanForm) => ({
     value: form[name],

@@ -1,11 +1,11 @@
 import { format } from 'date-fns/format';
 import { type ReactNode, Suspense } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SIZE, SPACE } from '@/constants/theme';
 import { type Day, dayToDate } from '@/core/time/day';
 import { monthFrom } from '@/core/timeline/views';
 import { useGrowingList } from '@/hooks/use-growing-list';
-import { useTheme } from '@/hooks/use-theme';
+import { Spinner } from '../../ui/spinner';
 import { swipeable } from '../page-turner';
 import { AcrossPages, type PagesProps, PageTitle, Spread } from '../spread';
 import { LoadKey } from './load-dots';
@@ -28,15 +28,12 @@ export function MonthPages({ day, pageCount, height }: PagesProps): ReactNode {
 }
 
 function MonthPage({ month, height }: { month: Day; height: number }): ReactNode {
-  const { colors } = useTheme();
   const { scrollProps, ...list } = useGrowingList(height / SIZE.target - GRID_LINES, month);
   return (
     <>
       <PageTitle title={format(dayToDate(month), 'MMMM')} figure={month.slice(0, 4)} />
       <ScrollView {...scrollProps} style={swipeable}>
-        <Suspense
-          fallback={<ActivityIndicator aria-label="Opening the month" color={colors.tint} style={styles.loading} />}
-        >
+        <Suspense fallback={<Spinner label="Opening the month" style={styles.loading} />}>
           <MonthGrid month={month} />
           <LoadKey />
           <MonthList month={month} {...list} />
