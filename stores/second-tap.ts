@@ -5,7 +5,7 @@ import { SIZE } from '@/constants/theme';
 const DOUBLE_TAP_MS = 400;
 
 /** Where a tap fell in the window. */
-export interface TapSpot {
+interface TapSpot {
   pageX: number;
   pageY: number;
 }

@@ -3,7 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import type { CalendarFailure } from '@/core/calendars/failures';
-import { kindOf, type LinkedCalendar, type LinkKind } from '@/core/calendars/model';
+import { type LinkedCalendar, type LinkKind, linkKindOf } from '@/core/calendars/model';
 import { reportActivity, useActivityStore } from '@/stores/calendars/activity-store';
 import { LINK_NAMES, useLinksStore } from '@/stores/calendars/links-store';
 import { withSyncing } from '@/stores/calendars/with-syncing';
@@ -79,7 +79,7 @@ export function LinkPage({ kind, obstacle }: { kind: LinkKind; obstacle?: string
 }
 
 function CalendarLine({ id, name, account, color, writable, isShown }: LinkedCalendar): ReactNode {
-  const details = [kindOf(id) === 'device' && account !== name && account, !writable && 'Read-only'];
+  const details = [linkKindOf(id) === 'device' && account !== name && account, !writable && 'Read-only'];
   return (
     <Line style={layout.row}>
       <CalendarName name={name} color={color} detail={details.filter(Boolean).join(' · ')} />

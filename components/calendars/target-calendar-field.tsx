@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { kindOf, type LinkedCalendar } from '@/core/calendars/model';
+import { type LinkedCalendar, linkKindOf } from '@/core/calendars/model';
 import { useTheme } from '@/hooks/use-theme';
 import { targetsOf } from '@/stores/calendars/default-target';
 import { calendarsOf, LINK_NAMES, useLinksStore } from '@/stores/calendars/links-store';
@@ -17,7 +17,7 @@ interface Props {
 type Option = CalendarLook & { id: string | null };
 
 function optionFor({ id, name, color, account }: LinkedCalendar): Option {
-  const detail = kindOf(id) === 'web' ? LINK_NAMES.web : ['On this phone', account].filter(Boolean).join(', ');
+  const detail = linkKindOf(id) === 'web' ? LINK_NAMES.web : ['On this phone', account].filter(Boolean).join(', ');
   return { id, name, color, detail };
 }
 

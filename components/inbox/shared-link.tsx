@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Share } from '@/core/shares/share';
 import { useProgressStore } from '@/stores/shares/progress-store';
-import { readPage } from '@/stores/shares/read-page';
+import { readLinkedPage } from '@/stores/shares/read-page';
 import { ItemLink } from '../item/item-link';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
@@ -17,7 +17,7 @@ export function SharedLink({ share, link }: { share: Share; link: string }): Rea
       {setback ? <Banner tone="warning" text={setback} /> : null}
       {isReading && <ReadingLine shareId={share.id} noun="page" />}
       {!isReading && share.kind === 'text' && (
-        <Button kind="secondary" icon="globe" label="Read the page" onPress={() => readPage(share, link)} />
+        <Button kind="secondary" icon="globe" label="Read the page" onPress={() => readLinkedPage(share, link)} />
       )}
     </Column>
   );

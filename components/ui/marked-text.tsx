@@ -5,7 +5,7 @@ import { themedStyles } from '@/hooks/use-theme';
 import { admitTap } from '@/stores/second-tap';
 import { Text } from './text';
 
-export interface Mark extends TextSpan {
+interface Mark extends TextSpan {
   /** Makes it a link. Otherwise it is highlighted. */
   onPress?: () => void;
   label?: string;

@@ -21,8 +21,8 @@ export const peopleSchema = z.object({
   erased: z.array(z.string()),
 });
 
-export type Profile = z.infer<typeof profileSchema>;
-export type AccountProfile = z.infer<typeof accountProfileSchema>;
+type Profile = z.infer<typeof profileSchema>;
+type AccountProfile = z.infer<typeof accountProfileSchema>;
 export type People = z.infer<typeof peopleSchema>;
 
 const ERASED_REMEMBERED = 8;
@@ -47,7 +47,7 @@ export function joined(first: Profile, ...others: Profile[]): Profile {
   return { id: first.id, joining: [...first.joining, ...others.flatMap(({ id, joining }) => [id, ...joining])] };
 }
 
-export interface Bringing {
+interface Bringing {
   signedOutPlan: boolean;
   predecessor: boolean;
 }

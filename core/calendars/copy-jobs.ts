@@ -1,8 +1,8 @@
 import type { Plan } from '../model/plan';
 import type { Item, Occurrence, Tombstone } from '../model/records';
 import { originalDayOf, seriesIdOf } from '../series/ids';
-import { contentOf, editedParts, hasDayBesides, wholeContentOf } from './copy';
-import { type CopyChange, type CopyJob, type CopyOutcome, type CopyPart, type EventContent, kindOf } from './model';
+import { copyContentOf, editedParts, hasDayBesides, wholeContentOf } from './copy';
+import { type CopyChange, type CopyJob, type CopyOutcome, type CopyPart, type EventContent, linkKindOf } from './model';
 import { exceptionKey } from './recurrence';
 
 const MAX_REFS = 8;
@@ -30,7 +30,7 @@ export function jobFor(item: Item, calendarId: string, fields?: Partial<CopyJob>
     itemId: item.id,
     calendarId,
     eventId: eventIdIn(item, calendarId),
-    last: briefly(contentOf(item)),
+    last: briefly(copyContentOf(item)),
     wasSeries: item.repeat !== null,
     parts: [],
     days: [],
@@ -77,7 +77,7 @@ export function jobsAfterChange(replaced: ItemVersion, saved: Item | Tombstone, 
     return parts.length > 0 || lacksCopy || lostRef ? [...jobs, jobIn(newHome, before, lacksCopy, parts)] : jobs;
   }
   // Another device makes the copies that its own user asks for, but it can't put one back in this phone.
-  const isComingBack = replaced !== undefined && (!before || kindOf(newHome) === 'device');
+  const isComingBack = replaced !== undefined && (!before || linkKindOf(newHome) === 'device');
   return isLocal || isComingBack ? [...jobs, jobIn(newHome, after, true)] : jobs;
 }
 

@@ -29,7 +29,7 @@ function notesOf({ span, notes, link }: Item): string {
 }
 
 /** A calendar has no "not yet scheduled", so an untimed item's copy is all-day. Of a series, this is its first time. */
-export function contentOf(item: Item): SingleContent {
+export function copyContentOf(item: Item): SingleContent {
   const { title, date, span, place } = item;
   const period = periodOf(item);
   const days = { start: Date.parse(date), end: Date.parse(span?.lastDay ?? date) + DAY_MS };
@@ -39,13 +39,13 @@ export function contentOf(item: Item): SingleContent {
 }
 
 export function wholeContentOf(item: Item, plan: Plan): CopyContent {
-  if (!isSeries(item)) return contentOf(item);
+  if (!isSeries(item)) return copyContentOf(item);
   const exceptions = exceptionsOf(plan, item);
   const skipped = exceptions.skipped.slice(-CALENDAR_LIMITS.skippedPerCopy);
   const changed = exceptions.changed
     .slice(-CALENDAR_LIMITS.changedPerCopy)
-    .map((own) => ({ day: own.day, ...contentOf(own.item) }));
-  return { ...contentOf(item), repeat: { ...item.repeat, first: item.date, skipped, changed } };
+    .map((own) => ({ day: own.day, ...copyContentOf(own.item) }));
+  return { ...copyContentOf(item), repeat: { ...item.repeat, first: item.date, skipped, changed } };
 }
 
 export function hasDayBesides({ rule, first }: CopyRepeat, others: readonly Day[]): boolean {
@@ -73,7 +73,7 @@ export const contentKey = (content: EventContent): string => `${timingKey(conten
 
 export function editedParts(before: Item, after: Item): CopyPart[] {
   const partsOf = (item: Item): Record<CopyPart, string | undefined> => {
-    const { title, place, notes, ...timing } = contentOf(item);
+    const { title, place, notes, ...timing } = copyContentOf(item);
     return { title, place, notes, timing: JSON.stringify([timing, item.repeat?.rule, item.repeat?.zone]) };
   };
   const [old, next] = [partsOf(before), partsOf(after)];

@@ -1,7 +1,7 @@
 import type { Item } from '../model/records';
 import type { TimeWording } from '../time/time-wording';
 import { dayOf, type Instant, type Zone } from '../time/zone';
-import { contentOf } from './copy';
+import { copyContentOf } from './copy';
 import { differencesIn, type Drift } from './match-copies';
 import type { EventContent } from './model';
 
@@ -28,5 +28,5 @@ export function describeDifferences(item: Item, drift: Drift, { wording, zone, n
     return [`${where}: ${words.filter(Boolean).join(', ')}`];
   };
   const [inPlan, inCalendar] = missing[0] && extra[0] ? ['Plan', 'Calendar'] : ['Removed there', 'Added there'];
-  return [...line(inPlan, missing.map(contentOf)), ...line(inCalendar, extra)];
+  return [...line(inPlan, missing.map(copyContentOf)), ...line(inCalendar, extra)];
 }

@@ -7,7 +7,7 @@ import { minutesIn } from '../schedule/period';
 import { asSeries, putItem, removeItem } from '../series/edit-item';
 import { editItem } from '../series/edit-series';
 import { dayOf, toWallTime, type Zone } from '../time/zone';
-import { contentOf } from './copy';
+import { copyContentOf } from './copy';
 import { dayOfEvent, differencesIn, type Drift } from './match-copies';
 import type { ExternalEvent } from './model';
 import { ruleOfDays } from './rule-of-days';
@@ -49,7 +49,7 @@ function repeatOf(events: ExternalEvent[], zones: Zone[], { readUntil }: Drift):
 function followOneByOne(plan: Plan, missing: Item[], extra: ExternalEvent[], zone: Zone): Change[] {
   const left = [...missing];
   const moves = extra.flatMap((event) => {
-    const distance = (item: Item): number => Math.abs(contentOf(item).start - event.start);
+    const distance = (item: Item): number => Math.abs(copyContentOf(item).start - event.start);
     const nearest = left.sort((one, other) => distance(one) - distance(other)).shift();
     return nearest ? putItem(plan, atTimeOf(event, nearest, zone)) : [];
   });

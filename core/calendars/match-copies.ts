@@ -5,7 +5,7 @@ import { seriesIdOf } from '../series/ids';
 import { MINUTE_MS } from '../time/clock';
 import { type Day, daysThrough } from '../time/day';
 import { dayOf, type Instant, type Zone } from '../time/zone';
-import { contentOf, timingKey } from './copy';
+import { copyContentOf, timingKey } from './copy';
 import { eventIdIn, homeOf } from './copy-jobs';
 import type { ExternalEvent } from './model';
 
@@ -18,7 +18,7 @@ export interface DayRange {
 }
 
 /** One link's read, and how things stood when it came. */
-export interface Survey extends DayRange {
+interface Survey extends DayRange {
   plan: Plan;
   zone: Zone;
   now: Instant;
@@ -52,7 +52,7 @@ export const dayOfEvent = ({ start, allDay }: ExternalEvent, zone: Zone): Day =>
 export function isAtItemsTime(event: ExternalEvent, plan: Plan, zone: Zone): boolean {
   return plan
     .itemsOn(dayOfEvent(event, zone), zone)
-    .some((item) => item.id.startsWith(event.itemId ?? ' ') && timingKey(contentOf(item)) === timingKey(event));
+    .some((item) => item.id.startsWith(event.itemId ?? ' ') && timingKey(copyContentOf(item)) === timingKey(event));
 }
 
 /** The planned times that the calendar lacks, and its events that the plan lacks. */
@@ -62,7 +62,7 @@ export function differencesIn({ seen, planned }: Pick<Drift, 'seen' | 'planned'>
 } {
   const times = new Set(seen.map(timingKey));
   return {
-    missing: planned.filter((item) => !times.has(timingKey(contentOf(item)))),
+    missing: planned.filter((item) => !times.has(timingKey(copyContentOf(item)))),
     extra: seen.filter(({ isAstray }) => isAstray),
   };
 }

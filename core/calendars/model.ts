@@ -7,7 +7,8 @@ export const LINK_KINDS = ['web', 'device'] as const;
 export type LinkKind = (typeof LINK_KINDS)[number];
 
 export const WEB_CALENDAR_PREFIX = 'web:';
-export const kindOf = (calendarId: string): LinkKind => (calendarId.startsWith(WEB_CALENDAR_PREFIX) ? 'web' : 'device');
+export const linkKindOf = (calendarId: string): LinkKind =>
+  calendarId.startsWith(WEB_CALENDAR_PREFIX) ? 'web' : 'device';
 
 export const CALENDAR_LIMITS = {
   eventsPerLink: 5000,

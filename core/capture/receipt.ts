@@ -41,7 +41,7 @@ const receiptSchema = z.object({
 export type Step = z.infer<typeof stepSchema>;
 export type ReceiptLine = z.infer<typeof lineSchema>;
 /** What a capture did to the plan, a line for each row, with all that is needed to reverse it. */
-export type Receipt = z.infer<typeof receiptSchema>;
+type Receipt = z.infer<typeof receiptSchema>;
 
 const knownReceipts = new WeakMap<Capture, Receipt>();
 

@@ -9,7 +9,7 @@ import { rhythmOf } from '../series/rule';
 import type { Zone } from '../time/zone';
 import { editedItem, type Editing } from './editor-form';
 import { fieldsOf, prepLinesOf } from './item-form';
-import { prepChanges } from './prep-changes';
+import { editedPrepChanges } from './prep-changes';
 
 /** What was ticked on the item stays with its first occurrence. */
 function beginSeries(item: Item, rule: string, zone: Zone): ItemEdit {
@@ -67,5 +67,8 @@ export function editingChanges(
   const shown = item.updatedAt > 0 && plan.find('items', item.id) ? opened.preps : [];
   const isInSeries = edit.editedId === null || originalDayOf(edit.editedId) !== null;
   const skips = isInSeries ? skipChanges(editing, seriesIdOf(edit.itemId), plan) : [];
-  return netChanges([...edit.changes, ...skips, ...prepChanges(plan, edit, shown, prepLinesOf(form, newId))], plan);
+  return netChanges(
+    [...edit.changes, ...skips, ...editedPrepChanges(plan, edit, shown, prepLinesOf(form, newId))],
+    plan,
+  );
 }

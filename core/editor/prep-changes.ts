@@ -32,7 +32,7 @@ function changeShared(prep: Prep, changed: Partial<PrepLine>, preps: Prep[], edi
 }
 
 /** What turns the lines that were `shown` into `lines`. A new line goes last, and no other is renumbered. */
-export function prepChanges(plan: Plan, edit: ItemEdit, shown: readonly PrepLine[], lines: PrepLine[]): Change[] {
+export function editedPrepChanges(plan: Plan, edit: ItemEdit, shown: readonly PrepLine[], lines: PrepLine[]): Change[] {
   const { itemId, editedId, prepIdOf } = edit;
   const preps = prepsAfter(plan, edit);
   let lastOrder = Math.max(-1, ...preps.map(({ order }) => order));

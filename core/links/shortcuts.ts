@@ -12,7 +12,7 @@ export interface Details {
 }
 
 /** What an item or a calendar event lets the user do in one tap. */
-export interface Shortcuts {
+interface Shortcuts {
   /** A video meeting's address. */
   join?: string;
   /** A place that a map could find. */

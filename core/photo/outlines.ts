@@ -38,7 +38,7 @@ export function outlineOf(line: PlacedLine, picture: Size, words: TextSpan = lin
 }
 
 /** Below 0 inside the outline, and lowest along its middle. */
-export function distanceTo({ x, y, width, height, turn }: Outline, point: Point): number {
+function distanceTo({ x, y, width, height, turn }: Outline, point: Point): number {
   const [cos, sin] = [Math.cos(radians(turn)), Math.sin(radians(turn))];
   const along = Math.abs((point.x - x) * cos + (point.y - y) * sin) - width / 2;
   const off = Math.abs((point.y - y) * cos - (point.x - x) * sin) - height / 2;

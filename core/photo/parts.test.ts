@@ -3,13 +3,13 @@ import { printedPage } from '@/test/support/pages';
 import { pageSchema } from '../model/page';
 import { readPage } from '../reading/read-text';
 import { nameIn } from './name-in';
-import { partOf, partsAround } from './parts';
+import { partOfPage, partsAround } from './parts';
 
 const wordsOf = ({ text, lines }) => lines.map(({ start, end }) => text.slice(start, end));
 
 function keep(page, partName, words) {
   const { lines } = partsAround(page, page.lines[wordsOf(page).indexOf(words)]).find(({ name }) => name === partName);
-  return pageSchema.parse(partOf(page, lines, readPage(page, CONTEXT).reading));
+  return pageSchema.parse(partOfPage(page, lines, readPage(page, CONTEXT).reading));
 }
 
 const CLUBS = printedPage(

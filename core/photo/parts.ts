@@ -64,7 +64,7 @@ function assembled({ text, lines }: Page, blocks: TextSpan[][][]): Page {
  * A page of only the chosen lines, and what they can't be read without: the rest of their cells, their table's headings
  * along the top and down the side, and the titles and months above them. `reading` is the whole page's.
  */
-export function partOf(page: Page, chosen: PlacedLine[], { items, times }: Reading): Page {
+export function partOfPage(page: Page, chosen: PlacedLine[], { items, times }: Reading): Page {
   const { text, lines } = page;
   const isChosen = (span: TextSpan): boolean => touchesAny(chosen, span);
   const namesTime = (span?: TextSpan): boolean => times.some(({ words }) => span && touches(span, words));

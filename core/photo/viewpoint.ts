@@ -6,7 +6,7 @@ export interface Viewpoint extends Point {
   scale: number;
 }
 
-export interface Scene {
+interface Scene {
   picture: Size;
   stage: Size;
 }
@@ -16,7 +16,7 @@ const MAX_ZOOM = 8;
 const MAX_ZOOM_UNASKED = 2.5;
 const MARGIN = 20;
 
-export const fittingScale = ({ picture, stage }: Scene): number =>
+const fittingScale = ({ picture, stage }: Scene): number =>
   Math.min(stage.width / picture.width, stage.height / picture.height);
 
 const allowedScale = (scale: number, scene: Scene): number =>

@@ -5,7 +5,7 @@ import { dayOf, type Zone } from '../time/zone';
 import { hoursOf, isEvent, type Listed } from './outlook';
 import { minutesIn } from './period';
 
-export interface LineWords {
+interface LineWords {
   /** For the gutter. Empty for what is not yet scheduled. */
   time: string;
   detail: string;

@@ -21,11 +21,11 @@ export function hoursOf(listed: Listed): Period | null {
   return isEvent(listed) ? (listed.allDay ? null : listed) : periodOf(listed);
 }
 
-export function startOf(listed: Listed, zone: Zone): Instant | null {
+function startOf(listed: Listed, zone: Zone): Instant | null {
   return isEvent(listed) ? (hoursOf(listed)?.start ?? null) : startOfItem(listed, zone);
 }
 
-export function firstDayOfListed(listed: Listed, zone: Zone): Day {
+function firstDayOfListed(listed: Listed, zone: Zone): Day {
   return isEvent(listed) ? dayOf(listed.start, zone) : dayOfItem(listed, zone);
 }
 

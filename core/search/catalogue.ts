@@ -67,7 +67,7 @@ export function cardOf(plan: Plan, itemId: string, today: Day, zone: Zone): Card
   return { item, day: dayOfItem(item, zone), isPast: lastDayOfItem(item, zone) < today, passages, folded };
 }
 
-export function messageOf({ collection, record }: Entry): Message | undefined {
+export function searchedMessageOf({ collection, record }: Entry): Message | undefined {
   if (collection !== 'captures' || record.deletedAt !== null) return undefined;
   return { captureId: record.id, text: record.rawText, folded: fold(record.rawText) };
 }

@@ -1,6 +1,6 @@
 import { planWith } from '@/test/support/plan-with';
 import { anItem, aPrep, aRecord, aSeries, entriesOf, TODAY, ZONE } from '@/test/support/records';
-import { cardOf, catalogueOf, messageOf, searchedIdOf } from './catalogue';
+import { cardOf, catalogueOf, searchedIdOf, searchedMessageOf } from './catalogue';
 import { termsOf } from './fold';
 import { excerptOf, search, splitAtTerms } from './search';
 
@@ -9,7 +9,7 @@ function found(records, query) {
   const ids = [...new Set(entries.flatMap((entry) => searchedIdOf(entry) ?? []))];
   const catalogue = catalogueOf(
     ids.flatMap((id) => cardOf(plan, id, TODAY, ZONE) ?? []),
-    entries.flatMap((entry) => messageOf(entry) ?? []),
+    entries.flatMap((entry) => searchedMessageOf(entry) ?? []),
   );
   return search(catalogue, terms).map((card) =>
     [card.item.title, card.day, ...Object.values(excerptOf(card, terms) ?? {})].join(' | '),

@@ -9,7 +9,7 @@ const MONTH_DAYS = 31;
 const MAX_COUNT = 999;
 
 /** A change to a series from one of its days on: the occurrence of `day` goes to `to`, and the rule becomes `rule`. */
-export interface Rescheduling {
+interface Rescheduling {
   from: Day;
   day: Day;
   to: Day;

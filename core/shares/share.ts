@@ -8,7 +8,7 @@ import { pageSchema } from '../model/page';
 import { CALENDAR_FAULTS, readingSchema } from '../model/reading';
 import { type Item, itemSchema } from '../model/records';
 
-export const refusalSchema = z.enum([...SOURCE_FAILURES, ...CALENDAR_FAULTS, 'file-missing']);
+export const shareRefusalSchema = z.enum([...SOURCE_FAILURES, ...CALENDAR_FAULTS, 'file-missing']);
 
 /** Something that another app handed over. It stays on this device. */
 export const shareSchema = z.object({
@@ -33,11 +33,11 @@ export const shareSchema = z.object({
   edits: z._default(z.array(rowEditSchema), []),
   /** Titles of what it holds that was in the plan before. */
   alreadyPlanned: z.array(z.string()),
-  refusal: z.nullable(refusalSchema),
+  refusal: z.nullable(shareRefusalSchema),
 });
 
 export type Share = z.infer<typeof shareSchema>;
-export type ShareRefusal = z.infer<typeof refusalSchema>;
+export type ShareRefusal = z.infer<typeof shareRefusalSchema>;
 
 export function newShare(seed: Pick<Share, 'id' | 'receivedAt' | 'kind'> & Partial<Share>): Share {
   return {

@@ -17,7 +17,7 @@ interface Stretch extends Extent {
 /** What is drawn of something on one day, in minutes on that day's clock. */
 export type Block = Stretch & Lane;
 
-export interface BlockLimits {
+interface BlockLimits {
   /** Anything shorter is drawn this long, where the time after it is free. */
   minMinutes: number;
   maxLanes: number;

@@ -7,7 +7,7 @@ import type { Extent } from './lanes';
 const CHANGE_SEARCH_STEP_MS = 30 * MINUTE_MS;
 
 /** The stretch of the clock that a day skips or lives twice. */
-export interface ClockChange extends Extent {
+interface ClockChange extends Extent {
   kind: 'forward' | 'back';
 }
 

@@ -13,7 +13,7 @@ const MIN_DRAWN_MINUTES = 30;
 const STEP_MINUTES = 5;
 const LEAD_MINUTES = 30;
 
-export type DaySizes = Record<'gutter' | 'hourHeight' | 'minBlockHeight' | 'minLaneWidth', number>;
+type DaySizes = Record<'gutter' | 'hourHeight' | 'minBlockHeight' | 'minLaneWidth', number>;
 
 /** A span takes no time, but the moments that it begins and ends at have their places among the hours. */
 function momentsOf(thing: Thing, day: Day, zone: Zone): Thing[] {

@@ -5,7 +5,7 @@ import { type Day, shiftDay } from '../time/day';
 
 export type Load = 'light' | 'medium' | 'heavy';
 
-export const LOAD_LIMITS = { mediumFromPercent: 40, heavyOverPercent: 80, heavyFromHours: 10 } as const;
+const LOAD_LIMITS = { mediumFromPercent: 40, heavyOverPercent: 80, heavyFromHours: 10 } as const;
 
 const totalMinutes = (periods: readonly Period[]): number =>
   periods.reduce((total, period) => total + minutesIn(period), 0);

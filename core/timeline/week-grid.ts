@@ -14,12 +14,12 @@ const BARS_SHARE = 0.12;
 /** A finger can't place a block more finely than this many points. */
 const MIN_STEP_HEIGHT = 6;
 
-export type WeekSizes = Record<'height' | 'gutter' | 'headHeight' | 'rowHeight' | 'minBlockHeight', number>;
+type WeekSizes = Record<'height' | 'gutter' | 'headHeight' | 'rowHeight' | 'minBlockHeight', number>;
 
 export type PlacedBar = Bar & { frame: Frame; firstDay: Day; lastDay: Day };
 
 /** Its dates start at `headTop`, and its bars lie between those and its hours. */
-export type WeekPanel = Panel & { headTop: number; bars: PlacedBar[] };
+type WeekPanel = Panel & { headTop: number; bars: PlacedBar[] };
 
 /**
  * Weeks whose waking hours share the height evenly, with each night folded to a line. Weeks on the same page lie one

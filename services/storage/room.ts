@@ -17,7 +17,7 @@ export class StorageFullError extends Error {
 }
 
 /** A browser names the error; SQLite and iOS say it only in words. */
-export function isOutOfRoom(error: unknown): boolean {
+function isOutOfRoom(error: unknown): boolean {
   const { name, message } = Object(error) as Partial<Error>;
   return /quota|full|space/i.test(`${name} ${message}`);
 }

@@ -33,7 +33,7 @@ const forEverySheet = <T>(task: (sheet: SavedValue<[string, StoredMark][]>) => P
 const sheetOf = (key: string): number =>
   [...key.slice(-3)].reduce((sum, char) => sum * 11 + char.charCodeAt(0), 0) % SHEETS;
 
-export async function eraseLedger(): Promise<void> {
+async function eraseLedger(): Promise<void> {
   await savedHead.remove();
   await forEverySheet((sheet) => sheet.remove());
 }

@@ -53,7 +53,7 @@ async function settleClashes(preview: Preview): Promise<Preview | null> {
   return moves.length > 0 ? revisedPreview(preview, moves, currentSurroundings()) : preview;
 }
 
-export interface Accepted extends Pick<UndoOffer, 'message' | 'freshItemIds'> {
+interface Accepted extends Pick<UndoOffer, 'message' | 'freshItemIds'> {
   /** With the answers given on the way. */
   preview: Preview;
   changes: Change[];

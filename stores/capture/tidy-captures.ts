@@ -13,7 +13,7 @@ const QUIET_MS = 10_000;
 /** The captures that may have become spent. They are stored, since the app is often closed soon after a deletion. */
 const savedSuspects = savedValue('captures-to-tidy', z.array(idSchema));
 
-export function tidyCaptures(suspectIds: readonly string[]): Promise<void> {
+function tidyCaptures(suspectIds: readonly string[]): Promise<void> {
   const isDeleted = (itemId: string): boolean => (findEntry('items', itemId)?.record.deletedAt ?? null) !== null;
   return commit((plan, now) => tidyingChanges(plan, suspectIds, isDeleted, now));
 }

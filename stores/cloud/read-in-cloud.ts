@@ -18,9 +18,9 @@ import { beginAttempt, giveUp, noteAnswered, noteRead } from './unanswered-attem
 import { showUpgradePrompt } from './upgrade-prompt-store';
 
 /** `attemptId` is there when no reply came, so that only `useLostRunsStore` can tell whether a run was used. */
-export type CloudReadResult = CloudResult<CloudReading, ParseFailure> & { attemptId?: string };
+type CloudReadResult = CloudResult<CloudReading, ParseFailure> & { attemptId?: string };
 
-export interface CloudReadOptions {
+interface CloudReadOptions {
   /** Named in the consent question. */
   fileName?: string;
   /** Aborting resolves at once as `cancelled`, and the run is not counted. */

@@ -5,7 +5,7 @@ import { shifted } from '@/core/capture/spans';
 import { type PlacedLine, shiftLine } from '@/core/model/page';
 import { oneLine } from '@/core/model/text';
 import { frameOfLines } from '@/core/photo/marks';
-import { partOf } from '@/core/photo/parts';
+import { partOfPage } from '@/core/photo/parts';
 import { editRow, makeItemOf, putPage, useDraftStore } from '../capture/draft-store';
 import { showRows } from '../capture/review-store';
 import { keepPictures, type Pictured } from './pictures-store';
@@ -36,7 +36,7 @@ export function keepPart(pictured: Pictured, { draft, reading }: Preview, page: 
   if (!frame) return;
   const whole = pageIn(draft.text, page);
   keepPictures({ ...pictured, cut: { whole, reading: page.reading, ...pictured.cut, sheet, frame } });
-  putPage(page.id, partOf(whole, chosen, shiftedReading(reading, -page.start)));
+  putPage(page.id, partOfPage(whole, chosen, shiftedReading(reading, -page.start)));
 }
 
 export function restoreWhole(pictured: Pictured): void {

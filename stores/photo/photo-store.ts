@@ -67,7 +67,7 @@ export function startPhotos(): Stop {
   return inOrder(onReturnToApp(recover), onRunsAvailable(dropRefusal), closePhoto, forgetting(usePicturesStore));
 }
 
-export async function startPhoto(): Promise<void> {
+export async function offerPhotoSources(): Promise<void> {
   if (!(await signInFor(SIGN_IN_REASON))) return;
   closePhoto();
   setState({ stage: 'choosing' });

@@ -5,8 +5,8 @@ import {
   type Catalogue,
   catalogueOf,
   type Message,
-  messageOf,
   searchedIdOf,
+  searchedMessageOf,
 } from '@/core/search/catalogue';
 import { forEachWithPauses } from '@/services/queue';
 import { useClockStore } from '../clock-store';
@@ -23,7 +23,7 @@ export async function buildCatalogue(): Promise<Catalogue> {
   const read = (entry: Entry): void => {
     const id = searchedIdOf(entry);
     const card = id && !cards.has(id) && cardOf(currentPlan(), id, today, zone);
-    const message = messageOf(entry);
+    const message = searchedMessageOf(entry);
     if (card) cards.set(id, card);
     if (message) messages.push(message);
   };

@@ -37,7 +37,7 @@ async function retireBareLink({ text, link, proposed }: Share, pageId: string): 
 }
 
 /** The page behind a share's link becomes a share of its own, and each of its proposals keeps the link. */
-export function readPage(share: Share, link: string): Promise<void> {
+export function readLinkedPage(share: Share, link: string): Promise<void> {
   return attempt(share.id, async (signal) => {
     setProgress(share.id, { isReading: true });
     const [fetched, { decodePage, webPageOf }] = await Promise.all([

@@ -1,7 +1,7 @@
 import { isCalendarFault } from '@/core/ics/calendar-text';
 import { describeSetback } from '@/core/shares/describe-share';
 import { propose } from '@/core/shares/proposals';
-import { draftOfShare, refusalSchema, type Share } from '@/core/shares/share';
+import { draftOfShare, type Share, shareRefusalSchema } from '@/core/shares/share';
 import { newId } from '@/services/ids';
 import { dropKeptFile, keptFile } from '@/services/shares/kept-files';
 import { defaultTargetCalendarId } from '../calendars/default-target';
@@ -53,7 +53,7 @@ async function readFile(share: Share, kind: 'photo' | 'pdf', signal: AbortSignal
     if (!isSaved || unread.some(({ why }) => why === 'skipped')) return;
   } else {
     noteIfOutputFailed(result, true);
-    const refusal = !isSecondReading && refusalSchema.safeParse(result.reason).data;
+    const refusal = !isSecondReading && shareRefusalSchema.safeParse(result.reason).data;
     if (!refusal) return { setback: describeSetback(result), needsSignIn: result.reason === 'sign-in-needed' };
     await keepShare({ ...share, refusal });
   }

@@ -11,7 +11,7 @@ import * as navigation from '@/services/navigation';
 import { useDraftStore } from '@/stores/capture/draft-store';
 import { useAccountStore } from '@/stores/cloud/account-store';
 import { startUnansweredAttempts } from '@/stores/cloud/unanswered-attempts';
-import { closePhoto, startPhoto, startPhotos } from '@/stores/photo/photo-store';
+import { closePhoto, offerPhotoSources, startPhotos } from '@/stores/photo/photo-store';
 import { allEntries } from '@/stores/plan/plan-store';
 import { saveSettings } from '@/stores/plan/save';
 
@@ -55,7 +55,7 @@ beforeEach(async () => {
   pictureOf(4032, 3024);
   useAccountStore.setState({ account: { uid: 'sam', email: 'sam@dayleaf.test' } });
   await saveSettings({ cloudConsent: true });
-  await startPhoto();
+  await offerPhotoSources();
   render(<PhotoCard />);
   await act(async () => undefined);
   [opening] = callFunction.mock.calls.splice(0);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { OWNER_ACTIONS } from '../google/owner';
 import { GOOGLE_URL } from '../google/settings';
 
-export type GoogleAccount = { address: string } & Record<keyof typeof OWNER_ACTIONS, (...values) => Promise<any>>;
+type GoogleAccount = { address: string } & Record<keyof typeof OWNER_ACTIONS, (...values) => Promise<any>>;
 
 /** A fresh account on the local calendar server, with the actions of test/google/owner.ts. */
 export function newGoogleAccount(): GoogleAccount {

@@ -17,7 +17,7 @@ export interface Print {
 /** Plain lines run down the page. */
 export type Page = (string | Print)[];
 
-export interface Shot {
+interface Shot {
   /** Degrees clockwise. */
   turn?: number;
   /** Pixels. */

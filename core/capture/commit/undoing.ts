@@ -49,7 +49,7 @@ function wouldBeGoneAnyway({ steps }: Line<'remove'>, plan: Plan): boolean {
   return typeof madeBy === 'string' && plan.find('captures', madeBy)?.status === 'undone';
 }
 
-export interface Undoing {
+interface Undoing {
   changes: Change[];
   /** What has been changed again since in the same respect, and so stays as it is. */
   keptTitles: string[];

@@ -20,7 +20,7 @@ const ALREADY = {
   removed: 'Already removed',
 };
 
-export interface RowWords {
+interface RowWords {
   /** What is done to something planned: "Move", "Add prep to". */
   verb: string | null;
   title: string;

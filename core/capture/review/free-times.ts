@@ -22,7 +22,7 @@ export interface Offer {
   fit: Fit | null;
 }
 
-export interface Offers {
+interface Offers {
   asked: Offer[];
   /** The nearest free slots, when nothing that was asked for is free. */
   instead: Offer[];

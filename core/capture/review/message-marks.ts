@@ -5,7 +5,7 @@ import type { Preview, PreviewRow } from '../preview';
 import { sentencesAround, touchesAny } from '../spans';
 
 /** A coming day or time that no included row has, and the left-out row or the words that would make an item of it. */
-export type UnusedTime = TextSpan & ({ row: PreviewRow } | { pick: WordsPick });
+type UnusedTime = TextSpan & ({ row: PreviewRow } | { pick: WordsPick });
 
 function hasTime({ item, match, effect }: PreviewRow, { words, date, start }: ReadTime): boolean {
   if (!touchesAny([...item.source, ...(match.change?.source ?? [])], words)) return false;

@@ -26,7 +26,7 @@ export function minutesUntil(start: Clock, end: Clock): number {
   return Math.max(minutes, LIMITS.minDurationMin);
 }
 
-export interface OtherTimes {
+interface OtherTimes {
   days: Day[];
   starts: { start: Clock; durationMin: number | null }[];
   /** In minutes. */

@@ -11,7 +11,7 @@ const RETRIES = 2;
 
 export type CalendarApi = calendar_v3.Calendar;
 
-export interface Google {
+interface Google {
   oauth: InstanceType<typeof auth.OAuth2>;
   api: CalendarApi;
 }
@@ -21,7 +21,7 @@ interface GoogleError {
   response?: { status: number; data?: { error?: string | { errors?: { domain?: string; reason?: string }[] } } };
 }
 
-export type Fault = 'access-lost' | 'missing' | 'duplicate' | 'refused' | 'passing';
+type Fault = 'access-lost' | 'missing' | 'duplicate' | 'refused' | 'passing';
 
 /** Sorts an error from the SDK by what can be done about it. Any other error is a bug, and is thrown on. */
 export function faultOf(error: unknown): Fault {

@@ -14,7 +14,7 @@ const MAX_PICTURES = 4;
 const PICTURES_MS = 3000;
 const REPLY_MS = 1000;
 
-export interface Tools {
+interface Tools {
   files: FileReader;
   model(signal: AbortSignal): LanguageModel | null;
   context: ReadingContext;

@@ -1,7 +1,7 @@
 import { setGlobalOptions } from 'firebase-functions/options';
 import { defineString } from 'firebase-functions/params';
 
-export const REGION = defineString('DAYLEAF_REGION', {
+const REGION = defineString('DAYLEAF_REGION', {
   default: 'us-central1',
   description: 'Where the functions run. The app must be built with the same region.',
 });

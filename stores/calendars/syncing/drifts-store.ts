@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import type { Drift } from '@/core/calendars/match-copies';
-import { kindOf, type LinkKind } from '@/core/calendars/model';
+import { type LinkKind, linkKindOf } from '@/core/calendars/model';
 
 /** The copies that were changed in their calendars, as the last reads found them. */
 export const useDriftsStore = create<{ drifts: Drift[] }>(() => ({ drifts: [] }));
@@ -10,7 +10,7 @@ export const driftOf = (itemId: string): Drift | undefined =>
 
 export function reportDrifts(kind: LinkKind, found: Drift[]): void {
   useDriftsStore.setState(({ drifts }) => ({
-    drifts: [...drifts.filter(({ calendarId }) => kindOf(calendarId) !== kind), ...found],
+    drifts: [...drifts.filter(({ calendarId }) => linkKindOf(calendarId) !== kind), ...found],
   }));
 }
 

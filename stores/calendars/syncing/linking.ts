@@ -1,5 +1,5 @@
 import { asCalendarError, type CalendarError } from '@/core/calendars/failures';
-import { CALENDAR_LIMITS, kindOf, type LinkKind } from '@/core/calendars/model';
+import { CALENDAR_LIMITS, type LinkKind, linkKindOf } from '@/core/calendars/model';
 import { countOf } from '@/core/model/text';
 import { logError } from '@/services/log';
 import { untilSwitch } from '@/services/storage/profile';
@@ -61,7 +61,7 @@ async function getTap(): Promise<boolean> {
 
 /** Others may be able to read the calendar, so nothing goes into it unasked. */
 async function offerDefaultTarget(kind: LinkKind): Promise<void> {
-  const targets = targetsOf(useLinksStore.getState()).filter(({ id }) => kindOf(id) === kind);
+  const targets = targetsOf(useLinksStore.getState()).filter(({ id }) => linkKindOf(id) === kind);
   const target = targets.find(({ isPrimary }) => isPrimary) ?? targets[0];
   if (!target || defaultTargetCalendarId()) return;
   const answer = await ask({
@@ -123,7 +123,7 @@ export async function adoptAccountLink(): Promise<void> {
 }
 
 export async function showCalendar(calendarId: string, isShown: boolean): Promise<void> {
-  const kind = kindOf(calendarId);
+  const kind = linkKindOf(calendarId);
   if (isShown && shownCalendarIds(kind).length >= CALENDAR_LIMITS.shownPerLink) {
     const text = `Dayleaf shows up to ${CALENDAR_LIMITS.shownPerLink} of these calendars. Untick another first.`;
     return showNotice({ id: 'calendars-shown', tone: 'warning', isPassing: true, text });

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 import { jobKey, joinJobs } from '@/core/calendars/copy-jobs';
-import { type CopyJob, kindOf, LINK_KINDS, type LinkKind } from '@/core/calendars/model';
+import { type CopyJob, LINK_KINDS, type LinkKind, linkKindOf } from '@/core/calendars/model';
 import { savedJobs } from '@/services/calendars/stored-outbox';
 import { forgetting, inOrder, type Stop } from '../../features';
 import { reportActivity } from '../activity-store';
@@ -10,7 +10,7 @@ import { warnOfUnsavedCalendars } from '../links-store';
 const outbox = createStore<{ jobs: ReadonlyMap<string, CopyJob> }>(() => ({ jobs: new Map() }));
 
 export function waitingJobs(kind: LinkKind): CopyJob[] {
-  return [...outbox.getState().jobs.values()].filter(({ calendarId }) => kindOf(calendarId) === kind);
+  return [...outbox.getState().jobs.values()].filter(({ calendarId }) => linkKindOf(calendarId) === kind);
 }
 
 export function waitingJobAt(place: Pick<CopyJob, 'itemId' | 'calendarId'>): CopyJob | undefined {

@@ -3,7 +3,7 @@ import { briefly, homeOf, jobFor } from '@/core/calendars/copy-jobs';
 import { describeDifferences, describeDrift } from '@/core/calendars/describe-drift';
 import { followCopy } from '@/core/calendars/follow-copy';
 import { differencesIn, type Drift } from '@/core/calendars/match-copies';
-import { kindOf } from '@/core/calendars/model';
+import { linkKindOf } from '@/core/calendars/model';
 import { put } from '@/core/model/change';
 import type { Item } from '@/core/model/records';
 import { newId } from '@/services/ids';
@@ -23,7 +23,7 @@ const NOTICE_ID = 'calendar-drifts';
 
 function headline(item: Item, drift: Drift): string {
   // Google names a person's own calendar by their address.
-  const isOwnAtGoogle = kindOf(drift.calendarId) === 'web' && findCalendar(drift.calendarId)?.isPrimary;
+  const isOwnAtGoogle = linkKindOf(drift.calendarId) === 'web' && findCalendar(drift.calendarId)?.isPrimary;
   return `${quoted(item.title)} ${describeDrift(item, drift, isOwnAtGoogle ? 'your Google calendar' : calendarName(drift.calendarId))}`;
 }
 
@@ -83,7 +83,7 @@ export async function reviewDrift(itemId: string): Promise<boolean> {
   });
   if (!answer || answer === 'Not now' || !(await ANSWERS[answer](item, drift))) return false;
   forgetDrift(itemId);
-  void syncLink(kindOf(drift.calendarId));
+  void syncLink(linkKindOf(drift.calendarId));
   return true;
 }
 

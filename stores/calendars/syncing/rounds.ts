@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 import { asCalendarError, type CalendarError } from '@/core/calendars/failures';
-import { kindOf, LINK_KINDS, type LinkKind } from '@/core/calendars/model';
+import { LINK_KINDS, type LinkKind, linkKindOf } from '@/core/calendars/model';
 import { MINUTE_MS } from '@/core/time/clock';
 import type { Instant } from '@/core/time/zone';
 import { onReturnToApp } from '@/services/app-state';
@@ -41,7 +41,7 @@ export async function forgetLink(kind: LinkKind): Promise<void> {
   const { defaultTargetId } = useLinksStore.getState();
   changeLinks({
     [kind]: null,
-    defaultTargetId: defaultTargetId && kindOf(defaultTargetId) !== kind ? defaultTargetId : null,
+    defaultTargetId: defaultTargetId && linkKindOf(defaultTargetId) !== kind ? defaultTargetId : null,
     formerIds: followedCalendarIds(),
   });
   forgetFarMonths();
