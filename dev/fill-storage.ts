@@ -6,7 +6,8 @@ export function fillStorage(page: Page): Promise<void> {
     for (let step = 2 ** 23; step >= 1; step /= 2) {
       try {
         localStorage.setItem('x', (localStorage.getItem('x') ?? '') + 'x'.repeat(step));
-      } catch {
+      } catch (error) {
+        if ((error as Error).name !== 'QuotaExceededError') throw error;
         continue;
       }
     }
