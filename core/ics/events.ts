@@ -5,7 +5,7 @@ import { shorten } from '../model/text';
 import { type Clock, DAY_MINUTES, MINUTE_MS } from '../time/clock';
 import { daysBetween } from '../time/day';
 import { dayOf, type Zone } from '../time/zone';
-import { type Component, parsed, propertiesOf, type Property, textIn, wordIn } from './components';
+import { type Component, parsed, propertiesOf, type Property, textIn, textsOf, wordIn } from './components';
 import { type Details, detailsOf } from './details';
 import { instantOf, type Moment, momentOf } from './moments';
 import { OWN, PRODUCT_ID } from './own-marks';
@@ -113,7 +113,8 @@ function eventOf(component: Component, calendar: Calendar): FileEvent {
       return { ...when, start: start.clock && when.start.clock ? start : { ...when.start, day: start.day } };
     }),
   );
-  const clockIn = (name: string): Clock | null => clockSchema.safeParse(textIn(component, name)).data ?? null;
+  const clockIn = (name: string): Clock | null =>
+    textsOf(component, name).find((text) => clockSchema.safeParse(text).success) ?? null;
   const untimed = textIn(component, OWN.untimed);
   const range = propertiesOf(component, 'recurrence-id')[0]?.parameters.range;
   return {

@@ -47,7 +47,8 @@ export function readItemOf(run: Run, uid: string | null, zone: Zone): ReadItem {
   const here = occurrenceOf(run, event, zone);
   // A span has no zone to bring its first day back to the rule's.
   const itsZone = rule && here.span && here.date !== start.day ? start.zone : zone;
-  const item = newReadItem({ ...details, ...occurrenceOf(run, event, itsZone), uid, doubts, source: [source] });
+  const first = itsZone === zone ? here : occurrenceOf(run, event, itsZone);
+  const item = newReadItem({ uid, doubts, source: [source], ...details, ...first });
   if (!rule) return item;
 
   const days = daysOfRule(rule, start.day);

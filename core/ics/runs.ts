@@ -23,7 +23,8 @@ function inStoredYears(when: Stretch): Stretch {
 }
 
 export function runOf(event: FileEvent, stretch: Stretch, rule: Rule | null = null): Run {
-  return { ...stretch, event, rule, origin: event.replaces ?? stretch.start, exceptions: new Map() };
+  const { start, minutes } = stretch;
+  return { start, minutes, event, rule, origin: event.replaces ?? start, exceptions: new Map() };
 }
 
 /** The day that a moment names, in the zone that the run's times were first written in. */
