@@ -26,8 +26,22 @@ export function zoneNamed(name: string): Zone | undefined {
   return [...tails, windows].find((zone) => zone && isZone(zone));
 }
 
+/** Each system has its own idea of these: "BST" is London on iOS, and Dhaka on Android and the web. */
+const ABBREVIATIONS = Object.entries({
+  'America/New_York': 'EST EDT',
+  'America/Chicago': 'CST CDT',
+  'America/Denver': 'MST MDT',
+  'America/Los_Angeles': 'PST PDT',
+  'Asia/Tokyo': 'JST',
+  'Europe/London': 'BST',
+  'Europe/Paris': 'CET CEST',
+  'Europe/Athens': 'EET EEST',
+  UTC: 'GMT',
+});
+
 /** For a name that the file doesn't define: "EST", "(UTC-05:00) Eastern Time", "Amsterdam, Berlin, Rome", "GMT+2". */
 function zoneSuggestedBy(name: string): Zone | undefined {
+  if (/^[A-Z]{2,3}T$/.test(name)) return ABBREVIATIONS.find(([, names]) => names.split(' ').includes(name))?.[0];
   const region = /(\w+) Time \(US/.exec(name)?.[1]?.toLowerCase();
   const cities = name.split(/[,)] /).map((city) => `/${city.replaceAll(' ', '_')}`);
   const [, sign, hours] = /^\(?(?:GMT|UTC) ?([+-])(\d\d?)(?::?00)?\)?$/.exec(name) ?? [];
