@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { logError } from '../log';
 
 export const MAX_PAGE_BYTES = 3_000_000;
@@ -6,8 +7,11 @@ const TIMEOUT_MS = 15_000;
 export type PageProblem = 'unreachable' | 'refused' | 'not-a-page' | 'too-large';
 type PageResult = { bytes: Uint8Array; charset?: string } | { problem: PageProblem };
 
+/** iOS and Android refuse an app plain HTTP. */
+const allowed = (link: string): string => (Platform.OS === 'web' ? link : link.replace(/^http:/i, 'https:'));
+
 async function download(link: string, signal: AbortSignal): Promise<PageResult> {
-  const response = await fetch(link, { signal, credentials: 'omit', headers: { Accept: 'text/html' } });
+  const response = await fetch(allowed(link), { signal, credentials: 'omit', headers: { Accept: 'text/html' } });
   if (!response.ok || !response.body) return { problem: 'refused' };
   const type = response.headers.get('Content-Type');
   if (!type?.includes('html')) return { problem: 'not-a-page' };

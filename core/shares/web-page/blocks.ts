@@ -96,13 +96,14 @@ function linesOf(element: Element, size: number): Line[] {
 
 function linesIn(nodes: Node[], size: number): Line[] {
   const lines: Line[] = [];
-  let open = '';
+  // In pieces, since a look at the end of a growing string copies all of it.
+  const open: string[] = [];
   const close = (): void => {
-    if (open.trim()) lines.push({ text: oneLine(open), size });
-    open = '';
+    const text = oneLine(open.splice(0).join(''));
+    if (text) lines.push({ text, size });
   };
   const walk = (node: Node): void => {
-    if (isText(node)) open += runsOn(open, node.data) ? node.data : ` ${node.data}`;
+    if (isText(node)) open.push(runsOn(open.at(-1) ?? '', node.data) ? node.data : ` ${node.data}`);
     if (!isTag(node) || isUnread(node)) return;
     if (!LINES.has(node.name) && !PARAGRAPHS.has(node.name)) return node.children.forEach(walk);
     close();
