@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { dayOfItem } from '@/core/model/item';
+import { compareDays } from '@/core/time/day';
 import { describeMinutes } from '@/core/time/time-wording';
 import { describeTimeOf } from '@/core/timeline/describe-when';
 import type { PlanWeek } from '@/core/weekly/plan-week';
@@ -37,7 +38,7 @@ export function SessionLines({ week: { sessions, items } }: { week: PlanWeek }):
       isDone: item.status === 'done',
       isItem: true,
     })),
-  ].sort((left, right) => left.day.localeCompare(right.day));
+  ].sort((left, right) => compareDays(left.day, right.day));
   if (lines.length === 0) return null;
   return (
     <View>

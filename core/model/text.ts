@@ -7,7 +7,8 @@ export function shorten(text: string, maxChars: number): string {
 }
 
 export function countOf(count: number, noun: string): string {
-  return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+  // Hermes builds one of the system's formatters for each call.
+  return `${count < 1000 ? count : count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 export function oneLine(text: string): string {

@@ -26,6 +26,11 @@ export function daysBetween(from: Day, to: Day): number {
   return (utcMidnightOf(to) - utcMidnightOf(from)) / DAY_MS;
 }
 
+/** For sorting. On a phone, each `localeCompare` is a call into the system's collator. */
+export function compareDays(left: Day, right: Day): number {
+  return Number(left > right) - Number(left < right);
+}
+
 export function daysFrom(first: Day, count: number): Day[] {
   return Array.from({ length: count }, (_, offset) => shiftDay(first, offset));
 }

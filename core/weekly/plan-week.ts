@@ -1,7 +1,7 @@
 import { dayOfItem } from '../model/item';
 import type { Plan } from '../model/plan';
 import type { Item, Session, WeeklyPlan } from '../model/records';
-import { type Day, daysFrom, mondayOf } from '../time/day';
+import { compareDays, type Day, daysFrom, mondayOf } from '../time/day';
 import type { Zone } from '../time/zone';
 
 /** One weekly plan from Monday to Sunday. Nothing carries over from the week before. */
@@ -18,7 +18,7 @@ export function planWeekOf(plan: Plan, weeklyPlan: WeeklyPlan, today: Day, zone:
   const sessions = plan
     .sessionsInWeekOf(today)
     .filter(({ planId }) => planId === weeklyPlan.id)
-    .sort((left, right) => left.date.localeCompare(right.date) || left.updatedAt - right.updatedAt);
+    .sort((left, right) => compareDays(left.date, right.date) || left.updatedAt - right.updatedAt);
   const items = daysFrom(mondayOf(today), 7).flatMap((day) =>
     plan.itemsOn(day, zone).filter((item) => item.planId === weeklyPlan.id && dayOfItem(item, zone) === day),
   );

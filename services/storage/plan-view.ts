@@ -6,7 +6,7 @@ import { overlaps, periodOf, periodOfDay } from '@/core/schedule/period';
 import { isOccurrenceOf, originalDayOf, seriesIdOf } from '@/core/series/ids';
 import { prepsOfOccurrence } from '@/core/series/occurrences';
 import { DAY_MS } from '@/core/time/clock';
-import { type Day, daysFrom, mondayOf, shiftDay } from '@/core/time/day';
+import { compareDays, type Day, daysFrom, mondayOf, shiftDay } from '@/core/time/day';
 import { dayOf, type Zone } from '@/core/time/zone';
 import { LastingItems } from './lasting-items';
 import type { RecordIndex } from './record-index';
@@ -51,7 +51,7 @@ export function viewOf(index: RecordIndex): Plan {
     const latestFirst = (items: Item[]): Item[] =>
       items
         .filter((item) => item.status === 'planned' && dueDay(item) < day)
-        .sort((left, right) => dueDay(right).localeCompare(dueDay(left)) || compareWithinDay(left, right));
+        .sort((left, right) => compareDays(dueDay(right), dueDay(left)) || compareWithinDay(left, right));
     let waiting = latestFirst(lasting.tasksBefore(day));
     for (const monday of [...index.mondaysWithItems()].reverse()) {
       const shelved = monday <= day ? index.recordsOn('items', SHELF.openTasks(monday)) : [];

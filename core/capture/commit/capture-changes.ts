@@ -7,6 +7,7 @@ import { removeItem } from '../../series/edit-item';
 import { editItem } from '../../series/edit-series';
 import { originalDayOf } from '../../series/ids';
 import { PendingPlan } from '../../series/pending-plan';
+import { compareDays } from '../../time/day';
 import { dayOf, type Instant, type Zone } from '../../time/zone';
 import { type Draft, staysOnDevice } from '../draft/draft';
 import type { Removal, Update } from '../matching/effects';
@@ -107,7 +108,7 @@ function inSafeOrder(rows: readonly PreviewRow[]): Changing[] {
       }));
       return [effect, ...removals].map((one): Changing => ({ key, effect: one }));
     })
-    .sort((left, right) => day(right).localeCompare(day(left)));
+    .sort((left, right) => compareDays(day(right), day(left)));
 }
 
 /** The box's state is worth keeping only while there is room. The reverse must fit. */
