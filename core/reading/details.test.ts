@@ -45,6 +45,11 @@ describe('an item', () => {
     expect([title, ...otherTitles]).toEqual(expect.arrayContaining(['Harvest Supper', 'Fundraising dinner']));
   });
 
+  test('in a grid is in the month that the caption names', () => {
+    const { items } = readingOf('Kitchen rota, February 2027\n\n\tMon 15\tTue 16\nAsha\t9am-5pm\t\nBen\t\t12pm-8pm');
+    expect(items).toMatchObject([{ date: '2027-02-15' }, { date: '2027-02-16' }]);
+  });
+
   test('in minutes has an owner', () => {
     const { items } = readingOf(
       'Minutes\nPresent: Ana, Tom\n\nAction items\n- Ana to book the hall\n- Tom: send the budget\n- Update the rota (Priya)',

@@ -4,7 +4,8 @@ import { MONTH, TODAY, TOMORROW, WEEKDAY } from '../words/calendar';
 import { MEASURE, NUMBER_LABEL } from '../words/look-alikes';
 import type { Line } from './lines';
 
-const MONTH_HEADING = pattern`^(?:[^\d.]{0,30}(?:[-:]| in| for) )?(${MONTH})\.?( 20\d\d)?(?: (?:dates|events|calendar|rota|schedule|fixtures|programme|diary))?:?$`;
+const LISTING = piece`(?:dates|events|calendar|rota|schedule|fixtures|programme|diary)`;
+const MONTH_HEADING = pattern`^(?:[^\d.]{0,30}(?:[-:]| in| for|\b${LISTING},?) )?(${MONTH})\.?( 20\d\d)?(?: ${LISTING})?:?$`;
 const NUMBER = piece`(?:[12]\d|3[01]|0?[1-9])(?:st|nd|rd|th)?\b`;
 const NAMED_DAY = piece`(?:${WEEKDAY}\.?,? )?${NUMBER}`;
 const NOT_A_DAY = piece`(?![:./]\d| ?[-,&] ?\d\d?\b(?![:.]\d| ?[ap]m)| ?[ap]\.?m\b|(?: of)? ${MONTH}\b| grade)`;
