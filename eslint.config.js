@@ -28,7 +28,11 @@ const zones = [
   { target: LAYERS, from: 'modules' },
   { target: 'functions/src', from: LAYERS.slice(0, -1) },
   { target: SHIPPED, from: ['dev', 'test'] },
-  { target: OUTSIDE_THE_READER, from: 'core/reading', except: ['./read-text.ts'] },
+  {
+    target: OUTSIDE_THE_READER,
+    from: 'core/reading',
+    except: ['./read-text.ts', './learned/clues.ts', './learned/packing.ts'],
+  },
   { target: 'stores', from: 'services/navigation.ts', message: 'A store holds state, and a screen or hook navigates.' },
 ];
 

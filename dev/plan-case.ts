@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { captureChanges } from '@/core/capture/commit/capture-changes';
 import { prepChanges } from '@/core/capture/commit/item-records';
 import { EMPTY_DRAFT } from '@/core/capture/draft/draft';
-import { matchReading } from '@/core/capture/matching/match';
+import { type Matcher, matchReading } from '@/core/capture/matching/match';
 import { previewOf } from '@/core/capture/preview';
 import { asReadItem, storedItemOf } from '@/core/capture/read-item';
 import type { Surroundings } from '@/core/capture/surroundings';
@@ -36,23 +36,32 @@ export function surroundingsOf(plan: Plan, { now, zone }: Pick<ReadingContext, '
   };
 }
 
-/** The whole plan after a text's preview is accepted as it stands, a series an occurrence at a time. */
-export function planAfter(
-  given: z.infer<typeof casePlanSchema>,
-  text: string,
-  reading: Reading,
-  context: ReadingContext,
-): ReadItem[] {
-  const { now, zone } = context;
+export type CasePlan = z.infer<typeof casePlanSchema>;
+
+export function memoryWith(given: CasePlan, { now, zone }: ReadingContext): MemoryPlan {
   const memory = new MemoryPlan([], now);
-  const stored = ({ rrule, ...fields }: (typeof given)[number]): Change[] => {
+  const stored = ({ rrule, ...fields }: CasePlan[number]): Change[] => {
     const read = newReadItem({ ...fields, source: [], repeat: rrule ? { rule: rrule, zone, skipped: [] } : null });
     const item = storedItemOf(read, { id: randomUUID(), createdAt: now }, zone);
     return [put('items', item), ...prepChanges(item.id, read.prep, 0, randomUUID)];
   };
-  const surroundings = surroundingsOf(memory.apply(given.flatMap(stored)), context);
+  memory.apply(given.flatMap(stored));
+  return memory;
+}
+
+/** The whole plan after a text's preview is accepted as it stands, a series an occurrence at a time. */
+export function planAfter(
+  given: CasePlan,
+  text: string,
+  reading: Reading,
+  context: ReadingContext,
+  match: Matcher = matchReading,
+): ReadItem[] {
+  const { now, zone } = context;
+  const memory = memoryWith(given, context);
+  const surroundings = surroundingsOf(memory.plan, context);
   const read = { text, reading, picked: [], parser: 'on_device_local' as const, refusal: null };
-  const preview = previewOf({ ...EMPTY_DRAFT, text }, read, matchReading(read, surroundings), surroundings);
+  const preview = previewOf({ ...EMPTY_DRAFT, text }, read, match(read, surroundings), surroundings);
   const circumstances = { captureId: randomUUID(), now, zone, targetCalendarId: null, newId: randomUUID };
   const plan = memory.apply(captureChanges(preview, memory.plan, circumstances).changes);
 

@@ -1,13 +1,12 @@
 import { startTransition, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { type Draft, EMPTY_DRAFT, isKeystroke } from '@/core/capture/draft/draft';
-import type { DraftReading } from '@/core/capture/draft/read-draft';
-import { type Match, matchReading } from '@/core/capture/matching/match';
+import type { Match } from '@/core/capture/matching/match';
 import { type Preview, previewOf, type PreviewRow } from '@/core/capture/preview';
 import type { Surroundings } from '@/core/capture/surroundings';
 import { logError } from '@/services/log';
 import { useEventsStore } from '@/stores/calendars/events-store';
 import { useDraftStore } from '@/stores/capture/draft-store';
-import { readOnDevice } from '@/stores/capture/reader-store';
+import { type MatchableReading, readOnDevice } from '@/stores/capture/reader-store';
 import { useClockStore } from '@/stores/clock-store';
 import { showNotice } from '@/stores/notice-store';
 import { diaryOf } from '@/stores/schedule/diary';
@@ -62,15 +61,15 @@ export function useSurroundings(): Surroundings {
 }
 
 /** The last draft that was read, with its reading. */
-function useReading(draft: Draft): { draft: Draft; read: DraftReading } | null {
-  const [done, setDone] = useState<{ draft: Draft; read: DraftReading } | null>(null);
+function useReading(draft: Draft): { draft: Draft; read: MatchableReading } | null {
+  const [done, setDone] = useState<{ draft: Draft; read: MatchableReading } | null>(null);
   const region = useClockStore(({ today, zone, locale }) => `${today} ${zone} ${locale}`);
   const isEmpty = draft.text.trim() === '';
   if (isEmpty && done) setDone(null);
   useEffect(() => {
     if (isEmpty) return;
     let isWanted = true;
-    const show = (read: DraftReading): void => startTransition(() => void (isWanted && setDone({ draft, read })));
+    const show = (read: MatchableReading): void => startTransition(() => void (isWanted && setDone({ draft, read })));
     readOnDevice(draft).then(show, reportMissingReader);
     return () => {
       isWanted = false;
@@ -88,7 +87,7 @@ export function usePreview(latest: Draft, onlyKeys?: readonly string[]): ShownPr
     if (!read) return null;
     const isShown = ({ key, standing, question }: Match): boolean =>
       !onlyKeys || onlyKeys.includes(key) || (standing === 'maybe' && !question);
-    const matches = matchReading(read, surroundings).filter(isShown);
+    const matches = read.match(read, surroundings).filter(isShown);
     return { matches, preview: previewOf(EMPTY_DRAFT, read, matches, surroundings) };
   }, [read, surroundings, onlyKeys]);
   return useMemo(() => {

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIZE, SPACE } from '@/constants/theme';
-import { possibleTargets } from '@/core/capture/matching/match';
+import { possibleTargets } from '@/core/capture/matching/possible-targets';
 import type { PreviewRow } from '@/core/capture/preview';
 import { slotOf } from '@/core/capture/read-item';
 import { describeSlot } from '@/core/capture/review/describe-row';

@@ -3,6 +3,7 @@ import type { Instant, Zone } from '../time/zone';
 import { clockSchema, daySchema, ruleSchema, textOf, textSpanSchema, zoneSchema } from './fields';
 import { LIMITS } from './limits';
 import { itemSchema, prepSchema } from './records';
+import { remarkSchema } from './remark';
 
 export interface ReadingContext {
   now: Instant;
@@ -108,6 +109,7 @@ export const readingSchema = z.object({
   /** Plausible but left out, likeliest first. */
   maybes: z.array(readItemSchema),
   changes: z.array(readChangeSchema),
+  remarks: z._default(z.array(remarkSchema), []),
   questions: z.array(readQuestionSchema),
   /** In text order. */
   times: z.array(readTimeSchema),
@@ -135,7 +137,15 @@ export type ReadingResult = { ok: true; reading: Reading } | { ok: false; limit:
 /** A text may be a calendar file, and so be refused for a fault in that. */
 export type TextResult = ReadingResult | { ok: false; limit: CalendarFault };
 
-export const EMPTY_READING: Reading = { items: [], maybes: [], changes: [], questions: [], times: [], leftovers: [] };
+export const EMPTY_READING: Reading = {
+  items: [],
+  maybes: [],
+  changes: [],
+  remarks: [],
+  questions: [],
+  times: [],
+  leftovers: [],
+};
 
 export function newReadItem(seed: Pick<ReadItem, 'title' | 'date' | 'source'> & Partial<ReadItem>): ReadItem {
   return {

@@ -11,7 +11,8 @@ import { select } from './choices/select';
 import { mentionFinder } from './dates/find-mentions';
 import type { Model } from './learned/model';
 import { layOut } from './page/lay-out';
-import { changesOf } from './results/changes';
+import { changesOf } from './results/changes/changes';
+import { remarksOf } from './results/changes/remarks';
 import { itemsOf } from './results/items';
 import { openQuestion } from './results/questions';
 import { leftoversOf, timesOf } from './results/spans';
@@ -34,13 +35,15 @@ export function writeReading(
     offers[0]?.sentence === one.anchor.sentence ? { ...one, isKept: false } : one,
   );
   const { items, maybes } = itemsOf(judged, surveyed, page, context, model);
-  const changes = changesOf(judged, items, surveyed, page.text);
+  const remarks = remarksOf(surveyed);
+  const changes = changesOf(remarks, items, page.text, surveyed.read.day);
   const questions = question ? [question] : [];
   const sources = [...items, ...changes, ...questions].flatMap(({ source }) => source);
   return {
     items,
     maybes,
     changes,
+    remarks,
     questions,
     times: timesOf(surveyed, judged),
     leftovers: leftoversOf(surveyed, sources),

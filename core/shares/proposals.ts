@@ -1,6 +1,6 @@
 import { captureChanges, type Circumstances } from '../capture/commit/capture-changes';
 import type { DraftReading } from '../capture/draft/read-draft';
-import { matchReading } from '../capture/matching/match';
+import type { Matcher } from '../capture/matching/match';
 import { previewOf, type PreviewRow } from '../capture/preview';
 import type { Surroundings } from '../capture/surroundings';
 import type { Change } from '../model/change';
@@ -49,13 +49,13 @@ const isPlainlyNew = ({ effect, match }: PreviewRow): boolean => effect.kind ===
 /** Pencils in what was read from a share. Nothing that is already planned or proposed is doubled. */
 export function propose(
   share: Share,
-  asRead: DraftReading,
+  asRead: DraftReading & { match: Matcher },
   surroundings: Surroundings,
   given: Pick<Circumstances, 'targetCalendarId' | 'newId'>,
 ): { share: Share; changes: Change[] } {
   const { plan, diary, now, today } = surroundings;
   const read = { ...asRead, reading: withLink(asRead.reading, share, today) };
-  const preview = previewOf(draftOfShare(share), read, matchReading(read, surroundings), surroundings);
+  const preview = previewOf(draftOfShare(share), read, asRead.match(read, surroundings), surroundings);
 
   const wanted = preview.rows.filter((row) => row.isIncluded && isPlainlyNew(row));
   const rows = wanted.filter(({ item }) => !sameProposal(item, share, surroundings));

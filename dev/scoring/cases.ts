@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import * as z from 'zod/mini';
 
-const CORPUS = join(__dirname, '../../corpus');
+export const CORPUS = join(__dirname, '../../corpus');
 
 const keysSchema = z.nullish(z.union([z.string(), z.array(z.string())]));
 /** Some words of the text, and which of their occurrences. */
@@ -23,7 +23,7 @@ const labelSchema = z.object({
   quotes: z.nullish(z.object({ title: quoteSchema, day: quoteSchema, time: quoteSchema })),
 });
 
-const caseSchema = z.object({
+export const caseSchema = z.object({
   id: z.string(),
   kind: z.string(),
   now: z.string(),
@@ -36,10 +36,12 @@ const caseSchema = z.object({
 export type Label = z.infer<typeof labelSchema>;
 export type LabelledCase = z.infer<typeof caseSchema>;
 
-export function casesIn(path: string): LabelledCase[] {
+export function recordsIn(path: string): unknown[] {
   const lines = readFileSync(path, 'utf8').split('\n');
-  return lines.filter(Boolean).map((line) => caseSchema.parse(JSON.parse(line)));
+  return lines.filter(Boolean).map((line) => JSON.parse(line));
 }
+
+export const casesIn = (path: string): LabelledCase[] => recordsIn(path).map((one) => caseSchema.parse(one));
 
 export function corpusCases(): LabelledCase[] {
   const files = readdirSync(CORPUS).filter((name) => name.endsWith('.jsonl'));

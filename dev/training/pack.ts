@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { CARRY, FIRST_CODE, type Packed, type Weights } from '@/core/reading/learned/model';
+import { CARRY, FIRST_CODE, type Packed } from '@/core/reading/learned/packing';
 
 const spelled = (value: number): string =>
   String.fromCharCode(FIRST_CODE + CARRY).repeat(Math.floor(value / CARRY)) +
@@ -17,7 +17,7 @@ export function pack(table: Int8Array): Packed {
   return [gaps, values];
 }
 
-export function saveWeights(weights: Weights): void {
+export function saveWeights(weights: Record<string, Int8Array>, folder = 'core/reading/learned'): void {
   const packed = Object.fromEntries(Object.entries(weights).map(([ranker, table]) => [ranker, pack(table)]));
-  writeFileSync(join(__dirname, '../../core/reading/learned/weights.json'), `${JSON.stringify(packed, null, 1)}\n`);
+  writeFileSync(join(__dirname, '../..', folder, 'weights.json'), `${JSON.stringify(packed, null, 1)}\n`);
 }

@@ -1,5 +1,4 @@
 import type { Draft } from '@/core/capture/draft/draft';
-import { matchReading } from '@/core/capture/matching/match';
 import { type Preview, previewOf } from '@/core/capture/preview';
 import type { Surroundings } from '@/core/capture/surroundings';
 import { useClockStore } from '../clock-store';
@@ -14,5 +13,5 @@ export function currentSurroundings(): Surroundings {
 export async function previewDraft(draft: Draft): Promise<Preview> {
   const read = await readOnDevice(draft);
   const surroundings = currentSurroundings();
-  return previewOf(draft, read, matchReading(read, surroundings), surroundings);
+  return previewOf(draft, read, read.match(read, surroundings), surroundings);
 }

@@ -78,10 +78,10 @@ export class Capturing {
     return this;
   }
 
-  read(draft = this.draft) {
+  async read(draft = this.draft) {
     const read = async (input, now) =>
       (typeof input === 'string' ? readPasted : readPage)(input, { now, zone: ZONE, locale: 'en-GB' });
-    return readDraft(draft, read, this.moment);
+    return { ...(await readDraft(draft, read, this.moment)), match: matchReading };
   }
 
   async preview() {

@@ -91,7 +91,7 @@ function retimed(target: Item, stated: RowPatch, zone: Zone): Partial<Item> {
 function newRuleOf(old: Rule, stated: Rule): Rule | null {
   const [was, now] = [partsOf(old), partsOf(stated)];
   if (now.COUNT ?? now.UNTIL) return stated;
-  const isOneDayMoved = was.FREQ === 'WEEKLY' && now.FREQ === 'WEEKLY' && !now.BYDAY?.includes(',');
+  const isOneDayMoved = was.FREQ === 'WEEKLY' && now.FREQ === 'WEEKLY' && !`${was.BYDAY}${now.BYDAY}`.includes(',');
   return isOneDayMoved && was.INTERVAL === now.INTERVAL ? null : ruleOf({ ...now, COUNT: was.COUNT, UNTIL: was.UNTIL });
 }
 

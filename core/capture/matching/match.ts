@@ -1,14 +1,19 @@
+import { firstOfEach } from '../../model/collections';
 import type { ReadChange } from '../../model/reading';
 import type { Item } from '../../model/records';
+import { mondayOf } from '../../time/day';
 import type { DraftReading } from '../draft/read-draft';
+import { touchesAny } from '../spans';
 import type { Surroundings } from '../surroundings';
 import { uidFinder, uidOf } from './by-uid';
-import { impliedChange } from './implied';
-import { changeScore, isSameThing, nameLikeness, type Naming, namingOf, type Planned, SCORE } from './likeness';
+import { Hearing } from './changes/hearing';
+import { TRAINED } from './changes/rankers';
+import { settle } from './changes/settle';
+import { isSameThing, nameLikeness, type Naming, namingOf } from './likeness';
 import { nameWordsOf, shareIn } from './names';
-import { PlannedThings } from './planned';
-import { type Known, recogniser } from './recognise';
-import { type Statement, statementsOf } from './statements';
+import { isOpen, type Planned, PlannedThings } from './planned';
+import { History, type Known } from './recognise';
+import { type FoundChange, type Statement, statementsOf } from './statements';
 
 const MAX_CHOICES = 4;
 
@@ -25,45 +30,37 @@ export interface Match extends Statement {
   readOnly: string | null;
 }
 
+export type Matcher = (read: DraftReading, surroundings: Surroundings) => Match[];
+
 type Finding = Partial<Omit<Match, keyof Statement> & Pick<Statement, 'change'>>;
 
-const itemsOf = (ranked: readonly { planned: Planned }[]): Item[] =>
-  ranked.flatMap(({ planned }) => planned.item ?? []).slice(0, MAX_CHOICES);
+const itemsOf = (planned: readonly Planned[]): Item[] => planned.flatMap(({ item }) => item ?? []);
 
-/** Changing the wrong item is the worst miss, so a change goes only to a clear winner. */
-function findChanged(statement: Statement, change: ReadChange, naming: Naming, things: PlannedThings): Finding {
-  const ranked = things
-    .openTo(change)
-    .map((planned) => ({ planned, score: changeScore(change, naming, planned) }))
-    .filter(({ score }) => score >= SCORE.possible)
-    .sort((left, right) => right.score - left.score);
-  const [best] = ranked;
-  if (!best) return {};
-  const level = ranked.filter(({ score }) => best.score - score < SCORE.lead);
-  const choices = itemsOf(ranked);
-  const isNameless = naming.own.length === 0;
-  if (best.score < SCORE.sure)
-    return { choices, isTie: (statement.standing === 'none' || isNameless) && choices.length > 0 };
-  if (level.length > 1 && itemsOf(level).length > 0) return { choices: itemsOf(level), isTie: true };
-  return best.planned.item ? { choices, targets: [best.planned.item] } : { choices, readOnly: best.planned.title };
+function asFinding({ targets, choices, isTie }: Pick<FoundChange, 'targets' | 'choices' | 'isTie'>): Finding {
+  const items = itemsOf(choices).slice(0, MAX_CHOICES);
+  if (targets[0] && !targets[0].item) return { readOnly: targets[0].title };
+  return targets[0]
+    ? { choices: items, targets: itemsOf(targets) }
+    : { choices: items, isTie: isTie && items.length > 0 };
 }
 
-/** A plain item can turn out to be a change, given the plan. One whose namesake is on its day at another time may be. */
-function findImplied(statement: Statement, naming: Naming, things: PlannedThings): Finding {
-  if (statement.standing !== 'item') return {};
-  const change = impliedChange(statement);
-  const found = change && findChanged(statement, change, namingOf({ ...statement, change }, naming.anywhere), things);
-  const isOfSeries = (found?.targets ?? found?.choices)?.every(({ repeat }) => repeat);
-  if (change && (found?.targets ?? found?.isTie) && (change.kind === 'cancelled' || isOfSeries))
-    return { ...found, change };
+/** A change that came as data, from a web page or a calendar file, has its item's name and day. */
+function findNamed({ title, was, becomes }: ReadChange, things: PlannedThings): Finding {
+  const words = nameWordsOf(title ?? '');
+  const isNamed = (name: string[]): boolean => shareIn(name, words) === 1 || shareIn(words, name) === 1;
+  const isThatWeek = ({ date }: Planned): number => Number(mondayOf(date) === mondayOf(becomes.date ?? date));
+  const named = was.date
+    ? things.on(was.date).filter(({ name }) => isNamed(name))
+    : things.called(isNamed).sort((left, right) => isThatWeek(right) - isThatWeek(left));
+  const choices = firstOfEach(named.filter(isOpen), ({ id }) => id);
+  return asFinding({ choices, targets: choices.length === 1 ? choices : [], isTie: true });
+}
+
+/** A plain item whose namesake is on its day at another time may be a change. */
+function findNamesakes({ standing, item }: Statement, naming: Naming, things: PlannedThings): Finding {
   const isNamesake = (planned: Planned): boolean =>
     planned.item?.status === 'planned' && nameLikeness(naming, planned) === 1;
-  return {
-    choices: things
-      .on(statement.item.date)
-      .filter(isNamesake)
-      .flatMap(({ item }) => item ?? []),
-  };
+  return standing === 'item' ? { choices: itemsOf(things.on(item.date).filter(isNamesake)) } : {};
 }
 
 function findSame(statement: Statement, naming: Naming, things: PlannedThings): Planned | undefined {
@@ -88,11 +85,12 @@ function asPlanned({ item, title, date, start }: Planned, statement: Statement):
 }
 
 /** Holds each thing that a text says against the plan, the linked calendars and the captures before it. */
-export function matchReading(read: DraftReading, surroundings: Surroundings): Match[] {
+export function matchReading(read: DraftReading, surroundings: Surroundings, rankers = TRAINED): Match[] {
   const things = new PlannedThings(surroundings);
-  const [recognise, findByUid] = [recogniser(surroundings), uidFinder(surroundings, read.reading)];
+  const [history, findByUid] = [new History(surroundings), uidFinder(surroundings, read.reading)];
+  const reading = settle(read.reading, new Hearing(read.text, read.reading, things), history, rankers);
   const anywhere = nameWordsOf(read.text);
-  const compared = statementsOf(read, surroundings.today).map((statement) => {
+  const compared = statementsOf({ ...read, reading }, surroundings.today).map((statement) => {
     const naming = namingOf(statement, anywhere);
     const isAddable = statement.standing !== 'none' && !statement.question;
     const same = isAddable ? findSame(statement, naming, things) : undefined;
@@ -103,33 +101,29 @@ export function matchReading(read: DraftReading, surroundings: Surroundings): Ma
   for (const { same, likeness, statement } of compared)
     if (statement.standing === 'item') closest.set(same, Math.max(likeness, closest.get(same) ?? 0));
 
+  function findChanged(change: ReadChange | FoundChange): Finding {
+    if ('key' in change) return asFinding(change);
+    const wasWeighed = reading.remarks.some(({ source: [span] }) => touchesAny(change.source, span));
+    return wasWeighed ? {} : findNamed(change, things);
+  }
+
   function find({ statement, naming, same, likeness }: (typeof compared)[number]): Finding {
     const { change } = statement;
     const targets = findByUid(statement);
     if (targets.length > 0) return { targets };
-    const changed = uidOf(statement)
-      ? {}
-      : change
-        ? findChanged(statement, change, naming, things)
-        : findImplied(statement, naming, things);
-    const isStillToMove = changed.change ?? (change?.was.date !== undefined && (changed.targets ?? changed.isTie));
+    const changed = uidOf(statement) ? {} : change ? findChanged(change) : findNamesakes(statement, naming, things);
+    const isStillToMove = changed.targets ?? changed.isTie;
     return same && likeness >= (closest.get(same) ?? 0) && !isStillToMove ? asPlanned(same, statement) : changed;
   }
 
   return compared.map((one) => {
     const { known, ...finding } = find(one);
     const unmatched = { targets: [], choices: [], isTie: false, readOnly: null };
-    return { ...one.statement, ...unmatched, ...finding, known: recognise(one.statement) ?? known ?? null };
+    return {
+      ...one.statement,
+      ...unmatched,
+      ...finding,
+      known: history.recognise(one.statement.key, one.statement.item.uid !== null) ?? known ?? null,
+    };
   });
-}
-
-/** Everything that a row can be pointed at, likeliest first. */
-export function possibleTargets(match: Match, text: string, surroundings: Surroundings): Item[] {
-  const naming = namingOf(match, nameWordsOf(text));
-  const others = new PlannedThings(surroundings)
-    .openTo({ was: {}, becomes: { date: match.change?.was.date ?? match.item.date }, reach: null })
-    .map((planned) => ({ planned, score: nameLikeness(naming, planned) }))
-    .sort((left, right) => right.score - left.score)
-    .flatMap(({ planned }) => planned.item ?? []);
-  return [...new Map([...match.targets, ...match.choices, ...others].map((item) => [item.id, item])).values()];
 }

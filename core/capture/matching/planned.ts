@@ -1,58 +1,76 @@
-import { groupBy, memoise } from '../../model/collections';
-import type { ReadChange } from '../../model/reading';
+import { memoise } from '../../model/collections';
 import type { Item } from '../../model/records';
-import { seriesIdOf } from '../../series/ids';
-import { type Day, daysBetween, daysFrom, mondayOf } from '../../time/day';
-import { slotOf } from '../read-item';
+import { idOnDay, seriesIdOf } from '../../series/ids';
+import { daysOfSeries, isSeries } from '../../series/occurrences';
+import { type Day, daysFrom, shiftDay } from '../../time/day';
+import { type Slot, slotOf } from '../read-item';
 import type { Surroundings } from '../surroundings';
-import type { Planned } from './likeness';
 import { nameWordsOf } from './names';
 
 /** How far ahead something is looked for when the text doesn't say when it was to be. */
 const SEARCH_DAYS = 120;
-/** A change "from" a day is about the first occurrence after it, even of a monthly series. */
-const FOLLOWING_DAYS = 32;
+
+/** Something in the plan or a calendar that a text may be about. */
+export interface Planned extends Slot, Pick<Item, 'title' | 'kind'> {
+  /** The same for each occurrence of a series. */
+  id: string;
+  name: string[];
+  /** Null for a calendar's event. */
+  item: Item | null;
+}
+
+export const isOpen = ({ item }: Planned): boolean => item?.status !== 'done';
 
 /** The plan and the calendars as a message sees them. It remembers its answers. */
 export class PlannedThings {
-  constructor(private readonly surroundings: Surroundings) {}
+  constructor(readonly surroundings: Surroundings) {}
 
   /** What starts on a day. A proposal is not planned yet. */
-  readonly on = memoise((day: Day): Planned[] => {
-    const { diary } = this.surroundings;
-    const items = diary.itemsOn(day).filter(({ status }) => status !== 'proposal');
-    const events = diary.eventsOn(day).map(({ title, start, allDay }) => ({
-      ...slotOf({ date: day, start: allDay ? null : start }, diary.zone),
-      title,
-      name: this.nameOf(title),
-      kind: 'event' as const,
-      item: null,
-    }));
-    return [...items.map(this.of), ...events].filter(({ date }) => date === day);
-  });
+  readonly on = memoise((day: Day): Planned[] => this.calledOn(day, () => true));
 
-  readonly of = (item: Item): Planned => {
-    const { title, kind } = item;
-    return { ...slotOf(item, this.surroundings.diary.zone), title, kind, name: this.nameOf(title), item };
-  };
-
-  /** Each thing that a change could be about. Of a series, that is the one occurrence that it would mean. */
-  openTo({ was, becomes, reach }: Pick<ReadChange, 'was' | 'becomes' | 'reach'>): Planned[] {
+  /** What is still to come or overdue, and has a wanted name. Earliest first. */
+  called(isWanted: (name: string[]) => boolean): Planned[] {
     const { plan, diary, today } = this.surroundings;
-    const named = was.date ? daysBetween(was.date, was.lastDay ?? was.date) + 1 : SEARCH_DAYS;
-    const count = reach === 'following' ? Math.max(named, FOLLOWING_DAYS) : Math.min(named, SEARCH_DAYS);
-    const coming = daysFrom(was.date ?? today, count).flatMap(this.on);
-    const overdue = was.date ? [] : Array.from(plan.openTasksBefore(today, diary.zone), this.of);
-    const open = [...coming, ...overdue].filter(({ item }) => item?.status !== 'done');
-    const week = !was.date && becomes.date && mondayOf(becomes.date);
-    const alike = groupBy(open, ({ item, title }) => (item ? seriesIdOf(item.id) : title));
-    return [...alike.values()].flatMap(
-      (days) =>
-        days.find(({ date }) => !was.date && date === becomes.date) ??
-        days.find(({ date }) => mondayOf(date) === week) ??
-        days.slice(0, 1),
-    );
+    const hasName = memoise((title: string) => isWanted(this.nameOf(title)));
+    const overdue = [...plan.openTasksBefore(today, diary.zone)].filter(({ title }) => hasName(title));
+    const coming = daysFrom(today, SEARCH_DAYS).flatMap((day) => this.calledOn(day, hasName));
+    return [...coming, ...overdue.map(this.of)].filter(isOpen);
   }
+
+  /** The coming days of a series, to two months past a day. */
+  occurrencesOf(id: string, latest: Day): Planned[] | undefined {
+    const { plan, today } = this.surroundings;
+    const series = plan.find('items', id);
+    if (!series || !isSeries(series)) return undefined;
+    return daysOfSeries(series)
+      .between(shiftDay(today, -7), shiftDay(latest, 63))
+      .flatMap((day) => plan.find('items', idOnDay(series.id, day)) ?? [])
+      .map(this.of)
+      .filter((one) => isOpen(one) && one.date >= today);
+  }
+
+  private calledOn(day: Day, hasName: (title: string) => boolean): Planned[] {
+    const { diary } = this.surroundings;
+    const items = diary.itemsOn(day).filter(({ status, title }) => status !== 'proposal' && hasName(title));
+    const events = diary
+      .eventsOn(day)
+      .filter(({ title }) => hasName(title))
+      .map(({ title, start, allDay }) => ({
+        ...slotOf({ date: day, start: allDay ? null : start }, diary.zone),
+        id: `${title} ${start}`,
+        title,
+        name: this.nameOf(title),
+        kind: 'event' as const,
+        item: null,
+      }));
+    return [...items.map(this.of), ...events].filter(({ date }) => date === day);
+  }
+
+  private readonly of = (item: Item): Planned => {
+    const { id, title, kind } = item;
+    const slot = slotOf(item, this.surroundings.diary.zone);
+    return { ...slot, id: seriesIdOf(id), title, kind, name: this.nameOf(title), item };
+  };
 
   private readonly nameOf = memoise(nameWordsOf);
 }

@@ -7,7 +7,6 @@ import { historyOf } from '../history';
 import { type Slot, slotOf } from '../read-item';
 import { type ReceiptLine, receiptOf, type Step } from '../receipt';
 import type { Surroundings } from '../surroundings';
-import type { Statement } from './statements';
 
 /** What a row would only do again. */
 export interface Known extends Slot {
@@ -45,7 +44,21 @@ export function hasNotesOfItsFile(item: Item, surroundings: Surroundings): boole
 }
 
 /** Knows words that a capture in the history acted on, whatever has been done to their item since. */
-export function recogniser(surroundings: Surroundings): (statement: Statement) => Known | undefined {
-  const lines = groupBy(standingLines(surroundings), ({ key }) => key);
-  return ({ key, item }) => lines.get(key)?.flatMap((line) => outcomeOf(line, item.uid !== null, surroundings))[0];
+export class History {
+  private readonly lines: Map<string, ReceiptLine[]>;
+
+  constructor(private readonly surroundings: Surroundings) {
+    this.lines = groupBy(standingLines(surroundings), ({ key }) => key);
+  }
+
+  recognise(key: string, isOfFile = false): Known | undefined {
+    return this.lines.get(key)?.flatMap((line) => outcomeOf(line, isOfFile, this.surroundings))[0];
+  }
+
+  startingWith(prefix: string): [key: string, Known][] {
+    return [...this.lines.keys()].flatMap((key) => {
+      const known = key.startsWith(prefix) && this.recognise(key);
+      return known ? [[key, known]] : [];
+    });
+  }
 }

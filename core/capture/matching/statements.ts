@@ -12,6 +12,22 @@ import type { DraftReading } from '../draft/read-draft';
 import type { RowAnchor } from '../draft/row-edit';
 import { fingerprintOf, sentencesAround, touches, touchesAny, wordsAt } from '../spans';
 import { titleFrom } from '../title-from';
+import type { Planned } from './planned';
+
+/** A change that the plan has borne out, with what it is about. */
+export interface FoundChange extends ReadChange {
+  key: string;
+  /** None, where it can't be told which of the choices is meant, if any. */
+  targets: Planned[];
+  choices: Planned[];
+  isTie: boolean;
+  /** The reader's item for the same words. */
+  twin?: ReadItem;
+}
+
+export interface SettledReading extends Reading {
+  changes: (ReadChange | FoundChange)[];
+}
 
 /** One thing that a text says: there is this, this has changed, or are you free. Each becomes a row. */
 export interface Statement {
@@ -26,7 +42,7 @@ export interface Statement {
   item: ReadItem;
   /** Whether the reader would add that, offers it, or only heard of it changing. */
   standing: 'item' | 'maybe' | 'none';
-  change?: ReadChange;
+  change?: ReadChange | FoundChange;
   /** Where its one time is an item already, its standing is `none`, and only a reply is wanted. */
   question?: ReadQuestion;
 }
@@ -34,12 +50,12 @@ export interface Statement {
 type Said = Omit<Statement, 'key' | 'index' | 'anchor' | 'words' | 'isAlone'> & Pick<RowAnchor, 'role'>;
 
 /** Something moved is among the items too, at its new time. */
-function isTwin({ kind, becomes, source }: ReadChange, item: ReadItem): boolean {
+function isTwin(change: ReadChange | FoundChange, item: ReadItem): boolean {
+  if ('key' in change) return change.twin === item;
+  const { kind, becomes, source } = change;
   const isAtNewTime = (becomes.date ?? item.date) === item.date && (becomes.start ?? item.start) === item.start;
   return kind !== 'cancelled' && isAtNewTime && source.some((span) => touchesAny(item.source, span));
 }
-
-const BACK_TO_NORMAL = /^(?:back (?:as|to) (?:normal|usual)|back|as (?:normal|usual))$/i;
 
 /** The old time of a change, or a time that a question offers, is no maybe of its own. */
 function isSaidAlready({ date, source }: ReadItem, { changes, questions }: Reading): boolean {
@@ -51,11 +67,9 @@ function isSaidAlready({ date, source }: ReadItem, { changes, questions }: Readi
 }
 
 function saidIn({ text, reading, picked }: DraftReading, today: Day): Said[] {
-  const isCalledOff = reading.changes.some(({ kind }) => kind === 'cancelled');
-  const isNews = ({ title }: ReadItem): boolean => !(isCalledOff && BACK_TO_NORMAL.test(title));
   const entries = new Set<Said>([
-    ...reading.items.filter(isNews).map((item) => ({ role: 'item', standing: 'item', item }) as const),
-    ...reading.maybes.filter(isNews).map((item) => ({ role: 'item', standing: 'maybe', item }) as const),
+    ...reading.items.map((item) => ({ role: 'item', standing: 'item', item }) as const),
+    ...reading.maybes.map((item) => ({ role: 'item', standing: 'maybe', item }) as const),
   ]);
   const changes = reading.changes.map((change): Said => {
     const twin = [...entries].find(({ item }) => isTwin(change, item));
@@ -63,7 +77,10 @@ function saidIn({ text, reading, picked }: DraftReading, today: Day): Said[] {
     const { was, becomes, source } = change;
     const title = change.title ?? titleFrom(wordsAt(text, source));
     const item = newReadItem({ title, date: was.date ?? today, start: was.start ?? null, ...becomes, source });
-    return { standing: 'none', item, ...twin, role: 'change', change };
+    const standing = twin?.standing ?? (change.kind === 'moved' && 'key' in change && becomes.date ? 'item' : 'none');
+    const named =
+      twin && ('key' in change || change.uid ? twin.item : { ...twin.item, title: change.title ?? twin.item.title });
+    return { standing, item: named ?? item, role: 'change', change };
   });
   const questions = reading.questions.flatMap((question): Said[] => {
     const { title, durationMin, source, choices } = question;
@@ -103,7 +120,7 @@ export function statementsOf(read: DraftReading, today: Day): Statement[] {
     const sequence = (): string => /^SEQUENCE:\d+/m.exec(text.slice(span.start, span.end))?.[0] ?? '';
     const identity =
       (asRead.uid ?? said.change?.uid) ? JSON.stringify(asRead) + sequence() : `${asRead.title} ${said.words}`;
-    const key = `${role[0]}${fingerprintOf(identity)}.${nth}`;
+    const key = said.change && 'key' in said.change ? said.change.key : `${role[0]}${fingerprintOf(identity)}.${nth}`;
     const isShared = namesakes.some(
       (other) => other !== one && other.standing === said.standing && touches(other.span, span),
     );

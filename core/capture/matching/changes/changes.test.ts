@@ -1,0 +1,77 @@
+import { Capturing } from '@/test/support/capturing';
+import { anItem, aSeries } from '@/test/support/records';
+
+const family = () =>
+  new Capturing({
+    items: [
+      anItem('Dentist', '2027-01-12 16:20'),
+      anItem('Vendor sync', '2027-01-12 09:00'),
+      anItem('Museum trip', '2027-01-13 09:00'),
+      aSeries('Football', '2027-01-08 17:00', 'FREQ=WEEKLY'),
+      aSeries('Mia swimming', '2027-01-12 18:00', 'FREQ=WEEKLY'),
+      aSeries('Theo swimming', '2027-01-12 18:30', 'FREQ=WEEKLY'),
+    ],
+  });
+
+const included = async (box) => (await box.rows()).filter((row) => !row.startsWith('('));
+
+test.each([
+  ['Your appointment on Tue has been moved to Wed', ['Move Dentist, Tue 12 Jan 16:20 → Wed 16:20']],
+  ['Your appointment on Tue has been moved to Thu', ['Move Dentist, Tue 12 Jan 16:20 → Thu 16:20']],
+  ['Football is cancelled tomorrow, back as normal next week', ['Remove Football, Fri 8 Jan only']],
+  ['Move vendor sync to tomorrow 2pm', ['Move Vendor sync, Tue 12 Jan 09:00 → Fri 8 Jan 14:00']],
+  ['From 22 Jan football is at 17:30', ['Move Football, From Fri 22 Jan at 17:30']],
+  ['For the museum trip please bring a coat', ['Add prep to Museum trip, Bring a coat']],
+  ['No football on 15 Jan', ['Remove Football, Fri 15 Jan only']],
+  ['No swimming for Mia on Tuesday', ['Remove Mia swimming, Tue 12 Jan only']],
+  ['football is cancelled', ['Remove Football, Fri 8 Jan only']],
+  ['Push the vendor sync back half an hour', ['Move Vendor sync, 09:00 → 09:30']],
+  [
+    'The hygienist is off sick on Tuesday, so we have moved you to Friday 15th.',
+    ['Move Dentist, Tue 12 Jan 16:20 → Fri 16:20'],
+  ],
+  ["Wednesday's museum trip will now finish at 3.", ['Update Museum trip, Now lasts 6 h']],
+  [
+    'Your appointment on Tue has been moved to Thu 14 Jan at 3:50pm. Oak Dental\n\nMia swimming is cancelled on 19 Jan',
+    ['Move Dentist, Tue 12 Jan 16:20 → Thu 15:50', 'Remove Mia swimming, Tue 19 Jan only'],
+  ],
+])('%j changes the plan once, however often it is pasted, and can be undone', async (text, rows) => {
+  const box = family().type(text);
+  const before = box.listing();
+  expect(await included(box)).toEqual(rows);
+  const captureId = await box.accept();
+
+  expect(await included(box.type(text))).toEqual([]);
+  expect((await box.rows()).filter((row) => row.includes('Already'))).toHaveLength(rows.length);
+  box.undo(captureId);
+  expect(box.listing()).toEqual(before);
+});
+
+test.each([
+  'If it rains, football is cancelled tomorrow.',
+  'Is football cancelled tomorrow?',
+  'Football is not cancelled tomorrow',
+  'We may have to move the museum trip to Friday.',
+  'Karate is cancelled tomorrow',
+  'No swimming for Ava on Tuesday',
+  'No school on 15 Jan',
+  'Cancel the football subscription tomorrow',
+  'Your eye test has been moved from Tuesday to Thursday 14 Jan at 10am.',
+])('%j moves and removes nothing', async (text) => {
+  const box = family().type(text);
+  const before = box.listing();
+  await box.accept();
+  expect(box.listing()).toEqual(expect.arrayContaining(before));
+});
+
+test('a second visit is a new item, and a reminder of the first adds nothing', async () => {
+  const effectsOf = async (text) => (await family().type(text).preview()).rows.map(({ effect }) => effect.kind);
+  expect((await effectsOf('Oak Dental: your next check-up is booked for Tue 9 Feb at 16:20.'))[0]).toBe('add');
+  expect((await effectsOf('Oak Dental: your appointment is on Tue 12 Jan at 16:20.'))[0]).toBe('known');
+});
+
+test('ending one weekday of an endless series keeps the other', async () => {
+  const box = new Capturing({ items: [aSeries('Masters swim', '2027-01-12 06:00', 'FREQ=WEEKLY;BYDAY=TU,TH')] });
+  await box.type('Thursday masters swims are discontinued from 21 January.').accept();
+  expect(box.listing(30).map((line) => line.slice(0, 5))).toEqual(['01-12', '01-14', '01-19', '01-26', '02-02']);
+});

@@ -1,0 +1,122 @@
+import type { ReadChange, Reading, ReadItem } from '../../../model/reading';
+import { says } from '../../../model/remark';
+import { daysOfSeries, isSeries } from '../../../series/occurrences';
+import { endingOn, firstDayOf, partsOf, ruleOf, weekdayCodeOf } from '../../../series/rule';
+import { fingerprintOf, touchesAny } from '../../spans';
+import { titleFrom } from '../../title-from';
+import type { Planned } from '../planned';
+import type { History } from '../recognise';
+import type { FoundChange, SettledReading } from '../statements';
+import { guessesIn } from './guesses';
+import type { Hearing } from './hearing';
+import type { Clause } from './message';
+import type { NewClues } from './rankers';
+import { NAMED } from './naming';
+import { clausesBehind, type Verdict, verdictsOf } from './verdicts';
+import { weighGuesses } from './weigh-guess';
+import { BOND, bondOf, weighEcho } from './weigh-news';
+
+/** What is to be brought goes with the nearest change that leaves something to bring it to, unless a new item has it. */
+function prepOf(verdict: Verdict, verdicts: Verdict[], news: ReadItem[], { message, items }: Hearing): string[] {
+  const distance = (clause: Clause, { suspect }: Verdict): number => Math.abs(suspect.clause.index - clause.index);
+  const isNearest = (clause: Clause): boolean =>
+    verdicts.every((other) => other.kind === 'cancelled' || distance(clause, other) >= distance(clause, verdict));
+  const isIn = (some: ReadItem[], task: string): boolean => some.some(({ prep }) => prep.includes(task));
+  const tasksIn = (clause: Clause): string[] => {
+    if (verdict.kind === 'amended' && clause === verdict.suspect.clause) return clause.prep;
+    if (says(clause, 'not', 'none', 'asked', 'supposed')) return [];
+    return clause.prep.filter((task) => !isIn(news, task) && (isIn(items, task) || says(clause, 'bring')));
+  };
+  return [...new Set(message.around(verdict.suspect.clause).filter(isNearest).flatMap(tasksIn))];
+}
+
+/** Ending one of a series' weekdays gives it a new rule. */
+function withoutWeekday({ id, date }: Planned, { things }: Hearing): Partial<ReadChange> {
+  const series = things.surroundings.plan.find('items', id);
+  if (!series || !isSeries(series)) return {};
+  const parts = partsOf(series.repeat.rule);
+  const others = parts.BYDAY?.split(',').filter((code) => code !== weekdayCodeOf(date));
+  const [rule, { end }] = [ruleOf({ ...parts, BYDAY: others?.join() }), daysOfSeries(series)];
+  const repeat = { rule: end ? endingOn(rule, end) : rule, zone: null, skipped: [] };
+  return firstDayOf(repeat.rule, date) ? { kind: 'amended', becomes: { repeat } } : {};
+}
+
+function changeOf(verdict: Verdict, prep: string[], hearing: Hearing): Omit<FoundChange, 'key'> {
+  const { kind, targets, reach, becomes, rivals, isSure, suspect } = verdict;
+  const [target] = targets;
+  const isCertain = isSure && rivals.length === 0;
+  const isAtNewTime = ({ date, start }: ReadItem): boolean =>
+    (!isSure || date === (becomes.date ?? target.date)) && start === (becomes.start ?? start);
+  const twin = hearing.items.find(
+    (item) => kind === 'moved' && isAtNewTime(item) && bondOf(item, verdict, hearing) === BOND.sameWords,
+  );
+  return {
+    kind,
+    title: isCertain || !suspect.clause.subject ? target.title : titleFrom(suspect.clause.subject),
+    uid: null,
+    was: { date: target.date, start: (isCertain && target.start) || undefined },
+    reach,
+    becomes: kind === 'cancelled' ? {} : { ...becomes, prep },
+    source: clausesBehind(verdict).flatMap(({ source }) => source),
+    targets: isCertain ? targets : [],
+    choices: [target, ...rivals],
+    isTie: !isCertain && (isSure || !twin),
+    twin,
+    ...(verdict.isOneWeekday && isCertain && withoutWeekday(target, hearing)),
+  };
+}
+
+/** What an earlier paste of the same text did. The plan no longer shows what it was about, and a sibling might fit. */
+function changesDone(prefix: string, { message }: Hearing, history: History): [Clause, FoundChange][] {
+  return history.startingWith(prefix).flatMap(([key, { where, title, date }]) => {
+    const clause = message.clauses[parseInt(key.slice(prefix.length))];
+    const kind = where === 'removed' ? 'cancelled' : 'moved';
+    const unsaid = { uid: null, reach: null, becomes: {}, targets: [], choices: [], isTie: false };
+    return clause ? [[clause, { ...unsaid, key, kind, title, was: { date }, source: clause.source }]] : [];
+  });
+}
+
+/** A reading as the plan bears it out: the changes that it makes, and the items that are news besides. */
+export function settle(reading: Reading, hearing: Hearing, history: History, newClues: NewClues): SettledReading {
+  if (reading.remarks.length === 0) return reading;
+  const prefix = `t${fingerprintOf(hearing.message.text)}.`;
+  const done = changesDone(prefix, hearing, history);
+  const isLeftToDo = ({ suspect: { clause, planned, namingHere, isBestNamed } }: Verdict): boolean =>
+    done.every(([used, { title }]) => used !== clause && title !== planned.title && namingHere >= NAMED && isBestNamed);
+  const verdicts = verdictsOf(weighGuesses(guessesIn(hearing), hearing, newClues), hearing.message)
+    .filter(isLeftToDo)
+    .sort((left, right) => left.suspect.clause.index - right.suspect.clause.index);
+  const sure = verdicts.filter(({ isSure }) => isSure);
+  const isNews = (item: ReadItem): boolean =>
+    done.length === 0 && weighEcho(item, sure, hearing, newClues('echo')).score <= 0;
+  const news = reading.items.filter(isNews);
+
+  const found = verdicts.flatMap((verdict) => {
+    const { clause } = verdict.suspect;
+    const nth = verdicts.filter(({ suspect }) => suspect.clause === clause).indexOf(verdict);
+    const change = changeOf(verdict, prepOf(verdict, sure, verdict.isSure ? news : [], hearing), hearing);
+    return verdict.isStated || (change.twin && news.includes(change.twin))
+      ? { ...change, key: `${prefix}${clause.index}.${nth}` }
+      : [];
+  });
+  const changes = [...done.map(([, change]) => change), ...found];
+  const isUnused = ({ source }: Pick<ReadItem, 'source'>): boolean =>
+    !changes.some((change) => source.some((span) => touchesAny(change.source, span)));
+  const isUntold = (told: ReadChange): boolean =>
+    done.length === 0 &&
+    isUnused(told) &&
+    (told.kind === 'moved'
+      ? news.some(({ source }) => source.some((span) => touchesAny(told.source, span)))
+      : !found.some(({ was }) => was.date === (told.was.date ?? was.date)));
+  const isReassurance = (item: ReadItem): boolean =>
+    changes.length > 0 && !item.start && hearing.clausesOf(item).some((clause) => says(clause, 'back', 'same'));
+  const isShown = (item: ReadItem): boolean => news.includes(item) || found.some(({ twin }) => twin === item);
+  return {
+    ...reading,
+    items: reading.items.filter(isShown),
+    maybes: [...reading.items.filter((item) => !isShown(item)), ...reading.maybes].filter(
+      (item) => isUnused(item) && !isReassurance(item),
+    ),
+    changes: [...changes, ...reading.changes.filter(isUntold)],
+  };
+}

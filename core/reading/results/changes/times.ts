@@ -1,0 +1,123 @@
+import type { RemarkTime } from '../../../model/remark';
+import { minutesToClock } from '../../../time/clock';
+import { type Day, mondayOf, shiftDay } from '../../../time/day';
+import { type Anchor, textOf } from '../../candidates/anchors';
+import { calendarDay, comingWeekday, daysAhead, monthOf, wholeMonth, yearOf } from '../../dates/day-rules';
+import type { DayRule, When } from '../../dates/when';
+import type { Token } from '../../page/tokens';
+import { startOf } from '../../slots/clock';
+import { lastDayOf } from '../../slots/series';
+import { timingOf } from '../../slots/timing';
+import { MONTHS, WEEKDAYS } from '../../words/calendar';
+
+const MAX_DAYS = 100;
+
+function formOf({ form, weekday }: DayRule): RemarkTime['form'] {
+  if (form === 'weekday' || form === 'week' || form === 'month') return form;
+  return form === 'date' || form === 'dayOfMonth' ? 'date' : weekday ? 'next weekday' : 'near';
+}
+
+function endOfPeriod(form: RemarkTime['form'], date: Day, words: string): Day | undefined {
+  if (form === 'month') return calendarDay(yearOf(date), monthOf(date), 31);
+  return form === 'week' || /w(?:ee)?ke?nd/i.test(words) ? shiftDay(mondayOf(date), 6) : undefined;
+}
+
+const smallWord = (token?: Token): string => (!token ? '' : token.word.isOpen ? 'word' : token.word.text);
+
+/** Each day or time that a date phrase gives, by its own words alone. */
+export function timesAt(anchor: Anchor, role: RemarkTime['role']): RemarkTime[] {
+  const { sentence, at, setting, phrase } = anchor;
+  const today = setting.written.day;
+  const words = textOf(sentence, { from: at, to: at + 1 });
+  const before = sentence.tokens[at - 1];
+  const lead = /^this /i.test(words)
+    ? 'this'
+    : smallWord(before?.word.text === 'the' ? sentence.tokens[at - 2] : before);
+  const trail = /'s$/.test(words) ? "'s" : smallWord(sentence.tokens[at + 1]);
+  const isWeekOn =
+    before?.word.text === 'following' ||
+    (trail === 'after' && (sentence.tokens[at + 2]?.word.tag ?? 'mark') === 'mark');
+
+  function timeOf(when: When, weekday?: number): RemarkTime {
+    const day = when.day ?? (weekday ? undefined : when.lastDay);
+    const timing = timingOf(
+      { ...when, day: day ?? (when.start && daysAhead(1)), lastDay: undefined, dayCount: undefined, repeat: undefined },
+      setting,
+    );
+    const first = day
+      ? shiftDay(timing.date, isWeekOn && day.form === 'weekday' ? 7 : 0)
+      : when.dayCount && when.dayCount < MAX_DAYS
+        ? today
+        : null;
+    const date = weekday ? comingWeekday(first ?? today, weekday) : first;
+    const form = weekday ? (day ? 'weekly from' : 'weekly') : day ? formOf(day) : date ? 'week' : null;
+    const isAnEnd = when.day ? Boolean(when.end && !when.start) : Boolean(day ?? when.end) && !when.start;
+    const lastDay =
+      date &&
+      (isAnEnd ? endOfPeriod(form, date, words) : (lastDayOf(when, date, today) ?? endOfPeriod(form, date, words)));
+    return {
+      date,
+      lastDay: lastDay && lastDay !== date ? lastDay : null,
+      form,
+      start: timing.start,
+      half: when.loose?.half ?? null,
+      isGuessed: (when.start ?? when.end)?.exact === false && !when.end?.exact && !when.loose?.half && !when.zone,
+      durationMin: timing.durationMin,
+      role: phrase?.isFormer
+        ? 'old'
+        : role === 'from' && (!date || (timing.start && lead === 'at'))
+          ? null
+          : (role ?? (isAnEnd ? 'until' : null)),
+      lead,
+      trail,
+    };
+  }
+
+  const { day, start, lastDay, end, zone } = anchor.when;
+  if (/[>→]/.test(words) && (lastDay ?? end))
+    return [
+      { ...timeOf({ day, start, zone }), role: 'old' },
+      { ...timeOf({ day: lastDay, start: end, zone }), role: 'new' },
+    ];
+  return anchor.whens
+    .filter(({ day }) => day?.form !== 'past')
+    .flatMap((when) => when.repeat?.weekdays?.map((weekday) => timeOf(when, weekday)) ?? timeOf(when))
+    .filter(({ date, start, durationMin }) => date ?? start ?? durationMin);
+}
+
+const BARE_MONTH = /^(jan|febr)uary|^(?:march|april|june|july|august|(?:sept|nov|dec)ember|october)(?:'s)?$/;
+const LEADS_AN_HOUR = /^(?:to|till?|until|not|than|it|it's|now|say)$/;
+
+/** Words that are a day or a time only where a change is spoken of: "from March", "to Mondays", "push it to 10". */
+export function bareTimeAt(tokens: Token[], at: number, role: RemarkTime['role'], today: Day): RemarkTime | undefined {
+  const [text, lead, trail] = [tokens[at]?.word.text ?? '', smallWord(tokens[at - 1]), smallWord(tokens[at + 1])];
+  const blank = {
+    date: null,
+    lastDay: null,
+    form: null,
+    start: null,
+    half: null,
+    isGuessed: false,
+    durationMin: null,
+    role,
+    lead,
+    trail,
+  };
+  const month =
+    (BARE_MONTH.test(text) || (text === 'may' && /^(?:from|in|until)$/.test(lead))) &&
+    MONTHS.lookUp(text.replace("'s", ''));
+  if (month) {
+    const date = wholeMonth(month).on(today);
+    return { ...blank, date, lastDay: endOfPeriod('month', date, '') ?? null, form: 'month' };
+  }
+  const weekday = /days?$/.test(text) && WEEKDAYS.lookUp(text.replace(/s$/, ''));
+  if (weekday) return { ...blank, date: comingWeekday(today, weekday), form: 'weekly' };
+  if (
+    !/^(?:[1-9]|1[0-2])$/.test(text) ||
+    !LEADS_AN_HOUR.test(tokens[at - 1]?.word.text ?? '') ||
+    /^(?:noun|unknown|number)$/.test(tokens[at + 1]?.word.tag ?? '')
+  )
+    return undefined;
+  const minutes = startOf({ start: { minutes: 60 * Number(text), exact: false } }, '')?.minutes ?? 0;
+  return { ...blank, start: minutesToClock(minutes), isGuessed: true };
+}
