@@ -1,6 +1,6 @@
+import { seriesIdOf } from '@/core/model/occurrence-ids';
 import type { Item } from '@/core/model/records';
 import { byDay } from '@/core/schedule/outlook';
-import { seriesIdOf } from '@/core/series/ids';
 import { nearestOccurrence } from '@/core/series/nearest-occurrence';
 import { useUndoStore } from '@/stores/undo-store';
 import { useToday, useZone } from './use-clock';

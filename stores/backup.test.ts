@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { put, remove } from '@/core/model/change';
+import { idOnDay } from '@/core/model/occurrence-ids';
 import { DEFAULT_SETTINGS } from '@/core/model/records';
 import { asSeries, removeItem } from '@/core/series/edit-item';
-import { idOnDay } from '@/core/series/ids';
 import { storedRows } from '@/dev/sample-plan';
 import { exportFile, pickFile } from '@/services/backup-files';
 import { SEEDED } from '@/test/support/arbitraries';

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { uniqueBy } from '@/core/model/collections';
+import { seriesIdOf } from '@/core/model/occurrence-ids';
 import { countOf } from '@/core/model/text';
-import { uniqueBy } from '@/core/model/unique-by';
-import { seriesIdOf } from '@/core/series/ids';
 import type { Day } from '@/core/time/day';
 import type { TimelineView } from '@/core/timeline/views';
 import { useDiary } from '@/hooks/use-plan';

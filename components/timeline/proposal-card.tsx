@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { seriesIdOf } from '@/core/model/occurrence-ids';
 import type { Item } from '@/core/model/records';
 import { fitOf } from '@/core/schedule/fit';
-import { seriesIdOf } from '@/core/series/ids';
 import { describeWhen } from '@/core/timeline/describe-when';
 import { useNow, useWording } from '@/hooks/use-clock';
 import { useDiary, usePlan } from '@/hooks/use-plan';

@@ -1,6 +1,6 @@
+import { originalDayOf, seriesIdOf } from '../model/occurrence-ids';
 import type { Plan } from '../model/plan';
 import type { Item, Occurrence, Tombstone } from '../model/records';
-import { originalDayOf, seriesIdOf } from '../series/ids';
 import { copyContentOf, editedParts, hasDayBesides, wholeContentOf } from './copy';
 import { type CopyChange, type CopyJob, type CopyOutcome, type CopyPart, type EventContent, linkKindOf } from './model';
 import { exceptionKey } from './recurrence';

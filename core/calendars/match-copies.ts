@@ -1,7 +1,7 @@
 import { groupBy, memoise } from '../model/collections';
+import { seriesIdOf } from '../model/occurrence-ids';
 import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
-import { seriesIdOf } from '../series/ids';
 import { MINUTE_MS } from '../time/clock';
 import { type Day, daysThrough } from '../time/day';
 import { dayOf, type Instant, type Zone } from '../time/zone';

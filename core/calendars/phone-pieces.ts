@@ -1,4 +1,4 @@
-import { uniqueBy } from '../model/unique-by';
+import { uniqueBy } from '../model/collections';
 import { endingOn, partsOf, type Rule, ruleOf, weekdayCodeOf } from '../series/rule';
 import { daysOfRule } from '../series/rule-days';
 import { DAY_MS } from '../time/clock';

@@ -1,7 +1,7 @@
+import { originalDayOf } from '../model/occurrence-ids';
 import type { Plan } from '../model/plan';
-import type { Item, Occurrence, Tombstone } from '../model/records';
-import { originalDayOf } from '../series/ids';
-import { daysOfSeries, occurrenceOn, type Series } from '../series/occurrences';
+import type { Item, Occurrence, Series, Tombstone } from '../model/records';
+import { daysOfSeries, occurrenceOn } from '../series/occurrences';
 import { dayOfCompact, partsOf, ruleOf } from '../series/rule';
 import type { Day } from '../time/day';
 import { type Instant, toInstant } from '../time/zone';

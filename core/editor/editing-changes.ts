@@ -1,9 +1,9 @@
 import { type Change, netChanges, put, unchangedOccurrence } from '../model/change';
+import { idOnDay, originalDayOf, seriesIdOf } from '../model/occurrence-ids';
 import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
 import { asSeries, type Reach, restoreDay, skipDay } from '../series/edit-item';
 import { editItem, type ItemEdit } from '../series/edit-series';
-import { idOnDay, originalDayOf, seriesIdOf } from '../series/ids';
 import { detached } from '../series/occurrences';
 import { rhythmOf } from '../series/rule';
 import type { Zone } from '../time/zone';

@@ -1,10 +1,10 @@
 import { type Change, put, remove } from '../model/change';
 import { changedFields } from '../model/changed-fields';
+import { idOnDay, originalDayOf, seriesIdOf } from '../model/occurrence-ids';
 import type { Plan } from '../model/plan';
 import type { Prep } from '../model/records';
 import { removePrep } from '../series/edit-item';
 import type { ItemEdit } from '../series/edit-series';
-import { idOnDay, originalDayOf, seriesIdOf } from '../series/ids';
 import type { PrepLine } from './item-form';
 
 /** The prep of what was edited as the edit leaves it: of a series, its occurrences' too. */

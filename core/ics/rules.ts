@@ -1,6 +1,6 @@
 import ICAL from 'ical.js';
+import { uniqueBy } from '../model/collections';
 import { ruleSchema } from '../model/fields';
-import { uniqueBy } from '../model/unique-by';
 import { endingOn, expand, firstDayOf, type Rule, ruleOf } from '../series/rule';
 import { MINUTE_MS } from '../time/clock';
 import { type Day, daysBetween, shiftDay } from '../time/day';

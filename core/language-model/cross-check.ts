@@ -1,8 +1,7 @@
 import type { Reading, ReadItem, TextSpan } from '../model/reading';
-import { overlaps } from '../schedule/period';
+import { touchesAny } from '../model/spans';
 
-const touches = (spans: TextSpan[], item: ReadItem): boolean =>
-  spans.some((span) => item.source.some((other) => overlaps(span, other)));
+const touches = (spans: TextSpan[], item: ReadItem): boolean => spans.some((span) => touchesAny(item.source, span));
 
 const agree = (left: ReadItem, right: ReadItem): boolean =>
   left.date === right.date && left.start === right.start && touches(left.source, right);

@@ -1,6 +1,6 @@
 import type { TextSpan } from '../model/reading';
+import { distanceTo, touches } from '../model/spans';
 import { oneLine } from '../model/text';
-import { overlaps } from '../schedule/period';
 
 /** "3:30pm" and "12/3" are one word each, so a quote cannot take half of one. */
 const WORD = /[\p{L}\p{M}\p{N}]+(?:(?<=\d)[:./]\d[\p{L}\p{N}]*)*/gu;
@@ -32,13 +32,13 @@ export class Quotes {
 
   /** The text's own words for some quotes, each from its place nearest to `near`. Null if one is not in the text. */
   wordsNear(near: TextSpan, quotes: string[]): string | null {
-    const distance = ({ start, end }: TextSpan): number => Math.max(0, start - near.end, near.start - end);
+    const distance = (span: TextSpan): number => distanceTo([near], span);
     const spans: TextSpan[] = [];
     for (const quote of quotes.filter((words) => words.trim())) {
       const [span] = this.findAll(quote).sort((left, right) => distance(left) - distance(right));
       if (!span) return null;
       // "2-3pm" may be quoted as both the time and the length.
-      const same = spans.find((earlier) => overlaps(earlier, span));
+      const same = spans.find((earlier) => touches(earlier, span));
       if (same) Object.assign(same, { start: Math.min(same.start, span.start), end: Math.max(same.end, span.end) });
       else spans.push(span);
     }

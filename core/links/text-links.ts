@@ -1,4 +1,5 @@
 import { find } from 'linkifyjs';
+import { touchesAny } from '../model/spans';
 import { isOpenable } from './addresses';
 import { phoneNumbersIn, type TextLink } from './phone-numbers';
 
@@ -9,9 +10,7 @@ export function linksIn(text: string): TextLink[] {
     end,
     address: href,
   }));
-  const phones = phoneNumbersIn(text).filter(
-    (phone) => !written.some(({ start, end }) => start < phone.end && phone.start < end),
-  );
+  const phones = phoneNumbersIn(text).filter((phone) => !touchesAny(written, phone));
   return [...written, ...phones]
     .filter(({ address }) => isOpenable(address))
     .sort((left, right) => left.start - right.start);

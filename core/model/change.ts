@@ -1,8 +1,8 @@
-import { originalDayOf, seriesIdOf } from '../series/ids';
 import type { Instant } from '../time/zone';
 import { contentOf, differingFields } from './content';
 import { type Edits, editsOf, REST, REVIVAL, type Stamp, stampsFor, withEdits } from './edits';
 import { type Entry, entryKey } from './entry';
+import { originalDayOf, seriesIdOf } from './occurrence-ids';
 import type { Plan } from './plan';
 import { type Collection, DEFAULT_SETTINGS, type LiveRecord, type Occurrence, RECORD_SCHEMAS } from './records';
 

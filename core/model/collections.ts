@@ -43,3 +43,8 @@ export function memoise<K, V>(workOut: (key: K) => V): (key: K) => V {
     return known.get(key) as V;
   };
 }
+
+/** Of those with one key, the first. */
+export function uniqueBy<T>(values: Iterable<T>, keyOf: (value: T) => unknown): T[] {
+  return [...groupBy(values, keyOf).values()].flatMap((group) => group.slice(0, 1));
+}

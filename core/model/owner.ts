@@ -1,5 +1,5 @@
-import { seriesIdOf } from '../series/ids';
 import { type Entry, entryKey } from './entry';
+import { seriesIdOf } from './occurrence-ids';
 
 /** The record that this one is deleted with: its item, series or weekly plan, or else itself. */
 export function ownerKeyOf({ collection, record }: Entry): string {

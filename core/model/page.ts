@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
-import { shifted, touchesAny } from '../capture/spans';
 import { textOf, textSpanSchema } from './fields';
 import { LIMITS } from './limits';
 import type { TextSpan } from './reading';
+import { shifted, touchesAny } from './spans';
 
 /** In shares of the picture's width and height, as the user sees it. */
 const frameSchema = z.object({ left: z.number(), top: z.number(), width: z.number(), height: z.number() });

@@ -1,7 +1,17 @@
-import type { Series } from '../series/occurrences';
 import type { Day } from '../time/day';
 import type { Zone } from '../time/zone';
-import type { Capture, Collection, Item, LiveRecord, Occurrence, Prep, Session, Settings, WeeklyPlan } from './records';
+import type {
+  Capture,
+  Collection,
+  Item,
+  LiveRecord,
+  Occurrence,
+  Prep,
+  Series,
+  Session,
+  Settings,
+  WeeklyPlan,
+} from './records';
 
 /** Everything that the user keeps, read-only. A query costs what it returns, however many years are stored. */
 export interface Plan {

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
-import { originalDayOf } from '../series/ids';
 import { clockSchema, daySchema, idSchema, instantSchema, intOf, ruleSchema, textOf, zoneSchema } from './fields';
 import { LIMITS } from './limits';
+import { originalDayOf } from './occurrence-ids';
 
 const dated = {
   id: idSchema,
@@ -148,6 +148,7 @@ export const COLLECTIONS = Object.keys(RECORD_SCHEMAS) as Collection[];
 export type LiveRecord<C extends Collection = Collection> = z.infer<(typeof RECORD_SCHEMAS)[C]>;
 export type Tombstone = z.infer<typeof tombstoneSchema>;
 export type Item = LiveRecord<'items'>;
+export type Series = Item & { repeat: NonNullable<Item['repeat']> };
 export type Occurrence = LiveRecord<'occurrences'>;
 export type Prep = LiveRecord<'preps'>;
 export type Capture = LiveRecord<'captures'>;

@@ -1,8 +1,8 @@
 import type { DraftPage } from '../capture/draft/pages';
 import type { PreviewRow } from '../capture/preview';
-import { shifted, touches, touchesAny } from '../capture/spans';
 import { type Frame, frameAround, linesIn, type PlacedLine } from '../model/page';
 import type { TextSpan } from '../model/reading';
+import { shifted, touches, touchesAny } from '../model/spans';
 import { lineNear, type Outline, outlineOf, type Size } from './outlines';
 
 export interface Mark extends Outline {

@@ -1,6 +1,6 @@
-import { touches } from '../capture/spans';
 import { titleFrom } from '../capture/title-from';
 import type { Reading, TextSpan } from '../model/reading';
+import { touches } from '../model/spans';
 
 /** A line as a title or a place: its longest stretch without a day or a time. */
 export function nameIn(text: string, line: TextSpan, { times }: Reading): string {

@@ -1,6 +1,6 @@
-import { holds, spansMatching, touches, touchesAny, widened } from '../capture/spans';
 import { linesIn, type Page, type PlacedLine, shiftLine } from '../model/page';
 import type { Reading, TextSpan } from '../model/reading';
+import { holds, spansMatching, touches, touchesAny, widened } from '../model/spans';
 
 const MAX_HEADING_CHARS = 90;
 /** A heading that others take their date from, though it names no one day. */

@@ -1,4 +1,4 @@
-import { uniqueBy } from '../model/unique-by';
+import { uniqueBy } from '../model/collections';
 import type { Day } from '../time/day';
 import type { Diary } from './diary';
 import { daysTouched, overlaps, type Period, periodOf } from './period';

@@ -1,8 +1,8 @@
 import { groupBy, mergeSorted } from '../model/collections';
 import { dayOfItem, lastDayOfItem, startOfItem } from '../model/item';
+import { seriesIdOf } from '../model/occurrence-ids';
 import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
-import { seriesIdOf } from '../series/ids';
 import { type Day, shiftDay } from '../time/day';
 import { dayOf, type Instant, toInstant, toWallTime, type Zone } from '../time/zone';
 import type { Diary, DiaryEvent } from './diary';

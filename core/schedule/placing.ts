@@ -1,10 +1,10 @@
 import { groupBy } from '../model/collections';
 import { newItem } from '../model/item';
+import { idOnDay, originalDayOf, seriesIdOf } from '../model/occurrence-ids';
 import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
 import { type Reach, skippedDaysOf } from '../series/edit-item';
 import type { ItemEdit } from '../series/edit-series';
-import { idOnDay, originalDayOf, seriesIdOf } from '../series/ids';
 import { PendingPlan } from '../series/pending-plan';
 import { daysOfRule } from '../series/rule-days';
 import { type Day, shiftDay } from '../time/day';

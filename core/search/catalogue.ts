@@ -1,10 +1,10 @@
-import { wordsAt } from '../capture/spans';
 import { groupBy } from '../model/collections';
 import type { Entry } from '../model/entry';
 import { compareWithinDay, dayOfItem, lastDayOfItem } from '../model/item';
 import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
 import { unpackSpans } from '../model/source-spans';
+import { wordsAt } from '../model/spans';
 import { nearestOccurrence } from '../series/nearest-occurrence';
 import type { Day } from '../time/day';
 import type { Zone } from '../time/zone';

@@ -1,5 +1,5 @@
+import { seriesIdOf } from '../model/occurrence-ids';
 import { unpackSpans } from '../model/source-spans';
-import { seriesIdOf } from '../series/ids';
 import type { Card, Catalogue, Passage } from './catalogue';
 import { fold } from './fold';
 

@@ -1,13 +1,13 @@
 import { type Change, put, remove, unchangedOccurrence } from '../model/change';
 import { changedFields } from '../model/changed-fields';
 import { spanMovedTo } from '../model/item';
+import { idOnDay, originalDayOf, seriesIdOf } from '../model/occurrence-ids';
 import type { Plan } from '../model/plan';
-import { type Item, type Occurrence, ownFieldsSchema, type Prep } from '../model/records';
+import { type Item, type Occurrence, ownFieldsSchema, type Prep, type Series } from '../model/records';
 import { type Day, shiftDay } from '../time/day';
 import { toInstant, toWallTime, type Zone } from '../time/zone';
-import { idOnDay, originalDayOf, seriesIdOf } from './ids';
 import { occurrenceBefore, occurrenceFrom } from './nearest-occurrence';
-import { daysOfSeries, isSeries, occurrenceOn, type Series } from './occurrences';
+import { daysOfSeries, isSeries, occurrenceOn } from './occurrences';
 import { endingOn, firstDayOf, type Rule } from './rule';
 
 /** How much of a series a change to one of its occurrences is meant for. */

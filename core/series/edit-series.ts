@@ -1,8 +1,9 @@
 import { type Change, netChanges, put, remove } from '../model/change';
 import { changedFields } from '../model/changed-fields';
 import { dayOfItem } from '../model/item';
+import { idOnDay, originalDayOf, seriesIdOf } from '../model/occurrence-ids';
 import type { Plan } from '../model/plan';
-import type { Item } from '../model/records';
+import type { Item, Series } from '../model/records';
 import { uidAfterCut } from '../model/uids';
 import type { Day } from '../time/day';
 import { toInstant } from '../time/zone';
@@ -16,8 +17,7 @@ import {
   skipDay,
   withWholeTiming,
 } from './edit-item';
-import { idOnDay, originalDayOf, seriesIdOf } from './ids';
-import { daysOfSeries, occurrenceOn, type Series } from './occurrences';
+import { daysOfSeries, occurrenceOn } from './occurrences';
 import { reschedule, type Schedule } from './reschedule';
 import { rhythmOf } from './rule';
 

@@ -1,8 +1,8 @@
+import { idOnDay } from '../model/occurrence-ids';
 import type { Plan } from '../model/plan';
-import type { Item } from '../model/records';
+import type { Item, Series } from '../model/records';
 import { type Day, shiftDay } from '../time/day';
-import { idOnDay } from './ids';
-import { daysOfSeries, isSeries, type Series } from './occurrences';
+import { daysOfSeries, isSeries } from './occurrences';
 
 /** The first that was not removed, by original day. */
 export function occurrenceFrom(plan: Plan, series: Series, from: Day): Item | undefined {

@@ -1,11 +1,9 @@
 import { spanMovedTo } from '../model/item';
-import type { Item, Occurrence, Prep } from '../model/records';
+import { idOnDay, originalDayOf } from '../model/occurrence-ids';
+import type { Item, Occurrence, Prep, Series } from '../model/records';
 import type { Day } from '../time/day';
 import { toInstant } from '../time/zone';
-import { idOnDay, originalDayOf } from './ids';
 import { daysOfRule, type RuleDays } from './rule-days';
-
-export type Series = Item & { repeat: NonNullable<Item['repeat']> };
 
 /** True of the stored series, and not of its occurrences, though they carry its `repeat`. */
 export function isSeries(item: Item): item is Series {

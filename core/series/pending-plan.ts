@@ -1,8 +1,8 @@
 import { type Change, netChanges } from '../model/change';
 import { entryKey } from '../model/entry';
+import { isOccurrenceOf, originalDayOf, seriesIdOf } from '../model/occurrence-ids';
 import type { Plan } from '../model/plan';
 import type { Collection, LiveRecord } from '../model/records';
-import { isOccurrenceOf, originalDayOf, seriesIdOf } from './ids';
 import { daysOfSeries, isSeries, occurrenceOn, prepsOfOccurrence } from './occurrences';
 
 /** Gathers the changes of one commit, where a later one may build on an earlier. */

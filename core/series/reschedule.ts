@@ -1,5 +1,6 @@
+import type { Series } from '../model/records';
 import { type Day, daysBetween, shiftDay } from '../time/day';
-import { daysOfSeries, type Series } from './occurrences';
+import { daysOfSeries } from './occurrences';
 import { endingOn, firstDayOf, movedRule, partsOf, rhythmOf, type Rule, ruleOf } from './rule';
 import { daysOfRule } from './rule-days';
 

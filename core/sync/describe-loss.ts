@@ -1,9 +1,9 @@
 import { partOf } from '../model/content';
 import { dayOfItem } from '../model/item';
+import { originalDayOf, seriesIdOf } from '../model/occurrence-ids';
 import type { Plan } from '../model/plan';
 import type { Item, LiveRecord } from '../model/records';
 import { shorten } from '../model/text';
-import { originalDayOf, seriesIdOf } from '../series/ids';
 import { isSeries, occurrenceOn } from '../series/occurrences';
 import type { TimeWording } from '../time/time-wording';
 import type { Zone } from '../time/zone';

@@ -1,7 +1,7 @@
 import { groupBy, memoise } from '../model/collections';
 import { type Entry, entryKey, keyOf, splitKey } from '../model/entry';
+import { idOnDay } from '../model/occurrence-ids';
 import { ownerKeyOf } from '../model/owner';
-import { idOnDay } from '../series/ids';
 import type { Day } from '../time/day';
 import type { Instant } from '../time/zone';
 import { settle } from './deletion';

@@ -1,9 +1,10 @@
 // A series that is split, ended or moved takes its occurrences' records along, but only those that its device has seen.
 import { type Change, put, unchangedOccurrence } from '../model/change';
 import { groupBy } from '../model/collections';
+import { idOnDay, originalDayOf } from '../model/occurrence-ids';
 import type { Plan } from '../model/plan';
-import { idOnDay, originalDayOf } from '../series/ids';
-import { daysOfSeries, detached, isSeries, occurrenceOn, type Series } from '../series/occurrences';
+import type { Series } from '../model/records';
+import { daysOfSeries, detached, isSeries, occurrenceOn } from '../series/occurrences';
 import type { Day } from '../time/day';
 import { lossOf } from './deletion';
 import { type LostEdit, type LostRecord, redo } from './lost-edit';

@@ -1,6 +1,6 @@
 import { groupBy } from '../model/collections';
+import { seriesIdOf } from '../model/occurrence-ids';
 import type { Diary } from '../schedule/diary';
-import { seriesIdOf } from '../series/ids';
 import type { Day } from '../time/day';
 import { type Thing, thingsOn } from './things';
 

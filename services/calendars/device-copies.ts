@@ -2,7 +2,7 @@ import type { ExpoCalendar, ExpoCalendarEvent } from 'expo-calendar';
 import { itemIdInNotes } from '@/core/calendars/copy';
 import { COPY_PARTS, type CopyChange, type CopyOutcome } from '@/core/calendars/model';
 import { compactInstant } from '@/core/calendars/recurrence';
-import { uniqueBy } from '@/core/model/unique-by';
+import { uniqueBy } from '@/core/model/collections';
 import { DAY_MS } from '@/core/time/clock';
 import type { Instant, Zone } from '@/core/time/zone';
 import { logError } from '../log';

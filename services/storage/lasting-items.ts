@@ -1,7 +1,7 @@
 import { groupBy, memoise } from '@/core/model/collections';
-import type { Item, Occurrence } from '@/core/model/records';
-import { idOnDay, originalDayOf, seriesIdOf } from '@/core/series/ids';
-import { daysOfSeries, isSeries, lastingOccurrenceOn, type Series } from '@/core/series/occurrences';
+import { idOnDay, originalDayOf, seriesIdOf } from '@/core/model/occurrence-ids';
+import type { Item, Occurrence, Series } from '@/core/model/records';
+import { daysOfSeries, isSeries, lastingOccurrenceOn } from '@/core/series/occurrences';
 import { clockToMinutes, DAY_MINUTES } from '@/core/time/clock';
 import { type Day, daysBetween, daysThrough, shiftDay } from '@/core/time/day';
 import type { Zone } from '@/core/time/zone';

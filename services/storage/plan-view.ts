@@ -1,9 +1,9 @@
 import { memoise, mergeSorted } from '@/core/model/collections';
 import { compareWithinDay, lastDayOfItem } from '@/core/model/item';
+import { isOccurrenceOf, originalDayOf, seriesIdOf } from '@/core/model/occurrence-ids';
 import type { Plan } from '@/core/model/plan';
 import { type Collection, DEFAULT_SETTINGS, type Item, type LiveRecord, type Prep } from '@/core/model/records';
 import { overlaps, periodOf, periodOfDay } from '@/core/schedule/period';
-import { isOccurrenceOf, originalDayOf, seriesIdOf } from '@/core/series/ids';
 import { prepsOfOccurrence } from '@/core/series/occurrences';
 import { DAY_MS } from '@/core/time/clock';
 import { compareDays, type Day, daysFrom, mondayOf, shiftDay } from '@/core/time/day';

@@ -1,7 +1,7 @@
 import type { Entry } from '@/core/model/entry';
 import { dayOfItem } from '@/core/model/item';
+import { originalDayOf } from '@/core/model/occurrence-ids';
 import type { Item, Occurrence } from '@/core/model/records';
-import { originalDayOf } from '@/core/series/ids';
 import { daysOfSeries, isSeries } from '@/core/series/occurrences';
 import { type Day, daysBetween, mondayOf, shiftDay } from '@/core/time/day';
 import { dayOf, type Instant } from '@/core/time/zone';

@@ -1,5 +1,5 @@
+import { seriesIdOf } from '@/core/model/occurrence-ids';
 import type { Item } from '@/core/model/records';
-import { seriesIdOf } from '@/core/series/ids';
 import { exportFile } from '@/services/backup-files';
 import { logError } from '@/services/log';
 import { untilSwitch } from '@/services/storage/profile';

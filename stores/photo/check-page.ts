@@ -1,8 +1,8 @@
 import { type DraftPage, pageIn } from '@/core/capture/draft/pages';
 import { shiftedReading } from '@/core/capture/draft/readings';
 import type { Preview, PreviewRow } from '@/core/capture/preview';
-import { shifted } from '@/core/capture/spans';
 import { type PlacedLine, shiftLine } from '@/core/model/page';
+import { shifted } from '@/core/model/spans';
 import { oneLine } from '@/core/model/text';
 import { frameOfLines } from '@/core/photo/marks';
 import { partOfPage } from '@/core/photo/parts';

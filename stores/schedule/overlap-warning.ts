@@ -1,5 +1,5 @@
+import { uniqueBy } from '@/core/model/collections';
 import { atMost } from '@/core/model/text';
-import { uniqueBy } from '@/core/model/unique-by';
 import type { BusyPeriod } from '@/core/schedule/busy';
 import type { Diary } from '@/core/schedule/diary';
 import { daysTouched, type Period } from '@/core/schedule/period';

@@ -1,9 +1,9 @@
 import { type Change, put } from '@/core/model/change';
+import { seriesIdOf } from '@/core/model/occurrence-ids';
 import type { Plan } from '@/core/model/plan';
 import type { Item } from '@/core/model/records';
 import { countOf } from '@/core/model/text';
 import { removeItem } from '@/core/series/edit-item';
-import { seriesIdOf } from '@/core/series/ids';
 import type { Instant } from '@/core/time/zone';
 import { currentPlan } from '../plan/plan-store';
 import { saveWithUndo } from '../plan/save';

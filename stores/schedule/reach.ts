@@ -1,6 +1,6 @@
+import { originalDayOf } from '@/core/model/occurrence-ids';
 import type { Item } from '@/core/model/records';
 import type { Reach } from '@/core/series/edit-item';
-import { originalDayOf } from '@/core/series/ids';
 import { ask, type Question } from '../question-store';
 
 const ANSWERS: Record<Reach, string> = { one: 'This one', following: 'This and following', all: 'All' };

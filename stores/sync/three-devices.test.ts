@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { keyOf } from '@/core/model/entry';
+import { idOnDay } from '@/core/model/occurrence-ids';
 import { ownerKeyOf } from '@/core/model/owner';
-import { idOnDay } from '@/core/series/ids';
 import { WRITE_LAG_MS } from '@/core/sync/pull';
 import { DAY_MS, MINUTE_MS } from '@/core/time/clock';
 import { SEEDED } from '@/test/support/arbitraries';

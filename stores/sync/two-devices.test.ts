@@ -1,5 +1,5 @@
 import { put } from '@/core/model/change';
-import { idOnDay } from '@/core/series/ids';
+import { idOnDay } from '@/core/model/occurrence-ids';
 import { DAY_MS } from '@/core/time/clock';
 import { toInstant } from '@/core/time/zone';
 import { World } from '@/test/support/devices';

@@ -1,7 +1,7 @@
 import { keyOf } from '@/core/model/entry';
+import { idOnDay } from '@/core/model/occurrence-ids';
 import { COLLECTIONS, DEFAULT_SETTINGS } from '@/core/model/records';
 import { SINCE_FORMAT_2 } from '@/core/model/upgrade';
-import { idOnDay } from '@/core/series/ids';
 import { toInstant } from '@/core/time/zone';
 import { World } from '@/test/support/devices';
 import { anItem, aPrep, aRecord, aSeries, entriesOf, NOW, ZONE } from '@/test/support/records';

@@ -1,11 +1,11 @@
-import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { serverTimestamp, setLogLevel } from 'firebase/firestore';
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { parseEntry } from '@/core/model/entry';
+import { idOnDay } from '@/core/model/occurrence-ids';
 import { COLLECTIONS, DEFAULT_SETTINGS } from '@/core/model/records';
 import { SINCE_FORMAT_2 } from '@/core/model/upgrade';
-import { idOnDay } from '@/core/series/ids';
 import { adminDbOf } from '../support/cloud';
 import { anItem, aPrep, aRecord, NOW, TODAY } from '../support/records';
 

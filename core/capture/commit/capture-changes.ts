@@ -1,11 +1,11 @@
 import { defaultReminderOf } from '../../alerts/default-reminder';
 import { type Change, put } from '../../model/change';
 import { LIMITS } from '../../model/limits';
+import { originalDayOf } from '../../model/occurrence-ids';
 import type { Plan } from '../../model/plan';
 import type { Item } from '../../model/records';
 import { removeItem } from '../../series/edit-item';
 import { editItem } from '../../series/edit-series';
-import { originalDayOf } from '../../series/ids';
 import { PendingPlan } from '../../series/pending-plan';
 import { compareDays } from '../../time/day';
 import { dayOf, type Instant, type Zone } from '../../time/zone';

@@ -1,11 +1,11 @@
 import { type Change, netChanges, put, unchangedOccurrence } from '../../model/change';
 import { changedFields } from '../../model/changed-fields';
 import { resolveTiming } from '../../model/item';
+import { idOnDay } from '../../model/occurrence-ids';
 import type { Plan } from '../../model/plan';
 import type { ReadItem } from '../../model/reading';
 import type { Item, Occurrence } from '../../model/records';
 import { withWholeTiming } from '../../series/edit-item';
-import { idOnDay } from '../../series/ids';
 import { isSeries, occurrenceOn } from '../../series/occurrences';
 import type { Zone } from '../../time/zone';
 

@@ -3,9 +3,9 @@ import { canonicalJson } from '../../model/changed-fields';
 import { contentOf, differingParts } from '../../model/content';
 import type { Plan } from '../../model/plan';
 import type { Occurrence } from '../../model/records';
+import { fingerprintOf } from '../../model/spans';
 import { undoOf } from '../../series/undo';
 import type { Step } from '../receipt';
-import { fingerprintOf } from '../spans';
 
 /** No more of a change than `undoOf` needs. */
 export function stepOf({ collection, id, record, shown }: Change): Step {

@@ -1,10 +1,10 @@
 import { type Change, isRealEdit, put, remove } from '../../model/change';
 import { changedFields, isSameValue } from '../../model/changed-fields';
+import { seriesIdOf } from '../../model/occurrence-ids';
 import type { Plan } from '../../model/plan';
 import type { Capture, Item } from '../../model/records';
 import { placeInSeries, removeItem } from '../../series/edit-item';
 import { editItem } from '../../series/edit-series';
-import { seriesIdOf } from '../../series/ids';
 import { occurrenceOn } from '../../series/occurrences';
 import { PendingPlan } from '../../series/pending-plan';
 import type { Instant } from '../../time/zone';

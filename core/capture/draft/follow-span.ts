@@ -1,5 +1,5 @@
 import type { TextSpan } from '../../model/reading';
-import { shifted, spansMatching, touches } from '../spans';
+import { shifted, spansMatching, touches } from '../../model/spans';
 
 /** One change to a text: the stretch from `start` to `end` of `before` was replaced. */
 export interface Retyping extends TextSpan {

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { idSchema } from '../../model/fields';
 import { type Page, pageSchema, type PlacedLine, shiftLine } from '../../model/page';
 import { readingSchema, type TextSpan } from '../../model/reading';
-import { touches, widened } from '../spans';
+import { touches, widened } from '../../model/spans';
 import { keptParts, type Retyping } from './follow-span';
 import { draftSpanSchema } from './row-edit';
 

@@ -9,9 +9,9 @@ import {
   type TextSpan,
 } from '../../model/reading';
 import type { Capture } from '../../model/records';
+import { holds, spansMatching, touches, touchesAny, widened } from '../../model/spans';
 import { oneLine } from '../../model/text';
 import { dayOf, type Instant } from '../../time/zone';
-import { holds, spansMatching, touches, touchesAny, widened } from '../spans';
 import { titleFrom } from '../title-from';
 import { type Draft, type Moment, stretchesOf, wasWrittenToday, type WordsPick } from './draft';
 import { pageIn } from './pages';

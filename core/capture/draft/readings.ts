@@ -1,5 +1,5 @@
 import { EMPTY_READING, type Reading, type TextSpan } from '../../model/reading';
-import { shifted } from '../spans';
+import { shifted } from '../../model/spans';
 
 export function joinReadings(readings: readonly Reading[]): Reading {
   if (readings.length <= 1) return readings[0] ?? EMPTY_READING;

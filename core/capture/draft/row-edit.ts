@@ -3,7 +3,7 @@ import { changedFields } from '../../model/changed-fields';
 import { idSchema } from '../../model/fields';
 import { type ReadItem, readItemSchema, type TextSpan } from '../../model/reading';
 import { itemSchema } from '../../model/records';
-import { touches } from '../spans';
+import { touches } from '../../model/spans';
 
 /** The box may hold more than can be read. */
 export const draftSpanSchema = z.object({ start: z.int(), end: z.int() });

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { EMPTY_READING, newReadItem, readingSchema, readItemSchema } from '../../model/reading';
-import { fingerprintOf } from '../spans';
+import { fingerprintOf } from '../../model/spans';
 import { draftSchema, EMPTY_DRAFT } from './draft';
 import { draftSpanSchema } from './row-edit';
 

@@ -1,9 +1,9 @@
 import { groupBy } from '../../model/collections';
+import { idOnDay } from '../../model/occurrence-ids';
 import type { Plan } from '../../model/plan';
 import type { Reading } from '../../model/reading';
 import type { Item } from '../../model/records';
 import { eventUidOf, ownUidOf } from '../../model/uids';
-import { idOnDay } from '../../series/ids';
 import { isSeries } from '../../series/occurrences';
 import { dayOf, toInstant } from '../../time/zone';
 import type { Surroundings } from '../surroundings';

@@ -1,9 +1,9 @@
 import { firstOfEach } from '../../model/collections';
 import type { ReadChange } from '../../model/reading';
 import type { Item } from '../../model/records';
+import { touchesAny } from '../../model/spans';
 import { mondayOf } from '../../time/day';
 import type { DraftReading } from '../draft/read-draft';
-import { touchesAny } from '../spans';
 import type { Surroundings } from '../surroundings';
 import { uidFinder, uidOf } from './by-uid';
 import { Hearing } from './changes/hearing';

@@ -1,6 +1,6 @@
 import { memoise } from '../../model/collections';
+import { idOnDay, seriesIdOf } from '../../model/occurrence-ids';
 import type { Item } from '../../model/records';
-import { idOnDay, seriesIdOf } from '../../series/ids';
 import { daysOfSeries, isSeries } from '../../series/occurrences';
 import { type Day, daysFrom, shiftDay } from '../../time/day';
 import { type Slot, slotOf } from '../read-item';

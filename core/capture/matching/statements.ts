@@ -7,10 +7,10 @@ import {
   type ReadQuestion,
   type TextSpan,
 } from '../../model/reading';
+import { fingerprintOf, sentencesAround, touches, touchesAny, wordsAt } from '../../model/spans';
 import type { Day } from '../../time/day';
 import type { DraftReading } from '../draft/read-draft';
 import type { RowAnchor } from '../draft/row-edit';
-import { fingerprintOf, sentencesAround, touches, touchesAny, wordsAt } from '../spans';
 import { titleFrom } from '../title-from';
 import type { Planned } from './planned';
 

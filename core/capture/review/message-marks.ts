@@ -1,8 +1,8 @@
 import type { ReadTime, TextSpan } from '../../model/reading';
+import { sentencesAround, touchesAny } from '../../model/spans';
 import type { Day } from '../../time/day';
 import type { WordsPick } from '../draft/draft';
 import type { Preview, PreviewRow } from '../preview';
-import { sentencesAround, touchesAny } from '../spans';
 
 /** A coming day or time that no included row has, and the left-out row or the words that would make an item of it. */
 type UnusedTime = TextSpan & ({ row: PreviewRow } | { pick: WordsPick });

@@ -1,12 +1,12 @@
 import { spanMovedTo, type Timing } from '../../model/item';
 import { LIMITS } from '../../model/limits';
 import type { Reading, ReadItem } from '../../model/reading';
+import { distanceTo } from '../../model/spans';
 import { movedRule } from '../../series/rule';
 import { type Clock, clockToMinutes, DAY_MINUTES } from '../../time/clock';
 import { type Day, shiftDay } from '../../time/day';
 import type { RowPatch } from '../draft/row-edit';
 import type { PreviewRow } from '../preview';
-import { distanceTo } from '../spans';
 
 const MAX_OFFERED = 6;
 const USUAL_MINUTES = [30, 60, 120];

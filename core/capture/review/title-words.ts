@@ -1,5 +1,5 @@
 import type { Reading, ReadItem, TextSpan } from '../../model/reading';
-import { distanceTo, holds, sentencesAround, spansMatching, touchesAny, widened } from '../spans';
+import { distanceTo, holds, sentencesAround, spansMatching, touchesAny, widened } from '../../model/spans';
 import { titleFrom } from '../title-from';
 
 const LETTER = /[\p{L}\p{N}&]/u;

@@ -1,10 +1,10 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { format } from 'date-fns/format';
 import sniffEncoding from 'html-encoding-sniffer';
+import { uniqueBy } from '../../model/collections';
 import { LIMITS } from '../../model/limits';
 import type { Page } from '../../model/page';
 import { EMPTY_READING, type Reading, type ReadingContext, type ReadItem } from '../../model/reading';
-import { uniqueBy } from '../../model/unique-by';
 import { clockAfter } from '../../time/clock';
 import { dayToDate } from '../../time/day';
 import { dayOf } from '../../time/zone';

@@ -1,6 +1,6 @@
 import { memoise } from '../../../model/collections';
 import { says } from '../../../model/remark';
-import { touchesAny } from '../../spans';
+import { touchesAny } from '../../../model/spans';
 import type { Clause, Mention, Message } from './message';
 import { NAMED, type namer } from './naming';
 
