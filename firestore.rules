@@ -106,7 +106,7 @@ service cloud.firestore {
 
     function isItem(item) {
       return hasOnly(item, ownFields().concat(['repeat', 'status', 'source', 'sourceText', 'sourceSpans', 'uid',
-          'captureId', 'planId', 'targetCalendarId', 'externalRefs', 'createdAt']))
+          'rootId', 'captureId', 'planId', 'targetCalendarId', 'externalRefs', 'createdAt']))
         && item.keys().hasAll(['title', 'date', 'start', 'durationMin', 'allDay', 'link', 'timeWords', 'reminderOffsetMin'])
         && areOwnFields(item)
         && (item.get('repeat', null) == null || isRepeat(item.repeat))
@@ -115,6 +115,7 @@ service cloud.firestore {
         && (item.sourceText == null || isText(item.sourceText, 0, 2000))
         && item.get('sourceSpans', '').matches('[0-9 -]{0,200}')
         && isTextOrNull(item.get('uid', null), 500)
+        && isId(item.get('rootId', 'none'))
         && (item.captureId == null || isId(item.captureId))
         && (item.planId == null || isId(item.planId))
         && isTextOrNull(item.targetCalendarId, 1100)

@@ -4,9 +4,9 @@ import type { Doubt, ReadItem } from '../model/reading';
 import type { Item } from '../model/records';
 import type { Diary } from '../schedule/diary';
 import { type Fit, fitOf } from '../schedule/fit';
-import { type Freed, type Placeable, placingOf, withoutItems, withPlaced } from '../schedule/placing';
+import { type Freed, type Placeable, placingsOf, withoutItems, withPlaced } from '../schedule/placing';
 import type { Reach } from '../series/edit-item';
-import { editItem } from '../series/edit-series';
+import { editThroughout } from '../series/pieces';
 import { firstDayOf } from '../series/rule';
 import type { Day } from '../time/day';
 import type { Draft } from './draft/draft';
@@ -82,8 +82,8 @@ function corrected(match: Match, edit: RowEdit | undefined): ReadItem {
 function placingAfter(edited: Item, reach: Reach, plan: Plan): Placeable {
   const successorId = (): string => `${edited.id}-on`;
   // A rule that ends before that day is refused only when it is saved.
-  const edit = reach === 'following' && unlessMalformed(() => editItem(plan, edited, reach, successorId));
-  return (edit && placingOf(edit, plan)) || edited;
+  const edit = reach === 'following' && unlessMalformed(() => editThroughout(plan, edited, reach, successorId));
+  return (edit && placingsOf(edit, plan)[0]) || edited;
 }
 
 function rowOf(match: Match, edit: RowEdit | undefined, surroundings: Surroundings): Omit<PreviewRow, 'day' | 'fit'> {
@@ -131,7 +131,7 @@ export function freedBy(rows: readonly Pick<PreviewRow, 'effect' | 'isIncluded' 
     if (!isIncluded || !('target' in effect)) return [];
     const { target, reach } = effect;
     const items = effect.kind === 'remove' ? [target, ...effect.others] : placing ? [target] : [];
-    return items.map(({ id }) => ({ id, reach }));
+    return items.map(({ id, rootId }) => ({ id, rootId, reach }));
   });
 }
 

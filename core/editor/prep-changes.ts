@@ -1,5 +1,6 @@
 import { type Change, put, remove } from '../model/change';
 import { changedFields } from '../model/changed-fields';
+import { memoise } from '../model/collections';
 import { idOnDay, originalDayOf, seriesIdOf } from '../model/occurrence-ids';
 import type { Plan } from '../model/plan';
 import type { Prep } from '../model/records';
@@ -52,4 +53,20 @@ export function editedPrepChanges(plan: Plan, edit: ItemEdit, shown: readonly Pr
     .flatMap(({ id }) => preps.find((prep) => prep.id === prepIdOf(id)) ?? [])
     .flatMap((prep) => [removePrep(prep), ...copiesOf(prep, preps).map(({ id }) => remove('preps', id))]);
   return [...written.map((prep) => put('preps', prep)), ...removed];
+}
+
+/** The same for another piece of the series, whose tasks are known by their words. Ticks stay behind. */
+export function piecePrepChanges(
+  plan: Plan,
+  { itemId, changes }: Pick<ItemEdit, 'itemId' | 'changes'>,
+  shown: readonly PrepLine[],
+  lines: readonly PrepLine[],
+  newId: () => string,
+): Change[] {
+  const prepIdOf = memoise((shownId: string) => {
+    const line = [...shown, ...lines].find(({ id }) => id === shownId);
+    return plan.prepsOf(itemId).find(({ text }) => text === line?.text)?.id ?? newId();
+  });
+  const unticked = (all: readonly PrepLine[]): PrepLine[] => all.map((line) => ({ ...line, done: false }));
+  return editedPrepChanges(plan, { itemId, changes, editedId: null, prepIdOf }, unticked(shown), unticked(lines));
 }

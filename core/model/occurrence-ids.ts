@@ -19,3 +19,6 @@ export function seriesIdOf(id: string): string {
 }
 
 export const isOccurrenceOf = (seriesId: string, id: string): boolean => id !== seriesId && seriesIdOf(id) === seriesId;
+
+/** The same for all the pieces of a series and their occurrences. Any other item stands for itself. */
+export const rootIdOf = ({ id, rootId }: { id: string; rootId?: string }): string => rootId ?? seriesIdOf(id);

@@ -32,6 +32,8 @@ export const itemSchema = z.object({
   ),
   /** Makes it a series. The rule's days, `date` and `clock` are all in `zone`. */
   repeat: z.nullable(z.object({ rule: ruleSchema, clock: z.nullable(clockSchema), zone: zoneSchema })),
+  /** Of a series that was cut from another, the first of them all (`core/series/pieces.ts`). */
+  rootId: z.optional(idSchema),
   place: z.nullable(textOf(1, LIMITS.placeChars)),
   notes: z.nullable(textOf(1, LIMITS.notesChars)),
   reminderOffsetMin: z.nullable(intOf(0, LIMITS.maxReminderMin)),

@@ -24,6 +24,7 @@ export const SINCE_FORMAT_2 = [
   'kind',
   'span',
   'repeat',
+  'rootId',
   'place',
   'notes',
   'sourceSpans',

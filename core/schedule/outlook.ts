@@ -1,6 +1,6 @@
 import { groupBy, mergeSorted } from '../model/collections';
 import { dayOfItem, lastDayOfItem, startOfItem } from '../model/item';
-import { seriesIdOf } from '../model/occurrence-ids';
+import { rootIdOf } from '../model/occurrence-ids';
 import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
 import { type Day, shiftDay } from '../time/day';
@@ -92,7 +92,7 @@ export function underWay(diary: Diary, now: Instant): Listed | undefined {
 
 /** A calendar's repeats are known only by their likeness. */
 function familyOf(listed: Listed, zone: Zone): string {
-  return isEvent(listed) ? `${toWallTime(listed.start, zone).clock} ${listed.title}` : seriesIdOf(listed.id);
+  return isEvent(listed) ? `${toWallTime(listed.start, zone).clock} ${listed.title}` : rootIdOf(listed);
 }
 
 /** What begins after a day, in order. Of something that repeats, only the first. */

@@ -1,11 +1,11 @@
 import { groupBy } from '../model/collections';
 import { newItem } from '../model/item';
-import { idOnDay, originalDayOf, seriesIdOf } from '../model/occurrence-ids';
+import { idOnDay, originalDayOf, rootIdOf, seriesIdOf } from '../model/occurrence-ids';
 import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
 import { type Reach, skippedDaysOf } from '../series/edit-item';
-import type { ItemEdit } from '../series/edit-series';
 import { PendingPlan } from '../series/pending-plan';
+import type { WholeEdit } from '../series/pieces';
 import { daysOfRule } from '../series/rule-days';
 import { type Day, shiftDay } from '../time/day';
 import { dayOf, type Instant, toInstant } from '../time/zone';
@@ -39,28 +39,28 @@ export function periodsOf(item: Placeable, now: Instant): Period[] {
     .filter(({ start }) => start >= now);
 }
 
-/** What an edit leaves in the place of its item: the item itself, or the series that now has its day. */
-export function placingOf({ changes, itemId }: ItemEdit, plan: Plan): Placeable | undefined {
+/** What an edit leaves in the place of its item: the item itself, or the series that now has its day and its other pieces. */
+export function placingsOf({ changes, itemId, pieceIds }: WholeEdit, plan: Plan): Placeable[] {
   const pending = new PendingPlan(plan);
   pending.apply(changes);
-  const item = pending.plan.find('items', itemId);
-  return item && isWholeSeries(item) ? { ...item, skipped: skippedDaysOf(pending.plan, itemId) } : item;
+  return [itemId, ...pieceIds]
+    .flatMap((id) => pending.plan.find('items', id) ?? [])
+    .map((item) => (isWholeSeries(item) ? { ...item, skipped: skippedDaysOf(pending.plan, item.id) } : item));
 }
 
 /** An item or a series that gives up its time. Of an occurrence's series, as much does as `reach` says. */
-export interface Freed {
-  id: string;
+export interface Freed extends Pick<Item, 'id' | 'rootId'> {
   reach?: Reach;
 }
 
 export function withoutItems(diary: Diary, freed: readonly Freed[]): Diary {
-  const gone = new Set(freed.map(({ id, reach }) => (reach === 'all' ? seriesIdOf(id) : id)));
-  const cuts = freed.filter(({ reach }) => reach === 'following');
-  const stays = ({ id }: Item): boolean => {
-    const seriesId = seriesIdOf(id);
-    // The ids of a series' occurrences sort by their days.
-    return !gone.has(id) && !gone.has(seriesId) && !cuts.some((cut) => seriesIdOf(cut.id) === seriesId && cut.id < id);
-  };
+  const gone = new Set(freed.map(({ id }) => id));
+  const cuts = freed.filter(({ id, reach = 'one' }) => reach !== 'one' && originalDayOf(id));
+  const covers = (cut: Freed, item: Item): boolean =>
+    rootIdOf(cut) === rootIdOf(item) &&
+    (cut.reach === 'all' || (originalDayOf(cut.id) ?? '') < (originalDayOf(item.id) ?? ''));
+  const stays = (item: Item): boolean =>
+    !gone.has(item.id) && !gone.has(seriesIdOf(item.id)) && !cuts.some((cut) => covers(cut, item));
   return { ...diary, itemsOn: (day) => diary.itemsOn(day).filter(stays) };
 }
 

@@ -1,4 +1,4 @@
-import { seriesIdOf } from '../model/occurrence-ids';
+import { rootIdOf } from '../model/occurrence-ids';
 import { unpackSpans } from '../model/source-spans';
 import type { Card, Catalogue, Passage } from './catalogue';
 import { fold } from './fold';
@@ -29,11 +29,9 @@ export function search({ cards, messages }: Catalogue, terms: readonly string[])
     throughMessage.set(nearest, { label: 'Message', text: message.text });
   }
   const seenSeries = new Set<string>();
-  const isFirstOfSeries = (id: string): boolean => seenSeries.size < seenSeries.add(seriesIdOf(id)).size;
+  const isFirstOfSeries = ({ item }: Card): boolean => seenSeries.size < seenSeries.add(rootIdOf(item)).size;
   return cards
-    .filter(
-      (card) => (holdsAll(card) || throughMessage.has(card)) && (!card.item.repeat || isFirstOfSeries(card.item.id)),
-    )
+    .filter((card) => (holdsAll(card) || throughMessage.has(card)) && (!card.item.repeat || isFirstOfSeries(card)))
     .map((card) => {
       const message = throughMessage.get(card);
       return message ? { ...card, passages: [...card.passages, message] } : card;

@@ -1,7 +1,7 @@
 import { type Change, netChanges, put, remove } from '../model/change';
 import { changedFields } from '../model/changed-fields';
 import { dayOfItem } from '../model/item';
-import { idOnDay, originalDayOf, seriesIdOf } from '../model/occurrence-ids';
+import { idOnDay, originalDayOf, rootIdOf, seriesIdOf } from '../model/occurrence-ids';
 import type { Plan } from '../model/plan';
 import type { Item, Series } from '../model/records';
 import { uidAfterCut } from '../model/uids';
@@ -43,7 +43,7 @@ interface Succession extends Pick<ItemEdit, 'prepIdOf'> {
 type Successor = Pick<ItemEdit, 'changes' | 'editedId'>;
 
 /** The edited occurrence stays, with its tick and its prep as they were shown. */
-function asSingle(plan: Plan, edited: Item, { series, identity, prepIdOf }: Succession): Successor {
+function asSingle(plan: Plan, { rootId, ...edited }: Item, { series, identity, prepIdOf }: Succession): Successor {
   const itemId = identity.id;
   const changes = [
     ...plan.prepsOf(series.id).flatMap(({ id }) => (itemId === series.id ? remove('preps', id) : [])),
@@ -97,7 +97,8 @@ function asNextSeries(plan: Plan, before: Item, edited: Series, succession: Succ
   const keepsDay =
     shownDay === dayOfItem(before, series.repeat.zone) && rhythmOf(rule) === rhythmOf(series.repeat.rule);
   const schedule = reschedule(series, { from, day, to: keepsDay ? day : shownDay, rule });
-  const successor = { ...scheduled(succession, changed, schedule), ...identity };
+  const root = identity.id !== series.id && { rootId: rootIdOf(series) };
+  const successor = { ...scheduled(succession, changed, schedule), ...identity, ...root };
 
   const days = daysOfSeries(successor);
   const isKept = (other: Day | undefined): other is Day =>
@@ -124,7 +125,7 @@ function asNextSeries(plan: Plan, before: Item, edited: Series, succession: Succ
 
 /**
  * Stores an edited item. For an occurrence, `reach` says how much of its series takes on what was changed, its
- * `repeat` included: "following" ends the series and begins another.
+ * `repeat` included: "following" ends the series and begins another. For a user's edit, see `editThroughout`.
  */
 export function editItem(plan: Plan, edited: Item, reach: Reach, newId: () => string): ItemEdit {
   const { id, repeat } = edited;

@@ -36,7 +36,7 @@ export function occurrenceOn(series: Series, day: Day, own?: Occurrence): Item {
 }
 
 /** An occurrence as a new item that is in no series. */
-export function detached(occurrence: Item, id: string): Item {
+export function detached({ rootId, ...occurrence }: Item, id: string): Item {
   return { ...occurrence, id, updatedAt: 0, repeat: null, uid: null, externalRefs: [] };
 }
 

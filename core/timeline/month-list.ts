@@ -1,5 +1,5 @@
 import { groupBy } from '../model/collections';
-import { seriesIdOf } from '../model/occurrence-ids';
+import { rootIdOf } from '../model/occurrence-ids';
 import type { Diary } from '../schedule/diary';
 import type { Day } from '../time/day';
 import { type Thing, thingsOn } from './things';
@@ -22,6 +22,6 @@ export function oneOffsIn(diary: Diary, days: readonly Day[]): OneOff[] {
     things.sort((left, right) => (left.period?.start ?? 0) - (right.period?.start ?? 0));
     for (const thing of things) found.set(thing.key, { ...(found.get(thing.key) ?? { ...thing, day }), lastDay: day });
   }
-  const routines = groupBy(found.values(), ({ item, title }) => (item ? seriesIdOf(item.id) : `calendar ${title}`));
+  const routines = groupBy(found.values(), ({ item, title }) => (item ? rootIdOf(item) : `calendar ${title}`));
   return [...routines.values()].filter((routine) => routine.length === 1).flat();
 }

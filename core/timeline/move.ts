@@ -2,9 +2,9 @@ import type { Change } from '../model/change';
 import { DEFAULT_DURATION_MIN } from '../model/limits';
 import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
-import { type Placeable, placingOf } from '../schedule/placing';
+import { type Placeable, placingsOf } from '../schedule/placing';
 import type { Reach } from '../series/edit-item';
-import { editItem } from '../series/edit-series';
+import { editThroughout } from '../series/pieces';
 import { dayOf, type Instant, type Zone } from '../time/zone';
 
 /** The item at another start. Loose words such as "tonight" may no longer be true, so they go. */
@@ -21,8 +21,8 @@ export function startingAt(item: Item, start: Instant, zone: Zone): Item {
 
 interface Move {
   changes: Change[];
-  /** The series as it will be, when more than one of its days moves. */
-  series?: Placeable;
+  /** The pieces of the series as they will be, when more than one of its days moves. */
+  series?: Placeable[];
 }
 
 /** What moving an item changes. One that had no time gets the default reminder. */
@@ -35,6 +35,6 @@ export function moveOf(
   const item = plan.find('items', itemId);
   if (!item) return { changes: [] };
   const reminderOffsetMin = item.start === null ? plan.settings.defaultReminderMin : item.reminderOffsetMin;
-  const edit = editItem(plan, { ...startingAt(item, start, zone), reminderOffsetMin }, reach, newId);
-  return { changes: edit.changes, series: reach === 'one' ? undefined : placingOf(edit, plan) };
+  const edit = editThroughout(plan, { ...startingAt(item, start, zone), reminderOffsetMin }, reach, newId);
+  return { changes: edit.changes, series: reach === 'one' ? undefined : placingsOf(edit, plan) };
 }

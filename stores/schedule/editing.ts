@@ -12,9 +12,10 @@ import {
 import { startingOn } from '@/core/editor/form-times';
 import { newItem, resolveTiming } from '@/core/model/item';
 import type { Item } from '@/core/model/records';
-import { placingOf } from '@/core/schedule/placing';
-import { type Reach, removeItem } from '@/core/series/edit-item';
+import { placingsOf } from '@/core/schedule/placing';
+import type { Reach } from '@/core/series/edit-item';
 import { nearestOccurrence } from '@/core/series/nearest-occurrence';
+import { removeThroughout } from '@/core/series/pieces';
 import { newId } from '@/services/ids';
 import { defaultTargetCalendarId } from '../calendars/default-target';
 import { useClockStore } from '../clock-store';
@@ -48,9 +49,9 @@ async function settled(editing: Editing, reach: Reach): Promise<Editing | null> 
   const { item, opened, form } = editing;
   if (item.status === 'proposal' || (!changesItem(editing, zone) && opened.repeat?.rule === form.repeat?.rule))
     return editing;
-  const candidate = placingOf(itemEditOf(editing, currentPlan(), zone, newId, reach), currentPlan());
+  const [candidate, ...pieces] = placingsOf(itemEditOf(editing, currentPlan(), zone, newId, reach), currentPlan());
   if (!candidate) return editing;
-  const [answer] = (await settleOverlaps([candidate], [{ id: item.id, reach }])) ?? [];
+  const [answer] = (await settleOverlaps([candidate, ...pieces], [{ ...item, reach }])) ?? [];
   if (!answer?.start || answer.start === candidate.start) return answer ? editing : null;
   return { ...editing, form: { ...form, ...startingOn(form, answer.start, zone) } };
 }
@@ -71,5 +72,5 @@ export async function saveEditing(typed: Editing): Promise<boolean> {
 
 export async function deleteItem(item: Item): Promise<boolean> {
   const reach = await askReach(item, { title: `Delete “${item.title}”?` });
-  return reach !== null && saveWithUndo(`Deleted “${item.title}”`, (plan) => removeItem(plan, item.id, reach));
+  return reach !== null && saveWithUndo(`Deleted “${item.title}”`, (plan) => removeThroughout(plan, item.id, reach));
 }

@@ -1,4 +1,5 @@
 import type { Item } from '@/core/model/records';
+import type { Placeable } from '@/core/schedule/placing';
 import type { Reach } from '@/core/series/edit-item';
 import type { Instant } from '@/core/time/zone';
 import { describeWhen } from '@/core/timeline/describe-when';
@@ -20,7 +21,7 @@ function whenOf(item: Item): string {
 export async function scheduleItem(item: Item, wanted: Instant, reach: Reach = 'one'): Promise<boolean> {
   const { zone } = useClockStore.getState();
   const { series } = moveOf(currentPlan(), item.id, { start: wanted, reach, zone }, newId);
-  const settled = await settleOverlaps([series ?? startingAt(item, wanted, zone)], [{ id: item.id, reach }]);
+  const settled = await settleOverlaps<Placeable>(series ?? [startingAt(item, wanted, zone)], [{ ...item, reach }]);
   if (!settled) return false;
   const start = series ? wanted : (settled[0]?.start ?? wanted);
   return saveWithUndo(

@@ -139,6 +139,7 @@ describe("the owner's writes", () => {
       link: ['HTTPS://school.example/trip', 'javascript:alert(1)', `https://${text(2000)}`],
       captureId: ['a/b'],
       planId: ['a'.repeat(64), 'a'.repeat(65)],
+      rootId: ['a'.repeat(64), 'a'.repeat(65)],
       targetCalendarId: [text(1100), text(1101)],
       externalRefs: [
         refs(8, 1100),
@@ -282,6 +283,7 @@ describe("the owner's writes", () => {
       uid: text(500),
       captureId: 'a'.repeat(64),
       planId: 'a'.repeat(64),
+      rootId: 'a'.repeat(64),
       targetCalendarId: text(1100),
       externalRefs: refs(8, 1100),
     },

@@ -4,9 +4,8 @@ import { LIMITS } from '../../model/limits';
 import { originalDayOf } from '../../model/occurrence-ids';
 import type { Plan } from '../../model/plan';
 import type { Item } from '../../model/records';
-import { removeItem } from '../../series/edit-item';
-import { editItem } from '../../series/edit-series';
 import { PendingPlan } from '../../series/pending-plan';
+import { editThroughout, removeThroughout } from '../../series/pieces';
 import { compareDays } from '../../time/day';
 import { dayOf, type Instant, type Zone } from '../../time/zone';
 import { type Draft, staysOnDevice } from '../draft/draft';
@@ -75,12 +74,12 @@ function change(
     return { key, title: target.title, was: slotOf(target, zone), reach, steps };
   };
   if (effect.kind === 'remove')
-    return { ...making(removeItem(plan, target.id, reach)), did: 'remove', itemId: target.id };
+    return { ...making(removeThroughout(plan, target.id, reach)), did: 'remove', itemId: target.id };
 
   const item = { ...target, ...effect.fields };
-  const edit = editItem(plan, item, reach, newId);
+  const edit = editThroughout(plan, item, reach, newId);
   const lastOrder = Math.max(-1, ...plan.prepsOf(target.id).map(({ order }) => order));
-  const preps = prepChanges(edit.itemId, effect.prep, lastOrder + 1, newId);
+  const preps = [edit.itemId, ...edit.pieceIds].flatMap((id) => prepChanges(id, effect.prep, lastOrder + 1, newId));
   const line = making([...edit.changes, ...exceptionChanges(item, effect.exceptions ?? null, zone, plan), ...preps]);
   const itemId = edit.editedId ?? edit.itemId;
   if (reach === 'one' || !originalDayOf(itemId)) return { ...line, did: 'update', itemId };

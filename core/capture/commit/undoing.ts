@@ -1,12 +1,14 @@
 import { type Change, isRealEdit, put, remove } from '../../model/change';
 import { changedFields, isSameValue } from '../../model/changed-fields';
-import { seriesIdOf } from '../../model/occurrence-ids';
+import { uniqueBy } from '../../model/collections';
+import { rootIdOf, seriesIdOf } from '../../model/occurrence-ids';
 import type { Plan } from '../../model/plan';
 import type { Capture, Item } from '../../model/records';
 import { placeInSeries, removeItem } from '../../series/edit-item';
 import { editItem } from '../../series/edit-series';
 import { occurrenceOn } from '../../series/occurrences';
 import { PendingPlan } from '../../series/pending-plan';
+import { otherPieces } from '../../series/pieces';
 import type { Instant } from '../../time/zone';
 import { type ReceiptLine, receiptOf, type Step } from '../receipt';
 import { fingerprintOfSeries, undoOfSteps } from './steps';
@@ -41,7 +43,10 @@ function undoingUpdate({ itemId, steps, series }: Line<'update'>, plan: Plan, ne
   const isChanged = ({ collection, id, record }: Step): boolean =>
     collection === 'items' && Object.keys(changedFields(plan.find(collection, id) ?? {}, record ?? {})).length > 0;
   const wasEdited = series && (series.asLeft !== fingerprintOfSeries(storedId, plan) || steps.some(isChanged));
-  return wasEdited ? editingBack(series, plan, newId) : undoOfSteps(steps, plan);
+  if (!wasEdited) return undoOfSteps(steps, plan);
+  const laterIds = otherPieces(plan, itemId, 'following').map(({ id }) => id);
+  const inLaterPieces = steps.filter(({ id }) => laterIds.includes(seriesIdOf(id)));
+  return [...editingBack(series, plan, newId), ...undoOfSteps(inLaterPieces, plan)];
 }
 
 function wouldBeGoneAnyway({ steps }: Line<'remove'>, plan: Plan): boolean {
@@ -63,7 +68,8 @@ export function undoingOf(capture: Capture, plan: Plan, newId: () => string): Un
     if (line.did === 'add' || (line.did === 'remove' && wouldBeGoneAnyway(line, plan))) continue;
     const changes =
       line.did === 'update' ? undoingUpdate(line, pending.plan, newId) : undoOfSteps(line.steps, pending.plan);
-    if (changes.length === 0) keptTitles.push(line.title);
+    const isGone = line.did === 'update' && !plan.find('items', seriesIdOf(line.itemId));
+    if (changes.length === 0 && !isGone) keptTitles.push(line.title);
     pending.apply(changes);
   }
   pending.apply(plan.itemsOfCapture(capture.id).flatMap(({ id }) => removeItem(plan, id)));
@@ -72,5 +78,6 @@ export function undoingOf(capture: Capture, plan: Plan, newId: () => string): Un
 
 /** The capture's items that undoing it would take later work away with. */
 export function editedItemsOf(capture: Capture, plan: Plan): Item[] {
-  return plan.itemsOfCapture(capture.id).filter((item) => wasEditedSince(capture.createdAt, item, plan));
+  const edited = plan.itemsOfCapture(capture.id).filter((item) => wasEditedSince(capture.createdAt, item, plan));
+  return uniqueBy(edited, rootIdOf);
 }
