@@ -95,7 +95,7 @@ const config: ExpoConfig = {
     './plugins/with-android-shares',
   ],
   experiments: { reactCompiler: true },
-  extra: buildSettings(process.env),
 };
 
-export default config;
+// A function, because Expo may load this file once before .env, and keeps what it exports.
+export default (): ExpoConfig => ({ ...config, extra: buildSettings(process.env) });

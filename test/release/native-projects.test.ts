@@ -8,15 +8,16 @@ import { NO_CLOUD, QUIET_EXPO } from '@/dev/expo-export';
 import { APP_ENV, PROJECT_ID } from '@/dev/local-cloud/addresses';
 
 const BUILD_FILES = ['package.json', 'app.config.ts', 'build-settings.js', 'metro.config.js', 'plugins', 'assets'];
+const EXPO = 'node_modules/expo/bin/cli';
 const PROJECT = { DAYLEAF_FIREBASE_API_KEY: 'key', DAYLEAF_FIREBASE_PROJECT_ID: 'real', DAYLEAF_FIREBASE_APP_ID: '1' };
 
 const clone = mkdtempSync(join(tmpdir(), 'dayleaf-'));
 const read = (file) => readFileSync(join(clone, file), 'utf8');
 
 /** With none of the shell's variables, as an IDE runs its build steps. */
-function run(script, args, env = {}) {
+function node(args, env = {}) {
   const options = { cwd: clone, encoding: 'utf8', env: { PATH: process.env.PATH, ...QUIET_EXPO, ...env } };
-  return spawnSync(process.execPath, [resolve('node_modules', script), ...args], options);
+  return spawnSync(process.execPath, args, options);
 }
 
 function fillInExample(values) {
@@ -26,14 +27,14 @@ function fillInExample(values) {
 }
 
 function embeddedProject(env) {
-  expect(run('expo-constants/scripts/getAppConfig.js', [clone, 'ios'], env).status).toBe(0);
+  expect(node(['node_modules/expo-constants/scripts/getAppConfig.js', clone, 'ios'], env).status).toBe(0);
   return JSON.parse(read('ios/app.config')).extra.firebase;
 }
 
 beforeAll(() => {
   for (const file of [...BUILD_FILES, 'docs/privacy.md']) cpSync(file, join(clone, file), { recursive: true });
   symlinkSync(resolve('node_modules'), join(clone, 'node_modules'), 'junction');
-  expect(run('expo/bin/cli', ['prebuild', '--no-install'])).toMatchObject({ status: 0 });
+  expect(node([EXPO, 'prebuild', '--no-install'])).toMatchObject({ status: 0 });
 });
 
 afterAll(() => rmSync(clone, { recursive: true }));
@@ -76,6 +77,16 @@ test('npm start, the tests and the benchmarks take no project from .env or the s
   expect(embeddedProject({ ...PROJECT, ...NO_CLOUD, ...APP_ENV }).projectId).toBe(PROJECT_ID);
 });
 
+test('Metro’s cache is keyed by the project, although an export first reads the app config without .env', () => {
+  const { stdout } = node([
+    '--print',
+    `require('expo/config').getConfig(process.cwd(), { skipPlugins: true });
+     Object.assign(process.env, ${JSON.stringify(PROJECT)});
+     require('./metro.config').cacheVersion`,
+  ]);
+  expect(stdout).toContain('"projectId":"real"');
+});
+
 test.each([
   ['no project', {}, /lacks DAYLEAF_FIREBASE_API_KEY, .*Copy \.env\.example to \.env/],
   ['half a project', { ...PROJECT, DAYLEAF_FIREBASE_APP_ID: '' }, /lacks DAYLEAF_FIREBASE_APP_ID,/],
@@ -83,5 +94,5 @@ test.each([
 ])('an IDE’s release with %s stops, and says why', (_, values, message) => {
   fillInExample(values);
   const bundling = 'export:embed --platform ios --dev false --entry-file index.ts --bundle-output main.jsbundle';
-  expect(run('expo/bin/cli', bundling.split(' '))).toMatchObject({ status: 1, stderr: expect.stringMatching(message) });
+  expect(node([EXPO, ...bundling.split(' ')])).toMatchObject({ status: 1, stderr: expect.stringMatching(message) });
 });
