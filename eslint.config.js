@@ -110,5 +110,11 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/wording.ts'], rules: refusing({ selector: 'Program', message: 'Name the file for what it words.' }) },
+  {
+    files: [...LAYERS, 'modules', 'widgets'].map((folder) => `${folder}/**/*.{ts,tsx}`),
+    rules: {
+      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it: sort a copy.' }],
+    },
+  },
   { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
 ]);
