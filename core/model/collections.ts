@@ -10,10 +10,6 @@ export function groupBy<T, K>(values: Iterable<T>, keyOf: (value: T) => K): Map<
   return groups;
 }
 
-export function firstOfEach<T, K>(values: Iterable<T>, keyOf: (value: T) => K): T[] {
-  return [...groupBy(values, keyOf).values()].flatMap((alike) => alike.slice(0, 1));
-}
-
 export function chunksOf<T>(values: readonly T[], size: number): T[][] {
   const length = Math.ceil(values.length / size);
   return Array.from({ length }, (_, chunk) => values.slice(chunk * size, (chunk + 1) * size));

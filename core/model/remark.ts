@@ -4,8 +4,8 @@ import { itemSchema, prepSchema } from './records';
 
 /** What a clause's words say of whatever it is about. The reader's `cues.ts` spells out each. */
 export const CUES = [
-  ...(['off', 'ordered', 'dropped', 'none', 'not', 'unable', 'excuse', 'ending', 'last', 'afterThat'] as const),
-  ...(['moved', 'instead', 'proposed', 'early', 'sameTime', 'settled', 'length', 'bring'] as const),
+  ...(['off', 'ordered', 'dropped', 'none', 'not', 'unable', 'excuse', 'shut', 'ending', 'last', 'afterThat'] as const),
+  ...(['moved', 'instead', 'relative', 'proposed', 'early', 'sameTime', 'settled', 'length', 'bring'] as const),
   ...(['onward', 'once', 'every', 'list'] as const),
   ...([
     'same',
@@ -15,6 +15,7 @@ export const CUES = [
     'refused',
     'if',
     'supposed',
+    'past',
     'asked',
     'agreed',
     'booked',
@@ -47,6 +48,8 @@ export const remarkSchema = z.object({
   sentence: z.int(),
   /** The first thing that it names, in its own words. */
   subject: z.string(),
+  /** Its words for things that happen, such as "lesson". */
+  occasions: z.array(z.string()),
   /** Whom it says that the thing is for, or with. */
   people: z.array(z.string()),
   cues: z.array(z.enum(CUES)),

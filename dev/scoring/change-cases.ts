@@ -45,13 +45,17 @@ export function differenceOf({ plan, items }: ChangeCase): Record<'gone' | 'move
   };
 }
 
+/** An item is wrongly changed if it is moved or removed, and the labels leave all of that name alone. */
 export function judgeChange(one: ChangeCase, reading: Reading): Record<'needsNoEdit' | 'changesWrongItem', boolean> {
   const context = contextAt(one.now, one.tz, one.locale);
   const after = listReading({ items: planAfter(one.plan, one.text, reading, context), maybes: [] }, context);
   const changed = differenceOf(one).gone.map(({ title }) => title);
-  const left = after.items.map(keyOf);
+  const isStillThere = (was: Label): boolean =>
+    after.items.some(
+      ({ title, date, start }) => title === was.title && date === was.date && start === (was.start ?? start),
+    );
   return {
     needsNoEdit: judge(one, after).needsNoEdit,
-    changesWrongItem: listed(one.plan).some((was) => !changed.includes(was.title) && !left.includes(keyOf(was))),
+    changesWrongItem: listed(one.plan).some((was) => !changed.includes(was.title) && !isStillThere(was)),
   };
 }

@@ -24,18 +24,23 @@ export function nameLikeness({ own, near, anywhere }: Naming, { name }: Planned)
   return own.length === 0 ? found : (2 * found + shareIn(own, name)) / 3;
 }
 
+/** "Your appointment" from Oak Dental is "Dentist". */
+function isOfSort(name: string[], { own, near, anywhere }: Naming): boolean {
+  const hasAny = (words: string[], some: string[]): boolean => some.some((word) => words.includes(word));
+  const isNameless = (hints: string[]): boolean =>
+    own.some((word) => hints.includes(word) && /^(?:app|reservation)/.test(word)) && topicsOf(own).length === 0;
+  return topicsOf(name).some(
+    ({ names, hints }) => isNameless(hints) || (hasAny(anywhere, names) && hasAny(near, [...names, ...hints])),
+  );
+}
+
 /** Whether a plain item, with no word of any change, is something that is planned for that day already. */
 export function isSameThing({ item }: Statement, naming: Naming, planned: Planned): boolean {
   const [ofPlanned, ofRead] = [shareIn(planned.name, naming.own), shareIn(naming.own, planned.name)];
   const isSameName = (ofPlanned === 1 && ofRead === 1) || item.title === planned.title;
   if (item.start && planned.start) {
     const isNamed = isSameName || ofRead === 1 || shareIn(planned.name, naming.anywhere) === 1;
-    const isOfItsSort = topicsOf(planned.name).some(
-      ({ names, hints }) =>
-        (names.some((word) => naming.anywhere.includes(word)) &&
-          [...names, ...hints].some((word) => naming.near.includes(word))) ||
-        (hints.some((word) => naming.own.includes(word)) && topicsOf(naming.own).length === 0),
-    );
+    const isOfItsSort = isOfSort(planned.name, naming);
     return (
       item.start === planned.start &&
       (isOfItsSort || (isNamed && shareIn(planned.name, [...naming.own, ...naming.near]) > 0))

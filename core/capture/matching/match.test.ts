@@ -230,6 +230,14 @@ describe('a calendar file with a known UID', () => {
     expect(mainActionOf(await (await imported()).type(FIRST).preview())).toBe('Done');
   });
 
+  test('is known when it comes again after its update', async () => {
+    const box = withPlan();
+    const invitation = file('DTSTART:20270112T190000 | SEQUENCE:0');
+    await box.type(invitation).accept();
+    await box.type(file('DTSTART:20270113T200000 | SEQUENCE:1')).accept();
+    expect(await box.type(invitation).rows()).toEqual(['(Choir, Wed 13 Jan 20:00, Already in your plan)']);
+  });
+
   test('drops its old notes and extra dates, and can move it back', async () => {
     const box = withPlan();
     await box.type(file('DTSTART:20270112T190000 | RDATE:20270120T190000 | DESCRIPTION:PIN 11')).accept();

@@ -1,4 +1,4 @@
-import { firstOfEach } from '../../model/collections';
+import { uniqueBy } from '../../model/collections';
 import type { ReadChange } from '../../model/reading';
 import type { Item } from '../../model/records';
 import { touchesAny } from '../../model/spans';
@@ -52,7 +52,7 @@ function findNamed({ title, was, becomes }: ReadChange, things: PlannedThings): 
   const named = was.date
     ? things.on(was.date).filter(({ name }) => isNamed(name))
     : things.called(isNamed).sort((left, right) => isThatWeek(right) - isThatWeek(left));
-  const choices = firstOfEach(named.filter(isOpen), ({ id }) => id);
+  const choices = uniqueBy(named.filter(isOpen), ({ id }) => id);
   return asFinding({ choices, targets: choices.length === 1 ? choices : [], isTie: true });
 }
 

@@ -1,4 +1,4 @@
-import { nameWordsOf } from './names';
+import { isAmong, nameWordsOf } from './names';
 
 const CARE = 'appointment appt visit clinic patient consultation checkup dr doctor';
 const SPORT = 'training train practice match game fixture coach team club squad session pitch field league tournament';
@@ -83,3 +83,8 @@ const BY_NAME = new Map<string, Topic[]>();
 for (const topic of TOPICS) for (const word of topic.names) BY_NAME.set(word, [...(BY_NAME.get(word) ?? []), topic]);
 
 export const topicsOf = (words: readonly string[]): Topic[] => words.flatMap((word) => BY_NAME.get(word) ?? []);
+
+/** Whether a word is in a name, or is of its sort. */
+export function isAkin(word: string, name: readonly string[]): boolean {
+  return isAmong(word, name) || topicsOf(name).some(({ names, hints }) => names.includes(word) || hints.includes(word));
+}

@@ -3,7 +3,7 @@ import { Hearing } from '@/core/capture/matching/changes/hearing';
 import { type NewClues, type Ranker, TABLE_BITS } from '@/core/capture/matching/changes/rankers';
 import { clash, verdictsOf } from '@/core/capture/matching/changes/verdicts';
 import { type Weighed, weighGuesses } from '@/core/capture/matching/changes/weigh-guess';
-import { weighEcho } from '@/core/capture/matching/changes/weigh-news';
+import { weighEcho } from '@/core/capture/matching/changes/weigh-echo';
 import { PlannedThings } from '@/core/capture/matching/planned';
 import { groupBy } from '@/core/model/collections';
 import type { Reading } from '@/core/model/reading';
@@ -19,7 +19,7 @@ const recording: NewClues = (_, setting) => new RecordedClues(BLANK, setting, []
 /** A wrong guess at something this plainly meant is the claim's fault, and any other is the target's. */
 const PLAINLY_MEANT = 1.5;
 /** Of a scene that was made up. Its strangers outnumber those in a real plan. */
-const MADE_WEIGHT = { target: 0.2, others: 0.5 };
+const MADE_WEIGHT = { target: 0.1, others: 0.7 };
 
 export function hear({ text, plan, now, tz, locale }: ChangeCase, reading: Reading): Hearing {
   const context = contextAt(now, tz, locale);
@@ -29,7 +29,7 @@ export function hear({ text, plan, now, tz, locale }: ChangeCase, reading: Readi
 function echoExamples(scene: ChangeCase, right: Weighed[], hearing: Hearing, weight: number): Example[] {
   const sure = (guess: Weighed): Weighed => {
     const [target, claim] = [recording('target').assume(3), recording('claim').assume(guess.claim.score + 5)];
-    return { ...guess, target, claim, isPlausible: true };
+    return { ...guess, target, claim, second: claim, isPlausible: true };
   };
   const changes = verdictsOf(right.map(sure), hearing.message);
   const { added } = differenceOf(scene);
@@ -38,19 +38,24 @@ function echoExamples(scene: ChangeCase, right: Weighed[], hearing: Hearing, wei
   const placed = pair(unnamed, hearing.items, sameStart);
   return hearing.items.flatMap((item) => {
     const isNews = named.has(item) || placed.has(item);
-    const options = [weighEcho(item, changes, hearing, recording('echo'))];
-    return isNews || scene.kind !== 'ordinary' ? { options, merits: [Number(!isNews)], weight } : [];
+    const clues = weighEcho(item, changes, hearing, recording('echo'));
+    return clues && (isNews || scene.kind !== 'ordinary')
+      ? { options: [clues], merits: [Number(!isNews)], weight }
+      : [];
   });
 }
 
 export function examplesOf(scene: ChangeCase, reading: Reading, isMade: boolean): Record<Ranker, Example[]> {
   const hearing = hear(scene, reading);
-  const guesses = weighGuesses(guessesIn(hearing), hearing, recording);
+  // A text that is planned already may rightly add its prep.
+  const isJudged = ({ kind }: Weighed): boolean =>
+    kind !== 'amended' || scene.kind !== 'ordinary' || differenceOf(scene).added.length > 0;
+  const guesses = weighGuesses(guessesIn(hearing), hearing, recording).filter(isJudged);
   const right = rightGuesses(guesses, scene);
   const { gone, prepared } = differenceOf(scene);
-  const [target, claim]: [Example[], Example[]] = [[], []];
+  const [target, claim, second]: [Example[], Example[], Example[]] = [[], [], []];
   if (![...gone, ...prepared].every(({ title }) => right.some(({ targets }) => targets[0].title === title)))
-    return { target, claim, echo: [] };
+    return { target, claim, second, echo: [] };
 
   const weight = isMade ? MADE_WEIGHT : { target: 1, others: 1 };
   const stating = new Set(right.filter((guess) => guess.claim.score > 0).map(({ suspect }) => suspect.clause));
@@ -68,11 +73,22 @@ export function examplesOf(scene: ChangeCase, reading: Reading, isMade: boolean)
 
     // The right guess must beat those that it rules out, and doing nothing must beat the rest.
     const ruledOut = own.filter((guess) => wanted.some((other) => clash(other, guess, hearing.message)));
-    for (const among of [ruledOut, own.filter((guess) => !ruledOut.includes(guess) && !isMisaimed(guess))]) {
-      const merits = [Number(among !== ruledOut), ...among.map((guess) => Number(wanted.includes(guess)))];
-      const options = [recording('claim'), ...among.map((guess) => guess.claim)];
-      if (among.length > 0) claim.push({ options, merits, weight: weight.others });
-    }
+    const rest = own.filter((guess) => !ruledOut.includes(guess));
+    const choices = (ranker: 'claim' | 'second', others: Weighed[]): Example[] =>
+      [ruledOut, others]
+        .filter(({ length }) => length > 0)
+        .map((among) => ({
+          options: [recording(ranker), ...among.map((guess) => guess[ranker])],
+          merits: [Number(among === others), ...among.map((guess) => Number(wanted.includes(guess)))],
+          weight: weight.others,
+        }));
+    claim.push(
+      ...choices(
+        'claim',
+        rest.filter((guess) => !isMisaimed(guess)),
+      ),
+    );
+    second.push(...choices('second', rest));
   }
-  return { target, claim, echo: echoExamples(scene, right, hearing, weight.others) };
+  return { target, claim, second, echo: echoExamples(scene, right, hearing, weight.others) };
 }

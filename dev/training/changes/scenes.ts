@@ -1,6 +1,7 @@
 // Labelled changes are few, so each is also tried in other plans, and ordinary texts in plans that they must leave alone.
 import { isGeneral, nameWordsOf } from '@/core/capture/matching/names';
 import { topicsOf } from '@/core/capture/matching/topics';
+import { DEFAULT_DURATION_MIN } from '@/core/model/limits';
 import type { Reading } from '@/core/model/reading';
 import { shiftDay } from '@/core/time/day';
 import type { CasePlan } from '../../plan-case';
@@ -9,9 +10,10 @@ import { type ChangeCase, differenceOf, listed } from '../../scoring/change-case
 import type { Random } from '../random';
 
 const MAX_DAYS = 5;
+const MAX_OWN_ITEMS = 40;
 /** A text with such words may truly move or cancel a namesake. */
 const MAY_TELL_OF_CHANGE =
-  /\b(?:mov(?:ed?|ing)|resched\w+ed|re(?:arrang|book)ed|p(?:ost|re)poned|push(?:ed|ing)?|chang(?:ed|ing)|swapp?(?:ed)?|shift(?:ed|ing)|switch(?:ed)?|updated|revised|delayed|extended|brought forward|instead|rather than|new (?:date|time)|(?:is|are|will) now|cancell?ed|called off)\b/i;
+  /\b(?:mov(?:ed?|ing)|resched\w+ed|re(?:arrang|book)ed|p(?:ost|re)poned|push(?:ed|ing)?|chang(?:ed|ing)|swapp?(?:ed)?|shift(?:ed|ing)|switch(?:ed)?|updated|revised|delayed|extended|brought forward|instead|rather than|new (?:date|time)|(?:is|are|will|'re) now|make (?:it|that)|correction|cancell?ed|called off|(?:is|are) off)\b/i;
 
 /** Other people's things, on the days that a text speaks of. */
 function crowd({ text, now }: LabelledCase, { times }: Reading, pool: CasePlan, random: Random): CasePlan {
@@ -57,4 +59,22 @@ export function ordinary(one: LabelledCase, reading: Reading, pool: CasePlan, ra
     .map((title) => ({ ...random.pick(pool), rrule: undefined, title, date: shiftDay(today, 1 + random.below(20)) }))
     .filter(({ date }) => ![...one.items, ...reading.times].some((said) => said.date === date));
   return withMore({ ...one, kind: 'ordinary', plan: [] }, [...namesakes, ...crowd(one, reading, pool, random)]);
+}
+
+/** A text that only adds, in a plan that has its things already. */
+export function plannedAlready(one: LabelledCase): ChangeCase {
+  const own = one.items
+    .filter(({ title }) => title)
+    .slice(0, MAX_OWN_ITEMS)
+    .map(({ title, date, start = null, durationMin, allDay = false }) => {
+      return {
+        title,
+        date,
+        start,
+        allDay,
+        durationMin: start ? (durationMin ?? DEFAULT_DURATION_MIN) : null,
+        prep: [],
+      };
+    });
+  return withMore({ ...one, kind: 'ordinary', plan: [] }, own);
 }

@@ -7,13 +7,14 @@ import { fit, type Tuning } from '../fit';
 import { Random } from '../random';
 import { type Lesson, lessonOf } from '../recording';
 import { examplesOf } from './examples';
-import { inACrowd, ordinary, unplanned } from './scenes';
+import { inACrowd, ordinary, plannedAlready, unplanned } from './scenes';
 
 const TUNING: Tuning = { epochs: 20, rate: 0.15, shrink: 6, dropout: 0, minTexts: 3, smallest: 0.03 };
 
 const byRanker = <Value>(make: (ranker: Ranker) => Value): Record<Ranker, Value> => ({
   target: make('target'),
   claim: make('claim'),
+  second: make('second'),
   echo: make('echo'),
 });
 
@@ -24,7 +25,7 @@ export function lessonsOf(changes: ChangeCase[], others: LabelledCase[], read = 
     const [reading, random, change] = [read(one), new Random(hashOf(one.id)), changes[index]];
     const scenes = change
       ? [change, inACrowd(change, reading, pool, random), unplanned(change)]
-      : [ordinary(one, reading, pool, random)];
+      : [index % 3 ? ordinary(one, reading, pool, random) : plannedAlready(one)];
     const examples = scenes.map((scene) => examplesOf(scene, reading, scene !== change));
     return byRanker((ranker) => lessonOf(examples.flatMap((all) => all[ranker])));
   });
@@ -32,5 +33,7 @@ export function lessonsOf(changes: ChangeCase[], others: LabelledCase[], read = 
 
 export function fitChanges(lessons: Record<Ranker, Lesson>[]): Record<Ranker, Int8Array> {
   const ofRanker = (ranker: Ranker): Lesson[] => lessons.map((lesson) => lesson[ranker]);
-  return byRanker((ranker) => fit(ofRanker(ranker), TABLE_BITS, TUNING));
+  return byRanker((ranker) =>
+    fit(ofRanker(ranker), TABLE_BITS, ranker === 'second' ? { ...TUNING, shrink: 2.5, dropout: 0.15 } : TUNING),
+  );
 }

@@ -1,4 +1,4 @@
-import type { Guess } from '@/core/capture/matching/changes/guesses';
+import type { Guess } from '@/core/capture/matching/changes/guess';
 import { daysBetween, shiftDay } from '@/core/time/day';
 import type { Label } from '../../scoring/cases';
 import { type ChangeCase, differenceOf, type Entry, keyOf } from '../../scoring/change-cases';

@@ -64,6 +64,14 @@ test.each([
   expect(box.listing()).toEqual(expect.arrayContaining(before));
 });
 
+test('the only thing on the old day is not moved by a message about another sort of thing', async () => {
+  const box = new Capturing({ items: [aSeries('Football practice', '2027-01-12 17:00', 'FREQ=WEEKLY')] });
+  box.type('Bridge Dental: your appointment on Tue 19 Jan has been moved to Thu 21 Jan at 15:50.');
+  expect((await box.preview()).rows.filter((row) => row.isIncluded)).toMatchObject([
+    { effect: { kind: 'add' }, item: { date: '2027-01-21', start: '15:50' } },
+  ]);
+});
+
 test('a second visit is a new item, and a reminder of the first adds nothing', async () => {
   const effectsOf = async (text) => (await family().type(text).preview()).rows.map(({ effect }) => effect.kind);
   expect((await effectsOf('Oak Dental: your next check-up is booked for Tue 9 Feb at 16:20.'))[0]).toBe('add');

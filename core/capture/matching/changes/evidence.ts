@@ -3,10 +3,17 @@ import type { Clues } from '../../../reading/learned/clues';
 /** Clues by name, each with its weight in log-odds if it holds. */
 export type Evidence = Record<string, number | false | null | undefined | ''>;
 
-export const total = (evidence: Evidence): number =>
-  Object.values(evidence).reduce<number>((sum, weight) => sum + (weight || 0), 0);
+/** No other clue, and no training, outweighs this. */
+export const NEVER = -Infinity;
 
-export function addEvidence(clues: Clues, evidence: Evidence): Clues {
-  for (const [name, weight] of Object.entries(evidence)) if (weight) clues.add(name, Math.round(weight));
+export function total(...evidence: Evidence[]): number {
+  let sum = 0;
+  for (const part of evidence) for (const name in part) sum += part[name] || 0;
+  return sum;
+}
+
+/** Lets a ranker learn how far each hand weight is out. */
+export function addEvidence(clues: Clues, ...evidence: Evidence[]): Clues {
+  for (const part of evidence) for (const name in part) if (part[name]) clues.add(name, Math.round(part[name]));
   return clues;
 }

@@ -28,3 +28,9 @@ export function clockFit(time: RemarkTime, { start }: Slot): keyof typeof CLOCK_
 export function slotFit(time: RemarkTime, slot: Slot): number {
   return Math.max(0, DAY_FITS[dayFit(time, slot)] + CLOCK_FITS[clockFit(time, slot)]);
 }
+
+export const isOnDay = (time: RemarkTime, slot: Slot): boolean => ['same', 'within'].includes(dayFit(time, slot));
+
+/** Whether some words give a slot, and nothing in them is against it. */
+export const gives = (time: RemarkTime, slot: Slot): boolean =>
+  slotFit(time, slot) > 0.5 && clockFit(time, slot) !== 'other';

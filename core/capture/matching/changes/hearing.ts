@@ -1,4 +1,4 @@
-import { firstOfEach, groupBy, memoise } from '../../../model/collections';
+import { uniqueBy, groupBy, memoise } from '../../../model/collections';
 import type { Reading, ReadItem } from '../../../model/reading';
 import { type Day, daysBetween, daysFrom, shiftDay } from '../../../time/day';
 import { isOpen, type Planned, type PlannedThings } from '../planned';
@@ -7,6 +7,7 @@ import { type Clause, mayTellOfChange, type Mention, Message } from './message';
 import { NAMED, namer } from './naming';
 import { type Subject, Subjects } from './subjects';
 
+const FEW_ITEMS = 20;
 const MAX_SUSPECTS = 4;
 const MAX_DAYS_SEARCHED = 14;
 const MAX_DAYS_AHEAD = 400;
@@ -20,6 +21,9 @@ export interface Suspect {
   naming: number;
   namingHere: number;
   isBestNamed: boolean;
+  /** The clauses, days and times nearby that are not another thing's. */
+  its: Clause[];
+  mentions: Mention[];
   subjectOf(clause: Clause): Subject;
   bearing(mention: Mention): number;
 }
@@ -56,7 +60,7 @@ export class Hearing {
     const anywhere = (name: string[]): number => naming(name, message.words);
     const called = message.clauses.some(mayTellOfChange) ? things.called((name) => anywhere(name) >= NAMED / 2) : [];
     const namesakes = groupBy(
-      firstOfEach(called, ({ id }) => id),
+      uniqueBy(called, ({ id }) => id),
       ({ title }) => title,
     );
     this.named = [...namesakes.values()].flatMap((alike) => alike.slice(0, MAX_SUSPECTS));
@@ -74,6 +78,10 @@ export class Hearing {
   itemsOf(clause: Clause): ReadItem[] {
     return this.itemsByClause.get(clause)?.map(({ item }) => item) ?? [];
   }
+
+  readonly itemsAround = memoise((clause: Clause): ReadItem[] =>
+    this.items.length > FEW_ITEMS ? this.message.around(clause).flatMap((other) => this.itemsOf(other)) : this.items,
+  );
 
   /** The few planned things that a clause is likeliest to be about, by the days and the words around it. */
   readonly suspectsOf = memoise((clause: Clause): Suspect[] => {
@@ -95,15 +103,25 @@ export class Hearing {
       });
     });
     const likeliestFirst = scored.filter(({ score }) => score > 0).sort((left, right) => right.score - left.score);
-    return firstOfEach(likeliestFirst, ({ planned }) => planned.id)
+    return uniqueBy(likeliestFirst, ({ planned }) => planned.id)
       .slice(0, MAX_SUSPECTS)
-      .map((one) => ({
-        ...one,
-        clause,
-        occurrences: this.occurrencesOf(one.planned.id) ?? [one.planned],
-        isBestNamed: subjects.isBestNamed(one.planned.name, clause),
-        subjectOf: memoise((other: Clause) => subjects.subjectOf(one.planned.name, other)),
-      }));
+      .map((one) => {
+        const { id, name } = one.planned;
+        const subjectOf = (other: Clause): Subject => subjects.subjectOf(name, other);
+        const isIts = (other: Clause): boolean =>
+          subjectOf(other) === subjectOf(clause) ||
+          !subjectOf(other).endsWith('another') ||
+          (other.index === clause.index - 1 && clause.cues.join() === 'list');
+        return {
+          ...one,
+          clause,
+          subjectOf,
+          its: message.around(clause).filter(isIts),
+          mentions: mentions.filter((mention) => one.bearing(mention) > 0.5),
+          occurrences: this.occurrencesOf(id) ?? [one.planned],
+          isBestNamed: subjects.isBestNamed(name, clause),
+        };
+      });
   });
 
   private readonly occurrencesOf = memoise((id: string) => this.things.occurrencesOf(id, this.lastDay));

@@ -6,12 +6,14 @@ import { isSameWord, nameWordsOf, type PlacedWord, placedWordsOf, STEM_CHARS } f
 /** What bears on a clause lies within so many clauses and sentences of it. */
 const REACH = { clauses: 12, sentences: 7 };
 const MAX_MENTIONS = 8;
+const LONG_CHARS = 450;
 const SAY_NOTHING: Cue[] = [
   'list',
   'every',
   'afterThat',
   'if',
   'supposed',
+  'past',
   'asked',
   'agreed',
   'booked',
@@ -62,6 +64,8 @@ function within<Thing>(things: Thing[], spanOf: (thing: Thing) => TextSpan, { st
 export class Message {
   readonly clauses: Clause[];
   readonly words: Set<string>;
+  /** Much of a long text is about nothing in the plan, and its stray words must count for less. */
+  readonly isLong: boolean;
   private readonly placed: PlacedWord[];
   private readonly byStem: Map<string, string[]>;
 
@@ -76,6 +80,7 @@ export class Message {
       clause.mentions = remark.times.map((time) => ({ ...time, clause, order: order++ }));
       return clause;
     });
+    this.isLong = text.length > LONG_CHARS;
     this.placed = placedWordsOf(text);
     this.words = new Set(this.placed.map(({ word }) => word));
     this.byStem = groupBy(this.words, (word) => word.slice(0, STEM_CHARS));

@@ -3,7 +3,7 @@ import { isGeneral } from '../names';
 import { topicsOf } from '../topics';
 import type { Message } from './message';
 
-const WORTH = { word: 2, otherForm: 1.5, kin: 1.7, hint: 0.8, whole: 0.6, missing: -0.3 };
+const WORTH = { word: 2, otherForm: 1.5, kin: 1.7, hint: 0.8, hints: 1.15, whole: 0.6, missing: -0.3 };
 /** The share of its worth that a general word has, and any word after the best. */
 const SHARE = { general: 0.35, further: 0.5 };
 
@@ -21,7 +21,7 @@ export function namer(message: Message): (name: string[], words: ReadonlySet<str
         forms: message.formsOf(word),
         kin: inText(topicsOf([word]).flatMap(({ names }) => names)),
       })),
-      hints: inText(topicsOf(name).flatMap(({ hints }) => hints)),
+      hints: inText([...new Set(topicsOf(name).flatMap(({ hints }) => hints))]),
       initials: inText([initials]).filter(({ length }) => length > 2 && message.text.includes(initials.toUpperCase())),
     };
   });
@@ -34,7 +34,7 @@ export function namer(message: Message): (name: string[], words: ReadonlySet<str
       const worth = words.has(word) ? WORTH.word : hasAny(kin) ? WORTH.kin : hasAny(forms) ? WORTH.otherForm : 0;
       return worth && isGeneral(word) ? worth * SHARE.general : worth;
     });
-    const hint = hasAny(hints) ? WORTH.hint : 0;
+    const hint = Math.min(hints.filter((word) => words.has(word)).length * WORTH.hint, WORTH.hints);
     const best = Math.max(hint, ...worths);
     if (best === 0) return 0;
     const further = worths.reduce((sum, worth) => sum + worth, hint - best) * SHARE.further;

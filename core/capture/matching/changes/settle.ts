@@ -2,19 +2,20 @@ import type { ReadChange, Reading, ReadItem } from '../../../model/reading';
 import { says } from '../../../model/remark';
 import { daysOfSeries, isSeries } from '../../../series/occurrences';
 import { endingOn, firstDayOf, partsOf, ruleOf, weekdayCodeOf } from '../../../series/rule';
-import { fingerprintOf, touchesAny } from '../../spans';
+import { fingerprintOf, touchesAny } from '../../../model/spans';
 import { titleFrom } from '../../title-from';
 import type { Planned } from '../planned';
 import type { History } from '../recognise';
 import type { FoundChange, SettledReading } from '../statements';
+import { clausesBehind } from './guess';
 import { guessesIn } from './guesses';
 import type { Hearing } from './hearing';
 import type { Clause } from './message';
 import type { NewClues } from './rankers';
 import { NAMED } from './naming';
-import { clausesBehind, type Verdict, verdictsOf } from './verdicts';
+import { type Verdict, verdictsOf } from './verdicts';
 import { weighGuesses } from './weigh-guess';
-import { BOND, bondOf, weighEcho } from './weigh-news';
+import { BOND, bondOf, weighEcho } from './weigh-echo';
 
 /** What is to be brought goes with the nearest change that leaves something to bring it to, unless a new item has it. */
 function prepOf(verdict: Verdict, verdicts: Verdict[], news: ReadItem[], { message, items }: Hearing): string[] {
@@ -24,7 +25,7 @@ function prepOf(verdict: Verdict, verdicts: Verdict[], news: ReadItem[], { messa
   const isIn = (some: ReadItem[], task: string): boolean => some.some(({ prep }) => prep.includes(task));
   const tasksIn = (clause: Clause): string[] => {
     if (verdict.kind === 'amended' && clause === verdict.suspect.clause) return clause.prep;
-    if (says(clause, 'not', 'none', 'asked', 'supposed')) return [];
+    if (says(clause, 'not', 'none', 'supposed')) return [];
     return clause.prep.filter((task) => !isIn(news, task) && (isIn(items, task) || says(clause, 'bring')));
   };
   return [...new Set(message.around(verdict.suspect.clause).filter(isNearest).flatMap(tasksIn))];
@@ -88,7 +89,7 @@ export function settle(reading: Reading, hearing: Hearing, history: History, new
     .sort((left, right) => left.suspect.clause.index - right.suspect.clause.index);
   const sure = verdicts.filter(({ isSure }) => isSure);
   const isNews = (item: ReadItem): boolean =>
-    done.length === 0 && weighEcho(item, sure, hearing, newClues('echo')).score <= 0;
+    done.length === 0 && (weighEcho(item, sure, hearing, newClues('echo'))?.score ?? 0) <= 0;
   const news = reading.items.filter(isNews);
 
   const found = verdicts.flatMap((verdict) => {

@@ -9,6 +9,8 @@ const CHARS = { section: 500, ends: 160 };
 /** A name is as good as the best within the first of these, and still shares a clause within the second. */
 const BEHIND = { level: 0.7, sharing: 1.6 };
 
+const HINTED = 0.8;
+
 /** Whom a clause speaks of. One that names nothing goes on about whatever was named last. */
 export type Subject = 'it' | 'still it' | 'nothing' | 'still another' | 'another';
 
@@ -39,14 +41,16 @@ export class Subjects {
     if (!naming) return 'nothing';
     const isIt =
       this.isBestNamed(name, naming) ||
+      (this.here(name, naming) >= HINTED && this.near(name, naming) >= this.bestIn(naming)) ||
       this.here(name, naming) >= Math.max(NAMED, this.bestIn(naming) - BEHIND.sharing);
     return naming === clause ? (isIt ? 'it' : 'another') : isIt ? 'still it' : 'still another';
   }
 
   /** From 0 to 1: how much a day or time says of a thing that a clause is about. */
-  bearing(name: string[], clause: Clause, { clause: other }: Mention): number {
+  bearing(name: string[], clause: Clause, { clause: other, lead }: Mention): number {
     if (other === clause) return 1;
     const isAnothers =
+      (lead === 'by' && other.sentence !== clause.sentence) ||
       this.statementsBeside(clause).includes(other) ||
       (this.namingClause(other) !== this.namingClause(clause) && this.subjectOf(name, other).endsWith('another'));
     return (other.sentence === clause.sentence ? 0.9 : 0.75) * (isAnothers ? 0.3 : 1);
@@ -71,13 +75,14 @@ export class Subjects {
 
   private readonly wordsNear = memoise((clause: Clause): Set<string> => {
     const [{ start, end }, { length }] = [clause.source[0], this.message.text];
+    const sender = /^[^\n\d:]{0,40}:/.exec(this.message.text)?.[0].length ?? -1;
     const apart = this.statementsBeside(clause).flatMap(({ source }) => source);
     const words = [
       { start: 0, end: CHARS.ends },
       { start: start - CHARS.section, end: end + CHARS.section },
       { start: length - CHARS.ends, end: length },
     ].flatMap((span) => this.message.wordsIn(span));
-    return new Set(words.flatMap((placed) => (touchesAny(apart, placed) ? [] : placed.word)));
+    return new Set(words.flatMap((placed) => (placed.start > sender && touchesAny(apart, placed) ? [] : placed.word)));
   });
 
   private readonly namingClause = memoise((clause: Clause): Clause | undefined => {

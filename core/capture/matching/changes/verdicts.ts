@@ -1,15 +1,15 @@
 import { says } from '../../../model/remark';
-import { firstOfEach, groupBy } from '../../../model/collections';
+import { uniqueBy, groupBy } from '../../../model/collections';
 import { chanceOf } from '../../../reading/learned/clues';
 import { isGeneral } from '../names';
 import type { Planned } from '../planned';
-import type { Guess } from './guesses';
-import { type Clause, type Mention, type Message } from './message';
+import { clausesBehind, type Guess, mentionsOf } from './guess';
+import type { Message } from './message';
 import { NAMED } from './naming';
 import type { Weighed } from './weigh-guess';
 
 /** A change is made from the first chance, and offered from the second. */
-const CHANCE = { sure: +(process.env.S ?? 0.4), possible: 0.15 };
+const CHANCE = { sure: 0.35, possible: 0.15 };
 /** In log-odds. */
 const TIE = 0.3;
 
@@ -21,13 +21,6 @@ export interface Verdict extends Guess {
   /** Others that it may as well be about. */
   rivals: Planned[];
 }
-
-export const mentionsOf = ({ old, fresh }: Guess): Mention[] => (old ? [old, ...fresh] : fresh);
-
-export const clausesBehind = (guess: Guess): Clause[] =>
-  [...new Set([guess.suspect.clause, ...mentionsOf(guess).map(({ clause }) => clause)])].sort(
-    (left, right) => left.index - right.index,
-  );
 
 /** "Swimming and judo are off", "no shift on Monday or Friday". */
 function isSaidOfBoth(left: Guess, right: Guess, message: Message): boolean {
@@ -91,7 +84,7 @@ export function clash(taken: Guess, next: Guess, message: Message): boolean {
 }
 
 /** The same for guesses that would leave the plan alike. */
-function outcomeOf({ kind, targets, reach, becomes }: Guess): string {
+function effectOf({ kind, targets, reach, becomes }: Guess): string {
   const [{ id, date, start, item }] = targets;
   const after = { date, start, durationMin: item?.durationMin, ...becomes };
   return [kind, id, reach, after.date, after.start, after.durationMin, ...targets.map((one) => one.date)].join();
@@ -103,7 +96,10 @@ function judged(alike: Weighed[]) {
   const strong = alike.filter(({ claim }) => Math.exp(claim.score) > odds / 10);
   const meant = Math.max(...strong.map(({ target }) => target.score));
   const said = odds / (1 + odds);
-  const chance = said / (1 + Math.exp(-meant));
+  const first = said / (1 + Math.exp(-meant));
+  const second = alike.reduce((sum, guess) => sum + Math.exp(guess.second.score), 0);
+  const both = Math.sqrt((second * first) / (1 - first));
+  const chance = both / (1 + both);
   const isSure = chance >= CHANCE.sure && strong.some(({ isPlausible }) => isPlausible);
   const isStated = isSure || (said > 0.7 && strong.some(({ isOutspoken }) => isOutspoken));
   return alike.slice(0, 1).map((guess) => ({ ...guess, meant, said, chance, isSure, isStated }));
@@ -115,7 +111,7 @@ export function verdictsOf(guesses: Weighed[], message: Message): Verdict[] {
   const verdicts: Verdict[] = [];
   let open = guesses.filter((guess) => meritOf(guess) > -4).sort((left, right) => meritOf(right) - meritOf(left));
   for (;;) {
-    const [best, ...others] = [...groupBy(open, outcomeOf).values()]
+    const [best, ...others] = [...groupBy(open, effectOf).values()]
       .flatMap(judged)
       .sort((left, right) => Number(right.isSure) - Number(left.isSure) || right.chance - left.chance);
     if (!best || best.chance < CHANCE.possible) return verdicts;
@@ -128,7 +124,7 @@ export function verdictsOf(guesses: Weighed[], message: Message): Verdict[] {
     );
     verdicts.push({
       ...best,
-      rivals: firstOfEach(
+      rivals: uniqueBy(
         [best, ...rivals].map(({ targets }) => targets[0]),
         ({ id }) => id,
       ).slice(1),

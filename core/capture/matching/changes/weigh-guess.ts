@@ -1,13 +1,15 @@
 import { groupBy, memoise } from '../../../model/collections';
 import { says } from '../../../model/remark';
 import type { Clues } from '../../../reading/learned/clues';
-import { addEvidence, total } from './evidence';
-import type { Guess } from './guesses';
+import { addEvidence, type Evidence, total } from './evidence';
+import type { Guess } from './guess';
 import type { Hearing, Suspect } from './hearing';
+import { NAMED } from './naming';
 import type { NewClues } from './rankers';
-import { weighClaim } from './weigh-claim';
-import { weighDetails } from './weigh-details';
-import { weighTarget } from './weigh-target';
+import { addSetting, addWords } from './second-opinion';
+import { weighClaim, weighDoubts } from './weigh-claim';
+import { weighDaysOff, weighNewTime, weighReach } from './weigh-details';
+import { weighName, weighSlot } from './weigh-target';
 
 const LEVELS = [-2, -1, 0, 1, 2, 3];
 const HOPELESS = -2;
@@ -16,18 +18,23 @@ export interface Weighed extends Guess {
   /** Whether this thing is meant, and if so, whether the text says this of it. */
   target: Clues;
   claim: Clues;
+  /** Both at once, with no hand weights. Its mistakes are other ones. */
+  second: Clues;
   /** By the hand weights alone: whether it may be done unasked, and whether the text's words are plain. */
   isPlausible: boolean;
   isOutspoken: boolean;
 }
 
 function byHand(guess: Guess, hearing: Hearing) {
-  const ofClaim = weighClaim(guess, hearing);
-  const claim = total(ofClaim);
-  const ofTarget = claim > HOPELESS && weighTarget(guess, hearing);
-  if (!ofTarget || total(ofTarget) < HOPELESS) return [];
-  const ofDetails = weighDetails(guess, hearing);
-  const [target, details] = [total(ofTarget), total(ofDetails)];
+  const gather = (...ways: ((guess: Guess, hearing: Hearing) => Evidence)[]): Evidence[] =>
+    ways.map((weigh) => weigh(guess, hearing));
+  const ofClaim = gather(weighClaim);
+  if (total(...ofClaim) > HOPELESS) ofClaim.push(weighDoubts(guess, hearing));
+  const claim = total(...ofClaim);
+  const ofTarget = claim > HOPELESS && gather(weighName, weighSlot);
+  if (!ofTarget || total(...ofTarget) < HOPELESS) return [];
+  const ofDetails = gather(weighReach, guess.kind === 'moved' ? weighNewTime : weighDaysOff);
+  const [target, details] = [total(...ofTarget), total(...ofDetails)];
   return [{ ...guess, ofTarget, ofClaim, ofDetails, target, claim, details, merit: target + claim + details }];
 }
 
@@ -47,11 +54,14 @@ export function weighGuesses(guesses: Guess[], hearing: Hearing, newClues: NewCl
       .around(clause)
       .flatMap((other) => byClause.get(other)?.filter(({ suspect }) => suspect.planned.id === planned.id) ?? []),
   );
+  const settingOf = memoise((suspect: Suspect) =>
+    memoise((kind: string) => addSetting(newClues('second', kind), suspect, message)),
+  );
 
   return all.map((one) => {
-    const { kind, way, reach, fresh, suspect, merit, targets } = one;
+    const { kind, way, reach, suspect, merit, targets } = one;
     const lead = one.target - bestRivalOf(suspect);
-    const target = addEvidence(newClues('target', kind), one.ofTarget)
+    const target = addEvidence(newClues('target', kind), ...one.ofTarget)
       .assume(one.target + Math.min(0, lead / 2))
       .addLevel('lead', lead, [-1, -0.3, 0.3, 1.5]);
 
@@ -64,8 +74,8 @@ export function weighGuesses(guesses: Guess[], hearing: Hearing, newClues: NewCl
         orMoved = Math.max(orMoved, other.claim);
     }
     const isExplicit =
-      says(suspect.clause, 'off', 'moved') || (says(suspect.clause, 'instead') && fresh[0]?.role === 'new');
-    const claim = addEvidence(addEvidence(newClues('claim', kind), one.ofClaim), one.ofDetails)
+      says(suspect.clause, 'off', 'moved', 'instead', 'bring') || (says(suspect.clause, 'none') && way !== 'next');
+    const claim = addEvidence(newClues('claim', kind), ...one.ofClaim, ...one.ofDetails)
       .assume(0.8 * (one.claim + behindHere) + 0.2 * behind)
       .addLevel('claim', one.claim, LEVELS)
       .addLevel('details', one.details, LEVELS)
@@ -74,8 +84,20 @@ export function weighGuesses(guesses: Guess[], hearing: Hearing, newClues: NewCl
       .addLevel('or moved', orMoved, [0, 1, 2, 3])
       .addLevel('length', message.text.length, [400, 900, 1600], isExplicit)
       .add('way', way, reach, Boolean(suspect.planned.item?.repeat));
+    const second = addEvidence(
+      addWords(newClues('second', kind), one),
+      ...one.ofTarget,
+      ...one.ofClaim,
+      ...one.ofDetails,
+    )
+      .include(settingOf(suspect)(kind))
+      .addLevel('lead', lead, [-1, -0.3, 0.3, 1.5]);
+    const leastClaim = message.isLong || (kind === 'moved' && (way === 'next' || way === 'that week')) ? 0.55 : -0.05;
     const isPlausible =
-      one.target > -0.3 && one.claim > (kind === 'moved' ? 0.1 : -0.5) && one.target + one.claim > 1.7;
-    return { ...one, target, claim, isPlausible, isOutspoken: one.claim > 1 };
+      one.target > (suspect.naming < NAMED ? 0.3 : -0.3) &&
+      one.claim > leastClaim &&
+      one.details > -1.3 &&
+      one.target + one.claim > 1.7;
+    return { ...one, target, claim, second, isPlausible, isOutspoken: one.claim > 1 };
   });
 }

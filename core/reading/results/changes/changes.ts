@@ -1,4 +1,4 @@
-import { firstOfEach, groupBy } from '../../../model/collections';
+import { uniqueBy, groupBy } from '../../../model/collections';
 import type { ReadChange, ReadItem } from '../../../model/reading';
 import { type Remark, type RemarkTime, says } from '../../../model/remark';
 import { capitalised } from '../../../model/text';
@@ -71,7 +71,5 @@ export function changesOf(remarks: Remark[], items: ReadItem[], text: string, to
     .filter(({ was }) => (was.date ? was.date >= today : sentences.length <= BRIEF_SENTENCES));
   const dated = cancellations.filter(({ was }) => was.date);
   const all = moves.length > 0 ? moves : dated.length > 0 ? dated : cancellations.slice(0, 1);
-  return firstOfEach(all, ({ kind, was, becomes, title }) =>
-    kind === 'moved' ? `${title} ${becomes.date}` : was.date,
-  );
+  return uniqueBy(all, ({ kind, was, becomes, title }) => (kind === 'moved' ? `${title} ${becomes.date}` : was.date));
 }

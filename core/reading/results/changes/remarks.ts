@@ -15,10 +15,10 @@ import { bareTimeAt, timesAt } from './times';
 const JOINTS = wordSet`, ; - • but so and because since as though although however otherwise then`;
 const NAME = piece`(?<!(?:Dr|Mrs?|Ms|Miss|Coach)\.? )\b(?!Dr|Mrs?\b|Ms|Miss|Coach|\w+day|Tomorrow|Tonight|It\b|We\b|You|Th(?:at|ere|ey)|Let|S?[Hh]e\b|Sorry)[A-Z][a-z]+\b`;
 const PERSON = new RegExp(
-  piece`(?<=\b(?:for|with|w/?) )${NAME}|${NAME}(?='s [a-z]+|(?: can't| cannot| won't| isn't) (?:make|come|coming|be at))`,
+  piece`(?<=\b(?:for|with|w/?) )${NAME}|${NAME}(?='s [a-z]+|(?: can't| cannot| won't| isn't) (?:make|come|coming|be at|be join|join|attend))`,
   'g',
 );
-const RETIMING: Cue[] = ['moved', 'instead', 'proposed', 'back'];
+const RETIMING: Cue[] = ['moved', 'instead', 'proposed', 'back', 'length', 'relative'];
 const MAY_BE_A_DAY = /.days?$|^(?:jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)/;
 const TAKES_AN_OBJECT = /^(?:no|cancel(?:l?ing)?|skip(?:ping)?|scrap|drop|remove|delete|quit|stop)$/;
 const SUBJECT_CHARS = 60;
@@ -35,13 +35,23 @@ const spelled = (tokens: Token[]): string =>
 const isVerbOrDate = ({ phrase, word }: Token): boolean =>
   phrase !== undefined ||
   /^(?:auxiliary|verbs?|past|pronoun|courtesy)$/.test(word.tag) ||
-  /^(?:no|off)$/.test(word.text);
+  word.text === 'off' ||
+  TAKES_AN_OBJECT.test(word.text);
 
 /** Each says one thing. "Swimming and judo are off" is one, since "swimming" says nothing. */
 function partsOf({ tokens }: Sentence): Range[] {
   const starts = [0];
-  tokens.forEach(({ word }, at) => {
-    if (!JOINTS.has(word.text) || (word.text === 'as' && !/pronoun|determiner/.test(tokens[at + 1]?.word.tag ?? '')))
+  tokens.forEach(({ word, isCapital }, at) => {
+    // An emoji that ended a sentence is gone by now.
+    const opensASentence =
+      isCapital &&
+      tokens[at - 1]?.phrase &&
+      tokens.slice(at, at + 4).some((next) => !next.phrase && isVerbOrDate(next)) &&
+      tokens.slice(0, at - 1).some(isVerbOrDate);
+    if (
+      !(opensASentence || JOINTS.has(word.text)) ||
+      (word.text === 'as' && !/pronoun|determiner/.test(tokens[at + 1]?.word.tag ?? ''))
+    )
       return;
     const rest = tokens.slice(at);
     const isList =
@@ -67,6 +77,12 @@ function subjectOf(sentence: Sentence, { from, to }: Range): string {
     : shorten(textOf(sentence, { from: from + first, to: end < 0 ? to : from + end }), SUBJECT_CHARS);
 }
 
+/** "Yesterday", "at 6 every week". */
+function cuesOfDate({ phrase }: Token): Cue[] {
+  const { day, start, repeat } = phrase?.whens[0] ?? {};
+  return day?.form === 'past' ? ['past'] : repeat && !repeat.weekdays && start && !day ? ['onward'] : [];
+}
+
 function shiftIn(words: string): number | undefined {
   const found = COULD_SHIFT.test(words) && SHIFT.exec(words);
   if (!found) return undefined;
@@ -90,13 +106,8 @@ export function remarksOf(survey: Survey): Remark[] {
     const isInPart = ({ at }: { at: number }): boolean => part.from <= at && at < part.to;
     const words = textOf(sentence, part);
     const [laterByMin, weeks] = [shiftIn(words), weeksIn(words)];
-    const isRepeating = tokens
-      .slice(part.from, part.to)
-      .some(
-        ({ phrase }) =>
-          phrase?.whens[0].repeat && !phrase.whens[0].repeat.weekdays && phrase.whens[0].start && !phrase.whens[0].day,
-      );
-    const cues = cuesIn(spelled(tokens.slice(part.from, part.to)) + (isRepeating ? 'every week ' : ''));
+    const own = tokens.slice(part.from, part.to);
+    const cues = [...new Set([...cuesIn(spelled(own)), ...own.flatMap(cuesOfDate)])];
     const roleAt = (at: number): RemarkTime['role'] =>
       roleAfter(spelled(tokens.slice(Math.max(0, at - ROLE_WORDS), at)));
     const isShift = ({ when, at }: Anchor): boolean =>
@@ -105,15 +116,17 @@ export function remarksOf(survey: Survey): Remark[] {
       (!when.day || shiftIn(textOf(sentence, { from: at, to: at + 1 })) !== undefined);
     const mayBeBare = ({ word }: Token): boolean =>
       word.tag === 'number' ? cues.some((cue) => RETIMING.includes(cue)) : MAY_BE_A_DAY.test(word.text);
-    const times = tokens.slice(part.from, part.to).flatMap((token, index) => {
+    const times = own.flatMap((token, index) => {
       const at = part.from + index;
       const date = token.phrase && dates.get(sentence)?.find((one) => one.at === at);
-      if (date) return date.role === 'taken in' || isShift(date) ? [] : timesAt(date, roleAt(at));
+      if (date)
+        return date.role === 'taken in' || isShift(date) ? [] : timesAt(date, roleAt(at), cues.includes('moved'));
       return (mayBeBare(token) && bareTimeAt(tokens, at, roleAt(at), survey.read.day)) || [];
     });
     return {
       sentence: sentence.index,
       subject: subjectOf(sentence, part),
+      occasions: own.flatMap(({ word }) => (word.isEvent ? word.text : [])),
       people: words.match(PERSON) ?? [],
       cues,
       times,

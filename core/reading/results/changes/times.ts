@@ -5,7 +5,7 @@ import { type Anchor, textOf } from '../../candidates/anchors';
 import { calendarDay, comingWeekday, daysAhead, monthOf, wholeMonth, yearOf } from '../../dates/day-rules';
 import type { DayRule, When } from '../../dates/when';
 import type { Token } from '../../page/tokens';
-import { startOf } from '../../slots/clock';
+import { lengthOf, startOf } from '../../slots/clock';
 import { lastDayOf } from '../../slots/series';
 import { timingOf } from '../../slots/timing';
 import { MONTHS, WEEKDAYS } from '../../words/calendar';
@@ -25,7 +25,7 @@ function endOfPeriod(form: RemarkTime['form'], date: Day, words: string): Day | 
 const smallWord = (token?: Token): string => (!token ? '' : token.word.isOpen ? 'word' : token.word.text);
 
 /** Each day or time that a date phrase gives, by its own words alone. */
-export function timesAt(anchor: Anchor, role: RemarkTime['role']): RemarkTime[] {
+export function timesAt(anchor: Anchor, role: RemarkTime['role'], isMoving: boolean): RemarkTime[] {
   const { sentence, at, setting, phrase } = anchor;
   const today = setting.written.day;
   const words = textOf(sentence, { from: at, to: at + 1 });
@@ -51,7 +51,7 @@ export function timesAt(anchor: Anchor, role: RemarkTime['role']): RemarkTime[] 
         : null;
     const date = weekday ? comingWeekday(first ?? today, weekday) : first;
     const form = weekday ? (day ? 'weekly from' : 'weekly') : day ? formOf(day) : date ? 'week' : null;
-    const isAnEnd = when.day ? Boolean(when.end && !when.start) : Boolean(day ?? when.end) && !when.start;
+    const isAnEnd = lead !== 'on' && !when.start && Boolean(when.end ?? (!when.day && day));
     const lastDay =
       date &&
       (isAnEnd ? endOfPeriod(form, date, words) : (lastDayOf(when, date, today) ?? endOfPeriod(form, date, words)));
@@ -74,19 +74,25 @@ export function timesAt(anchor: Anchor, role: RemarkTime['role']): RemarkTime[] 
   }
 
   const { day, start, lastDay, end, zone } = anchor.when;
-  if (/[>→]/.test(words) && (lastDay ?? end))
+  if ((/[>→]/.test(words) || (isMoving && role === 'from' && / to /i.test(words))) && (lastDay ?? end))
     return [
-      { ...timeOf({ day, start, zone }), role: 'old' },
-      { ...timeOf({ day: lastDay, start: end, zone }), role: 'new' },
+      { ...timeOf({ day, start: end && start, zone }), role: 'old' },
+      { ...timeOf({ day: lastDay, start: end ?? start, zone }), role: 'new' },
     ];
   return anchor.whens
     .filter(({ day }) => day?.form !== 'past')
-    .flatMap((when) => when.repeat?.weekdays?.map((weekday) => timeOf(when, weekday)) ?? timeOf(when))
+    .flatMap((when) => {
+      const { repeat, day } = when;
+      if (repeat && !repeat.weekdays && day?.form === 'weekday')
+        return timeOf({ ...when, day: undefined }, day.weekday);
+      return repeat?.weekdays?.map((weekday) => timeOf(when, weekday)) ?? timeOf(when);
+    })
     .filter(({ date, start, durationMin }) => date ?? start ?? durationMin);
 }
 
 const BARE_MONTH = /^(jan|febr)uary|^(?:march|april|june|july|august|(?:sept|nov|dec)ember|october)(?:'s)?$/;
-const LEADS_AN_HOUR = /^(?:to|till?|until|not|than|it|it's|now|say)$/;
+const BARE_HOURS = /^(1[0-2]|[1-9])(?:[.:]([0-5][05]))?(?:-(1[0-2]|[1-9])(?:[.:]([0-5][05]))?)?$/;
+const LEADS_AN_HOUR = /^(?:to|till?|until|not|than|it|it's|is|be|now|say|do)$/;
 
 /** Words that are a day or a time only where a change is spoken of: "from March", "to Mondays", "push it to 10". */
 export function bareTimeAt(tokens: Token[], at: number, role: RemarkTime['role'], today: Day): RemarkTime | undefined {
@@ -112,12 +118,12 @@ export function bareTimeAt(tokens: Token[], at: number, role: RemarkTime['role']
   }
   const weekday = /days?$/.test(text) && WEEKDAYS.lookUp(text.replace(/s$/, ''));
   if (weekday) return { ...blank, date: comingWeekday(today, weekday), form: 'weekly' };
-  if (
-    !/^(?:[1-9]|1[0-2])$/.test(text) ||
-    !LEADS_AN_HOUR.test(tokens[at - 1]?.word.text ?? '') ||
-    /^(?:noun|unknown|number)$/.test(tokens[at + 1]?.word.tag ?? '')
-  )
-    return undefined;
-  const minutes = startOf({ start: { minutes: 60 * Number(text), exact: false } }, '')?.minutes ?? 0;
-  return { ...blank, start: minutesToClock(minutes), isGuessed: true };
+  const hours = BARE_HOURS.exec(text);
+  const counts = /^(?:noun|unknown|number)$/.test(tokens[at + 1]?.word.tag ?? '');
+  if (!hours || counts || !LEADS_AN_HOUR.test(tokens[at - 1]?.word.text ?? '')) return undefined;
+  const [start, end] = [1, 3].map((group) =>
+    hours[group] ? { minutes: 60 * Number(hours[group]) + Number(hours[group + 1] ?? 0), exact: false } : undefined,
+  );
+  const minutes = startOf({ start }, '')?.minutes ?? 0;
+  return { ...blank, start: minutesToClock(minutes), durationMin: lengthOf({ start, end }), isGuessed: true };
 }
