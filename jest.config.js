@@ -3,6 +3,20 @@ const moduleNameMapper = {
   '^chrono-node/en$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/en/index.js',
 };
 
+// In Jest's sandbox, each use of a global is a slow look-up.
+const sandboxInjectedGlobals = [
+  'Array',
+  'Boolean',
+  'Infinity',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Set',
+  'String',
+];
+
 const untranspiled =
   '(jest-)?react-native|@react-native|@?expo|@react-navigation|standard-navigation|@?firebase|@exodus';
 
@@ -11,6 +25,7 @@ const phone = (platform, testMatch) => ({
   preset: `jest-expo/${platform}`,
   testMatch,
   moduleNameMapper,
+  sandboxInjectedGlobals,
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!${untranspiled})`,
@@ -30,6 +45,7 @@ module.exports = {
       transformIgnorePatterns: ['/node_modules/(?!@exodus)'],
       testMatch: ['<rootDir>/{core,dev,functions/src}/**/*.test.ts'],
       moduleNameMapper,
+      sandboxInjectedGlobals,
     },
     phone('ios', ['<rootDir>/{services,stores,hooks,components,constants,test/phone}/**/*.test.ts?(x)']),
     phone('android', ['<rootDir>/test/phone/**/*.test.ts?(x)']),

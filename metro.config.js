@@ -1,5 +1,4 @@
 const path = require('node:path');
-const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
 const { releaseFault } = require('./build-settings');
 
@@ -16,9 +15,14 @@ if (ownBindings) {
     context.resolveRequest(context, name === '@/modules/bindings' ? path.resolve(ownBindings) : name, platform);
 }
 
-// The web bundle inlines the app config, so a cached module would carry one build's settings into the next.
-const { version, extra } = getConfig(__dirname, { skipPlugins: true }).exp;
-config.cacheVersion = JSON.stringify({ version, extra });
+// One module of the web bundle has the app config inlined. Cached, it would carry one build's settings into the next.
+const holdsAppConfig = ({ output }) => output.some(({ data }) => /"slug\\?":/.test(data.code));
+config.cacheStores = config.cacheStores.map((store) => ({
+  get: (key) => store.get(key),
+  set: (key, module) => (holdsAppConfig(module) ? undefined : store.set(key, module)),
+  clear: () => store.clear(),
+}));
+config.cacheVersion = 'without-app-config';
 
 // A module runs when first used, not at start. Web only, since it changes the order of side effects
 // and no test runs a phone's bundle.

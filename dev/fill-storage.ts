@@ -8,7 +8,6 @@ export function fillStorage(page: Page): Promise<void> {
         localStorage.setItem('x', (localStorage.getItem('x') ?? '') + 'x'.repeat(step));
       } catch (error) {
         if ((error as Error).name !== 'QuotaExceededError') throw error;
-        continue;
       }
     }
   });
