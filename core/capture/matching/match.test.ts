@@ -133,6 +133,12 @@ describe('a mention of something planned', () => {
     expect((await box.preview()).rows.map(({ effect }) => effect.kind)).toEqual(['known', 'add', 'add']);
   });
 
+  test('as a series leaves out the days that have it singly', async () => {
+    const box = withPlan(planned('Piano', '01-11 16:00'), planned('Piano', '01-18 16:00'));
+    await box.type('Piano every Monday 4pm').accept();
+    expect(box.listing(21)).toEqual(['01-11', '01-18', '01-25'].map((day) => `${day} 16:00 Piano`));
+  });
+
   test('is left out until the user asks for a second', async () => {
     const box = withPlan(planned('piano', '01-12 15:00')).type('Piano Tue 3pm');
     expect(mainActionOf(await box.preview())).toBe('Done');

@@ -1,7 +1,8 @@
 import { uniqueBy } from '../../model/collections';
-import type { ReadChange } from '../../model/reading';
+import type { ReadChange, ReadItem } from '../../model/reading';
 import type { Item } from '../../model/records';
 import { touchesAny } from '../../model/spans';
+import { daysOfRule } from '../../series/rule-days';
 import { mondayOf } from '../../time/day';
 import type { DraftReading } from '../draft/read-draft';
 import type { Surroundings } from '../surroundings';
@@ -77,6 +78,20 @@ function findSame(statement: Statement, naming: Naming, things: PlannedThings): 
     .sort((left, right) => nameLikeness(naming, right) - nameLikeness(naming, left))[0];
 }
 
+/** A new series leaves out the days on which the thing is planned singly. */
+function withoutPlannedDays(item: ReadItem, things: PlannedThings): ReadItem {
+  const { repeat, uid, title, date, start } = item;
+  if (!repeat || uid) return item;
+  const [words, days] = [nameWordsOf(title).join(), daysOfRule(repeat.rule, date)];
+  const singles = things
+    .called((name) => name.join() === words)
+    .filter((one) => one.item?.repeat === null && one.start === start && days.has(one.date));
+  return {
+    ...item,
+    repeat: { ...repeat, skipped: [...new Set([...repeat.skipped, ...singles.map((one) => one.date)])] },
+  };
+}
+
 function asPlanned({ item, title, date, start }: Planned, statement: Statement): Finding {
   const bringsNothing = item?.status === 'done' || item?.sourceText === statement.words;
   return item && !bringsNothing
@@ -121,6 +136,7 @@ export function matchReading(read: DraftReading, surroundings: Surroundings, ran
     const unmatched = { targets: [], choices: [], isTie: false, readOnly: null };
     return {
       ...one.statement,
+      item: withoutPlannedDays(one.statement.item, things),
       ...unmatched,
       ...finding,
       known: history.recognise(one.statement.key, one.statement.item.uid !== null) ?? known ?? null,

@@ -1,7 +1,7 @@
 import { memoise } from '../../model/collections';
-import { idOnDay, seriesIdOf } from '../../model/occurrence-ids';
+import { idOnDay, rootIdOf } from '../../model/occurrence-ids';
 import type { Item } from '../../model/records';
-import { daysOfSeries, isSeries } from '../../series/occurrences';
+import { daysOfSeries } from '../../series/occurrences';
 import { type Day, daysFrom, shiftDay } from '../../time/day';
 import { type Slot, slotOf } from '../read-item';
 import type { Surroundings } from '../surroundings';
@@ -12,7 +12,7 @@ const SEARCH_DAYS = 120;
 
 /** Something in the plan or a calendar that a text may be about. */
 export interface Planned extends Slot, Pick<Item, 'title' | 'kind'> {
-  /** The same for each occurrence of a series. */
+  /** The same for each occurrence of a series, and of the pieces that it was cut into. */
   id: string;
   name: string[];
   /** Null for a calendar's event. */
@@ -40,13 +40,17 @@ export class PlannedThings {
   /** The coming days of a series, to two months past a day. */
   occurrencesOf(id: string, latest: Day): Planned[] | undefined {
     const { plan, today } = this.surroundings;
-    const series = plan.find('items', id);
-    if (!series || !isSeries(series)) return undefined;
-    return daysOfSeries(series)
-      .between(shiftDay(today, -7), shiftDay(latest, 63))
-      .flatMap((day) => plan.find('items', idOnDay(series.id, day)) ?? [])
+    const pieces = plan.seriesFrom(today).filter((series) => rootIdOf(series) === id);
+    const occurrences = pieces
+      .flatMap((series) =>
+        daysOfSeries(series)
+          .between(shiftDay(today, -7), shiftDay(latest, 63))
+          .map((day) => idOnDay(series.id, day)),
+      )
+      .flatMap((occurrenceId) => plan.find('items', occurrenceId) ?? [])
       .map(this.of)
       .filter((one) => isOpen(one) && one.date >= today);
+    return occurrences.length > 0 ? occurrences.sort((left, right) => left.date.localeCompare(right.date)) : undefined;
   }
 
   private calledOn(day: Day, hasName: (title: string) => boolean): Planned[] {
@@ -67,9 +71,9 @@ export class PlannedThings {
   }
 
   private readonly of = (item: Item): Planned => {
-    const { id, title, kind } = item;
+    const { title, kind } = item;
     const slot = slotOf(item, this.surroundings.diary.zone);
-    return { ...slot, id: seriesIdOf(id), title, kind, name: this.nameOf(title), item };
+    return { ...slot, id: rootIdOf(item), title, kind, name: this.nameOf(title), item };
   };
 
   private readonly nameOf = memoise(nameWordsOf);

@@ -1,5 +1,7 @@
+import { put } from '@/core/model/change';
+import { sampleEntries } from '@/dev/sample-plan';
 import { Capturing } from '@/test/support/capturing';
-import { anItem, aSeries } from '@/test/support/records';
+import { anItem, aSeries, TODAY, ZONE } from '@/test/support/records';
 
 const family = () =>
   new Capturing({
@@ -70,6 +72,21 @@ test('the only thing on the old day is not moved by a message about another sort
   expect((await box.preview()).rows.filter((row) => row.isIncluded)).toMatchObject([
     { effect: { kind: 'add' }, item: { date: '2027-01-21', start: '15:50' } },
   ]);
+});
+
+test('typed notes are new items, however full their days are', async () => {
+  const box = new Capturing();
+  box.apply(() => sampleEntries(600, TODAY, ZONE).map(({ collection, record }) => put(collection, record)));
+  box.type('Call the vendor on Wednesday at 5am; book the train today; pay rent tomorrow, bring the card');
+  const { rows } = await box.preview();
+  expect(rows.filter((row) => row.isIncluded).map(({ effect }) => effect.kind)).toEqual(['add', 'add', 'add']);
+});
+
+test('the pieces of a series that was changed from a day on are one series', async () => {
+  const box = family();
+  await box.type('From 22 Jan football is at 17:30').accept();
+  await box.type('Football is cancelled from now on').accept();
+  expect(box.listing().filter((line) => line.includes('Football'))).toEqual([]);
 });
 
 test('a second visit is a new item, and a reminder of the first adds nothing', async () => {

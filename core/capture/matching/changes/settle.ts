@@ -1,3 +1,4 @@
+import { seriesIdOf } from '../../../model/occurrence-ids';
 import type { ReadChange, Reading, ReadItem } from '../../../model/reading';
 import { says } from '../../../model/remark';
 import { daysOfSeries, isSeries } from '../../../series/occurrences';
@@ -32,8 +33,8 @@ function prepOf(verdict: Verdict, verdicts: Verdict[], news: ReadItem[], { messa
 }
 
 /** Ending one of a series' weekdays gives it a new rule. */
-function withoutWeekday({ id, date }: Planned, { things }: Hearing): Partial<ReadChange> {
-  const series = things.surroundings.plan.find('items', id);
+function withoutWeekday({ item, date }: Planned, { things }: Hearing): Partial<ReadChange> {
+  const series = item && things.surroundings.plan.find('items', seriesIdOf(item.id));
   if (!series || !isSeries(series)) return {};
   const parts = partsOf(series.repeat.rule);
   const others = parts.BYDAY?.split(',').filter((code) => code !== weekdayCodeOf(date));

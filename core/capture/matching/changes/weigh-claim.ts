@@ -36,7 +36,7 @@ export function weighDoubts({ suspect, kind, targets: [target] }: Guess, { messa
   const isAsked = anySays(upTo(1).slice(-2), 'asked');
   const isAgreed = anySays(kind === 'moved' ? answers : answers.slice(0, 3), 'agreed', 'off');
   const isOffered =
-    kind === 'moved' && answers.length < 4 && (says(clause, 'proposed') || anySays(its, 'unable', 'off'));
+    answers.length < 4 && (says(clause, 'proposed') || (kind === 'moved' && anySays(its, 'unable', 'off')));
 
   const namesItApart = (other: Clause): boolean =>
     planned.name.some(
@@ -78,7 +78,10 @@ export function weighDoubts({ suspect, kind, targets: [target] }: Guess, { messa
     asked: isAsked && (isAgreed ? -0.3 : isOffered ? -1 : NEVER),
     refused: isAsked && anySays(answers.slice(0, 2), 'unable', 'refused', 'excuse') && -4,
     turnedDown: answers.slice(0, 1).some((other) => says(other, 'refused') && other.mentions.length === 0) && -3,
-    denied: [clause, ...later.filter(isOfTarget)].some((other) => says(other, 'denied')) && NEVER,
+    denied:
+      [clause, ...later.filter(isOfTarget)].some(
+        (other) => says(other, 'denied') && !anySays(message.sentenceOf(other), 'if'),
+      ) && NEVER,
     stillOn: keeping.some(isStillOn) && (kind === 'cancelled' ? -3.5 : -1),
     excepted: keeping.some(namesItApart) && -4,
     quoted:
@@ -183,7 +186,7 @@ function weighMoving(guess: Guess, hearing: Hearing): Evidence {
   );
   return {
     any: -2,
-    moved: here('moved') ? 3 : anySays(others, 'moved') && 2.3,
+    moved: here('moved') ? 3 : anySays(others, 'moved') && (naming >= NAMED && !message.isLong ? 2.6 : 2.3),
     instead: here('instead') ? 2.6 : anySays(others, 'instead') && (anySays(sentence, 'instead') ? 2 : 1.6),
     relative: here('relative') ? 1 : anySays(others, 'relative') && 0.5,
     proposed: here('proposed')
@@ -197,7 +200,13 @@ function weighMoving(guess: Guess, hearing: Hearing): Evidence {
     sameTime: anySays(its, 'sameTime') && 1.8,
     namesOld: namesOld && 0.7,
     hasOld: mentions.some((one) => one.role === 'old' && slotFit(one, target) > 0) && 1.5,
-    hadADay: old?.trail === "'s" && old.clause === clause && old.order < (first?.order ?? 0) && 1.5,
+    hadADay:
+      namesOld &&
+      /^(?:'s|will)$/.test(old.trail) &&
+      old.clause === clause &&
+      old.order < (first?.order ?? 0) &&
+      (old.trail === "'s" || date !== target.date) &&
+      1.6,
     oldIsOut:
       namesOld &&
       old.clause !== clause &&

@@ -92,7 +92,8 @@ export function weighGuesses(guesses: Guess[], hearing: Hearing, newClues: NewCl
     )
       .include(settingOf(suspect)(kind))
       .addLevel('lead', lead, [-1, -0.3, 0.3, 1.5]);
-    const leastClaim = message.isLong || (kind === 'moved' && (way === 'next' || way === 'that week')) ? 0.55 : -0.05;
+    const leastClaim =
+      message.isLong || (kind === 'moved' && reach === 'one' && (way === 'next' || way === 'that week')) ? 0.55 : -0.05;
     const isPlausible =
       one.target > (suspect.naming < NAMED ? 0.3 : -0.3) &&
       one.claim > leastClaim &&

@@ -194,7 +194,16 @@ export function weighSlot(guess: Guess, hearing: Hearing): Evidence {
           shareIn(planned.name, nameWordsOf(item.title)) >= 0.5,
       ) &&
       -6,
-    onlyNewDay: way === 'that day' && naming < 0.5 && (target.start ? -1.5 : -1),
+    onlyNewDay: way === 'that day' && naming < 0.5 && -1.5,
+    anothersTime:
+      !target.start &&
+      outcome.start !== null &&
+      outcome.date === target.date &&
+      naming < NAMED &&
+      (naming < 0.5 ||
+        !anySays(suspect.its, 'settled', 'instead') ||
+        hearing.itemsOf(clause).some((item) => item.kind === 'task')) &&
+      NEVER,
     weeklyOfOne: !isSeries && fresh.some(isWeekly) && -2,
     allDay: target.item?.allDay && outcome.start !== null && (target.item.span ? -4 : -0.8),
     aYearOn: Math.abs(daysBetween(target.date, outcome.date)) > 300 && naming < NAMED && -4,

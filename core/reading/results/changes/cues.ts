@@ -1,120 +1,203 @@
-// These patterns read a clause in lower case, with a space around each word and mark, and @ for each day or time.
-import { type Cue, CUES, type RemarkTime } from '../../../model/remark';
+import { type Cue, CUES } from '../../../model/remark';
+import type { Token } from '../../page/tokens';
+import { remembering } from '../../text/memo';
 import { anyOf, casedPattern, piece } from '../../text/patterns';
 
-const WORDS = (most: number): string => piece`(?:[^ ]+ ){0,${most}}?`;
-const NOT = anyOf`not, \w+n't, cannot, (ca|wo|do|is|are|does|did|has|have)nt, no longer, unable to`;
-const IS = anyOf`is, are, was, were, be, been, being, [^ ]+'(s|re), its`;
-const THEIR = anyOf`it, that, this, us, you, them, the, our, my, your, his, her, things, everything, everyone, all, @`;
-const USUAL = anyOf`normal, usual, regular, planned, scheduled, arranged, agreed, before, booked, advertised, timetabled, always`;
-const STRETCH = anyOf`term, season, year, semester, course, block, summer, winter, series, session, quarter, month`;
-const MEETINGS = anyOf`lessons?, class(es)?, sessions?, meetings?, practices?, visits?, ones?, weeks?, appointments?, events?`;
+const inFull = remembering(
+  (word) =>
+    word
+      .replace(/^(?:can'?t|cannot)$/, 'can not')
+      .replace(/^won'?t$/, 'will not')
+      .replace(/n't$|(?<=^(?:do|does|did|is|are|has|have))nt$/, ' not')
+      .replace(/(?<!^let)'(?:s|re)$|(?<=^it)s$/, ' is')
+      .replace(/'ll$/, ' will'),
+  20_000,
+);
+
+/** A clause as these patterns read it: a space around each word and mark, no contractions, and @ for a day or time. */
+export const spelled = (tokens: Token[]): string =>
+  ` ${tokens.map(({ phrase, word }) => (phrase ? '@' : inFull(word.text))).join(' ')} `;
+
+export const WORDS = (most: number): string => piece`(?:[^ ]+ ){0,${most}}?`;
+export const NOT = anyOf`not, no longer, unable to`;
+const IS = anyOf`is, are, was, were, be, been, being`;
+const USUAL = anyOf`
+    normal, usual, regular, planned, scheduled, arranged, agreed, before, booked, advertised, timetabled, always`;
+const STRETCH = anyOf`
+    term, season, year, semester, course, block, summer, winter, series, session, quarter, month`;
+const MEETINGS = anyOf`
+    lessons?, class(es)?, sessions?, meetings?, practices?, visits?, ones?, weeks?, appointments?, events?`;
 /** An order that opens a clause. */
 const ORDER = piece`(?<=^ (?:(?:[,;-]|please|pls|and|also|so|just|let's|can you|can we) )*)`;
 
 const PHRASES: Record<Cue, string> = {
   off: anyOf`
-    cancell?(ed|ing), cancel(?! or| by| within| online| at least), cancellation (of|confirm\w+|notice), canx, cxl'?d?,
-    call(ed|ing)? ${WORDS(3)}off, call-off, (rained|snowed|washed|frozen|frosted) (off|out), rainout, wash-?out,
-    scrap(ped|ping)?, scratch(ed)?, axed, binned, nix(ed)?, ${IS} (shelved|scrubbed), abandoned, withdrawn, (have|has) declined(?! [a-z]),
-    suspended, revoked, voided, vacated, a no-go, (fell|fallen) through, falls away, a bye, rain ?check, postpon(ed?|ing)(?! ${WORDS(5)}(to|until|till?|by|for) (the )?@| ${WORDS(3)}by),
-    ${IS}(?<!been|being) ((now|all|also|sadly|\w+ly) )?off(?! (to|since|and|on(?! @)|work|school|sick|the|with|at) ), off (the |my |your )?(calendar|diary|schedule|books|hook|table), (?<!(kick|kicks|drop|day|week|set|sign|time|%|\d|tee|pay|(take|turn|switch|get|mov\w+)\b.*) )off(?= (@ )?([.!] )?$),
-    ${NOT}(?<!^ ([,-] )?(please )?do ?n[o']?t) ${WORDS(2)}(go(ing)? (ahead|forward)|happen(ing)?|run(ning)?|tak(e|ing) place|meet(ing)?|held|played|hold(ing)?|proceed(ing)?|operat(e|ing)|on(?= (@ )?(anymore |any more |after all )?([.!] )?$)),
-    no need (to|for you to) (come|attend|turn up|show up|report|drive|travel|meet|pick|collect|wait in), ${NOT} (need|have) (you|to (come|attend|appear|report))`,
+    cancell?(ed|ing), cancel(?! or| by| within| online| at least), cancellation (of|confirm\w+|notice), canx,
+    cxl'?d?, call(ed|ing)? ${WORDS(3)}off, call-off, (rained|snowed|washed|frozen|frosted) (off|out), rainout,
+    wash-?out, scrap(ped|ping)?, scratch(ed)?, axed, binned, nix(ed)?, ${IS} (shelved|scrubbed), abandoned,
+    withdrawn, (have|has) declined(?! [a-z]), suspended, revoked, voided, vacated, a no-go, (fell|fallen) through,
+    falls away, a bye, rain ?check, postpon(ed?|ing)(?! ${WORDS(5)}(to|until|till?|by|for) (the )?@| ${WORDS(3)}by),
+    ${IS}(?<!been|being) ((now|all|also|sadly|\w+ly) )?off(?! (to|since|and|on(?! @)|work|school|sick|the|with|at) ),
+    off (the |my |your )?(calendar|diary|schedule|books|hook|table),
+    (?<!(kick|kicks|drop|day|week|set|sign|time|%|\d|tee|pay|(take|turn|switch|get|mov\w+)\b.*) )off(?= (@ )?([.!] )?$),
+    ${NOT}(?<!^ ([,-] )?(please )?do not) ${WORDS(2)}(go(ing)? (ahead|forward)|happen(ing)?|run(ning)?|tak(e|ing) place|meet(ing)?|held|played|hold(ing)?|proceed(ing)?|operat(e|ing)),
+    ${NOT} (be )?on(?= (@ )?(anymore |any more |after all )?([.!] )?$),
+    no need (to|for you to) (come|attend|turn up|show up|report|drive|travel|meet|pick|collect|wait in),
+    ${NOT} (need|have) (you|to (come|attend|appear|report))`,
   ordered: anyOf`(?<!(had|have|decided|going|forced|having) to )cancel`,
   dropped: anyOf`
-    skip(ped|ping)?, (dropp(ed|ing)|(?<=(^|to|let's|please|'ll|can|,) )drop)(?! ${WORDS(2)}(off|in|by|round|at|to) ), remov(ed?|ing), delet(ed?|ing), bin, kill(ed|ing)?, ditch(ed|ing)?,
-    (to|gotta|gonna) bail, bail(ed|ing), (?<!has had to |has to |has )(pull|back|drop|bow)(ed|ped|ing|ping)? out, pulled, (give|giving) ${WORDS(3)}a miss, (sit|sitting) ${WORDS(2)}out,
-    (take|taken|taking|took|cross|strike) ${WORDS(3)}(out|off), releas(ed|ing), (free|freed|freeing) up, (?<!no )refund(ed|ing|s)?, (a|be) credit(ed)?,
-    paus(ed?|ing), (on|a) hold, (a|on|for) break, hiatus, (have|take|taking) @ off, (week|night|day|evening|morning)s? off, pass on,
-    stand down, stood down, ${NOT} (come|bother|report|attend|worry about|send|turn up|show up), stay (at )?home, forget (about )?(@|the|our),
-    (an)?other time, (time|hour|evening|morning|afternoon|@) back, ${IS} (gone|out(?= [,.!]| $| for)), after all, any ?more, no longer, withdrawing, (will|have to|[^ ]+'ll|both) miss, count (me|us) out, (let's|we'll) (not|leave), calling it, park(ed|ing) (it|this|the), pull(ing)? the plug, stand ${WORDS(2)}down, given up (your|our|my|the), nothing for us, no need for (the|our|@), you're free, ${NOT} (be )?(need(ed)?|required)`,
+    skip(ped|ping)?,
+    (dropp(ed|ing)|(?<=(^|to|let's|please|will|can|,) )drop)(?! ${WORDS(2)}(off|in|by|round|at|to) ), remov(ed?|ing),
+    delet(ed?|ing), bin, kill(ed|ing)?, ditch(ed|ing)?, (to|gotta|gonna) bail, bail(ed|ing),
+    (?<!has had to |has to |has )(pull|back|drop|bow)(ed|ped|ing|ping)? out, pulled, (give|giving) ${WORDS(3)}a miss,
+    (sit|sitting) ${WORDS(2)}out, (take|taken|taking|took|cross|strike) ${WORDS(3)}(out|off), releas(ed|ing),
+    (free|freed|freeing) up, (?<!no )refund(ed|ing|s)?, (a|be) credit(ed)?, paus(ed?|ing), (on|a) hold,
+    (a|on|for) break, hiatus, (have|take|taking) @ off, (week|night|day|evening|morning)s? off, pass on, stand down,
+    stood down, ${NOT} (come|bother|report|attend|worry about|send|turn up|show up), stay (at )?home,
+    (?<!not )forget (about )?(@|the|our), let's forget,
+    (need|have|had) to (reschedule|rearrange)(?! ${WORDS(5)}(to|for) (the )?@), (an)?other time, (time|hour|evening|morning|afternoon|@) back,
+    ${IS} (gone|out(?= [,.!]| $| for)), after all, any ?more, no longer, withdrawing, (will|have to|both) miss,
+    count (me|us) out, (let's|we will) leave, let's not, (can|shall) we leave, calling it,
+    park(ed|ing) (it|this|the), pull(ing)? the plug, stand ${WORDS(2)}down, given up (your|our|my|the),
+    nothing for us, no need for (the|our|@), you is free, ${NOT} (be )?(need(ed)?|required)`,
   none: anyOf`
     (?<!@ (?=no @))no(?! (more than|limit|worr|problem|prob|need|change|drama|rush|stress|charge|cost|later|further action|action|reply|thanks|idea|one |luck|pressure|longer|extra|parking|refund|update|no |sorry|wait|[^a-z]|$)\w*),
     nothing (on|@), ${NOT} be (an?|any), ${NOT} (have|having|doing) (an?|any)`,
   not: piece`${NOT}(?! wait| forget| be late| hesitate| reply| (been |be )?(affect|touch|chang))`,
   unable: anyOf`
-    ${NOT} ${WORDS(3)}(make|do|come|coming|manage|attend|take|teach|get|fit|host|have|play|train|rehearse|go|going|work|works|available|there|be in|around|possible|able),
+    ${NOT} ${WORDS(3)}(make|do|doing|come|coming|manage|attend|take|teach|get|fit|host|have|play|train|rehearse|go|going|work|works|available|there|be in|around|possible|able),
     unavailable, unable, no good, rules out`,
   excuse: anyOf`
-    away, ill, sick, unwell, poorly, flu, covid, fever, injured, emergency,
-    double[ -]booked, clash(es|ed|ing)?, conflicts?, on (holiday|vacation|leave), travell?ing, out of (town|office|action|station),
-    stuck, held up, (a|of) cold, chicken ?pox, bug, migraine, strike, storms?, snow, for (repairs?|maintenance), being used, let (me|us) down, sold, running (late|behind|over), (come|came|cropped) up, waterlogged, flooded, unplayable, weather, funeral, broken?( down)?`,
+    away, ill, sick, unwell, poorly, flu, covid, fever, injured, emergency, double[ -]booked, clash(es|ed|ing)?,
+    conflicts?, on (holiday|vacation|leave), travell?ing, out of (town|office|action|station), stuck, held up,
+    (a|of) cold, chicken ?pox, bug, migraine, strike, storms?, snow, for (repairs?|maintenance), being used,
+    let (me|us) down, sold, running (late|behind|over), (come|came|cropped) up, waterlogged, flooded, unplayable,
+    weather, funeral, broken?( down)?`,
   shut: anyOf`closed, (will|to) close, closure, ${IS} closing, shut`,
   ending: anyOf`
-    no more(?! than), no further(?! action), discontinu(ed?|ing), quit(ting)?, stop(s|ped|ping)(?! by), ${ORDER}stop(?! to| by), to stop, will stop, ceas(es?|ing),
-    (last|final) ${WORDS(2)}${MEETINGS}, (last|final) (day|@), (our|my|his|her|their|your|the) (very )?(last|final)(?! text| message| e?mail| minute| few| \d), end(s|ed|ing), (will|to an|to) end, finish(es|ed|ing)( up)?,
-    (wrap|wind)(s|ping|ing)? (up|down), (given|giving|gave) (\w+ )?(up(?= [a-z])|notice), (closing|shutting|close) (down|(its|our) doors), fold(ed|ing),
-    disband\w*, dissolv\w+, terminat\w+, retir(ing|ement), discharg\w+, unenrol\w+, withdrawn from, dropp(ed|ing) out, leaving, moving (away|house|abroad),
-    remaining, all future, (the )?rest(?! of the (day|week)), (them|it) all, ${NOT} ${WORDS(2)}(continu|renew|return)\w*, that's (it|us), done with, (one|two|three|\d) more ([^ ]+ )?(${MEETINGS}|@)`,
+    no more(?! than), no further(?! action), discontinu(ed?|ing), quit(ting)?, stop(s|ped|ping)(?! by),
+    ${ORDER}stop(?! to| by), to stop, will stop, ceas(es?|ing), (last|final) ${WORDS(2)}${MEETINGS},
+    (last|final) (day|@),
+    (our|my|his|her|their|your|the) (very )?(last|final)(?! text| message| e?mail| minute| few| \d), end(s|ed|ing),
+    (will|to an|to) end, finish(es|ed|ing)( up)?, (wrap|wind)(s|ping|ing)? (up|down),
+    (given|giving|gave) (\w+ )?(up(?= [a-z])|notice), (closing|shutting|close) (down|(its|our) doors), fold(ed|ing),
+    disband\w*, dissolv\w+, terminat\w+, retir(ing|ement), discharg\w+, unenrol\w+, withdrawn from,
+    dropp(ed|ing) out, leaving, moving (away|house|abroad), remaining, all future, (the )?rest(?! of the (day|week)),
+    (them|it) all, ${NOT} ${WORDS(2)}(continu|renew|return)\w*, that is (it|us), done with,
+    (one|two|three|\d) more ([^ ]+ )?(${MEETINGS}|@)`,
   last: anyOf`last, final, ends?, ending, finish(es|ing)?, through`,
   afterThat: anyOf`after (that|those|which|then|this), thereafter, and then, then`,
   moved: anyOf`
-    mov(ed|es|ing), (push|shift|switch(?!\w+ o(n|ff) )|bump|nudg|shuffl|chang|swapp|slid|slipp|amend|modifi|updat|transferr|deferr|adjust|alter)(ed|ing), slid, revised (to|date|time|timings?|schedule|departure), flip(ped)?,
-    (?<=(^|to|we|you|i|just|please|let's|'ll|and|can|will|[,:;-]) )(move|push|shift|switch|bump|nudge|change|swap|slide) (${THEIR}|to|back|in|from), change of (plan|date|day|time)s?, (need|had|have|having|going|decided|agreed) to (move|push|shift|switch|bump|change|swap), ${ORDER}(move|push|shift|switch|bump|change|swap),
-    re-?(schedul|arrang|book|tim|assign|slott|fix|plann)\w+, resched, (post|pre)pon\w+, delay(ed|ing)?, adjourned, advanced to, continued to, extended,
-    (put|putting|brought|bring|bringing|pull|pulled|pulling) ${WORDS(3)}(back|forward|off (to|until|till)), (time|date|schedule|small|slight) change,
-    (can|have to) wait (until|till?), ${NOT} (\w+ )?(until|till?) (the )?@ now, alter (the|your), (held|carried|rolled) over (to|until|till?), re(listed|located|set|routed|dated) ${WORDS(3)}from @, becomes, correction`,
+    mov(ed|es|ing),
+    (push|shift|switch(?!\w+ o(n|ff) )|bump|nudg|shuffl|chang|swapp|slid|slipp|amend|modifi|updat|transferr|deferr|adjust|alter)(ed|ing),
+    slid, revised (to|date|time|timings?|schedule|departure), flip(ped)?,
+    (?<=(^|to|we|you|i|just|please|let's|and|can|will|[,:;-]) )(move|push|shift|switch|bump|nudge|change|swap|slide) (?!(on|out|house|forward|away|into|off|up) )[^ ]+,
+    change of (plan|date|day|time)s?,
+    (need|had|have|having|going|decided|agreed) to (move|push|shift|switch|bump|change|swap),
+    ${ORDER}(move|push|shift|switch|bump|change|swap), re-?(schedul|arrang|book|tim|assign|slott|fix|plann)\w+,
+    resched, (post|pre)pon\w+, delay(ed|ing)?, adjourned, advanced to, continued to, extended,
+    (put|putting|brought|bring|bringing|pull|pulled|pulling) ${WORDS(3)}(back|forward|off (to|until|till)),
+    (time|date|schedule|small|slight) change, (can|have to) wait (until|till?),
+    ${NOT} (\w+ )?(until|till?) (the )?@ now, alter (the|your), (held|carried|rolled) over (to|until|till?),
+    re(listed|located|set|routed|dated) ${WORDS(3)}from @, becomes, correction`,
   instead: anyOf`
-    instead, rather, (${IS}|will|should|shall|[^ ]+'ll|:) now(?! (open|available|closed|accepting|taking|on sale|full|live)), (?<=^ (- )?)now (on |at )?@, now (starts?|begins?|kicks|leaves|departs|runs|meets|due|@), @ now,
-    new ${WORDS(2)}(date|day|time|timings?|slot|spot|window|schedule|deadline|departure|appointment|hours|night|class|eta), replacement, (make|call) (it|that) @,
-    (original(ly)?|previous(ly)?|former(ly)?|old|was) ${WORDS(2)}(: )@, originally, previously`,
-  relative: anyOf`now, actually, i meant, earlier, later, early, late, sooner, behind, eta, alternative, wrong, mistake, mix-?up, ahead of`,
+    instead, rather, (${IS}|will|should|shall|:) now(?! (open|available|closed|accepting|taking|on sale|full|live)),
+    (?<=^ (- )?)now (on |at )?@, now (starts?|begins?|kicks|leaves|departs|runs|meets|due|@), @ now,
+    new ${WORDS(2)}(date|day|time|timings?|slot|spot|window|schedule|deadline|departure|appointment|hours|night|class|eta),
+    replacement, (make|call) (it|that) @, (original(ly)?|previous(ly)?|former(ly)?|old|was) ${WORDS(2)}(: )@,
+    originally, previously`,
+  relative: anyOf`
+    now, actually, i meant, earlier, later, early, late, sooner, behind, eta, alternative, wrong, mistake, mix-?up,
+    ahead of`,
   proposed: anyOf`
-    (how|what) about, would ${WORDS(3)}(work|suit|be (ok|able|possible)), any chance, (ok(ay)?|mind|al?l ?right) if, (gonna|going to|will|[^ ]+'ll) (come|be (at yours|with you|round|over)), (can|could|shall) (we|you|u|i) ${WORDS(1)}(do|say|make|come|meet|try|start), let'?s (do|say|go|have|meet|start|try), (go|gone|going) (with|for),
-    (fit|fitted|squeezed?|slot|slotted|put|popped|pencill?ed|locked) ${WORDS(3)}(in|down), got (you|him|her) (in|down), (i|we|they) (can|could) (do|come|offer|give), (first|next) (free|available), call it`,
+    (how|what) about, would ${WORDS(3)}(work|suit|be (ok|able|possible)), any chance, (ok(ay)?|mind|al?l ?right) if,
+    (gonna|going to|will) (come|be (at yours|with you|round|over)),
+    (can|could|shall) (we|you|u|i) ${WORDS(1)}(do|say|make|come|meet|try|start|move|push|swap|cancel|skip),
+    let'?s (do|say|go|have|meet|start|try), (go|gone|going) (with|for),
+    (fit|fitted|squeezed?|slot|slotted|put|popped|pencill?ed|locked) ${WORDS(3)}(in|down),
+    got (you|him|her) (in|down), (i|we|they) (can|could) (do|come|offer|give), (first|next) (free|available),
+    call it`,
   early: anyOf`(arrive|come|be (t?here)|check in) ${WORDS(5)}early`,
-  sameTime: anyOf`same (time|hours?|start|slot|day|timings?), (time|hour) (is|stays) (the same|unchanged), usual (time|hour)`,
+  sameTime: anyOf`
+    same (time|hours?|start|slot|day|timings?), (time|hour) (is|stays) (the same|unchanged), usual (time|hour)`,
   settled: anyOf`
-    confirm(ed|ing)?, settled on, fixed, finali[sz]ed, agreed, decided, locked in, set for, allocated, assigned, sorted,
-    (time|slot|window|kick-?off|start) ${WORDS(4)}(is|will be|:), (starts?|starting|begins?|kicks? off|arrive|arriving) (at|between), ${ORDER}(put|set|make), (?<!^ )(is|[^ ]+'s) (at )?@`,
+    confirm(ed|ing)?, settled on, fixed, finali[sz]ed, agreed, decided, locked in, set for, allocated, assigned,
+    sorted, (time|slot|window|kick-?off|start) ${WORDS(4)}(is|will be|:),
+    (starts?|starting|begins?|kicks? off|arrive|arriving) (at|between), ${ORDER}(put|set|make), (?<!^ )is (at )?@`,
   length: anyOf`
-    extend(ed|ing)?, shorten(ed|ing)?, lengthen(ed)?, (?<!no )longer, (is|be|need) only, only (be|need), shorter, cut(ting)?, trim(med|ming)?, overrun(ning)?, run(s|ning)? (on|over|until|till?|to),
-    finish(es|ing)?, end(s|ing)?, double (lesson|session), ${ORDER}make`,
-  bring: anyOf`bring(?! ${WORDS(3)}forward), pack, wear, carry(?! on| over), byo, (don'?t|not) forget, remember, (will|[^ ]+'ll) need, dressed, send (in|them|him|her)`,
+    extend(ed|ing)?, shorten(ed|ing)?, lengthen(ed)?, (?<!no )longer, (is|be|need) only, only (be|need), shorter,
+    cut(ting)?, trim(med|ming)?, overrun(ning)?, run(s|ning)? (on|over|until|till?|to), finish(es|ing)?, end(s|ing)?,
+    double (lesson|session), ${ORDER}make`,
+  bring: anyOf`
+    bring(?! ${WORDS(3)}forward), pack, wear, carry(?! on| over), byo, not forget, remember, will need, dressed,
+    send (in|them|him|her)`,
   onward: anyOf`
-    from (now|then|here) on, (going|moving) forwards?, onwards?, until further notice, (rest|remainder) of (?!the (day|week))[^ ]+, permanent(ly)?, for good,
-    all (future|remaining|following|events|subsequent), (and|all) following, remaining, in future, henceforth, thereafter, after that, effective, w \. e \. f, wef,
-    with effect, as (of|from), (starting|beginning|commencing) (on |from |the |in |with )*@, (this|next|new|for the|all) ${STRETCH}, foreseeable, ongoing, (the|whole|entire) (\w+ )?(series|season|course), every week, till further notice,
+    from (now|then|here) on, (going|moving) forwards?, onwards?, until further notice,
+    (rest|remainder) of (?!the (day|week))[^ ]+, permanent(ly)?, for good,
+    all (future|remaining|following|events|subsequent), (and|all) following, remaining, in future, henceforth,
+    thereafter, after that, effective, w \. e \. f, wef, with effect, as (of|from),
+    (starting|beginning|commencing) (on |from |the |in |with )*@, (this|next|new|for the|all) ${STRETCH},
+    foreseeable, ongoing, (the|whole|entire) (\w+ )?(series|season|course), every week, till further notice,
     new (regular|weekly|usual|timetable|schedule), indefinitely`,
   once: anyOf`
-    (just|only) (for )?(this|that|the one|@), (@|one|event|time|occurrence|instance|week) only, (this|that|the) (once|one), (this|that) (week|time|occasion), one (occurrence|instance), one[ -](off|time|week|night),
-    for once, exception(ally)?, temporar(y|ily)`,
+    (just|only) (for )?(this|that|the one|@), (@|one|event|time|occurrence|instance|week) only,
+    (this|that|the) (once|one), (this|that) (week|time|occasion), one (occurrence|instance),
+    one[ -](off|time|week|night), for once, exception(ally)?, temporar(y|ily)`,
   every: anyOf`both, all(?! (the )?(other|day|best|good|set)| [,.!]| $), everything, either, neither`,
   list: anyOf`and, or, nor, &, \+`,
   same: anyOf`
-    still, as (per )?${USUAL}, as (is|it is|it was), normally, un(changed|affected|touched), no changes?, nothing ${WORDS(4)}change[sd], (remains?|stays?)(?! closed| shut| home), staying,
-    stands(?! cancel| postp| resch), keeps?, carr(y|ies) on, continues?, (is|are) (the )?same, other ${MEETINGS}, ${NOT} (been |be )?(affect|touch|chang)\w*`,
+    still, as (per )?${USUAL}, as (is|it is|it was), normally, un(changed|affected|touched), no changes?,
+    nothing ${WORDS(4)}change[sd], (remains?|stays?)(?! closed| shut| home), staying,
+    stands(?! cancel| postp| resch), keeps?, carr(y|ies) on, continues?, (is|are) (the )?same, other ${MEETINGS},
+    ${NOT} (been |be )?(affect|touch|chang)\w*`,
   stands: anyOf`
     (go|goes|going) ahead, still (on|happening|running|going|stands|good|fine|@), as (planned|scheduled|arranged),
     ${IS} ((definitely|very much|100 %) )?(on(?= [,.!]| $)|happening)`,
   back: anyOf`
-    resum\w+, restart\w*, re-?open\w*, recommenc\w+, reconven\w+, (?<!(put|push|pushed|moved?|it) )back(?! by| an? ), again, (we|will|[^ ]+'ll) return, return(s|ing), pick(ing)? (it |things )?(back )?up (on|@),
-    see (you|u|everyone|them|him|her), (normal|regular|usual) (service|schedule|timings?|slot|day|${MEETINGS}), next ${WORDS(1)}${MEETINGS} (is|will)`,
+    resum\w+, restart\w*, re-?open\w*, recommenc\w+, reconven\w+, (?<!(put|push|pushed|moved?|it) )back(?! by| an? ),
+    again, (we|will) return, return(s|ing), pick(ing)? (it |things )?(back )?up (on|@),
+    see (you|u|everyone|them|him|her), (normal|regular|usual) (service|schedule|timings?|slot|day|${MEETINGS}),
+    next ${WORDS(1)}${MEETINGS} (is|will)`,
   denied: anyOf`
-    ${NOT} (been |be |being |getting )?(cancel|postpon|mov|resched|called)\w*, ${NOT} (true|the case|off), ignore, disregard, false alarm,
-    (forget|scratch|scrap) (it|that), never ?mind, nvm, leave (it|things), (stick|sticking) (with|to)(?! us| me), (let's|we'll|just) keep, as (we|you) were, sent (\w+ ){0,3}(in error|by mistake), voted down, decided against, as originally, back on(?= [,.!]| $| after),
+    ${NOT} (been |be |being |getting )?(cancel|postpon|mov|resched|called)\w*, ${NOT} (true|the case|off),
+    (ignore|disregard)(?! (the |your |any |our )?(previous|original|earlier|old)), false alarm,
+    (forget|scratch|scrap) (it|that), never ?mind, nvm, leave (it|things) (as|where|at|be),
+    (stick|sticking) (with|to)(?! us| me), (let's|we will|just) keep, as (we|you) were,
+    sent (\w+ ){0,3}(in error|by mistake), voted down, decided against, as originally, back on(?= [,.!]| $| after),
     wrong (group|chat|number|person|thread)`,
   refused: anyOf`(?<=^ )(no|nope|nah)(?= [,.!-]| no| $), rather not`,
-  if: anyOf`(?<!(asked|wonder(ing|ed)|ok(ay)?|mind|al?l ?right) )if(?! (that|that's|it's ok(ay)?|possible|you can|you don't mind) ), unless, whether, should (you|it|the|we|there), in (the )?(case|event)`,
+  if: anyOf`
+    (?<!(asked|wonder(ing|ed)|ok(ay)?|mind|al?l ?right) )if(?! (that|it is ok(ay)?|possible|you can(?! not)|you do not mind) ),
+    unless, whether, should (you|it|the|we|there), in (the )?(case|event)`,
   supposed: anyOf`
-    may, might, maybe, possibly, perhaps, could be, would have, policy, (?<!any )chance, (a|at) risk,
-    rumou?rs?, (?<!be )heard, (you|members|customers) can (now )?(cancel|resched\w+|change|swap|move), thinking (of|about), consider(ing)?, propos\w+, nearly, almost, tempted, convinced, (?<!we )talk(ed|ing)? (of|about), i vote, reserves? the right, (received )?your request to, subject to, (need|wish|want|like) to (cancel|resched\w+|change|rearrange),
-    (?<=^ )to (cancel|resched\w+|change|rearrange), (reply|text|press|call|click|tap|ring|[a-z\d]) ${WORDS(3)}to (cancel|resched\w+|change|rearrange|rebook), or (cancel|resched\w+), yet`,
+    may, might, maybe, possibly, perhaps, could be, would have, policy, (?<!any )chance, (a|at) risk, rumou?rs?,
+    (?<!be |just )heard, (you|members|customers) can (now )?(cancel|resched\w+|change|swap|move),
+    thinking (of|about), consider(ing)?, propos\w+, nearly, almost, tempted, convinced,
+    (?<!we )talk(ed|ing)? (of|about), i vote, reserves? the right, (received )?your request to, subject to,
+    you (need|wish|want|would like) to (cancel|resched\w+|change|rearrange),
+    (?<=^ )to (cancel|resched\w+|change|rearrange),
+    ((reply|text|press|call|click|tap|ring) ${WORDS(3)}|[b-hj-z\d] )to (cancel|resched\w+|change|rearrange|rebook),
+    or (cancel|resched\w+), yet`,
   past: anyOf`last (week|month|year|term|time), ago`,
   asked: piece`\?`,
   agreed: anyOf`
-    yes, yeah, yep, yup, ya, sure, ok(ay)?, fine, works, perfect, great, deal, done, sorted, grand, cool, lovely, brill(iant)?, sounds good, no (problem|probs?|worries), np, suits, can do, of course, agreed, absolutely, no bother`,
-  booked: anyOf`booked, booking, scheduled, reminder, reserved, registered, invit(ed|ation), all set, is due, look(ing)? forward`,
-  extra: anyOf`extra, additional, another, second, also, as well, too, plus, add(ed|ing)?, follow-?up, next (appointment|visit|check-?up), on top of, in addition, bonus, make-?up, catch-?up`,
-  sorry: anyOf`sorry, apolog\w+, unfortunately, sadly, regret\w*, afraid, inconvenience, (bad|sad|disappointing) news, due to, owing to, unforeseen, as (you )?requested, (at|per) your request, heads up`,
+    yes, yeah, yep, yup, ya, sure, ok(ay)?, fine, works, perfect, great, deal, done, sorted, grand, cool, lovely,
+    brill(iant)?, sounds good, no (problem|probs?|worries), np, suits, can do, of course, agreed, absolutely,
+    no bother`,
+  booked: anyOf`
+    booked, booking, scheduled, reminder, reserved, registered, invit(ed|ation), all set, is due, look(ing)? forward`,
+  extra: anyOf`
+    extra, additional, another, second, also, as well, too, plus, add(ed|ing)?, follow-?up,
+    next (appointment|visit|check-?up), on top of, in addition, bonus, make-?up, catch-?up`,
+  sorry: anyOf`
+    sorry, apolog\w+, unfortunately, sadly, regret\w*, afraid, inconvenience, (bad|sad|disappointing) news, due to,
+    owing to, unforeseen, as (you )?requested, (at|per) your request, heads up`,
 };
 
-const says = (phrases: string): RegExp => casedPattern` ${phrases} `;
-const CUE_PATTERNS = CUES.map((cue) => [cue, says(PHRASES[cue])] as const);
+const CUE_PATTERNS = CUES.map((cue) => [cue, casedPattern` ${PHRASES[cue]} `] as const);
 
 export function cuesIn(clause: string): Cue[] {
-  const cues = CUE_PATTERNS.flatMap(([cue, words]) => (words.test(clause) ? cue : []));
+  const cues = CUE_PATTERNS.filter(([, words]) => words.test(clause)).map(([cue]) => cue);
   // "Not cancelled" says nothing is off, and "not going ahead" says nothing stays.
   const outweighed: Cue[] = cues.includes('denied')
     ? ['off', 'moved', 'not']
@@ -122,47 +205,4 @@ export function cuesIn(clause: string): Cue[] {
       ? ['same', 'stands']
       : [];
   return cues.filter((cue) => !outweighed.includes(cue));
-}
-
-const ends = (phrases: string): RegExp => casedPattern` ${phrases} (?:(?:on|at|for|the|is|be|of|in|:|\() )*$`;
-
-const ROLES: [RemarkTime['role'], RegExp][] = [
-  [
-    'old',
-    ends(anyOf`
-      (was|were)( (\w+ed|set|due|meant to be|supposed to be|going to be))?, (instead of|rather than|in place of)( (our|the|your|her|his))?( (usual|normal|regular|original))?, ${NOT}( (do|make|make it|manage|come|going to))?, dropped,
-      (original(ly)?|previous(ly)?|former(ly)?|old|current(ly)?|existing) ${WORDS(2)}[^ ]+, original(ly)?, previous(ly)?, old, cancell?ed :`),
-  ],
-  [
-    'until',
-    ends(
-      anyOf`(finish|end)(es|s|ing)?( \w+)?, (done|over|back|home) by, (run|runs|running|go|goes|going|on|stay|staying) (un)?till?`,
-    ),
-  ],
-  ['same', ends(anyOf`still, remains?, stays?`)],
-  [
-    'new',
-    ends(anyOf`
-      (?<!(back|up|forward) (?<!(ed|put|it|brought|push|move|bring|pushing|moving) .*))to, now( \w+){0,2}, (updated|revised|replacement|rescheduled|rebooked|rearranged)( \w+){0,3}, new( (\w+ )?(date|day|time|slot|spot|window|deadline|departure|appointment))?, (make|call) (it|that), about, [>→],
-      (postponed|delayed|put off|over|(can|have to) wait|moved|pushed( back)?|put back|extended) (until|till?)`),
-  ],
-  [
-    'back',
-    ends(
-      anyOf`(resum|restart|re-?open)\w*( \w+)?, (we|will|[^ ]+'ll) return, return(s|ing), (?<!go |goes |going )back( \w+){0,2}, again`,
-    ),
-  ],
-  ['until', ends(anyOf`un?till?, till?, through, thru, up to, before`)],
-  ['after', ends(anyOf`after, beyond, (last|final) ${WORDS(5)}[^ ]+, last, final`)],
-  [
-    'from',
-    ends(
-      anyOf`from, as of, starting, beginning, begins, commencing, effective, w \. e \. f( \.)?, wef, first( \w+){1,3}`,
-    ),
-  ],
-];
-
-/** What the words before a day or time make of it. */
-export function roleAfter(words: string): RemarkTime['role'] {
-  return ROLES.find(([, lead]) => lead.test(words))?.[0] ?? null;
 }

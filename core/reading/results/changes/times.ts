@@ -8,6 +8,7 @@ import type { Token } from '../../page/tokens';
 import { lengthOf, startOf } from '../../slots/clock';
 import { lastDayOf } from '../../slots/series';
 import { timingOf } from '../../slots/timing';
+import { wordSet } from '../../text/patterns';
 import { MONTHS, WEEKDAYS } from '../../words/calendar';
 
 const MAX_DAYS = 100;
@@ -37,6 +38,7 @@ export function timesAt(anchor: Anchor, role: RemarkTime['role'], isMoving: bool
   const isWeekOn =
     before?.word.text === 'following' ||
     (trail === 'after' && (sentence.tokens[at + 2]?.word.tag ?? 'mark') === 'mark');
+  const isPlural = /(?:morning|afternoon|evening|night)s\b/i.test(`${words} ${sentence.tokens[at + 1]?.word.text}`);
 
   function timeOf(when: When, weekday?: number): RemarkTime {
     const day = when.day ?? (weekday ? undefined : when.lastDay);
@@ -83,47 +85,41 @@ export function timesAt(anchor: Anchor, role: RemarkTime['role'], isMoving: bool
     .filter(({ day }) => day?.form !== 'past')
     .flatMap((when) => {
       const { repeat, day } = when;
-      if (repeat && !repeat.weekdays && day?.form === 'weekday')
+      if ((repeat ? !repeat.weekdays : isPlural) && day?.form === 'weekday')
         return timeOf({ ...when, day: undefined }, day.weekday);
       return repeat?.weekdays?.map((weekday) => timeOf(when, weekday)) ?? timeOf(when);
     })
     .filter(({ date, start, durationMin }) => date ?? start ?? durationMin);
 }
 
-const BARE_MONTH = /^(jan|febr)uary|^(?:march|april|june|july|august|(?:sept|nov|dec)ember|october)(?:'s)?$/;
+const BARE_MONTH = /^(?:(?:jan|febr)uary|march|april|june|july|august|(?:sept|nov|dec)ember|october)\b/;
 const BARE_HOURS = /^(1[0-2]|[1-9])(?:[.:]([0-5][05]))?(?:-(1[0-2]|[1-9])(?:[.:]([0-5][05]))?)?$/;
-const LEADS_AN_HOUR = /^(?:to|till?|until|not|than|it|it's|is|be|now|say|do)$/;
+const LEAD_AN_HOUR = wordSet`to til till until not than it it's is be now say do`;
+const UNSAID = { date: null, lastDay: null, form: null, start: null, half: null, isGuessed: false, durationMin: null };
+
+function bareDay(text: string, before: string, today: Day): Partial<RemarkTime> | undefined {
+  const name = text === 'may' && /^(?:from|in|until)$/.test(before) ? text : BARE_MONTH.exec(text)?.[0];
+  const month = name && MONTHS.lookUp(name);
+  const date = month && wholeMonth(month).on(today);
+  if (date) return { date, lastDay: endOfPeriod('month', date, ''), form: 'month' };
+  const weekday = /.days?$/.test(text) && WEEKDAYS.lookUp(text.replace(/s$/, ''));
+  return weekday ? { date: comingWeekday(today, weekday), form: text.endsWith('s') ? 'weekly' : 'weekday' } : undefined;
+}
+
+function bareHours(text: string): Partial<RemarkTime> | undefined {
+  const hours = BARE_HOURS.exec(text);
+  const [start, end] = [1, 3].map((group) =>
+    hours?.[group] ? { minutes: 60 * Number(hours[group]) + Number(hours[group + 1] ?? 0), exact: false } : undefined,
+  );
+  const first = startOf({ start }, '');
+  return first && { start: minutesToClock(first.minutes), durationMin: lengthOf({ start, end }), isGuessed: true };
+}
 
 /** Words that are a day or a time only where a change is spoken of: "from March", "to Mondays", "push it to 10". */
-export function bareTimeAt(tokens: Token[], at: number, role: RemarkTime['role'], today: Day): RemarkTime | undefined {
-  const [text, lead, trail] = [tokens[at]?.word.text ?? '', smallWord(tokens[at - 1]), smallWord(tokens[at + 1])];
-  const blank = {
-    date: null,
-    lastDay: null,
-    form: null,
-    start: null,
-    half: null,
-    isGuessed: false,
-    durationMin: null,
-    role,
-    lead,
-    trail,
-  };
-  const month =
-    (BARE_MONTH.test(text) || (text === 'may' && /^(?:from|in|until)$/.test(lead))) &&
-    MONTHS.lookUp(text.replace("'s", ''));
-  if (month) {
-    const date = wholeMonth(month).on(today);
-    return { ...blank, date, lastDay: endOfPeriod('month', date, '') ?? null, form: 'month' };
-  }
-  const weekday = /days?$/.test(text) && WEEKDAYS.lookUp(text.replace(/s$/, ''));
-  if (weekday) return { ...blank, date: comingWeekday(today, weekday), form: 'weekly' };
-  const hours = BARE_HOURS.exec(text);
-  const counts = /^(?:noun|unknown|number)$/.test(tokens[at + 1]?.word.tag ?? '');
-  if (!hours || counts || !LEADS_AN_HOUR.test(tokens[at - 1]?.word.text ?? '')) return undefined;
-  const [start, end] = [1, 3].map((group) =>
-    hours[group] ? { minutes: 60 * Number(hours[group]) + Number(hours[group + 1] ?? 0), exact: false } : undefined,
-  );
-  const minutes = startOf({ start }, '')?.minutes ?? 0;
-  return { ...blank, start: minutesToClock(minutes), durationMin: lengthOf({ start, end }), isGuessed: true };
+export function bareTimeAt(tokens: Token[], at: number, isRetiming: boolean, today: Day): RemarkTime | undefined {
+  const [before, token, after] = [tokens[at - 1], tokens[at], tokens[at + 1]];
+  const [lead = '', text = ''] = [before?.word.text, token?.word.text];
+  const mayBeAnHour = isRetiming && LEAD_AN_HOUR.has(lead) && !/^(?:noun|unknown|number)$/.test(after?.word.tag ?? '');
+  const said = (mayBeAnHour && bareHours(text)) || bareDay(text, lead, today);
+  return said ? { ...UNSAID, role: null, lead: smallWord(before), trail: smallWord(after), ...said } : undefined;
 }
