@@ -34,6 +34,7 @@ export const SOURCE_FAILURES = [
   'pdf-too-long',
   'scan-too-long',
   'too-complex',
+  'too-dense',
 ] as const;
 
 export const parseTextEndpoint = defineEndpoint({

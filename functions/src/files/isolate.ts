@@ -7,6 +7,9 @@ const PASSED_ON = ['PATH', 'TMPDIR', 'LD_LIBRARY_PATH'];
 /** Left to itself, glibc keeps hundreds of megabytes that were freed. */
 const THRIFTY_MALLOC = { MALLOC_ARENA_MAX: '2', MALLOC_MMAP_THRESHOLD_: '2000000', MALLOC_TRIM_THRESHOLD_: '16000000' };
 
+/** With the function's own, and what can be taken between two of the watch's looks, this is under a gigabyte. */
+const MAX_MEGABYTES = 760;
+
 export type Outcome<Name extends keyof Jobs> = Awaited<ReturnType<Jobs[Name]>>;
 
 /** A process that opens users' files, one at a time. It has no secrets, and dies alone if a file is too much for it. */
@@ -14,9 +17,9 @@ export class Isolate {
   private readonly child: ChildProcess;
   private readonly ended = new AbortController();
 
-  constructor(maxMegabytes: number) {
+  constructor() {
     const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => PASSED_ON.includes(name)));
-    this.child = fork(require.resolve('#worker'), [String(maxMegabytes)], {
+    this.child = fork(require.resolve('#worker'), [String(MAX_MEGABYTES)], {
       env: { ...env, ...THRIFTY_MALLOC, NODE_ENV: 'production', ORT_DISABLE_TELEMETRY: '1' },
       execArgv: ['--expose-gc'],
       serialization: 'advanced',

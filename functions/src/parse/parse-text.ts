@@ -59,12 +59,12 @@ function checked(found: CloudReading): CloudReading {
 
 async function parse(request: ParseRequest, call: Call, deadline: AbortSignal): Promise<ParseResponse> {
   const { consent, source, context } = request;
+  const tools = { files, model: operatorsModel, context, signal: deadline, until: Date.now() + DEADLINE_MS };
   const failure = consent ? sizeFailure(source) : 'no-consent';
   if (failure) throw new Refusal<ParseFailure>(failure);
   // Every function starts from one bundle, and only this one should pay for loading the reader.
   const [, { openSource }] = await Promise.all([limitCalls(call), import('./readers')]);
 
-  const tools = { files, model: operatorsModel, context, signal: deadline, until: Date.now() + DEADLINE_MS };
   const { isFree, read } = await before(deadline, openSource(source, tools));
   if (isFree) return { ...(await before(deadline, read())), entitlement: null };
   if (source.kind !== 'text' && call.caller.kind !== 'account') throw new Refusal('sign-in-needed');

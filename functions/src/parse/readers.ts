@@ -1,4 +1,4 @@
-import type { CloudReading, CloudSource, UnreadSheet } from '@/core/cloud/parse';
+import type { CloudReading, CloudSource, SourceFailure, UnreadSheet } from '@/core/cloud/parse';
 import { type LanguageModel, MODEL_TEXT_CHARS, readWithModel } from '@/core/language-model/read-with-model';
 import { LIMITS } from '@/core/model/limits';
 import { joinSheets, linesIn, type Page } from '@/core/model/page';
@@ -10,8 +10,6 @@ import { repairDates } from '../photo/ocr/repair';
 import { Unreadable } from '../shared/unreadable';
 
 const MAX_PICTURES = 4;
-/** A finished reading waits no longer than this for its pictures. */
-const PICTURES_MS = 3000;
 const REPLY_MS = 1000;
 
 interface Tools {
@@ -49,13 +47,32 @@ function withExtra(
   withinMs: number,
   add: (signal: AbortSignal) => Promise<CloudReading>,
 ): Promise<CloudReading> {
-  return add(AbortSignal.timeout(Math.max(0, withinMs))).catch((error: Error) => {
+  return add(AbortSignal.timeout(Math.max(0, Math.round(withinMs)))).catch((error: Error) => {
     console.warn(`A file's reading went without an extra: ${error.name}.`);
     return found;
   });
 }
 
 const timeLeft = ({ until }: Tools): number => until - Date.now() - REPLY_MS;
+
+/** Stops slow work short of the call's deadline, so that the refusal can say why. */
+function within<Found>(
+  ms: number,
+  failure: SourceFailure,
+  { signal }: Tools,
+  work: (signal: AbortSignal) => Promise<Found>,
+): Promise<Found> {
+  const late = new AbortController();
+  const timer = setTimeout(() => late.abort(new Unreadable(failure)), ms);
+  return work(AbortSignal.any([signal, late.signal])).finally(() => clearTimeout(timer));
+}
+
+/** An ordinary PDF takes under a second, and its pages still have to be read. */
+const withPdf = <Found>(tools: Tools, work: (signal: AbortSignal) => Promise<Found>): Promise<Found> =>
+  within(timeLeft(tools) / 2, 'too-complex', tools, work);
+
+const recognised = (photo: Uint8Array, tools: Tools): Promise<Page> =>
+  within(timeLeft(tools), 'too-dense', tools, (signal) => tools.files.readPhoto(photo, signal));
 
 function withModel(found: CloudReading, tools: Tools): Promise<CloudReading> {
   return withExtra(found, timeLeft(tools), async (signal) => {
@@ -67,7 +84,7 @@ function withModel(found: CloudReading, tools: Tools): Promise<CloudReading> {
 function withPictures(found: CloudReading, pdf: Uint8Array, tools: Tools): Promise<CloudReading> {
   const sources = [...found.reading.items, ...found.reading.maybes].flatMap(({ source }) => source);
   const sheets = [...new Set(linesIn(found.lines, sources).map(({ sheet }) => sheet))].slice(0, MAX_PICTURES);
-  return withExtra(found, Math.min(PICTURES_MS, timeLeft(tools)), async (signal) => ({
+  return withExtra(found, timeLeft(tools) / 2, async (signal) => ({
     ...found,
     pictures: await tools.files.drawSheets(pdf, sheets.length > 0 ? sheets : [0], signal),
   }));
@@ -78,8 +95,8 @@ const plansSomething = ({ items }: Reading, { now, zone }: ReadingContext): bool
   items.some(({ date, start }) => start !== null || date > dayOf(now, zone));
 
 async function openPdf(pdf: Uint8Array, wantsPictures: boolean, tools: Tools): Promise<OpenSource> {
-  const { files, context, signal } = tools;
-  const sheets = await files.surveyPdf(pdf, signal);
+  const { files, context } = tools;
+  const sheets = await withPdf(tools, (signal) => files.surveyPdf(pdf, signal));
   const scans = sheets.flatMap(({ isPicture }, sheet) => (isPicture ? sheet : []));
   const skipped = scans.map((sheet): UnreadSheet => ({ sheet, why: 'skipped' }));
   const typed = byReader(joinSheets(sheets.map(({ page }) => page)), context, skipped);
@@ -89,7 +106,9 @@ async function openPdf(pdf: Uint8Array, wantsPictures: boolean, tools: Tools): P
   if (scans.length > LIMITS.pdfScannedPages) throw new Unreadable('scan-too-long');
 
   const read = async (): Promise<CloudReading> => {
-    const scanned = await files.readScans(pdf, scans, signal);
+    const scanned: (Page | null)[] = [];
+    for (const scan of await withPdf(tools, (signal) => files.drawScans(pdf, scans, signal)))
+      scanned.push(await recognised(scan, tools).catch(Unreadable.except('unreadable', null)));
     if (!scanned.some(Boolean)) throw new Unreadable('unreadable');
     const page = joinSheets(sheets.map((sheet, index) => scanned[scans.indexOf(index)] ?? sheet.page));
     const unread = scans.flatMap((sheet, index): UnreadSheet[] =>
@@ -104,7 +123,7 @@ async function openPdf(pdf: Uint8Array, wantsPictures: boolean, tools: Tools): P
 
 /** Looks at a source just far enough to know what reading it will cost. */
 export async function openSource(source: CloudSource, tools: Tools): Promise<OpenSource> {
-  const { files, context, signal } = tools;
+  const { context, signal } = tools;
   if (source.kind === 'text') {
     return {
       isFree: false,
@@ -113,5 +132,5 @@ export async function openSource(source: CloudSource, tools: Tools): Promise<Ope
   }
   const bytes = Buffer.from(source.base64, 'base64');
   if (source.kind === 'pdf') return openPdf(bytes, source.withPictures ?? false, tools);
-  return { isFree: false, read: async () => withModel(byReader(await files.readPhoto(bytes, signal), context), tools) };
+  return { isFree: false, read: async () => withModel(byReader(await recognised(bytes, tools), context), tools) };
 }

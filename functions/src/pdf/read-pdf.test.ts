@@ -4,8 +4,6 @@ import { CONTEXT, slotsOf } from '@/test/support/file-readers';
 import { bombPdf, illustratedPdf, layeredPdf, lockedPdf, mixedPdf, scannedPdf, textPdf } from '@/test/support/pdfs';
 import { LETTER } from '@/test/support/photos';
 
-jest.setTimeout(60_000);
-
 const readFile = localFileReader();
 const read = async (pdf, options = {}) => readFile(await pdf, CONTEXT, { kind: 'pdf', ...options });
 
@@ -102,6 +100,10 @@ test.each([
   ['a blank scan', 'unreadable', () => scannedPdf([])],
 ])('refuses %s as %s', async (_, reason, make) => {
   await expect(read(make())).rejects.toMatchObject({ reason });
+});
+
+test('a file that cannot be opened in the time that is left is refused by name', async () => {
+  await expect(read(textPdf(), { withinMs: 0 })).rejects.toMatchObject({ reason: 'too-complex' });
 });
 
 test("a file that takes too much memory is refused by name, and another's reading goes on", async () => {

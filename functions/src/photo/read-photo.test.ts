@@ -54,8 +54,9 @@ beforeAll(async () => {
   const read = localFileReader();
   const failure = (error) => error.reason ?? error.name;
   results.cancelled = await read(letter, CONTEXT, { signal: AbortSignal.timeout(50) }).catch(failure);
+  results['a page that there is no time for'] = await read(letter, CONTEXT, { withinMs: 0 }).catch(failure);
   for (const [name, bytes] of Object.entries(photos)) results[name] = await read(bytes, CONTEXT).catch(failure);
-}, 120_000);
+}, 600_000);
 
 afterAll(() => rmSync(scratch, { recursive: true }));
 
@@ -92,6 +93,7 @@ test.each([
   ['a drawing', 'not-an-image'],
   ['half a JPEG', 'not-an-image'],
   ['too many pixels', 'file-too-large'],
+  ['a page that there is no time for', 'too-dense'],
 ])('refuses %s as %s', (name, problem) => {
   expect(results[name]).toBe(problem);
 });

@@ -11,6 +11,9 @@ const CLOSE_LOOK_PIXELS = { least: 150_000, most: 1_500_000 };
 /** The detector parts lines and cells best when the small print is about this many pixels high. */
 const SMALL_PRINT_HEIGHT = 24;
 
+/** About how many more characters are legible one way up than the other. */
+const CLEAR_LEAD = 7;
+
 const isLong = ({ length, height }: Strip): boolean => length > 2 * height;
 
 async function detect(models: Models, image: Bitmap, pixels: number): Promise<Strip[]> {
@@ -34,6 +37,7 @@ async function readingAngle(models: Models, image: Bitmap, strips: Strip[]): Pro
   const slant = Math.atan2(pull(Math.sin), pull(Math.cos)) / 2;
   let lead = 0;
   for (const strip of strips.toSorted((a, b) => b.length - a.length).slice(0, 3)) {
+    if (Math.abs(lead) > CLEAR_LEAD) break;
     for (const angle of [strip.angle, strip.angle + Math.PI]) {
       const sample = { ...strip, angle, length: Math.min(strip.length, 6 * strip.height) };
       const steps = await models.recognise(cutOut(image, sample));
