@@ -65,7 +65,7 @@ export function fit(
   const averaged = Math.ceil(epochs / 2);
   const hiddenBelow = Math.round(dropout * 256);
 
-  function learn({ slots, slotEnds, included, includedEnds, assumed, examples }: Lesson): void {
+  function learn({ slots, slotEnds, included, includedEnds, assumed, isCondition, examples }: Lesson): void {
     const salt = 2 * random.below(2 ** 30) + 1;
     const [scores, errors] = [assumed.slice(), new Float32Array(assumed.length)];
     for (let node = 0, slot = 0, part = 0; node < scores.length; node++) {
@@ -73,13 +73,13 @@ export function fit(
       for (const end = at(slotEnds, node); slot < end; slot++)
         if (Math.imul(at(slots, slot), salt) >>> 24 >= hiddenBelow) score += at(weights, at(slots, slot));
       for (const end = at(includedEnds, node); part < end; part++) score += at(scores, at(included, part));
-      scores[node] = score;
+      scores[node] = isCondition[node] ? -Math.log1p(Math.exp(-score)) : score;
     }
     for (const example of examples) addErrors(example, scores, errors);
 
     const touched: number[] = [];
     for (let node = scores.length - 1; node >= 0; node--) {
-      const error = at(errors, node);
+      const error = at(errors, node) * (isCondition[node] ? 1 - Math.exp(at(scores, node)) : 1);
       if (Math.abs(error) < 1e-3) continue;
       for (let part = node && at(includedEnds, node - 1); part < at(includedEnds, node); part++)
         errors[at(included, part)] = at(errors, at(included, part)) + error;

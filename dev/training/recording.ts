@@ -5,10 +5,16 @@ import type { Model, Weights } from '@/core/reading/learned/model';
 export class RecordedClues extends Clues {
   readonly included: Clues[] = [];
   assumed = 0;
+  isCondition = false;
 
   override include(shared: Clues): this {
     this.included.push(shared);
     return super.include(shared);
+  }
+
+  override asCondition(): this {
+    this.isCondition = true;
+    return super.asCondition();
   }
 
   override assume(logOdds: number): this {
@@ -38,11 +44,12 @@ export interface Lesson {
   included: Int32Array;
   includedEnds: Int32Array;
   assumed: Float32Array;
+  isCondition: Uint8Array;
   examples: { nodes: Int32Array; merits: Float32Array; weight: number }[];
 }
 
 export function lessonOf(examples: Example[], importance = 1): Lesson {
-  const numbers = new Map<Clues, number>();
+  const numbers = new Map<RecordedClues, number>();
   const [slots, slotEnds, included, includedEnds, assumed]: [number[], number[], number[], number[], number[]] = [
     [],
     [],
@@ -71,5 +78,6 @@ export function lessonOf(examples: Example[], importance = 1): Lesson {
     included: Int32Array.from(included),
     includedEnds: Int32Array.from(includedEnds),
     assumed: Float32Array.from(assumed),
+    isCondition: Uint8Array.from(numbers.keys(), ({ isCondition }) => Number(isCondition)),
   };
 }

@@ -70,6 +70,12 @@ export class Clues {
     return this;
   }
 
+  /** Turns log-odds into the log of a chance, so that no other evidence makes up for it in an option that includes it. */
+  asCondition(): this {
+    this.score = -Math.log1p(Math.exp(-this.score));
+    return this;
+  }
+
   /** Starts from log-odds that are not this ranker's to learn. */
   assume(logOdds: number): this {
     this.score += logOdds;
