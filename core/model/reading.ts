@@ -55,6 +55,8 @@ export const readItemSchema = z.object({
   kind,
   durationMin,
   allDay: z.boolean(),
+  /** Its start is when it is due, and takes no time. */
+  isDeadline: z.optional(z.boolean()),
   span,
   repeat: z.nullable(readRepeatSchema),
   timeWords,
