@@ -35,6 +35,8 @@ export interface Anchor {
   role:
     | 'stay'
     | 'journey'
+    | 'pick-up'
+    | 'drop-off'
     | 'listed days'
     | 'taken in'
     | 'first time'
@@ -82,7 +84,7 @@ function qualifiersOf(tokens: Token[], { from, to }: Range, at: number): When {
     const when = tokens[index]?.phrase?.whens[0];
     if (!when || isDated(when) || ((when.lengthMin ?? when.dayCount) && at >= 0)) continue;
     const isNearest = at < 0 || countIn(tokens, Math.min(index, at) + 1, Math.max(index, at), isDate) === 0;
-    const isTooFar = when.loose && tokens[at]?.phrase?.whens[0].start && Math.abs(index - at) > 3;
+    const isTooFar = when.loose && at >= 0 && Math.abs(index - at) > (tokens[at]?.phrase?.whens[0].start ? 3 : 5);
     if (isNearest && !isTooFar) qualifiers = merged(qualifiers, when);
   }
   return qualifiers;
@@ -162,5 +164,19 @@ export function findAnchors(layout: Layout, context: ReadingContext): Survey {
   }
   return { ...layout, anchors, dates, read, panels: new Map() };
 }
+
+export function restate(anchor: Anchor, whens: When[]): void {
+  const [when = {}] = whens;
+  Object.assign(anchor, { when, whens, own: timingOf(when, anchor.setting) });
+}
+
+export function takeIn(anchor: Anchor, others: Anchor[], whens: When[], role: Anchor['role']): void {
+  restate(anchor, whens);
+  Object.assign(anchor, { role, takenIn: others.filter((other) => other !== anchor) });
+  for (const other of anchor.takenIn) other.role = 'taken in';
+}
+
+export const isBooked = ({ role }: Anchor): boolean =>
+  role === 'stay' || role === 'journey' || role === 'pick-up' || role === 'drop-off';
 
 export const couldBeAnItem = ({ kind, role }: Anchor): boolean => kind !== '<length>' && role !== 'taken in';

@@ -4,19 +4,19 @@ import { daysBetween } from '../../time/day';
 import { stated } from '../dates/phrases';
 import { hasClock, hasDay, type When } from '../dates/when';
 import { openingTokens } from '../page/outline';
-import { timingOf } from '../slots/timing';
 import { pattern } from '../text/patterns';
-import { type Anchor, type Survey, textOf } from './anchors';
+import { type Anchor, isBooked, restate, type Survey, takeIn, textOf } from './anchors';
 
-const STAY = pattern`\b(?:check[ -]?out|nights?|hotel|room|guests?|accommodation)\b`;
+const NOT_A_TIMETABLE = pattern`\b(?:(?:call|service|reservation|customer) (?:cent(?:er|re)|care)|office|refund|daily)\b|%`;
 export const FLYING = 'flights?|fly|flying|air(?:lines?|ways|port|bus)?|boeing';
-const TRAVEL = pattern`\b(?:${FLYING}|trains?|rail\w*|coach(?! [a-z]{3,}\b(?<!station))|\w*bus|ferry|sailing|journey|ship)\b`;
-const TICKET = pattern`\b(?:depart\w*|dep|outbound|outward|passengers?|seats?|itinerary|boarding|booking|confirmation|e-ticket|locator)\b`;
+const TRAVEL = pattern`\b(?:${FLYING}|trains?|rail\w*|coach(?! [a-z]{3,}\b(?<!station))|\w*bus|ferry|sailing|journey|\w*ship|vessel|boarding point|origin)\b`;
+const TICKET = pattern`\b(?:depart\w*|dep|outbound|outward|passengers?|seats?|itinerary|boarding|booking|confirmation|e?-?tickets?|locator|reservation)\b`;
 const OUTING = pattern`\b(?:parents?|pupils|students|doors open|venue|agenda|table for|rental|car hire|fixtures|practice|season)\b`;
 const NAMES_TWO_AIRPORTS = /\b[A-Z]{3}\b.{0,20}(?: to |-|>).{0,20}\b[A-Z]{3}\b/;
-const ARRIVING = pattern`\b(?:check[ -]?in|arriv\w+|arr)\b`;
+const ARRIVING = pattern`\b(?:check[ -]?in|arriv(?:es?|al|ing)|arr)\b`;
 const LEAVING = pattern`\b(?:check[ -]?out|depart\w*|dep|leav\w+)\b`;
-const NOT_A_STOP = pattern`\b(?:check[ -]?in|boarding(?: time)?:?$|boards|clos\w+|opens?|bag|booked|issued|sent|hours|by|before|until|was|cancel\w*)`;
+const HANDOVER = pattern`^(?:\w+ )?(?:(pick[ -]?up|collect\w*)|drop[ -]?off|return)\b`;
+const NOT_A_STOP = pattern`\b(?:check[ -]?in|boarding(?: time)?:?$|boards|clos\w+|opens?|bag|booked|issued|sent|hours|by|before|(?<!\t)until|was|cancel\w*|valid\w*|travel time|duration|printed|purchase\w*|issue|request|reporting|available)`;
 const MAX_STAY_DAYS = 60;
 const MAX_DATES_APART = 3;
 const MAX_CHANGE_MIN = 240;
@@ -37,23 +37,15 @@ function captionOf({ sentence, at, datesBefore }: Anchor, { blocks, dates }: Sur
     : `${above.sentences[0]?.wording.text} ${own}`.trim();
 }
 
-export function takeIn(anchor: Anchor, others: Anchor[], whens: When[], role: Anchor['role']): void {
-  const [when = {}] = whens;
-  Object.assign(anchor, {
-    when,
-    whens,
-    role,
-    own: timingOf(when, anchor.setting),
-    takenIn: others.filter((other) => other !== anchor),
-  });
-  for (const other of anchor.takenIn) other.role = 'taken in';
-}
-
 function joinStays(survey: Survey): void {
   const [arriving, leaving] = [ARRIVING, LEAVING].map((words) =>
     survey.dates.filter((date) => words.test(captionOf(date, survey))),
   ) as [Anchor[], Anchor[]];
   for (const first of arriving) {
+    // "Arriving" ends a journey, but begins a stay.
+    const { day, lastDay, ...rest } = first.when;
+    if (!day && lastDay && !leaving.some(({ index }) => index < first.index))
+      restate(first, [{ ...rest, day: lastDay }]);
     const last = leaving.find(({ when, index }) => index > first.index && when.day);
     if (
       !last ||
@@ -98,7 +90,10 @@ function joinLegs(survey: Survey): void {
         hasClock(date.when) &&
         !date.phrase?.isFormer &&
         !date.when.repeat &&
-        (date.sentence.block.shape !== 'prose' || NAMES_TWO_AIRPORTS.test(date.sentence.wording.text)) &&
+        !NOT_A_TIMETABLE.test(date.sentence.wording.text) &&
+        (date.sentence.block.shape !== 'prose' ||
+          date.sentence.block.role === 'row' ||
+          NAMES_TWO_AIRPORTS.test(date.sentence.wording.text)) &&
         !NOT_A_STOP.test(captionOf(date, survey)),
     )
     .filter(
@@ -107,6 +102,8 @@ function joinLegs(survey: Survey): void {
         own.date > survey.read.day ||
         (own.date === survey.read.day && (own.start ?? '') > survey.read.clock),
     );
+  const dayAbove = ({ datesBefore }: Anchor): Anchor | undefined =>
+    survey.dates.slice(0, datesBefore + 1).findLast(({ when }) => hasDay(when));
   const legs: Anchor[][] = [];
   for (const stop of stops) {
     const [leg = [], caption] = [legs.at(-1), captionOf(stop, survey)];
@@ -120,11 +117,13 @@ function joinLegs(survey: Survey): void {
       : 0;
     const isNewDay = survey.dates
       .slice((last?.datesBefore ?? 0) + 1, stop.datesBefore + 1)
-      .some(({ when }) => hasDay(when));
+      .some(({ when, own }) => hasDay(when) && own.date !== dayAbove(last ?? stop)?.own.date);
+    const isAnotherDay =
+      last && hasDay(last.when) && hasDay(stop.when) && daysBetween(last.own.date, stop.own.date) > 2;
     const goesOn = isUnderWay
       ? !LEAVING.test(caption) || ARRIVING.test(caption)
       : wait > 0 && wait <= MAX_CHANGE_MIN && !isNewDay;
-    if (isNear && goesOn) leg.push(stop);
+    if (isNear && goesOn && !isAnotherDay) leg.push(stop);
     else legs.push([stop]);
   }
   for (const leg of legs) {
@@ -135,15 +134,28 @@ function joinLegs(survey: Survey): void {
   }
 }
 
+function markHandovers({ dates, blocks }: Survey): void {
+  for (const date of dates.filter(({ when, sentence }) => when.day && sentence.block.shape !== 'prose')) {
+    const { index } = date.sentence.block;
+    const caption = blocks
+      .slice(Math.max(0, index - 2), index + 1)
+      .map(({ sentences }) => HANDOVER.exec(sentences[0]?.wording.text ?? ''))
+      .findLast(Boolean);
+    if (caption) date.role = caption[1] ? 'pick-up' : 'drop-off';
+  }
+}
+
 export function joinBookings(survey: Survey): void {
   if (survey.dates.length > MAX_BOOKING_DATES || survey.genre === 'chat') return;
   const lines = survey.sentences.filter(({ block }) => block.shape !== 'prose').map(({ wording }) => wording.text);
   const text = survey.sentences.map(({ wording }) => wording.text).join('\n');
-  if (STAY.test(text) && LEAVING.test(text)) joinStays(survey);
+  if (survey.topic === 'hire') markHandovers(survey);
+  if (survey.dates.some(isBooked)) return;
+  if (LEAVING.test(text)) joinStays(survey);
   const isTicket =
     lines.length > 3 &&
-    3 * lines.length > survey.sentences.length &&
-    TRAVEL.test(text) &&
+    4 * lines.length > survey.sentences.length &&
+    (TRAVEL.test(text) || /^dep.*\n(?:.*\n){0,3}arr/im.test(text)) &&
     TICKET.test(text) &&
     !OUTING.test(text);
   if (isTicket || (/\bfl(?:ight|y)/i.test(text) && NAMES_TWO_AIRPORTS.test(text))) joinLegs(survey);

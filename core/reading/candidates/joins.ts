@@ -2,6 +2,7 @@ import { daysBetween } from '../../time/day';
 import { countedFrom } from '../dates/day-rules';
 import { completedBy, merged, stated } from '../dates/phrases';
 import { hasClock, hasDay, type When } from '../dates/when';
+import { type Block, isListed } from '../page/outline';
 import type { Anchor, Survey } from './anchors';
 
 /** The parts that an item may take from a date elsewhere: its day, its start, its end, and how it runs on over days. */
@@ -22,15 +23,21 @@ const isIncomplete = ({ day }: When): boolean => day?.form === 'weekday' || day?
 
 const isBounded = (when: When): boolean => Boolean(when.lastDay ?? when.dayCount ?? when.occurrences);
 
+/** Two entries of one list, or two rows, are about different things. */
+const areSiblings = (left: Block, right: Block): boolean =>
+  left !== right && left.role === right.role && left.parent === right.parent && (isListed(left) || left.role === 'row');
+
 const JOINS: Record<Part, Join> = {
   day: {
     lacks: (when) => isIncomplete(when) || (!when.day && (!when.lastDay || Boolean(when.repeat))),
-    gives: ({ when: given }, when) =>
-      isIncomplete(when)
-        ? given.day?.form === 'date' || given.day?.form === (when.day?.form === 'weekday' ? 'week' : 'month')
-        : when.repeat
-          ? Boolean(given.day)
-          : hasDay(given) && given.day?.form !== 'month',
+    gives: ({ when: given, sentence }, when, taker) =>
+      !taker.phrase && areSiblings(sentence.block, taker.sentence.block) && sentence.block.shape !== 'date'
+        ? false
+        : isIncomplete(when)
+          ? given.day?.form === 'date' || given.day?.form === (when.day?.form === 'weekday' ? 'week' : 'month')
+          : when.repeat
+            ? Boolean(given.day)
+            : hasDay(given) && given.day?.form !== 'month',
     take(when, { day, lastDay, repeat, dayCount, occurrences, loose }) {
       if (!when.day || !day)
         return merged({ ...when, inheritsDay: true }, stated({ day, lastDay, repeat, dayCount, occurrences, loose }));
@@ -41,7 +48,9 @@ const JOINS: Record<Part, Join> = {
   time: {
     lacks: (when) => !hasClock(when) && !when.allDay,
     gives: ({ when, sentence: { block } }, _, taker) =>
-      hasClock(when) && (!block.diary || block.diary !== taker.sentence.block.diary || block === taker.sentence.block),
+      hasClock(when) &&
+      !(hasDay(when) && areSiblings(block, taker.sentence.block)) &&
+      (!block.diary || block.diary !== taker.sentence.block.diary || block === taker.sentence.block),
     take: (when, { start, end, zone, lengthMin, loose, minutesFromNow, alternative }) =>
       merged(
         stated({

@@ -46,7 +46,9 @@ export function placePhrases({ tokens }: Wording): Range[] {
 export function withAddress(tokens: Token[], { from, to }: Range): Range {
   while (to < from + MAX_TOKENS && BEFORE_MORE_ADDRESS.has(tokens[to]?.word.text ?? '')) {
     const next = to + (tokens[to + 1]?.word.text === 'the' ? 2 : 1);
-    if (!isNamePart(tokens[next])) break;
+    const closesAnAside =
+      tokens[to]?.word.text === ')' && !tokens.slice(from, to).some(({ word }) => word.text === '(');
+    if (closesAnAside || !isNamePart(tokens[next])) break;
     for (to = next; to < from + MAX_TOKENS && continues(tokens, to);) to++;
   }
   const isOpen = tokens.slice(from, to).findLast(({ word }) => '()'.includes(word.text))?.word.text === '(';

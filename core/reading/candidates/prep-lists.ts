@@ -29,9 +29,10 @@ const CUE = everyMatch`\b(?:${OTHER_CUE}|${PREP_VERB})\b(?: is\b)?:?|\((?=(?:pac
 const NEEDED = pattern`^(?:please note:? )?(.{3,60}?),? (?:(?:is |are |will be )?(?:needed|required|essential|recommended|compulsory|a must)|(?:must|should) be (?:worn|brought|carried)|please\W*$)`;
 const OWN_VERB = pattern`^(?:please |to |should |must )*(${PREP_VERB}|take)\b:?`;
 const BETWEEN_THINGS = /(?:,? (?:and|&|\+|plus|as well as|along with) |, | \/ )(?![^(]*\))/i;
-const WHY = piece`as|so|because|since|if|when|which|but|in case|unless|we|they|you|it|there|i`;
+const WHY = piece`as|so|because|since|if|when|which|but|in case|unless|no|we|they|you|it|there|i`;
 const TRAILING = pattern`(?:\t|;| - |(?<! with|such| well),? (?:${WHY})\b(?! well as)).*$|[.!?\s]+$`;
 const PADDING = pattern`\b(?:along )?with (?:you|them|me)\b|\b(?:the )?following(?: items)?:?|\b(?:please|pls|too|thanks)\b`;
+const NOT_A_THING = pattern`^(?:no|not|don't|do not|those|these|them|it|then)\b|\b(?:is|are|was)\b`;
 const MAX_LISTED = 20;
 
 function withoutDates({ wording: { text, tokens } }: Sentence, start: number): string {
@@ -48,7 +49,7 @@ function withoutDates({ wording: { text, tokens } }: Sentence, start: number): s
 function tasksOf(cue: string, things: string): string[] {
   let verb =
     OWN_VERB.exec(cue)?.[1]?.replace(/^byo$/i, 'bring') ?? (/wear|worn|attire|uniform/i.test(cue) ? 'wear' : 'bring');
-  if (/code/i.test(cue)) verb = 'dress code:';
+  if (/code|dress(?::| is)/i.test(cue)) verb = 'dress code:';
   const named = things.replace(TRAILING, '').replace(/^([^(]*)\).*/, '$1');
   return named.split(BETWEEN_THINGS).flatMap((part) => {
     const words = part.replace(PADDING, '').trim();
@@ -56,9 +57,9 @@ function tasksOf(cue: string, things: string): string[] {
     verb = own?.[1] ?? verb;
     const thing = words
       .slice(own?.[0].length)
-      .replace(/^[\s:-]+| \([^)]*$/g, '')
+      .replace(/^[\s:-]+| \([^)]*$| (?:or|and)$/g, '')
       .replace(/ {2,}/g, ' ');
-    const isNamed = wordsOf(thing).some((word) => lookUpWord(word).isOpen);
+    const isNamed = wordsOf(thing).some((word) => lookUpWord(word).isTelling) && !NOT_A_THING.test(thing);
     return isNamed && !(cue === '(' && /[$£€]/.test(thing))
       ? shorten(capitalised(`${verb.toLowerCase()} ${inMidSentence(thing)}`), LIMITS.prepChars)
       : [];

@@ -9,19 +9,23 @@ import { startOf } from '../slots/clock';
 import { pattern } from '../text/patterns';
 import { runsOf } from '../text/runs';
 import { CALLED_OFF, NOT_STATED } from '../words/changes';
-import { type Anchor, findAnchors, shareAClause, type Survey, textOf } from './anchors';
-import { joinBookings, takeIn } from './bookings';
+import { NOTHING_ON } from '../words/labels';
+import { type Anchor, findAnchors, isBooked, restate, shareAClause, type Survey, takeIn, textOf } from './anchors';
+import { joinBookings } from './bookings';
 import { panelsOf } from './panels';
+import { applyYearHeadings } from './years';
 
 const SAYS_CALLED_OFF = pattern`\b${CALLED_OFF}\b|^(?:please )?cancel (?:the |my |our )?(?:\S+ ){0,2}(?:meeting|appointment|lesson|class)|^declined:`;
 const CANCELS_A_BOOKING = pattern`^cancell?ed(?: reservation| booking)?$|\b(?:booking|reservation|trip) (?:cancellation$|(?:\S+ ){0,4}(?:has been|is|was) cancell?ed)`;
+const OLD_PLAN = /^(?:CANCELL?ED\b|(?:previous|original|old) (?:itinerary|flights?|schedule|booking)\b)/im;
+const HAS_NOTHING_ON = pattern`^\W*(?:${NOTHING_ON}\W*$|no (?:games?|match|fixture|rehearsal|meeting|club)\b(?!.*\d))`;
 const EXCEPTED = pattern`\b(?:no (?:sessions?|class(?:es)?|lessons?|practice|club|training|rehearsal|meetings?)|not on|except|excluding|apart from|skip(?:ping)?|(?:won't|will not|don't) (?:meet|run))\b`;
 const GOES_AHEAD = pattern`\b(?:but|instead|now|still|resched\w+|replaced|back|so)\b`;
 const MAX_SHIFTED_DATES = 20;
 const MIN_PROGRAMME_LINES = 3;
 
 /** Bare dates, one under another, are the days of one thing. */
-function joinListedDays({ dates }: Survey): void {
+function joinListedDays({ dates, read }: Survey): void {
   const bare = dates.filter(
     ({ sentence, when, role }) => !role && sentence.block.shape === 'date' && when.day?.form === 'date',
   );
@@ -29,12 +33,19 @@ function joinListedDays({ dates }: Survey): void {
     date.sentence.index === previous.sentence.index + 1 && date.kind === previous.kind;
   for (const [first, ...others] of runsOf(bare, follows)) {
     const isList = others.length > 1 || (others.length === 1 && first?.sentence.block.parent);
-    if (first && isList)
+    if (!first || !isList) continue;
+    // An invitation to a series states its first day and its rule, and then lists every day.
+    const above = dates.slice(Math.max(0, first.datesBefore - 2), first.datesBefore);
+    const [head = first, rule] = above;
+    const isSeries = rule?.when.repeat && hasClock(head.when) && head.when.day?.on(read.day) === first.own.date;
+    const whens = [first, ...others].flatMap((date) => date.whens);
+    if (!isSeries) takeIn(first, others, whens, 'listed days');
+    else
       takeIn(
-        first,
-        others,
-        [first, ...others].flatMap(({ whens }) => whens),
-        'listed days',
+        head,
+        [rule, first, ...others],
+        whens.map((when) => merged(when, head.when)),
+        undefined,
       );
   }
 }
@@ -66,11 +77,9 @@ function joinWeeks({ dates }: Survey): void {
       heading = day;
     const opensLine = date.at === 0 || date.sentence.block.role === 'row';
     if (heading && day?.form === 'weekday' && opensLine)
-      takeIn(
+      restate(
         date,
-        [],
         date.whens.map((when) => ({ ...when, day: completedBy(when.day, heading) })),
-        date.role,
       );
   }
   for (const run of runsOf(dates, shareAClause)) {
@@ -97,19 +106,14 @@ function applyShifts({ sentences, dates }: Survey): void {
     const moved = later ? later.sentence.block.message.quoted && later : timed.at(-1);
     if (!moved || moved.sentence === sentence) continue;
     const start = ((startOf(moved.when, moved.setting.words)?.minutes ?? 0) + minutes + DAY_MINUTES) % DAY_MINUTES;
-    takeIn(
-      moved,
-      [],
-      [
-        stated({
-          ...moved.when,
-          start: { minutes: start, exact: true },
-          end: undefined,
-          lengthMin: moved.own.durationMin ?? undefined,
-        }),
-      ],
-      undefined,
-    );
+    restate(moved, [
+      stated({
+        ...moved.when,
+        start: { minutes: start, exact: true },
+        end: undefined,
+        lengthMin: moved.own.durationMin ?? undefined,
+      }),
+    ]);
   }
 }
 
@@ -118,6 +122,12 @@ function markLeftOut({ dates }: Survey): void {
   let series: Anchor | undefined;
   dates.forEach((date, index) => {
     const { sentence, at, when } = date;
+    if (
+      sentence.block.diary &&
+      when.day &&
+      HAS_NOTHING_ON.test(textOf(sentence, { from: at + 1, to: sentence.tokens.length }))
+    )
+      date.role = 'left out';
     if (when.repeat ?? (when.lastDay && !series)) series = date;
     if (!series || series === date || !when.day || sentence.index - series.sentence.index > 4) return;
     const previous = dates[index - 1];
@@ -135,11 +145,9 @@ function orderWeekdays({ dates }: Survey): void {
     for (const date of later.filter(
       ({ when, own }) => (when.day?.weekday ?? 0) > (from.weekday ?? 0) && own.date < first.own.date,
     ))
-      takeIn(
+      restate(
         date,
-        [],
         date.whens.map((when) => ({ ...when, day: when.day && countedFrom(from, when.day) })),
-        date.role,
       );
   }
 }
@@ -149,8 +157,20 @@ function markCalledOff({ anchors, sentences }: Survey): void {
   const cancelsABooking = sentences.slice(0, 8).some(({ wording }) => CANCELS_A_BOOKING.test(wording.text));
   for (const anchor of anchors) {
     const { sentence, clause, at } = anchor;
-    const isBooking = anchor.role === 'stay' || anchor.role === 'journey';
-    if ((isWhole && anchor.phrase && sentence.block.shape !== 'prose') || (cancelsABooking && isBooking))
+    const isUnderOldPlan =
+      anchor.phrase &&
+      sentence.block.shape !== 'prose' &&
+      OLD_PLAN.test(
+        [sentence.block.heading, sentence.block.heading?.heading]
+          .filter((block) => block && sentence.block.index - block.index < 7)
+          .map((block) => block?.sentences[0]?.wording.text)
+          .join('\n'),
+      );
+    if (
+      isUnderOldPlan ||
+      (isWhole && anchor.phrase && sentence.block.shape !== 'prose') ||
+      (cancelsABooking && isBooked(anchor))
+    )
       anchor.role = 'called off';
     const cue =
       /cancel|off\b|scrap|postp|through|declined|n[o']t|longer/i.test(sentence.wording.text) &&
@@ -168,6 +188,7 @@ function markCalledOff({ anchors, sentences }: Survey): void {
 export function survey(layout: Layout, context: ReadingContext): Survey {
   const found = findAnchors(layout, context);
   for (const mark of [
+    applyYearHeadings,
     joinBookings,
     joinListedDays,
     joinWeeks,

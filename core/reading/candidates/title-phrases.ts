@@ -123,6 +123,8 @@ export function wordsWithoutDates({ tokens, text }: Wording, { from, to }: Range
 }
 
 export function titleOf(wording: Wording, phrase: Range): string {
-  const words = wordsWithoutDates(wording, phrase).replace(SAYS_WHEN, '');
+  const words = wordsWithoutDates(wording, phrase)
+    .replace(SAYS_WHEN, '')
+    .replace(/^([^(]*)\)/, '$1');
   return shorten(capitalised(asAnOrder(words) ?? words.replace(BEFORE_A_STATE, ' ')), LIMITS.titleChars);
 }

@@ -1,13 +1,15 @@
 import { clockToMinutes } from '../../time/clock';
-import type { Survey } from '../candidates/anchors';
+import { isBooked, type Survey } from '../candidates/anchors';
 import { type Block, isListed, openingTokens } from '../page/outline';
 import { countIn } from '../page/tokens';
 import { timingOf } from '../slots/timing';
-import { groupsOf } from './lists';
+import { isListedAction } from './actions';
 import { giverOf, giversTo, type Judged, type Timed } from './candidate';
+import { groupsOf } from './lists';
 
 const GRACE_MIN = 30;
 const ENTRY_FROM = 0.15;
+const OWED_FROM = 0.08;
 
 /** Whatever the rankers think, a time that was replaced or called off is no item. A closure is one, though. */
 export function isWithdrawn(timed: Timed): boolean {
@@ -57,6 +59,7 @@ export function withAssurances(judged: Judged[], { genre }: Survey): Judged[] {
       const [verb, object] = openingTokens(block);
       const isOnOwnList =
         block.role === 'box' ||
+        (one.chance >= OWED_FROM && !one.repeats && (isBooked(one.anchor) ? !isOver(one) : isListedAction(block))) ||
         (genre === 'typed' &&
           block.shape === 'name' &&
           verb?.word.isTaskVerb &&

@@ -9,6 +9,7 @@ import { countIn, isDate, isEvent } from '../page/tokens';
 import { HALF_DAY, startOf } from '../slots/clock';
 import { cached } from '../text/memo';
 import { pattern } from '../text/patterns';
+import { PLACE_WORDS } from '../words/places';
 import { type Candidate, giverOf, type Phrase, titleTokens } from './candidate';
 import { settingFor } from './choose-joins';
 import { relationTo, sentencesAbout } from './relation';
@@ -121,6 +122,8 @@ export function placeFinder(survey: Survey, model: Model): (named: Named) => Opt
         .add('last', last?.word.stem)
         .add('last sense', last?.word.sense, last?.isCapital)
         .add('length', roughly(to - from));
+      const isPlaceName = countIn(tokens, from, to, ({ word }) => PLACE_WORDS.has(word.text)) > 0;
+      clues.add('place word', isPlaceName).add('place word after', isPlaceName, tokens[lead]?.form);
       for (const { word } of tokens.slice(from, to)) clues.add('has', word.stem).add('has sense', word.sense);
       clues
         .add('line', block.shape, from === 0, to === tokens.length)

@@ -5,7 +5,7 @@ import { giversOf, joined, type Part, PARTS } from '../candidates/joins';
 import { hasClock, hasDay } from '../dates/when';
 import { type Clues, type Option, rank, roughly } from '../learned/clues';
 import type { Model } from '../learned/model';
-import { openingTokens } from '../page/outline';
+import { openingTokens, recordRelation } from '../page/outline';
 import { countIn, isEvent, isTelling } from '../page/tokens';
 import { predicateAt } from '../page/verbs';
 import { lengthOf } from '../slots/clock';
@@ -46,6 +46,7 @@ function addWhatLiesBetween(clues: Clues, taker: Anchor, giver: Anchor, { dates 
       .add('by the list', Math.sign(fromList), shape, giver.kind);
   }
   if (diary && index !== block.index) clues.add('in a list', giver.kind, taker.kind);
+  if (block.record) clues.add('record', recordRelation(block, giver.sentence.block), block.shape === 'field', isAfter);
   // The giver may have a day of its own closer by.
   const nearer = dates
     .slice(Math.max(0, giver.datesBefore - 3), giver.datesBefore + 4)

@@ -68,9 +68,13 @@ function addFit(clues: Clues, phrase: TitlePhrase, { anchor, timing }: Timed, is
   const [first, own] = [sentence.tokens[from], anchor.sentence.tokens];
   clues.add('for', timing.start !== null, head?.word.isEvent, first?.word.isTaskVerb);
   clues.add('for a deadline', isDue, first?.use, head?.word.isEvent);
-  if (anchor.role === 'stay') clues.add('for a stay', head?.word.sense, head?.isCapital);
+  if (anchor.role === 'stay')
+    clues
+      .add('for a stay', head?.word.sense, head?.isCapital)
+      .add('for a stay', countIn(sentence.tokens, from, to, ({ word }) => word.topic === 'lodging') > 0);
   if (sentence === anchor.sentence) addPlaceInOwnSentence(clues, phrase, anchor);
   else {
+    clues.add('borrowed', first?.form, first?.word.cue);
     const sharesHead = own.some(({ word }) => word.stem === head?.word.stem);
     clues.add('echoed', sharesHead, Math.min(sharedWords(sentence.tokens, own, from, to), 3), head?.word.isEvent);
   }

@@ -5,7 +5,7 @@ import { isOver } from './assurances';
 import type { Candidate } from './candidate';
 import { chooseJoins } from './choose-joins';
 import { titleFinder } from './choose-title';
-import { alignTitles, sharedTimes } from './lists';
+import { sharedTimes } from './lists';
 import { weighDated, weighUndated } from './weigh-alone';
 
 /** Below this chance, only a coming date is worth naming. */
@@ -43,7 +43,7 @@ export function candidatesOf(survey: Survey, model: Model): Candidate[] {
   for (const [date, time] of sharedTimes([...joined.values()]))
     joined.set(date, chooseJoins(date, survey, model, time));
 
-  const candidates = survey.anchors.filter(couldBeAnItem).flatMap((anchor) => {
+  return survey.anchors.filter(couldBeAnItem).flatMap((anchor) => {
     const dated = joined.get(anchor);
     const alone = dated ? weighDated(dated, survey, model) : weighUndated(anchor, survey, model);
     const isComing = dated && anchor.when.day && !isOver(dated);
@@ -53,6 +53,4 @@ export function candidatesOf(survey: Survey, model: Model): Candidate[] {
     const reach = chanceOf(alone) < UNLIKELY ? 3 : 8;
     return { ...timed, alone, titles: byAgreement(rank(titlesFor(timed, reach)).slice(0, TITLES_KEPT)) };
   });
-  alignTitles(candidates);
-  return candidates;
 }

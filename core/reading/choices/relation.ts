@@ -1,7 +1,7 @@
 import type { Anchor, Survey } from '../candidates/anchors';
 import { hasDay } from '../dates/when';
 import type { Clues } from '../learned/clues';
-import type { Block, Sentence } from '../page/outline';
+import { recordRelation, type Sentence } from '../page/outline';
 import { countIn, isEvent, isTelling } from '../page/tokens';
 import { predicateAt } from '../page/verbs';
 import { giverOf, giversTo, type Timed } from './candidate';
@@ -11,13 +11,6 @@ import { addWords, distance, nearness } from './surroundings';
 const SENTENCES_BEFORE = 14;
 const SENTENCES_AFTER = 7;
 const OPENING_SENTENCES = 4;
-
-/** Where names and dates take turns on the lines, whether the run ends on a date, so that each name is above its own. */
-function endsOnADate({ index }: Block, blocks: Block[]): boolean {
-  let last = index;
-  while (last < index + 40 && blocks[last + 1]?.shape === 'name' && blocks[last + 2]?.shape === 'date') last += 2;
-  return blocks[last + 1]?.shape !== 'name';
-}
 
 /** The sentences that could name a thing or say where it is. */
 export function sentencesAbout(timed: Timed, { sentences, dates, panels }: Survey): Sentence[] {
@@ -38,10 +31,7 @@ export function sentencesAbout(timed: Timed, { sentences, dates, panels }: Surve
 }
 
 /** Returns a function that describes how a sentence stands to a thing's own. */
-export function relationTo(
-  timed: Timed,
-  { dates, genre, blocks, read }: Survey,
-): (clues: Clues, sentence: Sentence) => Clues {
+export function relationTo(timed: Timed, { dates, genre, read }: Survey): (clues: Clues, sentence: Sentence) => Clues {
   const { sentence: own, clause, kind, datesBefore, at } = timed.anchor;
   const nearby = dates.slice(Math.max(0, datesBefore - 20), datesBefore + 20);
   const givers = giversTo(timed);
@@ -53,7 +43,8 @@ export function relationTo(
   const { subject, verb } = predicateAt(own.tokens, clause, at);
   const telling = Math.min(countIn(own.tokens, clause.from, clause.to, isTelling), 4);
   const namesOccasion = countIn(own.tokens, clause.from, clause.to, isEvent) > 0;
-  const namesAreAbove = own.block.shape === 'date' && endsOnADate(own.block, blocks);
+  const otherParagraphs = new Set(otherDays.map((date) => date.sentence.block.paragraph));
+  const ownRecords = new Set(nearby.filter(isMine).map((date) => date.sentence.block.record));
   return (clues, sentence) => {
     const { block } = sentence;
     if (sentence === own) {
@@ -86,7 +77,11 @@ export function relationTo(
     if (own.block.diary ?? block.diary)
       clues.add('lists', own.block.diary !== undefined, block.diary === own.block.diary, dated);
     if (itsDates[0]?.role) clues.add('its role', itsDates[0].role);
-    if (own.block.shape === 'date') clues.add('turns', far, namesAreAbove, block.paragraph === own.block.paragraph);
+    if (block.paragraph !== own.block.paragraph)
+      clues.add('paragraph has another day', otherParagraphs.has(block.paragraph), block.shape === 'prose');
+    const record = recordRelation(own.block, block);
+    if (record)
+      clues.add('record', record, ownRecords.has(block.record)).add('in record', record, far, own.block.shape);
     return clues.add('near roles', near, own.block.role, block.role);
   };
 }

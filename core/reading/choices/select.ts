@@ -2,7 +2,7 @@ import { LIMITS } from '../../model/limits';
 import { daysOfRule } from '../../series/rule-days';
 import { clockToMinutes } from '../../time/clock';
 import type { Day } from '../../time/day';
-import { type Anchor, shareAClause, type Survey } from '../candidates/anchors';
+import { type Anchor, isBooked, shareAClause, type Survey } from '../candidates/anchors';
 import { PARTS } from '../candidates/joins';
 import { chanceOf, type Clues, roughly } from '../learned/clues';
 import type { Model } from '../learned/model';
@@ -12,7 +12,7 @@ import { isOver, isWithdrawn } from './assurances';
 import { type Candidate, giverOf, type Judged, titleTokens } from './candidate';
 import { nearness, settingOf } from './surroundings';
 
-const KEPT_FROM = 0.48;
+const KEPT_FROM = 0.46;
 const ANCHORS_COMPARED = 12;
 const SAME_DAY_COMPARED = 8;
 export const CHANCES = [0.03, 0.1, 0.2, 0.35, 0.5, 0.65, 0.8, 0.9, 0.97];
@@ -53,6 +53,7 @@ function isCopy(own: Candidate, other: Candidate): boolean {
     (givesItsEnd || time === 'during it' || (time === 'near its time' && !own.anchor.when.day))
   )
     return true;
+  if (isBooked(other.anchor) && giverOf(other, 'day') === own.anchor) return true;
   if (!/^(?:same time|both untimed|lacks its time)$/.test(time)) return false;
   const [block, otherBlock] = [own.anchor.sentence.block, other.anchor.sentence.block];
   const areEntries = block.shape !== 'prose' && block.shape === otherBlock.shape;
@@ -148,6 +149,11 @@ function addOwnStanding(clues: Clues, candidate: Candidate, around: Candidate[])
   );
 }
 
+/** Of two that tell of one thing, the fuller should be judged first. */
+function priorityOf({ alone, anchor, timing }: Candidate): number {
+  return alone.score + (isBooked(anchor) ? 3 : anchor.when.end && timing.durationMin ? 1 : 0);
+}
+
 /** Takes the candidates from the likeliest down, and keeps each that adds something to those kept before it. */
 export function select(candidates: Candidate[], survey: Survey, model: Model): Judged[] {
   const judged: Judged[] = [];
@@ -155,7 +161,7 @@ export function select(candidates: Candidate[], survey: Survey, model: Model): J
   const keptOn = new Map<Day, Judged[]>();
   const firstKept: Judged[] = [];
   let count = 0;
-  const inOrder = [...candidates.entries()].sort(([, left], [, right]) => right.alone.score - left.alone.score);
+  const inOrder = [...candidates.entries()].sort(([, left], [, right]) => priorityOf(right) - priorityOf(left));
   for (const [index, candidate] of inOrder) {
     const [from, to] = [Math.max(0, index - ANCHORS_COMPARED), index + ANCHORS_COMPARED];
     const sameDay = keptOn.get(candidate.timing.date) ?? [];

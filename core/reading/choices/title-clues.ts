@@ -44,7 +44,7 @@ function innerClues(clues: Clues, tokens: Token[], at: number): Clues {
   const token = tokens[at];
   return clues
     .add('has', token?.word.stem)
-
+    .add('has cue', token?.word.cue)
     .add('has sense', token?.word.sense, token?.isCapital)
     .add('has pattern', tokens[at - 1]?.form, token?.form, tokens[at + 1]?.form);
 }
@@ -74,7 +74,8 @@ function addWholePhrase(clues: Clues, { tokens, clauses }: Wording, { from, to }
   clues
     .add('head', head?.word.stem)
     .add('head sense', head?.word.sense, telling === 1)
-    .add('head ending', head?.word.ending);
+    .add('head ending', head?.word.ending)
+    .add('cues', first?.word.cue, head?.word.cue);
   if (telling === 1) clues.add('lone', head?.word.stem);
   clues.add('uses', first?.use, head?.use, last?.use).add('edges', first?.word.tagId, last?.word.tagId, verbs > 0);
   clues.add('frame', tokens[from - 1]?.form, tokens[to]?.form);

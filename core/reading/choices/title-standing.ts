@@ -65,7 +65,10 @@ export function addLineStanding(clues: Clues, { block, index, tokens }: Sentence
 }
 
 /** Returns a function that describes how a phrase fills its line, and how the rest of the text echoes it. */
-export function phraseStanding({ sentences }: Survey): (clues: Clues, sentence: Sentence, phrase: TitleRange) => Clues {
+export function phraseStanding({
+  sentences,
+  topic,
+}: Survey): (clues: Clues, sentence: Sentence, phrase: TitleRange) => Clues {
   const [repeats, people] = [repeatsIn(sentences), peopleIn(sentences)];
   const isPerson = ({ word }: Token): boolean => people.has(word.text);
   const timesOf = (tokens: Token[], left: number): number =>
@@ -81,6 +84,10 @@ export function phraseStanding({ sentences }: Survey): (clues: Clues, sentence: 
     clues.add('pairs repeat', to - from > 1 && timesOf(tokens, from), to - from > 1 && timesOf(tokens, to - 2));
     clues.add('cuts a pair', from > 0 && timesOf(tokens, from - 1), timesOf(tokens, to - 1));
     clues.add('labelled', labelOf(block), opens).add('names someone', Math.min(persons, 2), to - from < 3);
+    if (topic) {
+      const isOnTopic = countIn(tokens, from, to, ({ word }) => word.topic === topic) > 0;
+      clues.add('topic', topic, isOnTopic).add('topic head', topic, head?.word.sense, head?.isCapital);
+    }
     clues.add('says little', countIn(tokens, from, to, namesSomething) === 0, block.shape === 'prose');
     return clues;
   };

@@ -18,7 +18,7 @@ const DAYS_AHEAD = [-1, 0, 1, 2, 8, 30, 90, 150, 240, 330];
 
 const addOwnWords = neighbourClues('own');
 
-function addClause(clues: Clues, { sentence, clause, at, when }: Anchor, { sentences }: Survey): void {
+function addClause(clues: Clues, { sentence, clause, at, when }: Anchor, { sentences, topic }: Survey): void {
   const { tokens } = sentence;
   const [from, to] = [Math.max(clause.from, at - 16), Math.min(clause.to, at + 16)];
   for (let index = from; index < to; index++) {
@@ -26,6 +26,7 @@ function addClause(clues: Clues, { sentence, clause, at, when }: Anchor, { sente
     if (!token) continue;
     clues.add('word', token.word.stem);
     if (token.word.cue) clues.add('cue', token.word.cue);
+    if (token.word.topic) clues.add('topic word', token.word.topic, token.word.topic === topic);
     if (token.word.isOpen) clues.add('sense', token.word.sense, token.use);
     else clues.add('pair', token.form, next?.word.id).add('pattern', token.form, next?.form, tokens[index + 2]?.form);
   }
@@ -126,6 +127,13 @@ export function weighDated(timed: Timed, survey: Survey, model: Model): Clues {
     .add('kind', kind, form)
     .addLevel('ahead', ahead, DAYS_AHEAD)
     .addLevel('ahead by form', ahead, DAYS_AHEAD, when.day?.hasYear ? 'year' : form);
+  clues
+    .add('topic', survey.topic, kind, Math.sign(ahead))
+    .add(
+      'topic before',
+      survey.topic,
+      sentence.tokens.slice(0, anchor.at).findLast(({ word }) => word.isOpen)?.word.stem,
+    );
   clues.add('ahead on line', Math.sign(ahead), sentence.block.shape, Boolean(timing.start));
   clues.add('has passed', ahead === 0 && timing.start !== null && timing.start <= survey.read.clock);
   clues

@@ -44,7 +44,7 @@ const REFERENCE_CODE = piece`\b[a-z]{1,2}\.?\d+(?:-\d\d)?-\d{3,}\b`;
 const DASHED_NUMBERS = piece`\b\d{1,5}(?:-\d{1,5}){3,8}\b|\b(?:policy|account|code|ref|case|claim):? \d{1,5}-\d{1,5}-\d+`;
 const DOTTED_NUMBERS = piece`\b\d{1,3}(?:\.\d{1,3}){3}\b`;
 /** The "Week 3" that opens a row. */
-const NUMBERED_ROW = piece`^(?:day|week|wk|round|rd|game|session|lesson) \d\d?(?=[:,]? (?![ap]m))`;
+const NUMBERED_ROW = piece`^(?:day|week|wk|round|rd|game|session|lesson) \d\d?(?=[:,]? (?![ap]m))|^\d\d?(?=\s\d\d?[-/.]\d\d?[-/.]\d)`;
 /** "Year 5/6". */
 const LABELLED_PAIR = piece`\b(?:years?|grades?|size|flat|unit|apartment|no\.|scored?|rated) \d\d?/\d\d?\b`;
 const COMMON_FRACTION = piece`(?:1/[2348]|2/3|3/[48]|[57]/8|\d\d?/16)`;

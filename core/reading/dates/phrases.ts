@@ -1,3 +1,4 @@
+import { DAY_MINUTES } from '../../time/clock';
 import { anyOf, pattern, piece } from '../text/patterns';
 import { MONTH, ROUGHLY } from '../words/calendar';
 import { NOUN_FOLLOWS } from '../words/grammar';
@@ -123,6 +124,10 @@ function withoutEchoes(whens: When[]): When[] {
   return whens.filter((when) => when.day?.form !== 'weekday' || hasClock(when));
 }
 
+function isSoonAfter(end: When['start'], start: When['start']): boolean {
+  return Boolean(start && end && (end.exact || (end.minutes - start.minutes + DAY_MINUTES) % (DAY_MINUTES / 2) < 540));
+}
+
 function readRun(mentions: Mention[], sentence: string): When[] {
   const whens: When[] = [];
   let current: When = {};
@@ -133,7 +138,8 @@ function readRun(mentions: Mention[], sentence: string): When[] {
     const { when } = mention;
     const gap = textBefore(mention, sentence, previous?.end);
     const clashes = overlaps(current, when);
-    const isSecondCell = Boolean(when.start && previous?.when.start) && current.zone === undefined && /^\s+$/.test(gap);
+    const isSecondCell =
+      isSoonAfter(when.start, previous?.when.start) && current.zone === undefined && /^\s+$/.test(gap);
     const opensEnding =
       !when.end &&
       (ENDING.test(gap) || (clashes && (RANGE_GAP.test(gap) || isSecondCell || (isBetween && gap === ' and '))));

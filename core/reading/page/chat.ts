@@ -106,7 +106,7 @@ const DIVIDER = /^(?:Today|Yesterday|TODAY|YESTERDAY)$/;
 const CLOCK_ALONE = pattern`^${STAMP_CLOCK}$`;
 
 const CONVERSATIONAL = pattern`\?|\b(?:i|i'm|i'll|you|u|we|yes|yeah|yep|ok|okay|sure|thanks|sorry|lol|sounds|perfect|pls|hey)\b`;
-const TRAVEL = pattern`\b(?:depart\w*|arriv(?:es|al)|platform|gate|seat|tee|confirm(?:ed|ation))\b`;
+const TRAVEL = pattern`\b(?:depart\w*|arriv(?:es|al)|platform|gate|seat|tee|outbound|outward|journey|purchased|confirm(?:ed|ation))\b`;
 
 interface Opening extends ChatFormat {
   length: number;
@@ -145,10 +145,11 @@ function confirmed(openings: (Opening | undefined)[], lines: Excerpt[]): (Openin
   const hasOddMinutes = share('nameAndClock', (index) => /:\d[1-46-9]/.test(textAt(index))) >= 0.5;
 
   const areIndented = share('nameAndClock', (index) => /^ {2}\S/.test(lines[index]?.text ?? '')) === 1;
-  const isTicket = lines.some(({ text }) => text.length < 40 && TRAVEL.test(text));
+  const ticketLines = lines.filter(({ text }) => text.length < 40 && TRAVEL.test(text)).length;
 
-  const stampLine = share('stampLine', hasBody) > 0.5;
-  const nameAndClock = isTalk && (hasOddMinutes || areIndented) && share('nameAndClock', hasBody) >= 0.5 && !isTicket;
+  const stampLine = share('stampLine', hasBody) > 0.5 && ticketLines < 3;
+  const nameAndClock =
+    isTalk && (hasOddMinutes || areIndented) && share('nameAndClock', hasBody) >= 0.5 && ticketLines === 0;
   const areNamedAbove = openings.some(
     (opening) => opening?.sender && (!opening.lookAlike || (opening.lookAlike === 'stampLine' && stampLine)),
   );

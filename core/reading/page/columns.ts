@@ -13,8 +13,8 @@ const COLUMNS = [
   ],
   ['allDay', pattern`^all.day`],
   ['length', pattern`^${anyOf`duration, length, run(ning)? ?time, mins?, minutes, (total )?h(ou)?rs`}\b`],
-  ['end', pattern`^${anyOf`ends?, finish, until, to, out, arr, arrives?, check-?out`}\b`],
-  ['day', pattern`\b${anyOf`dates?, days?, when, due, deadline`}\b`],
+  ['end', pattern`^${anyOf`ends?, finish, until, to, out, arr, arrives?, arrival, check-?out`}\b`],
+  ['day', pattern`\b${anyOf`dates?, days?, when, due, deadline, ^now$`}\b`],
   [
     'start',
     pattern`\b${anyOf`times?, timings?, starts?, from, in, ko, kick[ -]?off, dep, departs?, departure, slot, window, eta`}\b`,
@@ -42,7 +42,7 @@ const COLUMNS = [
   ],
 ] as const;
 
-type Column = (typeof COLUMNS)[number][0] | 'unknown';
+type Column = (typeof COLUMNS)[number][0] | 'stop' | 'unknown';
 
 const FINISHED = pattern`^(?:done|given|submitted|attended|completed?|paid|yes|y|closed|✓|[wld]? ?\d+-\d+)$`;
 const OPENS_WITH_PREP_VERB = pattern`^${PREP_VERB}\b`;
@@ -96,10 +96,22 @@ export function rowReader(
   headings: string[],
   isDated: (text: string) => boolean,
 ): (cells: Excerpt[]) => Excerpt[] | undefined {
-  const columns = headings.map(columnOf);
+  const stated = headings.map(columnOf);
+  // A stay's arrival comes before its departure.
+  const isStay = /\barr.*\bdep/i.test(headings.join());
   const zone = headings.map((heading) => /[a-z] \(?([A-Z]{1,3}T|UTC)\b/.exec(heading)?.[1]).find(Boolean);
   let daysAbove: Excerpt[] = [];
   return (cells) => {
+    const columns = stated.map((column, index): Column => {
+      if (column !== 'start' && column !== 'end') return column;
+      if (
+        /^(?:from|to)$/i.test(headings[index] ?? '') &&
+        /^\D{3}/.test(cells[index]?.text ?? '') &&
+        !isDated(cells[index]?.text ?? '')
+      )
+        return 'stop';
+      return isStay ? (column === 'start' ? 'end' : 'day') : column;
+    });
     const under = (...wanted: Column[]): Cell[] =>
       wanted.flatMap((column) =>
         cells.flatMap((cell, index) =>
@@ -123,7 +135,9 @@ export function rowReader(
     const ends = under('end')
       .map(dayIn)
       .filter(({ text }) => !days.some((day) => day.text === text) && !(isAllDay && text.includes(':')));
+    const stops = under('stop');
     return [
+      ...(stops.length > 0 ? [join(stops, ' to ')] : []),
       ...(name ? [join([reworded(name, nameIn(name)), ...(isBrief ? others.splice(0, 1) : [])], ' - ')] : []),
       ...others,
       ...days,

@@ -1,3 +1,4 @@
+import { zoneAtStartOf } from '../dates/parsers/zones';
 import { join, slice } from '../text/excerpt';
 import { pattern, piece } from '../text/patterns';
 import { runsOf } from '../text/runs';
@@ -34,6 +35,19 @@ function isDueLine(line: Line, above: Line): boolean {
   return Boolean(parts && (parts.groups?.label ?? parts.groups?.clock ?? line.indent > above.indent));
 }
 
+const QUALIFIER = pattern`^(?:all day|\(?(?:(?:[a-z]+ ){1,3}time(?: - [a-z &]+| \([a-z &]+\))?|[a-z]+/[a-z_]+)\)?)$`;
+
+/** A date under its weekday, or "All day" or a zone under a date. */
+function qualifies({ excerpt: { text }, paragraph }: Line, above: Line): boolean {
+  if (paragraph === above.paragraph && /^[a-z]{3,6}day,?$/i.test(above.excerpt.text)) return WHOLE_DATE.test(text);
+  return (
+    text.length < 40 &&
+    /(?:\d|[ap]m)$/i.test(above.excerpt.text) &&
+    QUALIFIER.test(text) &&
+    (/^all day$/i.test(text) || zoneAtStartOf(text) !== undefined)
+  );
+}
+
 /** A web page sets a date as a tile, "Feb" over "12", and a start over its end. This makes one line of each. */
 export function withDateLinesJoined(lines: Line[]): Line[] {
   const both = (form: RegExp, pair: Line[]): boolean =>
@@ -42,7 +56,8 @@ export function withDateLinesJoined(lines: Line[]): Line[] {
     if (run.length === 2 && both(CLOCK_ALONE, run)) return joined(run, ' - ');
     return run.length > 1 && WHOLE_DATE.test(run.map(({ excerpt }) => excerpt.text).join(' ')) ? joined(run, ' ') : run;
   });
-  return runsOf(tiles, isDueLine).flatMap(([entry, due]) => {
+  const qualified = runsOf(tiles, qualifies).flatMap((run) => (run.length > 1 ? joined(run, ' ') : run));
+  return runsOf(qualified, isDueLine).flatMap(([entry, due]) => {
     if (!entry || !due) return entry ?? [];
     const label = DUE_LINE.exec(due.excerpt.text)?.groups?.label ?? '';
     return joined([entry, { ...due, excerpt: slice(due.excerpt, label.length) }], ', ');

@@ -4,12 +4,13 @@ import type { MentionFinder } from '../dates/find-mentions';
 import { phrasesOf } from '../dates/phrases';
 import { type Excerpt, rewrite, spanOf, trim } from '../text/excerpt';
 import { hasWords, pattern } from '../text/patterns';
+import { ACTION_MARK } from '../words/labels';
+import type { Topic } from '../words/topics';
 import { clausesOf } from './clauses';
 import { withDateLinesJoined } from './date-lines';
 import { isForeign } from './language';
 import { type Line, markedLines } from './lines';
 import type { Message } from './message';
-import { ACTION_MARK } from '../words/labels';
 import { withHoursFilledIn, withMonthsFilledIn } from './bare-numbers';
 import { type Block, openingTokens, outline, type Sentence, type Wording } from './outline';
 import { withoutPrintClutter } from './print-clutter';
@@ -24,6 +25,7 @@ export type Genre = 'typed' | 'brief' | 'chat' | 'minutes' | 'mail' | 'lines' | 
 
 export interface Layout {
   genre: Genre;
+  topic: Topic | undefined;
   /** It says which of its lines are actions. */
   marksActions: boolean;
   /** From a photo, a PDF or a web page, whose lines have sizes. */
@@ -98,6 +100,15 @@ function genreOf(blocks: Block[], sentences: Sentence[], page: Page): Genre {
   return 3 * sentences.filter(({ block }) => block.shape === 'prose').length < sentences.length ? 'lines' : 'prose';
 }
 
+/** The topic with the most words, where it has one in every few sentences. */
+function topicIn(sentences: Sentence[]): Topic | undefined {
+  const counts = new Map<Topic, number>();
+  for (const { tokens } of sentences)
+    for (const { word } of tokens) if (word.topic) counts.set(word.topic, (counts.get(word.topic) ?? 0) + 1);
+  const [topic, count = 0] = [...counts].sort(([, left], [, right]) => right - left)[0] ?? [];
+  return count >= Math.min(1 + sentences.length / 12, 4) ? topic : undefined;
+}
+
 /** Gives each block the size of the largest printed line in it. */
 function measure(blocks: Block[], printed: PlacedLine[]): void {
   const lines = [...printed].sort((left, right) => left.start - right.start);
@@ -141,6 +152,7 @@ export function layOut(page: Page, findMentions: MentionFinder): Layout {
         heading: undefined,
         parent: undefined,
         diary: undefined,
+        record: undefined,
       };
       for (const excerpt of piecesOf(line)) {
         const wording = readWording(excerpt.text, findMentions);
@@ -156,6 +168,7 @@ export function layOut(page: Page, findMentions: MentionFinder): Layout {
   return {
     marksActions: sentences.some(({ wording }) => ACTION_MARK.test(wording.text)),
     genre: genreOf(blocks, sentences, page),
+    topic: topicIn(sentences),
     isPrinted,
     blocks,
     sentences,

@@ -47,6 +47,8 @@ export interface Block {
   parent?: Block;
   /** The first and last of the run of dated lines that it is in. */
   diary?: { first: number; last: number };
+  /** In a listing that gives each date a few lines, the dated line that it goes with. */
+  record?: Block;
 }
 
 const BARE_LABEL = pattern`^${FIELD_LABEL}$`;
@@ -95,15 +97,51 @@ function couldHead(block: Block, above: Block | undefined, below: Block): boolea
 
 const MIN_DIARY_LINES = 3;
 
-function markDiaries(blocks: Block[]): void {
+const MAX_RECORD_LINES = 8;
+
+function markRecords(dated: Block[], blocks: Block[]): void {
+  const [first = 0, last = 0] = [dated[0]?.index, dated.at(-1)?.index];
+  const byParagraph = new Map(dated.map((block) => [block.paragraph, block]));
+  const around = blocks.slice(Math.max(0, first - MAX_RECORD_LINES), last + MAX_RECORD_LINES);
+  const inParagraphs = around.filter(({ paragraph }) => byParagraph.has(paragraph));
+  if (byParagraph.size === dated.length && inParagraphs.length > dated.length) {
+    for (const block of inParagraphs) block.record = byParagraph.get(block.paragraph);
+    return;
+  }
+  if (dated.length < MIN_DIARY_LINES) return;
+  // The lines that the last date lacks below it show how many stand above each date.
+  const others = Math.round((last - first) / (dated.length - 1)) - 1;
+  const isSpaced = byParagraph.size === dated.length;
+  const below = blocks
+    .slice(last + 1, last + 1 + others)
+    .filter(({ shape, paragraph }) => (isSpaced ? shape !== 'prose' : paragraph === dated.at(-1)?.paragraph));
+  const above = Math.min(others - below.length, first, 1);
+  dated.forEach((date, at) => {
+    const end = (dated[at + 1]?.index ?? last + others + 1) - above;
+    for (const block of [...blocks.slice(date.index - above, end), date]) block.record = date;
+  });
+}
+
+function markListings(blocks: Block[]): void {
   const dated = blocks.filter(
     (block) =>
-      (block.shape !== 'prose' || isListed(block)) && openingTokens(block).some(({ phrase }) => phrase?.whens[0].day),
+      (block.shape !== 'prose' || isListed(block) || block.role === 'row' || openingTokens(block)[0]?.phrase) &&
+      openingTokens(block).some(({ phrase }) => phrase?.whens[0].day),
   );
   for (const run of runsOf(dated, (block, previous) => block.index - previous.index <= 2)) {
     const diary = { first: run[0]?.index ?? 0, last: run.at(-1)?.index ?? 0 };
     if (run.length >= MIN_DIARY_LINES) for (const block of run) block.diary = diary;
   }
+  const withDates = dated.filter((block) =>
+    openingTokens(block).some(({ phrase }) => phrase?.whens[0].day && !phrase.inTitle),
+  );
+  for (const run of runsOf(withDates, (block, previous) => block.index - previous.index <= MAX_RECORD_LINES))
+    if (run.length > 1) markRecords(run, blocks);
+}
+
+/** Whether a block is in the same record of a listing as another. */
+export function recordRelation({ record }: Block, other: Block): string | undefined {
+  return record && (other.record === record ? 'same' : other.record ? 'other' : 'outside');
 }
 
 /** Fills in each block's shape, label, heading and parent. */
@@ -118,5 +156,5 @@ export function outline(blocks: Block[]): void {
     block.heading = couldHead(above, blocks[index - 2], block) ? above : above.heading;
     block.parent = parentOf(block, above);
   });
-  markDiaries(blocks);
+  markListings(blocks);
 }

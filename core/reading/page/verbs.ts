@@ -21,7 +21,8 @@ function tenseAt(tokens: Token[], at: number): Predicate['tense'] | undefined {
   const { tag, text } = token.word;
   if (tag === 'auxiliary' || (tag === 'pronoun' && text.includes("'")))
     return TENSES.find(([form]) => form.test(text))?.[1];
-  if (token.use === 'past') return 'past';
+  if (token.use === 'past')
+    return token.word.cue === 'holding' && tokens[at + 1]?.word.text === 'for' ? 'future' : 'past';
   if (token.use !== 'verb' && token.use !== 'verbs') return undefined;
   if (!before || before.word.tag === 'courtesy') return 'order';
   return token.use === 'verbs' || before.word.tag === 'pronoun' ? 'present' : undefined;

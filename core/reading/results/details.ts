@@ -11,8 +11,9 @@ import { type Option, rank } from '../learned/clues';
 import type { Model } from '../learned/model';
 import type { Sentence } from '../page/outline';
 
-/** A detail is left empty only where "none" is at least this likely. */
+/** A detail is left empty where "none" is this likely, or where nothing stands out. */
 const NONE_FROM = 0.7;
+const LEAST_CHANCE = 0.2;
 /** A maybe that is less likely than this is not worth the search for its place. */
 const PLACE_FROM = 0.1;
 
@@ -24,7 +25,9 @@ export interface Details extends Pick<ReadItem, 'place' | 'link' | 'prep'> {
 function bestOf<Thing>(options: Option<Thing | null>[]): Thing | undefined {
   const ranked = rank(options);
   const isNone = ranked.some(({ value, chance }) => value === null && chance >= NONE_FROM);
-  return isNone ? undefined : (ranked.find(({ value }) => value !== null)?.value ?? undefined);
+  return isNone
+    ? undefined
+    : (ranked.find(({ value, chance }) => value !== null && chance >= LEAST_CHANCE)?.value ?? undefined);
 }
 
 function prepByItem(kept: Judged[], survey: Survey, model: Model): Map<Judged, PrepList[]> {

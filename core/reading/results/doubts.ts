@@ -56,8 +56,11 @@ export function doubtOfChoices(item: Judged, keptDates: Set<Anchor>, survey: Sur
     [(1 - (item.titles[0]?.chance ?? 0)) / 4, 'unnamed'],
   ];
   const [, kind, other] = weaknesses.reduce((worst, next) => (next[0] > worst[0] ? next : worst));
-  // A day and a time set apart in print are a plan, however little their words say so.
-  const isAnnounced = item.timing.start && survey.panels.get(item.anchor.sentence.block)?.days.includes(item.anchor);
+  // A day and a time, typed or set apart in print, are a plan, however little their words say so.
+  const isAnnounced =
+    item.timing.start &&
+    ((survey.genre === 'typed' && item.chance > 0.5 && hasDay(item.anchor.when)) ||
+      survey.panels.get(item.anchor.sentence.block)?.days.includes(item.anchor));
   return kind === 'unsure' && isAnnounced && Math.max(day?.chance ?? 0, time?.chance ?? 0) < RIVAL_FROM
     ? undefined
     : doubtOf(kind, other);

@@ -19,7 +19,7 @@ import { namer } from './titles';
 
 const MAYBE_FROM = 0.03;
 const MAX_MAYBES = 100;
-const SURE_OF_HALF = 1;
+const SURE_OF_HALF = 0.3;
 
 /** What people type follows the stated rules for am and pm. In a message, the subject and the other times tell more. */
 function likelierHalf(one: Judged, survey: Survey, model: Model): HalfDay | undefined {

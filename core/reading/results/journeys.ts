@@ -23,9 +23,9 @@ const FLIES = pattern`\b(?:${FLYING})\b`;
 const MODE = pattern`\b(?:(train|rail)|(ferry|sailing|ship)|(bus|coach(?! [a-z\d]\b)))`;
 const FLIGHT_NUMBER =
   /(?:\b(?:[Ff]light|FLIGHT)(?: [Nn]\w+)?[\s:#.]*(?=\d{3})|\b(?![AP]M|NO|TO|ON|AT)(?=[A-Z]{2} ?\d{2}))((?:[A-Z]{2} ?)?\d{2,4})\b(?![:/.]\d)/;
-const PLACE = piece`[A-Z][^\s\d(),:|]+(?: (?:of |[A-Z][^\s\d(),:|]+\b(?<!\bTO)) ?){0,3}`;
-const ROUTE = casedPattern`(?<from>${PLACE})(?:, [A-Z]{2}| \(\w+\))? (?:to|TO|->) (?<to>${PLACE})`;
-const NOT_A_PLACE = pattern`\b(?:dep|arr|depart\w*|arriv\w*|from|to|date|time|scheduled|terminal|gate|platform|flight|train|seat|coach|class|direct|return|out\w+|journey|local|economy|your)\b`;
+const PLACE = piece`[A-Z][^\s\d(),:|]+(?: (?:of )?[A-Z][^\s\d(),:|]+\b(?<!\bT[Oo])){0,3}`;
+const ROUTE = casedPattern`(?<from>${PLACE})(?: \([\w ]+\))?(?:, [A-Z]{2})? (?:to|To|TO|-?>|-) (?<to>${PLACE})`;
+const NOT_A_PLACE = pattern`\b(?:dep|arr|depart\w*|arriv\w*|from|to|date|time|scheduled|terminal|gate|platform|flight|train|seat|coach|class|direct|return|out\w+|journey|local|economy|your|boarding|service|total|booking|reservation|ticket|summary|purchase|number|get|et[ad])\b`;
 const SENTENCES_AROUND = 8;
 
 interface Ends {
@@ -33,12 +33,16 @@ interface Ends {
   to?: string;
 }
 
+const isStop = ({ role, when }: Anchor): boolean =>
+  (role === 'journey' || role === 'taken in') && when.start !== undefined;
+
+const lastStopBefore = ({ datesBefore }: Anchor, dates: Anchor[]): number =>
+  dates.slice(0, datesBefore).findLast(isStop)?.sentence.index ?? -Infinity;
+
 /** From a few lines above the departure to a few below the arrival, short of the next journey's times. */
 function linesOf(departure: Anchor, arrival: Anchor, { sentences, dates, panels }: Survey): Sentence[] {
   if (departure.role === 'journey' && panels.get(departure.sentence.block)?.isWholePage) return sentences;
-  const isStop = ({ role, when }: Anchor): boolean =>
-    (role === 'journey' || role === 'taken in') && when.start !== undefined;
-  const earlier = dates.slice(0, departure.datesBefore).findLast(isStop)?.sentence.index ?? -Infinity;
+  const earlier = lastStopBefore(departure, dates);
   const later = dates.slice(arrival.datesBefore + 1).find(isStop)?.sentence.index ?? Infinity;
   const [first, last] = [departure.sentence.index, arrival.sentence.index];
   if (departure.role !== 'journey') return sentences.slice(Math.max(0, first - Number(dates.length < 4)), last + 1);
@@ -75,12 +79,26 @@ function stopsBeside(stops: Anchor[], { sentences }: Survey): Ends | undefined {
   return undefined;
 }
 
+/** The nearest line that says "Leeds to York". */
+function routeAbove(departure: Anchor, { sentences, dates }: Survey): Ends | undefined {
+  const { index } = departure.sentence;
+  return sentences
+    .slice(Math.max(0, index - SENTENCES_AROUND, lastStopBefore(departure, dates) + 1), index + 1)
+    .filter(({ block }) => block.shape !== 'prose' || block.role === 'row')
+    .map(({ wording: { text } }) => ROUTE.exec(text.replace(/^.{0,20}?: /, '')))
+    .findLast(
+      (route) =>
+        route && !NOT_A_PLACE.test(`${route[1]} ${route[2]}`) && (!route[0].includes(' - ') || route.index === 0),
+    )?.groups;
+}
+
 /** A ticket has "From" and "To" over or before the places. */
 function labelledEnds(text: string): Ends | undefined {
-  const [from, to] = ['from', 'to'].map(
-    (label) => new RegExp(`^${label}(?::? ?\n|: )([a-z][a-z .'-]{2,30})$`, 'im').exec(text)?.[1],
+  const [from, to] = ['from|origin|departs|departure', 'to|destination|arrives|arrival'].map(
+    (label) =>
+      new RegExp(`(?:^|\t)(?:${label})(?: ?:? ?[\n\t]| ?: )([a-z][a-z .'-]{2,30})(?:$|\t|\\()`, 'im').exec(text)?.[1],
   );
-  return from && to ? { from, to } : undefined;
+  return from && to && !NOT_A_PLACE.test(`${from} ${to}`) ? { from, to } : undefined;
 }
 
 /** The printed times are the airports' own, so the start moves to the reader's zone and the length follows. */
@@ -144,7 +162,7 @@ export function asJourney(item: ReadItem, judged: Judged, survey: Survey): ReadI
   const ends: Ends | undefined =
     airports.from && airports.to
       ? airports
-      : (labelledEnds(text) ?? stopsBeside([departure, arrival], survey) ?? ROUTE.exec(text)?.groups);
+      : (routeAbove(departure, survey) ?? labelledEnds(text) ?? stopsBeside([departure, arrival], survey));
   const number = mode === 'Flight' ? FLIGHT_NUMBER.exec(text)?.[1] : undefined;
   const route = ends && `${ends.from?.trim()} to ${ends.to?.trim()}`;
   if (!route && (!number || item.title.includes(number))) return inAirportZones(item, judged, airports);

@@ -8,6 +8,10 @@ import { wordSet } from '../text/patterns';
 
 const OTHER_TITLES = 3;
 const UNNAMED = 'Reminder';
+const TITLES_BY_ROLE: Partial<Record<string, string>> = {
+  'pick-up': 'Pick up rental car',
+  'drop-off': 'Return rental car',
+};
 const SPEAKS_TO_THE_APP =
   /^(?:cal[ae]nd[ae]r|diary|schedule|agenda|list|reminders?|event|is|are|has|will|no|back|now|postponed|moved|pushed|changed|rescheduled|actually|sorry)$/;
 
@@ -50,7 +54,8 @@ export function titlesOf({ titles }: Judged, first?: Phrase): Titles {
   const byWords = new Map<string, string>();
   for (const phrase of new Set([...fresh, ...phrases])) {
     const title = titleOf(phrase.sentence.wording, phrase);
-    if (!byWords.has(title.toLowerCase())) byWords.set(title.toLowerCase(), title);
+    const words = title.toLowerCase().replace(/^re: | (?:on|in)$/g, '');
+    if (!byWords.has(words)) byWords.set(words, title);
     if (byWords.size > OTHER_TITLES) break;
   }
   const [best = UNNAMED, ...others] = byWords.values();
@@ -96,7 +101,9 @@ export function namer(
     const titles = one.titles.filter(({ value }, index) => index === 0 || !namedInPlace.has(value));
     const likeliest = titles[0]?.value;
     const phrase = likeliest && genre === 'typed' ? runOn(likeliest, one, place) : likeliest;
-    const [best, ...otherTitles] = withMeeting(titlesOf({ ...one, titles }, phrase), one, people);
+    const named = withMeeting(titlesOf({ ...one, titles }, phrase), one, people);
+    const byRole = TITLES_BY_ROLE[one.anchor.role ?? ''];
+    const [best, ...otherTitles]: Titles = byRole ? [byRole, ...named.slice(0, OTHER_TITLES)] : named;
     const person = isPerPerson ? personOver(one) : undefined;
     const title =
       person && !best.includes(person)

@@ -21,6 +21,12 @@ const CUES = {
     date dates time times when where details information info venue location address room week round agenda minutes results
     schedule order confirmation reference number total price cost status check-out dep arr hour tickets contact notes summary
     home away place take`,
+  paperwork: wordSet`
+    booking reservation itinerary receipt e-ticket ticket statement purchase invitation notification newsletter announcement
+    announcements notice circular bulletin issue news calendar events policy thank thanks congratulations`,
+  button: wordSet`view manage click download track modify unsubscribe subscribe tap login directions map app website`,
+  money: wordSet`usd eur gbp inr aud cad rs fee fees charge charges refund refundable rate tax paid fare subtotal`,
+  result: wordSet`won lost drew beat w l results raised enjoyed`,
   refusal: wordSet`no not can't cannot won't don't isn't unable unavailable skip skipping except cancelled canceled instead busy`,
 };
 

@@ -77,7 +77,7 @@ export const LATE_NIGHT_WORD = anyOf`
 
 export const EVENING_WORD = anyOf`
   ${LATE_NIGHT_WORD}, wine, movies?, film, cinema, concert, gig, theat(re|er), show, party, disco, trivia, karaoke,
-  poker, date with, curry, pizza, sushi, tacos, ramen, tapas, takeaway, restaurant, happy hour, pta, hoa, book club,
+  poker, date with, curry, pizza, sushi, tacos, ramen, tapas, takeaway, restaurant, happy hour, hoa, book club,
   babysitter, sitter, bbq, barbecue, fireworks, gala, prom, sleepover, bowling, table for, comedy,
   (people|friends) (over|round)`;
 

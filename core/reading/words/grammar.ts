@@ -24,7 +24,7 @@ export const NOUN_FOLLOWS = pattern`^ (?!${FOLLOWS_A_TIME}\b)[a-z]`;
 
 /** Words that speak of a thing without saying what it is. */
 export const EMPTY_WORDS = wordSet`
-  too still just only now again instead same rather maybe perhaps probably really fine good great better perfect cool
+  much too still just only now again instead same rather maybe perhaps probably really fine good great better perfect cool
   right well wait works suit suits sounds like free available say said mean meant think going goes coming need needs
   want hope gotta got time times timing date dates sharp prompt promptly onwards approx approximately latest earliest
   later earlier ish estimated expected eta actually start starts starting begin begins beginning end ends ending

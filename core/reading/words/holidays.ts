@@ -24,7 +24,7 @@ export const HOLIDAYS = glossary<Holiday>({
   'australia day, republic day': { month: 1, day: 26 },
   'groundhogs? day': { month: 2, day: 2 },
   'waitangi day': { month: 2, day: 6 },
-  "(st\\.? )?valentine'?s? day, valentine'?s": { month: 2, day: 14 },
+  "(st\\.? )?valentine'?s? day, valentine's": { month: 2, day: 14 },
   "president'?s?'? day": { month: 2, weekday: 1, nth: 3 },
   "(st\\.?|saint) (patrick|paddy)'?s day": { month: 3, day: 17 },
   'shrove tuesday, pancake (day|tuesday), mardi gras': { daysAfterEaster: -47 },

@@ -8,7 +8,7 @@ export const SIGN_OFF = anyOf`
 
 /** What a rota or fixture list says of a day with nothing on. */
 export const NOTHING_ON = anyOf`
-  off, rest( day)?, rdo, free, none, nothing( on| planned)?, n/a, x, bye( week)?, no (game|match|class)`;
+  off, rest( day)?, rdo, free, none, nothing( on| planned| scheduled)?, n/a, x, bye( week)?, no (game|match|class)`;
 
 /** Words that name a field of a form, ticket or invitation. */
 export const FIELD_LABEL = anyOf`

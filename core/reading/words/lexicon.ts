@@ -4,6 +4,7 @@ import { lazily, remembering } from '../text/memo';
 import { cueOf } from './cues';
 import { isEventWord } from './events';
 import { EMPTY_WORDS } from './grammar';
+import { type Topic, topicOf } from './topics';
 import { TASK_VERBS } from './verbs';
 
 const OPEN_TAGS = ['noun', 'verb', 'verbs', 'past', 'ing', 'adjective', 'adverb', 'number', 'unknown'] as const;
@@ -29,6 +30,7 @@ export interface Word {
   /** It says what something is, unlike "the" or "starts". */
   isTelling: boolean;
   cue: string | undefined;
+  topic: Topic | undefined;
   canBeVerb: boolean;
   isTaskVerb: boolean;
   isEvent: boolean;
@@ -76,6 +78,7 @@ export const lookUpWord = remembering((text): Word => {
     isOpen,
     isTelling: isOpen && tag !== 'number' && !EMPTY_WORDS.has(text),
     cue: cueOf(text),
+    topic: topicOf(text),
     canBeVerb: tag === 'verb' || isTaskVerb || meanings.includes('verb'),
     isTaskVerb,
     isEvent: meanings.includes('occasion'),

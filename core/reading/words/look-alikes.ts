@@ -3,15 +3,15 @@ import { anyOf } from '../text/patterns';
 /** A number after one of these labels something: "Room 12", "Years 3-6". */
 export const NUMBER_LABEL = anyOf`
   rooms?, rm, suite, ste, apt, apartment, flat, units?, floors?, levels?, layers?, building, bldg, block, gate, terminal,
-  platform, seats?, row, bay, ward, court, pitch, field, lane, studio, screen, route, highway, junction, exit, zone,
+  platform, track, carriage, zones, nights:, seats?, row, bay, ward, court, pitch, field, lane, studio, screen, route, highway, junction, exit, zone,
   years?, yrs?, grades?, std, term, quarter, tables, beds, stage, phase, sprint, season, episode, series, chapters?, ch, pages?, pp?, pg,
   sections?, questions?, problems, exercises, paper, part, step, module, volume, vol, version, ver, ios, windows,
   python, ages?, aged, size, number, ref, reference, id, code, pin, passcode, ext, extn, extension, box, channel,
-  district, troop, teams, groups, under, table( for)?, party of, top, locker, lot, rink, diamond`;
+  district, troop, teams, groups, under, table( for)?, (party|teams|groups) of, top, locker, lot, rink, diamond`;
 
 /** These label a long number, but may be followed by an hour: "flight 1245", "flight 6:15". */
 export const SERIAL_LABEL = anyOf`
-  flight, order, invoice, ticket, form, account, acct, ending( in)?, train, policy, case, claim, po, pr, bus, issue, bug`;
+  flight, order, invoice, ticket, form, account, acct, ending( in)?, train, policy, case, claim, po, pr, bus, issue, bug, boeing, vat`;
 
 /** A number before one of these measures or counts it. */
 export const MEASURE = anyOf`

@@ -118,7 +118,7 @@ const nthWeekdays = phraseParser(
 export const REPEAT_PARSERS: Parser[] = [nthWeekdays, repeatedWeekdays, repeatedPeriod, repeatAdverb];
 
 export const occurrencesParser = phraseParser(
-  piece`(?<count>${NUMBER}) (?:times|sessions|lessons|classes|occurrences|visits)(?! a | per )|x ?(?<times>\d\d?)`,
+  piece`(?<count>${NUMBER}) (?:times|sessions|lessons|classes|occurrences?(?:\(s\))?|visits)(?! a | per )|x ?(?<times>\d\d?)`,
   ({ groups: { count, times = '' } }) => ({ occurrences: numberOf(count ?? times) }),
-  /times|sessions|lessons|classes|occurrences|visits|\bx ?\d/i,
+  /times|sessions|lessons|classes|occurrence|visits|\bx ?\d/i,
 );

@@ -8,9 +8,9 @@ const UTC_OFFSET = piece`(?:utc|gmt) ?[+-]\d\d?(?::?\d\d)?`;
 
 const NO_OFFSET_FOLLOWS = piece`(?! ?[+-]\d\d?(?::?\d\d)?(?![\d:]| ?[ap]m| gmt| utc))`;
 /** "(US and Canada)", "- New York". */
-const REGION = piece`(?: \(US (?:&|and) Canada\)| - [a-z &]{4,14}(?=\)|$))`;
+const REGION = piece`(?: \((?:US (?:&|and) Canada|[a-z ]{4,20}, gmt[\d:+-]*)\)| - [a-z &]{4,14}(?=\)|$))`;
 /** What follows the offset in "(UTC+01:00) Amsterdam, Berlin". */
-const CITIES = piece`(?:\) [a-z, ]{4,60}(?=\.?$))`;
+const CITIES = piece`(?:\) [a-z, ]{4,60}(?=\.?$| \|))`;
 const AREA_AND_CITY = piece`(?:africa|america|asia|australia|europe|pacific)/[a-z_]+`;
 const ZONE = piece`(?:(?:${UTC_OFFSET}\) )?${AREA_AND_CITY}|\+[01]\d[03]0|(?:${UTC_OFFSET}\) )?${ZONE_NAMES.piece}${NO_OFFSET_FOLLOWS}${REGION}?|${UTC_OFFSET}${CITIES}?)`;
 
@@ -21,7 +21,7 @@ const MAX_ZONE_CHARS = 90;
 
 function zoneOf(text: string): When['zone'] {
   const [, sign, hours, minutes = 0] = /([+-])(\d\d?):?(\d\d)?/.exec(text) ?? [];
-  const named = ZONE_NAMES.lookUp(text.replace(/^.*\d\) | \(US.*| - .*/gi, ''));
+  const named = ZONE_NAMES.lookUp(text.replace(/^[^(]*\d\) | \([a-z].*| - .*/gi, ''));
   const [area] = /\b[A-Z][a-z]+\/\w+/.exec(text) ?? [];
   if (area) return isZone(area) ? [area] : undefined;
   // Outlook lists cities after the winter offset, whatever the season.
@@ -34,13 +34,25 @@ function zoneOf(text: string): When['zone'] {
 
 export function zoneAtStartOf(text: string): { zone: When['zone']; length: number } | undefined {
   const [found, name] = (COULD_BE_A_ZONE.test(text) && LEADING_ZONE.exec(text)) || [];
-  return found && name ? { zone: zoneOf(name), length: found.length } : undefined;
+  return found && name && !/^[CMP]t$/.test(name) ? { zone: zoneOf(name), length: found.length } : undefined;
+}
+
+/** A city is a zone in Zoom's "06:30 PM Vancouver", and in "10am Seattle / 6pm London". */
+function cityAfter({ start, end }: Mention, sentence: string): ReturnType<typeof zoneAtStartOf> {
+  const [found, city] =
+    /^ ([A-Z][a-z]+(?: [A-Z][a-z]+)?)(?:(?:, [A-Z][A-Za-z ]+)*$|(?= \/))/.exec(
+      sentence.slice(end, end + MAX_ZONE_CHARS),
+    ) ?? [];
+  const isZoned = found && (/^\d\d:\d\d [AP]M$/.test(sentence.slice(start, end)) || sentence.includes(' / '));
+  const zone = isZoned && ZONE_NAMES.lookUp(`${city} time`);
+  return zone ? { zone, length: found.length } : undefined;
 }
 
 /** Adds to a clock time the zone that is named after it. */
 export function withZone(mention: Mention, sentence: string): Mention {
   const { end, when } = mention;
-  const named = when.start && zoneAtStartOf(sentence.slice(end, end + MAX_ZONE_CHARS));
+  const named =
+    when.start && (zoneAtStartOf(sentence.slice(end, end + MAX_ZONE_CHARS)) ?? cityAfter(mention, sentence));
   return named ? { ...mention, end: end + named.length, when: { ...when, zone: named.zone } } : mention;
 }
 
