@@ -17,11 +17,13 @@ import type { Truth } from './truth';
 
 const FOLDS = 4;
 const SELECTION_ROUNDS = 3;
-const USUAL: Tuning = { epochs: 10, rate: 0.12, shrink: 1.5, dropout: 0.15, minTexts: 2, smallest: 0.04 };
+const USUAL: Tuning = { epochs: 10, rate: 0.12, shrink: 1.5, dropout: 0.3, minTexts: 2, smallest: 0.04 };
 export const TUNING: Partial<Record<Ranker, Partial<Tuning>>> = {
   title: { epochs: 6, rate: 0.12, minTexts: 3 },
   dated: { rate: 0.08, shrink: 4, minTexts: 3 },
   undated: { rate: 0.1, minTexts: 3 },
+  place: { dropout: 0.15 },
+  prep: { dropout: 0.15 },
   select: { dropout: 0.05, shrink: 2, minTexts: 5 },
   misplaced: { dropout: 0, shrink: 8, rate: 0.08, minTexts: 10 },
 };
