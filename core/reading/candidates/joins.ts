@@ -27,6 +27,12 @@ const isBounded = (when: When): boolean => Boolean(when.lastDay ?? when.dayCount
 const areSiblings = (left: Block, right: Block): boolean =>
   left !== right && left.role === right.role && left.parent === right.parent && (isListed(left) || left.role === 'row');
 
+function isAnotherEntry({ sentence: { block } }: Anchor, { sentence }: Anchor): boolean {
+  return (
+    block !== sentence.block && block.shape !== 'field' && Boolean(block.diary) && block.diary === sentence.block.diary
+  );
+}
+
 const JOINS: Record<Part, Join> = {
   day: {
     lacks: (when) => isIncomplete(when) || (!when.day && (!when.lastDay || Boolean(when.repeat))),
@@ -109,7 +115,13 @@ export function giversOf(part: Part, anchor: Anchor, when: When, { dates }: Surv
       if (!giver || (isWithinProgramme && giver.sentence.block !== anchor.sentence.block)) break;
       // A programme ends at its last time, however many come between.
       const isInReach = nth < most || (part === 'end' && giver.role === 'last time');
-      if (isInReach && giver.role !== 'taken in' && gives(giver, when, anchor))
+      if (
+        isInReach &&
+        giver.role !== 'taken in' &&
+        giver.role !== 'left out' &&
+        (part === 'day' || !isAnotherEntry(giver, anchor)) &&
+        gives(giver, when, anchor)
+      )
         givers.push({ giver, nth: step * ++nth });
     }
   }

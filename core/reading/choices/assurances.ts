@@ -59,6 +59,10 @@ export function withAssurances(judged: Judged[], { genre }: Survey): Judged[] {
       const [verb, object] = openingTokens(block);
       const isOnOwnList =
         block.role === 'box' ||
+        (genre === 'typed' &&
+          one.alone.score > 0 &&
+          one.titles[0]?.value.sentence.block === block &&
+          one.anchor.when.day) ||
         (one.chance >= OWED_FROM && !one.repeats && (isBooked(one.anchor) ? !isOver(one) : isListedAction(block))) ||
         (genre === 'typed' &&
           block.shape === 'name' &&

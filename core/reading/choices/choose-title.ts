@@ -46,18 +46,18 @@ function addPlaceInOwnSentence(
   clues.add('occasion in gap', countIn(tokens, start, end, isEvent) > 0, side);
 }
 
-/** A clause with no date, and an entry of a dated list, are named by their own words. */
-function ownSentences({ phrase, sentence }: Anchor): Sentence[] | undefined {
+/** A clause with no date, a typed line and an entry of a dated list are named by their own words. */
+function ownSentences({ phrase, sentence }: Anchor, { genre }: Survey): Sentence[] | undefined {
   if (!phrase) return [sentence];
   const { block, tokens } = sentence;
   const bracket = tokens.findIndex(({ word }) => word.text === '(');
-  const isEntry = block.diary && (block.shape === 'date-first' || block.role === 'row');
+  const isEntry = genre === 'typed' || (block.diary && (block.shape === 'date-first' || block.role === 'row'));
   return isEntry && countIn(tokens, 0, bracket < 0 ? tokens.length : bracket, namesSomething) > 0
     ? block.sentences
     : undefined;
 }
 
-function isDeadline({ sentence: { tokens }, at }: Anchor): boolean {
+export function isDeadline({ sentence: { tokens }, at }: Anchor): boolean {
   const before = tokens.slice(Math.max(0, at - 5), at);
   return before.some(({ word }) => word.cue === 'deadline') || /^(?:by|before)$/.test(before.at(-1)?.word.text ?? '');
 }
@@ -104,7 +104,7 @@ export function titleFinder(survey: Survey, model: Model): (timed: Timed, reach:
       value: sentence,
       clues: addRelation(newClues(), sentence).include(lineClues(sentence)),
     });
-    const sentences = ownSentences(anchor) ?? [...new Set([...sentencesAbout(timed, survey), ...labelled])];
+    const sentences = ownSentences(anchor, survey) ?? [...new Set([...sentencesAbout(timed, survey), ...labelled])];
     const others = model.shortlist(
       sentences.filter((sentence) => sentence !== anchor.sentence).map(weighed),
       survey.isPrinted ? Infinity : reach,

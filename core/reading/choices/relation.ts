@@ -15,15 +15,20 @@ const OPENING_SENTENCES = 4;
 /** The sentences that could name a thing or say where it is. */
 export function sentencesAbout(timed: Timed, { sentences, dates, panels }: Survey): Sentence[] {
   const { sentence, datesBefore } = timed.anchor;
-  const { heading, parent } = sentence.block;
+  const { heading, parent, diary, index } = sentence.block;
   const headlines = panels.get(sentence.block)?.blocks.filter(({ size }) => size > HEADLINE_SIZE) ?? [];
   const sameDay = dates
     .slice(Math.max(0, datesBefore - 10), datesBefore + 10)
     .filter(({ own, when }) => hasDay(when) && own.date === timed.timing.date);
   return [
     ...new Set([
-      ...sentences.slice(Math.max(0, sentence.index - SENTENCES_BEFORE), sentence.index + 1 + SENTENCES_AFTER),
-      ...sentences.slice(0, 2 * OPENING_SENTENCES),
+      ...[
+        ...sentences.slice(Math.max(0, sentence.index - SENTENCES_BEFORE), sentence.index + 1 + SENTENCES_AFTER),
+        ...sentences.slice(0, 2 * OPENING_SENTENCES),
+      ].filter(
+        ({ block }) =>
+          !diary || block.diary !== diary || Math.abs(block.index - index) < 2 || block.index === diary.first,
+      ),
       ...[heading, heading?.heading, parent, ...headlines].flatMap((block) => block?.sentences[0] ?? []),
       ...[...sameDay, ...giversTo(timed)].map((other) => other.sentence),
     ]),

@@ -182,7 +182,7 @@ export function select(candidates: Candidate[], survey: Survey, model: Model): J
       chance >= KEPT_FROM &&
       ![...rivals].some((rival) => isCopy(candidate, rival)) &&
       !isWithdrawn(candidate) &&
-      (survey.genre === 'typed' || !isOver(candidate));
+      ((survey.genre === 'typed' && candidate.whens[0]?.day?.form !== 'past') || !isOver(candidate));
     const one = { ...candidate, beside, chance, isKept, repeats: isKept ? undefined : repeats };
     judged.push(one);
     if (!isKept) continue;

@@ -38,7 +38,7 @@ export function daysAhead(days: number): DayRule {
 
 /** The "Sunday" of "check-in is 12 March and check-out is Sunday". */
 export function countedFrom(anchor: DayRule, rule: DayRule): DayRule {
-  return { form: 'relative', on: (today) => rule.on(anchor.on(today)) };
+  return { form: 'relative', weekday: rule.weekday, on: (today) => rule.on(anchor.on(today)) };
 }
 
 export function bareWeekday(weekday: number): DayRule {

@@ -97,7 +97,7 @@ function shareParts(whens: When[], monthLeads: boolean): When[] {
     const hasOwnTime = hasClock(when) || when.loose;
     shared.push({
       ...common,
-      ...(common.repeat && { lastDay: until }),
+      ...((common.repeat || (day?.form === 'weekday' && until?.form === 'date')) && { lastDay: until }),
       ...(!hasOwnTime && { start, end, loose }),
       ...when,
       day,

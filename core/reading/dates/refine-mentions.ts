@@ -100,7 +100,7 @@ function withoutStrays(mentions: Mention[], sentence: string): Mention[] {
   const hasPlainDay = has(({ when, inTitle }) => when.day && !inTitle);
   return mentions.flatMap((mention) => {
     const { when, inTitle } = mention;
-    if (when.occurrences !== undefined && !repeats) return [];
+    if ((when.occurrences !== undefined || (when.day?.form === 'month' && when.lastDay)) && !repeats) return [];
     // "Book lunch for a week from Friday at noon" is one lunch.
     if (when.dayCount !== undefined && (!dated || (isOneOff && sentence.startsWith(' from ', mention.end)))) return [];
     if (when.day && inTitle && hasPlainDay) return [];

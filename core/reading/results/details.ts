@@ -11,9 +11,8 @@ import { type Option, rank } from '../learned/clues';
 import type { Model } from '../learned/model';
 import type { Sentence } from '../page/outline';
 
-/** A detail is left empty where "none" is this likely, or where nothing stands out. */
-const NONE_FROM = 0.7;
-const LEAST_CHANCE = 0.2;
+/** A detail is easier to clear than to type, so it is given from a low chance. */
+const GIVEN_FROM = { place: 0.17, link: 0.2, prep: 0.3 };
 /** A maybe that is less likely than this is not worth the search for its place. */
 const PLACE_FROM = 0.1;
 
@@ -22,19 +21,15 @@ export interface Details extends Pick<ReadItem, 'place' | 'link' | 'prep'> {
   spans: TextSpan[];
 }
 
-function bestOf<Thing>(options: Option<Thing | null>[]): Thing | undefined {
-  const ranked = rank(options);
-  const isNone = ranked.some(({ value, chance }) => value === null && chance >= NONE_FROM);
-  return isNone
-    ? undefined
-    : (ranked.find(({ value, chance }) => value !== null && chance >= LEAST_CHANCE)?.value ?? undefined);
+function bestOf<Thing>(options: Option<Thing | null>[], least: number): Thing | undefined {
+  return rank(options).find(({ value, chance }) => value !== null && chance >= least)?.value ?? undefined;
 }
 
 function prepByItem(kept: Judged[], survey: Survey, model: Model): Map<Judged, PrepList[]> {
   const lists = new Map<Judged, PrepList[]>();
   const alike = groupsOf<Judged, object>(kept, (one) => one.titles[0]?.value ?? one);
   for (const list of kept.length > 0 ? prepListsIn(survey) : []) {
-    const item = bestOf(prepOptions(list, kept, survey, model));
+    const item = bestOf(prepOptions(list, kept, survey, model), GIVEN_FROM.prep);
     const areItems = list.listed.length > 0 && kept.some(({ anchor }) => list.listed.includes(anchor.sentence.block));
     const title = item?.titles[0]?.value;
     const isItsTitle = title?.sentence === list.sentence && title.from <= list.at + 1 && list.at < title.to;
@@ -72,9 +67,15 @@ export function detailFinder(kept: Judged[], survey: Survey, model: Model): (one
             value.from < clause.to &&
             titles[0]?.value !== one.titles[0]?.value,
         );
-    const name = one.isKept || one.chance >= PLACE_FROM ? bestOf(placesFor(one).filter(isFree)) : undefined;
+    const name =
+      one.isKept || one.chance >= PLACE_FROM ? bestOf(placesFor(one).filter(isFree), GIVEN_FROM.place) : undefined;
     const place = name && { ...name, ...withAddress(name.sentence.tokens, name) };
-    const link = bestOf(linkOptions(one, survey, model).filter(isFree));
+    const link = bestOf(
+      linkOptions(one, survey, model).filter(
+        (option) => isFree(option) || (survey.genre !== 'typed' && option.value?.sentence !== one.anchor.sentence),
+      ),
+      GIVEN_FROM.link,
+    );
     const prep = preps.get(one) ?? [];
     return {
       place: place ? shorten(capitalised(oneLine(textOf(place.sentence, place))), LIMITS.placeChars) : null,

@@ -16,7 +16,7 @@ import type { Slot } from '../slots/placing';
 import { timingOf } from '../slots/timing';
 
 /** This marks about a quarter of the items in untidy text. */
-const MARKED_FROM = 0.13;
+const MARKED_FROM = 0.17;
 const RIVAL_FROM = 0.1;
 
 const ifOther = (slot: Slot, { timing }: Judged): Slot | null =>
@@ -59,7 +59,7 @@ export function doubtOfChoices(item: Judged, keptDates: Set<Anchor>, survey: Sur
   // A day and a time, typed or set apart in print, are a plan, however little their words say so.
   const isAnnounced =
     item.timing.start &&
-    ((survey.genre === 'typed' && item.chance > 0.5 && hasDay(item.anchor.when)) ||
+    ((survey.genre === 'typed' && item.alone.score > 0 && hasDay(item.anchor.when)) ||
       survey.panels.get(item.anchor.sentence.block)?.days.includes(item.anchor));
   return kind === 'unsure' && isAnnounced && Math.max(day?.chance ?? 0, time?.chance ?? 0) < RIVAL_FROM
     ? undefined

@@ -5,6 +5,7 @@ import { spanOfAnchor, spanOfRange, type Survey } from '../candidates/anchors';
 import { giversTo, type Judged } from '../choices/candidate';
 import { weighEvening, weighNature } from '../choices/choose-details';
 import { settingFor } from '../choices/choose-joins';
+import { isDeadline } from '../choices/choose-title';
 import type { HalfDay } from '../dates/when';
 import type { Model } from '../learned/model';
 import { doubtsAbout, timingOf } from '../slots/timing';
@@ -75,6 +76,7 @@ function writer(
         ...named,
         ...timing,
         allDay: timing.allDay || (takesTheDay && !timing.start),
+        ...(isTask && timing.start && !timing.durationMin && isDeadline(anchor) && { isDeadline: true }),
         doubts: doubts.length === 0 && unsure ? [unsure] : doubts,
       });
       if (item.repeat) item.repeat.skipped = skippedDays(item, anchor, survey);
@@ -112,7 +114,7 @@ export function itemsOf(
       ? chance >= MAYBE_FROM || (anchor.when.day?.form === 'date' && timing.date >= survey.read.day && !repeats)
       : chance >= MAYBE_FROM && !withPrep.some((span) => overlaps(span, spanOfAnchor(anchor)));
   const maybes = judged
-    .filter((one) => !one.isKept && isWorthOffering(one))
+    .filter((one) => !one.isKept && one.anchor.role !== 'left out' && isWorthOffering(one))
     .sort((left, right) => right.chance - left.chance)
     .slice(0, MAX_MAYBES);
   return { items, maybes: maybes.flatMap(written).filter(isNew) };

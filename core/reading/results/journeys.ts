@@ -128,6 +128,12 @@ function inAirportZones(item: ReadItem, { whens: [when], anchor }: Judged, { fro
   };
 }
 
+function modeIn(text: string): string | undefined {
+  if (FLIES.test(text)) return 'Flight';
+  const [, train, ferry, bus] = MODE.exec(text) ?? [];
+  return train ? 'Train' : ferry ? 'Ferry' : bus && capitalised(bus.toLowerCase());
+}
+
 /** Names a journey by its ends, and puts a flight's times in its airports' zones. */
 export function asJourney(item: ReadItem, judged: Judged, survey: Survey): ReadItem {
   const departure = giverOf(judged, 'time') ?? judged.anchor;
@@ -146,18 +152,10 @@ export function asJourney(item: ReadItem, judged: Judged, survey: Survey): ReadI
       ? item
       : inAirportZones(item, judged, airportsIn(text));
 
-  const whole = survey.sentences.map(({ wording }) => wording.text).join('\n');
-  const [, train, ferry, bus] =
-    (!FLIES.test(text) && (MODE.exec(text) ?? (!FLIES.test(whole) && MODE.exec(whole)))) || [];
-  const mode = train
-    ? 'Train'
-    : ferry
-      ? 'Ferry'
-      : bus
-        ? capitalised(bus.toLowerCase())
-        : FLIES.test(whole)
-          ? 'Flight'
-          : 'Journey';
+  const mode =
+    modeIn(text) ??
+    modeIn(survey.sentences.map(({ wording }) => wording.text).join('\n')) ??
+    (FLIGHT_NUMBER.test(text) && airportsIn(text).from ? 'Flight' : 'Journey');
   const airports = mode === 'Flight' ? airportsIn(text) : {};
   const ends: Ends | undefined =
     airports.from && airports.to

@@ -1,7 +1,7 @@
 import { LIMITS } from '../../model/limits';
 import { shorten } from '../../model/text';
 import type { Survey } from '../candidates/anchors';
-import { titleOf } from '../candidates/title-phrases';
+import { inMidSentence, titleOf } from '../candidates/title-phrases';
 import { type Judged, type Phrase, titleTokens } from '../choices/candidate';
 import { isEvent } from '../page/tokens';
 import { wordSet } from '../text/patterns';
@@ -95,6 +95,7 @@ export function namer(
   const namedInPlace = new Set(
     kept.flatMap(({ titles: [best], anchor }) => (best?.value.sentence === anchor.sentence ? best.value : [])),
   );
+  const occasions = kept.filter((one) => one.timing.start ?? titleTokens(one).some(isEvent));
   const isPerPerson = new Set(kept.flatMap((one) => personOver(one) ?? [])).size > 1;
 
   return (one, isTask, place) => {
@@ -105,12 +106,16 @@ export function namer(
     const byRole = TITLES_BY_ROLE[one.anchor.role ?? ''];
     const [best, ...otherTitles]: Titles = byRole ? [byRole, ...named.slice(0, OTHER_TITLES)] : named;
     const person = isPerPerson ? personOver(one) : undefined;
+    const occasion =
+      /^(?:RSVP|Reply|Register|Sign up|Pay)$/i.test(best) && occasions.length === 1 ? occasions[0] : undefined;
     const title =
-      person && !best.includes(person)
-        ? `${person}: ${best}`
-        : isTask && /^[$£€₹]\d/.test(best)
-          ? `Pay ${best.replace(/ due$/, '')}`
-          : best;
+      occasion && occasion !== one
+        ? `${best} for ${inMidSentence(titlesOf(occasion)[0])}`
+        : person && !best.includes(person)
+          ? `${person}: ${best}`
+          : isTask && /^[$£€₹]\d/.test(best)
+            ? `Pay ${best.replace(/ due$/, '')}`
+            : best;
     return { phrase, title: shorten(title, LIMITS.titleChars), otherTitles };
   };
 }

@@ -2,7 +2,7 @@ import { LIMITS } from '../../model/limits';
 import type { Doubt, ReadItem } from '../../model/reading';
 import { shorten } from '../../model/text';
 import { DAY_MINUTES, MINUTE_MS } from '../../time/clock';
-import { type Day, shiftDay } from '../../time/day';
+import { type Day, daysBetween, shiftDay } from '../../time/day';
 import { toInstant } from '../../time/zone';
 import { shiftMonths } from '../dates/day-rules';
 import type { When } from '../dates/when';
@@ -36,12 +36,21 @@ function asSeries(when: When, first: Day, start: Start | undefined, setting: Set
   return { ...slotOf(series.first, start?.minutes, when, setting), repeat };
 }
 
+/** "3 to 7 May at 9" is daily, but "Tue 7pm until 30 March" and "Mon-Fri 9am for 2 weeks" are weekly. */
+function repeated(when: When, days: number): When {
+  const [from, to] = [when.day, when.lastDay].map((day) => (day?.form === 'date' ? undefined : day?.weekday));
+  if (from && to && to > from && when.dayCount) {
+    const weekdays = Array.from({ length: to - from + 1 }, (_, index) => from + index);
+    return { ...when, lastDay: undefined, repeat: { unit: 'week', interval: 1, weekdays } };
+  }
+  return { ...when, repeat: { unit: from && days >= 14 ? 'week' : 'day', interval: 1 } };
+}
+
 /** Several days are one span, unless the same hours are kept on each. */
 function overDays(when: When, first: Day, start: Start | undefined, setting: Setting): Partial<Timing> | undefined {
   const lastDay = when.day && !when.repeat && lastDayOf(when, first, setting.written.day);
   if (!lastDay || lastDay === first) return undefined;
-  if (start && !when.unbroken)
-    return asSeries({ ...when, repeat: { unit: 'day', interval: 1 } }, first, start, setting);
+  if (start && !when.unbroken) return asSeries(repeated(when, daysBetween(first, lastDay)), first, start, setting);
   const isOvernight =
     start && lastDay === shiftDay(first, 1) && start.minutes + (lengthOf(when, start.minutes) ?? 0) >= DAY_MINUTES;
   if (isOvernight && !when.allDay) return undefined;

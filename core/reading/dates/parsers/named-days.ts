@@ -9,6 +9,7 @@ import {
   bareWeekday,
   comingWeekday,
   daysAhead,
+  inMonthOf,
   nextDayOfMonth,
   weekdayInWeek,
   weeksAhead,
@@ -106,7 +107,17 @@ const monthHeading = phraseParser(
   /^\w+(?: \d+)?:?$/,
 );
 
-export const NAMED_DAY_PARSERS: Parser[] = [namedDay, weekday, countedWeekdays, bareWeekend, monthHeading];
+/** The bounds of "every Monday in February". */
+const withinMonth = phraseParser(
+  piece`(?:in|during|throughout) (?<month>${MONTH})`,
+  ({ groups: { month = '' }, before }) => {
+    const day = wholeMonth(MONTHS.lookUp(month) ?? 1);
+    return before.includes(FOUND_DAY) ? { day, lastDay: inMonthOf(31, day) } : undefined;
+  },
+  pattern`${FOUND_DAY}.{0,30}(?:in|during|throughout) [jfmasond]`,
+);
+
+export const NAMED_DAY_PARSERS: Parser[] = [withinMonth, namedDay, weekday, countedWeekdays, bareWeekend, monthHeading];
 
 const AFTER_DAY = pattern`${FOUND_DAY},? \(?(?:the )?$`;
 const AFTER_DATE_WORD = pattern`(?:^|\b(?:the|on|by|due|from|until|till|before|and|to) |- ?)$`;

@@ -86,6 +86,13 @@ const yearFirstDate = phraseParser(
   /\d{4}(?:[-/.]|,? [a-z]+ \d)/i,
 );
 
+/** "12.-14.2.2027". */
+const dottedRange = phraseParser(
+  piece`(?<day>\d\d?)\. ?- ?(?<last>\d\d?)\.(?<month>\d\d?)\.(?<year>${YEAR})`,
+  (found) => (found.before.endsWith('.') ? undefined : readNamedMonth(found)),
+  /\d\. ?-/,
+);
+
 /** Whether the words around "15-2" or "15.2" show that it is a date. */
 function isPlainlyADate({ groups: { mark, left = '', right = '' }, before, after }: Found): boolean {
   if (mark === '-') {
@@ -118,5 +125,5 @@ function numericDate(dayFirst: boolean): Parser {
 }
 
 export function writtenDateParsers(dayFirst: boolean): Parser[] {
-  return [yearFirstDate, dayThenMonth, monthThenDay, spokenDate, numericDate(dayFirst)];
+  return [yearFirstDate, dottedRange, dayThenMonth, monthThenDay, spokenDate, numericDate(dayFirst)];
 }
