@@ -7,6 +7,7 @@ import { isEvent } from '../page/tokens';
 import { wordSet } from '../text/patterns';
 
 const OTHER_TITLES = 3;
+const CLOSE_SECOND = 0.5;
 const UNNAMED = 'Reminder';
 const TITLES_BY_ROLE: Partial<Record<string, string>> = {
   'pick-up': 'Pick up rental car',
@@ -79,6 +80,15 @@ function personOver({ anchor }: Judged): string | undefined {
   return isName ? /^([A-Z][a-z]+)(?: (?:has|is)\b.*|'s \w+):$/.exec(intro.wording.text)?.[1] : undefined;
 }
 
+/** Two things on one day seldom share a name, so the one with the weaker claim takes a close runner-up. */
+function yieldsItsTitle({ titles: [best, second], timing }: Judged, sharers: Judged[]): boolean {
+  if (!best || !second || second.chance < CLOSE_SECOND * best.chance) return false;
+  return (
+    second.value.sentence !== best.value.sentence &&
+    sharers.some((other) => other.timing.date === timing.date && (other.titles[0]?.chance ?? 0) > best.chance)
+  );
+}
+
 interface Name {
   phrase: Phrase | undefined;
   title: string;
@@ -100,6 +110,8 @@ export function namer(
 
   return (one, isTask, place) => {
     const titles = one.titles.filter(({ value }, index) => index === 0 || !namedInPlace.has(value));
+    const sharers = one.isKept ? kept.filter((other) => other.titles[0]?.value === titles[0]?.value) : [];
+    if (yieldsItsTitle({ ...one, titles }, sharers)) titles.unshift(...titles.splice(1, 1));
     const likeliest = titles[0]?.value;
     const phrase = likeliest && genre === 'typed' ? runOn(likeliest, one, place) : likeliest;
     const named = withMeeting(titlesOf({ ...one, titles }, phrase), one, people);
