@@ -9,7 +9,7 @@ const config: ExpoConfig = {
   name: 'Dayleaf',
   slug: 'dayleaf',
   scheme: 'dayleaf',
-  version: '1.0.0',
+  version: '1.1.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {
