@@ -9,9 +9,10 @@ export function clockToMinutes(clock: Clock): number {
   return Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3, 5));
 }
 
+export const twoDigits = (part: number): string => String(part).padStart(2, '0');
+
 export function minutesToClock(minutes: number): Clock {
-  const pad = (part: number): string => String(part).padStart(2, '0');
-  return `${pad(Math.floor(minutes / 60))}:${pad(minutes % 60)}`;
+  return `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
 }
 
 export function clockAfter(clock: Clock, minutes: number): Clock {

@@ -1,5 +1,5 @@
 import { formatISO } from 'date-fns/formatISO';
-import { DAY_MS } from './clock';
+import { DAY_MS, twoDigits } from './clock';
 
 /** A calendar date with no zone, as `YYYY-MM-DD`. Days compare as strings. */
 export type Day = string;
@@ -18,8 +18,15 @@ function utcMidnightOf(day: Day): number {
   return Date.UTC(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, Number(day.slice(8, 10)));
 }
 
+/** The date of `toISOString`, which takes several times as long. */
+export function utcDayOf(date: Date): Day {
+  const year = date.getUTCFullYear();
+  if (!(year >= 1000 && year <= 9999)) return date.toISOString().slice(0, 10);
+  return `${year}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
+}
+
 export function shiftDay(day: Day, days: number): Day {
-  return days === 0 ? day : new Date(utcMidnightOf(day) + days * DAY_MS).toISOString().slice(0, 10);
+  return days === 0 ? day : utcDayOf(new Date(utcMidnightOf(day) + days * DAY_MS));
 }
 
 export function daysBetween(from: Day, to: Day): number {

@@ -1,5 +1,5 @@
-import { type Clock, clockToMinutes, DAY_MS, MINUTE_MS } from './clock';
-import type { Day } from './day';
+import { type Clock, clockToMinutes, DAY_MS, MINUTE_MS, minutesToClock } from './clock';
+import { type Day, utcDayOf } from './day';
 
 /** Milliseconds since the epoch. */
 export type Instant = number;
@@ -70,12 +70,12 @@ export function zoneOffset(instant: Instant, zone: Zone): number {
 }
 
 export function toWallTime(instant: Instant, zone: Zone): WallTime {
-  const iso = new Date(instant + zoneOffset(instant, zone)).toISOString();
-  return { day: iso.slice(0, 10), clock: iso.slice(11, 16) };
+  const wall = new Date(instant + zoneOffset(instant, zone));
+  return { day: utcDayOf(wall), clock: minutesToClock(wall.getUTCHours() * 60 + wall.getUTCMinutes()) };
 }
 
 export function dayOf(instant: Instant, zone: Zone): Day {
-  return toWallTime(instant, zone).day;
+  return utcDayOf(new Date(instant + zoneOffset(instant, zone)));
 }
 
 /** A skipped clock time moves forward by the skip; a repeated one takes the first. */
