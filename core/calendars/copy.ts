@@ -28,14 +28,23 @@ function notesOf({ span, notes, link }: Item): string {
   return parts.filter(Boolean).join('\n\n');
 }
 
+type Timing = Pick<EventContent, 'start' | 'end' | 'allDay'>;
+
+export const isSameTiming = (left: Timing, right: Timing): boolean =>
+  left.start === right.start && left.end === right.end && left.allDay === right.allDay;
+
 /** A calendar has no "not yet scheduled", so an untimed item's copy is all-day. Of a series, this is its first time. */
-export function copyContentOf(item: Item): SingleContent {
-  const { title, date, span, place } = item;
+export function copyTimingOf(item: Item): Timing {
   const period = periodOf(item);
-  const days = { start: Date.parse(date), end: Date.parse(span?.lastDay ?? date) + DAY_MS };
+  if (period) return { allDay: false, start: period.start, end: period.end };
+  return { allDay: true, start: Date.parse(item.date), end: Date.parse(item.span?.lastDay ?? item.date) + DAY_MS };
+}
+
+export function copyContentOf(item: Item): SingleContent {
+  const { title, place } = item;
   const notes = notesOf(item);
   // Left out rather than undefined, which a call to a function would send as null.
-  return { title, allDay: period === null, ...(period ?? days), ...(place && { place }), ...(notes && { notes }) };
+  return { title, ...copyTimingOf(item), ...(place && { place }), ...(notes && { notes }) };
 }
 
 export function wholeContentOf(item: Item, plan: Plan): CopyContent {

@@ -5,7 +5,7 @@ import type { Item } from '../model/records';
 import { MINUTE_MS } from '../time/clock';
 import { type Day, daysThrough } from '../time/day';
 import { dayOf, type Instant, type Zone } from '../time/zone';
-import { copyContentOf, timingKey } from './copy';
+import { copyTimingOf, isSameTiming } from './copy';
 import { eventIdIn, homeOf } from './copy-jobs';
 import type { ExternalEvent } from './model';
 
@@ -52,7 +52,7 @@ export const dayOfEvent = ({ start, allDay }: ExternalEvent, zone: Zone): Day =>
 export function isAtItemsTime(event: ExternalEvent, plan: Plan, zone: Zone): boolean {
   return plan
     .itemsOn(dayOfEvent(event, zone), zone)
-    .some((item) => item.id.startsWith(event.itemId ?? ' ') && timingKey(copyContentOf(item)) === timingKey(event));
+    .some((item) => isSameTiming(copyTimingOf(item), event) && item.id.startsWith(event.itemId ?? ' '));
 }
 
 /** The planned times that the calendar lacks, and its events that the plan lacks. */
@@ -60,9 +60,13 @@ export function differencesIn({ seen, planned }: Pick<Drift, 'seen' | 'planned'>
   missing: Item[];
   extra: ExternalEvent[];
 } {
-  const times = new Set(seen.map(timingKey));
+  const byStart = groupBy(seen, ({ start }) => start);
+  const isMissing = (item: Item): boolean => {
+    const timing = copyTimingOf(item);
+    return !byStart.get(timing.start)?.some((event) => isSameTiming(timing, event));
+  };
   return {
-    missing: planned.filter((item) => !times.has(timingKey(copyContentOf(item)))),
+    missing: planned.filter(isMissing),
     extra: seen.filter(({ isAstray }) => isAstray),
   };
 }
@@ -78,16 +82,11 @@ function plannedByItem({ plan, zone, first, last, calendarIds }: Survey): Map<st
 function withOwners(events: ExternalEvent[], items: Item[]): ExternalEvent[] {
   const placeOf = ({ calendarId, eventId }: Item['externalRefs'][number]): string => `${calendarId} ${eventId}`;
   const itemAt = new Map(items.flatMap((item) => item.externalRefs.map((ref) => [placeOf(ref), item])));
-  const foundSingles = new Set(
-    events.flatMap((event) => {
-      const item = itemAt.get(placeOf(event));
-      return item && !item.repeat ? `${event.calendarId} ${item.id}` : [];
-    }),
-  );
-  return events.map((event) => {
-    const marked = foundSingles.has(`${event.calendarId} ${event.itemId}`) ? null : event.itemId;
-    return { ...event, itemId: itemAt.get(placeOf(event))?.id ?? marked };
-  });
+  const referred = events.map((event) => ({ event, owner: itemAt.get(placeOf(event)) }));
+  const foundSingles = groupBy(referred, ({ owner }) => (owner?.repeat ? undefined : owner?.id));
+  const markOf = ({ calendarId, itemId }: ExternalEvent): string | null =>
+    itemId && foundSingles.get(itemId)?.some(({ event }) => event.calendarId === calendarId) ? null : itemId;
+  return referred.map(({ event, owner }) => ({ ...event, itemId: owner?.id ?? markOf(event) }));
 }
 
 function isAstray(event: ExternalEvent, item: Item, survey: Survey): boolean {
