@@ -1,27 +1,31 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, Suspense } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { layout } from '@/components/ui/layout';
 import { MishapBoundary } from '@/components/ui/mishap';
+import { ShownPlanContext } from '@/hooks/use-plan';
+import { useWhileVisible } from '@/hooks/use-while-visible';
 import { useLaunchStore } from '@/stores/features';
+import { usePlanStore } from '@/stores/plan/plan-store';
+import { HiddenBehind } from './hidden-behind';
+
+const planStore = usePlanStore;
+
+function ShownPlan({ children }: { children: ReactNode }): ReactNode {
+  return <ShownPlanContext value={useWhileVisible(planStore, ({ plan }) => plan)}>{children}</ShownPlanContext>;
+}
 
 function ScreenFrame({ children }: { children: ReactNode }): ReactNode {
-  // A browser would otherwise let the Tab key wander into the screens behind.
-  const isBehind = !useIsFocused() && Platform.OS === 'web';
   // Nothing that one person typed or looked at stays on screen for the next.
   const profileId = useLaunchStore((state) => state.shownProfileId);
   return (
-    <View style={[layout.fill, isBehind && styles.behind]}>
+    <HiddenBehind>
       <MishapBoundary key={profileId}>
-        <Suspense>{children}</Suspense>
+        <ShownPlan>
+          <Suspense>{children}</Suspense>
+        </ShownPlan>
       </MishapBoundary>
-    </View>
+    </HiddenBehind>
   );
 }
 
 export function screenLayout({ children }: { children: ReactNode }): ReactElement {
   return <ScreenFrame>{children}</ScreenFrame>;
 }
-
-// `visibility` keeps a screen's scroll position, but is missing from React Native's types.
-const styles = StyleSheet.create({ behind: { visibility: 'hidden' } as object });

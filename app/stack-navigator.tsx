@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import type { StackRoutes } from '@/services/navigation';
+import { HiddenBehind, OVER_THE_TABS } from './hidden-behind';
 import {
   AccountScreen,
   CalendarsScreen,
@@ -18,8 +19,12 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 export function StackNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Group screenLayout={screenLayout}>
+      <Stack.Screen
+        name="Tabs"
+        component={TabNavigator}
+        layout={({ children }) => <HiddenBehind>{children}</HiddenBehind>}
+      />
+      <Stack.Group screenLayout={screenLayout} screenOptions={OVER_THE_TABS}>
         <Stack.Screen
           name="Editor"
           component={EditorScreen}

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import type { Plan } from '@/core/model/plan';
 import type { Settings } from '@/core/model/records';
 import type { Diary } from '@/core/schedule/diary';
@@ -5,13 +6,13 @@ import { useEventsStore } from '@/stores/calendars/events-store';
 import { usePlanStore } from '@/stores/plan/plan-store';
 import { diaryOf } from '@/stores/schedule/diary';
 import { useZone } from './use-clock';
-import { useWhileVisible } from './use-while-visible';
 
-const planStore = usePlanStore;
+/** The plan as a screen last showed it, so that a save redraws one tab and not five. */
+export const ShownPlanContext = createContext<Plan | null>(null);
 
-/** For use inside a screen. A hidden screen catches up when it is shown again. */
 export function usePlan(): Plan {
-  return useWhileVisible(planStore).plan;
+  const shown = use(ShownPlanContext);
+  return usePlanStore(({ plan }) => shown ?? plan);
 }
 
 export function useSettings(): Settings {

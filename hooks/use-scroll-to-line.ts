@@ -3,14 +3,12 @@ import { type RefObject, useEffect, useRef } from 'react';
 import { type ScrollView, useWindowDimensions, type View } from 'react-native';
 
 interface ScrollRefs {
-  scrollRef: RefObject<ScrollView | null>;
   contentRef: RefObject<View | null>;
   lineRef: RefObject<View | null>;
 }
 
 /** Brings a line into the upper half of the screen, once for each `lineId`, when the screen is in front. */
-export function useScrollToLine(lineId: string | undefined): ScrollRefs {
-  const scrollRef = useRef<ScrollView>(null);
+export function useScrollToLine(scrollRef: RefObject<ScrollView | null>, lineId: string | undefined): ScrollRefs {
   const contentRef = useRef<View>(null);
   const lineRef = useRef<View>(null);
   const shownId = useRef<string>(undefined);
@@ -22,6 +20,6 @@ export function useScrollToLine(lineId: string | undefined): ScrollRefs {
     lineRef.current?.measureLayout(contentRef.current, (_, top) =>
       scrollRef.current?.scrollTo({ y: top < height * 0.7 ? 0 : top - height / 3, animated: false }),
     );
-  }, [lineId, isFocused, height]);
-  return { scrollRef, contentRef, lineRef };
+  }, [scrollRef, lineId, isFocused, height]);
+  return { contentRef, lineRef };
 }

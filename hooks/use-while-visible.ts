@@ -1,20 +1,12 @@
-import { NavigationContext } from '@react-navigation/native';
-import { use, useCallback, useSyncExternalStore } from 'react';
-import type { StoreApi } from 'zustand';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { type StoreApi, useStore } from 'zustand';
 
-/** Follows a store only while the screen has focus, so that a save redraws one tab and not five. */
-export function useWhileVisible<State>(store: StoreApi<State>): State {
-  const navigation = use(NavigationContext);
-  const subscribe = useCallback(
-    (redraw: () => void) => {
-      const stopOnChange = store.subscribe(() => (navigation?.isFocused() ?? true) && redraw());
-      const stopOnFocus = navigation?.addListener('focus', redraw);
-      return () => {
-        stopOnChange();
-        stopOnFocus?.();
-      };
-    },
-    [navigation, store],
-  );
-  return useSyncExternalStore(subscribe, store.getState);
+/** Follows a store only while the screen is in front, and catches up in the very drawing that brings it back. */
+export function useWhileVisible<State, Part>(store: StoreApi<State>, partOf: (state: State) => Part): Part {
+  const isFocused = useIsFocused();
+  const [lastSeen, setLastSeen] = useState(() => partOf(store.getState()));
+  const part = useStore(store, (state) => (isFocused ? partOf(state) : lastSeen));
+  if (part !== lastSeen) setLastSeen(part);
+  return part;
 }

@@ -1,4 +1,4 @@
-import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
+import { createNavigationContainerRef, type NavigatorScreenParams, TabActions } from '@react-navigation/native';
 import type { EditorTarget } from '@/core/editor/editor-form';
 import type { Day } from '@/core/time/day';
 
@@ -36,7 +36,10 @@ export function openScreen<R extends keyof StackRoutes>(name: R, params?: StackR
 
 /** Closes whatever is open above the tabs. */
 export function openTab<T extends keyof TabRoutes>(screen: T, params?: TabRoutes[T]): void {
-  openScreen('Tabs', { screen, params } as NavigatorScreenParams<TabRoutes>);
+  // Going by way of the stack draws both navigators twice.
+  const isAmongTabs = navigationRef.isReady() && navigationRef.getRootState()?.index === 0;
+  if (isAmongTabs) navigationRef.dispatch(TabActions.jumpTo(screen, params));
+  else openScreen('Tabs', { screen, params } as NavigatorScreenParams<TabRoutes>);
 }
 
 export function closeScreen(): void {

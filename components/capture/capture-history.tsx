@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIZE, SPACE } from '@/constants/theme';
 import { historyOf } from '@/core/capture/history';
@@ -29,7 +29,8 @@ interface Props {
 
 export function CaptureHistory({ onRestored }: Props): ReactNode {
   const [showsAll, setShowsAll] = useState(false);
-  const captures = historyOf(useDeferredValue(usePlan()), useNow(), showsAll ? undefined : FIRST_COUNT + 1);
+  const [plan, now] = [useDeferredValue(usePlan()), useNow()];
+  const captures = useMemo(() => historyOf(plan, now, showsAll ? undefined : FIRST_COUNT + 1), [plan, now, showsAll]);
   if (captures.length === 0) return null;
   return (
     <Page role="group" aria-label="Recent captures">

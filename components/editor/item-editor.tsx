@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { type Editing, type EditorForm, isChanged, patchedForm, storedTimingOf } from '@/core/editor/editor-form';
 import { useToday, useZone } from '@/hooks/use-clock';
@@ -40,22 +40,26 @@ export function ItemEditor({ initial }: { initial: Editing }): ReactNode {
   const today = useToday();
   const zone = useZone();
   const [form, setForm] = useState(initial.form);
-  const [isFinished, setIsFinished] = useState(false);
+  const isFinished = useRef(false);
   const editing = { ...initial, form };
   const { item } = initial;
   const isNew = item.updatedAt === 0;
 
-  const isUnsaved = isChanged(editing) && !isFinished;
-  usePreventRemove(isUnsaved, ({ data }) => offerDiscard(() => navigation.dispatch(data.action)));
+  const isUnsaved = isChanged(editing);
+  usePreventRemove(isUnsaved, ({ data }) => {
+    const leave = (): void => navigation.dispatch(data.action);
+    if (isFinished.current) leave();
+    else void offerDiscard(leave);
+  });
   useEffect(() => (isUnsaved ? askBeforeUnload() : undefined), [isUnsaved]);
-  useEffect(() => {
-    if (isFinished) closeScreen();
-  }, [isFinished]);
 
   const change = (patch: Partial<EditorForm>): void =>
     setForm((current) => patchedForm(current, patch, settings, today));
   const { fields, passes, scrollRef, contentRef } = useFormCheck(form, change);
-  const finish = (): void => setIsFinished(true);
+  const finish = (): void => {
+    isFinished.current = true;
+    closeScreen();
+  };
   const submit = (): void => {
     Keyboard.dismiss();
     if (passes()) void finishWith(() => saveEditing(editing), finish);

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SIZE, SPACE } from '@/constants/theme';
 import { useTextGrowth } from '@/hooks/use-theme';
 import { layout } from '../ui/layout';
@@ -14,7 +14,12 @@ export function useHasRoomForGutter(): boolean {
 }
 
 /** A ruled line with a time in its left gutter, or with none if `gutter` is false. */
-export function GutterLine({ gutter, style, children, ...props }: ViewProps & { gutter: string | false }): ReactNode {
+export function GutterLine({
+  gutter,
+  style,
+  children,
+  ...props
+}: ComponentProps<typeof Line> & { gutter: string | false }): ReactNode {
   const width = SIZE.timeGutter * useTextGrowth();
   return (
     <Line {...props} style={[styles.line, style]}>

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { SIZE, SPACE } from '@/constants/theme';
 import { dayOfItem } from '@/core/model/item';
@@ -34,6 +34,7 @@ interface Props {
   trailing?: ReactNode;
   /** Shown under the item, in line with its prep. */
   children?: ReactNode;
+  ref?: Ref<View>;
 }
 
 /** A planned item in ink on a ruled line, with its tick and its prep. */
@@ -45,6 +46,7 @@ export const ItemLine = memo(function ItemLine({
   hasGutter = true,
   trailing,
   children,
+  ref,
 }: Props): ReactNode {
   const styles = useStyles();
   const wording = useWording();
@@ -62,7 +64,7 @@ export const ItemLine = memo(function ItemLine({
     .join(', ');
   const details = [detail, item.place].filter(Boolean);
   return (
-    <GutterLine gutter={showsGutter && time} style={isFresh && styles.fresh}>
+    <GutterLine ref={ref} gutter={showsGutter && time} style={isFresh && styles.fresh}>
       <View style={styles.line}>
         <Checkbox label={`Done: ${item.title}`} isChecked={isDone} onChange={(done) => tickItem(item.id, done)} />
         <Tappable
@@ -98,7 +100,7 @@ function PrepLines({ itemId }: { itemId: string }): ReactNode {
     .map((prep) => <PrepLine key={prep.id} prep={prep} />);
 }
 
-function PrepLine({ prep }: { prep: Prep }): ReactNode {
+const PrepLine = memo(function PrepLine({ prep }: { prep: Prep }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.prep}>
@@ -108,7 +110,7 @@ function PrepLine({ prep }: { prep: Prep }): ReactNode {
       </Text>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   line: { flexDirection: 'row', alignItems: 'flex-start' },

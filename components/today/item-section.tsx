@@ -1,5 +1,6 @@
-import { type ComponentProps, createContext, type ReactNode, type Ref, use } from 'react';
-import { View } from 'react-native';
+import { type ComponentProps, createContext, memo, type ReactNode, type Ref, use } from 'react';
+import type { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { isEvent, type Listed } from '@/core/schedule/outlook';
 import { EventLine } from '../item/event-line';
 import { ItemLine } from '../item/item-line';
@@ -13,7 +14,7 @@ interface Props extends Pick<ComponentProps<typeof ItemLine>, 'day' | 'note' | '
   lines: Listed[];
 }
 
-export function ItemSection({ title, lines, ...lineProps }: Props): ReactNode {
+function Lines({ title, lines, ...lineProps }: Props): ReactNode {
   const { itemId, attach } = use(SoughtLineContext);
   if (lines.length === 0) return null;
   return (
@@ -22,11 +23,15 @@ export function ItemSection({ title, lines, ...lineProps }: Props): ReactNode {
         isEvent(line) ? (
           <EventLine key={line.key} event={line} day={lineProps.day} />
         ) : (
-          <View key={line.id} ref={line.id === itemId ? attach : undefined}>
-            <ItemLine item={line} {...lineProps} />
-          </View>
+          <ItemLine key={line.id} ref={line.id === itemId ? attach : undefined} item={line} {...lineProps} />
         ),
       )}
     </Section>
   );
 }
+
+/** Each save lists every day anew, and nearly all come out the same. */
+export const ItemSection = memo(
+  Lines,
+  ({ lines, ...rest }, { lines: nextLines, ...nextRest }) => shallow(lines, nextLines) && shallow(rest, nextRest),
+);

@@ -8,16 +8,19 @@ interface Props extends ComponentProps<typeof Input> {
   isOneLine?: boolean;
 }
 
+/** A phone's does, and so does a newer browser's, by the rule in public/index.html. */
+const GROWS_BY_ITSELF = Platform.OS !== 'web' || CSS.supports('field-sizing', 'content');
+
 /** A text box as tall as its text. Give it an `aria-label`. */
 export function GrowingInput({ isOneLine, style, ...props }: Props): ReactNode {
-  // A phone's grows by itself.
   const [height, setHeight] = useState<number>();
+  const grow: Props['onContentSizeChange'] = ({ nativeEvent: { contentSize } }) =>
+    setHeight((known = 0) => (contentSize.height > known ? contentSize.height + 2 * SIZE.line : known));
   const onWeb: Props = Platform.select({
     web: {
       numberOfLines: 1,
       blurOnSubmit: isOneLine,
-      onContentSizeChange: ({ nativeEvent: { contentSize } }) =>
-        setHeight((known = 0) => (contentSize.height > known ? contentSize.height + 2 * SIZE.line : known)),
+      onContentSizeChange: GROWS_BY_ITSELF ? undefined : grow,
     } satisfies Props,
     default: {},
   });

@@ -5,6 +5,9 @@ import { useTheme } from '@/hooks/use-theme';
 
 export type IconName = keyof typeof Feather.glyphMap;
 
+/** An icon that is drawn before its font has loaded is drawn blank, and then again. */
+export const loadIcons = (): Promise<void> => Feather.loadFont();
+
 interface Props {
   name: IconName;
   color?: ColorName;

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { RADIUS, SHADOW, SIZE, SPACE } from '@/constants/theme';
 import { type Day, dayToDate } from '@/core/time/day';
@@ -65,7 +65,7 @@ export function SectionTitle({ children }: { children: string }): ReactNode {
 }
 
 /** A ruled line of a page. */
-export function Line({ style, ...props }: ViewProps): ReactNode {
+export function Line({ style, ...props }: ViewProps & { ref?: Ref<View> }): ReactNode {
   const styles = useStyles();
   return <View {...props} style={[styles.line, style]} />;
 }

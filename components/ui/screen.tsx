@@ -33,7 +33,6 @@ interface Props {
 /** The desk that pages lie on. The screen in front also shows the notices, Undo and any question. */
 export function Screen({ title, scrolls = true, scrollRef, isWide, hidesUndo, footer, children }: Props): ReactNode {
   const styles = useStyles();
-  const isFocused = useIsFocused();
   const isFirstOpen = useFirstOpenStore((state) => state.isFirstOpen);
   const column = [styles.column, !isWide && styles.narrow];
   return (
@@ -41,7 +40,9 @@ export function Screen({ title, scrolls = true, scrollRef, isWide, hidesUndo, fo
       <SafeAreaView edges={title || isFirstOpen ? undefined : EDGES_ABOVE_TAB_BAR} style={layout.fill} role="main">
         <View style={column}>
           {title ? <TitleBar title={title} onClose={closeScreen} style={styles.bar} /> : null}
-          {isFocused && <Notices />}
+          <InFront>
+            <Notices />
+          </InFront>
         </View>
         {scrolls ? (
           <ScrollView
@@ -55,13 +56,19 @@ export function Screen({ title, scrolls = true, scrollRef, isWide, hidesUndo, fo
           <View style={[column, styles.fixed]}>{children}</View>
         )}
         <View style={column}>
-          {isFocused && !hidesUndo && <UndoBar />}
+          <InFront>{!hidesUndo && <UndoBar />}</InFront>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
-        {isFocused && <QuestionDialog />}
+        <InFront>
+          <QuestionDialog />
+        </InFront>
       </SafeAreaView>
     </KeyboardAvoidingView>
   );
+}
+
+function InFront({ children }: { children: ReactNode }): ReactNode {
+  return useIsFocused() && children;
 }
 
 function actionOf({ id, action, leadsTo }: Notice): Notice['action'] {

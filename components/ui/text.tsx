@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { Text as NativeText, type TextProps } from 'react-native';
 import { type ColorName, TYPE, type TypeName } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 import { Announcement } from './announcement';
+import { stylesFrom } from './styles-from';
 
 interface Props extends TextProps {
   variant?: TypeName;
@@ -20,11 +21,6 @@ export function Text({ variant = 'body', color = 'text', style, ...props }: Prop
       {isLive && <Announcement>{props.children}</Announcement>}
     </>
   );
-}
-
-function stylesFrom<Name extends string, Token>(tokens: Record<Name, Token>, styleOf: (token: Token) => TextStyle) {
-  const named = Object.entries<Token>(tokens).map(([name, token]) => [name, styleOf(token)]);
-  return Object.fromEntries(named) as Record<Name, TextStyle>;
 }
 
 const useTypeStyles = themedStyles(({ textScale }) =>

@@ -1,0 +1,23 @@
+import type { ReactNode, RefObject } from 'react';
+import type { ScrollView } from 'react-native';
+import { useFreshItems } from '@/hooks/use-fresh-items';
+import { useScrollToLine } from '@/hooks/use-scroll-to-line';
+import { Column } from '../ui/layout';
+import { ComingUp } from './coming-up';
+import { SoughtLineContext } from './item-section';
+import { TodayPage } from './today-page';
+
+/** Both of Today's pages. It scrolls to what was just added. */
+export function TodayAndNext({ scrollRef }: { scrollRef: RefObject<ScrollView | null> }): ReactNode {
+  const fresh = useFreshItems();
+  const itemId = fresh[0]?.id;
+  const { contentRef, lineRef } = useScrollToLine(scrollRef, itemId);
+  return (
+    <SoughtLineContext value={{ itemId, attach: lineRef }}>
+      <Column ref={contentRef} gap="pageGap">
+        <TodayPage fresh={fresh} />
+        <ComingUp fresh={fresh} />
+      </Column>
+    </SoughtLineContext>
+  );
+}
