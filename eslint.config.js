@@ -8,7 +8,7 @@ const FOLDERS = {
   components:
     'today weekly settings sign-in capture speech inbox photo cloud account review editor timeline search alerts calendars item ui',
   stores: 'account sync shares photo capture schedule calendars cloud alerts plan',
-  services: 'sync calendars shares speech photo cloud storage',
+  services: 'sync calendars shares speech photo reader cloud storage',
   core: 'account backup sync shares search photo editor weekly capture language-model reading ics calendars cloud timeline alerts schedule links series model time',
   'core/reading': 'results choices candidates page slots dates words learned text',
   'functions/src': 'account sign-in calendar parse files pdf photo shared',

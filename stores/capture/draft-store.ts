@@ -1,3 +1,4 @@
+import * as z from 'zod/mini';
 import { create } from 'zustand';
 import {
   type Draft,
@@ -23,7 +24,10 @@ const NOTICE_ID = 'draft-unsaved';
 /** Android cannot read back a row much larger than this. */
 const MAX_SAVED_CHARS = 500_000;
 
-export const savedDraft = savedValue('draft', storedDraftSchema);
+export const savedDraft = savedValue(
+  'draft',
+  z.lazy(() => storedDraftSchema),
+);
 
 /** What is in the capture box, with the user's changes to its preview. */
 export const useDraftStore = create<Draft>(() => EMPTY_DRAFT);
