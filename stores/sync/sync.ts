@@ -1,16 +1,19 @@
 import { createStore } from 'zustand';
 import { onReturnToApp } from '@/services/app-state';
-import { logError } from '@/services/log';
+import { logError, logged } from '@/services/log';
 import { onReconnect } from '@/services/network';
 import { savedSyncSwitch } from '@/services/sync/device-state';
 import { currentAccount } from '../cloud/account-store';
 import { loseAccount } from '../cloud/leave-account';
 import { showNotice } from '../notice-store';
 import { onPlanChange } from '../plan/plan-store';
-import { SyncSession } from './sync-session';
+import type { SyncSession } from './sync-session';
 import { useSyncStore } from './sync-store';
 
 const running = createStore<{ session?: SyncSession; stops: (() => void)[] }>(() => ({ stops: [] }));
+
+/** People who never sign in never load it. */
+const loadSession = (): Promise<typeof import('./sync-session')> => import('./sync-session');
 
 /** Abandons any request on its way. */
 export function stopSync(): void {
@@ -24,7 +27,13 @@ export async function restartSync(): Promise<void> {
   const account = currentAccount();
   if (!account) return;
   useSyncStore.setState(useSyncStore.getInitialState());
-  const session = new SyncSession(account.uid, loseAccount);
+  // A browser that is offline can't load it yet.
+  const untilLoaded = [onReturnToApp(restartSync), onReconnect(restartSync)];
+  running.setState({ stops: untilLoaded });
+  const loaded = await loadSession().catch(logged('loading sync'));
+  if (!loaded || running.getState().stops !== untilLoaded) return;
+  stopSync();
+  const session = new loaded.SyncSession(account.uid, loseAccount);
   const stops = [
     onPlanChange(({ entries }) => session.noteChanges(entries)),
     onReturnToApp(syncNow),
@@ -44,7 +53,8 @@ export function catchUp(): void {
   running.getState().session?.catchUp();
 }
 
-export function countUnsent(uid: string): Promise<number> {
+export async function countUnsent(uid: string): Promise<number> {
+  const { SyncSession } = await loadSession();
   return (running.getState().session ?? new SyncSession(uid, loseAccount)).countUnsent();
 }
 
