@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { nextFreeStart, onDate, startingOn } from '@/core/editor/form-times';
+import { isDueOnly } from '@/core/editor/item-form';
 import { withoutItems } from '@/core/schedule/placing';
 import { MINUTE_MS } from '@/core/time/clock';
 import { shiftDay } from '@/core/time/day';
@@ -30,7 +31,7 @@ export function QuickTimes({ form, itemId, onChange }: FormProps & { itemId?: st
   return (
     <Row wrap gap="xs">
       <Chip label="Tomorrow" onPress={() => onChange(onDate(form, tomorrow))} />
-      {!span && !allDay && <Chip label="Next free" onPress={takeNextFree} />}
+      {!span && !allDay && !isDueOnly(form) && <Chip label="Next free" onPress={takeNextFree} />}
       {start !== null && (
         <Chip
           repeats

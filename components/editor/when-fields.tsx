@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SIZE } from '@/constants/theme';
 import { endingAt, endOf, lastingUntil, onDate } from '@/core/editor/form-times';
+import { canBeDeadline, isDueOnly } from '@/core/editor/item-form';
 import { countOf } from '@/core/model/text';
 import { daysBetween } from '@/core/time/day';
 import { inSentence } from '@/core/time/time-wording';
@@ -16,17 +17,18 @@ import { Text } from '../ui/text';
 import { errorProps, type FormProps } from './form-props';
 
 export function WhenFields(props: FormProps): ReactNode {
-  const styles = useStyles();
   const wording = useWording();
-  const zone = useZone();
   const { form, onChange } = props;
   const { date, start, allDay, span } = form;
-  const end = endOf(form, zone);
   const isUnscheduled = !allDay && !span && start === null;
   return (
     <Column gap="sm">
       <Field
-        label={isUnscheduled ? `${wording.day(date)}, not yet scheduled` : `Starts ${inSentence(wording.day(date))}`}
+        label={
+          isUnscheduled
+            ? `${wording.day(date)}, not yet scheduled`
+            : `${isDueOnly(form) ? 'Due' : 'Starts'} ${inSentence(wording.day(date))}`
+        }
       >
         <Row wrap>
           <HalfPicker mode="date" label="Date" value={date} onChange={(day) => onChange(onDate(form, day))} />
@@ -35,6 +37,29 @@ export function WhenFields(props: FormProps): ReactNode {
           )}
         </Row>
       </Field>
+      {canBeDeadline(form) && (
+        <SwitchRow
+          isBare
+          label="Deadline"
+          detail="Due by then, and takes no time"
+          value={form.isDeadline}
+          onChange={(isDeadline) => onChange({ isDeadline })}
+        />
+      )}
+      {!isDueOnly(form) && <EndFields {...props} />}
+    </Column>
+  );
+}
+
+function EndFields(props: FormProps): ReactNode {
+  const styles = useStyles();
+  const wording = useWording();
+  const zone = useZone();
+  const { form, onChange } = props;
+  const { date, allDay, span } = form;
+  const end = endOf(form, zone);
+  return (
+    <>
       <Field
         label={end.day === date ? 'Ends' : `Ends ${inSentence(wording.day(end.day))}`}
         {...errorProps(props, 'span')}
@@ -73,7 +98,7 @@ export function WhenFields(props: FormProps): ReactNode {
           )}
         </View>
       </Field>
-    </Column>
+    </>
   );
 }
 

@@ -45,6 +45,7 @@ export function WhenTray({ row }: { row: PreviewRow }): ReactNode {
     span: lastDay > item.date ? { arrival: null, leaving: null, ...item.span, lastDay } : null,
   });
   const { start } = item;
+  const minutes = item.durationMin ?? (item.isDeadline ? 0 : DEFAULT_DURATION_MIN);
   const repeat = row.effect.kind === 'add' && (item.repeat ?? match.item.repeat);
   return (
     <>
@@ -63,11 +64,12 @@ export function WhenTray({ row }: { row: PreviewRow }): ReactNode {
       {item.start !== null && (
         <Options
           label="Length"
-          options={lengths.map((durationMin) =>
-            option(describeMinutes(durationMin), durationMin === (item.durationMin ?? DEFAULT_DURATION_MIN), {
-              durationMin,
-            }),
-          )}
+          options={[
+            ...lengths.map((durationMin) =>
+              option(describeMinutes(durationMin), durationMin === minutes, { durationMin }),
+            ),
+            option('Deadline', minutes === 0, { kind: 'task', durationMin: null, isDeadline: true }),
+          ]}
         />
       )}
       {item.allDay && lastDays.length > 0 && (
@@ -114,7 +116,7 @@ export function WhenTray({ row }: { row: PreviewRow }): ReactNode {
           <AnyOther
             mode="time"
             label="Another end"
-            value={clockAfter(start, item.durationMin ?? DEFAULT_DURATION_MIN)}
+            value={clockAfter(start, minutes)}
             onChange={(end) => correct({ durationMin: minutesUntil(start, end) })}
           />
         )}

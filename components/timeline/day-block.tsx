@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { SPACE, TYPE } from '@/constants/theme';
+import { describeHours } from '@/core/schedule/describe-line';
 import type { Day } from '@/core/time/day';
-import { describePeriod } from '@/core/timeline/describe-when';
 import type { Frame, PlacedBlock } from '@/core/timeline/grid';
 import { useWording } from '@/hooks/use-clock';
 import { useTextGrowth } from '@/hooks/use-theme';
@@ -76,7 +76,7 @@ export function DayBlock({ block, day, scrolled }: Props): ReactNode {
         )}
         <View style={styles.facts}>
           <Text variant="caption" color="muted" numberOfLines={1} style={layout.shrink}>
-            {isRoomy ? [describePeriod(period, wording), place].filter(Boolean).join(', ') : shortTime}
+            {isRoomy ? [describeHours(period, item, wording), place].filter(Boolean).join(', ') : shortTime}
           </Text>
           {isRoomy && item?.repeat && <Icon name="repeat" color="muted" size={TYPE.caption.fontSize} />}
         </View>

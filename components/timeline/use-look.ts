@@ -1,5 +1,6 @@
 import type { AccessibilityProps, StyleProp, TextStyle, ViewStyle } from 'react-native';
 import { RADIUS, SIZE, TYPE } from '@/constants/theme';
+import { isDeadline } from '@/core/model/item';
 import { describeThing } from '@/core/timeline/describe-when';
 import type { Thing } from '@/core/timeline/things';
 import { useWording, useZone } from '@/hooks/use-clock';
@@ -26,8 +27,15 @@ export function useLook(things: readonly Thing[]): Look {
   }
   const { title, item, event } = thing;
   const kind = item?.status ?? 'event';
+  const takesNoTime = item?.status === 'planned' && !item.allDay && (item.start === null || isDeadline(item));
   return {
-    box: [styles.box, styles[kind], event && { borderLeftColor: event.color }, isFresh && styles.fresh],
+    box: [
+      styles.box,
+      styles[kind],
+      takesNoTime && styles.hollow,
+      event && { borderLeftColor: event.color },
+      isFresh && styles.fresh,
+    ],
     words: styles[`${kind}Words`],
     spoken: {
       'aria-label': `${title}, ${describeThing(thing, wording, zone)}${isFresh ? ', just added' : ''}`,
@@ -39,6 +47,13 @@ export function useLook(things: readonly Thing[]): Look {
 const useStyles = themedStyles(({ colors }) => ({
   box: { position: 'absolute', overflow: 'hidden', borderRadius: RADIUS.mark, borderLeftWidth: SIZE.boldLine },
   planned: { borderLeftColor: colors.tint, backgroundColor: colors.tintWash },
+  hollow: {
+    borderWidth: SIZE.line,
+    borderLeftWidth: SIZE.line,
+    borderColor: colors.border,
+    borderLeftColor: colors.border,
+    backgroundColor: colors.page,
+  },
   done: { borderLeftColor: colors.pencil, backgroundColor: colors.rule },
   proposal: {
     borderWidth: SIZE.line,

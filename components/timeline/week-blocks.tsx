@@ -6,7 +6,7 @@ import { type Frame, type GridColumn, type PlacedBlock, thingsNear } from '@/cor
 import { shortClock } from '@/core/timeline/small-print';
 import type { PlacedBar } from '@/core/timeline/week-grid';
 import { useWording } from '@/hooks/use-clock';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/use-theme';
 import { Tappable } from '../ui/tappable';
 import { openThings } from './crowd-dialog';
 import { WEEK } from './sizes';
@@ -29,7 +29,6 @@ export function WeekBlock({
   column: GridColumn;
 }): ReactNode {
   const { textScale } = useTheme();
-  const styles = useStyles();
   const look = useLook(things);
   const wording = useWording();
   // In a folded night, its place says nothing of its time.
@@ -59,24 +58,15 @@ export function WeekBlock({
 /** A span shows its first and last times at its ends, and is cut square where it runs on into another week. */
 export function WeekBar({ bar: { things, nearby, frame, firstDay, lastDay } }: { bar: PlacedBar }): ReactNode {
   const wording = useWording();
-  const styles = useStyles();
   const look = useLook(things);
   const only = things.length === 1 ? things[0] : undefined;
-  const { date, span, allDay, status } = only?.item ?? {};
+  const { date, span } = only?.item ?? {};
   const [begins, ends] = [!span || date === firstDay, !span || span.lastDay === lastDay];
   const title = only?.title ?? `+${things.length}`;
   const hasRoom = firstDay !== lastDay;
   return (
     <View
-      style={[
-        look.box,
-        styles.block,
-        styles.bar,
-        !begins && styles.cutBefore,
-        !ends && styles.cutAfter,
-        status === 'planned' && !allDay && styles.task,
-        apart(frame),
-      ]}
+      style={[look.box, styles.block, styles.bar, !begins && styles.cutBefore, !ends && styles.cutAfter, apart(frame)]}
     >
       {hasRoom && begins && span?.arrival && (
         <SmallPrint aria-hidden color="muted">
@@ -100,18 +90,11 @@ export function WeekBar({ bar: { things, nearby, frame, firstDay, lastDay } }: {
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   block: { minWidth: 0, minHeight: 0, justifyContent: 'flex-start', paddingLeft: SIZE.line, borderRadius: SPACE.hair },
   centred: { justifyContent: 'center' },
   bar: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   clip: { flex: 1, overflow: 'hidden' },
   cutBefore: { borderLeftWidth: 0, borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
   cutAfter: { borderTopRightRadius: 0, borderBottomRightRadius: 0 },
-  task: {
-    borderWidth: SIZE.line,
-    borderLeftWidth: SIZE.line,
-    borderColor: colors.border,
-    borderLeftColor: colors.border,
-    backgroundColor: colors.page,
-  },
-}));
+});

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
-import { describeSpanEnd } from '@/core/schedule/describe-line';
+import { describeHours, describeSpanEnd } from '@/core/schedule/describe-line';
 import { hoursOf, isEvent, type Listed, nextUp, underWay } from '@/core/schedule/outlook';
 import { minutesIn } from '@/core/schedule/period';
 import { describeCountdown, describeMinutes } from '@/core/time/time-wording';
@@ -56,7 +56,7 @@ function Next({ listed, start, now }: { listed: Listed; start: Instant; now: Ins
   const hours = hoursOf(listed);
   const when = [
     wording.day(dayOf(start, zone)),
-    hours ? wording.period(hours) : wording.time(start),
+    hours ? describeHours(hours, isEvent(listed) ? undefined : listed, wording) : wording.time(start),
     !isEvent(listed) && listed.span && describeSpanEnd(listed.span, wording),
   ];
   return (

@@ -1,6 +1,7 @@
 import { LIMITS } from '../model/limits';
 import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
+import { describeHours } from '../schedule/describe-line';
 import { periodOf, periodOfDay } from '../schedule/period';
 import { DAY_MS, MINUTE_MS } from '../time/clock';
 import { type Day, daysThrough } from '../time/day';
@@ -35,7 +36,7 @@ function timeLine(item: Item, { latest }: RingTimes, wording: TimeWording, zone:
   const period = periodOf(item);
   const { span } = item;
   const hours = period
-    ? wording.period(period)
+    ? describeHours(period, item, wording).toLowerCase()
     : span
       ? span.arrival && wording.clock(span.arrival)
       : item.allDay && 'all day';

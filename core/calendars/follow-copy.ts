@@ -1,5 +1,5 @@
 import { type Change, put } from '../model/change';
-import { dayOfItem } from '../model/item';
+import { dayOfItem, isDeadline } from '../model/item';
 import { LIMITS } from '../model/limits';
 import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
@@ -16,7 +16,8 @@ function atTimeOf(event: ExternalEvent, item: Item, zone: Zone): Item {
   const { start, end } = event;
   const date = dayOfEvent(event, zone);
   if (!event.allDay && minutesIn(event) <= LIMITS.maxDurationMin) {
-    const durationMin = Math.max(Math.round(minutesIn(event)), LIMITS.minDurationMin);
+    const minutes = Math.round(minutesIn(event));
+    const durationMin = minutes === 0 && isDeadline(item) ? null : Math.max(minutes, LIMITS.minDurationMin);
     return { ...item, date, start, durationMin, allDay: false, span: null };
   }
   const lastDay = dayOf(end - 1, event.allDay ? 'UTC' : zone);

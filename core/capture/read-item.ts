@@ -1,4 +1,4 @@
-import { newItem, resolveTiming, type Timing } from '../model/item';
+import { isDeadline, newItem, resolveTiming, type Timing } from '../model/item';
 import { newReadItem, type ReadItem } from '../model/reading';
 import type { Item } from '../model/records';
 import { packSpans } from '../model/source-spans';
@@ -26,7 +26,7 @@ export function storedItemOf(read: ReadItem, fields: Pick<Item, 'id' | 'createdA
 export function asReadItem(item: Item, source: ReadItem['source'], zone: Zone): ReadItem {
   const { title, kind, durationMin, allDay, span, timeWords, place, notes, link, uid } = item;
   const repeat = isSeries(item) ? { rule: item.repeat.rule, zone: item.repeat.zone, skipped: [] } : null;
-  const details = { title, kind, timeWords, place, notes, link, uid };
+  const details = { title, kind, timeWords, place, notes, link, uid, isDeadline: isDeadline(item) };
   return newReadItem({ ...details, ...slotOf(item, zone), durationMin, allDay, span, repeat, source });
 }
 

@@ -1,6 +1,6 @@
 import { defaultReminderOf } from '../alerts/default-reminder';
 import { changedFields } from '../model/changed-fields';
-import { dayOfItem, resolveTiming, type Timing } from '../model/item';
+import { dayOfItem, isDeadline, resolveTiming, type Timing } from '../model/item';
 import type { Plan } from '../model/plan';
 import type { Item, Settings } from '../model/records';
 import { placeInSeries, type Reach, skippedDaysOf } from '../series/edit-item';
@@ -39,7 +39,10 @@ function repeatOf(item: Item, plan: Plan, zone: Zone): FormRepeat | null {
 export function startEditing(item: Item, plan: Plan, zone: Zone): Editing {
   const start = item.start === null ? null : toWallTime(item.start, zone).clock;
   const form = {
-    ...formOf({ ...item, date: dayOfItem(item, zone), start, repeat: null }, plan.prepsOf(item.id)),
+    ...formOf(
+      { ...item, date: dayOfItem(item, zone), start, isDeadline: isDeadline(item), repeat: null },
+      plan.prepsOf(item.id),
+    ),
     repeat: repeatOf(item, plan, zone),
     reminderOffsetMin: item.reminderOffsetMin,
     targetCalendarId: item.targetCalendarId,

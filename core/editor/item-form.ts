@@ -10,12 +10,25 @@ export type PrepLine = Pick<Prep, 'id' | 'text' | 'done'>;
 /** What a form is opened on and gives back: a read item's own fields, in wall-clock time. */
 export type FormFields = Pick<
   ReadItem,
-  'title' | 'kind' | 'date' | 'start' | 'durationMin' | 'allDay' | 'span' | 'repeat' | 'place' | 'link' | 'notes'
+  | 'title'
+  | 'kind'
+  | 'date'
+  | 'start'
+  | 'durationMin'
+  | 'isDeadline'
+  | 'allDay'
+  | 'span'
+  | 'repeat'
+  | 'place'
+  | 'link'
+  | 'notes'
 >;
 
 /** The fields that the editor and the preview share, as typed. */
 export interface ItemForm extends Pick<FormFields, 'title' | 'kind' | 'date' | 'start' | 'allDay'> {
   duration: string;
+  /** Counts only while `canBeDeadline`. */
+  isDeadline: boolean;
   /** A span's arrival is `start`. */
   span: Omit<NonNullable<FormFields['span']>, 'arrival'> | null;
   repeat: FormRepeat | null;
@@ -39,6 +52,7 @@ export function formOf(fields: FormFields, preps: PrepLine[]): ItemForm {
     start: span ? span.arrival : fields.start,
     allDay: span ? !span.arrival && !span.leaving : fields.allDay,
     duration: String(fields.durationMin ?? DEFAULT_DURATION_MIN),
+    isDeadline: Boolean(fields.isDeadline) && fields.durationMin === null,
     span: span && { lastDay: span.lastDay, leaving: span.leaving },
     repeat: repeat && { ...repeat, day: date, shownOn: date },
     place: fields.place ?? '',
@@ -58,13 +72,21 @@ export function minutesOf({ duration }: Pick<ItemForm, 'duration'>): number | nu
   return itemSchema.shape.durationMin.safeParse(Number(duration)).data ?? null;
 }
 
+export const canBeDeadline = ({ kind, start, allDay, span }: ItemForm): boolean =>
+  kind === 'task' && start !== null && !allDay && !span;
+
+export const isDueOnly = (form: ItemForm): boolean => form.isDeadline && canBeDeadline(form);
+
 export function errorsIn(form: ItemForm): FormErrors {
   const { title, date, allDay, span, place, notes } = fieldsOf(form);
   const errors = {
     title: title ? tooLong('the title', title, LIMITS.titleChars) : 'Give it a title.',
     span: span && span.lastDay < date && 'It can’t end before it starts.',
     duration:
-      !allDay && !minutesOf(form) && `Enter whole minutes, from ${LIMITS.minDurationMin} to ${LIMITS.maxDurationMin}.`,
+      !allDay &&
+      !isDueOnly(form) &&
+      !minutesOf(form) &&
+      `Enter whole minutes, from ${LIMITS.minDurationMin} to ${LIMITS.maxDurationMin}.`,
     place: place && tooLong('the place', place, LIMITS.placeChars),
     preps: prepLinesOf(form, String)
       .map(({ text }) => tooLong('a prep task', text, LIMITS.prepChars))
@@ -85,7 +107,8 @@ export function fieldsOf(form: ItemForm): FormFields {
     kind,
     date,
     start: allDay ? null : form.start,
-    durationMin: allDay ? null : minutesOf(form),
+    durationMin: allDay || isDueOnly(form) ? null : minutesOf(form),
+    ...(isDueOnly(form) && { isDeadline: true }),
     allDay,
     span: span && { lastDay: span.lastDay, arrival, leaving },
     repeat: repeat && {

@@ -49,6 +49,7 @@ export function readItemOf(run: Run, uid: string | null, zone: Zone): ReadItem {
   const itsZone = rule && here.span && here.date !== start.day ? start.zone : zone;
   const first = itsZone === zone ? here : occurrenceOf(run, event, itsZone);
   const item = newReadItem({ uid, doubts, source: [source], ...details, ...first });
+  if (item.kind === 'task' && item.start && !item.durationMin) item.isDeadline = true;
   if (!rule) return item;
 
   const days = daysOfRule(rule, start.day);

@@ -64,7 +64,7 @@ function timingOf(item: Item, zone: Zone): JCalProperty[] {
       ? [name, { tzid: repeat.zone }, 'date-time', `${wall.day}T${wall.clock}:00`]
       : [name, {}, 'date-time', inUtc(instant)];
   };
-  return [at('dtstart', period.start), at('dtend', period.end)];
+  return [at('dtstart', period.start), ...(period.end > period.start ? [at('dtend', period.end)] : [])];
 }
 
 function eventOf(item: Item, uid: string, others: JCalProperty[], { plan, zone, now }: Circumstances): JCalComponent {

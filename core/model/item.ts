@@ -43,10 +43,16 @@ export function newItem(seed: ItemSeed): Item {
   };
 }
 
-export function resolveTiming(timing: Timing, zone: Zone): Pick<Item, keyof Timing> {
+/** A task that is due at a time has a start and no length. */
+export function isDeadline({ kind, start, durationMin }: Pick<Item, 'start' | 'durationMin'> & Partial<Item>): boolean {
+  return kind === 'task' && start !== null && durationMin === null;
+}
+
+export function resolveTiming(timing: Timing & { isDeadline?: boolean }, zone: Zone): Pick<Item, keyof Timing> {
   const { date, start, durationMin, allDay } = timing;
   if (allDay || start === null) return { date, start: null, durationMin: allDay ? null : durationMin, allDay };
-  return { date, start: toInstant(date, start, zone), durationMin: durationMin ?? DEFAULT_DURATION_MIN, allDay };
+  const usual = timing.isDeadline ? null : DEFAULT_DURATION_MIN;
+  return { date, start: toInstant(date, start, zone), durationMin: durationMin ?? usual, allDay };
 }
 
 /** The local day that an item starts on. */

@@ -1,4 +1,5 @@
 import { uniqueBy } from '../model/collections';
+import { isDeadline } from '../model/item';
 import type { Day } from '../time/day';
 import type { Diary } from './diary';
 import { daysTouched, overlaps, type Period, periodOf } from './period';
@@ -9,10 +10,10 @@ export interface BusyPeriod extends Period {
   title: string;
 }
 
-/** What takes time on a day, by start. Proposals, all-day things and free events take none. */
+/** What takes time on a day, by start. Proposals, deadlines, all-day things and free events take none. */
 function busyOn(diary: Diary, day: Day): BusyPeriod[] {
   const items = diary.itemsOn(day).flatMap((item) => {
-    const period = item.status !== 'proposal' && periodOf(item);
+    const period = item.status !== 'proposal' && !isDeadline(item) && periodOf(item);
     return period ? [{ ...period, id: item.id, title: item.title }] : [];
   });
   const events = diary

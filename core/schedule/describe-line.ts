@@ -1,14 +1,24 @@
+import { isDeadline } from '../model/item';
 import type { Item } from '../model/records';
 import { type Day, daysBetween } from '../time/day';
 import { describeMinutes, inSentence, type TimeWording } from '../time/time-wording';
 import { dayOf, type Zone } from '../time/zone';
 import { hoursOf, isEvent, type Listed } from './outlook';
-import { minutesIn } from './period';
+import { minutesIn, type Period } from './period';
 
 interface LineWords {
   /** For the gutter. Empty for what is not yet scheduled. */
   time: string;
   detail: string;
+}
+
+/** "15:00–16:00", or of a deadline, "Due 15:00". */
+export function describeHours(
+  period: Period,
+  item: Parameters<typeof isDeadline>[0] | undefined,
+  wording: TimeWording,
+): string {
+  return `${item && isDeadline(item) ? 'Due ' : ''}${wording.period(period)}`;
 }
 
 export function describeSpanEnd({ lastDay, leaving }: NonNullable<Item['span']>, wording: TimeWording): string {
@@ -27,6 +37,7 @@ export function describeLine(listed: Listed, day: Day, wording: TimeWording, zon
   }
   const hours = hoursOf(listed);
   if (!hours) return { time: listed.allDay ? 'All day' : '', detail: '' };
+  if (!isEvent(listed) && isDeadline(listed)) return { time: describeHours(hours, listed, wording), detail: '' };
   const firstDay = dayOf(hours.start, zone);
   if (firstDay >= day)
     return { time: wording.time(hours.start), detail: describeMinutes(Math.round(minutesIn(hours))) };

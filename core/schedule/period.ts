@@ -1,3 +1,4 @@
+import { isDeadline } from '../model/item';
 import { DEFAULT_DURATION_MIN } from '../model/limits';
 import type { Item } from '../model/records';
 import { MINUTE_MS } from '../time/clock';
@@ -10,10 +11,11 @@ export interface Period {
   end: Instant;
 }
 
-/** Null for untimed and all-day items. */
-export function periodOf(item: Pick<Item, 'start' | 'durationMin' | 'allDay'>): Period | null {
+/** Null for untimed and all-day items. A deadline's ends as it starts. */
+export function periodOf(item: Pick<Item, 'start' | 'durationMin' | 'allDay'> & Partial<Item>): Period | null {
   if (item.start === null || item.allDay) return null;
-  return { start: item.start, end: item.start + (item.durationMin ?? DEFAULT_DURATION_MIN) * MINUTE_MS };
+  const minutes = item.durationMin ?? (isDeadline(item) ? 0 : DEFAULT_DURATION_MIN);
+  return { start: item.start, end: item.start + minutes * MINUTE_MS };
 }
 
 export function periodOfDay(day: Day, zone: Zone): Period {

@@ -1,5 +1,5 @@
 import { groupBy } from '../model/collections';
-import { newItem } from '../model/item';
+import { isDeadline, newItem } from '../model/item';
 import { idOnDay, originalDayOf, rootIdOf, seriesIdOf } from '../model/occurrence-ids';
 import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
@@ -18,16 +18,16 @@ const SERIES_DAYS = 56;
 
 /** An item, or something that may become one. Of a series that is not stored yet, `skipped` has the days left out. */
 export type Placeable = Pick<Item, 'id' | 'title' | 'date' | 'start' | 'durationMin' | 'allDay'> &
-  Partial<Pick<Item, 'span' | 'repeat'>> & { skipped?: readonly Day[] };
+  Partial<Pick<Item, 'kind' | 'span' | 'repeat'>> & { skipped?: readonly Day[] };
 
 /** An occurrence carries its series' `repeat`, but stands for one day. */
 export function isWholeSeries({ id, repeat }: Placeable): boolean {
   return Boolean(repeat) && originalDayOf(id) === null;
 }
 
-/** The time that something would take: one period, none if it has no start, or a series' next eight weeks. */
+/** The time that something would take: one period, none without a start or for a deadline, or a series' next eight weeks. */
 export function periodsOf(item: Placeable, now: Instant): Period[] {
-  const period = periodOf(item);
+  const period = !isDeadline(item) && periodOf(item);
   const { repeat, date, skipped } = item;
   if (!period || !repeat?.clock || !isWholeSeries(item)) return period ? [period] : [];
   const { rule, clock, zone } = repeat;

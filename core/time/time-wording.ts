@@ -15,7 +15,7 @@ export interface TimeWording {
   /** "15:00" or "3:00 pm" */
   clock(clock: Clock): string;
   time(instant: Instant): string;
-  /** "15:00–16:00" or "3:00–4:00 pm" */
+  /** "15:00–16:00" or "3:00–4:00 pm", or the one time of a mere moment */
   period(period: { start: Instant; end: Instant }): string;
   /** "Tue 12 Jan", with the year when it is another one */
   date(day: Day): string;
@@ -43,6 +43,7 @@ export function timeWording({ today, zone, uses24Hours, monthFirst }: TimeHabits
     time,
     period({ start, end }) {
       const [from, to] = [time(start), time(end)];
+      if (end <= start) return from;
       const sharesHalfDay = !uses24Hours && from.slice(-2) === to.slice(-2) && end - start < DAY_MS / 2;
       return `${sharesHalfDay ? from.slice(0, -3) : from}–${to}`;
     },

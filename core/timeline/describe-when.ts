@@ -1,5 +1,6 @@
 import { dayOfItem } from '../model/item';
 import type { Item } from '../model/records';
+import { describeHours } from '../schedule/describe-line';
 import type { Diary, DiaryEvent } from '../schedule/diary';
 import { type Period, periodOf } from '../schedule/period';
 import type { Clock } from '../time/clock';
@@ -11,7 +12,7 @@ import type { Thing } from './things';
 /** "15:00–16:00", "All day", or the loose words of an untimed item. */
 export function describeTimeOf(item: Item, wording: TimeWording): string {
   const period = periodOf(item);
-  if (period) return wording.period(period);
+  if (period) return describeHours(period, item, wording);
   return item.allDay ? 'All day' : (item.timeWords ?? 'Not yet scheduled');
 }
 
@@ -59,16 +60,11 @@ export function describeEventWhen(event: DiaryEvent, wording: TimeWording, zone:
   );
 }
 
-/** "15:00–16:00", or the one time of a mere moment. */
-export function describePeriod(period: Period, wording: TimeWording): string {
-  return period.end > period.start ? wording.period(period) : wording.time(period.start);
-}
-
 /** When something is on its day and what it is, to follow its title: "15:00–16:00, repeats, done". */
 export function describeThing({ item, period }: Thing, wording: TimeWording, zone: Zone): string {
   const untimed = item?.span ? describeWhen(item, wording, zone) : item ? describeTimeOf(item, wording) : 'All day';
   const marks = item
     ? [item.repeat && 'repeats', item.status !== 'planned' && item.status]
     : ['calendar event, read-only'];
-  return [period ? describePeriod(period, wording) : untimed, ...marks].filter(Boolean).join(', ');
+  return [period ? describeHours(period, item, wording) : untimed, ...marks].filter(Boolean).join(', ');
 }

@@ -1,4 +1,4 @@
-import { dayOfItem } from '../model/item';
+import { dayOfItem, isDeadline } from '../model/item';
 import { DEFAULT_DURATION_MIN } from '../model/limits';
 import type { Diary } from '../schedule/diary';
 import { gapsOn, wakingPeriod } from '../schedule/gaps';
@@ -61,7 +61,7 @@ function slotsOn(diary: Diary, day: Day, item: Placeable, now: Instant): Period[
  * A whole series gets none, since one day's gaps say nothing of its others.
  */
 export function freeSlotsFor(diary: Diary, item: Placeable, now: Instant): Period[] {
-  if (item.allDay || isWholeSeries(item)) return [];
+  if (item.allDay || isDeadline(item) || isWholeSeries(item)) return [];
   const others = withProposalsInked(withoutItems(diary, [item]));
   const [ownDay, today] = [dayOfItem(item, diary.zone), dayOf(now, diary.zone)];
   for (let offset = 0; offset < DAYS_SEARCHED; offset += 1) {

@@ -1,4 +1,5 @@
 import type { Change } from '../model/change';
+import { isDeadline } from '../model/item';
 import { DEFAULT_DURATION_MIN } from '../model/limits';
 import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
@@ -13,7 +14,7 @@ export function startingAt(item: Item, start: Instant, zone: Zone): Item {
     ...item,
     start,
     date: dayOf(start, zone),
-    durationMin: item.durationMin ?? DEFAULT_DURATION_MIN,
+    durationMin: isDeadline(item) ? null : (item.durationMin ?? DEFAULT_DURATION_MIN),
     allDay: false,
     timeWords: null,
   };

@@ -1,6 +1,6 @@
 import { type Change, netChanges, put, unchangedOccurrence } from '../../model/change';
 import { changedFields } from '../../model/changed-fields';
-import { resolveTiming } from '../../model/item';
+import { isDeadline, resolveTiming } from '../../model/item';
 import { idOnDay } from '../../model/occurrence-ids';
 import type { Plan } from '../../model/plan';
 import type { ReadItem } from '../../model/reading';
@@ -22,7 +22,7 @@ export function exceptionChanges(series: Item, read: ReadItem['repeat'], zone: Z
     ...read.skipped.map((day) => own(idOnDay(series.id, day), {}, true)),
     ...(read.changed ?? []).map(({ day, ...stated }) => {
       const usual = occurrenceOn(series, day);
-      const item = { ...usual, ...stated, ...resolveTiming(stated, zone) };
+      const item = { ...usual, ...stated, ...resolveTiming({ ...stated, isDeadline: isDeadline(usual) }, zone) };
       // The series' zone may be on another day than the reader's.
       if (item.start !== null && item.start === usual.start) item.date = usual.date;
       return own(item.id, withWholeTiming(changedFields(usual, item), item));

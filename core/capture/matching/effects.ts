@@ -1,6 +1,6 @@
 import { defaultReminderOf } from '../../alerts/default-reminder';
 import { changedFields } from '../../model/changed-fields';
-import { resolveTiming } from '../../model/item';
+import { isDeadline, resolveTiming } from '../../model/item';
 import { DEFAULT_DURATION_MIN, LIMITS } from '../../model/limits';
 import { originalDayOf, seriesIdOf } from '../../model/occurrence-ids';
 import type { ReadItem } from '../../model/reading';
@@ -64,7 +64,7 @@ function statedOf(statement: Statement, target: Item, zone: Zone): RowPatch {
   const slot = change ? {} : { date, start, span, repeat, durationMin: hasOwnLength ? null : item.durationMin };
   const blanks = { place: target.place ?? item.place, link: target.link ?? item.link };
   return {
-    ...without({ ...blanks, ...slot, prep: item.prep }, [null]),
+    ...without({ ...blanks, ...slot, isDeadline: item.isDeadline, prep: item.prep }, [null]),
     ...becomes,
     title: target.title,
     kind: target.kind,
@@ -84,7 +84,8 @@ function retimed(target: Item, stated: RowPatch, zone: Zone): Partial<Item> {
   const allDay = span !== null || (stated.allDay ?? (was.allDay && !start));
   const next = { date, start: allDay ? null : start, durationMin: durationMin ?? was.durationMin, allDay, span };
   if (Object.keys(changedFields(was, next)).length === 0) return {};
-  return { ...resolveTiming(next, zone), span, timeWords: next.start ? null : (stated.timeWords ?? null) };
+  const timing = resolveTiming({ ...next, isDeadline: stated.isDeadline ?? isDeadline(target) }, zone);
+  return { ...timing, span, timeWords: next.start ? null : (stated.timeWords ?? null) };
 }
 
 /** Null where moving the series gives the new rhythm anyway, which keeps its end in step. */

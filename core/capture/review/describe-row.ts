@@ -3,6 +3,7 @@ import { resolveTiming } from '../../model/item';
 import type { ReadItem } from '../../model/reading';
 import type { Item } from '../../model/records';
 import { countOf } from '../../model/text';
+import { describeHours } from '../../schedule/describe-line';
 import { periodOf } from '../../schedule/period';
 import { describeRule } from '../../series/describe-rule';
 import type { Reach } from '../../series/edit-item';
@@ -49,8 +50,9 @@ export function describeMove(was: Slot, now: Slot, reach: Reach, wording: TimeWo
 }
 
 function describeTime(item: ReadItem, wording: TimeWording, zone: Zone): string {
-  const period = periodOf(resolveTiming(item, zone));
-  if (period) return wording.period(period);
+  const timing = { ...resolveTiming(item, zone), kind: item.kind };
+  const period = periodOf(timing);
+  if (period) return describeHours(period, timing, wording);
   return item.span ? `to ${wording.date(item.span.lastDay)}` : item.allDay ? 'All day' : 'No time';
 }
 
