@@ -34,6 +34,8 @@ export interface Cloud {
   upload(name: string, access: Access, request: unknown, upload: Upload): Promise<CloudResult<unknown, string>>;
   signIn(token: string): Promise<unknown>;
   signOut(): Promise<void>;
+  /** Replaces an expired token, and signs out where the server refuses to. Rejects with no connection. */
+  renewSession(): Promise<void>;
   failureOf(error: unknown): CloudFailure<string>;
 }
 
@@ -45,6 +47,7 @@ interface AccountKeeper {
 
 const FAILURES: Record<string, CommonFailure> = {
   'auth/network-request-failed': 'offline',
+  'auth/invalid-refresh-token': 'sign-in-needed',
   'auth/too-many-requests': 'rate-limited',
   'functions/deadline-exceeded': 'timeout',
   'functions/unauthenticated': 'sign-in-needed',
@@ -83,11 +86,18 @@ export async function connect(
   // In turn, so that two calls make one guest, and a late guest never replaces an account.
   const inTurn = createQueue();
 
-  async function prepareIdentity(access: Access): Promise<void> {
-    // A call would go out with no token if this failed. Where the user is gone, it signs them out.
-    await auth.currentUser?.getIdToken().catch((error: unknown) => {
-      if (failureOf(error).reason === 'offline') throw error;
+  async function renewSession(): Promise<void> {
+    await auth.currentUser?.getIdToken().catch(async (error: unknown) => {
+      const { reason } = failureOf(error);
+      if (reason === 'offline') throw error;
+      // Firebase signs out by itself for some refusals of a deleted user's token, but not for this one.
+      if (reason === 'sign-in-needed') await auth.signOut();
     });
+  }
+
+  async function prepareIdentity(access: Access): Promise<void> {
+    // A call would go out with no token if this failed.
+    await renewSession();
     if (access === 'guest' && !auth.currentUser) await signInAnonymously(auth);
   }
 
@@ -95,6 +105,7 @@ export async function connect(
     db,
     firestore,
     failureOf,
+    renewSession,
     currentUid: () => auth.currentUser?.uid,
     signIn: (token) => inTurn(() => signInWithCustomToken(auth, token)),
     signOut: () => inTurn(() => auth.signOut()),

@@ -4,7 +4,7 @@ import { firestoreRemote } from './firestore-remote';
 
 jest.mock('./firestore-remote');
 jest.mock('../cloud/settings', () => ({ isCloudSetUp: () => true, cloudSettings: () => ({}) }));
-jest.mock('../cloud/firebase', () => ({ connect: () => ({}) }));
+jest.mock('../cloud/firebase', () => ({ connect: () => ({ renewSession: async () => undefined }) }));
 jest.useFakeTimers();
 
 const page = { rows: [], hasMore: false };

@@ -15,7 +15,10 @@ export function accountRemote(uid: string, stopped: AbortSignal): Remote {
       };
       if (stopped.aborted) return giveUp();
       stopped.addEventListener('abort', giveUp);
-      void withCloud((cloud) => send(firestoreRemote(cloud, uid)).then(resolve, reject), timeoutMs).then(giveUp);
+      void withCloud(async (cloud) => {
+        await cloud.renewSession();
+        await send(firestoreRemote(cloud, uid)).then(resolve, reject);
+      }, timeoutMs).then(giveUp);
     });
   }
 

@@ -1,5 +1,5 @@
 import { FORMAT_VERSION, KEY_PREFIX } from '@/services/storage/keys';
-import { entitlementOf, setEntitlement, trialWith } from '@/test/support/cloud';
+import { adminAuth, entitlementOf, setEntitlement, trialWith } from '@/test/support/cloud';
 import { tracesOf } from '@/test/support/database-scan';
 import { anItem, TODAY } from '@/test/support/records';
 import {
@@ -55,6 +55,18 @@ test('check 12: deleting the account leaves no server records, and a fresh sign-
   expect(await titlesOnServer(fresh.uid)).toEqual([]);
   await openTab(page, 'Today');
   await expect(bookTrain(page)).toBeHidden();
+});
+
+test('a device that is next opened a day after its account was deleted says so, and keeps the plan', async ({
+  page,
+}) => {
+  const { uid } = await openSynced(page, { stored });
+  await adminAuth.deleteUser(uid);
+  await page.clock.fastForward('24:00:00');
+  await returnToApp(page);
+  await expect(screen(page).getByRole('alert')).toContainText('Your account was deleted');
+  await openTab(page, 'Today');
+  await expect(bookTrain(page)).toBeVisible();
 });
 
 test('a plan kept after a deletion reaches the next account only when the user says so', async ({ page }) => {
