@@ -1,28 +1,33 @@
 import type { ReactNode } from 'react';
 import { SPACE, TYPE } from '@/constants/theme';
+import { isEvent } from '@/core/schedule/outlook';
 import type { Card } from '@/core/search/catalogue';
 import { excerptOf, splitAtTerms } from '@/core/search/search';
-import { describeWhen } from '@/core/timeline/describe-when';
+import { describeEventWhen, describeWhen } from '@/core/timeline/describe-when';
 import { useWording, useZone } from '@/hooks/use-clock';
 import { themedStyles } from '@/hooks/use-theme';
-import { openScreen } from '@/services/navigation';
+import { openListed } from '../item/open-listed';
 import { Line } from '../ui/page';
 import { Tappable } from '../ui/tappable';
 import { Text } from '../ui/text';
 
 export function ResultLine({ card, terms }: { card: Card; terms: readonly string[] }): ReactNode {
   const styles = useStyles();
-  const { item } = card;
-  const when = describeWhen(item, useWording(), useZone());
+  const wording = useWording();
+  const zone = useZone();
+  const { listed } = card;
+  const facts = isEvent(listed)
+    ? [describeEventWhen(listed, wording, zone), 'calendar event']
+    : [describeWhen(listed, wording, zone), listed.repeat && 'repeats', listed.status !== 'planned' && listed.status];
   const excerpt = excerptOf(card, terms);
   return (
     <Line>
-      <Tappable onPress={() => openScreen('Editor', { itemId: item.id })} style={styles.words}>
-        <Text variant={item.status === 'proposal' ? 'pencil' : 'body'} numberOfLines={2}>
-          <Marked text={item.title} terms={terms} variant="body" />
+      <Tappable onPress={() => openListed(listed)} style={styles.words}>
+        <Text variant={facts.includes('proposal') ? 'pencil' : 'body'} numberOfLines={2}>
+          <Marked text={listed.title} terms={terms} variant="body" />
         </Text>
         <Text variant="small" color="tint">
-          {[when, item.repeat && 'repeats', item.status !== 'planned' && item.status].filter(Boolean).join(', ')}
+          {facts.filter(Boolean).join(', ')}
         </Text>
         {excerpt && (
           <Text variant="small" color="muted" numberOfLines={2}>

@@ -32,13 +32,7 @@ export function SearchResults({ query }: { query: string }): ReactNode {
   if (!catalogue) return <Spinner label="Searching" style={styles.waiting} />;
   const found = search(catalogue, terms);
   if (found.length === 0) {
-    return (
-      <EmptyState
-        icon="search"
-        title="Nothing found"
-        detail="Try fewer or shorter words. Linked calendars are not searched."
-      />
-    );
+    return <EmptyState icon="search" title="Nothing found" detail="Try fewer or shorter words." />;
   }
   return <FoundList found={found} terms={terms} />;
 }

@@ -4,9 +4,8 @@ import type { Day } from '@/core/time/day';
 import { describeThing } from '@/core/timeline/describe-when';
 import type { Thing } from '@/core/timeline/things';
 import { useWording, useZone } from '@/hooks/use-clock';
-import { openScreen } from '@/services/navigation';
-import { showEventDetails } from '@/stores/calendars/event-details';
 import { showCrowd, useTimelineStore } from '@/stores/timeline-store';
+import { openListed } from '../item/open-listed';
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
 import { LinkRow } from '../ui/rows';
@@ -15,8 +14,7 @@ import { LinkRow } from '../ui/rows';
 export function openThings(day: Day, things: readonly Thing[]): void {
   const only = things.length === 1 ? things[0] : undefined;
   showCrowd(only ? null : { day, things });
-  if (only?.item) openScreen('Editor', { itemId: only.item.id });
-  else if (only) void showEventDetails(only.event);
+  if (only) openListed(only.item ?? only.event);
 }
 
 export function CrowdDialog(): ReactNode {

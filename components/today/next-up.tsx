@@ -8,19 +8,13 @@ import { describeCountdown, describeMinutes } from '@/core/time/time-wording';
 import { dayOf, type Instant } from '@/core/time/zone';
 import { useNow, useWording, useZone } from '@/hooks/use-clock';
 import { useDiary, usePlan } from '@/hooks/use-plan';
-import { openScreen } from '@/services/navigation';
-import { showEventDetails } from '@/stores/calendars/event-details';
+import { openListed } from '../item/open-listed';
 import { ShortcutButtons } from '../item/shortcut-buttons';
 import { Badge } from '../ui/badge';
 import { layout, Row } from '../ui/layout';
 import { Line } from '../ui/page';
 import { Tappable } from '../ui/tappable';
 import { Text } from '../ui/text';
-
-function open(listed: Listed): void {
-  if (isEvent(listed)) void showEventDetails(listed);
-  else openScreen('Editor', { itemId: listed.id });
-}
 
 export function NextUp(): ReactNode {
   const diary = useDiary();
@@ -40,7 +34,7 @@ function UnderWay({ listed, now }: { listed: Listed; now: Instant }): ReactNode 
   return (
     <Line role="group" aria-label="Now">
       <Row wrap gap="hair" style={styles.now}>
-        <Tappable onPress={() => open(listed)} style={layout.shrink}>
+        <Tappable onPress={() => openListed(listed)} style={layout.shrink}>
           <Badge icon="play" tone="tint" label={`Now: ${listed.title}, ${describeMinutes(left)} left`} />
         </Tappable>
         <ShortcutButtons details={listed} />
@@ -61,7 +55,7 @@ function Next({ listed, start, now }: { listed: Listed; start: Instant; now: Ins
   ];
   return (
     <Line role="group" aria-label="Next" style={styles.next}>
-      <Tappable onPress={() => open(listed)} style={styles.words}>
+      <Tappable onPress={() => openListed(listed)} style={styles.words}>
         <Text variant="capitals" color="muted">
           Next
         </Text>

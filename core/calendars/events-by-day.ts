@@ -45,10 +45,11 @@ export function eventsOnDay(readings: readonly LinkReading[], day: Day, viewpoin
       if (!calendar?.isShown || (broughtBy.get(contentKey(event)) ?? reading) !== reading) continue;
       broughtBy.set(contentKey(event), reading);
       if (isHiddenCopy(event, reading.readAt, viewpoint)) continue;
-      const key = `${calendarId} ${eventId} ${contentKey(event)}`;
+      const seriesKey = `${calendarId} ${eventId}`;
+      const names = { key: `${seriesKey} ${contentKey(event)}`, seriesKey, title };
       const period = allDay ? localDay : { start, end };
       const details = { calendarName: calendar.name, place, link, copyOf: (event.isAstray && itemId) || undefined };
-      drawn.push({ key, title, allDay, ...period, busy: event.busy && end > start, color: calendar.color, ...details });
+      drawn.push({ ...names, allDay, ...period, busy: event.busy && end > start, color: calendar.color, ...details });
     }
   }
   return drawn.sort((left, right) => Number(right.allDay) - Number(left.allDay) || left.start - right.start);

@@ -6,6 +6,8 @@ import type { Period } from './period';
 /** A linked calendar's event, as drawn on one day. */
 export interface DiaryEvent extends Period {
   key: string;
+  /** The same for all the days of an event that repeats. */
+  seriesKey: string;
   title: string;
   allDay: boolean;
   /** False for free and declined events, which take no time. */

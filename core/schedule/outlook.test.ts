@@ -8,7 +8,16 @@ import { listedAfter, listedOn, nextUp, overdueTasks } from './outlook';
 
 const anEvent = (title, day, clock, fields) => {
   const start = at(clock, day);
-  return { key: `${title} ${start}`, title, start, end: start + 1_800_000, allDay: false, busy: true, ...fields };
+  return {
+    key: `${title} ${start}`,
+    seriesKey: title,
+    title,
+    start,
+    end: start + 1_800_000,
+    allDay: false,
+    busy: true,
+    ...fields,
+  };
 };
 function outlookOf(items, events = []) {
   const plan = planWith({ items });
@@ -29,7 +38,8 @@ test('next is the nearest start: of a calendar’s event that takes time, a span
 
 test('what repeats comes up once, in the plan or in a calendar', () => {
   const items = [aSeries('Walk', '2027-01-01 07:00', 'FREQ=DAILY'), anItem('Passport', '2027-06-20'), cabin];
-  const events = ['2027-01-08', '2027-01-11'].map((day) => anEvent('Stand-up', day, '09:00'));
+  // One that is kept in another zone comes at another clock time once the clocks change.
+  const events = [anEvent('Stand-up', '2027-01-08', '09:00'), anEvent('Stand-up', '2027-03-29', '10:00')];
   expect(titles(listedAfter(...outlookOf(items, events), TODAY))).toEqual(['Walk', 'Stand-up', 'Passport']);
 });
 

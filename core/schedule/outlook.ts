@@ -4,7 +4,7 @@ import { rootIdOf } from '../model/occurrence-ids';
 import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
 import { type Day, shiftDay } from '../time/day';
-import { dayOf, type Instant, toInstant, toWallTime, type Zone } from '../time/zone';
+import { dayOf, type Instant, toInstant, type Zone } from '../time/zone';
 import type { Diary, DiaryEvent } from './diary';
 import { type Period, periodOf } from './period';
 
@@ -90,17 +90,15 @@ export function underWay(diary: Diary, now: Instant): Listed | undefined {
   });
 }
 
-/** A calendar's repeats are known only by their likeness. */
-function familyOf(listed: Listed, zone: Zone): string {
-  return isEvent(listed) ? `${toWallTime(listed.start, zone).clock} ${listed.title}` : rootIdOf(listed);
-}
+/** The same for all the days of something that repeats. */
+export const familyOf = (listed: Listed): string => (isEvent(listed) ? listed.seriesKey : rootIdOf(listed));
 
 /** What begins after a day, in order. Of something that repeats, only the first. */
 export function* listedAfter(plan: Plan, diary: Diary, day: Day): Iterable<Listed> {
   const seen = new Set<string>();
   for (const later of daysAhead(plan, diary, shiftDay(day, 1))) {
     for (const listed of listedOn(diary, later)) {
-      const family = familyOf(listed, diary.zone);
+      const family = familyOf(listed);
       if (seen.has(family) || firstDayOfListed(listed, diary.zone) !== later) continue;
       seen.add(family);
       yield listed;

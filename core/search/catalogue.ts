@@ -5,6 +5,8 @@ import type { Plan } from '../model/plan';
 import type { Item } from '../model/records';
 import { unpackSpans } from '../model/source-spans';
 import { wordsAt } from '../model/spans';
+import type { DiaryEvent } from '../schedule/diary';
+import { isEvent, type Listed } from '../schedule/outlook';
 import { nearestOccurrence } from '../series/nearest-occurrence';
 import type { Day } from '../time/day';
 import type { Zone } from '../time/zone';
@@ -15,9 +17,9 @@ export interface Passage {
   text: string;
 }
 
-/** One item, ready to be searched. */
+/** An item or a calendar's event, ready to be searched. */
 export interface Card {
-  item: Item;
+  listed: Listed;
   day: Day;
   isPast: boolean;
   passages: Passage[];
@@ -51,20 +53,30 @@ function ownWordsOf(plan: Plan, { captureId, sourceSpans }: Item): string | null
   return capture ? wordsAt(capture.rawText, unpackSpans(sourceSpans)) : null;
 }
 
+const passage = (label: Passage['label'], text?: string | null): Passage[] => (text ? [{ label, text }] : []);
+
+const wordsOf = (title: string, passages: Passage[]): Pick<Card, 'passages' | 'folded'> => ({
+  passages,
+  folded: fold([title, ...passages.map(({ text }) => text)].join('\n')),
+});
+
+export function cardOfEvent(event: DiaryEvent, day: Day, today: Day): Card {
+  return { listed: event, day, isPast: day < today, ...wordsOf(event.title, passage('Place', event.place)) };
+}
+
 /** A series stands at its next day. */
 export function cardOf(plan: Plan, itemId: string, today: Day, zone: Zone): Card | undefined {
   const item = nearestOccurrence(plan, itemId, today);
   if (!item) return undefined;
   const { title, place, notes, sourceText } = plan.find('items', itemId) ?? item;
-  const passage = (label: Passage['label'], text: string | null): Passage[] => (text ? [{ label, text }] : []);
   const passages = [
     ...passage('Place', place),
     ...passage('Notes', notes),
     ...plan.prepsOf(itemId).flatMap(({ text }) => passage('Prep', text)),
     ...passage('Message', sourceText ?? ownWordsOf(plan, item)),
   ];
-  const folded = fold([title, ...passages.map(({ text }) => text)].join('\n'));
-  return { item, day: dayOfItem(item, zone), isPast: lastDayOfItem(item, zone) < today, passages, folded };
+  const isPast = lastDayOfItem(item, zone) < today;
+  return { listed: item, day: dayOfItem(item, zone), isPast, ...wordsOf(title, passages) };
 }
 
 export function searchedMessageOf({ collection, record }: Entry): Message | undefined {
@@ -72,15 +84,21 @@ export function searchedMessageOf({ collection, record }: Entry): Message | unde
   return { captureId: record.id, text: record.rawText, folded: fold(record.rawText) };
 }
 
+function compareOnOneDay(left: Listed, right: Listed): number {
+  return isEvent(left) || isEvent(right)
+    ? (left.start ?? Infinity) - (right.start ?? Infinity)
+    : compareWithinDay(left, right);
+}
+
 function comingFirst(left: Card, right: Card): number {
   if (left.isPast !== right.isPast) return left.isPast ? 1 : -1;
-  const byTime = left.day === right.day ? compareWithinDay(left.item, right.item) : left.day < right.day ? -1 : 1;
+  const byTime = left.day === right.day ? compareOnOneDay(left.listed, right.listed) : left.day < right.day ? -1 : 1;
   return left.isPast ? -byTime : byTime;
 }
 
 export function catalogueOf(unsorted: readonly Card[], messages: readonly Message[]): Catalogue {
   const cards = [...unsorted].sort(comingFirst);
-  const byCapture = groupBy(cards, ({ item }) => item.captureId);
+  const byCapture = groupBy(cards, ({ listed }) => (isEvent(listed) ? null : listed.captureId));
   return {
     cards,
     messages: messages.map((message) => ({ ...message, cards: byCapture.get(message.captureId) ?? [] })),

@@ -12,7 +12,7 @@ function found(records, query) {
     entries.flatMap((entry) => searchedMessageOf(entry) ?? []),
   );
   return search(catalogue, terms).map((card) =>
-    [card.item.title, card.day, ...Object.values(excerptOf(card, terms) ?? {})].join(' | '),
+    [card.listed.title, card.day, ...Object.values(excerptOf(card, terms) ?? {})].join(' | '),
   );
 }
 

@@ -1,5 +1,5 @@
-import { rootIdOf } from '../model/occurrence-ids';
 import { unpackSpans } from '../model/source-spans';
+import { familyOf, isEvent } from '../schedule/outlook';
 import type { Card, Catalogue, Passage } from './catalogue';
 import { fold } from './fold';
 
@@ -8,14 +8,14 @@ const WORDS_AFTER = 16;
 
 /** The card whose own words are nearest to a place in its message. */
 function nearestTo(offset: number, cards: readonly Card[]): Card | undefined {
-  const distances = cards.map(({ item }) =>
-    Math.min(...unpackSpans(item.sourceSpans).map(({ start, end }) => Math.max(start - offset, offset - end))),
-  );
+  const distances = cards
+    .map(({ listed }) => unpackSpans(isEvent(listed) ? '' : listed.sourceSpans))
+    .map((spans) => Math.min(...spans.map(({ start, end }) => Math.max(start - offset, offset - end))));
   return cards[distances.indexOf(Math.min(...distances))];
 }
 
 /**
- * The items that hold every term, each series once. Words that are only somewhere in a message find the one item that
+ * The items and events that hold every term, each series once. Words that are only somewhere in a message find the one item that
  * was read from nearest to them, and not all of a long letter's.
  */
 export function search({ cards, messages }: Catalogue, terms: readonly string[]): Card[] {
@@ -29,9 +29,9 @@ export function search({ cards, messages }: Catalogue, terms: readonly string[])
     throughMessage.set(nearest, { label: 'Message', text: message.text });
   }
   const seenSeries = new Set<string>();
-  const isFirstOfSeries = ({ item }: Card): boolean => seenSeries.size < seenSeries.add(rootIdOf(item)).size;
+  const isFirstOfSeries = ({ listed }: Card): boolean => seenSeries.size < seenSeries.add(familyOf(listed)).size;
   return cards
-    .filter((card) => (holdsAll(card) || throughMessage.has(card)) && (!card.item.repeat || isFirstOfSeries(card)))
+    .filter((card) => (holdsAll(card) || throughMessage.has(card)) && isFirstOfSeries(card))
     .map((card) => {
       const message = throughMessage.get(card);
       return message ? { ...card, passages: [...card.passages, message] } : card;
@@ -39,8 +39,8 @@ export function search({ cards, messages }: Catalogue, terms: readonly string[])
 }
 
 /** Why an item was found, where its title doesn't say: the words around the first term that the title lacks. */
-export function excerptOf({ item, passages }: Card, terms: readonly string[]): Passage | null {
-  const title = fold(item.title);
+export function excerptOf({ listed, passages }: Card, terms: readonly string[]): Passage | null {
+  const title = fold(listed.title);
   const term = terms.find((wanted) => !title.includes(wanted));
   if (term === undefined) return null;
   for (const { label, text } of passages) {

@@ -4,9 +4,9 @@ import { anItem, aSeries, TODAY, ZONE } from '@/test/support/records';
 import { oneOffsIn } from './month-list';
 import { daysShown } from './views';
 
-function anEvent(title, day) {
+function anEvent(title, day, seriesKey = title) {
   const start = Date.parse(`${day}T09:00Z`);
-  return { key: title + day, title, start, end: start + 3_600_000, allDay: false };
+  return { key: title + day, seriesKey, title, start, end: start + 3_600_000, allDay: false };
 }
 
 test('a month lists what comes once in it, in time order, and no routines, proposals or finished tasks', () => {
@@ -24,8 +24,21 @@ test('a month lists what comes once in it, in time order, and no routines, propo
       anItem('Next month', '2027-02-01'),
     ],
   });
-  const events = [anEvent('Board', '2027-01-12'), anEvent('Stand-up', TODAY), anEvent('Stand-up', '2027-01-08')];
+  const events = [
+    anEvent('Board', '2027-01-12'),
+    anEvent('Board', '2027-01-14', 'another'),
+    anEvent('Stand-up', TODAY),
+    anEvent('Stand-up', '2027-01-08'),
+  ];
   const diary = { ...diaryWith([], { events }), itemsOn: (day) => plan.itemsOn(day, ZONE) };
   const listed = oneOffsIn(diary, daysShown('month', TODAY, 1)).map(({ day, title }) => `${day.slice(-2)} ${title}`);
-  expect(listed).toEqual(['01 Holidays', '12 Board', '12 Dentist', '17 Birthday', '20 Night train', '31 Tax return']);
+  expect(listed).toEqual([
+    '01 Holidays',
+    '12 Board',
+    '12 Dentist',
+    '14 Board',
+    '17 Birthday',
+    '20 Night train',
+    '31 Tax return',
+  ]);
 });

@@ -1,6 +1,6 @@
 import { groupBy } from '../model/collections';
-import { rootIdOf } from '../model/occurrence-ids';
 import type { Diary } from '../schedule/diary';
+import { familyOf } from '../schedule/outlook';
 import type { Day } from '../time/day';
 import { type Thing, thingsOn } from './things';
 
@@ -11,10 +11,7 @@ function isWorthListing({ item }: Thing): boolean {
   return item.planId === null && (item.status === 'planned' || (item.status === 'done' && item.kind === 'event'));
 }
 
-/**
- * The events and open deadlines that come once in these days, in time order: a birthday, but not a weekly lesson.
- * A calendar's repeats are known by their titles.
- */
+/** The events and open deadlines that come once in these days, in time order: a birthday, but not a weekly lesson. */
 export function oneOffsIn(diary: Diary, days: readonly Day[]): OneOff[] {
   const found = new Map<string, OneOff>();
   for (const day of days) {
@@ -22,6 +19,6 @@ export function oneOffsIn(diary: Diary, days: readonly Day[]): OneOff[] {
     things.sort((left, right) => (left.period?.start ?? 0) - (right.period?.start ?? 0));
     for (const thing of things) found.set(thing.key, { ...(found.get(thing.key) ?? { ...thing, day }), lastDay: day });
   }
-  const routines = groupBy(found.values(), ({ item, title }) => (item ? rootIdOf(item) : `calendar ${title}`));
+  const routines = groupBy(found.values(), ({ item, event }) => familyOf(item ?? event));
   return [...routines.values()].filter((routine) => routine.length === 1).flat();
 }

@@ -9,10 +9,16 @@ const LONGEST_WAIT_MS = 4000;
 export interface LinkedEvents {
   eventsOn(day: Day, zone: Zone, plan: Plan): readonly DiaryEvent[];
   calendarsOn(day: Day): CalendarsState;
+  /** The days that can be asked about without anything being fetched. */
+  daysKept(): Day[];
 }
 
 /** Its state is a new object after every change. */
-export const useEventsStore = create<LinkedEvents>(() => ({ eventsOn: () => [], calendarsOn: () => 'known' }));
+export const useEventsStore = create<LinkedEvents>(() => ({
+  eventsOn: () => [],
+  calendarsOn: () => 'known',
+  daysKept: () => [],
+}));
 
 /** Resolves once these days' events have been fetched, have failed to be, or have taken too long. */
 export async function untilCalendarsAreRead(days: readonly Day[]): Promise<void> {

@@ -25,6 +25,7 @@ const piano = aSeries('Piano', '2026-12-31 19:00', 'FREQ=WEEKLY');
 const board = {
   place: 'Room 4',
   key: 'work/1',
+  seriesKey: 'work/1',
   title: 'Board',
   start: at('15:00'),
   end: at('18:00'),

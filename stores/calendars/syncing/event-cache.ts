@@ -5,7 +5,7 @@ import { type ExternalEvent, LINK_KINDS, type LinkKind, REACH } from '@/core/cal
 import type { Plan } from '@/core/model/plan';
 import type { CalendarsState, DiaryEvent } from '@/core/schedule/diary';
 import { DAY_MS } from '@/core/time/clock';
-import { type Day, shiftDay } from '@/core/time/day';
+import { type Day, daysThrough, shiftDay } from '@/core/time/day';
 import { dayOf, type Instant } from '@/core/time/zone';
 import { readStoredEvents, storeEvents } from '@/services/calendars/event-storage';
 import { useClockStore } from '../../clock-store';
@@ -55,6 +55,14 @@ function knowledgeOf(
   };
 }
 
+function daysKept(): Day[] {
+  const ranges = LINK_KINDS.map(linkOf).flatMap((link) =>
+    link?.lastSyncAt ? daysRead(link.lastSyncAt, link.reach) : [],
+  );
+  const isInAll = (day: Day): boolean => ranges.every(({ first, last }) => first <= day && day <= last);
+  return ranges[0] ? daysThrough(ranges[0].first, ranges[0].last).filter(isInAll) : [];
+}
+
 /** Hands the cached events to the screens, as the links now stand. */
 export function drawEvents(): void {
   const links = LINK_KINDS.flatMap((kind) => {
@@ -63,6 +71,7 @@ export function drawEvents(): void {
   });
   const answers = new WeakMap<Plan, Map<string, DiaryEvent[]>>();
   useEventsStore.setState({
+    daysKept,
     eventsOn(day, zone, plan) {
       const days = answers.get(plan) ?? new Map<string, DiaryEvent[]>();
       const events =
