@@ -36,10 +36,10 @@ export function DayPages({ days, width, height }: PagesProps): ReactNode {
   return (
     <Spread pageCount={days.length}>
       <AcrossPages>
-        {days.map((day, page) => (
+        {pages.map(({ day, width: pageWidth }, page) => (
           <Fragment key={page}>
             <DayHead day={day} />
-            <LooseLines day={day} maxHeight={height * GRID.looseShare} />
+            <LooseLines day={day} width={pageWidth} maxHeight={height * GRID.looseShare} />
           </Fragment>
         ))}
       </AcrossPages>

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { OPACITY, RADIUS, SHADOW, SIZE, SPACE } from '@/constants/theme';
-import { instantAt } from '@/core/timeline/day-clock';
+import { OPACITY, RADIUS, SHADOW, SIZE } from '@/constants/theme';
+import { destinationOf } from '@/core/timeline/drag';
 import type { Grid } from '@/core/timeline/grid';
 import { useWording, useZone } from '@/hooks/use-clock';
 import { themedStyles } from '@/hooks/use-theme';
 import { layout } from '../ui/layout';
-import { Text } from '../ui/text';
+import { DropLabel } from './drop-label';
 import { swipeable } from './page-turner';
 import { type Lifted, useDrag } from './use-drag';
 import { useGestureGuard } from './use-gesture-guard';
@@ -38,22 +38,19 @@ export function Hours({ grid, scroller, onMeasure, children }: Props): ReactNode
           </View>
         </GestureDetector>
       </Animated.ScrollView>
-      {lifted && <DropLabel {...lifted} />}
+      {lifted && <LiftedLabel {...lifted} />}
     </View>
   );
 }
 
-/** Says where the block would land, clear of the finger that hides it. */
-function DropLabel({ handle, spot, fingerY }: Lifted): ReactNode {
-  const styles = useStyles();
+/** It keeps clear of the finger that hides the block. */
+function LiftedLabel({ handle, spot, fingerY }: Lifted): ReactNode {
   const wording = useWording();
-  const zone = useZone();
-  const start = instantAt(spot.day, spot.minute, zone);
-  const top = fingerY > 2 * SIZE.target ? fingerY - 2 * SIZE.target : Math.max(0, fingerY) + SIZE.target;
+  const to = destinationOf(spot, useZone());
   return (
-    <Text testID="drop-label" variant="label" color="onSnackbar" numberOfLines={1} style={[styles.label, { top }]}>
-      {wording.moment(start)} {handle.title}
-    </Text>
+    <DropLabel top={fingerY > 2 * SIZE.target ? fingerY - 2 * SIZE.target : Math.max(0, fingerY) + SIZE.target}>
+      {typeof to === 'string' ? wording.date(to) : wording.moment(to)} {handle.title}
+    </DropLabel>
   );
 }
 
@@ -65,16 +62,6 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: RADIUS.mark,
     backgroundColor: colors.tint,
     boxShadow: SHADOW.floating,
-    pointerEvents: 'none',
-  },
-  label: {
-    position: 'absolute',
-    alignSelf: 'center',
-    maxWidth: '90%',
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.xs,
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.snackbar,
     pointerEvents: 'none',
   },
 }));

@@ -12,11 +12,12 @@ import { EventLine } from '../item/event-line';
 import { ItemLine } from '../item/item-line';
 import { Button } from '../ui/button';
 import { Text } from '../ui/text';
+import { DraggableLine } from './draggable-line';
 import { FindTimeButton, FreeSlots } from './free-slots';
 import { swipeable } from './page-turner';
 
 /** What a day holds off the hour axis. It stays in view above the hours. */
-export function LooseLines({ day, maxHeight }: { day: Day; maxHeight: number }): ReactNode {
+export function LooseLines({ day, width, maxHeight }: { day: Day; width: number; maxHeight: number }): ReactNode {
   const styles = useStyles();
   const things = thingsOn(useDiary(), day).filter(({ period, item }) => !period && item?.status !== 'proposal');
   const allDay = things.filter(({ item }) => item?.allDay ?? true);
@@ -31,28 +32,29 @@ export function LooseLines({ day, maxHeight }: { day: Day; maxHeight: number }):
   return (
     <ScrollView {...scrollProps} style={[styles.tray, swipeable, { maxHeight }]} persistentScrollbar>
       <View ref={lines} collapsable={false} style={styles.lines}>
-        {allDay
-          .slice(0, shownCount)
-          .map(({ item, event }, place) =>
-            item ? (
-              <ItemLine key={place} item={item} day={day} hasGutter={false} />
-            ) : (
-              <EventLine key={place} event={event} day={day} hasGutter={false} />
-            ),
-          )}
+        {allDay.slice(0, shownCount).map(({ item, event }, place) =>
+          item ? (
+            <DraggableLine key={place} item={item} day={day} width={width}>
+              <ItemLine item={item} day={day} hasGutter={false} />
+            </DraggableLine>
+          ) : (
+            <EventLine key={place} event={event} day={day} hasGutter={false} />
+          ),
+        )}
         {untimed.length > 0 && (
           <View role="group" aria-label="Not yet scheduled">
             <Text variant="capitals" color="muted" role="heading" aria-level={2} style={styles.title}>
               Not yet scheduled{untimed.length > 1 && `: ${untimed.length}`}
             </Text>
             {untimed.slice(0, Math.max(0, shownCount - allDay.length)).map((item, place) => (
-              <UntimedLine
-                key={place}
-                item={item}
-                isOpen={item.id === unfoldedId}
-                onToggle={(isOpen) => setUnfoldedId(isOpen ? item.id : null)}
-                onUnfold={reveal}
-              />
+              <DraggableLine key={place} item={item} day={day} width={width}>
+                <UntimedLine
+                  item={item}
+                  isOpen={item.id === unfoldedId}
+                  onToggle={(isOpen) => setUnfoldedId(isOpen ? item.id : null)}
+                  onUnfold={reveal}
+                />
+              </DraggableLine>
             ))}
           </View>
         )}

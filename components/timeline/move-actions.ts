@@ -1,6 +1,8 @@
 import type { AccessibilityProps } from 'react-native';
+import type { Item } from '@/core/model/records';
 import { DAY_MINUTES } from '@/core/time/clock';
-import { dayOf, type Instant, type Zone } from '@/core/time/zone';
+import { shiftDay } from '@/core/time/day';
+import { dayOf, type Zone } from '@/core/time/zone';
 import { instantAt, minuteOn } from '@/core/timeline/day-clock';
 import { moveItem } from '@/stores/schedule/move-item';
 
@@ -14,14 +16,18 @@ const MINUTES: Record<string, number> = {
 };
 
 const ACTIONS = Object.keys(MINUTES).map((name) => ({ name, label: name }));
+const DAY_ACTIONS = ACTIONS.filter(({ name }) => name.includes('day'));
 
 /** What a screen reader offers in place of a drag. */
-export function moveActions(itemId: string, start: Instant, zone: Zone): AccessibilityProps {
+export function moveActions({ id, date, start }: Item, zone: Zone): AccessibilityProps {
   return {
-    accessibilityActions: ACTIONS,
+    accessibilityActions: start === null ? DAY_ACTIONS : ACTIONS,
     onAccessibilityAction({ nativeEvent }) {
-      const [day, minutes] = [dayOf(start, zone), MINUTES[nativeEvent.actionName]];
-      if (minutes) void moveItem(itemId, instantAt(day, minuteOn(day, start, zone) + minutes, zone));
+      const minutes = MINUTES[nativeEvent.actionName];
+      if (!minutes) return;
+      if (start === null) return void moveItem(id, shiftDay(date, minutes / DAY_MINUTES));
+      const day = dayOf(start, zone);
+      void moveItem(id, instantAt(day, minuteOn(day, start, zone) + minutes, zone));
     },
   };
 }

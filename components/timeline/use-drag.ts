@@ -1,12 +1,11 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Platform } from 'react-native';
-import { type ComposedGesture, Gesture, type PanGesture, PointerType } from 'react-native-gesture-handler';
+import { type ComposedGesture, type PanGesture, PointerType } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { instantAt } from '@/core/timeline/day-clock';
+import type { Day } from '@/core/time/day';
 import {
   dateSpot,
+  destinationOf,
   dropSpot,
   edgePull,
   type Handle,
@@ -19,10 +18,9 @@ import type { Grid } from '@/core/timeline/grid';
 import { useZone } from '@/hooks/use-clock';
 import { moveItem } from '@/stores/schedule/move-item';
 import { showDropDay } from '@/stores/timeline-store';
+import { holdGesture, signalLift } from './hold-gesture';
 import type { Scroller } from './use-scroller';
 
-const HOLD_MS = 300;
-const MOUSE_SLACK = 4;
 const FRAME_MS = 16;
 
 /** Where a touch began: on the grid and on the screen, and how far the hours had scrolled. */
@@ -55,10 +53,16 @@ function liftedBy({ grip, travel, scrolled }: Hold, grid: Grid): Lifted {
   return { handle, spot, fingerY };
 }
 
-/**
- * A finger holds a block to lift it, so that a plain swipe still scrolls. A mouse drags at once.
- * The block stays lifted until its move is confirmed or cancelled.
- */
+/** Marks a date as the one that a drag would end on. */
+export function useDropDay(day: Day | null): void {
+  useEffect(() => {
+    if (!day) return undefined;
+    showDropDay(day);
+    return () => showDropDay(null);
+  }, [day]);
+}
+
+/** A block stays lifted until its move is confirmed or cancelled. */
 export function useDrag(
   grid: Grid,
   { view, offset, size }: Scroller,
@@ -70,11 +74,7 @@ export function useDrag(
   const [hold, setHold] = useState<Hold | null>(null);
   const lifted = hold && liftedBy(hold, grid);
 
-  const dropDay = lifted?.spot.day ?? null;
-  useEffect(() => {
-    showDropDay(dropDay);
-    return () => showDropDay(null);
-  }, [dropDay]);
+  useDropDay(lifted?.spot.day ?? null);
 
   const scrollAtEdge = useEffectEvent(() => {
     const pull = hold ? edgePull(hold.grip.onGrid.y - hold.grip.scrolled, hold.travel.y, size.get()) : 0;
@@ -90,14 +90,14 @@ export function useDrag(
 
   const lift = (): void => {
     onLift();
-    if (Platform.OS !== 'web') void impactAsync(ImpactFeedbackStyle.Light);
+    signalLift();
   };
 
   const drop = async (last: Hold, isMeant: boolean): Promise<void> => {
     const { handle, spot } = liftedBy(last, grid);
     setHold({ ...last, isLetGo: true });
     const hasMoved = spot.day !== handle.day || spot.minute !== handle.minute;
-    if (isMeant && hasMoved && handle.itemId) await moveItem(handle.itemId, instantAt(spot.day, spot.minute, zone));
+    if (isMeant && hasMoved && handle.itemId) await moveItem(handle.itemId, destinationOf(spot, zone));
     setHold(null);
   };
 
@@ -115,7 +115,6 @@ export function useDrag(
 
   const dragging = (pan: PanGesture, isMouseOnly: boolean): PanGesture =>
     pan
-      .maxPointers(1)
       .onTouchesDown(({ allTouches, pointerType }, manager) => {
         'worklet';
         const touch = allTouches.length === 1 ? allTouches[0] : undefined;
@@ -139,10 +138,5 @@ export function useDrag(
         if (last) scheduleOnRN(drop, last, isFinished);
       });
 
-  const byMouse = Gesture.Pan().minDistance(MOUSE_SLACK);
-  const gesture = Gesture.Race(
-    dragging(Gesture.Pan().withTestId('hold-and-drag').activateAfterLongPress(HOLD_MS), false),
-    dragging(byMouse.enabled(Platform.OS === 'web'), true),
-  );
-  return { gesture, lifted };
+  return { gesture: holdGesture('hold-and-drag', dragging), lifted };
 }

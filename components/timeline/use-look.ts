@@ -39,7 +39,7 @@ export function useLook(things: readonly Thing[]): Look {
     words: styles[`${kind}Words`],
     spoken: {
       'aria-label': `${title}, ${describeThing(thing, wording, zone)}${isFresh ? ', just added' : ''}`,
-      ...(item && item.start !== null && moveActions(item.id, item.start, zone)),
+      ...(item && moveActions(item, zone)),
     },
   };
 }

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { SPACE } from '@/constants/theme';
 import { useQuestionStore } from '@/stores/question-store';
 import { Button } from './button';
 import { Chip } from './chip';
@@ -33,7 +34,7 @@ export function QuestionDialog(): ReactNode {
       {lines && (
         <View>
           {lines.map((line, index) => (
-            <Line key={index}>
+            <Line key={index} style={{ paddingVertical: SPACE.sm }}>
               <Text variant="label">{line}</Text>
             </Line>
           ))}

@@ -40,7 +40,7 @@ test('it is overdue from its moment on, and never under way', async () => {
 
 test('it stays a deadline when it is dragged, moved by a message, or sent as a calendar file', async () => {
   const box = await planned();
-  box.apply((plan) => moveOf(plan, expensesIn(box).id, { start: at('15:00'), reach: 'one', zone: ZONE }).changes);
+  box.apply((plan) => moveOf(plan, expensesIn(box).id, { to: at('15:00'), reach: 'one', zone: ZONE }).changes);
   const moved = { kind: 'moved', title: EXPENSES.title, becomes: { date: '2027-01-08' } };
   await box.type('Expenses can wait until Friday', { changes: [moved] }).accept();
   expect(whenIn(box, '2027-01-08')).toBe('Fri 8 Jan, Due 15:00');

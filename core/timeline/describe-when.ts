@@ -13,7 +13,7 @@ import type { Thing } from './things';
 export function describeTimeOf(item: Item, wording: TimeWording): string {
   const period = periodOf(item);
   if (period) return describeHours(period, item, wording);
-  return item.allDay ? 'All day' : (item.timeWords ?? 'Not yet scheduled');
+  return item.allDay ? 'All day' : (item.timeWords ?? (item.kind === 'task' ? 'Not yet scheduled' : 'No time'));
 }
 
 /** What stands over the free slots that an item is offered. */

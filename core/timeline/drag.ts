@@ -1,7 +1,10 @@
 import { DAY_MINUTES } from '../time/clock';
-import type { Day } from '../time/day';
-import type { Frame, Grid } from './grid';
+import { type Day, daysBetween, shiftDay } from '../time/day';
+import type { Zone } from '../time/zone';
+import { instantAt } from './day-clock';
+import type { Frame, Grid, GridColumn } from './grid';
 import { heightAt, minuteAt } from './hour-axis';
+import type { Destination } from './move';
 
 const WOBBLE = 4;
 const EDGE = 36;
@@ -15,7 +18,8 @@ export interface Point {
 /** A start, as a minute on a day's clock, and where a block with that start lies on the grid. */
 export interface Spot {
   day: Day;
-  minute: number;
+  /** Null for a bar, which has only a first day. */
+  minute: number | null;
   frame: Frame;
 }
 
@@ -45,8 +49,17 @@ export function handlesOf({ panels }: Grid): Handle[] {
         };
       }),
     );
-  return handles.sort((left, right) => right.frame.left - left.frame.left);
+  const bars = panels
+    .flatMap((panel) => panel.bars)
+    .flatMap(({ things: [first, other], frame }) => {
+      const item = other ? undefined : first?.item;
+      return item ? { itemId: item.id, title: item.title, day: item.date, minute: null, from: 0, frame } : [];
+    });
+  return [...handles.sort((left, right) => right.frame.left - left.frame.left), ...bars];
 }
+
+export const destinationOf = ({ day, minute }: Spot, zone: Zone): Destination =>
+  minute === null ? day : instantAt(day, minute, zone);
 
 function distanceTo({ left, top, width, height }: Frame, { x, y }: Point): number {
   'worklet';
@@ -58,11 +71,26 @@ export function handleAt(handles: readonly Handle[], point: Point): Handle | und
   return handles.find(({ frame }) => distanceTo(frame, point) === 0);
 }
 
-/** Where a block lands when the finger that took it at `grip` is at `finger`. */
-export function dropSpot({ panels, step }: Grid, handle: Handle, grip: Point, finger: Point): Spot {
-  const { day, axis, frame } = panels
+function columnAt({ panels }: Grid, point: Point): GridColumn {
+  return panels
     .flatMap(({ columns }) => columns)
-    .reduce((best, next) => (distanceTo(next.frame, finger) < distanceTo(best.frame, finger) ? next : best));
+    .reduce((best, next) => (distanceTo(next.frame, point) < distanceTo(best.frame, point) ? next : best));
+}
+
+/** A bar goes by as many days as the finger has. Its day is the column below it, and not the week above. */
+function barSpot(grid: Grid, { day, frame }: Handle, grip: Point, finger: Point): Spot {
+  const hoursTop = Math.min(...grid.panels.map((panel) => panel.frame.top).filter((top) => top > frame.top));
+  const below = ({ x, y }: Point): GridColumn => columnAt(grid, { x, y: y - grip.y + hoursTop + EDGE });
+  const [from, to] = [below(grip), below(finger)];
+  const [left, top] = [frame.left + to.frame.left - from.frame.left, frame.top + to.frame.top - from.frame.top];
+  return { day: shiftDay(day, daysBetween(from.day, to.day)), minute: null, frame: { ...frame, left, top } };
+}
+
+/** Where a block lands when the finger that took it at `grip` is at `finger`. */
+export function dropSpot(grid: Grid, handle: Handle, grip: Point, finger: Point): Spot {
+  if (handle.minute === null) return barSpot(grid, handle, grip, finger);
+  const { step } = grid;
+  const { day, axis, frame } = columnAt(grid, finger);
   const top = handle.frame.top + finger.y - grip.y - frame.top;
   const at = (minute: number, drawnFrom: number): Spot => {
     return {
@@ -80,9 +108,12 @@ export function dropSpot({ panels, step }: Grid, handle: Handle, grip: Point, fi
   return at(from + beforeMidnight, from);
 }
 
+export const dateAt = (dates: Grid['dates'], x: number): Grid['dates'][number] | undefined =>
+  dates.findLast(({ left }) => left <= x) ?? dates[0];
+
 /** A block held over the dates keeps its time, and waits at `top`, just under them. */
 export function dateSpot({ dates }: Grid, { minute, frame }: Handle, x: number, top: number): Spot | undefined {
-  const date = dates.findLast(({ left }) => left <= x) ?? dates[0];
+  const date = dateAt(dates, x);
   return date && { day: date.day, minute, frame: { ...frame, left: date.left, width: date.width, top } };
 }
 

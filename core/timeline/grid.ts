@@ -1,5 +1,6 @@
 import { DAY_MINUTES } from '../time/clock';
 import type { Day } from '../time/day';
+import type { Bar } from './bars';
 import type { Block } from './blocks';
 import { bandOf, heightAt, type HourAxis } from './hour-axis';
 import type { Thing } from './things';
@@ -17,6 +18,8 @@ export interface Frame extends Strip {
 /** Its frame is within its column. */
 export type PlacedBlock = Block & { frame: Frame };
 
+export type PlacedBar = Bar & { frame: Frame; firstDay: Day; lastDay: Day };
+
 export interface GridColumn {
   day: Day;
   frame: Frame;
@@ -29,6 +32,8 @@ export interface Panel {
   frame: Frame;
   axis: HourAxis;
   columns: GridColumn[];
+  /** Just above the frame. */
+  bars: PlacedBar[];
 }
 
 /** The hours of the open pages, measured in points. */
@@ -62,7 +67,7 @@ export function panelOf(
     });
     return { day, axis, blocks, frame: { ...frame, left, width } };
   });
-  return { frame, axis, columns };
+  return { frame, axis, columns, bars: [] };
 }
 
 /** What is drawn less than `reach` above or below a height in a column. */

@@ -1,8 +1,8 @@
 import type { Diary } from '../schedule/diary';
 import type { Day } from '../time/day';
-import { type Bar, barsOver } from './bars';
+import { barsOver } from './bars';
 import { blocksOf } from './blocks';
-import { type Frame, type Grid, type Panel, panelOf, type Strip } from './grid';
+import { type Grid, type Panel, panelOf, type Strip } from './grid';
 import { foldedAxis, nightsOf } from './hour-axis';
 import { thingsOn } from './things';
 
@@ -16,10 +16,8 @@ const MIN_STEP_HEIGHT = 6;
 
 type WeekSizes = Record<'height' | 'gutter' | 'headHeight' | 'rowHeight' | 'minBlockHeight', number>;
 
-export type PlacedBar = Bar & { frame: Frame; firstDay: Day; lastDay: Day };
-
 /** Its dates start at `headTop`, and its bars lie between those and its hours. */
-type WeekPanel = Panel & { headTop: number; bars: PlacedBar[] };
+type WeekPanel = Panel & { headTop: number };
 
 /**
  * Weeks whose waking hours share the height evenly, with each night folded to a line. Weeks on the same page lie one

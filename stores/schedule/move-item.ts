@@ -1,9 +1,8 @@
 import type { Item } from '@/core/model/records';
 import type { Placeable } from '@/core/schedule/placing';
 import type { Reach } from '@/core/series/edit-item';
-import type { Instant } from '@/core/time/zone';
 import { describeWhen } from '@/core/timeline/describe-when';
-import { moveOf, startingAt } from '@/core/timeline/move';
+import { type Destination, movedTo, moveOf } from '@/core/timeline/move';
 import { newId } from '@/services/ids';
 import { useClockStore } from '../clock-store';
 import { currentPlan } from '../plan/plan-store';
@@ -17,16 +16,16 @@ function whenOf(item: Item): string {
   return describeWhen(item, wording, zone);
 }
 
-/** Gives a planned item a start, after warning of any overlap. */
-export async function scheduleItem(item: Item, wanted: Instant, reach: Reach = 'one'): Promise<boolean> {
+/** Gives a planned item a start or another day, after warning of any overlap. */
+export async function scheduleItem(item: Item, wanted: Destination, reach: Reach = 'one'): Promise<boolean> {
   const { zone } = useClockStore.getState();
-  const { series } = moveOf(currentPlan(), item.id, { start: wanted, reach, zone }, newId);
-  const settled = await settleOverlaps<Placeable>(series ?? [startingAt(item, wanted, zone)], [{ ...item, reach }]);
+  const { series } = moveOf(currentPlan(), item.id, { to: wanted, reach, zone }, newId);
+  const settled = await settleOverlaps<Placeable>(series ?? [movedTo(item, wanted, zone)], [{ ...item, reach }]);
   if (!settled) return false;
-  const start = series ? wanted : (settled[0]?.start ?? wanted);
+  const to = series ? wanted : (settled[0]?.start ?? wanted);
   return saveWithUndo(
-    `Moved “${item.title}” to ${whenOf(startingAt(item, start, zone))}`,
-    (plan) => moveOf(plan, item.id, { start, reach, zone }, newId).changes,
+    `Moved “${item.title}” to ${whenOf(movedTo(item, to, zone))}`,
+    (plan) => moveOf(plan, item.id, { to, reach, zone }, newId).changes,
     item.start === null ? new Set([item.id]) : undefined,
   );
 }
@@ -42,12 +41,12 @@ async function confirmMove(item: Item, moved: Item): Promise<Reach | null> {
 }
 
 /** Ends a drag: the user confirms, then the overlap check runs. A proposal is only pencil, so it just moves. */
-export async function moveItem(itemId: string, start: Instant): Promise<boolean> {
+export async function moveItem(itemId: string, to: Destination): Promise<boolean> {
   const { zone } = useClockStore.getState();
   const item = currentPlan().find('items', itemId);
-  if (!item || item.start === start) return false;
+  if (!item || (item.start ?? item.date) === to) return false;
   if (item.status === 'proposal')
-    return save((plan) => moveOf(plan, itemId, { start, reach: 'all', zone }, newId).changes);
-  const reach = await confirmMove(item, startingAt(item, start, zone));
-  return reach !== null && scheduleItem(item, start, reach);
+    return save((plan) => moveOf(plan, itemId, { to, reach: 'all', zone }, newId).changes);
+  const reach = await confirmMove(item, movedTo(item, to, zone));
+  return reach !== null && scheduleItem(item, to, reach);
 }

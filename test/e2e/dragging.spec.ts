@@ -53,6 +53,16 @@ test('in 14 days, an item is dragged into the second week', async ({ page }) => 
   await expect(question(page)).toContainText('To Sat 16 Jan, 11:00–12:00');
 });
 
+test('in Week, a span is dragged by any of its days, and keeps its length and times', async ({ page }) => {
+  const span = { lastDay: '2027-01-09', arrival: '15:00', leaving: '11:00' };
+  await openTimeline(page, [anItem('Hotel', TODAY, { allDay: true, span })]);
+  await showView(page, 'Week');
+  const { width } = await group(page, 'Hours of Thu 7 Jan').boundingBox();
+  await mouseDrag(page, await centreOf(block(page, /^Hotel/)), width, 10);
+  await button(page.getByRole('dialog'), 'Move').click();
+  await expect(block(page, /^Hotel, Fri 8 Jan, 15:00 – Sun 10 Jan, 11:00/)).toBeVisible();
+});
+
 test.describe('with a finger', () => {
   test.use({ hasTouch: true });
 
@@ -85,6 +95,18 @@ test.describe('with a finger', () => {
     await finger.slide(to.x - from.x, to.y - from.y);
     await finger.lift();
     await expect(question(page)).toContainText('To Sat 9 Jan, 11:00–12:00');
+  });
+
+  test('an untimed item dropped on a date moves to that day, and stays untimed', async ({ page }) => {
+    await openTimeline(page, [anItem('Book train', TODAY)]);
+    const to = await centreOf(button(page, 'Open Sat 9'));
+    const from = await centreOf(block(page, 'Book train'));
+    const finger = await touch(page, from);
+    await expect(page.getByTestId('drop-label')).toBeVisible();
+    await finger.slide(to.x - from.x, to.y - from.y);
+    await finger.lift();
+    await button(page.getByRole('dialog'), 'Move').tap();
+    await expect(screen(page)).toContainText('Moved “Book train” to Sat 9 Jan, Not yet scheduled');
   });
 
   test('a swipe turns the page or scrolls the hours', async ({ page }) => {
