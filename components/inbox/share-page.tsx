@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SIZE, SPACE } from '@/constants/theme';
 import { isCalendarText } from '@/core/ics/calendar-text';
-import { shorten } from '@/core/model/text';
+import { countOf, shorten } from '@/core/model/text';
 import { describeRefusal, nounOf, titleOf } from '@/core/shares/describe-share';
 import type { Share, WaitingShare } from '@/core/shares/share';
 import { useWording } from '@/hooks/use-clock';
@@ -81,6 +81,12 @@ export function SharePage(waiting: WaitingShare): ReactNode {
         {hasWords && !isCalendar && <SharedText text={share.text} />}
         {share.link && share.proposed ? <SharedLink share={share} link={share.link} /> : null}
         {share.proposed || share.refusal ? <Outcome share={share} /> : <UnreadShare share={share} />}
+        {share.leftOut > 0 && (
+          <Banner
+            tone="info"
+            text={`This file is large, so only what is to come was read. Left out: ${countOf(share.leftOut, 'past or finished event')}.`}
+          />
+        )}
         {share.kind === 'pdf' && share.proposed && <UnreadSheets share={share} />}
         {/* A change comes before what is new, and a maybe after it. */}
         {share.openKeys && rows}

@@ -244,8 +244,9 @@ describe('what a file means for the plan', () => {
   });
 
   test('years of a calendar are split into captures that hold all that is to come, and no guest', () => {
-    const { parts } = splitCalendar(vcalendar(...days(3000, '2021-01-01'), swim(TUESDAYS)), CONTEXT);
+    const { parts, leftOut } = splitCalendar(vcalendar(...days(3000, '2021-01-01'), swim(TUESDAYS)), CONTEXT);
     expect(parts.map((part) => readingOfFile(part).items.length)).toEqual([LIMITS.captureItems, 304]);
+    expect(leftOut).toBe(2197);
     expect(parts.join()).not.toContain('sam@');
   });
 });

@@ -9,7 +9,7 @@ import { whyLeftOut } from './read-calendar';
 import { RuleReader } from './rules';
 import { zoneNamed } from './zones';
 
-type Split = { ok: true; parts: string[] } | { ok: false; limit: CalendarFault };
+type Split = { ok: true; parts: string[]; leftOut: number } | { ok: false; limit: CalendarFault };
 
 /** The bulk of most exports, and none of it is read. */
 const UNREAD =
@@ -43,12 +43,12 @@ function partsOf(calendar: Component, families: Family[]): string[] {
 
 /**
  * A file as texts that each fit in one capture, soonest first. Years of a calendar are far past that limit, so of a
- * large file only what is still to come is kept.
+ * large file only what is still to come is kept, and the rest is counted.
  */
 export function splitCalendar(text: string, context: ReadingContext): Split {
   if (!isCalendarText(text)) return { ok: false, limit: 'calendar-damaged' };
   const fits = text.length <= LIMITS.captureChars && text.split(/^BEGIN:V[ET]/im).length <= LIMITS.captureItems;
-  if (fits) return { ok: true, parts: [text] };
+  if (fits) return { ok: true, parts: [text], leftOut: 0 };
   const [today, rules] = [dayOf(context.now, context.zone), new RuleReader()];
   const isToCome = ({ found, changes, events }: Family): boolean =>
     found.some((entry) => !whyLeftOut(entry, today)) ||
@@ -65,6 +65,8 @@ export function splitCalendar(text: string, context: ReadingContext): Split {
         families.filter(isToCome).sort((left, right) => firstDay(left) - firstDay(right)),
       ),
     );
-    return parts.length > 0 ? { ok: true, parts } : { ok: false, limit: 'calendar-empty' };
+    const over = calendars.flatMap(({ families }) => families.filter((family) => !isToCome(family)));
+    const leftOut = over.flatMap(({ found }) => found).length;
+    return parts.length > 0 ? { ok: true, parts, leftOut } : { ok: false, limit: 'calendar-empty' };
   });
 }

@@ -24,6 +24,8 @@ export const shareSchema = z.object({
   lines: z._default(z.nullable(pageSchema.shape.lines), null),
   reading: z._default(z.nullable(readingSchema), null),
   unread: z._default(z.array(unreadSheetSchema), []),
+  /** How many past or finished events of a large calendar file it does not hold. */
+  leftOut: z._default(z.number(), 0),
   /** A photo's size in pixels. */
   picture: z.nullable(z.object({ width: z.number(), height: z.number() })),
   /** Null until it has been read. */
@@ -47,6 +49,7 @@ export function newShare(seed: Pick<Share, 'id' | 'receivedAt' | 'kind'> & Parti
     lines: null,
     reading: null,
     unread: [],
+    leftOut: 0,
     picture: null,
     proposed: null,
     openKeys: null,

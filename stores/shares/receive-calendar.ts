@@ -14,12 +14,12 @@ export function isCalendarFile({ mimeType, name }: ArrivingFile): boolean {
   return /^(text\/(x-v)?calendar|application\/ics)/.test(mimeType ?? '') || /\.(ics|ical)$/i.test(name ?? '');
 }
 
-async function partsOf(uri: string): Promise<string[] | ShareRefusal> {
+async function splitFile(uri: string): Promise<{ parts: string[]; leftOut: number } | ShareRefusal> {
   try {
     const [file, { splitCalendar }] = await Promise.all([openFile(uri), loadCalendarFiles()]);
     if (file.size > LIMITS.uploadBytes) return 'file-too-large';
     const split = splitCalendar(await file.text(), readingContext());
-    return !split.ok ? split.limit : split.parts.length > MAX_PARTS ? 'too-many-items' : split.parts;
+    return !split.ok ? split.limit : split.parts.length > MAX_PARTS ? 'too-many-items' : split;
   } catch (error) {
     logError('opening a calendar file', error);
     return 'file-missing';
@@ -31,11 +31,13 @@ export async function calendarShares(
   { uri, name }: ArrivingFile,
   textShare: (text: string) => Share,
 ): Promise<Share[]> {
-  const [parts, receivedAt] = [await partsOf(uri), Date.now()];
-  if (typeof parts === 'string') return [newShare({ id: newId(), receivedAt, kind: 'text', name, refusal: parts })];
+  const [split, receivedAt] = [await splitFile(uri), Date.now()];
+  if (typeof split === 'string') return [newShare({ id: newId(), receivedAt, kind: 'text', name, refusal: split })];
+  const { parts, leftOut } = split;
   return parts.map((text, index) => ({
     ...textShare(text),
     name: parts.length > 1 ? `${name ?? 'Calendar file'}, part ${index + 1} of ${parts.length}` : name,
     receivedAt: receivedAt - index,
+    leftOut: index === 0 ? leftOut : 0,
   }));
 }

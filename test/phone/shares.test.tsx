@@ -236,6 +236,14 @@ test('a calendar file is read on the device, and its next version takes the plac
   expect([proposals(), callFunction.mock.calls]).toEqual([[], []]);
 });
 
+test('a large calendar file says how much of its past was left out', async () => {
+  const shift = (day, uid) => vevent(`UID:${uid} | SUMMARY:Shift | DTSTART:${day}T090000Z`);
+  const past = Array.from({ length: 501 }, (_, uid) => shift('20260105', uid));
+  await share(file('Rota.ics', 'text/calendar', vcalendar(...past, shift('20270112', 'next'))));
+  expect(screen.getByText(/Left out: 501 past or finished events/)).toBeVisible();
+  expect(proposals()).toHaveLength(1);
+});
+
 test('a share that is removed while it is read proposes nothing, and undo brings its file back', async () => {
   const answer = await callFunction();
   callFunction.mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 2000, answer)));
