@@ -9,6 +9,7 @@ import type { Reach } from '../series/edit-item';
 import { editThroughout } from '../series/pieces';
 import { firstDayOf } from '../series/rule';
 import type { Day } from '../time/day';
+import { withDayEdits } from './draft/day-edits';
 import type { Draft } from './draft/draft';
 import type { DraftReading } from './draft/read-draft';
 import {
@@ -154,7 +155,9 @@ export function previewOf(
 ): Preview {
   const anchors = matches.map(({ anchor }) => anchor);
   const edits = editsByAnchor(draft.edits, anchors);
-  const unfitted = withoutRepeats(matches).map((match) => rowOf(match, edits.get(match.anchor), surroundings));
+  const unfitted = withoutRepeats(matches).map((match) =>
+    rowOf({ ...match, item: withDayEdits(match, draft.edits) }, edits.get(match.anchor), surroundings),
+  );
   const { now, today } = surroundings;
   const placed = unfitted.flatMap(({ isIncluded, placing }) => (isIncluded && placing ? placing : []));
   const diary = withPlaced(withoutItems(surroundings.diary, freedBy(unfitted)), placed, now);

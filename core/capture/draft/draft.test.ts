@@ -1,4 +1,5 @@
-import { Capturing, spanOf } from '@/test/support/capturing';
+import { Capturing, spanOf, WORDING } from '@/test/support/capturing';
+import { ZONE } from '@/test/support/records';
 import { draftOf } from '../receipt';
 import { joinDrafts, withPage } from './draft';
 import { pageIn } from './pages';
@@ -194,4 +195,29 @@ test('a draft of format 1 opens with its supplied reading, its corrections and t
     'Thank Jo, Thu 7 Jan No time',
   ]);
   expect(storedDraftSchema.parse(JSON.parse(JSON.stringify(box.draft)))).toEqual(box.draft);
+});
+
+test('in a draft of format 1, what was done to one day of a repeat stays with that day', async () => {
+  const text = 'Piano every Monday 4pm';
+  const edit = (date, choices) => ({
+    span: spanOf(text, text),
+    isShared: true,
+    nth: 0,
+    asRead: { words: text, date, start: '16:00' },
+    patch: {},
+    ...choices,
+  });
+  const edits = [
+    edit('2027-01-11', { patch: { title: 'Piano exam', start: '17:00', doubts: [] } }),
+    edit('2027-01-25', { included: false }),
+  ];
+  const box = new Capturing();
+  box.draft = storedDraftSchema.parse({ text, source: 'typed', edits, supplied: null });
+  await box.accept();
+  const lessonsOn = (day) => box.plan.itemsOn(day, ZONE).map(({ title, start }) => `${title} ${WORDING.time(start)}`);
+  expect(['2027-01-11', '2027-01-18', '2027-01-25'].map(lessonsOn)).toEqual([
+    ['Piano exam 17:00'],
+    ['Piano 16:00'],
+    [],
+  ]);
 });

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { changedFields } from '../../model/changed-fields';
-import { idSchema } from '../../model/fields';
+import { daySchema, idSchema } from '../../model/fields';
 import { type ReadItem, readItemSchema, type TextSpan } from '../../model/reading';
 import { itemSchema } from '../../model/records';
 import { touches } from '../../model/spans';
@@ -32,6 +32,8 @@ const choicesSchema = z.partial(
     /** The planned item that the row is about, or null to make it a new one. */
     targetId: z.nullable(idSchema),
     reach: reachSchema,
+    /** Format 1 had a row for each day of a repeat. This is the day whose row was edited. */
+    day: daySchema,
     /** In place of a new item's defaults. */
     own: z.pick(itemSchema, { reminderOffsetMin: true, targetCalendarId: true }),
   }),
@@ -52,6 +54,7 @@ const overlapOf = (left: TextSpan, right: TextSpan): number =>
 /** How surely an edit was made to a row, or 0 where it can't have been. */
 function likenessOf(edit: RowEdit, anchor: RowAnchor): number {
   if (edit.role !== anchor.role || !touches(edit.span, anchor.span)) return 0;
+  if (edit.day && anchor.asRead.repeat) return 0;
   const isSameSlot = edit.asRead.date === anchor.asRead.date && edit.asRead.start === anchor.asRead.start;
   if (edit.isShared && !isSameSlot) return 0;
   const likeness =

@@ -10,7 +10,9 @@ const formatOneSchema = z.strictObject({
   text: z.string(),
   source: z.string(),
   /** One with no `asRead` made an item of a leftover. */
-  edits: z.array(z.looseObject({ span: draftSpanSchema, asRead: z.optional(z.looseObject({ words: z.string() })) })),
+  edits: z.array(
+    z.looseObject({ span: draftSpanSchema, asRead: z.optional(z.looseObject({ words: z.string(), date })) }),
+  ),
   supplied: z.nullable(
     z.looseObject({
       reading: z.object({
@@ -34,6 +36,7 @@ function upgrade(stored: unknown): unknown {
       role: asRead ? 'item' : 'pick',
       words: fingerprintOf(asRead?.words ?? ''),
       asRead: asRead ?? {},
+      ...(edit.isShared === true && { day: asRead?.date }),
     })),
     picks: edits.filter(({ asRead, included }) => !asRead && included).map(({ span }) => ({ span, time: null })),
     supplied: supplied && {
