@@ -1,6 +1,7 @@
-import { type Change, stamp } from '@/core/model/change';
-import { type Entry, parseEntry } from '@/core/model/entry';
+import type { Change } from '@/core/model/change';
+import type { Entry } from '@/core/model/entry';
 import type { Plan } from '@/core/model/plan';
+import { stampAll } from '@/core/model/stamp-all';
 import type { Instant } from '@/core/time/zone';
 import { viewOf } from '@/services/storage/plan-view';
 import { RecordIndex } from '@/services/storage/record-index';
@@ -19,9 +20,7 @@ export class MemoryPlan {
   }
 
   apply(changes: readonly Change[]): Plan {
-    for (const change of changes) {
-      const entry = parseEntry(stamp(change, this.index.known(change.collection, change.id)?.record, this.now));
-      if (!entry) throw new TypeError(`Not a valid record for ${change.collection}`);
+    for (const entry of stampAll(changes, (collection, id) => this.index.known(collection, id)?.record, this.now)) {
       this.index.admit(entry);
     }
     return (this.plan = viewOf(this.index));

@@ -13,6 +13,8 @@ export interface Change {
   record: LiveRecord | null;
   /** The app's own note on a record, such as a calendar ref. It never outranks a user's edit made elsewhere. */
   isBookkeeping?: boolean;
+  /** It only goes or returns with its item, so it is no edit of this record either. */
+  isTakenAlong?: boolean;
   /** What the user saw before it: the stored record, or what stands in for one, such as the default settings. */
   shown?: LiveRecord;
 }
@@ -70,12 +72,12 @@ function stampsAfter({ record, shown }: Change, replaced: Entry['record'] | unde
 
 /** Dates a change so that it beats the version it replaces, even on a slow clock, and notes which fields it sets. */
 export function stamp(change: Change, replaced: Entry['record'] | undefined, now: Instant): Entry {
-  const { collection, id, record, isBookkeeping } = change;
+  const { collection, id, record, isBookkeeping, isTakenAlong } = change;
   const previous = replaced?.updatedAt ?? 0;
   const updatedAt = isBookkeeping ? previous + 1 : Math.max(now, previous + EDIT_STEP_MS);
   const unknown = replaced?.deletedAt === null && unknownFieldsOf(collection, replaced);
   const dated = record ? { ...unknown, ...record, updatedAt } : { id, updatedAt, deletedAt: now };
-  const stamps = stampsAfter(change, replaced, { version: updatedAt, madeAt: isBookkeeping ? 0 : now });
+  const stamps = stampsAfter(change, replaced, { version: updatedAt, madeAt: isBookkeeping || isTakenAlong ? 0 : now });
   const overruled = replaced ? editsOf(replaced).overruled : [];
   return { collection, record: withEdits(dated, { stamps, overruled }) } as Entry;
 }

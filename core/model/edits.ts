@@ -23,7 +23,8 @@ export const REVIVAL = 'deletedAt';
 
 const MAX_OVERRULED = 30;
 
-export const labelOf = (field: string, { version }: Stamp): string => `${field}:${version}`;
+/** Names an edit by when it was made, which stays the same when a join gives it a new version. */
+export const labelOf = (field: string, { madeAt }: Stamp): string => `${field}:${madeAt}`;
 
 export function editsOf({ updatedAt, deletedAt, edits }: Entry['record']): Edits {
   const stamps: Edits['stamps'] = { [REST]: { version: updatedAt, madeAt: deletedAt ?? updatedAt } };
@@ -40,7 +41,7 @@ export function editsOf({ updatedAt, deletedAt, edits }: Entry['record']): Edits
 export function withEdits<R extends Entry['record']>({ edits: _, ...bare }: R, { stamps, overruled }: Edits): R {
   const pack = (each: Edits['stamps']): string[] =>
     Object.entries(each).map(
-      ([field, stamp]) => labelOf(field, stamp) + (stamp.madeAt === stamp.version ? '' : `@${stamp.madeAt}`),
+      ([field, { version, madeAt }]) => `${field}:${version}${madeAt === version ? '' : `@${madeAt}`}`,
     );
   const lost = [...new Set(overruled)].slice(-MAX_OVERRULED).map((label) => `!${label}`);
   const edits = [...pack(stamps), ...lost].join(' ');

@@ -1,9 +1,11 @@
 import { editsOf, labelOf, REST, REVIVAL, type Stamp } from '../model/edits';
 import type { LiveRecord, Tombstone } from '../model/records';
+import { wasDeletedAlone } from '../model/stamp-all';
 import { join } from './join';
 import { lostEdit, type LostEdit } from './lost-edit';
 import {
   adopt,
+  alsoMadeHere,
   editsSince,
   type FieldStamp,
   isDeleted,
@@ -14,6 +16,8 @@ import {
   supersede,
   type Version,
 } from './pair';
+
+const BOOKKEEPING: Stamp = { version: 0, madeAt: 0 };
 
 const stampOf = (deletion: Tombstone): Stamp => editsOf(deletion).stamps[REST];
 const labelsOf = (edits: FieldStamp[]): string[] => edits.map((edit) => labelOf(...edit));
@@ -33,7 +37,10 @@ const unseenByMe = ({ theirs, base }: Pair): FieldStamp[] => (isLive(theirs) ? e
 export function lossOf(kind: LostEdit['kind'], pairs: readonly Pair[]): LostEdit | undefined {
   const records = pairs.flatMap((pair) => {
     const fields = unseenByThem(pair).map(([field]) => field);
-    return isLive(pair.mine) ? { collection: pair.collection, record: pair.mine, fields } : [];
+    const isUnwanted = pair !== pairs[0] && fields.length === 0 && wasDeletedAlone(pair.theirs, pairs[0]?.theirs);
+    return isLive(pair.mine) && !(kind === 'deleted' && isUnwanted)
+      ? { collection: pair.collection, record: pair.mine, fields }
+      : [];
   });
   return lostEdit(kind, records);
 }
@@ -43,13 +50,14 @@ function bury(pair: Pair, { deletedAt }: Tombstone): Outcome[] {
   const { mine, theirs, base } = pair;
   const own = isLive(mine) ? [] : editsSince(mine, base.heldAt);
   if (isDeleted(theirs)) {
-    const isLaterHere = own.some(([, stamp]) => isMineLater(stamp, stampOf(theirs), pair));
-    return [isLaterHere ? supersede(pair, theirs, own, []) : adopt(pair, theirs)];
+    const news = own.flatMap((edit) => alsoMadeHere(edit, stampOf(theirs), pair));
+    const kept = wasDeletedAlone(theirs) ? theirs : (mine ?? theirs);
+    return [news.length > 0 ? supersede(pair, kept, news, []) : adopt(pair, theirs)];
   }
   const live = [theirs, mine].find(isLive);
   if (!live) return [];
-  const unseen = own.length > 0 ? unseenByMe(pair) : editsSince(theirs, 0);
-  const news: FieldStamp[] = [[REST, { version: 0, madeAt: 0 }], ...own];
+  const unseen = isDeleted(mine) && mine.updatedAt > base.heldAt ? unseenByMe(pair) : editsSince(theirs, 0);
+  const news: FieldStamp[] = [[REST, BOOKKEEPING], ...own];
   return [supersede(pair, { id: live.id, updatedAt: 0, deletedAt }, news, labelsOf(unseen))];
 }
 
@@ -81,7 +89,7 @@ function meetTheirDeletion(owner: Pair, members: Pair[], deletion: Tombstone, is
   }
   return [
     ...spare(owner, deletion, later ?? deleted, wasUndoneHere ? [] : [labelOf(REST, deleted)]),
-    ...members.flatMap((pair) => spare(pair, deletion, later ?? deleted)),
+    ...members.flatMap((pair) => spare(pair, deletion, BOOKKEEPING)),
   ];
 }
 
@@ -101,7 +109,7 @@ function meetMyDeletion(
   if (isUnsent && isLatest && !isVoid && !wasClearedOut) return all.flatMap((pair) => bury(pair, deletion));
   const wasBeaten = base.own.includes(REST) && editsOf(theirs).overruled.includes(labelOf(REST, deleted));
   const fields = deleted.madeAt > 0 && (isUnsent || wasBeaten) ? [REST] : [];
-  const spared = all.flatMap((pair) => spare(pair, deletion, deleted));
+  const spared = all.flatMap((pair) => spare(pair, deletion, pair === owner ? deleted : BOOKKEEPING));
   return withLoss(spared, lostEdit('returned', [{ collection, record: theirs, fields }]));
 }
 

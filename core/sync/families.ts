@@ -5,6 +5,7 @@ import { ownerKeyOf } from '../model/owner';
 import type { Day } from '../time/day';
 import type { Instant } from '../time/zone';
 import { settle } from './deletion';
+import { carriedToLaterPieces } from './later-pieces';
 import type { LostEdit } from './lost-edit';
 import { baseOf, isDeleted, isLive, type Outcome, type Pair } from './pair';
 import type { SyncParts } from './ports';
@@ -94,5 +95,13 @@ export function reconcile(arrivals: Arrivals, parts: SyncParts): { outcomes: Out
     return [...new Map([...settled, ...ofSkippedDays].map((outcome) => [keyOf(outcome.entry), outcome])).values()];
   });
   const stranded = families.flatMap(({ owner, members }) => strandedEdits(owner, members));
-  return { outcomes, lost: [...outcomes.flatMap(({ lost }) => lost ?? []), ...stranded] };
+  const byKey = new Map(outcomes.map((outcome) => [keyOf(outcome.entry), outcome]));
+  const carried = carriedToLaterPieces(families, {
+    pairAt: (key) => pairAt(key, arrivals, parts),
+    outcomeAt: (key) => byKey.get(key),
+    all: () => [...parts.plan.all().filter((entry) => !byKey.has(keyOf(entry))), ...outcomes.map(({ entry }) => entry)],
+  });
+  for (const outcome of carried) byKey.set(keyOf(outcome.entry), outcome);
+  const lost = new Set([...outcomes, ...carried].flatMap((outcome) => outcome.lost ?? []));
+  return { outcomes: [...byKey.values()], lost: [...lost, ...stranded] };
 }

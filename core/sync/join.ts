@@ -4,7 +4,16 @@ import type { LiveRecord } from '../model/records';
 import { regainedContent, stampsToJoin } from './format-1';
 import { NO_MARK } from './ledger';
 import { lostEdit } from './lost-edit';
-import { adopt, editsSince, type FieldStamp, isMineLater, type Outcome, type Pair, supersede } from './pair';
+import {
+  adopt,
+  alsoMadeHere,
+  editsSince,
+  type FieldStamp,
+  isMineLater,
+  type Outcome,
+  type Pair,
+  supersede,
+} from './pair';
 
 /** Leaving out an occurrence's prep task is like deleting it: that conflicts with any other edit. */
 function partsInDispute(mine: Content, theirs: Content): string[][] {
@@ -20,11 +29,9 @@ export function join(pair: Pair<LiveRecord>): Outcome {
   const wasRevivedHere = (myStamps[REVIVAL]?.version ?? 0) > base.heldAt;
   const content = regainedContent(mine, theirs, base.mayBeStripped ? Infinity : base.at);
   const disputed = partsInDispute(content, contentOf(theirs));
-  // The same edit, made later here, keeps that later time for any conflict to come.
-  const won = editsSince(mine, base.heldAt).filter(
-    ([field, stamp]) =>
-      field !== REST && !disputed.flat().includes(field) && isMineLater(stamp, latestOf([field], theirStamps), pair),
-  );
+  const won = editsSince(mine, base.heldAt)
+    .filter(([field]) => field !== REST && !disputed.flat().includes(field))
+    .flatMap((edit) => alsoMadeHere(edit, latestOf([edit[0]], theirStamps), pair));
   const beaten: string[] = [];
   const lost: string[] = [];
 

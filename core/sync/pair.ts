@@ -64,6 +64,16 @@ export function isMineLater(mine: Stamp, theirs: Stamp, { arrivedAt, now }: Pair
   return (mine.madeAt > now + MINUTE_MS ? 1 : mine.madeAt) > Math.min(theirs.madeAt, arrivedAt);
 }
 
+/**
+ * The same edit, made on both sides. It is sent all the same, under the later of the two times, so that whoever reverses
+ * theirs is known to have reversed this one too.
+ */
+export function alsoMadeHere([field, mine]: FieldStamp, theirs: Stamp, pair: Pair): FieldStamp[] {
+  if (mine.version === theirs.version && mine.madeAt === theirs.madeAt) return [];
+  const isLater = isMineLater(mine, theirs, pair);
+  return [[field, isLater ? mine : { ...mine, madeAt: Math.min(theirs.madeAt, Math.round(pair.arrivedAt)) }]];
+}
+
 function stillOwn({ mine, base }: Pair, next: Version): string[] {
   const own = isLive(mine) === isLive(next) ? ownFieldsOf(mine, base) : [];
   const changed =

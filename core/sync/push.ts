@@ -3,6 +3,8 @@ import { type Entry, keyOf } from '../model/entry';
 import { NO_MARK } from './ledger';
 import { ownFieldsOf } from './pair';
 import { RemoteFailure, type SyncParts } from './ports';
+import { pull } from './pull';
+import { seriesIn } from './stranded';
 import { fetchRows, takeIn } from './take-in';
 
 const BATCH = { writes: 250, chars: 250_000 };
@@ -72,6 +74,11 @@ export async function push(parts: SyncParts): Promise<void> {
   }
 
   async function wasStale(entries: readonly Entry[]): Promise<boolean> {
+    const seen = (): string => entries.map((entry) => ledger.markAt(keyOf(entry))?.at).join();
+    const seenBefore = seen();
+    // A series may have been split, and only a pull brings its other piece with it.
+    if (entries.some(({ record }) => seriesIn(record))) await pull(parts).catch((error) => failures.push(error));
+    if (seen() !== seenBefore) return true;
     try {
       return await takeIn(await fetchRows(entries.map(keyOf), remote), parts);
     } catch (error) {

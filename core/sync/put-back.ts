@@ -32,8 +32,12 @@ function changesFor(lost: LostEdit, { plan, allEntries, newId }: Here): Change[]
   if (stranded) return carriedOver(stranded, plan) ?? asItemOfItsOwn(stranded, newId);
   const [first] = lost.records;
   if (!hasPlace(first, plan) || isGoneSince(lost, plan)) return [];
-  if (lost.kind !== 'returned')
-    return lost.records.map((each) => redo(each, plan.find(each.collection, each.record.id)));
+  if (lost.kind !== 'returned') {
+    // What was edited here is made anew, so that it returns even if it was also deleted by itself.
+    const wanted = (each: LostRecord): LostRecord =>
+      each !== first && each.fields.length > 0 ? { ...each, record: { ...each.record, updatedAt: 0 } } : each;
+    return lost.records.map((each) => redo(wanted(each), plan.find(each.collection, each.record.id)));
+  }
   if (first.collection === 'occurrences') return removeItem(plan, first.record.id);
   const isTaken = (entry: Entry): boolean => [keyOf(entry), ownerKeyOf(entry)].includes(keyOf(first as Entry));
   return allEntries()

@@ -10,7 +10,7 @@ import { lossOf } from './deletion';
 import { type LostEdit, type LostRecord, redo } from './lost-edit';
 import { isLive, type Pair, type Version } from './pair';
 
-const seriesIn = (version: Version | undefined): Series | undefined =>
+export const seriesIn = (version: Version | undefined): Series | undefined =>
   isLive(version) && 'repeat' in version && isSeries(version) ? version : undefined;
 
 export function hasDay(version: Version | undefined, day: Day): boolean {

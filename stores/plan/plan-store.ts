@@ -1,8 +1,9 @@
 import { create, createStore } from 'zustand';
-import { type Change, stamp } from '@/core/model/change';
-import { type Entry, parseEntry } from '@/core/model/entry';
+import type { Change } from '@/core/model/change';
+import type { Entry } from '@/core/model/entry';
 import type { Plan } from '@/core/model/plan';
 import type { Collection } from '@/core/model/records';
+import { stampAll } from '@/core/model/stamp-all';
 import type { Instant } from '@/core/time/zone';
 import { createEmitter } from '@/services/emitter';
 import { logged } from '@/services/log';
@@ -98,11 +99,8 @@ async function saveAndAnnounce(
 export async function commit(edit: Edit): Promise<void> {
   await saveAndAnnounce('commit', () => {
     const now = Date.now();
-    return edit(viewOf(storage.index), now).map((change) => {
-      const entry = parseEntry(stamp(change, storage.index.known(change.collection, change.id)?.record, now));
-      if (!entry) throw new TypeError(`Not a valid record for ${change.collection}`);
-      return entry;
-    });
+    const changes = edit(viewOf(storage.index), now);
+    return stampAll(changes, (collection, id) => storage.index.known(collection, id)?.record, now);
   });
 }
 

@@ -17,6 +17,7 @@ import { inSyncTurn } from '@/services/sync/sync-turn';
 import { allEntries, findEntry, mergeEntries, openWholePlan } from '../plan/plan-store';
 import { offerLostEdits } from './lost-edits';
 import { currentSyncStatus, useSyncStore } from './sync-store';
+import { returnTakenAlong } from './taken-along';
 
 const EDIT_DELAY_MS = 500;
 /** How long an edit waits behind a read that gets no answer. */
@@ -115,6 +116,7 @@ export class SyncSession {
       this.settledStatus = await this.work().catch((error: unknown) => this.afterFailure(error));
       const hasMoreToSend = this.settledStatus.phase === 'synced' && this.outbox.unsent(this.ledger).length > 0;
       if (!hasMoreToSend) this.show(this.settledStatus);
+      if (!this.stopper.signal.aborted) await returnTakenAlong().catch(logged('returning deleted prep'));
       if (!this.stopper.signal.aborted) await offerLostEdits().catch(logged('offering lost edits'));
     }));
   }

@@ -188,6 +188,76 @@ describe.each([
     expectOnBoth((device) => device.prepOf(dentist), ['Form']);
   });
 
+  test('an item comes back with prep that the other device never saw, after a restart too', async () => {
+    await phone.edit(dentist, { nextPrep: 'X-ray' });
+    await phone.delete(dentist);
+    await phone.sync();
+    await phone.restart();
+    await tablet.tick(dentist);
+    await settle();
+    expectOnBoth((device) => device.prepOf(dentist), ['Card', 'Form', 'X-ray']);
+  });
+
+  test.each([
+    ['at once', () => undefined],
+    ['after they have met', settle],
+  ])('prep deleted here stays deleted when its item is deleted there and that is undone %s', async (_, wait) => {
+    await phone.edit(dentist, { preps: [form] });
+    await tablet.delete(dentist);
+    await wait();
+    await tablet.undo();
+    await settle();
+    expectOnBoth((device) => [device.prepOf(dentist), told(device)], [['Form'], []]);
+  });
+
+  describe('a change to all of a series that is split elsewhere', () => {
+    const lessons = ({ plan, prepOf }) =>
+      ['2027-01-11', '2027-01-25'].flatMap((day) =>
+        plan.itemsOn(day, ZONE).map((item) => [item.title, item.repeat.clock, ...prepOf(item)].join(' ')),
+      );
+    const split = (fields) => tablet.edit(lesson(18), fields, 'This and following');
+
+    test.each([
+      [{ title: 'Keys' }, ['Keys 16:00 Book', 'Keys 17:00 Book']],
+      [{ nextPrep: 'Fee' }, ['Piano 16:00 Book Fee', 'Piano 17:00 Book Fee']],
+      [({ preps }) => ({ preps: [{ ...preps[0], text: 'Scales' }] }), ['Piano 16:00 Scales', 'Piano 17:00 Scales']],
+      [{ preps: [] }, ['Piano 16:00', 'Piano 17:00']],
+    ])('reaches both halves: %#', async (typed, expected) => {
+      await phone.edit(lesson(11), typed, 'All');
+      await split({ start: '17:00' });
+      await settle();
+      expectOnBoth((device) => [lessons(device), told(device)], [expected, []]);
+    });
+
+    test('reaches both though the other device is never opened again', async () => {
+      await split({ start: '17:00' });
+      await tablet.sync();
+      await phone.edit(lesson(11), { title: 'Keys' }, 'All');
+      await world.settle([phone]);
+      expect(lessons(phone)).toEqual(['Keys 16:00 Book', 'Keys 17:00 Book']);
+    });
+
+    test('beats an earlier name for the later half, which is offered back', async () => {
+      await split({ title: 'Organ' });
+      await phone.edit(lesson(11), { title: 'Keys' }, 'All');
+      await settle();
+      expectOnBoth(lessons, ['Keys 16:00 Book', 'Keys 16:00 Book']);
+      expect([told(phone), told(tablet)]).toEqual([[], [expect.stringMatching(/replaced your “Organ”/)]]);
+      await tablet.takeOffer();
+      await settle();
+      expectOnBoth(lessons, ['Keys 16:00 Book', 'Organ 16:00 Book']);
+    });
+
+    test('leaves alone a name that was given knowingly, even on a slow clock', async () => {
+      await phone.edit(lesson(11), { title: 'Keys' }, 'All');
+      await settle();
+      tablet.skewMs = -YEAR_MS;
+      await split({ title: 'Piano' });
+      await settle();
+      expectOnBoth((device) => [lessons(device), told(device)], [['Keys 16:00 Book', 'Piano 16:00 Book'], []]);
+    });
+  });
+
   test('a later deletion leaves nothing on the server, and one tap brings back what it overruled', async () => {
     await phone.edit(dentist, { title: 'Hygienist', nextPrep: 'X-ray' });
     await tablet.delete(dentist);
@@ -271,6 +341,19 @@ test('changing or deleting what has been seen is no conflict, even on a slow clo
   await tablet.delete(dentist);
   await world.settle();
   expectOnBoth((device) => [device.item(dentist), told(device)], [undefined, []]);
+});
+
+test.each([
+  ['a tick', (device) => device.tick(dentist), /replaced your tick/],
+  ['a deletion', (device) => device.delete(dentist), /is back/],
+])('%s made on both is not undone on one without the other being told, even on a slow clock', async (_, act, words) => {
+  tablet.skewMs = -DAY_MS;
+  await act(phone);
+  await phone.sync();
+  await (phone.item(dentist) ? phone.tick(dentist, false) : phone.undo());
+  await act(tablet);
+  await world.settle([tablet, phone]);
+  expect(told(tablet)).toEqual([expect.stringMatching(words)]);
 });
 
 test('Undo takes back only its own edit, after another device’s has arrived', async () => {

@@ -33,6 +33,7 @@ function loadApp() {
       ...require('@/stores/schedule/weekly-plans'),
       ...require('@/stores/question-store'),
       ...require('@/stores/sync/sync-session'),
+      ...require('@/stores/sync/taken-along'),
       ...require('@/stores/undo-store'),
     };
   });
@@ -56,6 +57,7 @@ class Device {
       question?.settle(question.answers.includes(this.answer) ? this.answer : question.answers[0]),
     );
     app.onPlanChange(({ entries }) => this.session.noteChanges(entries));
+    app.onPlanChange(app.keepTakenAlong);
     const through =
       (call) =>
       (...inputs) =>
