@@ -8,7 +8,7 @@ import { take } from '../model/collections';
 import { idOnDay } from '../model/occurrence-ids';
 import { daysFrom, shiftDay } from '../time/day';
 import { toInstant, toWallTime } from '../time/zone';
-import { startingAt } from '../timeline/move';
+import { movedTo } from '../timeline/move';
 import { putItem, removeItem, removePrep } from './edit-item';
 import { editItem } from './edit-series';
 import { expand, firstDayOf, movedRule } from './rule';
@@ -30,7 +30,7 @@ function piano(rule = 'FREQ=WEEKLY;COUNT=4') {
   const edit = (item, reach) => store.apply(editItem(store.plan, item, reach, randomUUID).changes);
   return { series, store, on, edit };
 }
-const movedTo = (item, day, clock) => startingAt(item, toInstant(`2027-${day}`, clock, ZONE), ZONE);
+const movedOn = (item, day, clock) => movedTo(item, toInstant(`2027-${day}`, clock, ZONE), ZONE);
 
 describe('a rule', () => {
   const rules = fc
@@ -114,7 +114,7 @@ describe('a series', () => {
 
   test('lets one occurrence move or go, and a later renaming of all still reaches it', () => {
     const { series, store, on, edit } = piano();
-    edit(movedTo(on('01-18'), '02-10', '09:00'), 'one');
+    edit(movedOn(on('01-18'), '02-10', '09:00'), 'one');
     store.apply(removeItem(store.plan, on('01-25').id));
     const renaming = editItem(store.plan, { ...on('01-11'), title: 'Keys' }, 'all', randomUUID).changes;
     store.apply(renaming);
@@ -127,7 +127,7 @@ describe('a series', () => {
     const { store, on } = piano('FREQ=WEEKLY;COUNT=5');
     store.apply([...removeItem(store.plan, on('02-01').id), putItem(store.plan, { ...on('02-08'), status: 'done' })]);
     const before = listed(store.plan);
-    const { changes } = editItem(store.plan, movedTo(on('01-25'), '01-27', '17:30'), 'following', randomUUID);
+    const { changes } = editItem(store.plan, movedOn(on('01-25'), '01-27', '17:30'), 'following', randomUUID);
     store.apply(changes);
     expect(listed(store.plan)).toEqual([
       '01-11 16:00 Piano',
@@ -146,7 +146,7 @@ describe('a series', () => {
     ['FREQ=WEEKLY;BYDAY=MO,WE;COUNT=4', '01-13', '01-14', ['01-11', '01-14', '01-18', '01-21']],
   ])('%s moves whole when %s goes to %s', (rule, from, to, days) => {
     const { store, on, edit } = piano(rule);
-    edit(movedTo(on(from), to, '16:00'), 'all');
+    edit(movedOn(on(from), to, '16:00'), 'all');
     expect(listed(store.plan)).toEqual(days.map((day) => `${day} 16:00 Piano`));
   });
 
