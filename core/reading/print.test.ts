@@ -46,6 +46,49 @@ test.each([
     ['2027-03-30 09:15 +45 Stand-up', '2027-04-01 10:00 Demo'],
   ],
   [
+    "each entry of a list gives its own thing, and none takes another's time",
+    '2 Feb|Menstrie\n9 Feb|Pairs final 12pm\n16 Feb|Masonic\n23 Feb|Riverside',
+    ['2027-02-02 Menstrie', '2027-02-09 12:00 Pairs final', '2027-02-16 Masonic', '2027-02-23 Riverside'],
+  ],
+  [
+    "a festival's sessions are under their days",
+    '#Harbour Festival\n\nFriday 5 March\n10am|Knots\n1pm|Shanties\n4pm|Raft race\n\nSaturday 6 March\n9am|Swim\n11am|Crabbing\n8pm|Fireworks',
+    [
+      '2027-03-05 10:00 Knots',
+      '2027-03-05 13:00 Shanties',
+      '2027-03-05 16:00 Raft race',
+      '2027-03-06 09:00 Swim',
+      '2027-03-06 11:00 Crabbing',
+      '2027-03-06 20:00 Fireworks',
+    ],
+  ],
+  [
+    'a month needs no row of weekdays, and its last squares are in the next',
+    '#March 2027\n12 Mill Road\n\n15|16 Quiz night|17|18|19\n22|23|24|25|26\n29|30|31|1 Egg hunt|2',
+    ['2027-03-16 Quiz night', '2027-04-01 Egg hunt'],
+  ],
+  [
+    'a table of terms gives their first days, breaks and last days',
+    '|Starts|Half term|Ends\nSpring term|11 Jan|15-19 Feb|26 Mar\nSummer term|12 Apr||21 Jul',
+    [
+      '2027-01-11 Spring term Starts',
+      '2027-02-15 Half term',
+      '2027-03-26 Spring term Ends',
+      '2027-04-12 Summer term Starts',
+      '2027-07-21 Summer term Ends',
+    ],
+  ],
+  [
+    "a date sheet's papers take the hours over their columns",
+    'Date|Morning (9:30am-12:30pm)|Afternoon (2pm-5pm)\n8 Feb|Mechanics|Algebra\n9 Feb||Optics',
+    ['2027-02-08 09:30 +180 Mechanics', '2027-02-08 14:00 +180 Algebra', '2027-02-09 14:00 +180 Optics'],
+  ],
+  [
+    "a school year's months may come in any order",
+    'Calendar 2027-28\n\n6 Sep|Open house\n8 May|Field day\n\n4 Oct|Book fair',
+    ['2027-09-06 Open house', '2027-10-04 Book fair', '2028-05-08 Field day'],
+  ],
+  [
     '"tomorrow" counts from the stamp of an open mail',
     '#Boiler service\nWed, Jan 6, 2027, 5:18 PM\nDear Jo,\nYour boiler service is tomorrow at 3pm.',
     ['2027-01-07 15:00 Boiler service'],
@@ -62,6 +105,21 @@ test.each([
   ],
 ])('%s', (_, text, slots) => {
   expect(read(text)).toEqual(slots);
+});
+
+test.each([
+  'Time|Mon|Tue\nPeriod 1 9:00-9:45|Physics|\n9:45-10:00|Break|Break\nPeriod 2 10:00-10:45||Art',
+  'Day|9:00-9:45|9:45-10:00|10:00-10:45\nMonday|Physics|Break|\nTuesday||Break|Art',
+])('a timetable that names no week is for every week: %#', (text) => {
+  expect(readPage(printedPage(text), CONTEXT).reading.items).toMatchObject([
+    { title: 'Physics', start: '09:00', durationMin: 45, repeat: { rule: 'FREQ=WEEKLY;BYDAY=MO' } },
+    { title: 'Art', start: '10:00', durationMin: 45, repeat: { rule: 'FREQ=WEEKLY;BYDAY=TU' } },
+  ]);
+});
+
+test('a holiday on a list takes its day', () => {
+  const { items } = readPage(printedPage('May 3|Picture Day\nMay 31|Memorial Day\nJun 19|Juneteenth'), CONTEXT).reading;
+  expect(items.map(({ allDay }) => allDay)).toEqual([false, true, true]);
 });
 
 test("a college's day codes are a series", () => {

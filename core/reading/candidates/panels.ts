@@ -14,11 +14,11 @@ const MAX_DATE_LINE_TOKENS = 14;
 /** A date with no year that seems further off than this has more likely gone by. */
 const FAR_DAYS = 240;
 
-export function isComingDate({ when, own, phrase, role, setting: { read } }: Anchor): boolean {
+export function isComingDate({ when, own, phrase, role, sentence, setting: { read } }: Anchor): boolean {
   if (when.day?.form !== 'date' || phrase?.inTitle || phrase?.isFormer || role === 'called off' || role === 'taken in')
     return false;
   const ahead = daysBetween(read.day, own.span?.lastDay ?? own.date);
-  return ahead >= 0 && (ahead < FAR_DAYS || Boolean(when.day.hasYear));
+  return ahead >= 0 && (ahead < FAR_DAYS || Boolean(when.day.hasYear || sentence.block.diary));
 }
 
 function isSetApart(date: Anchor): boolean {
@@ -88,14 +88,16 @@ export function panelsOf({ isPrinted, genre, blocks, dates, read }: Survey): Pan
           blocks,
         )
       : [];
+  const sessions = dates.filter(({ role }) => role?.endsWith(' time')).length;
   const starts = new Set(days.flatMap(({ own }) => own.start ?? []));
   if (groupBy(days, ({ own }) => own.date).size > 1 || starts.size > 1) {
-    return alone.length > 1 && !alone.some(({ role }) => role) ? dividedAt(alone, blocks) : [];
+    return alone.length > 1 && !alone.some(({ role }) => role) && sessions < 3 * alone.length
+      ? dividedAt(alone, blocks)
+      : [];
   }
   const hasHeadline = days.some(({ sentence }) =>
     blocks.some(({ size, shape }) => shape !== 'date' && size > 1.25 * sentence.block.size),
   );
-  const isList =
-    isOwnList(blocks) || dates.filter(({ role }) => role?.endsWith(' time')).length > 2 * Number(hasHeadline) + 2;
+  const isList = isOwnList(blocks) || sessions > 2 * Number(hasHeadline) + 2;
   return (hasHeadline || alone.length > 0) && !isList ? [{ blocks, days, isWholePage: true }] : [];
 }

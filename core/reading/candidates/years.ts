@@ -24,6 +24,8 @@ function applyYear(heading: RegExpExecArray, dates: Anchor[], { read }: Survey):
   let month = monthOf(dates[0]?.own.date ?? '');
   if (heading.groups?.next && month < SCHOOL_YEAR_FROM) return;
   const years = dates.map(({ own }) => {
+    // A school year's months may be printed in columns, and so come in any order.
+    if (heading.groups?.next) return year + Number(monthOf(own.date) < month);
     if (monthOf(own.date) < month - 5) year++;
     month = monthOf(own.date);
     return year;

@@ -6,7 +6,7 @@ import { isListed } from '../page/outline';
 import { isTelling } from '../page/tokens';
 import { isOver, isWithdrawn } from './assurances';
 import { type Judged, titleTokens } from './candidate';
-import { hoursOfAllRows, isEntry } from './print-evidence';
+import { hoursOfAllRows, isEntry, isSession } from './print-evidence';
 
 const stands = (one: Judged): boolean => !isOver(one) && !isWithdrawn(one);
 
@@ -31,10 +31,13 @@ function isPartOf(main: Judged, one: Judged): boolean {
   return !when.day || Boolean(phrase.inTitle) || !/\d|\bby\b/i.test(sentence.wording.text);
 }
 
-function namesItsOwnDay(one: Judged): boolean {
+function isOwed(one: Judged, survey: Survey): boolean {
   const { anchor, timing, titles } = one;
   const { block } = anchor.sentence;
-  const isDated = isComingDate(anchor) || (block.role === 'row' && hasDay(anchor.when) && timing.start !== null);
+  const isDated =
+    isComingDate(anchor) ||
+    isSession(anchor, survey) ||
+    (block.role === 'row' && hasDay(anchor.when) && timing.start !== null);
   return isEntry(block) && titles[0]?.value.sentence.block === block && isDated && stands(one);
 }
 
@@ -61,7 +64,7 @@ export function withPrintAssured(judged: Judged[], survey: Survey): Judged[] {
       !one.whens.some(hasDay) &&
       !titleTokens(one)[0]?.word.isTaskVerb;
     if (anchor === hours || isEmptyRow || isCaption || (anchor.phrase && isOver(one))) return false;
-    return one.isKept || (!panel && !given.has(block) && namesItsOwnDay(one) && Boolean(given.add(block)));
+    return one.isKept || (!panel && !given.has(block) && isOwed(one, survey) && Boolean(given.add(block)));
   };
   return judged.map((one) =>
     isWanted(one) ? { ...one, isKept: true, repeats: undefined } : { ...one, isKept: false },

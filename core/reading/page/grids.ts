@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
-import { type Excerpt, reworded, slice, split, trim } from '../text/excerpt';
-import { hasWords, pattern } from '../text/patterns';
+import { type Excerpt, prefixed, reworded, slice, split, trim } from '../text/excerpt';
+import { anyOf, hasWords, pattern } from '../text/patterns';
 import { MONTH, MONTHS, WEEKDAY } from '../words/calendar';
 import { filled, type Row } from './cells';
 import { isKnownHeading } from './columns';
@@ -23,28 +23,50 @@ const WEEK_CAPTION = pattern`\b(?:week (?:of|beginning|commencing|starting)|w/[c
 export const HAS_CLOCK = /\d[:.]\d\d|\d ?[ap]m/i;
 const DAY_NUMBER = /^(?:[12]\d|3[01]|[1-9])(?=$|;? (?![ap]\.?m\b))/i;
 
+const FROM_ITS_CLOCK = /(?:\d\d? ?- ?)?(?:\d\d?[:.]\d\d|\d\d? ?[ap]\.?m).*[\dm]/i;
+const PAUSE = pattern`^(?:(?:${anyOf`lunch, break, recess, snack, tea, morning, short, free, period`}\W*)+|\w)$`;
+const ONE_WEEK = pattern`\b(?:this|next) week\b|\b${MONTH}\.? \d\d?\b|\d(?:st|nd|rd|th)? ${MONTH}\b|\b(?:camp|exams?|\w+ week)\b`;
+const TERM = /\b(?:term|semester|autumn|spring)\b/i;
+const [OPENS, CLOSES] = [anyOf`starts?, begins?, opens?, first day`, anyOf`ends?, finish(es)?, closes?, last day`];
+const END_OF_TERM = pattern`^(?:${OPENS}|${CLOSES})(?: date)?:?$`;
+const PARTS_OF_A_TERM = pattern`\b${OPENS}\b[^\t]{0,20}\t[^\t]{1,30}\t[^\t]{0,20}\b${CLOSES}\b`;
+const CAPTION_LINES = 4;
+
 const entriesOf = (row: Row, cell: Excerpt, labels: (Excerpt | undefined)[]): GridCell[] =>
   filled(split(cell, /;/g).map(trim)).map((entry) => ({ row, cell: entry, labels: filled(labels) }));
 
-/** A wall calendar: weekdays across the top, and each day's number in its cell or in the row above. */
-function monthGrid(top: Row, body: Row[], above: string): GridCell[] | undefined {
-  const weekdays = filled(top.cells);
-  const numbers = body.flatMap(({ cells }) => cells.filter(({ text }) => DAY_NUMBER.test(text)));
-  if (weekdays.length < 5 || numbers.length < 5 || !weekdays.every(({ text }) => WEEKDAY_ALONE.test(text)))
-    return undefined;
-  const month = MONTH_AND_YEAR.exec(above)?.[0];
+/** The month that the lines name, or one before or after it, with its year where they give one. */
+function monthIn(lines: string[], later: number): string | undefined {
+  const [line = ''] = lines
+    .filter((text) => MONTH_AND_YEAR.test(text))
+    .sort((a, b) => Number(a.length > 15) - Number(b.length > 15));
+  const [name = '', year] = MONTH_AND_YEAR.exec(line)?.[0].split(' ') ?? [];
+  const month = MONTHS.lookUp(name);
+  return month ? format(new Date(Number(year ?? 2000), month - 1 + later), year ? 'MMM yyyy' : 'MMM') : undefined;
+}
+
+/** A wall calendar: a week across, with each day's number in its cell or in the row above. */
+function monthGrid(rows: Row[], above: string[]): GridCell[] | undefined {
+  const numbers = rows.map(({ cells }) => cells.map(({ text }) => Number(DAY_NUMBER.exec(text)?.[0])));
+  const weeks = numbers.filter((week) => week.filter((day, column) => day + 1 === week[column + 1]).length > 2);
+  const isHeaded = filled(rows[0]?.cells ?? []).filter(({ text }) => WEEKDAY_ALONE.test(text)).length > 4;
+  if (isHeaded ? numbers.flat().filter(Boolean).length < 5 : weeks.length < 3) return undefined;
   const days: (Excerpt | undefined)[] = [];
   let latest = 0;
-  return body.flatMap((row, week) =>
+  return rows.flatMap((row, week) =>
     row.cells.flatMap((cell, column) => {
-      const [number = ''] = DAY_NUMBER.exec(cell.text) ?? [];
+      const number = numbers[week]?.[column];
+      const digits = number ? String(number).length : 0;
       if (number) {
-        const isOtherMonth = (week === 0 && Number(number) > 21 && numbers.length > 14) || Number(number) < latest - 14;
-        if (!isOtherMonth) latest = Number(number);
-        const words = month ? `${number} ${month}` : `the ${number}th`;
-        days[column] = isOtherMonth ? undefined : reworded(slice(cell, 0, number.length), words);
+        const later = latest === 0 && number > 21 && weeks.length > 2 ? -1 : Number(number < latest - 14);
+        if (later === 0) latest = number;
+        const month = monthIn(above, later);
+        days[column] =
+          month || later === 0
+            ? reworded(slice(cell, 0, digits), month ? `${number} ${month}` : `the ${number}th`)
+            : undefined;
       }
-      return days[column] ? entriesOf(row, slice(cell, number.length), [days[column]]) : [];
+      return days[column] ? entriesOf(row, slice(cell, digits), [days[column]]) : [];
     }),
   );
 }
@@ -52,61 +74,113 @@ function monthGrid(top: Row, body: Row[], above: string): GridCell[] | undefined
 /** Beside a grid, "Mon 8" is the 8th and not 8 o'clock. */
 const asDay = (cell: Excerpt): Excerpt => reworded(cell, cell.text.replace(WEEKDAY_AND_NUMBER, '$&th'));
 
-/** A bare weekday lies in the week that its row or the caption names, and a bare number in the caption's month or the next. */
-function completed(day: Excerpt, firstDay: string, week: string | undefined, above: string): Excerpt {
-  if (WEEKDAY_ALONE.test(day.text)) return week ? reworded(day, `${day.text} of the week beginning ${week}`) : day;
-  const [own = 0, first = 0] = [day.text, firstDay].map((text) => Number(/ (\d\d?)th$/.exec(text)?.[1]));
-  const month = MONTHS.lookUp(MONTH_AND_YEAR.exec(above)?.[0].split(' ')[0] ?? '');
-  return month && own < first && !MONTH_AND_YEAR.test(day.text)
-    ? reworded(day, `${day.text} ${format(new Date(2000, month), 'MMM')}`)
-    : day;
+/** Of "Period 2 9:45-10:30", only the hours say anything of its cells. */
+function asLabel(cell: Excerpt | undefined): Excerpt | undefined {
+  const hours = cell && FROM_ITS_CLOCK.exec(cell.text);
+  return hours ? slice(cell, hours.index, hours.index + hours[0].length) : cell;
 }
 
-function daysAcross(top: Row, body: Row[], above: string, holds: CellTest): GridCell[] | undefined {
-  const days = top.cells.map(asDay).map((cell) => (holds(cell) === 'day' ? cell : undefined));
-  if (filled(days).length < Math.max(2, filled(top.cells).length - 2)) return undefined;
-  const hasWeeksDown = /^w(?:ee)?k|^w\/?[cb]/i.test(top.cells[0]?.text ?? '');
-  if (body.some(({ cells }) => cells.slice(Number(hasWeeksDown)).some((cell) => holds(cell) === 'day')))
-    return undefined;
-  if (days[0] && body.some(({ cells }) => cells.length > days.length)) days.unshift(undefined);
-  return body.flatMap((row) => {
-    const side = days[0] ? undefined : row.cells[0];
-    const week = holds(side) === 'day' ? side?.text : WEEK_CAPTION.exec(above)?.[1];
-    return row.cells.flatMap((cell, column) => {
-      const day = days[column];
-      const isSideSpent = holds(side) === 'day' || (holds(side) === 'time' && HAS_CLOCK.test(cell.text));
-      return day
-        ? entriesOf(row, cell, [
-            completed(day, filled(days)[0]?.text ?? '', week, above),
-            isSideSpent ? undefined : side,
-          ])
-        : [];
-    });
+/**
+ * Returns a function that reads a cell. A bare weekday lies in the week that its row or the caption names, and on a
+ * timetable that names none, in every week. A bare number is in the caption's month or the next.
+ */
+function cellReader(days: (Excerpt | undefined)[], above: string[], holds: CellTest) {
+  const caption = above.slice(0, CAPTION_LINES);
+  const numberOf = (day?: Excerpt): number => Number(/^\w+ (\d\d?)th$/.exec(day?.text ?? '')?.[1]);
+  return (row: Row, cell: Excerpt, day: Excerpt | undefined, label: Excerpt | undefined): GridCell[] => {
+    if (!day || !hasWords(cell.text)) return [];
+    const kind = holds(label);
+    const week = kind === 'day' ? label?.text : WEEK_CAPTION.exec(caption.join('\n'))?.[1];
+    const isBare = WEEKDAY_ALONE.test(day.text);
+    const isWeekly = isBare && !week && kind === 'time' && !caption.some((line) => ONE_WEEK.test(line));
+    const nextMonth =
+      numberOf(day) < numberOf(filled(days)[0]) && !MONTH_AND_YEAR.test(day.text) && monthIn(caption, 1);
+    const words = [isWeekly && 'every', day.text, isBare && week && `of the week beginning ${week}`, nextMonth];
+    const isSpent = kind === 'day' || (kind === 'time' && HAS_CLOCK.test(cell.text));
+    const labels = [reworded(day, words.filter(Boolean).join(' ')), isSpent ? undefined : label];
+    return PAUSE.test(cell.text) && (isWeekly || !label?.text) ? [] : entriesOf(row, cell, labels);
+  };
+}
+
+/** Days across the top, and again over each later week. */
+function daysAcross(rows: Row[], above: string[], holds: CellTest): GridCell[] | undefined {
+  const headings = rows.map(({ cells }) => {
+    const days = cells.map(asDay).map((cell) => (holds(cell) === 'day' ? cell : undefined));
+    return filled(days).length < Math.max(2, filled(cells).length - 2) ? undefined : days;
+  });
+  const body = rows.filter((_, index) => !headings[index]);
+  let [days] = headings;
+  if (!days || 2 * body.length < rows.length - 1) return undefined;
+  if (body.some(({ cells }) => cells.slice(days?.[0] ? 0 : 1).some((cell) => holds(cell) === 'day'))) return undefined;
+  if (days[0] && body.some(({ cells }) => cells.length > (days?.length ?? 0))) days.unshift(undefined);
+  return rows.flatMap((row, index) => {
+    const own = (days = headings[index] ?? days ?? []);
+    const sides = row.cells.slice(0, own.findIndex(Boolean)).map(asLabel);
+    const read = cellReader(own, above, holds);
+    return headings[index]
+      ? []
+      : row.cells.flatMap((cell, column) => read(row, cell, own[column], sides.find(holds) ?? sides[0]));
   });
 }
 
 /** Days down the side, under times or under people's names. */
-function daysDown(top: Row, body: Row[], holds: CellTest): GridCell[] | undefined {
-  const [corner, ...headings] = top.cells;
-  const hasOpenCorner = !hasWords(corner?.text ?? '') && !headings.some(({ text }) => isKnownHeading(text));
-  const areTimes = holds(corner) !== 'day' && filled(headings).every((cell) => holds(cell) === 'time');
-  if (filled(headings).length < 2 || !(hasOpenCorner || areTimes)) return undefined;
-  const days = body.map(({ cells: [first] }) => first && asDay(first));
-  if (!days.every((day) => holds(day) === 'day')) return undefined;
-  return body.flatMap((row, index) =>
-    row.cells.slice(1).flatMap((cell, column) => entriesOf(row, cell, [days[index], headings[column]])),
+function daysDown(rows: Row[], above: string[], holds: CellTest): GridCell[] | undefined {
+  const days = rows.map(({ cells: [first] }) => (first && holds(asDay(first)) === 'day' ? asDay(first) : undefined));
+  const start = days.findIndex(Boolean);
+  const [corner, ...headings] = rows[start - 1]?.cells.map(asLabel) ?? [];
+  const hasOpenCorner = !hasWords(corner?.text ?? '') && !filled(headings).some(({ text }) => isKnownHeading(text));
+  const times = headings.map((cell) => (holds(cell) === 'time' ? cell : undefined));
+  const areTimes = filled(times).length >= Math.max(2, 0.6 * filled(headings).length);
+  if (start > 2 || !(areTimes || (hasOpenCorner && filled(headings).length > 1 && days.slice(1).every(Boolean))))
+    return undefined;
+  const read = cellReader(days, above, holds);
+  return rows.flatMap((row, index) =>
+    row.cells
+      .slice(1)
+      .flatMap((cell, column) =>
+        holds(cell) === 'day' ? [] : read(row, cell, filled(days.slice(0, index + 1)).at(-1), headings[column]),
+      ),
   );
 }
 
-/** The things in a timetable, rota or calendar, or nothing for any other table. `above` is the text over it. */
-export function gridCells([top, ...body]: Row[], above: string, holds: CellTest): GridCell[] | undefined {
-  if (!top || body.length === 0) return undefined;
-  const [second, ...rest] = body;
-  const hasDatesBelow = second && filled(top.cells).filter(({ text }) => WEEKDAY_ALONE.test(text)).length > 2;
+/** Terms along one side, and their first days, breaks and last days along the other. */
+function termDates(rows: Row[], above: string[], holds: CellTest): GridCell[] | undefined {
+  let headings = rows[0]?.cells.some(holds) ? [] : (rows[0]?.cells ?? []);
+  const sides = rows.map(({ cells }) => cells[0]);
+  const [isAcross, isDown] = [headings, sides].map((labels) =>
+    PARTS_OF_A_TERM.test(
+      filled(labels)
+        .map(({ text }) => text)
+        .join('\t'),
+    ),
+  );
+  if (
+    !(isAcross || isDown) ||
+    !TERM.test([above[0], ...filled([...headings, ...sides]).map(({ text }) => text)].join())
+  )
+    return undefined;
+  return rows.flatMap((row) => {
+    const [side, ...cells] = row.cells;
+    if (side && filled(cells).length === 0) headings = row.cells.map(() => side);
+    return cells.flatMap((cell, column) => {
+      const [part, term] = isAcross ? [headings[column + 1], side] : [side, headings[column + 1]];
+      if (!part || part === cell || term === cell || !hasWords(cell.text)) return [];
+      const isBare = END_OF_TERM.test(part.text);
+      return { row, cell: isBare ? prefixed(`${term?.text ?? above[0] ?? ''} `, part) : part, labels: [cell] };
+    });
+  });
+}
+
+/** The things in a timetable, rota or calendar, or nothing for any other table. `above` has the nearest line first. */
+export function gridCells(rows: Row[], above: string[], holds: CellTest): GridCell[] | undefined {
+  // A caption or a spreadsheet's letters may have been taken for the first row.
+  const [, ...rest] = rows;
+  if (rest.length === 0) return undefined;
   return (
-    monthGrid(top, body, above) ??
-    daysAcross(top, body, above, holds) ??
-    daysDown(top, body, holds) ??
-    (hasDatesBelow ? daysAcross(second, rest, above, holds) : undefined)
+    monthGrid(rows, above) ??
+    termDates(rows, above, holds) ??
+    daysAcross(rows, above, holds) ??
+    daysDown(rows, above, holds) ??
+    (rest.length > 1 ? daysAcross(rest, above, holds) : undefined)
   );
 }

@@ -12,7 +12,7 @@ const IS_FREE = pattern`^(?:at |vs |day )?${NOTHING_ON}(?: shift)?$`;
 const LABEL = pattern`^${FIELD_LABEL}:?$|:$`;
 const OPENING_HOURS = pattern`^(?:(?:opening|store|shop|business|trading|library) (?:hours|times)|(?:we are |we're )?open)\W*$`;
 const MAX_HEADING_CHARS = 30;
-const CAPTION_LINES = 4;
+const CAPTION_LINES = 20;
 
 interface CellTests {
   isDated(text: string): boolean;
@@ -79,8 +79,12 @@ export function withTablesRead(rawLines: Line[], findMentions: MentionFinder): L
     const caption = lines.slice(Math.max(0, index - CAPTION_LINES), index).map(({ excerpt }) => excerpt.text);
     if (OPENING_HOURS.test(caption.at(-1) ?? '') && !rows.some(({ cells }) => /\d/.test(cells[0]?.text ?? '')))
       return rows.map(setAside);
-    const grid = gridCells(rows, caption.reverse().join('\n'), tests.holds);
-    if (grid) return [setAside(rows[0]), ...grid.map(({ row, cell, labels }) => asLine(row, [cell, ...labels], cell))];
+    const grid = gridCells(rows, caption.reverse(), tests.holds);
+    if (grid)
+      return [
+        ...(grid[0]?.row === rows[0] ? [] : [setAside(rows[0])]),
+        ...grid.map(({ row, cell, labels }) => asLine(row, [cell, ...labels], cell)),
+      ];
     return underHeadings(rows, tests) ?? withoutHeadings(rows, separator, tests) ?? lines.slice(index, end);
   });
 }

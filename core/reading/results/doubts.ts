@@ -5,6 +5,7 @@ import { type Anchor, spanOfAnchor, type Survey } from '../candidates/anchors';
 import { PARTS } from '../candidates/joins';
 import { giverOf, giversTo, type Judged } from '../choices/candidate';
 import { settingFor, unjoined, withJoin } from '../choices/choose-joins';
+import { isSetOut } from '../choices/print-evidence';
 import { weighMisplaced } from '../choices/weigh-misplaced';
 import { mentionFinder } from '../dates/find-mentions';
 import { phrasesOf } from '../dates/phrases';
@@ -59,8 +60,7 @@ export function doubtOfChoices(item: Judged, keptDates: Set<Anchor>, survey: Sur
   // A day and a time, typed or set apart in print, are a plan, however little their words say so.
   const isAnnounced =
     item.timing.start &&
-    ((survey.genre === 'typed' && item.alone.score > 0 && hasDay(item.anchor.when)) ||
-      survey.panels.get(item.anchor.sentence.block)?.days.includes(item.anchor));
+    ((survey.genre === 'typed' && item.alone.score > 0 && hasDay(item.anchor.when)) || isSetOut(item.anchor, survey));
   return kind === 'unsure' && isAnnounced && Math.max(day?.chance ?? 0, time?.chance ?? 0) < RIVAL_FROM
     ? undefined
     : doubtOf(kind, other);

@@ -9,6 +9,7 @@ import { isDeadline } from '../choices/choose-title';
 import type { HalfDay } from '../dates/when';
 import type { Model } from '../learned/model';
 import { doubtsAbout, timingOf } from '../slots/timing';
+import { HOLIDAYS } from '../words/holidays';
 import { skippedDays, withAdjoiningDaysJoined, withTermEnds } from './days';
 import { detailFinder } from './details';
 import { doubtOfChoices, doubtOfPrint, isWorthSaying } from './doubts';
@@ -29,6 +30,9 @@ function likelierHalf(one: Judged, survey: Survey, model: Model): HalfDay | unde
   return clues.score > 0 ? 'pm' : 'am';
 }
 
+const isHoliday = (title: string): boolean =>
+  Boolean(HOLIDAYS.lookUp(title.replace(/^(?:happy|merry) | \W?observed\W?$/gi, '')));
+
 /** Returns a function that writes a candidate down: one item, or one for each day that it lists. */
 function writer(
   kept: Judged[],
@@ -47,7 +51,10 @@ function writer(
     const isTask = weighNature('task', one, model).score >= 0;
     const { phrase, title, otherTitles } = nameOf(one, isTask, placePhrase);
     const takesTheDay =
-      !isTask && !one.timing.start && !one.timing.timeWords && weighNature('allDay', one, model).score >= 0;
+      !isTask &&
+      !one.timing.start &&
+      !one.timing.timeWords &&
+      (isHoliday(title) || weighNature('allDay', one, model).score >= 0);
     const dates = [anchor, ...giversTo(one)]
       .flatMap((date) => [date, ...date.takenIn])
       .filter((date) => date.phrase ?? !phrase);

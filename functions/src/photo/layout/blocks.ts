@@ -1,4 +1,4 @@
-import { best } from '../numbers';
+import { best, quantile } from '../numbers';
 import {
   centreX,
   columnsOf,
@@ -74,7 +74,8 @@ function withLabelsJoined(phrases: Phrase[]): Phrase[] {
 }
 
 /** Lines that stand close under one another: a paragraph, a bubble, a sticky note. */
-export function blocksOf(loose: Phrase[], usualSize: number): Block[] {
+export function blocksOf(loose: Phrase[]): Block[] {
+  const sizes = loose.map(({ size }) => size);
   const phrases = withLabelsJoined(loose);
   // A line that spans two columns belongs to neither.
   const spansTwo = (wide: Phrase, one: Phrase): boolean =>
@@ -124,5 +125,5 @@ export function blocksOf(loose: Phrase[], usualSize: number): Block[] {
     const cells = [phrase, ...without(figures, stamps)].sort((a, b) => a.left - b.left);
     return [cells.map((cell) => [cell]), ...stamps.map((stamp) => [[stamp]])];
   };
-  return without(stacks, strays).map((stack) => blockOf(unwrapped(stack, usualSize).flatMap(rowsOf)));
+  return without(stacks, strays).map((stack) => blockOf(unwrapped(stack, quantile(sizes, 0.35)).flatMap(rowsOf)));
 }

@@ -34,9 +34,9 @@ function statusBarOf(lines: TextBox[]): TextBox[] {
 
 /** How many characters end one text and start the next, where their outlines overlap. */
 function sharedLength(first: TextBox, second: TextBox): number {
-  if (gapBeside(first, second) > -0.3) return 0;
+  if (gapBeside(first, second) > (second.text.length > 1 ? -0.3 : 0)) return 0;
   const length = 1 + [...second.text].findLastIndex((_, at) => first.text.endsWith(second.text.slice(0, at + 1)));
-  return length > 1 || first.text.at(-2) === ' ' || second.text[1] === ' ' ? length : 0;
+  return length > 1 || first.text.at(-2) === ' ' || (second.text[1] ?? ' ') === ' ' ? length : 0;
 }
 
 /** "Tue 2" and "e 2/23" are one line that was outlined twice. */

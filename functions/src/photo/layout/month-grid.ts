@@ -26,7 +26,7 @@ function middleOffset(columns: TextBox[], headings: TextBox[], width: number): n
 /** A square's things, after its number, which is supplied where the OCR missed it. */
 function squareOf(phrases: Phrase[], day: number): Cell {
   const number = phrases.find(isDayNumber);
-  const [first, ...others] = cellOf(without(phrases, [number]));
+  const [first, ...others] = cellOf(without(phrases, [number]), 0.25);
   const [line, ...rest] = first?.lines ?? [];
   if (number) return [phraseOf(first ? [number, first] : [number]), ...others];
   if (!line) return [];
@@ -65,7 +65,7 @@ export function findMonthGrid(phrases: Phrase[]): { grid: Block; rest: Phrase[] 
   const inGrid = phrases.filter(
     (phrase) =>
       weekdays.includes(weekdayOf(phrase)) &&
-      (headings.includes(phrase) || (weekOf(phrase) >= 0 && phrase.bottom < Math.max(...weekTops) + height)),
+      (headings.includes(phrase) || (weekOf(phrase) >= 0 && phrase.top < Math.max(...weekTops) + height)),
   );
   const at = (week: number, weekday: number): Phrase[] =>
     inGrid.filter((phrase) => weekOf(phrase) === week && weekdayOf(phrase) === weekday);

@@ -97,6 +97,42 @@ test('two dated lists side by side are two tables', () => {
   ]);
 });
 
+test.each([
+  [
+    'names first',
+    'Bake sale    4 Jan      Quiz night   19 Apr\nOpen house   12 Feb     Fun run      3 May\nBook fair    2 Mar      Gala         9 May',
+    'Bake sale|4 Jan',
+    'Quiz night|19 Apr',
+  ],
+  [
+    'times first',
+    '10:30   Knots       11:00   Crabbing\n12:30   Shanties    13:00   Raft race\n15:00   Swim        20:00   Fireworks',
+    '10:30|Knots',
+    '11:00|Crabbing',
+  ],
+])('so are two with their %s', (_, drawing, ...firstRows) => {
+  expect(laidOut(`\n\n${drawing}`).map(([first]) => first)).toEqual(firstRows);
+});
+
+test("a timetable's cell keeps its lines, above and below its time", () => {
+  expect(
+    laidOut(`
+    Time      Mon        Tue        Wed
+              Physics    Art        Drama
+    9:00      Room 3     Room 8     Hall
+              Dr Rao     Ms Cole    Mr Hale
+              French     Music
+    10:00     Room 5     Room 2
+              Mrs Webb   Mr Singh`),
+  ).toEqual([
+    [
+      'Time|Mon|Tue|Wed',
+      '9:00|Physics Room 3 Dr Rao|Art Room 8 Ms Cole|Drama Hall Mr Hale',
+      '10:00|French Room 5 Mrs Webb|Music Room 2 Mr Singh|',
+    ],
+  ]);
+});
+
 test('panels side by side are no table', () => {
   expect(
     laidOut(`
@@ -148,8 +184,17 @@ test("a school year's dates go under the names of the small months beside them",
     April
     S M T W T F S
     5 6 7 8 9 10 11         9    Science fair
-    12 13 14 15 16 17 18    23   Early finish`),
-  ).toEqual([['March', '12|Reports', '22|Spring break', 'April', '9|Science fair', '23|Early finish']]);
+    12 13 14 15 16 17 18    23   Early finish
+
+    May '27
+    M  T  W  T  F           7    Evening for new
+    3  4  5  6  7                Families
+    10 11 12 13 14`),
+  ).toEqual([
+    ['March', '12|Reports', '22|Spring break'],
+    ['April', '9|Science fair', '23|Early finish'],
+    ["May '27", '7|Evening for new Families'],
+  ]);
 });
 
 test("a chat's bubbles take turns, under no status bar", () => {

@@ -1,11 +1,11 @@
 import type { Frame, Page, PlacedLine } from '@/core/model/page';
-import { median, quantile } from '../numbers';
+import { median } from '../numbers';
 import { blocksOf, inReadingOrder, withMonthsAttached } from './blocks';
 import { merge, rowsOf, type TextBox } from './box';
 import { phrasesOf } from './lines';
 import { findMonthGrid } from './month-grid';
 import { type Block, blockOf, phraseOf } from './phrase';
-import { withoutSmallMonths } from './small-months';
+import { findSmallMonths, listsOfMonths } from './small-months';
 import { findTables } from './tables';
 
 /** Finding a layout compares every piece with every other, so a sheet of more is taken row by row. */
@@ -13,22 +13,14 @@ const MAX_LAYOUT_PIECES = 1200;
 
 function layOut(pieces: TextBox[]): Block[] {
   if (pieces.length > MAX_LAYOUT_PIECES) return [blockOf(rowsOf(pieces).map((row) => [[phraseOf([merge(row)])]]))];
-  const phrases = phrasesOf(withoutSmallMonths(pieces));
+  const small = findSmallMonths(pieces);
+  const { lists, rest: phrases } = listsOfMonths(small.months, phrasesOf(small.rest));
   const month = findMonthGrid(phrases.flatMap(({ lines }) => lines.map((line) => phraseOf([line]))));
   const { tables, rest } = findTables(month?.rest ?? phrases);
-  return inReadingOrder(
-    withMonthsAttached([
-      ...(month ? [month.grid] : []),
-      ...tables,
-      ...blocksOf(
-        rest,
-        quantile(
-          rest.map(({ size }) => size),
-          0.35,
-        ),
-      ),
-    ]),
-  );
+  return inReadingOrder([
+    ...lists,
+    ...withMonthsAttached([...(month ? [month.grid] : []), ...tables, ...blocksOf(rest)]),
+  ]);
 }
 
 const rounded = (value: number): number => Math.round(10_000 * value) / 10_000;

@@ -21,9 +21,14 @@ const FIGURES = {
   month: new RegExp(String.raw`\b${MONTH}\b`, 'gi'),
   date: /\b\d{1,4}([./-])\d\d?\1\d{2,4}\b|\b\d\d?\/\d\d?\b/g,
   clock: /\b\d\d?(?:[:.]\d\d)? ?[ap]\.?m\b|\b\d\d?[:.]\d\d\b|\bnoon\b/gi,
-  year: /\b20\d\d\b/g,
+  year: /\b20\d\d\b|['’‘]\d\d\b/g,
   number: /\b\d{1,4}(?:st|nd|rd|th)?\b/gi,
 };
+
+const OPENING_DAY = new RegExp(
+  String.raw`^\W*(?:${WEEKDAY}\W+)?(?:${MONTH}\W+)?\d\d?(?:st|nd|rd|th)?\b(?![:.]\d\d(?!\.\d)| ?[ap]\.?m\b)`,
+  'i',
+);
 
 export type Figure = keyof typeof FIGURES;
 
@@ -52,4 +57,7 @@ export const blockOf = (rows: Cell[][]): Block => ({ ...merge(rows.flat(2)), row
 export const isFigures = ({ figures }: Phrase): boolean => figures.length > 0;
 export const isMonthHeading = ({ figures }: Phrase): boolean =>
   figures[0] === 'month' && figures.slice(1).every((figure) => figure === 'year');
+export const hasDate = ({ text }: Phrase): boolean =>
+  hasFigure(text, 'date') || (hasFigure(text, 'month') && /\d/.test(text));
+export const opensWithDay = ({ text }: Phrase): boolean => OPENING_DAY.test(text);
 export const wordCount = ({ text }: TextBox): number => text.split(' ').length;

@@ -14,7 +14,7 @@ import {
   runsOf,
   type TextBox,
 } from './box';
-import { type Block, blockOf, isFigures, type Phrase } from './phrase';
+import { type Block, blockOf, isFigures, isMonthHeading, type Phrase } from './phrase';
 import { cellOf } from './wrapping';
 
 export const isLevel = (box: TextBox, mark: TextBox): boolean =>
@@ -43,14 +43,17 @@ export function columnsAmong(boxes: TextBox[]): TextBox[] {
 function bandsOf(printed: Run<Phrase>[], marks: Phrase[], isHeading: (row: Phrase[]) => boolean): Phrase[][] {
   const gapOver = (index: number): number =>
     gapBelow(merge(printed.slice(Math.max(0, index - 2), index).flat()), merge(printed[index] ?? []));
-  const heading = marks[0] && nextAbove(marks[0], printed.flat());
+  const first = printed.findIndex((row) => row.some((one) => marks.includes(one)));
+  const figures = printed.slice(0, first).findLastIndex((row) => row.filter(isFigures).length > 2);
+  const heading = printed[figures]?.[0] ?? (marks[0] && nextAbove(marks[0], printed.flat()));
   const marked = printed.flatMap((row, index) =>
     row.some((one) => one === heading || marks.includes(one)) ? index : [],
   );
+  // Where the gaps say nothing, cells rise as far above each mark as they do above the first.
+  const rise = figures < 0 ? 0 : first - figures - 1;
   const cuts = marked.slice(1).map((index, order) => {
     const choices = Array.from({ length: index - (marked[order] ?? 0) }, (_, back) => index - back);
-    // A wrapped cell hangs below its mark more often than it rises above it.
-    return best(choices, (choice) => gapOver(choice) + (choice === index ? 0.15 : 0)) ?? index;
+    return best(choices, (choice) => gapOver(choice) + (choice === index - rise ? 0.15 : 0)) ?? index;
   });
   const rowGap = median(cuts.map(gapOver));
   const startsRow = (row: Run<Phrase>, band: Phrase[]): boolean => {
@@ -82,12 +85,18 @@ export function tableOf(phrases: Phrase[], marks: Run<Phrase>, columns: TextBox[
     only !== undefined &&
     !second &&
     !marks.includes(only) &&
-    only.left < (columns[0]?.right ?? 0) &&
-    (columnOf(marks[0]) === columns[0] || spanned(only, columns) > 1) &&
+    (isMonthHeading(only) ||
+      (only.left < (columns[0]?.right ?? 0) && (columnOf(marks[0]) === columns[0] || spanned(only, columns) > 1))) &&
     !phrases.some((other) => other !== only && Math.abs(centreY(other) - centreY(only)) < 0.7 * only.size);
   return blockOf(
-    bandsOf(rowsOf(phrases), marks, isHeading).map((band) =>
-      isHeading(band) ? [band] : columns.map((column) => cellOf(band.filter((phrase) => columnOf(phrase) === column))),
-    ),
+    bandsOf(rowsOf(phrases), marks, isHeading).flatMap((band) => {
+      if (isHeading(band)) return [[band]];
+      // A month's name at the side of its days heads them too.
+      const month = band.find(
+        (one) => isMonthHeading(one) && one.right < marks[0].left && marks[0].figures.includes('number'),
+      );
+      const cells = columns.map((column) => cellOf(band.filter((one) => one !== month && columnOf(one) === column)));
+      return month ? [[[month]], cells] : [cells];
+    }),
   );
 }

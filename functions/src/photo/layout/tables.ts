@@ -19,7 +19,17 @@ import {
   usualSize,
   without,
 } from './box';
-import { type Block, type Cell, isFigures, isMonthHeading, type Phrase, wordCount } from './phrase';
+import {
+  type Block,
+  type Cell,
+  hasDate,
+  hasFigure,
+  isFigures,
+  isMonthHeading,
+  opensWithDay,
+  type Phrase,
+  wordCount,
+} from './phrase';
 import { columnsAmong, isLevel, spanned, tableOf } from './table-rows';
 
 const shareOf = <Thing>(things: Thing[], holds: (thing: Thing) => unknown): number =>
@@ -48,9 +58,28 @@ function markColumns(phrases: Phrase[]): Run<Phrase>[] {
     const [first, second] = [nextRight(upper, phrases), nextRight(lower, phrases)];
     return ofOneSize(upper, lower, 1.35) && first !== undefined && second !== undefined && isInLine(first, second);
   });
-  return [...figures.filter(({ length }) => length >= 2), ...labels.filter(({ length }) => length >= 3)].sort(
+  const marks = figures.filter(({ length }) => length >= 2);
+  // The lines of a timetable's cells look like labels too.
+  const isLed = (stack: Run<Phrase>): boolean =>
+    marks.some(
+      (others) => others[0].left < stack[0].left && others.filter((mark) => isLevel(mark, merge(stack))).length > 0,
+    );
+  return [...marks, ...labels.filter((stack) => stack.length >= 3 && !isLed(stack))].sort(
     (a, b) => b.length - a.length || a[0].left - b[0].left,
   );
+}
+
+/** Lists side by side each have dates or times, and words, in the same order. This gives where each list starts. */
+function listStarts(columns: Phrase[][], opens: (phrase: Phrase) => boolean): number[] {
+  const kinds = columns.map((cells) => {
+    const [marked, worded] = [shareOf(cells, opens) > 0.2, shareOf(cells, isFigures) < 0.65];
+    return marked ? (worded ? 'B' : 'M') : worded && cells.length > 0 ? 'W' : '-';
+  });
+  const order = kinds.join('');
+  const [marksFirst = [], wordsFirst = []] = [/-*(?:M[M-]*W|B)(?:-*W)*/g, /W[W-]*[MB]|B/g].map((list) =>
+    [...order.matchAll(list)].map(({ index }) => index),
+  );
+  return (wordsFirst.length > marksFirst.length ? wordsFirst : marksFirst).slice(1);
 }
 
 /** Its cells start, end or are centred on the marks' rows, and it is no running text. */
@@ -94,26 +123,25 @@ function tiedColumns(marks: Run<Phrase>, phrases: Phrase[]): TextBox[] {
   );
   const headings = headingsOver(marks, columns, phrases);
   const reach = usualStep(headings.map(centreX)) / 2;
-  const isTwoTables = new Set(headings.map(({ text }) => text)).size < headings.length - 1;
   const members = columns.map((column) =>
     beside.filter((phrase) => inOneColumn(phrase, column) && spanned(phrase, columns) <= 1),
   );
   const own = columns.findIndex(
     (column) => marks.filter((mark) => inOneColumn(mark, column)).length > marks.length / 2,
   );
-  const isDated = (index: number): boolean => shareOf(members[index] ?? [], namesDay) > 0.5;
-  const isWords = (index: number): boolean => index in columns && shareOf(members[index] ?? [], isFigures) < 0.5;
+  const isOneTable = new Set(headings.filter((one) => !isFigures(one)).map(({ text }) => text)).size >= columns.length;
+  const opens = isClock(marks[0])
+    ? ({ text }: Phrase) => hasFigure(text.slice(0, 8), 'clock')
+    : (one: Phrase) => opensWithDay(one) && hasDate(one) === (hasDate(marks[0]) || !isFigures(marks[0]));
+  const isGrid = headings.filter(isFigures).length > 2 && isClock(marks[0]) !== headings.some(isClock);
+  const starts = isOneTable || isGrid ? [] : listStarts(members, opens);
+  const isTwoTables = starts.length > 0;
   const isTied = (index: number): boolean => {
     const column = columns[index];
-    if (!column) return false;
+    if (!column || starts.some((start) => index < start !== own < start)) return false;
     if (overlapAcross(column, merge(headings)) > -reach && !isTwoTables) return true;
-    // Two dated lists side by side are two tables.
-    const startsAnother =
-      index > own
-        ? isDated(index) && isWords(index - 1) && isWords(index + 1)
-        : isWords(index) && isDated(index - 1) && isWords(own + 1);
     const isStray = Math.abs(index - own) > 1 && (members[index]?.length ?? 0) < 0.3 * marks.length;
-    return !(isDated(own) && startsAnother) && !isStray && followsRows(members[index] ?? [], members[own] ?? []);
+    return !isStray && followsRows(members[index] ?? [], members[own] ?? []);
   };
   let [first, last] = [own, own];
   while (isTied(first - 1)) first--;

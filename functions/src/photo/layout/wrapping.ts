@@ -1,5 +1,16 @@
 import { gapBelow, ofOneSize, rowsOf, runsOf, widthOf } from './box';
-import { type Cell, figuresIn, hasFigure, isFigures, type Phrase, phraseOf, wordCount } from './phrase';
+import {
+  type Cell,
+  figuresIn,
+  hasDate,
+  hasFigure,
+  isFigures,
+  isMonthHeading,
+  opensWithDay,
+  type Phrase,
+  phraseOf,
+  wordCount,
+} from './phrase';
 
 const BULLET = /^(?:[-*·•▪●>]|\d\d?[.)](?= \D))\s*/;
 const LABEL = /^\p{Lu}[\p{L} ]{1,20}:(?: |$)/u;
@@ -8,9 +19,8 @@ const SENTENCE_END = /[.!?:]["'”’)]?$/;
 const UNFINISHED =
   /(?:[&@/–-]|(?:^| )(?:an?|the|of|to|at|on|in|by|and|or|with|for|from|your|our|is|are|be|will|until|between|due|next|this))$/;
 
-const opensWithFigure = ({ text }: Phrase): boolean =>
-  figuresIn(text.replace(BULLET, '').split(/[ :]/, 1).join()).length > 0;
-const hasDate = ({ text }: Phrase): boolean => hasFigure(text, 'date') || (hasFigure(text, 'month') && /\d/.test(text));
+const opensWithFigure = (line: Phrase): boolean =>
+  opensWithDay(line) || figuresIn(line.text.replace(BULLET, '').split(/[ :]/, 1).join()).length > 0;
 export const isUnfinished = ({ text }: Phrase): boolean =>
   UNFINISHED.test(/[a-z]|\bA$/.test(text) ? text : text.toLowerCase()) || text.lastIndexOf('(') > text.lastIndexOf(')');
 
@@ -42,9 +52,12 @@ function wrapsOnto(upper: Phrase, lower: Phrase, run: Phrase[], block: Phrase[],
   if ((BULLET.test(lower.text) && !isFigures(lower)) || LABEL.test(lower.text) || !ofOneSize(upper, lower))
     return false;
   if (isUnfinished(upper)) return true;
+  if (isMonthHeading(lower) && !/\d(?:st|nd|rd|th)$| \d\d?$/.test(upper.text)) return false;
   if (SENTENCE_END.test(upper.text)) return /^[a-z]/.test(lower.text) && !upper.text.endsWith(':');
   if (isOneHeadline(upper, lower, run, block, usualSize)) return true;
   if (/^[a-z]+\b(?![.@]\w)/.test(lower.text) && wordCount(upper) >= 6 && /^[A-Z]/.test(entry.text)) return true;
+  const isInDatedList = opensWithDay(entry) && !isFigures(entry) && block.filter(opensWithDay).length > 1;
+  if (isInDatedList && lower.figures.join() === 'clock' && !hasFigure(entry.text, 'clock')) return true;
   if (wordCount(entry) < 3 || isFigures(entry) || !isFull(upper, lower, block)) return false;
 
   const [ahead = []] = runsOf(block.slice(block.indexOf(lower)), (line, next) => isFull(line, next, block));
@@ -66,11 +79,17 @@ export function unwrapped(block: Phrase[], usualSize: number): Phrase[] {
 }
 
 /** The things written in one cell. Each has one time at most, before its name or after it. */
-export function cellOf(phrases: Phrase[]): Cell {
+export function cellOf(phrases: Phrase[], partingGap = 0.7): Cell {
   const isTimed = ({ text }: Phrase): boolean => hasFigure(text, 'clock');
   const groups = runsOf(
     rowsOf(phrases).map(phraseOf),
-    (upper, lower) => gapBelow(upper, lower) < (isFigures(lower) ? 1.2 : 0.7),
+    (upper, lower) =>
+      gapBelow(upper, lower) <
+      (isFigures(lower)
+        ? 1.2
+        : isFigures(upper) || isUnfinished(upper) || !/^\p{Lu}/u.test(lower.text)
+          ? 0.7
+          : partingGap),
   );
   return groups.flatMap((group) => {
     const carriesOn = (last: Phrase, next: Phrase, entry: Phrase[]): boolean => {
