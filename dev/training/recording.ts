@@ -39,8 +39,11 @@ export interface Example {
 
 /** One text's examples as flat arrays. A node is one set of clues, and comes after those that it includes. */
 export interface Lesson {
+  /** The slots that it draws on, each once. */
   slots: Int32Array;
-  slotEnds: Int32Array;
+  /** Each node's clues, as indexes into `slots`. */
+  clues: Int32Array;
+  clueEnds: Int32Array;
   included: Int32Array;
   includedEnds: Int32Array;
   assumed: Float32Array;
@@ -50,7 +53,9 @@ export interface Lesson {
 
 export function lessonOf(examples: Example[], importance = 1): Lesson {
   const numbers = new Map<RecordedClues, number>();
-  const [slots, slotEnds, included, includedEnds, assumed]: [number[], number[], number[], number[], number[]] = [
+  const slots = new Map<number, number>();
+  const indexOf = (slot: number): number => slots.get(slot) ?? slots.set(slot, slots.size).size - 1;
+  const [indexes, clueEnds, included, includedEnds, assumed]: [number[], number[], number[], number[], number[]] = [
     [],
     [],
     [],
@@ -62,7 +67,8 @@ export function lessonOf(examples: Example[], importance = 1): Lesson {
     if (!numbers.has(clues)) {
       const parts = clues.included.map(numberOf);
       includedEnds.push(included.push(...parts));
-      slotEnds.push(slots.push(...(clues.slots ?? [])));
+      for (const slot of clues.slots ?? []) indexes.push(indexOf(slot));
+      clueEnds.push(indexes.length);
       numbers.set(clues, assumed.push(clues.assumed) - 1);
     }
     return numbers.get(clues) ?? 0;
@@ -73,8 +79,9 @@ export function lessonOf(examples: Example[], importance = 1): Lesson {
       merits: Float32Array.from(merits),
       weight: weight * importance,
     })),
-    slots: Int32Array.from(slots),
-    slotEnds: Int32Array.from(slotEnds),
+    slots: Int32Array.from(slots.keys()),
+    clues: new Int32Array(indexes),
+    clueEnds: Int32Array.from(clueEnds),
     included: Int32Array.from(included),
     includedEnds: Int32Array.from(includedEnds),
     assumed: Float32Array.from(assumed),
