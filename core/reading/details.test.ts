@@ -94,12 +94,15 @@ describe('a flight', () => {
   const inChicago = { zone: 'America/Chicago', locale: 'en-US' };
 
   test.each([
-    'Your flight is confirmed\nTue, Feb 9\nUA 512\nDeparts: San Francisco (SFO) 4:10 PM\nArrives: Chicago (ORD) 10:25 PM\nSeat 14C',
-    'Flight UA 512 Feb 9, SFO 4:10pm to ORD 10:25pm',
-  ])("leaves and lands by its airports' clocks in %j", (text) => {
+    [
+      'San Francisco to Chicago',
+      'Your flight is confirmed\nTue, Feb 9\nUA 512\nDeparts: San Francisco (SFO) 4:10 PM\nArrives: Chicago (ORD) 10:25 PM\nSeat 14C',
+    ],
+    ['SFO to ORD', 'Flight UA 512 Feb 9, SFO 4:10pm to ORD 10:25pm'],
+  ])("from %s leaves and lands by its airports' clocks", (route, text) => {
     const flight = onlyItem(text, inChicago);
     expect(flight).toMatchObject({
-      title: 'Flight UA 512 SFO to ORD',
+      title: `Flight UA 512 ${route}`,
       date: '2027-02-09',
       start: '18:10',
       durationMin: 255,

@@ -1,13 +1,13 @@
 // A ticket or confirmation spreads one thing over several dates. Here the first takes in the others.
 import { clockToMinutes } from '../../time/clock';
-import { daysBetween } from '../../time/day';
+import { type Day, daysBetween } from '../../time/day';
 import { stated } from '../dates/phrases';
-import { hasClock, hasDay, type When } from '../dates/when';
-import { openingTokens } from '../page/outline';
+import { hasClock, hasDay } from '../dates/when';
+import { openingText, openingTokens } from '../page/outline';
 import { pattern } from '../text/patterns';
 import { type Anchor, isBooked, restate, type Survey, takeIn, textOf } from './anchors';
 
-const NOT_A_TIMETABLE = pattern`\b(?:(?:call|service|reservation|customer) (?:cent(?:er|re)|care)|office|refund|daily)\b|%`;
+const NOT_A_TIMETABLE = pattern`\b(?:(?:call|service|reservation|customer) (?:cent(?:er|re)|care)|office|refund|daily)\b|%|^\d+\.\d\d(?: - \d+\.\d\d)?$`;
 export const FLYING = 'flights?|fly|flying|air(?:lines?|ways|port|bus)?|boeing';
 const TRAVEL = pattern`\b(?:${FLYING}|trains?|rail\w*|coach(?! [a-z]{3,}\b(?<!station))|\w*bus|ferry|sailing|journey|\w*ship|vessel|boarding point|origin)\b`;
 const TICKET = pattern`\b(?:depart\w*|dep|outbound|outward|passengers?|seats?|itinerary|boarding|booking|confirmation|e?-?tickets?|locator|reservation)\b`;
@@ -19,22 +19,21 @@ const HANDOVER = pattern`^(?:\w+ )?(?:(pick[ -]?up|collect\w*)|drop[ -]?off|retu
 const NOT_A_STOP = pattern`\b(?:check[ -]?in|boarding(?: time)?:?$|boards|clos\w+|opens?|bag|booked|issued|sent|hours|by|before|(?<!\t)until|was|cancel\w*|valid\w*|travel time|duration|printed|purchase\w*|issue|request|reporting|available)`;
 const MAX_STAY_DAYS = 60;
 const MAX_DATES_APART = 3;
+const MAX_SENTENCES_APART = 18;
 const MAX_CHANGE_MIN = 240;
 const MAX_BOOKING_DATES = 60;
 
-/** The words that say what a date is: those before it, or the short line above. */
+/** The words that say what a date is: those before it, a check-in below it, or the short line above. */
 function captionOf({ sentence, at, datesBefore }: Anchor, { blocks, dates }: Survey): string {
   const previous = dates[datesBefore - 1];
-  const own = textOf(sentence, {
-    from: Math.max(at - 6, previous?.sentence === sentence ? previous.at + 1 : 0),
-    to: at,
-  });
-  const above = blocks[sentence.block.index - 1];
-  return /[a-z]{3}/.test(own) ||
-    (above?.shape !== 'name' && above?.shape !== 'label') ||
-    openingTokens(above).length > 4
-    ? own
-    : `${above.sentences[0]?.wording.text} ${own}`.trim();
+  const from = Math.max(at - 6, previous?.sentence === sentence ? previous.at + 1 : 0);
+  const own = textOf(sentence, { from, to: at });
+  const [above, below] = [blocks[sentence.block.index - 1], openingText(blocks[sentence.block.index + 1])];
+  if (/[a-z]{3}/.test(own)) return own;
+  const isCaption = (above?.shape === 'name' || above?.shape === 'label') && openingTokens(above).length <= 4;
+  return isCaption
+    ? `${openingText(above)} ${own}`.trim()
+    : (/^check[ -]?(?:in|out)\b(?= [a-z ]+\d)/i.exec(below)?.[0] ?? own);
 }
 
 function joinStays(survey: Survey): void {
@@ -47,19 +46,13 @@ function joinStays(survey: Survey): void {
     if (!day && lastDay && !leaving.some(({ index }) => index < first.index))
       restate(first, [{ ...rest, day: lastDay }]);
     const last = leaving.find(({ when, index }) => index > first.index && when.day);
-    if (
-      !last ||
-      first.role ||
-      !first.when.day ||
-      first.when.lastDay ||
-      last.datesBefore - first.datesBefore > MAX_DATES_APART
-    )
-      continue;
+    if (!last || first.role || !first.when.day || first.when.lastDay) continue;
     const nights = daysBetween(first.own.date, last.own.date);
     const endsAJourney =
       leaving.some(({ index, when }) => index < first.index && hasClock(when)) &&
       !/check/i.test(captionOf(last, survey));
-    if (nights < 1 || nights > MAX_STAY_DAYS || endsAJourney) continue;
+    if (nights < 1 || nights > MAX_STAY_DAYS || endsAJourney || last.datesBefore - first.datesBefore > MAX_DATES_APART)
+      continue;
     const clockOf = (day: Anchor, alike: Anchor[]): Anchor | undefined =>
       [
         day,
@@ -77,60 +70,47 @@ function joinStays(survey: Survey): void {
       unbroken: true,
       allDay: true,
     });
-    const again = survey.dates.filter(({ own }) => own.date === first.own.date && own.span?.lastDay === last.own.date);
-    takeIn(first, [...new Set([last, ...again, arrival ?? last, departure ?? last])], [when], 'stay');
+    takeIn(first, [...new Set([last, arrival ?? last, departure ?? last])], [when], 'stay');
   }
+  const nights = survey.dates.find(
+    ({ own, sentence }) => own.span && sentence.block.shape !== 'prose' && !sentence.block.diary,
+  );
+  if (nights && arriving.length > 0 && survey.topic === 'lodging' && !survey.dates.some(isBooked)) nights.role = 'stay';
+}
+
+function isStop(date: Anchor, survey: Survey): boolean {
+  const { role, when, own, phrase, sentence } = date;
+  const { block, wording } = sentence;
+  if (role || !hasClock(when) || phrase?.isFormer || when.repeat || NOT_A_TIMETABLE.test(wording.text)) return false;
+  const isSetOut = block.shape !== 'prose' || block.role === 'row' || NAMES_TWO_AIRPORTS.test(wording.text);
+  const isAhead = !hasDay(when) || `${own.date} ${own.start}` > `${survey.read.day} ${survey.read.clock}`;
+  return isSetOut && isAhead && !NOT_A_STOP.test(captionOf(date, survey));
 }
 
 function joinLegs(survey: Survey): void {
-  const stops = survey.dates
-    .filter(
-      (date) =>
-        !date.role &&
-        hasClock(date.when) &&
-        !date.phrase?.isFormer &&
-        !date.when.repeat &&
-        !NOT_A_TIMETABLE.test(date.sentence.wording.text) &&
-        (date.sentence.block.shape !== 'prose' ||
-          date.sentence.block.role === 'row' ||
-          NAMES_TWO_AIRPORTS.test(date.sentence.wording.text)) &&
-        !NOT_A_STOP.test(captionOf(date, survey)),
-    )
-    .filter(
-      ({ own, when }) =>
-        !hasDay(when) ||
-        own.date > survey.read.day ||
-        (own.date === survey.read.day && (own.start ?? '') > survey.read.clock),
-    );
-  const dayAbove = ({ datesBefore }: Anchor): Anchor | undefined =>
-    survey.dates.slice(0, datesBefore + 1).findLast(({ when }) => hasDay(when));
+  const all = survey.dates.filter((date) => isStop(date, survey));
+  const dayOf = ({ datesBefore }: Anchor): Day =>
+    survey.dates.slice(0, datesBefore + 1).findLast(({ when }) => hasDay(when))?.own.date ?? survey.read.day;
+  // A headline may give the departure once more.
+  const isEcho = (stop: Anchor, next?: Anchor): boolean =>
+    next?.own.start === stop.own.start && dayOf(next) === dayOf(stop);
   const legs: Anchor[][] = [];
-  for (const stop of stops) {
+  for (const stop of all.filter((one, index) => !isEcho(one, all[index + 1]))) {
     const [leg = [], caption] = [legs.at(-1), captionOf(stop, survey)];
-    const last = leg.at(-1);
-    const isUnderWay = leg.reduce((count, { when }) => count + (when.start && when.end ? 2 : 1), 0) % 2 === 1;
-    const isNear = last && stop.sentence.index - last.sentence.index < 12;
-    const wait = last
-      ? clockToMinutes(stop.own.start ?? '') -
-        clockToMinutes(last.own.start ?? '') -
-        (last.when.end && last.when.start ? (last.own.durationMin ?? 0) : 0)
-      : 0;
-    const isNewDay = survey.dates
-      .slice((last?.datesBefore ?? 0) + 1, stop.datesBefore + 1)
-      .some(({ when, own }) => hasDay(when) && own.date !== dayAbove(last ?? stop)?.own.date);
-    const isAnotherDay =
-      last && hasDay(last.when) && hasDay(stop.when) && daysBetween(last.own.date, stop.own.date) > 2;
+    const last = leg.at(-1) ?? stop;
+    const isUnderWay = leg.filter(({ when }) => !when.start || !when.end).length % 2 === 1;
+    const [arrives = 0, leaves = 0] = [last, stop].map(({ own }) => clockToMinutes(own.start ?? ''));
+    const [wait, days] = [leaves - arrives - (last.own.durationMin ?? 0), daysBetween(dayOf(last), dayOf(stop))];
     const goesOn = isUnderWay
-      ? !LEAVING.test(caption) || ARRIVING.test(caption)
-      : wait > 0 && wait <= MAX_CHANGE_MIN && !isNewDay;
-    if (isNear && goesOn && !isAnotherDay) leg.push(stop);
+      ? days >= 0 && days <= 2 && (!LEAVING.test(caption) || ARRIVING.test(caption))
+      : days === 0 && wait > 0 && wait <= MAX_CHANGE_MIN;
+    if (goesOn && stop.sentence.index - last.sentence.index < MAX_SENTENCES_APART) leg.push(stop);
     else legs.push([stop]);
   }
-  for (const leg of legs) {
-    const [first, last] = [leg[0], leg.at(-1)];
-    if (!first || !last || (first === last && !first.when.end && !LEAVING.test(captionOf(first, survey)))) continue;
-    const end = first === last ? first.when.end : (last.when.end ?? last.when.start);
-    takeIn(first, leg, [stated({ ...first.when, end, lastDay: undefined, unbroken: undefined })], 'journey');
+  for (const [first, ...later] of legs) {
+    const end = later.at(-1)?.when.end ?? later.at(-1)?.when.start ?? first?.when.end;
+    if (first && (end ?? LEAVING.test(captionOf(first, survey))))
+      takeIn(first, later, [stated({ ...first.when, end, lastDay: undefined, unbroken: undefined })], 'journey');
   }
 }
 
@@ -139,7 +119,7 @@ function markHandovers({ dates, blocks }: Survey): void {
     const { index } = date.sentence.block;
     const caption = blocks
       .slice(Math.max(0, index - 2), index + 1)
-      .map(({ sentences }) => HANDOVER.exec(sentences[0]?.wording.text ?? ''))
+      .map((block) => HANDOVER.exec(openingText(block)))
       .findLast(Boolean);
     if (caption) date.role = caption[1] ? 'pick-up' : 'drop-off';
   }
@@ -156,7 +136,7 @@ export function joinBookings(survey: Survey): void {
     lines.length > 3 &&
     4 * lines.length > survey.sentences.length &&
     (TRAVEL.test(text) || /^dep.*\n(?:.*\n){0,3}arr/im.test(text)) &&
-    TICKET.test(text) &&
+    lines.some((line) => TICKET.test(line)) &&
     !OUTING.test(text);
   if (
     isTicket ||

@@ -27,10 +27,10 @@ const isBounded = (when: When): boolean => Boolean(when.lastDay ?? when.dayCount
 const areSiblings = (left: Block, right: Block): boolean =>
   left !== right && left.role === right.role && left.parent === right.parent && (isListed(left) || left.role === 'row');
 
-function isAnotherEntry({ sentence: { block } }: Anchor, { sentence }: Anchor): boolean {
-  return (
-    block !== sentence.block && block.shape !== 'field' && Boolean(block.diary) && block.diary === sentence.block.diary
-  );
+function isAnotherEntry({ sentence: { block } }: Anchor, { sentence: { block: own } }: Anchor): boolean {
+  if (block.listing && block.listing === own.listing)
+    return block.record !== own.record && (block.shape !== 'prose' || block === block.record);
+  return block !== own && block.shape !== 'field' && Boolean(block.diary) && block.diary === own.diary;
 }
 
 const JOINS: Record<Part, Join> = {
@@ -104,7 +104,12 @@ const JOINS: Record<Part, Join> = {
 /** The dates that could give an anchor a part that it lacks, the nearest of each side first. */
 export function giversOf(part: Part, anchor: Anchor, when: When, { dates }: Survey): { giver: Anchor; nth: number }[] {
   const { lacks, gives } = JOINS[part];
-  if (!lacks(when) || anchor.role === 'stay') return [];
+  const isATerm =
+    part === 'time' &&
+    anchor.own.span &&
+    /\b(?:term|semester)\b/i.test(anchor.setting.words) &&
+    anchor.sentence.block.listing;
+  if (!lacks(when) || anchor.role === 'stay' || isATerm) return [];
   const isWithinProgramme = part === 'end' && anchor.role === 'middle time';
   const givers: { giver: Anchor; nth: number }[] = [];
   for (const step of [-1, 1]) {

@@ -6,7 +6,7 @@ const MAX_TOKENS = 18;
 const BEFORE_A_PLACE = new Set([...wordSet`at in @ on to from outside inside near via is : , - ( | • >`, '\t']);
 const ARTICLES = wordSet`the our my a an their your`;
 const WITHIN_A_NAME = wordSet`of & . # / ' the and`;
-const BEFORE_MORE_ADDRESS = wordSet`, in on at ( - )`;
+const BEFORE_MORE_ADDRESS = wordSet`, in on at of ( - ) ; :`;
 
 const isNamePart = (token?: Token): boolean =>
   token !== undefined &&
@@ -42,13 +42,18 @@ export function placePhrases({ tokens }: Wording): Range[] {
   });
 }
 
-/** A place with the address that follows it: "the Old Kiln, 4 Mill Lane, Bath". */
+/** A place with the rest of its address: "the Old Kiln, 4 Mill Lane, Bath". */
 export function withAddress(tokens: Token[], { from, to }: Range): Range {
+  let lead = from - 1;
+  while (from - lead < MAX_TOKENS / 2 && (isNamePart(tokens[lead]) || /^[,:]$/.test(tokens[lead]?.word.text ?? '')))
+    lead--;
+  if (/^(?:at|@)$/.test(tokens[lead]?.word.text ?? '') && isNamePart(tokens[lead + 1])) from = lead + 1;
+
   while (to < from + MAX_TOKENS && BEFORE_MORE_ADDRESS.has(tokens[to]?.word.text ?? '')) {
     const next = to + (tokens[to + 1]?.word.text === 'the' ? 2 : 1);
     const closesAnAside =
       tokens[to]?.word.text === ')' && !tokens.slice(from, to).some(({ word }) => word.text === '(');
-    if (closesAnAside || !isNamePart(tokens[next])) break;
+    if (closesAnAside || !isNamePart(tokens[next]) || tokens[next + 1]?.word.text === ':') break;
     for (to = next; to < from + MAX_TOKENS && continues(tokens, to);) to++;
   }
   const isOpen = tokens.slice(from, to).findLast(({ word }) => '()'.includes(word.text))?.word.text === '(';

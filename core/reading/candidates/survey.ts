@@ -1,10 +1,11 @@
 import type { ReadingContext } from '../../model/reading';
 import { DAY_MINUTES } from '../../time/clock';
+import { daysBetween } from '../../time/day';
 import { countedFrom } from '../dates/day-rules';
 import { completedBy, merged, stated } from '../dates/phrases';
 import { hasClock, hasDay, type When } from '../dates/when';
 import type { Layout } from '../page/lay-out';
-import { isListed } from '../page/outline';
+import { isListed, isNamed, openingText } from '../page/outline';
 import { startOf } from '../slots/clock';
 import { pattern } from '../text/patterns';
 import { runsOf } from '../text/runs';
@@ -12,6 +13,7 @@ import { CALLED_OFF, NOT_STATED } from '../words/changes';
 import { NOTHING_ON } from '../words/labels';
 import { type Anchor, findAnchors, isBooked, restate, shareAClause, type Survey, takeIn, textOf } from './anchors';
 import { joinBookings } from './bookings';
+import { hasGoneBy } from './gone-by';
 import { panelsOf } from './panels';
 import { applyYearHeadings } from './years';
 
@@ -27,13 +29,25 @@ const MIN_PROGRAMME_LINES = 3;
 /** Bare dates, one under another, are the days of one thing. */
 function joinListedDays({ dates, read }: Survey): void {
   const bare = dates.filter(
-    ({ sentence, when, role }) => !role && sentence.block.shape === 'date' && when.day?.form === 'date',
+    ({ sentence: { block }, when, role }) =>
+      !role &&
+      when.day?.form === 'date' &&
+      (block.shape === 'date' || (block.diary && !hasClock(when) && !isNamed(block))),
   );
+  const isNextLine = (date: Anchor, previous?: Anchor): boolean => date.sentence.index - 1 === previous?.sentence.index;
   const follows = (date: Anchor, previous: Anchor): boolean =>
-    date.sentence.index === previous.sentence.index + 1 && date.kind === previous.kind;
-  for (const [first, ...others] of runsOf(bare, follows)) {
-    const isList = others.length > 1 || (others.length === 1 && first?.sentence.block.parent);
-    if (!first || !isList) continue;
+    date.kind === previous.kind &&
+    (isNextLine(date, previous) ||
+      (!date.when.lastDay && date.sentence.block.diary === (previous.sentence.block.diary ?? null)));
+  for (const run of runsOf(bare, follows)) {
+    const stacked = run.filter((date, index) => isNextLine(date, run[index - 1])).length;
+    const [first, ...others] = run.slice(
+      Math.max(
+        0,
+        run.findIndex((date, at) => !hasGoneBy(date, at, run)),
+      ),
+    );
+    if (!first || stacked < (first.sentence.block.parent ? 1 : 2) || 3 * stacked < run.length) continue;
     // An invitation to a series states its first day and its rule, and then lists every day.
     const above = dates.slice(Math.max(0, first.datesBefore - 2), first.datesBefore);
     const [head = first, rule] = above;
@@ -75,11 +89,17 @@ function joinWeeks({ dates }: Survey): void {
       (date.sentence.index === 0 || date.sentence.block.shape === 'date')
     )
       heading = day;
+    else if (day?.form === 'date' && heading?.form !== 'week')
+      heading = date.own.span && daysBetween(date.own.date, date.own.span.lastDay) < 7 ? day : undefined;
     const opensLine = date.at === 0 || date.sentence.block.role === 'row';
-    if (heading && day?.form === 'weekday' && opensLine)
+    const from = heading;
+    if (from && day?.form === 'weekday' && opensLine)
       restate(
         date,
-        date.whens.map((when) => ({ ...when, day: completedBy(when.day, heading) })),
+        date.whens.map((when) => ({
+          ...when,
+          day: when.day && (from.form === 'week' ? completedBy(when.day, from) : countedFrom(from, when.day)),
+        })),
       );
   }
   for (const run of runsOf(dates, shareAClause)) {
@@ -152,7 +172,7 @@ function orderWeekdays({ dates }: Survey): void {
   }
 }
 
-function markCalledOff({ anchors, sentences }: Survey): void {
+function markCalledOff({ anchors, sentences, blocks }: Survey): void {
   const isWhole = /^cancell?ed(?: event| invitation)?(?: with note)?:/i.test(sentences[0]?.wording.text ?? '');
   const cancelsABooking = sentences.slice(0, 8).some(({ wording }) => CANCELS_A_BOOKING.test(wording.text));
   for (const anchor of anchors) {
@@ -166,8 +186,16 @@ function markCalledOff({ anchors, sentences }: Survey): void {
           .map((block) => block?.sentences[0]?.wording.text)
           .join('\n'),
       );
+    const { record, listing } = sentence.block;
+    const isStruckOff =
+      listing &&
+      record &&
+      [record, blocks[record.index + 1]].some(
+        (line) => line?.record === record && /\bCANCELL?ED\b|^BYE$/.test(openingText(line)),
+      );
     if (
       isUnderOldPlan ||
+      isStruckOff ||
       (isWhole && anchor.phrase && sentence.block.shape !== 'prose') ||
       (cancelsABooking && isBooked(anchor))
     )

@@ -5,10 +5,10 @@ import { countIn } from '../page/tokens';
 import { timingOf } from '../slots/timing';
 import { isListedAction } from './actions';
 import { giverOf, giversTo, type Judged, type Timed } from './candidate';
-import { groupsOf } from './lists';
+import { entriesOf } from './lists';
 
 const GRACE_MIN = 30;
-const ENTRY_FROM = 0.15;
+const ANNOUNCED_FROM = 0.15;
 const OWED_FROM = 0.08;
 
 /** Whatever the rankers think, a time that was replaced or called off is no item. A closure is one, though. */
@@ -38,20 +38,29 @@ function tellsOfThePast({ anchor: { sentence, clause, when } }: Judged): boolean
   return pastWords > 0 || when.day?.form === 'past';
 }
 
+/** A coming day that is a text's whole point: an invitation's "When", a parcel's arrival, a list of days. */
+function isAnnounced(one: Judged, topic: Survey['topic']): boolean {
+  const { sentence, when, role } = one.anchor;
+  const isSetOut = /^(?:when|date|time)$/.test(sentence.block.label[0]?.word.text ?? '') && one.timing.start !== null;
+  const isAParcel =
+    topic === 'delivery' && sentence.block.shape !== 'prose' && !/delivered/i.test(sentence.wording.text);
+  return (
+    Boolean(when.day) &&
+    one.chance >= ANNOUNCED_FROM &&
+    !isOver(one) &&
+    (isSetOut || isAParcel || role === 'listed days')
+  );
+}
+
 /** What the user can count on: a typed line gives something, and so does each line of their own list or of a list of dates. */
-export function withAssurances(judged: Judged[], { genre }: Survey): Judged[] {
+export function withAssurances(judged: Judged[], { genre, topic }: Survey): Judged[] {
   const used = new Set<Block | undefined>();
   const use = (one: Judged): void => {
     for (const date of [one.anchor, one.titles[0]?.value, ...giversTo(one)]) used.add(date?.sentence.block);
   };
   judged.filter(({ isKept }) => isKept).forEach(use);
   const saysNothingElse = genre === 'typed' && !judged.some(({ anchor }) => anchor.role === 'called off');
-  const lists = groupsOf(judged, (one) =>
-    one.anchor.when.day && !isOver(one) ? one.anchor.sentence.block.diary : undefined,
-  );
-  const entries = new Set(
-    lists.filter((list) => list.filter(({ isKept }) => isKept).length >= Math.max(2, list.length / 2)).flat(),
-  );
+  const { owed, gone } = entriesOf(judged.filter((one) => !isOver(one)));
   return [...judged]
     .sort((left, right) => right.chance - left.chance)
     .map((one) => {
@@ -72,9 +81,10 @@ export function withAssurances(judged: Judged[], { genre }: Survey): Judged[] {
       const isOwed =
         used.size === 0 && saysNothingElse
           ? !tellsOfThePast(one)
-          : (isOnOwnList || (entries.has(one) && one.chance >= ENTRY_FROM && !one.repeats)) &&
+          : (isOnOwnList || owed.has(one) || (used.size === 0 && isAnnounced(one, topic))) &&
             !used.has(block) &&
             !isListed(block.parent);
+      if (gone.has(one)) return { ...one, isKept: false };
       if (one.isKept || !isOwed || isWithdrawn(one)) return one;
       use(one);
       return { ...one, isKept: true, repeats: undefined };

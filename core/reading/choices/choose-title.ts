@@ -1,15 +1,16 @@
 import type { Anchor, Survey } from '../candidates/anchors';
 import { type Clues, type Option, roughly } from '../learned/clues';
 import type { Model } from '../learned/model';
-import type { Sentence } from '../page/outline';
+import { isNamed, type Sentence } from '../page/outline';
 import { countIn, isDate, isEvent, isTelling } from '../page/tokens';
 import { cached } from '../text/memo';
 import type { Phrase, Timed } from './candidate';
+import { lineEvidence, nameEvidence } from './layout-evidence';
 import { HEADLINE_SIZE, titleEvidence } from './print-evidence';
 import { relationTo, sentencesAbout } from './relation';
 import { sharedWords } from './surroundings';
 import { type TitleRange, wordedTitles } from './title-clues';
-import { addLineStanding, labelOf, namesSomething, phraseStanding } from './title-standing';
+import { addLineStanding, labelOf, phraseStanding } from './title-standing';
 
 const LABELLED_SENTENCES = 4;
 const PHRASES_ELSEWHERE = 3;
@@ -49,12 +50,9 @@ function addPlaceInOwnSentence(
 /** A clause with no date, a typed line and an entry of a dated list are named by their own words. */
 function ownSentences({ phrase, sentence }: Anchor, { genre }: Survey): Sentence[] | undefined {
   if (!phrase) return [sentence];
-  const { block, tokens } = sentence;
-  const bracket = tokens.findIndex(({ word }) => word.text === '(');
+  const { block } = sentence;
   const isEntry = genre === 'typed' || (block.diary && (block.shape === 'date-first' || block.role === 'row'));
-  return isEntry && countIn(tokens, 0, bracket < 0 ? tokens.length : bracket, namesSomething) > 0
-    ? block.sentences
-    : undefined;
+  return isEntry && isNamed(block) ? block.sentences : undefined;
 }
 
 export function isDeadline({ sentence: { tokens }, at }: Anchor): boolean {
@@ -102,7 +100,9 @@ export function titleFinder(survey: Survey, model: Model): (timed: Timed, reach:
     const [addRelation, isDue] = [relationTo(timed, survey), isDeadline(anchor)];
     const weighed = (sentence: Sentence): Option<Sentence> => ({
       value: sentence,
-      clues: addRelation(newClues(), sentence).include(lineClues(sentence)),
+      clues: addRelation(newClues(), sentence)
+        .include(lineClues(sentence))
+        .assume(lineEvidence(sentence.block, anchor)),
     });
     const sentences = ownSentences(anchor, survey) ?? [...new Set([...sentencesAbout(timed, survey), ...labelled])];
     const others = model.shortlist(
@@ -114,7 +114,9 @@ export function titleFinder(survey: Survey, model: Model): (timed: Timed, reach:
     return [weighed(anchor.sentence), ...others].flatMap(({ value: sentence, clues: relation }) =>
       (sentence === anchor.sentence ? phrasesIn(sentence).filter(isNear) : bestIn(sentence)).map(
         ({ value, clues: standing }) => {
-          const clues = addFit(newClues().include(standing).include(relation), value, timed, isDue);
+          const clues = addFit(newClues().include(standing).include(relation), value, timed, isDue).assume(
+            nameEvidence(value, anchor, survey),
+          );
           return {
             value,
             clues: survey.isPrinted ? clues.assume(titleEvidence(value, clues.score, anchor, survey)) : clues,

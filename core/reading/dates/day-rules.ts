@@ -99,9 +99,12 @@ export function nextDayOfMonth(dayOfMonth: number): DayRule {
   return { form: 'dayOfMonth', dayOfMonth, on: (today) => firstRealDay(today, monthOf(today), dayOfMonth, 1) };
 }
 
-/** "The 3rd" in "the 3rd and 10th of May". */
-export function inMonthOf(dayOfMonth: number, date: DayRule): DayRule {
-  return { form: 'date', on: (today) => calendarDay(yearOf(date.on(today)), monthOf(date.on(today)), dayOfMonth) };
+/** "The 3rd" in "the 3rd and 10th of May". A weekday can show that it is the month after. */
+export function inMonthOf(dayOfMonth: number, date: DayRule, weekday?: number): DayRule {
+  const on = (today: Day, monthsOn = 0): Day =>
+    calendarDay(yearOf(date.on(today)), monthOf(date.on(today)) + monthsOn, dayOfMonth);
+  const isLater = (today: Day): boolean => weekdayOf(on(today)) !== weekday && weekdayOf(on(today, 1)) === weekday;
+  return { form: 'date', on: (today) => on(today, Number(isLater(today))) };
 }
 
 export function writtenDate(month: number, dayOfMonth: number, year?: number): DayRule {
@@ -130,9 +133,10 @@ export function eitherOrder(date: DayRule, swapped: DayRule): DayRule {
 /** A date written with its weekday. The date wins, in doubt when the two disagree. */
 export function checkedAgainst(date: DayRule, weekday: number): DayRule {
   const on = (today: Day): Day => {
-    const recent = date.form === 'dayOfMonth' && date.on(shiftDay(today, -RECENT_DAYS));
     const day = date.on(today);
-    return recent && weekdayOf(day) !== weekday && weekdayOf(recent) === weekday ? recent : day;
+    if (date.form !== 'dayOfMonth' || weekdayOf(day) === weekday) return day;
+    const around = [shiftDay(today, -RECENT_DAYS), shiftDay(day, 1)].map(date.on);
+    return around.find((other) => weekdayOf(other) === weekday) ?? day;
   };
   const doubt: DayRule['doubt'] = (today) => {
     const day = on(today);

@@ -74,7 +74,7 @@ export function merged(base: When, part: When): When {
 /** "Mon 15" takes its month from "Fri 19 Feb", and "Tue" its week from "Thu next week". */
 export function completedBy(day: DayRule | undefined, other: DayRule | undefined): DayRule | undefined {
   if (day?.dayOfMonth && (other?.form === 'date' || other?.form === 'month')) {
-    const date = inMonthOf(day.dayOfMonth, other);
+    const date = inMonthOf(day.dayOfMonth, other, day.weekday);
     return day.weekday ? checkedAgainst(date, day.weekday) : date;
   }
   const week = other?.form === 'week' ? other : other?.week;

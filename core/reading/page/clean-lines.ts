@@ -1,21 +1,34 @@
 import { type Excerpt, excerptOf, rewrite, split } from '../text/excerpt';
-import { everyMatch, hasWords, piece } from '../text/patterns';
+import { casedPattern, everyMatch, hasWords, piece } from '../text/patterns';
 
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/g;
 const UNUSUAL_CHARACTER = /\x1b\[[\d;]{0,12}m|[\ud800-\udbff][\udc00-\udfff]|\d\ufe0f?\u20e3|&(?:nbsp|amp);|[^\t -~]/g;
 
 const OPENING_STAR = piece`(?<![\w*])\*(?=[^\s*][^*]{0,200}\*)`;
 const CLOSING_STAR = piece`(?<=[^\s*])\*(?![\w*])`;
-const EMPHASIS = everyMatch`</?(?:b|i|u|em|strong)>|\*\*|${OPENING_STAR}|${CLOSING_STAR}|\b_(?=[a-z\d])|(?<=[a-z\d.!])_\b`;
-
-const LINK_MARKS = /\[(?=[^\]]{1,200}\]\()|\]\(/g;
-
+const EMPHASIS = everyMatch`</?(?:b|i|u|em|strong)>|\*\*|${OPENING_STAR}|${CLOSING_STAR}|\[(?=[^\]]{1,200}\]\()|\](?=\()`;
 const OPENING_EMOJI = /^(?:[\ud83c-\ud83e][\udc00-\udfff]|[➡⭐✨])/g;
-/** Copying from a web page can drop the space between a date and its neighbour. */
-const GLUED_DATE = /\/20\d\d(?=[A-Z][a-z])|\b[A-Z][a-z]{2,5}day(?=\d)| to(?=\d)/g;
-/** Stray marks inside one: "12 th", "7;30pm", "12 . 04 . 2027", "New\_York". */
-const LOOSE_DATE = /\d[ ^](?=(?:th|nd|rd)\b)|\d(?:;| : )(?=[0-5]\d ?[apAP][mM])|\d \. \d\d? \. (?=20)|\\_/g;
-const NEEDS_CLEANING = new RegExp(`${LOOSE_DATE.source}|[^\\t -~]|[*_&<~]|\\]\\(|${GLUED_DATE.source}`);
+
+/** Slips of typing and copying, each with its mend. */
+const SLIPS: [slip: string, mend: (found: string) => string][] = [
+  // Stray marks in a date: "12 th", "7;30pm", "12 . 04 . 2027", "New\_York".
+  [
+    piece`\d[ ^](?=(?:th|nd|rd)\b)|\d(?:;| : )(?=[0-5]\d ?[apAP][mM])|\d \. \d\d? \. (?=20)|\\_`,
+    (marks) => marks.replace(';', ':').replace(/[ ^\\]/g, ''),
+  ],
+  // Emphasis, and the blanks of a form.
+  [piece`\b_+(?=[a-zA-Z\d])|(?<=[a-zA-Z\d.!])_+\b`, () => ''],
+  // Copying from a web page can drop the space between a date and its neighbour.
+  [
+    piece`(?:/20\d\d|\d[ap]m|^[A-Z][a-z]+ \d\d?)(?=[A-Z][a-z]{2})|\b[A-Z]\w{2,5}(?:day|DAY)(?=\d)| to(?=\d)|[a-z]{2}(?=\d\d?[.:]\d\d[ap]m)`,
+    (date) => `${date} `,
+  ],
+  [piece`(?<![ .]) ?\.{5,} ?(?=\w)|(?<=^.{3,20}\d\w{0,2}) \.{3,4} `, () => ' - '],
+  [piece`^(?:Whe(?:n|re)|WHE(?:N|RE)|What(?: time)?|WHAT(?: TIME)?)\?`, (label) => label.replace('?', ':')],
+];
+/** A link is matched too, so that nothing inside one is mended. */
+const MENDS = SLIPS.map(([slip, mend]) => [new RegExp(piece`://\S+|${slip}`, 'g'), mend] as const);
+const NEEDS_CLEANING = casedPattern`[^\t -~]|[*&<~]|\]\(|${SLIPS.map(([slip]) => slip).join('|')}`;
 /** A lone "~" means "about", so the marks must hug their words. */
 const STRUCK_OUT =
   /(?<![\w~/])(~~?)(?=[^\s~])[^~]{0,200}[^\s~(-]\1(?![\w~])|<(s|del|strike)>.{1,200}?<\/\2>|(?:.\u0336){2,}/g;
@@ -54,15 +67,10 @@ function isWholeEntry(struck: string, line: string): boolean {
 function clean(line: Excerpt): Excerpt {
   // A line that is struck out whole stays, as a ticked one.
   const standing = rewrite(line, STRUCK_OUT, (words) => (isWholeEntry(words, line.text) ? '~done~' : ''));
-  const plain = rewrite(rewrite(standing, UNUSUAL_CHARACTER, plainForm), EMPHASIS, () => '');
-  return rewrite(
-    rewrite(
-      rewrite(plain, LOOSE_DATE, (marks) => marks.replace(';', ':').replace(/[ ^\\]/g, '')),
-      LINK_MARKS,
-      (mark) => (mark === '[' ? '' : ' ('),
-    ),
-    GLUED_DATE,
-    (date) => `${date} `,
+  const plain = rewrite(rewrite(standing, UNUSUAL_CHARACTER, plainForm), EMPHASIS, (mark) => (mark === ']' ? ' ' : ''));
+  return MENDS.reduce(
+    (mended, [slip, mend]) => rewrite(mended, slip, (found) => (found.startsWith('://') ? found : mend(found))),
+    plain,
   );
 }
 

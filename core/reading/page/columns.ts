@@ -34,7 +34,7 @@ const COLUMNS = [
     pattern`\b${anyOf`
       what, event, title, topic, subject, service, type, activity, task, item, description, details, session, class,
       course, module, paper, exam, shift, duty, role, job, opponent, opposition, vs, fixture, match, game, bill,
-      assignment, milestone, deliverable, programme, meeting, appointment, action`}s?\b`,
+      assignment, milestone, deliverable, programme, meeting, appointment, action, term`}s?\b`,
   ],
   [
     'person',
@@ -64,6 +64,7 @@ export const isKnownHeading = (heading: string): boolean => columnOf(heading) !=
 
 /** The heading completes a bare name: "Early" under "Shift", "Rovers" under "Opponent". */
 function nameIn({ text, heading }: Cell): string {
+  if (/^\d$/.test(text)) return `${heading} ${text}`;
   if (/^(?:opp|vs)/i.test(heading)) return /^(?:vs?|at|@)\W/i.test(text) ? text : `Vs ${text}`;
   const isKindOfThing = /^(?!event|session|item)\w+$/i.test(heading) && namesEvent(heading);
   return isKindOfThing && !namesEvent(text) ? `${text} ${heading.toLowerCase()}` : text;
@@ -128,7 +129,9 @@ export function rowReader(
     if (start && isUnreadable && headings.some((heading) => /date/i.test(heading))) return undefined;
     const days = (daysAbove = ownDays.length > 0 || !start ? ownDays : daysAbove);
 
-    const [name, ...others] = under('name', 'unknown', 'person').filter(({ text }) => !NAMES_NOTHING.test(text));
+    const [name, ...others] = under('name', 'unknown', 'person').filter(
+      ({ text, heading }) => /^term$/i.test(heading) || !NAMES_NOTHING.test(text),
+    );
     const isBrief =
       wordsOf(`${name?.text} ${others[0]?.text}`).length <= MAX_NAME_WORDS && !/\d/.test(others[0]?.text ?? '');
     const isAllDay = under('allDay').some(({ text }) => /^(?:true|yes|y|1)$/i.test(text));

@@ -153,6 +153,7 @@ export function layOut(page: Page, findMentions: MentionFinder): Layout {
         parent: undefined,
         diary: undefined,
         record: undefined,
+        listing: undefined,
       };
       for (const excerpt of piecesOf(line)) {
         const wording = readWording(excerpt.text, findMentions);

@@ -49,6 +49,8 @@ export interface Block {
   diary?: { first: number; last: number };
   /** In a listing that gives each date a few lines, the dated line that it goes with. */
   record?: Block;
+  /** The dated lines of its listing, where that is long and regular enough to be sure of. */
+  listing?: Block[];
 }
 
 const BARE_LABEL = pattern`^${FIELD_LABEL}$`;
@@ -56,6 +58,8 @@ const MAX_LABEL_TOKENS = 4;
 const MAX_NAME_TOKENS = 12;
 
 export const openingTokens = (block: Block | undefined): Token[] => block?.sentences[0]?.tokens ?? [];
+
+export const openingText = (block: Block | undefined): string => block?.sentences[0]?.wording.text ?? '';
 
 function ownLabel(tokens: Token[]): Token[] {
   const colon = tokens.slice(0, MAX_LABEL_TOKENS + 1).findIndex(({ word }) => word.text === ':');
@@ -77,6 +81,14 @@ function shapeOf({ sentences, label }: Block): Shape {
 }
 
 export const isListed = (block?: Block): boolean => block?.role === 'entry' || block?.role === 'box';
+
+export const namesSomething = ({ word }: Token): boolean => word.isTelling && !word.cue;
+
+/** Whether a line says what it is about, outside brackets. */
+export function isNamed({ sentences }: Block): boolean {
+  const tokens = sentences.flatMap((sentence) => sentence.tokens);
+  return tokens.find((token) => token.word.text === '(' || namesSomething(token))?.word.isOpen ?? false;
+}
 
 function parentOf(block: Block, above: Block): Block | undefined {
   if (!isListed(block)) {
@@ -104,8 +116,10 @@ function markRecords(dated: Block[], blocks: Block[]): void {
   const byParagraph = new Map(dated.map((block) => [block.paragraph, block]));
   const around = blocks.slice(Math.max(0, first - MAX_RECORD_LINES), last + MAX_RECORD_LINES);
   const inParagraphs = around.filter(({ paragraph }) => byParagraph.has(paragraph));
+  const opened = dated.filter((block) => block.diary ?? openingTokens(block)[0]?.phrase);
+  const listing = opened.length >= Math.max(MIN_DIARY_LINES, 0.7 * dated.length) ? dated : undefined;
   if (byParagraph.size === dated.length && inParagraphs.length > dated.length) {
-    for (const block of inParagraphs) block.record = byParagraph.get(block.paragraph);
+    for (const block of inParagraphs) Object.assign(block, { record: byParagraph.get(block.paragraph), listing });
     return;
   }
   if (dated.length < MIN_DIARY_LINES) return;
@@ -118,7 +132,8 @@ function markRecords(dated: Block[], blocks: Block[]): void {
   const above = Math.min(others - below.length, first, 1);
   dated.forEach((date, at) => {
     const end = (dated[at + 1]?.index ?? last + others + 1) - above;
-    for (const block of [...blocks.slice(date.index - above, end), date]) block.record = date;
+    for (const block of [...blocks.slice(date.index - above, end), date])
+      Object.assign(block, { record: date, listing: above === 0 || block === date ? listing : undefined });
   });
 }
 

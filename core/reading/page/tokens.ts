@@ -3,7 +3,7 @@ import { MAIL_ADDRESS } from '../dates/look-alikes';
 import type { DatePhrase } from '../dates/phrases';
 import { hasClock, hasDay, isDated } from '../dates/when';
 import { hashOf } from '../text/hash';
-import { everyMatch, LETTERS, wordSet } from '../text/patterns';
+import { everyMatch, LETTERS, wordSet, piece } from '../text/patterns';
 import { lookUpWord, type Tag, type Word } from '../words/lexicon';
 
 /** A word, a mark, a link or a whole date phrase, by its offsets in a sentence. */
@@ -25,7 +25,9 @@ export interface Range {
   to: number;
 }
 
-const TOKEN = everyMatch`(${LINK})|w/(?![a-z]\b)|[$£€₹]?[${LETTERS}\d]+(?:(?:['_&-]|(?<=\d)[.,:/](?=\d))[${LETTERS}\d]+)*(?:(?<=s)'(?= ))?|[^\s]|\t`;
+/** "Meet.example.com/abc" is a link too, though "Amazon.com" is a name. */
+const BARE_LINK = piece`(?<![\w.@-])(?:[\w-]{1,40}\.){1,4}(?:com|org|net|edu|gov|info|[a-z]{2})/(?<![ap]m/|\d\.\w+/)[^\s<>"]*[\w/]`;
+const TOKEN = everyMatch`(${LINK}|${BARE_LINK})|\b(?:st|mt)\.(?= [a-z])|w/(?![a-z]\b)|[$£€₹]?[${LETTERS}\d]+(?:(?:['_&-]|(?<=\d)[.,:/](?=\d))[${LETTERS}\d]+)*(?:(?<=s)'(?= ))?|[^\s]|\t`;
 const ADDRESS = everyMatch`${MAIL_ADDRESS}`;
 const USES: Partial<Record<Token['use'], number>> = {
   noun: hashOf('noun'),
@@ -59,7 +61,7 @@ export function tokensOf(sentence: string, phrases: DatePhrase[]): Token[] {
   const tokens: Token[] = [];
   const push = (start: number, end: number, text: string, phrase?: DatePhrase): void => {
     const lowerCase = text.toLowerCase();
-    const word = lookUpWord(lowerCase);
+    const word = lookUpWord(lowerCase.length === 3 && lowerCase.endsWith('t.') ? lowerCase.slice(0, 2) : lowerCase);
     const isCapital = text.charCodeAt(0) !== lowerCase.charCodeAt(0);
     const isName = isCapital && (start > 0 ? word.isOpen : word.tag === 'unknown');
     const use = isName ? 'noun' : usageOf(word, tokens);

@@ -8,7 +8,7 @@ import { emptyMessage, hasBody, type Message } from './message';
 import { DATED_STAMP, STAMP_DAY } from './stamps';
 
 const SIGN_OFF_LINE = pattern`^\s*(?:--\s*$|(?:[^/]{3,30} / )?${SIGN_OFF}(?:[,.!]*|, [a-z.]+(?: [a-z]+)?)\s*$)`;
-const POSTSCRIPT = pattern`^\s*(?:p\.? ?s|n\.?b)\b`;
+const POSTSCRIPT = pattern`^\s*(?:(?:p\.? ?s|n\.?b)\b|(?:topic|subject|what|when):)`;
 const DATELINE = pattern`^\s*(?:dated?: ?)?${STAMP_DAY}\s*$|(?:^|\t)(${DATED_STAMP})$`;
 const POINTS_BELOW = pattern`^\W*(?:(?:just|as) a reminder|reminder|fyi|(?:please )?see below)\W*$`;
 const MAX_NAME_WORDS = 6;

@@ -27,8 +27,8 @@ function continues(above: Line, line: Line, isProse: boolean): boolean {
   const [first, second] = [above.excerpt.text, line.excerpt.text];
   if (isHeadlinePart(first) && isHeadlinePart(second)) return true;
   if (/^(?:with|and|of|in the|&)$/.test(first) || /^(?:with|and|of|in the|&)$/.test(second)) return true;
-  if (isProse && BREAKS_A_DATE.test(`${first.slice(-20)}\n${second.slice(0, 20)}`) && !DATED_ENTRY.test(second))
-    return true;
+  const breaksADate = BREAKS_A_DATE.test(`${first.slice(-20)}\n${second.slice(0, 20)}`) && !DATED_ENTRY.test(second);
+  if (breaksADate && (isProse || /^[a-z]+[.,] [^\d\s]|^[a-z]+(?<!day), /i.test(second))) return true;
   if (first.length < 12) return false;
   const [ending, goesOnInLowerCase] = [first.slice(-12), /^(?!http|www\.)[a-z]/.test(second)];
   if (FINISHED.test(ending)) return false;

@@ -1,15 +1,15 @@
+import { meetingLinkIn } from '../../links/meetings';
+import { groupBy } from '../../model/collections';
 import { LIMITS } from '../../model/limits';
 import type { ReadItem, TextSpan } from '../../model/reading';
 import { capitalised, oneLine, shorten } from '../../model/text';
 import { spanOfRange, type Survey, textOf } from '../candidates/anchors';
-import { withAddress } from '../candidates/place-phrases';
 import { type PrepList, prepListsIn } from '../candidates/prep-lists';
 import type { Judged, Phrase } from '../choices/candidate';
 import { linkOptions, placeFinder, prepOptions } from '../choices/choose-details';
-import { groupsOf } from '../choices/lists';
 import { type Option, rank } from '../learned/clues';
 import type { Model } from '../learned/model';
-import type { Sentence } from '../page/outline';
+import { labelledPlaces, wholePlace } from './places';
 
 /** A detail is easier to clear than to type, so it is given from a low chance. */
 const GIVEN_FROM = { place: 0.17, link: 0.2, prep: 0.3 };
@@ -27,7 +27,7 @@ function bestOf<Thing>(options: Option<Thing | null>[], least: number): Thing | 
 
 function prepByItem(kept: Judged[], survey: Survey, model: Model): Map<Judged, PrepList[]> {
   const lists = new Map<Judged, PrepList[]>();
-  const alike = groupsOf<Judged, object>(kept, (one) => one.titles[0]?.value ?? one);
+  const alike = groupBy(kept, (one) => one.titles[0]?.value ?? one);
   for (const list of kept.length > 0 ? prepListsIn(survey) : []) {
     const item = bestOf(prepOptions(list, kept, survey, model), GIVEN_FROM.prep);
     const areItems = list.listed.length > 0 && kept.some(({ anchor }) => list.listed.includes(anchor.sentence.block));
@@ -35,14 +35,13 @@ function prepByItem(kept: Judged[], survey: Survey, model: Model): Map<Judged, P
     const isItsTitle = title?.sentence === list.sentence && title.from <= list.at + 1 && list.at < title.to;
     if (!item || areItems || isItsTitle) continue;
     // The same thing on another day needs the same things.
-    for (const one of alike.find((group) => group.includes(item)) ?? [])
-      lists.set(one, [...(lists.get(one) ?? []), list]);
+    for (const one of alike.get(title ?? item) ?? []) lists.set(one, [...(lists.get(one) ?? []), list]);
   }
   return lists;
 }
 
-function addressOf(link: Phrase | undefined): string | null {
-  const address = link && textOf(link.sentence, link).replace(/^www\./i, 'https://$&');
+function addressOf(link: string | undefined): string | null {
+  const address = link?.replace(/^(?!https?:)/i, 'https://');
   return address && address.length <= LIMITS.linkChars ? address : null;
 }
 
@@ -50,9 +49,12 @@ function addressOf(link: Phrase | undefined): string | null {
 export function detailFinder(kept: Judged[], survey: Survey, model: Model): (one: Judged) => Details {
   const placesFor = placeFinder(survey, model);
   const preps = prepByItem(kept, survey, model);
-  const keptIn = new Map<Sentence | undefined, Judged[]>(
-    groupsOf(kept, ({ anchor }) => anchor.sentence).map((group) => [group[0]?.anchor.sentence, group]),
-  );
+  const keptIn = groupBy(kept, ({ anchor }) => anchor.sentence);
+  const [venue, otherVenue] = labelledPlaces(survey);
+  const timed = kept.filter(({ timing }) => timing.start ?? kept.length === 1);
+  const joiningLink = survey.sentences
+    .map(({ wording }) => wording.hasLink && meetingLinkIn(wording.text))
+    .find(Boolean);
 
   return (one) => {
     // What stands in another thing's clause is that thing's.
@@ -67,9 +69,15 @@ export function detailFinder(kept: Judged[], survey: Survey, model: Model): (one
             value.from < clause.to &&
             titles[0]?.value !== one.titles[0]?.value,
         );
-    const name =
+    // What the text gives once, such as its venue, is its only event's.
+    const isTheEvent = timed.includes(one) && timed.every(({ titles }) => titles[0]?.value === one.titles[0]?.value);
+    const chosen =
       one.isKept || one.chance >= PLACE_FROM ? bestOf(placesFor(one).filter(isFree), GIVEN_FROM.place) : undefined;
-    const place = name && { ...name, ...withAddress(name.sentence.tokens, name) };
+    const name =
+      (isTheEvent && !otherVenue ? venue : undefined) ??
+      chosen ??
+      (one.anchor.role === 'stay' ? one.titles[0]?.value : undefined);
+    const place = name ? wholePlace(name, one, survey) : [];
     const link = bestOf(
       linkOptions(one, survey, model).filter(
         (option) => isFree(option) || (survey.genre !== 'typed' && option.value?.sentence !== one.anchor.sentence),
@@ -78,12 +86,14 @@ export function detailFinder(kept: Judged[], survey: Survey, model: Model): (one
     );
     const prep = preps.get(one) ?? [];
     return {
-      place: place ? shorten(capitalised(oneLine(textOf(place.sentence, place))), LIMITS.placeChars) : null,
-      link: addressOf(link),
+      place:
+        shorten(capitalised(oneLine(place.map((part) => textOf(part.sentence, part)).join(', '))), LIMITS.placeChars) ||
+        null,
+      link: addressOf((isTheEvent && one.timing.start && joiningLink) || (link && textOf(link.sentence, link))),
       prep: [...new Set(prep.flatMap(({ tasks }) => tasks))],
-      placePhrase: place,
+      placePhrase: place[0],
       spans: [
-        ...[place, link].flatMap((phrase) => (phrase ? spanOfRange(phrase.sentence, phrase) : [])),
+        ...[...place, link].flatMap((phrase) => (phrase ? spanOfRange(phrase.sentence, phrase) : [])),
         ...prep.flatMap(({ spans }) => spans),
       ],
     };

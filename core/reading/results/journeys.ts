@@ -11,6 +11,7 @@ import type { Sentence } from '../page/outline';
 import { slotAt } from '../slots/placing';
 import { lazily } from '../text/memo';
 import { casedPattern, groupsOfEach, pattern, piece, wordSet } from '../text/patterns';
+import { WEEKDAY } from '../words/calendar';
 
 const zonesByCode = lazily(() => new Map<string, Zone>(AIRPORTS.map(({ code, timezone }) => [code, timezone])));
 
@@ -18,14 +19,16 @@ const zonesByCode = lazily(() => new Map<string, Zone>(AIRPORTS.map(({ code, tim
 const NOT_AIRPORTS = wordSet`PNR USD GBP EUR AUD CAD INR NZD SGD VAT GST ETA ETD DEP ARR REF TKT AIR BAG MRS PST PDT EST EDT CST CDT MST MDT GMT UTC BST CET
   MON TUE WED THU FRI SAT SUN JAN FEB MAR APR MAY JUN JUL AUG SEP OCT NOV DEC THE AND FOR NOT ALL NEW ONE TSA USA TAX FEE ROW`;
 const CODE =
-  /(?<![A-Z]{2} (?=[A-Z]{3} [A-Z]{2})(?!... TO )|[\w#])(?<code>[A-Z]{3})(?!\w| (?!TO\b|[AP]M\b)[A-Z]{2,}\b(?<! [A-Z]{3}))/g;
+  /(?<![A-Z]{2} (?=[A-Z]{3} [A-Z]{2})(?!... TO )|[\w#])(?<code>[A-Z]{3})(?!\w| [\d,]+\.\d\d\b| (?!TO\b|[AP]M\b)[A-Z]{2,}\b(?<! [A-Z]{3}))/g;
+const AIRPORT_NAME = (code: string): RegExp =>
+  casedPattern`([A-Z][a-z]+(?: [A-Z][a-z]+){0,3})(?:\W{1,3}Terminal \w)? ?\(${code}\)`;
 const FLIES = pattern`\b(?:${FLYING})\b`;
 const MODE = pattern`\b(?:(train|rail)|(ferry|sailing|ship)|(bus|coach(?! [a-z\d]\b)))`;
 const FLIGHT_NUMBER =
   /(?:\b(?:[Ff]light|FLIGHT)(?: [Nn]\w+)?[\s:#.]*(?=\d{3})|\b(?![AP]M|NO|TO|ON|AT)(?=[A-Z]{2} ?\d{2}))((?:[A-Z]{2} ?)?\d{2,4})\b(?![:/.]\d)/;
 const PLACE = piece`[A-Z][^\s\d(),:|]+(?: (?:of )?[A-Z][^\s\d(),:|]+\b(?<!\bT[Oo])){0,3}`;
-const ROUTE = casedPattern`(?<from>${PLACE})(?: \([\w ]+\))?(?:, [A-Z]{2})? (?:to|To|TO|-?>|-) (?<to>${PLACE})`;
-const NOT_A_PLACE = pattern`\b(?:dep|arr|depart\w*|arriv\w*|from|to|date|time|scheduled|terminal|gate|platform|flight|train|seat|coach|class|direct|return|out\w+|journey|local|economy|your|boarding|service|total|booking|reservation|ticket|summary|purchase|number|get|et[ad])\b`;
+const ROUTE = casedPattern`(?<from>${PLACE}(?: \([\w ]+\))?)(?:, [A-Z]{2})? (?:to|To|TO|-?>|-) (?<to>${PLACE})`;
+const NOT_A_PLACE = pattern`\b(?:dep|arr|depart\w*|arriv\w*|from|to|date|time|scheduled|terminal|gate|platform|flight|train|seat|coach|class|direct|return|out\w+|journey|local|economy|your|boarding|service|total|booking|reservation|ticket|summary|purchase|number|get|et[ad]|boeing|airbus|fare)\b`;
 const SENTENCES_AROUND = 8;
 
 interface Ends {
@@ -83,7 +86,7 @@ function stopsBeside(stops: Anchor[], { sentences }: Survey): Ends | undefined {
 function routeAbove(departure: Anchor, { sentences, dates }: Survey): Ends | undefined {
   const { index } = departure.sentence;
   return sentences
-    .slice(Math.max(0, index - SENTENCES_AROUND, lastStopBefore(departure, dates) + 1), index + 1)
+    .slice(Math.max(0, index - 2 * SENTENCES_AROUND, lastStopBefore(departure, dates) + 1), index + 1)
     .filter(({ block }) => block.shape !== 'prose' || block.role === 'row')
     .map(({ wording: { text } }) => ROUTE.exec(text.replace(/^.{0,20}?: /, '')))
     .findLast(
@@ -96,7 +99,10 @@ function routeAbove(departure: Anchor, { sentences, dates }: Survey): Ends | und
 function labelledEnds(text: string): Ends | undefined {
   const [from, to] = ['from|origin|departs|departure', 'to|destination|arrives|arrival'].map(
     (label) =>
-      new RegExp(`(?:^|\t)(?:${label})(?: ?:? ?[\n\t]| ?: )([a-z][a-z .'-]{2,30})(?:$|\t|\\()`, 'im').exec(text)?.[1],
+      new RegExp(
+        `(?:^|\t)(?:${label})(?: ?:? ?[\n\t]| ?: )([a-z][a-z .'-]{2,30}?)(?:$|[\t,(]| ${WEEKDAY}\\b)`,
+        'im',
+      ).exec(text)?.[1],
   );
   return from && to && !NOT_A_PLACE.test(`${from} ${to}`) ? { from, to } : undefined;
 }
@@ -157,18 +163,17 @@ export function asJourney(item: ReadItem, judged: Judged, survey: Survey): ReadI
     modeIn(survey.sentences.map(({ wording }) => wording.text).join('\n')) ??
     (FLIGHT_NUMBER.test(text) && airportsIn(text).from ? 'Flight' : 'Journey');
   const airports = mode === 'Flight' ? airportsIn(text) : {};
-  const ends: Ends | undefined =
-    airports.from && airports.to
-      ? airports
-      : (routeAbove(departure, survey) ?? labelledEnds(text) ?? stopsBeside([departure, arrival], survey));
+  const written = routeAbove(departure, survey);
+  const [from, to] = (['from', 'to'] as const).map((end) => {
+    const code = airports.from && airports.to && airports[end];
+    if (!code) return (written ?? labelledEnds(text) ?? stopsBeside([departure, arrival], survey))?.[end]?.trim();
+    const name = AIRPORT_NAME(code).exec(text)?.[1] ?? written?.[end];
+    return name && !name.includes(code) && !NOT_A_PLACE.test(name) ? `${name} (${code})` : code;
+  });
   const number = mode === 'Flight' ? FLIGHT_NUMBER.exec(text)?.[1] : undefined;
-  const route = ends && `${ends.from?.trim()} to ${ends.to?.trim()}`;
-  if (!route && (!number || item.title.includes(number))) return inAirportZones(item, judged, airports);
+  if (!from && (!number || item.title.includes(number))) return inAirportZones(item, judged, airports);
+  const route = from && `${from} to ${to}`.replace(/ \(.*?\)/g, '');
   const title = shorten([mode, number, route].filter(Boolean).join(' '), LIMITS.titleChars);
   const otherTitles = [item.title, ...item.otherTitles].filter((other) => other !== title).slice(0, 3);
-  return inAirportZones(
-    { ...item, title, otherTitles, kind: 'event', place: ends?.from?.trim() ?? item.place },
-    judged,
-    airports,
-  );
+  return inAirportZones({ ...item, title, otherTitles, kind: 'event', place: from ?? item.place }, judged, airports);
 }

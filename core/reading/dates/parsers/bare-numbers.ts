@@ -39,6 +39,8 @@ const ENDS_AN_ENTRY = pattern`^(?:$|[,;] [a-z]| [+/] | then )`;
 const LISTS_TIMED_THINGS = pattern`\d(?:[ap]m)?(?: [a-z ]+)?(?:[,;]| [+/]| then) .{0,80}[a-z] (?:at )?\d`;
 const IS_OFFERED = pattern`^(?:\?| (?:works|is (?:fine|good|better)|it is|then|please)\b)`;
 
+const MAX_NOTE_CHARS = 40;
+
 const isBesideDay = ({ before, after }: Found): boolean => BEFORE_DAY.test(after) || AFTER_DAY.test(before);
 
 const CASES: Case<BareNumber, boolean>[] = [
@@ -50,6 +52,10 @@ const CASES: Case<BareNumber, boolean>[] = [
   },
   function afterAnotherCue({ text, before, after, isRange }) {
     if (AFTER_CUE.test(before) && (isRange || ENDS_THERE.test(after)) && !LOOKS_LIKE_A_YEAR.test(text)) return true;
+  },
+  // "Five Tuesday evenings".
+  function countsDays({ text, after, sentence }) {
+    if (after.startsWith(` ${FOUND_DAY}`) && /^[a-z]+$/i.test(text) && sentence.length > MAX_NOTE_CHARS) return false;
   },
   function moneyOrScore({ before }) {
     if (AFTER_MONEY_OR_SCORE.test(before)) return /between $/i.test(before);

@@ -17,7 +17,7 @@ const AFTER_WEEKDAY = pattern`\b${WEEKDAY},? $`;
 export const TIMES_BESIDE_DATES = everyMatch`
   \t|\b(?=\d)(?:
     \d\d?:\d\d|[13]/[24](?= (?:h|hr|hour)\b)
-    |(?<!\d\.|\bon )\d\d?\.\d\d(?!\.?\d|\.,? (?:at )?\d\d?:|(?<=\.(?:0[1-46-9]|1[12]))(?:\.| at \d))
+    |(?<!\d\.|\bon )\d\d?\.\d\d(?!\.?\d|\.,? (?:at )?\d\d?:|(?<=\.(?:0[1-46-9]|1[12]))(?:[.)]| at \d)|(?<=\.(?:0\d|1[012])) \(${WEEKDAY}\))
     |(?<!/|\d[-.]\d+[-.])\d{1,4} ?(?:[ap]\.?m|(?<=12 ?)noon|o'? ?clock|h|hrs?|hours?|min(?:ute)?s?)\b
     |(?<=${DAY_AND_MONTH}(?:, ?| ))(?!${YEAR}\b(?!-\d{4})|(?:1[3-9]|[23]\d)(?:$|[,\t]|\.(?!\d)| at\b| \d\d?:))\d+
     |(?<=(?:\bat|@) )\d\d?(?= ${MONTH}\.? (?:the )?${DAY_NUMBER}\b)
@@ -51,7 +51,7 @@ export const timestampParser = phraseParser(
   /\dT\d/i,
 );
 
-const TO_LAST = piece`(?: ?-{1,2} ?| (?:to|until|till|through|thru) )(?<last>${DAY_NUMBER})`;
+const TO_LAST = piece`(?: ?-{1,2} ?|/(?=\w+ [a-z])| (?:to|until|till|through|thru) )(?<last>${DAY_NUMBER})`;
 const AND_YEAR = piece`(?:[-/.]|\.? ?,? ?)(?<year>${YEAR})`;
 
 const dayThenMonth = phraseParser(
@@ -98,7 +98,8 @@ function isPlainlyADate({ groups: { mark, left = '', right = '' }, before, after
   if (mark === '-') {
     const isSpan = /\bfrom $/i.test(before) ? /^ to \d\d?-\d/i.test(after) : /\bfrom \d\d?-\d\d? to $/i.test(before);
     if (isSpan || (AFTER_WEEKDAY.test(before) && /^,? (?:at|@|from) [\d#]/.test(after))) return true;
-  } else if (/^\.?,? (?:at )?#/.test(after) && (after.startsWith('.') || AFTER_WEEKDAY.test(before))) return true;
+  } else if (/^ \([a-z]+day\)/i.test(after) || (AFTER_WEEKDAY.test(before) && right.length === 2)) return true;
+  else if (/^\.?,? (?:at )?#/.test(after) && (after.startsWith('.') || AFTER_WEEKDAY.test(before))) return true;
   else if (
     after.startsWith('.') &&
     (right.length === 2 ? left.length === 2 : AFTER_WEEKDAY.test(before) || /\b(?:by|until) $/.test(before))

@@ -1,0 +1,94 @@
+import { itemsIn, readingOf } from '@/test/support/reading';
+
+const firstItem = (...lines) => readingOf(lines.join('\n')).items[0];
+
+describe('a dated list', () => {
+  test('of bare days shares one name and time, whatever stands between them', () => {
+    const lines = ['The allotment committee meets at 7.30pm.', '', 'Future dates:', '', 'Wednesday 13 January 2027'];
+    const later = [
+      'Wednesday 10 February 2027',
+      'No meeting in March',
+      'Wednesday 14 April 2027',
+      'Wednesday 12 May 2027',
+    ];
+    const { items } = readingOf([...lines, ...later].join('\n'));
+    expect(items.map(({ date, start }) => `${date} ${start}`)).toEqual(
+      ['01-13', '02-10', '04-14', '05-12'].map((day) => `2027-${day} 19:30`),
+    );
+    for (const { title } of items) expect(title).toMatch(/^Allotment committee/);
+  });
+
+  test('keeps its coming days when the first has passed', () => {
+    const text =
+      'The pool shuts for cleaning on these days:\n\n- 3 December 2026\n- 4 February 2027\n- 1 April 2027\n- 3 June 2027';
+    expect(readingOf(text).items.map(({ date }) => date)).toEqual(['2027-02-04', '2027-04-01', '2027-06-03']);
+  });
+
+  test('does not push its past entries into next year', () => {
+    const text =
+      'Winter walks\n\nSun 15 Nov - Beacon Hill walk\nSun 17 Jan - Canal walk\nSun 14 Feb - Abbey walk\nSun 14 Mar - Quarry walk';
+    expect(itemsIn(text)).toEqual(['Canal walk: Sun 17 Jan', 'Abbey walk: Sun 14 Feb', 'Quarry walk: Sun 14 Mar']);
+  });
+
+  test('puts weekdays within the week above them', () => {
+    const text =
+      'Jan 19 - Eye tests\nJan 26 - Class photos\nFeb 8-12 - Book Week\nTuesday - Costume parade\nThursday - Author visit';
+    expect(itemsIn(text).slice(-2)).toEqual(['Costume parade: Tue 9 Feb', 'Author visit: Thu 11 Feb']);
+  });
+
+  test('may have dotted leaders', () => {
+    expect(itemsIn('Jan 16 ... Night hike\nFeb 6 ... Pancake breakfast\nMar 13 ... Climbing trip')).toEqual([
+      'Night hike: Sat 16 Jan',
+      'Pancake breakfast: Sat 6 Feb',
+      'Climbing trip: Sat 13 Mar',
+    ]);
+  });
+});
+
+describe('an invitation', () => {
+  const opening = ['Title: Roadmap review', 'When: Tue 12 Jan 2027 3pm - 4pm'];
+
+  test('keeps the link that joins it, not the agenda or the time converter', () => {
+    const links = [
+      'Agenda: https://pad.example.org/p/12',
+      'Your time: https://time.example.org/1500',
+      'https://meet.jit.si/Roadmap',
+    ];
+    expect(firstItem(...opening, ...links).link).toBe('https://meet.jit.si/Roadmap');
+  });
+
+  test.each([
+    ['meet.example.com/abc-defg', 'https://meet.example.com/abc-defg'],
+    ['https://example.com/_a_/2027Review?at=3pmUtc', 'https://example.com/_a_/2027Review?at=3pmUtc'],
+  ])('keeps the link %s whole', (written, link) => {
+    expect(firstItem(...opening, `Join the meeting: ${written}`).link).toBe(link);
+  });
+
+  test.each([
+    ['New location: Lab 4, Science Building, East Road', 'Lab 4, Science Building, East Road'],
+    ["Where? St. Anne's Hall", "St. Anne's Hall"],
+    ['Fenwick Books\n48 Mill Road, Bath', 'Fenwick Books, 48 Mill Road, Bath'],
+  ])('keeps the whole place in %j', (line, place) => {
+    expect(firstItem(...opening, line).place).toContain(place);
+  });
+});
+
+test("a parcel's day is an item, among the buttons and small print", () => {
+  const lines = [
+    'Your parcel is on its way',
+    '',
+    'Hi Sam',
+    '',
+    'We have your parcel from Oak Books. Delivery is due:',
+    '',
+  ];
+  const item = firstItem(
+    ...lines,
+    'Friday, 8 January 2027',
+    'View delivery options',
+    '',
+    'Track parcel',
+    'Download the app',
+  );
+  expect(item).toMatchObject({ title: expect.stringMatching(/^(Your )?(parcel|delivery)/i), date: '2027-01-08' });
+});
