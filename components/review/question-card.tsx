@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import type { PreviewRow } from '@/core/capture/preview';
 import { describeSlot } from '@/core/capture/review/describe-row';
-import { isFree, type Offer, offersFor, replyOf } from '@/core/capture/review/free-times';
+import { isFree, type Offer, offersFor, replyOf, startsOf } from '@/core/capture/review/free-times';
 import { DEFAULT_DURATION_MIN } from '@/core/model/limits';
 import type { Diary } from '@/core/schedule/diary';
 import { describeMinutes } from '@/core/time/time-wording';
@@ -15,7 +15,7 @@ import { copyReply } from '@/stores/capture/clipboard';
 import { FitBadge } from '../item/fit-badge';
 import { Badge } from '../ui/badge';
 import { Button } from '../ui/button';
-import { Column, Row } from '../ui/layout';
+import { Column, layout, Row } from '../ui/layout';
 import { Text } from '../ui/text';
 
 const MIN_WORDS_WIDTH = 160;
@@ -30,7 +30,7 @@ function OfferLine({ offer, onBook }: { offer: Offer } & Pick<Props, 'onBook'>):
   const styles = useStyles();
   const wording = useWording();
   const { period, gap, fit } = offer;
-  const [day, time] = [wording.date(dayOf(period.start, useZone())), wording.time(period.start)];
+  const day = wording.date(dayOf(period.start, useZone()));
   return (
     <Row wrap style={styles.line}>
       <Column gap="hair" style={styles.words}>
@@ -40,12 +40,19 @@ function OfferLine({ offer, onBook }: { offer: Offer } & Pick<Props, 'onBook'>):
         <FitBadge fit={fit} />
       </Column>
       {fit?.kind !== 'past' && (
-        <Button
-          kind={isFree(offer) ? 'secondary' : 'quiet'}
-          label={gap ? `Book ${time}` : isFree(offer) ? 'Book' : 'Book anyway'}
-          aria-label={`Book ${isFree(offer) ? '' : 'anyway, '}${time} on ${day}`}
-          onPress={() => onBook(period.start)}
-        />
+        <Row wrap gap="xs" style={layout.shrink}>
+          {startsOf(offer).map((start, index) => (
+            <Button
+              key={start}
+              kind={isFree(offer) && index === 0 ? 'secondary' : 'quiet'}
+              label={
+                gap ? `${index === 0 ? 'Book ' : ''}${wording.time(start)}` : isFree(offer) ? 'Book' : 'Book anyway'
+              }
+              aria-label={`Book ${isFree(offer) ? '' : 'anyway, '}${wording.time(start)} on ${day}`}
+              onPress={() => onBook(start)}
+            />
+          ))}
+        </Row>
       )}
     </Row>
   );

@@ -23,7 +23,7 @@ import { Text } from '../ui/text';
 import { useRowEditor, useWholePreview } from './contexts';
 
 const ICONS = { warning: 'help-circle', danger: 'alert-triangle' } as const;
-const MIN_WORDS_WIDTH = 120;
+const MIN_WORDS_WIDTH = 150;
 
 /** A strip under a row: what is amiss, and the answers that mend it in one tap. */
 function Note({ tone, words, children }: { tone: keyof typeof ICONS; words: string; children?: ReactNode }): ReactNode {

@@ -64,6 +64,17 @@ export function offersFor({ title, choices, durationMin }: ReadQuestion, diary: 
   return { asked, instead: nearest.map(({ start }) => offerAt(start)) };
 }
 
+const MAX_STARTS = 3;
+const HOUR_MS = 60 * MINUTE_MS;
+
+/** Where in its gap an offer can be booked: at once, or a whole number of hours later. */
+export function startsOf({ period, gap }: Offer): Instant[] {
+  const spareHours = Math.floor(((gap ?? period).end - period.end) / HOUR_MS);
+  const count = Math.min(MAX_STARTS, spareHours + 1);
+  const step = Math.max(1, Math.floor(spareHours / (MAX_STARTS - 1))) * HOUR_MS;
+  return Array.from({ length: count }, (_, index) => period.start + index * step);
+}
+
 /** It says when the user is free, and never what they are busy with. */
 export function replyOf({ asked, instead }: Offers, wording: TimeWording, zone: string): string {
   const list = (offers: Offer[]): string =>

@@ -1,7 +1,7 @@
 import { Capturing, spanOf, WORDING } from '@/test/support/capturing';
 import { anItem, ZONE } from '@/test/support/records';
 import { titleFrom } from '../title-from';
-import { offersFor, replyOf } from './free-times';
+import { offersFor, replyOf, startsOf } from './free-times';
 import { takeOtherReading } from './other-reading';
 import { retiming } from './other-times';
 import { afterTap, titleOfWords } from './title-words';
@@ -55,6 +55,15 @@ describe('“Are you free Thursday afternoon for 45 minutes?”', () => {
 
   test('is answered with the gaps that are long enough', () => {
     expect(replyWith(['12:30', 60], ['14:30', 90])).toBe('I’m free Thu 14 Jan 13:30–14:30 or 16:00–17:00.');
+  });
+
+  test('a long gap can be booked early, midway or late', () => {
+    const { diary, now } = new Capturing().surroundings;
+    expect(offersFor(question, diary, now).asked.flatMap(startsOf).map(WORDING.time)).toEqual([
+      '12:00',
+      '14:00',
+      '16:00',
+    ]);
   });
 
   test('or else with the nearest free times', () => {
