@@ -33,7 +33,9 @@ export function WeekBlock({
   // In a folded night, its place says nothing of its time.
   const time = startMinute > from && things.length === 1 ? `${shortClock(minutesToClock(startMinute), wording)} ` : '';
   const title = things.length === 1 ? time + things[0].title : `+${things.length}`;
-  const isOneLine = frame.height < 1.5 * TYPE.tiny.lineHeight * textScale;
+  const lineHeight = TYPE.tiny.lineHeight * textScale;
+  const isOneLine = frame.height < 1.5 * lineHeight;
+  const hasTitle = frame.height >= TYPE.tiny.fontSize * textScale;
   const open = (): void => {
     const reach = Math.max(WEEK.reach, frame.height / 2 - SIZE.line);
     openThings(column.day, thingsNear(column, frame.top + frame.height / 2, reach));
@@ -43,9 +45,14 @@ export function WeekBlock({
       {...look.spoken}
       aria-label={time + look.spoken['aria-label']}
       onPress={open}
-      style={[look.box, styles.block, isOneLine && styles.centred, { ...apart(frame), zIndex: lane }]}
+      style={[
+        look.box,
+        styles.block,
+        isOneLine && styles.centred,
+        { ...apart(frame), minHeight: hasTitle ? lineHeight : 0, zIndex: lane },
+      ]}
     >
-      {frame.height >= TYPE.tiny.fontSize * textScale && (
+      {hasTitle && (
         <SmallPrint
           {...fitted(title, TYPE.tiny, (frame.width - SPACE.xs) / textScale, frame.height / textScale, look.words)}
         />

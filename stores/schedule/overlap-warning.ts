@@ -1,4 +1,5 @@
 import { uniqueBy } from '@/core/model/collections';
+import { seriesIdOf } from '@/core/model/occurrence-ids';
 import { atMost } from '@/core/model/text';
 import type { BusyPeriod } from '@/core/schedule/busy';
 import type { Diary } from '@/core/schedule/diary';
@@ -24,7 +25,6 @@ function linesOf(clashes: readonly Clash<Placeable>[]): string[] {
   const others = clashes.flatMap((clash) => clash.with);
   const lines = uniqueBy(others, ({ id }) => id)
     .sort((left, right) => left.start - right.start)
-
     .map((busy) => `${busy.title}, ${wording.date(dayOf(busy.start, zone))}, ${wording.period(busy)}`);
   return atMost(MAX_LINES, lines);
 }
@@ -34,10 +34,14 @@ async function warn(diary: Diary, clashes: Clash<Placeable>[], item: Placeable):
   const { wording, now } = useClockStore.getState();
   const slots = freeSlotsFor(diary, item, now);
   const isAlone = clashes.length === 1;
+  const newIds = clashes.map((clash) => seriesIdOf(clash.item.id));
+  const areAllNew = clashes.every((clash) => clash.with.every(({ id }) => newIds.includes(seriesIdOf(id))));
   const heading = describeSlots(slots, item, wording, diary);
   const answer = await ask({
     title: 'Times overlap',
-    message: isAlone ? `“${item.title}” overlaps:` : `${clashes.length} new items overlap these:`,
+    message: isAlone
+      ? `“${item.title}” overlaps:`
+      : `${clashes.length} new items overlap ${areAllNew ? 'each other' : 'these'}:`,
     lines: linesOf(clashes),
     offers: { heading: isAlone ? heading : `“${item.title}”: ${heading}`, answers: slots.map(wording.period) },
     answers: ['Save anyway', 'Back'],
