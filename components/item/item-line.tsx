@@ -1,5 +1,5 @@
 import { memo, type ReactNode, type Ref } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { SIZE, SPACE } from '@/constants/theme';
 import { dayOfItem } from '@/core/model/item';
 import { originalDayOf } from '@/core/model/occurrence-ids';
@@ -11,7 +11,7 @@ import type { Day } from '@/core/time/day';
 import { useWording, useZone } from '@/hooks/use-clock';
 import { useIsFresh } from '@/hooks/use-fresh-items';
 import { usePlan } from '@/hooks/use-plan';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles, useTextGrowth } from '@/hooks/use-theme';
 import { openScreen } from '@/services/navigation';
 import { tickItem, tickPrep } from '@/stores/plan/ticks';
 import { Checkbox } from '../ui/checkbox';
@@ -21,13 +21,16 @@ import { Text } from '../ui/text';
 import { GutterLine, useHasRoomForGutter } from './gutter-line';
 import { ItemLink } from './item-link';
 
+/** Short prep tasks stand two to a line. */
+const PAIRED_PREP = { maxChars: 24, minWidth: 370 };
+
 interface Props {
   item: Item;
   /** The day that it is listed on, if not its first. */
   day?: Day;
-  /** Said first under the title. */
+  /** Its day, said first under the title, in place of loose words such as "tonight". */
   lead?: string;
-  /** Said under the title of an untimed item. */
+  /** Said under the title of an untimed task. */
   note?: string;
   hasGutter?: boolean;
   /** Sits at the end of the title's line. */
@@ -52,19 +55,24 @@ export const ItemLine = memo(function ItemLine({
   const wording = useWording();
   const isFresh = useIsFresh(item.id);
   const isDone = item.status === 'done';
+  const isTask = item.kind === 'task';
   const zone = useZone();
   const showsGutter = useHasRoomForGutter() && hasGutter;
   const { time, detail: extent } = describeLine(item, day ?? dayOfItem(item, zone), wording, zone);
   const rule = item.repeat && describeRule(rhythmOf(item.repeat.rule), originalDayOf(item.id) ?? item.date, wording);
-  const detail = [lead, !showsGutter && time, extent, !time && note, item.start === null && item.timeWords, rule]
+  const detail = [lead, !showsGutter && time, extent, !time && isTask && note, !time && !lead && item.timeWords, rule]
     .flatMap((part) => part || [])
     .map((part, index) =>
-      index > 0 ? part.replace(/^(All|Until|Day|Began|Every)\b/, (word) => word.toLowerCase()) : part,
+      index > 0 ? part.replace(/^(All|Until|Due|Day|Began|Every)\b/, (word) => word.toLowerCase()) : part,
     )
     .join(', ');
   const details = [detail, item.place].filter(Boolean);
   return (
-    <GutterLine ref={ref} gutter={showsGutter && time} style={isFresh && styles.fresh}>
+    <GutterLine
+      ref={ref}
+      gutter={showsGutter && (time || (isTask ? 'To do' : 'No time'))}
+      style={isFresh && styles.fresh}
+    >
       <View style={styles.line}>
         <Checkbox label={`Done: ${item.title}`} isChecked={isDone} onChange={(done) => tickItem(item.id, done)} />
         <Tappable
@@ -95,19 +103,29 @@ export const ItemLine = memo(function ItemLine({
 });
 
 function PrepLines({ itemId }: { itemId: string }): ReactNode {
-  return usePlan()
-    .prepsOf(itemId)
-    .map((prep) => <PrepLine key={prep.id} prep={prep} />);
+  const styles = useStyles();
+  const preps = usePlan().prepsOf(itemId);
+  const isWide = useWindowDimensions().width / useTextGrowth() >= PAIRED_PREP.minWidth;
+  const isPaired = isWide && preps.length > 1 && preps.every(({ text }) => text.length <= PAIRED_PREP.maxChars);
+  if (preps.length === 0) return null;
+  return (
+    <View style={styles.preps}>
+      {preps.map((prep) => (
+        <PrepLine key={prep.id} prep={prep} isPaired={isPaired} />
+      ))}
+    </View>
+  );
 }
 
-const PrepLine = memo(function PrepLine({ prep }: { prep: Prep }): ReactNode {
+const PrepLine = memo(function PrepLine({ prep, isPaired }: { prep: Prep; isPaired: boolean }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.prep}>
-      <Checkbox label={prep.text} isChecked={prep.done} onChange={(done) => tickPrep(prep, done)} />
-      <Text variant="small" color="muted" style={[layout.fill, prep.done && styles.struck]}>
-        {prep.text}
-      </Text>
+    <View style={isPaired ? styles.half : styles.whole}>
+      <Checkbox label={prep.text} isChecked={prep.done} onChange={(done) => tickPrep(prep, done)}>
+        <Text variant="caption" color="muted" style={[layout.fill, prep.done && styles.struck]}>
+          {prep.text}
+        </Text>
+      </Checkbox>
     </View>
   );
 });
@@ -116,7 +134,9 @@ const useStyles = themedStyles(({ colors }) => ({
   line: { flexDirection: 'row', alignItems: 'flex-start' },
   fresh: { backgroundColor: colors.highlight, marginHorizontal: -SPACE.md, paddingHorizontal: SPACE.md },
   words: { flex: 1, paddingVertical: SPACE.sm + SPACE.hair },
-  prep: { flexDirection: 'row', alignItems: 'center', marginLeft: SPACE.xxl },
+  preps: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: SIZE.target },
+  half: { width: '50%', flexGrow: 1 },
+  whole: { width: '100%' },
   under: { marginLeft: SIZE.target - SPACE.sm },
   struck: { textDecorationLine: 'line-through' },
 }));

@@ -50,7 +50,7 @@ function Next({ listed, start, now }: { listed: Listed; start: Instant; now: Ins
   const hours = hoursOf(listed);
   const when = [
     wording.day(dayOf(start, zone)),
-    hours ? describeHours(hours, isEvent(listed) ? undefined : listed, wording) : wording.time(start),
+    hours ? describeHours(hours, isEvent(listed) ? undefined : listed, wording).toLowerCase() : wording.time(start),
     !isEvent(listed) && listed.span && describeSpanEnd(listed.span, wording),
   ];
   return (

@@ -1,5 +1,7 @@
-import type { ReactNode, RefObject } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactNode, type RefObject, useEffect } from 'react';
 import type { ScrollView } from 'react-native';
+import { useToday } from '@/hooks/use-clock';
 import { useFreshItems } from '@/hooks/use-fresh-items';
 import { useScrollToLine } from '@/hooks/use-scroll-to-line';
 import { Column } from '../ui/layout';
@@ -7,8 +9,11 @@ import { ComingUp } from './coming-up';
 import { SoughtLineContext } from './item-section';
 import { TodayPage } from './today-page';
 
-/** Both of Today's pages. It scrolls to what was just added. */
+/** Both of Today's pages. It scrolls to what was just added, and each day begins at the top. */
 export function TodayAndNext({ scrollRef }: { scrollRef: RefObject<ScrollView | null> }): ReactNode {
+  const today = useToday();
+  useScrollToTop(scrollRef);
+  useEffect(() => void scrollRef.current?.scrollTo({ y: 0, animated: false }), [scrollRef, today]);
   const fresh = useFreshItems();
   const itemId = fresh[0]?.id;
   const { contentRef, lineRef } = useScrollToLine(scrollRef, itemId);

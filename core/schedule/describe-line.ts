@@ -1,4 +1,5 @@
 import { isDeadline } from '../model/item';
+import { DEFAULT_DURATION_MIN } from '../model/limits';
 import type { Item } from '../model/records';
 import { type Day, daysBetween } from '../time/day';
 import { describeMinutes, inSentence, type TimeWording } from '../time/time-wording';
@@ -36,7 +37,13 @@ export function describeLine(listed: Listed, day: Day, wording: TimeWording, zon
     return { time, detail: `${count}, ${describeSpanEnd(span, wording)}` };
   }
   const hours = hoursOf(listed);
-  if (!hours) return { time: listed.allDay ? 'All day' : '', detail: '' };
+  if (!hours) {
+    const minutes = !isEvent(listed) && listed.durationMin;
+    return {
+      time: listed.allDay ? 'All day' : '',
+      detail: minutes && minutes !== DEFAULT_DURATION_MIN ? describeMinutes(minutes) : '',
+    };
+  }
   if (!isEvent(listed) && isDeadline(listed)) return { time: describeHours(hours, listed, wording), detail: '' };
   const firstDay = dayOf(hours.start, zone);
   if (firstDay >= day)
