@@ -92,3 +92,45 @@ test("a parcel's day is an item, among the buttons and small print", () => {
   );
   expect(item).toMatchObject({ title: expect.stringMatching(/^(Your )?(parcel|delivery)/i), date: '2027-01-08' });
 });
+
+test('a stay may have its two ends side by side', () => {
+  const ends = [
+    'Check-in            Checkout',
+    'THU, JUN 24, 2027   MON, JUN 28, 2027',
+    '5:00 PM             11:00 AM',
+  ];
+  expect(firstItem('Lake Cabin', '', ...ends)).toMatchObject({
+    date: '2027-06-24',
+    span: { lastDay: '2027-06-28', arrival: '17:00', leaving: '11:00' },
+  });
+});
+
+test('the only event lasts as long as the text says', () => {
+  const lines = [
+    'AGM',
+    '',
+    'Tuesday 26th January 19:30',
+    '',
+    'Please come along. It usually takes about half an hour.',
+  ];
+  expect(firstItem(...lines)).toMatchObject({ start: '19:30', durationMin: 30 });
+});
+
+test('winners are not days', () => {
+  expect(
+    itemsIn("Last night's contest went well. The winners were:\n\n1st - Ana Roy\n2nd - Tom Bell\n3rd - Li Wen"),
+  ).toEqual([]);
+});
+
+test.each([
+  ['Vote closes 15 Jan 18:00CET', { start: '17:00' }],
+  ['Net opens 15 July 1400Z', { start: '15:00' }],
+  ['Quiz night Thursday Jan, 21 6-8 PM', { date: '2027-01-21', start: '18:00' }],
+  ['Hill walk 24/25 April', { date: '2027-04-24', span: { lastDay: '2027-04-25' } }],
+  ['Two minute silence Monday at 11', { title: 'Two minute silence' }],
+  ['Coach leaves Monday at 8:45am and returns 3:30pm', { start: '08:45', durationMin: 405 }],
+  ['Chess starts 12 January at 3.30pm and runs for 10 weeks', { repeat: { rule: 'FREQ=WEEKLY;UNTIL=20270316' } }],
+  ['Fish fry on Saturday the 13th', { date: '2027-02-13' }],
+])('%s', (text, item) => {
+  expect(readingOf(text).items).toMatchObject([item]);
+});

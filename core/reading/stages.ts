@@ -6,6 +6,7 @@ import { survey } from './candidates/survey';
 import { withAssurances } from './choices/assurances';
 import type { Judged } from './choices/candidate';
 import { candidatesOf } from './choices/choose';
+import { withDatesAssured } from './choices/date-assurances';
 import { withPrintAssured } from './choices/print-assurances';
 import { select } from './choices/select';
 import { mentionFinder } from './dates/find-mentions';
@@ -31,7 +32,8 @@ export function writeReading(
   model: Model,
 ): Reading {
   const { question, offers = [] } = openQuestion(selected, surveyed) ?? {};
-  const judged = withPrintAssured(withAssurances(selected, surveyed), surveyed).map((one) =>
+  const assured = withDatesAssured(withAssurances(selected, surveyed), surveyed);
+  const judged = withPrintAssured(assured, surveyed).map((one) =>
     offers[0]?.sentence === one.anchor.sentence ? { ...one, isKept: false } : one,
   );
   const { items, maybes } = itemsOf(judged, surveyed, page, context, model);

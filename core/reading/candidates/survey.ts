@@ -1,6 +1,6 @@
 import type { ReadingContext } from '../../model/reading';
 import { DAY_MINUTES } from '../../time/clock';
-import { daysBetween } from '../../time/day';
+import { daysBetween, weekdayOf } from '../../time/day';
 import { countedFrom } from '../dates/day-rules';
 import { completedBy, merged, stated } from '../dates/phrases';
 import { hasClock, hasDay, type When } from '../dates/when';
@@ -24,6 +24,7 @@ const HAS_NOTHING_ON = pattern`^\W*(?:${NOTHING_ON}\W*$|no (?:games?|match|fixtu
 const EXCEPTED = pattern`\b(?:no (?:sessions?|class(?:es)?|lessons?|practice|club|training|rehearsal|meetings?)|not(?: on|$)|except|excluding|apart from|skip(?:ping)?|(?:won't|will not|don't) (?:meet|run))\b`;
 const GOES_AHEAD = pattern`\b(?:but|instead|now|still|resched\w+|replaced|back|so)\b`;
 const MAX_SHIFTED_DATES = 20;
+const DATES_RECALLED = 4;
 const MIN_PROGRAMME_LINES = 3;
 
 /** Bare dates, one under another, are the days of one thing. */
@@ -113,6 +114,21 @@ function joinWeeks({ dates }: Survey): void {
       weekday.whens.map((when) => ({ ...merged(when, week.when), day: completedBy(when.day, week.when.day) })),
       undefined,
     );
+  }
+}
+
+/** "The 15th" is the date with that number that the text gives in full. */
+function completeDays({ dates, read }: Survey): void {
+  for (const date of dates.filter(({ when }) => when.day?.form === 'dayOfMonth' && !when.repeat)) {
+    const { dayOfMonth, weekday } = date.when.day ?? {};
+    const full = dates
+      .slice(Math.max(0, date.datesBefore - DATES_RECALLED), date.datesBefore + 2)
+      .filter(({ when, own }) => when.day?.form === 'date' && own.date > read.day)
+      .findLast(({ own }) => Number(own.date.slice(8)) === dayOfMonth && (!weekday || weekday === weekdayOf(own.date)))
+      ?.when.day;
+    const completed = (when: When): When =>
+      stated({ ...when, day: completedBy(when.day, full), lastDay: completedBy(when.lastDay, full) });
+    if (full && (date.at > 0 || date.sentence.block.shape === 'prose')) restate(date, date.whens.map(completed));
   }
 }
 
@@ -220,6 +236,7 @@ export function survey(layout: Layout, context: ReadingContext): Survey {
     joinBookings,
     joinListedDays,
     joinWeeks,
+    completeDays,
     orderWeekdays,
     markLeftOut,
     applyShifts,

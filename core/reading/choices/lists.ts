@@ -20,6 +20,7 @@ const byList = <One extends Timed>(all: One[]): One[][] => [
 export function entriesOf(judged: Judged[]): Record<'owed' | 'gone', Set<Judged>> {
   const [owed, gone] = [new Set<Judged>(), new Set<Judged>()];
   for (const list of byList(judged.filter(({ anchor }) => anchor.when.day))) {
+    list.sort((left, right) => left.anchor.index - right.anchor.index);
     const dates = list.map(({ anchor }) => anchor);
     for (const [at, one] of list.entries()) if (hasGoneBy(one.anchor, at, dates)) gone.add(one);
     const coming = list.filter((one) => !gone.has(one));

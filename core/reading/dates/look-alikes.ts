@@ -46,7 +46,7 @@ const DOTTED_NUMBERS = piece`\b\d{1,3}(?:\.\d{1,3}){3}\b`;
 /** The "Week 3" that opens a row. */
 const NUMBERED_ROW = piece`^(?:day|week|wk|round|rd|game|session|lesson) \d\d?(?=[:,]? (?![ap]m))|^\d\d?(?=\s\d\d?[-/.]\d\d?[-/.]\d)`;
 /** "Year 5/6". */
-const LABELLED_PAIR = piece`\b(?:years?|grades?|size|flat|unit|apartment|no\.|scored?|rated) \d\d?/\d\d?\b`;
+const LABELLED_PAIR = piece`\b(?:y(?:ea)?rs?|grades?|layers?|levels?|size|flat|unit|apartment|no\.|scored?|rated) \d\d?/\d\d?\b`;
 const COMMON_FRACTION = piece`(?:1/[2348]|2/3|3/[48]|[57]/8|\d\d?/16)`;
 const AFTER_A_QUANTITY_WORD = piece`(?<=\b(?:an?|and|buy|get|add|of|need|about|only|x|\d) )`;
 const ONE_TO_ONE = piece`1[-:/]1|1-2-1|(?:1|one)[ -](?:on|to)[ -](?:1|one)`;

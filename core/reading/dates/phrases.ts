@@ -21,7 +21,7 @@ export interface DatePhrase {
 
 const UNTIL_WORD = anyOf`to, un?till?, till?, through( to)?, thru, up ?to, ending`;
 
-const GLUE_WORD = piece`(?:at|on|in|of|the|from|for|by|before|and|or|between|starting|beginning|again|${UNTIL_WORD}|${ROUGHLY})`;
+const GLUE_WORD = piece`(?:at|on|in|of|the|from|for|by|before|and|or|between|starting|beginning|again|(?:runs|running|continues)(?= (?:$|until|till))|${UNTIL_WORD}|${ROUGHLY})`;
 const GLUE = pattern`^(?:[\s,.:()@&/|>~+•-]|\b${GLUE_WORD}\b){0,16}$`;
 
 const RANGE_GAP = pattern`^[.,)]? ?(?:--?>?|${UNTIL_WORD}) ?(?:on )?(?:the )?$`;
@@ -172,6 +172,7 @@ function readRun(mentions: Mention[], sentence: string): When[] {
 
 const JOINS_DAY_AND_TIME = /^[ ,]*(?:at |on )?$/i;
 
+const AND_ENDS = pattern`^,? and (?:(?:we|will|should|be|are|we'll) ){0,3}${ENDING.source}`;
 const OFFERS_A_CHOICE = /^,? or (?:on |at |the )*$/i;
 
 interface Run {
@@ -213,10 +214,13 @@ function runsOf(mentions: Mention[], sentence: string): Run[] {
     const oldAndNew = isMovedFrom && asOldAndNew(mention, sentence);
     const clashes = run?.mentions.some(({ when }) => overlaps(when, mention.when));
     const isFormer =
-      (isMovedFrom && (index > 0 || / to /i.test(sentence.slice(mention.end))) && mentions.length > 1) ||
+      (isMovedFrom &&
+        ((index > 0 && / from /i.test(gap)) || / (?:to|for) /i.test(sentence.slice(mention.end))) &&
+        mentions.length > 1) ||
       (SUPERSEDED.test(gap) && mentions.length > 1) ||
       Boolean(clashes && /^ from $/i.test(gap) && SAYS_MOVED.test(sentence));
-    const joins = run?.isFormer ? JOINS_DAY_AND_TIME.test(gap) && !clashes : !isFormer && GLUE.test(gap);
+    const endsIt = previous?.when.start && !previous.when.end && mention.when.start && AND_ENDS.test(gap);
+    const joins = run?.isFormer ? JOINS_DAY_AND_TIME.test(gap) && !clashes : !isFormer && (endsIt || GLUE.test(gap));
     if (oldAndNew) runs.push(...oldAndNew);
     else if (run && joins && !opensAnotherThing(run, mentions.slice(index, index + 2), gap, sentence))
       run.mentions.push(mention);

@@ -1,3 +1,4 @@
+import { LIMITS } from '../../model/limits';
 import { DAY_MINUTES } from '../../time/clock';
 import { mondayOf, shiftDay } from '../../time/day';
 import { pattern, piece } from '../text/patterns';
@@ -104,6 +105,8 @@ function withoutStrays(mentions: Mention[], sentence: string): Mention[] {
     // "Book lunch for a week from Friday at noon" is one lunch.
     if (when.dayCount !== undefined && (!dated || (isOneOff && sentence.startsWith(' from ', mention.end)))) return [];
     if (when.day && inTitle && hasPlainDay) return [];
+    // "Two minute silence" is a name.
+    if (inTitle && when.lengthMin && when.lengthMin <= LIMITS.minDurationMin) return [];
     return when.lengthMin && timed ? { ...mention, inTitle: false } : mention;
   });
 }

@@ -13,8 +13,8 @@ const OPENING_EMOJI = /^(?:[\ud83c-\ud83e][\udc00-\udfff]|[➡⭐✨])/g;
 const SLIPS: [slip: string, mend: (found: string) => string][] = [
   // Stray marks in a date: "12 th", "7;30pm", "12 . 04 . 2027", "New\_York".
   [
-    piece`\d[ ^](?=(?:th|nd|rd)\b)|\d(?:;| : )(?=[0-5]\d ?[apAP][mM])|\d \. \d\d? \. (?=20)|\\_`,
-    (marks) => marks.replace(';', ':').replace(/[ ^\\]/g, ''),
+    piece`\d[ ^](?=(?:th|nd|rd)\b)|\d(?:;| : )(?=[0-5]\d ?[apAP][mM])|\d \. \d\d? \. (?=20)|\\_|(?<=day,? [A-Z][a-z]{2,8}),(?= \d\d?\b(?![:.]))`,
+    (marks) => marks.replace(';', ':').replace(/[ ,^\\]/g, ''),
   ],
   // Emphasis, and the blanks of a form.
   [piece`\b_+(?=[a-zA-Z\d])|(?<=[a-zA-Z\d.!])_+\b`, () => ''],
@@ -23,6 +23,8 @@ const SLIPS: [slip: string, mend: (found: string) => string][] = [
     piece`(?:/20\d\d|\d[ap]m|^[A-Z][a-z]+ \d\d?)(?=[A-Z][a-z]{2})|\b[A-Z]\w{2,5}(?:day|DAY)(?=\d)| to(?=\d)|[a-z]{2}(?=\d\d?[.:]\d\d[ap]m)`,
     (date) => `${date} `,
   ],
+  [piece`\d:?\d\d(?=UTC|GMT|[A-Z]{1,2}[SDE]T\b)`, (clock) => `${clock} `],
+  [piece`(?<= \d\d:?\d\d)Z\b`, () => ' UTC'],
   [piece`(?<![ .]) ?\.{5,} ?(?=\w)|(?<=^.{3,20}\d\w{0,2}) \.{3,4} `, () => ' - '],
   [piece`^(?:Whe(?:n|re)|WHE(?:N|RE)|What(?: time)?|WHAT(?: TIME)?)\?`, (label) => label.replace('?', ':')],
 ];

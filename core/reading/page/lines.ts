@@ -28,6 +28,7 @@ const MARKER = pattern`^(?:(?:${BULLET}|${LIST_NUMBER}|${LIST_LETTER}|${EMPTY_BO
 const TICKED = pattern`^(?:\[[x✓]\]|\(x\)|✓|x (?=[a-z])|~.*~$|done ?[:-])|(?:✓|[([]done[)\]]|[-:] done!?)$`;
 /** On a confirmation or a full sentence, a tick is decoration. */
 const NOT_A_CHECKLIST = pattern`\b(?:confirmed|booked|scheduled|your|please)\b|[a-z]{2}[.!?] [a-z]`;
+const PLACINGS = pattern`^1st\b(?! (?:of )?${MONTH}\b).*\n2nd\b.*\n3rd\b`;
 const TICKS = /✓/g;
 const TITLE_MARK = /^#{1,6} /;
 
@@ -41,12 +42,19 @@ function roleOf(text: string, marker?: string): Role {
   return HAS_BOX.test(marker) ? 'box' : 'entry';
 }
 
+/** "1st", "2nd" and "3rd", a line each, are winners and not days. */
+function placingsAt(lines: Excerpt[], first: number): Excerpt[] {
+  const run = lines[first]?.text.startsWith('1st') ? lines.slice(first, first + 3) : [];
+  return PLACINGS.test(run.map(({ text }) => text).join('\n')) ? run : [];
+}
+
 /** The lines that have words, without their bullets, numbers and boxes. */
 export function markedLines(rawLines: Excerpt[]): Line[] {
   const ticksAreBullets = rawLines.some(
     ({ text }, index) =>
       /\b(?:bring|pack)\b/i.test(text) && rawLines[index + 1]?.text.startsWith('✓') && text.endsWith(':'),
   );
+  const placings = new Set(rawLines.flatMap((_, index) => placingsAt(rawLines, index)));
   let paragraph = 0;
   const lines: Line[] = [];
   for (const raw of rawLines) {
@@ -71,7 +79,7 @@ export function markedLines(rawLines: Excerpt[]): Line[] {
       raw,
       indent,
       paragraph,
-      role,
+      role: placings.has(raw) ? 'aside' : role,
     });
   }
   return lines;

@@ -52,6 +52,15 @@ function withoutHeadings(rows: Row[], separator: Separator, { holds }: CellTests
   });
 }
 
+/** A ticket sets its two ends side by side, each with its label, its day, its time and its place. */
+function sideBySide(rows: Row[], { holds }: CellTests): Line[] | undefined {
+  const both = (kind: string): Row[] => rows.filter(({ cells }) => cells.every((cell) => holds(cell) === kind));
+  if (rows.length > 4 || rows.some(({ cells }) => cells.length !== 2)) return undefined;
+  const [[days], times] = [both('day'), both('time')];
+  if (!days || times.length !== 1) return undefined;
+  return [0, 1].map((column) => asLine(days, filled(rows.map(({ cells }) => cells[column])), days.cells[column]));
+}
+
 function cellTestsOf(findMentions: MentionFinder): CellTests {
   return {
     isDated: (text) => findMentions(text).some(({ when }) => isDated(when)),
@@ -79,6 +88,8 @@ export function withTablesRead(rawLines: Line[], findMentions: MentionFinder): L
     const caption = lines.slice(Math.max(0, index - CAPTION_LINES), index).map(({ excerpt }) => excerpt.text);
     if (OPENING_HOURS.test(caption.at(-1) ?? '') && !rows.some(({ cells }) => /\d/.test(cells[0]?.text ?? '')))
       return rows.map(setAside);
+    const ends = sideBySide(rows, tests);
+    if (ends) return ends;
     const grid = gridCells(rows, caption.reverse(), tests.holds);
     if (grid)
       return [

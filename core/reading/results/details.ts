@@ -7,9 +7,11 @@ import { spanOfRange, type Survey, textOf } from '../candidates/anchors';
 import { type PrepList, prepListsIn } from '../candidates/prep-lists';
 import type { Judged, Phrase } from '../choices/candidate';
 import { linkOptions, placeFinder, prepOptions } from '../choices/choose-details';
+import { isDeadline } from '../choices/choose-title';
 import { type Option, rank } from '../learned/clues';
 import type { Model } from '../learned/model';
-import { labelledPlaces, wholePlace } from './places';
+import { cached } from '../text/memo';
+import { labelledPlaces, placeEvidence, wholePlace } from './places';
 
 /** A detail is easier to clear than to type, so it is given from a low chance. */
 const GIVEN_FROM = { place: 0.17, link: 0.2, prep: 0.3 };
@@ -51,7 +53,8 @@ export function detailFinder(kept: Judged[], survey: Survey, model: Model): (one
   const preps = prepByItem(kept, survey, model);
   const keptIn = groupBy(kept, ({ anchor }) => anchor.sentence);
   const [venue, otherVenue] = labelledPlaces(survey);
-  const timed = kept.filter(({ timing }) => timing.start ?? kept.length === 1);
+  const evidenceOf = cached(placeEvidence);
+  const timed = kept.filter(({ timing, anchor }) => (timing.start ?? kept.length === 1) && !isDeadline(anchor));
   const joiningLink = survey.sentences
     .map(({ wording }) => wording.hasLink && meetingLinkIn(wording.text))
     .find(Boolean);
@@ -71,8 +74,9 @@ export function detailFinder(kept: Judged[], survey: Survey, model: Model): (one
         );
     // What the text gives once, such as its venue, is its only event's.
     const isTheEvent = timed.includes(one) && timed.every(({ titles }) => titles[0]?.value === one.titles[0]?.value);
-    const chosen =
-      one.isKept || one.chance >= PLACE_FROM ? bestOf(placesFor(one).filter(isFree), GIVEN_FROM.place) : undefined;
+    const places = one.isKept || one.chance >= PLACE_FROM ? placesFor(one).filter(isFree) : [];
+    for (const { value, clues } of places) if (value) clues.assume(evidenceOf(value));
+    const chosen = bestOf(places, GIVEN_FROM.place);
     const name =
       (isTheEvent && !otherVenue ? venue : undefined) ??
       chosen ??

@@ -39,11 +39,12 @@ function asSeries(when: When, first: Day, start: Start | undefined, setting: Set
 /** "3 to 7 May at 9" is daily, but "Tue 7pm until 30 March" and "Mon-Fri 9am for 2 weeks" are weekly. */
 function repeated(when: When, days: number): When {
   const [from, to] = [when.day, when.lastDay].map((day) => (day?.form === 'date' ? undefined : day?.weekday));
+  const isWeekly = (from ?? when.dayCount) && days >= 14;
   if (from && to && to > from && when.dayCount) {
     const weekdays = Array.from({ length: to - from + 1 }, (_, index) => from + index);
     return { ...when, lastDay: undefined, repeat: { unit: 'week', interval: 1, weekdays } };
   }
-  return { ...when, repeat: { unit: from && days >= 14 ? 'week' : 'day', interval: 1 } };
+  return { ...when, repeat: { unit: isWeekly ? 'week' : 'day', interval: 1 } };
 }
 
 /** Several days are one span, unless the same hours are kept on each. */

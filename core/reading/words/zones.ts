@@ -24,6 +24,8 @@ export const ZONE_NAMES = glossary<Zone[]>({
   [`ces?t, ${spelledOut('(central european?|paris|berlin|amsterdam|madrid|german|stockholm|oslo|copenhagen|rome|vienna|prague|zurich|brussels|warsaw)')}`]:
     ['Europe/Paris'],
   [`ees?t, ${spelledOut('eastern european')}`]: ['Europe/Athens'],
+  [spelledOut('(west(ern)? europe(an)?|lisbon)')]: ['Europe/Lisbon'],
+  'aoe, anywhere on earth': ['Etc/GMT+12'],
   'msk, moscow time': ['Europe/Moscow'],
   wat: ['Africa/Lagos'],
   'east africa time, nairobi time': ['Africa/Nairobi'],

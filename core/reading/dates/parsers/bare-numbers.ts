@@ -27,7 +27,7 @@ const AFTER_FOR = pattern`\b${anyOf`
 const AFTER_DAY = pattern`${FOUND_DAY}(?:,|:| -)? (?:${ROUGHLY} )?$`;
 const BEFORE_DAY = pattern`^ (?:on |o[nf] the )?${FOUND_DAY}`;
 
-const COUNTED_WORD = piece`(?:${MEASURE}|of|more|different|other|days|weeks|months|years|times|places|locations|point|stage)`;
+const COUNTED_WORD = piece`(?:${MEASURE}|of|more|different|other|days?|weeks?|months?|years?|times|places|locations|point|stage)`;
 const COUNTS_SOMETHING = pattern`^(?:[-/']\w|\.\d| ${COUNTED_WORD}\b)`;
 
 const INSIDE_A_NUMBER = pattern`(?:\d[:.,/]|\w-|\b(?:code|pin|number|password|ref|id) is )$`;
@@ -72,7 +72,8 @@ const CASES: Case<BareNumber, boolean>[] = [
     const { text, before, after, minutes } = number;
     if (!/^\d{3,4}$/.test(text)) return undefined;
     const opensLine = before === '' && text.length === 4 && /^(?:\t| - |: | [A-Z])/.test(after);
-    const followsADay = before.includes(FOUND_DAY) && text.endsWith('30') && ENDS_THERE.test(after);
+    const followsADay =
+      before.lastIndexOf(FOUND_DAY) > before.lastIndexOf('@') && text.endsWith('30') && ENDS_THERE.test(after);
     if (opensLine && minutes % 15 === 0) return true;
     return (isBesideDay(number) || followsADay) && minutes % 5 === 0 && !LOOKS_LIKE_A_YEAR.test(text);
   },

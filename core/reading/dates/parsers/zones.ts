@@ -16,7 +16,7 @@ const ZONE = piece`(?:(?:${UTC_OFFSET}\) )?${AREA_AND_CITY}|\+[01]\d[03]0|(?:${U
 
 const LEADING_ZONE = pattern`^,?(?:\s| \| )?\(?(${ZONE})(?!\w)\)?`;
 const COULD_BE_A_ZONE =
-  /^,?(?:\s| \| )?\(?(?:[a-z]{1,3}t\b(?<!\bat)|\+\d|[a-z]+\/|uk\b|canberra|utc|msk|zulu|us[ /]|eastern|central|mountain|pacific|[a-z ]{2,30} time)/i;
+  /^,?(?:\s| \| )?\(?(?:[a-z]{1,3}t\b(?<!\bat)|\+\d|[a-z]+\/|uk\b|aoe|anywhere|canberra|utc|msk|zulu|us[ /]|eastern|central|mountain|pacific|[a-z ]{2,30} time)/i;
 const MAX_ZONE_CHARS = 90;
 
 function zoneOf(text: string): When['zone'] {
