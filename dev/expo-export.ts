@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 import { PROJECT_SETTINGS } from '../build-settings';
+import { addCompileHints } from '../compile-hints';
 
 export const QUIET_EXPO = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
@@ -20,6 +21,7 @@ export function exportApp(platforms: string[], folder: string, settings: Record<
     stdio: ['ignore', 'ignore', 'inherit'],
     env: { ...process.env, ...QUIET_EXPO, ...NO_CLOUD, ...settings, NODE_ENV: 'production' },
   });
+  if (platforms.includes('web')) addCompileHints(folder);
 }
 
 /** The gzipped size of the scripts that a web build's page loads at once. */

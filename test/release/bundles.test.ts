@@ -46,6 +46,11 @@ describe.each([
   });
 });
 
+test('each web script asks to be compiled as it downloads', () => {
+  const firstLines = filesIn(`${RELEASE}/_expo/static/js/web`, /\.js$/).map((code) => code.split('\n', 1)[0]);
+  expect([...new Set(firstLines)]).toEqual(['//# allFunctionsCalledOnLoad']);
+});
+
 test('at most 450 KB of gzipped JavaScript loads before first paint', () => {
   expect(firstPaintKilobytes(RELEASE)).toBeLessThanOrEqual(450);
 });
