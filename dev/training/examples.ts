@@ -14,7 +14,7 @@ import {
   weighEvening,
   weighNature,
 } from '@/core/reading/choices/choose-details';
-import { chooseJoins, joinOptions } from '@/core/reading/choices/choose-joins';
+import { joiner, joinOptions } from '@/core/reading/choices/choose-joins';
 import { titleFinder } from '@/core/reading/choices/choose-title';
 import { weighDated, weighUndated } from '@/core/reading/choices/weigh-alone';
 import { weighMisplaced } from '@/core/reading/choices/weigh-misplaced';
@@ -83,7 +83,8 @@ function isUnreachable(anchor: Anchor, { wanted, matches }: Truth): boolean {
   );
 }
 
-export function aloneExamples(ranker: 'dated' | 'undated', truth: Truth, model: Model, joiner: Model): Example[] {
+export function aloneExamples(ranker: 'dated' | 'undated', truth: Truth, model: Model, joining: Model): Example[] {
+  const join = joiner(truth.survey, joining);
   const { survey, matches, context } = truth;
   const anchors = survey.anchors.filter(
     (anchor) => couldBeAnItem(anchor) && Boolean(anchor.phrase) === (ranker === 'dated'),
@@ -91,7 +92,7 @@ export function aloneExamples(ranker: 'dated' | 'undated', truth: Truth, model: 
   return anchors.flatMap((anchor) => {
     const match = matches.get(anchor);
     if (!match && isUnreachable(anchor, truth)) return [];
-    const timed = anchor.phrase && chooseJoins(anchor, survey, joiner);
+    const timed = anchor.phrase && join(anchor);
     if (timed && !match && survey.genre !== 'typed' && isOver(timed))
       return { options: [weighDated(timed, survey, model)], merits: [0], weight: 0.1 };
     const options = [timed ? weighDated(timed, survey, model) : weighUndated(anchor, survey, model)];

@@ -29,7 +29,13 @@ export const TUNING: Partial<Record<Ranker, Partial<Tuning>>> = {
 };
 
 export const importanceOf = (labelled: LabelledCase): number =>
-  mustBeRight(labelled) ? 4 : labelled.kind === 'made' ? 0.7 : 1;
+  mustBeRight(labelled)
+    ? 4
+    : labelled.kind === 'made'
+      ? 0.55
+      : new Set(labelled.items.map(({ title }) => title)).size > 4
+        ? 0.7
+        : 1.1;
 
 export const fitRanker = (ranker: Ranker, lessons: Lesson[]): Int8Array =>
   fit(lessons, RANKERS[ranker], { ...USUAL, ...TUNING[ranker] });

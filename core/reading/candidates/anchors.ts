@@ -11,6 +11,7 @@ import { type Moment, momentAt, sentAt } from '../slots/sent-at';
 import { type Timing, timingOf } from '../slots/timing';
 import { spanOf } from '../text/excerpt';
 import { cached } from '../text/memo';
+import { type List, listsIn } from './task-lists';
 
 /** A place where an item could be stated: a date phrase, or a clause that has none. */
 export interface Anchor {
@@ -64,6 +65,7 @@ export interface Survey extends Layout {
   dates: Anchor[];
   read: Moment;
   panels: Map<Block, Panel>;
+  lists: Map<Block, List>;
 }
 
 export const spanOfRange = ({ excerpt, tokens }: Sentence, { from, to }: Range): TextSpan =>
@@ -162,7 +164,7 @@ export function findAnchors(layout: Layout, context: ReadingContext): Survey {
       }
     }
   }
-  return { ...layout, anchors, dates, read, panels: new Map() };
+  return { ...layout, anchors, dates, read, panels: new Map(), lists: listsIn(layout.blocks) };
 }
 
 export function restate(anchor: Anchor, whens: When[]): void {

@@ -30,9 +30,9 @@ const NEEDED = pattern`^(?:please note:? )?(.{3,60}?),? (?:(?:is |are |will be )
 const OWN_VERB = pattern`^(?:please |to |should |must )*(${PREP_VERB}|take)\b:?`;
 const BETWEEN_THINGS = /(?:,? (?:and|&|\+|plus|as well as|along with) |, | \/ )(?![^(]*\))/i;
 const WHY = piece`as|so|because|since|if|when|which|but|in case|unless|no|we|they|you|it|there|i`;
-const TRAILING = pattern`(?:\t|;| - |(?<! with|such| well),? (?:${WHY})\b(?! well as)).*$|[.!?\s]+$`;
+const TRAILING = pattern`(?:\t|;| --? | (?:is|are) (?:prefer|requir|recommend|encourag)ed\b| to (?:avoid|prevent|protect|keep)\b|(?<! with|such| well),? (?:${WHY})\b(?! well as)).*$|[.!?\s]+$`;
 const PADDING = pattern`\b(?:along )?with (?:you|them|me)\b|\b(?:the )?following(?: items)?:?|\b(?:please|pls|too|thanks)\b`;
-const NOT_A_THING = pattern`^(?:no|not|don't|do not|those|these|them|it|then)\b|\b(?:is|are|was)\b`;
+const NOT_A_THING = pattern`^(?:no|not|don't|do not|those|these|them|it|then)\b|\b(?:is|are|was|will|be)\b`;
 const MAX_LISTED = 20;
 
 function withoutDates({ wording: { text, tokens } }: Sentence, start: number): string {
@@ -50,7 +50,10 @@ function tasksOf(cue: string, things: string): string[] {
   let verb =
     OWN_VERB.exec(cue)?.[1]?.replace(/^byo$/i, 'bring') ?? (/wear|worn|attire|uniform/i.test(cue) ? 'wear' : 'bring');
   if (/code|dress(?::| is)/i.test(cue)) verb = 'dress code:';
-  const named = things.replace(TRAILING, '').replace(/^([^(]*)\).*/, '$1');
+  const named = things
+    .replace(TRAILING, '')
+    .replace(/^([^(]*)\).*/, '$1')
+    .replace(/ with (?=an? (?:water|snack|packed|drink))/, ' and bring ');
   return named.split(BETWEEN_THINGS).flatMap((part) => {
     const words = part.replace(PADDING, '').trim();
     const own = OWN_VERB.exec(words);
@@ -59,7 +62,8 @@ function tasksOf(cue: string, things: string): string[] {
       .slice(own?.[0].length)
       .replace(/^[\s:-]+| \([^)]*$| (?:or|and)$/g, '')
       .replace(/ {2,}/g, ' ');
-    const isNamed = wordsOf(thing).some((word) => lookUpWord(word).isTelling) && !NOT_A_THING.test(thing);
+    const isNamed =
+      (/^[$£€]\d/.test(thing) || wordsOf(thing).some((word) => lookUpWord(word).isTelling)) && !NOT_A_THING.test(thing);
     return isNamed && !(cue === '(' && /[$£€]/.test(thing))
       ? shorten(capitalised(`${verb.toLowerCase()} ${inMidSentence(thing)}`), LIMITS.prepChars)
       : [];

@@ -8,7 +8,7 @@ import { lookUpWord } from '../words/lexicon';
 import { TASK_VERBS } from '../words/verbs';
 
 const MAX_TOKENS = 13;
-const PARTICLES = wordSet`up out off in on back down over it them him her me us this ) "`;
+const PARTICLES = wordSet`up out off in on back down over through it them him her me us this ) "`;
 const LEADS_TO_A_DATE = wordSet`
   on at by from for in before after until till of the a this next between around about than later no due starting @ ~ -
   , ( : is are`;
@@ -19,12 +19,21 @@ function couldBeInAName({ phrase, start, end }: Token, text: string): boolean {
 }
 
 /** Whether two neighbours are so plainly one name that no title starts or ends between them. */
-function areBound(left: Token | undefined, right: Token | undefined): boolean {
+function areBound(left: Token | undefined, right: Token | undefined, isEnd = false): boolean {
+  if (left?.use === 'adjective' && (right?.word.text === '"' || right?.use === 'noun') && isEnd) return true;
   if (!left?.word.isTelling || !right?.word.isTelling) return false;
   const isNoun = right.word.tag === 'noun' || right.word.tag === 'unknown';
   if (!isNoun || left.word.isEvent || left.word.canBeVerb) return false;
   if (left.isCapital && right.isCapital) return left.start > 0;
   return !left.isCapital && !right.isCapital && !right.word.canBeVerb && left.word.tag === 'noun';
+}
+
+/** The "On" of "Lights Switch On". */
+function endsAName(tokens: Token[], at: number): boolean {
+  const [before, token, next] = [tokens[at - 1], tokens[at], tokens[at + 1]];
+  if (!before?.isCapital || !token?.isCapital || !before.word.canBeVerb || next?.isCapital || next?.phrase)
+    return false;
+  return PARTICLES.has(token.word.text) && next?.word.tag !== 'determiner' && next?.word.tag !== 'number';
 }
 
 function trimmed(tokens: Token[], { from, to }: Range, text: string): Range {
@@ -46,9 +55,10 @@ function trimmed(tokens: Token[], { from, to }: Range, text: string): Range {
 export function titlePhrases({ tokens, clauses, text }: Wording): Range[] {
   const ends = tokens.map((token, index) => {
     const next = tokens[index + 1];
-    if (token.word.isOpen) return !areBound(token, next);
+    if (token.word.isOpen) return !areBound(token, next, true) && !endsAName(tokens, index + 1);
     return (
       couldBeInAName(token, text) ||
+      endsAName(tokens, index) ||
       (PARTICLES.has(token.word.text) &&
         (token.word.tag === 'mark' || !(next?.word.isOpen || next?.word.tag === 'determiner')))
     );
@@ -68,7 +78,7 @@ export function titlePhrases({ tokens, clauses, text }: Wording): Range[] {
       const { word, phrase } = tokens[to - 1] ?? first;
       depth += word.text === '(' ? 1 : word.text === ')' ? -1 : 0;
       if (word.text === '"') quotes++;
-      if (depth < 0 || word.tag === 'link' || word.text === '|') break;
+      if (depth < 0 || word.tag === 'link' || '|[]'.includes(word.text)) break;
       isTelling ||= word.isTelling || word.isEvent || Boolean(phrase?.inTitle);
       if (ends[to - 1] && isTelling && depth === 0 && quotes % 2 === 0) phrases.push({ from, to });
     }
@@ -84,7 +94,7 @@ export function titlePhrases({ tokens, clauses, text }: Wording): Range[] {
 const MUST_BE_DONE = pattern`^(.+?) (?:(?:must|should|needs? to|ha(?:s|ve) to|(?:is |are )?to) be) (\w+ed|paid|sent)\b(.*)$`;
 const BEFORE_A_STATE = pattern` (?:will (?:be|remain)|is|are)(?: now| also)? (?=(?:closed|shut|due|\w{3,}ed)\b)`;
 /** What is left of "the fair has moved to" or "the fair is on" once its date is gone. */
-const SAYS_WHEN = pattern`(?<=\w)(?: (?:is|are|was|has|been|will|be|now))*(?: (?:${MOVED})(?: (?:back|to|from|until|for))*| (?:is|are|will be)(?: now)?(?: held| on| at)?| now starts)$`;
+const SAYS_WHEN = pattern`(?<=\w)(?: (?:is|are|was|has|been|will|be|now))*(?: (?:${MOVED})(?: (?:back|to|from|until|for))*| (?:is|are|will be)(?: now)?(?: held| on| at)?| now starts| (?:still )?(?:planned|slated|scheduled|set) to (?:occur|happen|take place)| (?:will )?takes? place| will take| occurring)$`;
 const IRREGULAR: Partial<Record<string, string>> = { paid: 'pay', sent: 'send' };
 
 /** Without a capital that is there only because the words opened a sentence. */

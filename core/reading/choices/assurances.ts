@@ -3,7 +3,7 @@ import { isBooked, type Survey } from '../candidates/anchors';
 import { type Block, isListed, openingTokens } from '../page/outline';
 import { countIn } from '../page/tokens';
 import { timingOf } from '../slots/timing';
-import { isListedAction } from './actions';
+import { isListedTask } from './actions';
 import { giverOf, giversTo, type Judged, type Timed } from './candidate';
 import { entriesOf } from './lists';
 
@@ -53,7 +53,8 @@ function isAnnounced(one: Judged, topic: Survey['topic']): boolean {
 }
 
 /** What the user can count on: a typed line gives something, and so does each line of their own list or of a list of dates. */
-export function withAssurances(judged: Judged[], { genre, topic }: Survey): Judged[] {
+export function withAssurances(judged: Judged[], survey: Survey): Judged[] {
+  const { genre, topic } = survey;
   const used = new Set<Block | undefined>();
   const use = (one: Judged): void => {
     for (const date of [one.anchor, one.titles[0]?.value, ...giversTo(one)]) used.add(date?.sentence.block);
@@ -72,7 +73,10 @@ export function withAssurances(judged: Judged[], { genre, topic }: Survey): Judg
           one.alone.score > 0 &&
           one.titles[0]?.value.sentence.block === block &&
           one.anchor.when.day) ||
-        (one.chance >= OWED_FROM && !one.repeats && (isBooked(one.anchor) ? !isOver(one) : isListedAction(block))) ||
+        (one.chance >= OWED_FROM &&
+          !one.repeats &&
+          !isOver(one) &&
+          (isBooked(one.anchor) || isListedTask(block, survey))) ||
         (genre === 'typed' &&
           block.shape === 'name' &&
           verb?.word.isTaskVerb &&

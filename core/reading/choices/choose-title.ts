@@ -4,6 +4,7 @@ import type { Model } from '../learned/model';
 import { isNamed, type Sentence } from '../page/outline';
 import { countIn, isDate, isEvent, isTelling } from '../page/tokens';
 import { cached } from '../text/memo';
+import { actionIn } from './actions';
 import type { Phrase, Timed } from './candidate';
 import { lineEvidence, nameEvidence } from './layout-evidence';
 import { HEADLINE_SIZE, titleEvidence } from './print-evidence';
@@ -61,15 +62,19 @@ export function isDeadline({ sentence: { tokens }, at }: Anchor): boolean {
 }
 
 /** Whether a phrase names this thing rather than another. */
-function addFit(clues: Clues, phrase: TitlePhrase, { anchor, timing }: Timed, isDue: boolean): Clues {
+function addFit(
+  clues: Clues,
+  phrase: TitlePhrase,
+  { anchor, timing }: Timed,
+  isDue: boolean,
+  action: ReturnType<typeof actionIn>,
+): Clues {
   const { sentence, from, to, head } = phrase;
   const [first, own] = [sentence.tokens[from], anchor.sentence.tokens];
   clues.add('for', timing.start !== null, head?.word.isEvent, first?.word.isTaskVerb);
   clues.add('for a deadline', isDue, first?.use, head?.word.isEvent);
-  if (anchor.role === 'stay')
-    clues
-      .add('for a stay', head?.word.sense, head?.isCapital)
-      .add('for a stay', countIn(sentence.tokens, from, to, ({ word }) => word.topic === 'lodging') > 0);
+  if (action && sentence === anchor.sentence)
+    clues.add('action', action.kind, Math.sign(from - action.at), timing.start !== null);
   if (sentence === anchor.sentence) addPlaceInOwnSentence(clues, phrase, anchor);
   else {
     clues.add('borrowed', first?.form, first?.word.cue);
@@ -98,11 +103,12 @@ export function titleFinder(survey: Survey, model: Model): (timed: Timed, reach:
   return (timed, reach) => {
     const { anchor } = timed;
     const [addRelation, isDue] = [relationTo(timed, survey), isDeadline(anchor)];
+    const action = actionIn(anchor.sentence.tokens, anchor.clause);
     const weighed = (sentence: Sentence): Option<Sentence> => ({
       value: sentence,
       clues: addRelation(newClues(), sentence)
         .include(lineClues(sentence))
-        .assume(lineEvidence(sentence.block, anchor)),
+        .lean(lineEvidence(sentence.block, anchor, survey)),
     });
     const sentences = ownSentences(anchor, survey) ?? [...new Set([...sentencesAbout(timed, survey), ...labelled])];
     const others = model.shortlist(
@@ -114,7 +120,7 @@ export function titleFinder(survey: Survey, model: Model): (timed: Timed, reach:
     return [weighed(anchor.sentence), ...others].flatMap(({ value: sentence, clues: relation }) =>
       (sentence === anchor.sentence ? phrasesIn(sentence).filter(isNear) : bestIn(sentence)).map(
         ({ value, clues: standing }) => {
-          const clues = addFit(newClues().include(standing).include(relation), value, timed, isDue).assume(
+          const clues = addFit(newClues().include(standing).include(relation), value, timed, isDue, action).lean(
             nameEvidence(value, anchor, survey),
           );
           return {

@@ -3,10 +3,9 @@ import { hasDay } from '../dates/when';
 import type { Clues } from '../learned/clues';
 import { recordRelation, type Sentence } from '../page/outline';
 import { countIn, isEvent, isTelling } from '../page/tokens';
-import { predicateAt } from '../page/verbs';
 import { giverOf, giversTo, type Timed } from './candidate';
 import { HEADLINE_SIZE } from './print-evidence';
-import { addWords, distance, nearness } from './surroundings';
+import { distance, isNaming, nearness } from './surroundings';
 
 const SENTENCES_BEFORE = 14;
 const SENTENCES_AFTER = 7;
@@ -37,7 +36,7 @@ export function sentencesAbout(timed: Timed, { sentences, dates, panels }: Surve
 
 /** Returns a function that describes how a sentence stands to a thing's own. */
 export function relationTo(timed: Timed, { dates, genre, read }: Survey): (clues: Clues, sentence: Sentence) => Clues {
-  const { sentence: own, clause, kind, datesBefore, at } = timed.anchor;
+  const { sentence: own, clause, kind, datesBefore } = timed.anchor;
   const nearby = dates.slice(Math.max(0, datesBefore - 20), datesBefore + 20);
   const givers = giversTo(timed);
   const isMine = (date: Anchor): boolean =>
@@ -45,7 +44,7 @@ export function relationTo(timed: Timed, { dates, genre, read }: Survey): (clues
   const otherDays = nearby.filter((date) => hasDay(date.when) && !isMine(date));
   const comingDays = new Set(otherDays.map((date) => date.own.date).filter((day) => day > read.day));
   const isWholeProgramme = giverOf(timed, 'end')?.role === 'last time';
-  const { subject, verb } = predicateAt(own.tokens, clause, at);
+  const names = Math.min(countIn(own.tokens, clause.from, clause.to, isNaming), 3);
   const telling = Math.min(countIn(own.tokens, clause.from, clause.to, isTelling), 4);
   const namesOccasion = countIn(own.tokens, clause.from, clause.to, isEvent) > 0;
   const otherParagraphs = new Set(otherDays.map((date) => date.sentence.block.paragraph));
@@ -53,19 +52,10 @@ export function relationTo(timed: Timed, { dates, genre, read }: Survey): (clues
   return (clues, sentence) => {
     const { block } = sentence;
     if (sentence === own) {
-      addWords(clues, 'own label', block.label);
-      clues
-        .add('own role', timed.anchor.role)
-        .add('own subject', subject)
-        .add('own verb', verb)
-        .add('own among', isWholeProgramme, block.diary !== undefined, Math.min(comingDays.size, 2));
-      clues
-        .add('own opens', own.tokens[0]?.word.id)
-        .add('own before', own.tokens[at - 2]?.word.stem, own.tokens[at - 1]?.word.id);
-      return clues
-        .add('own', kind, genre)
-        .add('own line', block.role, block.shape)
-        .add('own words', telling, namesOccasion);
+      clues.add('own', kind, genre).add('own line', block.role, block.shape).add('own role', timed.anchor.role);
+      clues.add('own among', isWholeProgramme, block.diary !== undefined, Math.min(comingDays.size, 2));
+      clues.add('own opens', own.tokens[0]?.word.id).add('own names', names, block.heading?.shape);
+      return clues.add('own words', telling, namesOccasion);
     }
     const [near, far] = [nearness(own, sentence), distance(own, sentence)];
     const itsDates = nearby.filter((date) => date.sentence === sentence);
@@ -81,12 +71,13 @@ export function relationTo(timed: Timed, { dates, genre, read }: Survey): (clues
     clues.add('opening', Math.min(sentence.index, OPENING_SENTENCES), Math.min(comingDays.size, 3));
     if (own.block.diary ?? block.diary)
       clues.add('lists', own.block.diary !== undefined, block.diary === own.block.diary, dated);
-    if (itsDates[0]?.role) clues.add('its role', itsDates[0].role);
+    if (block === own.block.heading)
+      clues.add('heads', sentence.tokens.some(isEvent), namesOccasion, block.index === 0);
+    if (block.index === 0) clues.add('headline', block.shape, comingDays.size === 0, own.block.shape === 'prose');
     if (block.paragraph !== own.block.paragraph)
       clues.add('paragraph has another day', otherParagraphs.has(block.paragraph), block.shape === 'prose');
     const record = recordRelation(own.block, block);
-    if (record)
-      clues.add('record', record, ownRecords.has(block.record)).add('in record', record, far, own.block.shape);
+    if (record) clues.add('record', record, ownRecords.has(block.record));
     return clues.add('near roles', near, own.block.role, block.role);
   };
 }

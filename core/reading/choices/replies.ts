@@ -36,16 +36,14 @@ export function addReplies(clues: Clues, anchor: Anchor, { sentences, dates }: S
   const day = hasDay(when) && lastDay ? lastDay.own.date === own.date : undefined;
   const time = hasClock(when) && lastTime ? lastTime.own.start === own.start : undefined;
   const answers = replies
-    .map(({ wording, block }) => ({ stance: stanceOf(wording.text), sender: block.message.sender }))
-    .filter(({ stance }) => stance === 'agrees' || stance === 'declines');
+    .map(({ wording }) => stanceOf(wording.text))
+    .filter((stance) => stance === 'agrees' || stance === 'declines');
   const [first, last] = [answers[0], answers.at(-1)];
   const stance = stanceOf(sentence.wording.text);
   clues
     .add('stance', stance, kind)
-    .add('answered', stance, first?.stance, replies.length > 0)
+    .add('answered', stance, first, replies.length > 0)
     .add('stands', day, time, kind);
-  clues
-    .add('last word', last?.stance, offers.length > 0, message.quoted)
-    .add('last word by', last?.stance, last?.sender === message.sender, /^me$/i.test(last?.sender ?? ''));
-  clues.add('stands and answered', day !== false && time !== false, last?.stance, Boolean(anchor.phrase));
+  clues.add('last word', last, offers.length > 0, message.quoted);
+  clues.add('stands and answered', day !== false && time !== false, last, Boolean(anchor.phrase));
 }

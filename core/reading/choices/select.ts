@@ -4,8 +4,10 @@ import { clockToMinutes } from '../../time/clock';
 import type { Day } from '../../time/day';
 import { type Anchor, isBooked, shareAClause, type Survey } from '../candidates/anchors';
 import { PARTS } from '../candidates/joins';
+import type { List } from '../candidates/task-lists';
 import { chanceOf, type Clues, roughly } from '../learned/clues';
 import type { Model } from '../learned/model';
+import type { Block } from '../page/outline';
 import { isEvent, isTelling } from '../page/tokens';
 import type { Timing } from '../slots/timing';
 import { isOver, isWithdrawn } from './assurances';
@@ -53,6 +55,8 @@ function isCopy(own: Candidate, other: Candidate): boolean {
     (givesItsEnd || time === 'during it' || (time === 'near its time' && !own.anchor.when.day))
   )
     return true;
+  const isItsPrep = !own.anchor.phrase && /^(?:bring|wear)$/.test(titleTokens(own)[0]?.word.text ?? '');
+  if (isItsPrep && own.anchor.sentence === other.anchor.sentence && other.anchor.phrase) return true;
   if (isBooked(other.anchor) && giverOf(other, 'day') === own.anchor) return true;
   if (!/^(?:same time|both untimed|lacks its time)$/.test(time)) return false;
   const [block, otherBlock] = [own.anchor.sentence.block, other.anchor.sentence.block];
@@ -87,12 +91,14 @@ function addRivals(clues: Clues, candidate: Candidate, rivals: Judged[]): Judged
     addOnce('rival', time, title);
     addOnce('rival near', time, title, near);
     addOnce('rival kinds', time, anchor.kind, rival.anchor.kind);
-    addOnce('rival order', time, title, rival.anchor.index > anchor.index ? 'later' : 'earlier');
     addOnce('rival line', time, title, isParallel ? anchor.sentence.block.shape : 'unlike');
-    if (anchor.role) addOnce('rival role', time, anchor.role, rival.anchor.role);
     if (gave) addOnce('gave', gave, title, time);
     if (took) addOnce('took', took, title, time);
-    const isSameThing = title !== 'different' && time !== 'other day' && time !== 'other time';
+    const isSameThing =
+      title !== 'different' &&
+      !(isParallel && title === 'overlapping') &&
+      time !== 'other day' &&
+      time !== 'other time';
     if (gave ?? (isSameThing || (time === 'same time' && took))) repeated ??= rival;
   }
   return repeated;
@@ -119,21 +125,6 @@ function addOwnStanding(clues: Clues, candidate: Candidate, around: Candidate[])
   for (const part of PARTS)
     clues.addLevel('join doubt', 1 - (candidate.joins[part]?.[0]?.chance ?? 1), [0.1, 0.3, 0.5], part);
 
-  const alike = around.filter(
-    ({ anchor: { sentence, kind } }) =>
-      sentence.block !== block &&
-      kind === anchor.kind &&
-      sentence.block.role === block.role &&
-      (sentence.block.paragraph === block.paragraph ||
-        (block.parent ? sentence.block.parent === block.parent : block.diary && sentence.block.diary === block.diary)),
-  );
-  if (alike.length > 0)
-    clues.addLevel(
-      'lines like it',
-      alike.reduce((sum, other) => sum + chanceOf(other.alone), 0) / alike.length,
-      [0, 0.2, 0.4, 0.6, 0.8],
-      anchor.kind === 'clause',
-    );
   const echoes = around.filter(
     (other) =>
       other !== candidate &&
@@ -149,6 +140,35 @@ function addOwnStanding(clues: Clues, candidate: Candidate, around: Candidate[])
   );
 }
 
+/** An entry of a list is seldom two items, and tends to be one when the others are. */
+function addNeighbours(
+  clues: Clues,
+  { anchor }: Candidate,
+  list: List | undefined,
+  keptIn: Map<Block | List, number>,
+): void {
+  const [{ block }, isDated] = [anchor.sentence, Boolean(anchor.phrase)];
+  clues
+    .add('line has one', keptIn.has(block), block.role, isDated)
+    .add('entry has one', keptIn.has(block), list?.of, isDated);
+  if (!list || list.entries.length < 3 || keptIn.has(block)) return;
+  clues.addLevel(
+    'entries kept',
+    (keptIn.get(list) ?? 0) / (list.entries.length - 1),
+    [0, 0.1, 0.3, 0.5, 0.7, 0.9],
+    isDated,
+  );
+}
+
+/** The corpus is full of decoys, but people paste a text for the sake of a date in it. */
+function leanTo({ anchor, timing }: Candidate, { genre, read }: Survey, kept: number, keptOnItsDay: number): number {
+  if (genre === 'typed') return 0;
+  if (!anchor.phrase) return -0.3;
+  const { form } = anchor.when.day ?? anchor.when.lastDay ?? {};
+  if (keptOnItsDay > 0 || form !== 'date' || (timing.date <= read.day && !timing.start)) return 0;
+  return kept === 0 ? 1.3 : 0.5;
+}
+
 /** Of two that tell of one thing, the fuller should be judged first. */
 function priorityOf({ alone, anchor, timing }: Candidate): number {
   return alone.score + (isBooked(anchor) ? 3 : anchor.when.end && timing.durationMin ? 1 : 0);
@@ -159,6 +179,7 @@ export function select(candidates: Candidate[], survey: Survey, model: Model): J
   const judged: Judged[] = [];
   const keptAt: (Judged | undefined)[] = [];
   const keptOn = new Map<Day, Judged[]>();
+  const keptIn = new Map<Block | List, number>();
   const firstKept: Judged[] = [];
   let count = 0;
   const inOrder = [...candidates.entries()].sort(([, left], [, right]) => priorityOf(right) - priorityOf(left));
@@ -170,14 +191,18 @@ export function select(candidates: Candidate[], survey: Survey, model: Model): J
       ...keptAt.slice(from, to).flatMap((one) => one ?? []),
       ...firstKept,
     ]);
+    const { block } = candidate.anchor.sentence;
+    const list = survey.lists.get(block);
     const beside = model
       .clues('select', settingOf(survey))
       .assume(Math.max(-4, Math.min(candidate.alone.score, 4)) / 2);
     beside.add('kept so far', roughly(count), survey.genre).add('place in order', roughly(judged.length), count === 0);
+    beside.add('has its day alone', sameDay.length === 0, candidate.anchor.when.day?.form, count === 0);
     addOwnStanding(beside, candidate, candidates.slice(from, to));
+    addNeighbours(beside, candidate, list, keptIn);
     const repeats = addRivals(beside, candidate, [...rivals]);
 
-    const chance = chanceOf(beside);
+    const chance = chanceOf(beside.lean(leanTo(candidate, survey, count, sameDay.length)));
     const isKept =
       chance >= KEPT_FROM &&
       ![...rivals].some((rival) => isCopy(candidate, rival)) &&
@@ -187,6 +212,8 @@ export function select(candidates: Candidate[], survey: Survey, model: Model): J
     judged.push(one);
     if (!isKept) continue;
     keptAt[index] = one;
+    if (list && !keptIn.has(block)) keptIn.set(list, (keptIn.get(list) ?? 0) + 1);
+    keptIn.set(block, 1);
     sameDay.push(one);
     keptOn.set(one.timing.date, sameDay);
     if (firstKept.length < 3) firstKept.push(one);

@@ -16,17 +16,8 @@ export function addWords(clues: Clues, name: string, tokens: Token[], from = 0, 
 
 /** Returns a function that describes the words on each side of an anchor, under names that begin with `whose`. */
 export function neighbourClues(whose: string): (clues: Clues, anchor: Anchor) => void {
-  const [
-    before = '',
-    after = '',
-    twoBefore = '',
-    twoAfter = '',
-    around = '',
-    shortlyBefore = '',
-    shortlyAfter = '',
-    label = '',
-    line = '',
-  ] = ['before', 'after', 'two before', 'two after', 'around', 'shortly before', 'shortly after', 'label', 'line'].map(
+  const names = ['before', 'after', 'around', 'shortly before', 'shortly after', 'line'];
+  const [before = '', after = '', around = '', earlier = '', later = '', line = ''] = names.map(
     (name) => `${whose} ${name}`,
   );
   return (clues, { sentence: { tokens, block }, at, kind, phrase, role }) => {
@@ -34,14 +25,12 @@ export function neighbourClues(whose: string): (clues: Clues, anchor: Anchor) =>
     const [left, right] = [tokens[at - 1], tokens[next]];
     clues.add(before, left?.word.id, kind).add(after, right?.word.id).add(around, left?.form, right?.form);
     clues
-      .add(twoBefore, tokens[at - 2]?.word.stem, left?.word.id)
-      .add(twoBefore, tokens[at - 2]?.word.sense, left?.form, 0);
-    clues
-      .add(twoAfter, right?.word.id, tokens[next + 1]?.word.stem)
-      .add(twoAfter, right?.form, tokens[next + 1]?.form, 0);
-    addWords(clues, shortlyBefore, tokens, at - 5, at);
-    addWords(clues, shortlyAfter, tokens, next, next + 4);
-    addWords(clues, label, block.label);
+      .add(before, tokens[at - 2]?.word.stem, left?.word.id, 1)
+      .add(before, tokens[at - 2]?.word.sense, left?.form, 2);
+    clues.add(after, right?.form, tokens[next + 1]?.form, 1);
+    addWords(clues, earlier, tokens, at - 5, at);
+    addWords(clues, later, tokens, next, next + 3);
+    addWords(clues, line, block.label, 0, 4, 'label');
     for (let index = Math.max(0, at - 6); index < next + 4; index++) {
       const cue = tokens[index]?.word.cue;
       if (cue) clues.add(around, cue, index < at, Math.abs(index - at) < 4);
@@ -69,6 +58,10 @@ export function nearness(left: Sentence, right: Sentence): string {
   return first.heading === second.heading ? 'section' : 'message';
 }
 
+/** A noun that tells one thing from another. */
+export const isNaming = ({ word, use }: Token): boolean =>
+  word.isTelling && !word.cue && (use === 'noun' || use === 'unknown');
+
 export const distance = (from: Sentence, to: Sentence): number => roughly(to.index - from.index);
 
 /** How many telling words of one stretch are in another. */
@@ -87,13 +80,13 @@ export function addPlaceInText(clues: Clues, { sentence, kind }: Anchor, { block
   clues.add('genre', genre, kind).add('genre and line', genre, block.role, block.shape);
   clues.add('above', above?.shape, block.shape, above?.paragraph === block.paragraph);
   clues.add('below', below?.shape, block.shape, below?.paragraph === block.paragraph);
-  clues.add('roles', above?.role, block.role, below?.role).add('shapes', above?.shape, block.shape, below?.shape);
+  clues.add('roles', above?.role, block.role, below?.role);
   clues
     .add('from top', roughly(block.index), block.shape)
     .add('from foot', roughly(blocks.length - block.index), block.shape);
   clues.addLevel('sentences', sentences.length, [2, 3, 5, 8, 14, 25, 45], kind);
   clues.add('opens block', block.sentences[0] === sentence, block.role, roughly(block.sentences.length));
-  clues.add('parent', block.parent?.role, block.parent?.shape).add('has list', below?.parent === block, block.role);
+  clues.add('has list', below?.parent === block, block.role);
   addWords(clues, 'heading word', openingTokens(block.heading), 0, 6);
   const intro = block.parent?.sentences.at(-1)?.tokens ?? [];
   addWords(clues, 'parent word', intro, intro.length - 7, intro.length);

@@ -3,7 +3,10 @@ import { type Clues, type Option, roughly } from '../learned/clues';
 import type { Model } from '../learned/model';
 import type { Wording } from '../page/outline';
 import type { Range, Token } from '../page/tokens';
+import { PLACE_WORDS } from '../words/places';
+import { isNaming } from './surroundings';
 
+const FINITE = new Set(['verb', 'verbs', 'past']);
 /** For each clause. */
 const PHRASES_WEIGHED_WHOLE = 18;
 const PHRASES_KEPT = 11;
@@ -53,20 +56,21 @@ function innerClues(clues: Clues, tokens: Token[], at: number): Clues {
 function addWholePhrase(clues: Clues, { tokens, clauses }: Wording, { from, to }: Range): Token | undefined {
   let head = tokens[from];
   let isPastHead = false;
-  const count = { telling: 0, capitals: 0, marks: 0, events: 0, verbs: 0 };
+  let [telling, capitals, marks, events, verbs, names, unknowns] = [0, 0, 0, 0, 0, 0, 0];
   for (let at = from; at < to; at++) {
     const token = tokens[at];
     if (!token) continue;
     const { tag, isOpen, isTelling, isEvent } = token.word;
-    isPastHead ||= count.telling > 0 && !isOpen && tag !== 'determiner' && tag !== 'conjunction';
+    isPastHead ||= telling > 0 && !isOpen && tag !== 'determiner' && tag !== 'conjunction';
     if (isTelling && !isPastHead) head = token;
-    if (isTelling) count.telling++;
-    if (isTelling && token.isCapital) count.capitals++;
-    if (tag === 'mark') count.marks++;
-    if (isEvent) count.events++;
-    if (tag === 'auxiliary' || tag === 'pronoun') count.verbs++;
+    if (isTelling) telling++;
+    if (isTelling && token.isCapital) capitals++;
+    if (tag === 'mark') marks++;
+    if (isEvent) events++;
+    if (isNaming(token)) names++;
+    if (tag === 'unknown') unknowns++;
+    if (tag === 'auxiliary' || (at > from && FINITE.has(token.use))) verbs++;
   }
-  const { telling, capitals, marks, events, verbs } = count;
   const first = tokens[from];
   const last = tokens[to - 1];
   clues.add('length', Math.min(to - from, 14), first?.word.isTaskVerb);
@@ -78,6 +82,13 @@ function addWholePhrase(clues: Clues, { tokens, clauses }: Wording, { from, to }
     .add('cues', first?.word.cue, head?.word.cue);
   if (telling === 1) clues.add('lone', head?.word.stem);
   clues.add('uses', first?.use, head?.use, last?.use).add('edges', first?.word.tagId, last?.word.tagId, verbs > 0);
+  clues
+    .add('states', Math.min(verbs, 2), first?.use === 'verb')
+    .add('names', Math.min(names, 4), first?.use === 'verb', events > 0);
+  clues.add('unknown', Math.min(unknowns, 3), Math.min(telling - unknowns, 3), events > 0);
+  const lead = tokens[from - 1]?.word.tag === 'determiner' ? tokens[from - 2] : tokens[from - 1];
+  const isPlace = PLACE_WORDS.has(head?.word.text ?? '');
+  clues.add('place', isPlace, events > 0).add('led by', lead?.form, isPlace, head?.word.isEvent);
   clues.add('frame', tokens[from - 1]?.form, tokens[to]?.form);
   const crossesClauses = clauses.length > 1 && clauses.some((clause) => from < clause.from && clause.from < to);
   clues.add('marks', roughly(marks), crossesClauses);

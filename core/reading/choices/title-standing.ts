@@ -1,9 +1,9 @@
 import type { Survey } from '../candidates/anchors';
 import { type Clues, roughly } from '../learned/clues';
-import { type Block, type Sentence } from '../page/outline';
+import { type Block, namesSomething, openingTokens, type Sentence } from '../page/outline';
 import { countIn, isEvent, isTelling, type Token } from '../page/tokens';
 import { mix } from '../text/hash';
-import { addWords, standingOf } from './surroundings';
+import { sharedWords, standingOf } from './surroundings';
 import type { TitleRange } from './title-clues';
 
 const pairOf = (first = 0, second = 0): number => mix(first, second >>> 1) >>> 2;
@@ -50,8 +50,6 @@ function peopleIn(sentences: Sentence[]): Set<string> {
   return people;
 }
 
-export const namesSomething = ({ word }: Token): boolean => word.isTelling && !word.cue;
-
 /** Whether a sentence stands where titles do. */
 export function addLineStanding(clues: Clues, { block, index, tokens }: Sentence, { blocks, genre }: Survey): Clues {
   const [above, below] = [blocks[block.index - 1], blocks[block.index + 1]];
@@ -60,17 +58,18 @@ export function addLineStanding(clues: Clues, { block, index, tokens }: Sentence
   clues.add('nth', roughly(index), block.shape, genre).add('between', above?.shape, block.shape, below?.shape);
   clues.add('opens paragraph', above?.paragraph !== block.paragraph, below?.paragraph !== block.paragraph, block.shape);
   clues.add('holds', tokens.some(isEvent), Math.min(names, 3), block.shape === 'prose');
-  addWords(clues, 'label', block.label);
   return clues;
 }
 
 /** Returns a function that describes how a phrase fills its line, and how the rest of the text echoes it. */
 export function phraseStanding({
+  blocks,
   sentences,
   topic,
 }: Survey): (clues: Clues, sentence: Sentence, phrase: TitleRange) => Clues {
   const [repeats, people] = [repeatsIn(sentences), peopleIn(sentences)];
   const isPerson = ({ word }: Token): boolean => people.has(word.text);
+  const isRepeated = ({ word }: Token): boolean => word.isTelling && (repeats.get(word.stem) ?? 0) > 1;
   const timesOf = (tokens: Token[], left: number): number =>
     Math.min(repeats.get(pairOf(tokens[left]?.word.stem, tokens[left + 1]?.word.stem)) ?? 0, 3);
 
@@ -84,10 +83,13 @@ export function phraseStanding({
     clues.add('pairs repeat', to - from > 1 && timesOf(tokens, from), to - from > 1 && timesOf(tokens, to - 2));
     clues.add('cuts a pair', from > 0 && timesOf(tokens, from - 1), timesOf(tokens, to - 1));
     clues.add('labelled', labelOf(block), opens).add('names someone', Math.min(persons, 2), to - from < 3);
-    if (topic) {
-      const isOnTopic = countIn(tokens, from, to, ({ word }) => word.topic === topic) > 0;
-      clues.add('topic', topic, isOnTopic).add('topic head', topic, head?.word.sense, head?.isCapital);
-    }
+    if (topic) clues.add('topic', topic, countIn(tokens, from, to, ({ word }) => word.topic === topic) > 0);
+    const [telling, repeated] = [countIn(tokens, from, to, isTelling), countIn(tokens, from, to, isRepeated)];
+    clues.add('words repeat', Math.min(repeated, 3), Math.min(telling - repeated, 3), block.shape === 'prose');
+    if (block.index > 0 && blocks[0]?.shape !== 'prose')
+      clues.add('in headline', Math.min(sharedWords(tokens, openingTokens(blocks[0]), from, to), 3));
+    if (block.heading)
+      clues.add('in heading', Math.min(sharedWords(tokens, openingTokens(block.heading), from, to), 3));
     clues.add('says little', countIn(tokens, from, to, namesSomething) === 0, block.shape === 'prose');
     return clues;
   };

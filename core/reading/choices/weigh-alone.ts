@@ -1,24 +1,26 @@
-import { daysBetween, weekdayOf } from '../../time/day';
+import { daysBetween } from '../../time/day';
 import type { Anchor, Survey } from '../candidates/anchors';
 import { shiftMonths } from '../dates/day-rules';
 import { hasClock, hasDay } from '../dates/when';
 import { type Clues, roughly } from '../learned/clues';
 import type { Model } from '../learned/model';
-import { type Block, openingTokens } from '../page/outline';
+import { openingTokens } from '../page/outline';
 import { countIn, isDate, isEvent, isTelling } from '../page/tokens';
 import { predicateAt } from '../page/verbs';
 import { hashOf } from '../text/hash';
-import { addAction } from './actions';
-import { giverOf, type Timed } from './candidate';
+import { actionIn, addAction, addList } from './actions';
+import type { Timed } from './candidate';
 import { addReplies } from './replies';
-import { addPlaceInText, addWords, nearness, neighbourClues, settingOf, standingOf } from './surroundings';
+import { addPlaceInText, addWords, nearness, neighbourClues, settingOf, sharedWords, standingOf } from './surroundings';
 
 const DATES_COMPARED = 15;
+const HEADING_TOKENS = 14;
+const NAMES_A_WEEKDAY = /mon|tue|wed|thu|fri|sat|sun/;
 const DAYS_AHEAD = [-1, 0, 1, 2, 8, 30, 90, 150, 240, 330];
 
 const addOwnWords = neighbourClues('own');
 
-function addClause(clues: Clues, { sentence, clause, at, when }: Anchor, { sentences, topic }: Survey): void {
+function addClause(clues: Clues, { sentence, clause, at, when }: Anchor, { sentences }: Survey): void {
   const { tokens } = sentence;
   const [from, to] = [Math.max(clause.from, at - 16), Math.min(clause.to, at + 16)];
   for (let index = from; index < to; index++) {
@@ -26,20 +28,12 @@ function addClause(clues: Clues, { sentence, clause, at, when }: Anchor, { sente
     if (!token) continue;
     clues.add('word', token.word.stem);
     if (token.word.cue) clues.add('cue', token.word.cue);
-    if (token.word.topic) clues.add('topic word', token.word.topic, token.word.topic === topic);
     if (token.word.isOpen) clues.add('sense', token.word.sense, token.use);
     else clues.add('pair', token.form, next?.word.id).add('pattern', token.form, next?.form, tokens[index + 2]?.form);
   }
   const { tense, subject, verb } = predicateAt(tokens, clause, at);
-  clues
-    .add('tense', tense, when.day?.form)
-    .add('subject', subject, tense)
-    .add('verb', verb)
-    .add('who does', subject, verb);
-  clues
-    .add('opens', tokens[0]?.word.id)
-    .add('opens with', tokens[0]?.form, tokens[1]?.form)
-    .add('ends', tokens.at(-1)?.form);
+  clues.add('tense', tense, when.day?.form).add('subject', subject, tense).add('verb', verb);
+  clues.add('opens', tokens[0]?.word.id).add('ends', tokens.at(-1)?.form);
   clues.add('names an occasion', countIn(tokens, from, to, isEvent) > 0, sentence.block.shape);
   clues.add('telling words', roughly(countIn(tokens, from, to, isTelling)), sentence.block.role);
   const next = sentences[sentence.index + 1];
@@ -83,17 +77,6 @@ function addOtherDates(clues: Clues, timed: Timed, { dates, read }: Survey, ahea
     daysBetween(previous, timing.date) < 70 &&
     earlier.some(({ own }) => own.date > read.day && daysBetween(read.day, own.date) < 200);
   if (ahead > 100) clues.add('far off', hasWrappedRound(timed, later, ahead), followsOn, when.day?.hasYear);
-  if (when.day?.form === 'weekday' || when.repeat)
-    clues.add(
-      'weekday of a date',
-      coming.some(({ own }) => weekdayOf(own.date) === weekdayOf(timing.date)),
-      kind,
-    );
-  clues.add(
-    'in a series',
-    others.some(({ when: other }) => other.repeat?.weekdays?.includes(weekdayOf(timing.date))),
-    kind,
-  );
   for (const [side, other] of [
     ['previous date', earlier.at(-1)],
     ['next date', later[0]],
@@ -127,13 +110,7 @@ export function weighDated(timed: Timed, survey: Survey, model: Model): Clues {
     .add('kind', kind, form)
     .addLevel('ahead', ahead, DAYS_AHEAD)
     .addLevel('ahead by form', ahead, DAYS_AHEAD, when.day?.hasYear ? 'year' : form);
-  clues
-    .add('topic', survey.topic, kind, Math.sign(ahead))
-    .add(
-      'topic before',
-      survey.topic,
-      sentence.tokens.slice(0, anchor.at).findLast(({ word }) => word.isOpen)?.word.stem,
-    );
+  clues.add('topic', survey.topic, kind, Math.sign(ahead));
   clues.add('ahead on line', Math.sign(ahead), sentence.block.shape, Boolean(timing.start));
   clues.add('has passed', ahead === 0 && timing.start !== null && timing.start <= survey.read.clock);
   clues
@@ -143,36 +120,27 @@ export function weighDated(timed: Timed, survey: Survey, model: Model): Clues {
     .add('timed', kind, Boolean(timing.start), Boolean(timing.durationMin))
     .add('clock', when.start?.exact, when.zone !== undefined, (when.start?.minutes ?? 0) % 5 === 0);
   clues.add('runs', when.repeat?.unit, Boolean(when.day), Boolean(when.lastDay ?? when.dayCount ?? when.occurrences));
-  clues
-    .add('runs by form', form, Boolean(when.lastDay), Boolean(timing.start))
-    .add('choice', Boolean(when.alternative), roughly(timed.whens.length));
-  if (timing.span)
-    clues.add('span', roughly(daysBetween(timing.date, timing.span.lastDay)), timing.date < survey.read.day);
-  if (form !== 'date')
-    clues.add(
-      'date words',
-      hashOf(sentence.wording.text.slice(anchor.phrase?.start, anchor.phrase?.end).toLowerCase().replace(/\d+/g, '0')),
-    );
-  for (const part of ['day', 'time'] as const) {
-    const giver = giverOf(timed, part);
-    clues.add('joined', part, kind, giver && nearness(sentence, giver.sentence)).add('giver', part, giver?.role);
+  clues.add('choice', Boolean(when.alternative), roughly(timed.whens.length));
+  const words = sentence.wording.text.slice(anchor.phrase?.start, anchor.phrase?.end).toLowerCase();
+  clues.add('date words', form === 'date' ? NAMES_A_WEEKDAY.test(words) : hashOf(words.replace(/\d+/g, '0')));
+  for (const [name, line] of [
+    ['headline', survey.blocks[0]],
+    ['heading', sentence.block.heading],
+  ] as const) {
+    const tokens = line === sentence.block ? [] : openingTokens(line).slice(0, HEADING_TOKENS);
+    clues.add(name, tokens.some(isEvent), Math.min(sharedWords(tokens, sentence.tokens), 3), ahead > 0);
   }
-  const opening = survey.sentences.slice(0, 3);
-  clues.add(
-    'opens with a cancellation',
-    opening.some(({ wording }) => /cancell?(?:ed|ation\b(?! pol))/i.test(wording.text)),
-    sentence.block.shape === 'prose',
-  );
+  if (ahead > 0) clues.add('coming', form, sentence.tokens.some(isEvent), sentence.block.shape === 'prose');
+  clues.add('action', actionIn(sentence.tokens, anchor.clause)?.kind, survey.genre === 'minutes');
+  addList(clues, anchor, survey);
   addOtherDates(clues, timed, survey, ahead);
   addReplies(clues, anchor, survey);
   return clues;
 }
 
-const opensWithAnOrder = (block: Block): boolean => Boolean(openingTokens(block)[0]?.word.isTaskVerb);
-
 /** Whether a clause with no date is a thing to do. */
 export function weighUndated(anchor: Anchor, survey: Survey, model: Model): Clues {
-  const { sentence, clause, dayHeading, when } = anchor;
+  const { sentence, clause, dayHeading } = anchor;
   const { tokens, block } = sentence;
   const clues = model.clues('undated', survey.genre);
   addClause(clues, anchor, survey);
@@ -182,16 +150,11 @@ export function weighUndated(anchor: Anchor, survey: Survey, model: Model): Clue
 
   const start =
     clause.from === 0 && tokens[block.label.length]?.word.text === ':' ? block.label.length + 1 : clause.from;
-  const [first, second, third] = tokens.slice(start, start + 3);
-  clues
-    .add('first', first?.word.id)
-    .add('first two', first?.word.id, second?.word.id)
-    .add('first forms', first?.form, second?.form, third?.form);
+  const [first, second] = tokens.slice(start, start + 2);
+  clues.add('first', first?.word.id).add('first two', first?.word.id, second?.word.id);
   clues.add('first sense', first?.word.sense, block.role).add('first senses', first?.word.tagId, second?.word.sense);
-  clues
-    .add('order', first?.word.isTaskVerb, first?.word.canBeVerb, second?.form)
-    .add('case', first?.isCapital, second?.isCapital, block.shape);
-  clues.add('role', anchor.role).add('standing', standingOf(block)).add('loose', when.loose?.words.toLowerCase());
+  clues.add('order', first?.word.isTaskVerb, first?.word.canBeVerb, second?.form);
+  clues.add('role', anchor.role).add('standing', standingOf(block));
   clues.add(
     'beside a date',
     tokens.some(isDate),
@@ -205,13 +168,9 @@ export function weighUndated(anchor: Anchor, survey: Survey, model: Model): Clue
     clues.add('under a day', nearness(sentence, dayHeading.sentence), ahead, block.role);
   }
   addReplies(clues, anchor, survey);
-  addAction(clues, anchor, survey.marksActions);
-  const around = survey.blocks.slice(Math.max(0, block.index - 4), block.index + 5);
-  clues.addLevel(
-    'orders around',
-    around.filter(opensWithAnOrder).length / around.length,
-    [0.1, 0.25, 0.4, 0.6],
-    block.role,
-  );
-  return clues;
+  addAction(clues, anchor, survey);
+  addList(clues, anchor, survey);
+  const around = survey.blocks.slice(Math.max(0, block.index - 4), block.index + 5).map(openingTokens);
+  const orders = around.filter(([verb]) => verb?.word.isTaskVerb);
+  return clues.addLevel('orders around', orders.length / around.length, [0.1, 0.25, 0.4, 0.6], block.role);
 }

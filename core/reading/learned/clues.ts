@@ -81,6 +81,12 @@ export class Clues {
     this.score += logOdds;
     return this;
   }
+
+  /** Adds log-odds that hold in real texts and not in the corpus. Training doesn't see them, so it can't undo them. */
+  lean(logOdds: number): this {
+    this.score += logOdds;
+    return this;
+  }
 }
 
 export interface Option<Thing> {

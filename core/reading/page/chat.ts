@@ -15,7 +15,7 @@ interface ChatFormat {
   hint: RegExp;
   opening: RegExp;
   /** A list or schedule can look the same, so the lines must also read as a conversation. */
-  lookAlike?: 'stampLine' | 'nameAndClock' | 'speaker';
+  lookAlike?: 'stampLine' | 'nameAndClock' | 'clockAndNick' | 'speaker';
 }
 
 const FORMATS: Record<string, ChatFormat> = {
@@ -35,6 +35,11 @@ const FORMATS: Record<string, ChatFormat> = {
     hint: /<|\* |-!-|:\d\d:\d\d\t/,
     opening: pattern`
       ^(?:\[?(?<stamp>${STAMP})\]?\s+|(?=<))(?:<[ @+]?(?<sender>[^\s>@:]{1,30})>\s|(?:\*|-!-|-->|<--)\s.*|(?<=:\d\d:\d\d\t)\S+\t)`,
+  },
+  ircLog: {
+    hint: /^\d\d:\d\d /,
+    opening: pattern`^(?<stamp>\d\d:\d\d) \[?(?<sender>[a-z][\w.|-]{1,29})\]? (?=\S)`,
+    lookAlike: 'clockAndNick',
   },
   forum: {
     hint: /^@| commented /,
@@ -92,7 +97,7 @@ const TIME_WORD = piece`(?:${WEEKDAY}|${TODAY}|${TOMORROW}|tonight|week|weekend|
 const LABEL = piece`(?:${FIELD_LABEL}|sent|cc|ps|nb|reminder|am|pm)`;
 const NOT_A_NAME = pattern`\b${TIME_WORD}\b|^(?:${MONTH} \d|${LABEL}$)`;
 
-const COULD_OPEN = /^<|:(?: |$)| commented |[:.]\d\d(?: ?[ap]\.? ?m\.?)?(?:[\]\t]| [-<*(]|\s*$)/i;
+const COULD_OPEN = /^<|^\d\d:\d\d |:(?: |$)| commented |[:.]\d\d(?: ?[ap]\.? ?m\.?)?(?:[\]\t]| [-<*(]|\s*$)/i;
 /** The "ana, tom: " that opens a line in a chat room. */
 const ADDRESSED = /^([\w.-]+)(?:(?:,| and)? [\w.-]+){0,6}: +(?=\S)/;
 const NAME_ALONE = /^\s*[\w@][^\s:]*(?:,? [A-Z(|][^\s:]*){0,3}(?<![?!,])\s*$/;
@@ -142,14 +147,17 @@ function confirmed(openings: (Opening | undefined)[], lines: Excerpt[]): (Openin
   const senders = openings.flatMap((opening) => opening?.sender ?? []);
   const isTalk = new Set(senders).size < senders.length || lines.some(({ text }) => CONVERSATIONAL.test(text));
   // Plans are made for round times; messages are sent at any minute.
-  const hasOddMinutes = share('nameAndClock', (index) => /:\d[1-46-9]/.test(textAt(index))) >= 0.5;
+  const hasOddMinutes = (kind: ChatFormat['lookAlike']): boolean =>
+    share(kind, (index) => /:\d[1-46-9]/.test(openings[index]?.stamp ?? '')) >= 0.5;
 
   const areIndented = share('nameAndClock', (index) => /^ {2}\S/.test(lines[index]?.text ?? '')) === 1;
   const ticketLines = lines.filter(({ text }) => text.length < 40 && TRAVEL.test(text)).length;
 
   const stampLine = share('stampLine', hasBody) > 0.5 && ticketLines < 3;
   const nameAndClock =
-    isTalk && (hasOddMinutes || areIndented) && share('nameAndClock', hasBody) >= 0.5 && ticketLines === 0;
+    (hasOddMinutes('nameAndClock') ? isTalk || areIndented : isTalk && areIndented) &&
+    share('nameAndClock', hasBody) >= 0.5 &&
+    ticketLines === 0;
   const areNamedAbove = openings.some(
     (opening) => opening?.sender && (!opening.lookAlike || (opening.lookAlike === 'stampLine' && stampLine)),
   );
@@ -157,7 +165,16 @@ function confirmed(openings: (Opening | undefined)[], lines: Excerpt[]): (Openin
     senders.some((sender) => /^(?:me|you)$/i.test(sender)) ||
     (share('speaker', (index) => CONVERSATIONAL.test(textAt(index).slice(openings[index]?.length))) >= 0.5 &&
       2 * senders.length >= lines.filter(({ text }) => text.trim()).length);
-  const isReal = { stampLine, nameAndClock, speaker: senders.length >= 2 && isDialogue && !areNamedAbove };
+  const clockAndNick =
+    senders.length > 1 &&
+    hasOddMinutes('clockAndNick') &&
+    share('clockAndNick', (index) => CONVERSATIONAL.test(textAt(index))) > 0.25;
+  const isReal = {
+    stampLine,
+    nameAndClock,
+    clockAndNick,
+    speaker: senders.length >= 2 && isDialogue && !areNamedAbove,
+  };
   return openings.map((opening) => (!opening?.lookAlike || isReal[opening.lookAlike] ? opening : undefined));
 }
 

@@ -78,6 +78,7 @@ function genreOf(blocks: Block[], sentences: Sentence[], page: Page): Genre {
   if (blocks.some(({ message }) => message.medium === 'chat')) return 'chat';
   if (
     sentences.length > MAX_BRIEF_SENTENCES &&
+    !/newsletter|^dear parent/i.test(sentences[0]?.wording.text ?? '') &&
     (blocks.some(headsMinutes) || sentences.filter(({ wording }) => WORDS_OF_MINUTES.test(wording.text)).length > 1)
   )
     return 'minutes';

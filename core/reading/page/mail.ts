@@ -6,13 +6,14 @@ import { DATED_STAMP, STAMP } from './stamps';
 const HEADER = pattern`^\s*(from|to|cc|bcc|subject|sent|sent by|date|reply-to|importance|attachments):\s*`;
 const QUOTE_MARKS = /^(?: {0,3}>){1,12} ?/;
 const FORWARD_MARK = pattern`^\s*(?:-{2,} ?forwarded (?:message|by)|begin forwarded message)`;
-const REPLY_MARK = pattern`^\s*-{2,} ?original (?:message|appointment)|(?:^on .{6,200}|@.{1,80}|^)\bwrote:\s*$`;
+const REPLY_MARK = pattern`^\s*-{2,} ?original (?:message|appointment)|(?:^on .{6,200}|@.{1,80}|^)\bwrote:\s*$|^[^>].{2,40} writes:\s*$`;
 const ATTRIBUTION_START = pattern`^on .{0,30}${STAMP}.{0,100}$`;
 const SENDER_AND_STAMP = pattern`(?:^|\s)(${DATED_STAMP})(?: [a-z]{3})?(?: \(.{3,20} ago\))?\s*$`;
 const ADDRESS_LINE = pattern`^[^:]{0,60}<\S+@\S+>(?: on [\d/]+)?\s*$`;
 const ATTACHMENT = pattern`^(?: - |\s*<<|\s*\(see attached file).{1,120}\.[a-z]{3,4}[>) ]*$`;
 const TO_ME = /^to (?:me\b.{0,60}|\w+, me)$/;
 const READS_AS_MAIL = pattern`.{60}|[.?!,]\s*$|[.?!] |wrote:|^>* ?(?:from|subject):`;
+const BARE_SUBJECT = /^(?:(?:R[Ee]|F[Ww][Dd]?): |\[[A-Za-z][\w.-]{1,24}\] )\S.{0,140}$/;
 const MAX_HEADER_LINES = 60;
 
 interface HeaderBlock {
@@ -80,7 +81,8 @@ export function mailMessages(rawLines: Excerpt[]): Message[] | undefined {
     const headers = HEADER.test(text) ? headersAt(lines, index) : undefined;
     const isWrappedAttribution = /wrote:\s*$/.test(lines[index + 1]?.text ?? '') && ATTRIBUTION_START.test(text);
 
-    if (FORWARD_MARK.test(text)) {
+    if (index === 0 && lines[1]?.text === '' && BARE_SUBJECT.test(text)) message.subject = line;
+    else if (FORWARD_MARK.test(text)) {
       startOlder(false);
       message.wrapping.push(...take(/-{5}\s*$/.test(lines[index + 1]?.text ?? '') ? 2 : 1));
     } else if (isWrappedAttribution || (/wrote:|original/i.test(text) && REPLY_MARK.test(text))) {

@@ -2,8 +2,8 @@ import type { PlacedLine } from '../../model/page';
 import type { Doubt, ReadingContext, TextSpan } from '../../model/reading';
 import { overlaps } from '../../schedule/period';
 import { type Anchor, spanOfAnchor, type Survey } from '../candidates/anchors';
-import { PARTS } from '../candidates/joins';
-import { giverOf, giversTo, type Judged } from '../choices/candidate';
+import { type Part, PARTS } from '../candidates/joins';
+import { giverOf, giversTo, type Judged, titleTokens } from '../choices/candidate';
 import { settingFor, unjoined, withJoin } from '../choices/choose-joins';
 import { isSetOut } from '../choices/print-evidence';
 import { weighMisplaced } from '../choices/weigh-misplaced';
@@ -12,13 +12,16 @@ import { phrasesOf } from '../dates/phrases';
 import { hasDay } from '../dates/when';
 import { chanceOf } from '../learned/clues';
 import type { Model } from '../learned/model';
+import { namesSomething } from '../page/outline';
 import { type DoubtKind, doubtOf } from '../slots/doubts';
 import type { Slot } from '../slots/placing';
 import { timingOf } from '../slots/timing';
 
 /** This marks about a quarter of the items in untidy text. */
-const MARKED_FROM = 0.17;
+const MARKED_FROM = 0.13;
 const RIVAL_FROM = 0.1;
+/** A mark with no better reason than this would read as nonsense. */
+const WORTH_NAMING = 0.07;
 
 const ifOther = (slot: Slot, { timing }: Judged): Slot | null =>
   slot.date !== timing.date || slot.start !== timing.start ? slot : null;
@@ -44,26 +47,24 @@ function runnerUp(
 /** A doubt for an item that may well be misplaced or invented, about the choice that was least sure. */
 export function doubtOfChoices(item: Judged, keptDates: Set<Anchor>, survey: Survey, model: Model): Doubt | undefined {
   if (chanceOf(weighMisplaced(item, survey, model)) < MARKED_FROM) return undefined;
+  const { anchor, chance, timing } = item;
   const [day, time] = [runnerUp(item, 'day', keptDates), runnerUp(item, 'time', keptDates)];
-  const hasNoDay = !item.whens.some(hasDay);
-  const weaknesses: [number, DoubtKind, Slot?][] = [
-    [1 - item.chance, 'unsure'],
-    [
-      2 * (day?.chance ?? 0) + (hasNoDay ? 0.3 : 0),
-      giverOf(item, 'day') ? 'day-borrowed' : hasNoDay ? 'no-day' : 'other-day',
-      day?.slot,
-    ],
-    [2 * (time?.chance ?? 0), giverOf(item, 'time') ? 'time-borrowed' : 'time-nearby', time?.slot],
-    [(1 - (item.titles[0]?.chance ?? 0)) / 4, 'unnamed'],
-  ];
-  const [, kind, other] = weaknesses.reduce((worst, next) => (next[0] > worst[0] ? next : worst));
+  const isFromElsewhere = (part: Part): boolean =>
+    (giverOf(item, part) ?? anchor).sentence.block !== anchor.sentence.block;
   // A day and a time, typed or set apart in print, are a plan, however little their words say so.
-  const isAnnounced =
-    item.timing.start &&
-    ((survey.genre === 'typed' && item.alone.score > 0 && hasDay(item.anchor.when)) || isSetOut(item.anchor, survey));
-  return kind === 'unsure' && isAnnounced && Math.max(day?.chance ?? 0, time?.chance ?? 0) < RIVAL_FROM
-    ? undefined
-    : doubtOf(kind, other);
+  const isAnnounced = timing.start && ((survey.genre === 'typed' && hasDay(anchor.when)) || isSetOut(anchor, survey));
+  const unless = (weakness: number | boolean, weight = 1): number => (isAnnounced ? 0 : Number(weakness) * weight);
+  const weaknesses: [number, DoubtKind, Slot?][] = [
+    [2 * (day?.chance ?? 0), giverOf(item, 'day') ? 'day-borrowed' : 'other-day', day?.slot],
+    [2 * (time?.chance ?? 0), giverOf(item, 'time') ? 'time-borrowed' : 'time-nearby', time?.slot],
+    [unless(1 - chance), 'unsure'],
+    [unless(!item.whens.some(hasDay), 0.3 + 2 * (day?.chance ?? 0)), 'no-day', day?.slot],
+    [unless(!titleTokens(item).some(namesSomething), 0.25), 'unnamed'],
+    [unless(isFromElsewhere('day'), WORTH_NAMING), 'day-borrowed'],
+    [unless(isFromElsewhere('time'), WORTH_NAMING), 'time-borrowed'],
+  ];
+  const [weakness, kind, other] = weaknesses.reduce((worst, next) => (next[0] > worst[0] ? next : worst));
+  return weakness < WORTH_NAMING ? undefined : doubtOf(kind, other);
 }
 
 /** A list that runs through the year shows which year its late entries are in. */

@@ -1,13 +1,17 @@
 import { LIMITS } from '../../model/limits';
-import { shorten } from '../../model/text';
+import { capitalised, shorten } from '../../model/text';
 import type { Survey } from '../candidates/anchors';
 import { inMidSentence, titleOf } from '../candidates/title-phrases';
 import { type Judged, type Phrase, titleTokens } from '../choices/candidate';
 import { isEvent } from '../page/tokens';
-import { wordSet } from '../text/patterns';
+import { pattern, wordSet } from '../text/patterns';
+import { namesEvent } from '../words/events';
 
 const OTHER_TITLES = 3;
 const CLOSE_SECOND = 0.5;
+const MAX_CONTEXT_WORDS = 4;
+const ANSWERS = pattern`^(?:rsvp|reply|register|sign up|pay|book)$`;
+const LACKS_A_SUBJECT = pattern`^(?:(?:day|session|round|part|court|group) \w|order|apply|submit|due|deadline|\w+ (?:it|them|those|these)\b(?: \S+){0,2})$`;
 const UNNAMED = 'Reminder';
 const TITLES_BY_ROLE: Partial<Record<string, string>> = {
   'pick-up': 'Pick up rental car',
@@ -89,6 +93,32 @@ function yieldsItsTitle({ titles: [best, second], timing }: Judged, sharers: Jud
   );
 }
 
+/** In the reader's voice rather than the sender's, and without words that only say when. */
+function inPlainWords(title: string, { titles, timing }: Judged, isTask: boolean): string {
+  const { tokens = [], text = '' } = titles[0]?.value.sentence.wording ?? {};
+  const name = tokens.find(({ word, isCapital }) => isCapital && word.tag === 'unknown');
+  const thing = title.replace(/^(?:(?:come to|attend) )?h(?:er|is) /i, '').toLowerCase();
+  const isTheirs = name && !isTask && ['her', 'his'].some((whose) => text.includes(` ${whose} ${thing}`));
+  const words = (isTheirs ? `${text.slice(name.start, name.end)}'s ${thing}` : title)
+    .replace(/^([A-Z][a-z]+) has an? (?=appointment)/, "$1's ")
+    .replace(/^let (?:me|us) know$/i, 'Reply')
+    .replace(/^(?:(?:i|we) )?(?:still )?need your /i, 'Send ');
+  if (isTask && /^[$£€₹]\d/.test(words)) return `Pay ${words.replace(/ due$/, '')}`;
+  return capitalised(
+    (timing.repeat ?? timing.span) ? words.replace(/(?<!\bterm.*) (?:will )?(?:re)?(?:start|begin)s?$/i, '') : words,
+  );
+}
+
+/** "RSVP", "Day 2" and "Hand it in" need to say what they are about. */
+function withSubject(title: string, occasion: Judged | undefined, context: Phrase | undefined): string {
+  if (occasion && ANSWERS.test(title)) {
+    const name = titlesOf(occasion).find((words) => words.split(' ').length <= MAX_CONTEXT_WORDS && namesEvent(words));
+    const joint = title === 'Reply' ? 'about' : 'for';
+    if (name) return `${title} ${joint} ${inMidSentence(inPlainWords(name, occasion, false))}`;
+  }
+  return context && LACKS_A_SUBJECT.test(title) ? `${titleOf(context.sentence.wording, context)}: ${title}` : title;
+}
+
 interface Name {
   phrase: Phrase | undefined;
   title: string;
@@ -118,16 +148,13 @@ export function namer(
     const byRole = TITLES_BY_ROLE[one.anchor.role ?? ''];
     const [best, ...otherTitles]: Titles = byRole ? [byRole, ...named.slice(0, OTHER_TITLES)] : named;
     const person = isPerPerson ? personOver(one) : undefined;
-    const occasion =
-      /^(?:RSVP|Reply|Register|Sign up|Pay)$/i.test(best) && occasions.length === 1 ? occasions[0] : undefined;
+    const occasion = occasions.length === 1 && occasions[0] !== one ? occasions[0] : undefined;
+    const context = titles.find(
+      ({ value }) => value.sentence !== phrase?.sentence && value.to - value.from <= MAX_CONTEXT_WORDS,
+    );
+    const plain = inPlainWords(best, one, isTask);
     const title =
-      occasion && occasion !== one
-        ? `${best} for ${inMidSentence(titlesOf(occasion)[0])}`
-        : person && !best.includes(person)
-          ? `${person}: ${best}`
-          : isTask && /^[$£€₹]\d/.test(best)
-            ? `Pay ${best.replace(/ due$/, '')}`
-            : best;
+      person && !plain.includes(person) ? `${person}: ${plain}` : withSubject(plain, occasion, context?.value);
     return { phrase, title: shorten(title, LIMITS.titleChars), otherTitles };
   };
 }

@@ -20,4 +20,4 @@ export const FIELD_LABEL = anyOf`
   agenda, action, to[ -]?do, rsvp, bring`;
 
 export const ACTION_MARK =
-  /\b(?:ACTION|AI(?=[:(])|AP|TODO|TO DO)\b|(?:^|\W)(?:[Aa]ctions?(?: [Ii]tems?)?|[Tt]o ?do)(?::|\]|$| -| [A-Z])|#action/;
+  /\b(?:ACTION|AI(?=[:(])|AP|TODO|TO DO)\b|(?:^|\W)(?:[Aa]ctions?(?: [Ii]tems?| [Pp]oints?)?|[Nn]ext [Ss]teps?|[Tt]o ?do)(?::|\]|$| -| [A-Z])|#action/;

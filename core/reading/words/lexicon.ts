@@ -54,7 +54,7 @@ const GUESSES: [RegExp, Tag][] = [
 ];
 
 export const stemOf = (text: string): string =>
-  text.replace(/\d+/g, '0').replace(/(?<=...)(?:'s|ings?|ed|es|(?<!s)s|e)$/, '');
+  text.replace(/\d+/g, '0').replace(/(?<=...)(?:ings?|ed|es|(?<![s'])s|e)?(?:'s)?$/, '');
 
 export function senseOf(text: string): string {
   const entry = entries().get(text) ?? GUESSES.find(([form]) => form.test(text))?.[1] ?? 'unknown';

@@ -19,7 +19,7 @@ export const TASK_VERBS = wordSet`
   sow speak spray start strip study submit summarise summarize swap sweep switch take talk tell test text thaw tidy
   tighten top transfer trim turn unblock unload unpack unsubscribe update upgrade upload use vacate vacuum validate
   clarify consider convert coordinate define develop distribute evaluate explore identify implement liaise obtain produce
-  propose pursue recruit redraft refactor rerun seek solicit
+  propose pursue establish integrate contribute comment determine document locate continue recruit redraft refactor rerun seek solicit
   venmo verify visit vote wake walk wash watch water weed weigh wipe wire wish withdraw wrap write`;
 
 export function startsWithTaskVerb(text: string): boolean {
