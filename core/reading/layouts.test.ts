@@ -129,8 +129,29 @@ test.each([
   ['Hill walk 24/25 April', { date: '2027-04-24', span: { lastDay: '2027-04-25' } }],
   ['Two minute silence Monday at 11', { title: 'Two minute silence' }],
   ['Coach leaves Monday at 8:45am and returns 3:30pm', { start: '08:45', durationMin: 405 }],
-  ['Chess starts 12 January at 3.30pm and runs for 10 weeks', { repeat: { rule: 'FREQ=WEEKLY;UNTIL=20270316' } }],
+  ['Antibiotics 12 January 8am for 21 days', { repeat: { rule: 'FREQ=DAILY;UNTIL=20270201' } }],
+  ['Retreat 12.-14.2.2027', { date: '2027-02-12', span: { lastDay: '2027-02-14' } }],
+  [
+    'Event,Date,Start,Location\nScan,2027-01-14,09:30,"4 b, east wing (via the lift)"',
+    { place: '4 b, east wing (via the lift)' },
+  ],
+  [
+    'Chess starts Tuesday 12 January at 3.30pm and runs for 10 weeks',
+    { repeat: { rule: 'FREQ=WEEKLY;UNTIL=20270316' } },
+  ],
   ['Fish fry on Saturday the 13th', { date: '2027-02-13' }],
 ])('%s', (text, item) => {
   expect(readingOf(text).items).toMatchObject([item]);
+});
+
+test.each([
+  ['Docs call on Tuesday 12 January:\n\n08:00 San Francisco\n11:00 New York\n17:00 Berlin\n21:30 Bangalore', '16:00'],
+  [
+    'Docs call\n\n12 Jan 16:00 UTC\n\n| Zone | Time |\n| US / Pacific | 12 Jan 08:00 |\n| US / Eastern | 12 Jan 11:00 |\n| Tokyo | 13 Jan 01:00 |',
+    '16:00',
+  ],
+  ['Docs call 12 Jan 4pm Helsinki time', '14:00'],
+  ['Docs call\nStart\nTue 12 Jan 2027 10:00\nEnd\nTue 12 Jan 2027 11:30', '10:00, 90 min'],
+])('%j gives one time', (text, time) => {
+  expect(itemsIn(text)).toEqual([`Docs call: Tue 12 Jan ${time}`]);
 });

@@ -14,14 +14,10 @@ const isNamePart = (token?: Token): boolean =>
   ((token.isCapital && token.word.tag !== 'pronoun') || token.word.tag === 'number');
 
 function continues(tokens: Token[], index: number): boolean {
-  const token = tokens[index];
-  if (!token) return false;
-  if (token.word.isOpen)
-    return isNamePart(token) || (!['past', 'verbs', 'adverb'].includes(token.word.tag) && token.word.isTelling);
-  return (
-    isNamePart(token) ||
-    (WITHIN_A_NAME.has(token.word.text) && isNamePart(tokens[index - 1]) && isNamePart(tokens[index + 1]))
-  );
+  const { word } = tokens[index] ?? {};
+  if (!word || isNamePart(tokens[index])) return Boolean(word);
+  if (word.isOpen) return !['past', 'verbs', 'adverb'].includes(word.tag) && word.isTelling;
+  return WITHIN_A_NAME.has(word.text) && isNamePart(tokens[index - 1]) && isNamePart(tokens[index + 1]);
 }
 
 /** Each run of naming words that could be a place. */
@@ -56,13 +52,7 @@ export function withAddress(tokens: Token[], { from, to }: Range): Range {
     if (closesAnAside || !isNamePart(tokens[next]) || tokens[next + 1]?.word.text === ':') break;
     for (to = next; to < from + MAX_TOKENS && continues(tokens, to);) to++;
   }
-  const isOpen = tokens.slice(from, to).findLast(({ word }) => '()'.includes(word.text))?.word.text === '(';
-  if (!isOpen) return { from, to };
-  return {
-    from,
-    to:
-      tokens[to]?.word.text === ')'
-        ? to + 1
-        : from + tokens.slice(from, to).findLastIndex(({ word }) => word.text === '('),
-  };
+  const bracket = tokens.findLastIndex(({ word }, at) => from <= at && at < to && '()'.includes(word.text));
+  if (tokens[bracket]?.word.text !== '(') return { from, to };
+  return { from, to: tokens[to]?.word.text === ')' ? to + 1 : bracket };
 }

@@ -15,6 +15,7 @@ import { type Anchor, findAnchors, isBooked, restate, shareAClause, type Survey,
 import { joinBookings } from './bookings';
 import { hasGoneBy } from './gone-by';
 import { panelsOf } from './panels';
+import { joinEnds, joinZones } from './restatements';
 import { applyYearHeadings } from './years';
 
 const SAYS_CALLED_OFF = pattern`\b${CALLED_OFF}\b|^(?:please )?cancel (?:the |my |our )?(?:\S+ ){0,2}(?:meeting|appointment|lesson|class)|^declined:`;
@@ -233,7 +234,9 @@ export function survey(layout: Layout, context: ReadingContext): Survey {
   const found = findAnchors(layout, context);
   for (const mark of [
     applyYearHeadings,
+    joinZones,
     joinBookings,
+    joinEnds,
     joinListedDays,
     joinWeeks,
     completeDays,

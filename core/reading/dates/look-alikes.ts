@@ -2,17 +2,7 @@ import { LINK } from '../../model/text';
 import { everyMatch, piece } from '../text/patterns';
 import { MONTH, WEEKDAY } from '../words/calendar';
 import { FOLLOWS_A_TIME } from '../words/grammar';
-import {
-  AFTER_MODAL,
-  AFTER_SAT,
-  AFTER_SUN,
-  MEASURE,
-  NUMBER_LABEL,
-  RANKED,
-  SCRIPTURE,
-  SERIAL_LABEL,
-  STREET,
-} from '../words/look-alikes';
+import * as WORDS from '../words/look-alikes';
 
 const NO_CLOCK_FOLLOWS = piece`(?![:/]?\d|\.\d|(?: ?- ?[\d:.]{1,5})? ?[ap]\.?m\b| ?hrs\b)`;
 const QUOTED_TITLE = (quote: string): string =>
@@ -28,8 +18,8 @@ const LOOK_ALIKES = {
   link: everyMatch`${LINK}|${MAIL_ADDRESS}|${SITE_OR_FILE}`,
   quotedTitle: everyMatch`${QUOTED_TITLE('"')}|${QUOTED_TITLE("'")}`,
   weekdayWord: everyMatch`
-    \bsun(?=[ -]${AFTER_SUN}\b)|\bsat(?=[ -]${AFTER_SAT}\b)|\b(?:the|some|much|full|there's|of|no) sun\b(?! \d)
-    |\b(?:i|we|he|she|they|was|just) sat\b|\bmay(?= ${AFTER_MODAL}\b)|${WEEKDAY_STREET}|\bc'mon\b|${WEEKDAY_SURNAME}`,
+    \bsun(?=[ -]${WORDS.AFTER_SUN}\b)|\bsat(?=[ -]${WORDS.AFTER_SAT}\b)|\b(?:the|some|much|full|there's|of|no) sun\b(?! \d)
+    |\b(?:i|we|he|she|they|was|just) sat\b|\bmay(?= ${WORDS.AFTER_MODAL}\b)|${WEEKDAY_STREET}|\bc'mon\b|${WEEKDAY_SURNAME}`,
 };
 
 const INTERNATIONAL_PHONE = piece`(?<![\w:.])\+\d[\d ()-]{7,16}\d`;
@@ -59,27 +49,27 @@ const NUMERIC_LOOK_ALIKES = {
     |${PHONE_WITH_ZERO}|${SPACED_PHONE}|${LOCAL_PHONE}|${EXTENSION}|${REFERENCE_CODE}|${DASHED_NUMBERS}|${DOTTED_NUMBERS}`,
   price: everyMatch`(?:[$£€₹¥#]|\b(?:rs|inr|usd|no)\.? ?)\d(?:[\d,.]{0,12}\d)?(?:-\d+)?${NO_CLOCK_FOLLOWS}|\b\d[\d.]{0,6} ?[%°€]`,
   labelled: everyMatch`
-    \b(?<!(?:next|this|every|last|half) )${NUMBER_LABEL}[.:]? ?\d{1,6}(?:\.\d{1,2}){0,2}(?:(?:-|/| & | and )\d{1,3})?\b
+    \b(?<!(?:next|this|every|last|half) )${WORDS.NUMBER_LABEL}[.:]? ?\d{1,6}(?:\.\d{1,2}){0,2}(?:(?:-|/| & | and )\d{1,3})?\b
     ${NO_CLOCK_FOLLOWS}(?<!\d/\d+|[a-z] \d\d?\.[0-5][05])(?! ${MONTH}\b(?! \d\d?\b(?![:.]\d)))
     |\b(?:room|rm|sections?|clause|chapter|version|exercise|figure|item|rule|v) ?\d\d?\.\d\d?\b
     |${NUMBERED_ROW}|${LABELLED_PAIR}
-    |\b${SERIAL_LABEL}:? (?:(?!at|by|on)[a-z]{2} ?)?\d{3,}\b${NO_CLOCK_FOLLOWS}`,
-  measured: everyMatch`(?=\d)(?<![\w:./]|\b(?:at|${MONTH}) )\d{1,4}(?:[-/.]\d{1,3})?(?:[ -]?${MEASURE}(?![\w'/])(?<![/.]\d+ off)|"(?= \w))`,
+    |\b${WORDS.SERIAL_LABEL}:? (?:(?!at|by|on)[a-z]{2} ?)?\d{3,}\b${NO_CLOCK_FOLLOWS}`,
+  measured: everyMatch`(?=\d)(?<![\w:./]|\b(?:at|${MONTH}) )\d{1,4}(?:[-/.]\d{1,3})?(?:[ -]?${WORDS.MEASURE}(?![\w'/])(?<![/.]\d+ off)|"(?= \w))`,
   fraction: everyMatch`(?=\d\d?/)${AFTER_A_QUANTITY_WORD}${COMMON_FRACTION}(?= (?!${FOLLOWS_A_TIME}\b|h\b|hour|hr)[a-z])`,
-  verse: everyMatch`\b${SCRIPTURE} \d\d?:\d[1-46-9]\b(?! ?[ap]\.?m)`,
+  verse: everyMatch`\b${WORDS.SCRIPTURE} \d\d?:\d[1-46-9]\b(?! ?[ap]\.?m)`,
   nameBeforeADate: everyMatch`(?<=\b(?:with|call|see|meet) )${MONTH}(?= \d\d?/\d)`,
   logStamp: everyMatch`\b\d\d:\d\d:(?!00)\d\d(?=\))`,
   listNumber: everyMatch`(?<= )[2-9](?=\) )(?<!\([^)]{0,80})`,
-  ranked: everyMatch`\b\d\d?(?:st|nd|rd|th)(?=[ -]${RANKED}\b)`,
+  ranked: everyMatch`\b\d\d?(?:st|nd|rd|th)(?=[ -]${WORDS.RANKED}\b)`,
   idiom: everyMatch`\b(?:24/7|7-eleven|${ONE_TO_ONE}|1/2 (?:day|term|a|of))(?![\w/:]|[.-]\d)(?<!(?:on|by|due) 1/1)`,
   address: new RegExp(
-    piece`(?<![\w:./-])\d{1,5}(?:/\d+)?(?= ${STREET_NAME}${STREET}\b)|\b\d+(?:st|nd|rd|th)(?= ${STREET}\b(?!\.? [A-Z]))`,
+    piece`(?<![\w:./-])\d{1,5}(?:/\d+)?(?= ${STREET_NAME}${WORDS.STREET}\b)|\b\d+(?:st|nd|rd|th)(?= ${WORDS.STREET}\b(?!\.? [A-Z]))`,
     'g',
   ),
 };
 
 const DATE_BEFORE = new RegExp(`(?<!\\d(?:st|nd|rd|th)? )\\b${MONTH}\\.? $`, 'i');
-const DATE_AFTER = new RegExp(`^ (?:${MONTH}|${WEEKDAY}) (?!${STREET}\\b)`, 'i');
+const DATE_AFTER = new RegExp(`^ (?:${MONTH}|${WEEKDAY}) (?!${WORDS.STREET}\\b)`, 'i');
 
 const blank = (found: string): string => '_'.repeat(found.length);
 

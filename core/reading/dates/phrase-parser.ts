@@ -20,7 +20,7 @@ export interface Found {
   sentence: string;
 }
 
-type Meaning = When & Pick<Mention, 'inTitle'>;
+export type Meaning = When & Pick<Mention, 'inTitle'>;
 
 /**
  * A parser for whole words that match `source`. `read` gives their meaning, or nothing to pass them by.

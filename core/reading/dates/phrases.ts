@@ -82,8 +82,8 @@ export function completedBy(day: DayRule | undefined, other: DayRule | undefined
 }
 
 /** In "Mon and Wed at 7" both days have the time; in "Tue 9am and 2pm" both times have the day. */
-function shareParts(whens: When[], monthLeads: boolean): When[] {
-  const monthsLead = whens[0]?.day?.form === 'date' && monthLeads;
+function shareParts(whens: When[], firstWords: string): When[] {
+  const monthsLead = whens[0]?.day?.form === 'date' && MONTH_LEADS.test(firstWords);
   const isDate = ({ day }: When): boolean => day?.form === 'date';
   const shared: When[] = [];
   for (const [index, when] of whens.entries()) {
@@ -162,12 +162,8 @@ function readRun(mentions: Mention[], sentence: string): When[] {
       current = { ...when };
     }
   }
-  return whens.length > 0 || current.lastDay
-    ? shareParts(
-        withoutEchoes([...whens, current]),
-        MONTH_LEADS.test(sentence.slice(mentions[0]?.start, mentions[0]?.end)),
-      )
-    : [current];
+  if (whens.length === 0 && !current.lastDay) return [current];
+  return shareParts(withoutEchoes([...whens, current]), sentence.slice(mentions[0]?.start, mentions[0]?.end));
 }
 
 const JOINS_DAY_AND_TIME = /^[ ,]*(?:at |on )?$/i;

@@ -1,11 +1,10 @@
 import { LIMITS } from '../../model/limits';
-import { DAY_MINUTES } from '../../time/clock';
-import { mondayOf, shiftDay } from '../../time/day';
+import { type Day, mondayOf, shiftDay } from '../../time/day';
 import { pattern, piece } from '../text/patterns';
 import { checkedAgainst, comingWeekday, nextDayOfMonth, weekdayInWeek } from './day-rules';
 import { withoutDaysInNames } from './days-in-names';
 import { AMOUNT, AMOUNT_ENDING, amountOf, shiftBy } from './parsers/amounts';
-import { type ClockTime, type DayRule, hasClock, isDated, type Mention } from './when';
+import { type DayRule, hasClock, isDated, type Mention, type When } from './when';
 
 const NEARBY_CHARS = 40;
 const SAME_DAY_GAP = pattern`^[\s,.(|-]*(?:of |on |in )?(?:the )?$`;
@@ -51,54 +50,32 @@ function joinDays(first: Mention, second: Mention, sentence: string): Mention | 
   return SAME_DAY_GAP.test(gap) && !mayBeTwo ? joined(sameDay(left, right)) : undefined;
 }
 
-/** "Two hours after noon". */
-function withHoursOffset(mention: Mention, { minutes }: ClockTime, before: string): Mention {
-  const counted = / (?:after|before) $/i.test(before) ? COUNTED_FROM.exec(before) : null;
-  const offset = amountOf(counted?.groups?.amount ?? '').minute * (/before $/i.test(before) ? -1 : 1);
-  if (!counted || offset === 0 || Math.abs(offset) >= DAY_MINUTES) return mention;
-  const start = { minutes: Math.round(minutes + offset + DAY_MINUTES) % DAY_MINUTES, exact: true };
-  return { start: mention.start - counted[0].length, end: mention.end, when: { ...mention.when, start } };
-}
-
 /** "A week on Friday", "two days before Christmas", "the week of 3 May". */
 function withLeadingOffset(mention: Mention, before: string): Mention {
-  const { day, start } = mention.when;
-  if (start?.exact && !day) return withHoursOffset(mention, start, before);
+  const { day } = mention.when;
   if (!day) return mention;
-  const extended = (words: string, rule: DayRule): Mention => ({
+  const extended = (words: string, form: DayRule['form'], move: (from: Day) => Day): Mention => ({
     start: mention.start - words.length,
     end: mention.end,
-    when: { ...mention.when, day: rule },
+    when: { ...mention.when, day: { form, on: (today) => move(day.on(today)) } },
   });
 
   const week = WEEK_OF.exec(before);
-  if (week)
-    return extended(week[0], {
-      form: 'week',
-      on: (today) => (/ending|\/e/i.test(week[0]) ? mondayOf(day.on(today)) : day.on(today)),
-    });
+  if (week) return extended(week[0], 'week', (from) => (/ending|\/e/i.test(week[0]) ? mondayOf(from) : from));
   const counted = MAY_COUNT_FROM.test(before) && COUNTED_FROM.exec(before);
   if (!counted) return mention;
   const { amount: words = 'a day', way = 'on' } = counted.groups ?? {};
   const amount = amountOf(words);
   if (amount.minute > 0 || (/on/i.test(way) && (day.form === 'date' || !/week|fortnight/i.test(words)))) return mention;
-  return extended(counted[0], {
-    form: 'relative',
-    on: (today) => shiftBy(day.on(today), amount, /before|prior/i.test(way) ? -1 : 1),
-  });
+  return extended(counted[0], 'relative', (from) => shiftBy(from, amount, /before|prior/i.test(way) ? -1 : 1));
 }
 
 /** Words that speak of time only in the right company: "6 sessions" beside a repeat, "Halloween" with no other day. */
 function withoutStrays(mentions: Mention[], sentence: string): Mention[] {
-  const has = (test: (mention: Mention) => unknown): boolean => mentions.some(test);
-  const [repeats, timed, dated] = [
-    has(({ when }) => when.repeat),
-    has(({ when }) => hasClock(when)),
-    has(({ when }) => isDated(when)),
-  ];
-  const isOneOff =
-    !repeats && has(({ when }) => when.start && !when.end) && !has(({ when }) => when.day?.form === 'date');
-  const hasPlainDay = has(({ when, inTitle }) => when.day && !inTitle);
+  const has = (test: (when: When) => unknown): boolean => mentions.some(({ when }) => test(when));
+  const [repeats, timed, dated] = [has(({ repeat }) => repeat), has(hasClock), has(isDated)];
+  const isOneOff = !repeats && has(({ start, end }) => start && !end) && !has(({ day }) => day?.form === 'date');
+  const hasPlainDay = mentions.some(({ when, inTitle }) => when.day && !inTitle);
   return mentions.flatMap((mention) => {
     const { when, inTitle } = mention;
     if ((when.occurrences !== undefined || (when.day?.form === 'month' && when.lastDay)) && !repeats) return [];

@@ -85,8 +85,3 @@ export function hasClock(when: When): boolean {
 export function isDated(when: When): boolean {
   return hasDay(when) || hasClock(when);
 }
-
-/** A week or a month, within which other words may pick the day. */
-export function isPeriod(day?: DayRule): boolean {
-  return day?.form === 'week' || day?.form === 'month';
-}

@@ -24,6 +24,7 @@ const SLIPS: [slip: string, mend: (found: string) => string][] = [
     (date) => `${date} `,
   ],
   [piece`\d:?\d\d(?=UTC|GMT|[A-Z]{1,2}[SDE]T\b)`, (clock) => `${clock} `],
+  [piece`(?<![\d.])\d\d?\.(?= ?- ?\d\d?\.\d\d?\.20)`, (day) => day.replace('.', 'th')],
   [piece`(?<= \d\d:?\d\d)Z\b`, () => ' UTC'],
   [piece`(?<![ .]) ?\.{5,} ?(?=\w)|(?<=^.{3,20}\d\w{0,2}) \.{3,4} `, () => ' - '],
   [piece`^(?:Whe(?:n|re)|WHE(?:N|RE)|What(?: time)?|WHAT(?: TIME)?)\?`, (label) => label.replace('?', ':')],

@@ -105,12 +105,8 @@ export function rowReader(
   return (cells) => {
     const columns = stated.map((column, index): Column => {
       if (column !== 'start' && column !== 'end') return column;
-      if (
-        /^(?:from|to)$/i.test(headings[index] ?? '') &&
-        /^\D{3}/.test(cells[index]?.text ?? '') &&
-        !isDated(cells[index]?.text ?? '')
-      )
-        return 'stop';
+      const text = cells[index]?.text ?? '';
+      if (/^(?:from|to)$/i.test(headings[index] ?? '') && /^\D{3}/.test(text) && !isDated(text)) return 'stop';
       return isStay ? (column === 'start' ? 'end' : 'day') : column;
     });
     const under = (...wanted: Column[]): Cell[] =>

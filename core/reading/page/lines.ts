@@ -1,5 +1,5 @@
 import type { TextSpan } from '../../model/reading';
-import { type Excerpt, rewrite, slice, trim } from '../text/excerpt';
+import { type Excerpt, join, rewrite, slice, trim } from '../text/excerpt';
 import { hasWords, pattern, piece } from '../text/patterns';
 import { MONTH } from '../words/calendar';
 
@@ -40,6 +40,12 @@ function roleOf(text: string, marker?: string): Role {
     return 'aside';
   if (!marker) return 'text';
   return HAS_BOX.test(marker) ? 'box' : 'entry';
+}
+
+/** The lines as one, which stands where the first did. */
+export function joinLines(lines: Line[], separator = ' '): Line[] {
+  const excerpts = lines.map(({ excerpt }) => excerpt);
+  return lines[0] && lines[1] ? [{ ...lines[0], excerpt: join(excerpts, separator) }] : lines;
 }
 
 /** "1st", "2nd" and "3rd", a line each, are winners and not days. */

@@ -86,7 +86,7 @@ export const namesSomething = ({ word }: Token): boolean => word.isTelling && !w
 
 /** Whether a line says what it is about, outside brackets. */
 export function isNamed({ sentences }: Block): boolean {
-  const tokens = sentences.flatMap((sentence) => sentence.tokens);
+  const tokens = sentences.slice(0, 2).flatMap((sentence) => sentence.tokens);
   return tokens.find((token) => token.word.text === '(' || namesSomething(token))?.word.isOpen ?? false;
 }
 

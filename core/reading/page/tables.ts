@@ -4,7 +4,7 @@ import { type Excerpt, join, slice, spanOf, trim } from '../text/excerpt';
 import { pattern } from '../text/patterns';
 import { FIELD_LABEL, NOTHING_ON } from '../words/labels';
 import { filled, type Row, rowsFrom, type Separator, withQuotedCellsJoined } from './cells';
-import { headsTimes, rowReader } from './columns';
+import { headsTimes, isKnownHeading, rowReader } from './columns';
 import { type CellTest, gridCells, HAS_CLOCK } from './grids';
 import type { Line } from './lines';
 
@@ -30,7 +30,7 @@ function asLine(row: Row, cells: Excerpt[] = [], from = trim(row.line.raw)): Lin
 }
 
 function underHeadings([top, ...body]: Row[], tests: CellTests): Line[] | undefined {
-  if (!top || body.length === 0) return undefined;
+  if (!top || (body.length === 0 && !top.cells.every(({ text }) => isKnownHeading(text)))) return undefined;
   const headings = top.cells.map(({ text }) => text);
   const isLabelPair = filled(top.cells).length === 2 && body.some(({ cells }) => LABEL.test(cells[0]?.text ?? ''));
   if (isLabelPair || headings.some((text) => text.length > MAX_HEADING_CHARS || /\d/.test(text))) return undefined;
@@ -44,11 +44,8 @@ function withoutHeadings(rows: Row[], separator: Separator, { holds }: CellTests
   if (datedRows.length < (separator === 'spaces' ? 2 : 1)) return undefined;
   return rows.map((row) => {
     const [label, value, ...more] = filled(row.cells);
-    const isField = label && value && more.length === 0 && LABEL.test(label.text);
-    return asLine(
-      row,
-      isField ? [join([slice(label, 0, label.text.replace(/:$/, '').length), value], ': ')] : row.cells,
-    );
+    if (!label || !value || more.length > 0 || !LABEL.test(label.text)) return asLine(row, row.cells);
+    return asLine(row, [join([slice(label, 0, label.text.replace(/:$/, '').length), value], ': ')]);
   });
 }
 

@@ -1,8 +1,7 @@
-import { type Excerpt, join } from '../text/excerpt';
 import { anyOf, pattern } from '../text/patterns';
 import { MONTH, WEEKDAY } from '../words/calendar';
 import { FIELD_LABEL } from '../words/labels';
-import type { Line } from './lines';
+import { joinLines, type Line } from './lines';
 
 const FINISHED = pattern`[!?:]$|(?<!\b[ap]\.m|\b[dm]rs?|\b(?=\w{3,5}\.)(?!may|june|july|march|april)(?:${MONTH}|${WEEKDAY}))\.$`;
 const UNFINISHED = pattern`\b${anyOf`
@@ -62,15 +61,14 @@ export function joinHardWraps(lines: Line[]): Line[] {
     isProseAhead[index] = FULL_STOP.test(text) || /^[a-z].*:$/.test(text) || Boolean(runsOn && isProseAhead[index + 1]);
   }
 
-  const runs: { first: Line; parts: Excerpt[] }[] = [];
+  const runs: Line[][] = [];
   lines.forEach((line, index) => {
-    const [run, above] = [runs.at(-1), lines[index - 1]];
-    const opening = run?.first.excerpt.text ?? '';
-    const hasSentences =
-      isProseAhead[index] || (run?.parts.length ?? 0) > 1 || /[a-z]{2}\. +[A-Z]/.test(above?.excerpt.text ?? '');
+    const [run = [], above] = [runs.at(-1), lines[index - 1]];
+    const opening = run[0]?.excerpt.text ?? '';
+    const hasSentences = isProseAhead[index] || run.length > 1 || /[a-z]{2}\. +[A-Z]/.test(above?.excerpt.text ?? '');
     const isProse = hasSentences && (/^[^a-z]/.test(opening) || opening.length > 60);
-    if (run && above && continues(above, line, isProse) && !areLaidOut(above, line)) run.parts.push(line.excerpt);
-    else runs.push({ first: line, parts: [line.excerpt] });
+    if (above && continues(above, line, isProse) && !areLaidOut(above, line)) run.push(line);
+    else runs.push([line]);
   });
-  return runs.map(({ first, parts }) => (parts.length === 1 ? first : { ...first, excerpt: join(parts, ' ') }));
+  return runs.flatMap((run) => joinLines(run));
 }

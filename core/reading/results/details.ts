@@ -10,13 +10,13 @@ import { linkOptions, placeFinder, prepOptions } from '../choices/choose-details
 import { isDeadline } from '../choices/choose-title';
 import { type Option, rank } from '../learned/clues';
 import type { Model } from '../learned/model';
-import { cached } from '../text/memo';
-import { labelledPlaces, placeEvidence, wholePlace } from './places';
+import { onlyVenueOf, placeEvidence, wholePlace } from './places';
 
 /** A detail is easier to clear than to type, so it is given from a low chance. */
 const GIVEN_FROM = { place: 0.17, link: 0.2, prep: 0.3 };
 /** A maybe that is less likely than this is not worth the search for its place. */
 const PLACE_FROM = 0.1;
+const CONVERTS_TIMES = /timeanddate|worldclock|worldtime|time-?zone|savvytime|time\.is\b/i;
 
 export interface Details extends Pick<ReadItem, 'place' | 'link' | 'prep'> {
   placePhrase: Phrase | undefined;
@@ -42,6 +42,8 @@ function prepByItem(kept: Judged[], survey: Survey, model: Model): Map<Judged, P
   return lists;
 }
 
+const wordsOf = (phrase: Phrase): string => textOf(phrase.sentence, phrase);
+
 function addressOf(link: string | undefined): string | null {
   const address = link?.replace(/^(?!https?:)/i, 'https://');
   return address && address.length <= LIMITS.linkChars ? address : null;
@@ -49,57 +51,46 @@ function addressOf(link: string | undefined): string | null {
 
 /** Returns a function that finds a thing's place, link and prep. `kept` is in text order. */
 export function detailFinder(kept: Judged[], survey: Survey, model: Model): (one: Judged) => Details {
-  const placesFor = placeFinder(survey, model);
-  const preps = prepByItem(kept, survey, model);
+  const [placesFor, preps] = [placeFinder(survey, model), prepByItem(kept, survey, model)];
   const keptIn = groupBy(kept, ({ anchor }) => anchor.sentence);
-  const [venue, otherVenue] = labelledPlaces(survey);
-  const evidenceOf = cached(placeEvidence);
   const timed = kept.filter(({ timing, anchor }) => (timing.start ?? kept.length === 1) && !isDeadline(anchor));
-  const joiningLink = survey.sentences
-    .map(({ wording }) => wording.hasLink && meetingLinkIn(wording.text))
-    .find(Boolean);
+  const linked = survey.sentences.filter(({ wording }) => wording.hasLink);
+  const [venue, call] = [onlyVenueOf(survey), meetingLinkIn(linked.map(({ wording }) => wording.text).join(' '))];
 
   return (one) => {
+    const { anchor, timing, titles } = one;
+    const isAnother = (other: Judged): boolean => other.titles[0]?.value !== titles[0]?.value;
     // What stands in another thing's clause is that thing's.
-    const isFree = ({ value }: Option<Phrase | null>): boolean =>
-      !value ||
-      !keptIn
-        .get(value.sentence)
-        ?.some(
-          ({ anchor: { clause }, titles }) =>
-            clause !== one.anchor.clause &&
-            clause.from <= value.from &&
-            value.from < clause.to &&
-            titles[0]?.value !== one.titles[0]?.value,
-        );
-    // What the text gives once, such as its venue, is its only event's.
-    const isTheEvent = timed.includes(one) && timed.every(({ titles }) => titles[0]?.value === one.titles[0]?.value);
+    const isFree = ({ value }: Option<Phrase | null>): boolean => {
+      const clauses =
+        (value &&
+          keptIn
+            .get(value.sentence)
+            ?.filter(isAnother)
+            .map((other) => other.anchor.clause)) ??
+        [];
+      return !value || !clauses.some((own) => own !== anchor.clause && own.from <= value.from && value.from < own.to);
+    };
     const places = one.isKept || one.chance >= PLACE_FROM ? placesFor(one).filter(isFree) : [];
-    for (const { value, clues } of places) if (value) clues.assume(evidenceOf(value));
-    const chosen = bestOf(places, GIVEN_FROM.place);
-    const name =
-      (isTheEvent && !otherVenue ? venue : undefined) ??
-      chosen ??
-      (one.anchor.role === 'stay' ? one.titles[0]?.value : undefined);
+    for (const { value, clues } of places) if (value) clues.assume(placeEvidence(value));
+    const chosen = bestOf(places, GIVEN_FROM.place) ?? (anchor.role === 'stay' ? titles[0]?.value : undefined);
+    // What the text gives once, such as its venue, is its only event's.
+    const isTheEvent = timed.includes(one) && !timed.some(isAnother);
+    const name = venue && isTheEvent && (kept.length === 1 || chosen?.sentence !== anchor.sentence) ? venue : chosen;
     const place = name ? wholePlace(name, one, survey) : [];
-    const link = bestOf(
-      linkOptions(one, survey, model).filter(
-        (option) => isFree(option) || (survey.genre !== 'typed' && option.value?.sentence !== one.anchor.sentence),
-      ),
-      GIVEN_FROM.link,
+    const isShared = ({ value }: Option<Phrase | null>): boolean =>
+      survey.genre !== 'typed' && value?.sentence !== anchor.sentence;
+    const links = linkOptions(one, survey, model).filter(
+      (option) => (isFree(option) || isShared(option)) && !(option.value && CONVERTS_TIMES.test(wordsOf(option.value))),
     );
-    const prep = preps.get(one) ?? [];
+    const [link, prep] = [bestOf(links, GIVEN_FROM.link), preps.get(one) ?? []];
+    const phrases = link ? [...place, link] : place;
     return {
-      place:
-        shorten(capitalised(oneLine(place.map((part) => textOf(part.sentence, part)).join(', '))), LIMITS.placeChars) ||
-        null,
-      link: addressOf((isTheEvent && one.timing.start && joiningLink) || (link && textOf(link.sentence, link))),
+      place: shorten(capitalised(oneLine(place.map(wordsOf).join(', '))), LIMITS.placeChars) || null,
+      link: addressOf((isTheEvent && timing.start && call) || (link && wordsOf(link))),
       prep: [...new Set(prep.flatMap(({ tasks }) => tasks))],
       placePhrase: place[0],
-      spans: [
-        ...[...place, link].flatMap((phrase) => (phrase ? spanOfRange(phrase.sentence, phrase) : [])),
-        ...prep.flatMap(({ spans }) => spans),
-      ],
+      spans: [...phrases.map((phrase) => spanOfRange(phrase.sentence, phrase)), ...prep.flatMap(({ spans }) => spans)],
     };
   };
 }

@@ -8,7 +8,7 @@ import { type Anchor, type Survey, textOf } from '../candidates/anchors';
 import { FLYING } from '../candidates/bookings';
 import { giverOf, type Judged } from '../choices/candidate';
 import type { Sentence } from '../page/outline';
-import { slotAt } from '../slots/placing';
+import { type Slot, slotAt } from '../slots/placing';
 import { lazily } from '../text/memo';
 import { casedPattern, groupsOfEach, pattern, piece, wordSet } from '../text/patterns';
 import { WEEKDAY } from '../words/calendar';
@@ -29,6 +29,7 @@ const FLIGHT_NUMBER =
 const PLACE = piece`[A-Z][^\s\d(),:|]+(?: (?:of )?[A-Z][^\s\d(),:|]+\b(?<!\bT[Oo])){0,3}`;
 const ROUTE = casedPattern`(?<from>${PLACE}(?: \([\w ]+\))?)(?:, [A-Z]{2})? (?:to|To|TO|-?>|-) (?<to>${PLACE})`;
 const NOT_A_PLACE = pattern`\b(?:dep|arr|depart\w*|arriv\w*|from|to|date|time|scheduled|terminal|gate|platform|flight|train|seat|coach|class|direct|return|out\w+|journey|local|economy|your|boarding|service|total|booking|reservation|ticket|summary|purchase|number|get|et[ad]|boeing|airbus|fare)\b`;
+const ONLY_MEETS_IT = /\b(?:pick|collect|lands?|meet|book|taxi)\b/i;
 const SENTENCES_AROUND = 8;
 
 interface Ends {
@@ -38,6 +39,8 @@ interface Ends {
 
 const isStop = ({ role, when }: Anchor): boolean =>
   (role === 'journey' || role === 'taken in') && when.start !== undefined;
+
+const textOfAll = (sentences: Sentence[]): string => sentences.map(({ wording }) => wording.text).join('\n');
 
 const lastStopBefore = ({ datesBefore }: Anchor, dates: Anchor[]): number =>
   dates.slice(0, datesBefore).findLast(isStop)?.sentence.index ?? -Infinity;
@@ -109,28 +112,21 @@ function labelledEnds(text: string): Ends | undefined {
 
 /** The printed times are the airports' own, so the start moves to the reader's zone and the length follows. */
 function inAirportZones(item: ReadItem, { whens: [when], anchor }: Judged, { from = '', to = '' }: Ends): ReadItem {
-  const [origin, destination] = [from, to]
-    .map((code) => zonesByCode().get(code))
-    .map((zone) => (zone && isZone(zone) ? zone : undefined));
+  const [origin, destination] = [from, to].map((code) => [zonesByCode().get(code) ?? ''].find(isZone));
   if (!origin || !item.start || when?.zone !== undefined) return item;
   const leaves = toInstant(item.date, item.start, origin);
-  const printedEnd =
-    when?.end && item.durationMin
-      ? minutesToClock((clockToMinutes(item.start) + item.durationMin) % DAY_MINUTES)
-      : undefined;
-  const lands = printedEnd && destination && toInstant(item.date, printedEnd, destination);
+  const printedEnd = minutesToClock((clockToMinutes(item.start) + (item.durationMin ?? 0)) % DAY_MINUTES);
+  const lands = when?.end && item.durationMin && destination && toInstant(item.date, printedEnd, destination);
   const minutes = lands && ((lands - leaves) / MINUTE_MS + 2 * DAY_MINUTES) % DAY_MINUTES;
   const printed = `Departs ${from} ${item.start}${lands ? `, arrives ${to} ${printedEnd}` : ''} (local time)`;
+  const here = ({ date, start }: Slot): Slot =>
+    start ? slotAt(toInstant(date, start, origin), anchor.setting.zone) : { date, start };
   return {
     ...item,
-    ...slotAt(leaves, anchor.setting.zone),
+    ...here(item),
     durationMin: minutes ? Math.max(minutes, LIMITS.minDurationMin) : item.durationMin,
     notes: shorten([printed, item.notes].filter(Boolean).join('\n'), LIMITS.notesChars),
-    doubts: item.doubts.map((doubt) =>
-      doubt.other?.start
-        ? { ...doubt, other: slotAt(toInstant(doubt.other.date, doubt.other.start, origin), anchor.setting.zone) }
-        : doubt,
-    ),
+    doubts: item.doubts.map((doubt) => ({ ...doubt, other: doubt.other && here(doubt.other) })),
   };
 }
 
@@ -143,25 +139,15 @@ function modeIn(text: string): string | undefined {
 /** Names a journey by its ends, and puts a flight's times in its airports' zones. */
 export function asJourney(item: ReadItem, judged: Judged, survey: Survey): ReadItem {
   const departure = giverOf(judged, 'time') ?? judged.anchor;
-  if (
-    !item.start ||
-    item.repeat ||
-    (departure.role !== 'journey' && !FLIES.test(`${item.title} ${departure.setting.words}`))
-  )
-    return item;
+  const isTicket = departure.role === 'journey';
+  const flies = FLIES.test(`${item.title} ${departure.setting.words}`) && !ONLY_MEETS_IT.test(item.title);
+  if (!item.start || item.repeat || !(isTicket || flies)) return item;
   const arrival = departure.takenIn.at(-1) ?? giverOf(judged, 'end') ?? departure;
-  const text = linesOf(departure, arrival, survey)
-    .map(({ wording }) => wording.text)
-    .join('\n');
-  if (departure.role !== 'journey')
-    return /\b(?:pick|collect|lands?|meet|book|taxi)\b/i.test(item.title)
-      ? item
-      : inAirportZones(item, judged, airportsIn(text));
+  const text = textOfAll(linesOf(departure, arrival, survey));
+  if (!isTicket) return inAirportZones(item, judged, airportsIn(text));
 
-  const mode =
-    modeIn(text) ??
-    modeIn(survey.sentences.map(({ wording }) => wording.text).join('\n')) ??
-    (FLIGHT_NUMBER.test(text) && airportsIn(text).from ? 'Flight' : 'Journey');
+  const isFlight = FLIGHT_NUMBER.test(text) && airportsIn(text).from;
+  const mode = modeIn(text) ?? modeIn(textOfAll(survey.sentences)) ?? (isFlight ? 'Flight' : 'Journey');
   const airports = mode === 'Flight' ? airportsIn(text) : {};
   const written = routeAbove(departure, survey);
   const [from, to] = (['from', 'to'] as const).map((end) => {

@@ -1,7 +1,7 @@
 import { type Survey, textOf } from '../candidates/anchors';
 import { placePhrases, withAddress } from '../candidates/place-phrases';
 import type { Judged, Phrase } from '../choices/candidate';
-import type { Block } from '../page/outline';
+import { type Block, openingText } from '../page/outline';
 import { casedPattern, pattern } from '../text/patterns';
 import { STREET } from '../words/look-alikes';
 
@@ -17,31 +17,36 @@ const placeOpening = ({ sentences: [sentence], label }: Block): Phrase | undefin
   return range && range.from <= first + 2 ? { sentence, ...range } : undefined;
 };
 
+/** The cell that a phrase is in, where a table's heading said that it is the place. */
+function cellOf({ sentence, from }: Phrase): Phrase | undefined {
+  const { tokens } = sentence;
+  const start = tokens.findLastIndex(({ word }, at) => at < from && word.text === '\t') + 1;
+  if (start === 0 || tokens[start]?.word.text !== '@') return undefined;
+  const end = tokens.findIndex(({ word }, at) => at > from && word.text === '\t');
+  return { sentence, from: start + 1, to: end < 0 ? tokens.length : end };
+}
+
 /** In log-odds: "the usual room" says nothing, and "GOL-2455" is a room. */
 export function placeEvidence(place: Phrase): number {
   const text = textOf(place.sentence, place);
+  if (cellOf(place)) return 6;
   return VAGUE.test(text) ? -4 : 2 * Number(ROOM_CODE.test(text) && place.sentence.block.shape !== 'field');
 }
 
-/** The fields, such as "Venue: the Old Kiln", that name a place. */
-export const labelledPlaces = ({ blocks }: Survey): Phrase[] =>
-  blocks.flatMap((block) =>
-    !block.isSignature && PLACE_LABEL.test(block.label.map(({ word }) => word.text).join(' '))
-      ? (placeOpening(block) ?? [])
-      : [],
-  );
+/** The place in a field such as "Venue: the Old Kiln", where a text has just one. */
+export function onlyVenueOf({ blocks }: Survey): Phrase | undefined {
+  const fields = blocks.filter(({ label }) => PLACE_LABEL.test(label.map(({ word }) => word.text).join(' ')));
+  const [venue, other] = fields.flatMap((block) => (!block.isSignature && placeOpening(block)) || []);
+  return other ? undefined : venue;
+}
 
-/** A place with the rest of its address, and with its name where that is on the line above. */
+/** A place with the rest of its address or cell, and with its name where that is on the line above. */
 export function wholePlace(place: Phrase, { titles: [title] }: Judged, { blocks }: Survey): Phrase[] {
-  const { sentence } = place;
-  const above = blocks[sentence.block.index - 1];
-  const isNamedAbove =
-    above?.shape === 'name' &&
-    above.paragraph === sentence.block.paragraph &&
-    above !== title?.value.sentence.block &&
-    place.from === 0 &&
-    STREET_ADDRESS.test(textOf(sentence, place));
-  return [isNamedAbove ? placeOpening(above) : undefined, place].flatMap((part) =>
-    part ? { ...part, ...withAddress(part.sentence.tokens, part) } : [],
-  );
+  const [cell, { block }] = [cellOf(place), place.sentence];
+  if (cell) return [cell];
+  const above = blocks[block.index - 1];
+  const isAName =
+    above?.shape === 'name' && above.paragraph === block.paragraph && above !== title?.value.sentence.block;
+  const name = isAName && place.from === 0 && STREET_ADDRESS.test(openingText(block)) && placeOpening(above);
+  return (name ? [name, place] : [place]).map((part) => ({ ...part, ...withAddress(part.sentence.tokens, part) }));
 }

@@ -4,6 +4,7 @@ import { type Day, shiftDay } from '../../time/day';
 import { type Instant, toInstant, toWallTime, type WallTime, type Zone } from '../../time/zone';
 import { shiftMonths } from '../dates/day-rules';
 import { mentionFinder } from '../dates/find-mentions';
+import { merged } from '../dates/phrases';
 import type { DayRule, When } from '../dates/when';
 
 /** A moment, with the day and clock time that it is in the reader's zone. */
@@ -25,12 +26,7 @@ function stampDay(rule: DayRule, today: Day): Day {
 
 /** The moment that a chat stamp or a mail's date header gives. */
 export function sentAt(stamp: string, { now, zone, locale }: ReadingContext): Instant {
-  const { day, start }: When = Object.assign(
-    {},
-    ...mentionFinder(locale)(stamp)
-      .reverse()
-      .map(({ when }) => when),
-  );
+  const { day, start } = mentionFinder(locale)(stamp).reduce<When>((known, { when }) => merged(known, when), {});
   const wall = toWallTime(now, zone);
   const clock = start ? minutesToClock(start.minutes % DAY_MINUTES) : wall.clock;
   const sent = toInstant(day ? stampDay(day, wall.day) : wall.day, clock, zone);

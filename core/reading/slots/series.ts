@@ -21,8 +21,8 @@ function partsOf({ unit, interval, weekdays, monthly }: Repeat): RuleParts {
   };
 }
 
-function firstFrom(rule: Rule, begins: Day, from: Day, isWanted: (day: Day) => boolean): Day | undefined {
-  const days = daysOfRule(rule, begins);
+function firstFrom(parts: RuleParts, begins: Day, from: Day, isWanted: (day: Day) => boolean): Day | undefined {
+  const days = daysOfRule(ruleOf(parts), begins);
   const within = (count: number): Day | undefined => days.between(from, shiftDay(from, count)).find(isWanted);
   return within(7) ?? within(62) ?? within(366);
 }
@@ -36,13 +36,8 @@ export function seriesOf(
   isAhead: (day: Day) => boolean,
 ): { rule: Rule; first: Day } | undefined {
   const parts = partsOf(repeat);
-  const begins = firstFrom(
-    ruleOf({ ...parts, INTERVAL: undefined }),
-    from,
-    from,
-    (day) => from < today || isAhead(day),
-  );
-  const first = begins && (begins < today ? firstFrom(ruleOf(parts), begins, today, isAhead) : begins);
+  const begins = firstFrom({ ...parts, INTERVAL: undefined }, from, from, (day) => from < today || isAhead(day));
+  const first = begins && (begins < today ? firstFrom(parts, begins, today, isAhead) : begins);
   if (!begins || !first) return undefined;
   const isOneWeek =
     when.day?.form === 'week' && !when.occurrences && (repeat.unit === 'day' || (repeat.weekdays?.length ?? 0) >= 5);
@@ -54,11 +49,6 @@ export function seriesOf(
     lastDayOf(when, begins, today) ??
     (counted ? daysOfRule(counted, begins).end : isOneWeek && shiftDay(mondayOf(from), 6));
   if (last && last < first) return undefined;
-  return {
-    rule: ruleOf({
-      ...parts,
-      UNTIL: last ? compactDay(daysOfRule(ruleOf(parts), first).latestBefore(shiftDay(last, 1)) ?? last) : undefined,
-    }),
-    first,
-  };
+  const until = last && (daysOfRule(ruleOf(parts), first).latestBefore(shiftDay(last, 1)) ?? last);
+  return { rule: ruleOf({ ...parts, UNTIL: until ? compactDay(until) : undefined }), first };
 }

@@ -39,7 +39,7 @@ function asSeries(when: When, first: Day, start: Start | undefined, setting: Set
 /** "3 to 7 May at 9" is daily, but "Tue 7pm until 30 March" and "Mon-Fri 9am for 2 weeks" are weekly. */
 function repeated(when: When, days: number): When {
   const [from, to] = [when.day, when.lastDay].map((day) => (day?.form === 'date' ? undefined : day?.weekday));
-  const isWeekly = (from ?? when.dayCount) && days >= 14;
+  const isWeekly = days >= 14 && (from ?? (when.day?.weekday && when.dayCount && when.dayCount % 7 === 0));
   if (from && to && to > from && when.dayCount) {
     const weekdays = Array.from({ length: to - from + 1 }, (_, index) => from + index);
     return { ...when, lastDay: undefined, repeat: { unit: 'week', interval: 1, weekdays } };
@@ -57,13 +57,8 @@ function overDays(when: When, first: Day, start: Start | undefined, setting: Set
   if (isOvernight && !when.allDay) return undefined;
   const clockAt = (minutes?: number): string | null => slotOf(first, minutes, when, setting).start;
   const leaving = clockAt(startOf({ start: when.end }, setting.words)?.minutes);
-  return {
-    date: first,
-    start: null,
-    durationMin: null,
-    allDay: true,
-    span: { lastDay, arrival: clockAt(start?.minutes), leaving },
-  };
+  const span = { lastDay, arrival: clockAt(start?.minutes), leaving };
+  return { date: first, start: null, durationMin: null, allDay: true, span };
 }
 
 /** Where on the timeline a stated time falls. */

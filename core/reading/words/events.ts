@@ -63,15 +63,6 @@ export function namesEvent(text: string): boolean {
   return wordsOf(text).some((word, index, words) => isEventWord(word, words[index - 1]));
 }
 
-export function endsWithEvent(text: string): boolean {
-  const words = wordsOf(text);
-  return /(?:[a-z]|:1) $/i.test(text) && isEventWord(words.at(-1) ?? '') && !NUMBERED_EVENTS.has(words.at(-1) ?? '');
-}
-
-/** A number after these counts them: "lesson 4". */
-const NUMBERED_EVENTS = wordSet`
-  class lesson session lecture exam test quiz game match race order item table clinic tutorial payment event`;
-
 export const LATE_NIGHT_WORD = anyOf`
   dinner, supper, drinks?, tonight, evening, nights?, pub, bar, beers?, pints?, cocktails?, bed, bedtime`;
 

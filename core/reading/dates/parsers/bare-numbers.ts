@@ -1,7 +1,6 @@
-import { type Case, firstAnswer } from '../../text/first-answer';
 import { anyOf, pattern, piece } from '../../text/patterns';
 import { ROUGHLY } from '../../words/calendar';
-import { endsWithEvent, isEventWord } from '../../words/events';
+import { isEventWord } from '../../words/events';
 import { FOLLOWS_A_TIME } from '../../words/grammar';
 import { MEASURE, MONEY_WORD } from '../../words/look-alikes';
 import { type Found, FOUND_DAY } from '../phrase-parser';
@@ -19,7 +18,7 @@ const TIME_CUE = anyOf`
 export const ENDS_THERE = pattern`^(?:$|[,.;!?)\t]|: | [^a-z\d_]| _\)| (?!of\b)${FOLLOWS_A_TIME}\b)`;
 export const LOOKS_LIKE_A_YEAR = /^(?:19|20)\d\d$/;
 
-const AFTER_AT = pattern`(?:\bat|@) ?(?:${ROUGHLY} |~)?$`;
+const AFTER_AT = pattern`(?:\bat|(?<!\t)@) ?(?:${ROUGHLY} |~)?$`;
 const AFTER_CUE = pattern`(?:\b${TIME_CUE} |~|\(was )$`;
 const AFTER_FOR = pattern`\b${anyOf`
   alarm, reminder, it, set, scheduled, there, here, come, over, round, ready, taxi, aim, mine, ours,
@@ -33,82 +32,40 @@ const COUNTS_SOMETHING = pattern`^(?:[-/']\w|\.\d| ${COUNTED_WORD}\b)`;
 const INSIDE_A_NUMBER = pattern`(?:\d[:.,/]|\w-|\b(?:code|pin|number|password|ref|id) is )$`;
 const AFTER_MONEY_OR_SCORE = pattern`\b${MONEY_WORD}:? (?:[a-z']+ ){0,2}$|\b(?:won|lost|drew|beat \w+|scored?|win) $`;
 const AFTER_OVEN = pattern`\b(?:bake|roast|oven|preheat|cook)\b`;
-const AFTER_A_TIMED_THING = pattern`\d(?:[:.]\d\d|[ap]m) .*(?:[,;]| /| then) $`;
-const AFTER_A_SHORT_NAME = pattern`(?:^|[,;:+/] |then )(?!buy|get|order|need|bring)(?:[^\s\d,;]+ |1:1 ){1,3}[a-z]{2,} $`;
-const ENDS_AN_ENTRY = pattern`^(?:$|[,;] [a-z]| [+/] | then )`;
-const LISTS_TIMED_THINGS = pattern`\d(?:[ap]m)?(?: [a-z ]+)?(?:[,;]| [+/]| then) .{0,80}[a-z] (?:at )?\d`;
+const NUMBERED = /class|lesson|session|lecture|exam|test|quiz|game|match|race|order|item|table|tutorial|payment/;
+const OPENS_AN_ANSWER = /(?:^|[,.!] |^yes )$/i;
 const IS_OFFERED = pattern`^(?:\?| (?:works|is (?:fine|good|better)|it is|then|please)\b)`;
 
-const MAX_NOTE_CHARS = 40;
-
-const isBesideDay = ({ before, after }: Found): boolean => BEFORE_DAY.test(after) || AFTER_DAY.test(before);
-
-const CASES: Case<BareNumber, boolean>[] = [
-  function countsOrCodes({ before, after }) {
-    if (COUNTS_SOMETHING.test(after) || INSIDE_A_NUMBER.test(before)) return false;
-  },
-  function afterAt({ text, before }) {
-    if (AFTER_AT.test(before)) return !(/^\d{3}$/.test(text) && AFTER_OVEN.test(before));
-  },
-  function afterAnotherCue({ text, before, after, isRange }) {
-    if (AFTER_CUE.test(before) && (isRange || ENDS_THERE.test(after)) && !LOOKS_LIKE_A_YEAR.test(text)) return true;
-  },
-  // "Five Tuesday evenings".
-  function countsDays({ text, after, sentence }) {
-    if (after.startsWith(` ${FOUND_DAY}`) && /^[a-z]+$/i.test(text) && sentence.length > MAX_NOTE_CHARS) return false;
-  },
-  function moneyOrScore({ before }) {
-    if (AFTER_MONEY_OR_SCORE.test(before)) return /between $/i.test(before);
-  },
-  function hourAndMinutes({ clarity }) {
-    if (clarity === 'probable') return true;
-  },
-  function range(number) {
-    const { before, after, isRange } = number;
-    if (isRange) return isBesideDay(number) || /^$|between $/i.test(before) || ENDS_THERE.test(after);
-  },
-  // "1330 Crew call", "Friday 930".
-  function withNoColon(number) {
-    const { text, before, after, minutes } = number;
-    if (!/^\d{3,4}$/.test(text)) return undefined;
-    const opensLine = before === '' && text.length === 4 && /^(?:\t| - |: | [A-Z])/.test(after);
-    const followsADay =
-      before.lastIndexOf(FOUND_DAY) > before.lastIndexOf('@') && text.endsWith('30') && ENDS_THERE.test(after);
-    if (opensLine && minutes % 15 === 0) return true;
-    return (isBesideDay(number) || followsADay) && minutes % 5 === 0 && !LOOKS_LIKE_A_YEAR.test(text);
-  },
-  function offTheDial({ minutes }) {
-    if (minutes > 12 * 60 || minutes === 0) return false;
-  },
-  // "10:15 notary / 12 lunch", "dog to groomer 9, pick up 12".
-  function inAListOfTimedThings({ text, before, after, sentence }) {
-    if (AFTER_A_TIMED_THING.test(before) && isEventWord(/^ ([a-z]*[^s\W])\b/.exec(after)?.[1] ?? '')) return true;
-    const endsEntry = /^\d/.test(text) && ENDS_AN_ENTRY.test(after) && AFTER_A_SHORT_NAME.test(before);
-    if (endsEntry && LISTS_TIMED_THINGS.test(sentence)) return true;
-  },
-  // "Friday one", but not "the Friday one" or "get one tomorrow".
-  function theWordOne({ text, before, after }) {
-    if (/^one$/i.test(text)) return AFTER_DAY.test(before) && ENDS_THERE.test(after) && !/\bthe \W+$/i.test(before);
-  },
-  // "Alarm for 6", but not "pizza for 6".
-  function afterFor({ before, after }) {
-    const isBeingSet = /\b(?:put|set|schedule|pencil)\b/i.test(before) && !/\bat \w|\d/.test(after);
-    if (/\bfor $/i.test(before)) return ENDS_THERE.test(after) && (isBeingSet || AFTER_FOR.test(before));
-  },
-  function besideADay(number) {
-    if (isBesideDay(number)) return ENDS_THERE.test(number.after) || !/^ \w+s\b/.test(number.after);
-  },
-  // "Parkrun 9", "lunch with Jo 1".
-  function afterAnOccasion({ before, after }) {
-    if (ENDS_THERE.test(after) && endsWithEvent(before.replace(/ w(?:ith|\/)? \w+ $/i, ' '))) return true;
-  },
-  // "7?", "8 works".
-  function asAnAnswer({ before, after }) {
-    return /(?:^|[,.!] |^yes )$/i.test(before) && IS_OFFERED.test(after);
-  },
-];
+/** "1330 Crew call", "Friday 930". */
+function isClockWithNoColon({ text, before, after, minutes }: BareNumber, isBesideDay: boolean): boolean {
+  const opensLine = before === '' && text.length === 4 && /^(?:\t| - |: | [A-Z])/.test(after);
+  if (opensLine && minutes % 15 === 0) return true;
+  const followsADay = before.lastIndexOf(FOUND_DAY) > before.lastIndexOf('@') && ENDS_THERE.test(after);
+  return (isBesideDay || (followsADay && text.endsWith('30'))) && minutes % 5 === 0 && !LOOKS_LIKE_A_YEAR.test(text);
+}
 
 /** Whether the words around a bare number make it a time. */
 export function readsAsTime(number: BareNumber): boolean {
-  return firstAnswer(CASES, number) ?? false;
+  const { text, before, after, minutes, isRange } = number;
+  if (COUNTS_SOMETHING.test(after) || INSIDE_A_NUMBER.test(before)) return false;
+  if (AFTER_AT.test(before)) return !(/^\d{3}$/.test(text) && AFTER_OVEN.test(before));
+  const [endsThere, isBesideDay] = [ENDS_THERE.test(after), BEFORE_DAY.test(after) || AFTER_DAY.test(before)];
+  if (AFTER_CUE.test(before) && (isRange || endsThere) && !LOOKS_LIKE_A_YEAR.test(text)) return true;
+  if (AFTER_MONEY_OR_SCORE.test(before)) return /between $/i.test(before);
+  if (number.clarity === 'probable') return true;
+  if (isRange) return isBesideDay || /^$|between $/i.test(before) || endsThere;
+  if (/^\d{3,4}$/.test(text)) return isClockWithNoColon(number, isBesideDay);
+  if (minutes > 12 * 60 || minutes === 0) return false;
+  // "Friday one", but not "the Friday one" or "get one tomorrow".
+  if (/^one$/i.test(text)) return AFTER_DAY.test(before) && endsThere && !/\bthe \W+$/i.test(before);
+  // "Alarm for 6", but not "pizza for 6".
+  const isBeingSet = /\b(?:put|set|schedule|pencil)\b/i.test(before) && !/\bat \w|\d/.test(after);
+  if (/\bfor $/i.test(before)) return endsThere && (isBeingSet || AFTER_FOR.test(before));
+  if (isBesideDay) return endsThere || !/^ \w+s\b/.test(after);
+  // "Parkrun 9" as a whole note, and "8 works" as an answer.
+  const [, occasion = ''] = /^(?:\w+ )?(\w+)(?: w(?:ith|\/)? \w+)? $/.exec(before.toLowerCase()) ?? [];
+  return (
+    (endsThere && isEventWord(occasion) && !NUMBERED.test(occasion)) ||
+    (OPENS_AN_ANSWER.test(before) && IS_OFFERED.test(after))
+  );
 }

@@ -1,6 +1,7 @@
 import { DAY_MINUTES } from '../../../time/clock';
 import { anyOf, pattern, piece } from '../../text/patterns';
 import { DIGIT_WORD, HOUR_WORD, NUMBER, numberOf, TWO_DIGIT_WORD } from '../../words/numbers';
+import type { Found } from '../phrase-parser';
 import type { ClockTime } from '../when';
 
 /** How plainly the words are a time: "3pm" is, "3.30" probably is, and "3" needs the words around it to say so. */
@@ -49,23 +50,11 @@ function minutesIn(words = ''): number {
   return /half/i.test(words) ? 30 : numberOf(words);
 }
 
-function clarityOf({
-  half,
-  suffix,
-  noon,
-  midnight,
-  past,
-  to,
-  mark,
-  hour,
-  minute = '',
-  digits,
-}: Partial<Record<string, string>>): Clarity {
-  if (noon || midnight || mark === ':' || mark === 'h' || suffix || (half && half.length > 1)) return 'plain';
+function clarityOf(parts: Found['groups']): Clarity {
+  const { half = '', suffix, noon, midnight, past, to, mark, hour, minute = '', digits = '' } = parts;
+  if (noon || midnight || mark === ':' || mark === 'h' || suffix || half.length > 1) return 'plain';
   if (past || to || (mark && minutesIn(minute) % 5 === 0 && minute !== 'hundred') || (half && mark)) return 'probable';
-  return half === 'p' || (half === 'a' && Number(hour) > 5) || (digits?.length === 4 && digits.startsWith('0'))
-    ? 'probable'
-    : 'bare';
+  return half === 'p' || (half === 'a' && Number(hour) > 5) || /^0\d{3}/.test(digits) ? 'probable' : 'bare';
 }
 
 /** Reads one written or spoken clock time that matches `CLOCK`. */

@@ -4,7 +4,7 @@ import { FOLLOWS_A_TIME } from '../../words/grammar';
 import { HOLIDAY_HINT, type HolidayDate, HOLIDAYS } from '../../words/holidays';
 import { startsWithTaskVerb } from '../../words/verbs';
 import { calendarDay, comingWeekday, nthWeekday, yearly, yearOf } from '../day-rules';
-import { type Parser, phraseParser } from '../phrase-parser';
+import { type Found, type Meaning, type Parser, phraseParser } from '../phrase-parser';
 import { YEAR } from './written-dates';
 
 const INTRODUCED = pattern`\b(?:on|by|until|till|before|after|due|at) $`;
@@ -31,26 +31,17 @@ const WHICH_YEAR = piece`(?: (?<year>${YEAR})|(?: of)? this year|(?<nextYear>(?:
 /** A holiday's name as its date: "on Halloween" and "Boxing Day walk", but not "buy Christmas cards". */
 export function holidayParser(country: string): Parser {
   const source = piece`(?<which>this |next )?(?<name>${HOLIDAYS.piece})${WHICH_YEAR}?`;
-  return phraseParser(
-    source,
-    ({ groups: { which, name = '', year, nextYear }, before, after }) => {
-      const holiday = HOLIDAYS.lookUp(name);
-      const namesSomething = NOUN_FOLLOWS.test(after);
-      const isIntroduced =
-        Boolean(which) || INTRODUCED.test(before) || (/\w $/.test(before) && /^ (?:at |@ ?)?\d/.test(after));
-      if (!holiday || ONLY_A_TOPIC.test(before)) return undefined;
-      if (
-        namesSomething &&
-        !(HELD_ON_THE_DAY.test(name + after) && (isIntroduced || !(/\w $/.test(before) && startsWithTaskVerb(before))))
-      )
-        return undefined;
-      const date = holiday.elsewhere?.[country] ?? holiday;
-      if (nextYear) return { day: { form: 'date', on: (today) => holidayIn(yearOf(today) + 1, date) } };
-      return {
-        day: yearly((inYear) => holidayIn(inYear, date), year ? Number(year) : undefined),
-        inTitle: !isIntroduced,
-      };
-    },
-    HOLIDAY_HINT,
-  );
+  function read({ groups: { which, name = '', year, nextYear }, before, after }: Found): Meaning | undefined {
+    const holiday = HOLIDAYS.lookUp(name);
+    if (!holiday || ONLY_A_TOPIC.test(before)) return undefined;
+    const followsAWord = /\w $/.test(before);
+    const isIntroduced = Boolean(which) || INTRODUCED.test(before) || (followsAWord && /^ (?:at |@ ?)?\d/.test(after));
+    const isHeldThen =
+      HELD_ON_THE_DAY.test(name + after) && (isIntroduced || !followsAWord || !startsWithTaskVerb(before));
+    if (NOUN_FOLLOWS.test(after) && !isHeldThen) return undefined;
+    const dayIn = (inYear: number): Day => holidayIn(inYear, holiday.elsewhere?.[country] ?? holiday);
+    if (nextYear) return { day: { form: 'date', on: (today) => dayIn(yearOf(today) + 1) } };
+    return { day: yearly(dayIn, year ? Number(year) : undefined), inTitle: !isIntroduced };
+  }
+  return phraseParser(source, read, HOLIDAY_HINT);
 }

@@ -39,7 +39,7 @@ const NAMED_DAYS = glossary<DayRule>({
   [`this ${WEEK}, (the )?current ${WEEK}`]: weeksAhead(0),
   [`(the )?((start|beginning) of |early )?(${NEXT}|(this |the )?(following|coming|upcoming)) ${WEEK}`]: weeksAhead(1),
   [`(the )?${WEEK} after next`]: weeksAhead(2),
-  [`(${THIS}|(at|on|over|by|for|before) the) ${WEEKEND}, this week end`]: thisWeekFrom(SATURDAY),
+  [`(${THIS}|(at|on|over|by|for|before) the) ${WEEKEND}, this week end, ^${WEEKEND}(?=:|$)`]: thisWeekFrom(SATURDAY),
   [`${NEXT} ${WEEKEND}`]: nextWeeks(SATURDAY),
   [`(the )?end of (the |this )?(current |work(ing)? )?${WEEK}, eow`]: { ...bareWeekday(FRIDAY), form: 'relative' },
   [`(the )?end of (the )?(${NEXT}|following|coming) ${WEEK}`]: weekdayInWeek(FRIDAY, weeksAhead(1)),
@@ -94,12 +94,6 @@ const countedWeekdays = phraseParser(
   / from (?:now|today)/i,
 );
 
-const bareWeekend = phraseParser(
-  WEEKEND,
-  ({ before, after }) => (before === '' && /^(?::|$)/.test(after) ? { day: thisWeekFrom(SATURDAY) } : undefined),
-  /^w[ek]/i,
-);
-
 /** A month's name alone on a line, over a list of its days. */
 const monthHeading = phraseParser(
   piece`^(?<month>${MONTH})(?: ${YEAR})?(?=:?$)`,
@@ -117,7 +111,7 @@ const withinMonth = phraseParser(
   pattern`${FOUND_DAY}.{0,30}(?:in|during|throughout) [jfmasond]`,
 );
 
-export const NAMED_DAY_PARSERS: Parser[] = [withinMonth, namedDay, weekday, countedWeekdays, bareWeekend, monthHeading];
+export const NAMED_DAY_PARSERS: Parser[] = [withinMonth, namedDay, weekday, countedWeekdays, monthHeading];
 
 const AFTER_DAY = pattern`${FOUND_DAY},? \(?(?:the )?$`;
 const AFTER_DATE_WORD = pattern`(?:^|\b(?:the|on|by|due|from|until|till|before|and|to) |- ?)$`;

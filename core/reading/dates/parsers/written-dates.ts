@@ -86,26 +86,18 @@ const yearFirstDate = phraseParser(
   /\d{4}(?:[-/.]|,? [a-z]+ \d)/i,
 );
 
-/** "12.-14.2.2027". */
-const dottedRange = phraseParser(
-  piece`(?<day>\d\d?)\. ?- ?(?<last>\d\d?)\.(?<month>\d\d?)\.(?<year>${YEAR})`,
-  (found) => (found.before.endsWith('.') ? undefined : readNamedMonth(found)),
-  /\d\. ?-/,
-);
-
 /** Whether the words around "15-2" or "15.2" show that it is a date. */
 function isPlainlyADate({ groups: { mark, left = '', right = '' }, before, after }: Found): boolean {
+  const isAfterWeekday = AFTER_WEEKDAY.test(before);
+  if (/\b(?:on|dated) $/i.test(before)) return true;
   if (mark === '-') {
     const isSpan = /\bfrom $/i.test(before) ? /^ to \d\d?-\d/i.test(after) : /\bfrom \d\d?-\d\d? to $/i.test(before);
-    if (isSpan || (AFTER_WEEKDAY.test(before) && /^,? (?:at|@|from) [\d#]/.test(after))) return true;
-  } else if (/^ \([a-z]+day\)/i.test(after) || (AFTER_WEEKDAY.test(before) && right.length === 2)) return true;
-  else if (/^\.?,? (?:at )?#/.test(after) && (after.startsWith('.') || AFTER_WEEKDAY.test(before))) return true;
-  else if (
-    after.startsWith('.') &&
-    (right.length === 2 ? left.length === 2 : AFTER_WEEKDAY.test(before) || /\b(?:by|until) $/.test(before))
-  )
-    return true;
-  return /\b(?:on|dated) $/i.test(before);
+    return isSpan || (isAfterWeekday && /^,? (?:at|@|from) [\d#]/.test(after));
+  }
+  const isBeforeATime = /^\.?,? (?:at )?#/.test(after);
+  if (isAfterWeekday) return isBeforeATime || right.length === 2 || after.startsWith('.');
+  if (!after.startsWith('.')) return /^ \([a-z]+day\)/i.test(after);
+  return isBeforeATime || (right.length === 2 ? left.length === 2 : /\b(?:by|until) $/.test(before));
 }
 
 function numericDate(dayFirst: boolean): Parser {
@@ -126,5 +118,5 @@ function numericDate(dayFirst: boolean): Parser {
 }
 
 export function writtenDateParsers(dayFirst: boolean): Parser[] {
-  return [yearFirstDate, dottedRange, dayThenMonth, monthThenDay, spokenDate, numericDate(dayFirst)];
+  return [yearFirstDate, dayThenMonth, monthThenDay, spokenDate, numericDate(dayFirst)];
 }

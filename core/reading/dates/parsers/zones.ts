@@ -1,4 +1,5 @@
-import { isZone } from '../../../time/zone';
+import { isZone, type Zone } from '../../../time/zone';
+import { remembering } from '../../text/memo';
 import { pattern, piece } from '../../text/patterns';
 import { ZONE_NAMES } from '../../words/zones';
 import { phraseParser } from '../phrase-parser';
@@ -11,12 +12,14 @@ const NO_OFFSET_FOLLOWS = piece`(?! ?[+-]\d\d?(?::?\d\d)?(?![\d:]| ?[ap]m| gmt| 
 const REGION = piece`(?: \((?:US (?:&|and) Canada|[a-z ]{4,20}, gmt[\d:+-]*)\)| - [a-z &]{4,14}(?=\)|$))`;
 /** What follows the offset in "(UTC+01:00) Amsterdam, Berlin". */
 const CITIES = piece`(?:\) [a-z, ]{4,60}(?=\.?$| \|))`;
-const AREA_AND_CITY = piece`(?:africa|america|asia|australia|europe|pacific)/[a-z_]+`;
+const AREAS = ['Europe', 'America', 'Asia', 'Australia', 'Africa', 'Pacific'];
+const AREA_AND_CITY = piece`(?:${AREAS.join('|')})/[a-z_]+`;
 const ZONE = piece`(?:(?:${UTC_OFFSET}\) )?${AREA_AND_CITY}|\+[01]\d[03]0|(?:${UTC_OFFSET}\) )?${ZONE_NAMES.piece}${NO_OFFSET_FOLLOWS}${REGION}?|${UTC_OFFSET}${CITIES}?)`;
 
 const LEADING_ZONE = pattern`^,?(?:\s| \| )?\(?(${ZONE})(?!\w)\)?`;
 const COULD_BE_A_ZONE =
   /^,?(?:\s| \| )?\(?(?:[a-z]{1,3}t\b(?<!\bat)|\+\d|[a-z]+\/|uk\b|aoe|anywhere|canberra|utc|msk|zulu|us[ /]|eastern|central|mountain|pacific|[a-z ]{2,30} time)/i;
+const CITY = /^ ([A-Z][a-z]+(?: (?!Time)[A-Z][a-z]+)?)(?: [Tt]ime\b|(?:, [A-Z][A-Za-z ]+)*$|(?= \/))/;
 const MAX_ZONE_CHARS = 90;
 
 function zoneOf(text: string): When['zone'] {
@@ -37,14 +40,18 @@ export function zoneAtStartOf(text: string): { zone: When['zone']; length: numbe
   return found && name && !/^[CMP]t$/.test(name) ? { zone: zoneOf(name), length: found.length } : undefined;
 }
 
-/** A city is a zone in Zoom's "06:30 PM Vancouver", and in "10am Seattle / 6pm London". */
+/** The zone of a city that is listed, or that a zone is named after. */
+export const zoneOfCity = remembering((city): Zone[] | null => {
+  const named = AREAS.map((area) => `${area}/${city.replace(' ', '_')}`);
+  const zones = ZONE_NAMES.lookUp(`${city} time`) ?? named.filter(isZone);
+  return zones.length > 0 ? zones : null;
+});
+
+/** A city is a zone in "4pm Helsinki time", in Zoom's "06:30 PM Vancouver", and in "10am Seattle / 6pm London". */
 function cityAfter({ start, end }: Mention, sentence: string): ReturnType<typeof zoneAtStartOf> {
-  const [found, city] =
-    /^ ([A-Z][a-z]+(?: [A-Z][a-z]+)?)(?:(?:, [A-Z][A-Za-z ]+)*$|(?= \/))/.exec(
-      sentence.slice(end, end + MAX_ZONE_CHARS),
-    ) ?? [];
-  const isZoned = found && (/^\d\d:\d\d [AP]M$/.test(sentence.slice(start, end)) || sentence.includes(' / '));
-  const zone = isZoned && ZONE_NAMES.lookUp(`${city} time`);
+  const [found, city = ''] = CITY.exec(sentence.slice(end, end + MAX_ZONE_CHARS)) ?? [];
+  const isStamp = /^\d\d:\d\d [AP]M$/.test(sentence.slice(start, end));
+  const zone = found && (isStamp || /time$/i.test(found) || sentence.includes(' / ')) && zoneOfCity(city);
   return zone ? { zone, length: found.length } : undefined;
 }
 
