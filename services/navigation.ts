@@ -37,7 +37,7 @@ export function openScreen<R extends keyof StackRoutes>(name: R, params?: StackR
 /** Closes whatever is open above the tabs. */
 export function openTab<T extends keyof TabRoutes>(screen: T, params?: TabRoutes[T]): void {
   // Going by way of the stack draws both navigators twice.
-  const isAmongTabs = navigationRef.isReady() && navigationRef.getRootState()?.index === 0;
+  const isAmongTabs = navigationRef.isReady() && navigationRef.getRootState()?.routes.at(-1)?.name === 'Tabs';
   if (isAmongTabs) navigationRef.dispatch(TabActions.jumpTo(screen, params));
   else openScreen('Tabs', { screen, params } as NavigatorScreenParams<TabRoutes>);
 }
