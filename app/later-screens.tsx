@@ -2,7 +2,6 @@ import { type FunctionComponent, lazy, type ReactNode, useState } from 'react';
 import { loadCalendar } from '@/components/timeline/month/load-calendar';
 import { logged } from '@/services/log';
 import { forEachWithPauses } from '@/services/queue';
-import { warmUpReader } from '@/stores/capture/reader-store';
 
 const FIRST_LOAD_AFTER_MS = 300;
 
@@ -46,5 +45,6 @@ export async function loadTheRest(): Promise<void> {
   await new Promise((resume) => setTimeout(resume, FIRST_LOAD_AFTER_MS));
   // A part that fails now is asked for again when it is needed.
   const attempt = (load: () => Promise<unknown>): Promise<unknown> => load().catch(logged('loading a screen'));
-  await Promise.all([attempt(warmUpReader), forEachWithPauses([...loads, loadCalendar], attempt, 1)]);
+  const warmUp = async (): Promise<void> => (await import('./the-rest')).warmUpPreviews();
+  await Promise.all([attempt(warmUp), forEachWithPauses([...loads, loadCalendar], attempt, 1)]);
 }

@@ -3,6 +3,7 @@ export { AddBar } from '@/components/capture/add-bar';
 export { CaptureHistory } from '@/components/capture/capture-history';
 export { CaptureResults } from '@/components/capture/capture-results';
 export { PhotoPanel } from '@/components/photo/photo-panel';
+export { warmUpPreviews } from '@/stores/capture/warm-up';
 export { default as AccountScreen } from './screens/account-screen';
 export { default as CalendarsScreen } from './screens/calendars-screen';
 export { default as EditorScreen } from './screens/editor-screen';

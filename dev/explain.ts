@@ -1,4 +1,5 @@
 import type { ReadingContext } from '@/core/model/reading';
+import { atOnce } from '@/core/model/steps';
 import { type Anchor, spanOfAnchor, type Survey, textOf } from '@/core/reading/candidates/anchors';
 import { candidatesOf } from '@/core/reading/choices/choose';
 import { select } from '@/core/reading/choices/select';
@@ -39,7 +40,7 @@ const percent = (chance: number): string => `${Math.round(100 * chance)}%`;
 export function explain(text: string, context: ReadingContext): string[] {
   const weights = trainedWeights();
   const model: Model = { ...modelOf(weights), clues: (ranker, setting) => new NamedClues(weights[ranker], setting) };
-  const survey = surveyPage({ text, lines: [] }, context);
+  const survey = atOnce(surveyPage({ text, lines: [] }, context));
   const words = wordsByHash(survey);
   const because = (clues: Clues | undefined): string =>
     (clues instanceof NamedClues ? clues.named : [])
@@ -58,7 +59,7 @@ export function explain(text: string, context: ReadingContext): string[] {
     return JSON.stringify(text.slice(start, end));
   };
 
-  return select(candidatesOf(survey, model), survey, model).flatMap(
+  return select(atOnce(candidatesOf(survey, model)), survey, model).flatMap(
     ({ anchor, isKept, chance, alone, beside, joins, titles }) => [
       `${isKept ? 'kept' : 'left'} ${percent(chance)} ${quoted(anchor)} (${[survey.genre, anchor.sentence.block.shape, anchor.role].filter(Boolean).join(', ')})`,
       `    alone ${percent(chanceOf(alone))}: ${because(alone)}`,

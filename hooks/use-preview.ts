@@ -1,9 +1,10 @@
-import { startTransition, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { startTransition, useDeferredValue, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { type Draft, EMPTY_DRAFT, isKeystroke } from '@/core/capture/draft/draft';
 import type { Match } from '@/core/capture/matching/match';
 import { type Preview, previewOf, type PreviewRow } from '@/core/capture/preview';
 import type { Surroundings } from '@/core/capture/surroundings';
 import { logError } from '@/services/log';
+import { inSlices } from '@/services/queue';
 import { useEventsStore } from '@/stores/calendars/events-store';
 import { useDraftStore } from '@/stores/capture/draft-store';
 import { type MatchableReading, readOnDevice } from '@/stores/capture/reader-store';
@@ -55,45 +56,76 @@ export function useDraftAtPauses(): Draft {
   return draft;
 }
 
+/** Typing has gone on in a long text since the pause that gave this draft. */
+export const isTypedOver = ({ text }: Draft): boolean =>
+  text.length > SHORT_TEXT_CHARS && text !== draftStore.getState().text;
+
 export function useSurroundings(): Surroundings {
   const [plan, events, zone, now, today] = [usePlan(), useEventsStore(), useZone(), useNow(), useToday()];
   return useMemo(() => ({ plan, diary: diaryOf(plan, events, zone), now, today }), [plan, events, zone, now, today]);
 }
 
-/** The last draft that was read, with its reading. */
-function useReading(draft: Draft): { draft: Draft; read: MatchableReading } | null {
-  const [done, setDone] = useState<{ draft: Draft; read: MatchableReading } | null>(null);
+interface Done {
+  draft: Draft;
+  region: string;
+  /** A correction leaves this as it is. */
+  matched: { read: MatchableReading; surroundings: Surroundings; matches: Match[] };
+}
+
+/** The last draft that was read and held against the plan, with what came of it. */
+function useMatched(draft: Draft, isOvertaken: Options['isOvertaken']): Done | null {
+  // Saving changes the plan a moment before it empties the box, and its rows must not flash as planned already.
+  const surroundings = useDeferredValue(useSurroundings());
   const region = useClockStore(({ today, zone, locale }) => `${today} ${zone} ${locale}`);
+  const [done, setDone] = useState<Done | null>(null);
+  const lastDone = useEffectEvent(() => done);
   const isEmpty = draft.text.trim() === '';
   if (isEmpty && done) setDone(null);
   useEffect(() => {
     if (isEmpty) return;
-    let isWanted = true;
-    const show = (read: MatchableReading): void => startTransition(() => void (isWanted && setDone({ draft, read })));
-    readOnDevice(draft).then(show, reportMissingReader);
-    return () => {
-      isWanted = false;
+    const last = lastDone();
+    let isLatest = true;
+    const isWanted = (): boolean => isLatest && !isOvertaken?.(draft);
+    const show = async (): Promise<void> => {
+      const isRead = last?.draft === draft && last.region === region;
+      const read = isRead ? last.matched.read : await readOnDevice(draft, isWanted);
+      if (!isWanted()) return;
+      const matched =
+        last?.matched.read === read && last.matched.surroundings === surroundings
+          ? last.matched
+          : { read, surroundings, matches: await inSlices(read.matchInSteps(read, surroundings), isWanted) };
+      if (isWanted()) startTransition(() => setDone({ draft, region, matched }));
     };
-  }, [draft, isEmpty, region]);
+    show().catch((error: unknown) => isWanted() && reportMissingReader(error));
+    return () => {
+      isLatest = false;
+    };
+  }, [draft, isEmpty, isOvertaken, region, surroundings]);
   return done;
 }
 
-/** Null until there is some text, and it has been read. With `onlyKeys`, other rows than those and the maybes are left out. */
-export function usePreview(latest: Draft, onlyKeys?: readonly string[]): ShownPreview | null {
-  // Saving changes the plan a moment before it empties the box, and its rows must not flash as planned already.
-  const surroundings = useDeferredValue(useSurroundings());
-  const { draft, read } = useReading(latest) ?? {};
+interface Options {
+  /** Other rows than these and the maybes are left out. */
+  onlyKeys?: readonly string[];
+  /** Whether a newer draft is on its way, so that work on this one can stop. */
+  isOvertaken?: (draft: Draft) => boolean;
+}
+
+/** Null until there is some text, and it has been read. */
+export function usePreview(latest: Draft, { onlyKeys, isOvertaken }: Options = {}): ShownPreview | null {
+  const { draft, matched } = useMatched(latest, isOvertaken) ?? {};
   const asRead = useMemo(() => {
-    if (!read) return null;
+    if (!matched) return null;
+    const { read, surroundings } = matched;
     const isShown = ({ key, standing, question }: Match): boolean =>
       !onlyKeys || onlyKeys.includes(key) || (standing === 'maybe' && !question);
-    const matches = read.match(read, surroundings).filter(isShown);
-    return { matches, preview: previewOf(EMPTY_DRAFT, read, matches, surroundings) };
-  }, [read, surroundings, onlyKeys]);
+    const matches = matched.matches.filter(isShown);
+    return { matches, surroundings, preview: previewOf(EMPTY_DRAFT, read, matches, surroundings) };
+  }, [matched, onlyKeys]);
   return useMemo(() => {
     if (!draft || !asRead) return null;
-    const { matches, preview } = asRead;
+    const { matches, surroundings, preview } = asRead;
     const corrected = draft.edits.length > 0 ? previewOf(draft, preview, matches, surroundings) : preview;
     return { ...corrected, draft, asRead: preview.rows };
-  }, [draft, asRead, surroundings]);
+  }, [draft, asRead]);
 }

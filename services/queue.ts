@@ -1,3 +1,10 @@
+import type { Steps } from '@/core/model/steps';
+
+/** About a frame. */
+const SLICE_MS = 16;
+
+const pause = (): Promise<void> => new Promise((resume) => setTimeout(resume, 0));
+
 export type Queue = <T>(task: () => Promise<T>) => Promise<T>;
 
 /** Runs tasks one after another. A failure rejects only its own task. */
@@ -18,6 +25,18 @@ export async function forEachWithPauses<T>(
 ): Promise<void> {
   for (const [index, value] of values.entries()) {
     await step(value);
-    if ((index + 1) % stepsBetweenPauses === 0) await new Promise((resume) => setTimeout(resume, 0));
+    if ((index + 1) % stepsBetweenPauses === 0) await pause();
+  }
+}
+
+/** Lets keys and taps through between slices of some work. It rejects at the first pause after the work is unwanted. */
+export async function inSlices<Result>(steps: Steps<Result>, isWanted = () => true): Promise<Result> {
+  let sliceEnd = Date.now() + SLICE_MS;
+  for (let step = steps.next(); ; step = steps.next()) {
+    if (step.done) return step.value;
+    if (Date.now() < sliceEnd) continue;
+    await pause();
+    if (!isWanted()) throw new Error('The work was dropped.');
+    sliceEnd = Date.now() + SLICE_MS;
   }
 }

@@ -12,7 +12,7 @@ import { Button } from '../ui/button';
 export function ShareRows({ share, keys }: { share: Share; keys: string[] }): ReactNode {
   // Each new draft is read, and each reading draws this again.
   const draft = useMemo(() => draftOfShare(share), [share]);
-  const preview = usePreview(draft, keys);
+  const preview = usePreview(draft, { onlyKeys: keys });
   const { id } = share;
   const owner: RowsOwner = { scope: id, editRows: (changes) => editShareRows(id, changes) };
   if (!preview) return null;

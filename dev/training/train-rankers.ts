@@ -1,3 +1,4 @@
+import { atOnce } from '@/core/model/steps';
 import { PARTS } from '@/core/reading/candidates/joins';
 import { candidatesOf } from '@/core/reading/choices/choose';
 import { select } from '@/core/reading/choices/select';
@@ -78,7 +79,7 @@ export function trainRankers(truths: Truth[], report: (ranker: Ranker) => void):
     trainInFolds(ranker, (truth, index) => aloneExamples(ranker, truth, recorder, modelFor(index)));
   trainInFolds('title', (truth) => titleExamples(truth, recorder));
 
-  const unseen = truths.map(({ survey }, index) => candidatesOf(survey, modelFor(index)));
+  const unseen = truths.map(({ survey }, index) => atOnce(candidatesOf(survey, modelFor(index))));
   const judge = ({ survey }: Truth, index: number): ReturnType<typeof select> =>
     select(unseen[index] ?? [], survey, recorder);
   for (let round = 0; round < SELECTION_ROUNDS; round++)

@@ -1,6 +1,7 @@
 // Works out, from a case's labels, what the right choices would have been.
 import type { ReadingContext, TextSpan } from '@/core/model/reading';
 import { newReadItem } from '@/core/model/reading';
+import { atOnce } from '@/core/model/steps';
 import { type Anchor, couldBeAnItem, spanOfAnchor, spanOfRange, type Survey } from '@/core/reading/candidates/anchors';
 import { giversOf, type Part, PARTS } from '@/core/reading/candidates/joins';
 import { giverOf, type Timed } from '@/core/reading/choices/candidate';
@@ -187,7 +188,7 @@ function affinity(anchor: Anchor, wanted: Wanted, { wanted: all, survey }: Truth
 
 export function truthOf(of: LabelledCase): Truth {
   const context = contextAt(of.now, of.tz, of.locale);
-  const survey = surveyPage({ text: of.text, lines: [] }, context);
+  const survey = atOnce(surveyPage({ text: of.text, lines: [] }, context));
   const truth: Truth = { of, context, survey, wanted: wantedIn(of), matches: new Map() };
   for (const anchor of survey.anchors.filter(couldBeAnItem)) {
     const isFixed = anchor.when.day?.form === 'date' && anchor.whens.length === 1;

@@ -2,6 +2,7 @@ import { uniqueBy } from '../../model/collections';
 import type { ReadChange, ReadItem } from '../../model/reading';
 import type { Item } from '../../model/records';
 import { touchesAny } from '../../model/spans';
+import { atOnce, flatMapInSteps, type Steps } from '../../model/steps';
 import { daysOfRule } from '../../series/rule-days';
 import { mondayOf } from '../../time/day';
 import type { DraftReading } from '../draft/read-draft';
@@ -100,12 +101,15 @@ function asPlanned({ item, title, date, start }: Planned, statement: Statement):
 }
 
 /** Holds each thing that a text says against the plan, the linked calendars and the captures before it. */
-export function matchReading(read: DraftReading, surroundings: Surroundings, rankers = TRAINED): Match[] {
+export function* matchInSteps(read: DraftReading, surroundings: Surroundings, rankers = TRAINED): Steps<Match[]> {
   const things = new PlannedThings(surroundings);
   const [history, findByUid] = [new History(surroundings), uidFinder(surroundings, read.reading)];
-  const reading = settle(read.reading, new Hearing(read.text, read.reading, things), history, rankers);
+  const hearing = new Hearing(read.text, read.reading, things);
+  yield;
+  const reading = settle(read.reading, hearing, history, rankers);
+  yield;
   const anywhere = nameWordsOf(read.text);
-  const compared = statementsOf({ ...read, reading }, surroundings.today).map((statement) => {
+  const compared = yield* flatMapInSteps(statementsOf({ ...read, reading }, surroundings.today), (statement) => {
     const naming = namingOf(statement, anywhere);
     const isAddable = statement.standing !== 'none' && !statement.question;
     const same = isAddable ? findSame(statement, naming, things) : undefined;
@@ -131,7 +135,7 @@ export function matchReading(read: DraftReading, surroundings: Surroundings, ran
     return same && likeness >= (closest.get(same) ?? 0) && !isStillToMove ? asPlanned(same, statement) : changed;
   }
 
-  return compared.map((one) => {
+  return yield* flatMapInSteps(compared, (one) => {
     const { known, ...finding } = find(one);
     const unmatched = { targets: [], choices: [], isTie: false, readOnly: null };
     return {
@@ -143,3 +147,5 @@ export function matchReading(read: DraftReading, surroundings: Surroundings, ran
     };
   });
 }
+
+export const matchReading = (...asked: Parameters<typeof matchInSteps>): Match[] => atOnce(matchInSteps(...asked));

@@ -1,3 +1,4 @@
+import { flatMapInSteps, type Steps } from '../../model/steps';
 import { couldBeAnItem, type Survey } from '../candidates/anchors';
 import { chanceOf, rank } from '../learned/clues';
 import type { Model } from '../learned/model';
@@ -17,12 +18,14 @@ const HOPELESS = 0.03;
 const UNLIKELY = 0.15;
 
 /** Each anchor that could be an item, with its time, its titles and its chance alone. In text order. */
-export function candidatesOf(survey: Survey, model: Model): Candidate[] {
+export function* candidatesOf(survey: Survey, model: Model): Steps<Candidate[]> {
   const [titlesFor, join] = [titleFinder(survey, model), joiner(survey, model)];
-  const joined = new Map(survey.dates.filter(couldBeAnItem).map((date) => [date, join(date)]));
+  const joined = new Map(
+    yield* flatMapInSteps(survey.dates.filter(couldBeAnItem), (date) => [[date, join(date)] as const]),
+  );
   for (const [date, time] of sharedTimes([...joined.values()])) joined.set(date, join(date, time));
 
-  const candidates = survey.anchors.filter(couldBeAnItem).flatMap((anchor) => {
+  const candidates = yield* flatMapInSteps(survey.anchors.filter(couldBeAnItem), (anchor) => {
     const dated = joined.get(anchor);
     const alone = dated ? weighDated(dated, survey, model) : weighUndated(anchor, survey, model);
     const isComing = dated && anchor.when.day && !isOver(dated);

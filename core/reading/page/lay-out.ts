@@ -1,5 +1,6 @@
 import type { Page, PlacedLine } from '../../model/page';
 import type { TextSpan } from '../../model/reading';
+import type { Steps } from '../../model/steps';
 import type { MentionFinder } from '../dates/find-mentions';
 import { phrasesOf } from '../dates/phrases';
 import { type Excerpt, rewrite, spanOf, trim } from '../text/excerpt';
@@ -122,7 +123,7 @@ function measure(blocks: Block[], printed: PlacedLine[]): void {
 }
 
 /** The first stage: cuts a text into messages, blocks, sentences and tokens, and finds its dates. */
-export function layOut(page: Page, findMentions: MentionFinder): Layout {
+export function* layOut(page: Page, findMentions: MentionFinder): Steps<Layout> {
   const { text, lines: printed } = page;
   const blocks: Block[] = [];
   const sentences: Sentence[] = [];
@@ -161,6 +162,7 @@ export function layOut(page: Page, findMentions: MentionFinder): Layout {
         const sentence = { index: sentences.length, block, excerpt, wording, tokens: wording.tokens };
         sentences.push(sentence);
         block.sentences.push(sentence);
+        yield;
       }
       blocks.push(block);
     }

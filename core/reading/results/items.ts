@@ -1,5 +1,6 @@
 import type { Page } from '../../model/page';
 import { newReadItem, type Reading, type ReadingContext, type ReadItem } from '../../model/reading';
+import { flatMapInSteps, type Steps } from '../../model/steps';
 import { overlaps } from '../../schedule/period';
 import { spanOfAnchor, spanOfRange, type Survey } from '../candidates/anchors';
 import { giversTo, type Judged } from '../choices/candidate';
@@ -97,16 +98,16 @@ function writer(
 const keyOf = ({ date, start, title }: ReadItem): string => `${date} ${start} ${title.toLowerCase()}`;
 
 /** The last stage: writes down what was chosen, as items and maybes. */
-export function itemsOf(
+export function* itemsOf(
   judged: Judged[],
   survey: Survey,
   page: Page,
   context: ReadingContext,
   model: Model,
-): Pick<Reading, 'items' | 'maybes'> {
+): Steps<Pick<Reading, 'items' | 'maybes'>> {
   const kept = judged.filter(({ isKept }) => isKept).sort((left, right) => left.anchor.index - right.anchor.index);
   const written = writer(kept, survey, page, context, model);
-  const all = kept.flatMap(written);
+  const all = yield* flatMapInSteps(kept, written);
   // The same thing with no time adds nothing to it with one.
   const seen = new Set(all.flatMap((item) => (item.start ? keyOf({ ...item, start: null }) : [])));
   const isNew = (item: ReadItem): boolean => !seen.has(keyOf(item)) && Boolean(seen.add(keyOf(item)));
