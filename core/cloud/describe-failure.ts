@@ -27,7 +27,7 @@ const PARSE: Record<ParseFailure, string> = {
   unreadable: 'The writing is too blurred or faint to read. Try closer up, in good light.',
   'pdf-locked': 'That PDF is locked with a password. Share an unlocked copy or a screenshot.',
   'too-complex': 'That file takes too much memory or time to open. Share a screenshot of it instead.',
-  'too-dense': 'That has too much small print to read at once. Try a picture of one page, or of a part.',
+  'too-dense': 'That took too long to read. Try again, or take a picture of one page or a part of it.',
   'pdf-damaged': 'That PDF is damaged and won’t open.',
   'pdf-too-long': `That PDF has more than ${countOf(LIMITS.pdfTextPages, 'page')}.`,
   'scan-too-long': `That PDF has more than ${countOf(LIMITS.pdfScannedPages, 'scanned page')}.`,

@@ -13,12 +13,27 @@ test.each([
   [
     "a ticket is named by what is presented, and not by its seller's logo",
     '###ticketmaster\n\nHARBOUR LIVE PRESENTS\nGLASS HERONS\nFOX THEATRE\nFRI MAR 12 2027 8:00PM',
-    ['2027-03-12 20:00 GLASS HERONS'],
+    ['2027-03-12 20:00 Glass Herons'],
   ],
   [
     'a boarding pass gives its flight, at the time that it leaves',
     'FLIGHT\n#SK 208\n\nDATE\n#09 MAR 27\n\nFROM\n#Denver\n\nBOARDING\n#14:05\n\nTO\n#Seattle\n\nDEPARTS\n#14:40',
     ['2027-03-09 14:40 Flight SK 208 Denver to Seattle'],
+  ],
+  [
+    'or at the time of boarding, if it states no other',
+    '#ECONOMY CLASS\n\nFLIGHT\nSK 208\n\nDATE\n09 MAR 27\n\nFROM\nDenver\n\nTO\nSeattle\n\nBOARDING\n14:05',
+    ['2027-03-09 14:05 Flight SK 208 Denver to Seattle'],
+  ],
+  [
+    'a panel starts at its headline, though its date stands apart',
+    '#Barn Dance\nMusic for all ages.\n\nFebruary 6th 7pm\nAll welcome\n\n#Quiz Night\nTeams of four.\n\nMarch 5th 8pm\nLicensed bar',
+    ['2027-02-06 19:00 Barn Dance', '2027-03-05 20:00 Quiz Night'],
+  ],
+  [
+    'the weekday of a date that cannot be read is not next week',
+    '6 Mar|Pairs\nQx Nar|Triples|Saturday\n20 Mar|Singles\n27 Mar|Finals',
+    ['2027-03-06 Pairs', '2027-03-20 Singles', '2027-03-27 Finals'],
   ],
   [
     'each panel of a programme keeps its own name and time',
@@ -115,6 +130,12 @@ test.each([
     { title: 'Physics', start: '09:00', durationMin: 45, repeat: { rule: 'FREQ=WEEKLY;BYDAY=MO' } },
     { title: 'Art', start: '10:00', durationMin: 45, repeat: { rule: 'FREQ=WEEKLY;BYDAY=TU' } },
   ]);
+});
+
+test("a panel takes no other's place, and only its initials stay in capitals", () => {
+  const page = printedPage('#PTA BAKE SALE\nTuesday 2 Feb\n\n#Lego Club\nThursday 11 Feb 4pm\nin the Main Hall');
+  const { items } = readPage(page, CONTEXT).reading;
+  expect(items).toMatchObject([{ title: 'PTA Bake Sale', place: null }, { place: 'Main Hall' }]);
 });
 
 test('a holiday on a list takes its day', () => {

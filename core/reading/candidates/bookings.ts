@@ -89,6 +89,10 @@ function isStop(date: Anchor, survey: Survey): boolean {
 
 function joinLegs(survey: Survey): void {
   const all = survey.dates.filter((date) => isStop(date, survey));
+  // A boarding pass may give no time but that of boarding.
+  const boarding =
+    all.length === 0 && survey.dates.find((date) => date.when.start && /\bboard/i.test(captionOf(date, survey)));
+  if (boarding) takeIn(boarding, [], boarding.whens, 'journey');
   const dayOf = ({ datesBefore }: Anchor): Day =>
     survey.dates.slice(0, datesBefore + 1).findLast(({ when }) => hasDay(when))?.own.date ?? survey.read.day;
   // A headline may give the departure once more.

@@ -1,6 +1,6 @@
 // In print, a poster, a ticket or a card is about one thing, and so is each dated panel of a programme.
 import { groupBy } from '../../model/collections';
-import { daysBetween, weekdayOf } from '../../time/day';
+import { daysBetween } from '../../time/day';
 import { isOwnList } from '../page/lay-out';
 import { type Block, isListed } from '../page/outline';
 import { countIn, isTelling } from '../page/tokens';
@@ -9,7 +9,7 @@ import { type Anchor, type Panel, type Survey, textOf } from './anchors';
 
 const DEADLINE = pattern`\b(?:r\.?s\.?v\.?p|reply|regist\w+|sign[ -]?up|due|deadline|clos(?:es|ing)|expires?|on sale|by|before|valid|rain)\b`;
 /** A page with more is a list. */
-export const MAX_DATES = 100;
+const MAX_DATES = 100;
 const MAX_DATE_LINE_TOKENS = 14;
 /** A date with no year that seems further off than this has more likely gone by. */
 const FAR_DAYS = 240;
@@ -34,7 +34,7 @@ function isSetApart(date: Anchor): boolean {
 
 const standsAlone = ({ sentence: { tokens, block }, at }: Anchor): boolean =>
   countIn(tokens, block.shape === 'field' ? block.label.length : 0, at, isTelling) === 0 &&
-  countIn(tokens, at, tokens.length, isTelling) <= 1;
+  countIn(tokens, at, tokens.length, isTelling) <= Number(!block.diary);
 
 /** Each date opens its panel, or else lies within it, under a name. */
 function dividedAt(dates: Anchor[], blocks: Block[]): Panel[] {
@@ -45,7 +45,16 @@ function dividedAt(dates: Anchor[], blocks: Block[]): Panel[] {
   const heads = dates
     .filter((date, index) => !isOfOnePanel(date, dates[index - 1]))
     .map(({ sentence }) => sentence.block);
-  const openerOf = (head: Block): Block => blocks.find(({ paragraph }) => paragraph === head.paragraph) ?? head;
+  const firstOf = (block?: Block): Block | undefined => blocks.find(({ paragraph }) => paragraph === block?.paragraph);
+  const nameOver = (head?: Block): Block | undefined => {
+    const above = head && firstOf(blocks[head.index - 1]);
+    const own = blocks.filter(({ paragraph }) => paragraph === head?.paragraph);
+    return own.every(({ size }) => 1.15 * size < (above?.size ?? 0)) ? above : undefined;
+  };
+  const [last, lastName] = [heads.at(-1), nameOver(heads.at(-1))];
+  const after = blocks.find(({ paragraph }) => paragraph > (last?.paragraph ?? 0));
+  const namesLead = lastName !== undefined && (after?.size ?? 0) < 0.9 * lastName.size;
+  const openerOf = (head: Block): Block => (namesLead && nameOver(head)) || (firstOf(head) ?? head);
   const isLone = (head: Block): boolean =>
     openerOf(head) === head && blocks[head.index + 1]?.paragraph !== head.paragraph;
   // Lone dates and lone names, turn about, could go either way.
@@ -55,16 +64,12 @@ function dividedAt(dates: Anchor[], blocks: Block[]): Panel[] {
     const within = blocks
       .slice(openerOf(head).index, next ? openerOf(next).index : undefined)
       .filter(({ paragraph }) => paragraph <= head.paragraph + 2);
-    return {
-      blocks: within,
-      days: dates.filter(({ sentence }) => within.includes(sentence.block)),
-      isWholePage: false,
-    };
+    return { blocks: within, days: dates.filter((date) => within.includes(date.sentence.block)), isWholePage: false };
   });
 }
 
 export function panelsOf({ isPrinted, genre, blocks, dates, read }: Survey): Panel[] {
-  if (!isPrinted || genre === 'chat' || genre === 'mail' || dates.length > MAX_DATES) return [];
+  if (!isPrinted || genre === 'chat' || dates.length > MAX_DATES) return [];
   const named = dates.filter(({ when, phrase }) => when.day?.form === 'weekday' && !phrase?.inTitle);
   const apart = dates.some(isSetApart)
     ? dates.filter(isSetApart)
@@ -74,27 +79,11 @@ export function panelsOf({ isPrinted, genre, blocks, dates, read }: Survey): Pan
     ? apart.filter(({ own }) => own.date > read.day || own.start || own.span)
     : apart;
   const alone = days.filter((date) => standsAlone(date) && date.sentence.block.role !== 'row');
-  const isUnderAName = ({ shape, index, paragraph }: Block): boolean =>
-    shape === 'date' && blocks[index - 1]?.paragraph === paragraph && blocks[index - 1]?.shape === 'name';
-  const areNotes = named.some(
-    ({ when, sentence }) =>
-      (genre === 'typed' || (isUnderAName(sentence.block) && !when.lastDay)) &&
-      days.every(({ own }) => weekdayOf(own.date) !== when.day?.weekday),
-  );
-  if (areNotes)
-    return days.length > 0
-      ? dividedAt(
-          dates.filter((date) => date.when.day && standsAlone(date)),
-          blocks,
-        )
-      : [];
+  if (genre === 'mail' && alone.length < 3) return [];
   const sessions = dates.filter(({ role }) => role?.endsWith(' time')).length;
   const starts = new Set(days.flatMap(({ own }) => own.start ?? []));
-  if (groupBy(days, ({ own }) => own.date).size > 1 || starts.size > 1) {
-    return alone.length > 1 && !alone.some(({ role }) => role) && sessions < 3 * alone.length
-      ? dividedAt(alone, blocks)
-      : [];
-  }
+  const areApart = alone.length > 1 && !alone.some(({ role }) => role) && sessions < 3 * alone.length;
+  if (groupBy(days, ({ own }) => own.date).size > 1 || starts.size > 1) return areApart ? dividedAt(alone, blocks) : [];
   const hasHeadline = days.some(({ sentence }) =>
     blocks.some(({ size, shape }) => shape !== 'date' && size > 1.25 * sentence.block.size),
   );

@@ -8,7 +8,7 @@ import type { Candidate } from './candidate';
 import { joiner } from './choose-joins';
 import { titleFinder } from './choose-title';
 import { sharedTimes } from './lists';
-import { isEntry } from './print-evidence';
+import { isEntry } from './print-entries';
 import { withTitlesAgreed } from './title-votes';
 import { weighDated, weighUndated } from './weigh-alone';
 

@@ -5,12 +5,12 @@ import { isOwnList } from '../page/lay-out';
 import { isListed } from '../page/outline';
 import { isTelling } from '../page/tokens';
 import { isOver, isWithdrawn } from './assurances';
-import { type Judged, titleTokens } from './candidate';
-import { hoursOfAllRows, isEntry, isSession } from './print-evidence';
+import { giverOf, type Judged, titleTokens } from './candidate';
+import { isEntry, isSession } from './print-entries';
 
 const stands = (one: Judged): boolean => !isOver(one) && !isWithdrawn(one);
 
-function mainOf({ days }: Panel, judged: Judged[]): Judged | undefined {
+function mainOf({ days, isWholePage }: Panel, judged: Judged[]): Judged | undefined {
   const choices = judged
     .filter((one) => days.includes(one.anchor) && stands(one) && one.titles.length > 0)
     .sort((left, right) => right.alone.score - left.alone.score);
@@ -18,6 +18,7 @@ function mainOf({ days }: Panel, judged: Judged[]): Judged | undefined {
   const isPlainlyADate = ({ anchor: { when, sentence, at } }: Judged): boolean =>
     Boolean(when.day?.hasYear) || /[a-z]/i.test(textOf(sentence, { from: at, to: at + 1 }));
   return (
+    choices.find(({ anchor }) => anchor.own.start && !isWholePage) ??
     choices.find(({ timing }) => timing.start) ??
     choices.find((one) => one.timing.date > one.anchor.setting.read.day && isPlainlyADate(one))
   );
@@ -34,39 +35,44 @@ function isPartOf(main: Judged, one: Judged): boolean {
 function isOwed(one: Judged, survey: Survey): boolean {
   const { anchor, timing, titles } = one;
   const { block } = anchor.sentence;
-  const isDated =
-    isComingDate(anchor) ||
-    isSession(anchor, survey) ||
-    (block.role === 'row' && hasDay(anchor.when) && timing.start !== null);
-  return isEntry(block) && titles[0]?.value.sentence.block === block && isDated && stands(one);
+  const day = giverOf(one, 'day')?.sentence.block ?? block;
+  if (day.paragraph !== block.paragraph && day.diary && isEntry(day)) return false;
+  if (!isEntry(block) || titles[0]?.value.sentence.block !== block || !stands(one)) return false;
+  const isFullRow = block.role === 'row' && hasDay(anchor.when) && Boolean(timing.start ?? anchor.when.lastDay);
+  return isFullRow || isSession(anchor, survey) || isComingDate(anchor);
 }
 
-/** Each panel gives one thing and each dated entry its own. Empty rows, captions and the past give none. */
+/** The weekday left of an unreadable date, an empty row, the hours over a table, the past, or a caption. */
+function saysNothing(one: Judged, { genre, blocks, dates }: Survey): boolean {
+  const { own, phrase, when, datesBefore, sentence } = one.anchor;
+  const isAmidDates = [-1, 1].every((step) => dates[datesBefore + step]?.when.day?.form === 'date');
+  if (when.day?.form === 'weekday' && isAmidDates && isEntry(sentence.block)) return true;
+  if (sentence.block.role === 'row' && !own.start && !isEntry(sentence.block) && !sentence.tokens.some(isTelling))
+    return true;
+  const below = hasDay(when) ? undefined : giverOf(one, 'day')?.sentence.block;
+  if (below?.role === 'row' && sentence.block.index < (below.diary?.first ?? 0)) return true;
+  if (one.timing.start ?? one.whens.some(hasDay)) return phrase !== undefined && isOver(one);
+  return genre !== 'typed' && !isOwnList(blocks) && !isListed(sentence.block) && !titleTokens(one)[0]?.word.isTaskVerb;
+}
+
+/** Each panel gives one thing, and each dated entry its own. */
 export function withPrintAssured(judged: Judged[], survey: Survey): Judged[] {
-  const { isPrinted, panels, genre } = survey;
+  const { isPrinted, panels } = survey;
   if (!isPrinted) return judged;
   const mains = new Map([...new Set(panels.values())].map((panel) => [panel, mainOf(panel, judged)]));
-  const given = new Set(judged.filter(({ isKept }) => isKept).map(({ anchor }) => anchor.sentence.block));
-  const hours = hoursOfAllRows(survey);
+  const telling = new Set(judged.filter((one) => !saysNothing(one, survey)));
+  const given = new Set([...telling].filter(({ isKept }) => isKept).map(({ anchor }) => anchor.sentence.block));
 
   const isWanted = (one: Judged): boolean => {
-    const { anchor } = one;
-    const { block, tokens } = anchor.sentence;
+    const { block } = one.anchor.sentence;
     const panel = panels.get(block);
     const main = panel && mains.get(panel);
     if (main && isPartOf(main, one)) return one === main;
-    const isEmptyRow = block.role === 'row' && !anchor.own.start && !tokens.some(isTelling);
-    const isCaption =
-      genre !== 'typed' &&
-      !isOwnList(survey.blocks) &&
-      !isListed(block) &&
-      !one.timing.start &&
-      !one.whens.some(hasDay) &&
-      !titleTokens(one)[0]?.word.isTaskVerb;
-    if (anchor === hours || isEmptyRow || isCaption || (anchor.phrase && isOver(one))) return false;
-    return one.isKept || (!panel && !given.has(block) && isOwed(one, survey) && Boolean(given.add(block)));
+    if (!telling.has(one)) return false;
+    return one.isKept || (!panel?.isWholePage && !given.has(block) && isOwed(one, survey) && Boolean(given.add(block)));
   };
-  return judged.map((one) =>
-    isWanted(one) ? { ...one, isKept: true, repeats: undefined } : { ...one, isKept: false },
-  );
+  return judged.map((one) => ({
+    ...one,
+    ...(isWanted(one) ? { isKept: true, repeats: undefined } : { isKept: false }),
+  }));
 }

@@ -23,8 +23,8 @@ const WEEK_CAPTION = pattern`\b(?:week (?:of|beginning|commencing|starting)|w/[c
 export const HAS_CLOCK = /\d[:.]\d\d|\d ?[ap]m/i;
 const DAY_NUMBER = /^(?:[12]\d|3[01]|[1-9])(?=$|;? (?![ap]\.?m\b))/i;
 
-const FROM_ITS_CLOCK = /(?:\d\d? ?- ?)?(?:\d\d?[:.]\d\d|\d\d? ?[ap]\.?m).*[\dm]/i;
-const PAUSE = pattern`^(?:(?:${anyOf`lunch, break, recess, snack, tea, morning, short, free, period`}\W*)+|\w)$`;
+const FROM_ITS_CLOCK = /(?:\b\d\d? ?- ?)?(?:\d\d?[:.]\d\d|\d\d? ?[ap]\.?m)(?:.*[\dm])?/i;
+const PAUSE = pattern`^(?:(?:${anyOf`lunch, break, recess, snack, tea, morning, short, free, period`}\W*)+|\w(?: \w)*)$`;
 const ONE_WEEK = pattern`\b(?:this|next) week\b|\b${MONTH}\.? \d\d?\b|\d(?:st|nd|rd|th)? ${MONTH}\b|\b(?:camp|exams?|\w+ week)\b`;
 const TERM = /\b(?:term|semester|autumn|spring)\b/i;
 const [OPENS, CLOSES] = [anyOf`starts?, begins?, opens?, first day`, anyOf`ends?, finish(es)?, closes?, last day`];
@@ -37,9 +37,8 @@ const entriesOf = (row: Row, cell: Excerpt, labels: (Excerpt | undefined)[]): Gr
 
 /** The month that the lines name, or one before or after it, with its year where they give one. */
 function monthIn(lines: string[], later: number): string | undefined {
-  const [line = ''] = lines
-    .filter((text) => MONTH_AND_YEAR.test(text))
-    .sort((a, b) => Number(a.length > 15) - Number(b.length > 15));
+  const naming = lines.filter((text) => MONTH_AND_YEAR.test(text));
+  const line = naming.find(({ length }) => length < 16) ?? naming[0] ?? '';
   const [name = '', year] = MONTH_AND_YEAR.exec(line)?.[0].split(' ') ?? [];
   const month = MONTHS.lookUp(name);
   return month ? format(new Date(Number(year ?? 2000), month - 1 + later), year ? 'MMM yyyy' : 'MMM') : undefined;
@@ -61,10 +60,8 @@ function monthGrid(rows: Row[], above: string[]): GridCell[] | undefined {
         const later = latest === 0 && number > 21 && weeks.length > 2 ? -1 : Number(number < latest - 14);
         if (later === 0) latest = number;
         const month = monthIn(above, later);
-        days[column] =
-          month || later === 0
-            ? reworded(slice(cell, 0, digits), month ? `${number} ${month}` : `the ${number}th`)
-            : undefined;
+        const day = reworded(slice(cell, 0, digits), month ? `${number} ${month}` : `the ${number}th`);
+        days[column] = month || later === 0 ? day : undefined;
       }
       return days[column] ? entriesOf(row, slice(cell, digits), [days[column]]) : [];
     }),
@@ -72,7 +69,10 @@ function monthGrid(rows: Row[], above: string[]): GridCell[] | undefined {
 }
 
 /** Beside a grid, "Mon 8" is the 8th and not 8 o'clock. */
-const asDay = (cell: Excerpt): Excerpt => reworded(cell, cell.text.replace(WEEKDAY_AND_NUMBER, '$&th'));
+function dayIn(cell: Excerpt | undefined, holds: CellTest): Excerpt | undefined {
+  const day = cell && reworded(cell, cell.text.replace(WEEKDAY_AND_NUMBER, '$&th'));
+  return holds(day) === 'day' ? day : undefined;
+}
 
 /** Of "Period 2 9:45-10:30", only the hours say anything of its cells. */
 function asLabel(cell: Excerpt | undefined): Excerpt | undefined {
@@ -84,7 +84,7 @@ function asLabel(cell: Excerpt | undefined): Excerpt | undefined {
  * Returns a function that reads a cell. A bare weekday lies in the week that its row or the caption names, and on a
  * timetable that names none, in every week. A bare number is in the caption's month or the next.
  */
-function cellReader(days: (Excerpt | undefined)[], above: string[], holds: CellTest) {
+function cellReader(firstDay: Excerpt | undefined, above: string[], holds: CellTest) {
   const caption = above.slice(0, CAPTION_LINES);
   const numberOf = (day?: Excerpt): number => Number(/^\w+ (\d\d?)th$/.exec(day?.text ?? '')?.[1]);
   return (row: Row, cell: Excerpt, day: Excerpt | undefined, label: Excerpt | undefined): GridCell[] => {
@@ -93,8 +93,7 @@ function cellReader(days: (Excerpt | undefined)[], above: string[], holds: CellT
     const week = kind === 'day' ? label?.text : WEEK_CAPTION.exec(caption.join('\n'))?.[1];
     const isBare = WEEKDAY_ALONE.test(day.text);
     const isWeekly = isBare && !week && kind === 'time' && !caption.some((line) => ONE_WEEK.test(line));
-    const nextMonth =
-      numberOf(day) < numberOf(filled(days)[0]) && !MONTH_AND_YEAR.test(day.text) && monthIn(caption, 1);
+    const nextMonth = numberOf(day) < numberOf(firstDay) && !MONTH_AND_YEAR.test(day.text) && monthIn(caption, 1);
     const words = [isWeekly && 'every', day.text, isBare && week && `of the week beginning ${week}`, nextMonth];
     const isSpent = kind === 'day' || (kind === 'time' && HAS_CLOCK.test(cell.text));
     const labels = [reworded(day, words.filter(Boolean).join(' ')), isSpent ? undefined : label];
@@ -104,10 +103,11 @@ function cellReader(days: (Excerpt | undefined)[], above: string[], holds: CellT
 
 /** Days across the top, and again over each later week. */
 function daysAcross(rows: Row[], above: string[], holds: CellTest): GridCell[] | undefined {
-  const headings = rows.map(({ cells }) => {
-    const days = cells.map(asDay).map((cell) => (holds(cell) === 'day' ? cell : undefined));
+  const daysIn = ({ cells }: Row): (Excerpt | undefined)[] | undefined => {
+    const days = cells.map((cell) => dayIn(cell, holds));
     return filled(days).length < Math.max(2, filled(cells).length - 2) ? undefined : days;
-  });
+  };
+  const headings = rows.slice(0, 1).some(daysIn) ? rows.map(daysIn) : [];
   const body = rows.filter((_, index) => !headings[index]);
   let [days] = headings;
   if (!days || 2 * body.length < rows.length - 1) return undefined;
@@ -116,49 +116,34 @@ function daysAcross(rows: Row[], above: string[], holds: CellTest): GridCell[] |
   return rows.flatMap((row, index) => {
     const own = (days = headings[index] ?? days ?? []);
     const sides = row.cells.slice(0, own.findIndex(Boolean)).map(asLabel);
-    const read = cellReader(own, above, holds);
-    return headings[index]
-      ? []
-      : row.cells.flatMap((cell, column) => read(row, cell, own[column], sides.find(holds) ?? sides[0]));
+    const read = cellReader(own.find(Boolean), above, holds);
+    const side = sides.find(holds) ?? sides[0];
+    return headings[index] ? [] : row.cells.flatMap((cell, column) => read(row, cell, own[column], side));
   });
 }
 
 /** Days down the side, under times or under people's names. */
 function daysDown(rows: Row[], above: string[], holds: CellTest): GridCell[] | undefined {
-  const days = rows.map(({ cells: [first] }) => (first && holds(asDay(first)) === 'day' ? asDay(first) : undefined));
-  const start = days.findIndex(Boolean);
+  const start = rows.slice(0, 3).findIndex(({ cells }) => dayIn(cells[0], holds));
   const [corner, ...headings] = rows[start - 1]?.cells.map(asLabel) ?? [];
   const hasOpenCorner = !hasWords(corner?.text ?? '') && !filled(headings).some(({ text }) => isKnownHeading(text));
-  const times = headings.map((cell) => (holds(cell) === 'time' ? cell : undefined));
-  const areTimes = filled(times).length >= Math.max(2, 0.6 * filled(headings).length);
-  if (start > 2 || !(areTimes || (hasOpenCorner && filled(headings).length > 1 && days.slice(1).every(Boolean))))
-    return undefined;
-  const read = cellReader(days, above, holds);
-  return rows.flatMap((row, index) =>
-    row.cells
-      .slice(1)
-      .flatMap((cell, column) =>
-        holds(cell) === 'day' ? [] : read(row, cell, filled(days.slice(0, index + 1)).at(-1), headings[column]),
-      ),
-  );
+  const areTimes = headings.filter((cell) => holds(cell) === 'time').length >= 0.6 * filled(headings).length;
+  if (filled(headings).length < 2 || !(areTimes || hasOpenCorner)) return undefined;
+  const days = rows.map(({ cells }) => dayIn(cells[0], holds));
+  if (!areTimes && !days.slice(1).every(Boolean)) return undefined;
+  const read = cellReader(days[start], above, holds);
+  return rows.flatMap((row, index) => {
+    const day = row.cells[0]?.text ? days[index] : (days[index] = days[index - 1]);
+    return row.cells.slice(1).flatMap((cell, column) => read(row, cell, day, headings[column]));
+  });
 }
 
 /** Terms along one side, and their first days, breaks and last days along the other. */
 function termDates(rows: Row[], above: string[], holds: CellTest): GridCell[] | undefined {
   let headings = rows[0]?.cells.some(holds) ? [] : (rows[0]?.cells ?? []);
-  const sides = rows.map(({ cells }) => cells[0]);
-  const [isAcross, isDown] = [headings, sides].map((labels) =>
-    PARTS_OF_A_TERM.test(
-      filled(labels)
-        .map(({ text }) => text)
-        .join('\t'),
-    ),
-  );
-  if (
-    !(isAcross || isDown) ||
-    !TERM.test([above[0], ...filled([...headings, ...sides]).map(({ text }) => text)].join())
-  )
-    return undefined;
+  const [across, down] = [headings.map(({ text }) => text), rows.map(({ cells }) => cells[0]?.text)];
+  const [isAcross, isDown] = [across, down].map((labels) => PARTS_OF_A_TERM.test(labels.join('\t')));
+  if (!(isAcross || isDown) || !TERM.test([above[0], across, down].join())) return undefined;
   return rows.flatMap((row) => {
     const [side, ...cells] = row.cells;
     if (side && filled(cells).length === 0) headings = row.cells.map(() => side);
@@ -173,14 +158,8 @@ function termDates(rows: Row[], above: string[], holds: CellTest): GridCell[] | 
 
 /** The things in a timetable, rota or calendar, or nothing for any other table. `above` has the nearest line first. */
 export function gridCells(rows: Row[], above: string[], holds: CellTest): GridCell[] | undefined {
+  if (rows.length < 2) return undefined;
+  const grid = monthGrid(rows, above) ?? termDates(rows, above, holds) ?? daysAcross(rows, above, holds);
   // A caption or a spreadsheet's letters may have been taken for the first row.
-  const [, ...rest] = rows;
-  if (rest.length === 0) return undefined;
-  return (
-    monthGrid(rows, above) ??
-    termDates(rows, above, holds) ??
-    daysAcross(rows, above, holds) ??
-    daysDown(rows, above, holds) ??
-    (rest.length > 1 ? daysAcross(rest, above, holds) : undefined)
-  );
+  return grid ?? daysDown(rows, above, holds) ?? (rows[2] && daysAcross(rows.slice(1), above, holds));
 }

@@ -71,7 +71,9 @@ export function detailFinder(kept: Judged[], survey: Survey, model: Model): (one
         [];
       return !value || !clauses.some((own) => own !== anchor.clause && own.from <= value.from && value.from < own.to);
     };
-    const places = one.isKept || one.chance >= PLACE_FROM ? placesFor(one).filter(isFree) : [];
+    const isInItsPanel = ({ value }: Option<Phrase | null>): boolean =>
+      !value || [undefined, survey.panels.get(anchor.sentence.block)].includes(survey.panels.get(value.sentence.block));
+    const places = one.isKept || one.chance >= PLACE_FROM ? placesFor(one).filter(isFree).filter(isInItsPanel) : [];
     for (const { value, clues } of places) if (value) clues.assume(placeEvidence(value));
     const chosen = bestOf(places, GIVEN_FROM.place) ?? (anchor.role === 'stay' ? titles[0]?.value : undefined);
     // What the text gives once, such as its venue, is its only event's.

@@ -6,6 +6,7 @@ import { type Judged, type Phrase, titleTokens } from '../choices/candidate';
 import { isEvent } from '../page/tokens';
 import { pattern, wordSet } from '../text/patterns';
 import { namesEvent } from '../words/events';
+import { lookUpWord } from '../words/lexicon';
 
 const OTHER_TITLES = 3;
 const CLOSE_SECOND = 0.5;
@@ -119,6 +120,14 @@ function withSubject(title: string, occasion: Judged | undefined, context: Phras
   return context && LACKS_A_SUBJECT.test(title) ? `${titleOf(context.sentence.wording, context)}: ${title}` : title;
 }
 
+/** A headline's capitals are for show, but for those of short words that are no words, such as PTA. */
+function withoutShouting(title: string): string {
+  const isWord = (word: string): boolean => word.length > 4 || lookUpWord(word.toLowerCase()).tag !== 'unknown';
+  const quietened = (word: string): string =>
+    isWord(word) && !/^(?:PT[AO]|AGM|[^AEIOUY]+)$/.test(word) ? capitalised(word.toLowerCase()) : word;
+  return /[a-z]/.test(title) ? title : title.replace(/\b[A-Z']{2,}\b/g, quietened);
+}
+
 interface Name {
   phrase: Phrase | undefined;
   title: string;
@@ -128,7 +137,7 @@ interface Name {
 /** Returns a function that gives a thing its final title, and runners-up that are no other item's. */
 export function namer(
   kept: Judged[],
-  { genre, blocks }: Survey,
+  { genre, blocks, isPrinted }: Survey,
 ): (one: Judged, isTask: boolean, place?: Phrase) => Name {
   const senders = new Set(genre === 'chat' ? blocks.flatMap(({ message }) => message.sender ?? []) : []);
   const people = senders.size > 1 ? [...senders].filter((sender) => !/^(?:me|you|\+[\d ]+)$/i.test(sender)) : [];
@@ -152,7 +161,7 @@ export function namer(
     const context = titles.find(
       ({ value }) => value.sentence !== phrase?.sentence && value.to - value.from <= MAX_CONTEXT_WORDS,
     );
-    const plain = inPlainWords(best, one, isTask);
+    const plain = inPlainWords(isPrinted ? withoutShouting(best) : best, one, isTask);
     const title =
       person && !plain.includes(person) ? `${person}: ${plain}` : withSubject(plain, occasion, context?.value);
     return { phrase, title: shorten(title, LIMITS.titleChars), otherTitles };

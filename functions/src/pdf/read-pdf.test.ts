@@ -50,6 +50,11 @@ test('joins the pieces of a word', async () => {
   expect((await read(textPdf(KERNED))).text).toBe('Dentist on Friday at 3pm');
 });
 
+test('closes up a widely spaced headline', async () => {
+  const spread = [...'BAKE SPA'].map((text, index) => ({ text, x: 50 + 19 * index, y: 80, size: 20 }));
+  expect((await read(textPdf(spread))).text).toBe('BAKE SPA');
+});
+
 test.each([
   ['a logo', 0.2, []],
   ['a background', 1, [{ sheet: 0, why: 'skipped' }]],

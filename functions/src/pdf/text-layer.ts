@@ -1,6 +1,7 @@
 import { type Frame, frameAround } from '@/core/model/page';
-import { runsOf, type TextBox } from '../photo/layout/box';
-import { best } from '../photo/numbers';
+import { runsOf } from '../photo/layout/arrange';
+import type { TextBox } from '../photo/layout/box';
+import { best, median } from '../photo/numbers';
 import type { Pdf } from './open-pdf';
 
 /** A line's height in ems as the OCR outlines it, so that the layout's measures hold for both. */
@@ -66,7 +67,17 @@ const tidied = (text: string): string =>
     .normalize('NFKC')
     .replace(/\p{Co}/gu, '•')
     .replace(/[\s\p{C}]+/gu, ' ')
+    .replace(/(?<=\d) (?=(?:st|nd|rd|th)\b)/g, '')
     .trim();
+
+/** PDFium puts spaces between the letters of a widely spaced headline. Only its wider gaps part words. */
+function spelled(run: Letter[]): string {
+  const gaps = run.slice(1).map(({ left }, index) => left - (run[index]?.right ?? left));
+  const isSpread = run.length > 2 && run.filter(({ text }) => /^\p{L} /u.test(text)).length > 0.6 * run.length;
+  const isWithinWord = ({ em }: Letter, index: number): boolean =>
+    isSpread && (gaps[index] ?? 0) < median(gaps) + em / 6;
+  return run.map((letter, index) => (isWithinWord(letter, index) ? letter.text.trim() : letter.text)).join('');
+}
 
 /** The text that a page carries as text, as far as `maxChars` of it. */
 export function textLayerOf(pdf: Pdf, page: number, maxChars: number): TextBox[] {
@@ -87,7 +98,7 @@ export function textLayerOf(pdf: Pdf, page: number, maxChars: number): TextBox[]
     };
     const [left, right, top, size] = [run[0].left, run.at(-1)?.right ?? 0, baseline - em, OUTLINE_HEIGHT * em];
     const frame = frameAround([inPicture(left, top), inPicture(right, top + size)]);
-    const text = tidied(run.map((letter) => letter.text).join(''));
+    const text = tidied(spelled(run));
     return { text, unclear: [], frame, size, left, top, right, bottom: top + size };
   });
   const isOnSheet = ({ left, top, width, height }: Frame): boolean =>

@@ -1,22 +1,7 @@
 import { best, quantile } from '../numbers';
-import {
-  centreX,
-  columnsOf,
-  gapBelow,
-  inOneRow,
-  isInLine,
-  nextAbove,
-  nextLeft,
-  nextRight,
-  ofOneSize,
-  overlapAcross,
-  runsOf,
-  stacksOf,
-  type TextBox,
-  topDown,
-  without,
-} from './box';
-import { type Block, blockOf, type Cell, isFigures, isMonthHeading, type Phrase, phraseOf, wordCount } from './phrase';
+import { columnsOf, nextAbove, nextLeft, nextRight, runsOf, stacksOf, without } from './arrange';
+import { centreX, gapBelow, inOneRow, ofOneSize, overlapAcross, type TextBox } from './box';
+import { type Block, blockOf, type Cell, isFigures, isMonthHeading, type Phrase } from './phrase';
 import { isUnfinished, unwrapped } from './wrapping';
 
 const overlapDown = (a: TextBox, b: TextBox): number => Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
@@ -63,20 +48,9 @@ export function withMonthsAttached(blocks: Block[]): Block[] {
   return without(blocks, months).map((block) => blockOf(rowsFrom(block)));
 }
 
-/** "Date:" and what stands beside it are one line, however wide the gap. */
-function withLabelsJoined(phrases: Phrase[]): Phrase[] {
-  return topDown(phrases).reduce((joined, label) => {
-    const value =
-      label.text.endsWith(':') && wordCount(label) <= 3 && joined.includes(label) && nextRight(label, joined);
-    if (!value || /^[\p{L} ]+:/u.test(value.text) || value.left - label.right > 8 * label.size) return joined;
-    return [...without(joined, [label, value]), phraseOf([label, value])];
-  }, phrases);
-}
-
 /** Lines that stand close under one another: a paragraph, a bubble, a sticky note. */
-export function blocksOf(loose: Phrase[]): Block[] {
-  const sizes = loose.map(({ size }) => size);
-  const phrases = withLabelsJoined(loose);
+export function blocksOf(phrases: Phrase[]): Block[] {
+  const sizes = phrases.map(({ size }) => size);
   // A line that spans two columns belongs to neither.
   const spansTwo = (wide: Phrase, one: Phrase): boolean =>
     phrases.some(
@@ -87,16 +61,10 @@ export function blocksOf(loose: Phrase[]): Block[] {
         inOneRow(other, one) &&
         overlapAcross(wide, other) > other.size,
     );
-  const opensPanel = (upper: Phrase, lower: Phrase): boolean =>
-    (lower.size > 1.3 * upper.size && wordCount(upper) > 1 && upper.text.endsWith('.')) ||
-    (upper.size > 1.4 * lower.size && !isInLine(upper, lower));
   const stacks = stacksOf(
     phrases,
     (upper, lower) =>
-      gapBelow(upper, lower) < (isUnfinished(upper) ? 2 : 0.9) &&
-      !opensPanel(upper, lower) &&
-      !spansTwo(upper, lower) &&
-      !spansTwo(lower, upper),
+      gapBelow(upper, lower) < (isUnfinished(upper) ? 2 : 0.9) && !spansTwo(upper, lower) && !spansTwo(lower, upper),
   );
 
   // A date or time with nothing over or under it belongs to the words across from it.

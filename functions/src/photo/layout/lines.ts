@@ -1,19 +1,6 @@
-import {
-  gapBelow,
-  gapBeside,
-  isInLine,
-  merge,
-  nextRight,
-  ofOneSize,
-  rowsOf,
-  runsOf,
-  stacksOf,
-  type TextBox,
-  textOf,
-  usualSize,
-  without,
-} from './box';
-import { figuresIn, isFigures, isMonthHeading, type Phrase, phraseOf, wordCount } from './phrase';
+import { nextRight, rowsOf, runsOf, stacksOf, without } from './arrange';
+import { gapBelow, gapBeside, isInLine, merge, ofOneSize, type TextBox, textOf, usualSize } from './box';
+import { figuresIn, isFigures, isMonthHeading, type Phrase, phraseOf } from './phrase';
 
 const CLOCK_ALONE = /^\d\d?:\d\d(?: ?[ap]m)?\W*$/i;
 const CLOCK_AND_ICONS = /^\d\d?[:.]\d\d(?: ?[ap]m)?(?: (?![a-z]{3}|\d+[ap]m)\S{1,4}){0,4}$/i;
@@ -46,7 +33,7 @@ function spliced(row: TextBox[]): TextBox[] {
   );
 }
 
-/** A gap is a gutter where other rows nearby start just after it, and a space where the next line runs across it. */
+/** A gap is a gutter where other rows nearby start just after it. */
 function isSpace(last: TextBox, next: TextBox, pieces: TextBox[]): boolean {
   const gap = gapBeside(last, next);
   if (MARKER.test(last.text)) return gap < 2.5;
@@ -55,16 +42,7 @@ function isSpace(last: TextBox, next: TextBox, pieces: TextBox[]): boolean {
   if (CLOCK_ALONE.test(small.text) && small.size < 0.87 * large.size) return false;
   const near = pieces.filter((other) => other !== next && Math.abs(other.top - next.top) < 8 * next.size);
   const aligned = near.filter(({ left }) => Math.abs(left - next.left) < next.size / 2);
-  const isBridged = near.some(
-    (other) =>
-      other.left < last.right - next.size &&
-      other.right > next.left + next.size &&
-      Math.abs(other.top - next.top) < 1.7 * next.size &&
-      ofOneSize(other, next) &&
-      wordCount(other) > 3,
-  );
-  if (aligned.length > 2 && !isBridged) return false;
-  return gap < (aligned.length > 0 ? 0.8 : 1) || (isBridged && aligned.length < 2);
+  return aligned.length <= 2 && gap < (aligned.length > 0 ? 0.8 : 1);
 }
 
 /** The outline of a thin digit or two is much tighter than that of the words beside it. */
@@ -75,7 +53,7 @@ function atItsRowsSize(piece: TextBox, index: number, row: TextBox[]): TextBox {
     : piece;
 }
 
-/** A date set as a badge, "SAT" over "14" over "MARCH", or an end time close under its start. */
+/** A date set as a badge, "SAT" over "14" over "MARCH", or a range that ran out of room. */
 function withFiguresStacked(phrases: Phrase[]): Phrase[] {
   const isDatePart = ({ figures }: Phrase): boolean => figures.length > 0 && !figures.includes('clock');
   const leadsRow = (phrase: Phrase): boolean => {
@@ -97,16 +75,8 @@ function withFiguresStacked(phrases: Phrase[]): Phrase[] {
     if (last.figures.length > 1 && gapBelow(last, next) > 0.6) return false;
     return !run.some(({ figures }) => figures.some((figure) => next.figures.includes(figure)));
   };
-  const stacks = stacksOf(
-    phrases,
-    (upper, lower) => isFigures(upper) && isFigures(lower) && gapBelow(upper, lower) < 1.5,
-  );
-  const isPairOfClocks = (stack: Phrase[]): boolean =>
-    stack.length === 2 && stack.every(({ text }) => CLOCK_ALONE.test(text));
-  const hasRanges = stacks.filter((stack) => isPairOfClocks(stack) && !stack.every(leadsRow)).length > 1;
-  return stacks
-    .flatMap((stack) => (hasRanges && isPairOfClocks(stack) ? [stack] : runsOf(stack, carriesOn)))
-    .map(phraseOf);
+  const areClose = (a: Phrase, b: Phrase): boolean => isFigures(a) && isFigures(b) && gapBelow(a, b) < 1.5;
+  return stacksOf(phrases, areClose).flatMap((stack) => runsOf(stack, carriesOn).map(phraseOf));
 }
 
 /** Puts together what was found in pieces, and leaves out what says nothing. */

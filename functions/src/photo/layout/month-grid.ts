@@ -1,6 +1,7 @@
 import { best, median, usualStep } from '../numbers';
 import { MONTH, WEEKDAY } from '../ocr/english';
-import { centreX, centreY, columnsOf, merge, rowsOf, type TextBox, usualSize, without } from './box';
+import { columnsOf, rowsOf, without } from './arrange';
+import { centreX, centreY, merge, type TextBox, usualSize } from './box';
 import { type Block, blockOf, type Cell, type Phrase, phraseOf } from './phrase';
 import { cellOf } from './wrapping';
 

@@ -1,7 +1,8 @@
 import type { Frame, Page, PlacedLine } from '@/core/model/page';
 import { median } from '../numbers';
 import { blocksOf, inReadingOrder, withMonthsAttached } from './blocks';
-import { merge, rowsOf, type TextBox } from './box';
+import { rowsOf } from './arrange';
+import { merge, type TextBox } from './box';
 import { phrasesOf } from './lines';
 import { findMonthGrid } from './month-grid';
 import { type Block, blockOf, phraseOf } from './phrase';
@@ -17,10 +18,8 @@ function layOut(pieces: TextBox[]): Block[] {
   const { lists, rest: phrases } = listsOfMonths(small.months, phrasesOf(small.rest));
   const month = findMonthGrid(phrases.flatMap(({ lines }) => lines.map((line) => phraseOf([line]))));
   const { tables, rest } = findTables(month?.rest ?? phrases);
-  return inReadingOrder([
-    ...lists,
-    ...withMonthsAttached([...(month ? [month.grid] : []), ...tables, ...blocksOf(rest)]),
-  ]);
+  const blocks = [...(month ? [month.grid] : []), ...tables, ...blocksOf(rest)];
+  return inReadingOrder([...lists, ...withMonthsAttached(blocks)]);
 }
 
 const rounded = (value: number): number => Math.round(10_000 * value) / 10_000;

@@ -1,24 +1,12 @@
 // The small months printed on a diary's page or a school year's calendar have no room for plans.
+import { groupBy } from '@/core/model/collections';
 import { best } from '../numbers';
-import {
-  centreY,
-  gapBelow,
-  gapBeside,
-  inOneRow,
-  merge,
-  nextAbove,
-  nextRight,
-  overlapAcross,
-  rowsOf,
-  type TextBox,
-  textOf,
-  topDown,
-  without,
-} from './box';
+import { nextAbove, nextRight, rowsOf, topDown, without } from './arrange';
+import { centreY, gapBelow, gapBeside, inOneRow, merge, overlapAcross, type TextBox, textOf } from './box';
 import { type Block, blockOf, hasDate, isFigures, isMonthHeading, opensWithDay, type Phrase, phraseOf } from './phrase';
 
 const NUMBERS = /^\d\d?(?: \d\d?)*$/;
-const NUMBERS_OR_WEEKDAYS = /^(?:[\d .]+|\w\w?\.?|(?:(?:[mtwfs][ouehra]?[neduit]?|[mtwfs]{3,7})(?: |$))+)$/i;
+const NUMBERS_OR_WEEKDAYS = /^(?:[\d .]+|\w\w?\.?|(?:(?:sun?|mon?|tue?|wed?|thu?|fri?|sa|[mtwfs]) ?)+)$/i;
 const MIN_DAYS = 8;
 
 const daysIn = (text: string): number[] => text.split(' ').map(Number);
@@ -58,8 +46,9 @@ export function findSmallMonths(pieces: TextBox[]): { months: TextBox[]; rest: T
 
 /** Days that are listed by number beside or under the months of a year go under those months' names. */
 export function listsOfMonths(grids: TextBox[], phrases: Phrase[]): { lists: Block[]; rest: Phrase[] } {
+  const naming = phrases.filter(({ figures }) => figures[0] === 'month');
   const months = grids.flatMap((grid) => {
-    const name = nextAbove(grid, phrases.filter(isMonthHeading));
+    const name = nextAbove(grid, naming);
     return name && gapBelow(name, grid) < 5 ? { ...merge([grid, name]), name } : [];
   });
   if (months.length < 3) return { lists: [], rest: phrases };
@@ -92,13 +81,7 @@ export function listsOfMonths(grids: TextBox[], phrases: Phrase[]): { lists: Blo
     rowsOf(rest.filter((line) => line !== entry && owners.get(line) === entry)).flat();
   const rowOf = (entry: Phrase, lines = linesOf(entry)): Phrase[][] =>
     isFigures(entry) && lines.length > 0 ? [[entry], [phraseOf(lines)]] : [[phraseOf([entry, ...lines])]];
-  return {
-    lists: names.map((name) =>
-      blockOf([[[name]], ...entries.filter((entry) => nameFor(entry) === name).map((entry) => rowOf(entry))]),
-    ),
-    rest: without(
-      rest,
-      entries.filter(nameFor).flatMap((entry) => [entry, ...linesOf(entry)]),
-    ),
-  };
+  const listed = groupBy(entries, nameFor);
+  const lists = names.map((name) => blockOf([[[name]], ...(listed.get(name) ?? []).map((entry) => rowOf(entry))]));
+  return { lists, rest: [...owners].flatMap(([line, entry]) => (entry && nameFor(entry) ? [] : line)) };
 }

@@ -1,19 +1,6 @@
 import { best, median } from '../numbers';
-import {
-  centreX,
-  centreY,
-  columnsOf,
-  gapBelow,
-  inOneColumn,
-  inOneRow,
-  merge,
-  nextAbove,
-  overlapAcross,
-  rowsOf,
-  type Run,
-  runsOf,
-  type TextBox,
-} from './box';
+import { columnsOf, nextAbove, rowsOf, type Run, runsOf } from './arrange';
+import { centreX, centreY, gapBelow, inOneColumn, inOneRow, merge, overlapAcross, type TextBox } from './box';
 import { type Block, blockOf, isFigures, isMonthHeading, type Phrase } from './phrase';
 import { cellOf } from './wrapping';
 

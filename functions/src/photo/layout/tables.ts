@@ -1,4 +1,5 @@
 import { best, median, usualStep } from '../numbers';
+import { nextLeft, nextRight, rowsOf, type Run, runsOf, stacksOf, topDown, without } from './arrange';
 import {
   centreX,
   centreY,
@@ -6,22 +7,13 @@ import {
   inOneColumn,
   isInLine,
   merge,
-  nextLeft,
-  nextRight,
   ofOneSize,
   overlapAcross,
-  rowsOf,
-  type Run,
-  runsOf,
-  stacksOf,
   type TextBox,
-  topDown,
   usualSize,
-  without,
 } from './box';
 import {
   type Block,
-  type Cell,
   hasDate,
   hasFigure,
   isFigures,
@@ -61,23 +53,24 @@ function markColumns(phrases: Phrase[]): Run<Phrase>[] {
   const marks = figures.filter(({ length }) => length >= 2);
   // The lines of a timetable's cells look like labels too.
   const isLed = (stack: Run<Phrase>): boolean =>
-    marks.some(
-      (others) => others[0].left < stack[0].left && others.filter((mark) => isLevel(mark, merge(stack))).length > 0,
-    );
+    marks.flat().some((mark) => mark.left < stack[0].left && isLevel(mark, merge(stack)));
   return [...marks, ...labels.filter((stack) => stack.length >= 3 && !isLed(stack))].sort(
     (a, b) => b.length - a.length || a[0].left - b[0].left,
   );
 }
 
 /** Lists side by side each have dates or times, and words, in the same order. This gives where each list starts. */
-function listStarts(columns: Phrase[][], opens: (phrase: Phrase) => boolean): number[] {
+function listStarts(columns: Phrase[][], mark: Phrase): number[] {
+  const isFull = hasDate(mark) || !isFigures(mark);
+  const opens = (one: Phrase): boolean =>
+    isClock(mark) ? hasFigure(one.text.slice(0, 8), 'clock') : opensWithDay(one) && hasDate(one) === isFull;
+  // A column has marks (M), words (W), both (B) or neither.
   const kinds = columns.map((cells) => {
     const [marked, worded] = [shareOf(cells, opens) > 0.2, shareOf(cells, isFigures) < 0.65];
     return marked ? (worded ? 'B' : 'M') : worded && cells.length > 0 ? 'W' : '-';
   });
-  const order = kinds.join('');
   const [marksFirst = [], wordsFirst = []] = [/-*(?:M[M-]*W|B)(?:-*W)*/g, /W[W-]*[MB]|B/g].map((list) =>
-    [...order.matchAll(list)].map(({ index }) => index),
+    [...kinds.join('').matchAll(list)].map(({ index }) => index),
   );
   return (wordsFirst.length > marksFirst.length ? wordsFirst : marksFirst).slice(1);
 }
@@ -91,9 +84,10 @@ function followsRows(column: Phrase[], marks: Phrase[]): boolean {
         [mark, ...mark.lines].some((line) => Math.abs(centreY(box) - centreY(line)) < 0.4 * line.size),
       ),
     );
+  const runsOn = (line: Phrase): boolean => /^[a-z]/.test(line.text) && wordCount(line) > 3;
   const isProse =
-    column.length > 1.5 * marks.length &&
-    shareOf(column, (line) => /^[a-z]/.test(line.text) && wordCount(line) > 3) > 0.55;
+    shareOf(column, runsOn) > 0.55 &&
+    (column.length > 1.5 * marks.length || shareOf(column, (line) => wordCount(line) > 6) > 0.6);
   const isEven = shareOf(column, ({ size }) => Math.abs(Math.log(size / usualSize(column))) < 0.4) > 0.8;
   return shareOf(cells, isOnRow) >= 0.65 && isEven && !isProse;
 }
@@ -115,13 +109,14 @@ function headingsOver([first]: Run<Phrase>, columns: TextBox[], phrases: Phrase[
 function tiedColumns(marks: Run<Phrase>, phrases: Phrase[]): TextBox[] {
   const { top, bottom, size } = merge(marks);
   const beside = phrases.filter((phrase) => phrase.bottom > top + size / 4 && phrase.top < bottom - size / 4);
-  const columns = columnsAmong(
-    beside.filter(
-      (phrase) =>
-        marks.some((mark) => isLevel(phrase, mark)) || (nextRight(phrase, beside) && nextLeft(phrase, beside)),
-    ),
-  );
+  const isCell = (one: Phrase): unknown =>
+    namesDay(one) || marks.some((mark) => isLevel(one, mark)) || (nextRight(one, beside) && nextLeft(one, beside));
+  const columns = columnsAmong(beside.filter(isCell));
   const headings = headingsOver(marks, columns, phrases);
+  // A grid's cells may be merged or empty, so its columns are those of its days or times.
+  const across = headings.filter((one) => one.left > merge(marks).right);
+  if (across.filter((one) => (isClock(marks[0]) || !isFigures(marks[0]) ? namesDay(one) : isClock(one))).length > 2)
+    return [merge(marks), ...across];
   const reach = usualStep(headings.map(centreX)) / 2;
   const members = columns.map((column) =>
     beside.filter((phrase) => inOneColumn(phrase, column) && spanned(phrase, columns) <= 1),
@@ -130,16 +125,11 @@ function tiedColumns(marks: Run<Phrase>, phrases: Phrase[]): TextBox[] {
     (column) => marks.filter((mark) => inOneColumn(mark, column)).length > marks.length / 2,
   );
   const isOneTable = new Set(headings.filter((one) => !isFigures(one)).map(({ text }) => text)).size >= columns.length;
-  const opens = isClock(marks[0])
-    ? ({ text }: Phrase) => hasFigure(text.slice(0, 8), 'clock')
-    : (one: Phrase) => opensWithDay(one) && hasDate(one) === (hasDate(marks[0]) || !isFigures(marks[0]));
-  const isGrid = headings.filter(isFigures).length > 2 && isClock(marks[0]) !== headings.some(isClock);
-  const starts = isOneTable || isGrid ? [] : listStarts(members, opens);
-  const isTwoTables = starts.length > 0;
+  const starts = isOneTable ? [] : listStarts(members, marks[0]);
   const isTied = (index: number): boolean => {
     const column = columns[index];
     if (!column || starts.some((start) => index < start !== own < start)) return false;
-    if (overlapAcross(column, merge(headings)) > -reach && !isTwoTables) return true;
+    if (overlapAcross(column, merge(headings)) > -reach && starts.length === 0) return true;
     const isStray = Math.abs(index - own) > 1 && (members[index]?.length ?? 0) < 0.3 * marks.length;
     return !isStray && followsRows(members[index] ?? [], members[own] ?? []);
   };
@@ -152,34 +142,14 @@ function tiedColumns(marks: Run<Phrase>, phrases: Phrase[]): TextBox[] {
   const isPanels =
     (members[own]?.length ?? 0) > 2 * marks.length ||
     (marks.length < 3 && cells.every((cell) => isFigures(cell) && isClock(cell) === isClock(marks[0])));
-  const isTable = own >= 0 && filled >= 2 && (headings.length > 0 || !isPanels);
-  return isTable ? withHeadings(columns.slice(first, last + 1), isTwoTables ? [] : headings, reach) : [];
-}
-
-/** A heading may be centred over cells that are set left, or have nothing under it. */
-function withHeadings(columns: TextBox[], headings: Phrase[], reach: number): TextBox[] {
-  const isHeaded = (column: TextBox): boolean => headings.some((heading) => overlapAcross(heading, column) > 0);
-  const homeOf = (heading: Phrase): TextBox | undefined =>
-    best(
-      columns.filter(
-        (column) =>
-          overlapAcross(heading, column) > 0 ||
-          (!isHeaded(column) && Math.abs(centreX(column) - centreX(heading)) < reach),
-      ),
-      (column) => overlapAcross(heading, column),
-    );
-  const widened = columns.map((column) => merge([column, ...headings.filter((heading) => homeOf(heading) === column)]));
-  return [...widened, ...headings.filter((heading) => !homeOf(heading))].sort((a, b) => a.left - b.left);
+  return own >= 0 && filled >= 2 && (!headings.every(namesDay) || !isPanels) ? columns.slice(first, last + 1) : [];
 }
 
 /** The marks' rows, with the headings over them and any rows under them that keep to the same columns. */
 function extentOf(marks: Run<Phrase>, columns: TextBox[], phrases: Phrase[]): Phrase[] {
   const [span, across] = [merge(marks), merge(columns)];
   const isOutdented = (phrase: Phrase): boolean =>
-    overlapAcross(phrase, across) > -3 * span.size &&
-    phrase.left < across.left &&
-    isFigures(phrase) &&
-    isMonthHeading(phrase);
+    overlapAcross(phrase, across) > -3 * span.size && phrase.left < across.left && isMonthHeading(phrase);
   const rows = rowsOf(
     phrases.filter((phrase) => overlapAcross(phrase, across) > phrase.size / 4 || isOutdented(phrase)),
   );
@@ -200,13 +170,6 @@ function extentOf(marks: Run<Phrase>, columns: TextBox[], phrases: Phrase[]): Ph
   return rows.slice(first, last + 1).flat();
 }
 
-/** A ticket's codes can line up by chance. A true table with so many empty cells has a full row of headings. */
-function isScatter({ rows }: Block): boolean {
-  const wide = rows.filter(({ length }) => length > 3);
-  const filled = (cells: Cell[]): number => shareOf(cells, ({ length }) => length);
-  return wide.length > 0 && filled(wide.flat()) < 0.6 && !wide.slice(0, 2).some((row) => filled(row.slice(1)) > 0.85);
-}
-
 /** Finds rows by a column of marks, and columns by the white strips between cells. */
 export function findTables(phrases: Phrase[]): { tables: Block[]; rest: Phrase[] } {
   const tables: Block[] = [];
@@ -215,9 +178,7 @@ export function findTables(phrases: Phrase[]): { tables: Block[]; rest: Phrase[]
     const columns = marks.every((mark) => rest.includes(mark)) ? tiedColumns(marks, rest) : [];
     if (columns.length < 2) continue;
     const members = extentOf(marks, columns, rest);
-    const table = tableOf(members, marks, columns);
-    if (isScatter(table)) continue;
-    tables.push(table);
+    tables.push(tableOf(members, marks, columns));
     rest = without(rest, members);
   }
   return { tables, rest };

@@ -1,4 +1,5 @@
-import { gapBelow, ofOneSize, rowsOf, runsOf, widthOf } from './box';
+import { rowsOf, runsOf } from './arrange';
+import { gapBelow, ofOneSize, widthOf } from './box';
 import {
   type Cell,
   figuresIn,
@@ -51,11 +52,17 @@ function wrapsOnto(upper: Phrase, lower: Phrase, run: Phrase[], block: Phrase[],
   const entry = phraseOf(run);
   if ((BULLET.test(lower.text) && !isFigures(lower)) || LABEL.test(lower.text) || !ofOneSize(upper, lower))
     return false;
-  if (isUnfinished(upper)) return true;
+  if (isUnfinished(upper) || (upper.text.endsWith(',') && opensWithDay(lower))) return true;
   if (isMonthHeading(lower) && !/\d(?:st|nd|rd|th)$| \d\d?$/.test(upper.text)) return false;
   if (SENTENCE_END.test(upper.text)) return /^[a-z]/.test(lower.text) && !upper.text.endsWith(':');
   if (isOneHeadline(upper, lower, run, block, usualSize)) return true;
   if (/^[a-z]+\b(?![.@]\w)/.test(lower.text) && wordCount(upper) >= 6 && /^[A-Z]/.test(entry.text)) return true;
+  // A list may set each name under its date.
+  const fromTheEnd = block.slice(block.findIndex(hasDate)).reverse();
+  const takeTurns =
+    fromTheEnd.length > 5 &&
+    fromTheEnd.every((line, index) => (isFigures(line) && hasDate(line)) === (index % 2 === 1));
+  if (takeTurns && fromTheEnd.includes(upper)) return isFigures(upper);
   const isInDatedList = opensWithDay(entry) && !isFigures(entry) && block.filter(opensWithDay).length > 1;
   if (isInDatedList && lower.figures.join() === 'clock' && !hasFigure(entry.text, 'clock')) return true;
   if (wordCount(entry) < 3 || isFigures(entry) || !isFull(upper, lower, block)) return false;
@@ -63,14 +70,15 @@ function wrapsOnto(upper: Phrase, lower: Phrase, run: Phrase[], block: Phrase[],
   const [ahead = []] = runsOf(block.slice(block.indexOf(lower)), (line, next) => isFull(line, next, block));
   const isProse = ahead.some(({ text }) => /\w\w[.!?](?: |$)|[,:]$/.test(text));
   if (/^[a-z]/.test(lower.text)) return !isFigures(upper) && (isProse || !/^[a-z]/.test(entry.text));
+  if (hasDate(entry) && hasDate(lower) && !/[.!?](?: |$)/.test(`${entry.text} ${lower.text}`)) return false;
   // In a list whose entries open alike, a line that does not is the rest of the one before.
-  const opensEntry = (line: Phrase): boolean => BULLET.test(line.text) || (opensWithFigure(line) && !isFigures(line));
+  const opensEntry = (line: Phrase): boolean =>
+    BULLET.test(line.text) || (opensWithFigure(line) && (!isFigures(line) || hasDate(line)));
   if (opensEntry(entry) && block.filter(opensEntry).length > (/^\p{L}/u.test(entry.text) ? 2 : 1))
     return !opensEntry(lower);
-  const areDatedEntries = hasDate(entry) && hasDate(lower) && !/[.!?](?: |$)/.test(`${entry.text} ${lower.text}`);
   const isHeading = run.length === 1 && (wordCount(upper) < 6 || gapBelow(upper, lower) > 0.6);
   const isSentence = (entry.text.match(/ [a-z]/g) ?? []).length >= 2;
-  return isProse && isSentence && !isHeading && !areDatedEntries;
+  return isProse && isSentence && !isHeading;
 }
 
 /** Rejoins the sentences, entries and headlines that the width of a block broke into lines. */

@@ -1,10 +1,11 @@
-import { runsOf, type UnclearWords } from '../layout/box';
+import { runsOf } from '../layout/arrange';
+import { type UnclearWords } from '../layout/box';
 import { sum, usualStep } from '../numbers';
 import type { Bitmap } from './bitmap';
 import type { Recognise } from './models';
 import { repairDates } from './repair';
 import { confidenceOf, isInked, spell, type Spelling, type Step } from './spell';
-import { cutOut, type Strip, withFullContrast, wordGapsOf } from './strip';
+import { cutOut, type Strip, withFullContrast } from './strip';
 import { isGlued, isStrange } from './word-cost';
 
 export interface ReadLine extends Strip {
@@ -34,7 +35,6 @@ const SECOND_LOOKS = [
 const SURE_OF_WORDS = 0.9;
 const SURE_OF_DIGITS = 0.96;
 const SURE_SHARE = 0.9;
-const SPACE_IN_GAP = 0.015;
 const RIVAL_ODDS = 0.08;
 const UNCLEAR_SHARE = 0.5;
 const UNCLEAR_CONFIDENCE = 0.75;
@@ -80,16 +80,6 @@ function isGoodEnough(steps: Step[], spellings: Spelling[], isDense: boolean): b
   return confidenceOf(steps) >= needed && agreementWith(likeliest, spellings) > SURE_SHARE;
 }
 
-/** The model sometimes sees no spaces in a whole line, so a gap in the ink makes one possible. */
-async function look(recognise: Recognise, planes: Float32Array): Promise<Step[]> {
-  const steps = await recognise(planes);
-  for (const share of wordGapsOf(planes)) {
-    const nearest = [0, 0.6, -0.6].map((offset) => steps[Math.floor(share * steps.length + offset)]);
-    nearest.find((step) => step && !isInked(step))?.push({ character: ' ', chance: SPACE_IN_GAP });
-  }
-  return steps;
-}
-
 function votesOf(look: Step[]): Spelling[] {
   const spellings = spell(look);
   const odds = ODDS_PER_CHARACTER ** lettersOf(spellings[0]?.text ?? '').length;
@@ -130,12 +120,12 @@ function partOf(strip: Strip, from: number, to: number): Strip {
 /** Reads one strip, as several lines where wide gaps part it. */
 export async function readLine(recognise: Recognise, views: PageViews, found: Strip): Promise<ReadLine[]> {
   const strip = { ...found, length: found.length + 0.4 * found.height };
-  const first = await look(recognise, cutOut(views.sharpened, strip, views.isDense ? SKIM_STRETCH : FIRST_STRETCH));
+  const first = await recognise(cutOut(views.sharpened, strip, views.isDense ? SKIM_STRETCH : FIRST_STRETCH));
   const spellings = spell(first);
   const looks = [first];
   for (const { room, stretch } of isGoodEnough(first, spellings, views.isDense) ? [] : SECOND_LOOKS) {
     const planes = cutOut(views.plain, { ...strip, height: room * strip.height }, stretch);
-    const next = await look(recognise, withFullContrast(planes));
+    const next = await recognise(withFullContrast(planes));
     looks.push(next);
     if (views.isDense || lettersOf(spell(next)[0]?.text ?? '') === lettersOf(spellings[0]?.text ?? '')) break;
   }

@@ -13,6 +13,7 @@ test.each([
   ['MAR 192027', 'MAR 19 2027'],
   ['Thursday. January 21. 2027', 'Thursday, January 21, 2027'],
   ['June 5 I 2-4 PM', 'June 5 · 2-4 PM'],
+  ['26" April, 13th14th March', '26 April, 13th 14th March'],
   ['19 Jely', '19 July'],
   ['due 7/ 16', 'due 7/16'],
 ])('mends "%s"', (garbled, clean) => {

@@ -18,6 +18,9 @@ const LINK = /((?<!\S)\S*(?:@[a-z]|:\/\/|www\.)\S*)/i;
 
 /** Spaces, commas and dividing bars that are lost or misread in and around dates. */
 const SPACING: [RegExp, string][] = [
+  [/(?<=\b[a-z]{4,9}|\d(?:st|nd|rd|th))(?=\d\d?(?:st|nd|rd|th))/gi, ' '],
+  // A raised "th" looks like a quotation mark.
+  [everyMatch`(?<=\b\d\d?)(?:["'*]+h?|[htm])(?= ${MONTH}\b)|(?<=\b${MONTH} \d\d?)["']+h?(?!\d)`, ''],
   [everyMatch`\b(${WEEKDAY}|${MONTH}|at|on|by|to|from|until|today|tomorrow)(?=\d{1,2}(?:\b|[ap]m|st|nd|rd|th))`, '$1 '],
   [everyMatch`\b(${WEEKDAY},?)(?=${MONTH}(?![a-z])|(?<=,)\d)`, '$1 '],
   [everyMatch`\b(\d\d?(?:st|nd|rd|th)?)(${MONTH})(?![a-z])`, '$1 $2'],

@@ -1,3 +1,4 @@
+import { memoise } from '@/core/model/collections';
 import { wordCost } from './word-cost';
 
 /** What the recogniser may have seen at one step along a line, likeliest first. '' is the pause between characters. */
@@ -29,25 +30,14 @@ const DIGIT_BOOST = 1.6;
 
 const lastWord = (text: string): string => text.slice(text.lastIndexOf(' ') + 1);
 
-/** How much likelier or less likely the language makes a word by the addition of one character. */
-type Language = (word: string, character: string) => number;
-
-const english: Language = (word, character) => {
-  if (character === ' ') return SPACE_BOOST * Math.exp(wordCost(word, false) - wordCost(word, true));
-  return (/\d/.test(character) ? DIGIT_BOOST : 1) * Math.exp(wordCost(word, false) - wordCost(word + character, false));
-};
-
-/** Most spellings of a line end in the same word. */
-function remembering(language: Language): Language {
-  const known = new Map<string, number>();
-  return (word, character) => {
-    const factor = known.get(word + character) ?? language(word, character);
-    known.set(word + character, factor);
-    return factor;
-  };
+/** How much likelier or less likely the language makes a word by its latest character. */
+function english(grown: string): number {
+  const word = grown.slice(0, -1);
+  if (grown.endsWith(' ')) return SPACE_BOOST * Math.exp(wordCost(word, false) - wordCost(word, true));
+  return (/\d$/.test(grown) ? DIGIT_BOOST : 1) * Math.exp(wordCost(word, false) - wordCost(grown, false));
 }
 
-function advance(beams: Beam[], step: Step, language: Language): Beam[] {
+function advance(beams: Beam[], step: Step, language: typeof english): Beam[] {
   const next = new Map<string, Beam>();
   const add = (text: string, ending: 'paused' | 'held', weight: number): void => {
     const beam = next.get(text) ?? { text, paused: 0, held: 0 };
@@ -63,7 +53,7 @@ function advance(beams: Beam[], step: Step, language: Language): Beam[] {
       // A character seen twice with no pause between is one character.
       const repeats = text.endsWith(character);
       if (repeats) add(text, 'held', held * chance);
-      add(text + character, 'held', (repeats ? paused : paused + held) * chance * language(lastWord(text), character));
+      add(text + character, 'held', (repeats ? paused : paused + held) * chance * language(lastWord(text) + character));
     }
   }
   const likeliest = [...next.values()].sort((a, b) => weightOf(b) - weightOf(a)).slice(0, BEAM_WIDTH);
@@ -72,7 +62,8 @@ function advance(beams: Beam[], step: Step, language: Language): Beam[] {
 
 /** The likeliest spellings of a line, best first: a CTC prefix beam search that leans to real words and times. */
 export function spell(steps: Step[]): Spelling[] {
-  const language = remembering(english);
+  // Most spellings of a line end in the same word.
+  const language = memoise(english);
   const closingSpace = [{ character: ' ', chance: 1 }];
   return [...steps, closingSpace]
     .reduce((beams, step) => advance(beams, step, language), [{ text: '', paused: 1, held: 0 }])

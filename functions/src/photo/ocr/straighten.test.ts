@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { columnsOf, rowsOf, textOf, topDown } from '../layout/box';
+import { columnsOf, rowsOf, topDown } from '../layout/arrange';
+import { textOf } from '../layout/box';
 import { straighten } from './straighten';
 
 const within = (limit) => fc.integer({ min: -100, max: 100 }).map((percent) => (limit * percent) / 100);

@@ -1,5 +1,3 @@
-import { runsOf } from '../layout/box';
-import { median, quantile } from '../numbers';
 import type { Bitmap } from './bitmap';
 import { type Corners, LINE_HEIGHT } from './models';
 
@@ -69,40 +67,9 @@ export function cutOut({ data, width, height }: Bitmap, strip: Strip, stretch = 
 /** The same planes in grey, stretched so that the ink is black and the paper white, or the reverse. */
 export function withFullContrast(planes: Float32Array): Float32Array {
   const size = planes.length / 3;
-  const grey = planes
-    .subarray(0, size)
-    .map((blue, at) => blue + (planes[size + at] ?? 0) + (planes[2 * size + at] ?? 0));
+  const grey = planes.slice(0, size).map((blue, at) => blue + (planes[size + at] ?? 0) + (planes[2 * size + at] ?? 0));
   const sample = grey.filter((_, at) => at % 7 === 0).sort();
   const [dark = 0, light = 0] = [0.02, 0.98].map((share) => sample[Math.floor(share * sample.length)]);
   const gain = 1.8 / Math.max(0.1, light - dark);
-  const stretched = grey.map((value) => Math.min(1, Math.max(-1, (value - dark) * gain - 0.9)));
-  const result = new Float32Array(planes.length);
-  for (const plane of [0, 1, 2]) result.set(stretched, plane * size);
-  return result;
-}
-
-/** Where the paper shows for much longer than it does between letters, in shares of the strip's length. */
-export function wordGapsOf(planes: Float32Array): number[] {
-  const columns = planes.length / 3 / LINE_HEIGHT;
-  const contrasts = Array.from({ length: columns }, (_, column) => {
-    let [least, most] = [1, -1];
-    for (let row = LINE_HEIGHT / 4; row < (3 * LINE_HEIGHT) / 4; row++) {
-      const green = planes[(LINE_HEIGHT + row) * columns + column] ?? 0;
-      least = Math.min(least, green);
-      most = Math.max(most, green);
-    }
-    return { level: (least + most) / 2, range: most - least };
-  });
-  const ink = quantile(
-    contrasts.map(({ range }) => range),
-    0.8,
-  );
-  // An upright stroke is as even as the paper, but rarer.
-  const paper = median(contrasts.filter(({ range }) => range < ink / 3).map(({ level }) => level));
-  const blank = contrasts.flatMap(({ level, range }, column) =>
-    range < ink / 3 && Math.abs(level - paper) < ink / 3 ? column : [],
-  );
-  const gaps = runsOf(blank, (last, next) => next === last + 1).slice(1, -1);
-  const least = Math.max(LINE_HEIGHT / 8, 2 * median(gaps.map(({ length }) => length)));
-  return gaps.filter(({ length }) => length >= least).map((gap) => (gap[0] + gap.length / 2) / columns);
+  return planes.map((_, at) => Math.min(1, Math.max(-1, ((grey[at % size] ?? 0) - dark) * gain - 0.9)));
 }

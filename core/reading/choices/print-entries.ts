@@ -1,0 +1,55 @@
+// An entry of a printed list stands by itself far more surely than a line of a message. Evidence is in log-odds.
+import { weekdayOf } from '../../time/day';
+import type { Anchor, Survey } from '../candidates/anchors';
+import type { Part } from '../candidates/joins';
+import { hasDay } from '../dates/when';
+import { type Block, openingTokens } from '../page/outline';
+import { countIn, isDate, isTelling, type Token } from '../page/tokens';
+import type { Phrase } from './candidate';
+
+const ANOTHERS = -12;
+const MAX_NAME_TOKENS = 9;
+
+const isNaming = (token: Token): boolean => isTelling(token) || Boolean(token.phrase?.inTitle);
+
+/** A line of a list that says both when and what. */
+export function isEntry(block: Block): boolean {
+  const isListed = block.role === 'row' || block.shape === 'date-first' || (block.shape === 'dated' && block.diary);
+  return Boolean(isListed) && openingTokens(block).some(isDate) && openingTokens(block).some(isNaming);
+}
+
+/** A programme that is more than one event's is a list of sessions. */
+export function isSession({ when, datesBefore, sentence }: Anchor, { panels, genre, dates }: Survey): boolean {
+  if (hasDay(when) || panels.has(sentence.block) || genre === 'prose' || genre === 'mail') return false;
+  return [-1, 0, 1].some((step) => dates[datesBefore + step]?.role?.endsWith(' time')) && isEntry(sentence.block);
+}
+
+/** The words over a list name the list, and an entry's first cell is already as short as its writer could make it. */
+export function asEntrysTitle(
+  { sentence: { block, tokens }, from, to }: Phrase,
+  entry: Anchor,
+  survey: Survey,
+): number {
+  if (block !== entry.sentence.block)
+    return isEntry(block) || isSession(entry, survey) || (entry.sentence.block.role === 'row' && entry.when.repeat)
+      ? ANOTHERS
+      : -3;
+  const tab = tokens.findIndex(({ word }, at) => at > from && word.text === '\t');
+  const end = tab < 0 ? tokens.length : tab;
+  const leftOut = countIn(tokens, 0, from, isNaming) + countIn(tokens, to, end, isNaming);
+  return leftOut === 0 && to - from <= MAX_NAME_TOKENS && to <= end ? 2 : 0;
+}
+
+/** It takes what its own line, its day's heading and the hours over its table give, and of another entry's only a day. */
+export function asEntrysPart(part: Part, entry: Anchor, giver: Anchor, survey: Survey): number {
+  const [block, given, { day, repeat, end }] = [entry.sentence.block, giver.sentence.block, giver.when];
+  if (given === block) return part === 'day' ? 6 : part === 'time' && block.diary ? 3 : 0;
+  if (part === 'day' && !entry.when.repeat) return giver === entry.dayHeading && isSession(entry, survey) ? 6 : 0;
+  if (entry.when.day?.form === 'date' && (repeat ?? day?.form === 'weekday'))
+    return !repeat?.monthly && weekdayOf(giver.own.date) === weekdayOf(entry.own.date) ? 0 : ANOTHERS;
+  const { first = 0, last = 0 } = block.diary ?? {};
+  const isOverItsTable = part === 'time' && end && !day && block.role === 'row' && given.index <= first;
+  if (isOverItsTable && survey.dates.every((date) => date === giver || !date.when.start)) return 8;
+  const isAmid = given.index > first && given.index < last && given.index !== block.index + 1;
+  return isAmid || (isEntry(given) && (hasDay(giver.when) || given.diary || isSession(entry, survey))) ? ANOTHERS : 0;
+}
