@@ -139,6 +139,7 @@ test.each([
     'Chess starts Tuesday 12 January at 3.30pm and runs for 10 weeks',
     { repeat: { rule: 'FREQ=WEEKLY;UNTIL=20270316' } },
   ],
+  ['Hotel Aurora booking 88213\nCheck-in 12 Feb\nCheck-out 14 Feb', { place: 'Hotel Aurora' }],
   ['Fish fry on Saturday the 13th', { date: '2027-02-13' }],
 ])('%s', (text, item) => {
   expect(readingOf(text).items).toMatchObject([item]);

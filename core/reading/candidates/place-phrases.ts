@@ -3,7 +3,7 @@ import type { Range, Token } from '../page/tokens';
 import { wordSet } from '../text/patterns';
 
 const MAX_TOKENS = 18;
-const BEFORE_A_PLACE = new Set([...wordSet`at in @ on to from outside inside near via is : , - ( | • >`, '\t']);
+const BEFORE_A_PLACE = new Set([...wordSet`at in @ on to from outside inside behind near via is : , - ( | • >`, '\t']);
 const ARTICLES = wordSet`the our my a an their your`;
 const WITHIN_A_NAME = wordSet`of & . # / ' the and`;
 const BEFORE_MORE_ADDRESS = wordSet`, in on at of ( - ) ; :`;

@@ -8,7 +8,6 @@ import { giverOf, giversTo, type Judged, type Timed } from './candidate';
 import { entriesOf } from './lists';
 
 const GRACE_MIN = 30;
-const ANNOUNCED_FROM = 0.15;
 const OWED_FROM = 0.08;
 
 /** Whatever the rankers think, a time that was replaced or called off is no item. A closure is one, though. */
@@ -38,23 +37,9 @@ function tellsOfThePast({ anchor: { sentence, clause, when } }: Judged): boolean
   return pastWords > 0 || when.day?.form === 'past';
 }
 
-/** A coming day that is a text's whole point: an invitation's "When", a parcel's arrival, a list of days. */
-function isAnnounced(one: Judged, topic: Survey['topic']): boolean {
-  const { sentence, when, role } = one.anchor;
-  const isSetOut = /^(?:when|date|time)$/.test(sentence.block.label[0]?.word.text ?? '') && one.timing.start !== null;
-  const isAParcel =
-    topic === 'delivery' && sentence.block.shape !== 'prose' && !/delivered/i.test(sentence.wording.text);
-  return (
-    Boolean(when.day) &&
-    one.chance >= ANNOUNCED_FROM &&
-    !isOver(one) &&
-    (isSetOut || isAParcel || role === 'listed days')
-  );
-}
-
 /** What the user can count on: a typed line gives something, and so does each line of their own list or of a list of dates. */
 export function withAssurances(judged: Judged[], survey: Survey): Judged[] {
-  const { genre, topic } = survey;
+  const { genre } = survey;
   const used = new Set<Block | undefined>();
   const use = (one: Judged): void => {
     for (const date of [one.anchor, one.titles[0]?.value, ...giversTo(one)]) used.add(date?.sentence.block);
@@ -85,9 +70,7 @@ export function withAssurances(judged: Judged[], survey: Survey): Judged[] {
       const isOwed =
         used.size === 0 && saysNothingElse
           ? !tellsOfThePast(one)
-          : (isOnOwnList || owed.has(one) || (used.size === 0 && isAnnounced(one, topic))) &&
-            !used.has(block) &&
-            !isListed(block.parent);
+          : (isOnOwnList || owed.has(one)) && !used.has(block) && !isListed(block.parent);
       if (gone.has(one)) return { ...one, isKept: false };
       if (one.isKept || !isOwed || isWithdrawn(one)) return one;
       use(one);

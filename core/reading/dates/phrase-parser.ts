@@ -21,12 +21,13 @@ export interface Found {
 }
 
 export type Meaning = When & Pick<Mention, 'inTitle'>;
+type Reader = (found: Found) => Meaning | false | undefined;
 
 /**
  * A parser for whole words that match `source`. `read` gives their meaning, or nothing to pass them by.
  * `hint` is a small pattern that any match contains: without it, the large one is neither compiled nor run.
  */
-export function phraseParser(source: string, read: (found: Found) => Meaning | undefined, hint: RegExp): Parser {
+export function phraseParser(source: string, read: Reader, hint: RegExp): Parser {
   const compiled = lazily(() => everyMatch`\b(?:${source})(?!\w)`);
   return (sentence, report) => {
     if (!hint.test(sentence)) return;

@@ -29,15 +29,18 @@ const TICKED = pattern`^(?:\[[x✓]\]|\(x\)|✓|x (?=[a-z])|~.*~$|done ?[:-])|(?
 /** On a confirmation or a full sentence, a tick is decoration. */
 const NOT_A_CHECKLIST = pattern`\b(?:confirmed|booked|scheduled|your|please)\b|[a-z]{2}[.!?] [a-z]`;
 const PLACINGS = pattern`^1st\b(?! (?:of )?${MONTH}\b).*\n2nd\b.*\n3rd\b`;
+const EMPTY_MONTH = pattern`^no \w+ in ${MONTH}(?: 20\d\d)?$|^${MONTH}(?: 20\d\d|/${MONTH})?\W+no \w+$`;
 const TICKS = /✓/g;
 const TITLE_MARK = /^#{1,6} /;
 
 const HAS_BOX = pattern`${EMPTY_BOX}`;
 
 function roleOf(text: string, marker?: string): Role {
+  if (marker?.startsWith('#')) return 'title';
   const isDecorated = text.includes('✓') && NOT_A_CHECKLIST.test(text) && /\d/.test(text);
   if ((TICKED.test(text) || /[a-z-] DONE\b|^DONE |[a-z] ✓ \(|^~done~(?!.*\d)/.test(text)) && !isDecorated)
     return 'aside';
+  if (EMPTY_MONTH.test(text)) return 'aside';
   if (!marker) return 'text';
   return HAS_BOX.test(marker) ? 'box' : 'entry';
 }
@@ -70,23 +73,12 @@ export function markedLines(rawLines: Excerpt[]): Line[] {
     }
     const line = trim(raw);
     const indent = raw.text.search(/\S/);
-    const title = TITLE_MARK.exec(line.text);
-    const marker = title ?? MARKER.exec(line.text);
-    const excerpt = marker ? trim(slice(line, marker[0].length)) : line;
-    if (!hasWords(excerpt.text)) continue;
-    const role = title
-      ? 'title'
-      : ticksAreBullets && line.text.startsWith('✓')
-        ? 'entry'
-        : roleOf(excerpt.text, marker?.[0]);
-    const hasStrayTick = role !== 'aside' && excerpt.text.includes('✓');
-    lines.push({
-      excerpt: hasStrayTick ? trim(rewrite(excerpt, TICKS, () => '')) : excerpt,
-      raw,
-      indent,
-      paragraph,
-      role: placings.has(raw) ? 'aside' : role,
-    });
+    const [marker] = TITLE_MARK.exec(line.text) ?? MARKER.exec(line.text) ?? [];
+    const words = marker ? trim(slice(line, marker.length)) : line;
+    if (!hasWords(words.text)) continue;
+    const role = ticksAreBullets && line.text.startsWith('✓') ? 'entry' : roleOf(words.text, marker);
+    const excerpt = role !== 'aside' && words.text.includes('✓') ? trim(rewrite(words, TICKS, () => '')) : words;
+    lines.push({ excerpt, raw, indent, paragraph, role: placings.has(raw) ? 'aside' : role });
   }
   return lines;
 }

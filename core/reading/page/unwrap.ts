@@ -37,6 +37,12 @@ function withDateline(message: Message): Message {
   return dateline ? { ...message, stamp: DATELINE.exec(dateline.text)?.[1] ?? dateline.text } : message;
 }
 
+function onlyPassesOn(mail: Message): boolean {
+  const pointsBelow =
+    /^fwd?:/i.test(mail.subject?.text ?? '') || mail.lines.some(({ text }) => POINTS_BELOW.test(text));
+  return !hasBody(mail) || (pointsBelow && !mail.lines.some(({ text }) => /\d(?::\d\d| ?[ap]m)/i.test(text)));
+}
+
 /** Splits a paste into its messages, without their stamps, headers and quote marks. */
 export function unwrap(text: string): Message[] {
   const lines = cleanLines(text);
@@ -46,11 +52,6 @@ export function unwrap(text: string): Message[] {
   if (chat) return chat;
 
   const [newest, older] = mails ?? [];
-  const isPassedOn =
-    newest &&
-    (!hasBody(newest) ||
-      ((/^fwd?:/i.test(newest.subject?.text ?? '') || newest.lines.some(({ text }) => POINTS_BELOW.test(text))) &&
-        !newest.lines.some(({ text }) => /\d(?::\d\d| ?[ap]m)/i.test(text))));
-  if (older && isPassedOn) older.quoted = false;
+  if (newest && older && onlyPassesOn(newest)) older.quoted = false;
   return (mails ?? [emptyMessage('note', { lines })]).map(withSignatureMarked).map(withDateline);
 }

@@ -4,6 +4,7 @@ import type { Judged, Phrase } from '../choices/candidate';
 import { type Block, openingText } from '../page/outline';
 import { casedPattern, pattern } from '../text/patterns';
 import { STREET } from '../words/look-alikes';
+import { PLACE_WORDS } from '../words/places';
 
 const PLACE_LABEL = pattern`^(?:where|place|(?:\w+ )?(?:location|venue)|(?:meeting|starting|start) (?:point|place))$`;
 const STREET_ADDRESS = casedPattern`^\d{1,5}\w? (?:[\w'.]+ ){1,4}${STREET}\b`;
@@ -44,6 +45,17 @@ export function onlyVenueOf({ blocks }: Survey): Phrase | undefined {
 export function wholePlace(place: Phrase, { titles: [title] }: Judged, { blocks }: Survey): Phrase[] {
   const [cell, { block }] = [cellOf(place), place.sentence];
   if (cell) return [cell];
+  // Of the title "Hotel Aurora booking", only the words before the occasion are the place.
+  const occasion = place.sentence.tokens.findIndex(
+    ({ word }, at) => at > place.from && word.isEvent && !PLACE_WORDS.has(word.text),
+  );
+  if (
+    title?.value.sentence === place.sentence &&
+    title.value.from === place.from &&
+    occasion > 0 &&
+    occasion < place.to
+  )
+    return occasion - place.from > 1 ? [{ ...place, to: occasion }] : [];
   const above = blocks[block.index - 1];
   const isAName =
     above?.shape === 'name' && above.paragraph === block.paragraph && above !== title?.value.sentence.block;

@@ -8,15 +8,11 @@ export const HALF_DAY = DAY_MINUTES / 2;
 const HOUR = 60;
 const SMALL_HOURS_END = 5 * HOUR;
 
-const says = (words: string): RegExp => pattern`\b${words}\b`;
-const [SAYS_EVENING, SAYS_MORNING, SAYS_EARLY_START, SAYS_DAYTIME] = [
-  says(EVENING_WORD),
-  says(MORNING_WORD),
-  says(EARLY_START_WORD),
-  says(DAYTIME_WORD),
-];
-
-const SAYS_LATE = says(LATE_NIGHT_WORD);
+const SAYS_EVENING = pattern`\b${EVENING_WORD}\b`;
+const SAYS_LATE = pattern`\b${LATE_NIGHT_WORD}\b`;
+const SAYS_MORNING = pattern`\b${MORNING_WORD}\b`;
+const SAYS_EARLY_START = pattern`\b${EARLY_START_WORD}\b`;
+const SAYS_DAYTIME = pattern`\b${DAYTIME_WORD}\b`;
 
 export interface Start {
   /** From the start of the thing's day. The small hours of "Friday night" run past 1440. */
@@ -74,11 +70,7 @@ export function startOf(
   return { minutes: onDial, guessed: true, doubtful: onDial < 9 * HOUR && !SAYS_DAYTIME.test(words) };
 }
 
-function clampLength(minutes: number): number {
-  return Math.min(Math.max(minutes, LIMITS.minDurationMin), LIMITS.maxDurationMin);
-}
-
 export function lengthOf(when: When, start = startOf(when, '')?.minutes): number | null {
   const minutes = when.start && when.end && start !== undefined ? nextShowing(when.end, start) - start : when.lengthMin;
-  return minutes ? clampLength(minutes) : null;
+  return minutes ? Math.min(Math.max(minutes, LIMITS.minDurationMin), LIMITS.maxDurationMin) : null;
 }

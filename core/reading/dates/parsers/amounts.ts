@@ -77,9 +77,7 @@ const delay = phraseParser(
 /** "Leave in 20". */
 const bareDelay = phraseParser(
   piece`in (?<minutes>[1-9]?[05]|five|ten|fifteen|twenty|thirty)(?=[.!]?$|,| then\b)`,
-  ({ groups }) => ({
-    minutesFromNow: numberOf(groups.minutes ?? ''),
-  }),
+  ({ groups }) => ({ minutesFromNow: numberOf(groups.minutes ?? '') }),
   /\bin (?:\d|fi|t[ehw][nie]\w)/i,
 );
 
@@ -88,7 +86,7 @@ const COUNTS_FROM_A_TIME = piece`early|earlier|late|before|beforehand|prior|afte
 const NOT_A_LENGTH_AFTER = pattern`
   ^'? ?(?:${COUNTS_FROM_A_TIME}|away|past|old|of\b|a day|a week|from (?:the )?${FOUND_DAY}$|to (?:\d|noon|midnight))`;
 
-const NOT_A_LENGTH_BEFORE = pattern`(?:\b(?:at|every|by|than|least|within|in|from|back|forward|fast for|fasting for) |[-:/.@]|\d ?- )$`;
+const NOT_A_LENGTH_BEFORE = pattern`(?:\b(?:at|every|by|than|least|within|in|from|back|forward|fast(?:ing)?(?: for)?) |[-:/.@]|\d ?- )$`;
 const COULD_BE_A_CLOCK = pattern`^(?:[7-9]|[012]\d)h(?:\d\d)?$|^\d{3} ?h|^\d\d\.[03]0 ?h|^\d+00m\b`;
 
 const LASTING = piece`(?:for|lasts?|lasting|takes?|allow|duration:?) (?:the next |up to |(?:no )?(?:more|longer) than )?`;
@@ -96,14 +94,11 @@ const LASTING = piece`(?:for|lasts?|lasting|takes?|allow|duration:?) (?:the next
 const length = phraseParser(
   piece`(?<lead>${LASTING})?(?:${ROUGHLY} )?(?<amount>${AMOUNT})(?:[ -]long)?`,
   ({ text, groups: { lead, amount = '' }, before, after }) => {
-    if (NOT_A_LENGTH_BEFORE.test(before) || /fast(?:ing)? $/i.test(before) || COULD_BE_A_CLOCK.test(text))
-      return undefined;
+    if (NOT_A_LENGTH_BEFORE.test(before) || COULD_BE_A_CLOCK.test(text)) return undefined;
     if (NOT_A_LENGTH_AFTER.test(after) && !(lead && after.startsWith(' from'))) return undefined;
     const { minute, day, month } = amountOf(amount);
-    if (day + month === 0)
-      return minute >= 1 && minute < DAY_MINUTES
-        ? { lengthMin: Math.round(minute), inTitle: !lead && /^ [a-z]/i.test(after) }
-        : undefined;
+    const inTitle = !lead && /^ [a-z]/i.test(after);
+    if (day + month === 0) return minute >= 1 && minute < DAY_MINUTES && { lengthMin: Math.round(minute), inTitle };
     const standsAlone = /[(,] ?$/.test(before) && !after.startsWith(' ');
     return lead || standsAlone ? { dayCount: Math.ceil(day + month * DAYS_PER_MONTH) } : undefined;
   },

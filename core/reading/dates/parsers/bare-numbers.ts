@@ -29,7 +29,7 @@ const BEFORE_DAY = pattern`^ (?:on |o[nf] the )?${FOUND_DAY}`;
 const COUNTED_WORD = piece`(?:${MEASURE}|of|more|different|other|days?|weeks?|months?|years?|times|places|locations|point|stage)`;
 const COUNTS_SOMETHING = pattern`^(?:[-/']\w|\.\d| ${COUNTED_WORD}\b)`;
 
-const INSIDE_A_NUMBER = pattern`(?:\d[:.,/]|\w-|\b(?:code|pin|number|password|ref|id) is )$`;
+const INSIDE_A_NUMBER = pattern`(?:\d[:.,/]|\w-|\b(?:code|pin|number|password|ref|id) is |[a-z]\(|one by )$`;
 const AFTER_MONEY_OR_SCORE = pattern`\b${MONEY_WORD}:? (?:[a-z']+ ){0,2}$|\b(?:won|lost|drew|beat \w+|scored?|win) $`;
 const AFTER_OVEN = pattern`\b(?:bake|roast|oven|preheat|cook)\b`;
 const NUMBERED = /class|lesson|session|lecture|exam|test|quiz|game|match|race|order|item|table|tutorial|payment/;

@@ -1,9 +1,9 @@
 import { DAY_MINUTES } from '../../../time/clock';
 import { pattern, piece } from '../../text/patterns';
 import { ROUGHLY } from '../../words/calendar';
-import { type Parser, phraseParser } from '../phrase-parser';
+import { type Found, type Parser, phraseParser } from '../phrase-parser';
 import { ENDS_THERE, LOOKS_LIKE_A_YEAR, readsAsTime } from './bare-numbers';
-import { CLOCK, HAS_CLOCK_WORD, readClock, SIMPLE_CLOCK } from './clock-face';
+import { CLOCK, type ClockFace, HAS_CLOCK_WORD, readClock, SIMPLE_CLOCK } from './clock-face';
 import { zoneAtStartOf } from './zones';
 
 const UNTIL = piece`(?: ?(?:--?>?|~) ?| (?:to|un?till?|'?till?|through|thru) (?:${ROUGHLY} )?)`;
@@ -13,14 +13,21 @@ const clockTime = phraseParser(
   (found) => {
     const start = readClock(found.text);
     if (!start || /\d[:.]$/.test(found.before) || /^:\d/.test(found.after)) return undefined;
-    const isTime =
-      start.clarity === 'plain' ||
-      readsAsTime({ ...found, ...start, isRange: false }) ||
-      (zoneAtStartOf(found.after)?.length ?? 0) > 3;
-    return isTime ? { start } : undefined;
+    if (start.clarity === 'plain' || readsAsTime({ ...found, ...start, isRange: false })) return { start };
+    return (zoneAtStartOf(found.after)?.length ?? 0) > 3 && { start };
   },
   HAS_CLOCK_WORD,
 );
+
+function isARange(start: ClockFace, end: ClockFace, found: Found): boolean {
+  // In "3pm - 4 people" and "10:30 - 11 Elm Grove" the second number is no time.
+  if (start.clarity === 'plain')
+    return end.clarity !== 'bare' || !/ - /.test(found.text) || ENDS_THERE.test(found.after);
+  if (end.clarity !== 'bare') return end.clarity === 'plain' || readsAsTime({ ...found, ...end, isRange: true });
+  // A falling pair such as "3-2" is a score, unless it could be a working day.
+  const isAScore = start.clarity === 'bare' && end.minutes <= start.minutes && start.minutes < 6 * 60;
+  return !isAScore && readsAsTime({ ...found, ...start, isRange: true });
+}
 
 const clockRange = phraseParser(
   piece`(?<from>${SIMPLE_CLOCK})(?: (?<zone>[a-z]{1,3}t|utc))?(?:${UNTIL}|(?<and> and | & ))(?<until>${SIMPLE_CLOCK})`,
@@ -31,21 +38,7 @@ const clockRange = phraseParser(
     if (!start || !end || (zoneName && !zone) || /\d[:.]$/.test(found.before)) return undefined;
     if (and && !/\b(?:between|btwn?|b\/w) $/i.test(found.before)) return undefined;
     if (LOOKS_LIKE_A_YEAR.test(from) && (start.minutes % 5 !== 0 || end.minutes % 5 !== 0)) return undefined;
-    // In "3pm - 4 people" and "10:30 - 11 Elm Grove" the second number is no time.
-    if (
-      start.clarity === 'plain' &&
-      end.clarity === 'bare' &&
-      found.text.includes(' - ') &&
-      !ENDS_THERE.test(found.after)
-    )
-      return undefined;
-    // A falling pair such as "3-2" is a score, unless it could be a working day.
-    if (end.clarity === 'bare' && start.clarity === 'bare' && end.minutes <= start.minutes && start.minutes < 6 * 60)
-      return undefined;
-    const isPlain = start.clarity === 'plain' || end.clarity === 'plain';
-    if (!isPlain && !readsAsTime({ ...found, ...(end.clarity === 'probable' ? end : start), isRange: true }))
-      return undefined;
-    return zone ? { start, end, zone } : { start, end };
+    return isARange(start, end, found) && (zone ? { start, end, zone } : { start, end });
   },
   pattern`(?:-|~|>|to|till?|through|thru|and|&) ?(?:\w+ ){0,2}(?:${HAS_CLOCK_WORD.source})`,
 );

@@ -1,7 +1,7 @@
 import { anyOf, pattern, piece } from '../../text/patterns';
 import { TONIGHT } from '../../words/calendar';
 import { daysAhead } from '../day-rules';
-import { FOUND_DAY, type Parser, phraseParser } from '../phrase-parser';
+import { type Found, FOUND_DAY, type Parser, phraseParser } from '../phrase-parser';
 import type { When } from '../when';
 
 const PART_OF_DAY = anyOf`mornings?, morn, afternoons?, arvo, aft, evenings?, eve, nights?, nite, [ap]m, [ap]\.m\.?`;
@@ -30,32 +30,24 @@ export function looseTime(words: string): When['loose'] {
 
 const partOfToday = phraseParser(
   piece`${DEGREE}(?:${TONIGHT}|this ${PART_OF_DAY})(?:'?s)?`,
-  ({ text }) => ({
-    day: daysAhead(0),
-    loose: looseTime(text.replace(/'?s$/, '')),
-  }),
+  ({ text }) => ({ day: daysAhead(0), loose: looseTime(text.replace(/'?s$/, '')) }),
   /this [maenp]|toni|tong|2ni/i,
 );
 
 const IN_THE = piece`(?:in the|in(?= morning| afternoon| evening)|that|the same) (?:early hours of the )?`;
 /** "Friday morning" and "in the evening", but not "parents evening" or "quiz night". */
+function isPartOfDay({ text, groups: { lead = '', part = '' }, before, after }: Found): boolean {
+  if (/^mid.night/i.test(text)) return false;
+  if ((before === '' && /^(?::| -|$)/.test(after)) || /\b(?:th|in )/i.test(lead) || AFTER_DAY.test(before)) return true;
+  if (/^[ap]\.?m/i.test(part)) return false;
+  if (BEFORE_DAY_OR_CLOCK.test(after) && (/^$|\b(?:the|on) $/i.test(before) || after.startsWith(' of'))) return true;
+  if (lead) return !/^ (?!at\b|on\b)[a-z]/i.test(after);
+  return AFTER_CLOCK.test(before) && !part.endsWith('s') && !/^ [a-z]/i.test(after);
+}
+
 const partOfDay = phraseParser(
   piece`(?<lead>${DEGREE}(?:${IN_THE}${DEGREE})?)(?<part>${PART_OF_DAY})(?:-?ish)?`,
-  ({ text, groups: { lead = '', part = '' }, before, after }) => {
-    if (/^mid.night/i.test(text)) return undefined;
-    const isSpelledOut = !/^[ap]\.?m/i.test(part);
-    const standsAlone =
-      (before === '' || /\b(?:the|on) $/i.test(before) || after.startsWith(' of')) && BEFORE_DAY_OR_CLOCK.test(after);
-    const isTime =
-      (before === '' && /^(?::| -|$)/.test(after)) ||
-      /\b(?:th|in )/i.test(lead) ||
-      AFTER_DAY.test(before) ||
-      (isSpelledOut &&
-        (standsAlone ||
-          (AFTER_CLOCK.test(before) && !part.endsWith('s') && !/^ [a-z]/i.test(after)) ||
-          (lead !== '' && !/^ (?!at\b|on\b)[a-z]/i.test(after))));
-    return isTime ? { loose: looseTime(text) } : undefined;
-  },
+  (found) => isPartOfDay(found) && { loose: looseTime(found.text) },
   /morn|aft(?!er\b)|arvo|\beve(?:\b|ni)|\bni[gt]|(?<!\d )\b[ap]\.?m\b/i,
 );
 
@@ -63,9 +55,7 @@ const moment = phraseParser(piece`${MOMENT}|${END_OF_DAY}`, ({ text }) => ({ loo
 
 const allDay = phraseParser(
   anyOf`all[ -]day( long| event)?, (the )?(whole|entire) day, full day(?! of), for the day`,
-  () => ({
-    allDay: true,
-  }),
+  () => ({ allDay: true }),
   /[le][ -]day/i,
 );
 

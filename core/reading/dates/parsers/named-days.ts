@@ -55,9 +55,7 @@ function nextWeeks(weekday: number): DayRule {
 
 const namedDay = phraseParser(
   piece`(?<name>${NAMED_DAYS.piece})(?:'?s)?`,
-  ({ groups: { name = '' } }) => ({
-    day: NAMED_DAYS.lookUp(name),
-  }),
+  ({ groups: { name = '' } }) => ({ day: NAMED_DAYS.lookUp(name) }),
   /\b(?:to[dm]|t[dm]|2[dm]|overm|y(?:ester)?day|last |past |week|wk|eow)/i,
 );
 
@@ -143,25 +141,21 @@ const ordinalDay = phraseParser(
 );
 
 /** A plain number as a day: "Sunday 10 16:00", "Mon 18", "3, 10 and 17 May", "May 3 and 10". */
+function isADayNumber(number: number, before: string, after: string): boolean {
+  const endsThere = ENDS_THERE.test(after) && !/^ ?(?:-|to|till?|until) ?\d/.test(after);
+  const listed = LIST_AFTER_DATE.exec(before);
+  if (endsThere && listed && (!listed.groups?.more || /^(?:,| and| &) \d/.test(after))) return true;
+  if (endsThere && /\b(?:on|by) the $/i.test(before)) return true;
+  const opensAList = LIST_BEFORE_DATE.test(after) && !/(?:\bat |@ ?|[-:./])$/i.test(before);
+  if (!before.endsWith(`${FOUND_DAY} `)) return opensAList && !/^, \D/.test(after);
+  if (BEFORE_SECOND_DATE.test(after) || (after === '' && /^\W+$/.test(before))) return true;
+  if (CLOCK_FOLLOWS.test(after)) return number > 12 || !after.startsWith(' -') || /^ - [\d:.apm]+ ?-/i.test(after);
+  return number > 12 ? endsThere || opensAList : opensAList && /^ ?(?:-|to)/.test(after);
+}
+
 const plainDayNumber = phraseParser(
   piece`(?:[12]\d|3[01]|0?[1-9])(?![:./]\d)`,
-  ({ text, before, after }) => {
-    const afterDay = before.endsWith(`${FOUND_DAY} `);
-    const endsThere = ENDS_THERE.test(after) && !/^ ?(?:-|to|till?|until) ?\d/.test(after);
-    const listed = LIST_AFTER_DATE.exec(before);
-    const isDay =
-      (/\b(?:on|by) the $/i.test(before) && endsThere) ||
-      (afterDay &&
-        CLOCK_FOLLOWS.test(after) &&
-        (Number(text) > 12 || !after.startsWith(' -') || /^ - [\d:.apm]+ ?-/i.test(after))) ||
-      (afterDay && (Number(text) > 12 || (after === '' && /^\W+$/.test(before))) && endsThere) ||
-      (afterDay && BEFORE_SECOND_DATE.test(after)) ||
-      (LIST_BEFORE_DATE.test(after) &&
-        !/(?:\bat |@ ?|[-:./])$/i.test(before) &&
-        (afterDay ? /^ ?(?:-|to)/.test(after) || Number(text) > 12 : !/^, \D/.test(after))) ||
-      (listed && endsThere && (!listed.groups?.more || /^(?:,| and| &) \d/.test(after)));
-    return isDay ? { day: nextDayOfMonth(Number(text)) } : undefined;
-  },
+  ({ text, before, after }) => isADayNumber(Number(text), before, after) && { day: nextDayOfMonth(Number(text)) },
   /\d/,
 );
 

@@ -66,8 +66,7 @@ const repeatedWeekdays = phraseParser(
 
 const repeatedPeriod = phraseParser(
   piece`${EVERY}(?<period>${PERIODS.piece})`,
-  ({ groups }) => {
-    const { interval, alternate, period = '' } = groups;
+  ({ groups: { interval, alternate, period = '' } }) => {
     const repeat = PERIODS.lookUp(period);
     if (!repeat) return undefined;
     const partOfDay = /^(?:morning|afternoon|evening|night)/i.test(period) && { loose: looseTime(period) };
