@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { startTransition, useDeferredValue, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { type Draft, EMPTY_DRAFT, isKeystroke } from '@/core/capture/draft/draft';
 import type { Match } from '@/core/capture/matching/match';
@@ -35,7 +36,7 @@ function reportMissingReader(error: unknown): void {
 }
 
 /** The draft as it changes. While a long one is typed in, only at each pause, so typing never waits for the reader. */
-export function useDraftAtPauses(): Draft {
+function useDraftAtPauses(): Draft {
   const [draft, setDraft] = useState(draftStore.getState);
   useEffect(() => {
     let pause: ReturnType<typeof setTimeout> | undefined;
@@ -56,10 +57,6 @@ export function useDraftAtPauses(): Draft {
   return draft;
 }
 
-/** Typing has gone on in a long text since the pause that gave this draft. */
-export const isTypedOver = ({ text }: Draft): boolean =>
-  text.length > SHORT_TEXT_CHARS && text !== draftStore.getState().text;
-
 export function useSurroundings(): Surroundings {
   const [plan, events, zone, now, today] = [usePlan(), useEventsStore(), useZone(), useNow(), useToday()];
   return useMemo(() => ({ plan, diary: diaryOf(plan, events, zone), now, today }), [plan, events, zone, now, today]);
@@ -74,15 +71,16 @@ interface Done {
 
 /** The last draft that was read and held against the plan, with what came of it. */
 function useMatched(draft: Draft, isOvertaken: Options['isOvertaken']): Done | null {
+  const surroundings = useSurroundings();
   // Saving changes the plan a moment before it empties the box, and its rows must not flash as planned already.
-  const surroundings = useDeferredValue(useSurroundings());
+  const isSettled = useDeferredValue(surroundings) === surroundings;
   const region = useClockStore(({ today, zone, locale }) => `${today} ${zone} ${locale}`);
   const [done, setDone] = useState<Done | null>(null);
   const lastDone = useEffectEvent(() => done);
   const isEmpty = draft.text.trim() === '';
   if (isEmpty && done) setDone(null);
   useEffect(() => {
-    if (isEmpty) return;
+    if (isEmpty || !isSettled) return;
     const last = lastDone();
     let isLatest = true;
     const isWanted = (): boolean => isLatest && !isOvertaken?.(draft);
@@ -100,7 +98,7 @@ function useMatched(draft: Draft, isOvertaken: Options['isOvertaken']): Done | n
     return () => {
       isLatest = false;
     };
-  }, [draft, isEmpty, isOvertaken, region, surroundings]);
+  }, [draft, isEmpty, isOvertaken, isSettled, region, surroundings]);
   return done;
 }
 
@@ -128,4 +126,18 @@ export function usePreview(latest: Draft, { onlyKeys, isOvertaken }: Options = {
     const corrected = draft.edits.length > 0 ? previewOf(draft, preview, matches, surroundings) : preview;
     return { ...corrected, draft, asRead: preview.rows };
   }, [draft, asRead]);
+}
+
+function isTypedOver({ text }: Draft): boolean {
+  const inBox = draftStore.getState().text;
+  return inBox === '' || (text.length > SHORT_TEXT_CHARS && text !== inBox);
+}
+
+/** The capture box's preview. A box that is emptied out of sight keeps its rows, so that Undo finds them drawn. */
+export function useBoxPreview(): ShownPreview | null {
+  const latest = useDraftAtPauses();
+  const isFocused = useIsFocused();
+  const [draft, setDraft] = useState(latest);
+  if (draft !== latest && (isFocused || latest.text !== '')) setDraft(latest);
+  return usePreview(draft, { isOvertaken: isTypedOver });
 }

@@ -1,7 +1,7 @@
 import { type ReactNode, useLayoutEffect } from 'react';
 import type { PreviewRow } from '@/core/capture/preview';
 import { isCalendarText } from '@/core/ics/calendar-text';
-import { isTypedOver, type ShownPreview, useDraftAtPauses, usePreview } from '@/hooks/use-preview';
+import { type ShownPreview, useBoxPreview } from '@/hooks/use-preview';
 import { bookSlot } from '@/stores/capture/add-capture';
 import { CloudChoice } from '../cloud/cloud-choice';
 import { QuestionCard, ReplyCard } from '../review/question-card';
@@ -10,7 +10,7 @@ import { SEQUELS } from './add-bar';
 
 /** Reads the box and shows what is in it. The rest of the screen follows through `onPreview`. */
 export function CaptureResults({ onPreview }: { onPreview: (preview: ShownPreview | null) => void }): ReactNode {
-  const preview = usePreview(useDraftAtPauses(), { isOvertaken: isTypedOver });
+  const preview = useBoxPreview();
   useLayoutEffect(() => onPreview(preview), [preview, onPreview]);
   if (!preview) return null;
   const isRow = ({ match }: PreviewRow): boolean => match.standing === 'none';

@@ -3,7 +3,7 @@ import type { Preview, PreviewRow } from '@/core/capture/preview';
 import type { Instant } from '@/core/time/zone';
 import { newId } from '@/services/ids';
 import { ignoringRepeats } from '../second-tap';
-import { offerUndo } from '../undo-store';
+import { offerUndo, type UndoOffer } from '../undo-store';
 import { acceptPreview } from './accept-preview';
 import { emptyDraft, useDraftStore } from './draft-store';
 import { currentSurroundings, previewDraft } from './previews';
@@ -15,14 +15,14 @@ export interface Sequels {
   onUndone?: () => void;
 }
 
-async function acceptWithUndo(preview: Preview, { onUndone }: Sequels): Promise<boolean> {
+/** Resolves to how to take it back, or to null if nothing was done. */
+async function accept(preview: Preview, { onUndone }: Sequels): Promise<UndoOffer | null> {
   const captureId = newId();
   const accepted = await acceptPreview(preview, captureId);
-  if (!accepted) return false;
+  if (!accepted) return null;
   const { message, freshItemIds } = accepted;
   const undo = (): Promise<void> => undoCapture(captureId, { asAdded: accepted.preview.draft, onUndone });
-  offerUndo({ message, freshItemIds, undo });
-  return true;
+  return { message, freshItemIds, undo };
 }
 
 /** Does what the preview shows, and empties the box. */
@@ -33,7 +33,10 @@ export const addCapture = ignoringRepeats(async (shown: Preview, sequels: Sequel
   const changesIn = ({ rows }: Preview): string =>
     JSON.stringify(rows.flatMap(({ effect, isIncluded }) => (isIncluded && 'target' in effect ? effect : [])));
   const isChangeUnseen = changesIn(preview) !== changesIn(shown);
-  if (isChangeUnseen || !(await acceptWithUndo(preview, sequels))) return;
+  const offer = !isChangeUnseen && (await accept(preview, sequels));
+  if (!offer) return;
+  // With no wait between them, these three are drawn as one.
+  offerUndo(offer);
   if (useDraftStore.getState().text === draft.text) emptyDraft();
   sequels.onAdded?.();
 });
@@ -41,6 +44,7 @@ export const addCapture = ignoringRepeats(async (shown: Preview, sequels: Sequel
 /** Answers "Are you free…?" with a time. The text stays in the box, for the reply and any other rows. */
 export const bookSlot = ignoringRepeats(
   async (shown: Preview, question: PreviewRow, start: Instant, sequels: Sequels = {}): Promise<void> => {
-    await acceptWithUndo(bookingOf(shown, question, start, currentSurroundings()), sequels);
+    const offer = await accept(bookingOf(shown, question, start, currentSurroundings()), sequels);
+    if (offer) offerUndo(offer);
   },
 );

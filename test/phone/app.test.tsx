@@ -50,6 +50,21 @@ test('from a first open: add, move with the system pickers, visit each tab, undo
   expect(captureBox()).toHaveDisplayValue('Dentist Tue 3pm, bring the card');
 }, 240_000);
 
+test('Undo brings a capture’s rows back as new, and without it they are gone', async () => {
+  await openApp();
+  await type(captureBox(), 'Dentist Tue 3pm, bring the card');
+  await tap('Add to plan');
+  await pass(500);
+  await tap('Undo');
+  expect(screen.getByRole('checkbox', { name: 'Include Dentist' })).toBeChecked();
+
+  await tap('Add to plan');
+  expect(screen.getByRole('checkbox', { name: 'Done: Dentist' })).toBeOnTheScreen();
+  await openTab('Capture');
+  expect(screen.queryByLabelText('Preview')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Add to plan' })).toBeDisabled();
+});
+
 test('3/4 is read and shown in the order of the phone’s region, whatever its language', async () => {
   await openApp();
   await type(captureBox(), 'Dentist 3/4 at 9am');
