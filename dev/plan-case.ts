@@ -4,12 +4,22 @@ import { captureChanges } from '@/core/capture/commit/capture-changes';
 import { prepChanges } from '@/core/capture/commit/item-records';
 import { EMPTY_DRAFT } from '@/core/capture/draft/draft';
 import { type Matcher, matchReading } from '@/core/capture/matching/match';
-import { previewOf } from '@/core/capture/preview';
+import { previewOf, type PreviewRow } from '@/core/capture/preview';
 import { asReadItem, storedItemOf } from '@/core/capture/read-item';
+import { mayBePlanned } from '@/core/capture/review/sections';
 import type { Surroundings } from '@/core/capture/surroundings';
 import { type Change, put } from '@/core/model/change';
+import { rootIdOf } from '@/core/model/occurrence-ids';
 import type { Plan } from '@/core/model/plan';
-import { newReadItem, type Reading, type ReadingContext, type ReadItem, readItemSchema } from '@/core/model/reading';
+import {
+  type Doubt,
+  newReadItem,
+  type Reading,
+  type ReadingContext,
+  type ReadItem,
+  readItemSchema,
+} from '@/core/model/reading';
+import type { Item } from '@/core/model/records';
 import { dayOf } from '@/core/time/zone';
 import { MemoryPlan } from './memory-plan';
 
@@ -49,7 +59,12 @@ export function memoryWith(given: CasePlan, { now, zone }: ReadingContext): Memo
   return memory;
 }
 
-/** The whole plan after a text's preview is accepted as it stands, a series an occurrence at a time. */
+const ASKED: Doubt = { kind: 'change', reason: 'The user is asked which item is meant.', other: null };
+
+const doubtsOf = (row: PreviewRow): Doubt[] =>
+  row.effect.kind === 'ask' || mayBePlanned(row) ? [ASKED, ...row.item.doubts] : row.item.doubts;
+
+/** The whole plan after a text's preview is accepted as it stands, an occurrence at a time, with its rows' doubts. */
 export function planAfter(
   given: CasePlan,
   text: string,
@@ -63,7 +78,11 @@ export function planAfter(
   const read = { text, reading, picked: [], parser: 'on_device_local' as const, refusal: null };
   const preview = previewOf({ ...EMPTY_DRAFT, text }, read, match(read, surroundings), surroundings);
   const circumstances = { captureId: randomUUID(), now, zone, targetCalendarId: null, newId: randomUUID };
-  const plan = memory.apply(captureChanges(preview, memory.plan, circumstances).changes);
+  const { changes, lines } = captureChanges(preview, memory.plan, circumstances);
+  const plan = memory.apply(changes);
+  const isAbout = ({ match, effect }: PreviewRow, item: Item): boolean =>
+    ('target' in effect ? [effect.target] : match.choices).some((one) => rootIdOf(one) === rootIdOf(item)) ||
+    lines.some(({ key, itemId }) => key === match.key && itemId === rootIdOf(item));
 
   const [first = surroundings.today] = [...given, ...reading.items, { date: surroundings.today }]
     .map((one) => one.date)
@@ -72,5 +91,6 @@ export function planAfter(
   return Array.from(items, (item) => ({
     ...asReadItem(item, [], zone),
     prep: plan.prepsOf(item.id).map((task) => task.text),
+    doubts: preview.rows.filter((row) => row.isIncluded && isAbout(row, item)).flatMap(doubtsOf),
   }));
 }

@@ -87,6 +87,10 @@ function placingAfter(edited: Item, reach: Reach, plan: Plan): Placeable {
   return (edit && placingsOf(edit, plan)[0]) || edited;
 }
 
+/** Any choice that the user makes about a row answers the doubt over its change. */
+const doubtsOfChange = ({ change }: Match, edit: RowEdit | undefined): Doubt[] =>
+  change && 'key' in change && change.doubt && !edit ? [change.doubt] : [];
+
 function rowOf(match: Match, edit: RowEdit | undefined, surroundings: Surroundings): Omit<PreviewRow, 'day' | 'fit'> {
   const { zone } = surroundings.diary;
   const key = `row-${match.index}`;
@@ -115,7 +119,7 @@ function rowOf(match: Match, edit: RowEdit | undefined, surroundings: Surroundin
   const item = {
     ...asReadItem(after, read.source, zone),
     prep,
-    doubts: isMoved ? read.doubts.filter((doubt) => !asksIfWanted(doubt)) : [],
+    doubts: [...doubtsOfChange(match, edit), ...(isMoved ? read.doubts.filter((doubt) => !asksIfWanted(doubt)) : [])],
   };
   const isIncluded = edit?.included ?? (match.change !== undefined || isWanted);
   return {

@@ -52,6 +52,12 @@ export const remarkSchema = z.object({
   occasions: z.array(z.string()),
   /** Whom it says that the thing is for, or with. */
   people: z.array(z.string()),
+  /** Who can't come, where it names someone. */
+  absentee: z.string(),
+  /** The hashes of its stems, with a stand-in for each name, occasion, number and date. */
+  words: z.array(z.int()),
+  /** Who wrote it, where a chat or mail says. */
+  speaker: z.string(),
   cues: z.array(z.enum(CUES)),
   times: z.array(remarkTimeSchema),
   /** "An hour earlier", "put back a week". */

@@ -14,8 +14,10 @@ const changeCaseSchema = z.extend(caseSchema, { plan: casePlanSchema });
 /** A text, the plan that it arrives in, and as its `items`, that plan afterwards. */
 export type ChangeCase = z.infer<typeof changeCaseSchema>;
 
-export const changeCases = (name: string): ChangeCase[] =>
-  recordsIn(join(CORPUS, 'changes', `${name}.jsonl`)).map((one) => changeCaseSchema.parse(one));
+export const changeCases = (names = ['messages', 'everyday', 'short']): ChangeCase[] =>
+  names
+    .flatMap((name) => recordsIn(join(CORPUS, 'changes', `${name}.jsonl`)))
+    .map((one) => changeCaseSchema.parse(one));
 
 export type Entry = Pick<Label, 'title' | 'date' | 'start' | 'durationMin'>;
 

@@ -1,5 +1,6 @@
 import { groupBy } from '../../model/collections';
 import {
+  type Doubt,
   newReadItem,
   type ReadChange,
   type Reading,
@@ -23,6 +24,10 @@ export interface FoundChange extends ReadChange {
   isTie: boolean;
   /** The reader's item for the same words. */
   twin?: ReadItem;
+  /** The series that one weekday of the target's goes on as. */
+  sequel?: ReadItem;
+  /** It is made, but marked for the user to check. */
+  doubt?: Doubt;
 }
 
 export interface SettledReading extends Reading {

@@ -5,7 +5,7 @@ import { DEFAULT_DURATION_MIN } from '@/core/model/limits';
 import type { Reading } from '@/core/model/reading';
 import { shiftDay } from '@/core/time/day';
 import type { CasePlan } from '../../plan-case';
-import type { LabelledCase } from '../../scoring/cases';
+import type { Label, LabelledCase } from '../../scoring/cases';
 import { type ChangeCase, differenceOf, listed } from '../../scoring/change-cases';
 import type { Random } from '../random';
 
@@ -30,6 +30,10 @@ function crowd({ text, now }: LabelledCase, { times }: Reading, pool: CasePlan, 
     .filter(({ title }) => isUnrelated(nameWordsOf(title)));
 }
 
+function asPlanned({ title, date, start = null, durationMin, allDay = false }: Label): CasePlan[number] {
+  return { title, date, start, allDay, durationMin: start ? (durationMin ?? DEFAULT_DURATION_MIN) : null, prep: [] };
+}
+
 const withMore = (one: ChangeCase, more: CasePlan): ChangeCase => ({
   ...one,
   plan: [...one.plan, ...more],
@@ -49,6 +53,29 @@ export function unplanned(one: ChangeCase): ChangeCase {
   return { ...one, kind: 'unplanned', plan, items: [...listed(plan), ...moved, ...added, ...prepared] };
 }
 
+/** The same text for someone who has made its moves already. */
+export function doneAlready(one: ChangeCase): ChangeCase {
+  const plan = one.items.map(asPlanned);
+  return { ...one, kind: 'leave', plan, items: listed(plan) };
+}
+
+/** Two messages about different things, pasted as one. */
+export function pastedTogether(one: ChangeCase, others: ChangeCase[], random: Random): ChangeCase | undefined {
+  const wordsOf = ({ text, plan }: ChangeCase): string[] =>
+    nameWordsOf([text, ...plan.map(({ title }) => title)].join());
+  const names = ({ plan }: ChangeCase, words: string[]): boolean =>
+    plan.some(({ title }) => nameWordsOf(title).some((word) => !isGeneral(word) && words.includes(word)));
+  const other = random.shuffled(others).find((some) => !names(one, wordsOf(some)) && !names(some, wordsOf(one)));
+  return (
+    other && {
+      ...one,
+      text: `${one.text}\n\n${other.text}`,
+      plan: [...one.plan, ...other.plan],
+      items: [...one.items, ...other.items],
+    }
+  );
+}
+
 /** A text that only adds, in a plan with namesakes of its items on other days, and other things on its own. */
 export function ordinary(one: LabelledCase, reading: Reading, pool: CasePlan, random: Random): ChangeCase {
   const today = one.now.slice(0, 10);
@@ -66,15 +93,6 @@ export function plannedAlready(one: LabelledCase): ChangeCase {
   const own = one.items
     .filter(({ title }) => title)
     .slice(0, MAX_OWN_ITEMS)
-    .map(({ title, date, start = null, durationMin, allDay = false }) => {
-      return {
-        title,
-        date,
-        start,
-        allDay,
-        durationMin: start ? (durationMin ?? DEFAULT_DURATION_MIN) : null,
-        prep: [],
-      };
-    });
+    .map(asPlanned);
   return withMore({ ...one, kind: 'ordinary', plan: [] }, own);
 }

@@ -1,39 +1,41 @@
-import { type Ranker, TABLE_BITS } from '@/core/capture/matching/changes/rankers';
+import { TABLE_BITS } from '@/core/capture/matching/changes/rankers';
+import { groupBy } from '@/core/model/collections';
 import { hashOf } from '@/core/reading/text/hash';
 import type { LabelledCase } from '../../scoring/cases';
 import type { ChangeCase } from '../../scoring/change-cases';
 import { readCase } from '../../scoring/read-case';
 import { fit, type Tuning } from '../fit';
 import { Random } from '../random';
-import { type Lesson, lessonOf } from '../recording';
+import { type Example, type Lesson, lessonOf } from '../recording';
 import { examplesOf } from './examples';
-import { inACrowd, ordinary, plannedAlready, unplanned } from './scenes';
+import { doneAlready, inACrowd, ordinary, pastedTogether, plannedAlready, unplanned } from './scenes';
 
-const TUNING: Tuning = { epochs: 20, rate: 0.15, shrink: 6, dropout: 0, minTexts: 3, smallest: 0.03 };
+export const TUNING: Tuning = { epochs: 10, rate: 0.15, shrink: 2, dropout: 0.2, minTexts: 4, smallest: 0.03 };
+/** A made-up scene counts for less, since its strangers outnumber those in a real plan. */
+const WEIGHT = { given: 1, made: 0.3, ordinary: 0.5 };
 
-const byRanker = <Value>(make: (ranker: Ranker) => Value): Record<Ranker, Value> => ({
-  target: make('target'),
-  claim: make('claim'),
-  second: make('second'),
-  echo: make('echo'),
-});
-
-/** A lesson for each ranker from each text. */
-export function lessonsOf(changes: ChangeCase[], others: LabelledCase[], read = readCase): Record<Ranker, Lesson>[] {
+/** A lesson from each text. */
+export function lessonsOf(changes: ChangeCase[], others: LabelledCase[], read = readCase): Lesson[] {
   const pool = changes.flatMap(({ plan }) => plan);
+  const dayOf = ({ now, locale }: ChangeCase): string => `${now.slice(0, 10)} ${locale}`;
+  const byDay = groupBy(changes, dayOf);
   return [...changes, ...others].map((one, index) => {
     const [reading, random, change] = [read(one), new Random(hashOf(one.id)), changes[index]];
-    const scenes = change
-      ? [change, inACrowd(change, reading, pool, random), unplanned(change)]
-      : [index % 3 ? ordinary(one, reading, pool, random) : plannedAlready(one)];
-    const examples = scenes.map((scene) => examplesOf(scene, reading, scene !== change));
-    return byRanker((ranker) => lessonOf(examples.flatMap((all) => all[ranker])));
+    const learn = (scene: ChangeCase, weight: number): Example[] => examplesOf(scene, reading, weight, random);
+    if (!change)
+      return lessonOf(learn(index % 3 ? ordinary(one, reading, pool, random) : plannedAlready(one), WEIGHT.ordinary));
+    const isSingleMove = change.kind === 'move' && index % 3 === 0;
+    const made = [
+      inACrowd(index % 2 ? change : unplanned(change), reading, pool, random),
+      ...(isSingleMove ? [doneAlready(change)] : []),
+    ];
+    const both = index % 4 === 0 && pastedTogether(change, byDay.get(dayOf(change)) ?? [], random);
+    return lessonOf([
+      ...learn(change, WEIGHT.given),
+      ...made.flatMap((scene) => learn(scene, WEIGHT.made)),
+      ...(both ? examplesOf(both, read(both), WEIGHT.made, random) : []),
+    ]);
   });
 }
 
-export function fitChanges(lessons: Record<Ranker, Lesson>[]): Record<Ranker, Int8Array> {
-  const ofRanker = (ranker: Ranker): Lesson[] => lessons.map((lesson) => lesson[ranker]);
-  return byRanker((ranker) =>
-    fit(ofRanker(ranker), TABLE_BITS, ranker === 'second' ? { ...TUNING, shrink: 2.5, dropout: 0.15 } : TUNING),
-  );
-}
+export const fitChanges = (lessons: Lesson[]): Int8Array => fit(lessons, TABLE_BITS, TUNING);

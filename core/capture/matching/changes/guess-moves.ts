@@ -1,17 +1,17 @@
-import { uniqueBy } from '../../../model/collections';
 import { LIMITS } from '../../../model/limits';
 import { says } from '../../../model/remark';
 import { type Clock, clockToMinutes, DAY_MINUTES, minutesToClock } from '../../../time/clock';
 import { type Day, mondayOf, shiftDay, weekdayOf } from '../../../time/day';
 import type { Planned } from '../planned';
 import { dayFit, isWeekly } from './fit';
-import { type Aim, aim, type Guess, mentioned } from './guess';
+import { type Aim, aim, type Guess, mentioned, onward } from './guess';
 import type { Suspect } from './hearing';
 import type { Mention, Message } from './message';
 
 const MAX_CHOICES = 3;
 const MAX_NEW_TIMES = 6;
-const IN_THE_EVENING = /\b(?:dinner|supper|drinks|pub|night|evening|cinema|movie|concert|gig)\b/i;
+const IN_THE_EVENING =
+  /\b(?:dinner|supper|drinks|pub|night|evening|cinema|movie|concert|gig|date|mic|quiz|theatre|disco)\b/i;
 const HOUR = 60;
 const HALF_DAY = DAY_MINUTES / 2;
 
@@ -38,16 +38,26 @@ const inWeekOf = (day: Day, like: Day): Day => shiftDay(mondayOf(day), weekdayOf
 /** The days that some words can give to something that was to be on another. */
 function newDays(day: Mention | undefined, was: Planned): Day[] {
   if (!day?.date) return [was.date];
-  const { date, form, start, role, clause } = day;
+  const { date, form, start, role, lead, clause } = day;
   const listed = clause.mentions.filter((one) => one.form === form && one.start === start && one.role === role);
   if (listed.some((one) => isWeekly(one) && dayFit(one, was) === 'weekly')) return [was.date];
   if (form === 'week' || form === 'month') return form === 'week' ? [inWeekOf(date, was.date)] : [];
-  return form === 'weekday' || form === 'weekly' ? [...new Set([date, inWeekOf(was.date, date)])] : [date];
+  return (form === 'weekday' && lead !== 'this') || form === 'weekly'
+    ? [...new Set([date, inWeekOf(was.date, date)])]
+    : [date];
 }
 
-function retimings(fresh: Mention[], target: Planned): Guess['becomes'][] {
+/** "Not until 3" may be a start, and "we finish early, at 11" an end. */
+function endsIn(fresh: Mention[]): (Mention | undefined)[] {
+  const clocks = fresh.filter(({ start }) => start);
+  const end = clocks.findLast(
+    ({ role, clause }) => role === 'until' || (clocks.length === 1 && says(clause, 'length')),
+  );
+  return end && clocks.length === 1 ? [end, undefined] : [end];
+}
+
+function retimings(fresh: Mention[], end: Mention | undefined, target: Planned): Guess['becomes'][] {
   const day = fresh.find(({ date }) => date);
-  const end = fresh.find(({ start, role }) => start && role === 'until');
   const clock = fresh.find((one) => one.start && one !== end);
   const start = clock && clockNear(target, clock);
   const from = start ?? target.start;
@@ -86,7 +96,11 @@ function completions(first: Mention, mentions: Mention[]): Mention[][] {
 }
 
 /** The occurrence that a move is from: one that the text gives, one near its new day, or the next. */
-function origins(suspect: Suspect, fresh: Mention[], mentions: Mention[]): (Aim & Pick<Guess, 'reach'>)[] {
+function origins(
+  suspect: Suspect,
+  fresh: Mention[],
+  mentions: Mention[],
+): (Aim & Pick<Guess, 'reach' | 'isOneWeekday'>)[] {
   const { occurrences, planned } = suspect;
   const day = fresh.find(({ date }) => date)?.date;
   const others = mentions.filter((one) => !fresh.includes(one));
@@ -95,7 +109,9 @@ function origins(suspect: Suspect, fresh: Mention[], mentions: Mention[]): (Aim 
   const thatDay = aim('that day', occurrences.filter(({ date }) => date === day).slice(0, 1));
   const unsaid = thatDay.length > 0 ? thatDay : inWeek(day).flatMap((one) => aim('that week', [one]));
   const all = [...mentioned(suspect, others), ...unsaid, ...aim('next', occurrences.slice(0, 1))];
-  const singleDays = uniqueBy(all, ({ targets }) => targets[0]).map((one) => ({ ...one, reach: 'one' as const }));
+  const singleDays = all
+    .filter((one) => one.old ?? one === all.find(({ targets }) => targets[0] === one.targets[0]))
+    .map((one) => ({ ...one, reach: 'one' as const }));
   if (!planned.item?.repeat) return singleDays;
 
   const starts = nearestTo(
@@ -105,7 +121,7 @@ function origins(suspect: Suspect, fresh: Mention[], mentions: Mention[]): (Aim 
     const first = occurrences.filter(({ date }) => date >= (old.date ?? '')).slice(0, 1);
     return [...new Set([...first, ...inWeek(old.date)])].flatMap((one) => aim('from', [one], old));
   });
-  return [...singleDays, ...[...singleDays, ...starts].map((one) => ({ ...one, reach: 'following' as const }))];
+  return [...singleDays, ...[...singleDays, ...starts].flatMap(onward)];
 }
 
 export function moves(suspect: Suspect, message: Message, today: Day): Guess[] {
@@ -122,8 +138,13 @@ export function moves(suspect: Suspect, message: Message, today: Day): Guess[] {
   return [...newTimes, ...(laterByMin ? [[]] : [])].flatMap((fresh) =>
     origins(suspect, fresh, mentions).flatMap((origin) => {
       const [was] = origin.targets;
-      return (fresh.length > 0 ? retimings(fresh, was) : shifted(was, laterByMin ?? 0))
-        .filter((becomes) => isNews(was, becomes))
+      return (
+        fresh.length > 0 ? endsIn(fresh).flatMap((end) => retimings(fresh, end, was)) : shifted(was, laterByMin ?? 0)
+      )
+        .filter(
+          (becomes) =>
+            isNews(was, becomes) && (origin.isOneWeekday !== false || (becomes.date ?? was.date) === was.date),
+        )
         .map((becomes) => ({ ...origin, suspect, kind: 'moved' as const, fresh, becomes }));
     }),
   );

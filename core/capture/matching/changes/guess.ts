@@ -1,13 +1,11 @@
-import { uniqueBy } from '../../../model/collections';
 import type { ReadChange } from '../../../model/reading';
-import { says } from '../../../model/remark';
 import type { Slot } from '../../read-item';
 import type { Planned } from '../planned';
-import { clockFit, dayFit, isWeekly, slotFit } from './fit';
+import { dayFit, isWeekly, slotFit } from './fit';
 import type { Suspect } from './hearing';
 import type { Clause, Mention } from './message';
 
-const MAX_OCCURRENCES = 4;
+const MAX_OCCURRENCES = 5;
 
 /** One thing that a clause may do to something planned. */
 export interface Guess extends Pick<ReadChange, 'kind' | 'becomes'> {
@@ -27,7 +25,7 @@ export interface Guess extends Pick<ReadChange, 'kind' | 'becomes'> {
     | 'after weeks';
   targets: [Planned, ...Planned[]];
   reach: 'one' | 'following';
-  /** Of a series on several weekdays, only the target's ends. */
+  /** Of a series on several weekdays, whether only the target's is meant. */
   isOneWeekday?: boolean;
   /** The words that pick its days, and those that give its new time. */
   old?: Mention;
@@ -39,6 +37,16 @@ export type Aim = Pick<Guess, 'way' | 'old' | 'targets'>;
 /** None, where there are no such days. */
 export function aim(way: Guess['way'], [first, ...others]: readonly Planned[], old?: Mention): Aim[] {
   return first ? [{ way, targets: [first, ...others], old }] : [];
+}
+
+/** From a day on, a series on several weekdays may change on all of them or on that one. */
+export function onward(days: Aim): (Aim & Pick<Guess, 'reach' | 'isOneWeekday'>)[] {
+  const hasSeveral = /BYDAY=\w\w,/.test(days.targets[0].item?.repeat?.rule ?? '');
+  return (hasSeveral ? [false, true] : [undefined]).map((isOneWeekday) => ({
+    ...days,
+    reach: 'following',
+    isOneWeekday,
+  }));
 }
 
 export function outcomeOf({ targets: [target], becomes }: Guess): Slot {
@@ -53,24 +61,13 @@ export function clausesBehind(guess: Guess): Clause[] {
   return [...clauses].sort((left, right) => left.index - right.index);
 }
 
-/** The occurrences that some words give, each with the words that give it best. */
-export function mentioned({ occurrences, bearing, clause }: Suspect, mentions: Mention[]): Aim[] {
-  const fits = mentions.flatMap((old) => {
-    const mayDiffer = !old.start || old.clause === clause || old.role === 'old' || says(old.clause, 'asked');
-    const isGiven = (one: Planned): boolean =>
-      slotFit(old, one) > 0 &&
-      (bearing(old) > 0.5 || dayFit(old, one) === 'same') &&
-      (mayDiffer || clockFit(old, one) !== 'other');
-    const given = occurrences.filter(isGiven).slice(0, old.date && !isWeekly(old) ? 2 : 1);
-    return given.map((target) => ({
-      target,
-      old,
-      fit: slotFit(old, target) * bearing(old) + Number(old.role === 'old'),
-    }));
+/** The occurrences that some words give. */
+export function mentioned({ occurrences }: Suspect, mentions: Mention[]): Aim[] {
+  const aims = mentions.flatMap((old) => {
+    const given = occurrences.filter((one) => slotFit(old, one) > 0);
+    const exact = given.filter((one) => dayFit(old, one) !== 'a week out');
+    const days = old.form === 'next weekday' || exact.length === 0 ? given : exact;
+    return days.slice(0, old.date && !isWeekly(old) ? 2 : 1).flatMap((target) => aim('mentioned', [target], old));
   });
-  const best = uniqueBy(
-    fits.sort((left, right) => right.fit - left.fit),
-    ({ target }) => target,
-  );
-  return best.slice(0, MAX_OCCURRENCES).flatMap(({ target, old }) => aim('mentioned', [target], old));
+  return aims.slice(0, MAX_OCCURRENCES);
 }

@@ -15,7 +15,7 @@ function amendments(suspect: Suspect, message: Message): Guess[] {
 /** All that each clause could be doing to the things that it may be about. Most often it does none of it. */
 export function guessesIn({ message, suspectsOf, today }: Hearing): Guess[] {
   const mayChange = (clause: Clause): boolean =>
-    clause.mentions.length + clause.prep.length > 0 || mayCancel(clause) || clause.laterByMin !== undefined;
+    clause.mentions.length + clause.prep.length > 0 || mayCancel(clause, message) || clause.laterByMin !== undefined;
   return message.clauses
     .filter(mayChange)
     .flatMap(suspectsOf)

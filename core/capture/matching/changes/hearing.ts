@@ -2,10 +2,11 @@ import { uniqueBy, groupBy, memoise } from '../../../model/collections';
 import type { Reading, ReadItem } from '../../../model/reading';
 import { type Day, daysBetween, daysFrom, shiftDay } from '../../../time/day';
 import { isOpen, type Planned, type PlannedThings } from '../planned';
+import { isAkin } from '../topics';
 import { slotFit } from './fit';
-import { type Clause, mayTellOfChange, type Mention, Message } from './message';
+import { type Clause, mayTellOfChange, type Mention, Message, placeOf } from './message';
 import { NAMED, namer } from './naming';
-import { type Subject, Subjects } from './subjects';
+import { type Subject, Subjects, ZONES } from './subjects';
 
 const FEW_ITEMS = 20;
 const MAX_SUSPECTS = 4;
@@ -17,15 +18,19 @@ export interface Suspect {
   planned: Planned;
   occurrences: Planned[];
   clause: Clause;
-  /** How well it is named in the clause's section, and in the clause itself. */
+  /** How well it is named in the clause's part of the text, and in the clause itself. */
   naming: number;
   namingHere: number;
-  isBestNamed: boolean;
-  /** The clauses, days and times nearby that are not another thing's. */
+  /** Its name and slot together. */
+  score: number;
+  /** How far its name and slot put it ahead of the best other suspect. */
+  lead: number;
+  /** Whether the text's days and times give it better than any other, as well, or worse: 1, 0 or -1. */
+  fitLead: number;
+  /** The clauses, days and times nearby that are not another planned thing's. */
   its: Clause[];
   mentions: Mention[];
   subjectOf(clause: Clause): Subject;
-  bearing(mention: Mention): number;
 }
 
 function daysOf({ date, lastDay, form }: Mention): Day[] {
@@ -39,31 +44,41 @@ export class Hearing {
   readonly message: Message;
   readonly subjects: Subjects;
   readonly items: ReadItem[];
+  /** Beside a change in a brief message, the reader leaves out much that is wanted. */
+  readonly maybes: ReadItem[];
   readonly today: Day;
   private readonly lastDay: Day;
   private readonly named: Planned[];
+  /** What a message may be about without a word of its name or day. */
+  private readonly soon: Planned[];
   private readonly itemsByClause: Map<Clause, { item: ReadItem }[]>;
 
   constructor(
     text: string,
-    { remarks, items }: Reading,
+    { remarks, items, maybes }: Reading,
     readonly things: PlannedThings,
   ) {
     const message = new Message(text, remarks);
     const { today } = things.surroundings;
     [this.message, this.items, this.today] = [message, items, today];
+    this.maybes = maybes.slice(0, message.isLong ? 0 : 2).filter(({ start, date }) => start ?? date !== today);
     const mentions = message.clauses.flatMap((clause) => clause.mentions);
     const days = mentions.flatMap(({ date }) => (date && daysBetween(today, date) < MAX_DAYS_AHEAD ? date : []));
     this.lastDay = [today, ...days].sort().at(-1) ?? today;
 
     const naming = namer(message);
     const anywhere = (name: string[]): number => naming(name, message.words);
-    const called = message.clauses.some(mayTellOfChange) ? things.called((name) => anywhere(name) >= NAMED / 2) : [];
+    const called =
+      message.clauses.some(mayTellOfChange) || (!message.isLong && message.clauses.length > 1)
+        ? things.called((name) => anywhere(name) >= (message.isLong ? NAMED / 2 : NAMED / 4))
+        : [];
     const namesakes = groupBy(
       uniqueBy(called, ({ id }) => id),
       ({ title }) => title,
     );
     this.named = [...namesakes.values()].flatMap((alike) => alike.slice(0, MAX_SUSPECTS));
+    const isTelling = !message.isLong && message.clauses.some(mayTellOfChange);
+    this.soon = daysFrom(today, isTelling ? 7 : 1).flatMap((day) => things.on(day).filter(isOpen));
     const names = new Set([...this.named, ...mentions.flatMap(this.plannedAt)].map(({ name }) => name));
     this.subjects = new Subjects(message, naming, [...names].filter(anywhere));
     const sources = items.flatMap((item) => this.clausesOf(item).map((clause) => ({ item, clause })));
@@ -85,44 +100,57 @@ export class Hearing {
 
   /** The few planned things that a clause is likeliest to be about, by the days and the words around it. */
   readonly suspectsOf = memoise((clause: Clause): Suspect[] => {
-    const { message, subjects, things, today } = this;
-    // With no word of change, a text can only give a time to something that has none.
-    const mayChange = message.around(clause).some(mayTellOfChange);
+    const { message, subjects, today } = this;
+    // With no word of change, a long text can only give a time to something that has none.
+    const mayChange = !message.isLong || message.around(clause).some(mayTellOfChange);
     const mentions = message.mentionsAround(clause);
-    const candidates = [...mentions.flatMap(this.plannedAt), ...things.on(today).filter(isOpen), ...this.named];
-    const byName = groupBy(new Set(candidates.filter(({ start }) => mayChange || !start)), ({ name }) => name);
-    const scored = [...byName].flatMap(([name, namesakes]) => {
-      const [naming, namingHere] = [subjects.near(name, clause), subjects.here(name, clause)];
-      const bearing = memoise((mention: Mention) => subjects.bearing(name, clause, mention));
-      return (mayChange || naming > 0 ? namesakes : []).map((planned) => {
-        const fit = Math.max(
-          0,
-          ...mentions.map((one) => slotFit(one, planned) && slotFit(one, planned) * bearing(one)),
-        );
-        return { planned, naming, namingHere, bearing, score: naming + namingHere / 2 + fit };
-      });
+    const candidates = [...mentions.flatMap(this.plannedAt), ...this.named, ...this.soon];
+    const scored = [...new Set(candidates)].flatMap((planned) => {
+      if (!mayChange && planned.start) return [];
+      const [namingHere = 0, , inPassage = 0, naming = 0] = ZONES.map((zone) =>
+        subjects.strength(planned.name, clause, zone),
+      );
+      const fits = mentions.map((one) => slotFit(one, planned) * (1 - Math.abs(placeOf(one.clause, clause)) / 8));
+      const fit = Math.max(planned.date === today ? 0.2 : 0.1, ...fits);
+      const score = (naming + inPassage + namingHere) / 2 + fit;
+      return score > (message.isLong ? 1 : 0) && (mayChange || naming > 0)
+        ? { planned, naming, namingHere, fit, score }
+        : [];
     });
-    const likeliestFirst = scored.filter(({ score }) => score > 0).sort((left, right) => right.score - left.score);
-    return uniqueBy(likeliestFirst, ({ planned }) => planned.id)
-      .slice(0, MAX_SUSPECTS)
-      .map((one) => {
-        const { id, name } = one.planned;
-        const subjectOf = (other: Clause): Subject => subjects.subjectOf(name, other);
-        const isIts = (other: Clause): boolean =>
-          subjectOf(other) === subjectOf(clause) ||
-          !subjectOf(other).endsWith('another') ||
-          (other.index === clause.index - 1 && clause.cues.join() === 'list');
-        return {
-          ...one,
-          clause,
-          subjectOf,
-          its: message.around(clause).filter(isIts),
-          mentions: mentions.filter((mention) => one.bearing(mention) > 0.5),
-          occurrences: this.occurrencesOf(id) ?? [one.planned],
-          isBestNamed: subjects.isBestNamed(name, clause),
-        };
-      });
+    const likeliestFirst = scored.sort((left, right) => right.score - left.score);
+    const least = Math.min(1, (likeliestFirst[0]?.score ?? 0) / 3);
+    const few = uniqueBy(
+      likeliestFirst.filter(({ score }) => score >= least),
+      ({ planned }) => planned.id,
+    ).slice(0, MAX_SUSPECTS);
+    return few.map(({ fit, ...one }, at) => {
+      const { id, name } = one.planned;
+      const subjectOf = memoise((other: Clause) => subjects.subjectOf(name, other));
+      const isIts = (other: Clause): boolean =>
+        other === clause ||
+        (subjectOf(other) !== 'another' &&
+          (subjectOf(other) !== 'still another' || subjectOf(clause).endsWith('another')));
+      return {
+        ...one,
+        clause,
+        subjectOf,
+        lead: one.score - (few[at === 0 ? 1 : 0]?.score ?? 0),
+        fitLead: Math.sign(fit - Math.max(0, ...few.map((other, nth) => (nth === at ? 0 : other.fit)))),
+        its: message.around(clause).filter(isIts),
+        mentions: mentions.filter((mention) => isIts(mention.clause)),
+        occurrences: this.occurrencesOf(id) ?? [one.planned],
+      };
+    });
   });
+
+  /** Whether a day or time is in a clause about an occasion of another sort. */
+  isAnothers({ clause }: Mention, { planned }: Suspect): boolean {
+    const occasions = this.message.occasionsOf(clause);
+    return occasions.length > 0 && !occasions.some((word) => isAkin(word, planned.name));
+  }
+
+  /** One word as a name. */
+  readonly alone = memoise((word: string) => [word]);
 
   private readonly occurrencesOf = memoise((id: string) => this.things.occurrencesOf(id, this.lastDay));
 

@@ -1,12 +1,15 @@
 import { groupBy, memoise } from '../../../model/collections';
 import type { TextSpan } from '../../../model/reading';
 import { type Cue, type Remark, type RemarkTime, says } from '../../../model/remark';
-import { isSameWord, nameWordsOf, type PlacedWord, placedWordsOf, STEM_CHARS } from '../names';
+import { isAmong, isGeneral, isSameWord, nameWordsOf, type PlacedWord, placedWordsOf, STEM_CHARS } from '../names';
+import { levelOf } from './facts/facts';
 
 /** What bears on a clause lies within so many clauses and sentences of it. */
 const REACH = { clauses: 12, sentences: 7 };
 const MAX_MENTIONS = 8;
+const ROOT_CHARS = 5;
 const LONG_CHARS = 450;
+const SMALL_WORD = /(\b(?:no|an?|the|my|your|our|his|her|their|at|for|with|to|of|and)|'s) $/;
 const SAY_NOTHING: Cue[] = [
   'list',
   'every',
@@ -29,11 +32,42 @@ export interface Mention extends RemarkTime {
 
 export interface Clause extends Remark {
   index: number;
+  paragraph: number;
+  stance: string;
+  isAsked: boolean;
   mentions: Mention[];
 }
 
-export const anySays = (clauses: readonly Clause[], ...cues: Cue[]): boolean =>
+export const anySays = (clauses: readonly Remark[], ...cues: Cue[]): boolean =>
   clauses.some((clause) => says(clause, ...cues));
+
+/** The first of these that a clause has a cue for sums it up. */
+const STANCES: [string, ...Cue[]][] = [
+  ['supposed', 'if', 'supposed'],
+  ['denied', 'denied', 'refused'],
+  ['off', 'off'],
+  ['moved', 'moved', 'instead'],
+  ['none', 'none'],
+  ['kept', 'same', 'stands', 'back'],
+  ['dropped', 'dropped', 'ending', 'shut'],
+  ['unable', 'unable', 'not'],
+  ['offered', 'proposed', 'relative', 'sameTime'],
+  ['excuse', 'excuse'],
+  ['added', 'extra', 'booked'],
+  ['settled', 'settled', 'agreed'],
+];
+
+function stanceOf(remark: Remark, before: Remark[]): string {
+  if (anySays(before, 'if')) return 'supposed';
+  if (says(remark, 'past') && remark.times.length === 0) return 'past';
+  return STANCES.find(([, ...cues]) => says(remark, ...cues))?.[0] ?? 'plain';
+}
+
+/** Where one clause stands from another. */
+export function placeOf(other: Clause, clause: Clause): number {
+  const apart = other.paragraph === clause.paragraph ? Math.min(2, Math.abs(other.sentence - clause.sentence)) : 3;
+  return Math.sign(other.index - clause.index) * (1 + apart);
+}
 
 export function mayTellOfChange({ cues, prep, laterByMin, mentions }: Clause): boolean {
   const isTelling = ({ role, form, trail }: Mention, at: number): boolean =>
@@ -66,6 +100,8 @@ export class Message {
   readonly words: Set<string>;
   /** Much of a long text is about nothing in the plan, and its stray words must count for less. */
   readonly isLong: boolean;
+  /** From 0 for a typed line to 5 for a long letter. */
+  readonly length: number;
   private readonly placed: PlacedWord[];
   private readonly byStem: Map<string, string[]>;
 
@@ -73,14 +109,20 @@ export class Message {
     readonly text: string,
     remarks: readonly Remark[],
   ) {
-    let order = 0;
+    let [order, paragraph] = [0, 0];
     const inOrder = [...remarks].sort((left, right) => left.source[0].start - right.source[0].start);
     this.clauses = inOrder.map((remark, index) => {
-      const clause: Clause = { ...remark, index, mentions: [] };
+      if (/\n\s*\n/.test(text.slice(inOrder[index - 1]?.source[0].end, remark.source[0].start))) paragraph++;
+      const inSentence = (from: number, to: number): Remark[] =>
+        inOrder.slice(Math.max(0, from), to).filter(({ sentence }) => sentence === remark.sentence);
+      const stance = stanceOf(remark, inSentence(index - 3, index));
+      const isAsked = anySays(inSentence(index, index + 2), 'asked');
+      const clause: Clause = { ...remark, index, paragraph, stance, isAsked, mentions: [] };
       clause.mentions = remark.times.map((time) => ({ ...time, clause, order: order++ }));
       return clause;
     });
     this.isLong = text.length > LONG_CHARS;
+    this.length = levelOf(text.length, 70, 220, LONG_CHARS, 900, 1600);
     this.placed = placedWordsOf(text);
     this.words = new Set(this.placed.map(({ word }) => word));
     this.byStem = groupBy(this.words, (word) => word.slice(0, STEM_CHARS));
@@ -115,10 +157,25 @@ export class Message {
 
   readonly subjectWordsOf = memoise(({ subject }: Clause): string[] => nameWordsOf(subject));
 
+  readonly occasionsOf = memoise(({ occasions }: Clause): string[] => nameWordsOf(occasions.join(' ')));
+
+  /** The small word before a name in a clause: "no swimming", "at swimming". */
+  wordBefore({ source: [span] }: Clause, name: string[]): string | undefined {
+    const first = this.wordsIn(span).find(({ word }) => !isGeneral(word) && isAmong(word, name));
+    const before = first && this.text.slice(span.start, first.start).toLowerCase();
+    return before && (SMALL_WORD.exec(before)?.[1] ?? 'word');
+  }
+
   /** The forms in which the text has a word of a name. */
   readonly formsOf = memoise((word: string): string[] =>
     (this.byStem.get(word.slice(0, STEM_CHARS)) ?? []).filter((other) => isSameWord(word, other)),
   );
+
+  /** "Registrar" for "registration". */
+  cognatesOf(word: string): string[] {
+    const root = word.length < ROOT_CHARS ? word + ' ' : word.slice(0, ROOT_CHARS);
+    return (this.byStem.get(word.slice(0, STEM_CHARS)) ?? []).filter((other) => other.startsWith(root));
+  }
 
   has(clause: Clause, word: string): boolean {
     return this.wordsIn(clause.source[0]).some((placed) => isSameWord(word, placed.word));

@@ -3,7 +3,7 @@ import { isGeneral } from '../names';
 import { topicsOf } from '../topics';
 import type { Message } from './message';
 
-const WORTH = { word: 2, otherForm: 1.5, kin: 1.7, hint: 0.8, hints: 1.15, whole: 0.6, missing: -0.3 };
+const WORTH = { word: 2, otherForm: 1.5, kin: 1.7, cognate: 1.2, hint: 0.8, hints: 1.15, whole: 0.6, missing: -0.3 };
 /** The share of its worth that a general word has, and any word after the best. */
 const SHARE = { general: 0.35, further: 0.5 };
 
@@ -19,6 +19,7 @@ export function namer(message: Message): (name: string[], words: ReadonlySet<str
       parts: name.map((word) => ({
         word,
         forms: message.formsOf(word),
+        cognates: message.cognatesOf(word),
         kin: inText(topicsOf([word]).flatMap(({ names }) => names)),
       })),
       hints: inText([...new Set(topicsOf(name).flatMap(({ hints }) => hints))]),
@@ -30,8 +31,16 @@ export function namer(message: Message): (name: string[], words: ReadonlySet<str
     const { parts, hints, initials } = waysToSay(name);
     const hasAny = (some: string[]): boolean => some.some((word) => words.has(word));
     if (hasAny(initials)) return WORTH.word + WORTH.whole;
-    const worths = parts.map(({ word, forms, kin }) => {
-      const worth = words.has(word) ? WORTH.word : hasAny(kin) ? WORTH.kin : hasAny(forms) ? WORTH.otherForm : 0;
+    const worths = parts.map(({ word, forms, kin, cognates }) => {
+      const worth = words.has(word)
+        ? WORTH.word
+        : hasAny(kin)
+          ? WORTH.kin
+          : hasAny(forms)
+            ? WORTH.otherForm
+            : hasAny(cognates)
+              ? WORTH.cognate
+              : 0;
       return worth && isGeneral(word) ? worth * SHARE.general : worth;
     });
     const hint = Math.min(hints.filter((word) => words.has(word)).length * WORTH.hint, WORTH.hints);

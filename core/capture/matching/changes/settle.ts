@@ -1,22 +1,24 @@
 import { seriesIdOf } from '../../../model/occurrence-ids';
-import type { ReadChange, Reading, ReadItem } from '../../../model/reading';
+import { type Doubt, newReadItem, type ReadChange, type Reading, type ReadItem } from '../../../model/reading';
 import { says } from '../../../model/remark';
 import { daysOfSeries, isSeries } from '../../../series/occurrences';
 import { endingOn, firstDayOf, partsOf, ruleOf, weekdayCodeOf } from '../../../series/rule';
 import { fingerprintOf, touchesAny } from '../../../model/spans';
+import { daysBetween, shiftDay } from '../../../time/day';
 import { titleFrom } from '../../title-from';
-import type { Planned } from '../planned';
 import type { History } from '../recognise';
 import type { FoundChange, SettledReading } from '../statements';
-import { clausesBehind } from './guess';
+import { weighEcho } from './facts/echo';
+import { slotFit } from './fit';
+import { clausesBehind, mentionsOf } from './guess';
 import { guessesIn } from './guesses';
 import type { Hearing } from './hearing';
 import type { Clause } from './message';
 import type { NewClues } from './rankers';
-import { NAMED } from './naming';
 import { type Verdict, verdictsOf } from './verdicts';
-import { weighGuesses } from './weigh-guess';
-import { BOND, bondOf, weighEcho } from './weigh-echo';
+import { weighGuesses } from './weigh';
+
+const DOUBT: Doubt = { kind: 'change', reason: 'Check that the message means this.', other: null };
 
 /** What is to be brought goes with the nearest change that leaves something to bring it to, unless a new item has it. */
 function prepOf(verdict: Verdict, verdicts: Verdict[], news: ReadItem[], { message, items }: Hearing): string[] {
@@ -32,26 +34,34 @@ function prepOf(verdict: Verdict, verdicts: Verdict[], news: ReadItem[], { messa
   return [...new Set(message.around(verdict.suspect.clause).filter(isNearest).flatMap(tasksIn))];
 }
 
-/** Ending one of a series' weekdays gives it a new rule. */
-function withoutWeekday({ item, date }: Planned, { things }: Hearing): Partial<ReadChange> {
+/** Of a series on several weekdays, one leaves the rule. If it moves, it goes on as a series of its own. */
+function splitWeekday({ targets: [target], kind, becomes }: Verdict, { things }: Hearing) {
+  const { item, date, start, title } = target;
   const series = item && things.surroundings.plan.find('items', seriesIdOf(item.id));
-  if (!series || !isSeries(series)) return {};
-  const parts = partsOf(series.repeat.rule);
-  const others = parts.BYDAY?.split(',').filter((code) => code !== weekdayCodeOf(date));
-  const [rule, { end }] = [ruleOf({ ...parts, BYDAY: others?.join() }), daysOfSeries(series)];
-  const repeat = { rule: end ? endingOn(rule, end) : rule, zone: null, skipped: [] };
-  return firstDayOf(repeat.rule, date) ? { kind: 'amended', becomes: { repeat } } : {};
+  if (!series || !isSeries(series)) return undefined;
+  const [parts, { end }] = [partsOf(series.repeat.rule), daysOfSeries(series)];
+  const repeatOn = (codes: string[], shift: number): ReadItem['repeat'] & object => {
+    const rule = ruleOf({ ...parts, BYDAY: codes.join() });
+    return { rule: end ? endingOn(rule, shiftDay(end, shift)) : rule, zone: null, skipped: [] };
+  };
+  const repeat = repeatOn(parts.BYDAY?.split(',').filter((code) => code !== weekdayCodeOf(date)) ?? [], 0);
+  const { durationMin, allDay, place, link, notes } = series;
+  const first = { title, date, start, durationMin, allDay, place, link, notes, ...becomes };
+  const own = repeatOn([weekdayCodeOf(first.date)], daysBetween(date, first.date));
+  return firstDayOf(repeat.rule, date) ? { repeat, moved: kind === 'moved' && { ...first, repeat: own } } : undefined;
 }
 
 function changeOf(verdict: Verdict, prep: string[], hearing: Hearing): Omit<FoundChange, 'key'> {
-  const { kind, targets, reach, becomes, rivals, isSure, suspect } = verdict;
+  const { kind, targets, reach, becomes, rivals, isLikely, suspect } = verdict;
   const [target] = targets;
-  const isCertain = isSure && rivals.length === 0;
+  const isCertain = isLikely && rivals.length === 0;
   const isAtNewTime = ({ date, start }: ReadItem): boolean =>
-    (!isSure || date === (becomes.date ?? target.date)) && start === (becomes.start ?? start);
-  const twin = hearing.items.find(
-    (item) => kind === 'moved' && isAtNewTime(item) && bondOf(item, verdict, hearing) === BOND.sameWords,
-  );
+    (!isLikely || date === (becomes.date ?? target.date)) && start === (becomes.start ?? start);
+  const isFromItsWords = (item: ReadItem): boolean =>
+    mentionsOf(verdict).some((one) => hearing.clausesOf(item).includes(one.clause) && slotFit(one, item) > 0.5);
+  const twin = hearing.items.find((item) => kind === 'moved' && isAtNewTime(item) && isFromItsWords(item));
+  const split = verdict.isOneWeekday && isCertain ? splitWeekday(verdict, hearing) : undefined;
+  const source = clausesBehind(verdict).flatMap((clause) => clause.source);
   return {
     kind,
     title: isCertain || !suspect.clause.subject ? target.title : titleFrom(suspect.clause.subject),
@@ -59,12 +69,14 @@ function changeOf(verdict: Verdict, prep: string[], hearing: Hearing): Omit<Foun
     was: { date: target.date, start: (isCertain && target.start) || undefined },
     reach,
     becomes: kind === 'cancelled' ? {} : { ...becomes, prep },
-    source: clausesBehind(verdict).flatMap(({ source }) => source),
+    source,
+    doubt: isCertain && !verdict.isSure ? DOUBT : undefined,
     targets: isCertain ? targets : [],
     choices: [target, ...rivals],
-    isTie: !isCertain && (isSure || !twin),
+    isTie: !isCertain && (isLikely || !twin),
     twin,
-    ...(verdict.isOneWeekday && isCertain && withoutWeekday(target, hearing)),
+    ...(split && { kind: 'amended', becomes: { repeat: split.repeat }, twin: undefined }),
+    sequel: split?.moved ? newReadItem({ ...split.moved, source }) : undefined,
   };
 }
 
@@ -83,20 +95,21 @@ export function settle(reading: Reading, hearing: Hearing, history: History, new
   if (reading.remarks.length === 0) return reading;
   const prefix = `t${fingerprintOf(hearing.message.text)}.`;
   const done = changesDone(prefix, hearing, history);
-  const isLeftToDo = ({ suspect: { clause, planned, namingHere, isBestNamed } }: Verdict): boolean =>
-    done.every(([used, { title }]) => used !== clause && title !== planned.title && namingHere >= NAMED && isBestNamed);
-  const verdicts = verdictsOf(weighGuesses(guessesIn(hearing), hearing, newClues), hearing.message)
+  const isLeftToDo = ({ suspect: { clause, planned, subjectOf } }: Verdict): boolean =>
+    done.every(([used, { title }]) => used !== clause && title !== planned.title && subjectOf(clause) === 'it');
+  const verdicts = verdictsOf(weighGuesses(guessesIn(hearing), hearing, newClues), hearing, newClues)
     .filter(isLeftToDo)
     .sort((left, right) => left.suspect.clause.index - right.suspect.clause.index);
-  const sure = verdicts.filter(({ isSure }) => isSure);
+  const sure = verdicts.filter(({ isLikely }) => isLikely);
   const isNews = (item: ReadItem): boolean =>
-    done.length === 0 && (weighEcho(item, sure, hearing, newClues('echo'))?.score ?? 0) <= 0;
-  const news = reading.items.filter(isNews);
+    done.length === 0 &&
+    (weighEcho(item, sure, hearing, newClues('echo'))?.score ?? Number(hearing.maybes.includes(item))) <= 0;
+  const news = [...reading.items, ...hearing.maybes].filter(isNews);
 
   const found = verdicts.flatMap((verdict) => {
     const { clause } = verdict.suspect;
     const nth = verdicts.filter(({ suspect }) => suspect.clause === clause).indexOf(verdict);
-    const change = changeOf(verdict, prepOf(verdict, sure, verdict.isSure ? news : [], hearing), hearing);
+    const change = changeOf(verdict, prepOf(verdict, sure, verdict.isLikely ? news : [], hearing), hearing);
     return verdict.isStated || (change.twin && news.includes(change.twin))
       ? { ...change, key: `${prefix}${clause.index}.${nth}` }
       : [];
@@ -115,9 +128,9 @@ export function settle(reading: Reading, hearing: Hearing, history: History, new
   const isShown = (item: ReadItem): boolean => news.includes(item) || found.some(({ twin }) => twin === item);
   return {
     ...reading,
-    items: reading.items.filter(isShown),
-    maybes: [...reading.items.filter((item) => !isShown(item)), ...reading.maybes].filter(
-      (item) => isUnused(item) && !isReassurance(item),
+    items: [...[...reading.items, ...hearing.maybes].filter(isShown), ...found.flatMap(({ sequel }) => sequel ?? [])],
+    maybes: [...reading.items, ...reading.maybes].filter(
+      (item) => !isShown(item) && isUnused(item) && !isReassurance(item),
     ),
     changes: [...changes, ...reading.changes.filter(isUntold)],
   };

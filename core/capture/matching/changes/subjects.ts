@@ -1,18 +1,19 @@
 import { memoise } from '../../../model/collections';
-import { says } from '../../../model/remark';
-import { touchesAny } from '../../../model/spans';
-import type { Clause, Mention, Message } from './message';
+import type { TextSpan } from '../../../model/reading';
+import type { Clause, Message } from './message';
 import { NAMED, type namer } from './naming';
 
-/** In characters: a clause's section, and the two ends of a text, where its sender is named. */
-const CHARS = { section: 500, ends: 160 };
-/** A name is as good as the best within the first of these, and still shares a clause within the second. */
-const BEHIND = { level: 0.7, sharing: 1.6 };
+/** Ever more of the text around a clause. A passage is its sentence with those before it in the paragraph. */
+export const ZONES = ['clause', 'sentence', 'passage', 'text'] as const;
+type Zone = (typeof ZONES)[number];
 
-const HINTED = 0.8;
+/** In characters: a passage, a clause's part of a long text, and a text's two ends, where its sender is named. */
+const CHARS = { passage: 250, section: 500, ends: 160 };
+/** A name is as good as the best within the first of these, and still shares a clause within the second. */
+const BEHIND = { level: 0.5, sharing: 1.6 };
 
 /** Whom a clause speaks of. One that names nothing goes on about whatever was named last. */
-export type Subject = 'it' | 'still it' | 'nothing' | 'still another' | 'another';
+export type Subject = 'it' | 'shared' | 'still it' | 'nothing' | 'still another' | 'another';
 
 /** Which of the plan's names each part of a text speaks of. */
 export class Subjects {
@@ -22,72 +23,61 @@ export class Subjects {
     private readonly names: string[][],
   ) {}
 
-  /** How well a clause names a thing. */
-  here(name: string[], clause: Clause): number {
-    return this.namedIn(clause).get(name) ?? 0;
+  /** How well the words around a clause name a thing. */
+  strength(name: string[], clause: Clause, zone: Zone): number {
+    return this.zonesOf(clause)(zone).strengthOf(name);
   }
 
-  /** How well a clause's section and the text's sender name a thing. */
-  near(name: string[], clause: Clause): number {
-    return this.naming(name, this.wordsNear(clause));
+  bestOther(name: string[] | null, clause: Clause, zone: Zone): number {
+    const { leaders, strengthOf } = this.zonesOf(clause)(zone);
+    const other = leaders.find((one) => one !== name);
+    return other ? strengthOf(other) : 0;
   }
 
-  isBestNamed(name: string[], clause: Clause): boolean {
-    return this.here(name, clause) >= this.bestIn(clause) - BEHIND.level;
+  wordsIn(clause: Clause, zone: Zone): Set<string> {
+    return this.zonesOf(clause)(zone).words;
   }
 
   subjectOf(name: string[], clause: Clause): Subject {
     const naming = this.namingClause(clause);
     if (!naming) return 'nothing';
-    const isIt =
-      this.isBestNamed(name, naming) ||
-      (this.here(name, naming) >= HINTED && this.near(name, naming) >= this.bestIn(naming)) ||
-      this.here(name, naming) >= Math.max(NAMED, this.bestIn(naming) - BEHIND.sharing);
-    return naming === clause ? (isIt ? 'it' : 'another') : isIt ? 'still it' : 'still another';
+    const [own, other] = [this.strength(name, naming, 'clause'), this.bestOther(name, naming, 'clause')];
+    const isLevel = own >= other - BEHIND.level;
+    const isShared = own >= Math.max(NAMED, other - BEHIND.sharing);
+    if (naming !== clause) return isLevel || isShared ? 'still it' : 'still another';
+    return isLevel ? 'it' : isShared ? 'shared' : 'another';
   }
 
-  /** From 0 to 1: how much a day or time says of a thing that a clause is about. */
-  bearing(name: string[], clause: Clause, { clause: other, lead }: Mention): number {
-    if (other === clause) return 1;
-    const isAnothers =
-      (lead === 'by' && other.sentence !== clause.sentence) ||
-      this.statementsBeside(clause).includes(other) ||
-      (this.namingClause(other) !== this.namingClause(clause) && this.subjectOf(name, other).endsWith('another'));
-    return (other.sentence === clause.sentence ? 0.9 : 0.75) * (isAnothers ? 0.3 : 1);
-  }
-
-  private readonly namedIn = memoise((clause: Clause) => {
-    const words = new Set(this.message.wordsIn(clause.source[0]).map(({ word }) => word));
-    return new Map(this.names.map((name) => [name, this.naming(name, words)]));
-  });
-
-  private readonly bestIn = memoise((clause: Clause) => Math.max(0, ...this.namedIn(clause).values()));
-
-  /** Another change, told in a sentence of its own, lends no words to this one. */
-  private readonly statementsBeside = memoise((clause: Clause): Clause[] => {
-    const isStatement = (one: Clause): boolean =>
-      one.subject !== '' &&
-      says(one, 'off', 'none', 'moved') &&
-      one.mentions.some(({ date, role }) => date && (one !== clause || role !== 'new'));
-    const isApart = (other: Clause): boolean => other.sentence !== clause.sentence && isStatement(other);
-    return isStatement(clause) ? this.message.around(clause).filter(isApart).flatMap(this.message.sentenceOf) : [];
-  });
-
-  private readonly wordsNear = memoise((clause: Clause): Set<string> => {
-    const [{ start, end }, { length }] = [clause.source[0], this.message.text];
-    const sender = /^[^\n\d:]{0,40}:/.exec(this.message.text)?.[0].length ?? -1;
-    const apart = this.statementsBeside(clause).flatMap(({ source }) => source);
-    const words = [
+  private spansOf(clause: Clause, zone: Zone): TextSpan[] {
+    const { text, sentenceOf } = this.message;
+    const sentence = sentenceOf(clause).flatMap(({ source }) => source);
+    const [{ start, end }] = clause.source;
+    if (zone === 'clause' || zone === 'sentence') return zone === 'clause' ? clause.source : sentence;
+    const above =
+      text
+        .slice(Math.max(0, start - CHARS.passage), start)
+        .split('\n\n')
+        .at(-1) ?? '';
+    if (zone === 'passage') return [{ start: start - above.length, end }, ...sentence];
+    return [
       { start: 0, end: CHARS.ends },
       { start: start - CHARS.section, end: end + CHARS.section },
-      { start: length - CHARS.ends, end: length },
-    ].flatMap((span) => this.message.wordsIn(span));
-    return new Set(words.flatMap((placed) => (placed.start > sender && touchesAny(apart, placed) ? [] : placed.word)));
-  });
+      { start: text.length - CHARS.ends, end: text.length },
+    ];
+  }
+
+  private readonly zonesOf = memoise((clause: Clause) =>
+    memoise((zone: Zone) => {
+      const placed = this.spansOf(clause, zone).flatMap((span) => this.message.wordsIn(span));
+      const words = new Set(placed.map(({ word }) => word));
+      const strengthOf = memoise((name: string[]) => this.naming(name, words));
+      const leaders = this.names.filter(strengthOf).sort((left, right) => strengthOf(right) - strengthOf(left));
+      return { words, strengthOf, leaders };
+    }),
+  );
 
   private readonly namingClause = memoise((clause: Clause): Clause | undefined => {
-    const apart = this.statementsBeside(clause);
-    const naming = this.message.around(clause).filter((one) => this.bestIn(one) >= NAMED && !apart.includes(one));
+    const naming = this.message.around(clause).filter((one) => this.bestOther(null, one, 'clause') >= NAMED);
     const earlier = naming.findLast(({ index }) => index <= clause.index);
     if (earlier?.sentence === clause.sentence) return earlier;
     return naming.find(({ sentence }) => sentence === clause.sentence) ?? earlier;

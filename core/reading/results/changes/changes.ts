@@ -10,9 +10,9 @@ import { joinedSpans } from '../spans';
 
 const WORDS_OF_CHANGE = everyMatch`
   ^(?:please )?(?:move|push|reschedule|postpone|shift|change)\b:?(?: (?:the|my|our)\b)?
-  |(?:'s|\b(?:is|are|was|has|have|will|been|be|now) )*\b${MOVED}\b.*$`;
+  | back(?: to)?$|(?:'s|\b(?:is|are|was|has|have|will|been|be|now) )*\b${MOVED}\b.*$`;
 /** In a longer text, a cancellation that names no day is most often small print. */
-const BRIEF_SENTENCES = 3;
+const BRIEF_SENTENCES = 4;
 
 function withoutWordsOfChange(title: string): string {
   const name = title.replace(WORDS_OF_CHANGE, '').replace(/^[\s,:-]+|[\s,:-]+$/g, '');

@@ -2,7 +2,7 @@ import { DAY_MINUTES } from '../../../time/clock';
 import { AMOUNT, amountOf } from '../../dates/parsers/amounts';
 import { isDate, type Range, type Token } from '../../page/tokens';
 import { remembering } from '../../text/memo';
-import { pattern, piece, wordSet } from '../../text/patterns';
+import { casedPattern, pattern, piece, wordSet } from '../../text/patterns';
 import { NUMBER, numberOf } from '../../words/numbers';
 import { cuesIn } from './cues';
 
@@ -54,15 +54,20 @@ export function subjectIn(tokens: Token[], { from, to }: Range): Range {
 const NAME = piece`
   (?<!(?:Dr|Mrs?|Ms|Miss|Coach)\.? )\b
   (?!Dr|Mrs?\b|Ms|Miss|Coach|\w+day|Tomorrow|Tonight|It\b|We\b|You|Th(?:at|ere|ey)|Let|S?[Hh]e\b|Sorry)[A-Z][a-z]+\b`;
-const STAYS_AWAY = piece` (?:can't|cannot|won't|isn't) (?:make|come|coming|be at|be join|join|attend)`;
-const PERSON = new RegExp(piece`(?=[A-Z])(?:(?<=\b(?:for|with|w/?) )${NAME}|${NAME}(?='s [a-z]|${STAYS_AWAY}))`, 'g');
+const PERSON = new RegExp(piece`(?=[A-Z])(?:(?<=\b(?:for|with|w/?) )${NAME}|${NAME}(?='s [a-z]))`, 'g');
+const ABSENTEE = casedPattern`
+  ${NAME}(?= (?:can't|cannot|won't|isn't) (?:make|come|coming|be at|be join|join|attend)
+    |(?:'s| has)(?: had to| to)? (?:(?:pull|drop)\w* out|cancel\b))`;
 
 export const peopleIn = (words: string): string[] => words.match(PERSON) ?? [];
 
+export const absenteeIn = (words: string): string => ABSENTEE.exec(words)?.[0] ?? '';
+
 const HAS_A_UNIT = /\b(?:min|h(?:ou)?r|day|week|fortnight)|\d[hm]/i;
-const HAS_A_WAY = /back|forward|\b(?:up|out|by)\b|delay|push|pon|late|earl|soon|slip|behind|following|after|before/i;
+const HAS_A_WAY =
+  /back|forward|\b(?:up|out|by|off)\b|delay|push|pon|late|earl|soon|slip|behind|following|after|before/i;
 const SHIFT = pattern`
-  \b(?:(back|forward|up|out|delayed|pushed|postponed|preponed|later|earlier|late|slipped) (?:by )?
+  \b(?:(back|forward|up|out|delayed|pushed|p(?:ost|re)poned|advanced|put off|later|earlier|late|slipped) (?:by |(?<=d |off )for )?
     |(?:delay|postpone|push|extend)\w* .{0,30}?by )(${AMOUNT})(?! (?:earlier|ago))
   |\b(${AMOUNT}) (earlier|later|late|early|sooner|behind)\b
   |\bthe (?:following (week|day)|(week|day) (after|before)(?! \w))`;
@@ -72,7 +77,7 @@ export function shiftIn(words: string): number | undefined {
   const found = HAS_A_UNIT.test(words) && HAS_A_WAY.test(words) && SHIFT.exec(words);
   if (!found) return undefined;
   const { minute, day } = amountOf(found[2] ?? found[3] ?? `a ${found[5] ?? found[6]}`);
-  const isEarlier = /forward|up|prepon|earl|sooner|before/i.test(found[1] ?? found[4] ?? found[7] ?? '');
+  const isEarlier = /forward|advan|up|prepon|earl|sooner|before/i.test(found[1] ?? found[4] ?? found[7] ?? '');
   return Math.round(minute + day * DAY_MINUTES) * (isEarlier ? -1 : 1) || undefined;
 }
 

@@ -1,5 +1,6 @@
 import { type Cue, CUES } from '../../../model/remark';
 import type { Token } from '../../page/tokens';
+import { hashOf } from '../../text/hash';
 import { remembering } from '../../text/memo';
 import { anyOf, casedPattern, piece } from '../../text/patterns';
 
@@ -17,6 +18,17 @@ const inFull = remembering(
 /** A clause as these patterns read it: a space around each word and mark, no contractions, and @ for a day or time. */
 export const spelled = (tokens: Token[]): string =>
   ` ${tokens.map(({ phrase, word }) => (phrase ? '@' : inFull(word.text))).join(' ')} `;
+
+const hashesOf = remembering((small) => inFull(small).split(' ').map(hashOf));
+
+function stemsIn({ phrase, word, isCapital, start }: Token): number[] {
+  if (phrase || word.isEvent) return hashesOf(phrase ? '@' : '<event>');
+  const isName = word.isOpen && isCapital && (start > 0 || word.tag === 'unknown');
+  return isName ? hashesOf('<name>') : word.isOpen ? [word.stem] : hashesOf(word.text);
+}
+
+/** A clause as the rankers read it. */
+export const stemsOf = (tokens: Token[]): number[] => tokens.flatMap(stemsIn);
 
 export const WORDS = (most: number): string => piece`(?:[^ ]+ ){0,${most}}?`;
 export const NOT = anyOf`not, no longer, unable to`;
@@ -162,7 +174,7 @@ const PHRASES: Record<Cue, string> = {
     ${NOT} (been |be |being |getting )?(cancel|postpon|mov|resched|called)\w*, ${NOT} (true|the case|off),
     (ignore|disregard)(?! (the |your |any |our )?(previous|original|earlier|old)), false alarm,
     (forget|scratch|scrap) (it|that), never ?mind, nvm, leave (it|things) (as|where|at|be),
-    (stick|sticking) (with|to)(?! us| me), (let's|we will|just) keep, as (we|you) were,
+    (stick|sticking) (with|to)(?! us| me), (let's|we will|just) keep, (keeping|kept|left) it, as (we|you) were,
     sent (\w+ ){0,3}(in error|by mistake), voted down, decided against, as originally, back on(?= [,.!]| $| after),
     wrong (group|chat|number|person|thread)`,
   refused: anyOf`(?<=^ )(no|nope|nah)(?= [,.!-]| no| $), rather not`,
@@ -172,7 +184,7 @@ const PHRASES: Record<Cue, string> = {
   supposed: anyOf`
     may, might, maybe, possibly, perhaps, could be, would have, policy, (?<!any )chance, (a|at) risk, rumou?rs?,
     (?<!be |just )heard, (you|members|customers) can (now )?(cancel|resched\w+|change|swap|move),
-    thinking (of|about), consider(ing)?, propos\w+, nearly, almost, tempted, convinced,
+    (thinking|thought|asked) (of|about), (was|were) going to (cancel|move), (wanted|tried) to (cancel|move), consider(ing)?, propos\w+, nearly, almost, tempted, convinced,
     (?<!we )talk(ed|ing)? (of|about), i vote, reserves? the right, (received )?your request to, subject to,
     you (need|wish|want|would like) to (cancel|resched\w+|change|rearrange),
     (?<=^ )to (cancel|resched\w+|change|rearrange),
@@ -203,6 +215,8 @@ export function cuesIn(clause: string): Cue[] {
     ? ['off', 'moved', 'not']
     : cues.includes('off')
       ? ['same', 'stands']
-      : [];
+      : / not (?:been |be )?chang/.test(clause)
+        ? ['moved']
+        : [];
   return cues.filter((cue) => !outweighed.includes(cue));
 }

@@ -6,13 +6,13 @@ import type { Sentence } from '../../page/outline';
 import type { Range } from '../../page/tokens';
 import { remembering } from '../../text/memo';
 import { pattern } from '../../text/patterns';
-import { partsOf, peopleIn, shiftIn, subjectIn, weeksIn } from './clause-words';
-import { cuesIn, spelled } from './cues';
+import { absenteeIn, partsOf, peopleIn, shiftIn, subjectIn, weeksIn } from './clause-words';
+import { cuesIn, spelled, stemsOf } from './cues';
 import { roleAfter } from './roles';
 import { bareTimeAt, timesAt } from './times';
 
 /** Of a longer text, a sentence is read only for its dates, its prep, or one of these words. */
-const BRIEF_SENTENCES = 12;
+const BRIEF_SENTENCES = 14;
 const OF_CHANGE = pattern`
   ^(?:no|not|off|now|still|same|new|last|final)$|n't$
   |^(?:cancel|mov|chang|resch|rearr|p(?:ost|re)pon|push|swap|switch|shift|updat|delay|instead|rather|earlier|later|scrap
@@ -20,6 +20,7 @@ const OF_CHANGE = pattern`
 const mayTellOfChange = remembering((word) => OF_CHANGE.test(word), 20_000);
 
 const RETIMING: Cue[] = ['moved', 'instead', 'proposed', 'back', 'length', 'relative'];
+const SHIFTED: Cue[] = ['moved'];
 const ROLE_WORDS = 8;
 
 /** "Yesterday", "at 6 every week". */
@@ -31,7 +32,13 @@ function remarkOf(sentence: Sentence, part: Range, dates: Anchor[], preps: PrepL
   const { tokens } = sentence;
   const [own, words] = [tokens.slice(part.from, part.to), textOf(sentence, part)];
   const [laterByMin, weeks] = [shiftIn(words), weeksIn(words)];
-  const cues = [...new Set([...cuesIn(spelled(own)), ...dates.flatMap(cuesOfDate)])];
+  const cues = [
+    ...new Set([
+      ...cuesIn(spelled(own)),
+      ...dates.flatMap(cuesOfDate),
+      ...(laterByMin && !/the \w+ (?:after|before)/.test(words) ? SHIFTED : []),
+    ]),
+  ];
   const roleAt = (at: number): RemarkTime['role'] => roleAfter(spelled(tokens.slice(Math.max(0, at - ROLE_WORDS), at)));
   const isShift = ({ when, at }: Anchor): boolean =>
     Boolean(laterByMin && !when.start && (!when.day || shiftIn(textOf(sentence, { from: at, to: at + 1 }))));
@@ -50,6 +57,9 @@ function remarkOf(sentence: Sentence, part: Range, dates: Anchor[], preps: PrepL
     subject: textOf(sentence, subjectIn(tokens, part)),
     occasions: own.filter(({ word }) => word.isEvent).map(({ word }) => word.text),
     people: peopleIn(words),
+    absentee: absenteeIn(words),
+    words: stemsOf(own),
+    speaker: sentence.block.message.sender ?? sentence.block.label[0]?.word.text ?? '',
     cues,
     times,
     ...(laterByMin && { laterByMin }),
@@ -77,6 +87,6 @@ export function remarksOf(survey: Survey): Remark[] {
       const isInPart = ({ at }: { at: number }): boolean => part.from <= at && at < part.to;
       return remarkOf(sentence, part, dates.filter(isInPart), preps.filter(isInPart), survey.read.day);
     });
-    return remarks.some(saysSomething) ? remarks : [];
+    return isBrief || remarks.some(saysSomething) ? remarks : [];
   });
 }

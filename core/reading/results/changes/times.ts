@@ -13,6 +13,8 @@ import { MONTHS, WEEKDAYS } from '../../words/calendar';
 
 const MAX_DAYS = 100;
 
+const FROM_A_DAY = /. (?:starting|beginning|from (?:the |next |\d+\w* [a-z]{3}|[a-z]{3,} \d))|onwards?$/i;
+
 function formOf({ form, weekday }: DayRule): RemarkTime['form'] {
   if (form === 'weekday' || form === 'week' || form === 'month') return form;
   return form === 'date' || form === 'dayOfMonth' ? 'date' : weekday ? 'next weekday' : 'near';
@@ -52,7 +54,16 @@ export function timesAt(anchor: Anchor, role: RemarkTime['role'], isMoving: bool
         ? today
         : null;
     const date = weekday ? comingWeekday(first ?? today, weekday) : first;
-    const form = weekday ? (day ? 'weekly from' : 'weekly') : day ? formOf(day) : date ? 'week' : null;
+    const form =
+      day && (weekday || FROM_A_DAY.test(words))
+        ? 'weekly from'
+        : weekday
+          ? 'weekly'
+          : day
+            ? formOf(day)
+            : date
+              ? 'week'
+              : null;
     const isAnEnd = lead !== 'on' && !when.start && Boolean(when.end ?? (!when.day && day));
     const lastDay =
       date &&

@@ -1,0 +1,101 @@
+import { memoise } from '../../../model/collections';
+import type { Clues } from '../../../reading/learned/clues';
+import { addBeside, contradicts } from './facts/beside';
+import { addDetails, addOnward, addUse } from './facts/details';
+import { addFacts, addSigns, levelOf } from './facts/facts';
+import { addNaming, slotFacts } from './facts/meant';
+import { misnamed, misplaced, unsaid } from './facts/objections';
+import { addCues, addDoubts, addWording, claimFacts } from './facts/told';
+import { type Guess, outcomeOf } from './guess';
+import type { Hearing, Suspect } from './hearing';
+import type { Clause, Mention } from './message';
+import { NAMED } from './naming';
+import type { NewClues } from './rankers';
+
+/** The log-odds of a guess that meets every condition. */
+const BEST = 5;
+
+export interface Weighed extends Guess {
+  /** Its log-odds against changing nothing. */
+  clues: Clues;
+  /** The logs of the chances that the text is about this thing, and that it tells of such a change. */
+  meant: number;
+  told: number;
+}
+
+/** A first time and a new length are told in other words than a move. */
+function actOf(guess: Guess): string {
+  const [[target], { date, start }] = [guess.targets, outcomeOf(guess)];
+  if (guess.kind !== 'moved' || date !== target.date) return guess.kind;
+  return start === target.start ? 'resized' : target.start ? 'moved' : 'timed';
+}
+
+/** Guesses share most of their clues, which are gathered once. */
+function shared<Key>(gather: (key: Key, setting: string) => Clues): (key: Key, setting: string) => Clues {
+  const known = memoise((key: Key) => memoise((setting: string) => gather(key, setting)));
+  return (key, setting) => known(key)(setting);
+}
+
+/** A guess must meet four conditions: its thing is meant, its change is told and stood by, and its details are right. */
+export function weighGuesses<Some extends Guess>(
+  guesses: Some[],
+  hearing: Hearing,
+  newClues: NewClues,
+): (Some & Weighed)[] {
+  const { message } = hearing;
+  const naming = shared((suspect: Suspect, act) => addNaming(newClues('meant', act), suspect, act, hearing));
+  const wording = shared((clause: Clause, act) => addWording(newClues('told', act), clause, message));
+  const cues = shared((suspect: Suspect, act) => addCues(newClues('told', act), suspect, message));
+  const firm = shared((suspect: Suspect, kind) =>
+    addDoubts(newClues('firm', kind), suspect, hearing).assume(2).asCondition(),
+  );
+  const objected = shared((suspect: Suspect, kind) =>
+    addSigns(
+      addSigns(newClues('firm', kind), unsaid(suspect, kind, hearing), -5),
+      misnamed(suspect, kind, hearing),
+      -2.5,
+    ),
+  );
+  const onward = shared((suspect: Suspect, kind) => addOnward(newClues('onward', kind), suspect, message));
+  const use = shared((mention: Mention, as) => addUse(newClues('details'), as, mention));
+
+  return guesses.map((guess) => {
+    const { suspect, kind, way, old, fresh, reach } = guess;
+    const act = actOf(guess);
+    const meant = addFacts(newClues('meant', act), slotFacts(guess, hearing), levelOf(suspect.naming, 0.1, NAMED))
+      .include(naming(suspect, act))
+      .asCondition();
+    const told = addFacts(newClues('told', act), claimFacts(guess, hearing))
+      .include(wording(suspect.clause, act))
+      .include(cues(suspect, act))
+      .asCondition();
+    const details = addDetails(newClues('details', kind), guess, hearing);
+    if (reach === 'following') details.include(onward(suspect, kind));
+    if (old) details.include(use(old, `${kind} ${way === 'listed' ? 'mentioned' : way}`));
+    fresh.forEach((mention, at) => details.include(use(mention, at === 0 ? 'new' : 'with')));
+    const clues = addSigns(newClues('firm'), misplaced(guess, hearing), -3)
+      .assume(BEST)
+      .include(objected(suspect, kind))
+      .include(meant)
+      .include(told)
+      .include(firm(suspect, kind))
+      .include(details.asCondition());
+    return { ...guess, clues, meant: meant.score, told: told.score + firm(suspect, kind).score };
+  });
+}
+
+/** The guesses that are left once a change is taken up. Those near it must also be a change of their own. */
+export function weighBeside<Some extends Weighed>(
+  taken: Guess,
+  guesses: Some[],
+  hearing: Hearing,
+  newClues: NewClues,
+): Some[] {
+  const near = new Set(hearing.message.around(taken.suspect.clause));
+  return guesses.flatMap((guess) => {
+    if (contradicts(taken, guess)) return [];
+    if (!near.has(guess.suspect.clause)) return guess;
+    const apart = addBeside(newClues('beside', guess.kind), taken, guess, hearing).assume(-2).asCondition();
+    return { ...guess, clues: newClues('beside').include(guess.clues).include(apart) };
+  });
+}
