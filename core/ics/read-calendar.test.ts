@@ -239,7 +239,7 @@ describe('what a file means for the plan', () => {
 
   test('the past is offered, latest first, unless it is all that the file holds', () => {
     const { items, maybes } = readingOfFile(vcalendar(...days(373, '2026-01-01')));
-    expect([items.length, maybes.length, maybes[0].date]).toEqual([2, 50, '2027-01-06']);
+    expect([items.length, maybes.length, maybes[0].date]).toEqual([2, 371, '2027-01-06']);
     expect(only('DTSTART:20261112T160000Z').doubts).toMatchObject([{ kind: 'past-day' }]);
   });
 

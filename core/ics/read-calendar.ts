@@ -9,8 +9,6 @@ import { calendarsIn, familiesIn, type Found } from './families';
 import { FileFault, orRefusal } from './file-fault';
 import { RuleReader } from './rules';
 
-const MAX_MAYBES = 50;
-
 const WHY_LEFT_OUT = {
   'past-day': 'This day has already passed.',
   done: 'The file says that this is done.',
@@ -46,7 +44,7 @@ function read(text: string, context: ReadingContext): TextResult {
   if (items.length > LIMITS.captureItems) return { ok: false, limit: 'captureItems' };
   const maybes = (sorted.get(false) ?? [])
     .sort((left, right) => Date.parse(right.item.date) - Date.parse(left.item.date))
-    .slice(0, MAX_MAYBES)
+    .slice(0, LIMITS.captureItems)
     .map(marked);
   const unused = families.filter((family) => family.found.length + family.changes.length === 0);
   const leftovers = [...root.lines, ...unused.flatMap(({ events }) => events.map(({ source }) => source))];
