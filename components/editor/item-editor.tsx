@@ -95,7 +95,7 @@ export function ItemEditor({ initial }: { initial: Editing }): ReactNode {
                 }}
                 onChange={(reminderOffsetMin) => change({ reminderOffsetMin })}
               />
-              <RepeatRow {...fields} />
+              <RepeatRow {...fields} itemId={item.id} />
               <TargetCalendarField
                 value={form.targetCalendarId}
                 onChange={(targetCalendarId) => change({ targetCalendarId })}

@@ -3,21 +3,25 @@ import { repeatOn, withChosenRule } from '@/core/editor/form-repeat';
 import { onDate } from '@/core/editor/form-times';
 import { countOf } from '@/core/model/text';
 import { describeRule } from '@/core/series/describe-rule';
+import { otherPieces } from '@/core/series/pieces';
 import type { Rule } from '@/core/series/rule';
 import type { Day } from '@/core/time/day';
 import { useWording } from '@/hooks/use-clock';
+import { usePlan } from '@/hooks/use-plan';
 import { ChoiceRow } from '../ui/choice-row';
 import type { FormProps } from './form-props';
 import { RepeatDialog } from './repeat-dialog';
 
 const cityOf = (zone: string): string => zone.replace(/.*\//, '').replaceAll('_', ' ');
 
-export function RepeatRow({ form, onChange }: FormProps): ReactNode {
+export function RepeatRow({ form, itemId, onChange }: FormProps & { itemId?: string }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const wording = useWording();
   const repeat = form.repeat && repeatOn(form.repeat, form.date);
   const skipped = repeat?.skipped.filter((day) => day > repeat.day) ?? [];
+  const [sequel] = otherPieces(usePlan(), itemId ?? '', 'following');
   const details = [
+    repeat && sequel && `It goes on, changed, from ${wording.date(sequel.date)}.`,
     skipped.length > 2
       ? `Skips ${countOf(skipped.length, 'day')}.`
       : skipped[0] && `Skips ${skipped.map(wording.date).join(' and ')}.`,

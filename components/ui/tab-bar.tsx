@@ -17,26 +17,38 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
   Settings: 'settings',
 };
 
-export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map(({ name }, index) => (
-          <Tab key={name} name={name as keyof TabRoutes} isSelected={index === state.index} />
+        {state.routes.map(({ key, name }, index) => (
+          <Tab
+            key={name}
+            name={name as keyof TabRoutes}
+            isSelected={index === state.index}
+            onPress={() => navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true })}
+          />
         ))}
       </View>
     </View>
   );
 }
 
-function Tab({ name, isSelected }: { name: keyof TabRoutes; isSelected: boolean }): ReactNode {
+interface TabProps {
+  name: keyof TabRoutes;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function Tab({ name, isSelected, onPress }: TabProps): ReactNode {
   const styles = useStyles();
   const ink = isSelected ? 'tint' : 'muted';
   // The round button lives here, where it can cover nothing.
   const isRound = name === 'Capture';
   const open = (): void => {
     if (Platform.OS !== 'web') void selectionAsync();
+    onPress();
     openTab(name);
   };
   return (

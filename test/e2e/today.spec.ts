@@ -54,13 +54,17 @@ test('a timed task goes overdue while an event passes, and its tick can be undon
   await expect(group(page, 'Not yet scheduled')).toContainText('Submit expenses');
 });
 
-test('a new day begins at the top, and only an untimed task waits to be scheduled', async ({ page }) => {
+test('a new day or the tab brings back the top, and only an untimed task waits to be scheduled', async ({ page }) => {
   const fairs = Array.from({ length: 10 }, (_, day) => anItem('Fair', `2027-02-1${day}`, { kind: 'event' }));
   await openApp(page, { stored: { items: fairs } });
   await expect(group(page, 'Friday 19 February')).toHaveText(/February\s*No time\s*Fair$/);
   await group(page, 'Friday 19 February').scrollIntoViewIfNeeded();
   await expect(button(page, 'Search')).not.toBeInViewport();
   await page.clock.fastForward('24:00:00');
+  await expect(button(page, 'Search')).toBeInViewport();
+  await group(page, 'Friday 19 February').scrollIntoViewIfNeeded();
+  await openTab(page, 'Capture');
+  await openTab(page, 'Today');
   await expect(button(page, 'Search')).toBeInViewport();
 });
 

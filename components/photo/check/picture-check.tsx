@@ -89,7 +89,11 @@ export function PictureCheck({ preview, page, pictured, scrollRef }: Props): Rea
         {frame ? (
           <FramingTools count={framed.length} onKeep={() => keep(framed)} onCancel={() => choose()} />
         ) : (
-          <PictureTools pictured={pictured} onChooseLine={() => choose(lines[0])} onFrame={startFraming} />
+          <PictureTools
+            pictured={pictured}
+            onChooseLine={() => choose(openLines.findLast((one) => lines.includes(one)) ?? lines[0])}
+            onFrame={startFraming}
+          />
         )}
       </View>
       <ScrollView
