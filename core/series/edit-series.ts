@@ -65,9 +65,9 @@ function scheduled({ series, day }: Succession, changed: Partial<Item>, { rule, 
 }
 
 /** Ticks, skipped days, changes and prep go with their occurrences. The edited one gives up what was changed again. */
-function carryRecords(
+export function carryRecords(
   plan: Plan,
-  { series, day, identity, prepIdOf }: Succession,
+  { series, day, identity, prepIdOf }: Omit<Succession, 'from'>,
   newDayOf: (oldDay: Day) => Day | undefined,
   changed: Partial<Item>,
 ): Change[] {

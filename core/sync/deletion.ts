@@ -17,7 +17,7 @@ import {
   type Version,
 } from './pair';
 
-const BOOKKEEPING: Stamp = { version: 0, madeAt: 0 };
+export const BOOKKEEPING: Stamp = { version: 0, madeAt: 0 };
 
 const stampOf = (deletion: Tombstone): Stamp => editsOf(deletion).stamps[REST];
 const labelsOf = (edits: FieldStamp[]): string[] => edits.map((edit) => labelOf(...edit));

@@ -8,6 +8,7 @@ import { isSeries, occurrenceOn } from '../series/occurrences';
 import type { TimeWording } from '../time/time-wording';
 import type { Zone } from '../time/zone';
 import type { LostEdit, LostRecord } from './lost-edit';
+import { lostCutIn } from './rival-cuts';
 import { strandedIn } from './stranded';
 
 const NAME_CHARS = 60;
@@ -70,6 +71,11 @@ export function describeLoss(lost: LostEdit, plan: Plan, habits: Habits): { text
   if (day) {
     const date = habits.wording.date(day);
     return { text: `${name} was rescheduled on another device, without your change to ${date}.`, label: 'Keep mine' };
+  }
+  const cut = lostCutIn(lost);
+  if (cut) {
+    const text = `${name} was rescheduled or deleted on another device, without your change from ${habits.wording.date(cut.date)}.`;
+    return { text, label: 'Use mine' };
   }
   if (lost.kind === 'deleted') {
     return { text: `${name} was deleted on another device, with your changes to it.`, label: 'Bring it back' };

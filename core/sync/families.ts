@@ -5,10 +5,11 @@ import { ownerKeyOf } from '../model/owner';
 import type { Day } from '../time/day';
 import type { Instant } from '../time/zone';
 import { settle } from './deletion';
-import { carriedToLaterPieces } from './later-pieces';
+import { carriedToLaterPieces, type Settled } from './later-pieces';
 import type { LostEdit } from './lost-edit';
 import { baseOf, isDeleted, isLive, type Outcome, type Pair } from './pair';
 import type { SyncParts } from './ports';
+import { withdrawnCuts, withoutEndsOfCuts } from './rival-cuts';
 import { isSkipped, withSkipsAsTombstones, withTombstoneAsSkip } from './skipped-days';
 import { dayOfRecord, droppedDayOf, strandedEdits } from './stranded';
 
@@ -96,12 +97,25 @@ export function reconcile(arrivals: Arrivals, parts: SyncParts): { outcomes: Out
   });
   const stranded = families.flatMap(({ owner, members }) => strandedEdits(owner, members));
   const byKey = new Map(outcomes.map((outcome) => [keyOf(outcome.entry), outcome]));
-  const carried = carriedToLaterPieces(families, {
+  const settled: Settled = {
     pairAt: (key) => pairAt(key, arrivals, parts),
     outcomeAt: (key) => byKey.get(key),
-    all: () => [...parts.plan.all().filter((entry) => !byKey.has(keyOf(entry))), ...outcomes.map(({ entry }) => entry)],
-  });
-  for (const outcome of carried) byKey.set(keyOf(outcome.entry), outcome);
-  const lost = new Set([...outcomes, ...carried].flatMap((outcome) => outcome.lost ?? []));
-  return { outcomes: [...byKey.values()], lost: [...lost, ...stranded] };
+    isOnlyHere: (key) => !arrivals.get(key) && !parts.ledger.markAt(key),
+    all: () => [
+      ...parts.plan.all().filter((entry) => !byKey.has(keyOf(entry))),
+      ...Array.from(byKey.values(), ({ entry }) => entry),
+    ],
+  };
+  const lost = new Set(outcomes.flatMap((outcome) => outcome.lost ?? []));
+  const include = (outcome: Outcome): void => {
+    byKey.set(keyOf(outcome.entry), outcome);
+    if (outcome.lost) lost.add(outcome.lost);
+  };
+  const cuts = families.flatMap(({ owner }) => withdrawnCuts(owner, settled));
+  cuts.flatMap((cut) => cut.outcomes).forEach(include);
+  carriedToLaterPieces(families, settled).forEach(include);
+  return {
+    outcomes: [...byKey.values()],
+    lost: withoutEndsOfCuts([...lost, ...cuts.flatMap((cut) => cut.lost), ...stranded]),
+  };
 }

@@ -16,6 +16,8 @@ const SHARED_FIELDS = ['title', 'kind', 'place', 'notes', 'link', 'reminderOffse
 export interface Settled {
   pairAt(key: string): Pair;
   outcomeAt(key: string): Outcome | undefined;
+  /** Never sent. */
+  isOnlyHere(key: string): boolean;
   all(): Entry[];
 }
 
@@ -27,11 +29,11 @@ const stampOf = (version: Version, field: string): Stamp => {
   return stamps[field] ?? stamps[REST];
 };
 
-const sharedChanges = (from: Series, to: Series): string[] =>
+export const sharedChanges = (from: Series, to: Series): string[] =>
   differingFields(contentOf(from), contentOf(to)).filter((field) => SHARED_FIELDS.includes(field));
 
 /** A further edit of a settled record, which keeps the time of the edit that it carries on. */
-function amend(key: string, version: Version, news: FieldStamp[], beaten: string[], settled: Settled): Outcome {
+export function amend(key: string, version: Version, news: FieldStamp[], beaten: string[], settled: Settled): Outcome {
   const [pair, outcome] = [settled.pairAt(key), settled.outcomeAt(key)];
   const mine = outcome?.entry.record ?? pair.mine;
   return { ...outcome, entry: supersede({ ...pair, mine, theirs: undefined }, version, news, beaten).entry };

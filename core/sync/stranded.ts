@@ -1,7 +1,7 @@
 // A series that is split, ended or moved takes its occurrences' records along, but only those that its device has seen.
 import { type Change, put, unchangedOccurrence } from '../model/change';
 import { groupBy } from '../model/collections';
-import { idOnDay, originalDayOf } from '../model/occurrence-ids';
+import { idOnDay, originalDayOf, rootIdOf } from '../model/occurrence-ids';
 import type { Plan } from '../model/plan';
 import type { Series } from '../model/records';
 import { daysOfSeries, detached, isSeries, occurrenceOn } from '../series/occurrences';
@@ -51,11 +51,11 @@ export function strandedIn({ kind, records: [first, ...records] }: LostEdit): St
   return kind === 'stranded' && series && day ? { series, day, records } : undefined;
 }
 
-/** The same edits in the series that was split off, where it has that day. Null if there is none. */
+/** The same edits in the other piece of the series that has that day. Null if there is none. */
 export function carriedOver({ series, day, records }: Stranded, plan: Plan): Change[] | null {
   const [successor, rival] = plan
     .seriesFrom(day)
-    .filter((other) => other.createdAt === series.createdAt && other.date > series.date && hasDay(other, day));
+    .filter((other) => rootIdOf(other) === rootIdOf(series) && other.id !== series.id && hasDay(other, day));
   if (!successor || rival) return null;
   const id = idOnDay(successor.id, day);
   return records.flatMap((lost) => {

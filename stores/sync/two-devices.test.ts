@@ -258,6 +258,56 @@ describe.each([
     });
   });
 
+  describe('of two reschedulings of a series', () => {
+    const ACTIONS = {
+      'all at 18:00': (device) => device.edit(lesson(11), { start: '18:00' }, 'All'),
+      '17:00 from the 18th': (device) => device.edit(lesson(18), { start: '17:00' }, 'This and following'),
+      '15:00 from the 25th': (device) => device.edit(lesson(25), { start: '15:00' }, 'This and following'),
+      'none from the 18th': (device) => device.delete(lesson(18), 'This and following'),
+    };
+    const [skipped, exam] = ['2027-02-01', '2027-02-08'].map((day) => ({ id: idOnDay(piano.id, day) }));
+    const term = ({ plan, prepOf }) =>
+      ['01-11', '01-18', '02-01', '02-08']
+        .map((day) => plan.itemsOn(`2027-${day}`, ZONE).map((item) => [item.repeat.clock, ...prepOf(item).slice(1)]))
+        .join(' | ');
+    beforeEach(async () => {
+      await phone.delete(skipped);
+      await phone.edit(exam, { nextPrep: 'Fee' });
+      await settle();
+    });
+
+    test.each([
+      ['17:00 from the 18th', 'all at 18:00', '18:00 | 18:00 |  | 18:00,Fee', '18:00 | 17:00 |  | 17:00,Fee'],
+      ['17:00 from the 18th', '15:00 from the 25th', '16:00 | 16:00 |  | 15:00,Fee', '16:00 | 17:00 |  | 17:00,Fee'],
+      ['15:00 from the 25th', '17:00 from the 18th', '16:00 | 17:00 |  | 17:00,Fee', '16:00 | 17:00 |  | 15:00,Fee'],
+      ['17:00 from the 18th', 'none from the 18th', '16:00 |  |  | ', '16:00 | 17:00 |  | 17:00,Fee'],
+      ['all at 18:00', '17:00 from the 18th', '16:00 | 17:00 |  | 17:00,Fee', '18:00 | 18:00 |  | 18:00,Fee'],
+    ])('“%s” gives way to “%s”, with no day doubled, and is offered back', async (first, second, won, putBack) => {
+      await ACTIONS[first](phone);
+      await ACTIONS[second](tablet);
+      await settle();
+      expectOnBoth(term, won);
+      expect([phone.offer.text, told(tablet)]).toEqual([expect.stringMatching(/^“Piano”/), []]);
+      while (phone.offer) await phone.takeOffer();
+      await settle();
+      expectOnBoth((device) => [term(device), told(device)], [putBack, []]);
+    });
+
+    test('the same one made on both counts once', async () => {
+      for (const device of [phone, tablet]) await ACTIONS['17:00 from the 18th'](device);
+      await settle();
+      expectOnBoth((device) => [term(device), told(device)], ['16:00 | 17:00 |  | 17:00,Fee', []]);
+    });
+
+    test('a later deletion of it all takes the new piece too', async () => {
+      await ACTIONS['17:00 from the 18th'](phone);
+      await tablet.delete(lesson(11), 'All');
+      await settle();
+      expect(onServer()).not.toMatch(/Piano|Fee/);
+      expect(phone.offer.action).toBeDefined();
+    });
+  });
+
   test('a later deletion leaves nothing on the server, and one tap brings back what it overruled', async () => {
     await phone.edit(dentist, { title: 'Hygienist', nextPrep: 'X-ray' });
     await tablet.delete(dentist);
