@@ -40,9 +40,7 @@ function* writeReading(
     offers[0]?.sentence === one.anchor.sentence ? { ...one, isKept: false } : one,
   );
   const { items, maybes } = yield* itemsOf(judged, surveyed, page, context, model);
-  yield;
-  const remarks = remarksOf(surveyed);
-  yield;
+  const remarks = yield* remarksOf(surveyed);
   const changes = changesOf(remarks, items, page.text, surveyed.read.day);
   const questions = question ? [question] : [];
   const sources = [...items, ...changes, ...questions].flatMap(({ source }) => source);

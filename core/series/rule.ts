@@ -1,7 +1,7 @@
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { RRule } from 'rrule';
 import { ruleSchema } from '../model/fields';
-import { type Day, daysBetween, dayToDate, shiftDay, weekdayOf } from '../time/day';
+import { type Day, daysBetween, dayToDate, shiftDay, utcDayOf, weekdayOf } from '../time/day';
 
 /** The value of an RFC 5545 RRULE that picks days. Its UNTIL is a date, and the series' first day is one of its days. */
 export type Rule = string;
@@ -49,7 +49,7 @@ export function ruleOf(parts: RuleParts): Rule {
 export function expand(rule: Rule, first: Day, isWanted: (day: Day, index: number) => boolean): Day[] {
   const days: Day[] = [];
   new RRule({ ...RRule.parseString(rule), dtstart: new Date(first) }, true).all((date, index) => {
-    const day = date.toISOString().slice(0, 10);
+    const day = utcDayOf(date);
     return isWanted(day, index) && days.push(day) > 0;
   });
   return days;

@@ -60,8 +60,9 @@ function findNamed({ title, was, becomes }: ReadChange, things: PlannedThings): 
 
 /** A plain item whose namesake is on its day at another time may be a change. */
 function findNamesakes({ standing, item }: Statement, naming: Naming, things: PlannedThings): Finding {
+  const ownWords = { ...naming, near: [], anywhere: [] };
   const isNamesake = (planned: Planned): boolean =>
-    planned.item?.status === 'planned' && nameLikeness(naming, planned) === 1;
+    planned.item?.status === 'planned' && nameLikeness(ownWords, planned) === 1;
   return standing === 'item' ? { choices: itemsOf(things.on(item.date).filter(isNamesake)) } : {};
 }
 
@@ -104,9 +105,10 @@ function asPlanned({ item, title, date, start }: Planned, statement: Statement):
 export function* matchInSteps(read: DraftReading, surroundings: Surroundings, rankers = TRAINED): Steps<Match[]> {
   const things = new PlannedThings(surroundings);
   const [history, findByUid] = [new History(surroundings), uidFinder(surroundings, read.reading)];
+  // Opened a day at a time here, and remembered for all that follows.
+  yield* flatMapInSteps(read.reading.items, ({ date }) => things.on(date));
   const hearing = new Hearing(read.text, read.reading, things);
-  yield;
-  const reading = settle(read.reading, hearing, history, rankers);
+  const reading = yield* settle(read.reading, hearing, history, rankers);
   yield;
   const anywhere = nameWordsOf(read.text);
   const compared = yield* flatMapInSteps(statementsOf({ ...read, reading }, surroundings.today), (statement) => {

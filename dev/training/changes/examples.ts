@@ -6,6 +6,7 @@ import { type NewClues, PART_SIZE, RANKERS } from '@/core/capture/matching/chang
 import { weighBeside, weighGuesses } from '@/core/capture/matching/changes/weigh';
 import { PlannedThings } from '@/core/capture/matching/planned';
 import type { Reading } from '@/core/model/reading';
+import { atOnce } from '@/core/model/steps';
 import { contextAt } from '../../case-protocol';
 import { memoryWith, surroundingsOf } from '../../plan-case';
 import { type ChangeCase, differenceOf } from '../../scoring/change-cases';
@@ -42,7 +43,7 @@ function echoExamples(scene: ChangeCase, changes: Guess[], hearing: Hearing, new
 function choicesIn(scene: ChangeCase, hearing: Hearing, newClues: NewClues, random: Random): Example[] {
   const { gone, prepared, added } = differenceOf(scene);
   // A text that is planned already may rightly add its prep.
-  const guesses = guessesIn(hearing).filter(
+  const guesses = atOnce(guessesIn(hearing)).filter(
     ({ kind }) => kind !== 'amended' || scene.kind !== 'ordinary' || added.length > 0,
   );
   const right = rightGuesses(guesses, scene);
@@ -50,7 +51,7 @@ function choicesIn(scene: ChangeCase, hearing: Hearing, newClues: NewClues, rand
 
   const [examples, taken]: [Example[], Guess[]] = [[], []];
   const marked = guesses.map((guess) => ({ ...guess, isRight: right.includes(guess) }));
-  for (let open = weighGuesses(marked, hearing, newClues); open.length > 0;) {
+  for (let open = atOnce(weighGuesses(marked, hearing, newClues)); open.length > 0;) {
     const wanted = open.filter(({ isRight }) => isRight);
     examples.push({
       options: [newClues('details'), ...open.map(({ clues }) => clues)],

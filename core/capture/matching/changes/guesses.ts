@@ -1,3 +1,4 @@
+import { flatMapInSteps, type Steps } from '../../../model/steps';
 import { aim, type Guess, mentioned } from './guess';
 import { cancellations, mayCancel } from './guess-cancellations';
 import { moves } from './guess-moves';
@@ -13,11 +14,13 @@ function amendments(suspect: Suspect, message: Message): Guess[] {
 }
 
 /** All that each clause could be doing to the things that it may be about. Most often it does none of it. */
-export function guessesIn({ message, suspectsOf, today }: Hearing): Guess[] {
+export function* guessesIn({ message, suspectsOf, today }: Hearing): Steps<Guess[]> {
   const mayChange = (clause: Clause): boolean =>
     clause.mentions.length + clause.prep.length > 0 || mayCancel(clause, message) || clause.laterByMin !== undefined;
-  return message.clauses
-    .filter(mayChange)
-    .flatMap(suspectsOf)
-    .flatMap((one) => [...cancellations(one, message), ...moves(one, message, today), ...amendments(one, message)]);
+  const suspects = yield* flatMapInSteps(message.clauses.filter(mayChange), suspectsOf);
+  return yield* flatMapInSteps(suspects, (one) => [
+    ...cancellations(one, message),
+    ...moves(one, message, today),
+    ...amendments(one, message),
+  ]);
 }

@@ -4,6 +4,7 @@ import { says } from '../../../model/remark';
 import { daysOfSeries, isSeries } from '../../../series/occurrences';
 import { endingOn, firstDayOf, partsOf, ruleOf, weekdayCodeOf } from '../../../series/rule';
 import { fingerprintOf, touchesAny } from '../../../model/spans';
+import type { Steps } from '../../../model/steps';
 import { daysBetween, shiftDay } from '../../../time/day';
 import { titleFrom } from '../../title-from';
 import type { History } from '../recognise';
@@ -91,13 +92,19 @@ function changesDone(prefix: string, { message }: Hearing, history: History): [C
 }
 
 /** A reading as the plan bears it out: the changes that it makes, and the items that are news besides. */
-export function settle(reading: Reading, hearing: Hearing, history: History, newClues: NewClues): SettledReading {
+export function* settle(
+  reading: Reading,
+  hearing: Hearing,
+  history: History,
+  newClues: NewClues,
+): Steps<SettledReading> {
   if (reading.remarks.length === 0) return reading;
   const prefix = `t${fingerprintOf(hearing.message.text)}.`;
   const done = changesDone(prefix, hearing, history);
   const isLeftToDo = ({ suspect: { clause, planned, subjectOf } }: Verdict): boolean =>
     done.every(([used, { title }]) => used !== clause && title !== planned.title && subjectOf(clause) === 'it');
-  const verdicts = verdictsOf(weighGuesses(guessesIn(hearing), hearing, newClues), hearing, newClues)
+  const weighed = yield* weighGuesses(yield* guessesIn(hearing), hearing, newClues);
+  const verdicts = verdictsOf(weighed, hearing, newClues)
     .filter(isLeftToDo)
     .sort((left, right) => left.suspect.clause.index - right.suspect.clause.index);
   const sure = verdicts.filter(({ isLikely }) => isLikely);

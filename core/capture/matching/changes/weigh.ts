@@ -1,4 +1,5 @@
 import { memoise } from '../../../model/collections';
+import { flatMapInSteps, type Steps } from '../../../model/steps';
 import type { Clues } from '../../../reading/learned/clues';
 import { addBeside, contradicts } from './facts/beside';
 import { addDetails, addOnward, addUse } from './facts/details';
@@ -41,7 +42,7 @@ export function weighGuesses<Some extends Guess>(
   guesses: Some[],
   hearing: Hearing,
   newClues: NewClues,
-): (Some & Weighed)[] {
+): Steps<(Some & Weighed)[]> {
   const { message } = hearing;
   const naming = shared((suspect: Suspect, act) => addNaming(newClues('meant', act), suspect, act, hearing));
   const wording = shared((clause: Clause, act) => addWording(newClues('told', act), clause, message));
@@ -59,7 +60,7 @@ export function weighGuesses<Some extends Guess>(
   const onward = shared((suspect: Suspect, kind) => addOnward(newClues('onward', kind), suspect, message));
   const use = shared((mention: Mention, as) => addUse(newClues('details'), as, mention));
 
-  return guesses.map((guess) => {
+  return flatMapInSteps(guesses, (guess) => {
     const { suspect, kind, way, old, fresh, reach } = guess;
     const act = actOf(guess);
     const meant = addFacts(newClues('meant', act), slotFacts(guess, hearing), levelOf(suspect.naming, 0.1, NAMED))

@@ -1,5 +1,6 @@
 import { groupBy } from '../../../model/collections';
 import type { Cue, Remark, RemarkTime } from '../../../model/remark';
+import { flatMapInSteps, type Steps } from '../../../model/steps';
 import { type Anchor, spanOfRange, type Survey, textOf } from '../../candidates/anchors';
 import { type PrepList, prepListsIn } from '../../candidates/prep-lists';
 import type { Sentence } from '../../page/outline';
@@ -74,11 +75,11 @@ const saysSomething = ({ cues, times, prep, laterByMin }: Remark): boolean =>
   cues.some((cue) => cue !== 'list') || times.length + prep.length > 0 || laterByMin !== undefined;
 
 /** The clauses of each sentence that has a day, a time, something to bring or a word of change. In text order. */
-export function remarksOf(survey: Survey): Remark[] {
+export function remarksOf(survey: Survey): Steps<Remark[]> {
   const datesOf = groupBy(survey.dates, ({ sentence }) => sentence);
   const prepsOf = groupBy(prepListsIn(survey), ({ sentence }) => sentence);
   const isBrief = survey.sentences.length <= BRIEF_SENTENCES;
-  return survey.sentences.flatMap((sentence) => {
+  return flatMapInSteps(survey.sentences, (sentence) => {
     const { tokens } = sentence;
     const [dates = [], preps = []] = [datesOf.get(sentence), prepsOf.get(sentence)];
     if (dates.length + preps.length === 0 && !tokens.some(({ word }) => isBrief || mayTellOfChange(word.text)))
