@@ -35,10 +35,11 @@ const doublings = ({ size }: Block): number => Math.log2(Math.min(Math.max(size,
 
 export function titleEvidence(phrase: Phrase, learned: number, anchor: Anchor, survey: Survey): number {
   const { panels, blocks, dates } = survey;
-  const { block } = phrase.sentence;
-  const panel = panels.get(anchor.sentence.block);
-  if (!panel && isEntry(anchor.sentence.block)) return asEntrysTitle(phrase, anchor, survey);
-  if (!panel) return dates.length > 3 ? 0 : SIZE_WEIGHTS.letter * doublings(block);
+  const [block, own] = [phrase.sentence.block, anchor.sentence.block];
+  const panel = panels.get(own);
+  if (!panel && isEntry(own)) return asEntrysTitle(phrase, anchor, survey);
+  const headsIt = block.index === own.index - 1 && own.shape === 'date' && block.size > 1.1 * own.size;
+  if (!panel) return dates.length > 3 ? 4 * Number(headsIt) : SIZE_WEIGHTS.letter * doublings(block);
   if (panels.get(block) !== panel) return OUTSIDE_ITS_PANEL;
   if (!panel.days.includes(anchor)) return 0;
   return asHeadline(phrase, panel, blocks) - (panel.isWholePage ? DISCOUNT * learned : 0);

@@ -10,7 +10,7 @@ export interface Bitmap {
 }
 
 /** Enough for the small print of a full page. */
-export const MAX_BITMAP_PIXELS = 6_000_000;
+export const MAX_BITMAP_PIXELS = 4_000_000;
 
 /** Levelling a longer ribbon would need a square as wide. */
 const MAX_SIDE = 6000;
