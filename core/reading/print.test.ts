@@ -66,6 +66,16 @@ test.each([
     ['2027-02-02 Menstrie', '2027-02-09 12:00 Pairs final', '2027-02-16 Masonic', '2027-02-23 Riverside'],
   ],
   [
+    'a usual time holds for the entries of its kind and weekday',
+    'Our meetings are held on Wednesdays at 7pm.\n\n3 Feb|Den meeting\n6 Feb|Hike\n10 Feb|Pack meeting\n17 Feb|Den meeting',
+    [
+      '2027-02-03 19:00 Den meeting',
+      '2027-02-06 Hike',
+      '2027-02-10 19:00 Pack meeting',
+      '2027-02-17 19:00 Den meeting',
+    ],
+  ],
+  [
     "a festival's sessions are under their days",
     '#Harbour Festival\n\nFriday 5 March\n10am|Knots\n1pm|Shanties\n4pm|Raft race\n\nSaturday 6 March\n9am|Swim\n11am|Crabbing\n8pm|Fireworks',
     [

@@ -45,8 +45,12 @@ export function asEntrysPart(part: Part, entry: Anchor, giver: Anchor, survey: S
   const [block, given, { day, repeat, end }] = [entry.sentence.block, giver.sentence.block, giver.when];
   if (given === block) return part === 'day' ? 6 : part === 'time' && block.diary ? 3 : 0;
   if (part === 'day' && !entry.when.repeat) return giver === entry.dayHeading && isSession(entry, survey) ? 6 : 0;
+  // "Meetings are on Wednesdays at 7" holds for the meetings that fall on one.
+  const isOfIt = entry.sentence.tokens.some(
+    ({ word }) => word.isEvent && giver.sentence.tokens.some((other) => other.word.stem === word.stem),
+  );
   if (entry.when.day?.form === 'date' && (repeat ?? day?.form === 'weekday'))
-    return !repeat?.monthly && weekdayOf(giver.own.date) === weekdayOf(entry.own.date) ? 0 : ANOTHERS;
+    return isOfIt && part === 'time' && weekdayOf(giver.own.date) === weekdayOf(entry.own.date) ? 6 : ANOTHERS;
   const { first = 0, last = 0 } = block.diary ?? {};
   const isOverItsTable = part === 'time' && end && !day && block.role === 'row' && given.index <= first;
   if (isOverItsTable && survey.dates.every((date) => date === giver || !date.when.start)) return 8;

@@ -34,25 +34,17 @@ export function rowsOf<Box extends TextBox>(boxes: Box[]): Run<Box>[] {
   return rows.map((row) => row.sort((a, b) => a.left - b.left));
 }
 
-export function nextBelow<Box extends TextBox>(box: TextBox, boxes: Box[]): Box | undefined {
-  const below = boxes.filter((other) => centreY(other) > box.bottom && inOneColumn(box, other));
-  return best(below, ({ top }) => -top);
-}
+const nearest =
+  (lies: (box: TextBox, other: TextBox) => boolean, edge: 'top' | 'bottom' | 'left' | 'right') =>
+  <Box extends TextBox>(box: TextBox, boxes: Box[]): Box | undefined => {
+    const thatWay = boxes.filter((other) => lies(box, other));
+    return best(thatWay, (other) => (edge === 'top' || edge === 'left' ? -other[edge] : other[edge]));
+  };
 
-export function nextAbove<Box extends TextBox>(box: TextBox, boxes: Box[]): Box | undefined {
-  const above = boxes.filter((other) => centreY(other) < box.top && inOneColumn(box, other));
-  return best(above, ({ bottom }) => bottom);
-}
-
-export function nextRight<Box extends TextBox>(box: TextBox, boxes: Box[]): Box | undefined {
-  const beside = boxes.filter((other) => centreX(other) > box.right && inOneRow(box, other));
-  return best(beside, ({ left }) => -left);
-}
-
-export function nextLeft<Box extends TextBox>(box: TextBox, boxes: Box[]): Box | undefined {
-  const beside = boxes.filter((other) => centreX(other) < box.left && inOneRow(box, other));
-  return best(beside, ({ right }) => right);
-}
+export const nextBelow = nearest((box, other) => centreY(other) > box.bottom && inOneColumn(box, other), 'top');
+export const nextAbove = nearest((box, other) => centreY(other) < box.top && inOneColumn(box, other), 'bottom');
+export const nextRight = nearest((box, other) => centreX(other) > box.right && inOneRow(box, other), 'left');
+export const nextLeft = nearest((box, other) => centreX(other) < box.left && inOneRow(box, other), 'right');
 
 /** Chains each box to the one straight under it, where `links` agrees and neither has a nearer partner. */
 export function stacksOf<Box extends TextBox>(boxes: Box[], links: (upper: Box, lower: Box) => boolean): Run<Box>[] {

@@ -66,7 +66,8 @@ function withFiguresStacked(phrases: Phrase[]): Phrase[] {
     (phrase) => isMonthHeading(phrase) && /^(?:[a-z]{5}|june|july|may)/i.test(phrase.text),
   );
   const carriesOn = (last: Phrase, next: Phrase, run: Phrase[]): boolean => {
-    if (/(?:[-–&]|\bto)(?: \p{L}+,?)?$/iu.test(last.text) || /^(?:[-–]|to\b|until\b)/i.test(next.text)) return true;
+    if (/(?:[-–&]|\bto)$|\d.*(?:[-–]|\bto) \p{L}+,?$/iu.test(last.text) || /^(?:[-–]|to\b|until\b)/i.test(next.text))
+      return true;
     if (!isDatePart(last) || !isDatePart(next) || !isInLine(last, next)) return false;
     if (monthNames.length > 1 && (monthNames.includes(last) || monthNames.includes(next))) return false;
     if (monthNames.includes(last) ? leadsRow(next) : monthNames.includes(next) && run.length === 1 && leadsRow(last))

@@ -33,9 +33,7 @@ function bandsOf(printed: Run<Phrase>[], marks: Phrase[], isHeading: (row: Phras
   const first = printed.findIndex((row) => row.some((one) => marks.includes(one)));
   const figures = printed.slice(0, first).findLastIndex((row) => row.filter(isFigures).length > 2);
   const heading = printed[figures]?.[0] ?? (marks[0] && nextAbove(marks[0], printed.flat()));
-  const marked = printed.flatMap((row, index) =>
-    row.some((one) => one === heading || marks.includes(one)) ? index : [],
-  );
+  const marked = printed.flatMap((row, at) => (row.some((one) => one === heading || marks.includes(one)) ? at : []));
   // Where the gaps say nothing, cells rise as far above each mark as they do above the first.
   const rise = figures < 0 ? 0 : first - figures - 1;
   const cuts = marked.slice(1).map((index, order) => {

@@ -121,9 +121,7 @@ function tiedColumns(marks: Run<Phrase>, phrases: Phrase[]): TextBox[] {
   const members = columns.map((column) =>
     beside.filter((phrase) => inOneColumn(phrase, column) && spanned(phrase, columns) <= 1),
   );
-  const own = columns.findIndex(
-    (column) => marks.filter((mark) => inOneColumn(mark, column)).length > marks.length / 2,
-  );
+  const own = columns.findIndex((column) => shareOf(marks, (mark) => inOneColumn(mark, column)) > 0.5);
   const isOneTable = new Set(headings.filter((one) => !isFigures(one)).map(({ text }) => text)).size >= columns.length;
   const starts = isOneTable ? [] : listStarts(members, marks[0]);
   const isTied = (index: number): boolean => {
@@ -150,9 +148,7 @@ function extentOf(marks: Run<Phrase>, columns: TextBox[], phrases: Phrase[]): Ph
   const [span, across] = [merge(marks), merge(columns)];
   const isOutdented = (phrase: Phrase): boolean =>
     overlapAcross(phrase, across) > -3 * span.size && phrase.left < across.left && isMonthHeading(phrase);
-  const rows = rowsOf(
-    phrases.filter((phrase) => overlapAcross(phrase, across) > phrase.size / 4 || isOutdented(phrase)),
-  );
+  const rows = rowsOf(phrases.filter((one) => overlapAcross(one, across) > one.size / 4 || isOutdented(one)));
   const inside = rows.filter((row) =>
     row.some(({ top, bottom, size }) => bottom > span.top + size / 4 && top < span.bottom - size / 4),
   );

@@ -92,12 +92,8 @@ export async function findLines(models: Models, image: Bitmap): Promise<(LevelPa
   const glimpsed = (await detect(models, image, FIRST_LOOK_PIXELS)).map(lengthwise);
   if (glimpsed.length === 0) return null;
   const { page, placeOf } = await levelAndTrim(image, glimpsed, await readingAngle(models, image, glimpsed));
-  const scale =
-    SMALL_PRINT_HEIGHT /
-    quantile(
-      glimpsed.map(({ height }) => height),
-      0.25,
-    );
+  const heights = glimpsed.map(({ height }) => height);
+  const scale = SMALL_PRINT_HEIGHT / quantile(heights, 0.25);
   const { least, most } = CLOSE_LOOK_PIXELS;
   const strips = await detect(models, page, Math.min(most, Math.max(least, page.width * page.height * scale ** 2)));
   // The outline of a character or two says nothing of their slant.

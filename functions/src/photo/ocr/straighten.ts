@@ -59,16 +59,8 @@ function levelRows(lines: Line[], reach: number, size: number): Line[] {
 function plumbColumns(lines: Line[], reach: number, size: number): Line[] {
   const edgeOf = ({ x, y, length }: Line, side: number, { slope, fan }: Lean): number =>
     (x + (side * length) / 2 - slope * y) / (1 + fan * y);
-  const lean = bestLean(0.2, reach, (tried) =>
-    sum(
-      [-1, 0, 1].map((side) =>
-        alignment(
-          lines.map((line) => edgeOf(line, side, tried)),
-          size / 5,
-        ),
-      ),
-    ),
-  );
+  const edges = (side: number, tried: Lean): number[] => lines.map((line) => edgeOf(line, side, tried));
+  const lean = bestLean(0.2, reach, (tried) => sum([-1, 0, 1].map((side) => alignment(edges(side, tried), size / 5))));
   return lines.map((line) => ({ ...line, x: edgeOf(line, 0, lean), length: line.length / (1 + lean.fan * line.y) }));
 }
 
