@@ -140,6 +140,9 @@ test.each([
     { repeat: { rule: 'FREQ=WEEKLY;UNTIL=20270316' } },
   ],
   ['Hotel Aurora booking 88213\nCheck-in 12 Feb\nCheck-out 14 Feb', { place: 'Hotel Aurora' }],
+  ['March 3rd Annual Dinner 7pm', { date: '2027-03-03', title: 'Annual Dinner' }],
+  ['3 March 23rd Annual Flower Show', { date: '2027-03-03', title: '23rd Annual Flower Show' }],
+  ['Tue 12 Jan 19:30 - 20:15 Classes resume', { start: '19:30', durationMin: 45 }],
   ['Fish fry on Saturday the 13th', { date: '2027-02-13' }],
 ])('%s', (text, item) => {
   expect(readingOf(text).items).toMatchObject([item]);

@@ -12,6 +12,7 @@ export const FLYING = 'flights?|fly|flying|air(?:lines?|ways|port|bus)?|boeing';
 const TRAVEL = pattern`\b(?:${FLYING}|trains?|rail\w*|coach(?! [a-z]{3,}\b(?<!station))|\w*bus|ferry|sailing|journey|\w*ship|vessel|boarding point|origin)\b`;
 const TICKET = pattern`\b(?:depart\w*|dep|outbound|outward|passengers?|seats?|itinerary|boarding|booking|confirmation|e?-?tickets?|locator|reservation)\b`;
 const OUTING = pattern`\b(?:parents?|pupils|students|doors open|venue|agenda|table for|rental|car hire|fixtures|practice|season)\b`;
+const TELLS_OF_A_FLIGHT = /\bfl(?:ight|y)|\b(?:outbound|outward|trip)\b[^]{0,300}\([a-z]{3}\)/i;
 const NAMES_TWO_AIRPORTS = /\b[A-Z]{3}\b.{0,20}(?: to |-|>).{0,24}\b[A-Z]{3}\b/;
 const ARRIVING = pattern`\b(?:check[ -]?in|arriv(?:es?|al|ing)|arr)\b`;
 const LEAVING = pattern`\b(?:check[ -]?out|depart\w*|dep|leav\w+)\b`;
@@ -142,9 +143,5 @@ export function joinBookings(survey: Survey): void {
     (TRAVEL.test(text) || /^dep.*\n(?:.*\n){0,3}arr/im.test(text)) &&
     lines.some((line) => TICKET.test(line)) &&
     !OUTING.test(text);
-  if (
-    isTicket ||
-    (/\bfl(?:ight|y)|\b(?:outbound|outward|trip)\b[^]{0,300}\([a-z]{3}\)/i.test(text) && NAMES_TWO_AIRPORTS.test(text))
-  )
-    joinLegs(survey);
+  if (isTicket || (TELLS_OF_A_FLIGHT.test(text) && NAMES_TWO_AIRPORTS.test(text))) joinLegs(survey);
 }

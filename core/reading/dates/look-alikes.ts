@@ -60,13 +60,11 @@ const NUMERIC_LOOK_ALIKES = {
   nameBeforeADate: everyMatch`(?<=\b(?:with|call|see|meet) )${MONTH}(?= \d\d?/\d)`,
   logStamp: everyMatch`\b\d\d:\d\d:(?!00)\d\d(?=\))`,
   listNumber: everyMatch`(?<= )[2-9](?=\) )(?<!\([^)]{0,80})`,
-  ranked: everyMatch`\b\d\d?(?:st|nd|rd|th)(?=[ -]${WORDS.RANKED}\b)`,
+  ranked: everyMatch`\b\d\d?(?:st|nd|rd|th)(?=[ -]${WORDS.RANKED}\b)(?! annual(?<=(?<!\d\w* )\b${MONTH}\.? \w+ annual))`,
   idiom: everyMatch`\b(?:24/7|7-eleven|${ONE_TO_ONE}|1/2 (?:day|term|a|of))(?![\w/:]|[.-]\d)(?<!(?:on|by|due) 1/1)`,
-  address: new RegExp(
-    piece`(?<![\w:./-])\d{1,5}(?:/\d+)?(?= ${STREET_NAME}${WORDS.STREET}\b)|\b\d+(?:st|nd|rd|th)(?= ${WORDS.STREET}\b(?!\.? [A-Z]))`,
-    'g',
-  ),
 };
+const HOUSE_NUMBER = piece`(?<![\w:./-])\d{1,5}(?:/\d+)?(?= ${STREET_NAME}${WORDS.STREET}\b)`;
+const ADDRESS = new RegExp(piece`${HOUSE_NUMBER}|\b\d+(?:st|nd|rd|th)(?= ${WORDS.STREET}\b(?!\.? [A-Z]))`, 'g');
 
 const DATE_BEFORE = new RegExp(`(?<!\\d(?:st|nd|rd|th)? )\\b${MONTH}\\.? $`, 'i');
 const DATE_AFTER = new RegExp(`^ (?:${MONTH}|${WEEKDAY}) (?!${WORDS.STREET}\\b)`, 'i');
@@ -95,10 +93,9 @@ function hide(text: string, [name, lookAlike]: [string, RegExp]): string {
 export function hideLookAlikes(sentence: string): string {
   const text = Object.entries(LOOK_ALIKES).reduce(hide, sentence);
   if (!/\d|\bone\b/i.test(text)) return text;
-  const { address, ...others } = NUMERIC_LOOK_ALIKES;
-  return Object.entries(others)
+  return Object.entries(NUMERIC_LOOK_ALIKES)
     .reduce(hide, text)
-    .replace(address, (number: string, index: number) => {
+    .replace(ADDRESS, (number: string, index: number) => {
       const isDate = DATE_BEFORE.test(text.slice(0, index)) || DATE_AFTER.test(text.slice(index + number.length));
       return isDate ? number : blank(number);
     });

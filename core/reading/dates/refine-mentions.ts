@@ -90,29 +90,18 @@ function withoutStrays(mentions: Mention[], sentence: string): Mention[] {
 
 /** What the mentions after one show about it: "Ruby Tuesday on Friday" is a name, and "Tue 12 - Deli 9am" a date. */
 function withHindsight(mentions: Mention[], sentence: string): Mention[] {
+  const hasDate = mentions.some(({ when }) => when.day?.form === 'date');
   return mentions.flatMap((mention, index) => {
     const [previous, next] = [mentions[index - 1], mentions[index + 1]];
     const [words, gap] = [sentence.slice(mention.start, mention.end), sentence.slice(mention.end, next?.start)];
-    const { day } = mention.when;
-    if (
-      day?.form === 'weekday' &&
-      next?.when.day &&
-      /^ (?:on )?$/i.test(gap) &&
-      !sameDay(day, next.when.day) &&
-      /[A-Z]\w+ $/.test(textBefore(mention, sentence).slice(1)) &&
-      (gap !== ' ' || next.when.day.form !== 'weekday')
-    )
-      return [];
+    const [{ day }, nextDay, before] = [mention.when, next?.when.day, textBefore(mention, sentence)];
+    const isBeforeADay = /^ on $/i.test(gap) || (gap === ' ' && nextDay?.form !== 'weekday');
+    const endsAName = day?.form === 'weekday' && /[A-Z]\w+ $/.test(before.slice(1));
+    if (endsAName && isBeforeADay && nextDay && !sameDay(day, nextDay)) return [];
     // Beside a cell with a date, "Scout Sunday" and "Friday Film Club" are names.
-    const sharesItsCell = /[a-z] $/i.test(textBefore(mention, sentence)) || /^ [a-z]{3}/i.test(gap);
-    if (
-      (day?.form === 'weekday' || /^\w+days$/.test(words)) &&
-      sharesItsCell &&
-      gap.includes('\t') &&
-      mentions.some(({ when }) => when.day?.form === 'date')
-    )
-      return [];
-    if (day && /\b(?:dated|issued(?: on)?) $/i.test(textBefore(mention, sentence))) return [];
+    const sharesItsCell = gap.includes('\t') && (/[a-z] $/i.test(before) || /^ [a-z]{3}/i.test(gap));
+    if (hasDate && sharesItsCell && (day?.form === 'weekday' || /^\w+days$/.test(words))) return [];
+    if (day && /\b(?:dated|issued(?: on)?) $/i.test(before)) return [];
     const followsWeekday = previous?.when.day?.form === 'weekday' && previous.end + 1 === mention.start;
     const isDayNumber = followsWeekday && /^\d\d?$/.test(words) && /^(?:\t| [-|] |: )/.test(gap) && next?.when.start;
     return isDayNumber ? { ...mention, when: { day: nextDayOfMonth(Number(words)) } } : mention;

@@ -110,10 +110,8 @@ export function mailMessages(rawLines: Excerpt[]): Message[] | undefined {
         message = newest;
         message.lines.push(slice(line, 0, 0));
       }
-      ((text.includes('@') && ADDRESS_LINE.test(text)) || ATTACHMENT.test(text)
-        ? message.wrapping
-        : message.lines
-      ).push(line);
+      const isWrapping = (text.includes('@') && ADDRESS_LINE.test(text)) || ATTACHMENT.test(text);
+      (isWrapping ? message.wrapping : message.lines).push(line);
     }
   });
   const isMail = messages.length > 1 || newest.wrapping.length > 0 || newest.subject || marks.some(Boolean);

@@ -53,11 +53,8 @@ export function sentencesOf(line: Excerpt): Excerpt[] {
   let start = 0;
   for (const { 0: mark, index } of text.matchAll(SENTENCE_END)) {
     const end = index + mark.length;
-    if (
-      end === text.length ||
-      !endsSentence(text.slice(Math.max(start, index - 12), index), mark, text.slice(end, end + 24))
-    )
-      continue;
+    const [before, after] = [text.slice(Math.max(start, index - 12), index), text.slice(end, end + 24)];
+    if (!after || !endsSentence(before, mark, after)) continue;
     sentences.push(slice(line, start, end));
     start = end;
   }

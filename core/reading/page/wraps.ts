@@ -42,10 +42,8 @@ function continues(above: Line, line: Line, isProse: boolean): boolean {
 
 /** Labelled lines and table rows stay apart, however they end. */
 function areLaidOut(above: Line, line: Line): boolean {
-  return (
-    OWN_LINE.test(line.excerpt.text.replace(/[.!?] +/g, '. ').replace(/^[a-z]+ /, '.')) ||
-    /\t|\|/.test(above.excerpt.text)
-  );
+  const words = line.excerpt.text.replace(/[.!?] +/g, '. ').replace(/^[a-z]+ /, '.');
+  return OWN_LINE.test(words) || /\t|\|/.test(above.excerpt.text);
 }
 
 /** Rejoins sentences that a mail program or a printed page broke into lines. */

@@ -62,14 +62,9 @@ export function detailFinder(kept: Judged[], survey: Survey, model: Model): (one
     const isAnother = (other: Judged): boolean => other.titles[0]?.value !== titles[0]?.value;
     // What stands in another thing's clause is that thing's.
     const isFree = ({ value }: Option<Phrase | null>): boolean => {
-      const clauses =
-        (value &&
-          keptIn
-            .get(value.sentence)
-            ?.filter(isAnother)
-            .map((other) => other.anchor.clause)) ??
-        [];
-      return !value || !clauses.some((own) => own !== anchor.clause && own.from <= value.from && value.from < own.to);
+      if (!value) return true;
+      const clauses = (keptIn.get(value.sentence) ?? []).filter(isAnother).map((other) => other.anchor.clause);
+      return !clauses.some((own) => own !== anchor.clause && own.from <= value.from && value.from < own.to);
     };
     const isInItsPanel = ({ value }: Option<Phrase | null>): boolean =>
       !value || [undefined, survey.panels.get(anchor.sentence.block)].includes(survey.panels.get(value.sentence.block));

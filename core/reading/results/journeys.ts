@@ -29,6 +29,10 @@ const FLIGHT_NUMBER =
 const PLACE = piece`[A-Z][^\s\d(),:|]+(?: (?:of )?[A-Z][^\s\d(),:|]+\b(?<!\bT[Oo])){0,3}`;
 const ROUTE = casedPattern`(?<from>${PLACE}(?: \([\w ]+\))?)(?:, [A-Z]{2})? (?:to|To|TO|-?>|-) (?<to>${PLACE})`;
 const NOT_A_PLACE = pattern`\b(?:dep|arr|depart\w*|arriv\w*|from|to|date|time|scheduled|terminal|gate|platform|flight|train|seat|coach|class|direct|return|out\w+|journey|local|economy|your|boarding|service|total|booking|reservation|ticket|summary|purchase|number|get|et[ad]|boeing|airbus|fare)\b`;
+const LABELLED_ENDS = ['from|origin|departs|departure', 'to|destination|arrives|arrival'].map(
+  (label) => pattern`(?:^|[\n\t])(?:${label})(?: ?:? ?[\n\t]| ?: )([a-z][a-z .'-]{2,30}?)(?:$|[\n\t,(]| ${WEEKDAY}\b)`,
+);
+const OPENING_PLACE = casedPattern`^${PLACE}`;
 const ONLY_MEETS_IT = /\b(?:pick|collect|lands?|meet|book|taxi)\b/i;
 const SENTENCES_AROUND = 8;
 
@@ -77,7 +81,7 @@ function stopsBeside(stops: Anchor[], { sentences }: Survey): Ends | undefined {
         line?.tokens.findIndex(({ isCapital, phrase, word }) => isCapital && !phrase && !NOT_A_PLACE.test(word.text)) ??
         -1;
       if (!line || start < 0 || (offset !== 0 && line.block.shape !== 'name')) return undefined;
-      const name = casedPattern`^${PLACE}`.exec(textOf(line, { from: start, to: line.tokens.length }))?.[0].trim();
+      const name = OPENING_PLACE.exec(textOf(line, { from: start, to: line.tokens.length }))?.[0].trim();
       return name && name.length > 2 && !NOT_A_PLACE.test(name) ? name : undefined;
     });
     if (from && to && from !== to) return { from, to };
@@ -100,13 +104,7 @@ function routeAbove(departure: Anchor, { sentences, dates }: Survey): Ends | und
 
 /** A ticket has "From" and "To" over or before the places. */
 function labelledEnds(text: string): Ends | undefined {
-  const [from, to] = ['from|origin|departs|departure', 'to|destination|arrives|arrival'].map(
-    (label) =>
-      new RegExp(
-        `(?:^|\t)(?:${label})(?: ?:? ?[\n\t]| ?: )([a-z][a-z .'-]{2,30}?)(?:$|[\t,(]| ${WEEKDAY}\\b)`,
-        'im',
-      ).exec(text)?.[1],
-  );
+  const [from, to] = LABELLED_ENDS.map((end) => end.exec(text)?.[1]);
   return from && to && !NOT_A_PLACE.test(`${from} ${to}`) ? { from, to } : undefined;
 }
 

@@ -49,12 +49,8 @@ export function wholePlace(place: Phrase, { titles: [title] }: Judged, { blocks 
   const occasion = place.sentence.tokens.findIndex(
     ({ word }, at) => at > place.from && word.isEvent && !PLACE_WORDS.has(word.text),
   );
-  if (
-    title?.value.sentence === place.sentence &&
-    title.value.from === place.from &&
-    occasion > 0 &&
-    occasion < place.to
-  )
+  const opensTheTitle = title?.value.sentence === place.sentence && title.value.from === place.from;
+  if (opensTheTitle && occasion > 0 && occasion < place.to)
     return occasion - place.from > 1 ? [{ ...place, to: occasion }] : [];
   const above = blocks[block.index - 1];
   const isAName =

@@ -117,7 +117,7 @@ const nthWeekdays = phraseParser(
 export const REPEAT_PARSERS: Parser[] = [nthWeekdays, repeatedWeekdays, repeatedPeriod, repeatAdverb];
 
 export const occurrencesParser = phraseParser(
-  piece`(?<count>${NUMBER}) (?:times|sessions|lessons|classes|occurrences?(?:\(s\))?|visits)(?! a | per )|x ?(?<times>\d\d?)`,
+  piece`(?<!\d[:.])(?<count>${NUMBER}) (?:times|sessions|lessons|classes|occurrences?(?:\(s\))?|visits)(?! a | per )|x ?(?<times>\d\d?)`,
   ({ groups: { count, times = '' } }) => ({ occurrences: numberOf(count ?? times) }),
   /times|sessions|lessons|classes|occurrence|visits|\bx ?\d/i,
 );

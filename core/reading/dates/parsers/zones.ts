@@ -41,7 +41,7 @@ export function zoneAtStartOf(text: string): { zone: When['zone']; length: numbe
 }
 
 /** The zone of a city that is listed, or that a zone is named after. */
-export const zoneOfCity = remembering((city): Zone[] | null => {
+const zoneOfCity = remembering((city): Zone[] | null => {
   const named = AREAS.map((area) => `${area}/${city.replace(' ', '_')}`);
   const zones = ZONE_NAMES.lookUp(`${city} time`) ?? named.filter(isZone);
   return zones.length > 0 ? zones : null;
