@@ -4,7 +4,7 @@ import { SIZE, SPACE } from '@/constants/theme';
 import { dayOfItem } from '@/core/model/item';
 import { originalDayOf } from '@/core/model/occurrence-ids';
 import type { Item, Prep } from '@/core/model/records';
-import { describeLine } from '@/core/schedule/describe-line';
+import { describeLine, placeBeside } from '@/core/schedule/describe-line';
 import { describeRule } from '@/core/series/describe-rule';
 import { rhythmOf } from '@/core/series/rule';
 import type { Day } from '@/core/time/day';
@@ -66,7 +66,7 @@ export const ItemLine = memo(function ItemLine({
       index > 0 ? part.replace(/^(All|Until|Due|Day|Began|Every)\b/, (word) => word.toLowerCase()) : part,
     )
     .join(', ');
-  const details = [detail, item.place].filter(Boolean);
+  const details = [detail, placeBeside(item)].filter(Boolean);
   return (
     <GutterLine
       ref={ref}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { SPACE, TYPE } from '@/constants/theme';
-import { describeHours } from '@/core/schedule/describe-line';
+import { describeHours, placeBeside } from '@/core/schedule/describe-line';
 import type { Day } from '@/core/time/day';
 import type { Frame, PlacedBlock } from '@/core/timeline/grid';
 import { useWording } from '@/hooks/use-clock';
@@ -39,7 +39,7 @@ export function DayBlock({ block, day, scrolled }: Props): ReactNode {
   const hasCheckbox = isRoomy && item && !item.allDay && item.status !== 'proposal';
   const titleHeight = (frame.height - GRID.blockGap - SPACE.xs) / growth - TYPE.caption.lineHeight;
   const shortTime = startMinute < 0 ? `to ${wording.time(period.end)}` : wording.time(period.start);
-  const place = item?.place ?? event?.place;
+  const place = placeBeside({ title, place: item?.place ?? event?.place });
   const gap = GRID.blockGap;
   const style = [
     look.box,

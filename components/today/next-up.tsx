@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
-import { describeHours, describeSpanEnd } from '@/core/schedule/describe-line';
+import { describeHours, describeSpanEnd, placeBeside } from '@/core/schedule/describe-line';
 import { hoursOf, isEvent, type Listed, nextUp, underWay } from '@/core/schedule/outlook';
 import { minutesIn } from '@/core/schedule/period';
 import { describeCountdown, describeMinutes } from '@/core/time/time-wording';
@@ -48,6 +48,7 @@ function Next({ listed, start, now }: { listed: Listed; start: Instant; now: Ins
   const wording = useWording();
   const { amount, unit } = describeCountdown(now, start, zone);
   const hours = hoursOf(listed);
+  const place = placeBeside(listed);
   const when = [
     wording.day(dayOf(start, zone)),
     hours ? describeHours(hours, isEvent(listed) ? undefined : listed, wording).toLowerCase() : wording.time(start),
@@ -71,9 +72,9 @@ function Next({ listed, start, now }: { listed: Listed; start: Instant; now: Ins
           </Text>
         </View>
         <Text>{when.filter(Boolean).join(', ')}</Text>
-        {listed.place ? (
+        {place ? (
           <Text color="muted" numberOfLines={3}>
-            {listed.place}
+            {place}
           </Text>
         ) : null}
       </Tappable>

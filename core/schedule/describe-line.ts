@@ -22,6 +22,11 @@ export function describeHours(
   return `${item && isDeadline(item) ? 'Due ' : ''}${wording.period(period)}`;
 }
 
+/** Its place, unless its title says that already. */
+export function placeBeside({ title, place }: Pick<Listed, 'title' | 'place'>): string | null {
+  return place && !title.toLowerCase().includes(place.toLowerCase()) ? place : null;
+}
+
 export function describeSpanEnd({ lastDay, leaving }: NonNullable<Item['span']>, wording: TimeWording): string {
   return `until ${wording.date(lastDay)}${leaving ? ` at ${wording.clock(leaving)}` : ''}`;
 }

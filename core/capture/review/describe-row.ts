@@ -3,7 +3,7 @@ import { resolveTiming } from '../../model/item';
 import type { ReadItem } from '../../model/reading';
 import type { Item } from '../../model/records';
 import { countOf } from '../../model/text';
-import { describeHours } from '../../schedule/describe-line';
+import { describeHours, placeBeside } from '../../schedule/describe-line';
 import { periodOf } from '../../schedule/period';
 import { describeRule } from '../../series/describe-rule';
 import type { Reach } from '../../series/edit-item';
@@ -75,7 +75,7 @@ function detailsOf(item: Partial<ReadItem> & Pick<ReadItem, 'date'>, wording: Ti
     !!span?.leaving && `Until ${wording.clock(span.leaving)}`,
     !start && !!durationMin && describeMinutes(durationMin),
     !start && (timeWords ?? false),
-    !!place && !title.toLowerCase().includes(place.toLowerCase()) && place,
+    placeBeside({ title, place }) ?? false,
     prep.length > 0 && describePrep(prep),
   ];
 }
