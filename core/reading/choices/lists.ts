@@ -6,6 +6,7 @@ import type { Judged, Timed } from './candidate';
 
 /** A time that stands beside a list is taken for it more readily than for a lone date. */
 const SHARED_TIME_FROM = 0.3;
+const RULED_OUT = 0.002;
 const ENTRY_FROM = 0.15;
 
 /** Those of each list. */
@@ -43,6 +44,7 @@ export function sharedTimes(all: Timed[]): Map<Anchor, Anchor> {
         .find(([date, mean]) => date && !date.sentence.block.diary && mean >= SHARED_TIME_FROM) ?? [];
     for (const { anchor, joins } of entries) {
       const hasItsOwn = joins.time?.[0]?.value?.sentence.block === anchor.sentence.block;
+      if (joins.time?.some(({ value, chance }) => value === giver && chance < RULED_OUT)) continue;
       if (giver && entries.length > 1 && !hasItsOwn && giver.sentence.block.shape !== 'date') shared.set(anchor, giver);
     }
   }
