@@ -65,7 +65,7 @@ const TOPICS = `
   funeral memorial crematorium cremation: service
   sleepover playdate: over
   film movie cinema screening: tickets showing seats show
-  concert gig show theatre theater panto musical nativity recital performance comedy opera matinee play: tickets tour seats doors band stage
+  concert gig show theatre theater panto musical nativity recital performance comedy opera matinee play production: tickets tour seats doors band stage
   photos photographer photography shoot portraits: session
   flight fly plane airline airways airport / train rail railway / ferry sailing crossing / bus: departure departs depart gate boarding passenger
   taxi cab uber shuttle: driver pickup ride

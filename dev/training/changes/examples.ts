@@ -51,7 +51,7 @@ function choicesIn(scene: ChangeCase, hearing: Hearing, newClues: NewClues, rand
 
   const [examples, taken]: [Example[], Guess[]] = [[], []];
   const marked = guesses.map((guess) => ({ ...guess, isRight: right.includes(guess) }));
-  for (let open = atOnce(weighGuesses(marked, hearing, newClues)); open.length > 0;) {
+  for (let open = atOnce(weighGuesses(marked, hearing, newClues, -Infinity)); open.length > 0;) {
     const wanted = open.filter(({ isRight }) => isRight);
     examples.push({
       options: [newClues('details'), ...open.map(({ clues }) => clues)],

@@ -1,4 +1,4 @@
-import { type Cue, says } from '../../../model/remark';
+import { says } from '../../../model/remark';
 import { type Day, shiftDay, weekdayOf } from '../../../time/day';
 import type { Planned } from '../planned';
 import { isOnDay, isWeekly } from './fit';
@@ -6,12 +6,14 @@ import { type Aim, aim, type Guess, mentioned, onward } from './guess';
 import type { Suspect } from './hearing';
 import { anySays, type Clause, type Mention, type Message } from './message';
 
-const CUES: Cue[] = ['off', 'dropped', 'none', 'not', 'unable', 'excuse', 'shut', 'ending'];
-
 /** A brief message can call something off in any words, if it has no plain ones. */
-export const mayCancel = (clause: Clause, message: Message): boolean =>
-  says(clause, ...CUES) ||
-  (!message.isLong && clause.mentions.length > 0 && clause.words.length > 3 && !anySays(message.clauses, 'off'));
+export function mayCancel(clause: Clause, { isLong, clauses }: Message): boolean {
+  if (says(clause, 'off', 'dropped', 'none', 'unable', 'shut', 'ending')) return true;
+  const isDated = clause.mentions.length > 0 && clause.words.length > 3;
+  return isLong
+    ? isDated && says(clause, 'not')
+    : says(clause, 'not', 'excuse') || (isDated && !anySays(clauses, 'off'));
+}
 
 /** A list of days, a range, so many weeks, or all until it is back. */
 function severalDays({ clause, occurrences, mentions }: Suspect, dated: Mention[], weeks: number | undefined): Aim[] {

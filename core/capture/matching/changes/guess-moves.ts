@@ -41,6 +41,7 @@ function newDays(day: Mention | undefined, was: Planned): Day[] {
   const { date, form, start, role, lead, clause } = day;
   const listed = clause.mentions.filter((one) => one.form === form && one.start === start && one.role === role);
   if (listed.some((one) => isWeekly(one) && dayFit(one, was) === 'weekly')) return [was.date];
+  if (form === 'weekly from') return [...new Set([date, inWeekOf(date, was.date)])];
   if (form === 'week' || form === 'month') return form === 'week' ? [inWeekOf(date, was.date)] : [];
   return (form === 'weekday' && lead !== 'this') || form === 'weekly'
     ? [...new Set([date, inWeekOf(was.date, date)])]

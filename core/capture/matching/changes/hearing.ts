@@ -21,8 +21,6 @@ export interface Suspect {
   /** How well it is named in the clause's part of the text, and in the clause itself. */
   naming: number;
   namingHere: number;
-  /** Its name and slot together. */
-  score: number;
   /** How far its name and slot put it ahead of the best other suspect. */
   lead: number;
   /** Whether the text's days and times give it better than any other, as well, or worse: 1, 0 or -1. */
@@ -101,9 +99,10 @@ export class Hearing {
   /** The few planned things that a clause is likeliest to be about, by the days and the words around it. */
   readonly suspectsOf = memoise((clause: Clause): Suspect[] => {
     const { message, subjects, today } = this;
-    // With no word of change, a long text can only give a time to something that has none.
-    const mayChange = !message.isLong || message.around(clause).some(mayTellOfChange);
+    // With no word of change, a long text or a typed line can only give a time to something that has none.
     const mentions = message.mentionsAround(clause);
+    const isChatty = !message.isLong && message.clauses.length + mentions.length > 2;
+    const mayChange = isChatty || message.around(clause).some(mayTellOfChange);
     const candidates = [...mentions.flatMap(this.plannedAt), ...this.named, ...this.soon];
     const scored = [...new Set(candidates)].flatMap((planned) => {
       if (!mayChange && planned.start) return [];

@@ -9,7 +9,7 @@ const REACH = { clauses: 12, sentences: 7 };
 const MAX_MENTIONS = 8;
 const ROOT_CHARS = 5;
 const LONG_CHARS = 450;
-const SMALL_WORD = /(\b(?:no|an?|the|my|your|our|his|her|their|at|for|with|to|of|and)|'s) $/;
+const SMALL_WORD = /(\b(?:no|an?|the|my|your|our|his|her|their|at|for|with|to|of|in|and)|'s) (?:the |an? )?$/;
 const SAY_NOTHING: Cue[] = [
   'list',
   'every',

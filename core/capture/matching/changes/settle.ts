@@ -104,7 +104,7 @@ export function* settle(
   const isLeftToDo = ({ suspect: { clause, planned, subjectOf } }: Verdict): boolean =>
     done.every(([used, { title }]) => used !== clause && title !== planned.title && subjectOf(clause) === 'it');
   const weighed = yield* weighGuesses(yield* guessesIn(hearing), hearing, newClues);
-  const verdicts = verdictsOf(weighed, hearing, newClues)
+  const verdicts = (yield* verdictsOf(weighed, hearing, newClues))
     .filter(isLeftToDo)
     .sort((left, right) => left.suspect.clause.index - right.suspect.clause.index);
   const sure = verdicts.filter(({ isLikely }) => isLikely);

@@ -1,15 +1,17 @@
-import { groupBy, uniqueBy } from '../../../model/collections';
+import { groupBy } from '../../../model/collections';
+import type { Steps } from '../../../model/steps';
 import type { Planned } from '../planned';
 import type { Guess } from './guess';
 import type { Hearing } from './hearing';
 import type { NewClues } from './rankers';
-import { type Weighed, weighBeside } from './weigh';
+import { HOPELESS, type Weighed, weighBeside } from './weigh';
 
 /** A change is offered from the first chance, made but marked from the second, and made plainly from the third. */
 const CHANCE = { possible: 0.1, likely: 0.35, sure: 0.75 };
 /** Another thing with this share of the best one's odds may as well be meant. */
 const TIE = 0.7;
-const HOPELESS = -7;
+/** Training sees only some of the long texts that change nothing. */
+const ODDS_AGAINST_IN_LONG_TEXT = 2;
 
 /** A guess that was taken up. */
 export interface Verdict extends Guess {
@@ -39,43 +41,48 @@ function effectOf({ kind, targets, reach, becomes, isOneWeekday }: Guess): strin
 
 const oddsOf = (guesses: Weighed[]): number => guesses.reduce((sum, { clues }) => sum + Math.exp(clues.score), 0);
 
-/** Guesses with one key add up. The likeliest come first. */
-function ranked(guesses: Weighed[], keyOf: (guess: Guess) => string): { alike: Weighed[]; odds: number }[] {
-  return Array.from(groupBy(guesses, keyOf).values(), (alike) => ({ alike, odds: oddsOf(alike) })).sort(
-    (left, right) => right.odds - left.odds,
-  );
+/** Guesses that would leave the plan alike add up, and the best of them speaks for all. */
+function likeliest(guesses: Weighed[]): { best?: Weighed; odds: number } {
+  const bestFirst = [...guesses].sort((left, right) => right.clues.score - left.clues.score);
+  const effects = Array.from(groupBy(bestFirst, effectOf).values(), (alike) => ({
+    best: alike[0],
+    odds: oddsOf(alike),
+  }));
+  return effects.sort((left, right) => right.odds - left.odds)[0] ?? { odds: 0 };
 }
 
+const thingOf = ({ targets }: Guess): string => targets[0].id;
+
 /** Takes up the likeliest changes, one at a time. Changing the wrong item is the worst miss, so a close second is kept. */
-export function verdictsOf(guesses: Weighed[], hearing: Hearing, newClues: NewClues): Verdict[] {
+export function* verdictsOf(guesses: Weighed[], hearing: Hearing, newClues: NewClues): Steps<Verdict[]> {
   const verdicts: Verdict[] = [];
-  const thingOf = ({ targets }: Guess): string => targets[0].id;
-  for (let open = guesses.filter(({ clues }) => clues.score > HOPELESS); ;) {
-    const [effect] = ranked(open, effectOf);
-    const best = effect?.alike.reduce((one, other) => (other.clues.score > one.clues.score ? other : one));
-    if (!effect || !best) return verdicts;
-    const left = weighBeside(best, open, hearing, newClues);
+  for (let open = guesses; open.length > 0; yield) {
+    const strongest = open.reduce((one, other) => (other.clues.score > one.clues.score ? other : one));
+    const clauses = new Set(hearing.message.around(strongest.suspect.clause));
+    const isNear = ({ suspect }: Guess): boolean => clauses.has(suspect.clause);
+    const near = open.filter(isNear);
+    const { best = strongest, odds } = likeliest(near);
+    open = weighBeside(best, open, hearing, newClues).filter(({ clues }) => clues.score > HOPELESS);
+
     // What it rules out are the other readings of its words.
-    const kept = groupBy(left, thingOf);
-    const readings = ranked(open, thingOf).flatMap(({ alike, odds }) => {
-      const [target] = ranked(alike, effectOf)[0]?.alike[0]?.targets ?? [];
-      return target ? { target, odds: odds - oddsOf(kept.get(target.id) ?? []) } : [];
-    });
-    const total = readings.reduce((sum, { odds }) => sum + odds, 1);
-    const own = readings.find(({ target }) => target.id === thingOf(best))?.odds ?? 0;
-    if (own / (1 + own) < CHANCE.possible) return verdicts;
-    const isLikely = own / (1 + own) >= CHANCE.likely;
-    const rivals = readings.filter(({ target, odds }) => target.id !== thingOf(best) && odds > TIE * own);
+    const kept = groupBy(open.filter(isNear), thingOf);
+    const readings = Array.from(groupBy(near, thingOf), ([id, own]) => ({
+      id,
+      own,
+      odds: oddsOf(own) - oddsOf(kept.get(id) ?? []),
+    }));
+    const ofThing = readings.find(({ id }) => id === thingOf(best))?.odds ?? odds;
+    const chance = ofThing / (ofThing + (hearing.message.isLong ? ODDS_AGAINST_IN_LONG_TEXT : 1));
+    if (chance < CHANCE.possible) break;
     verdicts.push({
       ...best,
-      isLikely,
-      isSure: effect.odds / total >= CHANCE.sure,
-      isStated: isLikely || best.told > best.meant,
-      rivals: uniqueBy(
-        rivals.map(({ target }) => target),
-        ({ id }) => id,
-      ),
+      isLikely: chance >= CHANCE.likely,
+      isSure: odds / readings.reduce((sum, reading) => sum + reading.odds, 1) >= CHANCE.sure,
+      isStated: chance >= CHANCE.likely / 2 || best.told > best.meant,
+      rivals: readings
+        .filter((reading) => reading.id !== thingOf(best) && reading.odds > TIE * ofThing)
+        .flatMap(({ own }) => likeliest(own).best?.targets[0] ?? []),
     });
-    open = left.filter(({ clues }) => clues.score > HOPELESS);
   }
+  return verdicts;
 }

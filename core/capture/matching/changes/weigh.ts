@@ -5,7 +5,7 @@ import { addBeside, contradicts } from './facts/beside';
 import { addDetails, addOnward, addUse } from './facts/details';
 import { addFacts, addSigns, levelOf } from './facts/facts';
 import { addNaming, slotFacts } from './facts/meant';
-import { misnamed, misplaced, unsaid } from './facts/objections';
+import { borneOut, misnamed, misplaced, unsaid } from './facts/objections';
 import { addCues, addDoubts, addWording, claimFacts } from './facts/told';
 import { type Guess, outcomeOf } from './guess';
 import type { Hearing, Suspect } from './hearing';
@@ -15,6 +15,7 @@ import type { NewClues } from './rankers';
 
 /** The log-odds of a guess that meets every condition. */
 const BEST = 5;
+export const HOPELESS = -6;
 
 export interface Weighed extends Guess {
   /** Its log-odds against changing nothing. */
@@ -42,6 +43,7 @@ export function weighGuesses<Some extends Guess>(
   guesses: Some[],
   hearing: Hearing,
   newClues: NewClues,
+  least = HOPELESS,
 ): Steps<(Some & Weighed)[]> {
   const { message } = hearing;
   const naming = shared((suspect: Suspect, act) => addNaming(newClues('meant', act), suspect, act, hearing));
@@ -63,24 +65,22 @@ export function weighGuesses<Some extends Guess>(
   return flatMapInSteps(guesses, (guess) => {
     const { suspect, kind, way, old, fresh, reach } = guess;
     const act = actOf(guess);
-    const meant = addFacts(newClues('meant', act), slotFacts(guess, hearing), levelOf(suspect.naming, 0.1, NAMED))
-      .include(naming(suspect, act))
-      .asCondition();
     const told = addFacts(newClues('told', act), claimFacts(guess, hearing))
       .include(wording(suspect.clause, act))
       .include(cues(suspect, act))
       .asCondition();
+    const clues = newClues('firm').assume(BEST).include(told).include(objected(suspect, kind));
+    if (clues.score < least) return [];
+    const meant = addFacts(newClues('meant', act), slotFacts(guess, hearing), levelOf(suspect.naming, 0.1, NAMED))
+      .include(naming(suspect, act))
+      .asCondition();
+    if (clues.include(meant).score < least) return [];
     const details = addDetails(newClues('details', kind), guess, hearing);
     if (reach === 'following') details.include(onward(suspect, kind));
     if (old) details.include(use(old, `${kind} ${way === 'listed' ? 'mentioned' : way}`));
     fresh.forEach((mention, at) => details.include(use(mention, at === 0 ? 'new' : 'with')));
-    const clues = addSigns(newClues('firm'), misplaced(guess, hearing), -3)
-      .assume(BEST)
-      .include(objected(suspect, kind))
-      .include(meant)
-      .include(told)
-      .include(firm(suspect, kind))
-      .include(details.asCondition());
+    addSigns(addSigns(clues, misplaced(guess), -3), borneOut(guess, hearing), -4);
+    clues.include(firm(suspect, kind)).include(details.asCondition());
     return { ...guess, clues, meant: meant.score, told: told.score + firm(suspect, kind).score };
   });
 }

@@ -38,15 +38,8 @@ function moveIn(sentence: Remark[], items: ReadItem[], text: string): ReadChange
   const { date, start } = slotIn(fresh);
   const becomes = { ...(date && { date: item.date }), ...(start && { start: item.start }) };
   const source = joinedSpans([...item.source, ...spans], text);
-  return {
-    kind: 'moved',
-    title: withoutWordsOfChange(item.title),
-    uid: null,
-    was: slotIn(old),
-    reach: null,
-    becomes,
-    source,
-  };
+  const title = withoutWordsOfChange(item.title);
+  return { kind: 'moved', title, uid: null, was: slotIn(old), reach: null, becomes, source };
 }
 
 function cancellationIn(sentence: Remark[]): ReadChange | undefined {

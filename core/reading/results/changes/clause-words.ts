@@ -9,6 +9,7 @@ import { cuesIn } from './cues';
 const JOINTS = wordSet`, ; - • but so and because since as though although however otherwise then`;
 const SAYING_TAGS = wordSet`auxiliary verb verbs past pronoun courtesy`;
 const TAKE_AN_OBJECT = wordSet`no cancel canceling cancelling skip skipping scrap drop remove delete quit stop`;
+const OPENS_A_REASON = wordSet`because due owing following with`;
 const MAX_SUBJECT_WORDS = 6;
 
 const isVerb = ({ word }: Token): boolean =>
@@ -38,14 +39,15 @@ export function partsOf(tokens: Token[]): Range[] {
 }
 
 const isCue = remembering((word) => cuesIn(` ${word} `).length > 0);
-const isNoun = ({ word }: Token): boolean =>
-  word.isEvent || (word.isTelling && (word.tag === 'noun' || word.tag === 'unknown') && !isCue(word.text));
+const isNoun = ({ word: { isEvent, isTelling, tag, text } }: Token): boolean =>
+  isEvent || (isTelling && text.length > 1 && (tag === 'noun' || tag === 'unknown') && !isCue(text));
 
 /** The first nouns after a label or a word such as "cancel", or else the first of all. */
 export function subjectIn(tokens: Token[], { from, to }: Range): Range {
   const own = tokens.slice(from, to);
   const lead = own.findLastIndex(({ word }) => word.text === ':' || TAKE_AN_OBJECT.has(word.text));
-  const object = own.findIndex((token, at) => at > lead && isNoun(token));
+  const reason = OPENS_A_REASON.has(own[0]?.word.text ?? '') ? own.findIndex(({ word }) => word.text === ',') : -1;
+  const object = own.findIndex((token, at) => at > Math.max(lead, reason) && isNoun(token));
   const first = object < 0 ? own.findIndex(isNoun) : object;
   const end = own.findIndex((token, at) => at > first && (at === first + MAX_SUBJECT_WORDS || !isNoun(token)));
   return first < 0 ? { from, to: from } : { from: from + first, to: end < 0 ? to : from + end };
@@ -60,7 +62,6 @@ const ABSENTEE = casedPattern`
     |(?:'s| has)(?: had to| to)? (?:(?:pull|drop)\w* out|cancel\b))`;
 
 export const peopleIn = (words: string): string[] => words.match(PERSON) ?? [];
-
 export const absenteeIn = (words: string): string => ABSENTEE.exec(words)?.[0] ?? '';
 
 const HAS_A_UNIT = /\b(?:min|h(?:ou)?r|day|week|fortnight)|\d[hm]/i;

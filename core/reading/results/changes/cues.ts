@@ -48,21 +48,21 @@ const PHRASES: Record<Cue, string> = {
     cxl'?d?, call(ed|ing)? ${WORDS(3)}off, call-off, (rained|snowed|washed|frozen|frosted) (off|out), rainout,
     wash-?out, scrap(ped|ping)?, scratch(ed)?, axed, binned, nix(ed)?, ${IS} (shelved|scrubbed), abandoned,
     withdrawn, (have|has) declined(?! [a-z]), suspended, revoked, voided, vacated, a no-go, (fell|fallen) through,
-    falls away, a bye, rain ?check, postpon(ed?|ing)(?! ${WORDS(5)}(to|until|till?|by|for) (the )?@| ${WORDS(3)}by),
+    falls away, a bye, forfeit(ed)?, a (write-?off|non[ -]?(runner|starter)), (cry|cried|crying) off, been excused, rain ?check, postpon(ed?|ing)(?! ${WORDS(5)}(to|until|till?|by|for) (the )?@| ${WORDS(3)}by),
     ${IS}(?<!been|being) ((now|all|also|sadly|\w+ly) )?off(?! (to|since|and|on(?! @)|work|school|sick|the|with|at) ),
     off (the |my |your )?(calendar|diary|schedule|books|hook|table),
-    (?<!(kick|kicks|drop|day|week|set|sign|time|%|\d|tee|pay|(take|turn|switch|get|mov\w+)\b.*) )off(?= (@ )?([.!] )?$),
+    off(?<!(kick|kicks|drop|day|weeks?|set|sign|time|%|\d|tee|pay|(take|turn|switch|get|mov\w+)\b.*) off)(?= (@ )?([.!] )?$),
     ${NOT}(?<!^ ([,-] )?(please )?do not) ${WORDS(2)}(go(ing)? (ahead|forward)|happen(ing)?|run(ning)?|tak(e|ing) place|meet(ing)?|held|played|hold(ing)?|proceed(ing)?|operat(e|ing)),
     ${NOT} (be )?on(?= (@ )?(anymore |any more |after all )?([.!] )?$),
     no need (to|for you to) (come|attend|turn up|show up|report|drive|travel|meet|pick|collect|wait in),
-    ${NOT} (need|have) (you|to (come|attend|appear|report))`,
-  ordered: anyOf`(?<!(had|have|decided|going|forced|having) to )cancel`,
+    ${NOT} (need|have|required) (you|to (come|attend|appear|report|see))`,
+  ordered: anyOf`cancel(?<!(had|have|decided|going|forced|having) to cancel)`,
   dropped: anyOf`
     skip(ped|ping)?,
     (dropp(ed|ing)|(?<=(^|to|let's|please|will|can|,) )drop)(?! ${WORDS(2)}(off|in|by|round|at|to) ), remov(ed?|ing),
-    delet(ed?|ing), bin, kill(ed|ing)?, ditch(ed|ing)?, (to|gotta|gonna) bail, bail(ed|ing),
+    delet(ed?|ing), bin, rid of, scrub, dispense with, unnecessary, on ice, nobody will, kill(ed|ing)?, ditch(ed|ing)?, (to|gotta|gonna) bail, bail(ed|ing),
     (?<!has had to |has to |has )(pull|back|drop|bow)(ed|ped|ing|ping)? out, pulled, (give|giving) ${WORDS(3)}a miss,
-    (sit|sitting) ${WORDS(2)}out, (take|taken|taking|took|cross|strike) ${WORDS(3)}(out|off), releas(ed|ing),
+    (sit|sitting) ${WORDS(2)}out, (take|taken|taking|took|cross|strike) ${WORDS(3)}(out|off), releas(ed?|ing),
     (free|freed|freeing) up, (?<!no )refund(ed|ing|s)?, (a|be) credit(ed)?, paus(ed?|ing), (on|a) hold,
     (a|on|for) break, hiatus, (have|take|taking) @ off, (week|night|day|evening|morning)s? off, pass on, stand down,
     stood down, ${NOT} (come|bother|report|attend|worry about|send|turn up|show up), stay (at )?home,
@@ -101,13 +101,13 @@ const PHRASES: Record<Cue, string> = {
   afterThat: anyOf`after (that|those|which|then|this), thereafter, and then, then`,
   moved: anyOf`
     mov(ed|es|ing),
-    (push|shift|switch(?!\w+ o(n|ff) )|bump|nudg|shuffl|chang|swapp|slid|slipp|amend|modifi|updat|transferr|deferr|adjust|alter)(ed|ing),
-    slid, revised (to|date|time|timings?|schedule|departure), flip(ped)?,
-    (?<=(^|to|we|you|i|just|please|let's|and|can|will|[,:;-]) )(move|push|shift|switch|bump|nudge|change|swap|slide) (?!(on|out|house|forward|away|into|off|up) )[^ ]+,
+    (push|shift|switch(?!\w+ o(n|ff) )|bump|nudg|shuffl|(?<!not |not been )chang|swapp|slid|slipp|amend|modifi|updat|transferr|deferr|adjust|alter)(ed|ing),
+    slid, swaps, switches, amendment, to shuffle, revised (to|date|time|timings?|schedule|departure), flip(ped)?,
+    (?<=(^|to|we|you|i|just|please|let's|us|and|can|will|[,:;-]) )(move|push|shift|switch|bump|nudge|change|swap|slide) (?!(on|out|house|forward|away|into|off|up) )[^ ]+,
     change of (plan|date|day|time)s?,
     (need|had|have|having|going|decided|agreed) to (move|push|shift|switch|bump|change|swap),
     ${ORDER}(move|push|shift|switch|bump|change|swap), re-?(schedul|arrang|book|tim|assign|slott|fix|plann)\w+,
-    resched, (post|pre)pon\w+, delay(ed|ing)?, adjourned, advanced to, continued to, extended,
+    resched, (post|pre)pon\w+, delay(ed|ing)?, adjourned(?! (at )?@), advanced to, continued to, extended,
     (put|putting|brought|bring|bringing|pull|pulled|pulling) ${WORDS(3)}(back|forward|off (to|until|till)),
     (time|date|schedule|small|slight) change, (can|have to) wait (until|till?),
     ${NOT} (\w+ )?(until|till?) (the )?@ now, alter (the|your), (held|carried|rolled) over (to|until|till?),
@@ -144,12 +144,12 @@ const PHRASES: Record<Cue, string> = {
     bring(?! ${WORDS(3)}forward), pack, wear, carry(?! on| over), byo, not forget, remember, will need, dressed,
     send (in|them|him|her)`,
   onward: anyOf`
-    from (now|then|here) on, (going|moving) forwards?, onwards?, until further notice,
+    from (now|then|here) on, (going|moving) forwards?, onwards?, (un)?till? further notice,
     (rest|remainder) of (?!the (day|week))[^ ]+, permanent(ly)?, for good,
     all (future|remaining|following|events|subsequent), (and|all) following, remaining, in future, henceforth,
     thereafter, after that, effective, w \. e \. f, wef, with effect, as (of|from),
     (starting|beginning|commencing) (on |from |the |in |with )*@, (this|next|new|for the|all) ${STRETCH},
-    foreseeable, ongoing, (the|whole|entire) (\w+ )?(series|season|course), every week, till further notice,
+    foreseeable, ongoing, (the|whole|entire) (\w+ )?(series|season|course), (every|each) week, altogether, ever(?= [.!]),
     new (regular|weekly|usual|timetable|schedule), indefinitely`,
   once: anyOf`
     (just|only) (for )?(this|that|the one|@), (@|one|event|time|occurrence|instance|week) only,
@@ -159,7 +159,7 @@ const PHRASES: Record<Cue, string> = {
   list: anyOf`and, or, nor, &, \+`,
   same: anyOf`
     still, as (per )?${USUAL}, as (is|it is|it was), normally, un(changed|affected|touched), no changes?,
-    nothing ${WORDS(4)}change[sd], (remains?|stays?)(?! closed| shut| home), staying,
+    nothing ${WORDS(4)}change[sd], (remains?|stays?)(?! closed| shut| home| in | away| well| dry| safe), staying(?! in | put),
     stands(?! cancel| postp| resch), keeps?, carr(y|ies) on, continues?, (is|are) (the )?same, other ${MEETINGS},
     ${NOT} (been |be )?(affect|touch|chang)\w*`,
   stands: anyOf`
@@ -174,12 +174,12 @@ const PHRASES: Record<Cue, string> = {
     ${NOT} (been |be |being |getting )?(cancel|postpon|mov|resched|called)\w*, ${NOT} (true|the case|off),
     (ignore|disregard)(?! (the |your |any |our )?(previous|original|earlier|old)), false alarm,
     (forget|scratch|scrap) (it|that), never ?mind, nvm, leave (it|things) (as|where|at|be),
-    (stick|sticking) (with|to)(?! us| me), (let's|we will|just) keep, (keeping|kept|left) it, as (we|you) were,
+    (stick|sticking) (with|to)(?! us| me), (let's|we will|just) keep (it|to|things|@), (keeping|kept|left) it, as (we|you) were,
     sent (\w+ ){0,3}(in error|by mistake), voted down, decided against, as originally, back on(?= [,.!]| $| after),
     wrong (group|chat|number|person|thread)`,
   refused: anyOf`(?<=^ )(no|nope|nah)(?= [,.!-]| no| $), rather not`,
   if: anyOf`
-    (?<!(asked|wonder(ing|ed)|ok(ay)?|mind|al?l ?right) )if(?! (that|it is ok(ay)?|possible|you can(?! not)|you do not mind) ),
+    if(?<!(asked|wonder(ing|ed)|ok(ay)?|mind|al?l ?right) if)(?! (that|it is ok(ay)?|possible|you c(an|ould)(?! not)|you do not mind) ),
     unless, whether, should (you|it|the|we|there), in (the )?(case|event)`,
   supposed: anyOf`
     may, might, maybe, possibly, perhaps, could be, would have, policy, (?<!any )chance, (a|at) risk, rumou?rs?,
@@ -190,7 +190,7 @@ const PHRASES: Record<Cue, string> = {
     (?<=^ )to (cancel|resched\w+|change|rearrange),
     ((reply|text|press|call|click|tap|ring) ${WORDS(3)}|[b-hj-z\d] )to (cancel|resched\w+|change|rearrange|rebook),
     or (cancel|resched\w+), yet`,
-  past: anyOf`last (week|month|year|term|time), ago`,
+  past: anyOf`last(?<!(our|my|the) last) (week|month|year|term|time), ago`,
   asked: piece`\?`,
   agreed: anyOf`
     yes, yeah, yep, yup, ya, sure, ok(ay)?, fine, works, perfect, great, deal, done, sorted, grand, cool, lovely,
@@ -208,15 +208,10 @@ const PHRASES: Record<Cue, string> = {
 
 const CUE_PATTERNS = CUES.map((cue) => [cue, casedPattern` ${PHRASES[cue]} `] as const);
 
+/** "Not cancelled" says nothing is off, and "not going ahead" says nothing stays. */
+const OUTWEIGHS: Partial<Record<Cue, Cue[]>> = { denied: ['off', 'moved', 'not'], off: ['same', 'stands'] };
+
 export function cuesIn(clause: string): Cue[] {
   const cues = CUE_PATTERNS.filter(([, words]) => words.test(clause)).map(([cue]) => cue);
-  // "Not cancelled" says nothing is off, and "not going ahead" says nothing stays.
-  const outweighed: Cue[] = cues.includes('denied')
-    ? ['off', 'moved', 'not']
-    : cues.includes('off')
-      ? ['same', 'stands']
-      : / not (?:been |be )?chang/.test(clause)
-        ? ['moved']
-        : [];
-  return cues.filter((cue) => !outweighed.includes(cue));
+  return cues.filter((cue) => !cues.some((other) => OUTWEIGHS[other]?.includes(cue)));
 }

@@ -25,8 +25,8 @@ const SHIFTED: Cue[] = ['moved'];
 const ROLE_WORDS = 8;
 
 /** "Yesterday", "at 6 every week". */
-function cuesOfDate({ when: { day, start, repeat } }: Anchor): Cue[] {
-  return day?.form === 'past' ? ['past'] : repeat && !repeat.weekdays && start && !day ? ['onward'] : [];
+function cuesOfDate({ when: { day, repeat } }: Anchor): Cue[] {
+  return day?.form === 'past' ? ['past'] : repeat && !repeat.weekdays && !day ? ['onward'] : [];
 }
 
 function remarkOf(sentence: Sentence, part: Range, dates: Anchor[], preps: PrepList[], today: string): Remark {
@@ -71,8 +71,8 @@ function remarkOf(sentence: Sentence, part: Range, dates: Anchor[], preps: PrepL
   };
 }
 
-const saysSomething = ({ cues, times, prep, laterByMin }: Remark): boolean =>
-  cues.some((cue) => cue !== 'list') || times.length + prep.length > 0 || laterByMin !== undefined;
+const saysSomething = ({ cues, times, prep }: Remark): boolean =>
+  cues.some((cue) => cue !== 'list') || times.length + prep.length > 0;
 
 /** The clauses of each sentence that has a day, a time, something to bring or a word of change. In text order. */
 export function remarksOf(survey: Survey): Steps<Remark[]> {

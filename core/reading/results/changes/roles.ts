@@ -10,7 +10,7 @@ const after = (role: Role, phrases: string): [Role, RegExp] => [
 ];
 
 const OLD = anyOf`
-  (was|were)( (\w+ed|set|due|meant to be|supposed to be|going to be))?,
+  (?<!left )(was|were)( (\w+ed|set|due|meant to be|supposed to be|going to be))?,
   (instead of|rather than|in place of)( (our|the|your|her|his))?( (usual|normal|regular|original))?,
   ${NOT}( (do|make|make it|manage|come|going to))?, dropped,
   (original(ly)?|previous(ly)?|former(ly)?|old|current(ly)?|existing) ${WORDS(2)}[^ ]+, original(ly)?, previous(ly)?,
@@ -18,7 +18,6 @@ const OLD = anyOf`
 const FINISH = anyOf`
   (finish|end)(es|s|ing)?( \w+)?, (done|over|back|home) by,
   (run|runs|running|go|goes|going|on|stay|staying) (un)?till?`;
-const SAME = anyOf`still, remains?, stays?`;
 const NEW = anyOf`
   (?<!(back|up|forward) (?<!(ed|put|it|brought|push|move|bring|pushing|moving) .*))to, now( \w+){0,2},
   (updated|revised|replacement|rescheduled|rebooked|rearranged)( \w+){0,3},
@@ -26,8 +25,6 @@ const NEW = anyOf`
   (postponed|delayed|put off|over|(can|have to) wait|moved|pushed( back)?|put back|extended) (until|till?)`;
 const BACK = anyOf`
   (resum|restart|re-?open)\w*( \w+)?, (we|will) return, return(s|ing), (?<!go |goes |going )back( \w+){0,2}, again`;
-const UNTIL = anyOf`un?till?, till?, through, thru, up to, before`;
-const AFTER = anyOf`after, beyond, (last|final) ${WORDS(5)}[^ ]+, last, final`;
 const FROM = anyOf`
   from, as of, starting, beginning, begins, commencing, effective, w \. e \. f( \.)?, wef, first( \w+){1,3}`;
 
@@ -35,11 +32,11 @@ const FROM = anyOf`
 const ROLES = [
   after('old', OLD),
   after('until', FINISH),
-  after('same', SAME),
+  after('same', anyOf`still, remains?, stays?`),
   after('new', NEW),
   after('back', BACK),
-  after('until', UNTIL),
-  after('after', AFTER),
+  after('until', anyOf`un?till?, till?, through, thru, up to, before`),
+  after('after', anyOf`after, beyond, (last|final) ${WORDS(5)}[^ ]+, last, final`),
   after('from', FROM),
 ];
 

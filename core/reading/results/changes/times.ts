@@ -13,7 +13,7 @@ import { MONTHS, WEEKDAYS } from '../../words/calendar';
 
 const MAX_DAYS = 100;
 
-const FROM_A_DAY = /. (?:starting|beginning|from (?:the |next |\d+\w* [a-z]{3}|[a-z]{3,} \d))|onwards?$/i;
+const FROM_A_DAY = /. (?:starting|beginning|from (?:the |next |\w+day$|\d+\w* [a-z]{3}|[a-z]{3,} \d))|onwards?$/i;
 
 function formOf({ form, weekday }: DayRule): RemarkTime['form'] {
   if (form === 'weekday' || form === 'week' || form === 'month') return form;
@@ -48,22 +48,11 @@ export function timesAt(anchor: Anchor, role: RemarkTime['role'], isMoving: bool
       { ...when, day: day ?? (when.start && daysAhead(1)), lastDay: undefined, dayCount: undefined, repeat: undefined },
       setting,
     );
-    const first = day
-      ? shiftDay(timing.date, isWeekOn && day.form === 'weekday' ? 7 : 0)
-      : when.dayCount && when.dayCount < MAX_DAYS
-        ? today
-        : null;
+    const counted = when.dayCount && when.dayCount < MAX_DAYS ? today : null;
+    const first = day ? shiftDay(timing.date, isWeekOn && day.form === 'weekday' ? 7 : 0) : counted;
     const date = weekday ? comingWeekday(first ?? today, weekday) : first;
-    const form =
-      day && (weekday || FROM_A_DAY.test(words))
-        ? 'weekly from'
-        : weekday
-          ? 'weekly'
-          : day
-            ? formOf(day)
-            : date
-              ? 'week'
-              : null;
+    const plain = weekday ? 'weekly' : day ? formOf(day) : date ? 'week' : null;
+    const form = day && (weekday || FROM_A_DAY.test(words)) ? 'weekly from' : plain;
     const isAnEnd = lead !== 'on' && !when.start && Boolean(when.end ?? (!when.day && day));
     const lastDay =
       date &&

@@ -104,6 +104,12 @@ export function addDetails(clues: Clues, guess: Guess, hearing: Hearing): Clues 
     oneWeekday: guess.isOneWeekday !== undefined && [guess.isOneWeekday, Math.min(2, weekdays.length)],
     itsWeekday: guess.isOneWeekday && weekdays.some((one) => daysBetween(one.date ?? '', target.date) % 7 === 0),
     unusedShift: first && its.some(({ laterByMin }) => laterByMin),
+    shiftOnly:
+      !first &&
+      guess.kind === 'moved' &&
+      mentions.some(
+        (one) => one.start && dayFit(one, outcome) === 'same' && !gives(one, outcome) && !gives(one, target),
+      ),
     unusedWeeks: its.some(({ weeks }) => weeks) && way,
   });
 }

@@ -31,13 +31,14 @@ export function weighEcho(item: ReadItem, all: readonly Guess[], hearing: Hearin
   const there = mention ? things.on(item.date).filter(isAt) : [];
   const isOfAChange = anySays(around, 'off', 'moved', 'instead', 'denied', 'stands', 'unable');
   const named = Math.max(0, ...hearing.suspectsOf(clause).map(({ naming }) => naming));
-  const isAboutPlan =
-    (there.length > 0 || named >= NAMED) &&
-    (isOfAChange || (named > 0 && !message.isLong && message.clauses.length > 1));
-  const isWithdrawn = says(clause, 'off') || (isOfAChange && (mention?.role === 'old' || !message.isLong));
+  const isUnsaid = clause.stance === 'supposed' || clause.isAsked || anySays(around, 'denied', 'refused');
+  const isWithdrawn = says(clause, 'off') || (isOfAChange && mention?.role === 'old');
+  const isVague = !item.start && !mentions.some(({ role }) => role === 'new');
+  const isChatter = !message.isLong && (message.clauses.length > 1 || isUnsaid) && (named > 0 || isOfAChange);
+  const mayEcho =
+    isWithdrawn || (there.length > 0 && (isOfAChange || isChatter)) || (isChatter && (isUnsaid || isVague));
   const maybe = hearing.maybes.indexOf(item);
-  if (changes.length === 0 && (maybe < 0 ? !isAboutPlan && !isWithdrawn : !anySays(around, 'moved', 'instead')))
-    return undefined;
+  if (changes.length === 0 && !(maybe < 0 ? mayEcho : anySays(around, 'moved', 'instead'))) return undefined;
 
   const name = nameWordsOf(item.title);
   const isChanges = (one: Mention): boolean =>
@@ -47,10 +48,11 @@ export function weighEcho(item: ReadItem, all: readonly Guess[], hearing: Hearin
   const words = message.text.slice(clause.source[0].start, clause.source[0].end).replace(LEAD_IN, '');
   const opensClause = words.toLowerCase().startsWith(item.title.toLowerCase());
   const isErrand = item.kind === 'task' && (opensClause || mention?.lead === 'by');
+  if (isErrand && changes.length === 0 && message.clauses.length === 1) return undefined;
   const isApart =
     !clause.mentions.some(isChanges) && changes.every(({ suspect }) => suspect.subjectOf(clause) !== 'it');
   const forNews = {
-    errand: maybe < 0 && isErrand && (changes.length === 0 ? message.clauses.length === 1 : clause.stance === 'plain'),
+    errand: maybe < 0 && isErrand && changes.length > 0 && clause.stance === 'plain',
     ownSlot:
       isApart && mention !== undefined && there.length === 0 && NEWS.includes(clause.stance) && shape === 'timed',
     unplanned:

@@ -107,6 +107,8 @@ export function slotFacts(guess: Guess, { things, today, subjects, message }: He
     oldOf: old && suspect.subjectOf(old.clause),
     oldSubject: old && old.clause !== clause && kinship(message.subjectWordsOf(old.clause), target.name),
     isOnlyFit: [suspect.fitLead, old !== undefined],
+    unnamed: naming < NAMED && [old && suspect.fitLead, subjects.bestOther(target.name, clause, 'text') > naming],
+    keepsItsClock: fresh.some((one) => clockFit(one, target) === 'same'),
     itsDay: others.some((one) => dayFit(one, target) === 'same'),
     hasItsClock,
     anotherClock: missed && [missed.role === 'old' || missed.clause === (old?.clause ?? clause), missed.date !== null],

@@ -19,7 +19,7 @@ const BELONGINGS = nameWordsOf(
 
 /** "No school" and "Cancel the trial" are borne out by the words that would change another item. */
 const TELLS_OF_CHANGE =
-  /^(?:cancel|move|swap|change|reschedule)\b|\b(?:no|closed|closure|(?<!(?:drop|kick).)off|shutdown|outage|half term|cancell?ed)\b/i;
+  /^(?:cancel|move|swap|change|reschedule)\b|\b(?:no|close[sd]|closure|(?<!(?:drop|kick).)off|shutdown|outage|half term|cancell?ed)\b/i;
 const PROMPTS: Cue[] = [
   'moved',
   'instead',
@@ -64,7 +64,7 @@ export function unsaid(suspect: Suspect, kind: string, { message }: Hearing): Si
 /** The words that share something with a name are the name of something else. */
 export function misnamed(suspect: Suspect, kind: string, hearing: Hearing): Signs {
   const { message, subjects } = hearing;
-  const { name, title } = suspect.planned;
+  const { name } = suspect.planned;
   const teller = tellerOf(suspect, kind);
   const subject = kind === 'amended' ? [] : message.subjectWordsOf(teller);
   const missing = name.filter(
@@ -76,7 +76,6 @@ export function misnamed(suspect: Suspect, kind: string, hearing: Hearing): Sign
   const hasItsClock = suspect.mentions.some((one) => slotFit(one, suspect.planned) > 3);
   const isNamedHere = subjects.strength(name, teller, 'clause') > 0;
   return {
-    isItsTitle: kind !== 'amended' && TELLS_OF_CHANGE.test(title),
     anotherPerson:
       isNamedHere &&
       missing.some(isProper) &&
@@ -90,11 +89,9 @@ export function misnamed(suspect: Suspect, kind: string, hearing: Hearing): Sign
 }
 
 /** The text gives it another old day or time, or says that it stays. */
-export function misplaced(guess: Guess, hearing: Hearing): Signs {
+export function misplaced(guess: Guess): Signs {
   const { suspect, targets, old, kind, reach, fresh } = guess;
-  const [[target], outcome, items] = [targets, outcomeOf(guess), hearing.itemsAround(suspect.clause)];
-  const readAt = ({ date, start }: Slot): ReadItem[] =>
-    items.filter((item) => item.date === date && item.start === start);
+  const [[target], outcome] = [targets, outcomeOf(guess)];
   const { clause, mentions, occurrences, its } = suspect;
   const isFormer = (one: Mention): boolean =>
     one.role === 'old' || (kind === 'cancelled' && reach === 'one' && one.clause === clause && !one.role);
@@ -125,14 +122,38 @@ export function misplaced(guess: Guess, hearing: Hearing): Signs {
         'last',
       ) &&
       !mentions.some((one) => isWeekly(one) || one.role === 'from' || one.role === 'after'),
-    announced:
-      readAt(target).some(({ title }) => shareIn(target.name, nameWordsOf(title)) > 0.5 && !/^no /i.test(title)) &&
-      (kind === 'moved'
-        ? readAt(outcome).length === 0 && old?.role !== 'old'
-        : kind === 'cancelled' && !says(clause, 'off')),
+    stopsShort:
+      kind === 'moved' &&
+      reach === 'one' &&
+      Boolean(target.item?.repeat) &&
+      !anySays(its, 'once') &&
+      clause.mentions.some(({ role, form }) => role === 'from' || form === 'weekly from'),
     weeklyOfOne: !target.item?.repeat && fresh.some(({ form }) => form === 'weekly'),
     anotherYear: daysBetween(target.date, outcome.date) > 300,
     stays: kind === 'cancelled' && its.some(stays),
     isItsEnd: kind === 'cancelled' && (old?.role === 'until' || old?.role === 'after') && target.date === old.date,
+  };
+}
+
+/** The reader finds the thing itself in the text, just as it is planned. */
+export function borneOut(guess: Guess, hearing: Hearing): Signs {
+  const {
+    suspect: { clause, its },
+    targets: [target],
+    old,
+    kind,
+  } = guess;
+  const readAt = ({ date, start }: Slot): ReadItem[] =>
+    hearing.itemsAround(clause).filter((item) => item.date === date && item.start === start);
+  const isIt = ({ title }: ReadItem): boolean =>
+    !/^no /i.test(title) &&
+    Math.max(shareIn(target.name, nameWordsOf(title)), shareIn(nameWordsOf(title), target.name)) > 0.5;
+  const isUntold =
+    kind === 'moved'
+      ? old?.role !== 'old' && (readAt(outcomeOf(guess)).length === 0 || !anySays(its, ...PROMPTS))
+      : !says(clause, 'off') && (hearing.message.isLong || !says(clause, 'dropped', 'unable', 'ending'));
+  return {
+    announced: kind !== 'amended' && isUntold && readAt(target).some(isIt),
+    isItsTitle: kind !== 'amended' && TELLS_OF_CHANGE.test(target.title),
   };
 }

@@ -74,6 +74,7 @@ export function claimFacts(guess: Guess, hearing: Hearing): Facts {
       (holder
         ? [holder.date === target.date, holder.start && holder.start === target.start ? 'then' : holder.kind]
         : 'none'),
+    keepsItsClock: outcome.date !== target.date && fresh.some((one) => clockFit(one, target) === 'same'),
     anyChange: [anySays(its, 'moved', 'instead', 'sameTime'), anySays(its, 'off', 'dropped', 'unable')],
     announced: asPlanned.length > 0 && [asPlanned.some(isIt), gist],
     readThere: first && items.some(({ date, start }) => date === outcome.date && start === outcome.start),
