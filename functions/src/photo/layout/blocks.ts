@@ -1,7 +1,7 @@
 import { best, quantile } from '../numbers';
 import { columnsOf, nextAbove, nextLeft, nextRight, runsOf, stacksOf, without } from './arrange';
-import { centreX, gapBelow, inOneRow, ofOneSize, overlapAcross, type TextBox } from './box';
-import { type Block, blockOf, type Cell, isFigures, isMonthHeading, type Phrase } from './phrase';
+import { centreX, gapBelow, gapBeside, inOneRow, ofOneSize, overlapAcross, type TextBox } from './box';
+import { type Block, blockOf, type Cell, isFigures, isMonthHeading, opensWithDay, type Phrase } from './phrase';
 import { isUnfinished, unwrapped } from './wrapping';
 
 const overlapDown = (a: TextBox, b: TextBox): number => Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
@@ -36,11 +36,14 @@ export function inReadingOrder(blocks: Block[]): Block[] {
   return (bands.length > 1 ? bands : [sorted.slice(0, 1), sorted.slice(1)]).flatMap(inReadingOrder);
 }
 
-/** Nothing comes between a month's name and the list under it. */
+/** Nothing comes between a month's name and the list under or beside it. */
 export function withMonthsAttached(blocks: Block[]): Block[] {
+  const isMonth = (block?: Block): block is Block => block?.rows.flat(2).every(isMonthHeading) ?? false;
   const monthOver = (block: Block): Block | undefined => {
+    const beside = nextLeft({ ...block, bottom: block.top + block.size }, blocks);
+    if (isMonth(beside) && opensWithDay(block) && gapBeside(beside, block) < 6) return beside;
     const above = nextAbove({ ...block, left: block.left - 3 * block.size, right: centreX(block) }, blocks);
-    return above && above.rows.flat(2).every(isMonthHeading) && gapBelow(above, block) < 2 ? above : undefined;
+    return isMonth(above) && gapBelow(above, block) < 2 ? above : undefined;
   };
   const months = blocks.map(monthOver).map((month, index, all) => (all.indexOf(month) === index ? month : undefined));
   const rowsFrom = (block?: Block): Cell[][] =>

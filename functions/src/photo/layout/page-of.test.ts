@@ -85,6 +85,22 @@ test('a heading between rows stands alone', () => {
   ).toEqual([['9|Pancake making', '27|Swim gala', 'March', '9|Night hike', '12-14|Camp']]);
 });
 
+test("a month's name in the margin heads the list beside it", () => {
+  expect(
+    laidOut(`
+    October    9 - Barn dance
+               16 - Quiz
+               23 - Jam session
+
+
+    November   6 - Fireworks
+               14 - Ceilidh`),
+  ).toEqual([
+    ['October', '9 - Barn dance', '16 - Quiz', '23 - Jam session'],
+    ['November', '6 - Fireworks', '14 - Ceilidh'],
+  ]);
+});
+
 test('two dated lists side by side are two tables', () => {
   expect(
     laidOut(`

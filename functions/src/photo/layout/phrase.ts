@@ -59,5 +59,5 @@ export const isMonthHeading = ({ figures }: Phrase): boolean =>
   figures[0] === 'month' && figures.slice(1).every((figure) => figure === 'year');
 export const hasDate = ({ text }: Phrase): boolean =>
   hasFigure(text, 'date') || (hasFigure(text, 'month') && /\d/.test(text));
-export const opensWithDay = ({ text }: Phrase): boolean => OPENING_DAY.test(text);
+export const opensWithDay = ({ text }: TextBox): boolean => OPENING_DAY.test(text);
 export const wordCount = ({ text }: TextBox): number => text.split(' ').length;
