@@ -31,6 +31,11 @@ test.each([
     ['2027-02-06 19:00 Barn Dance', '2027-03-05 20:00 Quiz Night'],
   ],
   [
+    'or at a name that follows the last one’s prose',
+    '##Gigs\n\nGlass Herons\nFriday, February 5, 7:30 pm\nThey play all their old songs.\nVelvet Owls\nSaturday, March 6, 8:00 pm\nTheir first visit to us.',
+    ['2027-02-05 19:30 Glass Herons', '2027-03-06 20:00 Velvet Owls'],
+  ],
+  [
     'the weekday of a date that cannot be read is not next week',
     '6 Mar|Pairs\nQx Nar|Triples|Saturday\n20 Mar|Singles\n27 Mar|Finals',
     ['2027-03-06 Pairs', '2027-03-20 Singles', '2027-03-27 Finals'],

@@ -54,7 +54,11 @@ function dividedAt(dates: Anchor[], blocks: Block[]): Panel[] {
   const [last, lastName] = [heads.at(-1), nameOver(heads.at(-1))];
   const after = blocks.find(({ paragraph }) => paragraph > (last?.paragraph ?? 0));
   const namesLead = lastName !== undefined && (after?.size ?? 0) < 0.9 * lastName.size;
-  const openerOf = (head: Block): Block => (namesLead && nameOver(head)) || (firstOf(head) ?? head);
+  const openerOf = (head: Block): Block => {
+    const [before, name] = [blocks[head.index - 2], blocks[head.index - 1]];
+    if (before?.shape === 'prose' && name?.shape === 'name' && name.paragraph === head.paragraph) return name;
+    return (namesLead && nameOver(head)) || (firstOf(head) ?? head);
+  };
   const isLone = (head: Block): boolean =>
     openerOf(head) === head && blocks[head.index + 1]?.paragraph !== head.paragraph;
   // Lone dates and lone names, turn about, could go either way.

@@ -155,6 +155,8 @@ function extentOf(marks: Run<Phrase>, columns: TextBox[], phrases: Phrase[]): Ph
   const rowGap = median(marks.slice(1).map((mark, index) => gapBelow(marks[index] ?? mark, mark)));
   const belongs = (row: Run<Phrase> | undefined, gapTo: (box: TextBox) => number): boolean => {
     if (!row?.every((phrase) => spanned(phrase, columns) <= 1 && ofOneSize(phrase, span, 1.6))) return false;
+    // Prose over or under the marks is a column of the page.
+    if (row.some((one) => inOneColumn(one, span) && wordCount(one) > 6 && !opensWithDay(one))) return false;
     const gap = gapTo(merge(row));
     if (row.length > 1) return gap < Math.max(2, 1.3 * rowGap);
     const isInFirstColumn = row[0].left < (columns[0]?.right ?? 0);
