@@ -153,6 +153,16 @@ test("a panel takes no other's place, and only its initials stay in capitals", (
   expect(items).toMatchObject([{ title: 'PTA Bake Sale', place: null }, { place: 'Main Hall' }]);
 });
 
+test("a panel's own day and time raise no doubt", () => {
+  const page = printedPage(
+    'FRIDAY 5 FEBRUARY\n\n#Donut Day\n6:50-7:20 AM\n\nSATURDAY 13 FEBRUARY\nPTA event\n\n#Grandparents Day\n9:00-10:30 AM',
+  );
+  expect(readPage(page, CONTEXT).reading.items).toMatchObject([
+    { start: '06:50', doubts: [] },
+    { start: '09:00', doubts: [] },
+  ]);
+});
+
 test('a holiday on a list takes its day', () => {
   const { items } = readPage(printedPage('May 3|Picture Day\nMay 31|Memorial Day\nJun 19|Juneteenth'), CONTEXT).reading;
   expect(items.map(({ allDay }) => allDay)).toEqual([false, true, true]);

@@ -71,8 +71,9 @@ export function withPrintAssured(judged: Judged[], survey: Survey): Judged[] {
     if (!telling.has(one)) return false;
     return one.isKept || (!panel?.isWholePage && !given.has(block) && isOwed(one, survey) && Boolean(given.add(block)));
   };
-  return judged.map((one) => ({
-    ...one,
-    ...(isWanted(one) ? { isKept: true, repeats: undefined } : { isKept: false }),
-  }));
+  return judged.map((one) => {
+    const isSure = mains.size > 1 && [...mains.values()].includes(one);
+    const kept = { isKept: true, repeats: undefined, chance: isSure ? 1 : one.chance };
+    return { ...one, ...(isWanted(one) ? kept : { isKept: false }) };
+  });
 }

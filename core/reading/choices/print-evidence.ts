@@ -75,5 +75,6 @@ export function joinEvidence(part: Part, taker: Anchor, giver: Anchor | null, su
   if (!panel) return isPrinted && giver && isEntry(block) ? asEntrysPart(part, taker, giver, survey) : 0;
   if (!giver) return part === 'time' && panel.days.includes(taker) ? -1.5 : 0;
   if ((panels.get(giver.sentence.block) ?? panel) !== panel) return OUTSIDE_ITS_PANEL;
-  return giver.role === 'journey' ? 4 : 0;
+  const isItsOwnTime = part === 'time' && !panel.isWholePage && panels.has(giver.sentence.block);
+  return isItsOwnTime || giver.role === 'journey' ? 4 : 0;
 }
