@@ -7,17 +7,17 @@ const cases = corpusCases();
 test('texts that were held out of training read no worse than they did', () => {
   const figures = figuresOf(cases.filter(isHeldOut).map(readAndJudge));
   const floors = {
-    'no edit needed': 0.5,
-    precision: 0.78,
-    recall: 0.76,
-    tappable: 0.87,
-    place: 0.72,
-    link: 0.85,
-    task: 0.93,
+    'no edit needed': 0.57,
+    precision: 0.81,
+    recall: 0.8,
+    tappable: 0.9,
+    place: 0.82,
+    link: 0.92,
+    task: 0.95,
   };
   expect(Object.entries(floors).filter(([name, floor]) => !(figures[name] >= floor))).toEqual([]);
-  expect(figures['silently wrong']).toBeLessThan(0.07);
-  expect(figures['items marked']).toBeLessThan(0.3);
+  expect(figures['silently wrong']).toBeLessThan(0.06);
+  expect(figures['items marked']).toBeLessThan(0.22);
 });
 
 test.each(cases.filter(({ kind }) => kind === 'fault' || kind === 'report'))('$id needs no edit', (labelled) => {

@@ -7,13 +7,7 @@ import { prepListsIn } from '@/core/reading/candidates/prep-lists';
 import { titleOf } from '@/core/reading/candidates/title-phrases';
 import { isOver } from '@/core/reading/choices/assurances';
 import type { Candidate, Judged, Phrase } from '@/core/reading/choices/candidate';
-import {
-  linkOptions,
-  placeFinder,
-  prepOptions,
-  weighEvening,
-  weighNature,
-} from '@/core/reading/choices/choose-details';
+import { linkOptions, placeFinder, prepOptions, weighNature } from '@/core/reading/choices/choose-details';
 import { joiner, joinOptions } from '@/core/reading/choices/choose-joins';
 import { titleFinder } from '@/core/reading/choices/choose-title';
 import { weighDated, weighUndated } from '@/core/reading/choices/weigh-alone';
@@ -57,7 +51,7 @@ function titleMerit(label: Label, title: string): number {
     const wanted = wordsOf(other.replace(/’/g, "'"));
     return (2 * words.filter((word) => wanted.includes(word)).length) / (words.length + wanted.length);
   };
-  return 0.01 + Math.max(likeness(label.title), 0.9 * likeness(label.quotes?.title?.[0])) ** 6;
+  return 0.06 + Math.max(likeness(label.title), 0.9 * likeness(label.quotes?.title?.[0])) ** 3;
 }
 
 export function titleExamples({ matches, survey }: Truth, model: Model): Example[] {
@@ -140,7 +134,7 @@ export function misplacedExamples({ of, survey, context }: Truth, judged: Judged
     });
 }
 
-export type DetailRanker = 'task' | 'allDay' | 'evening' | 'place' | 'link' | 'prep';
+export type DetailRanker = 'task' | 'allDay' | 'place' | 'link' | 'prep';
 
 export function detailExamples(
   ranker: DetailRanker,
@@ -172,10 +166,6 @@ export function detailExamples(
           ? typeof label.task === 'boolean'
           : !label.start && !item.timing.allDay && matches.get(item.anchor)?.wanted.kin.length === 1;
       return isAsked ? { options: [weighNature(ranker, item, model)], merits: [Number(label[ranker] ?? false)] } : [];
-    }
-    if (ranker === 'evening') {
-      const clues = label.start && item.whens[0]?.zone === undefined && weighEvening(item, survey, model);
-      return clues ? { options: [clues], merits: [Number((label.start ?? '') > '12:00')] } : [];
     }
     const keys = label[ranker];
     if (keys === undefined) return [];

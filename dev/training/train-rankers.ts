@@ -20,9 +20,9 @@ const FOLDS = 4;
 const SELECTION_ROUNDS = 3;
 const USUAL: Tuning = { epochs: 10, rate: 0.12, shrink: 1.5, dropout: 0.3, minTexts: 2, smallest: 0.04 };
 export const TUNING: Partial<Record<Ranker, Partial<Tuning>>> = {
-  title: { epochs: 6, rate: 0.12, minTexts: 3 },
-  dated: { rate: 0.08, shrink: 4, minTexts: 3 },
-  undated: { rate: 0.1, minTexts: 3 },
+  title: { epochs: 8, dropout: 0.35, minTexts: 3 },
+  dated: { epochs: 6, rate: 0.08, shrink: 4, minTexts: 3 },
+  undated: { epochs: 6, rate: 0.1, minTexts: 3 },
   place: { dropout: 0.15 },
   prep: { dropout: 0.15 },
   select: { dropout: 0.05, shrink: 2, minTexts: 5 },
@@ -85,7 +85,7 @@ export function trainRankers(truths: Truth[], report: (ranker: Ranker) => void):
   for (let round = 0; round < SELECTION_ROUNDS; round++)
     train('select', (truth, index) => selectExamples(truth, judge(truth, index)));
   train('misplaced', (truth, index) => misplacedExamples(truth, judge(truth, index), recorder));
-  for (const ranker of ['task', 'allDay', 'evening', 'place', 'link', 'prep'] as const)
+  for (const ranker of ['task', 'allDay', 'place', 'link', 'prep'] as const)
     train(ranker, (truth, index) => detailExamples(ranker, truth, unseen[index] ?? [], recorder));
   return { weights, folds };
 }

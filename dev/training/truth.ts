@@ -63,15 +63,13 @@ function wantedIn({ items, text }: LabelledCase): Wanted[] {
   }));
 }
 
-const halfOf = (label?: Label): Timed['half'] => (label?.start ? (label.start < '12:00' ? 'am' : 'pm') : undefined);
-
 /** The labels that a timing's days fall on, and how many of its days have none. */
 export function coverage(timed: Timed, labels: Label[], context: ReadingContext): { covered: Label[]; extra: number } {
   const items = timed.whens.map((when) =>
     newReadItem({
       title: labels[0]?.title ?? '',
       source: [],
-      ...timingOf(when, settingFor({ ...timed, half: halfOf(labels[0]) }, labels[0]?.title)),
+      ...timingOf(when, settingFor(timed, labels[0]?.title)),
     }),
   );
   const listed = listItems(items.flatMap(withTermEnds), context).filter(
@@ -107,7 +105,7 @@ function follow(anchor: Anchor, wanted: Wanted, { survey, context }: Truth): Omi
     },
   };
   const steps: Match['steps'] = [];
-  let timed: Timed = { ...unjoined(anchor), half: halfOf(label) };
+  let timed = unjoined(anchor);
   for (const part of PARTS) {
     const before = timed;
     const tried = [null, ...giversOf(part, anchor, before.whens[0] ?? {}, survey).map(({ giver }) => giver)].map(

@@ -2,7 +2,7 @@ import { LIMITS } from '../../model/limits';
 import type { TextSpan } from '../../model/reading';
 import { capitalised, shorten } from '../../model/text';
 import type { Layout } from '../page/lay-out';
-import { type Block, isListed, openingTokens, type Sentence } from '../page/outline';
+import { type Block, isListed, openingText, openingTokens, type Sentence } from '../page/outline';
 import { isDate } from '../page/tokens';
 import { spanOf } from '../text/excerpt';
 import { anyOf, everyMatch, pattern, piece, wordsOf } from '../text/patterns';
@@ -70,8 +70,6 @@ function tasksOf(cue: string, things: string): string[] {
   });
 }
 
-const firstText = (block: Block): string => block.sentences[0]?.wording.text ?? '';
-
 /** The lines that a line such as "What to bring" introduces. */
 function listedUnder(block: Block, blocks: Block[]): Block[] {
   const first = blocks[block.index + 1];
@@ -81,26 +79,22 @@ function listedUnder(block: Block, blocks: Block[]): Block[] {
     const isInList =
       first.parent === block
         ? line.parent === block
-        : line.paragraph === first.paragraph && !firstText(below[index - 1] ?? block).includes(',');
+        : line.paragraph === first.paragraph && !openingText(below[index - 1] ?? block).includes(',');
     return !isInList || line.shape === 'label' || openingTokens(line).some(isDate);
   });
   return end < 0 ? below : below.slice(0, end);
 }
 
 function cuedLists(sentence: Sentence, blocks: Block[]): PrepList[] {
-  const {
-    wording: { text },
-    block,
-    excerpt,
-    tokens,
-  } = sentence;
+  const { block, excerpt, tokens } = sentence;
+  const { text } = sentence.wording;
   const lists: PrepList[] = [];
   for (const { 0: cue, index } of text.matchAll(CUE)) {
     const at = tokens.findIndex(({ end }) => end > index);
     const own = tasksOf(cue, withoutDates(sentence, index + cue.length));
     const listed =
       (own.length === 0 || text.endsWith(':')) && block.sentences.at(-1) === sentence ? listedUnder(block, blocks) : [];
-    const tasks = listed.length > 0 ? listed.flatMap((line) => tasksOf(cue, firstText(line))) : own;
+    const tasks = listed.length > 0 ? listed.flatMap((line) => tasksOf(cue, openingText(line))) : own;
     const isSaid = lists.some(
       (list) =>
         list.listed.length > 0 ||
@@ -114,29 +108,18 @@ function cuedLists(sentence: Sentence, blocks: Block[]): PrepList[] {
 
 /** Bullets under a bullet, and "Helmets required". */
 function uncuedList(sentence: Sentence, blocks: Block[]): PrepList[] {
-  const {
-    wording: { text },
-    block,
-    excerpt,
-    tokens,
-  } = sentence;
+  const { block, excerpt, tokens } = sentence;
+  const { text } = sentence.wording;
   const listed = isListed(block) && block.sentences.at(-1) === sentence ? listedUnder(block, blocks) : [];
   if (listed.length > 0) {
-    const tasks = listed.map((line) => shorten(capitalised(firstText(line)), LIMITS.prepChars));
+    const tasks = listed.map((line) => shorten(capitalised(openingText(line)), LIMITS.prepChars));
     return [{ sentence, at: tokens.length, listed, spans: listed.map(({ span }) => span), tasks }];
   }
   const needed = /need|requir|essent|recomm|compul|must|should|please\W*$/i.test(text) && NEEDED.exec(text);
   if (!needed || tokens.some(isDate)) return [];
   const at = tokens.findLastIndex(({ start, word }) => start < needed[0].length && word.tag !== 'mark');
-  return [
-    {
-      sentence,
-      at,
-      listed,
-      spans: [spanOf(excerpt)],
-      tasks: tasksOf(needed[0].slice(needed[1]?.length), needed[1] ?? ''),
-    },
-  ];
+  const tasks = tasksOf(needed[0].slice(needed[1]?.length), needed[1] ?? '');
+  return [{ sentence, at, listed, spans: [spanOf(excerpt)], tasks }];
 }
 
 export function prepListsIn({ sentences, blocks }: Layout): PrepList[] {

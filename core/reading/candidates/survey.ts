@@ -3,9 +3,9 @@ import { DAY_MINUTES } from '../../time/clock';
 import { daysBetween, weekdayOf } from '../../time/day';
 import { countedFrom } from '../dates/day-rules';
 import { completedBy, merged, stated } from '../dates/phrases';
-import { hasClock, hasDay, type When } from '../dates/when';
+import { type DayRule, hasClock, hasDay, type When } from '../dates/when';
 import type { Layout } from '../page/lay-out';
-import { isListed, isNamed, openingText } from '../page/outline';
+import { type Block, isListed, isNamed, openingText } from '../page/outline';
 import { startOf } from '../slots/clock';
 import { pattern } from '../text/patterns';
 import { runsOf } from '../text/runs';
@@ -43,26 +43,17 @@ function joinListedDays({ dates, read }: Survey): void {
       (!date.when.lastDay && date.sentence.block.diary === (previous.sentence.block.diary ?? null)));
   for (const run of runsOf(bare, follows)) {
     const stacked = run.filter((date, index) => isNextLine(date, run[index - 1])).length;
-    const [first, ...others] = run.slice(
-      Math.max(
-        0,
-        run.findIndex((date, at) => !hasGoneBy(date, at, run)),
-      ),
-    );
+    const firstComing = run.findIndex((date, at) => !hasGoneBy(date, at, run));
+    const [first, ...others] = run.slice(Math.max(0, firstComing));
     if (!first || stacked < (first.sentence.block.parent ? 1 : 2) || 3 * stacked < run.length) continue;
     // An invitation to a series states its first day and its rule, and then lists every day.
     const above = dates.slice(Math.max(0, first.datesBefore - 2), first.datesBefore);
     const [head = first, rule] = above;
     const isSeries = rule?.when.repeat && hasClock(head.when) && head.when.day?.on(read.day) === first.own.date;
     const whens = [first, ...others].flatMap((date) => date.whens);
-    if (!isSeries) takeIn(first, others, whens, 'listed days');
-    else
-      takeIn(
-        head,
-        [rule, first, ...others],
-        whens.map((when) => merged(when, head.when)),
-        undefined,
-      );
+    const timed = whens.map((when) => merged(when, head.when));
+    if (isSeries) takeIn(head, [rule, first, ...others], timed, undefined);
+    else takeIn(first, others, whens, 'listed days');
   }
 }
 
@@ -80,41 +71,28 @@ function markProgrammes({ dates }: Survey): void {
     );
 }
 
+const withDays = ({ whens }: Anchor, change: (day: DayRule) => When['day']): When[] =>
+  whens.map((when) => ({ ...when, day: when.day && change(when.day) }));
+
 /** In "Sunday lunch is at 1 next week" the two name one day, as do a week's heading and the weekdays under it. */
 function joinWeeks({ dates }: Survey): void {
   let heading: When['day'];
   for (const date of dates.filter(({ sentence }) => sentence.block.shape !== 'prose')) {
-    const { day } = date.when;
-    if (
-      day?.form === 'week' &&
-      !isListed(date.sentence.block) &&
-      (date.sentence.index === 0 || date.sentence.block.shape === 'date')
-    )
-      heading = day;
+    const [{ day }, { block, index }] = [date.when, date.sentence];
+    if (day?.form === 'week' && !isListed(block) && (index === 0 || block.shape === 'date')) heading = day;
     else if (day?.form === 'date' && heading?.form !== 'week')
       heading = date.own.span && daysBetween(date.own.date, date.own.span.lastDay) < 7 ? day : undefined;
-    const opensLine = date.at === 0 || date.sentence.block.role === 'row';
     const from = heading;
-    if (from && day?.form === 'weekday' && opensLine)
-      restate(
-        date,
-        date.whens.map((when) => ({
-          ...when,
-          day: when.day && (from.form === 'week' ? completedBy(when.day, from) : countedFrom(from, when.day)),
-        })),
-      );
+    if (!from || day?.form !== 'weekday' || (date.at > 0 && block.role !== 'row')) continue;
+    const whens = withDays(date, (own) => (from.form === 'week' ? completedBy(own, from) : countedFrom(from, own)));
+    restate(date, whens);
   }
   for (const run of runsOf(dates, shareAClause)) {
-    const [week, weekday] = ['week', 'weekday'].map((form) =>
-      run.find(({ when, role }) => !role && when.day?.form === form),
-    );
+    const ofForm = (form: string): Anchor | undefined => run.find(({ when, role }) => !role && when.day?.form === form);
+    const [week, weekday] = [ofForm('week'), ofForm('weekday')];
     if (!week || !weekday || textOf(week.sentence, { from: week.at, to: week.at + 1 }).endsWith("'s")) continue;
-    takeIn(
-      weekday,
-      [week],
-      weekday.whens.map((when) => ({ ...merged(when, week.when), day: completedBy(when.day, week.when.day) })),
-      undefined,
-    );
+    const whens = withDays(weekday, (own) => completedBy(own, week.when.day)).map((when) => merged(when, week.when));
+    takeIn(weekday, [week], whens, undefined);
   }
 }
 
@@ -143,14 +121,8 @@ function applyShifts({ sentences, dates }: Survey): void {
     const moved = later ? later.sentence.block.message.quoted && later : timed.at(-1);
     if (!moved || moved.sentence === sentence) continue;
     const start = ((startOf(moved.when, moved.setting.words)?.minutes ?? 0) + minutes + DAY_MINUTES) % DAY_MINUTES;
-    restate(moved, [
-      stated({
-        ...moved.when,
-        start: { minutes: start, exact: true },
-        end: undefined,
-        lengthMin: moved.own.durationMin ?? undefined,
-      }),
-    ]);
+    const lengthMin = moved.own.durationMin ?? undefined;
+    restate(moved, [stated({ ...moved.when, start: { minutes: start, exact: true }, end: undefined, lengthMin })]);
   }
 }
 
@@ -159,12 +131,8 @@ function markLeftOut({ dates }: Survey): void {
   let series: Anchor | undefined;
   dates.forEach((date, index) => {
     const { sentence, at, when } = date;
-    if (
-      sentence.block.diary &&
-      when.day &&
-      HAS_NOTHING_ON.test(textOf(sentence, { from: at + 1, to: sentence.tokens.length }))
-    )
-      date.role = 'left out';
+    const entry = sentence.block.diary && textOf(sentence, { from: at + 1, to: sentence.tokens.length });
+    if (entry && when.day && HAS_NOTHING_ON.test(entry)) date.role = 'left out';
     if (when.repeat ?? (when.lastDay && !series)) series = date;
     if (!series || series === date || !when.day || sentence.index - series.sentence.index > 4) return;
     const previous = dates[index - 1];
@@ -179,14 +147,19 @@ function orderWeekdays({ dates }: Survey): void {
   for (const [first, ...later] of runsOf(weekdays, (date, previous) => date.sentence === previous.sentence)) {
     const from = first?.when.day;
     if (!from || !(first.phrase?.isFormer || /\bor\b/.test(first.sentence.wording.text))) continue;
-    for (const date of later.filter(
-      ({ when, own }) => (when.day?.weekday ?? 0) > (from.weekday ?? 0) && own.date < first.own.date,
-    ))
-      restate(
-        date,
-        date.whens.map((when) => ({ ...when, day: when.day && countedFrom(from, when.day) })),
-      );
+    for (const date of later) {
+      const whens = withDays(date, (own) => countedFrom(from, own));
+      if ((date.when.day?.weekday ?? 0) > (from.weekday ?? 0) && date.own.date < first.own.date) restate(date, whens);
+    }
   }
+}
+
+const isUnderOldPlan = ({ heading, index }: Block): boolean =>
+  [heading, heading?.heading].some((above) => above && index - above.index < 7 && OLD_PLAN.test(openingText(above)));
+
+function isStruckOff({ record, listing }: Block, blocks: Block[]): boolean {
+  const lines = listing && record ? [record, blocks[record.index + 1]] : [];
+  return lines.some((line) => line?.record === record && /\bCANCELL?ED\b|^BYE$/.test(openingText(line)));
 }
 
 function markCalledOff({ anchors, sentences, blocks }: Survey): void {
@@ -194,29 +167,10 @@ function markCalledOff({ anchors, sentences, blocks }: Survey): void {
   const cancelsABooking = sentences.slice(0, 8).some(({ wording }) => CANCELS_A_BOOKING.test(wording.text));
   for (const anchor of anchors) {
     const { sentence, clause, at } = anchor;
-    const isUnderOldPlan =
-      anchor.phrase &&
-      sentence.block.shape !== 'prose' &&
-      OLD_PLAN.test(
-        [sentence.block.heading, sentence.block.heading?.heading]
-          .filter((block) => block && sentence.block.index - block.index < 7)
-          .map((block) => block?.sentences[0]?.wording.text)
-          .join('\n'),
-      );
-    const { record, listing } = sentence.block;
-    const isStruckOff =
-      listing &&
-      record &&
-      [record, blocks[record.index + 1]].some(
-        (line) => line?.record === record && /\bCANCELL?ED\b|^BYE$/.test(openingText(line)),
-      );
-    if (
-      isUnderOldPlan ||
-      isStruckOff ||
-      (isWhole && anchor.phrase && sentence.block.shape !== 'prose') ||
-      (cancelsABooking && isBooked(anchor))
-    )
-      anchor.role = 'called off';
+    const isSetOut = anchor.phrase && sentence.block.shape !== 'prose';
+    const isOfAnOldPlan =
+      (isSetOut && (isWhole || isUnderOldPlan(sentence.block))) || (cancelsABooking && isBooked(anchor));
+    if (isOfAnOldPlan || isStruckOff(sentence.block, blocks)) anchor.role = 'called off';
     const cue =
       /cancel|off\b|scrap|postp|through|declined|n[o']t|longer/i.test(sentence.wording.text) &&
       SAYS_CALLED_OFF.exec(textOf(sentence, clause));

@@ -25,12 +25,19 @@ function kindOf(head: Block | undefined): List['of'] {
 /** The "Jake:" over one person's share of the actions. */
 function namesAnOwner(head: Block | undefined): boolean {
   const tokens = openingTokens(head);
-  return tokens.length < 5 && tokens.some(({ word }) => word.tag === 'unknown' || /^(?:all|everyone)$/.test(word.text));
+  return (
+    tokens.length < 5 && !kindOf(head) && tokens.every(({ word }) => word.tag !== 'noun' || !word.text.endsWith('s'))
+  );
 }
 
 function isBeside(block: Block, other: Block): boolean {
   if (block.diary && block.diary === other.diary && !isListed(block)) return true;
-  if (isListed(block)) return isListed(other) && block.indent === other.indent;
+  if (isListed(block))
+    return (
+      isListed(other) &&
+      block.indent === other.indent &&
+      (openingTokens(other).length > 3 || kindOf(other) !== 'actions')
+    );
   return block.role === other.role && block.paragraph === other.paragraph && !kindOf(other) && other !== block.parent;
 }
 
@@ -46,7 +53,7 @@ export function listsIn(blocks: Block[]): Map<Block, List> {
       const isOwnersShare = section === 'actions' && isListed(block) && namesAnOwner(above);
       list = { entries: [], of: isOwnersShare ? section : kindOf(above) };
       if (above && isOwnersShare) lists.set(above, { entries: [above], of: undefined });
-      if (!isListed(above)) section = list.of;
+      if (!isListed(above) || list.of) section = list.of;
     }
     list.entries.push(block);
     lists.set(block, list);

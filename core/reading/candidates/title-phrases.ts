@@ -10,7 +10,7 @@ import { TASK_VERBS } from '../words/verbs';
 const MAX_TOKENS = 13;
 const PARTICLES = wordSet`up out off in on back down over through it them him her me us this ) "`;
 const LEADS_TO_A_DATE = wordSet`
-  on at by from for in before after until till of the a this next between around about than later no due starting @ ~ -
+  on at by from for in before after until till to of the a this next between around about than later no due starting @ ~ -
   , ( : is are`;
 
 /** A weekday or a holiday may be part of a name: "Scout Sunday". */
@@ -94,7 +94,7 @@ export function titlePhrases({ tokens, clauses, text }: Wording): Range[] {
 const MUST_BE_DONE = pattern`^(.+?) (?:(?:must|should|needs? to|ha(?:s|ve) to|(?:is |are )?to) be) (\w+ed|paid|sent)\b(.*)$`;
 const BEFORE_A_STATE = pattern` (?:will (?:be|remain)|is|are)(?: now| also)? (?=(?:closed|shut|due|\w{3,}ed)\b)`;
 /** What is left of "the fair has moved to" or "the fair is on" once its date is gone. */
-const SAYS_WHEN = pattern`(?<=\w)(?: (?:is|are|was|has|been|will|be|now))*(?: (?:${MOVED})(?: (?:back|to|from|until|for))*| (?:is|are|will be)(?: now)?(?: held| on| at)?| now starts| (?:still )?(?:planned|slated|scheduled|set) to (?:occur|happen|take place)| (?:will )?takes? place| will take| occurring)$`;
+const SAYS_WHEN = pattern`(?<=\w)(?: (?:is|are|was|has|been|will|be|now))*(?: (?:${MOVED})(?: (?:back|up|forward|to|from|until|for))*| (?:is|are|will be)(?: now)?(?: held| on| at)?| now starts| (?:still )?(?:planned|slated|scheduled|set) to (?:occur|happen|take place)| (?:will )?takes? place| will take| occurring)$`;
 const IRREGULAR: Partial<Record<string, string>> = { paid: 'pay', sent: 'send' };
 
 /** Without a capital that is there only because the words opened a sentence. */

@@ -31,8 +31,13 @@ function isPlainVerb({ use, word }: Token, before?: Token, after?: Token): boole
   return word.isTelling && (use === 'verb' || (isFree && (word.isTaskVerb || takesAnObject)));
 }
 
+export interface Action {
+  at: number;
+  kind: string;
+}
+
 /** The first verb in a clause that gives someone something to do, and how it does. */
-export function actionIn(tokens: Token[], { from, to }: Range): { at: number; kind: string } | undefined {
+export function actionIn(tokens: Token[], { from, to }: Range): Action | undefined {
   for (let at = from; at < Math.min(to, from + MAX_TOKENS); at++) {
     const token = tokens[at];
     if (!token || !isPlainVerb(token, at > from ? tokens[at - 1] : undefined, tokens[at + 1])) continue;
@@ -72,6 +77,6 @@ export function addAction(clues: Clues, { sentence, clause }: Anchor, { marksAct
     .add('action in', kind, block.role === 'text' && block.shape === 'prose', clause.from === 0)
     .add('action verb', kind, tokens[at]?.word.isTaskVerb)
     .add('marked', isMarked, marksActions, kind !== undefined);
-  if (kind) clues.add('to do', tokens[at]?.word.stem).add('to do with', tokens[at + 1]?.form);
+  if (kind) clues.add('to do', tokens[at]?.word.stem);
   if (FINISHED.test(textOf(sentence, { from: clause.from, to: tokens.length }))) clues.add('finished');
 }

@@ -1,7 +1,6 @@
 import { clockToMinutes } from '../../time/clock';
-import { isBooked, type Survey } from '../candidates/anchors';
+import { isBooked, type Survey, textOf } from '../candidates/anchors';
 import { type Block, isListed, openingTokens } from '../page/outline';
-import { countIn } from '../page/tokens';
 import { timingOf } from '../slots/timing';
 import { isListedTask } from './actions';
 import { giverOf, giversTo, type Judged, type Timed } from './candidate';
@@ -30,11 +29,20 @@ export function isOver({ anchor: { setting }, timing, whens }: Timed): boolean {
   return start !== null && clockToMinutes(start) + (durationMin ?? GRACE_MIN) < clockToMinutes(clock);
 }
 
-function tellsOfThePast({ anchor: { sentence, clause, when } }: Judged): boolean {
-  const pastWords = countIn(sentence.tokens, clause.from, clause.to, ({ word }) =>
-    /^(?:was|were|won|went|thanks|congratulations)$/.test(word.text),
-  );
-  return pastWords > 0 || when.day?.form === 'past';
+const tellsOfThePast = ({ anchor: { sentence, clause, when } }: Judged): boolean =>
+  when.day?.form === 'past' || /\b(?:was|were|won(?!')|went|thanks|congratulations)\b/i.test(textOf(sentence, clause));
+
+function isOnOwnList(one: Judged, survey: Survey): boolean {
+  const { anchor, alone, titles, chance, repeats } = one;
+  const { block } = anchor.sentence;
+  if (block.role === 'box') return true;
+  if (isBooked(anchor) || isListedTask(block, survey)) return chance >= OWED_FROM && !repeats && !isOver(one);
+  const [verb, object] = openingTokens(block);
+  const isAnOrder =
+    verb?.word.isTaskVerb && object?.isCapital === false && !/^(?:bring|pack|take)$/.test(verb.word.text);
+  const isADatedName =
+    (anchor.when.day ?? anchor.when.repeat) ? alone.score > 0 && titles[0]?.value.sentence.block === block : false;
+  return survey.genre === 'typed' && (isADatedName || (block.shape === 'name' && Boolean(isAnOrder)));
 }
 
 /** What the user can count on: a typed line gives something, and so does each line of their own list or of a list of dates. */
@@ -51,26 +59,12 @@ export function withAssurances(judged: Judged[], survey: Survey): Judged[] {
     .sort((left, right) => right.chance - left.chance)
     .map((one) => {
       const { block } = one.anchor.sentence;
-      const [verb, object] = openingTokens(block);
-      const isOnOwnList =
-        block.role === 'box' ||
-        (genre === 'typed' &&
-          one.alone.score > 0 &&
-          one.titles[0]?.value.sentence.block === block &&
-          one.anchor.when.day) ||
-        (one.chance >= OWED_FROM &&
-          !one.repeats &&
-          !isOver(one) &&
-          (isBooked(one.anchor) || isListedTask(block, survey))) ||
-        (genre === 'typed' &&
-          block.shape === 'name' &&
-          verb?.word.isTaskVerb &&
-          object?.isCapital === false &&
-          !/^(?:bring|pack|take)$/.test(verb.word.text));
       const isOwed =
         used.size === 0 && saysNothingElse
           ? !tellsOfThePast(one)
-          : (isOnOwnList || owed.has(one)) && !used.has(block) && !isListed(block.parent);
+          : (isOnOwnList(one, survey) || owed.has(one)) &&
+            !used.has(block) &&
+            (!isListed(block.parent) || survey.lists.get(block)?.of === 'actions');
       if (gone.has(one)) return { ...one, isKept: false };
       if (one.isKept || !isOwed || isWithdrawn(one)) return one;
       use(one);

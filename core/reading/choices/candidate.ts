@@ -1,6 +1,6 @@
 import type { Anchor } from '../candidates/anchors';
 import type { Part } from '../candidates/joins';
-import type { HalfDay, When } from '../dates/when';
+import type { When } from '../dates/when';
 import type { Clues, Ranked } from '../learned/clues';
 import type { Sentence } from '../page/outline';
 import type { Range, Token } from '../page/tokens';
@@ -17,7 +17,6 @@ export interface Timed {
   /** For each part that it lacked, who could give it, likeliest first. Null stands for nobody. */
   joins: Partial<Record<Part, Ranked<Anchor | null>[]>>;
   whens: When[];
-  half?: HalfDay;
   /** Of the first of `whens`. */
   timing: Timing;
 }

@@ -1,24 +1,21 @@
-import { weekdayOf } from '../../time/day';
 import { type Survey, textOf } from '../candidates/anchors';
 import { placePhrases } from '../candidates/place-phrases';
 import type { PrepList } from '../candidates/prep-lists';
 import { type Clues, type Option, roughly, type Value } from '../learned/clues';
 import type { Model } from '../learned/model';
 import type { Sentence } from '../page/outline';
-import { countIn, isDate, isEvent } from '../page/tokens';
-import { HALF_DAY, startOf } from '../slots/clock';
+import { countIn, isEvent } from '../page/tokens';
 import { cached } from '../text/memo';
 import { pattern } from '../text/patterns';
 import { PLACE_WORDS } from '../words/places';
 import { type Candidate, giverOf, type Phrase, titleTokens } from './candidate';
-import { settingFor } from './choose-joins';
 import { relationTo, sentencesAbout } from './relation';
 import { addWords, neighbourClues, sharedWords, standingOf } from './surroundings';
 
 type Named = Omit<Candidate, 'alone'>;
 
 const PLACE_REACH = 10;
-const CLOSURE = pattern`\b(?:no (?:school|classes|students|pupils)|clos(?:ed|ure)|shut|inset|half[ -]term|days? off|(?:pupil|student)[ -]free|in-?service|holidays?|birthday|anniversary|recess|vacation|leave)\b(?! (?:party|club|camp|dinner|lunch|concert))|<holiday>$`;
+const CLOSURE = pattern`\b(?:no (?:school|classes|students|pupils)|clos(?:ed|ure)|shut|inset|half[ -]term|days? off|(?:pupil|student)[ -]free|in-?service|(?:training|pd|staff[ -]only|teacher[ -]only|development|teacher work) ?day|holidays?|birthday|anniversary|recess|vacation|leave)\b(?! (?:party|club|camp|dinner|lunch|concert))|<holiday>$`;
 const LINK_REACH = 30;
 const addOwnWords = neighbourClues('own');
 
@@ -27,65 +24,18 @@ export function weighNature(ranker: 'task' | 'allDay', named: Named, model: Mode
   const { anchor, timing } = named;
   const words = titleTokens(named);
   const clues = model.clues(ranker).add('kind', anchor.kind, anchor.when.day?.form);
-  clues
-    .add('timed', timing.start !== null, timing.durationMin !== null, timing.timeWords !== null)
-    .add('runs', timing.span !== null, timing.repeat !== null);
-  clues
-    .add('first', words[0]?.word.id)
-    .add('first sense', words[0]?.word.sense, words[1]?.form)
-    .add('last', words.at(-1)?.word.stem);
+  clues.add('timed', timing.start !== null, timing.durationMin !== null, timing.timeWords !== null);
+  clues.add('runs', timing.span !== null, timing.repeat !== null).add('last', words.at(-1)?.word.stem);
+  clues.add('first', words[0]?.word.id).add('first sense', words[0]?.word.sense, words[1]?.form);
   clues.add('order', words[0]?.word.isTaskVerb, words.some(isEvent), timing.start !== null);
-  words.slice(0, 12).forEach(({ word }, index) =>
-    clues
-      .add('title', word.stem)
-      .add('sense', word.sense)
-      .add('pair', word.stem, words[index + 1]?.word.stem),
-  );
+  for (const [index, { word }] of words.slice(0, 12).entries()) {
+    clues.add('title', word.stem).add('sense', word.sense);
+    clues.add('pair', word.stem, words[index + 1]?.word.stem);
+  }
   addWords(clues, 'word', anchor.sentence.tokens, anchor.at - 12, anchor.at + 12);
-  if (ranker === 'allDay')
-    clues.add(
-      'closes',
-      CLOSURE.test(words.map(({ word }) => word.text).join(' ')),
-      CLOSURE.test(textOf(anchor.sentence, anchor.clause)),
-    );
   addOwnWords(clues, anchor);
-  return clues;
-}
-
-/** Whether an hour from 6 to 9 is the evening's. Times that do say am or pm teach this too. */
-export function weighEvening(named: Named, { dates, sentences }: Survey, model: Model): Clues | undefined {
-  const {
-    anchor,
-    timing,
-    whens: [when],
-  } = named;
-  const hour = Math.floor((when?.start?.minutes ?? 0) / 60) % 12;
-  if (hour < 6 || hour > 9) return undefined;
-  const clock = giverOf(named, 'time') ?? anchor;
-  const clues = model
-    .clues('evening')
-    .add('hour', hour)
-    .add('weekday', weekdayOf(timing.date))
-    .add('hours', roughly(Math.floor((timing.durationMin ?? 0) / 60)));
-  addWords(clues, 'title', titleTokens(named));
-  addWords(clues, 'word', clock.sentence.tokens, clock.at - 10, clock.at + 10);
-  const near = sentences
-    .slice(Math.max(0, clock.sentence.index - 2), clock.sentence.index + 3)
-    .map(({ wording }) => wording.text)
-    .join(' ');
-  clues.add('says', /evening|night/i.test(near), /morning|breakfast/i.test(near));
-  clues.add(
-    'by rule',
-    (startOf({ start: { minutes: hour * 60, exact: false } }, settingFor(named).words, clock.setting.after)?.minutes ??
-      0) > HALF_DAY,
-    hour === 6,
-  );
-  const others = dates
-    .slice(Math.max(0, clock.datesBefore - 3), clock.datesBefore + 4)
-    .filter((date) => date !== clock && date.when.start?.exact);
-  for (const { when: other, index } of others)
-    clues.add('other time', Math.floor((other.start?.minutes ?? 0) / 180), index > clock.index);
-  return clues;
+  const [title, clause] = [words.map(({ word }) => word.text).join(' '), textOf(anchor.sentence, anchor.clause)];
+  return ranker === 'allDay' ? clues.add('closes', CLOSURE.test(title), CLOSURE.test(clause)) : clues;
 }
 
 function sideOf(place: Phrase, title: Phrase): Value {
@@ -95,12 +45,9 @@ function sideOf(place: Phrase, title: Phrase): Value {
 }
 
 function addLack(clues: Clues, named: Named, { genre }: Survey): Clues {
-  const words = titleTokens(named);
-  const { kind, sentence, at } = named.anchor;
-  clues
-    .add('none', kind, named.timing.start !== null)
-    .add('none in', genre, sentence.block.shape)
-    .add('none after', sentence.tokens[at - 1]?.form);
+  const [words, { kind, sentence, at }] = [titleTokens(named), named.anchor];
+  clues.add('none', kind, named.timing.start !== null).add('none in', genre, sentence.block.shape);
+  clues.add('none after', sentence.tokens[at - 1]?.form);
   return clues.add('none for', words[0]?.word.isTaskVerb, words.some(isEvent));
 }
 
@@ -150,17 +97,9 @@ export function placeFinder(survey: Survey, model: Model): (named: Named) => Opt
       return placesIn(sentence).map(({ value, clues: worded }) => {
         const clues = model.clues('place').include(worded).include(relation);
         if (title?.sentence === sentence) clues.add('title', sideOf(value, title));
-        if (sentence === anchor.sentence) {
-          const between = countIn(
-            sentence.tokens,
-            Math.min(anchor.at + 1, value.to),
-            Math.max(anchor.at, value.from),
-            isDate,
-          );
-          clues
-            .add('from the date', roughly(value.from - anchor.at))
-            .add('in clause', value.from >= anchor.clause.from && value.to <= anchor.clause.to, between);
-        }
+        const isInClause = value.from >= anchor.clause.from && value.to <= anchor.clause.to;
+        if (sentence === anchor.sentence)
+          clues.add('from the date', roughly(value.from - anchor.at)).add('in clause', isInClause);
         return { value, clues };
       });
     });
@@ -210,16 +149,9 @@ export function prepOptions<Item extends Named>(
   const { sentence, at, tasks, listed } = list;
   const { tokens } = sentence;
   const cue = tokens[at]?.word.id;
-  const none = model
-    .clues('prep')
-    .add('cue', cue)
-    .add('cue in', cue, survey.genre)
-    .add('things', roughly(tasks.length), listed.length > 0);
-  none
-    .add('before', tokens[at - 1]?.word.id, cue)
-    .add('after', cue, tokens[at + 1]?.form)
-    .add('standing', standingOf(sentence.block))
-    .add('ends', tokens.at(-1)?.form);
+  const none = model.clues('prep').add('cue', cue).add('cue in', cue, survey.genre);
+  none.add('things', roughly(tasks.length), listed.length > 0).add('standing', standingOf(sentence.block));
+  none.add('after', cue, tokens[at + 1]?.form).add('ends', tokens.at(-1)?.form);
   addWords(none, 'earlier', tokens, at - 6, at);
   addWords(none, 'later', tokens, at + 1, at + 8);
   for (const { word } of tokens.slice(at + 1, at + 5)) none.add('sense', word.sense);
@@ -229,14 +161,10 @@ export function prepOptions<Item extends Named>(
   ).length;
   const first = Math.max(0, before - 6);
   const options = items.slice(first, before + 3).map((item, index) => {
-    const words = titleTokens(item);
-    const title = item.titles[0]?.value;
-    const clues = relationTo(item, survey)(model.clues('prep'), sentence)
-      .add('nth', first + index - before)
-      .add('is first', first + index === 0, roughly(items.length));
-    clues
-      .add('for', words[0]?.word.isTaskVerb, words.some(isEvent), item.timing.start !== null)
-      .add('for kind', item.anchor.kind, item.anchor.sentence.tokens[item.anchor.at - 1]?.form);
+    const [words, title] = [titleTokens(item), item.titles[0]?.value];
+    const clues = relationTo(item, survey)(model.clues('prep'), sentence);
+    clues.add('nth', first + index - before).add('is first', first + index === 0, roughly(items.length));
+    clues.add('for', words[0]?.word.isTaskVerb, words.some(isEvent), item.timing.start !== null);
     clues.add('is its title', title?.sentence === sentence && title.to > at && title.from <= at + 2);
     clues.add('names it', Math.min(sharedWords(words, tokens), 2), sentence === item.anchor.sentence);
     return { value: item, clues };

@@ -134,13 +134,13 @@ export function withJoin(timed: Timed, part: Part, ranked: Timed['joins'][Part] 
 }
 
 /** Am or pm is settled by the words around the time, wherever that stands. */
-export function settingFor(
-  { anchor, joins, half }: Pick<Timed, 'anchor' | 'joins' | 'half'>,
-  moreWords = '',
-): Anchor['setting'] {
+export function settingFor({ anchor, joins }: Timed, moreWords = ''): Anchor['setting'] {
   const timed = joins.time?.[0]?.value?.setting;
-  return { ...anchor.setting, half, words: `${anchor.setting.words} ${timed?.words ?? ''} ${moreWords}` };
+  return { ...anchor.setting, words: `${anchor.setting.words} ${timed?.words ?? ''} ${moreWords}` };
 }
+
+const isAStart = ({ sentence, at, when }: Anchor): boolean =>
+  !when.end && /\b(?:start|begin)s?\b/i.test(textOf(sentence, { from: Math.max(0, at - 3), to: at }));
 
 function hasGone({ when: { day, repeat }, whens, own }: Anchor, { genre, read }: Survey): boolean {
   if (!day || repeat || whens.length > 1 || genre === 'typed') return false;
@@ -162,7 +162,8 @@ export function joiner(survey: Survey, model: Model): (anchor: Anchor, time?: An
   /** A list is on the day that introduces it, and a time goes only to the day that it would choose itself. */
   function leanTo(giver: Anchor, part: Part, { anchor, timing }: Timed): number {
     if (part === 'day') return Number(giver.sentence.block === anchor.sentence.block.parent);
-    if (part !== 'time') return 0;
+    if (part === 'end' && giver.sentence === anchor.sentence && giver.sentence.block.role === 'row') return 1;
+    if (part !== 'time') return part === 'end' && isAStart(giver) ? -2 : 0;
     if (hasDay(giver.when)) return giver.own.date === timing.date || giver.when.day?.form !== 'date' ? 0 : -1;
     const elsewhere = withDay(giver).joins.day?.filter(({ value }) => value && value.own.date !== timing.date) ?? [];
     return Math.log(1 - 0.97 * elsewhere.reduce((sum, { chance }) => sum + chance, 0));

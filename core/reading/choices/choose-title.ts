@@ -4,12 +4,12 @@ import type { Model } from '../learned/model';
 import { isNamed, type Sentence } from '../page/outline';
 import { countIn, isDate, isEvent, isTelling } from '../page/tokens';
 import { cached } from '../text/memo';
-import { actionIn } from './actions';
+import { type Action, actionIn } from './actions';
 import type { Phrase, Timed } from './candidate';
 import { lineEvidence, nameEvidence } from './layout-evidence';
 import { HEADLINE_SIZE, titleEvidence } from './print-evidence';
 import { relationTo, sentencesAbout } from './relation';
-import { sharedWords } from './surroundings';
+import { addWords, sharedWords } from './surroundings';
 import { type TitleRange, wordedTitles } from './title-clues';
 import { addLineStanding, labelOf, phraseStanding } from './title-standing';
 
@@ -17,71 +17,64 @@ const LABELLED_SENTENCES = 4;
 const PHRASES_ELSEWHERE = 3;
 
 type TitlePhrase = Phrase & TitleRange;
+/** Each is named in its own way: a task by a verb, a timed thing by an occasion. */
+type Sort = 'undated' | 'due' | 'timed' | 'dated';
 
-function addPlaceInOwnSentence(
-  clues: Clues,
-  { from, to }: TitlePhrase,
-  { sentence: { tokens }, at, clause, kind }: Anchor,
-): void {
-  const isClause = kind === 'clause';
-  const side = isClause
-    ? 'clause'
-    : at < from
-      ? 'after'
-      : at >= to
-        ? 'before'
-        : at === from || at === to - 1
-          ? 'edge'
-          : 'around';
-  const inClause =
-    from >= clause.to || to <= clause.from ? 'outside' : from >= clause.from && to <= clause.to ? 'inside' : 'across';
-  const isOrder = tokens[from]?.word.canBeVerb;
-  clues.add('side', side, inClause).add('side of', side, tokens[at - 1]?.form, isOrder);
+function addPlaceInOwnSentence(clues: Clues, { from, to }: TitlePhrase, anchor: Anchor, sort: Sort): void {
+  const [{ at, clause, phrase }, { tokens }] = [anchor, anchor.sentence];
+  const side = !phrase ? 'clause' : at < from ? 'after' : at >= to ? 'before' : at === from || at === to - 1;
+  const inClause = Number(from < clause.to && to > clause.from) + Number(from >= clause.from && to <= clause.to);
+  clues.add('side', side, inClause, sort).add('side of', side, tokens[at - 1]?.form, tokens[from]?.word.canBeVerb);
   clues.add('left before', Math.min(countIn(tokens, clause.from, from, isTelling), 4), side, inClause);
-  clues.add('left after', Math.min(countIn(tokens, to, clause.to, isTelling), 4), side, inClause);
+  clues.add('left after', Math.min(countIn(tokens, to, clause.to, isTelling), 2), side);
   if (side !== 'before' && side !== 'after') return;
   const [start, end] = side === 'before' ? [to, at] : [at + 1, from];
   clues.add('gap', roughly(end - start), side).add('dates in gap', countIn(tokens, start, end, isDate), side);
-  if (end > start) clues.add('gap ends', tokens[start]?.form, tokens[end - 1]?.form, side);
-  if (end - start < 7)
-    for (let index = start; index < end; index++) clues.add('in gap', tokens[index]?.word.stem, side);
+  if (end - start < 7) addWords(clues, 'in gap', tokens, start, end, side);
   clues.add('occasion in gap', countIn(tokens, start, end, isEvent) > 0, side);
 }
 
-/** A clause with no date, a typed line and an entry of a dated list are named by their own words. */
-function ownSentences({ phrase, sentence }: Anchor, { genre }: Survey): Sentence[] | undefined {
-  if (!phrase) return [sentence];
-  const { block } = sentence;
-  const isEntry = genre === 'typed' || (block.diary && (block.shape === 'date-first' || block.role === 'row'));
-  return isEntry && isNamed(block) ? block.sentences : undefined;
+/** A clause with no date, a request with a deadline, a typed line and an entry of a dated list are named by their own words. */
+function ownSentences(
+  { sentence, at }: Anchor,
+  { genre }: Survey,
+  sort: Sort,
+  action?: Action,
+): Sentence[] | undefined {
+  const isRequest = sort === 'due' && action?.kind === 'request';
+  if (sort === 'undated' || isRequest) return [sentence];
+  const { block, tokens } = sentence;
+  const isAtAPlace = at === 0 && /^(?:@|at|in)$/.test(tokens[1]?.word.text ?? '');
+  const isEntry = block.diary && !isAtAPlace && (block.shape === 'date-first' || block.role === 'row');
+  return (genre === 'typed' || isEntry) && isNamed(block) ? block.sentences : undefined;
 }
 
 export function isDeadline({ sentence: { tokens }, at }: Anchor): boolean {
   const before = tokens.slice(Math.max(0, at - 5), at);
-  return before.some(({ word }) => word.cue === 'deadline') || /^(?:by|before)$/.test(before.at(-1)?.word.text ?? '');
+  return (
+    before.some(({ word }) => word.cue === 'deadline') ||
+    /\b(?:by|before|later than)(?: the)?$/.test(before.map(({ word }) => word.text).join(' '))
+  );
 }
 
+const sortOf = ({ anchor, timing }: Timed): Sort =>
+  !anchor.phrase ? 'undated' : isDeadline(anchor) ? 'due' : timing.start ? 'timed' : 'dated';
+
 /** Whether a phrase names this thing rather than another. */
-function addFit(
-  clues: Clues,
-  phrase: TitlePhrase,
-  { anchor, timing }: Timed,
-  isDue: boolean,
-  action: ReturnType<typeof actionIn>,
-): Clues {
+function addFit(clues: Clues, phrase: TitlePhrase, anchor: Anchor, sort: Sort, action: Action | undefined): Clues {
   const { sentence, from, to, head } = phrase;
-  const [first, own] = [sentence.tokens[from], anchor.sentence.tokens];
-  clues.add('for', timing.start !== null, head?.word.isEvent, first?.word.isTaskVerb);
-  clues.add('for a deadline', isDue, first?.use, head?.word.isEvent);
-  if (action && sentence === anchor.sentence)
-    clues.add('action', action.kind, Math.sign(from - action.at), timing.start !== null);
-  if (sentence === anchor.sentence) addPlaceInOwnSentence(clues, phrase, anchor);
-  else {
-    clues.add('borrowed', first?.form, first?.word.cue);
-    const sharesHead = own.some(({ word }) => word.stem === head?.word.stem);
-    clues.add('echoed', sharesHead, Math.min(sharedWords(sentence.tokens, own, from, to), 3), head?.word.isEvent);
+  const [{ tokens, block }, first, own] = [sentence, sentence.tokens[from], anchor.sentence.tokens];
+  clues.add('for', sort, head?.word.isEvent, first?.use).add('first for', sort, first?.word.stem);
+  clues.add('head for', sort, head?.word.stem).add('sense for', sort, head?.word.sense, head?.isCapital);
+  clues.add('length for', sort, Math.min(to - from, 9)).add('line for', sort, block.shape, tokens === own);
+  if (tokens === own) {
+    if (action) clues.add('action', action.kind, Math.sign(from - action.at), sort === 'timed');
+    addPlaceInOwnSentence(clues, phrase, anchor, sort);
+    return clues;
   }
-  return clues;
+  const sharesHead = own.some(({ word }) => word.stem === head?.word.stem);
+  clues.add('borrowed', first?.form, first?.word.cue);
+  return clues.add('echoed', sharesHead, Math.min(sharedWords(tokens, own, from, to), 3), head?.word.isEvent);
 }
 
 /** Returns a function that lists a thing's possible titles, from its own sentence and the `reach` likeliest others. */
@@ -102,15 +95,17 @@ export function titleFinder(survey: Survey, model: Model): (timed: Timed, reach:
 
   return (timed, reach) => {
     const { anchor } = timed;
-    const [addRelation, isDue] = [relationTo(timed, survey), isDeadline(anchor)];
+    const [addRelation, sort] = [relationTo(timed, survey), sortOf(timed)];
     const action = actionIn(anchor.sentence.tokens, anchor.clause);
     const weighed = (sentence: Sentence): Option<Sentence> => ({
       value: sentence,
       clues: addRelation(newClues(), sentence)
         .include(lineClues(sentence))
-        .lean(lineEvidence(sentence.block, anchor, survey)),
+        .lean(lineEvidence(sentence.block, anchor.sentence.block, survey, sort === 'due')),
     });
-    const sentences = ownSentences(anchor, survey) ?? [...new Set([...sentencesAbout(timed, survey), ...labelled])];
+    const sentences = ownSentences(anchor, survey, sort, action) ?? [
+      ...new Set([...sentencesAbout(timed, survey), ...labelled]),
+    ];
     const others = model.shortlist(
       sentences.filter((sentence) => sentence !== anchor.sentence).map(weighed),
       survey.isPrinted ? Infinity : reach,
@@ -120,7 +115,7 @@ export function titleFinder(survey: Survey, model: Model): (timed: Timed, reach:
     return [weighed(anchor.sentence), ...others].flatMap(({ value: sentence, clues: relation }) =>
       (sentence === anchor.sentence ? phrasesIn(sentence).filter(isNear) : bestIn(sentence)).map(
         ({ value, clues: standing }) => {
-          const clues = addFit(newClues().include(standing).include(relation), value, timed, isDue, action).lean(
+          const clues = addFit(newClues().include(standing).include(relation), value, anchor, sort, action).lean(
             nameEvidence(value, anchor, survey),
           );
           return {

@@ -5,7 +5,7 @@ import { recordRelation, type Sentence } from '../page/outline';
 import { countIn, isEvent, isTelling } from '../page/tokens';
 import { giverOf, giversTo, type Timed } from './candidate';
 import { HEADLINE_SIZE } from './print-evidence';
-import { distance, isNaming, nearness } from './surroundings';
+import { distance, nearness } from './surroundings';
 
 const SENTENCES_BEFORE = 14;
 const SENTENCES_AFTER = 7;
@@ -19,19 +19,12 @@ export function sentencesAbout(timed: Timed, { sentences, dates, panels }: Surve
   const sameDay = dates
     .slice(Math.max(0, datesBefore - 10), datesBefore + 10)
     .filter(({ own, when }) => hasDay(when) && own.date === timed.timing.date);
-  return [
-    ...new Set([
-      ...[
-        ...sentences.slice(Math.max(0, sentence.index - SENTENCES_BEFORE), sentence.index + 1 + SENTENCES_AFTER),
-        ...sentences.slice(0, 2 * OPENING_SENTENCES),
-      ].filter(
-        ({ block }) =>
-          !diary || block.diary !== diary || Math.abs(block.index - index) < 2 || block.index === diary.first,
-      ),
-      ...[heading, heading?.heading, parent, ...headlines].flatMap((block) => block?.sentences[0] ?? []),
-      ...[...sameDay, ...giversTo(timed)].map((other) => other.sentence),
-    ]),
-  ];
+  const around = sentences.slice(Math.max(0, sentence.index - SENTENCES_BEFORE), sentence.index + 1 + SENTENCES_AFTER);
+  const isNoOtherEntry = ({ block }: Sentence): boolean =>
+    !diary || block.diary !== diary || Math.abs(block.index - index) < 2 || block.index === diary.first;
+  const near = [...around, ...sentences.slice(0, 2 * OPENING_SENTENCES)].filter(isNoOtherEntry);
+  const above = [heading, heading?.heading, parent, ...headlines].flatMap((block) => block?.sentences[0] ?? []);
+  return [...new Set([...near, ...above, ...[...sameDay, ...giversTo(timed)].map((other) => other.sentence)])];
 }
 
 /** Returns a function that describes how a sentence stands to a thing's own. */
@@ -44,7 +37,6 @@ export function relationTo(timed: Timed, { dates, genre, read }: Survey): (clues
   const otherDays = nearby.filter((date) => hasDay(date.when) && !isMine(date));
   const comingDays = new Set(otherDays.map((date) => date.own.date).filter((day) => day > read.day));
   const isWholeProgramme = giverOf(timed, 'end')?.role === 'last time';
-  const names = Math.min(countIn(own.tokens, clause.from, clause.to, isNaming), 3);
   const telling = Math.min(countIn(own.tokens, clause.from, clause.to, isTelling), 4);
   const namesOccasion = countIn(own.tokens, clause.from, clause.to, isEvent) > 0;
   const otherParagraphs = new Set(otherDays.map((date) => date.sentence.block.paragraph));
@@ -54,25 +46,18 @@ export function relationTo(timed: Timed, { dates, genre, read }: Survey): (clues
     if (sentence === own) {
       clues.add('own', kind, genre).add('own line', block.role, block.shape).add('own role', timed.anchor.role);
       clues.add('own among', isWholeProgramme, block.diary !== undefined, Math.min(comingDays.size, 2));
-      clues.add('own opens', own.tokens[0]?.word.id).add('own names', names, block.heading?.shape);
       return clues.add('own words', telling, namesOccasion);
     }
     const [near, far] = [nearness(own, sentence), distance(own, sentence)];
     const itsDates = nearby.filter((date) => date.sentence === sentence);
     const dated = itsDates.length === 0 ? 'undated' : itsDates.some(isMine) ? 'mine' : 'other';
     const isBetween = ({ sentence: { index } }: Anchor): boolean => (index - own.index) * (index - sentence.index) < 0;
-    clues
-      .add('near', near, far)
-      .add('near shapes', near, own.block.shape, block.shape)
-      .add('far shapes', far, own.block.shape, block.shape);
-    clues
-      .add('its dates', dated, block.shape)
-      .add('days between', Math.min(otherDays.filter(isBetween).length, 2), far < 0);
+    clues.add('near', near, far).add('near shapes', near, own.block.shape, block.shape);
+    clues.add('far shapes', far, own.block.shape, block.shape).add('its dates', dated, block.shape);
+    clues.add('days between', Math.min(otherDays.filter(isBetween).length, 2), far < 0);
     clues.add('opening', Math.min(sentence.index, OPENING_SENTENCES), Math.min(comingDays.size, 3));
     if (own.block.diary ?? block.diary)
       clues.add('lists', own.block.diary !== undefined, block.diary === own.block.diary, dated);
-    if (block === own.block.heading)
-      clues.add('heads', sentence.tokens.some(isEvent), namesOccasion, block.index === 0);
     if (block.index === 0) clues.add('headline', block.shape, comingDays.size === 0, own.block.shape === 'prose');
     if (block.paragraph !== own.block.paragraph)
       clues.add('paragraph has another day', otherParagraphs.has(block.paragraph), block.shape === 'prose');

@@ -58,10 +58,6 @@ export function nearness(left: Sentence, right: Sentence): string {
   return first.heading === second.heading ? 'section' : 'message';
 }
 
-/** A noun that tells one thing from another. */
-export const isNaming = ({ word, use }: Token): boolean =>
-  word.isTelling && !word.cue && (use === 'noun' || use === 'unknown');
-
 export const distance = (from: Sentence, to: Sentence): number => roughly(to.index - from.index);
 
 /** How many telling words of one stretch are in another. */

@@ -4,9 +4,7 @@ import type { Model } from '../learned/model';
 import type { Wording } from '../page/outline';
 import type { Range, Token } from '../page/tokens';
 import { PLACE_WORDS } from '../words/places';
-import { isNaming } from './surroundings';
 
-const FINITE = new Set(['verb', 'verbs', 'past']);
 /** For each clause. */
 const PHRASES_WEIGHED_WHOLE = 18;
 const PHRASES_KEPT = 11;
@@ -56,7 +54,7 @@ function innerClues(clues: Clues, tokens: Token[], at: number): Clues {
 function addWholePhrase(clues: Clues, { tokens, clauses }: Wording, { from, to }: Range): Token | undefined {
   let head = tokens[from];
   let isPastHead = false;
-  let [telling, capitals, marks, events, verbs, names, unknowns] = [0, 0, 0, 0, 0, 0, 0];
+  let [telling, capitals, marks, events, names, unknowns] = [0, 0, 0, 0, 0, 0];
   for (let at = from; at < to; at++) {
     const token = tokens[at];
     if (!token) continue;
@@ -67,24 +65,15 @@ function addWholePhrase(clues: Clues, { tokens, clauses }: Wording, { from, to }
     if (isTelling && token.isCapital) capitals++;
     if (tag === 'mark') marks++;
     if (isEvent) events++;
-    if (isNaming(token)) names++;
+    if (isTelling && !token.word.cue && (token.use === 'noun' || token.use === 'unknown')) names++;
     if (tag === 'unknown') unknowns++;
-    if (tag === 'auxiliary' || (at > from && FINITE.has(token.use))) verbs++;
   }
   const first = tokens[from];
-  const last = tokens[to - 1];
-  clues.add('length', Math.min(to - from, 14), first?.word.isTaskVerb);
   clues.add('telling', Math.min(telling, 7), capitals === telling ? 'all' : Math.min(capitals, 2), events > 0);
-  clues
-    .add('head', head?.word.stem)
-    .add('head sense', head?.word.sense, telling === 1)
-    .add('head ending', head?.word.ending)
-    .add('cues', first?.word.cue, head?.word.cue);
+  clues.add('head', head?.word.stem).add('head sense', head?.word.sense, telling === 1);
+  clues.add('length', Math.min(to - from, 14), first?.word.isTaskVerb).add('cues', first?.word.cue, head?.word.cue);
   if (telling === 1) clues.add('lone', head?.word.stem);
-  clues.add('uses', first?.use, head?.use, last?.use).add('edges', first?.word.tagId, last?.word.tagId, verbs > 0);
-  clues
-    .add('states', Math.min(verbs, 2), first?.use === 'verb')
-    .add('names', Math.min(names, 4), first?.use === 'verb', events > 0);
+  clues.add('names', Math.min(names, 4), first?.use === 'verb', events > 0);
   clues.add('unknown', Math.min(unknowns, 3), Math.min(telling - unknowns, 3), events > 0);
   const lead = tokens[from - 1]?.word.tag === 'determiner' ? tokens[from - 2] : tokens[from - 1];
   const isPlace = PLACE_WORDS.has(head?.word.text ?? '');

@@ -1,25 +1,22 @@
 import type { Survey } from '../candidates/anchors';
 import { type Clues, roughly } from '../learned/clues';
-import { type Block, namesSomething, openingTokens, type Sentence } from '../page/outline';
+import { type Block, type Sentence } from '../page/outline';
 import { countIn, isEvent, isTelling, type Token } from '../page/tokens';
 import { mix } from '../text/hash';
-import { sharedWords, standingOf } from './surroundings';
+import { wordSet } from '../text/patterns';
+import { standingOf } from './surroundings';
 import type { TitleRange } from './title-clues';
 
 const pairOf = (first = 0, second = 0): number => mix(first, second >>> 1) >>> 2;
 
-const LABELS: [RegExp, string][] = [
-  [
-    /^(?:what|event|title|topic|subject|service|activity|class|course|session|film|movie|show|appointment|reason|treatment)$/,
-    'name',
-  ],
-  [/^(?:where|location|venue|address|place|room)$/, 'place'],
-];
+const LABELS_A_NAME = wordSet`
+  what event title topic subject service activity class course session film movie show appointment reason treatment`;
+const LABELS_A_PLACE = wordSet`where location venue address place room`;
 
 export function labelOf({ label }: Block): string | undefined {
   if (label.length === 0) return undefined;
   const last = label.findLast(({ word }) => word.text !== 'name' && word.text !== 'type')?.word.text ?? '';
-  return LABELS.find(([words]) => words.test(last))?.[1] ?? 'other';
+  return LABELS_A_NAME.has(last) ? 'name' : LABELS_A_PLACE.has(last) ? 'place' : 'other';
 }
 
 /** How often each word, and each pair of words, is in the text. */
@@ -53,44 +50,31 @@ function peopleIn(sentences: Sentence[]): Set<string> {
 /** Whether a sentence stands where titles do. */
 export function addLineStanding(clues: Clues, { block, index, tokens }: Sentence, { blocks, genre }: Survey): Clues {
   const [above, below] = [blocks[block.index - 1], blocks[block.index + 1]];
-  const names = countIn(tokens, 1, tokens.length, ({ isCapital }) => isCapital);
   clues.add('line', block.role, block.shape, genre).add('standing', standingOf(block));
   clues.add('nth', roughly(index), block.shape, genre).add('between', above?.shape, block.shape, below?.shape);
   clues.add('opens paragraph', above?.paragraph !== block.paragraph, below?.paragraph !== block.paragraph, block.shape);
-  clues.add('holds', tokens.some(isEvent), Math.min(names, 3), block.shape === 'prose');
-  return clues;
+  return clues.add('holds', tokens.some(isEvent), block.shape === 'prose');
 }
 
 /** Returns a function that describes how a phrase fills its line, and how the rest of the text echoes it. */
-export function phraseStanding({
-  blocks,
-  sentences,
-  topic,
-}: Survey): (clues: Clues, sentence: Sentence, phrase: TitleRange) => Clues {
+export function phraseStanding({ sentences }: Survey): (clues: Clues, sentence: Sentence, phrase: TitleRange) => Clues {
   const [repeats, people] = [repeatsIn(sentences), peopleIn(sentences)];
   const isPerson = ({ word }: Token): boolean => people.has(word.text);
   const isRepeated = ({ word }: Token): boolean => word.isTelling && (repeats.get(word.stem) ?? 0) > 1;
   const timesOf = (tokens: Token[], left: number): number =>
     Math.min(repeats.get(pairOf(tokens[left]?.word.stem, tokens[left + 1]?.word.stem)) ?? 0, 3);
 
-  return (clues, { tokens, block }, { from, to, head }) => {
+  return (clues, { tokens, block }, { from, to }) => {
     const valueFrom = tokens[block.label.length]?.word.text === ':' ? block.label.length : 0;
     const opens = from < valueFrom ? 'label' : countIn(tokens, valueFrom, from, isTelling) === 0;
     const closes = countIn(tokens, to, tokens.length, isTelling) === 0;
     const persons = countIn(tokens, from, to, isPerson);
     clues.add('fills', opens, closes, block.shape).add('fills role', opens, closes, block.role);
-    clues.add('head repeats', roughly(repeats.get(head?.word.stem ?? 0) ?? 0), head?.word.isEvent);
     clues.add('pairs repeat', to - from > 1 && timesOf(tokens, from), to - from > 1 && timesOf(tokens, to - 2));
     clues.add('cuts a pair', from > 0 && timesOf(tokens, from - 1), timesOf(tokens, to - 1));
     clues.add('labelled', labelOf(block), opens).add('names someone', Math.min(persons, 2), to - from < 3);
-    if (topic) clues.add('topic', topic, countIn(tokens, from, to, ({ word }) => word.topic === topic) > 0);
     const [telling, repeated] = [countIn(tokens, from, to, isTelling), countIn(tokens, from, to, isRepeated)];
     clues.add('words repeat', Math.min(repeated, 3), Math.min(telling - repeated, 3), block.shape === 'prose');
-    if (block.index > 0 && blocks[0]?.shape !== 'prose')
-      clues.add('in headline', Math.min(sharedWords(tokens, openingTokens(blocks[0]), from, to), 3));
-    if (block.heading)
-      clues.add('in heading', Math.min(sharedWords(tokens, openingTokens(block.heading), from, to), 3));
-    clues.add('says little', countIn(tokens, from, to, namesSomething) === 0, block.shape === 'prose');
     return clues;
   };
 }

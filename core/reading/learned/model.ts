@@ -16,7 +16,6 @@ export const RANKERS = {
   misplaced: 14,
   task: 18,
   allDay: 17,
-  evening: 16,
   place: 19,
   link: 16,
   prep: 16,

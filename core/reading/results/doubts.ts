@@ -18,10 +18,12 @@ import type { Slot } from '../slots/placing';
 import { timingOf } from '../slots/timing';
 
 /** This marks about a quarter of the items in untidy text. */
-const MARKED_FROM = 0.13;
+const MARKED_FROM = 0.14;
 const RIVAL_FROM = 0.1;
 /** A mark with no better reason than this would read as nonsense. */
 const WORTH_NAMING = 0.07;
+
+type Weakness = [size: number, DoubtKind, other?: Slot];
 
 const ifOther = (slot: Slot, { timing }: Judged): Slot | null =>
   slot.date !== timing.date || slot.start !== timing.start ? slot : null;
@@ -52,17 +54,29 @@ export function doubtOfChoices(item: Judged, keptDates: Set<Anchor>, survey: Sur
   const isFromElsewhere = (part: Part): boolean =>
     (giverOf(item, part) ?? anchor).sentence.block !== anchor.sentence.block;
   // A day and a time, typed or set apart in print, are a plan, however little their words say so.
-  const isAnnounced = timing.start && ((survey.genre === 'typed' && hasDay(anchor.when)) || isSetOut(anchor, survey));
-  const unless = (weakness: number | boolean, weight = 1): number => (isAnnounced ? 0 : Number(weakness) * weight);
-  const weaknesses: [number, DoubtKind, Slot?][] = [
+  const isTyped = survey.genre === 'typed' || (survey.genre === 'brief' && anchor.sentence.block.shape === 'field');
+  const isAnnounced = timing.start && ((isTyped && hasDay(anchor.when)) || isSetOut(anchor, survey));
+  const unused = survey.dates
+    .slice(Math.max(0, anchor.datesBefore - 2), anchor.datesBefore + 3)
+    .filter((date) => date.sentence.block.paragraph === anchor.sentence.block.paragraph && date.role !== 'taken in')
+    .filter((date) => !keptDates.has(date) && !giversTo(item).includes(date));
+  const faint: [boolean, DoubtKind][] = [
+    [unused.some(({ own }) => own.start && own.start !== timing.start), timing.start ? 'choice' : 'time-nearby'],
+    [unused.some(({ when, own }) => hasDay(when) && own.date !== timing.date), 'other-day'],
+    [isFromElsewhere('day'), 'day-borrowed'],
+    [isFromElsewhere('time'), 'time-borrowed'],
+  ];
+  const weaknesses: Weakness[] = [
     [2 * (day?.chance ?? 0), giverOf(item, 'day') ? 'day-borrowed' : 'other-day', day?.slot],
     [2 * (time?.chance ?? 0), giverOf(item, 'time') ? 'time-borrowed' : 'time-nearby', time?.slot],
-    [unless(1 - chance), 'unsure'],
-    [unless(!item.whens.some(hasDay), 0.3 + 2 * (day?.chance ?? 0)), 'no-day', day?.slot],
-    [unless(!titleTokens(item).some(namesSomething), 0.25), 'unnamed'],
-    [unless(isFromElsewhere('day'), WORTH_NAMING), 'day-borrowed'],
-    [unless(isFromElsewhere('time'), WORTH_NAMING), 'time-borrowed'],
   ];
+  if (!isAnnounced)
+    weaknesses.push(
+      [1 - chance, 'unsure'],
+      [item.whens.some(hasDay) ? 0 : 0.3 + 2 * (day?.chance ?? 0), 'no-day', day?.slot],
+      [titleTokens(item).some(namesSomething) ? 0 : 0.25, 'unnamed'],
+      ...faint.map(([holds, kind]): Weakness => [holds ? WORTH_NAMING : 0, kind]),
+    );
   const [weakness, kind, other] = weaknesses.reduce((worst, next) => (next[0] > worst[0] ? next : worst));
   return weakness < WORTH_NAMING ? undefined : doubtOf(kind, other);
 }

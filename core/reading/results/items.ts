@@ -4,10 +4,9 @@ import { flatMapInSteps, type Steps } from '../../model/steps';
 import { overlaps } from '../../schedule/period';
 import { spanOfAnchor, spanOfRange, type Survey } from '../candidates/anchors';
 import { giversTo, type Judged } from '../choices/candidate';
-import { weighEvening, weighNature } from '../choices/choose-details';
+import { weighNature } from '../choices/choose-details';
 import { settingFor } from '../choices/choose-joins';
 import { isDeadline } from '../choices/choose-title';
-import type { HalfDay } from '../dates/when';
 import type { Model } from '../learned/model';
 import { doubtsAbout, timingOf } from '../slots/timing';
 import { HOLIDAYS } from '../words/holidays';
@@ -22,14 +21,6 @@ import { namer } from './titles';
 
 const MAYBE_FROM = 0.03;
 const MAX_MAYBES = 100;
-const SURE_OF_HALF = 0.3;
-
-/** What people type follows the stated rules for am and pm. In a message, the subject and the other times tell more. */
-function likelierHalf(one: Judged, survey: Survey, model: Model): HalfDay | undefined {
-  const clues = survey.genre !== 'typed' && !one.whens[0]?.start?.exact && weighEvening(one, survey, model);
-  if (!clues || Math.abs(clues.score) < SURE_OF_HALF) return undefined;
-  return clues.score > 0 ? 'pm' : 'am';
-}
 
 const isHoliday = (title: string): boolean =>
   Boolean(HOLIDAYS.lookUp(title.replace(/^(?:happy|merry) | \W?observed\W?$/gi, '')));
@@ -71,7 +62,7 @@ function writer(
         page.text,
       ),
     };
-    const setting = settingFor({ ...one, half: likelierHalf(one, survey, model) }, title);
+    const setting = settingFor(one, title);
     const misread = unclear.length > 0 ? doubtOfPrint(one, unclear, page.text, context) : undefined;
     const unsure = isKept ? doubtOfChoices(one, keptDates, survey, model) : undefined;
     const items = (isTask ? one.whens : withAdjoiningDaysJoined(one.whens, setting)).flatMap((when) => {
@@ -125,5 +116,5 @@ export function* itemsOf(
     .filter((one) => !one.isKept && one.anchor.role !== 'left out' && isWorthOffering(one))
     .sort((left, right) => right.chance - left.chance)
     .slice(0, MAX_MAYBES);
-  return { items, maybes: maybes.flatMap(written).filter(isNew) };
+  return { items, maybes: (yield* flatMapInSteps(maybes, written)).filter(isNew) };
 }

@@ -4,12 +4,11 @@ import type { Survey } from '../candidates/anchors';
 import { inMidSentence, titleOf } from '../candidates/title-phrases';
 import { type Judged, type Phrase, titleTokens } from '../choices/candidate';
 import { isEvent } from '../page/tokens';
-import { pattern, wordSet } from '../text/patterns';
+import { pattern } from '../text/patterns';
 import { namesEvent } from '../words/events';
-import { lookUpWord } from '../words/lexicon';
+import { lookUpWord, senseOf } from '../words/lexicon';
 
 const OTHER_TITLES = 3;
-const CLOSE_SECOND = 0.5;
 const MAX_CONTEXT_WORDS = 4;
 const ANSWERS = pattern`^(?:rsvp|reply|register|sign up|pay|book)$`;
 const LACKS_A_SUBJECT = pattern`^(?:(?:day|session|round|part|court|group) \w|order|apply|submit|due|deadline|\w+ (?:it|them|those|these)\b(?: \S+){0,2})$`;
@@ -26,7 +25,7 @@ type Titles = [string, ...string[]];
 const isWithin = (inner: Phrase, outer: Phrase): boolean =>
   inner.sentence === outer.sentence && inner.from >= outer.from && inner.to <= outer.to;
 
-const ENDS_A_TITLE = wordSet`, ; ( - : ? ! because so if but please remind`;
+const ENDS_A_TITLE = /^(?:[,;(:?!\t-]|<.+>|because|so|if|but|please|remind)$/;
 
 /** People who type a line want all of it: its title runs on to its date, its place or its end. */
 function runOn(phrase: Phrase, { anchor }: Judged, place?: Phrase): Phrase {
@@ -37,14 +36,7 @@ function runOn(phrase: Phrase, { anchor }: Judged, place?: Phrase): Phrase {
   let to = phrase.to;
   for (let at = to; at < limit; at++) {
     const token = sentence.tokens[at];
-    if (
-      !token ||
-      token.phrase ||
-      token.word.tag === 'link' ||
-      token.word.text === '\t' ||
-      ENDS_A_TITLE.has(token.word.text)
-    )
-      break;
+    if (!token || ENDS_A_TITLE.test(token.word.text)) break;
     if (SPEAKS_TO_THE_APP.test(token.word.text)) return phrase;
     if (token.word.isTelling || token.word.tag === 'number') to = at + 1;
   }
@@ -73,37 +65,33 @@ function withMeeting([best, ...others]: Titles, judged: Judged, people: string[]
   if (people.length === 0 || !judged.timing.start) return [best, ...others];
   const meeting = `Meeting with ${people.slice(0, 2).join(' and ')}`;
   const [title] = judged.titles;
-  const isNamed = (title?.chance ?? 0) >= (titleTokens(judged).some(isEvent) ? 0.2 : 0.45);
+  const isNamed = (title?.chance ?? 0) >= (titleTokens(judged).some(isEvent) ? 0.1 : 0.35);
   const rest = others.slice(0, OTHER_TITLES - 1);
   return isNamed ? [best, ...rest, meeting] : [meeting, best, ...rest];
 }
 
-/** The "Leo" of "Leo has a place in:", over a list. */
-function personOver({ anchor }: Judged): string | undefined {
-  const intro = anchor.sentence.block.parent?.sentences.at(-1);
-  const isName = intro?.tokens[0]?.word.isOpen && !intro.tokens[0].word.cue && !intro.tokens[0].word.isEvent;
-  return isName ? /^([A-Z][a-z]+)(?: (?:has|is)\b.*|'s \w+):$/.exec(intro.wording.text)?.[1] : undefined;
-}
-
-/** Two things on one day seldom share a name, so the one with the weaker claim takes a close runner-up. */
-function yieldsItsTitle({ titles: [best, second], timing }: Judged, sharers: Judged[]): boolean {
-  if (!best || !second || second.chance < CLOSE_SECOND * best.chance) return false;
-  return (
-    second.value.sentence !== best.value.sentence &&
-    sharers.some((other) => other.timing.date === timing.date && (other.titles[0]?.chance ?? 0) > best.chance)
-  );
+/** The "Leo" of "Leo: judo", or of "Leo has a place in:" over a list. */
+function personOver({ anchor: { sentence } }: Judged): string | undefined {
+  const intro = sentence.block.label.length === 1 ? sentence : sentence.block.parent?.sentences.at(-1);
+  const word = intro?.tokens[0]?.word;
+  const isName =
+    word?.isOpen && !word.cue && !word.isEvent && (intro !== sentence || /unknown|person/.test(senseOf(word.text)));
+  return isName ? /^([A-Z][a-z]+)(?:: |(?: (?:has|is)\b.*|'s \w+):$)/.exec(intro?.wording.text ?? '')?.[1] : undefined;
 }
 
 /** In the reader's voice rather than the sender's, and without words that only say when. */
 function inPlainWords(title: string, { titles, timing }: Judged, isTask: boolean): string {
-  const { tokens = [], text = '' } = titles[0]?.value.sentence.wording ?? {};
-  const name = tokens.find(({ word, isCapital }) => isCapital && word.tag === 'unknown');
+  const text = titles[0]?.value.sentence.wording.text ?? '';
+  const name = /\b(?!(?:It|This|That|There|S?[Hh]e|We|You)\b)[A-Z][a-z]+(?= (?:is|would|will|turns|invites)\b)/.exec(
+    text,
+  )?.[0];
   const thing = title.replace(/^(?:(?:come to|attend) )?h(?:er|is) /i, '').toLowerCase();
   const isTheirs = name && !isTask && ['her', 'his'].some((whose) => text.includes(` ${whose} ${thing}`));
-  const words = (isTheirs ? `${text.slice(name.start, name.end)}'s ${thing}` : title)
+  const words = (isTheirs ? `${name}'s ${thing}` : title)
     .replace(/^([A-Z][a-z]+) has an? (?=appointment)/, "$1's ")
-    .replace(/^let (?:me|us) know$/i, 'Reply')
+    .replace(/^(?:let (?:me|us) )?know(?: if you can (?:make it|come|attend))?$/i, 'Reply')
     .replace(/^(?:(?:i|we) )?(?:still )?need your /i, 'Send ');
+  if (/^\w+'s$/.test(words)) return `${words} ${/\w's ((?!is )[\w ]+?) (?:is|will)\b/.exec(text)?.[1] ?? ''}`.trim();
   if (isTask && /^[$£€₹]\d/.test(words)) return `Pay ${words.replace(/ due$/, '')}`;
   return capitalised(
     (timing.repeat ?? timing.span) ? words.replace(/(?<!\bterm.*) (?:will )?(?:re)?(?:start|begin)s?$/i, '') : words,
@@ -145,12 +133,10 @@ export function namer(
     kept.flatMap(({ titles: [best], anchor }) => (best?.value.sentence === anchor.sentence ? best.value : [])),
   );
   const occasions = kept.filter((one) => one.timing.start ?? titleTokens(one).some(isEvent));
-  const isPerPerson = new Set(kept.flatMap((one) => personOver(one) ?? [])).size > 1;
+  const isPerPerson = genre !== 'minutes' && new Set(kept.flatMap((one) => personOver(one) ?? [])).size > 1;
 
   return (one, isTask, place) => {
     const titles = one.titles.filter(({ value }, index) => index === 0 || !namedInPlace.has(value));
-    const sharers = one.isKept ? kept.filter((other) => other.titles[0]?.value === titles[0]?.value) : [];
-    if (yieldsItsTitle({ ...one, titles }, sharers)) titles.unshift(...titles.splice(1, 1));
     const likeliest = titles[0]?.value;
     const phrase = likeliest && genre === 'typed' ? runOn(likeliest, one, place) : likeliest;
     const named = withMeeting(titlesOf({ ...one, titles }, phrase), one, people);
@@ -158,8 +144,10 @@ export function namer(
     const [best, ...otherTitles]: Titles = byRole ? [byRole, ...named.slice(0, OTHER_TITLES)] : named;
     const person = isPerPerson ? personOver(one) : undefined;
     const occasion = occasions.length === 1 && occasions[0] !== one ? occasions[0] : undefined;
+    const headings = [one.anchor.sentence.block.heading, blocks[0]].filter((block) => block?.shape !== 'prose');
     const context = titles.find(
-      ({ value }) => value.sentence !== phrase?.sentence && value.to - value.from <= MAX_CONTEXT_WORDS,
+      ({ value: { sentence, from, to } }) =>
+        sentence !== phrase?.sentence && headings.includes(sentence.block) && to - from <= MAX_CONTEXT_WORDS,
     );
     const plain = inPlainWords(isPrinted ? withoutShouting(best) : best, one, isTask);
     const title =

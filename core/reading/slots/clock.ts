@@ -37,12 +37,7 @@ function halfSaidBy(words: string, onDial: number): HalfDay | undefined {
 }
 
 /** Settles am or pm. `words` are the thing's own; `after` is the start of the thing before it on the same day. */
-export function startOf(
-  { start: written, end, loose, zone }: When,
-  words: string,
-  after = 0,
-  likelier?: HalfDay,
-): Start | undefined {
+export function startOf({ start: written, end, loose, zone }: When, words: string, after = 0): Start | undefined {
   const start = written ?? end;
   if (!start) return undefined;
   const sure = (minutes: number): Start => ({ minutes, guessed: false, doubtful: false });
@@ -56,8 +51,6 @@ export function startOf(
   }
   if (isNight && onDial < 4 * HOUR) return sure(onDial + DAY_MINUTES);
 
-  if (likelier && !loose?.half && zone === undefined)
-    return { minutes: onDial + (likelier === 'pm' ? HALF_DAY : 0), guessed: true, doubtful: false };
   const half = loose?.half ?? halfSaidBy(words, onDial);
   if (half)
     return sure(half === 'pm' || (onDial < HOUR && !/in the/i.test(loose?.words ?? '')) ? onDial + HALF_DAY : onDial);

@@ -2,7 +2,7 @@ import type { ReadItem } from '../../model/reading';
 import { DAY_MINUTES, MINUTE_MS, minutesToClock } from '../../time/clock';
 import { type Day, shiftDay } from '../../time/day';
 import { type Instant, toInstant, toWallTime, type Zone } from '../../time/zone';
-import type { DayRule, HalfDay, When } from '../dates/when';
+import type { DayRule, When } from '../dates/when';
 import { HALF_DAY, lengthOf, type Start, startOf } from './clock';
 import type { Moment } from './sent-at';
 
@@ -14,8 +14,6 @@ export interface Setting {
   zone: Zone;
   /** The thing's own words, which may say am or pm. */
   words: string;
-  /** Settles an hour that the words leave open. */
-  half?: HalfDay;
   /** The start of the thing before it on the same day. */
   after?: number;
 }
@@ -52,7 +50,7 @@ export function isAhead(day: Day, minutes: number | undefined, when: When, { wri
 /** A time that has passed is tonight's or tomorrow's, and on a bare weekday it is next week's. */
 export function firstOccasion(when: When, rule: DayRule | undefined, setting: Setting): { first: Day; start?: Start } {
   const { day: today, clock } = setting.written;
-  const start = startOf(when, setting.words, setting.after, setting.half);
+  const start = startOf(when, setting.words, setting.after);
   const first = rule?.on(today) ?? today;
   const hasPassed = start
     ? !isAhead(first, start.minutes, when, setting)

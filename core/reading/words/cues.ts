@@ -27,7 +27,7 @@ const CUES = {
   button: wordSet`view manage click download track modify unsubscribe subscribe tap login directions map app website`,
   money: wordSet`usd eur gbp inr aud cad rs fee fees charge charges refund refundable rate tax paid fare subtotal`,
   vague: wordSet`event occur occurs occurring slated one thing things stuff day days warning specification particulars`,
-  result: wordSet`won lost drew beat w l results raised enjoyed`,
+  result: wordSet`won lost drew beat w l results raised enjoyed wonderful proud`,
   refusal: wordSet`no not can't cannot won't don't isn't unable unavailable skip skipping except cancelled canceled instead busy`,
 };
 

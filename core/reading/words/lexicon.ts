@@ -21,7 +21,6 @@ export interface Word {
   tag: Tag;
   id: number;
   stem: number;
-  ending: number;
   tagId: number;
   /** Its part of speech and broad meanings, which stand in for a word that training never met. */
   sense: number;
@@ -72,7 +71,6 @@ export const lookUpWord = remembering((text): Word => {
     tag,
     id: hashOf(tag === 'number' ? stemOf(text) : text),
     stem: hashOf(stemOf(text)),
-    ending: hashOf(text.slice(-3)),
     tagId: hashOf(tag),
     sense: hashOf(sense),
     isOpen,
