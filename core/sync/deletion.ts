@@ -74,6 +74,19 @@ function withLoss([first, ...others]: Outcome[], lost: LostEdit | undefined): Ou
   return first ? [{ ...first, lost }, ...others] : [];
 }
 
+/** Takes back a deletion on either side, however late it was. */
+export function overruleDeletion(owner: Pair, members: Pair[], by: Stamp, { isTold }: { isTold: boolean }): Outcome[] {
+  const { collection, mine, theirs } = owner;
+  const deletion = [theirs, mine].find(isDeleted);
+  if (!deletion) return [];
+  const spared = [
+    ...spare(owner, deletion, by, isTold ? [labelOf(REST, stampOf(deletion))] : []),
+    ...members.flatMap((pair) => spare(pair, deletion, BOOKKEEPING)),
+  ];
+  const told = isTold && isLive(theirs) ? [{ collection, record: theirs, fields: [REST] }] : [];
+  return withLoss(spared, lostEdit('returned', told));
+}
+
 function meetTheirDeletion(owner: Pair, members: Pair[], deletion: Tombstone, isVoid: boolean): Outcome[] {
   const all = [owner, ...members];
   const deleted = stampOf(deletion);

@@ -8,7 +8,7 @@ import { isSeries, occurrenceOn } from '../series/occurrences';
 import type { TimeWording } from '../time/time-wording';
 import type { Zone } from '../time/zone';
 import type { LostEdit, LostRecord } from './lost-edit';
-import { lostCutIn } from './rival-cuts';
+import { lostCutIn } from './lost-schedule';
 import { strandedIn } from './stranded';
 
 const NAME_CHARS = 60;

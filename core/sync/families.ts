@@ -1,15 +1,16 @@
 import { groupBy, memoise } from '../model/collections';
 import { type Entry, entryKey, keyOf, splitKey } from '../model/entry';
-import { idOnDay } from '../model/occurrence-ids';
+import { idOnDay, rootIdOf } from '../model/occurrence-ids';
 import { ownerKeyOf } from '../model/owner';
 import type { Day } from '../time/day';
 import type { Instant } from '../time/zone';
 import { settle } from './deletion';
 import { carriedToLaterPieces, type Settled } from './later-pieces';
 import type { LostEdit } from './lost-edit';
+import { withWholeSchedules } from './lost-schedule';
 import { baseOf, isDeleted, isLive, type Outcome, type Pair } from './pair';
 import type { SyncParts } from './ports';
-import { withdrawnCuts, withoutEndsOfCuts } from './rival-cuts';
+import { rootOf, rulingsOnSchedules } from './rival-cuts';
 import { isSkipped, withSkipsAsTombstones, withTombstoneAsSkip } from './skipped-days';
 import { dayOfRecord, droppedDayOf, strandedEdits } from './stranded';
 
@@ -61,7 +62,16 @@ function daysOf({ owner, members }: Family, arrivals: Arrivals, parts: SyncParts
   });
 }
 
-/** A deletion is settled for a whole family at once. These are the records to see on the server before that. */
+/** A tombstone doesn't say which series it was part of, so any may be. */
+function unsentPieces(families: Family[], { plan, ledger }: SyncParts): string[] {
+  const roots = new Set(families.flatMap(({ owner }) => (owner.theirs && rootOf(owner)) ?? []));
+  const mayBelong = ({ record }: Entry): boolean => isDeleted(record) || roots.has(rootIdOf(record));
+  const isUnsent = (entry: Entry): boolean =>
+    entry.record.updatedAt > (ledger.markAt(keyOf(entry))?.heldAt ?? Infinity);
+  return roots.size > 0 ? plan.all().filter(mayBelong).filter(isUnsent).map(keyOf) : [];
+}
+
+/** A family's deletion, or a series' schedule, is settled at once. These are the records to see on the server before that. */
 export function relatedKeys(arrivals: Arrivals, parts: SyncParts): string[] {
   const held = memoise(() => groupBy(parts.plan.all(), (entry) => entry.record.deletedAt ?? ownerKeyOf(entry)));
   const heldUnder = (ownerOrDeletion: string | Instant): Entry[] => held(null).get(ownerOrDeletion) ?? [];
@@ -75,13 +85,15 @@ export function relatedKeys(arrivals: Arrivals, parts: SyncParts): string[] {
     return mayBeStranded.filter(({ record }) => droppedDayOf(record, mine, theirs)).map(keyOf);
   }
 
-  return familiesIn(arrivals, parts).flatMap((family) => {
+  const families = familiesIn(arrivals, parts);
+  const ofFamilies = families.flatMap((family) => {
     const all = (): Entry[] => heldUnder(family.owner.key);
     const ofDays = daysOf(family, arrivals, parts).flatMap((each) =>
       wantedBy(each, () => all().filter(({ record }) => dayOfRecord(record) === each.day)),
     );
     return [...wantedBy(family, all), ...ofDays];
   });
+  return [...ofFamilies, ...unsentPieces(families, parts)];
 }
 
 /** What this device is to hold now, and which of its edits gave way. */
@@ -95,11 +107,11 @@ export function reconcile(arrivals: Arrivals, parts: SyncParts): { outcomes: Out
       .map(withTombstoneAsSkip);
     return [...new Map([...settled, ...ofSkippedDays].map((outcome) => [keyOf(outcome.entry), outcome])).values()];
   });
-  const stranded = families.flatMap(({ owner, members }) => strandedEdits(owner, members));
   const byKey = new Map(outcomes.map((outcome) => [keyOf(outcome.entry), outcome]));
   const settled: Settled = {
     pairAt: (key) => pairAt(key, arrivals, parts),
     outcomeAt: (key) => byKey.get(key),
+    membersOf: (key) => families.find(({ owner }) => owner.key === key)?.members ?? [],
     isOnlyHere: (key) => !arrivals.get(key) && !parts.ledger.markAt(key),
     all: () => [
       ...parts.plan.all().filter((entry) => !byKey.has(keyOf(entry))),
@@ -111,11 +123,25 @@ export function reconcile(arrivals: Arrivals, parts: SyncParts): { outcomes: Out
     byKey.set(keyOf(outcome.entry), outcome);
     if (outcome.lost) lost.add(outcome.lost);
   };
-  const cuts = families.flatMap(({ owner }) => withdrawnCuts(owner, settled));
-  cuts.flatMap((cut) => cut.outcomes).forEach(include);
+  const rulings = rulingsOnSchedules(
+    families.map(({ owner }) => owner),
+    settled,
+  );
+  for (const outcome of rulings.flatMap((ruling) => ruling.outcomes)) {
+    const overruled = byKey.get(keyOf(outcome.entry))?.lost;
+    if (overruled) lost.delete(overruled);
+    include(outcome);
+  }
   carriedToLaterPieces(families, settled).forEach(include);
+  const stranded = families.flatMap(({ owner, members }) =>
+    strandedEdits({ ...owner, theirs: byKey.get(owner.key)?.entry.record }, members),
+  );
   return {
     outcomes: [...byKey.values()],
-    lost: withoutEndsOfCuts([...lost, ...cuts.flatMap((cut) => cut.lost), ...stranded]),
+    lost: withWholeSchedules(
+      [...lost, ...rulings.flatMap((ruling) => ruling.lost), ...stranded],
+      parts.plan.all,
+      settled,
+    ),
   };
 }

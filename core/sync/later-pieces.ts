@@ -16,6 +16,8 @@ const SHARED_FIELDS = ['title', 'kind', 'place', 'notes', 'link', 'reminderOffse
 export interface Settled {
   pairAt(key: string): Pair;
   outcomeAt(key: string): Outcome | undefined;
+  /** The arrivals that would be deleted with it. */
+  membersOf(key: string): Pair[];
   /** Never sent. */
   isOnlyHere(key: string): boolean;
   all(): Entry[];

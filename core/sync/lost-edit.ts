@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import { type Change, put } from '../model/change';
 import { contentOf, partOf, withContent } from '../model/content';
 import { entryKey, parseEntry } from '../model/entry';
+import { daySchema } from '../model/fields';
 import type { Collection, LiveRecord } from '../model/records';
 import { isSkipped } from './skipped-days';
 
@@ -26,6 +27,8 @@ export const lostEditSchema = z.object({
    */
   kind: z.enum(['changed', 'deleted', 'returned', 'stranded']),
   records: z.tuple([lostRecordSchema], lostRecordSchema),
+  /** Of a piece of a series, the day that it was cut at. It may have moved since. */
+  from: z.optional(daySchema),
 });
 
 export type LostEdit = z.infer<typeof lostEditSchema>;

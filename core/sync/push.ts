@@ -4,6 +4,7 @@ import { NO_MARK } from './ledger';
 import { ownFieldsOf } from './pair';
 import { RemoteFailure, type SyncParts } from './ports';
 import { pull } from './pull';
+import { seriesIn } from './stranded';
 import { fetchRows, takeIn } from './take-in';
 
 const BATCH = { writes: 250, chars: 250_000 };
@@ -77,7 +78,8 @@ export async function push(parts: SyncParts): Promise<void> {
     const seen = (): string => entries.map((entry) => ledger.markAt(keyOf(entry))?.at).join();
     const seenBefore = seen();
     // A series may have been split, and only a pull brings its other piece with it.
-    await (pulling ??= pull(parts).catch((error: unknown) => void failures.push(error)));
+    if (entries.some(({ record }) => seriesIn(record))) await pull(parts);
+    else await (pulling ??= pull(parts).catch((error: unknown) => void failures.push(error)));
     if (seen() !== seenBefore) return true;
     try {
       return await takeIn(await fetchRows(entries.map(keyOf), remote), parts);

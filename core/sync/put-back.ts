@@ -5,15 +5,14 @@ import { type Entry, keyOf, splitKey } from '../model/entry';
 import { rootIdOf, seriesIdOf } from '../model/occurrence-ids';
 import { ownerKeyOf } from '../model/owner';
 import type { Plan } from '../model/plan';
-import type { Series } from '../model/records';
+import type { Prep, Series } from '../model/records';
 import { endBefore, removeItem } from '../series/edit-item';
 import { carryRecords } from '../series/edit-series';
-import { daysOfSeries } from '../series/occurrences';
 import type { Day } from '../time/day';
 import { sharedChanges } from './later-pieces';
 import { type LostEdit, type LostRecord, redo } from './lost-edit';
-import { lostCutIn } from './rival-cuts';
-import { asItemOfItsOwn, carriedOver, dayOfRecord, hasDay, seriesIn, strandedIn } from './stranded';
+import { lostCutIn, lostPiecesIn } from './lost-schedule';
+import { asItemOfItsOwn, carriedOver, dayOfRecord, hasDay, strandedIn } from './stranded';
 
 export interface Here {
   plan: Plan;
@@ -35,51 +34,42 @@ function isGoneSince({ kind, records: [first] }: LostEdit, plan: Plan): boolean 
   return kind === 'deleted' && ownerKey !== key && !plan.find(...splitKey(ownerKey));
 }
 
+const lostPrepOf = ({ id }: Series, { records }: LostEdit): Prep[] =>
+  records.flatMap(({ record }) => ('text' in record && record.itemId === id ? record : []));
+
 /** A schedule that is put back takes its days, with their ticks and prep, from the series' other pieces. */
 function makingRoom(lost: LostEdit, plan: Plan): Change[] {
-  const [{ record, fields }] = lost.records;
-  const cut = lostCutIn(lost);
-  const series = cut ?? (fields.includes('repeat') ? seriesIn(record) : undefined);
-  if (!series) return [];
-  const { end } = daysOfSeries(series);
-  const preps = [
-    ...plan.prepsOf(series.id),
-    ...lost.records.flatMap((each) => ('text' in each.record && each.record.itemId === series.id ? each.record : [])),
-  ];
-  return plan.seriesFrom(series.date).flatMap((other) => {
-    if (other.id === series.id || rootIdOf(other) !== rootIdOf(series)) return [];
-    const [isEarlier, otherEnd] = [other.date < series.date, daysOfSeries(other).end];
-    if (isEarlier ? !cut : end && (!otherEnd || otherEnd > end)) return [];
+  const pieces = lostPiecesIn(lost);
+  const [first] = pieces;
+  if (!first) return [];
+  const { from = first.date } = lost;
+  const handOver = (other: Series, piece: Series): Change[] => {
+    const preps = [...plan.prepsOf(piece.id), ...lostPrepOf(piece, lost)];
     const prepIdOf = (id: string): string =>
       preps.find(({ text }) => text === plan.find('preps', seriesIdOf(id))?.text)?.id ?? seriesIdOf(id);
-    const keptDay = (day: Day): Day | undefined => (hasDay(series, day) ? day : undefined);
-    return [
-      ...(isEarlier ? endBefore(plan, other, series.date) : removeItem(plan, other.id)),
-      ...carryRecords(plan, { series: other, day: '', identity: series, prepIdOf }, keptDay, {}),
-    ];
-  });
+    const keptDay = (day: Day): Day | undefined => (hasDay(piece, day) ? day : undefined);
+    return carryRecords(plan, { series: other, day: '', identity: piece, prepIdOf }, keptDay, {});
+  };
+  const giveWay = (other: Series): Change[] => {
+    if (pieces.some(({ id }) => id === other.id)) return [];
+    if (other.date >= from) return removeItem(plan, other.id);
+    return lost.kind === 'deleted' ? endBefore(plan, other, from) : [];
+  };
+  const others = plan.seriesFrom(from).filter((other) => rootIdOf(other) === rootIdOf(first));
+  return [
+    ...others.flatMap(giveWay),
+    ...others.flatMap((other) => pieces.flatMap((piece) => (piece.id === other.id ? [] : handOver(other, piece)))),
+  ];
 }
 
 function wasMadeThereToo(lost: LostEdit, plan: Plan): boolean {
-  const cut = lostCutIn(lost);
-  const timingOf = ({ rootId, date, start, durationMin, repeat }: Series): object => ({
-    rootId,
-    date,
-    start,
-    durationMin,
-    repeat,
-  });
-  const isAlike = (other: Series): boolean =>
-    cut !== undefined &&
+  const timingOf = ({ rootId, date, start, durationMin, repeat }: Series) => [rootId, date, start, durationMin, repeat];
+  const isAlike = (cut: Series, other: Series): boolean =>
     isSameValue(timingOf(other), timingOf(cut)) &&
     sharedChanges(other, cut).length === 0 &&
-    lost.records.every(
-      ({ record }) =>
-        !('text' in record) ||
-        record.itemId !== cut.id ||
-        plan.prepsOf(other.id).some(({ text }) => text === record.text),
-    );
-  return cut !== undefined && plan.seriesFrom(cut.date).some(isAlike);
+    lostPrepOf(cut, lost).every((prep) => plan.prepsOf(other.id).some(({ text }) => text === prep.text));
+  const isThere = (cut: Series): boolean => plan.seriesFrom(cut.date).some((other) => isAlike(cut, other));
+  return lostCutIn(lost) !== undefined && lostPiecesIn(lost).every(isThere);
 }
 
 function changesFor(lost: LostEdit, { plan, allEntries, newId }: Here): Change[] {

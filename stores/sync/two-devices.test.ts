@@ -1,3 +1,4 @@
+import { repeatOn } from '@/core/editor/form-repeat';
 import { put } from '@/core/model/change';
 import { idOnDay } from '@/core/model/occurrence-ids';
 import { DAY_MS } from '@/core/time/clock';
@@ -291,6 +292,29 @@ describe.each([
       while (phone.offer) await phone.takeOffer();
       await settle();
       expectOnBoth((device) => [term(device), told(device)], [putBack, []]);
+    });
+
+    test('a move to another weekday hands back its skipped day, and is put back with one lesson a week', async () => {
+      const date = '2027-01-19';
+      const days = ({ plan }) =>
+        ['01-18', '01-19', '01-25', '01-26', '02-01', '02-02'].filter((day) => plan.itemsOn(`2027-${day}`, ZONE)[0]);
+      await phone.edit(lesson(18), ({ repeat }) => ({ date, repeat: repeatOn(repeat, date) }), 'This and following');
+      await ACTIONS['all at 18:00'](tablet);
+      await settle();
+      expectOnBoth(days, ['01-18', '01-25']);
+      await phone.takeOffer();
+      await settle();
+      expectOnBoth((device) => [days(device), told(device)], [['01-19', '01-26'], []]);
+    });
+
+    test('several made on one device are offered back as one', async () => {
+      for (const name of ['all at 18:00', '17:00 from the 18th']) await ACTIONS[name](phone);
+      await phone.edit(phone.plan.itemsOn('2027-01-25', ZONE)[0], { start: '15:00' }, 'This and following');
+      await tablet.edit(lesson(25), { start: '09:00' }, 'This and following');
+      await settle();
+      await phone.takeOffer();
+      await settle();
+      expectOnBoth((device) => [term(device), told(device)], ['18:00 | 17:00 |  | 15:00,Fee', []]);
     });
 
     test('the same one made on both counts once', async () => {
