@@ -3,7 +3,6 @@ import { isComingDate } from '../candidates/panels';
 import { hasDay } from '../dates/when';
 import { isOwnList } from '../page/lay-out';
 import { isListed } from '../page/outline';
-import { isTelling } from '../page/tokens';
 import { isOver, isWithdrawn } from './assurances';
 import { giverOf, type Judged, titleTokens } from './candidate';
 import { isEntry, isSession } from './print-entries';
@@ -37,8 +36,11 @@ function isOwed(one: Judged, survey: Survey): boolean {
   const { block } = anchor.sentence;
   const day = giverOf(one, 'day')?.sentence.block ?? block;
   if (day.paragraph !== block.paragraph && day.diary && isEntry(day)) return false;
-  if (!isEntry(block) || titles[0]?.value.sentence.block !== block || !stands(one)) return false;
-  const isFullRow = block.role === 'row' && hasDay(anchor.when) && Boolean(timing.start ?? anchor.when.lastDay);
+  if (titles[0]?.value.sentence.block !== block || !stands(one)) return false;
+  const { when, dayHeading } = anchor;
+  if (!isEntry(block))
+    return block.shape === 'dated' && Boolean(when.start) && dayHeading?.when.day?.form === 'weekday';
+  const isFullRow = block.role === 'row' && hasDay(when) && Boolean(timing.start ?? when.lastDay);
   return isFullRow || isSession(anchor, survey) || isComingDate(anchor);
 }
 
@@ -47,7 +49,7 @@ function saysNothing(one: Judged, { genre, blocks, dates }: Survey): boolean {
   const { own, phrase, when, datesBefore, sentence } = one.anchor;
   const isAmidDates = [-1, 1].every((step) => dates[datesBefore + step]?.when.day?.form === 'date');
   if (when.day?.form === 'weekday' && isAmidDates && isEntry(sentence.block)) return true;
-  if (sentence.block.role === 'row' && !own.start && !isEntry(sentence.block) && !sentence.tokens.some(isTelling))
+  if (sentence.block.role === 'row' && sentence.block.shape === 'date' && !own.start && !isEntry(sentence.block))
     return true;
   const below = hasDay(when) ? undefined : giverOf(one, 'day')?.sentence.block;
   if (below?.role === 'row' && sentence.block.index < (below.diary?.first ?? 0)) return true;

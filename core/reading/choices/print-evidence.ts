@@ -8,6 +8,7 @@ import { anyOf, pattern } from '../text/patterns';
 import { STREET } from '../words/look-alikes';
 import type { Phrase } from './candidate';
 import { asEntrysPart, asEntrysTitle, isEntry } from './print-entries';
+import { labelOf } from './title-standing';
 
 /** For each doubling of a line's height. */
 const SIZE_WEIGHTS = { page: 4.5, panel: 3, letter: 2.5 };
@@ -54,17 +55,13 @@ function asHeadline({ sentence: { block, tokens }, from, to }: Phrase, panel: Pa
     countIn(tokens, 0, tokens.length, isTelling) === countIn(tokens, from, to, isTelling);
   if (FURNITURE.test(text) || PRESENTS.test(text) || !HAS_A_WORD.test(text)) return -4;
   const isProse = tokens.length > 10 && block.size < HEADLINE_SIZE;
-  const headsThePage =
-    !panel.isWholePage &&
-    block.index === 0 &&
-    blocks.every((other) => other === block || 1.2 * other.size < block.size);
-  if (headsThePage) return -3;
+  const headsThePage = block.index === 0 && blocks.every((other) => other === block || 1.2 * other.size < block.size);
+  if (headsThePage && !panel.isWholePage) return -3;
   const letters = (tokens[to - 1]?.end ?? 0) - (tokens[from]?.start ?? 0);
   const size =
     Math.log2(Math.min(letters, 16) / 16) + SIZE_WEIGHTS[panel.isWholePage ? 'page' : 'panel'] * doublings(block);
-  return (
-    (VENUE.test(text) ? size / 2 - 2 : size) + (isPresented ? 3 : 0) + (fillsItsLine ? 1.5 : 0) + (isProse ? -2 : 0)
-  );
+  const standing = (isPresented || labelOf(block) === 'name' ? 3 : 0) + (fillsItsLine ? 1.5 : 0) + (isProse ? -2 : 0);
+  return (VENUE.test(text) ? size / 2 - 2 : size) + standing;
 }
 
 /** `giver` is null for nobody. */
