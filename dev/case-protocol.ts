@@ -35,7 +35,7 @@ export async function answerCases(read: CaseReader): Promise<void> {
     const { id, now, tz, locale, plan, ...input } = caseSchema.parse(JSON.parse(line));
     const context = contextAt(now, tz, locale);
     const reading = await read(input, context);
-    const answer = plan ? { items: planAfter(plan, input.text ?? '', reading, context), maybes: [] } : reading;
+    const answer = plan ? planAfter(plan, input.text ?? '', reading, context) : reading;
     console.log(JSON.stringify({ id, ...listReading(answer, context) }));
   }
 }

@@ -11,14 +11,7 @@ import type { Surroundings } from '@/core/capture/surroundings';
 import { type Change, put } from '@/core/model/change';
 import { rootIdOf } from '@/core/model/occurrence-ids';
 import type { Plan } from '@/core/model/plan';
-import {
-  type Doubt,
-  newReadItem,
-  type Reading,
-  type ReadingContext,
-  type ReadItem,
-  readItemSchema,
-} from '@/core/model/reading';
+import { type Doubt, newReadItem, type Reading, type ReadingContext, readItemSchema } from '@/core/model/reading';
 import type { Item } from '@/core/model/records';
 import { dayOf } from '@/core/time/zone';
 import { MemoryPlan } from './memory-plan';
@@ -71,7 +64,7 @@ export function planAfter(
   reading: Reading,
   context: ReadingContext,
   match: Matcher = matchReading,
-): ReadItem[] {
+): Pick<Reading, 'items' | 'maybes'> {
   const { now, zone } = context;
   const memory = memoryWith(given, context);
   const surroundings = surroundingsOf(memory.plan, context);
@@ -88,9 +81,12 @@ export function planAfter(
     .map((one) => one.date)
     .sort();
   const items = new Set([...plan.daysWithItems(first, zone)].flatMap((day) => plan.itemsOn(day, zone)));
-  return Array.from(items, (item) => ({
+  const planned = Array.from(items, (item) => ({
     ...asReadItem(item, [], zone),
     prep: plan.prepsOf(item.id).map((task) => task.text),
     doubts: preview.rows.filter((row) => row.isIncluded && isAbout(row, item)).flatMap(doubtsOf),
   }));
+  const removed = preview.rows.flatMap(({ effect, item }) => (effect.kind === 'remove' ? item : []));
+  // An unsure removal has no item left to carry its doubt.
+  return { items: planned, maybes: removed.filter(({ doubts }) => doubts.length > 0) };
 }

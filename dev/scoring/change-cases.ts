@@ -48,16 +48,19 @@ export function differenceOf({ plan, items }: ChangeCase): Record<'gone' | 'move
 }
 
 /** An item is wrongly changed if it is moved or removed, and the labels leave all of that name alone. */
-export function judgeChange(one: ChangeCase, reading: Reading): Record<'needsNoEdit' | 'changesWrongItem', boolean> {
+export function judgeChange(one: ChangeCase, reading: Reading): Record<string, boolean> {
   const context = contextAt(one.now, one.tz, one.locale);
-  const after = listReading({ items: planAfter(one.plan, one.text, reading, context), maybes: [] }, context);
+  const after = listReading(planAfter(one.plan, one.text, reading, context), context);
   const changed = differenceOf(one).gone.map(({ title }) => title);
   const isStillThere = (was: Label): boolean =>
     after.items.some(
       ({ title, date, start }) => title === was.title && date === was.date && start === (was.start ?? start),
     );
+  const { needsNoEdit, isSilentlyWrong } = judge(one, after);
   return {
-    needsNoEdit: judge(one, after).needsNoEdit,
+    needsNoEdit,
+    isSilentlyWrong,
+    isMarked: [...after.items, ...after.maybes].some(({ doubts }) => doubts.some(({ kind }) => kind === 'change')),
     changesWrongItem: listed(one.plan).some((was) => !changed.includes(was.title) && !isStillThere(was)),
   };
 }

@@ -1,4 +1,4 @@
-import { isAmong, nameWordsOf, shareIn } from './names';
+import { isAmong, isGeneral, nameWordsOf, shareIn } from './names';
 import type { Planned } from './planned';
 import type { Statement } from './statements';
 import { topicsOf } from './topics';
@@ -30,7 +30,13 @@ function isOfSort(name: string[], { own, near, anywhere }: Naming): boolean {
   const isNameless = (hints: string[]): boolean =>
     own.some((word) => hints.includes(word) && /^(?:app|reservation)/.test(word)) && topicsOf(own).length === 0;
   return topicsOf(name).some(
-    ({ names, hints }) => isNameless(hints) || (hasAny(anywhere, names) && hasAny(near, [...names, ...hints])),
+    ({ names, hints }) =>
+      isNameless(hints) ||
+      (hasAny(
+        anywhere,
+        names.filter((word) => !isGeneral(word)),
+      ) &&
+        hasAny(near, [...names, ...hints])),
   );
 }
 

@@ -18,7 +18,7 @@ const TOPICS = `
   scan mri ultrasound xray ct mammogram radiology imaging / blood bloodwork phlebotomy lab pathology donor donation: ${CARE} hospital test
   vaccination vaccine jab shot booster injection immunisation immunization / midwife antenatal prenatal maternity obgyn ob: ${CARE} nurse
   derm dermatologist dermatology skin mole / cardiology cardiologist heart ecg / colonoscopy endoscopy gastro / allergy allergist: ${CARE} procedure
-  optician optometrist eye optical vision sight glasses lenses / podiatrist chiropodist foot feet / audiology audiologist ear: ${CARE}
+  optician optometrist eye optical vision sight glasses lenses / podiatrist podiatry chiropodist foot feet / audiology audiologist ear hearing: ${CARE}
   physio physiotherapy pt rehab / osteo osteopath chiro chiropractor chiropractic / acupuncture / dietitian nutritionist: ${CARE} session therapy
   therapy therapist counselling counseling counsellor counselor psychologist psychiatrist cbt / speech / ot occupational: ${CARE} session
   vet veterinary animal: ${CARE} vaccination booster pet surgery dog cat paws

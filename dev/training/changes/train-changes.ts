@@ -12,7 +12,7 @@ import { doneAlready, inACrowd, ordinary, pastedTogether, plannedAlready, unplan
 
 export const TUNING: Tuning = { epochs: 10, rate: 0.15, shrink: 2, dropout: 0.2, minTexts: 4, smallest: 0.03 };
 /** A made-up scene counts for less, since its strangers outnumber those in a real plan. */
-const WEIGHT = { given: 1, made: 0.3, ordinary: 0.5 };
+const WEIGHT = { given: 1, made: 0.3, ordinary: 1 };
 
 /** A lesson from each text. */
 export function lessonsOf(changes: ChangeCase[], others: LabelledCase[], read = readCase): Lesson[] {

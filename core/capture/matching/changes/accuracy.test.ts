@@ -1,18 +1,41 @@
 import { corpusCases, isHeldOut } from '@/dev/scoring/cases';
 import { changeCases, judgeChange } from '@/dev/scoring/change-cases';
 import { readCase } from '@/dev/scoring/read-case';
-import { ordinary, plannedAlready } from '@/dev/training/changes/scenes';
+import { ordinary, pastedTogether, plannedAlready } from '@/dev/training/changes/scenes';
 import { Random } from '@/dev/training/random';
 
 const share = (verdicts, figure) => verdicts.filter((verdict) => verdict[figure]).length / verdicts.length;
 
-test('changes that were held out of training are matched no worse than they were', () => {
-  const verdicts = changeCases()
-    .filter(isHeldOut)
-    .map((one) => judgeChange(one, readCase(one)));
-  expect(verdicts.length).toBeGreaterThan(150);
-  expect(share(verdicts, 'needsNoEdit')).toBeGreaterThan(0.72);
-  expect(share(verdicts, 'changesWrongItem')).toBeLessThan(0.07);
+describe('changes that were held out of training', () => {
+  const cases = changeCases().filter(isHeldOut);
+  const judged = (some) => some.map((one) => judgeChange(one, readCase(one)));
+
+  test('are matched no worse than they were, and most misses are marked', () => {
+    const verdicts = judged(cases);
+    expect(verdicts.length).toBeGreaterThan(200);
+    expect(share(verdicts, 'needsNoEdit')).toBeGreaterThan(0.72);
+    expect(share(verdicts, 'changesWrongItem')).toBeLessThan(0.07);
+    expect(share(verdicts, 'isSilentlyWrong')).toBeLessThan(0.12);
+    expect(
+      share(
+        verdicts.filter((one) => one.changesWrongItem),
+        'isMarked',
+      ),
+    ).toBeGreaterThan(0.5);
+    expect(
+      share(
+        verdicts.filter((one) => one.needsNoEdit),
+        'isMarked',
+      ),
+    ).toBeLessThan(0.35);
+  });
+
+  test('seldom change the wrong item when two are pasted together', () => {
+    const sameDay = (one) => cases.filter(({ now, tz }) => now.slice(0, 10) === one.now.slice(0, 10) && tz === one.tz);
+    const verdicts = judged(cases.flatMap((one, seed) => pastedTogether(one, sameDay(one), new Random(seed)) ?? []));
+    expect(verdicts.length).toBeGreaterThan(40);
+    expect(share(verdicts, 'changesWrongItem')).toBeLessThan(0.15);
+  });
 });
 
 describe('ordinary texts that were held out of training', () => {
@@ -30,5 +53,6 @@ describe('ordinary texts that were held out of training', () => {
     );
     expect(verdicts.length).toBeGreaterThan(300);
     expect(share(verdicts, 'changesWrongItem')).toBeLessThan(0.01);
+    expect(share(verdicts, 'isMarked')).toBeLessThan(0.06);
   });
 });

@@ -1,7 +1,10 @@
 import { put } from '@/core/model/change';
+import { surroundingsOf } from '@/dev/plan-case';
 import { sampleEntries } from '@/dev/sample-plan';
 import { Capturing } from '@/test/support/capturing';
-import { anItem, aSeries, TODAY, ZONE } from '@/test/support/records';
+import { anItem, aSeries, NOW, TODAY, ZONE } from '@/test/support/records';
+import { revisedPreview } from '../../preview';
+import { needsCheck } from '../../review/sections';
 
 const family = () =>
   new Capturing({
@@ -23,6 +26,8 @@ test.each([
   ['Football is cancelled tomorrow, back as normal next week', ['Remove Football, Fri 8 Jan only']],
   ['Move vendor sync to tomorrow 2pm', ['Move Vendor sync, Tue 12 Jan 09:00 → Fri 8 Jan 14:00']],
   ['From 22 Jan football is at 17:30', ['Move Football, From Fri 22 Jan at 17:30']],
+  ['Football moves to 11am from 22 January', ['Move Football, From Fri 22 Jan at 11:00']],
+  ['No Friday football on 22 Jan', ['Remove Football, Fri 22 Jan only']],
   ['For the museum trip please bring a coat', ['Add prep to Museum trip, Bring a coat']],
   ['No football on 15 Jan', ['Remove Football, Fri 15 Jan only']],
   ['No swimming for Mia on Tuesday', ['Remove Mia swimming, Tue 12 Jan only']],
@@ -82,6 +87,35 @@ test('typed notes are new items, however full their days are', async () => {
   expect(rows.filter((row) => row.isIncluded).map(({ effect }) => effect.kind)).toEqual(['add', 'add', 'add']);
 });
 
+test.each([
+  'Team sync Monday 10am',
+  'Team sync is on Monday at 10am. See you there',
+  'Hi! Team sync Monday 10am, bring notes',
+])('%j points at nothing that it does not name', async (text) => {
+  const box = new Capturing({
+    items: [anItem('Pay the water bill', '2027-01-11'), anItem('Dentist', '2027-01-11 16:20')],
+  });
+  const { rows } = await box.type(text).preview();
+  expect(rows.filter((row) => row.isIncluded)).toMatchObject([{ effect: { kind: 'add' }, match: { choices: [] } }]);
+});
+
+test('an unsure removal needs checking until the user makes a choice about it', async () => {
+  const box = family().type('Football is cancelled tomorrow');
+  const { rows, ...facts } = await box.preview();
+  const doubt = { kind: 'change', reason: 'Unsure', other: null };
+  const unsure = {
+    ...facts,
+    rows: rows.map((row) => ({ ...row, match: { ...row.match, change: { ...row.match.change, doubt } } })),
+  };
+  const around = surroundingsOf(box.plan, { now: NOW, zone: ZONE });
+  const checks = (changes) => needsCheck(revisedPreview(unsure, changes, around).rows[0]);
+  expect([needsCheck(rows[0]), checks([]), checks([[rows[0].anchor, { included: true }]])]).toEqual([
+    false,
+    true,
+    false,
+  ]);
+});
+
 test('the pieces of a series that was changed from a day on are one series', async () => {
   const box = family();
   await box.type('From 22 Jan football is at 17:30').accept();
@@ -93,6 +127,15 @@ test('a second visit is a new item, and a reminder of the first adds nothing', a
   const effectsOf = async (text) => (await family().type(text).preview()).rows.map(({ effect }) => effect.kind);
   expect((await effectsOf('Oak Dental: your next check-up is booked for Tue 9 Feb at 16:20.'))[0]).toBe('add');
   expect((await effectsOf('Oak Dental: your appointment is on Tue 12 Jan at 16:20.'))[0]).toBe('known');
+});
+
+test('one weekday of a series can move by itself', async () => {
+  const box = new Capturing({ items: [aSeries('Training', '2027-01-12 18:00', 'FREQ=WEEKLY;BYDAY=TU,TH')] });
+  const before = box.listing(15);
+  const captureId = await box.type('From now on Thursday training is on Fridays. Tuesdays stay the same.').accept();
+  expect(box.listing(16).map((line) => line.slice(0, 5))).toEqual(['01-12', '01-15', '01-19', '01-22']);
+  box.undo(captureId);
+  expect(box.listing(15)).toEqual(before);
 });
 
 test('ending one weekday of an endless series keeps the other', async () => {

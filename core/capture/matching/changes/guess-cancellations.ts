@@ -4,7 +4,7 @@ import type { Planned } from '../planned';
 import { isOnDay, isWeekly } from './fit';
 import { type Aim, aim, type Guess, mentioned, onward } from './guess';
 import type { Suspect } from './hearing';
-import { anySays, type Clause, type Mention, type Message } from './message';
+import { anySays, type Clause, type Mention, type Message, SETBACKS } from './message';
 
 /** A brief message can call something off in any words, if it has no plain ones. */
 export function mayCancel(clause: Clause, { isLong, clauses }: Message): boolean {
@@ -12,7 +12,8 @@ export function mayCancel(clause: Clause, { isLong, clauses }: Message): boolean
   const isDated = clause.mentions.length > 0 && clause.words.length > 3;
   return isLong
     ? isDated && says(clause, 'not')
-    : says(clause, 'not', 'excuse') || (isDated && !anySays(clauses, 'off'));
+    : says(clause, 'not', 'excuse') ||
+        (isDated && !anySays(clauses, 'off') && anySays(clauses, ...SETBACKS, 'back', 'same'));
 }
 
 /** A list of days, a range, so many weeks, or all until it is back. */

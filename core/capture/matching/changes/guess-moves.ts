@@ -54,7 +54,8 @@ function endsIn(fresh: Mention[]): (Mention | undefined)[] {
   const end = clocks.findLast(
     ({ role, clause }) => role === 'until' || (clocks.length === 1 && says(clause, 'length')),
   );
-  return end && clocks.length === 1 ? [end, undefined] : [end];
+  const isPlainlyAnEnd = end?.role === 'until' && says(end.clause, 'length');
+  return end && clocks.length === 1 && !isPlainlyAnEnd ? [end, undefined] : [end];
 }
 
 function retimings(fresh: Mention[], end: Mention | undefined, target: Planned): Guess['becomes'][] {

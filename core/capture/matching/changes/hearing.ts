@@ -5,6 +5,7 @@ import { isOpen, type Planned, type PlannedThings } from '../planned';
 import { isAkin } from '../topics';
 import { slotFit } from './fit';
 import { type Clause, mayTellOfChange, type Mention, Message, placeOf } from './message';
+import { maybesOf } from './maybes';
 import { NAMED, namer } from './naming';
 import { type Subject, Subjects, ZONES } from './subjects';
 
@@ -42,7 +43,6 @@ export class Hearing {
   readonly message: Message;
   readonly subjects: Subjects;
   readonly items: ReadItem[];
-  /** Beside a change in a brief message, the reader leaves out much that is wanted. */
   readonly maybes: ReadItem[];
   readonly today: Day;
   private readonly lastDay: Day;
@@ -53,13 +53,14 @@ export class Hearing {
 
   constructor(
     text: string,
-    { remarks, items, maybes }: Reading,
+    reading: Reading,
     readonly things: PlannedThings,
   ) {
+    const { remarks, items } = reading;
     const message = new Message(text, remarks);
     const { today } = things.surroundings;
     [this.message, this.items, this.today] = [message, items, today];
-    this.maybes = maybes.slice(0, message.isLong ? 0 : 2).filter(({ start, date }) => start ?? date !== today);
+    this.maybes = maybesOf(reading, message, today);
     const mentions = message.clauses.flatMap((clause) => clause.mentions);
     const days = mentions.flatMap(({ date }) => (date && daysBetween(today, date) < MAX_DAYS_AHEAD ? date : []));
     this.lastDay = [today, ...days].sort().at(-1) ?? today;

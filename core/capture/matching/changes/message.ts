@@ -24,6 +24,11 @@ const SAY_NOTHING: Cue[] = [
   'same',
 ];
 
+/** Something is to be at another time. */
+export const PROMPTS: Cue[] = ['moved', 'instead', 'relative', 'sameTime', 'onward', 'once'];
+/** Something has gone wrong. */
+export const SETBACKS: Cue[] = ['off', 'dropped', 'none', 'not', 'unable', 'excuse', 'shut', 'ending', 'sorry'];
+
 export interface Mention extends RemarkTime {
   clause: Clause;
   /** Rises through the text. */

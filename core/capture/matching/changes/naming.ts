@@ -9,6 +9,7 @@ const SHARE = { general: 0.35, further: 0.5 };
 
 /** Words name a thing from this strength on. */
 export const NAMED = 1.2;
+export const HINTED = WORTH.hint;
 
 /** Tells how well some of a text's words name a thing: about 1 for a hint, 2 for a word of its name, 3 for all of it. */
 export function namer(message: Message): (name: string[], words: ReadonlySet<string>) => number {

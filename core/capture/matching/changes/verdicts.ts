@@ -3,6 +3,8 @@ import type { Steps } from '../../../model/steps';
 import type { Planned } from '../planned';
 import type { Guess } from './guess';
 import type { Hearing } from './hearing';
+import { anySays } from './message';
+import { NAMED } from './naming';
 import type { NewClues } from './rankers';
 import { HOPELESS, type Weighed, weighBeside } from './weigh';
 
@@ -51,6 +53,10 @@ function likeliest(guesses: Weighed[]): { best?: Weighed; odds: number } {
   return effects.sort((left, right) => right.odds - left.odds)[0] ?? { odds: 0 };
 }
 
+/** A full plan has something on every day, so its day alone counts only beside a plain word of change. */
+const isWorthAsking = ({ suspect: { naming, its }, old }: Guess): boolean =>
+  naming >= NAMED || (old !== undefined && anySays(its, 'moved', 'instead', 'off', 'none', 'dropped', 'unable'));
+
 const thingOf = ({ targets }: Guess): string => targets[0].id;
 
 /** Takes up the likeliest changes, one at a time. Changing the wrong item is the worst miss, so a close second is kept. */
@@ -74,14 +80,17 @@ export function* verdictsOf(guesses: Weighed[], hearing: Hearing, newClues: NewC
     const ofThing = readings.find(({ id }) => id === thingOf(best))?.odds ?? odds;
     const chance = ofThing / (ofThing + (hearing.message.isLong ? ODDS_AGAINST_IN_LONG_TEXT : 1));
     if (chance < CHANCE.possible) break;
+    const ties = readings.filter((reading) => reading.id !== thingOf(best) && reading.odds > TIE * ofThing);
+    open = open.filter(
+      (guess) => guess.suspect.clause !== best.suspect.clause || !ties.some(({ id }) => id === thingOf(guess)),
+    );
+    if (chance < CHANCE.likely && !isWorthAsking(best)) continue;
     verdicts.push({
       ...best,
       isLikely: chance >= CHANCE.likely,
       isSure: odds / readings.reduce((sum, reading) => sum + reading.odds, 1) >= CHANCE.sure,
       isStated: chance >= CHANCE.likely / 2 || best.told > best.meant,
-      rivals: readings
-        .filter((reading) => reading.id !== thingOf(best) && reading.odds > TIE * ofThing)
-        .flatMap(({ own }) => likeliest(own).best?.targets[0] ?? []),
+      rivals: ties.flatMap(({ own }) => likeliest(own).best?.targets[0] ?? []),
     });
   }
   return verdicts;

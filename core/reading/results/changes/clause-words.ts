@@ -83,7 +83,7 @@ export function shiftIn(words: string): number | undefined {
 }
 
 const WEEKS = pattern`
-  \b(?:next|for) (${NUMBER}|couple|fortnight)(?: of)?(?: (?:weeks|\w+days|lessons|classes|sessions)|(?<=night))\b
+  \b(?:next|for) (${NUMBER}|couple|fortnight)(?: of)?(?: (?:weeks|\w+days|lessons|classes|sessions|meetings|1:1s)|(?<=night))\b
   |\b(${NUMBER}) more (?:\w+ )?(?:week|\w+day|lesson|class|session|visit)`;
 
 export function weeksIn(words: string): number | undefined {

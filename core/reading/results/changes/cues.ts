@@ -46,12 +46,12 @@ const PHRASES: Record<Cue, string> = {
   off: anyOf`
     cancell?(ed|ing), cancel(?! or| by| within| online| at least), cancellation (of|confirm\w+|notice), canx,
     cxl'?d?, call(ed|ing)? ${WORDS(3)}off, call-off, (rained|snowed|washed|frozen|frosted) (off|out), rainout,
-    wash-?out, scrap(ped|ping)?, scratch(ed)?, axed, binned, nix(ed)?, ${IS} (shelved|scrubbed), abandoned,
+    wash-?out, scrap(ped|ping)?, scratch(ed)?, axed, binned, canned(?! [a-z]), nix(ed)?, ${IS} (shelved|scrubbed), abandoned,
     withdrawn, (have|has) declined(?! [a-z]), suspended, revoked, voided, vacated, a no-go, (fell|fallen) through,
     falls away, a bye, forfeit(ed)?, a (write-?off|non[ -]?(runner|starter)), (cry|cried|crying) off, been excused, rain ?check, postpon(ed?|ing)(?! ${WORDS(5)}(to|until|till?|by|for) (the )?@| ${WORDS(3)}by),
     ${IS}(?<!been|being) ((now|all|also|sadly|\w+ly) )?off(?! (to|since|and|on(?! @)|work|school|sick|the|with|at) ),
     off (the |my |your )?(calendar|diary|schedule|books|hook|table),
-    off(?<!(kick|kicks|drop|day|weeks?|set|sign|time|%|\d|tee|pay|(take|turn|switch|get|mov\w+)\b.*) off)(?= (@ )?([.!] )?$),
+    off(?<!(kick|kicks|drop|day|weeks?|set|sign|log|time|%|\d|tee|pay|(take|turn|switch|get|mov\w+)\b.*) off)(?= (@ )?([.!] )?$),
     ${NOT}(?<!^ ([,-] )?(please )?do not) ${WORDS(2)}(go(ing)? (ahead|forward)|happen(ing)?|run(ning)?|tak(e|ing) place|meet(ing)?|held|played|hold(ing)?|proceed(ing)?|operat(e|ing)),
     ${NOT} (be )?on(?= (@ )?(anymore |any more |after all )?([.!] )?$),
     no need (to|for you to) (come|attend|turn up|show up|report|drive|travel|meet|pick|collect|wait in),
@@ -60,7 +60,7 @@ const PHRASES: Record<Cue, string> = {
   dropped: anyOf`
     skip(ped|ping)?,
     (dropp(ed|ing)|(?<=(^|to|let's|please|will|can|,) )drop)(?! ${WORDS(2)}(off|in|by|round|at|to) ), remov(ed?|ing),
-    delet(ed?|ing), bin, rid of, scrub, dispense with, unnecessary, on ice, nobody will, kill(ed|ing)?, ditch(ed|ing)?, (to|gotta|gonna) bail, bail(ed|ing),
+    del(et(ed?|ing))?, bin, is missing, put off (un)?till? further, rid of, scrub, dispense with, unnecessary, on ice, nobody will, kill(ed|ing)?, ditch(ed|ing)?, (to|gotta|gonna) bail, bail(ed|ing),
     (?<!has had to |has to |has )(pull|back|drop|bow)(ed|ped|ing|ping)? out, pulled, (give|giving) ${WORDS(3)}a miss,
     (sit|sitting) ${WORDS(2)}out, (take|taken|taking|took|cross|strike) ${WORDS(3)}(out|off), releas(ed?|ing),
     (free|freed|freeing) up, (?<!no )refund(ed|ing|s)?, (a|be) credit(ed)?, paus(ed?|ing), (on|a) hold,
@@ -73,7 +73,7 @@ const PHRASES: Record<Cue, string> = {
     park(ed|ing) (it|this|the), pull(ing)? the plug, stand ${WORDS(2)}down, given up (your|our|my|the),
     nothing for us, no need for (the|our|@), you is free, ${NOT} (be )?(need(ed)?|required)`,
   none: anyOf`
-    (?<!@ (?=no @))no(?! (more than|limit|worr|problem|prob|need|change|drama|rush|stress|charge|cost|later|further action|action|reply|thanks|idea|one |luck|pressure|longer|extra|parking|refund|update|no |sorry|wait|[^a-z]|$)\w*),
+    (?<!@ (?=no @))no(?! (more than|limit|worr|problem|prob|need|change|drama|rush|stress|charge|cost|later|further action|action|reply|thanks|idea|one |luck|pressure|longer|extra|parking|refund|update|no |sorry|wait|[^a-z@]|@ [^a-z]|$)\w*),
     nothing (on|@), ${NOT} be (an?|any), ${NOT} (have|having|doing) (an?|any)`,
   not: piece`${NOT}(?! wait| forget| be late| hesitate| reply| (been |be )?(affect|touch|chang))`,
   unable: anyOf`
@@ -101,7 +101,7 @@ const PHRASES: Record<Cue, string> = {
   afterThat: anyOf`after (that|those|which|then|this), thereafter, and then, then`,
   moved: anyOf`
     mov(ed|es|ing),
-    (push|shift|switch(?!\w+ o(n|ff) )|bump|nudg|shuffl|(?<!not |not been )chang|swapp|slid|slipp|amend|modifi|updat|transferr|deferr|adjust|alter)(ed|ing),
+    (push|shift|switch(?!\w+ o(n|ff) )|bump|nudg|shuffl|(?<!not |not been |nothing .*)chang|swapp|slid|slipp|amend|modifi|updat|transferr|deferr|adjust|alter)(ed|ing),
     slid, swaps, switches, amendment, to shuffle, revised (to|date|time|timings?|schedule|departure), flip(ped)?,
     (?<=(^|to|we|you|i|just|please|let's|us|and|can|will|[,:;-]) )(move|push|shift|switch|bump|nudge|change|swap|slide) (?!(on|out|house|forward|away|into|off|up) )[^ ]+,
     change of (plan|date|day|time)s?,
@@ -173,7 +173,7 @@ const PHRASES: Record<Cue, string> = {
   denied: anyOf`
     ${NOT} (been |be |being |getting )?(cancel|postpon|mov|resched|called)\w*, ${NOT} (true|the case|off),
     (ignore|disregard)(?! (the |your |any |our )?(previous|original|earlier|old)), false alarm,
-    (forget|scratch|scrap) (it|that), never ?mind, nvm, leave (it|things) (as|where|at|be),
+    (forget|scratch|scrap) (it|that), never ?mind, nvm, leave (it|things) (as|where|at|be|in),
     (stick|sticking) (with|to)(?! us| me), (let's|we will|just) keep (it|to|things|@), (keeping|kept|left) it, as (we|you) were,
     sent (\w+ ){0,3}(in error|by mistake), voted down, decided against, as originally, back on(?= [,.!]| $| after),
     wrong (group|chat|number|person|thread)`,
@@ -184,7 +184,7 @@ const PHRASES: Record<Cue, string> = {
   supposed: anyOf`
     may, might, maybe, possibly, perhaps, could be, would have, policy, (?<!any )chance, (a|at) risk, rumou?rs?,
     (?<!be |just )heard, (you|members|customers) can (now )?(cancel|resched\w+|change|swap|move),
-    (thinking|thought|asked) (of|about), (was|were) going to (cancel|move), (wanted|tried) to (cancel|move), consider(ing)?, propos\w+, nearly, almost, tempted, convinced,
+    (thinking|thought|asked) (of|about), (was|were) going to (cancel|move), (wanted|tried) to (cancel|move|quit), at some point, consider(ing)?, propos\w+, nearly, almost, tempted, convinced,
     (?<!we )talk(ed|ing)? (of|about), i vote, reserves? the right, (received )?your request to, subject to,
     you (need|wish|want|would like) to (cancel|resched\w+|change|rearrange),
     (?<=^ )to (cancel|resched\w+|change|rearrange),

@@ -10,7 +10,7 @@ const after = (role: Role, phrases: string): [Role, RegExp] => [
 ];
 
 const OLD = anyOf`
-  (?<!left )(was|were)( (\w+ed|set|due|meant to be|supposed to be|going to be))?,
+  (?<!(left|only \w+) )(was|were)( (\w+ed|set|due|meant to be|supposed to be|going to be))?,
   (instead of|rather than|in place of)( (our|the|your|her|his))?( (usual|normal|regular|original))?,
   ${NOT}( (do|make|make it|manage|come|going to))?, dropped,
   (original(ly)?|previous(ly)?|former(ly)?|old|current(ly)?|existing) ${WORDS(2)}[^ ]+, original(ly)?, previous(ly)?,
@@ -19,7 +19,7 @@ const FINISH = anyOf`
   (finish|end)(es|s|ing)?( \w+)?, (done|over|back|home) by,
   (run|runs|running|go|goes|going|on|stay|staying) (un)?till?`;
 const NEW = anyOf`
-  (?<!(back|up|forward) (?<!(ed|put|it|brought|push|move|bring|pushing|moving) .*))to, now( \w+){0,2},
+  (?<!(back|up|forward) (?<!(ed|put|it|brought|push|pull|bump|move|bring|pushing|moving) .*))to, now( \w+){0,2},
   (updated|revised|replacement|rescheduled|rebooked|rearranged)( \w+){0,3},
   new( (\w+ )?(date|day|time|slot|spot|window|deadline|departure|appointment))?, (make|call) (it|that), about, [>→],
   (postponed|delayed|put off|over|(can|have to) wait|moved|pushed( back)?|put back|extended) (until|till?)`;

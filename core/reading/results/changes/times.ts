@@ -13,6 +13,7 @@ import { MONTHS, WEEKDAYS } from '../../words/calendar';
 
 const MAX_DAYS = 100;
 
+const OLD_CLOCK = /(?:[:.]\d\d|\d ?[ap]m).*(?: to |[>→]).*[a-z]{3}/i;
 const FROM_A_DAY = /. (?:starting|beginning|from (?:the |next |\w+day$|\d+\w* [a-z]{3}|[a-z]{3,} \d))|onwards?$/i;
 
 function formOf({ form, weekday }: DayRule): RemarkTime['form'] {
@@ -25,6 +26,7 @@ function endOfPeriod(form: RemarkTime['form'], date: Day, words: string): Day | 
   return form === 'week' || /w(?:ee)?ke?nd/i.test(words) ? shiftDay(mondayOf(date), 6) : undefined;
 }
 
+const moving = (...both: RemarkTime[]): RemarkTime[] => both.map((time, at) => ({ ...time, role: at ? 'new' : 'old' }));
 const smallWord = (token?: Token): string => (!token ? '' : token.word.isOpen ? 'word' : token.word.text);
 
 /** Each day or time that a date phrase gives, by its own words alone. */
@@ -33,9 +35,7 @@ export function timesAt(anchor: Anchor, role: RemarkTime['role'], isMoving: bool
   const today = setting.written.day;
   const words = textOf(sentence, { from: at, to: at + 1 });
   const before = sentence.tokens[at - 1];
-  const lead = /^this /i.test(words)
-    ? 'this'
-    : smallWord(before?.word.text === 'the' ? sentence.tokens[at - 2] : before);
+  const lead = /^this /i.test(words) ? 'this' : smallWord(sentence.tokens[at - (before?.word.text === 'the' ? 2 : 1)]);
   const trail = /'s$/.test(words) ? "'s" : smallWord(sentence.tokens[at + 1]);
   const isWeekOn =
     before?.word.text === 'following' ||
@@ -54,9 +54,7 @@ export function timesAt(anchor: Anchor, role: RemarkTime['role'], isMoving: bool
     const plain = weekday ? 'weekly' : day ? formOf(day) : date ? 'week' : null;
     const form = day && (weekday || FROM_A_DAY.test(words)) ? 'weekly from' : plain;
     const isAnEnd = lead !== 'on' && !when.start && Boolean(when.end ?? (!when.day && day));
-    const lastDay =
-      date &&
-      (isAnEnd ? endOfPeriod(form, date, words) : (lastDayOf(when, date, today) ?? endOfPeriod(form, date, words)));
+    const lastDay = date && ((!isAnEnd && lastDayOf(when, date, today)) || endOfPeriod(form, date, words));
     return {
       date,
       lastDay: lastDay && lastDay !== date ? lastDay : null,
@@ -76,17 +74,18 @@ export function timesAt(anchor: Anchor, role: RemarkTime['role'], isMoving: bool
   }
 
   const { day, start, lastDay, end, zone } = anchor.when;
-  if ((/[>→]/.test(words) || (isMoving && role === 'from' && / to /i.test(words))) && (lastDay ?? end))
-    return [
-      { ...timeOf({ day, start: end && start, zone }), role: 'old' },
-      { ...timeOf({ day: lastDay, start: end ?? start, zone }), role: 'new' },
-    ];
+  const isPair = /[>→]/.test(words) || (isMoving && role === 'from' && / to /i.test(words));
+  if (isPair && end && (!lastDay || OLD_CLOCK.test(words)))
+    return moving(timeOf({ day, start, zone }), timeOf({ day: lastDay, start: end, zone }));
+  if (isPair && lastDay) return moving(timeOf({ day }), timeOf({ day: lastDay, start, end, zone }));
   return anchor.whens
     .filter(({ day }) => day?.form !== 'past')
     .flatMap((when) => {
       const { repeat, day } = when;
       if ((repeat ? !repeat.weekdays : isPlural) && day?.form === 'weekday')
         return timeOf({ ...when, day: undefined }, day.weekday);
+      const [first, last] = [repeat?.weekdays?.[0], repeat?.weekdays?.at(-1)];
+      if (first && /days to \w+days/i.test(words)) return moving(timeOf({}, first), timeOf(when, last));
       return repeat?.weekdays?.map((weekday) => timeOf(when, weekday)) ?? timeOf(when);
     })
     .filter(({ date, start, durationMin }) => date ?? start ?? durationMin);

@@ -39,6 +39,9 @@ export function addBeside(clues: Clues, taken: Guess, next: Guess, { message, su
     hasOwnDay: isTold && next.old?.clause === clause && next.way === 'mentioned' && !clause.mentions.some(isTakens),
     hasOwnName: isTold && hasOwnWord(planned.name, name) && !hasOwnWord(name, planned.name),
   };
+  const isOnlyTakens =
+    relation === 'other' && !hasOwnWord(planned.name, name, message.around(clause)) && naming < taken.suspect.naming;
+  addSigns(clues, { isOnlyTakens }, -2.5);
   return addFacts(addSigns(clues, signs, 2.5), {
     relation: [relation, taken.kind],
     ahead: [levelOf(ahead, -0.5, 0.5), relation],

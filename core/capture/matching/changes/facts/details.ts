@@ -110,6 +110,7 @@ export function addDetails(clues: Clues, guess: Guess, hearing: Hearing): Clues 
       mentions.some(
         (one) => one.start && dayFit(one, outcome) === 'same' && !gives(one, outcome) && !gives(one, target),
       ),
+    stretch: !guess.becomes.start && (guess.becomes.durationMin ?? 0) > 4 * (target.item?.durationMin ?? Infinity),
     unusedWeeks: its.some(({ weeks }) => weeks) && way,
   });
 }

@@ -28,11 +28,18 @@ export function weighEcho(item: ReadItem, all: readonly Guess[], hearing: Hearin
   const changes = all.filter(({ suspect }) => around.includes(suspect.clause));
   const isAt = ({ date, start }: Pick<ReadItem, 'date' | 'start'>): boolean =>
     date === item.date && start === (item.start ?? start);
-  const there = mention ? things.on(item.date).filter(isAt) : [];
+  const isReassured = item.start !== null && !message.isLong && anySays(around, 'stands', 'same', 'denied', 'moved');
+  const there = mention
+    ? things
+        .on(item.date)
+        .filter((one) => isAt(one) && (isReassured || subjects.strength(one.name, clause, 'text') > 0))
+    : [];
   const isOfAChange = anySays(around, 'off', 'moved', 'instead', 'denied', 'stands', 'unable');
   const named = Math.max(0, ...hearing.suspectsOf(clause).map(({ naming }) => naming));
   const isUnsaid = clause.stance === 'supposed' || clause.isAsked || anySays(around, 'denied', 'refused');
-  const isWithdrawn = says(clause, 'off') || (isOfAChange && mention?.role === 'old');
+  const isWithdrawn =
+    (says(clause, 'off') && !says(clause, 'ordered') && (!item.start || mention?.start === item.start)) ||
+    (isOfAChange && mention?.role === 'old');
   const isVague = !item.start && !mentions.some(({ role }) => role === 'new');
   const isChatter = !message.isLong && (message.clauses.length > 1 || isUnsaid) && (named > 0 || isOfAChange);
   const mayEcho =
@@ -55,18 +62,18 @@ export function weighEcho(item: ReadItem, all: readonly Guess[], hearing: Hearin
     errand: maybe < 0 && isErrand && changes.length > 0 && clause.stance === 'plain',
     ownSlot:
       isApart && mention !== undefined && there.length === 0 && NEWS.includes(clause.stance) && shape === 'timed',
-    unplanned:
-      changes.length === 0 &&
-      there.length === 0 &&
-      mentions.some(({ role }) => role === 'new') &&
-      clause.stance === 'moved' &&
-      !clause.isAsked,
   };
+  const isRead =
+    maybe >= 0 &&
+    hearing.items.some((other) => other.date === item.date && other.start === (item.start ?? other.start));
   const forEcho = {
     isThere: there.length > 0 && shape === 'timed' && isOfAChange,
-    isRead: maybe >= 0 && hearing.items.some((other) => other.date === item.date && other.start === item.start),
+    isRead,
   };
   addSigns(addSigns(clues, forNews, -2), forEcho, 2);
+  const isMovedThere = mentions.some(({ role }) => role === 'new') && clause.stance === 'moved' && !isUnsaid;
+  // A move of something that was never planned adds it.
+  if (isMovedThere && changes.length + there.length === 0 && !isRead && maybe <= 0) return clues.assume(-10);
   const facts: Facts = {
     shape: [shape, item.kind],
     atNewTime: changes.some((guess) => guess.kind !== 'cancelled' && isAt(outcomeOf(guess))) && shape,

@@ -1,6 +1,6 @@
 // Plain reasons against a guess.
 import type { ReadItem } from '../../../../model/reading';
-import { type Cue, says } from '../../../../model/remark';
+import { says } from '../../../../model/remark';
 import { daysBetween } from '../../../../time/day';
 import type { Slot } from '../../../read-item';
 import { isAmong, isGeneral, nameWordsOf, shareIn } from '../../names';
@@ -8,7 +8,7 @@ import { isAkin, topicsOf } from '../../topics';
 import { clockFit, dayFit, gives, isWeekly, slotFit } from '../fit';
 import { type Guess, outcomeOf } from '../guess';
 import type { Hearing, Suspect } from '../hearing';
-import { anySays, type Clause, type Mention } from '../message';
+import { anySays, type Clause, type Mention, PROMPTS } from '../message';
 import { NAMED } from '../naming';
 import type { Signs } from './facts';
 
@@ -20,18 +20,6 @@ const BELONGINGS = nameWordsOf(
 /** "No school" and "Cancel the trial" are borne out by the words that would change another item. */
 const TELLS_OF_CHANGE =
   /^(?:cancel|move|swap|change|reschedule)\b|\b(?:no|close[sd]|closure|(?<!(?:drop|kick).)off|shutdown|outage|half term|cancell?ed)\b/i;
-const PROMPTS: Cue[] = [
-  'moved',
-  'instead',
-  'relative',
-  'proposed',
-  'sameTime',
-  'onward',
-  'once',
-  'off',
-  'not',
-  'sorry',
-];
 
 /** A move's word of change may be in another clause than its new time. */
 export function tellerOf({ clause, its }: Suspect, kind: string): Clause {
@@ -83,6 +71,12 @@ export function misnamed(suspect: Suspect, kind: string, hearing: Hearing): Sign
     halfNamed: isTold && missing.length > 0 && subject.some((word) => isAmong(word, name)) && subject.some(isForeign),
     anotherSubject: isTold && !isNamedHere && subject.length > 0 && subject.every(isForeign) && !hasItsClock,
     anotherSort: isTold && !isNamedHere && topicsOf(subject.filter(isForeign)).length > 0,
+    anotherTrade:
+      isTold &&
+      topicsOf(missing).length > 0 &&
+      topicsOf(missing).length === topicsOf(name).length &&
+      topicsOf([...subjects.wordsIn(teller, 'clause')].filter(isForeign)).length > 0 &&
+      !hasItsClock,
     noneOfAnother: teller.stance === 'none' && suspect.naming === 0 && subject.length > 0 && topicsOf(name).length > 0,
     anotherStaysAway: kind === 'cancelled' && !isTold && nameWordsOf(teller.absentee).some(isForeign),
   };
@@ -111,7 +105,11 @@ export function misplaced(guess: Guess): Signs {
   return {
     anotherDay: days.length > 0 && days.every((one) => occurrences.every((day) => dayFit(one, day) === 'other')),
     anotherClock: clocks.length > 0 && clocks.every((one) => clockFit(one, target) === 'other'),
-    unprompted: !old && outcome.date !== target.date && !fresh.some(({ role }) => role) && !anySays(its, ...PROMPTS),
+    unprompted:
+      !old &&
+      outcome.date !== target.date &&
+      !fresh.some(({ role }) => role) &&
+      !anySays(its, ...PROMPTS, 'proposed', 'off', 'unable', 'sorry'),
     unbounded:
       reach === 'following' &&
       !anySays(
@@ -128,9 +126,10 @@ export function misplaced(guess: Guess): Signs {
       Boolean(target.item?.repeat) &&
       !anySays(its, 'once') &&
       clause.mentions.some(({ role, form }) => role === 'from' || form === 'weekly from'),
+    isExtra: kind === 'moved' && target.start !== null && says(clause, 'extra') && !says(clause, 'moved', 'instead'),
     weeklyOfOne: !target.item?.repeat && fresh.some(({ form }) => form === 'weekly'),
     anotherYear: daysBetween(target.date, outcome.date) > 300,
-    stays: kind === 'cancelled' && its.some(stays),
+    stays: (kind === 'cancelled' || outcome.date !== target.date) && its.some(stays),
     isItsEnd: kind === 'cancelled' && (old?.role === 'until' || old?.role === 'after') && target.date === old.date,
   };
 }
@@ -150,7 +149,8 @@ export function borneOut(guess: Guess, hearing: Hearing): Signs {
     Math.max(shareIn(target.name, nameWordsOf(title)), shareIn(nameWordsOf(title), target.name)) > 0.5;
   const isUntold =
     kind === 'moved'
-      ? old?.role !== 'old' && (readAt(outcomeOf(guess)).length === 0 || !anySays(its, ...PROMPTS))
+      ? old?.role !== 'old' &&
+        (readAt(outcomeOf(guess)).length === 0 || !anySays(its, ...PROMPTS, 'proposed', 'off', 'unable', 'sorry'))
       : !says(clause, 'off') && (hearing.message.isLong || !says(clause, 'dropped', 'unable', 'ending'));
   return {
     announced: kind !== 'amended' && isUntold && readAt(target).some(isIt),
