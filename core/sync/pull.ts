@@ -2,7 +2,8 @@ import { splitKey } from '../model/entry';
 import { type Collection, COLLECTIONS } from '../model/records';
 import type { Instant } from '../time/zone';
 import type { Cursor, Position } from './ledger';
-import type { RemotePage, SyncParts } from './ports';
+import type { LocalPlan, RemotePage, RemoteRow, SyncParts } from './ports';
+import { seriesIn } from './stranded';
 import { takeIn } from './take-in';
 
 /** The server stamps a write when it arrives, and shows it up to this much later: perhaps after a younger one. */
@@ -37,16 +38,24 @@ function advanced(cursor: Cursor, { rows, hasMore }: RemotePage, askedAt: Instan
   return { after: last, furthest: last, lookBack: { fromMicros, beganAt, endedAt } };
 }
 
+function isOfKnownSeries({ collection, position, record }: RemoteRow, plan: LocalPlan): boolean {
+  const rootId = 'rootId' in record && record.rootId;
+  if (typeof rootId === 'string') return plan.find(collection, rootId) !== undefined;
+  return seriesIn(plan.find(collection, position.id)?.record) !== undefined;
+}
+
 /** Brings in what was written since this device last read. A collection that fails holds up no other. */
 export async function pull(parts: SyncParts): Promise<void> {
-  const { remote, ledger, now } = parts;
+  const { remote, plan, ledger, now } = parts;
   const failures: unknown[] = [];
+  const cursors = { ...ledger.cursors };
+  const rows: RemoteRow[] = [];
 
   async function nextPage(
     collection: Collection,
   ): Promise<(RemotePage & { collection: Collection; cursor: Cursor })[]> {
     const askedAt = now();
-    const cursor = rewoundIfDue(ledger.cursors[collection] ?? FROM_THE_START, askedAt);
+    const cursor = rewoundIfDue(cursors[collection] ?? FROM_THE_START, askedAt);
     try {
       const page = await remote.pull(collection, cursor.after);
       return [{ ...page, collection, cursor: advanced(cursor, page, askedAt, now()) }];
@@ -58,12 +67,13 @@ export async function pull(parts: SyncParts): Promise<void> {
 
   for (let unread = COLLECTIONS; unread.length > 0;) {
     const pages = (await Promise.all(unread.map(nextPage))).flat();
-    await takeIn(
-      pages.flatMap(({ rows }) => rows),
-      parts,
-    );
-    for (const { collection, cursor } of pages) ledger.cursors[collection] = cursor;
+    rows.push(...pages.flatMap((page) => page.rows));
+    for (const { collection, cursor } of pages) cursors[collection] = cursor;
     unread = pages.filter(({ hasMore }) => hasMore).map(({ collection }) => collection);
+    // A series that is known here is settled with its other pieces, which may be on the next page.
+    if (unread.length > 0 && rows.some((row) => isOfKnownSeries(row, plan))) continue;
+    await takeIn(rows.splice(0), parts);
+    Object.assign(ledger.cursors, cursors);
   }
   if (failures.length > 0) throw failures[0];
 }

@@ -74,7 +74,7 @@ function wasMadeThereToo(lost: LostEdit, plan: Plan): boolean {
 
 function changesFor(lost: LostEdit, { plan, allEntries, newId }: Here): Change[] {
   const stranded = strandedIn(lost);
-  if (stranded) return carriedOver(stranded, plan) ?? asItemOfItsOwn(stranded, newId);
+  if (stranded) return carriedOver(stranded, plan) ?? asItemOfItsOwn(stranded, plan, newId);
   const [first] = lost.records;
   if (!hasPlace(first, plan) || isGoneSince(lost, plan) || wasMadeThereToo(lost, plan)) return [];
   if (lost.kind !== 'returned') {

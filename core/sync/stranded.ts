@@ -4,7 +4,7 @@ import { groupBy } from '../model/collections';
 import { idOnDay, originalDayOf, rootIdOf } from '../model/occurrence-ids';
 import type { Plan } from '../model/plan';
 import type { Series } from '../model/records';
-import { daysOfSeries, detached, isSeries, occurrenceOn } from '../series/occurrences';
+import { daysOfSeries, detached, isSeries, occurrenceOn, prepsOfOccurrence } from '../series/occurrences';
 import type { Day } from '../time/day';
 import { lossOf } from './deletion';
 import { type LostEdit, type LostRecord, redo } from './lost-edit';
@@ -51,11 +51,11 @@ export function strandedIn({ kind, records: [first, ...records] }: LostEdit): St
   return kind === 'stranded' && series && day ? { series, day, records } : undefined;
 }
 
-/** The same edits in the other piece of the series that has that day. Null if there is none. */
+/** The same edits in whichever piece of the series has that day now. Null if there is none. */
 export function carriedOver({ series, day, records }: Stranded, plan: Plan): Change[] | null {
   const [successor, rival] = plan
     .seriesFrom(day)
-    .filter((other) => rootIdOf(other) === rootIdOf(series) && other.id !== series.id && hasDay(other, day));
+    .filter((other) => rootIdOf(other) === rootIdOf(series) && hasDay(other, day));
   if (!successor || rival) return null;
   const id = idOnDay(successor.id, day);
   return records.flatMap((lost) => {
@@ -68,14 +68,16 @@ export function carriedOver({ series, day, records }: Stranded, plan: Plan): Cha
 }
 
 /** The occurrence as it was here, as an item of its own. */
-export function asItemOfItsOwn({ series, day, records }: Stranded, newId: () => string): Change[] {
+export function asItemOfItsOwn({ series, day, records }: Stranded, plan: Plan, newId: () => string): Change[] {
   const own = records.map(({ record }) => record).find((record) => 'changes' in record);
   if (own?.status === 'removed') return [];
   const item = detached(occurrenceOn(series, day, own), newId());
-  const preps = records.flatMap(({ record }) =>
-    'text' in record && !record.isLeftOut
-      ? put('preps', { ...record, id: newId(), updatedAt: 0, itemId: item.id })
-      : [],
+  const edited = records.flatMap(({ record }) => ('text' in record ? record : []));
+  const untouched = prepsOfOccurrence(plan.prepsOf(series.id), day, []).filter(
+    ({ id }) => !edited.some((prep) => prep.id === id),
+  );
+  const preps = [...untouched, ...edited].flatMap((prep) =>
+    prep.isLeftOut ? [] : put('preps', { ...prep, id: newId(), updatedAt: 0, itemId: item.id }),
   );
   return [put('items', item), ...preps];
 }

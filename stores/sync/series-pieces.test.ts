@@ -58,6 +58,7 @@ test('however three devices cut, move and rename a series, and take their change
   fc.assert(
     fc.asyncProperty(scripts, async (script) => {
       await world.begin({ items: [piano], preps: [aPrep(piano, 'Book')] });
+      world.server.pageSize = 2;
       for (const [n, [number, action, week = 0]] of script.entries()) {
         const device = world.devices[number];
         await ACTIONS[action](device, device.plan.itemsOn(MONDAYS[week], ZONE)[0], n);

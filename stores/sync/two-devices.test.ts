@@ -143,9 +143,19 @@ describe.each([
     await phone.takeOffer();
     await settle();
     expectOnBoth(
-      ({ plan }) => plan.itemsOn('2027-01-25', ZONE),
-      [expect.objectContaining({ title: 'Exam', repeat: null })],
+      ({ plan, prepOf }) => plan.itemsOn('2027-01-25', ZONE).map((item) => [item.title, item.repeat, prepOf(item)]),
+      [['Exam', null, ['Book']]],
     );
+  });
+
+  test('a tick on a day that its series lost returns with that day', async () => {
+    await phone.edit(lesson(11), { start: '18:00' }, 'All');
+    await tablet.delete(lesson(18), 'This and following');
+    await phone.tick(lesson(25));
+    await settle();
+    await phone.takeOffer();
+    await settle();
+    expectOnBoth((device) => [device.item(lesson(25)).status, told(device)], ['done', []]);
   });
 
   test('a skipped occurrence that is then given prep comes back with the prep that it had', async () => {
