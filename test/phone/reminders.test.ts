@@ -178,6 +178,6 @@ describe('with permission', () => {
     expect((await launchRelease({ items: [dentist] })).opened).toEqual([['Editor', { itemId: dentist.id }]]);
 
     notificationCentre.lastTap = { notification: { request: rung } };
-    expect((await launchRelease()).opened).toEqual([['Tabs', { screen: 'Today' }]]);
+    expect((await launchRelease()).opened).toEqual([['Today', undefined]]);
   });
 });

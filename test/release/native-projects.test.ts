@@ -77,14 +77,15 @@ test('npm start, the tests and the benchmarks take no project from .env or the s
   expect(embeddedProject({ ...PROJECT, ...NO_CLOUD, ...APP_ENV }).projectId).toBe(PROJECT_ID);
 });
 
-test('Metro’s cache is keyed by the project, although an export first reads the app config without .env', () => {
-  const { stdout } = node([
-    '--print',
-    `require('expo/config').getConfig(process.cwd(), { skipPlugins: true });
-     Object.assign(process.env, ${JSON.stringify(PROJECT)});
-     require('./metro.config').cacheVersion`,
-  ]);
-  expect(stdout).toContain('"projectId":"real"');
+test('each web build has its own project, although all share Metro’s cache', () => {
+  writeFileSync(join(clone, 'settings.js'), "import Constants from 'expo-constants';\nconsole.log(Constants);");
+  const projectsIn = (id) => {
+    fillInExample({ ...PROJECT, DAYLEAF_FIREBASE_PROJECT_ID: id });
+    const bundling = 'export:embed --platform web --dev false --entry-file settings.js --bundle-output settings.bundle';
+    expect(node([EXPO, ...bundling.split(' ')])).toMatchObject({ status: 0 });
+    return read('settings.bundle').match(/(first|second)-project/g);
+  };
+  expect(['first-project', 'second-project'].map(projectsIn)).toEqual([['first-project'], ['second-project']]);
 });
 
 test.each([

@@ -26,6 +26,7 @@ export async function launchRelease(stored = {}) {
   const opened = [];
   navigationRef.current = {
     isReady: () => true,
+    getRootState: () => ({ routes: [{ name: 'Tabs' }] }),
     dispatch: ({ payload }) => opened.push([payload.name, payload.params]),
   };
   await require('@react-native-async-storage/async-storage').multiSet(storedRows(entriesOf(stored)));
