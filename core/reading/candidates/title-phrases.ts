@@ -114,7 +114,7 @@ function asAnOrder(title: string): string | undefined {
 }
 
 /** A stretch's words without the dates and links inside it. */
-export function wordsWithoutDates({ tokens, text }: Wording, { from, to }: Range): string {
+function wordsWithoutDates({ tokens, text }: Wording, { from, to }: Range): string {
   let [words, start] = ['', tokens[from]?.start ?? 0];
   for (let index = from + 1; index < to - 1; index++) {
     const token = tokens[index];

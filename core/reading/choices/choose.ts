@@ -12,8 +12,8 @@ import { isEntry } from './print-entries';
 import { withTitlesAgreed } from './title-votes';
 import { weighDated, weighUndated } from './weigh-alone';
 
-/** Below this chance, only a coming date is worth naming. */
-const HOPELESS = 0.03;
+/** Below this chance, only a coming date is worth naming. A short line costs less to name than prose does. */
+const HOPELESS = { prose: 0.03, line: 0.015 };
 /** Below this one, fewer sentences are searched for a title. */
 const UNLIKELY = 0.15;
 
@@ -34,7 +34,8 @@ export function* candidatesOf(survey: Survey, model: Model): Steps<Candidate[]> 
       isListedTask(anchor.sentence.block, survey) ||
       anchor.role === 'called off' ||
       (survey.isPrinted && isEntry(anchor.sentence.block));
-    if (chanceOf(alone) < HOPELESS && !isComing && !isOwed) return [];
+    const least = anchor.sentence.block.shape === 'prose' ? HOPELESS.prose : HOPELESS.line;
+    if (chanceOf(alone) < least && !isComing && !isOwed) return [];
     const timed = dated ?? join(anchor);
     const reach = chanceOf(alone) < UNLIKELY ? 3 : 8;
     return { ...timed, alone, titles: rank(titlesFor(timed, reach)) };

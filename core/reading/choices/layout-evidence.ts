@@ -1,6 +1,6 @@
 // What a text's layout says of its titles, in log-odds. It holds more firmly in real texts than the corpus can teach.
 import type { Anchor, Survey } from '../candidates/anchors';
-import { type Block, namesSomething, openingText } from '../page/outline';
+import { type Block, isListed, namesSomething, openingText } from '../page/outline';
 import type { Token } from '../page/tokens';
 import { pattern, wordSet } from '../text/patterns';
 import { PLACE_WORDS } from '../words/places';
@@ -23,11 +23,12 @@ function isNamedBelow({ index }: Block, blocks: Block[]): boolean {
   return first < index && blocks[first - 1]?.shape !== 'name' && blocks[index + 1]?.shape === 'name';
 }
 
-export function lineEvidence(block: Block, own: Block, { genre, blocks }: Survey, isDue: boolean): number {
+export function lineEvidence(block: Block, own: Block, { genre, blocks, lists }: Survey, isDue: boolean): number {
   if (block !== own && NAMES_NOTHING.test(openingText(block))) return -3;
   if (own.listing && block.listing === own.listing) return block.record === own.record ? 1.5 : -2;
   if (own.shape === 'date' && block.index === own.index - 1 && isNamedBelow(own, blocks)) return -3;
   if (labelOf(block) === 'name') return 2;
+  if (block.parent === own && isListed(block) && (lists.get(block)?.entries.length ?? 0) > 2) return -2;
   if (genre === 'typed' || genre === 'chat' || block === own || isDue) return 0;
   if (block.index === 0) return !['prose', 'intro'].includes(block.shape) || block.role === 'subject' ? 1.3 : 0;
   return block === own.heading && block.shape === 'name' ? 0.8 : 0;

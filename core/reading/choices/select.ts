@@ -15,9 +15,9 @@ import { nearness, settingOf } from './surroundings';
 const KEPT_FROM = 0.53;
 const ANCHORS_COMPARED = 12;
 const SAME_DAY_COMPARED = 8;
+const MOSTLY_KEPT = 0.4;
+const SHARES = [0, 0.1, 0.3, 0.5, 0.7, 0.9];
 export const CHANCES = [0.03, 0.1, 0.2, 0.35, 0.5, 0.65, 0.8, 0.9, 0.97];
-
-type KeptCounts = Map<Block | List, number>;
 
 function addOwnStanding(clues: Clues, candidate: Candidate, around: Candidate[]): void {
   const { anchor, titles, alone, timing } = candidate;
@@ -31,7 +31,6 @@ function addOwnStanding(clues: Clues, candidate: Candidate, around: Candidate[])
   clues.add('role', anchor.role).add('form', anchor.when.day?.form);
   clues.add('kind', anchor.kind, timing.start !== null).add('line', block.role, block.shape, isDated);
   clues.addLevel('title chance', title?.chance ?? 0, CHANCES);
-  clues.addLevel('title score', title?.clues.score ?? 0, [2, 4, 6, 8, 10, 12, 14], isDated);
   clues.add('title from', title && nearness(anchor.sentence, title.value.sentence), anchor.kind);
   clues.add('title names', words.some(isEvent), words[0]?.word.isTaskVerb, isDated);
   for (const part of PARTS)
@@ -42,13 +41,11 @@ function addOwnStanding(clues: Clues, candidate: Candidate, around: Candidate[])
   clues.addLevel('said again', echoes, [0.1, 0.3, 0.6, 1], isDated);
 }
 
-/** An entry of a list is seldom two items, and tends to be one when the others are. */
-function addNeighbours(clues: Clues, { anchor }: Candidate, list: List | undefined, keptIn: KeptCounts): void {
-  const [hasOne, isDated] = [keptIn.has(anchor.sentence.block), Boolean(anchor.phrase)];
-  clues.add('line has one', hasOne, anchor.sentence.block.role, isDated);
-  if (!list || list.entries.length < 3 || hasOne) return;
-  const share = (keptIn.get(list) ?? 0) / (list.entries.length - 1);
-  clues.addLevel('entries kept', share, [0, 0.1, 0.3, 0.5, 0.7, 0.9], isDated);
+/** The share of the other entries of a line's list that are items already. */
+function shareKept(block: Block, list: List | undefined, keptIn: Map<Block | List, number>): number {
+  return !list || list.entries.length < 3 || keptIn.has(block)
+    ? -1
+    : (keptIn.get(list) ?? 0) / (list.entries.length - 1);
 }
 
 /** The corpus is full of decoys, but people paste a text for the sake of a date that it plainly states. */
@@ -96,7 +93,9 @@ export function select(candidates: Candidate[], survey: Survey, model: Model): J
     beside.add('kept so far', roughly(count), survey.genre).add('place in order', roughly(judged.length), count === 0);
     beside.add('has its day alone', sameDay.length === 0, candidate.anchor.when.day?.form, count === 0);
     addOwnStanding(beside, candidate, candidates.slice(from, to));
-    addNeighbours(beside, candidate, list, keptIn);
+    const [share, isDated] = [shareKept(block, list, keptIn), Boolean(candidate.anchor.phrase)];
+    beside.add('line has one', keptIn.has(block), block.role, isDated).addLevel('entries kept', share, SHARES, isDated);
+    if (share >= MOSTLY_KEPT && survey.genre !== 'minutes') beside.lean(0.6);
     const repeats = addRivals(beside, candidate, [...rivals]);
 
     const chance = chanceOf(beside.lean(leanTo(candidate, survey, count, sameDay.length)));

@@ -43,6 +43,7 @@ export function withTitlesAgreed(candidates: Candidate[]): Candidate[] {
   return candidates.map((one) => {
     const alike = (one.anchor.phrase && bySlot.get(slotOf(one))) || [];
     const others = alike.length > MAX_TELLINGS ? [] : alike.filter((other) => tellOfOneThing(one, other));
+    if (others.length === 0) return { ...one, titles: byAgreement(one.titles.slice(0, TITLES_KEPT)) };
     const sayOf = (other: Candidate): number => (other === one ? 1 : chanceOf(other.alone));
     const total = others.reduce((sum, other) => sum + sayOf(other), 1);
     const pooled = [one, ...others].flatMap((other) =>

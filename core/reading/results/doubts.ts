@@ -18,7 +18,7 @@ import type { Slot } from '../slots/placing';
 import { timingOf } from '../slots/timing';
 
 /** This marks about a quarter of the items in untidy text. */
-const MARKED_FROM = 0.14;
+const MARKED_FROM = 0.13;
 const RIVAL_FROM = 0.1;
 /** A mark with no better reason than this would read as nonsense. */
 const WORTH_NAMING = 0.07;

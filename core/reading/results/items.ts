@@ -19,7 +19,7 @@ import { withOwner } from './owners';
 import { joinedSpans } from './spans';
 import { namer } from './titles';
 
-const MAYBE_FROM = 0.03;
+const MAYBE_FROM = 0.015;
 const MAX_MAYBES = 100;
 
 const isHoliday = (title: string): boolean =>

@@ -1,10 +1,7 @@
 import { anyOf, wordSet, wordsOf } from '../text/patterns';
 
-/** Nouns for an occasion, too general to tell one from another. */
-export const GENERAL_EVENTS = wordSet`
-  appointment appt apt booking reservation meeting mtg event session visit call order item`;
-
 const EVENTS = wordSet`
+  appointment appt apt booking reservation meeting mtg event session visit call order item
   workgroup chat crit hackathon teleconference telecon livestream stream keynote symposium colloquium convention congress
   championship final derby regatta marathon ride ramble trek swap drive raffle banquet ball ceilidh musical play opening
   premiere vigil worship eucharist communion pageant exhibit contest rally hunt cleanup clean-up celebration induction
@@ -53,7 +50,7 @@ function singularOf(word: string): string {
 
 export function isEventWord(word: string, previous?: string): boolean {
   const singular = singularOf(word);
-  if (EVENTS.has(word) || EVENTS.has(singular) || GENERAL_EVENTS.has(singular)) return true;
+  if (EVENTS.has(word) || EVENTS.has(singular)) return true;
   if (previous === undefined) return false;
   if (SECOND_WORDS.has(word) && TWO_WORD_EVENTS.has(`${previous} ${word}`)) return true;
   return NAME_ENDINGS.has(word) && !NOT_A_NAME.has(previous);

@@ -2,13 +2,13 @@ import { anyOf, pattern, wordSet } from '../text/patterns';
 
 export const DETERMINER = anyOf`
   a, an, the, my, your, ur, our, his, her, their, this, that, these, those, some, any, another`;
-export const PREPOSITION = anyOf`
+const PREPOSITION = anyOf`
   at, in, on, with, w/?, for, to, from, by, about, re, regarding, of, near, via, outside, inside, into, until, till`;
 export const CONJUNCTION = anyOf`and, or, but, so, then, if, because, since, as, when, while, unless, which, where`;
-export const SUBJECT = anyOf`
+const SUBJECT = anyOf`
   (i|we|you|u|he|she|they|it|there|that)('(ll|m|re|s|ve|d))?, im, ive, its, thats, theres, youre`;
 
-export const AUXILIARY = anyOf`
+const AUXILIARY = anyOf`
   (is|are|was|were|has|have|had|does|did|could|would|should|must)(n'?t)?, am, will, won'?t, shall, can, can'?t, cannot,
   don'?t, might`;
 
