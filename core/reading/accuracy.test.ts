@@ -7,7 +7,7 @@ const cases = corpusCases();
 test('texts that were held out of training read no worse than they did', () => {
   const figures = figuresOf(cases.filter(isHeldOut).map(readAndJudge));
   const floors = {
-    'no edit needed': 0.57,
+    'no edit needed': 0.58,
     precision: 0.81,
     recall: 0.8,
     tappable: 0.9,

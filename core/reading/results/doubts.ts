@@ -17,8 +17,9 @@ import { type DoubtKind, doubtOf } from '../slots/doubts';
 import type { Slot } from '../slots/placing';
 import { timingOf } from '../slots/timing';
 
-/** This marks about a quarter of the items in untidy text. */
-const MARKED_FROM = 0.13;
+/** These mark about a quarter of the items in untidy text. In a long list, many marks would be ignored. */
+const MARKED_FROM = { few: 0.1, many: 0.16 };
+const FEW_ITEMS = 4;
 const RIVAL_FROM = 0.1;
 /** A mark with no better reason than this would read as nonsense. */
 const WORTH_NAMING = 0.07;
@@ -48,7 +49,8 @@ function runnerUp(
 
 /** A doubt for an item that may well be misplaced or invented, about the choice that was least sure. */
 export function doubtOfChoices(item: Judged, keptDates: Set<Anchor>, survey: Survey, model: Model): Doubt | undefined {
-  if (chanceOf(weighMisplaced(item, survey, model)) < MARKED_FROM) return undefined;
+  const least = keptDates.size <= FEW_ITEMS ? MARKED_FROM.few : MARKED_FROM.many;
+  if (chanceOf(weighMisplaced(item, survey, model)) < least) return undefined;
   const { anchor, chance, timing } = item;
   const [day, time] = [runnerUp(item, 'day', keptDates), runnerUp(item, 'time', keptDates)];
   const isFromElsewhere = (part: Part): boolean =>
