@@ -99,6 +99,20 @@ test.each([
   expect(rows.filter((row) => row.isIncluded)).toMatchObject([{ effect: { kind: 'add' }, match: { choices: [] } }]);
 });
 
+test.each([
+  'Pay rent today, bring the card',
+  'Call the bank today at 3pm',
+  'Buy stamps today, take the parcel',
+  'Book the train today',
+])('%j is not the planned task that has the same verb', async (text) => {
+  const items = ['Pay the water bill', 'Call the plumber', 'Buy milk', 'Book a haircut'].map((title) =>
+    anItem(title, TODAY),
+  );
+  const { rows } = await new Capturing({ items }).type(text).preview();
+  expect(rows[0]).toMatchObject({ isIncluded: true, effect: { kind: 'add' } });
+  expect(rows.flatMap(({ match }) => [...match.targets, ...match.choices])).toEqual([]);
+});
+
 test('an unsure removal needs checking until the user makes a choice about it', async () => {
   const box = family().type('Football is cancelled tomorrow');
   const { rows, ...facts } = await box.preview();

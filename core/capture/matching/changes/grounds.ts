@@ -5,62 +5,69 @@ import { isGeneral, nameWordsOf } from '../names';
 import { isAkin, topicsOf } from '../topics';
 import { borneOut } from './facts/objections';
 import { clockFit, gives } from './fit';
-import { type Guess, mentionsOf, outcomeOf } from './guess';
+import { type Guess, outcomeOf } from './guess';
 import type { Hearing } from './hearing';
-import { anySays, PROMPTS, SETBACKS } from './message';
+import { anySays, type Mention, PROMPTS, SETBACKS } from './message';
 import { HINTED, NAMED } from './naming';
+
+const FEW_CLAUSES = 5;
+
+const givingItsClock = ({ suspect, targets: [target] }: Guess): Mention[] =>
+  suspect.mentions.filter((one) => gives(one, target) && clockFit(one, target) === 'same');
+
+function mayTime({ suspect: { clause, naming }, targets: [target] }: Guess, hearing: Hearing): boolean {
+  const isReadAsIt = ({ title }: ReadItem): boolean =>
+    nameWordsOf(title).some((word) => !isGeneral(word) && isAkin(word, target.name));
+  return naming >= NAMED || (naming >= HINTED && !target.item?.allDay && hearing.itemsOf(clause).every(isReadAsIt));
+}
+
+/** A long text gives many times for one day, and a brief one may end on the time that is planned. */
+function isIdleTime(guess: Guess, { message }: Hearing): boolean {
+  const { clause, its } = guess.suspect;
+  const isOvertaken = givingItsClock(guess).some((one) => !one.role && one.clause.sentence > clause.sentence);
+  return (message.isLong && !anySays(its, ...PROMPTS)) || (isOvertaken && !says(clause, ...PROMPTS));
+}
+
+function mayMoveUnnamed(guess: Guess, keepsDay: boolean, hearing: Hearing): boolean {
+  const { suspect, targets, old, fresh } = guess;
+  const [{ clause, its, naming, mentions }, [target]] = [suspect, targets];
+  const called = nameWordsOf([clause.subject, ...hearing.itemsOf(clause).map(({ title }) => title)].join(' '));
+  const isOfAnotherSort = naming === 0 && [target.name, called].every((words) => topicsOf(words).length > 0);
+  if (isOfAnotherSort && givingItsClock(guess).length === 0) return false;
+  const isOldDayOut = anySays(its, ...SETBACKS) || (naming >= HINTED && its.length <= FEW_CLAUSES);
+  if (old && old.clause !== clause && isOldDayOut) return true;
+  const hasAFormer = mentions.some(({ role }) => role === 'old') || old?.trail === "'s";
+  const isTold = hasAFormer || anySays(its, ...PROMPTS) || fresh.some(({ form }) => form === 'weekly from');
+  const isRetimed = keepsDay && (target.date === hearing.today || anySays(its, 'moved', 'instead', 'once'));
+  return isTold && (old !== undefined || naming >= HINTED / 2 || isRetimed);
+}
 
 function mayMove(guess: Guess, hearing: Hearing): boolean {
   const { suspect, targets, old, fresh } = guess;
-  const [{ clause, its, naming }, [target]] = [suspect, targets];
-  const keepsDay = outcomeOf(guess).date === target.date;
-  const isReadAsIt = ({ title }: ReadItem): boolean =>
-    nameWordsOf(title).some((word) => !isGeneral(word) && isAkin(word, target.name));
-  if (keepsDay && !target.start)
-    return naming >= NAMED || (naming >= HINTED && !target.item?.allDay && hearing.itemsOf(clause).every(isReadAsIt));
-  // A long text gives many times for one day: doors, talks, the end.
-  if (keepsDay && hearing.message.isLong && !anySays(its, ...PROMPTS)) return false;
-  const isOvertaken = suspect.mentions.some(
-    (one) =>
-      !one.role && one.clause.sentence > clause.sentence && clockFit(one, target) === 'same' && gives(one, target),
+  const keepsDay = outcomeOf(guess).date === targets[0].date;
+  if (keepsDay && !targets[0].start) return mayTime(guess, hearing);
+  if (keepsDay && isIdleTime(guess, hearing)) return false;
+  if (suspect.naming < NAMED) return mayMoveUnnamed(guess, keepsDay, hearing);
+  return (
+    old !== undefined ||
+    fresh.some(({ role, form }) => role ?? form === 'weekly from') ||
+    anySays(suspect.its, ...PROMPTS, ...SETBACKS, 'proposed') ||
+    (keepsDay && anySays(suspect.its, 'settled', 'length', 'agreed'))
   );
-  if (keepsDay && isOvertaken && !says(clause, ...PROMPTS)) return false;
-  if (naming >= NAMED)
-    return (
-      old !== undefined ||
-      mentionsOf(guess).some(({ role, form }) => role ?? form === 'weekly from') ||
-      anySays(its, ...PROMPTS, ...SETBACKS, 'proposed') ||
-      (keepsDay && anySays(its, 'settled', 'length', 'agreed'))
-    );
-  if (old && old.clause !== clause && (anySays(its, ...SETBACKS) || (naming >= HINTED && its.length < 6))) return true;
-  const isTold =
-    anySays(its, ...PROMPTS) ||
-    suspect.mentions.some(({ role }) => role === 'old') ||
-    old?.trail === "'s" ||
-    fresh.some(({ form }) => form === 'weekly from');
-  const isRetimed = keepsDay && (target.date === hearing.today || anySays(its, 'moved', 'instead', 'once'));
-  return isTold && (old !== undefined || naming >= HINTED / 2 || isRetimed);
 }
 
 /** Whether the text has a word of such a change, and enough of the thing's name or slot. */
 export function hasGrounds(guess: Guess, hearing: Hearing): boolean {
   const { suspect, kind, targets, old } = guess;
-  const { clause, naming, mentions, its } = suspect;
-  const { message } = hearing;
-  const hasItsSlot = mentions.some((one) => gives(one, targets[0]) && clockFit(one, targets[0]) === 'same');
-  const called = nameWordsOf([clause.subject, ...hearing.itemsOf(clause).map(({ title }) => title)].join(' '));
-  const isOfAnotherSort = [targets[0].name, called].every((words) => topicsOf(words).length > 0);
-  if (naming === 0 && isOfAnotherSort && !hasItsSlot && kind === 'moved') return false;
-  const isOutspoken = message.isLong
-    ? anySays(message.sentenceOf(clause), 'moved', 'instead', 'off')
+  const { clause, naming, its } = suspect;
+  const isOutspoken = hearing.message.isLong
+    ? anySays(hearing.message.sentenceOf(clause), 'moved', 'instead', 'off')
     : anySays(its, ...PROMPTS, ...SETBACKS, 'proposed', 'length');
   if (!isOutspoken && borneOut(guess, hearing).announced) return false;
   if (kind === 'moved') return mayMove(guess, hearing);
-  if (naming >= NAMED || hasItsSlot) return true;
+  if (naming >= NAMED || givingItsClock(guess).length > 0) return true;
   if (kind === 'cancelled')
-    return (
-      naming > 0 || (old !== undefined && says(clause, 'off', 'dropped', 'none', 'not', 'unable', 'shut', 'ending'))
-    );
+    return naming > 0 || (old !== undefined && says(clause, ...SETBACKS) && clause.stance !== 'excuse');
   const holder = hearing.itemsAround(clause).find(({ prep }) => clause.prep.some((task) => prep.includes(task)));
   return holder ? naming >= HINTED && !holder.start : old !== undefined && clockFit(old, targets[0]) !== 'other';
 }

@@ -3,7 +3,7 @@ import { isGeneral } from '../names';
 import { topicsOf } from '../topics';
 import type { Message } from './message';
 
-const WORTH = { word: 2, otherForm: 1.5, kin: 1.7, cognate: 1.2, hint: 0.8, hints: 1.15, whole: 0.6, missing: -0.3 };
+const WORTH = { word: 2, otherForm: 1.5, kin: 1.7, cognate: 1.1, hint: 0.8, hints: 1.15, whole: 0.6, missing: -0.3 };
 /** The share of its worth that a general word has, and any word after the best. */
 const SHARE = { general: 0.35, further: 0.5 };
 
