@@ -8,7 +8,7 @@ const PASSED_ON = ['PATH', 'TMPDIR', 'LD_LIBRARY_PATH'];
 const THRIFTY_MALLOC = { MALLOC_ARENA_MAX: '2', MALLOC_MMAP_THRESHOLD_: '2000000', MALLOC_TRIM_THRESHOLD_: '16000000' };
 
 /** With the function's own, and what can be taken between two of the watch's looks, this is under a gigabyte. */
-const MAX_MEGABYTES = 740;
+const MAX_MEGABYTES = 780;
 
 export type Outcome<Name extends keyof Jobs> = Awaited<ReturnType<Jobs[Name]>>;
 
