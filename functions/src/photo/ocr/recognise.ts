@@ -45,6 +45,8 @@ export async function recognise(ocr: Ocr, image: Bitmap): Promise<TextBox[]> {
   const { page, strips, placeOf } = found;
   const sharpened = await toBitmap(fromBitmap(page).sharpen({ sigma: 1.5 }));
   const views = { plain: page, sharpened, isDense: extent(strips) > DENSE_EXTENT };
+  // Finding the lines leaves much behind, and reading them needs the room.
+  globalThis.gc?.();
   const lines = await readLines(ocr.recognise, ocr.helper, views, strips);
   const legible = lines.filter(({ text, confidence }) => text !== '' && confidence >= LEGIBLE_CONFIDENCE);
 
