@@ -7,7 +7,7 @@ import { signInAndRead } from '@/stores/shares/read-share';
 import { Banner } from '../ui/banner';
 import { ReadingLine } from './reading-line';
 
-/** The pages of a PDF that are pictures and gave nothing, with the offer to read those that were skipped. */
+/** The pages of a PDF whose pictures gave nothing, with the offer to read those that were skipped. */
 export function UnreadSheets({ share }: { share: Share }): ReactNode {
   const { isReading, setback } = useProgressStore((all) => all[share.id]) ?? {};
   const [first, ...others] = share.unread;
@@ -16,11 +16,11 @@ export function UnreadSheets({ share }: { share: Share }): ReactNode {
 
   const numbers = listInWords(share.unread.map(({ sheet }) => String(sheet + 1)));
   const [pages, them] =
-    others.length > 0 ? [`Pages ${numbers} are pictures`, 'them'] : [`Page ${numbers} is a picture`, 'it'];
+    others.length > 0 ? [`Pages ${numbers} have pictures`, 'them'] : [`Page ${numbers} has a picture`, 'it'];
   if (first.why === 'illegible')
     return <Banner tone="warning" text={`${pages}, and no writing could be made out in ${them}.`} />;
   const canRead = share.unread.length <= LIMITS.pdfScannedPages;
   const advice = canRead ? (setback ?? '') : 'Share a screenshot of any that you need.';
   const action = canRead ? { label: `Read ${them} too, for 1 run`, run: () => void signInAndRead(share) } : undefined;
-  return <Banner tone="warning" text={`${pages}, so only typed words were read. ${advice}`.trim()} action={action} />;
+  return <Banner tone="warning" text={`${pages}, and only typed words were read. ${advice}`.trim()} action={action} />;
 }

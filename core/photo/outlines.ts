@@ -55,7 +55,7 @@ export function lineNear(lines: PlacedLine[], picture: Size, point: Point, reach
   return least < reach ? lines[distances.indexOf(least)] : undefined;
 }
 
-export function isCentredIn({ box }: PlacedLine, { left, top, width, height }: Frame): boolean {
+export function isCentredIn({ box }: Pick<PlacedLine, 'box'>, { left, top, width, height }: Frame): boolean {
   if (!box) return false;
   const [x, y] = [box.left + box.width / 2 - left, box.top + box.height / 2 - top];
   return x >= 0 && x <= width && y >= 0 && y <= height;

@@ -149,7 +149,7 @@ test("a PDF's picture page is named, read when asked for, and shown beside its i
     'application/pdf',
   );
   await button(page, 'Always allow').click();
-  await expect(screen(page)).toContainText('Page 2 is a picture');
+  await expect(screen(page)).toContainText('Page 2 has a picture');
   await button(page, 'Read it too, for 1 run').click();
   const { uid } = await signInWithCode(page);
   await expect(screen(page).getByRole('group', { name: /^Proposal: / })).toHaveCount(3);

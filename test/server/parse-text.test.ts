@@ -68,14 +68,14 @@ describe('who may parse', () => {
   });
 
   test("a PDF's own text is free, even after the trial", async () => {
-    surveyPdf.mockResolvedValue([{ page: READ, isPicture: false }]);
+    surveyPdf.mockResolvedValue([{ page: READ, picture: null }]);
     const guest = await entitled(newGuest(), trialWith(20));
     expect(await parse(guest, PDF)).toMatchObject({ reading: { items: [DENTIST] }, entitlement: null });
     expect(await runsUsed(guest)).toBe(20);
   });
 
   test('a scanned PDF is a photo: signed in, and counted', async () => {
-    surveyPdf.mockResolvedValue([{ page: { text: '', lines: [] }, isPicture: true }]);
+    surveyPdf.mockResolvedValue([{ page: { text: '', lines: [] }, picture: 'scan' }]);
     readScans.mockResolvedValue([READ]);
     expect(await outcomeOf(parse(await newGuest(), PDF))).toBe('sign-in-needed');
     expect((await parse(await signIn(), PDF)).entitlement.trialSuccessCount).toBe(1);
@@ -83,7 +83,7 @@ describe('who may parse', () => {
 
   test("a PDF's text is read though its page is too heavy to draw", async () => {
     jest.spyOn(console, 'warn').mockImplementation();
-    surveyPdf.mockResolvedValue([{ page: READ, isPicture: false }]);
+    surveyPdf.mockResolvedValue([{ page: READ, picture: null }]);
     drawSheets.mockRejectedValue(new Unreadable('too-complex'));
     expect(await parse(await newGuest(), PDF)).toMatchObject({ reading: { items: [DENTIST] }, pictures: [] });
   });
@@ -97,7 +97,7 @@ describe('who may parse', () => {
   });
 
   test('uncounted calls are limited too', async () => {
-    surveyPdf.mockResolvedValue([{ page: READ, isPicture: false }]);
+    surveyPdf.mockResolvedValue([{ page: READ, picture: null }]);
     const guest = await newGuest();
     stopClock();
     for (let call = 0; call < 40; call += 1) await parse(guest, PDF);

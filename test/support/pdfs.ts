@@ -74,6 +74,12 @@ export async function illustratedPdf(words: Page, picture: Page, share: number, 
   return assemble([{ drawing, jpeg: await pageScan(picture) }]);
 }
 
+/** Typed words, and a picture in a frame that is given in shares of the page, from its top left corner. */
+export function insetPdf(words: Page, jpeg: Buffer, [left = 0, top = 0, across = 1, down = 1]: number[]): Buffer {
+  const placing = [across * width, 0, 0, down * height, left * width, (1 - top - down) * height];
+  return assemble([{ drawing: `q ${placing.join(' ')} cm /Scan Do Q ${typed(words).drawing}`, jpeg }]);
+}
+
 /** The letter, scanned, under transparent pictures of 9 megapixels each. */
 export async function layeredPdf(count: number): Promise<Buffer> {
   const layers = Array.from({ length: count }, (_, index) => `/Layer${index} Do`).join(' ');

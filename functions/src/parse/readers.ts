@@ -97,21 +97,24 @@ const plansSomething = ({ items }: Reading, { now, zone }: ReadingContext): bool
 async function openPdf(pdf: Uint8Array, wantsPictures: boolean, tools: Tools): Promise<OpenSource> {
   const { files, context } = tools;
   const sheets = await withPdf(tools, (signal) => files.surveyPdf(pdf, signal));
-  const scans = sheets.flatMap(({ isPicture }, sheet) => (isPicture ? sheet : []));
-  const skipped = scans.map((sheet): UnreadSheet => ({ sheet, why: 'skipped' }));
+  const pictured = sheets.flatMap(({ picture }, sheet) => (picture ? sheet : []));
+  const whole = pictured.filter((sheet) => sheets[sheet]?.picture === 'scan');
+  const skipped = pictured.map((sheet): UnreadSheet => ({ sheet, why: 'skipped' }));
   const typed = byReader(joinSheets(sheets.map(({ page }) => page)), context, skipped);
-  const isTypedEnough = 2 * scans.length < sheets.length || plansSomething(typed.reading, context);
-  if (scans.length === 0 || (isTypedEnough && !wantsPictures))
+  const isTypedEnough = 2 * whole.length < sheets.length || plansSomething(typed.reading, context);
+  const areTooMany = ({ length }: number[]): boolean => length > LIMITS.pdfScannedPages;
+  const isOnlyTold = isTypedEnough || (areTooMany(pictured) && !areTooMany(whole));
+  if (pictured.length === 0 || (isOnlyTold && !wantsPictures))
     return { isFree: true, read: () => withPictures(typed, pdf, tools) };
-  if (scans.length > LIMITS.pdfScannedPages) throw new Unreadable('scan-too-long');
+  if (areTooMany(pictured)) throw new Unreadable('scan-too-long');
 
   const read = async (): Promise<CloudReading> => {
     const scanned: (Page | null)[] = [];
-    for (const scan of await withPdf(tools, (signal) => files.drawScans(pdf, scans, signal)))
+    for (const scan of await withPdf(tools, (signal) => files.drawScans(pdf, pictured, signal)))
       scanned.push(await recognised(scan, tools).catch(Unreadable.except('unreadable', null)));
     if (!scanned.some(Boolean)) throw new Unreadable('unreadable');
-    const page = joinSheets(sheets.map((sheet, index) => scanned[scans.indexOf(index)] ?? sheet.page));
-    const unread = scans.flatMap((sheet, index): UnreadSheet[] =>
+    const page = joinSheets(sheets.map((sheet, index) => scanned[pictured.indexOf(index)] ?? sheet.page));
+    const unread = pictured.flatMap((sheet, index): UnreadSheet[] =>
       scanned[index] ? [] : [{ sheet, why: 'illegible' }],
     );
     const found = byReader(page, context, unread);

@@ -1,10 +1,12 @@
 import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
 import { readFile } from 'node:fs/promises';
 import { LIMITS } from '@/core/model/limits';
+import type { Frame } from '@/core/model/page';
 import { Unreadable } from '../shared/unreadable';
 
 const NEEDS_PASSWORD = 4;
 const MOST_RESULTS = 6;
+const GRAIN = 10_000;
 
 /** A document open in PDFium, which is built without scripting. Its memory goes when its process does. */
 export interface Pdf {
@@ -13,6 +15,8 @@ export interface Pdf {
   withSheet<Result>(sheet: number, work: (page: number) => Result): Result;
   /** Gives `call` pointers to a row of numbers, and reads back what it left there. */
   results(type: 'i32' | 'float' | 'double', call: (at: (index: number) => number) => unknown): number[];
+  /** Where a point of the page's own space is in its picture. */
+  pointOn(page: number, x: number, y: number): Frame;
 }
 
 export async function openPdf(bytes: Uint8Array): Promise<Pdf> {
@@ -27,6 +31,11 @@ export async function openPdf(bytes: Uint8Array): Promise<Pdf> {
   if (!document) throw new Unreadable(pdfium.FPDF_GetLastError() === NEEDS_PASSWORD ? 'pdf-locked' : 'pdf-damaged');
   const sheetCount = pdfium.FPDF_GetPageCount(document);
   if (sheetCount > LIMITS.pdfTextPages) throw new Unreadable('pdf-too-long');
+  const results: Pdf['results'] = (type, call) => {
+    const at = (index: number): number => scratch + index * (type === 'double' ? 8 : 4);
+    call(at);
+    return Array.from({ length: MOST_RESULTS }, (_, index) => pdfium.pdfium.getValue(at(index), type));
+  };
   return {
     pdfium,
     sheetCount,
@@ -37,10 +46,12 @@ export async function openPdf(bytes: Uint8Array): Promise<Pdf> {
       pdfium.FPDF_ClosePage(page);
       return result;
     },
-    results(type, call) {
-      const at = (index: number): number => scratch + index * (type === 'double' ? 8 : 4);
-      call(at);
-      return Array.from({ length: MOST_RESULTS }, (_, index) => pdfium.pdfium.getValue(at(index), type));
+    results,
+    pointOn(page, x, y) {
+      const [left = 0, top = 0] = results('i32', (at) =>
+        pdfium.FPDF_PageToDevice(page, 0, 0, GRAIN, GRAIN, 0, x, y, at(0), at(1)),
+      );
+      return { left: left / GRAIN, top: top / GRAIN, width: 0, height: 0 };
     },
   };
 }

@@ -1,8 +1,18 @@
+import sharp from 'sharp';
 import { LIMITS } from '@/core/model/limits';
 import { localFileReader } from '@/dev/read-file';
 import { CONTEXT, slotsOf } from '@/test/support/file-readers';
-import { bombPdf, illustratedPdf, layeredPdf, lockedPdf, mixedPdf, scannedPdf, textPdf } from '@/test/support/pdfs';
-import { LETTER } from '@/test/support/photos';
+import {
+  bombPdf,
+  illustratedPdf,
+  insetPdf,
+  layeredPdf,
+  lockedPdf,
+  mixedPdf,
+  scannedPdf,
+  textPdf,
+} from '@/test/support/pdfs';
+import { LETTER, PAGE_SIZE, pageScan } from '@/test/support/photos';
 
 const readFile = localFileReader();
 const read = async (pdf, options = {}) => readFile(await pdf, CONTEXT, { kind: 'pdf', ...options });
@@ -72,6 +82,44 @@ test('names the picture page that it skipped, and reads it when asked', async ()
   const whole = await read(pdf, { withPictures: true });
   expect(slotsOf(whole)).toEqual([...LETTER_ITEMS, BOOK_FAIR]);
   expect(whole).toMatchObject({ isFree: false, unread: [{ sheet: 2, why: 'illegible' }] });
+});
+
+describe('a picture on a typed page', () => {
+  const PROSE = Array(6).fill('Thank you all for your support of the swimming club and its coaches.');
+  const LOWER_HALF = [0.2, 0.4, 0.5, 0.5];
+  const photograph = () => {
+    const noise = { type: 'gaussian', mean: 128, sigma: 50 };
+    return sharp({ create: { width: 2 * PAGE_SIZE.width, height: 2 * PAGE_SIZE.height, channels: 3, noise } })
+      .jpeg()
+      .toBuffer();
+  };
+
+  test.each([
+    ['a plan', [...NOTE, '', ...PROSE], [BOOK_FAIR]],
+    ['no plan', PROSE, []],
+  ])('is named if it is a table under %s, and costs a run only when asked for', async (_, words, slots) => {
+    const pdf = insetPdf(
+      words,
+      await pageScan(FIXTURES.map((cell) => ({ ...cell, y: 2 * cell.y, size: 20 }))),
+      LOWER_HALF,
+    );
+    const typed = await read(pdf);
+    expect([slotsOf(typed), typed.isFree, typed.unread]).toEqual([slots, true, [{ sheet: 0, why: 'skipped' }]]);
+
+    const whole = await read(pdf, { withPictures: true });
+    expect(slotsOf(whole)).toEqual([...slots, '2027-01-16 10:00 Swim heats', '2027-01-16 15:30 Prize giving']);
+    expect(whole).toMatchObject({ isFree: false, unread: [] });
+  });
+
+  test.each([
+    ['a logo', pageScan, [0.7, 0.5, 0.2, 0.2]],
+    ['a band along the foot', pageScan, [0, 0.875, 1, 0.125]],
+    ['a background', pageScan, [0, 0, 1, 1]],
+    ['a photograph', photograph, LOWER_HALF],
+  ])('is passed over if it is %s', async (_, draw, frame) => {
+    const note = await read(insetPdf([...NOTE, '', ...PROSE], await draw(), frame));
+    expect([slotsOf(note), note.isFree, note.unread]).toEqual([[BOOK_FAIR], true, []]);
+  });
 });
 
 test.each([

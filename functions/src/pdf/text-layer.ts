@@ -10,7 +10,6 @@ const OUTLINE_HEIGHT = 1.25;
 const WIDEST_SPACE = 0.6;
 /** PDFium's mark for a hyphen that ends a line. */
 const SOFT_HYPHEN = 2;
-const GRAIN = 10_000;
 
 /** A character on the page turned its way up, with y growing downwards. */
 interface Letter {
@@ -81,7 +80,7 @@ function spelled(run: Letter[]): string {
 
 /** The text that a page carries as text, as far as `maxChars` of it. */
 export function textLayerOf(pdf: Pdf, page: number, maxChars: number): TextBox[] {
-  const { pdfium, results } = pdf;
+  const { pdfium, pointOn } = pdf;
   const layer = pdfium.FPDFText_LoadPage(page);
   const letters = lettersOf(pdf, layer, Math.min(maxChars, pdfium.FPDFText_CountChars(layer)));
   pdfium.FPDFText_ClosePage(layer);
@@ -90,12 +89,7 @@ export function textLayerOf(pdf: Pdf, page: number, maxChars: number): TextBox[]
   const ways = [0, 1, 2, 3].map((way) => letters.filter(({ turns }) => turns === way));
   const boxes = runsOf(best(ways, ({ length }) => length) ?? [], carriesOn).map((run): TextBox => {
     const { em, baseline, turns } = best(run, (letter) => letter.em) ?? run[0];
-    const inPicture = (x: number, y: number): Frame => {
-      const [left = 0, top = 0] = results('i32', (at) =>
-        pdfium.FPDF_PageToDevice(page, 0, 0, GRAIN, GRAIN, 0, ...turned(x, y, turns), at(0), at(1)),
-      );
-      return { left: left / GRAIN, top: top / GRAIN, width: 0, height: 0 };
-    };
+    const inPicture = (x: number, y: number): Frame => pointOn(page, ...turned(x, y, turns));
     const [left, right, top, size] = [run[0].left, run.at(-1)?.right ?? 0, baseline - em, OUTLINE_HEIGHT * em];
     const frame = frameAround([inPicture(left, top), inPicture(right, top + size)]);
     const text = tidied(spelled(run));
