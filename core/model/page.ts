@@ -29,6 +29,9 @@ const placedLineSchema = z.object({
  */
 export const pageSchema = z.object({ text: textOf(0, LIMITS.captureChars), lines: z.array(placedLineSchema) });
 
+/** A cell with only this is the rest of the one before it in time. */
+export const MERGED_CELL = '^';
+
 export type Frame = z.infer<typeof frameSchema>;
 export type PlacedLine = z.infer<typeof placedLineSchema>;
 export type Page = z.infer<typeof pageSchema>;

@@ -26,6 +26,11 @@ test.each([
     ['2027-03-09 14:05 Flight SK 208 Denver to Seattle'],
   ],
   [
+    'even where that time has strayed from its label',
+    '#ECONOMY CLASS\n\nFlight SK 208\n\n09 MAR 27\n\nBOARDING\n\nGATE\n\nSEAT\n\n14:05',
+    ['2027-03-09 14:05 Flight SK 208'],
+  ],
+  [
     'a panel starts at its headline, though its date stands apart',
     '#Barn Dance\nMusic for all ages.\n\nFebruary 6th 7pm\nAll welcome\n\n#Quiz Night\nTeams of four.\n\nMarch 5th 8pm\nLicensed bar',
     ['2027-02-06 19:00 Barn Dance', '2027-03-05 20:00 Quiz Night'],
@@ -147,6 +152,22 @@ test.each([
   ]);
 });
 
+test.each([
+  'Time|Mon|Tue\n9:00-9:45|Physics|\n9:45-10:30|^|Art',
+  'Day|9:00-9:45|9:45-10:30\nMonday|Physics|^\nTuesday||Art',
+])('a lesson across two periods lasts for both: %#', (text) => {
+  expect(readPage(printedPage(text), CONTEXT).reading.items).toMatchObject([{ durationMin: 90 }, { durationMin: 45 }]);
+});
+
+test.each([
+  ['misread', '8 Feb|Quiz night|7:00 PM\n9 Feb|Chess club|3,,0 PM'],
+  ['other-day', 'Feb 1 Quiz night\nFriday, February 5-MWF class photos\nFeb 16 Book fair'],
+  ['choice', 'Day|9:00-10:00|10:00-11:00 11:00-12:00|13:00-14:00\nMonday|Art|Physics|\nTuesday|Music||Drama'],
+])('an entry that may be misplaced is marked: %s', (kind, text) => {
+  const [sure, unsure] = readPage(printedPage(text), CONTEXT).reading.items;
+  expect([sure.doubts, unsure.doubts]).toMatchObject([[], [{ kind }]]);
+});
+
 test("a panel takes no other's place, and only its initials stay in capitals", () => {
   const page = printedPage('#PTA BAKE SALE\nTuesday 2 Feb\n\n#Lego Club\nThursday 11 Feb 4pm\nin the Main Hall');
   const { items } = readPage(page, CONTEXT).reading;
@@ -164,8 +185,8 @@ test("a panel's own day and time raise no doubt", () => {
 });
 
 test('a holiday on a list takes its day', () => {
-  const { items } = readPage(printedPage('May 3|Picture Day\nMay 31|Memorial Day\nJun 19|Juneteenth'), CONTEXT).reading;
-  expect(items.map(({ allDay }) => allDay)).toEqual([false, true, true]);
+  const page = printedPage('May 3|Picture Day\nMay 31|Memorial Day\nJun 19|Juneteenth\nSep 6|Labor Day - Schools open');
+  expect(readPage(page, CONTEXT).reading.items.map(({ allDay }) => allDay)).toEqual([false, true, true, true]);
 });
 
 test("a college's day codes are a series", () => {

@@ -2,17 +2,25 @@
 import { groupBy } from '../../model/collections';
 import { daysBetween } from '../../time/day';
 import { isOwnList } from '../page/lay-out';
-import { type Block, isListed } from '../page/outline';
+import { type Block, isListed, openingText } from '../page/outline';
 import { countIn, isTelling } from '../page/tokens';
 import { pattern } from '../text/patterns';
 import { type Anchor, type Panel, type Survey, textOf } from './anchors';
 
 const DEADLINE = pattern`\b(?:r\.?s\.?v\.?p|reply|regist\w+|sign[ -]?up|due|deadline|clos(?:es|ing)|expires?|on sale|by|before|valid|rain)\b`;
+const PASS_LABELS = [/\bboarding\b/i, /\bgate\b/i, /\b(?:flight|terminal|airlines?)\b/i];
 /** A page with more is a list. */
 const MAX_DATES = 100;
 const MAX_DATE_LINE_TOKENS = 14;
 /** A date with no year that seems further off than this has more likely gone by. */
 const FAR_DAYS = 240;
+
+/** A pass is known by its labels, wherever they stand. Only its one main thing is the flight. */
+export function isBoardingPass(anchor: Anchor, { panels, blocks }: Survey): boolean {
+  const panel = panels.get(anchor.sentence.block);
+  const lines = panel?.isWholePage && panel.days.includes(anchor) ? blocks.map(openingText) : [];
+  return PASS_LABELS.every((label) => lines.some((text) => label.test(text) && !text.endsWith('.')));
+}
 
 export function isComingDate({ when, own, phrase, role, sentence, setting: { read } }: Anchor): boolean {
   if (when.day?.form !== 'date' || phrase?.inTitle || phrase?.isFormer || role === 'called off' || role === 'taken in')

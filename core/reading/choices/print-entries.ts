@@ -3,12 +3,16 @@ import { weekdayOf } from '../../time/day';
 import type { Anchor, Survey } from '../candidates/anchors';
 import type { Part } from '../candidates/joins';
 import { hasDay } from '../dates/when';
-import { type Block, openingTokens } from '../page/outline';
+import { type Block, openingText, openingTokens } from '../page/outline';
 import { countIn, isDate, isTelling, type Token } from '../page/tokens';
-import type { Phrase } from './candidate';
+import type { DoubtKind } from '../slots/doubts';
+import type { Judged, Phrase } from './candidate';
 
 const ANOTHERS = -12;
 const MAX_NAME_TOKENS = 9;
+const BROKEN_CLOCK = /(?<!\d[:. ]?)(?:0+|[2-9]\d) ?[ap]m\b|\b[a-z]{1,2}\d:\d\d/i;
+const SAYS_IT_REPEATS = /\b(?:every|each|\w+ly|\w+days|weeks|until)\b/i;
+const HOURS_OR_SENTENCES_RUN_ON = /-\d\d?:\d\d \d\d?:\d\d-|\w{3}\. .*\w{3}\. /;
 
 const isNaming = (token: Token): boolean => isTelling(token) || Boolean(token.phrase?.inTitle);
 
@@ -24,12 +28,21 @@ export function isSession({ when, datesBefore, sentence }: Anchor, { panels, gen
   return [-1, 0, 1].some((step) => dates[datesBefore + step]?.role?.endsWith(' time')) && isEntry(sentence.block);
 }
 
+/** A clock in pieces, a dated entry that seems to repeat, or a grid's cell that has a second day or other hours. */
+export function weaknessOfEntry({ anchor: { sentence, when, at }, timing }: Judged): DoubtKind | undefined {
+  const { block, wording, tokens } = sentence;
+  const [isRow, isDated] = [block.role === 'row', when.day?.form === 'date'];
+  if ((isRow || block.diary) && BROKEN_CLOCK.test(wording.text)) return 'misread';
+  if (!isRow)
+    return block.diary && isDated && when.repeat && !SAYS_IT_REPEATS.test(wording.text) ? 'other-day' : undefined;
+  const isAmidWords = at > 0 && at + 1 < tokens.findIndex(({ word }) => word.text === '\t');
+  if (isDated && isAmidWords && tokens.at(-1)?.phrase?.whens.some(hasDay)) return 'other-day';
+  return timing.start && HOURS_OR_SENTENCES_RUN_ON.test(openingText(block)) ? 'choice' : undefined;
+}
+
 /** The words over a list name the list, and an entry's first cell is already as short as its writer could make it. */
-export function asEntrysTitle(
-  { sentence: { block, tokens }, from, to }: Phrase,
-  entry: Anchor,
-  survey: Survey,
-): number {
+export function asEntrysTitle({ sentence, from, to }: Phrase, entry: Anchor, survey: Survey): number {
+  const { block, tokens } = sentence;
   if (block !== entry.sentence.block)
     return isEntry(block) || isSession(entry, survey) || (entry.sentence.block.role === 'row' && entry.when.repeat)
       ? ANOTHERS

@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { MERGED_CELL } from '../../model/page';
 import { type Excerpt, prefixed, reworded, slice, split, trim } from '../text/excerpt';
 import { anyOf, hasWords, pattern } from '../text/patterns';
 import { MONTH, MONTHS, WEEKDAY } from '../words/calendar';
@@ -24,6 +25,7 @@ export const HAS_CLOCK = /\d[:.]\d\d|\d ?[ap]m/i;
 const DAY_NUMBER = /^(?:[12]\d|3[01]|[1-9])(?=$|;? (?![ap]\.?m\b))/i;
 
 const FROM_ITS_CLOCK = /(?:\b\d\d? ?- ?)?(?:\d\d?[:.]\d\d|\d\d? ?[ap]\.?m)(?:.*[\dm])?/i;
+const UNTIL = / ?- ?| to /i;
 const PAUSE = pattern`^(?:(?:${anyOf`lunch, break, recess, snack, tea, morning, short, free, period`}\W*)+|\w(?: \w)*)$`;
 const ONE_WEEK = pattern`\b(?:this|next) week\b|\b${MONTH}\.? \d\d?\b|\d(?:st|nd|rd|th)? ${MONTH}\b|\b(?:camp|exams?|\w+ week)\b`;
 const TERM = /\b(?:term|semester|autumn|spring)\b/i;
@@ -80,6 +82,12 @@ function asLabel(cell: Excerpt | undefined): Excerpt | undefined {
   return hours ? slice(cell, hours.index, hours.index + hours[0].length) : cell;
 }
 
+/** A lesson that is merged with the next cell ends when that period does. */
+function hoursOf(own: Excerpt | undefined, next: Excerpt | undefined, nextCell?: Excerpt): Excerpt | undefined {
+  const end = nextCell?.text === MERGED_CELL && next?.text.split(UNTIL)[1];
+  return own && end ? reworded(own, `${own.text.split(UNTIL)[0]}-${end}`) : own;
+}
+
 /**
  * Returns a function that reads a cell. A bare weekday lies in the week that its row or the caption names, and on a
  * timetable that names none, in every week. A bare number is in the caption's month or the next.
@@ -115,10 +123,13 @@ function daysAcross(rows: Row[], above: string[], holds: CellTest): GridCell[] |
   if (days[0] && body.some(({ cells }) => cells.length > (days?.length ?? 0))) days.unshift(undefined);
   return rows.flatMap((row, index) => {
     const own = (days = headings[index] ?? days ?? []);
-    const sides = row.cells.slice(0, own.findIndex(Boolean)).map(asLabel);
+    const [side, next] = [row, rows[index + 1]].map((one) => {
+      const sides = one?.cells.slice(0, own.findIndex(Boolean)).map(asLabel);
+      return sides?.find(holds) ?? sides?.[0];
+    });
     const read = cellReader(own.find(Boolean), above, holds);
-    const side = sides.find(holds) ?? sides[0];
-    return headings[index] ? [] : row.cells.flatMap((cell, column) => read(row, cell, own[column], side));
+    const cells = headings[index] ? [] : row.cells;
+    return cells.flatMap((cell, at) => read(row, cell, own[at], hoursOf(side, next, rows[index + 1]?.cells[at])));
   });
 }
 
@@ -134,7 +145,8 @@ function daysDown(rows: Row[], above: string[], holds: CellTest): GridCell[] | u
   const read = cellReader(days[start], above, holds);
   return rows.flatMap((row, index) => {
     const day = row.cells[0]?.text ? days[index] : (days[index] = days[index - 1]);
-    return row.cells.slice(1).flatMap((cell, column) => read(row, cell, day, headings[column]));
+    const cells = row.cells.slice(1);
+    return cells.flatMap((cell, at) => read(row, cell, day, hoursOf(headings[at], headings[at + 1], cells[at + 1])));
   });
 }
 

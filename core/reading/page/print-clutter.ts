@@ -14,19 +14,15 @@ const TOTAL = /^(?:sub.?)?total\b.*\d\.\d\d$/im;
 function withoutBareAmounts(text: string): string {
   const bare = text.match(DECIMAL) ?? [];
   const hasOddOnes = bare.some((number) => !/^(?:[01]?\d|2[0-3])\.[0-5][05]$/.test(number));
-  const isMenu =
-    (text.match(/\t\d+\.\d\d$/gm) ?? []).length > 1 &&
-    bare.some((number) => !/[03]0$|[14]5$/.test(number)) &&
-    !/\btimes?\b/i.test(text);
+  const areInAColumn = (text.match(/\t\d+\.\d\d$/gm) ?? []).length > 1;
+  const isMenu = areInAColumn && bare.some((number) => !/[03]0$|[14]5$/.test(number)) && !/\btimes?\b/i.test(text);
   const hasOtherTimes = CLOCK.test(text);
   const isPriceList = isMenu || (TOTAL.test(text) && bare.length > 2);
   return text.replace(DECIMAL, (number: string, at: number) => {
     const before = text.slice(Math.max(0, at - 24), at).replace(/^[^]*\n/, '');
     const after = text.slice(at + number.length, at + number.length + 6);
-    const areAmounts =
-      hasOddOnes ||
-      /^\s(?:per|each|pp)\b/i.test(after) ||
-      (hasOtherTimes && !/[a-z] $/i.test(before) && !/^ \w/.test(after));
+    const standsAlone = !/[a-z] $/i.test(before) && !/^ \w/.test(after);
+    const areAmounts = hasOddOnes || /^\s(?:per|each|pp)\b/i.test(after) || (hasOtherTimes && standsAlone);
     const isAmount =
       BEFORE_AN_AMOUNT.test(before) ||
       (isPriceList && !/\d/.test(before)) ||
@@ -42,16 +38,11 @@ const STAMP_AFTER_WORDS =
 /** A bubble's stamp can share its last line. Plans are made for round times, and messages are sent at any minute. */
 function withStampsApart(text: string): string {
   const clocks = text.match(ENDS_IN_A_CLOCK) ?? [];
-  const isChat =
-    text.includes('?') &&
-    !text.includes('\t') &&
-    clocks.length > 1 &&
-    2 * clocks.filter((clock) => /:\d[^05]/.test(clock)).length >= clocks.length;
-  return isChat
-    ? text.replace(STAMP_AFTER_WORDS, (space: string, at: number) =>
-        /^.*\n+\d\d?:\d\d(?: ?[ap]m)?(?:\n|$)/i.test(text.slice(at, at + 24)) ? space : '\n',
-      )
-    : text;
+  const areOdd = 2 * clocks.filter((clock) => /:\d[^05]/.test(clock)).length >= clocks.length;
+  if (!text.includes('?') || text.includes('\t') || clocks.length < 2 || !areOdd) return text;
+  return text.replace(STAMP_AFTER_WORDS, (space: string, at: number) =>
+    /^.*\n+\d\d?:\d\d(?: ?[ap]m)?(?:\n|$)/i.test(text.slice(at, at + 24)) ? space : '\n',
+  );
 }
 
 /** A printed page's text with what only looks like a plan's time out of the way. Every character keeps its offset. */

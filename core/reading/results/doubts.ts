@@ -5,6 +5,7 @@ import { type Anchor, spanOfAnchor, type Survey } from '../candidates/anchors';
 import { type Part, PARTS } from '../candidates/joins';
 import { giverOf, giversTo, type Judged, titleTokens } from '../choices/candidate';
 import { settingFor, unjoined, withJoin } from '../choices/choose-joins';
+import { weaknessOfEntry } from '../choices/print-entries';
 import { isSetOut } from '../choices/print-evidence';
 import { weighMisplaced } from '../choices/weigh-misplaced';
 import { mentionFinder } from '../dates/find-mentions';
@@ -102,5 +103,6 @@ export function doubtOfPrint(
     const when = words.other === null ? undefined : phrasesOf(mentionFinder(locale)(respelled), respelled)[0]?.whens[0];
     return doubtOf('misread', when && ifOther(timingOf({ ...item.whens[0], ...when }, settingFor(item)), item));
   }
-  return undefined;
+  const weakness = weaknessOfEntry(item);
+  return weakness && doubtOf(weakness);
 }

@@ -23,7 +23,11 @@ const MAYBE_FROM = 0.015;
 const MAX_MAYBES = 100;
 
 const isHoliday = (title: string): boolean =>
-  Boolean(HOLIDAYS.lookUp(title.replace(/^(?:happy|merry) | \W?observed\W?$/gi, '')));
+  Boolean(
+    HOLIDAYS.lookUp(
+      title.replace(/^(?:happy|merry) | \W?observed\W?$|\W+(?:no \w*school|schools? (?:open|closed))\W?$/gi, ''),
+    ),
+  );
 
 /** Returns a function that writes a candidate down: one item, or one for each day that it lists. */
 function writer(
@@ -63,7 +67,7 @@ function writer(
       ),
     };
     const setting = settingFor(one, title);
-    const misread = unclear.length > 0 ? doubtOfPrint(one, unclear, page.text, context) : undefined;
+    const misread = survey.isPrinted || unclear.length > 0 ? doubtOfPrint(one, unclear, page.text, context) : undefined;
     const unsure = isKept ? doubtOfChoices(one, keptDates, survey, model) : undefined;
     const items = (isTask ? one.whens : withAdjoiningDaysJoined(one.whens, setting)).flatMap((when) => {
       const timing = timingOf(when, setting);

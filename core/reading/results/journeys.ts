@@ -6,6 +6,7 @@ import { clockToMinutes, DAY_MINUTES, MINUTE_MS, minutesToClock } from '../../ti
 import { isZone, toInstant, type Zone } from '../../time/zone';
 import { type Anchor, type Survey, textOf } from '../candidates/anchors';
 import { FLYING } from '../candidates/bookings';
+import { isBoardingPass } from '../candidates/panels';
 import { giverOf, type Judged } from '../choices/candidate';
 import type { Sentence } from '../page/outline';
 import { type Slot, slotAt } from '../slots/placing';
@@ -137,11 +138,14 @@ function modeIn(text: string): string | undefined {
 /** Names a journey by its ends, and puts a flight's times in its airports' zones. */
 export function asJourney(item: ReadItem, judged: Judged, survey: Survey): ReadItem {
   const departure = giverOf(judged, 'time') ?? judged.anchor;
-  const isTicket = departure.role === 'journey';
+  const isPass = isBoardingPass(judged.anchor, survey);
+  const isTicket = isPass || departure.role === 'journey';
   const flies = FLIES.test(`${item.title} ${departure.setting.words}`) && !ONLY_MEETS_IT.test(item.title);
   if (!item.start || item.repeat || !(isTicket || flies)) return item;
   const arrival = departure.takenIn.at(-1) ?? giverOf(judged, 'end') ?? departure;
-  const text = textOfAll(linesOf(departure, arrival, survey));
+  const text = textOfAll(
+    isPass && departure.role !== 'journey' ? survey.sentences : linesOf(departure, arrival, survey),
+  );
   if (!isTicket) return inAirportZones(item, judged, airportsIn(text));
 
   const isFlight = FLIGHT_NUMBER.test(text) && airportsIn(text).from;
@@ -155,7 +159,7 @@ export function asJourney(item: ReadItem, judged: Judged, survey: Survey): ReadI
     return name && !name.includes(code) && !NOT_A_PLACE.test(name) ? `${name} (${code})` : code;
   });
   const number = mode === 'Flight' ? FLIGHT_NUMBER.exec(text)?.[1] : undefined;
-  if (!from && (!number || item.title.includes(number))) return inAirportZones(item, judged, airports);
+  if (!from && !isPass && (!number || item.title.includes(number))) return inAirportZones(item, judged, airports);
   const route = from && `${from} to ${to}`.replace(/ \(.*?\)/g, '');
   const title = shorten([mode, number, route].filter(Boolean).join(' '), LIMITS.titleChars);
   const otherTitles = [item.title, ...item.otherTitles].filter((other) => other !== title).slice(0, 3);

@@ -8,11 +8,7 @@ const overlapDown = (a: TextBox, b: TextBox): number => Math.min(a.bottom, b.bot
 
 /** Outlines are a little wider than their ink. */
 function partedByGutters(blocks: Block[]): Block[][] {
-  const inked = blocks.map((block) => ({
-    ...block,
-    block,
-    left: Math.min(centreX(block), block.left + block.size / 2),
-  }));
+  const inked = blocks.map((one) => ({ ...one, block: one, left: Math.min(centreX(one), one.left + one.size / 2) }));
   return columnsOf(inked).map((column) => column.map(({ block }) => block));
 }
 
@@ -54,41 +50,24 @@ export function withMonthsAttached(blocks: Block[]): Block[] {
 /** Lines that stand close under one another: a paragraph, a bubble, a sticky note. */
 export function blocksOf(phrases: Phrase[]): Block[] {
   const sizes = phrases.map(({ size }) => size);
+  const reachesOver = (wide: Phrase, one: Phrase): boolean => !isFigures(one) && overlapAcross(wide, one) > one.size;
   // A line that spans two columns belongs to neither.
   const spansTwo = (wide: Phrase, one: Phrase): boolean =>
-    phrases.some(
-      (other) =>
-        other !== one &&
-        other !== wide &&
-        !isFigures(other) &&
-        inOneRow(other, one) &&
-        overlapAcross(wide, other) > other.size,
-    );
-  const stacks = stacksOf(
-    phrases,
-    (upper, lower) =>
-      gapBelow(upper, lower) < (isUnfinished(upper) ? 2 : 0.9) && !spansTwo(upper, lower) && !spansTwo(lower, upper),
-  );
+    phrases.some((other) => inOneRow(other, one) && ![one, wide].includes(other) && reachesOver(wide, other));
+  const isClose = (upper: Phrase, lower: Phrase): boolean => gapBelow(upper, lower) < (isUnfinished(upper) ? 2 : 0.9);
+  const stacks = stacksOf(phrases, (a, b) => isClose(a, b) && !spansTwo(a, b) && !spansTwo(b, a));
 
   // A date or time with nothing over or under it belongs to the words across from it.
   const partnerOf = (figure: Phrase): Phrase | undefined => {
     // A message's stamp hangs a little below its last line.
     const raised = { ...figure, top: figure.top - figure.size / 2 };
     const beside = [nextLeft(raised, phrases), nextRight(raised, phrases)].flatMap((other) => other ?? []);
-    const fitting = beside.filter(
-      (other) =>
-        /\p{L}{2}(?!\S*\d)/u.test(other.text) &&
-        !isFigures(other) &&
-        figure.size < 1.25 * other.size &&
-        ofOneSize(figure, other, 2),
-    );
+    const worded = beside.filter((other) => /\p{L}{2}(?!\S*\d)/u.test(other.text) && !isFigures(other));
+    const fitting = worded.filter((other) => figure.size < 1.25 * other.size && ofOneSize(figure, other, 2));
     return best(fitting, (other) => overlapAcross(figure, other));
   };
-  const strays = stacks.filter((stack) =>
-    stack.every(
-      (phrase) => isFigures(phrase) && phrase.lines.length === 1 && !isMonthHeading(phrase) && partnerOf(phrase),
-    ),
-  );
+  const isLoneFigure = (one: Phrase): boolean => isFigures(one) && one.lines.length === 1 && !isMonthHeading(one);
+  const strays = stacks.filter((stack) => stack.every((one) => isLoneFigure(one) && partnerOf(one)));
   const partners = new Map(strays.flat().map((figure) => [figure, partnerOf(figure)?.lines[0]]));
   const rowsOf = (phrase: Phrase): Cell[][] => {
     const figures = strays.flat().filter((figure) => phrase.lines.some((line) => line === partners.get(figure)));

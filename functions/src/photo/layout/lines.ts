@@ -56,15 +56,9 @@ function atItsRowsSize(piece: TextBox, index: number, row: TextBox[]): TextBox {
 /** A date set as a badge, "SAT" over "14" over "MARCH", or a range that ran out of room. */
 function withFiguresStacked(phrases: Phrase[]): Phrase[] {
   const isDatePart = ({ figures }: Phrase): boolean => figures.length > 0 && !figures.includes('clock');
-  const leadsRow = (phrase: Phrase): boolean => {
-    const beside = nextRight(phrase, phrases);
-    return (
-      beside !== undefined && ofOneSize(phrase, beside, 1.25) && Math.abs(beside.top - phrase.top) < phrase.size / 4
-    );
-  };
-  const monthNames = phrases.filter(
-    (phrase) => isMonthHeading(phrase) && /^(?:[a-z]{5}|june|july|may)/i.test(phrase.text),
-  );
+  const leadsRow = (one: Phrase, beside = nextRight(one, phrases)): boolean =>
+    beside !== undefined && ofOneSize(one, beside, 1.25) && Math.abs(beside.top - one.top) < one.size / 4;
+  const monthNames = phrases.filter(isMonthHeading).filter(({ text }) => /^(?:[a-z]{5}|june|july|may)/i.test(text));
   const carriesOn = (last: Phrase, next: Phrase, run: Phrase[]): boolean => {
     if (/(?:[-–&]|\bto)$|\d.*(?:[-–]|\bto) \p{L}+,?$/iu.test(last.text) || /^(?:[-–]|to\b|until\b)/i.test(next.text))
       return true;

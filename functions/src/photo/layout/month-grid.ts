@@ -46,9 +46,7 @@ export function findMonthGrid(phrases: Phrase[]): { grid: Block; rest: Phrase[] 
   if (weekCount < 2 || columns.length < 4 || numbers.length < MIN_DAY_NUMBERS || width < 2.5 * usualSize(numbers))
     return undefined;
 
-  const headings = phrases.filter(
-    (phrase) => WEEKDAY_HEADING.test(phrase.text) && centreY(phrase) < merge(numbers).top,
-  );
+  const headings = phrases.filter((one) => WEEKDAY_HEADING.test(one.text) && centreY(one) < merge(numbers).top);
   const firstMiddle = Math.min(...columns.map(centreX)) + middleOffset(columns, headings, width);
   const rowTops = rowsOf(numbers).map((week) => median(week.map(({ top }) => top)));
   const height = usualStep(rowTops);
@@ -63,10 +61,9 @@ export function findMonthGrid(phrases: Phrase[]): { grid: Block; rest: Phrase[] 
   if (support(firstNumber) <= votes.length / 2) return undefined;
 
   const weekdays = [...Array(Math.min(7, Math.max(...[...numbers, ...headings].map(weekdayOf)) + 1)).keys()];
+  const isInAWeek = (box: TextBox): boolean => weekOf(box) >= 0 && box.top < Math.max(...weekTops) + height;
   const inGrid = phrases.filter(
-    (phrase) =>
-      weekdays.includes(weekdayOf(phrase)) &&
-      (headings.includes(phrase) || (weekOf(phrase) >= 0 && phrase.top < Math.max(...weekTops) + height)),
+    (one) => weekdays.includes(weekdayOf(one)) && (headings.includes(one) || isInAWeek(one)),
   );
   const at = (week: number, weekday: number): Phrase[] =>
     inGrid.filter((phrase) => weekOf(phrase) === week && weekdayOf(phrase) === weekday);

@@ -254,3 +254,12 @@ test('any scatter of text gives a valid page that has each piece once', () => {
     { seed: 4, numRuns: 400 },
   );
 });
+
+test('a lesson that is centred between two periods is in both', () => {
+  const [rows] = laidOut(`
+    Day         09:00-10:00    10:00-11:00    11:00-12:00
+    Monday               Chemistry               Music
+    Tuesday       History                         Art
+    Friday         Drama          Maths         English`);
+  expect(rows.slice(1, 3)).toEqual(['Monday|Chemistry|^|Music', 'Tuesday|History||Art']);
+});

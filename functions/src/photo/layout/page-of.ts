@@ -36,16 +36,8 @@ function placed(line: TextBox, start: number, usualSize: number): PlacedLine {
     const at = ` ${line.text} `.indexOf(` ${words} `);
     return at < 0 ? [] : { start: start + at, end: start + at + words.length, other };
   });
-  const size = rounded(line.size / usualSize);
-  return {
-    start,
-    end: start + line.text.length,
-    size,
-    sheet: 0,
-    box: roundedFrame(line.frame),
-    ...(line.turn && { turn: line.turn }),
-    unclear,
-  };
+  const [size, box] = [rounded(line.size / usualSize), roundedFrame(line.frame)];
+  return { start, end: start + line.text.length, size, sheet: 0, box, ...(line.turn && { turn: line.turn }), unclear };
 }
 
 /** Sets the text that was found on a sheet in reading order. */

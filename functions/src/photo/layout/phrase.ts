@@ -45,11 +45,8 @@ export function figuresIn(text: string): Figure[] {
 
 export function phraseOf(parts: (TextBox | Phrase)[]): Phrase {
   const box = merge(parts);
-  return {
-    ...box,
-    lines: parts.flatMap((part) => ('lines' in part ? part.lines : part)),
-    figures: figuresIn(box.text),
-  };
+  const lines = parts.flatMap((part) => ('lines' in part ? part.lines : part));
+  return { ...box, lines, figures: figuresIn(box.text) };
 }
 
 export const blockOf = (rows: Cell[][]): Block => ({ ...merge(rows.flat(2)), rows });

@@ -28,9 +28,8 @@ export function findSmallMonths(pieces: TextBox[]): { months: TextBox[]; rest: T
     for (const day of days)
       days.push(...[...loose].filter((other) => (leadsTo(day, other) || leadsTo(other, day)) && loose.delete(other)));
     const month = merge(days);
-    const plans = words.filter(
-      (one) => /\p{L}{3}/u.test(one.text) && overlapAcross(one, month) > 2 * one.size && inOneRow(one, month),
-    );
+    const within = words.filter((one) => overlapAcross(one, month) > 2 * one.size && inOneRow(one, month));
+    const plans = within.filter(({ text }) => /\p{L}{3}/u.test(text));
     if (daysIn(textOf(days)).length >= MIN_DAYS && rowsOf(days).length > 1 && plans.length < 2) months.push(month);
   }
   const isOf = (month: TextBox, piece: TextBox): boolean => {

@@ -1,6 +1,7 @@
 import { best, median } from '../numbers';
 import { columnsOf, nextAbove, rowsOf, type Run, runsOf } from './arrange';
 import { centreX, centreY, gapBelow, inOneColumn, inOneRow, merge, overlapAcross, type TextBox } from './box';
+import { withMergedCells } from './merged-cells';
 import { type Block, blockOf, isFigures, isMonthHeading, type Phrase } from './phrase';
 import { cellOf } from './wrapping';
 
@@ -38,7 +39,8 @@ function bandsOf(printed: Run<Phrase>[], marks: Phrase[], isHeading: (row: Phras
   const rise = figures < 0 ? 0 : first - figures - 1;
   const cuts = marked.slice(1).map((index, order) => {
     const choices = Array.from({ length: index - (marked[order] ?? 0) }, (_, back) => index - back);
-    return best(choices, (choice) => gapOver(choice) + (choice === index - rise ? 0.15 : 0)) ?? index;
+    const likeliest = printed[index]?.length === 1 && gapOver(index) > 0 ? index : index - rise;
+    return best(choices, (choice) => gapOver(choice) + (choice === likeliest ? 0.15 : 0)) ?? index;
   });
   const rowGap = median(cuts.map(gapOver));
   const startsRow = (row: Run<Phrase>, band: Phrase[]): boolean => {
@@ -73,15 +75,14 @@ export function tableOf(phrases: Phrase[], marks: Run<Phrase>, columns: TextBox[
     (isMonthHeading(only) ||
       (only.left < (columns[0]?.right ?? 0) && (columnOf(marks[0]) === columns[0] || spanned(only, columns) > 1))) &&
     !phrases.some((other) => other !== only && Math.abs(centreY(other) - centreY(only)) < 0.7 * only.size);
-  return blockOf(
-    bandsOf(rowsOf(phrases), marks, isHeading).flatMap((band) => {
-      if (isHeading(band)) return [[band]];
-      // A month's name at the side of its days heads them too.
-      const month = band.find(
-        (one) => isMonthHeading(one) && one.right < marks[0].left && marks[0].figures.includes('number'),
-      );
-      const cells = columns.map((column) => cellOf(band.filter((one) => one !== month && columnOf(one) === column)));
-      return month ? [[[month]], cells] : [cells];
-    }),
-  );
+  const rows = bandsOf(rowsOf(phrases), marks, isHeading).flatMap((band) => {
+    if (isHeading(band)) return [[band]];
+    // A month's name at the side of its days heads them too.
+    const month = band.find(
+      (one) => isMonthHeading(one) && one.right < marks[0].left && marks[0].figures.includes('number'),
+    );
+    const cells = columns.map((column) => cellOf(band.filter((one) => one !== month && columnOf(one) === column)));
+    return month ? [[[month]], cells] : [cells];
+  });
+  return blockOf(withMergedCells(rows));
 }

@@ -54,9 +54,8 @@ function markColumns(phrases: Phrase[]): Run<Phrase>[] {
   // The lines of a timetable's cells look like labels too.
   const isLed = (stack: Run<Phrase>): boolean =>
     marks.flat().some((mark) => mark.left < stack[0].left && isLevel(mark, merge(stack)));
-  return [...marks, ...labels.filter((stack) => stack.length >= 3 && !isLed(stack))].sort(
-    (a, b) => b.length - a.length || a[0].left - b[0].left,
-  );
+  const leading = labels.filter((stack) => stack.length >= 3 && !isLed(stack));
+  return [...marks, ...leading].sort((a, b) => b.length - a.length || a[0].left - b[0].left);
 }
 
 /** Lists side by side each have dates or times, and words, in the same order. This gives where each list starts. */
@@ -98,11 +97,10 @@ function headingsOver([first]: Run<Phrase>, columns: TextBox[], phrases: Phrase[
   const limit = isFigures(first) ? first.top : first.bottom;
   const rows = rowsOf(phrases.filter((phrase) => centreY(phrase) < limit && gapBelow(phrase, first) < 4));
   const isHeading = (phrase: Phrase): boolean =>
-    wordCount(phrase) <= 4 && ofOneSize(phrase, first, 1.7) && spanned(phrase, columns) <= 1;
+    wordCount(phrase) <= 4 && ofOneSize(phrase, first, 1.7) && (isClock(phrase) || spanned(phrase, columns) <= 1);
   const headings = rows.filter((row) => row.length >= 3 && shareOf(row, isHeading) > 0.8).reverse();
-  return (
-    best(headings, (row) => (row.includes(first) ? -1 : Number(row.some((cell) => inOneColumn(cell, first))))) ?? []
-  );
+  const standing = (row: Phrase[]): number => (row.includes(first) ? -1 : +row.some((one) => inOneColumn(one, first)));
+  return best(headings, standing) ?? [];
 }
 
 /** The columns on either side of the marks, as far as the first that goes its own way. */

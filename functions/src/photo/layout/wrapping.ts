@@ -38,14 +38,8 @@ function isOneHeadline(upper: Phrase, lower: Phrase, run: Phrase[], block: Phras
     line.size > 1.2 * usualSize || (isCapitals(line) && wordCount(line) <= 3 && !block.every(isCapitals));
   const isDisplay = (line: Phrase): boolean =>
     standsOut(line) && !isFigures(line) && !hasDate(line) && !hasFigure(line.text, 'clock');
-  const words = wordCount(phraseOf([...run, lower]));
-  return (
-    isDisplay(upper) &&
-    isDisplay(lower) &&
-    ofOneSize(upper, lower, 1.35) &&
-    words <= 12 &&
-    !/presents?$/i.test(upper.text)
-  );
+  const isShort = wordCount(phraseOf([...run, lower])) <= 12;
+  return [upper, lower].every(isDisplay) && ofOneSize(upper, lower, 1.35) && isShort && !/presents?$/i.test(upper.text);
 }
 
 function wrapsOnto(upper: Phrase, lower: Phrase, run: Phrase[], block: Phrase[], usualSize: number): boolean {
@@ -89,19 +83,14 @@ export function unwrapped(block: Phrase[], usualSize: number): Phrase[] {
 /** The things written in one cell. Each has one time at most, before its name or after it. */
 export function cellOf(phrases: Phrase[], partingGap = 0.7): Cell {
   const isTimed = ({ text }: Phrase): boolean => hasFigure(text, 'clock');
-  const groups = runsOf(
-    rowsOf(phrases).map(phraseOf),
-    (upper, lower) =>
-      gapBelow(upper, lower) <
-      (isFigures(lower)
-        ? 1.2
-        : isFigures(upper) || isUnfinished(upper) || !/^\p{Lu}/u.test(lower.text)
-          ? 0.7
-          : partingGap),
-  );
-  return groups.flatMap((group) => {
+  const areOfOneGroup = (upper: Phrase, lower: Phrase): boolean => {
+    const mayWrap = isFigures(upper) || isUnfinished(upper) || !/^\p{Lu}/u.test(lower.text);
+    return gapBelow(upper, lower) < (isFigures(lower) ? 1.2 : mayWrap ? 0.7 : partingGap);
+  };
+  return runsOf(rowsOf(phrases).map(phraseOf), areOfOneGroup).flatMap((group) => {
     const carriesOn = (last: Phrase, next: Phrase, entry: Phrase[]): boolean => {
-      if (isUnfinished(last) || !entry.some(isTimed)) return true;
+      const isMidSentence = last.text.includes('. ') && /^\S+(?: [AP]M)? [a-z]{3}/.test(next.text);
+      if (isUnfinished(last) || isMidSentence || !entry.some(isTimed)) return true;
       return isTimed(group[0]) ? !isTimed(next) : !group.slice(group.indexOf(next)).some(isTimed);
     };
     return runsOf(group, carriesOn).map(phraseOf);

@@ -3,7 +3,7 @@ import { quantile, sum } from '../numbers';
 import { type Bitmap, fromBitmap, toBitmap } from './bitmap';
 import type { Corners, Models } from './models';
 import { confidenceOf, isInked } from './spell';
-import { cornersOf, cutOut, type Point, type Strip, toStrip } from './strip';
+import { cornersOf, cutOut, type Point, pointOf, type Strip, toStrip } from './strip';
 
 const FIRST_LOOK_PIXELS = 600_000;
 const CLOSE_LOOK_PIXELS = { least: 150_000, most: 1_500_000 };
@@ -68,15 +68,10 @@ async function levelAndTrim(image: Bitmap, strips: Strip[], angle: number): Prom
   };
   const [left, width] = span(level.width, angle, 'length');
   const [top, height] = span(level.height, angle + Math.PI / 2, 'height');
-  const [cos, sin] = [Math.cos((degrees * Math.PI) / 180), Math.sin((degrees * Math.PI) / 180)];
+  const centre = { x: 0, y: 0, angle: (degrees * Math.PI) / 180 };
   const inPicture = (point: Point): Frame => {
-    const [x, y] = [left + point.x - level.width / 2, top + point.y - level.height / 2];
-    return {
-      left: 0.5 + (x * cos - y * sin) / image.width,
-      top: 0.5 + (x * sin + y * cos) / image.height,
-      width: 0,
-      height: 0,
-    };
+    const { x, y } = pointOf(centre, left + point.x - level.width / 2, top + point.y - level.height / 2);
+    return { left: 0.5 + x / image.width, top: 0.5 + y / image.height, width: 0, height: 0 };
   };
   return {
     page: await toBitmap(fromBitmap(level).extract({ left, top, width, height })),

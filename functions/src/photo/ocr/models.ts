@@ -23,23 +23,14 @@ export interface Models {
 
 const LEAST_CHANCE = 0.0005;
 const LATIN = /^[ -~£€·À-ÿ]?$/;
-const PLAIN_MARKS: Record<string, string> = {
-  '‘': "'",
-  '’': "'",
-  '“': '"',
-  '”': '"',
-  '—': '-',
-  '–': '-',
-  一: '-',
-  '。': '.',
-  '、': ',',
-};
+const LOOK_ALIKES = [...'‘’“”—–一。、'];
+const PLAIN_MARKS = [...`''""---.,`];
 
 /** Keeps the Latin characters of the model's classes, and counts their Chinese look-alikes towards them. */
 function stepReader(dictionary: string): (chances: Float32Array) => Step[] {
   const classes = ['', ...dictionary.trimEnd().split('\n'), ' '];
   const latin = classes
-    .map((character, index) => ({ character: PLAIN_MARKS[character] ?? character.normalize('NFKC'), index }))
+    .map((mark, index) => ({ character: PLAIN_MARKS[LOOK_ALIKES.indexOf(mark)] ?? mark.normalize('NFKC'), index }))
     .filter(({ character }) => LATIN.test(character));
   return (chances) =>
     Array.from({ length: chances.length / classes.length }, (_, position) => {

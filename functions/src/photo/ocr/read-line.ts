@@ -5,7 +5,7 @@ import type { Bitmap } from './bitmap';
 import type { Recognise } from './models';
 import { repairDates } from './repair';
 import { confidenceOf, isInked, spell, type Spelling, type Step } from './spell';
-import { cutOut, type Strip, withFullContrast } from './strip';
+import { cutOut, pointOf, type Strip, withFullContrast } from './strip';
 import { isGlued, isStrange } from './word-cost';
 
 export interface ReadLine extends Strip {
@@ -112,9 +112,8 @@ function choose(looks: Step[][]): Omit<ReadLine, keyof Strip> {
 
 /** The part of a strip between two shares of its length, with room for half a character at each end. */
 function partOf(strip: Strip, from: number, to: number): Strip {
-  const middle = ((from + to) / 2 - 0.5) * strip.length;
-  const [x, y] = [strip.x + middle * Math.cos(strip.angle), strip.y + middle * Math.sin(strip.angle)];
-  return { ...strip, x, y, length: (to - from) * strip.length + 0.4 * strip.height };
+  const middle = pointOf(strip, ((from + to) / 2 - 0.5) * strip.length);
+  return { ...strip, ...middle, length: (to - from) * strip.length + 0.4 * strip.height };
 }
 
 /** Reads one strip, as several lines where wide gaps part it. */

@@ -1,12 +1,9 @@
-import { once } from 'node:events';
-import type { Worker } from 'node:worker_threads';
 import type { TextBox } from '../layout/box';
 import { mean, sum } from '../numbers';
 import { type Bitmap, fromBitmap, toBitmap } from './bitmap';
 import { findLines } from './find-lines';
-import { loadDetector, loadRecogniser, type Models } from './models';
 import type { ReadLine } from './read-line';
-import { readLines } from './share-lines';
+import { type Ocr, readLines } from './share-lines';
 import { straighten } from './straighten';
 import type { Strip } from './strip';
 
@@ -29,17 +26,8 @@ function isBlurred(lines: ReadLine[]): boolean {
   return extent(long) > extent(lines) / 2 && mean(long.map(({ confidence }) => confidence)) < SHARP_CONFIDENCE;
 }
 
-interface Ocr extends Models {
-  helper: Worker;
-}
-
-export async function loadOcr(helper: Worker): Promise<Ocr> {
-  const [detect, recognise] = await Promise.all([loadDetector(), loadRecogniser(), once(helper, 'message')]);
-  return { detect, recognise, helper };
-}
-
 /** The lines of text in an image; none if it is too blurred to trust. */
-export async function recognise(ocr: Ocr, image: Bitmap): Promise<TextBox[]> {
+export async function linesOf(ocr: Ocr, image: Bitmap): Promise<TextBox[]> {
   const found = await findLines(ocr, image);
   if (!found) return [];
   const { page, strips, placeOf } = found;
@@ -47,7 +35,7 @@ export async function recognise(ocr: Ocr, image: Bitmap): Promise<TextBox[]> {
   const views = { plain: page, sharpened, isDense: extent(strips) > DENSE_EXTENT };
   // Finding the lines leaves much behind, and reading them needs the room.
   globalThis.gc?.();
-  const lines = await readLines(ocr.recognise, ocr.helper, views, strips);
+  const lines = await readLines(ocr, views, strips);
   const legible = lines.filter(({ text, confidence }) => text !== '' && confidence >= LEGIBLE_CONFIDENCE);
 
   // Blur touches every line, and an ornate typeface only some.

@@ -100,8 +100,6 @@ function repairWords(text: string): string {
 
 /** Mends misread and mistyped dates and times: "Tuesclay l0:3Oam". Real words, names and links stay as they are. */
 export function repairDates(text: string): string {
-  return text
-    .split(LINK)
-    .map((part, index) => (index % 2 === 0 ? repairWords(part) : part))
-    .join('');
+  const parts = text.split(LINK);
+  return parts.map((part, index) => (index % 2 === 0 ? repairWords(part) : part)).join('');
 }

@@ -1,9 +1,11 @@
 // Two threads that each read whole lines are half as fast again as two that share each line.
 import { once } from 'node:events';
 import { parentPort, type Worker } from 'node:worker_threads';
-import { loadRecogniser, type Recognise } from './models';
+import { loadRecogniser, type Models, type Recognise } from './models';
 import { type PageViews, type ReadLine, readLine } from './read-line';
 import type { Strip } from './strip';
+
+export type Ocr = Models & { helper: Worker };
 
 interface Work {
   views: PageViews;
@@ -18,12 +20,7 @@ async function readShare(recognise: Recognise, { views, strips, taken }: Work): 
   return lines;
 }
 
-export async function readLines(
-  recognise: Recognise,
-  helper: Worker,
-  views: PageViews,
-  strips: Strip[],
-): Promise<ReadLine[]> {
+export async function readLines({ recognise, helper }: Ocr, views: PageViews, strips: Strip[]): Promise<ReadLine[]> {
   const work: Work = { views, strips, taken: new Int32Array(new SharedArrayBuffer(4)) };
   helper.postMessage(work);
   const [mine, [theirs]] = await Promise.all([readShare(recognise, work), once(helper, 'message')]);

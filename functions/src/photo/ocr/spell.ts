@@ -1,4 +1,5 @@
 import { memoise } from '@/core/model/collections';
+import { mean } from '../numbers';
 import { wordCost } from './word-cost';
 
 /** What the recogniser may have seen at one step along a line, likeliest first. '' is the pause between characters. */
@@ -73,7 +74,4 @@ export function spell(steps: Step[]): Spelling[] {
 export const isInked = (step: Step): boolean => Boolean(step[0]?.character.trim());
 
 /** The model's own mean certainty of the characters that it saw, from 0 to 1. */
-export function confidenceOf(steps: Step[]): number {
-  const inked = steps.filter(isInked);
-  return inked.reduce((sum, [best]) => sum + (best?.chance ?? 0), 0) / Math.max(1, inked.length);
-}
+export const confidenceOf = (steps: Step[]): number => mean(steps.filter(isInked).map(([best]) => best?.chance ?? 0));

@@ -45,14 +45,8 @@ function levelRows(lines: Line[], reach: number, size: number): Line[] {
     return alignment(rows, size / 5) + sum(lines.map((line) => slantFit(line, tried)));
   });
   return lines.map((line) => {
-    const depth = 1 + lean.fan * line.x;
-    return {
-      ...line,
-      x: line.x / depth,
-      y: rowOf(line, lean),
-      length: line.length / depth ** 2,
-      height: line.height / depth,
-    };
+    const [depth, y] = [1 + lean.fan * line.x, rowOf(line, lean)];
+    return { ...line, x: line.x / depth, y, length: line.length / depth ** 2, height: line.height / depth };
   });
 }
 

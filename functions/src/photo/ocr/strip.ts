@@ -16,23 +16,18 @@ export interface Strip extends Point {
 const MAX_LINE_WIDTH = 3200;
 
 export function toStrip([a, b, c]: Corners): Strip {
-  const across = Math.hypot(b.x - a.x, b.y - a.y);
-  const down = Math.hypot(c.x - b.x, c.y - b.y);
-  return {
-    x: (a.x + c.x) / 2,
-    y: (a.y + c.y) / 2,
-    length: across,
-    height: down,
-    angle: Math.atan2(b.y - a.y, b.x - a.x),
-  };
+  const [length, height] = [Math.hypot(b.x - a.x, b.y - a.y), Math.hypot(c.x - b.x, c.y - b.y)];
+  return { x: (a.x + c.x) / 2, y: (a.y + c.y) / 2, length, height, angle: Math.atan2(b.y - a.y, b.x - a.x) };
 }
 
-export function cornersOf({ x, y, length, height, angle }: Strip): Point[] {
+/** The point that lies so far along and so far below a strip's centre. */
+export function pointOf({ x, y, angle }: Point & { angle: number }, along: number, down = 0): Point {
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  return [-length / 2, length / 2].flatMap((along) =>
-    [-height / 2, height / 2].map((down) => ({ x: x + along * cos - down * sin, y: y + along * sin + down * cos })),
-  );
+  return { x: x + along * cos - down * sin, y: y + along * sin + down * cos };
 }
+
+export const cornersOf = ({ length, height, ...centre }: Strip): Point[] =>
+  [-length / 2, length / 2].flatMap((along) => [-height / 2, height / 2].map((down) => pointOf(centre, along, down)));
 
 const blend = (data: Uint8Array, at: number, share: number): number =>
   (data[at] ?? 0) * (1 - share) + (data[at + 3] ?? 0) * share;

@@ -43,9 +43,8 @@ function partCost(part: string, finished: boolean): number {
   if (CODE.test(word)) return ODDITY_COST;
   if (word.length === 1) return /\w/.test(word) ? UNKNOWN_COST : WORD_COST;
   const mayBeName = /^\p{Lu}\p{L}+$/u.test(word);
-  const lengthCost =
-    UNKNOWN_LETTER_COST * word.length +
-    (/[.@]/.test(word) ? 0 : GLUED_LETTER_COST * Math.max(0, word.length - LONG_NAME));
+  const gluedLetters = /[.@]/.test(word) ? 0 : Math.max(0, word.length - LONG_NAME);
+  const lengthCost = UNKNOWN_LETTER_COST * word.length + GLUED_LETTER_COST * gluedLetters;
   return caseCost + UNKNOWN_COST + lengthCost + (mayBeName ? 0 : ODDITY_COST);
 }
 
