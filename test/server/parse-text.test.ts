@@ -12,7 +12,7 @@ import { outcomeOf, run, signIn, stopClock } from './support/in-process';
 
 // The unit tests and the browser tests run the real one.
 jest.mock('@/functions/src/files/file-reader');
-const { readPhoto, surveyPdf, readScans, drawSheets, warm } = FileReader.prototype;
+const { readPhoto, surveyPdf, drawScans, drawSheets, warm } = FileReader.prototype;
 
 const DAY_SEC = 86_400;
 const context = { now: NOW, zone: ZONE, locale: 'en-GB' };
@@ -76,7 +76,8 @@ describe('who may parse', () => {
 
   test('a scanned PDF is a photo: signed in, and counted', async () => {
     surveyPdf.mockResolvedValue([{ page: { text: '', lines: [] }, picture: 'scan' }]);
-    readScans.mockResolvedValue([READ]);
+    drawScans.mockResolvedValue([new Uint8Array(3)]);
+    readPhoto.mockResolvedValue(READ);
     expect(await outcomeOf(parse(await newGuest(), PDF))).toBe('sign-in-needed');
     expect((await parse(await signIn(), PDF)).entitlement.trialSuccessCount).toBe(1);
   });
