@@ -1,7 +1,7 @@
 import { groupBy } from '../../../model/collections';
 import type { Cue, Remark, RemarkTime } from '../../../model/remark';
 import { flatMapInSteps, type Steps } from '../../../model/steps';
-import { daysBetween } from '../../../time/day';
+import { weekdayOf } from '../../../time/day';
 import { type Anchor, spanOfRange, type Survey, textOf } from '../../candidates/anchors';
 import { type PrepList, prepListsIn } from '../../candidates/prep-lists';
 import type { Sentence } from '../../page/outline';
@@ -31,13 +31,13 @@ function cuesOfDate({ when: { day, repeat } }: Anchor): Cue[] {
 }
 
 /** In "no Saturday ballet on 27 November", the weekday is no day of its own. */
-const describes = (weekday: RemarkTime, { form, date, role }: RemarkTime): boolean =>
-  weekday.form === 'weekday' &&
-  weekday.trail === 'word' &&
-  !weekday.start &&
-  form === 'date' &&
-  !role &&
-  daysBetween(weekday.date ?? '', date ?? '') % 7 === 0;
+function withoutDescribingWeekdays(times: RemarkTime[]): RemarkTime[] {
+  const dated = new Set(times.map(({ form, date, role }) => form === 'date' && !role && date && weekdayOf(date)));
+  return times.filter(
+    ({ form, trail, start, date }) =>
+      form !== 'weekday' || trail !== 'word' || start || !dated.has(weekdayOf(date ?? '')),
+  );
+}
 
 function remarkOf(sentence: Sentence, part: Range, dates: Anchor[], preps: PrepList[], today: string): Remark {
   const { tokens } = sentence;
@@ -72,7 +72,7 @@ function remarkOf(sentence: Sentence, part: Range, dates: Anchor[], preps: PrepL
     words: stemsOf(own),
     speaker: sentence.block.message.sender ?? sentence.block.label[0]?.word.text ?? '',
     cues,
-    times: times.filter((time) => !times.some((other) => describes(time, other))),
+    times: withoutDescribingWeekdays(times),
     ...(laterByMin && { laterByMin }),
     ...(weeks && { weeks }),
     prep: preps.flatMap(({ tasks }) => tasks),
