@@ -71,6 +71,16 @@ describe('a series', () => {
     });
   });
 
+  test.each([
+    'Swimming starts on Tuesday 12 January at 1:30pm and runs for 10 weeks, except half term (15-19 February)',
+    'Yoga every Tue 7pm until 30 March, not during the break (15-19 February)',
+    'Half term is 15-19 February.\nChess is every Tuesday at 4pm from 12 January to 23 March, apart from half term.',
+  ])('skips the break in %j', (text) => {
+    const { items, maybes } = readingOf(text);
+    expect(items.flatMap(({ repeat }) => repeat?.skipped ?? [])).toEqual(['2027-02-16']);
+    expect([...items, ...maybes].filter(({ title }) => /except|break/i.test(title))).toEqual([]);
+  });
+
   test('keeps the zone that it was given in', () => {
     expect(onlyItem('Sync every Monday 8pm ET')).toMatchObject({
       date: '2027-01-12',

@@ -155,8 +155,23 @@ describe('notices', () => {
     'Your scan on Monday at 2pm is cancelled. It will now be on Wednesday at 4pm.',
     'Your scan is now on Wednesday at 4pm (was Monday at 2pm).',
     "Wednesday's scan has moved from 2 to 4.",
+    'Your scan has been deferred from 11 Jan to 13 Jan, 4pm.',
+    'Your scan moves from 11 Jan to 13 Jan at 4pm.',
+    'We are moving the scan from 11 Jan to 13 Jan at 4pm.',
+    'Hi Jo,\n\nThe scan is on Monday 11 January, which clashes.\n\nWe will move the scan to Wednesday 13 January, 4pm.',
   ])('the last word stands in %j', (text) => {
     reads(text, 'Scan: Wed 13 Jan 16:00');
+  });
+
+  test.each([
+    ['Term\tStart\tEnd\nSpring\t11 Jan\t26 Mar', ['Spring term starts: Mon 11 Jan', 'Spring term ends: Fri 26 Mar']],
+    [
+      "Hi! Just to confirm, Ella's lesson is Tue at 4 and Sam's is at 5. Thanks, Jo",
+      ["Ella's lesson: Tue 12 Jan 16:00", "Sam's lesson: Tue 12 Jan 17:00"],
+    ],
+    ['Hi all,\nWe are cancelling the following:\n* Quiz night (3 March)\n* Pottery class (17 March)', []],
+  ])('%j gives each thing that stands', (text, items) => {
+    reads(text, ...items);
   });
 
   test('a closure takes the whole day', () => {

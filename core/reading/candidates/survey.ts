@@ -20,9 +20,10 @@ import { applyYearHeadings } from './years';
 
 const SAYS_CALLED_OFF = pattern`\b${CALLED_OFF}\b|^(?:please )?cancel (?:the |my |our )?(?:\S+ ){0,2}(?:meeting|appointment|lesson|class)|^declined:`;
 const CANCELS_A_BOOKING = pattern`^cancell?ed(?: reservation| booking)?$|\b(?:booking|reservation|trip) (?:cancellation$|(?:\S+ ){0,4}(?:has been|is|was) cancell?ed)`;
+const CANCELS_A_LIST = pattern`\bcancell?(?:ing|ed) the following\b|\bthe following (?:\w+ ){0,2}(?:are|have been) cancell?ed:`;
 const OLD_PLAN = /^(?:CANCELL?ED\b|(?:previous|original|old) (?:itinerary|flights?|schedule|booking)\b)/im;
 const HAS_NOTHING_ON = pattern`^\W*(?:${NOTHING_ON}\W*$|no (?:games?|match|fixture|rehearsal|meeting|club)\b(?!.*\d))`;
-const EXCEPTED = pattern`\b(?:no (?:sessions?|class(?:es)?|lessons?|practice|club|training|rehearsal|meetings?)|not(?: on|$)|except|excluding|apart from|skip(?:ping)?|(?:won't|will not|don't) (?:meet|run))\b`;
+const EXCEPTED = pattern`\b(?:no (?:sessions?|class(?:es)?|lessons?|practice|club|training|rehearsal|meetings?)|not(?: on| during| over|$)|except|excluding|apart from|other than|with a break|skip(?:ping)?|(?:won't|will not|don't) (?:meet|run))\b`;
 const GOES_AHEAD = pattern`\b(?:but|instead|now|still|resched\w+|replaced|back|so)\b`;
 const MAX_SHIFTED_DATES = 20;
 const DATES_RECALLED = 4;
@@ -133,11 +134,12 @@ function markLeftOut({ dates }: Survey): void {
     const { sentence, at, when } = date;
     const entry = sentence.block.diary && textOf(sentence, { from: at + 1, to: sentence.tokens.length });
     if (entry && when.day && HAS_NOTHING_ON.test(entry)) date.role = 'left out';
-    if (when.repeat ?? (when.lastDay && !series)) series = date;
-    if (!series || series === date || !when.day || sentence.index - series.sentence.index > 4) return;
+    if (when.repeat ?? ((when.lastDay ?? when.dayCount ?? when.occurrences) && !series)) series = date;
+    const followsASeries = series && series !== date && sentence.index - series.sentence.index <= 4;
     const previous = dates[index - 1];
     const from = Math.max(0, at - 7, previous?.sentence === sentence ? previous.at + 1 : 0);
-    if (EXCEPTED.test(textOf(sentence, { from, to: at }))) date.role = 'left out';
+    const cue = followsASeries ? EXCEPTED : /\bskip(?:ping)?$/i;
+    if (when.day && cue.test(textOf(sentence, { from, to: at }))) date.role = 'left out';
   });
 }
 
@@ -157,7 +159,9 @@ function orderWeekdays({ dates }: Survey): void {
 const isUnderOldPlan = ({ heading, index }: Block): boolean =>
   [heading, heading?.heading].some((above) => above && index - above.index < 7 && OLD_PLAN.test(openingText(above)));
 
-function isStruckOff({ record, listing }: Block, blocks: Block[]): boolean {
+function isStruckOff({ record, listing, parent }: Block, blocks: Block[]): boolean {
+  const intro = parent?.sentences.at(-1)?.wording.text ?? '';
+  if (CANCELS_A_LIST.test(intro) && !NOT_STATED.test(intro)) return true;
   const lines = listing && record ? [record, blocks[record.index + 1]] : [];
   return lines.some((line) => line?.record === record && /\bCANCELL?ED\b|^BYE$/.test(openingText(line)));
 }

@@ -8,6 +8,7 @@ import { entriesOf } from './lists';
 
 const GRACE_MIN = 30;
 const OWED_FROM = 0.08;
+const IS_AN_ACTION = /^(?:(?:action(?: item)?|todo):|action point:?) (?!.*\b(?:done|completed|none)\b)\w.{12}/i;
 
 /** Whatever the rankers think, a time that was replaced or called off is no item. A closure is one, though. */
 export function isWithdrawn(timed: Timed): boolean {
@@ -36,7 +37,8 @@ function isOnOwnList(one: Judged, survey: Survey): boolean {
   const { anchor, alone, titles, chance, repeats } = one;
   const { block } = anchor.sentence;
   if (block.role === 'box') return true;
-  if (isBooked(anchor) || isListedTask(block, survey)) return chance >= OWED_FROM && !repeats && !isOver(one);
+  if (isBooked(anchor) || IS_AN_ACTION.test(anchor.sentence.wording.text) || isListedTask(block, survey))
+    return chance >= OWED_FROM && !repeats && !isOver(one);
   const [verb, object] = openingTokens(block);
   const isAnOrder =
     verb?.word.isTaskVerb && object?.isCapital === false && !/^(?:bring|pack|take)$/.test(verb.word.text);

@@ -126,11 +126,8 @@ export function linkOptions(named: Named, survey: Survey, model: Model): Option<
       .add('nth', roughly(index - firstAfter), Math.min(links.length, 3))
       .add('standing', standingOf(sentence.block));
     const address = sentence.wording.text.slice(sentence.tokens[from]?.start, sentence.tokens[from]?.end);
-    for (const part of address
-      .toLowerCase()
-      .match(/[a-z]+/g)
-      ?.slice(1, 8) ?? [])
-      clues.add('address', part);
+    const parts = address.toLowerCase().match(/[a-z]+/g) ?? [];
+    for (const part of parts.slice(1, 8)) clues.add('address', part);
     const lead = from > 0 ? sentence.tokens.slice(0, from) : (sentences[sentence.index - 1]?.tokens ?? []);
     addWords(clues, 'before', lead, lead.length - 8, lead.length);
     clues.add('names it', Math.min(sharedWords(titleTokens(named), lead), 2));

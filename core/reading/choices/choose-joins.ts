@@ -44,8 +44,6 @@ function addWhatLiesBetween(clues: Clues, taker: Anchor, giver: Anchor, { dates 
     clues.addLevel('shared words', sharedWords(giver.sentence.tokens, tokens), [1, 2, 3]);
     return;
   }
-  clues.add('tokens between', roughly(second.at - first.at), isAfter);
-  clues.add('gap', tokens[first.at + 1]?.form, tokens[second.at - 1]?.form, isAfter);
   for (let at = first.at + 1; at < Math.min(second.at, first.at + 12); at++)
     clues.add('between', tokens[at]?.form, isAfter);
 }
@@ -64,7 +62,6 @@ function addFit(clues: Clues, part: Part, timed: Timed, giver: Anchor, { dates }
   const agrees = (other: Anchor): boolean =>
     part === 'time' || part === 'end' ? other.own.start === giver.own.start : other.own.date === giver.own.date;
   clues.add('said again', roughly(ofItsKind.filter(agrees).length), ofItsKind.every(agrees));
-  clues.add('others later', roughly(ofItsKind.filter((other) => other.index > giver.index && !agrees(other)).length));
 
   const isSameWeekday = weekdayOf(giver.own.date) === weekdayOf(timing.date);
   if (part === 'day') {

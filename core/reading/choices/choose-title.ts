@@ -26,7 +26,6 @@ function addPlaceInOwnSentence(clues: Clues, { from, to }: TitlePhrase, anchor: 
   const inClause = Number(from < clause.to && to > clause.from) + Number(from >= clause.from && to <= clause.to);
   clues.add('side', side, inClause, sort).add('side of', side, tokens[at - 1]?.form, tokens[from]?.word.canBeVerb);
   clues.add('left before', Math.min(countIn(tokens, clause.from, from, isTelling), 4), side, inClause);
-  clues.add('left after', Math.min(countIn(tokens, to, clause.to, isTelling), 2), side);
   if (side !== 'before' && side !== 'after') return;
   const [start, end] = side === 'before' ? [to, at] : [at + 1, from];
   clues.add('gap', roughly(end - start), side).add('dates in gap', countIn(tokens, start, end, isDate), side);

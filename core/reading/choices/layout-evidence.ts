@@ -3,6 +3,7 @@ import type { Anchor, Survey } from '../candidates/anchors';
 import { type Block, isListed, namesSomething, openingText } from '../page/outline';
 import type { Token } from '../page/tokens';
 import { pattern, wordSet } from '../text/patterns';
+import { namesEvent } from '../words/events';
 import { PLACE_WORDS } from '../words/places';
 import type { Phrase } from './candidate';
 import { labelOf } from './title-standing';
@@ -27,7 +28,8 @@ export function lineEvidence(block: Block, own: Block, { genre, blocks, lists }:
   if (block !== own && NAMES_NOTHING.test(openingText(block))) return -3;
   if (own.listing && block.listing === own.listing) return block.record === own.record ? 1.5 : -2;
   if (own.shape === 'date' && block.index === own.index - 1 && isNamedBelow(own, blocks)) return -3;
-  if (labelOf(block) === 'name') return 2;
+  const isItsLabel = own.shape === 'date' && block.index === own.index - 1 && block.shape === 'label';
+  if (labelOf(block) === 'name' || (isItsLabel && namesEvent(openingText(block)))) return 2;
   if (block.parent === own && isListed(block) && (lists.get(block)?.entries.length ?? 0) > 2) return -2;
   if (genre === 'typed' || genre === 'chat' || block === own || isDue) return 0;
   if (block.index === 0) return !['prose', 'intro'].includes(block.shape) || block.role === 'subject' ? 1.3 : 0;

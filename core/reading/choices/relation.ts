@@ -2,8 +2,7 @@ import type { Anchor, Survey } from '../candidates/anchors';
 import { hasDay } from '../dates/when';
 import type { Clues } from '../learned/clues';
 import { recordRelation, type Sentence } from '../page/outline';
-import { countIn, isEvent, isTelling } from '../page/tokens';
-import { giverOf, giversTo, type Timed } from './candidate';
+import { giversTo, type Timed } from './candidate';
 import { HEADLINE_SIZE } from './print-evidence';
 import { distance, nearness } from './surroundings';
 
@@ -29,25 +28,18 @@ export function sentencesAbout(timed: Timed, { sentences, dates, panels }: Surve
 
 /** Returns a function that describes how a sentence stands to a thing's own. */
 export function relationTo(timed: Timed, { dates, genre, read }: Survey): (clues: Clues, sentence: Sentence) => Clues {
-  const { sentence: own, clause, kind, datesBefore } = timed.anchor;
+  const { sentence: own, kind, datesBefore } = timed.anchor;
   const nearby = dates.slice(Math.max(0, datesBefore - 20), datesBefore + 20);
   const givers = giversTo(timed);
   const isMine = (date: Anchor): boolean =>
     givers.includes(date) || (hasDay(date.when) && date.own.date === timed.timing.date);
   const otherDays = nearby.filter((date) => hasDay(date.when) && !isMine(date));
   const comingDays = new Set(otherDays.map((date) => date.own.date).filter((day) => day > read.day));
-  const isWholeProgramme = giverOf(timed, 'end')?.role === 'last time';
-  const telling = Math.min(countIn(own.tokens, clause.from, clause.to, isTelling), 4);
-  const namesOccasion = countIn(own.tokens, clause.from, clause.to, isEvent) > 0;
   const otherParagraphs = new Set(otherDays.map((date) => date.sentence.block.paragraph));
   const ownRecords = new Set(nearby.filter(isMine).map((date) => date.sentence.block.record));
   return (clues, sentence) => {
     const { block } = sentence;
-    if (sentence === own) {
-      clues.add('own', kind, genre).add('own line', block.role, block.shape).add('own role', timed.anchor.role);
-      clues.add('own among', isWholeProgramme, block.diary !== undefined, Math.min(comingDays.size, 2));
-      return clues.add('own words', telling, namesOccasion);
-    }
+    if (sentence === own) return clues.add('own', kind, genre).add('own role', timed.anchor.role, block.shape);
     const [near, far] = [nearness(own, sentence), distance(own, sentence)];
     const itsDates = nearby.filter((date) => date.sentence === sentence);
     const dated = itsDates.length === 0 ? 'undated' : itsDates.some(isMine) ? 'mine' : 'other';
@@ -58,7 +50,6 @@ export function relationTo(timed: Timed, { dates, genre, read }: Survey): (clues
     clues.add('opening', Math.min(sentence.index, OPENING_SENTENCES), Math.min(comingDays.size, 3));
     if (own.block.diary ?? block.diary)
       clues.add('lists', own.block.diary !== undefined, block.diary === own.block.diary, dated);
-    if (block.index === 0) clues.add('headline', block.shape, comingDays.size === 0, own.block.shape === 'prose');
     if (block.paragraph !== own.block.paragraph)
       clues.add('paragraph has another day', otherParagraphs.has(block.paragraph), block.shape === 'prose');
     const record = recordRelation(own.block, block);

@@ -38,12 +38,6 @@ export function addReplies(clues: Clues, anchor: Anchor, { sentences, dates }: S
   const answers = replies
     .map(({ wording }) => stanceOf(wording.text))
     .filter((stance) => stance === 'agrees' || stance === 'declines');
-  const [first, last] = [answers[0], answers.at(-1)];
-  const stance = stanceOf(sentence.wording.text);
-  clues
-    .add('stance', stance, kind)
-    .add('answered', stance, first, replies.length > 0)
-    .add('stands', day, time, kind);
-  clues.add('last word', last, offers.length > 0, message.quoted);
-  clues.add('stands and answered', day !== false && time !== false, last, Boolean(anchor.phrase));
+  clues.add('answered', stanceOf(sentence.wording.text), answers[0], replies.length > 0).add('stands', day, time, kind);
+  clues.add('stands and answered', day !== false && time !== false, answers.at(-1), Boolean(anchor.phrase));
 }

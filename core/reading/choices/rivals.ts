@@ -2,13 +2,15 @@
 import { daysOfRule } from '../../series/rule-days';
 import { clockToMinutes } from '../../time/clock';
 import type { Day } from '../../time/day';
-import { type Anchor, isBooked, shareAClause } from '../candidates/anchors';
+import { type Anchor, isBooked, shareAClause, textOf } from '../candidates/anchors';
 import { PARTS } from '../candidates/joins';
 import type { Clues } from '../learned/clues';
 import { isTelling, type Token } from '../page/tokens';
 import type { Timing } from '../slots/timing';
 import { type Candidate, giverOf, type Judged, titleTokens } from './candidate';
 import { nearness } from './surroundings';
+
+const MOVES_TO = /\b(?:mov|postpon|reschedul)(?:e|ed|ing)\b.* to$/i;
 
 function covers({ date, span, repeat }: Timing, day: Day): boolean {
   return repeat ? daysOfRule(repeat.rule, date).has(day) : span !== null && date <= day && day <= span.lastDay;
@@ -41,6 +43,9 @@ export function isCopy(own: Candidate, other: Candidate): boolean {
   const givesItsEnd = [giverOf(other, 'end'), giverOf(other, 'run')].includes(own.anchor);
   const isItsPart = givesItsEnd || time === 'during it' || (time === 'near its time' && !own.anchor.when.day);
   if (title === 'same words' && isItsPart) return true;
+  const { sentence, clause, at } = other.anchor;
+  const isMovedLater = sentence.index > own.anchor.sentence.index && /^same/.test(title) && own.anchor.phrase;
+  if (isMovedLater && MOVES_TO.test(textOf(sentence, { from: clause.from, to: at }))) return true;
   const isItsPrep = !own.anchor.phrase && /^(?:bring|wear)$/.test(titleTokens(own)[0]?.word.text ?? '');
   if (isItsPrep && own.anchor.sentence === other.anchor.sentence && other.anchor.phrase) return true;
   if (isBooked(other.anchor) && giverOf(other, 'day') === own.anchor) return true;

@@ -1,9 +1,8 @@
 import { LIMITS } from '../../model/limits';
 import type { Day } from '../../time/day';
 import { isBooked, type Survey, textOf } from '../candidates/anchors';
-import { PARTS } from '../candidates/joins';
 import type { List } from '../candidates/task-lists';
-import { chanceOf, type Clues, roughly } from '../learned/clues';
+import { chanceOf, type Clues } from '../learned/clues';
 import type { Model } from '../learned/model';
 import type { Block } from '../page/outline';
 import { isEvent } from '../page/tokens';
@@ -16,25 +15,20 @@ const KEPT_FROM = 0.53;
 const ANCHORS_COMPARED = 12;
 const SAME_DAY_COMPARED = 8;
 const MOSTLY_KEPT = 0.4;
+/** "…and Sam's is at 5". */
+const IS_ANOTHERS = /^(?:,|;|,? ?and) [A-Z][a-z]+'s (?:is|will be|at)\b/;
 const SHARES = [0, 0.1, 0.3, 0.5, 0.7, 0.9];
 export const CHANCES = [0.03, 0.1, 0.2, 0.35, 0.5, 0.65, 0.8, 0.9, 0.97];
 
 function addOwnStanding(clues: Clues, candidate: Candidate, around: Candidate[]): void {
   const { anchor, titles, alone, timing } = candidate;
-  const [{ block }, title, words, isDated] = [
-    anchor.sentence,
-    titles[0],
-    titleTokens(candidate),
-    Boolean(anchor.phrase),
-  ];
+  const [title, words, isDated] = [titles[0], titleTokens(candidate), Boolean(anchor.phrase)];
   clues.addLevel('alone', chanceOf(alone), CHANCES).addLevel('alone as', chanceOf(alone), CHANCES, isDated);
   clues.add('role', anchor.role).add('form', anchor.when.day?.form);
-  clues.add('kind', anchor.kind, timing.start !== null).add('line', block.role, block.shape, isDated);
+  clues.add('kind', anchor.kind, timing.start !== null);
   clues.addLevel('title chance', title?.chance ?? 0, CHANCES);
   clues.add('title from', title && nearness(anchor.sentence, title.value.sentence), anchor.kind);
   clues.add('title names', words.some(isEvent), words[0]?.word.isTaskVerb, isDated);
-  for (const part of PARTS)
-    clues.addLevel('join doubt', 1 - (candidate.joins[part]?.[0]?.chance ?? 1), [0.1, 0.3, 0.5], part);
   const echoes = around
     .filter((other) => other !== candidate && other.timing.date === timing.date && other.timing.start === timing.start)
     .reduce((sum, other) => sum + (other.anchor.phrase ? chanceOf(other.alone) : 0), 0);
@@ -49,13 +43,16 @@ function shareKept(block: Block, list: List | undefined, keptIn: Map<Block | Lis
 }
 
 /** The corpus is full of decoys, but people paste a text for the sake of a date that it plainly states. */
-function leanTo({ anchor, timing }: Candidate, { genre, read }: Survey, kept: number, keptOnItsDay: number): number {
+function leanTo({ anchor, timing }: Candidate, { genre, read }: Survey, kept: number, sameDay: Judged[]): number {
   const { when, sentence, at, phrase } = anchor;
+  if (kept > 0 && when.start && IS_ANOTHERS.test(textOf(sentence, anchor.clause))) return 3;
   if (genre === 'typed') return 0.25;
   if (!phrase) return -0.5;
   const isWritten =
     (when.day ?? when.lastDay)?.form === 'date' && /\d/.test(textOf(sentence, { from: at, to: at + 1 }));
-  if (keptOnItsDay > 0 || (timing.date <= read.day && !timing.start)) return 0;
+  const isElsewhere = (other: Judged): boolean => other.anchor.sentence.block.heading !== sentence.block.heading;
+  if (sameDay.length > 0) return Number(isWritten && sameDay.every(isElsewhere));
+  if (timing.date <= read.day && !timing.start) return 0;
   if (!isWritten) return timing.start && sentence.block.role === 'row' ? 0.7 : 0;
   const isHedged = sentence.tokens.some(
     ({ word }) => word.cue === 'hedge' || word.cue === 'refusal' || word.text === '?',
@@ -90,7 +87,6 @@ export function select(candidates: Candidate[], survey: Survey, model: Model): J
     const beside = model
       .clues('select', settingOf(survey))
       .assume(Math.max(-4, Math.min(candidate.alone.score, 4)) / 2);
-    beside.add('kept so far', roughly(count), survey.genre).add('place in order', roughly(judged.length), count === 0);
     beside.add('has its day alone', sameDay.length === 0, candidate.anchor.when.day?.form, count === 0);
     addOwnStanding(beside, candidate, candidates.slice(from, to));
     const [share, isDated] = [shareKept(block, list, keptIn), Boolean(candidate.anchor.phrase)];
@@ -98,7 +94,7 @@ export function select(candidates: Candidate[], survey: Survey, model: Model): J
     if (share >= MOSTLY_KEPT && survey.genre !== 'minutes') beside.lean(0.6);
     const repeats = addRivals(beside, candidate, [...rivals]);
 
-    const chance = chanceOf(beside.lean(leanTo(candidate, survey, count, sameDay.length)));
+    const chance = chanceOf(beside.lean(leanTo(candidate, survey, count, sameDay)));
     const isKept =
       chance >= KEPT_FROM &&
       ![...rivals].some((rival) => isCopy(candidate, rival)) &&

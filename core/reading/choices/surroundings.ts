@@ -76,10 +76,7 @@ export function addPlaceInText(clues: Clues, { sentence, kind }: Anchor, { block
   clues.add('genre', genre, kind).add('genre and line', genre, block.role, block.shape);
   clues.add('above', above?.shape, block.shape, above?.paragraph === block.paragraph);
   clues.add('below', below?.shape, block.shape, below?.paragraph === block.paragraph);
-  clues.add('roles', above?.role, block.role, below?.role);
-  clues
-    .add('from top', roughly(block.index), block.shape)
-    .add('from foot', roughly(blocks.length - block.index), block.shape);
+  clues.add('roles', above?.role, block.role, below?.role).add('from top', roughly(block.index), block.shape);
   clues.addLevel('sentences', sentences.length, [2, 3, 5, 8, 14, 25, 45], kind);
   clues.add('opens block', block.sentences[0] === sentence, block.role, roughly(block.sentences.length));
   clues.add('has list', below?.parent === block, block.role);

@@ -32,7 +32,6 @@ function endClues(clues: Clues, tokens: Token[], to: number): Clues {
   const [last, after, later] = [tokens[to - 1], tokens[to], tokens[to + 1]];
   return clues
     .add('last', last?.word.id)
-    .add('last sense', last?.word.sense, last?.isCapital)
     .add('after', after?.word.id)
     .add('after sense', after?.word.sense, after?.isCapital, last?.isCapital)
     .add('out of', tokens[to - 2]?.form, last?.form, after?.form)

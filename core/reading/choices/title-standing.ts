@@ -1,7 +1,7 @@
 import type { Survey } from '../candidates/anchors';
-import { type Clues, roughly } from '../learned/clues';
+import type { Clues } from '../learned/clues';
 import { type Block, type Sentence } from '../page/outline';
-import { countIn, isEvent, isTelling, type Token } from '../page/tokens';
+import { countIn, isTelling, type Token } from '../page/tokens';
 import { mix } from '../text/hash';
 import { wordSet } from '../text/patterns';
 import { standingOf } from './surroundings';
@@ -48,12 +48,10 @@ function peopleIn(sentences: Sentence[]): Set<string> {
 }
 
 /** Whether a sentence stands where titles do. */
-export function addLineStanding(clues: Clues, { block, index, tokens }: Sentence, { blocks, genre }: Survey): Clues {
-  const [above, below] = [blocks[block.index - 1], blocks[block.index + 1]];
+export function addLineStanding(clues: Clues, { block }: Sentence, { blocks, genre }: Survey): Clues {
+  const [opens, closes] = [-1, 1].map((step) => blocks[block.index + step]?.paragraph !== block.paragraph);
   clues.add('line', block.role, block.shape, genre).add('standing', standingOf(block));
-  clues.add('nth', roughly(index), block.shape, genre).add('between', above?.shape, block.shape, below?.shape);
-  clues.add('opens paragraph', above?.paragraph !== block.paragraph, below?.paragraph !== block.paragraph, block.shape);
-  return clues.add('holds', tokens.some(isEvent), block.shape === 'prose');
+  return clues.add('opens paragraph', opens, closes, block.shape);
 }
 
 /** Returns a function that describes how a phrase fills its line, and how the rest of the text echoes it. */

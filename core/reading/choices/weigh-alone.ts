@@ -20,7 +20,7 @@ const DAYS_AHEAD = [-1, 0, 1, 2, 8, 30, 90, 150, 240, 330];
 
 const addOwnWords = neighbourClues('own');
 
-function addClause(clues: Clues, { sentence, clause, at, when }: Anchor, { sentences }: Survey): void {
+function addClause(clues: Clues, { sentence, clause, at, when }: Anchor): void {
   const { tokens } = sentence;
   const [from, to] = [Math.max(clause.from, at - 16), Math.min(clause.to, at + 16)];
   for (let index = from; index < to; index++) {
@@ -32,14 +32,11 @@ function addClause(clues: Clues, { sentence, clause, at, when }: Anchor, { sente
     else clues.add('pair', token.form, next?.word.id).add('pattern', token.form, next?.form, tokens[index + 2]?.form);
   }
   const { tense, verb } = predicateAt(tokens, clause, at);
-  clues.add('tense', tense, when.day?.form).add('tense after', tense, tokens[at - 1]?.form);
-  clues.add('verb', verb).add('opens', tokens[0]?.word.id).add('ends', tokens.at(-1)?.form);
+  clues.add('tense', tense, when.day?.form).add('verb', verb).add('ends', tokens.at(-1)?.form);
   clues.add('names an occasion', countIn(tokens, from, to, isEvent) > 0, tense);
   const [hasMe, hasUs, hasYou] = PERSONS.map((person) => person.test(sentence.wording.text));
   clues.add('persons', hasMe, hasUs, hasYou);
   clues.add('telling words', roughly(countIn(tokens, from, to, isTelling)), sentence.block.role);
-  const next = sentences[sentence.index + 1];
-  if (next?.block.message.medium === 'chat') addWords(clues, 'answer', next.tokens, 0, 6);
 }
 
 function addOtherDates(clues: Clues, { anchor, timing }: Timed, { dates }: Survey): void {
@@ -52,9 +49,6 @@ function addOtherDates(clues: Clues, { anchor, timing }: Timed, { dates }: Surve
   clues.add('dates earlier', roughly(earlier.length), kind).add('dates later', roughly(later.length), kind);
   if (previous) clues.add('previous date', nearness(sentence, previous.sentence), kind, previous.kind);
   if (next) clues.add('next date', nearness(sentence, next.sentence), kind, next.kind);
-  const rival = later.find(({ own }) => own.date !== timing.date || own.start !== timing.start);
-  if (rival && rival.sentence.index - sentence.index < 3)
-    addWords(clues, 'before next date', rival.sentence.tokens, rival.at - 4, rival.at);
 }
 
 /** Whether a date is an item's, by its own words and its place in the text. */
@@ -64,7 +58,7 @@ export function weighDated(timed: Timed, survey: Survey, model: Model): Clues {
   const sort = anchor.when.day?.form === 'date' ? 'date' : kind === '<time>' ? 'time' : 'other';
   const clues = model.clues('dated', settingOf(survey) ?? sort);
   addOwnWords(clues, anchor);
-  addClause(clues, anchor, survey);
+  addClause(clues, anchor);
   addPlaceInText(clues, anchor, survey);
 
   const ahead = daysBetween(survey.read.day, timing.span?.lastDay ?? timing.date);
@@ -97,10 +91,10 @@ export function weighDated(timed: Timed, survey: Survey, model: Model): Clues {
 
 /** Whether a clause with no date is a thing to do. */
 export function weighUndated(anchor: Anchor, survey: Survey, model: Model): Clues {
-  const { sentence, clause, dayHeading } = anchor;
+  const { sentence, clause } = anchor;
   const { tokens, block } = sentence;
   const clues = model.clues('undated', survey.genre);
-  addClause(clues, anchor, survey);
+  addClause(clues, anchor);
   addPlaceInText(clues, anchor, survey);
   addWords(clues, 'label', block.label);
   addWords(clues, 'first line', openingTokens(survey.blocks[0]), 0, 5, block.shape === 'prose');
@@ -116,10 +110,6 @@ export function weighUndated(anchor: Anchor, survey: Survey, model: Model): Clue
   clues.add('beside a date', isBesideADate, clause.from === 0, verb?.word.isTaskVerb);
   clues.add('joints', tokens[clause.from]?.form, tokens[clause.to]?.form, isBesideADate);
   clues.add('dates in text', roughly(survey.dates.length), block.role).add('label count', block.label.length);
-  if (dayHeading) {
-    const ahead = Math.sign(daysBetween(survey.read.day, dayHeading.own.date));
-    clues.add('under a day', nearness(sentence, dayHeading.sentence), ahead, block.role);
-  }
   addReplies(clues, anchor, survey);
   addAction(clues, anchor, survey);
   addList(clues, anchor, survey);

@@ -14,9 +14,7 @@ export function weighMisplaced(item: Judged, survey: Survey, model: Model): Clue
   clues.addLevel('title', titles[0]?.chance ?? 0, [0, 0.2, 0.5, 0.8], titles[0]?.value.sentence === anchor.sentence);
   for (const part of ['day', 'time', 'run'] as const)
     clues.addLevel('join doubt', 1 - (joins[part]?.[0]?.chance ?? 1), [0.01, 0.03, 0.1, 0.2, 0.35, 0.5], part);
-  clues
-    .add('form', when.day?.form, isTimed)
-    .add('runs', timing.span !== null, when.repeat?.unit, Boolean(when.lastDay));
+  clues.add('runs', timing.span !== null, when.repeat?.unit, Boolean(when.lastDay));
   clues.add('several', whens.length > 1).add('clock', when.start?.exact, when.zone !== undefined);
   const unused = survey.dates
     .slice(Math.max(0, anchor.datesBefore - 4), anchor.datesBefore + 5)

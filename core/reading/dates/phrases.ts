@@ -37,7 +37,9 @@ const MOVE = anyOf`
   (chang(e|ing)|shift|switch)(?= (the|our|my|your|it|of)\b)`;
 
 /** "Moved the match from Tuesday". */
-const MOVED_IT_FROM = piece`\b(?:${MOVED}|${MOVE})\b(?:(?! to ).){0,80} from (?:the )?$`;
+const MOVED_IT_FROM = piece`
+  \b(?:${MOVED}|${MOVE}|(?:date|time) change|(?:moving|rescheduling)(?! (?:house|home|flat|offices?|in|out)\b))\b
+  (?:(?!(?<!trip|visit|flight) to ).){0,80} from:? (?:the )?$`;
 /** "Move our Tuesday lunch". */
 const MOVE_OUR = piece`\b${MOVE}(?:d|ed)? (?:our|the|my|your)(?: \w+){0,3}?(?<! to| for| back| forward) $`;
 const MOVED_FROM = pattern`${MOVED_IT_FROM}|${MOVE_OUR}|\b(?:pushing|moving|${MOVE}) $`;
@@ -211,7 +213,7 @@ function runsOf(mentions: Mention[], sentence: string): Run[] {
     const clashes = run?.mentions.some(({ when }) => overlaps(when, mention.when));
     const isFormer =
       (isMovedFrom &&
-        ((index > 0 && / from /i.test(gap)) || / (?:to|for) /i.test(sentence.slice(mention.end))) &&
+        ((index > 0 && / from /i.test(gap)) || / (?:to|for):? /i.test(sentence.slice(mention.end))) &&
         mentions.length > 1) ||
       (SUPERSEDED.test(gap) && mentions.length > 1) ||
       Boolean(clashes && /^ from $/i.test(gap) && SAYS_MOVED.test(sentence));

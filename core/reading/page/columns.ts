@@ -13,11 +13,14 @@ const COLUMNS = [
   ],
   ['allDay', pattern`^all.day`],
   ['length', pattern`^${anyOf`duration, length, run(ning)? ?time, mins?, minutes, (total )?h(ou)?rs`}\b`],
-  ['end', pattern`^${anyOf`ends?, finish, until, to, out, arr, arrives?, arrival, check-?out`}\b`],
+  [
+    'end',
+    pattern`^${anyOf`(term )?ends?, finish(es)?, last day, until, to, out, arr, arrives?, arrival, check-?out`}\b`,
+  ],
   ['day', pattern`\b${anyOf`dates?, days?, when, due, deadline, ^now$`}\b`],
   [
     'start',
-    pattern`\b${anyOf`times?, timings?, starts?, from, in, ko, kick[ -]?off, dep, departs?, departure, slot, window, eta`}\b`,
+    pattern`\b${anyOf`times?, timings?, starts?, begins, from, in, ko, kick[ -]?off, dep, departs?, departure, slot, window, eta`}\b`,
   ],
   ['prep', pattern`\b${anyOf`bring, kit, wear, equipment, prep`}\b`],
   ['status', pattern`^${anyOf`status, done, paid, result`}\b`],
@@ -65,6 +68,8 @@ export const isKnownHeading = (heading: string): boolean => columnOf(heading) !=
 /** The heading completes a bare name: "Early" under "Shift", "Rovers" under "Opponent". */
 function nameIn({ text, heading }: Cell): string {
   if (/^\d$/.test(text)) return `${heading} ${text}`;
+  if (/^(?:term|semester)$/i.test(heading) && !/term|semester|break|holiday/i.test(text))
+    return `${text} ${heading.toLowerCase()}`;
   if (/^(?:opp|vs)/i.test(heading)) return /^(?:vs?|at|@)\W/i.test(text) ? text : `Vs ${text}`;
   const isKindOfThing = /^(?!event|session|item)\w+$/i.test(heading) && namesEvent(heading);
   return isKindOfThing && !namesEvent(text) ? `${text} ${heading.toLowerCase()}` : text;

@@ -25,7 +25,7 @@ const LIST_LETTER = piece`\(?(?:[a-h]|[ivx]{1,4})(?:\)|\.(?= [a-z]{2}))`;
 const EMPTY_BOX = piece`\[ ?\]|\( \)|(?<=^|\s)TODO(?= (?!list))`;
 const MARKER = pattern`^(?:(?:${BULLET}|${LIST_NUMBER}|${LIST_LETTER}|${EMPTY_BOX})\s*){1,3}`;
 
-const TICKED = pattern`^(?:\[[x✓]\]|\(x\)|✓|x (?=[a-z])|~.*~$|done ?[:-])|(?:✓|[([]done[)\]]|[-:] done!?)$`;
+const TICKED = pattern`^(?:\[[x✓]\]|\(x\)|✓(?! ?(?:next steps|action items|to[ -]?dos?):?$)|x (?=[a-z])|~.*~$|done ?[:-])|(?:✓|[([]done[)\]]|[-:] done!?)$`;
 /** On a confirmation or a full sentence, a tick is decoration. */
 const NOT_A_CHECKLIST = pattern`\b(?:confirmed|booked|scheduled|your|please)\b|[a-z]{2}[.!?] [a-z]`;
 const PLACINGS = pattern`^1st\b(?! (?:of )?${MONTH}\b).*\n2nd\b.*\n3rd\b`;

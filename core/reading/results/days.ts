@@ -46,9 +46,10 @@ export function skippedDays({ date, repeat, title }: ReadItem, anchor: Anchor, {
     sentence !== anchor.sentence &&
     repeat.rule.includes('WEEKLY') &&
     BREAK.test(textOf(sentence, clause));
+  const reachBack = BREAK.test(anchor.sentence.wording.text) ? DATES_SEARCHED : 0;
   const skipped = dates
-    .slice(anchor.datesBefore + 1, anchor.datesBefore + DATES_SEARCHED)
-    .filter((other) => other.role === 'left out' || isBreak(other))
+    .slice(Math.max(0, anchor.datesBefore - reachBack), anchor.datesBefore + DATES_SEARCHED)
+    .filter((other) => (other.role === 'left out' ? other.index > anchor.index : isBreak(other)))
     .flatMap(({ whens, setting }) => whens.map((when) => timingOf(when, setting)))
     .flatMap((timing) => days.between(timing.date, timing.span?.lastDay ?? timing.date));
   return [...new Set(skipped)].filter((day) => day !== date);

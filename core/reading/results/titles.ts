@@ -12,6 +12,7 @@ const OTHER_TITLES = 3;
 const MAX_CONTEXT_WORDS = 4;
 const ANSWERS = pattern`^(?:rsvp|reply|register|sign up|pay|book)$`;
 const LACKS_A_SUBJECT = pattern`^(?:(?:day|session|round|part|court|group) \w|order|apply|submit|due|deadline|\w+ (?:it|them|those|these)\b(?: \S+){0,2})$`;
+const TELLS_OF_A_MOVE = pattern`^(?:moving|postponing|date of) (?:the |our )?| (?:(?:is|was|will) (?:mov|chang|updat)\w+|moves)$`;
 const UNNAMED = 'Reminder';
 const TITLES_BY_ROLE: Partial<Record<string, string>> = {
   'pick-up': 'Pick up rental car',
@@ -87,7 +88,9 @@ function inPlainWords(title: string, { titles, timing }: Judged, isTask: boolean
   )?.[0];
   const thing = title.replace(/^(?:(?:come to|attend) )?h(?:er|is) /i, '').toLowerCase();
   const isTheirs = name && !isTask && ['her', 'his'].some((whose) => text.includes(` ${whose} ${thing}`));
+  const isMoved = titles[0]?.value.sentence.tokens.some(({ phrase }) => phrase?.isFormer);
   const words = (isTheirs ? `${name}'s ${thing}` : title)
+    .replace(isMoved ? TELLS_OF_A_MOVE : '', '')
     .replace(/^([A-Z][a-z]+) has an? (?=appointment)/, "$1's ")
     .replace(/^(?:let (?:me|us) )?know(?: if you can (?:make it|come|attend))?$/i, 'Reply')
     .replace(/^(?:(?:i|we) )?(?:still )?need your /i, 'Send ');

@@ -1,7 +1,8 @@
 import { anyOf, pattern } from '../text/patterns';
 
 export const MOVED = anyOf`
-  moved, moving(?= (it|to|from|our|the)), changing(?= (it )?to), moves to,
+  moved, moving(?= (it|to|from|our|the)), changing(?= (it )?to), moves to, (post|pre)poning, deferred,
+  (moves|(?<=will )change|changing|(?<=(was|been) )(updated|amended))(?= from),
   (move|push|shift|switch|change|bump) (it|that|this|to|our \w+|back), pushed, pushing, shifted, switched, bumped,
   changed, swapped, rescheduled, reschedul(e|ing) (it |that )?(to|for), rearranged, rebooked, postponed, preponed,
   delayed, (brought|bring it) forward, put back, extended, revised`;
