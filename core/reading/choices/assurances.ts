@@ -5,8 +5,10 @@ import { timingOf } from '../slots/timing';
 import { isListedTask } from './actions';
 import { giverOf, giversTo, type Judged, type Timed } from './candidate';
 import { entriesOf } from './lists';
+import { isMovedBy } from './rivals';
 
 const GRACE_MIN = 30;
+const MOVES_SOUGHT = 4;
 const OWED_FROM = 0.08;
 const IS_AN_ACTION = /^(?:(?:action(?: item)?|todo):|action point:?) (?!.*\b(?:done|completed|none)\b)\w.{12}/i;
 
@@ -54,7 +56,9 @@ export function withAssurances(judged: Judged[], survey: Survey): Judged[] {
   const use = (one: Judged): void => {
     for (const date of [one.anchor, one.titles[0]?.value, ...giversTo(one)]) used.add(date?.sentence.block);
   };
-  judged.filter(({ isKept }) => isKept).forEach(use);
+  const kept = judged.filter(({ isKept }) => isKept);
+  const likeliest = kept.slice(0, MOVES_SOUGHT);
+  kept.forEach(use);
   const saysNothingElse = genre === 'typed' && !judged.some(({ anchor }) => anchor.role === 'called off');
   const { owed, gone } = entriesOf(judged.filter((one) => !isOver(one)));
   return [...judged]
@@ -67,7 +71,7 @@ export function withAssurances(judged: Judged[], survey: Survey): Judged[] {
           : (isOnOwnList(one, survey) || owed.has(one)) &&
             !used.has(block) &&
             (!isListed(block.parent) || survey.lists.get(block)?.of === 'actions');
-      if (gone.has(one)) return { ...one, isKept: false };
+      if (gone.has(one) || likeliest.some((other) => isMovedBy(one, other))) return { ...one, isKept: false };
       if (one.isKept || !isOwed || isWithdrawn(one)) return one;
       use(one);
       return { ...one, isKept: true, repeats: undefined };

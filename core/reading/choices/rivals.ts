@@ -38,14 +38,18 @@ function titleRelation(own: Candidate, other: Candidate): string {
   return shared.length === Math.min(left.length, right.length) ? 'same name' : 'overlapping';
 }
 
+export function isMovedBy(own: Candidate, other: Candidate): boolean {
+  const { sentence, clause, at } = other.anchor;
+  if (!own.anchor.phrase || sentence.index <= own.anchor.sentence.index) return false;
+  return MOVES_TO.test(textOf(sentence, { from: clause.from, to: at })) && titleRelation(own, other).startsWith('same');
+}
+
 export function isCopy(own: Candidate, other: Candidate): boolean {
   const [time, title] = [timeRelation(own.timing, other.timing), titleRelation(own, other)];
   const givesItsEnd = [giverOf(other, 'end'), giverOf(other, 'run')].includes(own.anchor);
   const isItsPart = givesItsEnd || time === 'during it' || (time === 'near its time' && !own.anchor.when.day);
   if (title === 'same words' && isItsPart) return true;
-  const { sentence, clause, at } = other.anchor;
-  const isMovedLater = sentence.index > own.anchor.sentence.index && /^same/.test(title) && own.anchor.phrase;
-  if (isMovedLater && MOVES_TO.test(textOf(sentence, { from: clause.from, to: at }))) return true;
+  if (title.startsWith('same') && isMovedBy(own, other)) return true;
   const isItsPrep = !own.anchor.phrase && /^(?:bring|wear)$/.test(titleTokens(own)[0]?.word.text ?? '');
   if (isItsPrep && own.anchor.sentence === other.anchor.sentence && other.anchor.phrase) return true;
   if (isBooked(other.anchor) && giverOf(other, 'day') === own.anchor) return true;

@@ -19,7 +19,7 @@ import type { Slot } from '../slots/placing';
 import { timingOf } from '../slots/timing';
 
 /** These mark about a quarter of the items in untidy text. In a long list, many marks would be ignored. */
-const MARKED_FROM = { few: 0.1, many: 0.16 };
+const MARKED_FROM = { few: 0.075, many: 0.12 };
 const FEW_ITEMS = 4;
 const RIVAL_FROM = 0.1;
 /** A mark with no better reason than this would read as nonsense. */
