@@ -10,7 +10,7 @@ import { type Example, type Lesson, lessonOf } from '../recording';
 import { examplesOf } from './examples';
 import { doneAlready, inACrowd, ordinary, pastedTogether, plannedAlready, unplanned } from './scenes';
 
-export const TUNING: Tuning = { epochs: 10, rate: 0.15, shrink: 2, dropout: 0.2, minTexts: 4, smallest: 0.03 };
+export const TUNING: Tuning = { epochs: 12, rate: 0.15, shrink: 2, dropout: 0.3, minTexts: 4, smallest: 0.03 };
 /** A made-up scene counts for less, since its strangers outnumber those in a real plan. */
 const WEIGHT = { given: 1, made: 0.3, ordinary: 1 };
 

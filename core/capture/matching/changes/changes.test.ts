@@ -60,6 +60,8 @@ test.each([
   'Football is not cancelled tomorrow',
   'We may have to move the museum trip to Friday.',
   'Karate is cancelled tomorrow',
+  'Has the vendor sync been moved to Friday?',
+  "Trains are cancelled tomorrow so I'll drive us to football",
   'No swimming for Ava on Tuesday',
   'No school on 15 Jan',
   'Cancel the football subscription tomorrow',
@@ -111,6 +113,33 @@ test.each([
   const { rows } = await new Capturing({ items }).type(text).preview();
   expect(rows[0]).toMatchObject({ isIncluded: true, effect: { kind: 'add' } });
   expect(rows.flatMap(({ match }) => [...match.targets, ...match.choices])).toEqual([]);
+});
+
+test.each([
+  ['Tree lighting', '2027-01-08 18:00', 'return Friday Night Lights to the library by the 14th'],
+  ['Meeting with auditors', '2027-01-14 10:00', 'The concert is Thurs Jan 14 at 7 in the auditorium. Wear black.'],
+  ['Trek', '2027-01-08 05:30', 'Can I pick up the dresser tomorrow around 5:30?\nSure, bring cash'],
+  ['Car rego', '2027-01-21', 'Your 21 Jan 10:00 visit with Dr. Feld has been canceled by the office.'],
+])('%j is not meant by a text that only resembles its name or time', async (title, when, text) => {
+  const { rows } = await new Capturing({ items: [anItem(title, when)] }).type(text).preview();
+  expect(rows.flatMap(({ match }) => [...match.targets, ...match.choices])).toEqual([]);
+});
+
+test('an errand is kept on the day that a move frees', async () => {
+  const box = family().type('Dentist moved to Thursday at 3pm. Buy stamps on Tuesday.');
+  expect((await box.preview()).rows.filter((row) => row.isIncluded).map(({ item }) => [item.title, item.date])).toEqual(
+    [
+      ['Dentist', '2027-01-14'],
+      ['Buy stamps', '2027-01-12'],
+    ],
+  );
+});
+
+test('a move of something that was never planned adds it on its new day alone', async () => {
+  const box = new Capturing().type('Your first aid course has been transferred from 16 Jan to Sat 23 Jan, 9am-3pm.');
+  expect((await box.preview()).rows.filter((row) => row.isIncluded)).toMatchObject([
+    { item: { date: '2027-01-23', start: '09:00', repeat: null } },
+  ]);
 });
 
 test('an unsure removal needs checking until the user makes a choice about it', async () => {

@@ -3,12 +3,13 @@ import type { ReadItem } from '../../../model/reading';
 import { says } from '../../../model/remark';
 import { isGeneral, nameWordsOf } from '../names';
 import { isAkin, topicsOf } from '../topics';
+import { bystanding } from './facts/elsewhere';
 import { borneOut } from './facts/objections';
-import { clockFit, gives } from './fit';
+import { clockFit, dayFit, gives } from './fit';
 import { type Guess, outcomeOf } from './guess';
 import type { Hearing } from './hearing';
 import { anySays, type Mention, PROMPTS, SETBACKS } from './message';
-import { HINTED, NAMED } from './naming';
+import { HINTED, NAMED, WELL_NAMED } from './naming';
 
 const FEW_CLAUSES = 5;
 
@@ -42,32 +43,63 @@ function mayMoveUnnamed(guess: Guess, keepsDay: boolean, hearing: Hearing): bool
   return isTold && (old !== undefined || naming >= HINTED / 2 || isRetimed);
 }
 
+/** One word of change may head several moves. */
+const isInAListOfMoves = ({ suspect: { clause, planned } }: Guess, { message }: Hearing): boolean =>
+  planned.name.every((word) => message.has(clause, word)) &&
+  message.around(clause).some(({ index, stance }) => index < clause.index && stance === 'moved');
+
 function mayMove(guess: Guess, hearing: Hearing): boolean {
   const { suspect, targets, old, fresh } = guess;
   const keepsDay = outcomeOf(guess).date === targets[0].date;
   if (keepsDay && !targets[0].start) return mayTime(guess, hearing);
   if (keepsDay && isIdleTime(guess, hearing)) return false;
   if (suspect.naming < NAMED) return mayMoveUnnamed(guess, keepsDay, hearing);
+  const isOnItsDay = fresh.every((one) => dayFit(one, targets[0]) !== 'other');
+  if (anySays(suspect.its, ...PROMPTS, ...SETBACKS, 'proposed') || fresh.some(({ role }) => role === 'new'))
+    return true;
   return (
-    old !== undefined ||
-    fresh.some(({ role, form }) => role ?? form === 'weekly from') ||
-    anySays(suspect.its, ...PROMPTS, ...SETBACKS, 'proposed') ||
-    (keepsDay && anySays(suspect.its, 'settled', 'length', 'agreed'))
+    suspect.naming >= WELL_NAMED &&
+    (old !== undefined ||
+      fresh.some(({ role, form }) => role ?? form === 'weekly from') ||
+      (keepsDay && isOnItsDay && anySays(suspect.its, 'settled', 'length', 'agreed')) ||
+      isInAListOfMoves(guess, hearing))
+  );
+}
+
+/** Many things are a "visit", so a hint counts for nothing beside another's name and time. */
+function mayCallOff({ suspect: { clause, naming }, targets: [target], old }: Guess, { subjects }: Hearing): boolean {
+  if (naming >= NAMED) return true;
+  const others = [...subjects.wordsIn(clause, 'clause')].filter(
+    (word) => !isGeneral(word) && !isAkin(word, target.name),
+  );
+  if (old?.start && topicsOf(others).length > 0) return false;
+  return naming > 0 || (old !== undefined && says(clause, ...SETBACKS) && clause.stance !== 'excuse');
+}
+
+/** A text with a time of its own is not about whatever else is on that day. */
+function mayAddPrep(
+  { suspect: { clause, naming, mentions }, targets: [target], old }: Guess,
+  hearing: Hearing,
+): boolean {
+  const holder = hearing.itemsAround(clause).find(({ prep }) => clause.prep.some((task) => prep.includes(task)));
+  if (holder) return naming >= (holder.start ? WELL_NAMED : HINTED);
+  if (naming >= NAMED) return true;
+  return (
+    old !== undefined && clockFit(old, target) !== 'other' && (naming > 0 || mentions.every(({ start }) => !start))
   );
 }
 
 /** Whether the text has a word of such a change, and enough of the thing's name or slot. */
 export function hasGrounds(guess: Guess, hearing: Hearing): boolean {
-  const { suspect, kind, targets, old } = guess;
-  const { clause, naming, its } = suspect;
+  const { suspect, kind } = guess;
+  const { clause, its } = suspect;
   const isOutspoken = hearing.message.isLong
     ? anySays(hearing.message.sentenceOf(clause), 'moved', 'instead', 'off')
     : anySays(its, ...PROMPTS, ...SETBACKS, 'proposed', 'length');
   if (!isOutspoken && borneOut(guess, hearing).announced) return false;
   if (kind === 'moved') return mayMove(guess, hearing);
-  if (naming >= NAMED || givingItsClock(guess).length > 0) return true;
-  if (kind === 'cancelled')
-    return naming > 0 || (old !== undefined && says(clause, ...SETBACKS) && clause.stance !== 'excuse');
-  const holder = hearing.itemsAround(clause).find(({ prep }) => clause.prep.some((task) => prep.includes(task)));
-  return holder ? naming >= HINTED && !holder.start : old !== undefined && clockFit(old, targets[0]) !== 'other';
+  if (suspect.namingHere < NAMED && bystanding(guess, hearing).namedInUpshot) return false;
+  // "5:30" fits 05:30 only where something else points at it too.
+  if (givingItsClock(guess).some(({ start }) => suspect.naming > 0 || start === guess.targets[0].start)) return true;
+  return kind === 'cancelled' ? mayCallOff(guess, hearing) : mayAddPrep(guess, hearing);
 }

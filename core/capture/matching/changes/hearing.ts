@@ -1,9 +1,11 @@
 import { uniqueBy, groupBy, memoise } from '../../../model/collections';
 import type { Reading, ReadItem } from '../../../model/reading';
+import { says } from '../../../model/remark';
 import { type Day, daysBetween, daysFrom, shiftDay } from '../../../time/day';
+import { isGeneral, nameWordsOf } from '../names';
 import { isOpen, type Planned, type PlannedThings } from '../planned';
 import { isAkin } from '../topics';
-import { slotFit } from './fit';
+import { gives, slotFit } from './fit';
 import { type Clause, mayTellOfChange, type Mention, Message, placeOf } from './message';
 import { maybesOf } from './maybes';
 import { NAMED, namer } from './naming';
@@ -148,6 +150,18 @@ export class Hearing {
     const occasions = this.message.occasionsOf(clause);
     return occasions.length > 0 && !occasions.some((word) => isAkin(word, planned.name));
   }
+
+  /** Whether a clause gives its day or time to something with a name of its own, and no word of a move. */
+  introducesAnother(clause: Clause, { name }: Planned): boolean {
+    return this.introducedIn(clause).length > 0 && this.subjects.strength(name, clause, 'clause') < NAMED;
+  }
+
+  private readonly introducedIn = memoise((clause: Clause): ReadItem[] => {
+    if (says(clause, 'moved', 'instead', 'sameTime') || clause.mentions.some(({ role }) => role === 'new')) return [];
+    const isNamedHere = ({ title }: ReadItem): boolean =>
+      nameWordsOf(title).some((word) => !isGeneral(word) && this.message.subjectWordsOf(clause).includes(word));
+    return this.itemsOf(clause).filter((item) => isNamedHere(item) && clause.mentions.some((one) => gives(one, item)));
+  });
 
   /** One word as a name. */
   readonly alone = memoise((word: string) => [word]);

@@ -4,11 +4,14 @@ import type { Message } from './message';
 
 const MAX_MAYBES = 2;
 
-/** The reader may name something moved, and still miss its new day. */
+/** The reader may name something moved, and still miss its new day or time. */
 function atItsNewTime(read: ReadItem[], { clauses }: Message): ReadItem[] {
   const mentions = clauses.flatMap((clause) => clause.mentions);
-  const day = mentions.find(({ role, date, clause }) => role === 'new' && date && clause.stance === 'moved');
-  const [named] = read;
+  const moved = mentions.filter(({ role, clause }) => role === 'new' && clause.stance === 'moved');
+  const [day, [time], [named]] = [moved.find(({ date }) => date), moved, read];
+  const isAtOldClock = mentions.some(({ role, start }) => role === 'old' && start && start === named?.start);
+  if (named && !day && time?.start && isAtOldClock && !read.some(({ start }) => start === time.start))
+    return [{ ...named, start: time.start, durationMin: time.durationMin, doubts: [], source: time.clause.source }];
   if (!named || !day?.date || read.some(({ date }) => date === day.date)) return [];
   const clock = mentions.find(({ order, start, date }) => start && (date ? order === day.order : order > day.order));
   const { start = null, durationMin = null } = clock ?? {};

@@ -9,7 +9,11 @@ const REACH = { clauses: 12, sentences: 7 };
 const MAX_MENTIONS = 8;
 const ROOT_CHARS = 5;
 const LONG_CHARS = 450;
-const SMALL_WORD = /(\b(?:no|an?|the|my|your|our|his|her|their|at|for|with|to|of|in|and)|'s) (?:the |an? )?$/;
+const SMALL_WORD = /(\b(?:no|an?|the|my|your|our|his|her|their|at|for|with|to|of|in|on|and)|'s) (?:the |an? )?$/;
+const OPENS = {
+  reason: /^\W*(?:because|as|since|cos|due to|owing to)\b(?!.*, )/i,
+  upshot: /^\W*(?:so(?! that (?:it|we|you|I) | \w+ can )|therefore|hence)\b/i,
+};
 const SAY_NOTHING: Cue[] = [
   'list',
   'every',
@@ -137,6 +141,10 @@ export class Message {
     return within(this.clauses, ({ source }) => source[0], span);
   }
 
+  textOf({ source: [{ start, end }] }: Clause): string {
+    return this.text.slice(start, end);
+  }
+
   wordsIn(span: TextSpan): PlacedWord[] {
     return within(this.placed, (word) => word, span);
   }
@@ -163,6 +171,14 @@ export class Message {
   readonly subjectWordsOf = memoise(({ subject }: Clause): string[] => nameWordsOf(subject));
 
   readonly occasionsOf = memoise(({ occasions }: Clause): string[] => nameWordsOf(occasions.join(' ')));
+
+  /** Whether a clause is the reason for another, or follows from one. */
+  readonly linkOf = memoise((clause: Clause): 'reason' | 'upshot' | 'none' => {
+    const opens = (one: Clause, words: RegExp): boolean => words.test(this.textOf(one));
+    if (opens(clause, OPENS.upshot)) return 'upshot';
+    const leadsOn = this.sentenceOf(clause).some((one) => one.index > clause.index && opens(one, OPENS.upshot));
+    return leadsOn || opens(clause, OPENS.reason) ? 'reason' : 'none';
+  });
 
   /** The small word before a name in a clause: "no swimming", "at swimming". */
   wordBefore({ source: [span] }: Clause, name: string[]): string | undefined {

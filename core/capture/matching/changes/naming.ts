@@ -9,6 +9,8 @@ const SHARE = { general: 0.35, further: 0.5 };
 
 /** Words name a thing from this strength on. */
 export const NAMED = 1.2;
+/** A word that only looks like one of its own, as "lights" does "lighting", stays under this. */
+export const WELL_NAMED = 1.6;
 export const HINTED = WORTH.hint;
 
 /** Tells how well some of a text's words name a thing: about 1 for a hint, 2 for a word of its name, 3 for all of it. */

@@ -16,24 +16,11 @@ import { guessesIn } from './guesses';
 import type { Hearing } from './hearing';
 import type { Clause } from './message';
 import type { NewClues } from './rankers';
+import { apartFrom, prepOf } from './share-out';
 import { type Verdict, verdictsOf } from './verdicts';
 import { weighGuesses } from './weigh';
 
 const DOUBT: Doubt = { kind: 'change', reason: 'Check that the message means this.', other: null };
-
-/** What is to be brought goes with the nearest change that leaves something to bring it to, unless a new item has it. */
-function prepOf(verdict: Verdict, verdicts: Verdict[], news: ReadItem[], { message, items }: Hearing): string[] {
-  const distance = (clause: Clause, { suspect }: Verdict): number => Math.abs(suspect.clause.index - clause.index);
-  const isNearest = (clause: Clause): boolean =>
-    verdicts.every((other) => other.kind === 'cancelled' || distance(clause, other) >= distance(clause, verdict));
-  const isIn = (some: ReadItem[], task: string): boolean => some.some(({ prep }) => prep.includes(task));
-  const tasksIn = (clause: Clause): string[] => {
-    if (verdict.kind === 'amended' && clause === verdict.suspect.clause) return clause.prep;
-    if (says(clause, 'not', 'none', 'supposed')) return [];
-    return clause.prep.filter((task) => !isIn(news, task) && (isIn(items, task) || says(clause, 'bring')));
-  };
-  return [...new Set(message.around(verdict.suspect.clause).filter(isNearest).flatMap(tasksIn))];
-}
 
 /** Of a series on several weekdays, one leaves the rule. If it moves, it goes on as a series of its own. */
 function splitWeekday({ targets: [target], kind, becomes }: Verdict, { things }: Hearing) {
@@ -112,11 +99,16 @@ export function* settle(
     done.length === 0 &&
     (weighEcho(item, sure, hearing, newClues('echo'))?.score ?? Number(hearing.maybes.includes(item))) <= 0;
   const news = [...reading.items, ...hearing.maybes].filter(isNews);
+  const mended = new Map(news.map((item) => [item, apartFrom(sure, item, hearing)]));
 
   const found = verdicts.flatMap((verdict) => {
     const { clause } = verdict.suspect;
     const nth = verdicts.filter(({ suspect }) => suspect.clause === clause).indexOf(verdict);
-    const change = changeOf(verdict, prepOf(verdict, sure, verdict.isLikely ? news : [], hearing), hearing);
+    const change = changeOf(
+      verdict,
+      prepOf(verdict, sure, verdict.isLikely ? [...mended.values()] : [], hearing),
+      hearing,
+    );
     return verdict.isStated || (change.twin && news.includes(change.twin))
       ? { ...change, key: `${prefix}${clause.index}.${nth}` }
       : [];
@@ -132,10 +124,14 @@ export function* settle(
       : !found.some(({ was }) => was.date === (told.was.date ?? was.date)));
   const isReassurance = (item: ReadItem): boolean =>
     changes.length > 0 && !item.start && hearing.clausesOf(item).some((clause) => says(clause, 'back', 'same'));
-  const isShown = (item: ReadItem): boolean => news.includes(item) || found.some(({ twin }) => twin === item);
+  const isTwin = (item: ReadItem): boolean => found.some(({ twin }) => twin === item);
+  const isShown = (item: ReadItem): boolean => news.includes(item) || isTwin(item);
+  const shown = [...reading.items, ...hearing.maybes].flatMap((item) =>
+    isTwin(item) ? item : (mended.get(item) ?? []),
+  );
   return {
     ...reading,
-    items: [...[...reading.items, ...hearing.maybes].filter(isShown), ...found.flatMap(({ sequel }) => sequel ?? [])],
+    items: [...shown, ...found.flatMap(({ sequel }) => sequel ?? [])],
     maybes: [...reading.items, ...reading.maybes].filter(
       (item) => !isShown(item) && isUnused(item) && !isReassurance(item),
     ),

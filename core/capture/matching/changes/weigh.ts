@@ -3,10 +3,11 @@ import { flatMapInSteps, type Steps } from '../../../model/steps';
 import type { Clues } from '../../../reading/learned/clues';
 import { addBeside, contradicts } from './facts/beside';
 import { addDetails, addOnward, addUse } from './facts/details';
-import { addFacts, addSigns, levelOf } from './facts/facts';
+import { bystanding, misread } from './facts/elsewhere';
+import { addFacts, addSigns, levelOf, type Signs } from './facts/facts';
 import { addNaming, slotFacts } from './facts/meant';
 import { borneOut, misnamed, misplaced, unsaid } from './facts/objections';
-import { addCues, addDoubts, addWording, claimFacts } from './facts/told';
+import { addCues, addDoubts, addWording, claimFacts, outspoken } from './facts/told';
 import { type Guess, outcomeOf } from './guess';
 import type { Hearing, Suspect } from './hearing';
 import type { Clause, Mention } from './message';
@@ -15,6 +16,8 @@ import type { NewClues } from './rankers';
 
 /** The log-odds of a guess that meets every condition. */
 const BEST = 5;
+/** Changing the wrong item is the worst miss, so an objection counts for more than training finds. */
+const CAUTION = -0.4;
 export const HOPELESS = -6;
 
 export interface Weighed extends Guess {
@@ -33,7 +36,7 @@ function actOf(guess: Guess): string {
 }
 
 /** Guesses share most of their clues, which are gathered once. */
-function shared<Key>(gather: (key: Key, setting: string) => Clues): (key: Key, setting: string) => Clues {
+function shared<Key, Found>(gather: (key: Key, setting: string) => Found): (key: Key, setting: string) => Found {
   const known = memoise((key: Key) => memoise((setting: string) => gather(key, setting)));
   return (key, setting) => known(key)(setting);
 }
@@ -52,12 +55,10 @@ export function weighGuesses<Some extends Guess>(
   const firm = shared((suspect: Suspect, kind) =>
     addDoubts(newClues('firm', kind), suspect, hearing).assume(2).asCondition(),
   );
+  const doubts = shared((suspect: Suspect, kind) => unsaid(suspect, kind, hearing));
+  const misnomers = shared((suspect: Suspect, kind) => misnamed(suspect, kind, hearing));
   const objected = shared((suspect: Suspect, kind) =>
-    addSigns(
-      addSigns(newClues('firm', kind), unsaid(suspect, kind, hearing), -5),
-      misnamed(suspect, kind, hearing),
-      -2.5,
-    ),
+    addSigns(addSigns(newClues('firm', kind), doubts(suspect, kind), -5), misnomers(suspect, kind), -2.5),
   );
   const onward = shared((suspect: Suspect, kind) => addOnward(newClues('onward', kind), suspect, message));
   const use = shared((mention: Mention, as) => addUse(newClues('details'), as, mention));
@@ -65,7 +66,7 @@ export function weighGuesses<Some extends Guess>(
   return flatMapInSteps(guesses, (guess) => {
     const { suspect, kind, way, old, fresh, reach } = guess;
     const act = actOf(guess);
-    const told = addFacts(newClues('told', act), claimFacts(guess, hearing))
+    const told = addFacts(addSigns(newClues('told', act), outspoken(guess), 1.5), claimFacts(guess, hearing))
       .include(wording(suspect.clause, act))
       .include(cues(suspect, act))
       .asCondition();
@@ -79,7 +80,15 @@ export function weighGuesses<Some extends Guess>(
     if (reach === 'following') details.include(onward(suspect, kind));
     if (old) details.include(use(old, `${kind} ${way === 'listed' ? 'mentioned' : way}`));
     fresh.forEach((mention, at) => details.include(use(mention, at === 0 ? 'new' : 'with')));
-    addSigns(addSigns(clues, misplaced(guess), -3), borneOut(guess, hearing), -4);
+    const objections: [Signs, number][] = [
+      [misread(guess, hearing), -2],
+      [misplaced(guess), -3],
+      [bystanding(guess, hearing), -3],
+      [borneOut(guess, hearing), -4],
+    ];
+    for (const [signs, logOdds] of objections) addSigns(clues, signs, logOdds);
+    const against = [doubts(suspect, kind), misnomers(suspect, kind), ...objections.map(([signs]) => signs)];
+    if (against.some((signs) => Object.values(signs).includes(true))) clues.lean(CAUTION);
     clues.include(firm(suspect, kind)).include(details.asCondition());
     return { ...guess, clues, meant: meant.score, told: told.score + firm(suspect, kind).score };
   });

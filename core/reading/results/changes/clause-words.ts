@@ -8,7 +8,7 @@ import { cuesIn } from './cues';
 
 const JOINTS = wordSet`, ; - • but so and because since as though although however otherwise then`;
 const SAYING_TAGS = wordSet`auxiliary verb verbs past pronoun courtesy`;
-const TAKE_AN_OBJECT = wordSet`no cancel canceling cancelling skip skipping scrap drop remove delete quit stop`;
+const TAKE_AN_OBJECT = wordSet`no cancel canceling cancelling skip skipping scrap drop remove delete quit stop swap`;
 const OPENS_A_REASON = wordSet`because due owing following with`;
 const MAX_SUBJECT_WORDS = 6;
 

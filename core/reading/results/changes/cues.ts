@@ -47,7 +47,7 @@ const PHRASES: Record<Cue, string> = {
     cancell?(ed|ing), cancel(?! or| by| within| online| at least), cancellation (of|confirm\w+|notice), canx,
     cxl'?d?, call(ed|ing)? ${WORDS(3)}off, call-off, (rained|snowed|washed|frozen|frosted) (off|out), rainout,
     wash-?out, scrap(ped|ping)?, scratch(ed)?, axed, binned, canned(?! [a-z]), nix(ed)?, ${IS} (shelved|scrubbed), abandoned,
-    withdrawn, (have|has) declined(?! [a-z]), suspended, revoked, voided, vacated, a no-go, (fell|fallen) through,
+    withdrawn, (have|has) declined(?! (?!\w+ invit)[a-z]), suspended, revoked, voided, vacated, a no-go, (fell|fallen) through,
     falls away, a bye, forfeit(ed)?, a (write-?off|non[ -]?(runner|starter)), (cry|cried|crying) off, been excused, rain ?check, postpon(ed?|ing)(?! ${WORDS(5)}(to|until|till?|by|for) (the )?@| ${WORDS(3)}by),
     ${IS}(?<!been|being) ((now|all|also|sadly|\w+ly) )?off(?! (to|since|and|on(?! @)|work|school|sick|the|with|at) ),
     off (the |my |your )?(calendar|diary|schedule|books|hook|table),
@@ -61,7 +61,7 @@ const PHRASES: Record<Cue, string> = {
     skip(ped|ping)?,
     (dropp(ed|ing)|(?<=(^|to|let's|please|will|can|,) )drop)(?! ${WORDS(2)}(off|in|by|round|at|to) ), remov(ed?|ing),
     del(et(ed?|ing))?, bin, is missing, put off (un)?till? further, rid of, scrub, dispense with, unnecessary, on ice, nobody will, kill(ed|ing)?, ditch(ed|ing)?, (to|gotta|gonna) bail, bail(ed|ing),
-    (?<!has had to |has to |has )(pull|back|drop|bow)(ed|ped|ing|ping)? out, pulled, (give|giving) ${WORDS(3)}a miss,
+    (?<!has had to |has to |has )(pull|back|drop|bow)(ed|ped|ing|ping)? out, pulled, pulling [^ ]+ out, (give|giving) ${WORDS(6)}a miss,
     (sit|sitting) ${WORDS(2)}out, (take|taken|taking|took|cross|strike) ${WORDS(3)}(out|off), releas(ed?|ing),
     (free|freed|freeing) up, (?<!no )refund(ed|ing|s)?, (a|be) credit(ed)?, paus(ed?|ing), (on|a) hold,
     (a|on|for) break, hiatus, (have|take|taking) @ off, (week|night|day|evening|morning)s? off, pass on, stand down,
@@ -70,7 +70,7 @@ const PHRASES: Record<Cue, string> = {
     (need|have|had) to (reschedule|rearrange)(?! ${WORDS(5)}(to|for) (the )?@), (an)?other time, (time|hour|evening|morning|afternoon|@) back,
     ${IS} (gone|out(?= [,.!]| $| for)), after all, any ?more, no longer, withdrawing, (will|have to|both) miss,
     count (me|us) out, (let's|we will) leave, let's not, (can|shall) we leave, calling it,
-    park(ed|ing) (it|this|the), pull(ing)? the plug, stand ${WORDS(2)}down, given up (your|our|my|the),
+    park(ed|ing) (it|this|the), pull(ing)? the (plug|pin), stand ${WORDS(2)}down, given up (your|our|my|the),
     nothing for us, no need for (the|our|@), you is free, ${NOT} (be )?(need(ed)?|required)`,
   none: anyOf`
     (?<!@ (?=no @))no(?! (more than|limit|worr|problem|prob|need|change|drama|rush|stress|charge|cost|later|further action|action|reply|thanks|idea|one |luck|pressure|longer|extra|parking|refund|update|no |sorry|wait|[^a-z@]|@ [^a-z]|$)\w*),
@@ -88,7 +88,7 @@ const PHRASES: Record<Cue, string> = {
   shut: anyOf`closed, (will|to) close, closure, ${IS} closing, shut`,
   ending: anyOf`
     no more(?! than), no further(?! action), discontinu(ed?|ing), quit(ting)?, stop(s|ped|ping)(?! by),
-    ${ORDER}stop(?! to| by), to stop, will stop, ceas(es?|ing), (last|final) ${WORDS(2)}${MEETINGS},
+    ${ORDER}stop(?! to| by), (to|will|then) stop, (ceas|conclud)(es?|ing), (last|final) ${WORDS(2)}${MEETINGS},
     (last|final) (day|@),
     (our|my|his|her|their|your|the) (very )?(last|final)(?! text| message| e?mail| minute| few| \d), end(s|ed|ing),
     (will|to an|to) end, finish(es|ed|ing)( up)?, (wrap|wind)(s|ping|ing)? (up|down),
@@ -102,7 +102,7 @@ const PHRASES: Record<Cue, string> = {
   moved: anyOf`
     mov(ed|es|ing),
     (push|shift|switch(?!\w+ o(n|ff) )|bump|nudg|shuffl|(?<!not |not been |nothing .*)chang|swapp|slid|slipp|amend|modifi|updat|transferr|deferr|adjust|alter)(ed|ing),
-    slid, swaps, switches, amendment, to shuffle, revised (to|date|time|timings?|schedule|departure), flip(ped)?,
+    slid, swaps, switches, (shifts?|changes?|slides|slips|flips) to (the )?@, amendment, to shuffle, revised (to|date|time|timings?|schedule|departure), flip(ped)?,
     (?<=(^|to|we|you|i|just|please|let's|us|and|can|will|[,:;-]) )(move|push|shift|switch|bump|nudge|change|swap|slide) (?!(on|out|house|forward|away|into|off|up) )[^ ]+,
     change of (plan|date|day|time)s?,
     (need|had|have|having|going|decided|agreed) to (move|push|shift|switch|bump|change|swap),
@@ -113,14 +113,14 @@ const PHRASES: Record<Cue, string> = {
     ${NOT} (\w+ )?(until|till?) (the )?@ now, alter (the|your), (held|carried|rolled) over (to|until|till?),
     re(listed|located|set|routed|dated) ${WORDS(3)}from @, becomes, correction`,
   instead: anyOf`
-    instead, rather, (${IS}|will|should|shall|:) now(?! (open|available|closed|accepting|taking|on sale|full|live)),
+    instead, rather(?= than| [^a-z]| $), \w*(would|'d) rather, (${IS}|will|should|shall|:) now(?! (open|available|closed|accepting|taking|on sale|full|live)),
     (?<=^ (- )?)now (on |at )?@, now (starts?|begins?|kicks|leaves|departs|runs|meets|due|@), @ now,
     new ${WORDS(2)}(date|day|time|timings?|slot|spot|window|schedule|deadline|departure|appointment|hours|night|class|eta),
     replacement, (make|call) (it|that) @, (original(ly)?|previous(ly)?|former(ly)?|old|was) ${WORDS(2)}(: )@,
     originally, previously`,
   relative: anyOf`
     now, actually, i meant, earlier, later, early, late, sooner, behind, eta, alternative, wrong, mistake, mix-?up,
-    ahead of`,
+    ahead of, go(es|ing) to @`,
   proposed: anyOf`
     (how|what) about, would ${WORDS(3)}(work|suit|be (ok|able|possible)), any chance, (ok(ay)?|mind|al?l ?right) if,
     (gonna|going to|will) (come|be (at yours|with you|round|over)),
@@ -131,11 +131,11 @@ const PHRASES: Record<Cue, string> = {
     call it`,
   early: anyOf`(arrive|come|be (t?here)|check in) ${WORDS(5)}early`,
   sameTime: anyOf`
-    same (time|hours?|start|slot|day|timings?), (time|hour) (is|stays) (the same|unchanged), usual (time|hour)`,
+    same (time|hours?|start|slot|day|date|timings?), (time|hour) (is|stays) (the same|unchanged), usual (time|hour)`,
   settled: anyOf`
     confirm(ed|ing)?, settled on, fixed, finali[sz]ed, agreed, decided, locked in, set for, allocated, assigned,
     sorted, (time|slot|window|kick-?off|start) ${WORDS(4)}(is|will be|:),
-    (starts?|starting|begins?|kicks? off|arrive|arriving) (at|between), ${ORDER}(put|set|make), (?<!^ )is (at )?@`,
+    (starts?|starting|begins?|kicks? off|arrive|arriving) (at|between), ${ORDER}(put|set(?! a )|make), (?<!^ )(is|will be) (at )?@`,
   length: anyOf`
     extend(ed|ing)?, shorten(ed|ing)?, lengthen(ed)?, (?<!no )longer, (is|be|need) only, only (be|need), shorter,
     cut(ting)?, trim(med|ming)?, overrun(ning)?, run(s|ning)? (on|over|until|till?|to), finish(es|ing)?, end(s|ing)?,
@@ -147,7 +147,7 @@ const PHRASES: Record<Cue, string> = {
     from (now|then|here) on, (going|moving) forwards?, onwards?, (un)?till? further notice,
     (rest|remainder) of (?!the (day|week))[^ ]+, permanent(ly)?, for good,
     all (future|remaining|following|events|subsequent), (and|all) following, remaining, in future, henceforth,
-    thereafter, after that, effective, w \. e \. f, wef, with effect, as (of|from),
+    thereafter, after that, effective, w \. e \. f, wef, with (immediate )?effect, from @ on(?! [a-z@]), as (of|from),
     (starting|beginning|commencing) (on |from |the |in |with )*@, (this|next|new|for the|all) ${STRETCH},
     foreseeable, ongoing, (the|whole|entire) (\w+ )?(series|season|course), (every|each) week, altogether, ever(?= [.!]),
     new (regular|weekly|usual|timetable|schedule), indefinitely`,
@@ -160,7 +160,7 @@ const PHRASES: Record<Cue, string> = {
   same: anyOf`
     still, as (per )?${USUAL}, as (is|it is|it was), normally, un(changed|affected|touched), no changes?,
     nothing ${WORDS(4)}change[sd], (remains?|stays?)(?! closed| shut| home| in | away| well| dry| safe), staying(?! in | put),
-    stands(?! cancel| postp| resch), keeps?, carr(y|ies) on, continues?, (is|are) (the )?same, other ${MEETINGS},
+    stands(?! cancel| postp| resch), keep(s|ing)?, carr(y|ies) on, continues?, (is|are) (the )?same, other ${MEETINGS},
     ${NOT} (been |be )?(affect|touch|chang)\w*`,
   stands: anyOf`
     (go|goes|going) ahead, still (on|happening|running|going|stands|good|fine|@), as (planned|scheduled|arranged),

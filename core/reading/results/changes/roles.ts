@@ -16,7 +16,7 @@ const OLD = anyOf`
   (original(ly)?|previous(ly)?|former(ly)?|old|current(ly)?|existing) ${WORDS(2)}[^ ]+, original(ly)?, previous(ly)?,
   old, cancell?ed :`;
 const FINISH = anyOf`
-  (finish|end)(es|s|ing)?( \w+)?, (done|over|back|home) by,
+  (finish|end)(es|s|ing)?( \w+)?, (done|over|back|home|out) by,
   (run|runs|running|go|goes|going|on|stay|staying) (un)?till?`;
 const NEW = anyOf`
   (?<!(back|up|forward) (?<!(ed|put|it|brought|push|pull|bump|move|bring|pushing|moving) .*))to, now( \w+){0,2},

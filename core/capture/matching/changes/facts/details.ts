@@ -51,7 +51,8 @@ function addUnused(clues: Clues, guess: Guess, hearing: Hearing): void {
     const given = suspect.occurrences.find((day) => gives(one, day));
     const ofSeries = given && (given.date < targets[0].date ? 'earlier' : 'later');
     const ofTarget = targets.some((day) => gives(one, day)) && 'old';
-    const what = (fresh.length > 0 && gives(one, outcome) && 'new') || ofTarget || ofSeries || 'stray';
+    const stray = one.clause !== suspect.clause && hearing.introducesAnother(one.clause, targets[0]) ? 'news' : 'stray';
+    const what = (fresh.length > 0 && gives(one, outcome) && 'new') || ofTarget || ofSeries || stray;
     const place = one.clause === suspect.clause && last ? one.order > last.order : placeOf(one.clause, suspect.clause);
     clues
       .add('unused role', what, one.role ?? '', reach)

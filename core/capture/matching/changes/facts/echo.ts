@@ -2,10 +2,10 @@
 import type { ReadItem } from '../../../../model/reading';
 import { says } from '../../../../model/remark';
 import type { Clues } from '../../../../reading/learned/clues';
-import { nameWordsOf } from '../../names';
+import { isGeneral, nameWordsOf } from '../../names';
 import { topicsOf } from '../../topics';
 import { gives, slotFit } from '../fit';
-import { type Guess, outcomeOf } from '../guess';
+import { clausesBehind, type Guess, outcomeOf } from '../guess';
 import type { Hearing } from '../hearing';
 import { anySays, type Mention } from '../message';
 import { NAMED } from '../naming';
@@ -43,8 +43,14 @@ export function weighEcho(item: ReadItem, all: readonly Guess[], hearing: Hearin
   const isVague = !item.start && !mentions.some(({ role }) => role === 'new');
   const isChatter = !message.isLong && (message.clauses.length > 1 || isUnsaid) && (named > 0 || isOfAChange);
   const mayEcho =
-    isWithdrawn || (there.length > 0 && (isOfAChange || isChatter)) || (isChatter && (isUnsaid || isVague));
+    isWithdrawn ||
+    (clause.isQuoted && isOfAChange && isUnsaid) ||
+    (there.length > 0 && (isOfAChange || isChatter)) ||
+    (isChatter && (isUnsaid || isVague));
   const maybe = hearing.maybes.indexOf(item);
+  const roles = mentions.map(({ role }) => role);
+  const isReplaced = !isUnsaid && hearing.maybes.some(({ source }) => source === clause.source);
+  if (isReplaced && roles.includes('old') && !roles.includes('new')) return clues.assume(10);
   if (changes.length === 0 && !(maybe < 0 ? mayEcho : anySays(around, 'moved', 'instead'))) return undefined;
 
   const name = nameWordsOf(item.title);
@@ -52,13 +58,23 @@ export function weighEcho(item: ReadItem, all: readonly Guess[], hearing: Hearin
     changes.some((guess) => gives(one, outcomeOf(guess)) || guess.targets.some((day) => gives(one, day)));
   const [nearest] = [...changes.map(({ targets }) => targets[0]), ...there];
   const shape = item.start ? 'timed' : mention ? 'dated' : 'undated';
-  const words = message.text.slice(clause.source[0].start, clause.source[0].end).replace(LEAD_IN, '');
+  const words = message.textOf(clause).replace(LEAD_IN, '');
   const opensClause = words.toLowerCase().startsWith(item.title.toLowerCase());
   const isErrand = item.kind === 'task' && (opensClause || mention?.lead === 'by');
   if (isErrand && changes.length === 0 && message.clauses.length === 1) return undefined;
   const isApart =
     !clause.mentions.some(isChanges) && changes.every(({ suspect }) => suspect.subjectOf(clause) !== 'it');
+  const isNamedHere = name.some((word) => !isGeneral(word) && message.has(clause, word));
+  const hasOwnName =
+    isNamedHere && changes.every(({ targets: [target] }) => !kinship(name, target.name).startsWith('named'));
+  const isOfNoChange = changes.length > 0 && changes.every((guess) => !clausesBehind(guess).includes(clause));
+  const link = message.linkOf(clause);
+  const isOwnErrand = isErrand && hasOwnName && isOfNoChange && link === 'none' && clause.stance === 'plain';
+  // It may well fall on the day that the change has freed.
+  if (isOwnErrand && maybe < 0 && there.length === 0 && mention) return undefined;
   const forNews = {
+    ownName:
+      maybe < 0 && mention !== undefined && hasOwnName && isOfNoChange && link !== 'reason' && there.length === 0,
     errand: maybe < 0 && isErrand && changes.length > 0 && clause.stance === 'plain',
     ownSlot:
       isApart && mention !== undefined && there.length === 0 && NEWS.includes(clause.stance) && shape === 'timed',
@@ -69,12 +85,20 @@ export function weighEcho(item: ReadItem, all: readonly Guess[], hearing: Hearin
   const forEcho = {
     isThere: there.length > 0 && shape === 'timed' && isOfAChange,
     isRead,
+    isTakenBack:
+      changes.length === 0 && (clause.stance === 'supposed' || (clause.isQuoted && anySays(around, 'denied', 'same'))),
+    isReason: changes.length > 0 && link === 'reason',
   };
   addSigns(addSigns(clues, forNews, -2), forEcho, 2);
   const isMovedThere = mentions.some(({ role }) => role === 'new') && clause.stance === 'moved' && !isUnsaid;
   // A move of something that was never planned adds it.
   if (isMovedThere && changes.length + there.length === 0 && !isRead && maybe <= 0) return clues.assume(-10);
   const facts: Facts = {
+    link: [link, shape],
+    ownName: [hasOwnName, isOfNoChange && shape],
+    namedHere: [isNamedHere, maybe < 0],
+    follows: isOfNoChange && [changes.some(({ suspect }) => suspect.clause.index < clause.index), shape],
+    quoted: clause.isQuoted,
     shape: [shape, item.kind],
     atNewTime: changes.some((guess) => guess.kind !== 'cancelled' && isAt(outcomeOf(guess))) && shape,
     atOldTime: changes.some(({ targets }) => targets.some(isAt)) && shape,

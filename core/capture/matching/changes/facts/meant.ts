@@ -78,16 +78,23 @@ export function addNaming(clues: Clues, suspect: Suspect, act: string, hearing: 
     lead: levelOf(lead, -2, -0.7, -0.05, 0.05, 0.7, 2),
     length: message.length,
   };
+  // Each sort of thing has its own turns of phrase: a shift is "need you in".
+  const [sort] = naming < NAMED ? topicsOf(name) : [];
+  if (sort) for (const word of new Set(sentence.flatMap((one) => one.words))) clues.add('sort', sort.names[0], word);
   return addFacts(clues, facts, levelOf(naming, 0.1, NAMED));
 }
 
 /** Whether the text's days and times give this one. */
-export function slotFacts(guess: Guess, { things, today, subjects, message }: Hearing): Facts {
+export function slotFacts(guess: Guess, hearing: Hearing): Facts {
+  const { things, today, subjects, message } = hearing;
   const { suspect, targets, old, fresh, way, reach } = guess;
   const { clause, occurrences, naming } = suspect;
   const [[target], outcome] = [targets, outcomeOf(guess)];
   const isSeries = Boolean(target.item?.repeat);
-  const others = suspect.mentions.filter((one) => !fresh.includes(one));
+  const others = suspect.mentions.filter(
+    (one) =>
+      !fresh.includes(one) && (one === old || one.clause === clause || !hearing.introducesAnother(one.clause, target)),
+  );
   const isOnItsDay = (one: Mention): boolean => occurrences.some((day) => dayFit(one, day) !== 'other');
   const strays = others.filter((one) => one.date && !isOnItsDay(one));
   const clocks = others.filter((one) => one.start && isOnItsDay(one));
@@ -111,6 +118,10 @@ export function slotFacts(guess: Guess, { things, today, subjects, message }: He
     keepsItsClock: fresh.some((one) => clockFit(one, target) === 'same'),
     itsDay: others.some((one) => dayFit(one, target) === 'same'),
     hasItsClock,
+    hasItsSlot: suspect.mentions.some((one) => dayFit(one, target) === 'same') && [
+      hasItsClock,
+      suspect.its.some((one) => message.occasionsOf(one).length > 0),
+    ],
     anotherClock: missed && [missed.role === 'old' || missed.clause === (old?.clause ?? clause), missed.date !== null],
     anotherOldDay: strays.some(isFormer) && [old !== undefined, reach],
     anotherDay: strays[0] && [placeOf(strays[0].clause, clause), old !== undefined],

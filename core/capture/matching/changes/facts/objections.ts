@@ -21,9 +21,16 @@ const BELONGINGS = nameWordsOf(
 const TELLS_OF_CHANGE =
   /^(?:cancel|move|swap|change|reschedule)\b|\b(?:no|close[sd]|closure|(?<!(?:drop|kick).)off|shutdown|outage|half term|cancell?ed)\b/i;
 
-/** A move's word of change may be in another clause than its new time. */
+/** "Has it been moved?" asks for no move. */
+const WONDERS =
+  /^\W*(?:did|has|have|was|is|are|sh(?:all|ould) I)\b(?! (?:it|there|you) (?:ok|al?l ?right|possible|any|able|free))/i;
+
+/** The plain word of change may be in another clause than the day or time. */
 export function tellerOf({ clause, its }: Suspect, kind: string): Clause {
-  const tellers = its.filter((one) => kind === 'moved' && says(one, 'moved', 'instead'));
+  const isHinted = kind === 'cancelled' && !says(clause, 'off', 'none', 'dropped');
+  const tellers = its.filter((one) =>
+    kind === 'moved' ? says(one, 'moved', 'instead') : isHinted && says(one, 'off'),
+  );
   return tellers.findLast(({ index }) => index <= clause.index) ?? tellers[0] ?? clause;
 }
 
@@ -43,7 +50,13 @@ export function unsaid(suspect: Suspect, kind: string, { message }: Hearing): Si
     belonging:
       kind !== 'amended' &&
       message.subjectWordsOf(teller).some((word) => BELONGINGS.includes(word) && !isAmong(word, suspect.planned.name)),
+    wondered: teller.isAsked && !isAgreed && WONDERS.test(message.textOf(teller)),
     past: teller.stance === 'past',
+    deniedBefore:
+      kind === 'cancelled' &&
+      !says(clause, 'off', 'none') &&
+      message.linkOf(clause) !== 'upshot' &&
+      anySays(message.sentenceOf(clause), 'denied'),
     asked: clause.isAsked && kind !== 'amended' && !isAgreed && (answer !== undefined || !isOffered),
     denied: [clause, ...later].some(({ stance, cues }) => stance === 'denied' && cues.includes('denied')),
   };
@@ -70,6 +83,8 @@ export function misnamed(suspect: Suspect, kind: string, hearing: Hearing): Sign
       teller.people.flatMap(nameWordsOf).some((word) => isForeign(word) && isProper(word)),
     halfNamed: isTold && missing.length > 0 && subject.some((word) => isAmong(word, name)) && subject.some(isForeign),
     anotherSubject: isTold && !isNamedHere && subject.length > 0 && subject.every(isForeign) && !hasItsClock,
+    anotherGroup:
+      isTold && suspect.naming < NAMED && subject.some(isForeign) && subject.some(isGeneral) && !hasItsClock,
     anotherSort: isTold && !isNamedHere && topicsOf(subject.filter(isForeign)).length > 0,
     anotherTrade:
       isTold &&
@@ -95,9 +110,13 @@ export function misplaced(guess: Guess): Signs {
   ];
   const stays = (one: Clause): boolean =>
     one.stance === 'kept' &&
+    (says(one, 'same', 'stands') || one.index > clause.index) &&
     !one.isAsked &&
     (one.mentions.length > 0
-      ? one.mentions.some((time) => time.form !== 'weekly' && targets.some((day) => gives(time, day)))
+      ? one.mentions.some(
+          (time) =>
+            time.form !== 'weekly' && (kind === 'cancelled' || time.date) && targets.some((day) => gives(time, day)),
+        )
       : says(one, 'stands') &&
         one.index > clause.index &&
         (suspect.subjectOf(one) === 'it' || one.subject === '') &&

@@ -8,7 +8,7 @@ import { type Guess, outcomeOf } from '../guess';
 import type { Hearing, Suspect } from '../hearing';
 import { anySays, type Clause, type Message, placeOf } from '../message';
 import { NAMED } from '../naming';
-import { addFacts, type Facts, levelOf } from './facts';
+import { addFacts, type Facts, levelOf, type Signs } from './facts';
 import { kinship } from './meant';
 
 /** The first of these stances that any clause about a thing takes. */
@@ -69,6 +69,7 @@ export function claimFacts(guess: Guess, hearing: Hearing): Facts {
       reach === 'following' && suspect.mentions.some(({ role, form }) => role === 'from' || form === 'weekly from'),
     gist: [gist, old ? outcome.date === target.date : way],
     itsGist: [gist, stance],
+    introduces: hearing.introducesAnother(clause, target) && [gist, Boolean(first?.start)],
     holder:
       guess.kind === 'amended' &&
       (holder
@@ -80,6 +81,15 @@ export function claimFacts(guess: Guess, hearing: Hearing): Facts {
     readThere: first && items.some(({ date, start }) => date === outcome.date && start === outcome.start),
     confirmed: confirming && [confirming.role ?? '', gist],
     items: levelOf(items.length, 1, 2, 4),
+  };
+}
+
+/** Plain ways to tell of a change, which hold in whatever other words. */
+export function outspoken({ kind, suspect: { clause }, old, fresh: [first] }: Guess): Signs {
+  return {
+    fromAndTo: old?.role === 'old' && first?.role === 'new',
+    movedTo: clause.stance === 'moved' && first?.role === 'new',
+    offThatDay: kind === 'cancelled' && clause.stance === 'off' && old?.clause === clause,
   };
 }
 
