@@ -119,6 +119,7 @@ test.each([
   ['Tree lighting', '2027-01-08 18:00', 'return Friday Night Lights to the library by the 14th'],
   ['Meeting with auditors', '2027-01-14 10:00', 'The concert is Thurs Jan 14 at 7 in the auditorium. Wear black.'],
   ['Trek', '2027-01-08 05:30', 'Can I pick up the dresser tomorrow around 5:30?\nSure, bring cash'],
+  ['Team stand-up', '2027-01-08 08:45', 'Dentist tomorrow 08:45\nDentist tomorrow, bring the card'],
   ['Car rego', '2027-01-21', 'Your 21 Jan 10:00 visit with Dr. Feld has been canceled by the office.'],
 ])('%j is not meant by a text that only resembles its name or time', async (title, when, text) => {
   const { rows } = await new Capturing({ items: [anItem(title, when)] }).type(text).preview();

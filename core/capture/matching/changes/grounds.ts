@@ -17,8 +17,9 @@ const givingItsClock = ({ suspect, targets: [target] }: Guess): Mention[] =>
   suspect.mentions.filter((one) => gives(one, target) && clockFit(one, target) === 'same');
 
 function mayTime({ suspect: { clause, naming }, targets: [target] }: Guess, hearing: Hearing): boolean {
+  const own = target.name.filter((word) => target.kind !== 'task' || !isGeneral(word));
   const isReadAsIt = ({ title }: ReadItem): boolean =>
-    nameWordsOf(title).some((word) => !isGeneral(word) && isAkin(word, target.name));
+    nameWordsOf(title).some((word) => !isGeneral(word) && isAkin(word, own));
   return naming >= NAMED || (naming >= HINTED && !target.item?.allDay && hearing.itemsOf(clause).every(isReadAsIt));
 }
 
@@ -33,7 +34,10 @@ function mayMoveUnnamed(guess: Guess, keepsDay: boolean, hearing: Hearing): bool
   const { suspect, targets, old, fresh } = guess;
   const [{ clause, its, naming, mentions }, [target]] = [suspect, targets];
   const called = nameWordsOf([clause.subject, ...hearing.itemsOf(clause).map(({ title }) => title)].join(' '));
-  const isOfAnotherSort = naming === 0 && [target.name, called].every((words) => topicsOf(words).length > 0);
+  const foreign = hearing.message
+    .subjectWordsOf(clause)
+    .filter((word) => !isGeneral(word) && !isAkin(word, target.name));
+  const isOfAnotherSort = [target.name, naming === 0 ? called : foreign].every((words) => topicsOf(words).length > 0);
   if (isOfAnotherSort && givingItsClock(guess).length === 0) return false;
   const isOldDayOut = anySays(its, ...SETBACKS) || (naming >= HINTED && its.length <= FEW_CLAUSES);
   if (old && old.clause !== clause && isOldDayOut) return true;
@@ -89,6 +93,14 @@ function mayAddPrep(
   );
 }
 
+/** The text gives its hour to something with another name. */
+function isOnlyAClash({ suspect: { clause, naming }, targets: [target] }: Guess, hearing: Hearing): boolean {
+  const isThen = ({ date, start }: ReadItem): boolean =>
+    start !== null && date === target.date && start === target.start;
+  const hasAName = ({ title }: ReadItem): boolean => !nameWordsOf(title).every(isGeneral);
+  return naming === 0 && hearing.itemsAround(clause).some((item) => isThen(item) && hasAName(item));
+}
+
 /** Whether the text has a word of such a change, and enough of the thing's name or slot. */
 export function hasGrounds(guess: Guess, hearing: Hearing): boolean {
   const { suspect, kind } = guess;
@@ -99,6 +111,7 @@ export function hasGrounds(guess: Guess, hearing: Hearing): boolean {
   if (!isOutspoken && borneOut(guess, hearing).announced) return false;
   if (kind === 'moved') return mayMove(guess, hearing);
   if (suspect.namingHere < NAMED && bystanding(guess, hearing).namedInUpshot) return false;
+  if (kind === 'amended' && isOnlyAClash(guess, hearing)) return false;
   // "5:30" fits 05:30 only where something else points at it too.
   if (givingItsClock(guess).some(({ start }) => suspect.naming > 0 || start === guess.targets[0].start)) return true;
   return kind === 'cancelled' ? mayCallOff(guess, hearing) : mayAddPrep(guess, hearing);

@@ -1,6 +1,7 @@
 import { groupBy } from '../../../model/collections';
 import type { Steps } from '../../../model/steps';
 import type { Planned } from '../planned';
+import { misnamed } from './facts/objections';
 import type { Guess } from './guess';
 import type { Hearing } from './hearing';
 import { anySays } from './message';
@@ -54,8 +55,13 @@ function likeliest(guesses: Weighed[]): { best?: Weighed; odds: number } {
 }
 
 /** A full plan has something on every day, so its day alone counts only beside a plain word of change. */
-const isWorthAsking = ({ suspect: { naming, its }, old }: Guess): boolean =>
-  naming >= NAMED || (old !== undefined && anySays(its, 'moved', 'instead', 'off', 'none', 'dropped', 'unable'));
+function isWorthAsking({ suspect, kind, old }: Guess, hearing: Hearing): boolean {
+  if (suspect.naming >= NAMED) return true;
+  const isOfAnother = Object.values(misnamed(suspect, kind, hearing)).includes(true);
+  return (
+    old !== undefined && !isOfAnother && anySays(suspect.its, 'moved', 'instead', 'off', 'none', 'dropped', 'unable')
+  );
+}
 
 const thingOf = ({ targets }: Guess): string => targets[0].id;
 
@@ -84,7 +90,7 @@ export function* verdictsOf(guesses: Weighed[], hearing: Hearing, newClues: NewC
     open = open.filter(
       (guess) => guess.suspect.clause !== best.suspect.clause || !ties.some(({ id }) => id === thingOf(guess)),
     );
-    if (chance < CHANCE.likely && !isWorthAsking(best)) continue;
+    if (chance < CHANCE.likely && !isWorthAsking(best, hearing)) continue;
     verdicts.push({
       ...best,
       isLikely: chance >= CHANCE.likely,
