@@ -93,12 +93,12 @@ function mayAddPrep(
   );
 }
 
-/** The text gives its hour to something with another name. */
+/** The text gives its hour to something of another sort. */
 function isOnlyAClash({ suspect: { clause, naming }, targets: [target] }: Guess, hearing: Hearing): boolean {
   const isThen = ({ date, start }: ReadItem): boolean =>
     start !== null && date === target.date && start === target.start;
-  const hasAName = ({ title }: ReadItem): boolean => !nameWordsOf(title).every(isGeneral);
-  return naming === 0 && hearing.itemsAround(clause).some((item) => isThen(item) && hasAName(item));
+  const isOfASort = ({ title, kind }: ReadItem): boolean => kind === 'task' || topicsOf(nameWordsOf(title)).length > 0;
+  return naming === 0 && hearing.itemsAround(clause).some((item) => isThen(item) && isOfASort(item));
 }
 
 /** Whether the text has a word of such a change, and enough of the thing's name or slot. */
