@@ -109,6 +109,12 @@ describe('a flight', () => {
       'Your flight is confirmed\nTue, Feb 9\nUA 512\nDeparts: San Francisco (SFO) 4:10 PM\nArrives: Chicago (ORD) 10:25 PM\nSeat 14C',
     ],
     ['SFO to ORD', 'Flight UA 512 Feb 9, SFO 4:10pm to ORD 10:25pm'],
+    ['SFO to ORD', 'Flight UA 512 SFO 4:10pm to ORD 10:25pm on Feb 9'],
+    ['SFO to ORD', 'UA 512 SFO-ORD 9 Feb dep 16:10 arr 22:25'],
+    [
+      'San Francisco to Chicago',
+      'UA 512 San Francisco (SFO) to Chicago (ORD), Feb 9, departs 4:10 pm, arrives 10:25 pm',
+    ],
   ])("from %s leaves and lands by its airports' clocks", (route, text) => {
     const flight = onlyItem(text, inChicago);
     expect(flight).toMatchObject({
@@ -118,6 +124,10 @@ describe('a flight', () => {
       durationMin: 255,
     });
     expect(flight.notes).toContain('Departs SFO 16:10, arrives ORD 22:25 (local time)');
+  });
+
+  test.each(['FY27 CEO-CFO review Feb 9 4pm-5pm', 'PDF to CSV demo Feb 9 4pm'])('is not found in "%s"', (text) => {
+    expect(onlyItem(text, inChicago).start).toBe('16:00');
   });
 
   test('may land on the next day', () => {

@@ -4,7 +4,7 @@ import { type Day, daysBetween } from '../../time/day';
 import { stated } from '../dates/phrases';
 import { hasClock, hasDay } from '../dates/when';
 import { openingText, openingTokens } from '../page/outline';
-import { pattern } from '../text/patterns';
+import { casedPattern, pattern, piece } from '../text/patterns';
 import { type Anchor, isBooked, restate, type Survey, takeIn, textOf } from './anchors';
 
 const NOT_A_TIMETABLE = pattern`\b(?:(?:call|service|reservation|customer) (?:cent(?:er|re)|care)|office|refund|daily)\b|%|^\d+\.\d\d(?: - \d+\.\d\d)?$`;
@@ -14,6 +14,9 @@ const TICKET = pattern`\b(?:depart\w*|dep|outbound|outward|passengers?|seats?|it
 const OUTING = pattern`\b(?:parents?|pupils|students|doors open|venue|agenda|table for|rental|car hire|fixtures|practice|season)\b`;
 const TELLS_OF_A_FLIGHT = /\bfl(?:ight|y)|\b(?:outbound|outward|trip)\b[^]{0,300}\([a-z]{3}\)/i;
 const NAMES_TWO_AIRPORTS = /\b[A-Z]{3}\b.{0,20}(?: to |-|>).{0,24}\b[A-Z]{3}\b/;
+const AIRPORT = piece`(?:[A-Z][a-zA-Z ]{2,24}\()?[A-Z]{3}\b\)?`;
+/** "UA 512 SFO-ORD". Most sets of three capitals are airports, CEO and PDF too, so it must also depart. */
+const NUMBERED_ROUTE = casedPattern`\b[A-Z]{2} ?\d{2,4}\W{1,3}${AIRPORT}(?: to | *(?:-|-?>) *)${AIRPORT}[^]{0,60}\b[Dd]ep(?:arts?|arting|arture)?\b`;
 const ARRIVING = pattern`\b(?:check[ -]?in|arriv(?:es?|al|ing)|arr)\b`;
 const LEAVING = pattern`\b(?:check[ -]?out|depart\w*|dep|leav\w+)\b`;
 const HANDOVER = pattern`^(?:\w+ )?(?:(pick[ -]?up|collect\w*)|drop[ -]?off|return)\b`;
@@ -94,6 +97,15 @@ function joinLegs(survey: Survey): void {
   const boarding =
     all.length === 0 && survey.dates.find((date) => date.when.start && /\bboard/i.test(captionOf(date, survey)));
   if (boarding) takeIn(boarding, [], boarding.whens, 'journey');
+  // One sentence may give the day after both times.
+  const [departure, firstDay] = [all[0], survey.dates.find(({ when }) => when.day)];
+  if (
+    departure &&
+    firstDay?.sentence === departure.sentence &&
+    firstDay.index > departure.index &&
+    all.includes(firstDay)
+  )
+    restate(departure, [{ ...departure.when, day: firstDay.when.day }]);
   const dayOf = ({ datesBefore }: Anchor): Day =>
     survey.dates.slice(0, datesBefore + 1).findLast(({ when }) => hasDay(when))?.own.date ?? survey.read.day;
   // A headline may give the departure once more.
@@ -143,5 +155,6 @@ export function joinBookings(survey: Survey): void {
     (TRAVEL.test(text) || /^dep.*\n(?:.*\n){0,3}arr/im.test(text)) &&
     lines.some((line) => TICKET.test(line)) &&
     !OUTING.test(text);
-  if (isTicket || (TELLS_OF_A_FLIGHT.test(text) && NAMES_TWO_AIRPORTS.test(text))) joinLegs(survey);
+  if (isTicket || NUMBERED_ROUTE.test(text) || (TELLS_OF_A_FLIGHT.test(text) && NAMES_TWO_AIRPORTS.test(text)))
+    joinLegs(survey);
 }
