@@ -90,6 +90,8 @@ export function weighEcho(item: ReadItem, all: readonly Guess[], hearing: Hearin
     isReason: changes.length > 0 && link === 'reason',
   };
   addSigns(addSigns(clues, forNews, -2), forEcho, 2);
+  // People's own errands are rare in the corpus, and losing one is worse than a spare row.
+  if (forNews.errand && opensClause && mention) clues.lean(-2);
   const isMovedThere = mentions.some(({ role }) => role === 'new') && clause.stance === 'moved' && !isUnsaid;
   // A move of something that was never planned adds it.
   if (isMovedThere && changes.length + there.length === 0 && !isRead && maybe <= 0) return clues.assume(-10);
