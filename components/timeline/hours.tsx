@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { OPACITY, RADIUS, SHADOW, SIZE } from '@/constants/theme';
@@ -55,7 +55,8 @@ function LiftedLabel({ handle, spot, fingerY }: Lifted): ReactNode {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  sheet: { overflow: 'hidden' },
+  // A browser can still scroll what is only hidden, which would put the blocks out of step with their handles.
+  sheet: { overflow: (Platform.OS === 'web' ? 'clip' : 'hidden') as 'hidden' },
   vacated: { position: 'absolute', backgroundColor: colors.page, opacity: OPACITY.pressed, pointerEvents: 'none' },
   lifted: {
     position: 'absolute',

@@ -57,6 +57,7 @@ test('in Week, a span is dragged by any of its days, and keeps its length and ti
   const span = { lastDay: '2027-01-09', arrival: '15:00', leaving: '11:00' };
   await openTimeline(page, [anItem('Hotel', TODAY, { allDay: true, span })]);
   await showView(page, 'Week');
+  await block(page, /^Hotel/).evaluate((bar) => bar.scrollIntoView());
   const { width } = await group(page, 'Hours of Thu 7 Jan').boundingBox();
   await mouseDrag(page, await centreOf(block(page, /^Hotel/)), width, 10);
   await button(page.getByRole('dialog'), 'Move').click();
