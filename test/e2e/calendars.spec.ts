@@ -57,7 +57,7 @@ test('Google’s events take time offline too, a copy waits for the connection, 
   await page.route('**/us-central1/**', (route) => route.abort());
   await page.reload();
   await button(page, 'Search').click();
-  await page.keyboard.type('budget');
+  await page.getByRole('searchbox').fill('budget');
   await expect(screen(page)).toContainText('Thu 7 Jan, 14:00–15:00, calendar event');
   await button(page, 'Close').click();
   await button(page, 'Free 15:00–22:00').click();
